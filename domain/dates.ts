@@ -1,0 +1,46 @@
+import { addDays } from 'date-fns/addDays';
+import { addMonths } from 'date-fns/addMonths';
+import { lightFormat } from 'date-fns/lightFormat';
+import { parseISO } from 'date-fns/parseISO';
+import { weakMapMemoize } from 'reselect';
+
+/** A local calendar date as `YYYY-MM-DD`. These strings sort chronologically. */
+export type CalendarDate = string;
+
+/** The time of an action: an ISO instant and the local date at that instant. */
+export type Timestamp = { instant: string; today: CalendarDate };
+
+export const DAYS_PER_WEEK = 7;
+export const WEEKS_PER_MONTH = 4.33;
+export const MILLISECONDS_PER_DAY = 24 * 60 * 60 * 1000;
+
+export function toCalendarDate(date: Date): CalendarDate {
+  return lightFormat(date, 'yyyy-MM-dd');
+}
+
+/** Returns local midnight on `date`. */
+export function parseCalendarDate(date: CalendarDate): Date {
+  return parseISO(date);
+}
+
+export function createTimestamp(now: Date): Timestamp {
+  return { instant: now.toISOString(), today: toCalendarDate(now) };
+}
+
+export function addCalendarDays(date: CalendarDate, dayCount: number) {
+  return toCalendarDate(addDays(parseCalendarDate(date), dayCount));
+}
+
+/** Memoised, because thousands of reserve batches share a few dates and shelf lives. */
+export const addCalendarMonths = weakMapMemoize(
+  (date: CalendarDate, monthCount: number): CalendarDate =>
+    toCalendarDate(addMonths(parseCalendarDate(date), monthCount)),
+);
+
+/** Negative when `endDate` is earlier. `Date.parse` reads both as UTC, so daylight saving has no effect. */
+export function countDaysBetween(
+  startDate: CalendarDate,
+  endDate: CalendarDate,
+): number {
+  return (Date.parse(endDate) - Date.parse(startDate)) / MILLISECONDS_PER_DAY;
+}

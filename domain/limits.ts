@@ -1,0 +1,16 @@
+export const MAX_ACTIVE_ITEM_COUNT = 2000;
+export const MAX_EMERGENCY_ITEM_COUNT = 2000;
+export const MAX_NAME_LENGTH = 80;
+export const MAX_CATEGORY_LENGTH = 40;
+export const MAX_UNIT_LENGTH = 20;
+export const MAX_BARCODE_LENGTH = 40;
+export const MAX_MEMBER_COUNT = 20;
+export const MAX_SHELF_LIFE_MONTHS = 600;
+
+/** Limits on entered values. Stock may grow past `MAX_QUANTITY` through purchases. */
+export const MAX_QUANTITY = 999_999;
+export const MAX_PRICE = 99_999_999;
+export const MAX_PACK_COUNT = 9999;
+
+export const MAX_BACKUP_BYTES = 200 * 1024 * 1024;
+export const MAX_SPREADSHEET_BYTES = 2 * 1024 * 1024;
