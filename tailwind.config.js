@@ -1,0 +1,68 @@
+const plugin = require('tailwindcss/plugin');
+const { light, dark, constant } = require('./theme/colors.json');
+
+const toKebabCase = token =>
+  token.replace(/[A-Z]/g, letter => `-${letter.toLowerCase()}`);
+const toVariableName = token => `--color-${toKebabCase(token)}`;
+const toRgbChannels = hex =>
+  hex
+    .match(/\w\w/g)
+    .map(channel => parseInt(channel, 16))
+    .join(' ');
+
+const mapColors = (colors, toEntry) =>
+  Object.fromEntries(Object.entries(colors).map(toEntry));
+const createVariables = colors =>
+  mapColors(colors, ([token, hex]) => [
+    toVariableName(token),
+    toRgbChannels(hex),
+  ]);
+
+/** @type {import('tailwindcss').Config} */
+module.exports = {
+  content: [
+    './App.tsx',
+    './{components,navigation,screens,services,dev}/**/*.tsx',
+    '!./**/*.test.tsx',
+  ],
+  presets: [require('nativewind/preset')],
+  // Tailwind extracts these from identifiers and prose; none exists on native.
+  blocklist: ['block', 'inline', 'table', 'contents', 'fixed', 'static']
+    .concat(['visible', 'invisible', 'collapse', 'container', 'resize'])
+    .concat(['filter', 'blur', 'outline', 'ring', 'transition', 'transform']),
+  // Shadows come from theme/shadows.ts: NativeWind remounts a view that gains a shadow class.
+  corePlugins: { boxShadow: false },
+  theme: {
+    colors: {
+      transparent: 'transparent',
+      white: '#FFFFFF',
+      ...mapColors(constant, ([token, hex]) => [toKebabCase(token), hex]),
+      ...mapColors(light, ([token]) => [
+        toKebabCase(token),
+        `rgb(var(${toVariableName(token)}) / <alpha-value>)`,
+      ]),
+    },
+    // One family per weight: Android does not select an asset font by fontWeight.
+    fontFamily: {
+      serif: ['Fraunces-Bold'],
+      'sans-regular': ['PlusJakartaSans-Regular'],
+      'sans-medium': ['PlusJakartaSans-Medium'],
+      'sans-semibold': ['PlusJakartaSans-SemiBold'],
+      'sans-bold': ['PlusJakartaSans-Bold'],
+    },
+    extend: {
+      spacing: { gutter: '20px' },
+      borderRadius: { field: '14px', card: '20px', hero: '24px' },
+    },
+  },
+  plugins: [
+    plugin(({ addBase }) =>
+      addBase({
+        ':root': createVariables(light),
+        '@media (prefers-color-scheme: dark)': {
+          ':root': createVariables(dark),
+        },
+      }),
+    ),
+  ],
+};
