@@ -1,0 +1,7 @@
+export class FakeSplash {
+  isVisible = true;
+
+  async hide() {
+    this.isVisible = false;
+  }
+}

@@ -1,0 +1,5 @@
+import type { Clock } from './Clock';
+
+export function createClock(): Clock {
+  return { getNow: () => new Date() };
+}
