@@ -1,0 +1,46 @@
+import type { Category, ItemKind } from '../categories';
+import type { ItemInput } from '../item';
+import type { ItemIconName } from './iconName';
+
+/** What a weekly use is multiplied by. `household` does not scale. */
+export type UsageBasis = 'person' | 'adult' | 'pet' | 'household';
+
+type Pack = readonly [size: number, unit: string];
+
+type EntryDefaults = {
+  icon: ItemIconName;
+  buyEvery: ItemInput['buyEvery'];
+  /** Defaults to true. */
+  keepsReserve?: boolean;
+  /** Defaults to `person`. */
+  usageBasis?: UsageBasis;
+};
+
+export type CatalogEntry = Partial<EntryDefaults> & {
+  name: string;
+  /**
+   * Regional names and common varieties, in lower case without accents or
+   * hyphens, separated by ", ". A word that names different products in
+   * different regions ("chips", "jelly") is not an alias.
+   */
+  aliases?: string;
+  pack: Pack;
+  /** Defaults to `pack`. Its unit must be convertible from the unit of `pack`. */
+  usPack?: Pack;
+  /** An estimate per `usageBasis`, in the unit of `pack`. */
+  weeklyUse: number;
+  /**
+   * Shelf lives are the upper pantry figures of USDA FSIS FoodKeeper (public
+   * domain). They are omitted where it gives no figure or no limit.
+   */
+  shelfLifeMonths?: number;
+  /** Replaces `shelfLifeMonths` where FoodKeeper gives days or weeks. */
+  shelfLifeDays?: number;
+};
+
+export type CatalogSection = {
+  kind: ItemKind;
+  category: Category;
+  defaults: EntryDefaults;
+  entries: readonly CatalogEntry[];
+};
