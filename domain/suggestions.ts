@@ -5,6 +5,7 @@ import { createSuggestions, type Suggestion } from './catalog/suggestion';
 import type { ItemKind } from './categories';
 import { roundDecimal } from './decimal';
 import type { ItemInput } from './item';
+import { MAX_ACTIVE_ITEM_COUNT } from './limits';
 import { createSearchPredicate, normalizeText } from './text';
 import { getConversionFactor, type UnitSystem } from './units';
 
@@ -58,6 +59,9 @@ const SUGGESTIONS_BY_TERM = new Map(
   ),
 );
 
+/** Holds the suffixes of every item name, at 5 words a name. */
+const NAME_CACHE_SIZE = 5 * MAX_ACTIVE_ITEM_COUNT;
+
 /** Returns the entry with `name` as its name or an alias, ignoring case, accents and plural. */
 export const findSuggestion = weakMapMemoize(
   (name: string): Suggestion | undefined => {
@@ -68,6 +72,7 @@ export const findSuggestion = weakMapMemoize(
       SUGGESTIONS_BY_TERM.get(pluralize.singular(term))
     );
   },
+  { maxSize: NAME_CACHE_SIZE },
 );
 
 /**

@@ -206,7 +206,6 @@ export const CANNED: CatalogSection = {
     },
     {
       name: 'Coconut milk',
-      aliases: 'coconut cream',
       pack: [1, 'can'],
       weeklyUse: 0.25,
       buyEvery: 4,

@@ -57,13 +57,23 @@ export const GRAINS: CatalogSection = {
     },
     {
       name: 'Granola',
-      aliases: 'muesli',
+      aliases: 'granola clusters',
       icon: 'soup',
       pack: [500, 'g'],
       usPack: [12, 'oz'],
       weeklyUse: 75,
       buyEvery: 2,
       shelfLifeMonths: 9,
+    },
+    {
+      name: 'Muesli',
+      aliases: 'bircher muesli',
+      icon: 'soup',
+      pack: [750, 'g'],
+      usPack: [18, 'oz'],
+      weeklyUse: 75,
+      buyEvery: 2,
+      shelfLifeMonths: 12,
     },
     {
       name: 'Egg noodles',
@@ -130,7 +140,7 @@ export const GRAINS: CatalogSection = {
     },
     {
       name: 'Cornmeal',
-      aliases: 'polenta, maize meal, corn meal, grits',
+      aliases: 'polenta, maize meal, corn meal',
       pack: [500, 'g'],
       usPack: [24, 'oz'],
       weeklyUse: 30,

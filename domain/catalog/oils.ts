@@ -9,7 +9,7 @@ export const OILS: CatalogSection = {
       name: 'Vegetable oil',
       aliases: 'cooking oil, canola oil, rapeseed oil, sunflower oil, corn oil',
       pack: [1, 'L'],
-      usPack: [48, 'fl oz'],
+      usPack: [24, 'fl oz'],
       weeklyUse: 0.06,
       shelfLifeMonths: 12,
     },

@@ -20,8 +20,8 @@ export type CatalogEntry = Partial<EntryDefaults> & {
   name: string;
   /**
    * Regional names and common varieties, in lower case without accents or
-   * hyphens, separated by ", ". A word that names different products in
-   * different regions ("chips", "jelly") is not an alias.
+   * hyphens, separated by ", ". A word that could name two entries, such as
+   * "chips" or "pepper", is an alias of neither.
    */
   aliases?: string;
   pack: Pack;
