@@ -1,3 +1,8 @@
+import type { ItemInput } from './item';
+import { MAX_NAME_LENGTH } from './limits';
+import { parsePackQuantity } from './packQuantity';
+import { findProductClass } from './productCategories';
+
 /** What the product database knows about a barcode. An unknown field is an empty string. */
 export type ProductLookup = {
   barcode: string;
@@ -7,3 +12,22 @@ export type ProductLookup = {
   /** An Open Food Facts category tag without its language prefix, such as "cereals". */
   category: string;
 };
+
+/** Cuts at a word boundary where there is one, and never inside a surrogate pair. */
+function truncateName(name: string): string {
+  if (name.length <= MAX_NAME_LENGTH) return name;
+  const spaceIndex = name.lastIndexOf(' ', MAX_NAME_LENGTH);
+  const endIndex = spaceIndex > 0 ? spaceIndex : MAX_NAME_LENGTH;
+  return name.slice(0, endIndex).replace(/[\ud800-\udbff]$/, '');
+}
+
+/** Returns the editor fields that `product` determines. The other keys are absent. */
+export function createItemPrefill(product: ProductLookup): Partial<ItemInput> {
+  const name = truncateName(product.name.replace(/\s+/g, ' ').trim());
+  return {
+    barcode: product.barcode,
+    ...(name !== '' && { name }),
+    ...findProductClass(product.category),
+    ...parsePackQuantity(product.quantityText),
+  };
+}
