@@ -1,4 +1,6 @@
-export class FakeSplash {
+import type { SplashService } from '../../services/splash/SplashService';
+
+export class FakeSplash implements SplashService {
   isVisible = true;
 
   async hide() {

@@ -1,0 +1,185 @@
+import { keepLocalCopy, pick } from '@react-native-documents/picker';
+import { NativeModules, Platform } from 'react-native';
+import Share from 'react-native-share';
+import { createFileService } from './createFileService';
+
+// Only the native half of react-native-fs is mocked, so its UTF-8 codec runs.
+jest.mock('react-native-fs', () => {
+  const { NativeModules } = jest.requireActual('react-native');
+  const files = new Map();
+  const listPaths = path =>
+    [...files.keys()].filter(key => `${key}/`.startsWith(`${path}/`));
+  const decode = base64 => Buffer.from(base64, 'base64');
+  NativeModules.RNFSManager = {
+    files,
+    RNFSCachesDirectoryPath: '/cache',
+    addListener() {},
+    removeListeners() {},
+    mkdir: async () => {},
+    exists: async path => listPaths(path).length > 0,
+    unlink: async path => listPaths(path).forEach(key => files.delete(key)),
+    stat: async path => ({ size: files.get(path).length }),
+    readDir: async path =>
+      listPaths(path).map(key => {
+        const [name] = key.slice(path.length + 1).split('/');
+        return { name, path: `${path}/${name}` };
+      }),
+    readFile: jest.fn(async path => files.get(path).toString('base64')),
+    writeFile: async (path, base64) => files.set(path, decode(base64)),
+    appendFile: jest.fn(async (path, base64) =>
+      files.set(path, Buffer.concat([files.get(path), decode(base64)])),
+    ),
+  };
+  return jest.requireActual('react-native-fs');
+});
+jest.mock('react-native-share', () => ({ open: jest.fn() }));
+jest.mock('@react-native-documents/picker', () => ({
+  pick: jest.fn(),
+  keepLocalCopy: jest.fn(),
+  types: {},
+  errorCodes: { OPERATION_CANCELED: 'OPERATION_CANCELED' },
+  isErrorWithCode: error => 'code' in error,
+}));
+
+const { files, readFile, appendFile } = NativeModules.RNFSManager;
+const service = createFileService();
+
+beforeEach(() => {
+  jest.clearAllMocks();
+  files.clear();
+  Share.open.mockResolvedValue({ success: true });
+});
+
+describe('pickTextFile', () => {
+  const pickFile = () => service.pickTextFile({ kind: 'backup', maxBytes: 20 });
+
+  /** iOS copies the picked file to a temporary directory; Android gives a content URI. */
+  function stubPickedFile(bytes, size = bytes.length) {
+    const isIos = Platform.OS === 'ios';
+    if (isIos) files.set('/tmp/my food.csv', bytes);
+    const uri = isIos ? 'file:///tmp/my%20food.csv' : 'content://documents/1';
+    pick.mockResolvedValue([{ uri, name: 'my food.csv', size }]);
+    keepLocalCopy.mockImplementation(async ({ files: [{ fileName }] }) => {
+      if (!isIos && bytes.length === 0) return [{ status: 'error' }];
+      files.delete('/tmp/my food.csv');
+      files.set(`/cache/a b/${fileName}`, bytes);
+      return [
+        { status: 'success', localUri: `file:///cache/a%20b/${fileName}` },
+      ];
+    });
+  }
+
+  it.each(['Crème 🌾', ''])('reads %j and deletes the copy', async text => {
+    stubPickedFile(Buffer.from(text));
+    expect(await pickFile()).toEqual({
+      status: 'picked',
+      name: 'my food.csv',
+      text,
+    });
+    expect(files.size).toBe(0);
+  });
+
+  it('accepts a file of exactly maxBytes', async () => {
+    stubPickedFile(Buffer.alloc(20, 'a'));
+    expect((await pickFile()).status).toBe('picked');
+  });
+
+  it.each([21, null])(
+    'refuses an oversized file unread when the picker reports size %s',
+    async size => {
+      stubPickedFile(Buffer.alloc(21, 'a'), size);
+      expect(await pickFile()).toEqual({ status: 'tooLarge' });
+      expect(readFile).not.toHaveBeenCalled();
+      expect(files.size).toBe(0);
+    },
+  );
+
+  it.each([
+    ['Windows-1252', Buffer.from('Crème', 'latin1')],
+    ['Windows-1252 ending in an accent', Buffer.from('Café', 'latin1')],
+    ['UTF-16', Buffer.from('\ufeffRice', 'utf16le')],
+    ['UTF-16 without a byte-order mark', Buffer.from('Rice', 'utf16le')],
+    ['an encoded surrogate', Buffer.from([0xed, 0xa0, 0x80])],
+  ])('reports %s as notUtf8', async (_encoding, bytes) => {
+    stubPickedFile(bytes);
+    expect(await pickFile()).toEqual({ status: 'notUtf8' });
+    expect(files.size).toBe(0);
+  });
+
+  it('reports a failed copy as unreadable', async () => {
+    stubPickedFile(Buffer.from('Rice'));
+    keepLocalCopy.mockResolvedValue([{ status: 'error' }]);
+    expect(await pickFile()).toEqual({ status: 'unreadable' });
+  });
+
+  it('reports a failed read as unreadable', async () => {
+    stubPickedFile(Buffer.from('Rice'));
+    readFile.mockRejectedValueOnce(new Error('EACCES'));
+    expect(await pickFile()).toEqual({ status: 'unreadable' });
+  });
+
+  it('reports a dismissed picker as cancelled', async () => {
+    pick.mockRejectedValue({ code: 'OPERATION_CANCELED' });
+    expect(await pickFile()).toEqual({ status: 'cancelled' });
+  });
+});
+
+describe('shareTextFile', () => {
+  const shareChunks = (chunks, fileName = 'backup.json') =>
+    service.shareTextFile({ fileName, mimeType: 'application/json', chunks });
+
+  it('appends each chunk to a cache file and shares that file', async () => {
+    async function* generateChunks() {
+      yield '["Crème",';
+      yield '"🌾"]';
+    }
+    expect(await shareChunks(generateChunks(), 'my #1.json')).toBe('shared');
+
+    const directory = `/cache/exports/${Date.now()}`;
+    expect(files.get(`${directory}/my #1.json`).toString()).toBe(
+      '["Crème","🌾"]',
+    );
+    expect(appendFile).toHaveBeenCalledTimes(2);
+    expect(Share.open).toHaveBeenCalledWith({
+      url: `file://${directory}/my%20%231.json`,
+      type: 'application/json',
+      failOnCancel: false,
+    });
+  });
+
+  it('resolves dismissed when the share sheet is closed', async () => {
+    Share.open.mockResolvedValue({ success: false, dismissedAction: true });
+    expect(await shareChunks(['{}'])).toBe('dismissed');
+  });
+
+  it('shares and keeps nothing when a write fails', async () => {
+    appendFile.mockRejectedValueOnce(new Error('ENOSPC'));
+    await expect(shareChunks(['{}'])).rejects.toThrow('ENOSPC');
+    expect(Share.open).not.toHaveBeenCalled();
+    expect(files.size).toBe(0);
+  });
+
+  it('deletes earlier exports only after a day', async () => {
+    const thirteenHoursMs = 13 * 60 * 60 * 1000;
+    for (const text of ['first', 'second', 'third']) {
+      await shareChunks([text]);
+      jest.advanceTimersByTime(thirteenHoursMs);
+    }
+    expect([...files.values()].map(String)).toEqual(['second', 'third']);
+  });
+});
+
+it('shares plain text as a message', async () => {
+  expect(await service.shareText('Rice')).toBe('shared');
+  expect(Share.open).toHaveBeenCalledWith({
+    message: 'Rice',
+    failOnCancel: false,
+  });
+});
+
+it('deletes a file, and resolves when it is already absent', async () => {
+  files.set('/cache/photo.jpg', Buffer.from('jpeg'));
+  await service.deleteFile('/cache/photo.jpg');
+  expect(files.size).toBe(0);
+  await expect(service.deleteFile('/cache/photo.jpg')).resolves.toBeUndefined();
+});
