@@ -9,6 +9,8 @@ export type StoreOffer = {
   displayPrice: string;
   /** The ISO 8601 length of the free period, such as `P1W`. Absent when the account is not eligible for one. */
   trialPeriod?: string;
+  /** Google Play only. Absent for the base plan. */
+  offerId?: string;
   /** Google Play only. The App Store applies the introductory offer itself. */
   offerToken?: string;
 };
@@ -17,7 +19,6 @@ export type StoreOffer = {
 export type StorePurchase = {
   /** `current` means that the store grants access now. Google Play reports only `current` and `pending`. */
   state: 'current' | 'pending' | 'expired' | 'revoked';
-  purchasedAtMs: number;
   /** Absent when the App Store's renewal information is unavailable. */
   willAutoRenew?: boolean;
   // The remaining fields are App Store only.
