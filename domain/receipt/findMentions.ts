@@ -1,0 +1,125 @@
+import { findProduct, getFamily, type Lexicon, type Phrase } from './lexicon';
+import { getLikelyWord, type Token } from './resolveTokens';
+import { WEAK_SIMILARITY } from './spellingIndex';
+
+/** A product name found among a line's tokens. */
+export type Mention = Phrase & {
+  /** The token index of each of `words`. */
+  tokenIndexes: number[];
+  startIndex: number;
+  endIndex: number;
+  similarity: number;
+};
+
+type Occurrence = { tokenIndex: number; similarity: number };
+
+const REORDERED_FACTOR = 0.94;
+const GAP_FACTOR = 0.9;
+const MAX_GAP_LENGTH = 2;
+
+function indexOccurrences(tokens: readonly Token[]) {
+  const occurrences = new Map<string, Occurrence>();
+  tokens.forEach((token, tokenIndex) => {
+    for (const { word, similarity } of token.candidates) {
+      if (similarity >= (occurrences.get(word)?.similarity ?? 0)) {
+        occurrences.set(word, { tokenIndex, similarity });
+      }
+    }
+  });
+  return occurrences;
+}
+
+/** True for "ORANGE MANGO JUICE" as orange juice, but not for "BROWN BASMATI RICE" as brown rice. */
+function spansOtherProduct(
+  lexicon: Lexicon,
+  tokens: readonly Token[],
+  mention: Mention,
+): boolean {
+  for (let index = mention.startIndex; index < mention.endIndex; index++) {
+    if (mention.tokenIndexes.includes(index)) continue;
+    const product = findProduct(lexicon, [getLikelyWord(tokens[index]) ?? '']);
+    if (product && getFamily(product) !== getFamily(mention.product)) {
+      return true;
+    }
+  }
+  return false;
+}
+
+function matchPhrase(
+  phrase: Phrase,
+  occurrences: Map<string, Occurrence>,
+): Mention | null {
+  const tokenIndexes: number[] = [];
+  let similaritySum = 0;
+  let weakWordCount = 0;
+  let isInOrder = true;
+  for (const word of phrase.words) {
+    const occurrence = occurrences.get(word);
+    if (!occurrence || tokenIndexes.includes(occurrence.tokenIndex))
+      return null;
+    if (occurrence.tokenIndex < (tokenIndexes.at(-1) ?? 0)) isInOrder = false;
+    if (occurrence.similarity <= WEAK_SIMILARITY) weakWordCount++;
+    tokenIndexes.push(occurrence.tokenIndex);
+    similaritySum += occurrence.similarity;
+  }
+  const wordCount = phrase.words.length;
+  const startIndex = Math.min(...tokenIndexes);
+  const endIndex = Math.max(...tokenIndexes);
+  const gapLength = endIndex - startIndex + 1 - wordCount;
+  if (gapLength > MAX_GAP_LENGTH || weakWordCount === wordCount) return null;
+  if (weakWordCount > 0 && (gapLength > 0 || !isInOrder)) return null;
+
+  const similarity =
+    (similaritySum / wordCount) *
+    (isInOrder ? 1 : REORDERED_FACTOR) *
+    (gapLength > 0 ? GAP_FACTOR : 1);
+  return { ...phrase, tokenIndexes, startIndex, endIndex, similarity };
+}
+
+function compareMentions(left: Mention, right: Mention): number {
+  return (
+    right.words.length - left.words.length ||
+    right.similarity - left.similarity ||
+    right.product.precedence - left.product.precedence ||
+    right.endIndex - left.endIndex
+  );
+}
+
+/** True when an abbreviation fits both equally well: "CHICKEN BR" is breast or broth. */
+function isRivalReading(mention: Mention, rival: Mention): boolean {
+  return (
+    rival.similarity === mention.similarity &&
+    rival.tokenIndexes.join() === mention.tokenIndexes.join() &&
+    getFamily(rival.product) !== getFamily(mention.product)
+  );
+}
+
+/** Returns the product names in `tokens`. Where names share a token, the longer or closer one is kept. */
+export function findMentions(
+  lexicon: Lexicon,
+  tokens: readonly Token[],
+): Mention[] {
+  const occurrences = indexOccurrences(tokens);
+  const candidates: Mention[] = [];
+  for (const word of occurrences.keys()) {
+    for (const phrase of lexicon.phrasesByFirstWord.get(word) ?? []) {
+      const mention = matchPhrase(phrase, occurrences);
+      if (mention && !spansOtherProduct(lexicon, tokens, mention)) {
+        candidates.push(mention);
+      }
+    }
+  }
+  if (candidates.length <= 1) return candidates;
+
+  const usedIndexes = new Set<number>();
+  const mentions: Mention[] = [];
+  for (const mention of candidates.sort(compareMentions)) {
+    if (mention.tokenIndexes.some(index => usedIndexes.has(index))) continue;
+    for (const index of mention.tokenIndexes) usedIndexes.add(index);
+    const hasRival = candidates.some(rival => isRivalReading(mention, rival));
+    mentions.push(
+      hasRival ? { ...mention, similarity: WEAK_SIMILARITY } : mention,
+    );
+  }
+  return mentions;
+}

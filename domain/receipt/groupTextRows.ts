@@ -1,0 +1,169 @@
+type Point = { x: number; y: number };
+
+/** Recognised text with four corners, clockwise from its top-left, in pixels. */
+export type TextFragment = { text: string; corners: readonly Point[] };
+
+type Box = Point & {
+  text: string;
+  width: number;
+  height: number;
+  /** The direction of the text in radians. */
+  angle: number;
+};
+
+/** Two boxes that may share a row. `offset` is what remains of their vertical distance along the text's direction. */
+type Pair = { left: Box; right: Box; distance: number; offset: number };
+
+/** The largest slope that is searched for when the corners do not show it. */
+const MAX_SLOPE = 0.1;
+const SLOPE_STEP = 0.0025;
+/** A skew of one whole row aligns the columns too, so the search prefers small slopes. */
+const SLOPE_PENALTY = 3;
+/** These are fractions of the text height. */
+const MAX_ROW_OFFSET = 0.55;
+const ALIGNMENT_TOLERANCE = 0.3;
+const MAX_HORIZONTAL_OVERLAP = 0.5;
+const ANGLE_WINDOW_RADIUS = 4;
+
+function toBox({ text, corners }: TextFragment): Box[] {
+  const [topLeft, topRight, bottomRight, bottomLeft] = corners;
+  if (!topLeft || !topRight || !bottomRight || !bottomLeft) return [];
+  if (text.trim() === '') return [];
+  const deltaX = (topRight.x + bottomRight.x - topLeft.x - bottomLeft.x) / 2;
+  const deltaY = (topRight.y + bottomRight.y - topLeft.y - bottomLeft.y) / 2;
+  return [
+    {
+      text: text.trim(),
+      x: (topLeft.x + topRight.x + bottomRight.x + bottomLeft.x) / 4,
+      y: (topLeft.y + topRight.y + bottomRight.y + bottomLeft.y) / 4,
+      width: Math.hypot(deltaX, deltaY),
+      height: Math.hypot(bottomLeft.x - topLeft.x, bottomLeft.y - topLeft.y),
+      angle: Math.atan2(deltaY, deltaX),
+    },
+  ];
+}
+
+/** Weights by squared width, because the corners of short text give a noisy angle. */
+function calculateMeanAngle(boxes: readonly Box[]): number {
+  let sumX = 0;
+  let sumY = 0;
+  for (const { width, angle } of boxes) {
+    sumX += width ** 2 * Math.cos(angle);
+    sumY += width ** 2 * Math.sin(angle);
+  }
+  return Math.atan2(sumY, sumX);
+}
+
+/** Returns the boxes rotated so that the text runs left to right, sorted top to bottom. */
+function removeRotation(boxes: readonly Box[]): Box[] {
+  const angle = calculateMeanAngle(boxes);
+  const [cosine, sine] = [Math.cos(angle), Math.sin(angle)];
+  return boxes
+    .map(box => ({
+      ...box,
+      x: box.x * cosine + box.y * sine,
+      y: box.y * cosine - box.x * sine,
+      angle: box.angle - angle,
+    }))
+    .sort((upper, lower) => upper.y - lower.y || upper.x - lower.x);
+}
+
+function areSideBySide(first: Box, second: Box, textHeight: number): boolean {
+  const overlap =
+    (first.width + second.width) / 2 - Math.abs(first.x - second.x);
+  return (
+    overlap <
+    Math.min(
+      textHeight * MAX_HORIZONTAL_OVERLAP,
+      first.width / 2,
+      second.width / 2,
+    )
+  );
+}
+
+function findPairs(boxes: readonly Box[], textHeight: number): Pair[] {
+  const columns = boxes.map(box => box.x);
+  const maxRise =
+    (Math.max(...columns) - Math.min(...columns)) * MAX_SLOPE + textHeight;
+  const pairs: Pair[] = [];
+  boxes.forEach((upper, upperIndex) => {
+    // Perspective and curled paper turn the text along the receipt.
+    const localSlope = Math.tan(
+      calculateMeanAngle(
+        boxes.slice(
+          Math.max(0, upperIndex - ANGLE_WINDOW_RADIUS),
+          upperIndex + ANGLE_WINDOW_RADIUS + 1,
+        ),
+      ),
+    );
+    for (let index = upperIndex + 1; index < boxes.length; index++) {
+      const lower = boxes[index];
+      if (!lower || lower.y - upper.y > maxRise) break;
+      if (!areSideBySide(upper, lower, textHeight)) continue;
+      const direction = Math.sign(lower.x - upper.x);
+      const distance = Math.abs(lower.x - upper.x);
+      pairs.push({
+        left: direction > 0 ? upper : lower,
+        right: direction > 0 ? lower : upper,
+        distance,
+        offset: (lower.y - upper.y) * direction - localSlope * distance,
+      });
+    }
+  });
+  return pairs;
+}
+
+/** Returns the slope that aligns the most pairs. It finds skew that upright bounding boxes hide. */
+function findResidualSlope(pairs: readonly Pair[], textHeight: number): number {
+  const tolerance = textHeight * ALIGNMENT_TOLERANCE;
+  let best = { slope: 0, score: 0 };
+  for (let slope = -MAX_SLOPE; slope <= MAX_SLOPE; slope += SLOPE_STEP) {
+    let alignment = 0;
+    for (const { offset, distance } of pairs) {
+      const error = (offset - slope * distance) / tolerance;
+      alignment += Math.max(0, 1 - error ** 2);
+    }
+    const score = alignment * (1 - SLOPE_PENALTY * Math.abs(slope));
+    if (score > best.score) best = { slope, score };
+  }
+  return best.slope;
+}
+
+/** Rebuilds the printed rows, top to bottom, each with its fragments joined left to right. */
+export function groupTextRows(fragments: readonly TextFragment[]): string[] {
+  const boxes = removeRotation(fragments.flatMap(toBox));
+  const heights = boxes.map(box => box.height).sort((a, b) => a - b);
+  const textHeight = heights[Math.floor(heights.length / 2)] ?? 0;
+  const pairs = findPairs(boxes, textHeight);
+  const slope = findResidualSlope(pairs, textHeight);
+
+  const links = pairs
+    .map(pair => ({
+      ...pair,
+      error: Math.abs(pair.offset - slope * pair.distance),
+    }))
+    .filter(({ error }) => error <= textHeight * MAX_ROW_OFFSET)
+    .sort((first, second) => first.error - second.error);
+  const rowsByBox = new Map(boxes.map(box => [box, [box]]));
+  for (const { left, right } of links) {
+    const leftRow = rowsByBox.get(left) ?? [];
+    const rightRow = rowsByBox.get(right) ?? [];
+    const canJoin = leftRow.every(leftBox =>
+      rightRow.every(rightBox => areSideBySide(leftBox, rightBox, textHeight)),
+    );
+    if (leftRow === rightRow || !canJoin) continue;
+    leftRow.push(...rightRow);
+    for (const box of rightRow) rowsByBox.set(box, leftRow);
+  }
+
+  const getRowY = (row: readonly Box[]) =>
+    row.reduce((sum, box) => sum + box.y - slope * box.x, 0) / row.length;
+  return [...new Set(rowsByBox.values())]
+    .sort((upper, lower) => getRowY(upper) - getRowY(lower))
+    .map(row =>
+      row
+        .sort((left, right) => left.x - right.x)
+        .map(box => box.text)
+        .join(' '),
+    );
+}

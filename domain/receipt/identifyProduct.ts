@@ -1,0 +1,153 @@
+import { findMentions, type Mention } from './findMentions';
+import {
+  getAncestorDistance,
+  getFamily,
+  type Lexicon,
+  type Product,
+} from './lexicon';
+import { getLikelyWord, type Token } from './resolveTokens';
+import { stemWord } from './tokenizeText';
+import { PRECEDENCE } from './vocabulary/productTables';
+
+/** What a receipt line or an item name refers to. */
+export type Identification = {
+  /** The most specific product named. */
+  product: Product;
+  /** Every mention of that product's family: both words of "BARILLA PENNE". */
+  mentions: Mention[];
+  /** The stems of all the recognised words. */
+  words: Set<string>;
+  confidence: number;
+};
+
+/** Takes any confidence below the pre-selection threshold. */
+export const DOUBT_FACTOR = 0.55;
+const MINOR_DOUBT_FACTOR = 0.88;
+const MIN_UNKNOWN_WORD_LENGTH = 4;
+const CANNING_LIQUIDS = new Set(
+  ['juice', 'syrup', 'water', 'brine'].map(stemWord),
+);
+
+/** True for "TUNA IN olive oil", "NO salt", "sugar FREE" and "chicken FLAVOUR". */
+function isModifier(
+  mention: Mention,
+  mentions: readonly Mention[],
+  words: readonly (string | null)[],
+): boolean {
+  const [nextWord, wordAfterNext] = words.slice(mention.endIndex + 1);
+  const isFreeRange = wordAfterNext === 'range' || wordAfterNext === 'run';
+  const isAbsent =
+    words[mention.startIndex - 1] === 'no' ||
+    (nextWord === 'free' && !isFreeRange);
+  const isFlavour =
+    nextWord === 'flavour' && mention.product.precedence <= PRECEDENCE.staple;
+  const prepositionIndex = words.findIndex(
+    word => word === 'in' || word === 'with',
+  );
+  const isAccompaniment =
+    mention.startIndex > prepositionIndex &&
+    mentions.some(other => other.startIndex < prepositionIndex);
+  return isAbsent || isFlavour || isAccompaniment;
+}
+
+/** A brand yields to a product of the same precedence: "COLGATE TOOTHBRUSH". */
+function getHeadRank({ product }: Mention): number {
+  return product.precedence - (product.isBrand ? 0.5 : 0);
+}
+
+function compareHeads(left: Mention, right: Mention): number {
+  return (
+    getHeadRank(right) - getHeadRank(left) || right.endIndex - left.endIndex
+  );
+}
+
+/** A raw ingredient beside another product is often a flavour or a dish: "CHEESE & ONION". */
+function rateOtherProduct(head: Mention, other: Mention): number {
+  const { precedence } = head.product;
+  if (precedence > PRECEDENCE.staple) {
+    const isBrandOfOtherProduct =
+      head.product.isBrand && other.product.precedence > PRECEDENCE.processed;
+    if (isBrandOfOtherProduct) return DOUBT_FACTOR;
+    if (getHeadRank(other) < getHeadRank(head)) return 1;
+    // Of two equal products, the last is the head only in an English compound.
+    return other.endIndex + 1 === head.startIndex ? 0.7 : DOUBT_FACTOR;
+  }
+  const isSeasoning =
+    other.product.precedence === PRECEDENCE.flavouring &&
+    precedence === PRECEDENCE.staple;
+  return isSeasoning || other.product.isBrand
+    ? MINOR_DOUBT_FACTOR
+    : DOUBT_FACTOR;
+}
+
+/** An unknown word after a raw ingredient may be the real head noun. Before it, it is usually a brand. */
+function rateUnknownWord(
+  head: Mention,
+  tokenIndex: number,
+  isSpecific: boolean,
+) {
+  const { precedence, isBrand } = head.product;
+  if (precedence > PRECEDENCE.staple)
+    return isBrand ? MINOR_DOUBT_FACTOR : 0.97;
+  if (tokenIndex > head.endIndex && !isSpecific) return DOUBT_FACTOR;
+  return precedence === PRECEDENCE.flavouring ? 0.75 : MINOR_DOUBT_FACTOR;
+}
+
+function findMostSpecificProduct(head: Mention, mentions: readonly Mention[]) {
+  return mentions.reduce(
+    (product, mention) =>
+      getAncestorDistance(mention.product, product) ? mention.product : product,
+    head.product,
+  );
+}
+
+/** Returns the product that `tokens` name, or null when they name none. */
+export function identifyProduct(
+  lexicon: Lexicon,
+  tokens: readonly Token[],
+): Identification | null {
+  const words = tokens.map(getLikelyWord);
+  const allMentions = findMentions(lexicon, tokens);
+  for (const mention of allMentions) {
+    mention.tokenIndexes.forEach((tokenIndex, wordIndex) => {
+      words[tokenIndex] = mention.words[wordIndex] ?? null;
+    });
+  }
+  const mentions = allMentions
+    .filter(mention => !isModifier(mention, allMentions, words))
+    .sort(compareHeads);
+  const [head] = mentions;
+  if (!head) return null;
+
+  const family = getFamily(head.product);
+  const familyMentions: Mention[] = [];
+  let confidence = 1;
+  for (const mention of mentions) {
+    if (getFamily(mention.product) === family) familyMentions.push(mention);
+    else confidence *= rateOtherProduct(head, mention);
+  }
+  confidence *= Math.max(...familyMentions.map(({ similarity }) => similarity));
+
+  const isSpecific =
+    familyMentions.length > 1 ||
+    head.words.length > 1 ||
+    (head.product.parent !== null && family.precedence === PRECEDENCE.staple);
+  const knownWords = new Set<string>();
+  tokens.forEach((token, tokenIndex) => {
+    const word = words[tokenIndex];
+    if (word) knownWords.add(word);
+    else if (token.text.length >= MIN_UNKNOWN_WORD_LENGTH) {
+      confidence *= rateUnknownWord(head, tokenIndex, isSpecific);
+    }
+    if (word && CANNING_LIQUIDS.has(word) && knownWords.has('in')) {
+      knownWords.add('canned');
+    }
+  });
+
+  return {
+    product: findMostSpecificProduct(head, familyMentions),
+    mentions: familyMentions,
+    words: knownWords,
+    confidence,
+  };
+}

@@ -1,0 +1,140 @@
+import { multiplyDecimal, roundDecimal, toHundredths } from '../decimal';
+import { parseRow, type ParsedRow, type Quantity } from './parseRow';
+
+/** A row with the price and quantity that its adjacent rows contribute. */
+export type ReceiptRow = Pick<ParsedRow, 'description' | 'words'> & {
+  isProduct: boolean;
+  /** The total for the row, before separate discount rows. */
+  price: number | null;
+  /** Null for goods sold by weight and for rows that are not products. */
+  packCount: number | null;
+  /** The price of one pack. Null when `price` or `packCount` is. */
+  unitPrice: number | null;
+};
+
+const LEADING_COUNT_PATTERN = /^\s*([1-9]\d?) (?=[a-z*^#])/;
+const MIN_COUNT_COLUMN_ROW_COUNT = 3;
+const MIN_COUNT_COLUMN_SHARE = 0.7;
+
+function calculateTotal(quantity: Quantity | null): number | null {
+  return quantity?.count && quantity.unitPrice !== null
+    ? multiplyDecimal(quantity.unitPrice, quantity.count)
+    : null;
+}
+
+/** Allows a rounding error of one hundredth a pack, as in "3 @ 3/$1.00". */
+function explainsAmount(detail: ParsedRow, product: ParsedRow): boolean {
+  const total = calculateTotal(detail.quantity);
+  if (total === null || product.amount === null) return false;
+  const difference = toHundredths(total) - toHundredths(product.amount);
+  return Math.abs(difference) < (detail.quantity?.count ?? 1);
+}
+
+/**
+ * Stores print a detail row below its product or above it. The arithmetic
+ * decides, then a missing price, then the order that the receipt otherwise uses.
+ */
+function findDetailOwner(
+  detail: ParsedRow,
+  neighbours: readonly (ParsedRow | undefined)[],
+): ParsedRow | undefined {
+  const products = neighbours.filter(
+    (row): row is ParsedRow => row?.kind === 'product' && row.quantity === null,
+  );
+  const isWeight = detail.quantity?.count === null;
+  return (
+    products.find(row => explainsAmount(detail, row)) ??
+    products.find(row => row.amount === null) ??
+    products.find(
+      row => detail.quantity && detail.quantity.unitPrice === row.amount,
+    ) ??
+    (isWeight || detail.quantity?.unitPrice === null ? products[0] : undefined)
+  );
+}
+
+/** True when the arithmetic of the detail rows more often fits the row below than the row above. */
+function printsDetailsFirst(rows: readonly ParsedRow[]): boolean {
+  let balance = 0;
+  rows.forEach((row, index) => {
+    if (row.kind !== 'detail' || !row.quantity) return;
+    const fitsRow = (other: ParsedRow | undefined) =>
+      other?.kind === 'product' && explainsAmount(row, other);
+    balance +=
+      Number(fitsRow(rows[index + 1])) - Number(fitsRow(rows[index - 1]));
+  });
+  return balance > 0;
+}
+
+function attachDetailRows(rows: ParsedRow[]): void {
+  const isDetailFirst = printsDetailsFirst(rows);
+  rows.forEach((detail, index) => {
+    if (detail.kind !== 'detail') return;
+    const neighbours = [rows[index - 1], rows[index + 1]];
+    const owner = findDetailOwner(
+      detail,
+      isDetailFirst ? neighbours.reverse() : neighbours,
+    );
+    if (!owner) return;
+    owner.quantity = detail.quantity;
+    owner.amount =
+      detail.amount ??
+      (explainsAmount(detail, owner)
+        ? null
+        : calculateTotal(detail.quantity)) ??
+      owner.amount;
+  });
+}
+
+/** Reads "2 MILK 3.10" as two packs, but only when most rows start with a count: a lone "2 MILK" may be 2% milk. */
+function attachCountColumn(rows: readonly ParsedRow[]): void {
+  const products = rows.filter(
+    row => row.kind === 'product' && row.amount !== null,
+  );
+  const countedRows = products.filter(row =>
+    LEADING_COUNT_PATTERN.test(row.description),
+  );
+  const minRowCount = Math.max(
+    MIN_COUNT_COLUMN_ROW_COUNT,
+    products.length * MIN_COUNT_COLUMN_SHARE,
+  );
+  if (countedRows.length < minRowCount) return;
+  for (const row of countedRows) {
+    row.quantity ??= { count: parseInt(row.description, 10), unitPrice: null };
+    row.description = row.description.replace(LEADING_COUNT_PATTERN, '');
+  }
+}
+
+/** A row that repeats a product's name with its price negated cancels that purchase. */
+function cancelVoidedRows(rows: readonly ParsedRow[]): void {
+  const getKey = (row: ParsedRow) =>
+    `${row.words.filter(word => !word.startsWith('void')).join(' ')} ${Math.abs(row.amount ?? 0)}`;
+  const purchases = new Map<string, ParsedRow[]>();
+  for (const row of rows) {
+    const key = getKey(row);
+    if (row.kind === 'product') {
+      purchases.set(key, [...(purchases.get(key) ?? []), row]);
+    } else if (row.amount !== null && row.amount < 0) {
+      const voidedRow = purchases.get(key)?.pop();
+      if (voidedRow) voidedRow.kind = 'other';
+    }
+  }
+}
+
+function toReceiptRow(row: ParsedRow): ReceiptRow {
+  const { description, words, quantity } = row;
+  const isProduct = row.kind === 'product';
+  const price = isProduct ? (row.amount ?? calculateTotal(quantity)) : null;
+  const statedCount = quantity ? quantity.count : 1;
+  const packCount = isProduct ? statedCount : null;
+  const unitPrice = price && packCount ? roundDecimal(price / packCount) : null;
+  return { description, words, isProduct, price, packCount, unitPrice };
+}
+
+/** Returns one row for each of `lines`, in the same order. */
+export function parseReceipt(lines: readonly string[]): ReceiptRow[] {
+  const rows = lines.map(parseRow);
+  attachDetailRows(rows);
+  attachCountColumn(rows);
+  cancelVoidedRows(rows);
+  return rows.map(toReceiptRow);
+}

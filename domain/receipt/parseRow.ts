@@ -1,0 +1,141 @@
+import { divideDecimals, roundDecimal } from '../decimal';
+import { normalizeReceiptText, splitWords, tokenizeText } from './tokenizeText';
+import {
+  ADMINISTRATIVE_WORDS,
+  HEADER_WORDS,
+  LEADING_WORDS,
+  NON_PRODUCT_WORDS,
+} from './vocabulary/nonProductWords';
+
+/** A stated count, or a weight when `count` is null. */
+export type Quantity = { count: number | null; unitPrice: number | null };
+
+export type ParsedRow = {
+  /** A `detail` row holds only the quantity or the price of an adjacent product. */
+  kind: 'product' | 'detail' | 'other';
+  /** The row without its amounts and quantity. */
+  description: string;
+  words: string[];
+  /** The last amount on the row, apart from a unit price. Negative for a discount or a void. */
+  amount: number | null;
+  quantity: Quantity | null;
+};
+
+const NON_PRODUCT_WORD_SET = new Set(splitWords(NON_PRODUCT_WORDS));
+const ADMINISTRATIVE_WORD_SET = new Set(splitWords(ADMINISTRATIVE_WORDS));
+const LEADING_WORD_SET = new Set(splitWords(LEADING_WORDS));
+const HEADER_WORD_SET = new Set(splitWords(HEADER_WORDS));
+
+const CURRENCY = String.raw`(?:[$£€] ?|\bs(?=\d))?`;
+const NUMBER = String.raw`(?:\d{1,3}(?:,\d{3})+\.|\d*[.,])\d{2}`;
+const WEIGHT_UNIT = String.raw`(?:k[g9q]|[l1i]bs?|oz|g)`;
+
+/** An amount of money, but not a size such as "1.25L" or a rate such as "3.25%". */
+const AMOUNT_PATTERN = new RegExp(
+  String.raw`(-?)${CURRENCY}(-?)(${NUMBER})(?![\d.,]\d|\d| ?%|l\b| ?(?:kg|lbs?|oz|ml|ltr?)\b)(-?)`,
+  'g',
+);
+/** "1.035 kg @ $1.52/kg", "2.1 lb @ 1 lb /0.58" or a bare "1.52/kg". */
+const WEIGHT_PATTERN = new RegExp(
+  String.raw`(?:\d*[.,]?\d+ ?${WEIGHT_UNIT}\b(?: net| gross)? ?(?:@|at\b|x) ?(?:1 ?${WEIGHT_UNIT} ?/ ?)?${CURRENCY}${NUMBER}(?: ?(?:/|per) ?${WEIGHT_UNIT}\b)?|(?:\d*[.,]\d+ ?${WEIGHT_UNIT}\b.{0,8}?)?${CURRENCY}${NUMBER} ?(?:/|per) ?${WEIGHT_UNIT}\b)`,
+);
+/** "2 @ 1.99", "2 x 1.99" or "3 @ 2/$5.00". */
+const COUNT_PATTERN = new RegExp(
+  String.raw`(?:^|[\s(])(?:qty:? ?)?(\d{1,3}) ?(?:ea ?)?(?:@|at\b|[x×*]) ?(?:(\d{1,2}) ?(?:/|for) ?)?${CURRENCY}(${NUMBER})(?!\d| ?(?:l|kg|oz)\b)(?: ?/? ?ea(?:ch)?\b)?`,
+);
+/** A count row whose "@" was misread as another character: "4 g $1.79". */
+const MISREAD_COUNT_PATTERN = new RegExp(
+  String.raw`^(\d{1,2}) [^\s$£€] ?(?:(\d{1,2}) ?/ ?)?(?:[$£€] ?| )(${NUMBER})(?: ea(?:ch)?)?(?= |$)`,
+);
+/** "2 x MILK" or "MILK QTY 2", but not the multipack "4 x 400g". */
+const BARE_COUNT_PATTERN = /^(\d{1,2}) ?[x×] (?=[a-z])|\bqty:? ?(\d{1,3})\b/;
+/** "£1.55 each" on a row of its own. */
+const UNIT_PRICE_PATTERN = new RegExp(
+  `^@? ?${CURRENCY}(${NUMBER}) ?/? ?ea(?:ch)?$`,
+);
+const MAX_FLAG_LENGTH = 2;
+
+function parseAmount(text: string): number {
+  return Number(text.replace(/\D/g, '')) / 100;
+}
+
+function extractQuantity(text: string): [Quantity | null, string] {
+  const weightMatch = /[@/x]|at|per/.test(text) && WEIGHT_PATTERN.exec(text);
+  if (weightMatch) {
+    return [
+      { count: null, unitPrice: null },
+      text.replace(weightMatch[0], ' '),
+    ];
+  }
+  const countMatch =
+    COUNT_PATTERN.exec(text) ?? MISREAD_COUNT_PATTERN.exec(text);
+  if (countMatch && Number(countMatch[1]) > 0) {
+    const [matchedText, count, bundleSize, bundlePrice = ''] = countMatch;
+    const unitPrice = roundDecimal(
+      divideDecimals(parseAmount(bundlePrice), Number(bundleSize) || 1),
+    );
+    return [
+      { count: Number(count), unitPrice },
+      text.replace(matchedText, ' '),
+    ];
+  }
+  const bareMatch = BARE_COUNT_PATTERN.exec(text);
+  const bareCount = Number(bareMatch?.[1] ?? bareMatch?.[2]);
+  if (bareMatch && bareCount > 0) {
+    return [
+      { count: bareCount, unitPrice: null },
+      text.replace(bareMatch[0], ' '),
+    ];
+  }
+  return [null, text];
+}
+
+function isNonProduct(words: readonly string[], amount: number | null) {
+  const isAdministrative = (word: string) =>
+    ADMINISTRATIVE_WORD_SET.has(word) || word.length <= MAX_FLAG_LENGTH;
+  return (
+    words.some(word => NON_PRODUCT_WORD_SET.has(word)) ||
+    LEADING_WORD_SET.has(words[0] ?? '') ||
+    (words.some(word => ADMINISTRATIVE_WORD_SET.has(word)) &&
+      words.every(isAdministrative)) ||
+    (amount === null && words.some(word => HEADER_WORD_SET.has(word)))
+  );
+}
+
+export function parseRow(rawLine: string): ParsedRow {
+  const normalizedText = normalizeReceiptText(rawLine);
+  const [quantity, text] = extractQuantity(normalizedText);
+  const lastMatch = [...text.matchAll(AMOUNT_PATTERN)].at(-1);
+  const isNegative = lastMatch?.[1] || lastMatch?.[2] || lastMatch?.[4];
+  const amount = lastMatch
+    ? parseAmount(lastMatch[3] ?? '') * (isNegative ? -1 : 1)
+    : null;
+
+  // What follows the amount is a tax flag, unless the amount starts the row.
+  const textBeforeAmount = text.slice(0, lastMatch?.index);
+  const description = (
+    /[a-z]{3}/.test(textBeforeAmount) ? textBeforeAmount : text
+  ).replace(AMOUNT_PATTERN, ' ');
+  const words = tokenizeText(description);
+  const fields = { description, words, amount, quantity };
+
+  if (UNIT_PRICE_PATTERN.test(normalizedText)) {
+    return { ...fields, kind: 'other' };
+  }
+  const hasName = words.some(
+    word =>
+      word.length > MAX_FLAG_LENGTH && !/^(net|each|qty|tare)$/.test(word),
+  );
+  if (
+    !hasName &&
+    !isNegative &&
+    (quantity || (words.length === 0 && lastMatch))
+  ) {
+    return { ...fields, kind: 'detail' };
+  }
+  const isProduct =
+    words.length > 0 &&
+    !isNegative &&
+    !isNonProduct(tokenizeText(text), amount);
+  return { ...fields, kind: isProduct ? 'product' : 'other' };
+}

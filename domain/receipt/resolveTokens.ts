@@ -1,0 +1,110 @@
+import { EXPANSIONS, STOP_WORDS, type Lexicon } from './lexicon';
+import {
+  findSimilarWords,
+  WEAK_SIMILARITY,
+  type WordCandidate,
+} from './spellingIndex';
+import { stemWord } from './tokenizeText';
+
+/** A printed word and the vocabulary words that it may stand for, most similar first. */
+export type Token = { text: string; candidates: WordCandidate[] };
+
+const ABBREVIATION_SIMILARITY = 0.92;
+/** A spelling guess counts in full only when it leads the next one by this much. */
+const MIN_SIMILARITY_LEAD = 0.04;
+const MIN_COMPOUND_PART_LENGTH = 3;
+
+/** These introduce or follow something that the product merely contains or lacks. */
+const GRAMMAR_WORDS = new Set(['in', 'with', 'no', 'flavour']);
+
+export function createExactToken(word: string): Token {
+  return { text: word, candidates: [{ word, similarity: 1 }] };
+}
+
+/** Returns the word that `token` most likely stands for, or null when it is unknown. */
+export function getLikelyWord(token: Token | undefined): string | null {
+  const candidate = token?.candidates[0];
+  return candidate && candidate.similarity > WEAK_SIMILARITY
+    ? candidate.word
+    : null;
+}
+
+function weakenCandidate({ word }: WordCandidate): WordCandidate {
+  return { word, similarity: WEAK_SIMILARITY };
+}
+
+function resolveKnownWord(lexicon: Lexicon, text: string): Token[] | null {
+  const stem = stemWord(text);
+  const expansion = EXPANSIONS.get(text);
+  if (!expansion && (lexicon.words.has(stem) || GRAMMAR_WORDS.has(stem))) {
+    return [createExactToken(stem)];
+  }
+  const words = expansion ?? EXPANSIONS.get(stem);
+  if (!words) return null;
+  // A listed abbreviation can still complete another phrase: "COND MILK".
+  const alternatives =
+    words.length === 1 ? findSimilarWords(lexicon.spellings, stem) : [];
+  return words.map(word => ({
+    text,
+    candidates: [
+      { word, similarity: ABBREVIATION_SIMILARITY },
+      ...alternatives.map(weakenCandidate),
+    ],
+  }));
+}
+
+function guessSpelling(lexicon: Lexicon, text: string): Token {
+  const [best, ...others] = findSimilarWords(lexicon.spellings, stemWord(text));
+  if (!best) return { text, candidates: [] };
+  const lead = best.similarity - (others[0]?.similarity ?? 0);
+  return {
+    text,
+    candidates: [
+      lead >= MIN_SIMILARITY_LEAD ? best : weakenCandidate(best),
+      ...others.map(weakenCandidate),
+    ],
+  };
+}
+
+/** Splits two known words that were printed without a space: "VEGOIL". */
+function splitCompound(lexicon: Lexicon, text: string): Token[] | null {
+  const isKnown = (part: string) =>
+    EXPANSIONS.has(part) || lexicon.words.has(stemWord(part));
+  const lastIndex = text.length - MIN_COMPOUND_PART_LENGTH;
+  for (let index = lastIndex; index >= MIN_COMPOUND_PART_LENGTH; index--) {
+    const parts = [text.slice(0, index), text.slice(index)];
+    if (parts.every(isKnown)) {
+      return parts.flatMap(part => resolveKnownWord(lexicon, part) ?? []);
+    }
+  }
+  return null;
+}
+
+function resolveWord(lexicon: Lexicon, text: string): Token[] {
+  const knownTokens = resolveKnownWord(lexicon, text);
+  if (knownTokens) return knownTokens;
+  const guess = guessSpelling(lexicon, text);
+  return getLikelyWord(guess)
+    ? [guess]
+    : (splitCompound(lexicon, text) ?? [guess]);
+}
+
+/** Resolves the words of a receipt line against the lexicon. */
+export function resolveTokens(
+  lexicon: Lexicon,
+  words: readonly string[],
+): Token[] {
+  const tokens: Token[] = [];
+  for (let index = 0; index < words.length; index++) {
+    const word = words[index] ?? '';
+    const nextWord = words[index + 1];
+    // OCR also puts spaces inside words: "GRANUL ATED".
+    if (nextWord && lexicon.words.has(stemWord(word + nextWord))) {
+      tokens.push(createExactToken(stemWord(word + nextWord)));
+      index++;
+    } else if (!STOP_WORDS.has(word)) {
+      tokens.push(...resolveWord(lexicon, word));
+    }
+  }
+  return tokens;
+}

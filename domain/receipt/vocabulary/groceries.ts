@@ -1,0 +1,217 @@
+// Product tables. `productTables.ts` describes the format.
+
+export const PROCESSED_FOODS = `
+flour | plain flour/all purpose flour, self raising flour/self rising flour, bread flour, wheat flour/atta
+almond flour/almond meal
+coconut flour
+rice flour
+cornstarch/corn starch/cornflour/corn flour/starch
+baking soda/bicarbonate/bicarb/bicarbonate soda/bicarb soda/bi carb soda
+baking powder
+yeast
+yeast extract | | marmite, vegemite
+extract/essence
+powder | garlic powder, onion powder, chili powder/chilli powder, curry powder
+seasoning/rub/masala | garlic salt, celery salt, lemon pepper
+seeds | chia, flax/flaxseed/linseed, sunflower seeds, pumpkin seeds/pepitas
+sweetener | stevia | splenda
+breadcrumbs/bread crumbs/panko/crumbs
+chocolate chips/chocolate morsels/chocolate chunks/chipits/milk chocolate chips/dark chocolate chips
+oil/cooking oil | olive oil/evoo/extra virgin, vegetable oil
+vegetable oil | canola oil/rapeseed oil/canola, sunflower oil, corn oil
+coconut oil
+sesame oil
+avocado oil
+cooking spray/oil spray
+ghee
+lard/shortening
+margarine/buttery spread/vegetable spread/olive spread | | becel, flora, country crock, nuttelex
+vinegar | balsamic, cider vinegar/apple cider vinegar, rice vinegar, wine vinegar, malt vinegar
+syrup | maple syrup, pancake syrup, golden syrup, corn syrup, agave
+molasses/treacle
+jam/preserves/conserve/fruit spread/grape jelly/strawberry jelly | marmalade | bonne maman
+jelly/gelatin/jello
+peanut butter | | jif, skippy
+nut butter | almond butter, cashew butter
+chocolate spread/hazelnut spread | | nutella
+spread
+tahini
+curd
+paste | curry paste, miso
+tomato paste/tomato puree/tomato concentrate
+canned tomatoes/tinned tomatoes/diced tomatoes/chopped tomatoes/crushed tomatoes/peeled tomatoes/stewed tomatoes/whole tomatoes/san marzano/polpa | | rotel
+passata/strained tomatoes
+baked beans/pork beans/beanz
+refried beans
+wheat berries
+soya mince/vegan mince/veggie mince
+instant mashed potato
+dried fruit
+canned chilli/con carne
+coconut milk
+coconut cream
+coconut water
+almond milk/almond beverage/almondmilk | | almond breeze
+oat milk/oat beverage/oat drink/oatmilk | | oatly
+soy milk/soya milk/soy beverage/soya drink/soymilk
+rice milk
+plant milk
+chocolate milk
+powdered milk/milk powder/dry milk/dried milk/skim milk powder
+evaporated milk
+condensed milk
+buttermilk
+kefir
+sour cream/soured cream/creme fraiche
+whipped cream/whipped topping/cool whip
+cream cheese/soft cheese | | philadelphia
+cottage cheese
+coffee creamer/creamer/coffee cream/coffee whitener/half half | | coffee mate, coffeemate, international delight
+bread/loaf | sourdough, baguette, ciabatta, bloomer, rye bread, pumpernickel
+garlic bread
+flatbread/flat bread | naan/naan bread, pita/pitta/pita bread/pitta bread, roti, focaccia
+buns/bread rolls/dinner rolls/hamburger buns/burger buns/hot dog buns/hot dog rolls/baps/kaiser
+tortillas/tortilla wraps/wraps
+taco shells
+noodles | ramen, udon, soba, vermicelli | indomie, maruchan
+sausages/bangers | bratwurst/brats, chipolatas, kielbasa, chorizo
+hot dogs/hotdogs/wieners/franks/frankfurters/frankfurts
+salami
+pepperoni
+bologna
+pastrami
+corned beef
+luncheon meat/lunch meat/spam
+juice/nectar | orange juice/oj, apple juice, grape juice, cranberry juice, pineapple juice, tomato juice, grapefruit juice, mango juice
+lemon juice
+lime juice
+coffee/coffee beans/ground coffee/instant coffee/coffee pods/espresso/kcups | | nescafe, folgers, maxwell house, lavazza, moccona, kenco, nespresso
+pickles/gherkins/dills/cornichons
+sauerkraut
+kimchi
+capers
+water chestnuts
+mustard/dijon
+ketchup/catsup/tomato ketchup
+mayonnaise/mayo | aioli | hellmanns, miracle whip
+relish
+chutney
+hummus/houmous/hommus/humous
+guacamole
+salsa/pico gallo
+applesauce/apple sauce
+sauce | pasta sauce/spaghetti sauce/marinara/bolognese sauce/pasta bake sauce, soy sauce/soya sauce/tamari, hot sauce/sriracha/tabasco, barbecue sauce, fish sauce, oyster sauce, tomato sauce, pizza sauce, worcestershire, pesto
+pasta sauce | alfredo sauce, arrabbiata | prego, ragu, dolmio, classico
+soy sauce | | kikkoman
+marinade
+gravy | | bisto
+stock/broth/bouillon/stock cubes | chicken broth/chicken stock/chicken bouillon, beef broth/beef stock, vegetable broth/vegetable stock | oxo
+`;
+
+export const PREPARED_FOODS = `
+tuna/albacore/skipjack | | starkist, sirena
+sardines
+anchovies
+mackerel
+yogurt/yoghurt/yogourt | skyr | chobani, yoplait, activia, oikos, fage, danone, dannon, iogo, liberte, siggis
+salad dressing/dressing/vinaigrette/salad cream
+dip/tzatziki
+salad | coleslaw/slaw
+bagels
+muffins
+english muffins
+crumpets
+croissants
+hot cross buns
+cinnamon rolls/cinnamon buns
+scones
+pastry/danish/strudel/eclairs
+dough/crust
+donuts/doughnuts
+pancakes/pikelets/crepes
+waffles | | eggo
+pancake mix/waffle mix/pancake batter | | bisquick
+baking mix/cake mix/brownie mix/muffin mix/cookie mix
+frosting/icing
+cake/cheesecake/cupcakes/gateau
+brownies
+pie/tart/crumble/pasty/quiche
+pudding/custard/mousse/trifle/dessert
+soup/bisque/chowder/minestrone | | progresso
+stew/casserole
+curry/korma/tikka/vindaloo/biryani/butter chicken
+fried rice/risotto/pilaf/paella
+stir fry/chow mein/pad thai
+mac cheese/macaroni cheese/kraft dinner
+lasagne/lasagna/pasta bake
+ravioli/tortellini/gnocchi
+dumplings/gyoza/potstickers/wontons/pierogies/perogies/bao/dim sum
+spring rolls/egg rolls/samosas
+sausage rolls
+rice paper
+scotch eggs
+pizza | | digiorno, delissio
+burgers/patties/hamburgers/cheeseburgers/sliders
+meatballs/meatloaf
+nuggets/goujons/schnitzel/kiev/popcorn chicken
+fish fingers/fish sticks/fish cakes/fishcakes
+french fries/fries/oven chips/frozen chips/potato wedges/crinkle cut fries
+hash browns/hashbrowns/tater tots/tots/mash/mashed potatoes
+onion rings
+sandwich/panini/sub
+burritos/enchiladas/quesadilla/taquitos/tamales
+sushi
+falafel/fritters/kebabs/skewers
+stuffing
+croutons
+ready meal/dinner/entree/meal/platter/bites/bowl/kit
+tea/tea bags/teabags | green tea, black tea, earl grey, english breakfast, chai, rooibos, chamomile | tetley, twinings, pg tips, dilmah
+iced tea/ice tea/sweet tea
+iced coffee/cold brew/latte/frappuccino/cappuccino
+hot chocolate/drinking chocolate/hot cocoa
+sparkling water/seltzer/soda water/club soda/carbonated water/sparkling mineral water | | perrier, pellegrino, la croix, lacroix, bubly, topo chico
+soda/soft drink/pop/fizzy drink/soda pop | cola, ginger ale, root beer, ginger beer, cream soda | coke/coca cola, pepsi, sprite, fanta, dr pepper, mountain dew, canada dry, crush, fresca, irn bru
+tonic/tonic water
+lemonade
+limeade
+drink/beverage/punch/cocktail
+cordial
+fruit cocktail
+energy drink | | red bull, monster, rockstar
+sports drink | | gatorade, powerade, lucozade
+smoothie/shake/milkshake
+kombucha
+beer/lager/ale/stout/ipa
+cider
+wine | merlot, chardonnay, sauvignon, pinot, shiraz, cabernet, prosecco
+spirits/liqueur | vodka, gin, rum, whisky/whiskey, tequila
+`;
+
+export const SNACKS = `
+cereal/breakfast cereal | corn flakes/cornflakes, bran flakes, raisin bran, shredded wheat, wheat biscuits | cheerios, weetabix/weet bix/weetbix, rice krispies/rice bubbles, frosted flakes/frosties, froot loops, coco pops, shreddies, chex, mini wheats, lucky charms, toast crunch, honey bunches, nutri grain, grape nuts, cocoa puffs, apple jacks
+granola/granola cereal
+muesli
+granola bars/cereal bars/muesli bars/oat bars/chewy bars/snack bars/nut bars/flapjacks | | nature valley
+protein bars/energy bars | | clif
+bars
+crackers | saltines, crispbread, water biscuits | ritz, triscuit, wheat thins, cheez, goldfish, ryvita, jatz, salada
+rice cakes
+breadsticks/bread sticks
+cookies/biscuits | shortbread, digestives, hobnobs, wafers, biscotti, custard creams | oreo, chips ahoy, tim tam
+chips | potato chips/crisps/potato crisps/kettle chips, tortilla chips/corn chips/nacho chips/nachos
+potato chips | | lays, pringles, ruffles, walkers, miss vickies, salt vinegar
+tortilla chips | | doritos, tostitos
+snacks/puffs/straws | | cheetos, twisties
+popcorn/popping corn/pop corn | | orville, skinnypop
+pretzels
+trail mix
+jerky
+seaweed/nori
+candy/sweets/lollies/gummies/gummy/licorice/liquorice/jelly beans/toffee/fudge/lollipops | | haribo, skittles, twizzlers
+chocolate | truffles, peanut butter cups, easter eggs | cadbury, lindt, lindor, hersheys, toblerone, kitkat/kit kat, snickers, twix, maltesers, reeses, kinder, ferrero
+marshmallows
+gum
+ice cream/icecream/gelato | | haagen dazs, ben jerrys, breyers, magnum
+sorbet/popsicles/ice lollies/frozen yogurt
+cones
+`;

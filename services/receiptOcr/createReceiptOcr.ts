@@ -1,0 +1,23 @@
+import { groupTextRows } from '../../domain/receipt/groupTextRows';
+import NativeTextRecognition from '../../specs/NativeTextRecognition';
+import type { ReceiptOcr } from './ReceiptOcr';
+
+export function createReceiptOcr(
+  deleteFile: (path: string) => Promise<void>,
+): ReceiptOcr {
+  return {
+    async recognizeLines(photoPath) {
+      try {
+        return groupTextRows(
+          await NativeTextRecognition.recognizeText(photoPath),
+        );
+      } finally {
+        // A failed deletion must replace neither the text nor the recognition
+        // error. The photo is a temporary file, which the system also clears.
+        await deleteFile(photoPath).catch((error: unknown) => {
+          console.warn(`deleteFile failed for photoPath ${photoPath}`, error);
+        });
+      }
+    },
+  };
+}
