@@ -2,7 +2,6 @@ import { addDays } from 'date-fns/addDays';
 import { addMonths } from 'date-fns/addMonths';
 import { lightFormat } from 'date-fns/lightFormat';
 import { parseISO } from 'date-fns/parseISO';
-import { weakMapMemoize } from 'reselect';
 
 /** A local calendar date as `YYYY-MM-DD`. These strings sort chronologically. */
 export type CalendarDate = string;
@@ -31,11 +30,9 @@ export function addCalendarDays(date: CalendarDate, dayCount: number) {
   return toCalendarDate(addDays(parseCalendarDate(date), dayCount));
 }
 
-/** Memoised, because thousands of reserve batches share a few dates and shelf lives. */
-export const addCalendarMonths = weakMapMemoize(
-  (date: CalendarDate, monthCount: number): CalendarDate =>
-    toCalendarDate(addMonths(parseCalendarDate(date), monthCount)),
-);
+export function addCalendarMonths(date: CalendarDate, monthCount: number) {
+  return toCalendarDate(addMonths(parseCalendarDate(date), monthCount));
+}
 
 /** Negative when `endDate` is earlier. `Date.parse` reads both as UTC, so daylight saving has no effect. */
 export function countDaysBetween(

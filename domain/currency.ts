@@ -1,0 +1,16 @@
+const STANDARD_BUDGET_LIMIT = 10_000;
+export const HIGH_BUDGET_LIMIT = 10_000_000;
+
+/** Currencies in which everyday groceries cost hundreds or thousands. */
+const HIGH_DENOMINATION_CURRENCIES = new Set(
+  `AFN ALL AMD AOA ARS BDT BIF CDF CLP COP CRC CUP CVE DJF DOP DZD ETB GNF GYD
+   HTG HUF IDR INR IQD IRR ISK JMD JPY KES KGS KHR KMF KPW KRW KZT LAK LBP LKR
+   LRD MGA MKD MMK MNT MWK MZN NGN NPR PHP PKR PYG RSD RUB RWF SDG SOS SSP SYP
+   TZS UGX UZS VES VND VUV XAF XOF XPF YER`.split(/\s+/),
+);
+
+export function getBudgetLimit(currency: string): number {
+  return HIGH_DENOMINATION_CURRENCIES.has(currency)
+    ? HIGH_BUDGET_LIMIT
+    : STANDARD_BUDGET_LIMIT;
+}

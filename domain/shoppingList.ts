@@ -1,0 +1,129 @@
+import { multiplyDecimal, subtractToZero } from './decimal';
+import { ExtraAllocator } from './ExtraAllocator';
+import { countPacksNeeded, isBelowGoal } from './goal';
+import { getRemainingBudget, type Household } from './household';
+import { compareByCategory, hasPrice, type Item } from './item';
+import { sumLineCosts } from './listTotals';
+import {
+  createLine,
+  LINE_GROUPS,
+  type LineGroup,
+  type ShoppingLine,
+} from './shoppingLine';
+
+/**
+ * A due item is filled for its whole interval. An item that is not due and has
+ * less than one week in the pantry is topped up to last until it is due.
+ */
+function countRegularPacks(item: Item, weekIndex: number): number {
+  const elapsedWeeks = weekIndex % item.buyEvery;
+  if (elapsedWeeks > 0 && item.pantryQty >= item.weeklyUse) return 0;
+  const needed = multiplyDecimal(item.weeklyUse, item.buyEvery - elapsedWeeks);
+  return countPacksNeeded(item.pantryQty, needed, item.packSize);
+}
+
+function buildRegularLines(items: readonly Item[], weekIndex: number) {
+  const lines: ShoppingLine[] = [];
+  for (const item of items) {
+    const packs = countRegularPacks(item, weekIndex);
+    if (packs > 0) lines.push(createLine(item, 'regular', packs));
+  }
+  return lines;
+}
+
+function buildExtraLines(
+  items: readonly Item[],
+  household: Household,
+  budget: number,
+  savedBudget: number,
+): ShoppingLine[] {
+  const allocator = new ExtraAllocator(items, household);
+  const { packs, savingsPack } = allocator.allocateWeek(budget, savedBudget);
+
+  const packCounts = new Map<Item, number>();
+  for (const { item } of packs) {
+    packCounts.set(item, (packCounts.get(item) ?? 0) + 1);
+  }
+  const lines: ShoppingLine[] = [];
+  packCounts.forEach((packCount, item) => {
+    lines.push(createLine(item, 'extra', packCount));
+  });
+  if (savingsPack) {
+    const line = createLine(savingsPack.item, 'extra', 1);
+    lines.push({ ...line, source: 'savings' });
+  }
+  return lines;
+}
+
+/** Orders lines by group, then by their item's category and name. */
+export function sortLines(
+  lines: readonly ShoppingLine[],
+  items: readonly Item[],
+): ShoppingLine[] {
+  const lineItemIds = new Set(lines.map(line => line.itemId));
+  const sortedItems = items
+    .filter(item => lineItemIds.has(item.id))
+    .sort(compareByCategory);
+  return LINE_GROUPS.flatMap(group => {
+    const linesByItemId = new Map<string, ShoppingLine>();
+    for (const line of lines) {
+      if (line.group === group) linesByItemId.set(line.itemId, line);
+    }
+    return sortedItems.flatMap(item => linesByItemId.get(item.id) ?? []);
+  });
+}
+
+/**
+ * Builds the week's lines. `keptLines` are returned unchanged: each stands in
+ * for its item in its group, and the extra ones are paid for first.
+ */
+export function buildShoppingLines(
+  items: readonly Item[],
+  household: Household,
+  weekIndex: number,
+  keptLines: readonly ShoppingLine[] = [],
+): ShoppingLine[] {
+  const getUnlistedItems = (group: LineGroup) => {
+    const keptItemIds = new Set(
+      keptLines.filter(line => line.group === group).map(line => line.itemId),
+    );
+    return items.filter(item => !item.archived && !keptItemIds.has(item.id));
+  };
+  const keptCosts = sumLineCosts(keptLines, household.savedBudget);
+  const isSavingsPackKept = keptLines.some(line => line.source === 'savings');
+
+  const regularLines = buildRegularLines(
+    getUnlistedItems('regular'),
+    weekIndex,
+  );
+  const extraLines = buildExtraLines(
+    getUnlistedItems('extra'),
+    household,
+    subtractToZero(
+      getRemainingBudget(household, weekIndex),
+      keptCosts.usedBudget,
+    ),
+    isSavingsPackKept ? 0 : household.savedBudget,
+  );
+  return sortLines([...keptLines, ...regularLines, ...extraLines], items);
+}
+
+/** Returns the items below their goal that Reserve extra and the forecast skip for lack of a price. */
+export function findUnpricedItems(
+  items: readonly Item[],
+  household: Household,
+): Item[] {
+  return items.filter(
+    item => !item.archived && !hasPrice(item) && isBelowGoal(item, household),
+  );
+}
+
+/** Changes whenever an input of `buildShoppingLines` changes. */
+export function getListInputVersion(
+  items: readonly Item[],
+  household: Household,
+): string {
+  const revisionSum = items.reduce((sum, item) => sum + item.revision, 0);
+  const { targetMonths, weeklyExtraBudget } = household;
+  return [items.length, revisionSum, targetMonths, weeklyExtraBudget].join('/');
+}
