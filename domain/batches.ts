@@ -1,7 +1,7 @@
-import { weakMapMemoize } from 'reselect';
 import { addCalendarDays, addCalendarMonths, type CalendarDate } from './dates';
 import { addDecimals, multiplyDecimal, subtractDecimals } from './decimal';
 import { type Item, type ReserveBatch, sumBatches } from './item';
+import { memoizeByValue } from './memoize';
 import { compareStrings } from './text';
 
 type ShelfLife = Pick<Item, 'shelfLifeMonths'>;
@@ -10,7 +10,7 @@ const DAYS_PER_MONTH = 30;
 const AFTER_EVERY_DATE = '9999-99-99';
 
 /** Memoised, because thousands of batches share a few dates and shelf lives. */
-const estimateBestBefore = weakMapMemoize(
+const estimateBestBefore = memoizeByValue(
   (storedOn: CalendarDate, shelfLifeMonths: number) =>
     addCalendarDays(
       addCalendarMonths(storedOn, Math.floor(shelfLifeMonths)),

@@ -1,4 +1,3 @@
-import { weakMapMemoize } from 'reselect';
 import { z } from 'zod';
 import { getCategoryRank, ITEM_KINDS } from './categories';
 import { toCalendarDate } from './dates';
@@ -18,6 +17,7 @@ import {
   MAX_SHELF_LIFE_MONTHS,
   MAX_UNIT_LENGTH,
 } from './limits';
+import { memoizeByValue } from './memoize';
 import { compareStrings, normalizeText } from './text';
 
 export const BUY_INTERVALS = [1, 2, 4] as const;
@@ -95,7 +95,7 @@ export function hasPrice(priced: { packPrice: number }): boolean {
   return priced.packPrice > 0;
 }
 
-export const getNormalizedName = weakMapMemoize(normalizeText);
+export const getNormalizedName = memoizeByValue(normalizeText);
 
 export function compareByName(left: Item, right: Item): number {
   return compareStrings(

@@ -1,7 +1,7 @@
 import pluralize from 'pluralize';
-import { weakMapMemoize } from 'reselect';
 import { WEEKS_PER_MONTH } from '../dates';
 import { floorRatio } from '../decimal';
+import { memoizeByValue } from '../memoize';
 import { isMeasuredUnit } from '../units';
 
 export const NO_VALUE = '—';
@@ -13,7 +13,7 @@ const decimalFormat = new Intl.NumberFormat(undefined, {
   maximumFractionDigits: 2,
 });
 
-const getCurrencyFormat = weakMapMemoize(
+const getCurrencyFormat = memoizeByValue(
   (currency: string, omitsDecimals: boolean) =>
     new Intl.NumberFormat(undefined, {
       style: 'currency',
@@ -25,7 +25,7 @@ const getCurrencyFormat = weakMapMemoize(
     }),
 );
 
-const getPlural = weakMapMemoize((noun: string) => pluralize.plural(noun));
+const getPlural = memoizeByValue((noun: string) => pluralize.plural(noun));
 
 export function formatNumber(value: number): string {
   return decimalFormat.format(value);

@@ -1,0 +1,29 @@
+import type { AccessRecord } from '../domain/access';
+import type { CalendarDate } from '../domain/dates';
+import type { Records } from '../domain/records';
+import type { RuleErrorCode } from '../domain/RuleError';
+import type { Preferences } from './preferences';
+
+export type LoadFailure = {
+  cause: 'corrupt' | 'newerVersion' | 'readFailed';
+  /** The technical message, which names the record. */
+  detail: string;
+};
+
+export type ActionFailure = {
+  code: RuleErrorCode | 'invalidInput' | 'readFailed' | 'saveFailed';
+  itemName?: string;
+};
+
+export type AppState = {
+  isLoaded: boolean;
+  /** While set, the recovery screen is shown and storage is left as it is. */
+  loadFailure: LoadFailure | null;
+  /** Null until the household is set up. */
+  records: Records | null;
+  access: AccessRecord;
+  preferences: Preferences;
+  today: CalendarDate;
+  /** The latest refused or failed action. Each failure is a new object. */
+  failure: ActionFailure | null;
+};
