@@ -1,0 +1,151 @@
+import { roundDecimal } from '../decimal';
+import { MAX_PRICE, MAX_QUANTITY, MAX_UNIT_LENGTH } from '../limits';
+import type { CellResult, DecimalSeparator } from './types';
+import { findKnownUnit, normalizeUnit } from './unitNames';
+
+export type Amount = { quantity: number; unit?: string };
+
+const MAX_CELL_LENGTH = 80;
+const FRACTION_PATTERN = /^(?:(\d+)[ -])?(\d+)\/(\d+)/;
+const DIGITS_PATTERN = /^([\d.,]+(?:[ '’]\d{3}\b[\d.,]*)*)(e[+-]?\d+)?/i;
+const MULTIPLIER_PATTERN = /^(\d+) ?[x×] ?(?=\d)/i;
+const AMBIGUOUS_PATTERN = /^[1-9]\d{0,2}[.,]\d{3}$/;
+const NUMBER_PATTERNS = {
+  '.': /^(\d*|[1-9]\d{0,2}(,\d{2,3})*,\d{3})(\.\d*)?$/,
+  ',': /^(\d*|[1-9]\d{0,2}(\.\d{3})+)(,\d*)?$/,
+};
+const UNIT_PATTERN = /^\p{L}[\p{L}\p{M} .]*$/u;
+/** A remark in brackets, or Grocy's count of opened packs and its total of sub-products. */
+const REMARK_PATTERN = / ?\((?!e?s\)).*\)$| [\d.,]+ opened.*$/i;
+const CURRENCY =
+  '(?:[A-Z]{0,2}\\p{Sc}|[A-Z]{3}|R|RM|Rp|Rs\\.?|kr\\.?|zł|Kč|Ft)';
+const CURRENCY_PATTERN = new RegExp(
+  `^${CURRENCY} ?| ?(?:${CURRENCY}|[.,]-|each|ea\\.?)$`,
+  'gu',
+);
+
+function normalizeNumberText(text: string): string {
+  // Without the space, NFKC would turn `1½` into `11⁄2`.
+  return text
+    .replace(/[¼-¾⅐-⅞]/g, ' $&')
+    .normalize('NFKC')
+    .replace(/⁄/g, '/')
+    .replace(/−/g, '-')
+    .replace(/\s+/g, ' ')
+    .trim();
+}
+
+/** Returns the separator that `cell` proves: undefined for `12`, and for `1.234`, which may be grouped. */
+export function detectDecimalSeparator(
+  cell: string,
+): DecimalSeparator | undefined {
+  const digits = /[.,]?\d([\d.,]*\d)?/.exec(cell.normalize('NFKC'))?.[0] ?? '';
+  if (AMBIGUOUS_PATTERN.test(digits)) return undefined;
+  const allowsPeriod = NUMBER_PATTERNS['.'].test(digits);
+  if (allowsPeriod === NUMBER_PATTERNS[','].test(digits)) return undefined;
+  return allowsPeriod ? '.' : ',';
+}
+
+function parseLeadingNumber(
+  text: string,
+  sheetSeparator?: DecimalSeparator,
+): CellResult<{ number: number; suffix: string }> {
+  if (/^[-(]\d/.test(text)) return { error: 'out-of-range' };
+  const fraction = FRACTION_PATTERN.exec(text);
+  if (fraction) {
+    const [match, whole = 0, numerator, denominator] = fraction;
+    const number = Number(whole) + Number(numerator) / Number(denominator);
+    return Number.isFinite(number)
+      ? { value: { number, suffix: text.slice(match.length).trim() } }
+      : { error: 'invalid-number' };
+  }
+
+  const [match = '', mantissa = '', exponent = ''] =
+    DIGITS_PATTERN.exec(text) ?? [];
+  const digits = mantissa.replace(/[ '’]/g, '');
+  const isAmbiguous = AMBIGUOUS_PATTERN.test(digits);
+  if (isAmbiguous && !exponent && !sheetSeparator) {
+    return { error: 'ambiguous-number' };
+  }
+  const lastSeparator = /,\d*$/.test(digits) ? ',' : '.';
+  const separator =
+    (isAmbiguous && !exponent
+      ? sheetSeparator
+      : detectDecimalSeparator(digits)) ?? lastSeparator;
+  if (!/\d/.test(digits) || !NUMBER_PATTERNS[separator].test(digits)) {
+    return { error: 'invalid-number' };
+  }
+  const ungrouped = digits.replace(separator === '.' ? /,/g : /\./g, '');
+  const number = Number(ungrouped.replace(',', '.') + exponent);
+  return { value: { number, suffix: text.slice(match.length).trim() } };
+}
+
+/** Parses the text after a number. Words after a known unit, as in `cans of beans`, are ignored. */
+function parseUnitSuffix(suffix: string): CellResult<string | undefined> {
+  if (suffix === '') return { value: undefined };
+  const knownUnit = /^\p{L}/u.test(suffix) && findKnownUnit(suffix);
+  if (knownUnit) return { value: knownUnit };
+  if (!UNIT_PATTERN.test(suffix)) return { error: 'invalid-number' };
+  const firstWordUnit = findKnownUnit(suffix.replace(/ .*/, ''));
+  if (firstWordUnit && firstWordUnit !== 'piece') {
+    return { value: firstWordUnit, adjustment: 'text-ignored' };
+  }
+  const unit = normalizeUnit(suffix);
+  return unit.length > MAX_UNIT_LENGTH
+    ? { error: 'too-long' }
+    : { value: unit };
+}
+
+/** Parses a number with an optional unit: `1,5`, `1 1/2 cups`, `2 cans`, `3 x 400 g`. */
+export function parseAmountCell(
+  cell: string,
+  sheetSeparator?: DecimalSeparator,
+): CellResult<Amount> {
+  if (cell.length > MAX_CELL_LENGTH) return { error: 'invalid-number' };
+  const fullText = normalizeNumberText(cell);
+  const text = fullText.replace(REMARK_PATTERN, '') || fullText;
+  const [multiplierText = '', multiplier = 1] =
+    MULTIPLIER_PATTERN.exec(text) ?? [];
+  const leading = parseLeadingNumber(
+    text.slice(multiplierText.length),
+    sheetSeparator,
+  );
+  if ('error' in leading) return leading;
+  const unit = parseUnitSuffix(leading.value.suffix);
+  if ('error' in unit) return unit;
+
+  const result = roundNumber(
+    leading.value.number * Number(multiplier),
+    MAX_QUANTITY,
+  );
+  if ('error' in result) return result;
+  const remarkAdjustment = text === fullText ? undefined : 'text-ignored';
+  return {
+    value: { quantity: result.value, unit: unit.value },
+    adjustment: result.adjustment ?? unit.adjustment ?? remarkAdjustment,
+  };
+}
+
+/** Parses an amount of money with an optional currency sign or code. */
+export function parsePriceCell(
+  cell: string,
+  sheetSeparator?: DecimalSeparator,
+): CellResult<number> {
+  if (cell.length > MAX_CELL_LENGTH) return { error: 'invalid-number' };
+  const text = normalizeNumberText(cell).replace(CURRENCY_PATTERN, '');
+  const leading = parseLeadingNumber(text, sheetSeparator);
+  if ('error' in leading) return leading;
+  const { number, suffix } = leading.value;
+  if (/^[p¢]$/.test(suffix)) return roundNumber(number / 100, MAX_PRICE);
+  return suffix === ''
+    ? roundNumber(number, MAX_PRICE)
+    : { error: 'invalid-number' };
+}
+
+function roundNumber(number: number, maximum: number): CellResult<number> {
+  if (number > maximum) return { error: 'out-of-range' };
+  const value = roundDecimal(number);
+  return Math.abs(value - number) < 1e-9
+    ? { value }
+    : { value, adjustment: 'rounded' };
+}

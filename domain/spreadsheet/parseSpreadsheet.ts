@@ -1,0 +1,198 @@
+import { detectDateOrder } from './dateCells';
+import { findFileError } from './fileErrors';
+import type { SpreadsheetField } from './headings';
+import { isBlankCell, normalizeKeyword } from './keywords';
+import { countUsedCells, detectLayout, type Layout } from './layout';
+import { detectDecimalSeparator } from './numberCells';
+import { parseRow } from './parseRow';
+import { readRecords, type CsvRecord } from './records';
+import {
+  getCell,
+  indexColumns,
+  type ColumnIndex,
+  type SheetFormat,
+} from './rowReader';
+import { findBuiltInCategory } from './textCells';
+import type {
+  FileErrorCode,
+  IgnoredLine,
+  ParsedSpreadsheet,
+  SpreadsheetOptions,
+  SpreadsheetQuestion,
+  UnreadableRow,
+} from './types';
+
+const MAX_COLUMN_COUNT = 256;
+const DATE_FIELDS = ['bestBefore', 'storedOn'] as const;
+const NUMBER_FIELDS = [
+  'quantity',
+  'pantryQty',
+  'reserveQty',
+  'packSize',
+  'packPrice',
+  'weeklyUse',
+  'shelfLifeMonths',
+] as const;
+/** A row that has one of these is an item, even when its name is "Total". */
+const ITEM_ONLY_FIELDS = ['kind', 'category', 'barcode', 'bestBefore'] as const;
+const TOTAL_PATTERN =
+  /^((grand |sub ?)?totals?( (items|value|cost|weight|quantity|stock))?|sum|summe|gesamt|totale)$/;
+const QUESTION_IDS = [
+  ['ambiguous-date', 'dateOrder'],
+  ['ambiguous-number', 'decimalSeparator'],
+] as const;
+
+function createEmptyResult(error: FileErrorCode | null): ParsedSpreadsheet {
+  return {
+    error,
+    hasHeadingRow: false,
+    columns: [],
+    rows: [],
+    unreadableRows: [],
+    ignoredLines: [],
+    notes: [],
+    questions: [],
+  };
+}
+
+function detectFormat(
+  { columns, dataRecords }: Layout,
+  options: SpreadsheetOptions,
+): SheetFormat {
+  const columnIndex = indexColumns(columns);
+
+  /** Returns undefined when no cell settles the convention, or when cells disagree. */
+  function detectConvention<Convention>(
+    fields: readonly SpreadsheetField[],
+    detectInCell: (cell: string) => Convention | undefined,
+  ) {
+    const cells = new Set(
+      fields
+        .filter(field => columnIndex.has(field))
+        .flatMap(field =>
+          dataRecords.map(record => getCell(record, columnIndex, field)),
+        ),
+    );
+    const conventions = new Set([...cells].map(detectInCell));
+    conventions.delete(undefined);
+    return conventions.size === 1 ? [...conventions][0] : undefined;
+  }
+
+  return {
+    columnIndex,
+    dateOrder:
+      options.dateOrder ?? detectConvention(DATE_FIELDS, detectDateOrder),
+    decimalSeparator:
+      options.decimalSeparator ??
+      detectConvention(NUMBER_FIELDS, detectDecimalSeparator),
+  };
+}
+
+/** Identifies a record that belongs to the sheet's structure and is not an item. */
+function classifyRecord(
+  record: CsvRecord,
+  { headingRecord }: Layout,
+  columnIndex: ColumnIndex,
+): IgnoredLine['code'] | null {
+  const values = record.cells.filter(cell => !isBlankCell(cell));
+  const label = values[0];
+  if (label === undefined) return 'section';
+
+  const isRepeatedHeading =
+    headingRecord !== undefined &&
+    values.length >= Math.min(2, columnIndex.size) &&
+    [...columnIndex.values()].every(
+      ({ index }) =>
+        record.cells[index]?.toLowerCase() ===
+        headingRecord.cells[index]?.toLowerCase(),
+    );
+  if (isRepeatedHeading) return 'repeated-heading';
+
+  const name = getCell(record, columnIndex, 'name');
+  const isTotal =
+    TOTAL_PATTERN.test(normalizeKeyword(name || label)) &&
+    ITEM_ONLY_FIELDS.every(field =>
+      ['', label].includes(getCell(record, columnIndex, field)),
+    );
+  if (isTotal) return 'total';
+
+  const isSection =
+    values.length === 1 &&
+    columnIndex.size > 1 &&
+    (label.endsWith(':') || findBuiltInCategory(label) !== undefined);
+  return isSection ? 'section' : null;
+}
+
+function findStructureError(
+  record: CsvRecord,
+  columnCount: number,
+): UnreadableRow | null {
+  const { lineNumber, text, cells, hasQuoteError } = record;
+  const source = { lineNumber, text, field: null };
+  if (hasQuoteError) return { ...source, code: 'unclosed-quote', value: text };
+  const value = cells.slice(columnCount).find(Boolean);
+  return value ? { ...source, code: 'extra-cells', value } : null;
+}
+
+function findQuestions({
+  unreadableRows,
+  notes,
+}: ParsedSpreadsheet): SpreadsheetQuestion[] {
+  const issues = [...unreadableRows, ...notes];
+  return QUESTION_IDS.flatMap(([code, id]) => {
+    const issue = issues.find(candidate => candidate.code === code);
+    return issue
+      ? { id, lineNumber: issue.lineNumber, value: issue.value }
+      : [];
+  });
+}
+
+/**
+ * Reads CSV or TSV text. Every non-empty record other than the heading row is
+ * in exactly one of `rows`, `unreadableRows` and `ignoredLines`.
+ */
+export function parseSpreadsheet(
+  text: string,
+  options: SpreadsheetOptions = {},
+): ParsedSpreadsheet {
+  const fileError = findFileError(text);
+  if (fileError) return createEmptyResult(fileError);
+  const records = readRecords(text);
+  if (records.length === 0) return createEmptyResult('empty');
+  if (records.some(record => countUsedCells(record) > MAX_COLUMN_COUNT)) {
+    return createEmptyResult('too-many-columns');
+  }
+
+  const layout = detectLayout(records, options);
+  const format = detectFormat(layout, options);
+  const result: ParsedSpreadsheet = {
+    ...createEmptyResult(null),
+    hasHeadingRow: layout.headingRecord !== undefined,
+    columns: layout.columns,
+  };
+  const ignoreRecord = (record: CsvRecord, code: IgnoredLine['code']) =>
+    result.ignoredLines.push({
+      lineNumber: record.lineNumber,
+      text: record.text,
+      code,
+    });
+
+  for (const record of layout.titleRecords) ignoreRecord(record, 'title');
+  for (const record of layout.dataRecords) {
+    const ignoredCode = classifyRecord(record, layout, format.columnIndex);
+    if (ignoredCode) {
+      ignoreRecord(record, ignoredCode);
+      continue;
+    }
+    const outcome =
+      findStructureError(record, layout.columns.length) ??
+      parseRow(record, format);
+    if ('row' in outcome) {
+      result.rows.push(outcome.row);
+      result.notes.push(...outcome.notes);
+    } else {
+      result.unreadableRows.push(outcome);
+    }
+  }
+  return { ...result, questions: findQuestions(result) };
+}

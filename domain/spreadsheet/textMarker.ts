@@ -1,0 +1,26 @@
+/**
+ * A leading apostrophe marks a cell as text, so that a spreadsheet application
+ * does not evaluate it as a formula or convert it to a number or a date.
+ */
+const TEXT_MARKER = "'";
+
+/** A formula, or digits and punctuation alone, after any number of apostrophes. */
+const CONVERTIBLE_PATTERN = /^'*([=+\-@\t\r]|\d[\d\s.,:/%eE+-]*$)/;
+
+export function addTextMarker(text: string): string {
+  return TEXT_MARKER + text;
+}
+
+/** Returns the text after the marker, or undefined when `cell` has none. */
+export function getMarkedText(cell: string): string | undefined {
+  return cell.startsWith(TEXT_MARKER) ? cell.slice(1) : undefined;
+}
+
+export function escapeText(text: string): string {
+  return CONVERTIBLE_PATTERN.test(text) ? addTextMarker(text) : text;
+}
+
+/** The inverse of `escapeText`. It keeps the apostrophe of a name such as `'Nduja`. */
+export function unescapeText(cell: string): string {
+  return CONVERTIBLE_PATTERN.test(cell) ? (getMarkedText(cell) ?? cell) : cell;
+}
