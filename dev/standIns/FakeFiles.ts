@@ -17,8 +17,7 @@ export class FakeFiles implements FileService {
   async pickTextFile({ maxBytes }: PickFileOptions): Promise<PickFileResult> {
     const result = this.pickResult;
     const isTooLarge =
-      result.status === 'picked' &&
-      new TextEncoder().encode(result.text).length > maxBytes;
+      result.status === 'picked' && new Blob([result.text]).size > maxBytes;
     return isTooLarge ? { status: 'tooLarge' } : result;
   }
 

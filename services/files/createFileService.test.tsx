@@ -1,9 +1,10 @@
 import { keepLocalCopy, pick } from '@react-native-documents/picker';
+import { isUtf8 } from 'node:buffer';
 import { NativeModules, Platform } from 'react-native';
 import Share from 'react-native-share';
 import { createFileService } from './createFileService';
 
-// Only the native half of react-native-fs is mocked, so its UTF-8 codec runs.
+// Only the native half of react-native-fs is mocked, so its UTF-8 encoder runs.
 jest.mock('react-native-fs', () => {
   const { NativeModules } = jest.requireActual('react-native');
   const files = new Map();
@@ -24,7 +25,6 @@ jest.mock('react-native-fs', () => {
         const [name] = key.slice(path.length + 1).split('/');
         return { name, path: `${path}/${name}` };
       }),
-    readFile: jest.fn(async path => files.get(path).toString('base64')),
     writeFile: async (path, base64) => files.set(path, decode(base64)),
     appendFile: jest.fn(async (path, base64) =>
       files.set(path, Buffer.concat([files.get(path), decode(base64)])),
@@ -41,8 +41,17 @@ jest.mock('@react-native-documents/picker', () => ({
   isErrorWithCode: error => 'code' in error,
 }));
 
-const { files, readFile, appendFile } = NativeModules.RNFSManager;
+const { files, appendFile } = NativeModules.RNFSManager;
 const service = createFileService();
+
+// Decodes as React Native's FileReader module does on each platform.
+const fetchFile = jest
+  .spyOn(globalThis, 'fetch')
+  .mockImplementation(async uri => {
+    const bytes = files.get(decodeURIComponent(new URL(uri).pathname));
+    const isRefused = Platform.OS === 'ios' && !isUtf8(bytes);
+    return { text: async () => (isRefused ? null : bytes.toString()) };
+  });
 
 beforeEach(() => {
   jest.clearAllMocks();
@@ -69,15 +78,18 @@ describe('pickTextFile', () => {
     });
   }
 
-  it.each(['Crème 🌾', ''])('reads %j and deletes the copy', async text => {
-    stubPickedFile(Buffer.from(text));
-    expect(await pickFile()).toEqual({
-      status: 'picked',
-      name: 'my food.csv',
-      text,
-    });
-    expect(files.size).toBe(0);
-  });
+  it.each(['Crème 🌾', 'Cr\ufffdme', ''])(
+    'reads %j and deletes the copy',
+    async text => {
+      stubPickedFile(Buffer.from(text));
+      expect(await pickFile()).toEqual({
+        status: 'picked',
+        name: 'my food.csv',
+        text,
+      });
+      expect(files.size).toBe(0);
+    },
+  );
 
   it('accepts a file of exactly maxBytes', async () => {
     stubPickedFile(Buffer.alloc(20, 'a'));
@@ -89,7 +101,7 @@ describe('pickTextFile', () => {
     async size => {
       stubPickedFile(Buffer.alloc(21, 'a'), size);
       expect(await pickFile()).toEqual({ status: 'tooLarge' });
-      expect(readFile).not.toHaveBeenCalled();
+      expect(fetchFile).not.toHaveBeenCalled();
       expect(files.size).toBe(0);
     },
   );
@@ -114,7 +126,7 @@ describe('pickTextFile', () => {
 
   it('reports a failed read as unreadable', async () => {
     stubPickedFile(Buffer.from('Rice'));
-    readFile.mockRejectedValueOnce(new Error('EACCES'));
+    fetchFile.mockRejectedValueOnce(new Error('EACCES'));
     expect(await pickFile()).toEqual({ status: 'unreadable' });
   });
 

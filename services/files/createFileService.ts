@@ -27,9 +27,6 @@ const EXPORTS_DIRECTORY = `${RNFS.CachesDirectoryPath}/exports`;
 /** The receiving app may read an export long after the share sheet closes. */
 const EXPORT_RETENTION_MS = MILLISECONDS_PER_DAY;
 const IMPORT_FILE_NAME = 'import.txt';
-/** Matches the errors of `utf8`, the decoder in react-native-fs, which have no code. */
-const DECODING_ERROR_PATTERN =
-  /^Invalid (UTF-8|continuation byte|byte index)|^Lone surrogate/;
 
 function toPath(fileUri: string): string {
   return decodeURIComponent(fileUri.replace(/^file:\/\//, ''));
@@ -44,17 +41,26 @@ async function discardTemporaryFile(path: string): Promise<void> {
   await Promise.allSettled([deleteFile(path)]);
 }
 
+/** For invalid UTF-8, iOS returns null and Android substitutes U+FFFD. Binary data and UTF-16 contain NUL. */
+function isIntactText(text: string | null, byteCount: number): text is string {
+  if (text === null || text.includes('\0')) return false;
+  // A file can contain U+FFFD itself; a substitution changes the byte count.
+  return !text.includes('\ufffd') || new Blob([text]).size === byteCount;
+}
+
 async function readLocalCopy(
-  path: string,
+  fileUri: string,
   name: string,
   maxBytes: number,
 ): Promise<PickFileResult> {
-  const { size } = await RNFS.stat(path);
+  const { size } = await RNFS.stat(toPath(fileUri));
   if (size > maxBytes) return { status: 'tooLarge' };
-  const text = await RNFS.readFile(path, 'utf8');
-  // Binary data and UTF-16 without a byte-order mark can decode, but contain NUL.
-  if (text.includes('\0')) return { status: 'notUtf8' };
-  return { status: 'picked', name, text };
+  // fetch decodes natively. RNFS.readFile decodes in JavaScript, too slowly for a large backup.
+  const response = await fetch(fileUri);
+  const text = await response.text();
+  return isIntactText(text, size)
+    ? { status: 'picked', name, text }
+    : { status: 'notUtf8' };
 }
 
 async function pickAndReadFile({
@@ -83,22 +89,18 @@ async function pickAndReadFile({
       : { status: 'unreadable' };
   }
 
-  const path = toPath(copy.localUri);
   try {
-    return await readLocalCopy(path, name, maxBytes);
+    return await readLocalCopy(copy.localUri, name, maxBytes);
   } finally {
     // keepLocalCopy creates a directory for each call.
-    await discardTemporaryFile(path.slice(0, path.lastIndexOf('/')));
+    await discardTemporaryFile(toPath(copy.localUri).replace(/\/[^/]+$/, ''));
   }
 }
 
 function classifyPickError(error: unknown): PickFileResult {
-  if (isErrorWithCode(error) && error.code === errorCodes.OPERATION_CANCELED) {
-    return { status: 'cancelled' };
-  }
-  const isDecodingError =
-    error instanceof Error && DECODING_ERROR_PATTERN.test(error.message);
-  return { status: isDecodingError ? 'notUtf8' : 'unreadable' };
+  const isCancelled =
+    isErrorWithCode(error) && error.code === errorCodes.OPERATION_CANCELED;
+  return { status: isCancelled ? 'cancelled' : 'unreadable' };
 }
 
 async function openShareSheet(options: ShareOptions): Promise<ShareResult> {
