@@ -1,0 +1,121 @@
+import type { LucideIcon } from 'lucide-react-native';
+import Minus from 'lucide-react-native/icons/minus';
+import Plus from 'lucide-react-native/icons/plus';
+import { useState } from 'react';
+import { View } from 'react-native';
+import { addDecimals, parseDecimal } from '../domain/decimal';
+import { useFontScale } from '../theme/layout';
+import { Icon } from './Icon';
+import { Text } from './Text';
+import { TextInput } from './TextInput';
+import { Touchable } from './Touchable';
+
+const DIGIT_WIDTH = 11;
+const MIN_INPUT_WIDTH = 26;
+const INCOMPLETE_DECIMAL_PATTERN = /^[.,]?$/;
+const INTEGER_PATTERN = /^\d*$/;
+
+type NumberStepperProps = {
+  /** The accessible name of the input. The buttons are "Decrease <label>" and "Increase <label>". */
+  label: string;
+  value: number;
+  /** Runs on each step and keystroke, always with a value from `min` to `max`. */
+  onChange: (value: number) => void;
+  min?: number;
+  max: number;
+  step?: number;
+  /** Accepts up to two typed decimals. */
+  decimal?: boolean;
+  prefix?: string;
+  disabled?: boolean;
+};
+
+type StepButtonProps = {
+  icon: LucideIcon;
+  label: string;
+  disabled: boolean;
+  onPress: () => void;
+};
+
+function StepButton({ icon, label, ...touchableProps }: StepButtonProps) {
+  return (
+    <Touchable
+      aria-label={label}
+      className="w-11 items-center justify-center"
+      {...touchableProps}
+    >
+      <Icon icon={icon} size={16} strokeWidth={2.4} />
+    </Touchable>
+  );
+}
+
+export function NumberStepper({
+  label,
+  value,
+  onChange,
+  min = 0,
+  max,
+  step = 1,
+  decimal = false,
+  prefix,
+  disabled = false,
+}: NumberStepperProps) {
+  const fontScale = useFontScale();
+  const [draftText, setDraftText] = useState<string | null>(null);
+  const text = draftText ?? String(value);
+  const clampValue = (candidate: number) =>
+    Math.min(Math.max(candidate, min), max);
+
+  function applyStep(delta: number) {
+    setDraftText(null);
+    onChange(clampValue(addDecimals(value, delta)));
+  }
+
+  function applyText(nextText: string) {
+    if (!decimal && !INTEGER_PATTERN.test(nextText)) return;
+    const typedValue = parseDecimal(nextText);
+    if (typedValue !== null) {
+      // Text below `min` stays, because it may be the first digits of a valid value.
+      setDraftText(typedValue > max ? String(max) : nextText);
+      onChange(clampValue(typedValue));
+    } else if (INCOMPLETE_DECIMAL_PATTERN.test(nextText)) {
+      setDraftText(nextText);
+    }
+  }
+
+  return (
+    <View className="flex-row items-center">
+      <View className="absolute inset-x-0 inset-y-[3px] rounded-full bg-surface-muted" />
+      <StepButton
+        icon={Minus}
+        label={`Decrease ${label}`}
+        disabled={disabled || value <= min}
+        onPress={() => applyStep(-step)}
+      />
+      {!!prefix && <Text variant="button">{prefix}</Text>}
+      <TextInput
+        aria-label={label}
+        value={text}
+        onChangeText={applyText}
+        onBlur={() => setDraftText(null)}
+        readOnly={disabled}
+        keyboardType={decimal ? 'decimal-pad' : 'number-pad'}
+        selectTextOnFocus
+        className="relative min-h-11 font-sans-bold"
+        style={{
+          textAlign: prefix ? 'left' : 'center',
+          width: Math.max(
+            MIN_INPUT_WIDTH,
+            text.length * DIGIT_WIDTH * fontScale,
+          ),
+        }}
+      />
+      <StepButton
+        icon={Plus}
+        label={`Increase ${label}`}
+        disabled={disabled || value >= max}
+        onPress={() => applyStep(step)}
+      />
+    </View>
+  );
+}

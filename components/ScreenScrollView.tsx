@@ -1,0 +1,27 @@
+import { type Ref, useContext } from 'react';
+import type { ScrollViewProps } from 'react-native';
+import {
+  KeyboardAwareScrollView,
+  type KeyboardAwareScrollViewRef,
+} from 'react-native-keyboard-controller';
+import { ScreenInsetsContext } from './ScreenInsetsContext';
+
+/** Leaves room under the focused field for its hint or error. */
+const FOCUSED_FIELD_MARGIN = 48;
+
+type ScreenScrollViewProps = ScrollViewProps & {
+  ref?: Ref<KeyboardAwareScrollViewRef>;
+};
+
+/** A scroll view that keeps the focused field above the keyboard and the pinned footer. */
+export function ScreenScrollView(scrollViewProps: ScreenScrollViewProps) {
+  const { footerHeight } = useContext(ScreenInsetsContext);
+  return (
+    <KeyboardAwareScrollView
+      bottomOffset={footerHeight + FOCUSED_FIELD_MARGIN}
+      keyboardShouldPersistTaps="handled"
+      keyboardDismissMode="interactive"
+      {...scrollViewProps}
+    />
+  );
+}

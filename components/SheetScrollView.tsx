@@ -1,0 +1,44 @@
+import {
+  type ComponentRef,
+  type PropsWithChildren,
+  useEffect,
+  useRef,
+} from 'react';
+import { Keyboard, ScrollView, TextInput, View } from 'react-native';
+
+/** Leaves room above the focused input for its label. */
+const LABEL_HEIGHT = 36;
+
+/** The body of a sheet. The keyboard shrinks it, so it then scrolls to the focused input. */
+export function SheetScrollView({ children }: PropsWithChildren) {
+  const scrollViewRef = useRef<ComponentRef<typeof ScrollView>>(null);
+  const contentRef = useRef<ComponentRef<typeof View>>(null);
+
+  useEffect(() => {
+    const subscription = Keyboard.addListener('keyboardDidShow', () => {
+      if (!contentRef.current) return;
+      TextInput.State.currentlyFocusedInput()?.measureLayout(
+        contentRef.current,
+        (_x, y) =>
+          scrollViewRef.current?.scrollTo({ y: Math.max(0, y - LABEL_HEIGHT) }),
+      );
+    });
+    return () => subscription.remove();
+  }, []);
+
+  return (
+    <ScrollView
+      ref={scrollViewRef}
+      keyboardShouldPersistTaps="handled"
+      alwaysBounceVertical={false}
+    >
+      <View
+        ref={contentRef}
+        collapsable={false}
+        className="gap-3 px-gutter pb-3 pt-1.5"
+      >
+        {children}
+      </View>
+    </ScrollView>
+  );
+}

@@ -1,0 +1,29 @@
+import { clsx } from 'clsx';
+import type { ComponentRef, Ref } from 'react';
+import {
+  TextInput as NativeTextInput,
+  type TextInputProps as NativeTextInputProps,
+} from 'react-native';
+import { useThemeColors } from '../theme/colors';
+import { MAX_FONT_SCALE } from '../theme/layout';
+
+export type TextInputHandle = ComponentRef<typeof NativeTextInput>;
+export type TextInputProps = NativeTextInputProps & {
+  ref?: Ref<TextInputHandle>;
+};
+
+/** A bare input in the app's typeface and colours. */
+export function TextInput({ className, ...inputProps }: TextInputProps) {
+  const colors = useThemeColors();
+  return (
+    <NativeTextInput
+      // iOS number pads have no return key; React Native adds a Done bar to them when this is set.
+      returnKeyType="done"
+      maxFontSizeMultiplier={MAX_FONT_SCALE}
+      placeholderTextColor={colors.textSecondary}
+      cursorColor={colors.primary}
+      className={clsx('px-0 py-2 text-[15px] text-text-primary', className)}
+      {...inputProps}
+    />
+  );
+}

@@ -1,0 +1,123 @@
+import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
+import { clsx } from 'clsx';
+import type { LucideIcon } from 'lucide-react-native';
+import House from 'lucide-react-native/icons/house';
+import Shield from 'lucide-react-native/icons/shield';
+import ShoppingBasket from 'lucide-react-native/icons/shopping-basket';
+import SprayCan from 'lucide-react-native/icons/spray-can';
+import Wheat from 'lucide-react-native/icons/wheat';
+import { useEffect, useState } from 'react';
+import { type LayoutRectangle, StyleSheet, View } from 'react-native';
+import Animated, {
+  useAnimatedStyle,
+  useSharedValue,
+  withSpring,
+} from 'react-native-reanimated';
+import { Icon } from '../components/Icon';
+import { Text } from '../components/Text';
+import { Touchable } from '../components/Touchable';
+import { TAB_BAR_HEIGHT, useBottomInset } from '../theme/layout';
+import { SHADOWS } from '../theme/shadows';
+
+const ICONS_BY_ROUTE_NAME: Record<string, LucideIcon> = {
+  Dashboard: House,
+  Food: Wheat,
+  Supplies: SprayCan,
+  Shopping: ShoppingBasket,
+  Emergency: Shield,
+};
+
+const INDICATOR_SPRING = { duration: 260, dampingRatio: 0.85 };
+
+function TabIndicator({ x, width }: LayoutRectangle) {
+  const frame = useSharedValue({ x, width });
+  useEffect(() => {
+    frame.set(withSpring({ x, width }, INDICATOR_SPRING));
+  }, [frame, x, width]);
+  const frameStyle = useAnimatedStyle(() => ({
+    width: frame.get().width,
+    transform: [{ translateX: frame.get().x }],
+  }));
+  return (
+    <Animated.View style={[styles.indicator, frameStyle]}>
+      <View className="flex-1 rounded-[22px] bg-primary" />
+    </Animated.View>
+  );
+}
+
+/** Each tab is as wide as its label plus an equal share of the free space, so that all fit 320 pt. */
+export function TabBar({ state, navigation }: BottomTabBarProps) {
+  const bottomInset = useBottomInset();
+  const [layouts, setLayouts] = useState<Record<number, LayoutRectangle>>({});
+  const selectedLayout = layouts[state.index];
+
+  return (
+    <>
+      {/* Hides content that scrolls past the bar. */}
+      <View
+        className="absolute inset-x-0 bottom-0 bg-background"
+        style={{ height: bottomInset + TAB_BAR_HEIGHT / 2 }}
+      />
+      <View
+        className="absolute inset-x-2 rounded-full border border-border/60 bg-surface p-1"
+        style={[
+          SHADOWS.floating,
+          { bottom: bottomInset, height: TAB_BAR_HEIGHT },
+        ]}
+      >
+        <View role="tablist" className="flex-1 flex-row">
+          {selectedLayout && <TabIndicator {...selectedLayout} />}
+          {state.routes.map(({ key, name, params }, index) => {
+            const isSelected = index === state.index;
+            const color = isSelected ? 'onPrimary' : 'textSecondary';
+            const icon = ICONS_BY_ROUTE_NAME[name];
+
+            function selectTab() {
+              const event = navigation.emit({
+                type: 'tabPress',
+                target: key,
+                canPreventDefault: true,
+              });
+              if (!isSelected && !event.defaultPrevented) {
+                navigation.navigate(name, params);
+              }
+            }
+
+            return (
+              <Touchable
+                key={key}
+                role="tab"
+                aria-label={name}
+                aria-selected={isSelected}
+                accessibilityShowsLargeContentViewer
+                accessibilityLargeContentTitle={name}
+                onPress={selectTab}
+                onLayout={({ nativeEvent: { layout } }) =>
+                  setLayouts(current => ({ ...current, [index]: layout }))
+                }
+                className={clsx(
+                  'grow items-center justify-center gap-0.5 rounded-[22px] pb-1',
+                  isSelected && !selectedLayout && 'bg-primary',
+                )}
+              >
+                {icon && <Icon icon={icon} color={color} />}
+                <Text
+                  variant="tab"
+                  color={color}
+                  maxFontSizeMultiplier={1.1}
+                  className="min-w-9 text-center"
+                >
+                  {name}
+                </Text>
+              </Touchable>
+            );
+          })}
+        </View>
+      </View>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  indicator: { position: 'absolute', top: 0, bottom: 0, left: 0 },
+});
