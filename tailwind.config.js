@@ -1,6 +1,15 @@
 const plugin = require('tailwindcss/plugin');
 const { light, dark, constant } = require('./theme/colors.json');
 
+// Tailwind also extracts these words from identifiers and prose. Blocking them keeps the preview equal to the phone.
+const BROWSER_ONLY_CLASSES = `
+  block blur collapse container contents ease-out filter fixed grid inline
+  invisible isolate ordinal outline overline resize ring static sticky table
+  transform transition truncate visible
+`
+  .trim()
+  .split(/\s+/);
+
 const toKebabCase = token =>
   token.replace(/[A-Z]/g, letter => `-${letter.toLowerCase()}`);
 const toVariableName = token => `--color-${toKebabCase(token)}`;
@@ -26,10 +35,7 @@ module.exports = {
     '!./**/*.test.tsx',
   ],
   presets: [require('nativewind/preset')],
-  // Tailwind extracts these from identifiers and prose; none exists on native.
-  blocklist: ['block', 'inline', 'table', 'contents', 'fixed', 'static']
-    .concat(['visible', 'invisible', 'collapse', 'container', 'resize'])
-    .concat(['filter', 'blur', 'outline', 'ring', 'transition', 'transform']),
+  blocklist: BROWSER_ONLY_CLASSES,
   // Shadows come from theme/shadows.ts: NativeWind remounts a view that gains a shadow class.
   corePlugins: { boxShadow: false },
   theme: {
@@ -43,8 +49,9 @@ module.exports = {
       ]),
     },
     // One family per weight: Android does not select an asset font by fontWeight.
+    // NativeWind's preset overrides the keys `sans` and `serif` on native.
     fontFamily: {
-      serif: ['Fraunces-Bold'],
+      display: ['Fraunces-Bold'],
       'sans-regular': ['PlusJakartaSans-Regular'],
       'sans-medium': ['PlusJakartaSans-Medium'],
       'sans-semibold': ['PlusJakartaSans-SemiBold'],

@@ -1,0 +1,1 @@
+// Replaces global.css in Jest; test/setup.js registers its compiled styles.
