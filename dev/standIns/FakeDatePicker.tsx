@@ -2,7 +2,9 @@ import { format } from 'date-fns/format';
 import { isValid } from 'date-fns/isValid';
 import { parse } from 'date-fns/parse';
 import { useState } from 'react';
-import { Button, Modal, Text, TextInput, View } from 'react-native';
+import { Button } from '../../components/Button';
+import { SheetModal } from '../../components/SheetModal';
+import { TextField } from '../../components/TextField';
 import type {
   DatePickerProps,
   DatePickerService,
@@ -16,20 +18,29 @@ const FIELDS = {
 function Picker({ mode, title, value, onConfirm, onCancel }: DatePickerProps) {
   const { pattern, label } = FIELDS[mode];
   const [text, setText] = useState(format(value, pattern));
-  const date = parse(text, pattern, value);
+  const [error, setError] = useState<string>();
+
+  function confirmText() {
+    const date = parse(text.trim(), pattern, value);
+    // date-fns also accepts fewer digits than the pattern has, such as the year 27.
+    if (isValid(date) && text.trim().length === pattern.length) onConfirm(date);
+    else setError(`Enter it like ${format(value, pattern)}.`);
+  }
+
   return (
-    <Modal transparent onRequestClose={onCancel}>
-      <View className="mt-auto gap-3 bg-surface p-5">
-        <Text role="heading">{title}</Text>
-        <TextInput aria-label={label} value={text} onChangeText={setText} />
-        <Button
-          title="Done"
-          disabled={!isValid(date)}
-          onPress={() => onConfirm(date)}
-        />
-        <Button title="Cancel" onPress={onCancel} />
-      </View>
-    </Modal>
+    <SheetModal
+      title={title}
+      onClose={onCancel}
+      footer={<Button label="Done" onPress={confirmText} />}
+    >
+      <TextField
+        label={label}
+        value={text}
+        error={error}
+        onChangeText={setText}
+        onSubmitEditing={confirmText}
+      />
+    </SheetModal>
   );
 }
 

@@ -1,0 +1,6 @@
+import type { DatePickerService } from './DatePickerService';
+import { Picker } from './Picker';
+
+export function createDatePickerService(): DatePickerService {
+  return { Picker };
+}
