@@ -54,7 +54,7 @@ function scoreQualifiers(
   for (const word of item.qualifiers) {
     if (line.words.has(word)) continue;
     if (findProduct(lexicon, [word])) return DOUBT_FACTOR;
-    if (DESCRIPTOR_WORDS.has(word) || CONTRAST_GROUPS.has(word)) {
+    if (DESCRIPTOR_WORDS.has(word)) {
       score = MISSING_DESCRIPTOR_FACTOR;
     } else missingWordCount++;
   }
@@ -120,8 +120,13 @@ export function findBestItem(
   );
   if (!best) return null;
 
+  // "CHICKEN" is an alias of Chicken breast, but fits the tracked Chicken thighs too.
   const isTie =
-    runnerUp?.score === best.score && runnerUp.specificity === best.specificity;
+    runnerUp !== undefined &&
+    (isFit(best)
+      ? runnerUp.score === best.score &&
+        runnerUp.specificity === best.specificity
+      : runnerUp.score >= DOUBT_FACTOR);
   const score = isTie ? Math.min(best.score, DOUBT_FACTOR) : best.score;
   return { itemId: best.itemId, confidence: line.confidence * score };
 }

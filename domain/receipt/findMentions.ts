@@ -16,14 +16,23 @@ type Occurrence = { tokenIndex: number; similarity: number };
 const REORDERED_FACTOR = 0.94;
 const GAP_FACTOR = 0.9;
 const MAX_GAP_LENGTH = 2;
+const MIN_BRAND_SIMILARITY = 0.8;
 
+/** Maps each candidate word to the tokens that may stand for it, most similar first. */
 function indexOccurrences(tokens: readonly Token[]) {
-  const occurrences = new Map<string, Occurrence>();
+  const occurrences = new Map<string, Occurrence[]>();
   tokens.forEach((token, tokenIndex) => {
     for (const { word, similarity } of token.candidates) {
-      if (similarity >= (occurrences.get(word)?.similarity ?? 0)) {
-        occurrences.set(word, { tokenIndex, similarity });
-      }
+      const wordOccurrences = [
+        ...(occurrences.get(word) ?? []),
+        { tokenIndex, similarity },
+      ];
+      occurrences.set(
+        word,
+        wordOccurrences.sort(
+          (left, right) => right.similarity - left.similarity,
+        ),
+      );
     }
   });
   return occurrences;
@@ -47,16 +56,17 @@ function spansOtherProduct(
 
 function matchPhrase(
   phrase: Phrase,
-  occurrences: Map<string, Occurrence>,
+  occurrences: Map<string, Occurrence[]>,
 ): Mention | null {
   const tokenIndexes: number[] = [];
   let similaritySum = 0;
   let weakWordCount = 0;
   let isInOrder = true;
   for (const word of phrase.words) {
-    const occurrence = occurrences.get(word);
-    if (!occurrence || tokenIndexes.includes(occurrence.tokenIndex))
-      return null;
+    const occurrence = occurrences
+      .get(word)
+      ?.find(({ tokenIndex }) => !tokenIndexes.includes(tokenIndex));
+    if (!occurrence) return null;
     if (occurrence.tokenIndex < (tokenIndexes.at(-1) ?? 0)) isInOrder = false;
     if (occurrence.similarity <= WEAK_SIMILARITY) weakWordCount++;
     tokenIndexes.push(occurrence.tokenIndex);
@@ -73,6 +83,8 @@ function matchPhrase(
     (similaritySum / wordCount) *
     (isInOrder ? 1 : REORDERED_FACTOR) *
     (gapLength > 0 ? GAP_FACTOR : 1);
+  // Brands are many and short, so a loose resemblance to one means little.
+  if (phrase.product.isBrand && similarity < MIN_BRAND_SIMILARITY) return null;
   return { ...phrase, tokenIndexes, startIndex, endIndex, similarity };
 }
 

@@ -1,11 +1,12 @@
 import { findMentions, type Mention } from './findMentions';
 import {
+  DESCRIPTOR_WORDS,
   getAncestorDistance,
   getFamily,
   type Lexicon,
   type Product,
 } from './lexicon';
-import { getLikelyWord, type Token } from './resolveTokens';
+import { getLikelyWord, GRAMMAR_WORDS, type Token } from './resolveTokens';
 import { stemWord } from './tokenizeText';
 import { PRECEDENCE } from './vocabulary/productTables';
 
@@ -24,9 +25,7 @@ export type Identification = {
 export const DOUBT_FACTOR = 0.55;
 const MINOR_DOUBT_FACTOR = 0.88;
 const MIN_UNKNOWN_WORD_LENGTH = 4;
-const CANNING_LIQUIDS = new Set(
-  ['juice', 'syrup', 'water', 'brine'].map(stemWord),
-);
+const CANNING_LIQUIDS = ['juice', 'syrup', 'water', 'brine'].map(stemWord);
 
 /** True for "TUNA IN olive oil", "NO salt", "sugar FREE" and "chicken FLAVOUR". */
 function isModifier(
@@ -66,7 +65,7 @@ function rateOtherProduct(head: Mention, other: Mention): number {
   const { precedence } = head.product;
   if (precedence > PRECEDENCE.staple) {
     const isBrandOfOtherProduct =
-      head.product.isBrand && other.product.precedence > PRECEDENCE.processed;
+      head.product.isBrand && other.product.precedence >= PRECEDENCE.processed;
     if (isBrandOfOtherProduct) return DOUBT_FACTOR;
     if (getHeadRank(other) < getHeadRank(head)) return 1;
     // Of two equal products, the last is the head only in an English compound.
@@ -101,6 +100,14 @@ function findMostSpecificProduct(head: Mention, mentions: readonly Mention[]) {
   );
 }
 
+/** "PEACHES IN SYRUP" are canned without saying so. */
+function collectWords(words: readonly (string | null)[]): Set<string> {
+  const knownWords = new Set(words.filter(word => word !== null));
+  const isCanned =
+    knownWords.has('in') && CANNING_LIQUIDS.some(word => knownWords.has(word));
+  return isCanned ? knownWords.add('canned') : knownWords;
+}
+
 /** Returns the product that `tokens` name, or null when they name none. */
 export function identifyProduct(
   lexicon: Lexicon,
@@ -132,22 +139,24 @@ export function identifyProduct(
     familyMentions.length > 1 ||
     head.words.length > 1 ||
     (head.product.parent !== null && family.precedence === PRECEDENCE.staple);
-  const knownWords = new Set<string>();
+  const mentionedIndexes = new Set(
+    allMentions.flatMap(mention => mention.tokenIndexes),
+  );
   tokens.forEach((token, tokenIndex) => {
-    const word = words[tokenIndex];
-    if (word) knownWords.add(word);
-    else if (token.text.length >= MIN_UNKNOWN_WORD_LENGTH) {
+    const word = words[tokenIndex] ?? '';
+    const isExplained =
+      mentionedIndexes.has(tokenIndex) ||
+      DESCRIPTOR_WORDS.has(word) ||
+      GRAMMAR_WORDS.has(word) ||
+      token.text.length < MIN_UNKNOWN_WORD_LENGTH;
+    if (!isExplained)
       confidence *= rateUnknownWord(head, tokenIndex, isSpecific);
-    }
-    if (word && CANNING_LIQUIDS.has(word) && knownWords.has('in')) {
-      knownWords.add('canned');
-    }
   });
 
   return {
     product: findMostSpecificProduct(head, familyMentions),
     mentions: familyMentions,
-    words: knownWords,
+    words: collectWords(words),
     confidence,
   };
 }

@@ -58,15 +58,18 @@ function identifyItem(lexicon: Lexicon, id: string, words: string[]) {
   const identification = identifyProduct(lexicon, words.map(createExactToken));
   if (!identification) return null;
   const { product, mentions } = identification;
-  // In "Rice semolina" the head noun is the last word, so the item is no kind of rice.
-  const lastWord = words.at(-1) ?? '';
-  const hasOtherHead =
-    product.precedence <= PRECEDENCE.staple && !lexicon.words.has(lastWord);
-  if (hasOtherHead) return null;
-
   const qualifiers = words.filter(
     word => !mentions.some(mention => mention.words.includes(word)),
   );
+  // In "Rice semolina" the head noun is the last word, so the item is no kind of rice.
+  const lastWord = words.at(-1) ?? '';
+  const hasOtherHead =
+    product.precedence <= PRECEDENCE.staple &&
+    qualifiers.includes(lastWord) &&
+    !DESCRIPTOR_WORDS.has(lastWord) &&
+    !findProduct(lexicon, [lastWord]);
+  if (hasOtherHead) return null;
+
   return { id, words, product, qualifiers };
 }
 

@@ -1,7 +1,11 @@
 import { addSpelling, type SpellingIndex } from './spellingIndex';
 import { splitWords, stemWord } from './tokenizeText';
 import { ABBREVIATIONS } from './vocabulary/abbreviations';
-import { DESCRIPTORS, GENERAL_BRANDS } from './vocabulary/descriptors';
+import {
+  CONTRASTING_QUALIFIERS,
+  DESCRIPTORS,
+  GENERAL_BRANDS,
+} from './vocabulary/descriptors';
 import { PRODUCT_TABLES, type ProductTable } from './vocabulary/productTables';
 
 export type Product = {
@@ -36,7 +40,9 @@ export const STOP_WORDS = new Set([
 ]);
 
 export const DESCRIPTOR_WORDS = new Set(
-  splitWords(DESCRIPTORS + GENERAL_BRANDS).map(stemWord),
+  splitWords(DESCRIPTORS + GENERAL_BRANDS + CONTRASTING_QUALIFIERS).map(
+    stemWord,
+  ),
 );
 
 export const EXPANSIONS = new Map(
@@ -106,9 +112,9 @@ export function addPhrase(lexicon: Lexicon, words: string[], product: Product) {
   if (firstWord === undefined || lexicon.productsByName.has(name)) return;
   lexicon.productsByName.set(name, product);
   for (const word of words) addWord(lexicon, word);
-  const phrases = lexicon.phrasesByFirstWord.get(firstWord);
-  if (phrases) phrases.push({ words, product });
-  else lexicon.phrasesByFirstWord.set(firstWord, [{ words, product }]);
+  // The array is replaced, not extended, because copies of a lexicon share it.
+  const phrases = lexicon.phrasesByFirstWord.get(firstWord) ?? [];
+  lexicon.phrasesByFirstWord.set(firstWord, phrases.concat({ words, product }));
 }
 
 /** Adds slash-separated synonyms to the product that the first one names, or else to `newProduct`. */
@@ -130,13 +136,30 @@ function addProductTable(lexicon: Lexicon, table: ProductTable): void {
     columns.forEach((column, columnIndex) => {
       if (column.trim() === '') return;
       for (const synonyms of column.split(',')) {
-        addSynonyms(lexicon, synonyms, createVariety(product, columnIndex > 0));
+        const variety = createVariety(product, columnIndex > 0);
+        variety.precedence = table.precedence;
+        addSynonyms(lexicon, synonyms, variety);
       }
     });
   }
 }
 
-/** Returns a new lexicon of the built-in vocabulary, which the caller may extend. */
+/** Returns a copy that takes new words and phrases without changing `lexicon`. */
+export function copyLexicon(lexicon: Lexicon): Lexicon {
+  return {
+    words: new Set(lexicon.words),
+    spellings: new Map(
+      [...lexicon.spellings].map(([initial, entries]) => [
+        initial,
+        [...entries],
+      ]),
+    ),
+    productsByName: new Map(lexicon.productsByName),
+    phrasesByFirstWord: new Map(lexicon.phrasesByFirstWord),
+  };
+}
+
+/** Returns a lexicon of the built-in vocabulary. */
 export function createLexicon(): Lexicon {
   const lexicon: Lexicon = {
     words: new Set(),

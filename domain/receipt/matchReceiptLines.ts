@@ -1,10 +1,10 @@
 import { roundDecimal } from '../decimal';
 import { SUGGESTION_CATALOG } from '../suggestions';
-import { addCatalogProducts } from './addCatalogProducts';
+import { getCatalogLexicon } from './catalogLexicon';
 import { findBestItem } from './findBestItem';
 import { identifyProduct } from './identifyProduct';
 import { indexItems, type MatchableItem } from './itemIndex';
-import { createLexicon, type Lexicon } from './lexicon';
+import { copyLexicon, type Lexicon } from './lexicon';
 import { parseReceipt, type ReceiptRow } from './parseReceipt';
 import { createExactToken, resolveTokens } from './resolveTokens';
 
@@ -66,8 +66,7 @@ export function matchReceiptLines(
       ([, itemId]) => itemId === null || activeIds.has(itemId),
     ),
   );
-  const lexicon = createLexicon();
-  addCatalogProducts(lexicon, SUGGESTION_CATALOG);
+  const lexicon = copyLexicon(getCatalogLexicon(SUGGESTION_CATALOG));
   const itemIndex = indexItems(lexicon, activeItems);
   const rows = parseReceipt(lines);
   const hasPrices = rows.some(row => row.price !== null);

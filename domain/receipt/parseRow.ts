@@ -1,5 +1,5 @@
 import { divideDecimals, roundDecimal } from '../decimal';
-import { normalizeReceiptText, splitWords, tokenizeText } from './tokenizeText';
+import { extractWords, normalizeReceiptText, splitWords } from './tokenizeText';
 import {
   ADMINISTRATIVE_WORDS,
   HEADER_WORDS,
@@ -39,16 +39,20 @@ const AMOUNT_PATTERN = new RegExp(
 const WEIGHT_PATTERN = new RegExp(
   String.raw`(?:\d*[.,]?\d+ ?${WEIGHT_UNIT}\b(?: net| gross)? ?(?:@|at\b|x) ?(?:1 ?${WEIGHT_UNIT} ?/ ?)?${CURRENCY}${NUMBER}(?: ?(?:/|per) ?${WEIGHT_UNIT}\b)?|(?:\d*[.,]\d+ ?${WEIGHT_UNIT}\b.{0,8}?)?${CURRENCY}${NUMBER} ?(?:/|per) ?${WEIGHT_UNIT}\b)`,
 );
+const PER_KILOGRAM_PATTERN = /\bper ?(?:kg|lb)\b/;
+/** Rules out most rows before the slower patterns run. */
+const WEIGHT_UNIT_PATTERN = /k[g9q]|[l1i]bs?\b|oz|\d ?g\b/;
 /** "2 @ 1.99", "2 x 1.99" or "3 @ 2/$5.00". */
 const COUNT_PATTERN = new RegExp(
-  String.raw`(?:^|[\s(])(?:qty:? ?)?(\d{1,3}) ?(?:ea ?)?(?:@|at\b|[x×*]) ?(?:(\d{1,2}) ?(?:/|for) ?)?${CURRENCY}(${NUMBER})(?!\d| ?(?:l|kg|oz)\b)(?: ?/? ?ea(?:ch)?\b)?`,
+  String.raw`(?:^|[\s(])(?:qty:? ?)?([1-9]\d{0,2}) ?(?:ea ?)?(?:@|at\b|[x×*]) ?(?:(\d{1,2}) ?(?:/|for) ?)?${CURRENCY}(${NUMBER})(?!\d| ?(?:l|kg|oz)\b)(?: ?/? ?ea(?:ch)?\b)?`,
 );
 /** A count row whose "@" was misread as another character: "4 g $1.79". */
 const MISREAD_COUNT_PATTERN = new RegExp(
-  String.raw`^(\d{1,2}) [^\s$£€] ?(?:(\d{1,2}) ?/ ?)?(?:[$£€] ?| )(${NUMBER})(?: ea(?:ch)?)?(?= |$)`,
+  String.raw`^([1-9]\d?) [^\s$£€] ?(?:(\d{1,2}) ?/ ?)?(?:[$£€] ?| )(${NUMBER})(?: ea(?:ch)?)?(?= |$)`,
 );
 /** "2 x MILK" or "MILK QTY 2", but not the multipack "4 x 400g". */
-const BARE_COUNT_PATTERN = /^(\d{1,2}) ?[x×] (?=[a-z])|\bqty:? ?(\d{1,3})\b/;
+const BARE_COUNT_PATTERN =
+  /^([1-9]\d?) ?[x×] (?=[a-z])|\bqty:? ?([1-9]\d{0,2})\b/;
 /** "£1.55 each" on a row of its own. */
 const UNIT_PRICE_PATTERN = new RegExp(
   `^@? ?${CURRENCY}(${NUMBER}) ?/? ?ea(?:ch)?$`,
@@ -59,35 +63,31 @@ function parseAmount(text: string): number {
   return Number(text.replace(/\D/g, '')) / 100;
 }
 
-function extractQuantity(text: string): [Quantity | null, string] {
-  const weightMatch = /[@/x]|at|per/.test(text) && WEIGHT_PATTERN.exec(text);
-  if (weightMatch) {
-    return [
-      { count: null, unitPrice: null },
-      text.replace(weightMatch[0], ' '),
-    ];
-  }
-  const countMatch =
-    COUNT_PATTERN.exec(text) ?? MISREAD_COUNT_PATTERN.exec(text);
-  if (countMatch && Number(countMatch[1]) > 0) {
-    const [matchedText, count, bundleSize, bundlePrice = ''] = countMatch;
-    const unitPrice = roundDecimal(
-      divideDecimals(parseAmount(bundlePrice), Number(bundleSize) || 1),
-    );
-    return [
-      { count: Number(count), unitPrice },
-      text.replace(matchedText, ' '),
-    ];
-  }
-  const bareMatch = BARE_COUNT_PATTERN.exec(text);
-  const bareCount = Number(bareMatch?.[1] ?? bareMatch?.[2]);
-  if (bareMatch && bareCount > 0) {
-    return [
-      { count: bareCount, unitPrice: null },
-      text.replace(bareMatch[0], ' '),
-    ];
-  }
-  return [null, text];
+type QuantityMatch = { quantity: Quantity; matchedText: string };
+
+function matchWeight(text: string): QuantityMatch | null {
+  const match =
+    WEIGHT_UNIT_PATTERN.test(text) &&
+    (WEIGHT_PATTERN.exec(text) ?? PER_KILOGRAM_PATTERN.exec(text));
+  if (!match) return null;
+  return { quantity: { count: null, unitPrice: null }, matchedText: match[0] };
+}
+
+function matchPricedCount(text: string): QuantityMatch | null {
+  const match = COUNT_PATTERN.exec(text) ?? MISREAD_COUNT_PATTERN.exec(text);
+  if (!match) return null;
+  const [matchedText, count, bundleSize, bundlePrice = ''] = match;
+  const unitPrice = roundDecimal(
+    divideDecimals(parseAmount(bundlePrice), Number(bundleSize) || 1),
+  );
+  return { quantity: { count: Number(count), unitPrice }, matchedText };
+}
+
+function matchBareCount(text: string): QuantityMatch | null {
+  const match = BARE_COUNT_PATTERN.exec(text);
+  if (!match) return null;
+  const count = Number(match[1] ?? match[2]);
+  return { quantity: { count, unitPrice: null }, matchedText: match[0] };
 }
 
 function isNonProduct(words: readonly string[], amount: number | null) {
@@ -104,7 +104,12 @@ function isNonProduct(words: readonly string[], amount: number | null) {
 
 export function parseRow(rawLine: string): ParsedRow {
   const normalizedText = normalizeReceiptText(rawLine);
-  const [quantity, text] = extractQuantity(normalizedText);
+  const { quantity = null, matchedText = '' } =
+    matchWeight(normalizedText) ??
+    matchPricedCount(normalizedText) ??
+    matchBareCount(normalizedText) ??
+    {};
+  const text = normalizedText.replace(matchedText, ' ');
   const lastMatch = [...text.matchAll(AMOUNT_PATTERN)].at(-1);
   const isNegative = lastMatch?.[1] || lastMatch?.[2] || lastMatch?.[4];
   const amount = lastMatch
@@ -116,7 +121,7 @@ export function parseRow(rawLine: string): ParsedRow {
   const description = (
     /[a-z]{3}/.test(textBeforeAmount) ? textBeforeAmount : text
   ).replace(AMOUNT_PATTERN, ' ');
-  const words = tokenizeText(description);
+  const words = extractWords(description);
   const fields = { description, words, amount, quantity };
 
   if (UNIT_PRICE_PATTERN.test(normalizedText)) {
@@ -136,6 +141,6 @@ export function parseRow(rawLine: string): ParsedRow {
   const isProduct =
     words.length > 0 &&
     !isNegative &&
-    !isNonProduct(tokenizeText(text), amount);
+    !isNonProduct(extractWords(text), amount);
   return { ...fields, kind: isProduct ? 'product' : 'other' };
 }

@@ -15,7 +15,7 @@ const MIN_SIMILARITY_LEAD = 0.04;
 const MIN_COMPOUND_PART_LENGTH = 3;
 
 /** These introduce or follow something that the product merely contains or lacks. */
-const GRAMMAR_WORDS = new Set(['in', 'with', 'no', 'flavour']);
+export const GRAMMAR_WORDS = new Set(['in', 'with', 'no', 'flavour']);
 
 export function createExactToken(word: string): Token {
   return { text: word, candidates: [{ word, similarity: 1 }] };
@@ -35,12 +35,11 @@ function weakenCandidate({ word }: WordCandidate): WordCandidate {
 
 function resolveKnownWord(lexicon: Lexicon, text: string): Token[] | null {
   const stem = stemWord(text);
-  const expansion = EXPANSIONS.get(text);
-  if (!expansion && (lexicon.words.has(stem) || GRAMMAR_WORDS.has(stem))) {
-    return [createExactToken(stem)];
+  const words = EXPANSIONS.get(text) ?? EXPANSIONS.get(stem);
+  if (!words) {
+    const isKnown = lexicon.words.has(stem) || GRAMMAR_WORDS.has(stem);
+    return isKnown ? [createExactToken(stem)] : null;
   }
-  const words = expansion ?? EXPANSIONS.get(stem);
-  if (!words) return null;
   // A listed abbreviation can still complete another phrase: "COND MILK".
   const alternatives =
     words.length === 1 ? findSimilarWords(lexicon.spellings, stem) : [];
@@ -89,6 +88,16 @@ function resolveWord(lexicon: Lexicon, text: string): Token[] {
     : (splitCompound(lexicon, text) ?? [guess]);
 }
 
+/** True for "GRANUL ATED" and "BLUE BERRIES", but not for "BEEF STEAK", whose compound is a tomato. */
+function isSplitWord(lexicon: Lexicon, first: string, second: string): boolean {
+  const compound = stemWord(first + second);
+  return (
+    lexicon.words.has(compound) &&
+    (lexicon.productsByName.has(compound) ||
+      !lexicon.words.has(stemWord(second)))
+  );
+}
+
 /** Resolves the words of a receipt line against the lexicon. */
 export function resolveTokens(
   lexicon: Lexicon,
@@ -98,8 +107,7 @@ export function resolveTokens(
   for (let index = 0; index < words.length; index++) {
     const word = words[index] ?? '';
     const nextWord = words[index + 1];
-    // OCR also puts spaces inside words: "GRANUL ATED".
-    if (nextWord && lexicon.words.has(stemWord(word + nextWord))) {
+    if (nextWord && isSplitWord(lexicon, word, nextWord)) {
       tokens.push(createExactToken(stemWord(word + nextWord)));
       index++;
     } else if (!STOP_WORDS.has(word)) {

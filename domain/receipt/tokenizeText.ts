@@ -2,10 +2,15 @@ import { normalizeText } from '../text';
 
 /** Plurals that name a different product from their singular. */
 const INVARIANT_PLURALS = new Set(['peppers', 'greens', 'sweets', 'shorts']);
+const UNIT_WORDS = new Set(
+  splitWords('kg gm mg lb lbs fl oz floz ml lt ltr ct pk pc pcs ea'),
+);
 
-const SIZE_PATTERN =
-  /(^|[^a-z\d])\d+(?:[.,]\d+)?(?: ?x ?\d+(?:[.,]\d+)?)? ?(?:kg|gm?|mg|lbs?|fl ?oz|oz|ml|lt?r?|ct|pk|pc|ea|z|s|x)(?![a-z\d])/g;
-const MISREAD_DIGIT_PATTERN = /[a-z][0158][a-z]|[a-z]{2}0\b|\b[05][a-z]{3}/;
+/** Letters of any script. */
+const WORD_PATTERN = /[a-z\u00df-\u00f6\u00f8-\u1fff\u3040-\ud7af]{2,}/g;
+const MISREAD_DIGIT_PATTERN =
+  /[a-z][0158]{1,2}[a-z]|[a-z]{2}0\b|\b0[a-z]{3}|\b5(?!pack|pint|lit|gal)[a-z]{4}/;
+const CODE_OR_MULTIPACK_PATTERN = /\d{3}|\dx\d/;
 const MISREAD_LETTERS: Record<string, string> = {
   0: 'o',
   1: 'i',
@@ -22,34 +27,46 @@ export function splitWords(text: string): string[] {
  * "berri". It also accepts abbreviations, which an inflection library does not.
  */
 export function stemWord(word: string): string {
-  if (word.length <= 3 || INVARIANT_PLURALS.has(word)) return word;
-  const singular =
-    word.endsWith('s') && !word.endsWith('ss') ? word.slice(0, -1) : word;
-  if (singular.length <= 3) return singular;
-  if (singular.endsWith('y')) return `${singular.slice(0, -1)}i`;
-  return singular.endsWith('e') && /(i|o|ch|sh|ss|x)e$/.test(singular)
-    ? singular.slice(0, -1)
-    : singular;
+  const lastIndex = word.length - 1;
+  if (lastIndex < 3) return word;
+  const previousLetter = word[lastIndex - 1];
+  switch (word[lastIndex]) {
+    case 's':
+      return previousLetter === 's' || INVARIANT_PLURALS.has(word)
+        ? word
+        : stemWord(word.slice(0, lastIndex));
+    case 'y':
+      return `${word.slice(0, lastIndex)}i`;
+    case 'e':
+      return 'iohx'.includes(previousLetter ?? '') || word.endsWith('sse')
+        ? word.slice(0, lastIndex)
+        : word;
+    default:
+      return word;
+  }
 }
 
 function repairMisreadDigits(word: string): string {
-  if (!MISREAD_DIGIT_PATTERN.test(word) || /\d{3}/.test(word)) return word;
-  return word.replace(/[0158]/g, digit => MISREAD_LETTERS[digit] ?? digit);
+  return MISREAD_DIGIT_PATTERN.test(word) &&
+    !CODE_OR_MULTIPACK_PATTERN.test(word)
+    ? word.replace(/[0158]/g, digit => MISREAD_LETTERS[digit] ?? digit)
+    : word;
 }
 
 /** Returns lower-case text in which digits inside words are letters again ("T0MATO"). */
 export function normalizeReceiptText(text: string): string {
-  return normalizeText(text)
-    .replace(/'/g, '')
-    .replace(/[a-z\d]+/g, repairMisreadDigits);
+  const normalizedText = normalizeText(text).replace(/'/g, '');
+  return MISREAD_DIGIT_PATTERN.test(normalizedText)
+    ? normalizedText.replace(/[a-z\d]+/g, repairMisreadDigits)
+    : normalizedText;
 }
 
-/** Returns the words of `text` without sizes, numbers, symbols and single letters. */
+/** Returns the words of normalised text, without numbers, units, symbols and single letters. */
+export function extractWords(normalizedText: string): string[] {
+  const words = normalizedText.replace(' w/', ' with ').match(WORD_PATTERN);
+  return words?.filter(word => !UNIT_WORDS.has(word)) ?? [];
+}
+
 export function tokenizeText(text: string): string[] {
-  return (
-    normalizeReceiptText(text)
-      .replace(SIZE_PATTERN, '$1')
-      .replace(/\bw\//g, 'with ')
-      .match(/[a-z\u00df-\u00f6\u00f8-\u1fff\u3040-\ud7af]{2,}/g) ?? []
-  );
+  return extractWords(normalizeReceiptText(text));
 }

@@ -13,7 +13,7 @@ raw cooked roasted roast smoked unsmoked grilled baked toasted cured seasoned ma
 boneless skinless bone skin lean fillet filet loin tenderloin shoulder belly chop rib streaky back middle center shank tail cutlet
 low reduced light lite fat nonfat lowfat full free range run cage grade barn pasture raised grass fed wild farm farmed caught
 sweet sweetened unsweetened sour mild sharp mature aged vintage tasty old hot spicy rich strong soft firm hard plain dark
-salted unsalted iodized granulated enriched bleached unbleached refined virgin pressed filtered pasteurized lactose gluten sodium
+salted unsalted iodized granulated enriched bleached unbleached refined virgin filtered pasteurized lactose gluten sodium
 wheat grain wholegrain multigrain wholemeal wholewheat rye seeded seedless long short purpose all self raising rising
 gold golden pink purple blue orange mixed mix assorted variety blend marble rainbow tri colour color leaf vine field garden
 hothouse greenhouse local imported british english scottish irish french italian greek swiss spanish american canadian australian
@@ -21,14 +21,15 @@ mexican thai indian japanese chinese asian atlantic pacific alaskan california l
 button closed flat baking cooking dessert snacking breakfast deli spreadable pulp concentrate calcium protein diet zero decaf
 clover blossom wildflower manuka runny squeezy clear liquid kosher halal vegan fairtrade rspca approved
 active dry fast action scented unscented sensitive advanced complete clean total care ply tablet capsule caplet pod gel spray refill
-country valley harvest nature market farmer kitchen home house brand name first top blossom black forest
+country valley harvest nature market farmer kitchen home house brand name first top forest star gram quarters batons cobs leaves root stem wide fashioned
+sunny morning added source fortified homogenised microfiltered standard savers imperfect wonky odd
 `;
 
 /** Store brands and brands that span many products, so they name no product. */
 export const GENERAL_BRANDS = `
 kirkland kroger tesco sainsbury asda morrisons waitrose aldi lidl coles woolworths safeway publix wegmans meijer walmart target
 compliments selection macro gather truth lucerne heinz kraft nestle campbell kellogg quaker dole chiquita goya hunts
-del monte birds eye mccain tyson perdue dove nivea clorox glad hefty purina kerrygold tillamook sargento driscoll
+del monte birds eye mccain tyson perdue dove nivea clorox glad hefty   kerrygold tillamook sargento driscoll
 `;
 
 /** Qualifiers of which a product has at most one from each line: brown rice is not white rice. */

@@ -1,7 +1,7 @@
 // Product tables. `productTables.ts` describes the format.
 
 export const PROCESSED_FOODS = `
-flour | plain flour/all purpose flour, self raising flour/self rising flour, bread flour, wheat flour/atta
+flour | plain flour/all purpose flour, self raising flour/self rising flour, bread flour, wholemeal flour/whole wheat flour/wholewheat flour/atta
 almond flour/almond meal
 coconut flour
 rice flour
@@ -67,11 +67,11 @@ whipped cream/whipped topping/cool whip
 cream cheese/soft cheese | | philadelphia
 cottage cheese
 coffee creamer/creamer/coffee cream/coffee whitener/half half | | coffee mate, coffeemate, international delight
-bread/loaf | sourdough, baguette, ciabatta, bloomer, rye bread, pumpernickel
+bread/loaf | sourdough, baguette, ciabatta, bloomer, rye bread, pumpernickel | hovis, warburtons, kingsmill, helgas, dempsters, tip top
 garlic bread
 flatbread/flat bread | naan/naan bread, pita/pitta/pita bread/pitta bread, roti, focaccia
 buns/bread rolls/dinner rolls/hamburger buns/burger buns/hot dog buns/hot dog rolls/baps/kaiser
-tortillas/tortilla wraps/wraps
+tortillas/flour tortillas/corn tortillas/tortilla wraps/wraps
 taco shells
 noodles | ramen, udon, soba, vermicelli | indomie, maruchan
 sausages/bangers | bratwurst/brats, chipolatas, kielbasa, chorizo
@@ -85,8 +85,8 @@ luncheon meat/lunch meat/spam
 juice/nectar | orange juice/oj, apple juice, grape juice, cranberry juice, pineapple juice, tomato juice, grapefruit juice, mango juice
 lemon juice
 lime juice
-coffee/coffee beans/ground coffee/instant coffee/coffee pods/espresso/kcups | | nescafe, folgers, maxwell house, lavazza, moccona, kenco, nespresso
-pickles/gherkins/dills/cornichons
+coffee/filter coffee | coffee beans/whole bean coffee, instant coffee/coffee granules, coffee pods/coffee capsules/kcups, espresso | nescafe, folgers, maxwell house, lavazza, moccona, kenco, nespresso
+pickles/gherkins/dills/cornichons | | vlasic, bicks
 sauerkraut
 kimchi
 capers
@@ -105,7 +105,7 @@ pasta sauce | alfredo sauce, arrabbiata | prego, ragu, dolmio, classico
 soy sauce | | kikkoman
 marinade
 gravy | | bisto
-stock/broth/bouillon/stock cubes | chicken broth/chicken stock/chicken bouillon, beef broth/beef stock, vegetable broth/vegetable stock | oxo
+stock/broth | stock cubes/bouillon/chicken stock cubes/beef stock cubes/vegetable stock cubes, chicken broth/chicken stock, beef broth/beef stock, vegetable broth/vegetable stock | oxo
 `;
 
 export const PREPARED_FOODS = `
@@ -127,17 +127,21 @@ cinnamon rolls/cinnamon buns
 scones
 pastry/danish/strudel/eclairs
 dough/crust
+cookie dough
+pain au chocolat
+corn dogs
+potato gratin/gratin
 donuts/doughnuts
 pancakes/pikelets/crepes
 waffles | | eggo
 pancake mix/waffle mix/pancake batter | | bisquick
 baking mix/cake mix/brownie mix/muffin mix/cookie mix
 frosting/icing
-cake/cheesecake/cupcakes/gateau
+cake/sponge cake/cheesecake/cupcakes/gateau
 brownies
 pie/tart/crumble/pasty/quiche
 pudding/custard/mousse/trifle/dessert
-soup/bisque/chowder/minestrone | | progresso
+soup/bisque/chowder | minestrone | progresso
 stew/casserole
 curry/korma/tikka/vindaloo/biryani/butter chicken
 fried rice/risotto/pilaf/paella
@@ -165,7 +169,7 @@ falafel/fritters/kebabs/skewers
 stuffing
 croutons
 ready meal/dinner/entree/meal/platter/bites/bowl/kit
-tea/tea bags/teabags | green tea, black tea, earl grey, english breakfast, chai, rooibos, chamomile | tetley, twinings, pg tips, dilmah
+tea/tea bags/teabags | green tea, black tea, earl grey, english breakfast, chai, herbal tea/rooibos/chamomile | tetley, twinings, pg tips, dilmah
 iced tea/ice tea/sweet tea
 iced coffee/cold brew/latte/frappuccino/cappuccino
 hot chocolate/drinking chocolate/hot cocoa
@@ -183,7 +187,7 @@ smoothie/shake/milkshake
 kombucha
 beer/lager/ale/stout/ipa
 cider
-wine | merlot, chardonnay, sauvignon, pinot, shiraz, cabernet, prosecco
+wine | rose wine, merlot, chardonnay, sauvignon, pinot, shiraz, cabernet, prosecco
 spirits/liqueur | vodka, gin, rum, whisky/whiskey, tequila
 `;
 
@@ -199,16 +203,16 @@ rice cakes
 breadsticks/bread sticks
 cookies/biscuits | shortbread, digestives, hobnobs, wafers, biscotti, custard creams | oreo, chips ahoy, tim tam
 chips | potato chips/crisps/potato crisps/kettle chips, tortilla chips/corn chips/nacho chips/nachos
-potato chips | | lays, pringles, ruffles, walkers, miss vickies, salt vinegar
+potato chips | | lays, pringles, ruffles, walkers, miss vickies, salt vinegar, sour cream onion, smiths
 tortilla chips | | doritos, tostitos
-snacks/puffs/straws | | cheetos, twisties
+snacks/puffs/curls/twists | | cheetos, twisties
 popcorn/popping corn/pop corn | | orville, skinnypop
 pretzels
 trail mix
 jerky
 seaweed/nori
 candy/sweets/lollies/gummies/gummy/licorice/liquorice/jelly beans/toffee/fudge/lollipops | | haribo, skittles, twizzlers
-chocolate | truffles, peanut butter cups, easter eggs | cadbury, lindt, lindor, hersheys, toblerone, kitkat/kit kat, snickers, twix, maltesers, reeses, kinder, ferrero
+chocolate | truffles, peanut butter cups, easter eggs | cadbury, lindt, lindor, hersheys, toblerone, kitkat/kit kat, snickers, twix, maltesers, reeses, kinder, terrys, ferrero
 marshmallows
 gum
 ice cream/icecream/gelato | | haagen dazs, ben jerrys, breyers, magnum

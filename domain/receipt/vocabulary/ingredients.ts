@@ -91,8 +91,8 @@ sprouts | brussels sprouts, bean sprouts
 `;
 
 export const INGREDIENTS = `
-milk/dairy milk | whole milk/full cream milk/homo milk/homogenized, skim milk/skimmed milk, semi skimmed milk/semi skimmed, long life milk/uht milk | lactaid, fairlife, cravendale
-butter/sweet cream butter | | lurpak
+milk | whole milk/full cream milk/homo milk/homogenized, skim milk/skimmed milk, semi skimmed milk/semi skimmed, long life milk/uht milk | lactaid, fairlife, cravendale
+butter/sweet cream butter | | lurpak, western star
 cream | heavy cream/whipping cream/double cream/thickened cream/heavy whipping, single cream/light cream/table cream
 eggs
 egg whites/liquid eggs
@@ -103,8 +103,8 @@ raisins/sultanas/currants
 dates/medjool
 prunes
 olives/kalamata
-corn/sweetcorn/sweet corn/corn cob
-peas/petits pois/garden peas/green peas/sweet peas
+corn/sweetcorn/sweet corn/corn cob/creamed corn
+peas/frozen peas/petits pois/garden peas/green peas/sweet peas
 mixed vegetables/vegetables/veggies
 fruit
 ice/ice cubes
@@ -112,7 +112,7 @@ water/bottled water/spring water/drinking water/still water/mineral water/purifi
 `;
 
 export const STAPLES = `
-rice | basmati, jasmine rice, arborio, sushi rice, long grain, calrose
+rice | basmati, jasmine rice, arborio, sushi rice, risotto rice, long grain, calrose | sunrice, mahatma, tilda
 pasta | spaghetti, penne, fusilli, macaroni/elbows, rigatoni, linguine, fettuccine, tagliatelle, farfalle, rotini, orzo, ziti, angel hair, conchiglie, pappardelle, bucatini, spaghettini, lasagne sheets/lasagna sheets/lasagna noodles | barilla, de cecco, catelli, san remo
 oats/rolled oats/oatmeal/porridge/porridge oats/quick oats/steel cut oats
 quinoa
@@ -121,7 +121,7 @@ barley
 bulgur
 cornmeal/polenta/corn meal/grits
 beans | black beans/turtle beans, kidney beans, pinto beans, cannellini, navy beans/haricot beans, butter beans/lima beans, borlotti, broad beans
-chickpeas/chick peas/garbanzo/garbanzo beans/chana
+chickpeas/chick peas/garbanzo/garbanzo beans
 lentils/dal/dhal/masoor
 split peas
 edamame
@@ -130,7 +130,7 @@ tempeh
 cheese/string cheese/cheese sticks | cheddar, mozzarella, parmesan/parmigiano/reggiano, feta/fetta, gouda, brie, camembert, provolone, havarti, edam, emmental, gruyere, halloumi/haloumi, colby, monterey jack, pepper jack, muenster, asiago, pecorino, manchego, stilton, gorgonzola, red leicester, grana padano, paneer, bocconcini, queso | babybel, cathedral city, kraft singles, cheestrings
 ricotta/ricotta cheese
 mascarpone
-chicken/chicken tenders/chicken tenderloins/chicken mince/ground chicken/chicken steaks | drumsticks
+chicken/chicken steaks | chicken breast/chicken tenders, chicken thighs, chicken wings, chicken drumsticks/drumsticks/chicken legs, ground chicken/chicken mince
 turkey
 ground turkey/turkey mince/minced turkey
 duck

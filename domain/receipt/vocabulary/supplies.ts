@@ -14,12 +14,14 @@ baking paper/parchment/greaseproof/wax paper
 dish soap/washing liquid/dishwashing liquid/dish liquid/dish detergent | | dawn, palmolive, morning fresh
 dishwasher tablets/dishwasher detergent/dishwasher pods/dishwasher/dishwashing tablets/dish tabs | | cascade, finish
 rinse aid/dishwasher salt/dishwasher cleaner
-laundry detergent/detergent/laundry/washing powder/laundry liquid/laundry powder/laundry soap/laundry pods | | tide, persil, ariel, gain, omo
+laundry detergent/detergent/laundry/washing powder/laundry liquid/laundry powder/laundry soap | laundry pods/laundry capsules/detergent pods | tide, persil, ariel, gain, omo
 fabric softener/softener/fabric conditioner | | downy, lenor
 dryer sheets
+scent booster/beads
 stain remover | | oxiclean, vanish
 bleach | | domestos, javex
-cleaner/cleaning spray/disinfectant/all purpose cleaner/surface spray | glass cleaner, toilet cleaner, floor cleaner | lysol, windex, dettol, pine sol, fabuloso
+cleaner/cleaning spray/disinfectant/all purpose cleaner/surface spray | glass cleaner, toilet cleaner, floor cleaner | lysol, dettol, pine sol, fabuloso
+glass cleaner | | windex
 sponges/scourers/scrubber
 cloths
 gloves
@@ -27,15 +29,16 @@ air freshener/freshener | | febreze, glade, air wick
 soap | bar soap/soap bar/beauty bar, hand soap/hand wash/handwash/liquid soap
 hand soap | | softsoap, carex
 bar soap | | irish spring
-body wash/shower gel/bodywash/shower cream/bubble bath
+body wash/shower gel/bodywash/shower cream
+bubble bath
 face wash/cleanser/scrub/mask
-hand sanitizer/sanitizer/sanitiser
+hand sanitizer/hand sanitiser/sanitizer/sanitiser
 shampoo | | head shoulders
 conditioner
 hair spray/hairspray/hair
 toothpaste/tooth paste | | colgate, crest, sensodyne, aquafresh
 toothbrush/tooth brush
-floss
+floss/dental floss
 mouthwash/mouth wash | | listerine
 deodorant/antiperspirant/deo | | rexona, speed stick, old spice, mitchum
 lotion/moisturiser/moisturizer/hand cream/face cream/body cream/body butter/baby oil/essential oil
@@ -44,15 +47,17 @@ sunscreen/sun cream/spf
 razors/blades | | gillette
 shaving cream/shave/shaving
 tampons | | tampax
-sanitary pads/pads/sanitary towels/panty liners
-cotton buds/cotton swabs/cotton wool/cotton balls/cotton pads
+sanitary pads/period pads/pads/sanitary towels/panty liners
+cotton buds/cotton swabs
+cotton wool/cotton balls/cotton pads
 epsom salt/bath salts
 pain reliever/pain relief/painkillers | ibuprofen, paracetamol/acetaminophen, aspirin, naproxen
 ibuprofen | | advil, nurofen, motrin
 paracetamol | | tylenol, panadol
 naproxen | | aleve
 allergy relief/antihistamine/allergy/hayfever | | claritin, zyrtec, benadryl
-cough medicine/cough syrup/cough/cough drops/lozenges/flu
+cough medicine/cough syrup/cough
+throat lozenges/lozenges/cough drops
 antacid | | tums, gaviscon
 vitamins/multivitamins | | centrum
 supplements/fish oil/liver oil/protein powder/probiotics
@@ -64,6 +69,7 @@ candles/tea lights
 matches/lighter
 charcoal/firewood
 filters
+training pants
 diapers/nappies | | pampers, huggies, luvs
 wipes | baby wipes/water wipes/huggies wipes/pampers wipes, cleaning wipes/disinfecting wipes/disinfectant wipes/surface wipes/lysol wipes/clorox wipes, face wipes/facial wipes
 baby formula/formula/infant milk | | similac, enfamil, aptamil
@@ -72,6 +78,7 @@ dog food/puppy food | | dog, puppy, pedigree, beneful, cesar
 cat food/kitten food | | cat, kitten, whiskas, friskies, fancy feast, meow mix, felix, sheba
 pet treats/dog treats/cat treats/dog biscuits/dog chews | | dentastix, milk bone, temptations, dreamies
 cat litter/litter | | tidy cats, catsan
+pet food | | purina, iams
 bird seed
 flowers/bouquet/roses/tulips/orchid
 greeting card/birthday card/gift card

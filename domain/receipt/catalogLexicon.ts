@@ -1,10 +1,11 @@
+import { weakMapMemoize } from 'reselect';
 import type { Suggestion } from '../suggestions';
 import {
   addPhrase,
+  createLexicon,
   createProduct,
   createVariety,
   findProduct,
-  getAncestorDistance,
   toStems,
   type Lexicon,
   type Product,
@@ -41,8 +42,7 @@ function addAlias(lexicon: Lexicon, alias: string, product: Product): void {
   const words = toStems(alias.replace("'", '').split(' '));
   const knownProduct = findProduct(lexicon, words);
   if (knownProduct) {
-    const isMoreGeneral = getAncestorDistance(product, knownProduct) !== null;
-    if (!isMoreGeneral) knownProduct.catalogGroup = product;
+    if (knownProduct !== product) knownProduct.catalogGroup = product;
   } else if (findSuffixProduct(lexicon, words) !== product) {
     // An alias that ends in the product's name, such as "strawberry jam", is
     // left out, so that its first word still tells it from "apricot jam".
@@ -50,15 +50,17 @@ function addAlias(lexicon: Lexicon, alias: string, product: Product): void {
   }
 }
 
-export function addCatalogProducts(
-  lexicon: Lexicon,
-  catalog: readonly Suggestion[],
-): void {
-  const entries = catalog.map(suggestion => ({
-    aliases: suggestion.aliases,
-    product: addEntryName(lexicon, suggestion),
-  }));
-  for (const { aliases, product } of entries) {
-    for (const alias of aliases) addAlias(lexicon, alias, product);
-  }
-}
+/** Returns the built-in vocabulary with the names and aliases of `catalog`. The result is shared, so callers extend a copy. */
+export const getCatalogLexicon = weakMapMemoize(
+  (catalog: readonly Suggestion[]): Lexicon => {
+    const lexicon = createLexicon();
+    const entries = catalog.map(suggestion => ({
+      aliases: suggestion.aliases,
+      product: addEntryName(lexicon, suggestion),
+    }));
+    for (const { aliases, product } of entries) {
+      for (const alias of aliases) addAlias(lexicon, alias, product);
+    }
+    return lexicon;
+  },
+);
