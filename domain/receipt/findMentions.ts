@@ -16,7 +16,7 @@ type Occurrence = { tokenIndex: number; similarity: number };
 const REORDERED_FACTOR = 0.94;
 const GAP_FACTOR = 0.9;
 const MAX_GAP_LENGTH = 2;
-const MIN_BRAND_SIMILARITY = 0.8;
+const MIN_CLEAR_SIMILARITY = 0.8;
 
 /** Maps each candidate word to the tokens that may stand for it, most similar first. */
 function indexOccurrences(tokens: readonly Token[]) {
@@ -84,7 +84,7 @@ function matchPhrase(
     (isInOrder ? 1 : REORDERED_FACTOR) *
     (gapLength > 0 ? GAP_FACTOR : 1);
   // Brands are many and short, so a loose resemblance to one means little.
-  if (phrase.product.isBrand && similarity < MIN_BRAND_SIMILARITY) return null;
+  if (phrase.product.isBrand && similarity < MIN_CLEAR_SIMILARITY) return null;
   return { ...phrase, tokenIndexes, startIndex, endIndex, similarity };
 }
 
@@ -123,9 +123,16 @@ export function findMentions(
   }
   if (candidates.length <= 1) return candidates;
 
+  // A loose guess does not compete with a product that is spelt out: "LETTUCE ROM".
+  const hasClearMention = candidates.some(
+    ({ similarity }) => similarity >= MIN_CLEAR_SIMILARITY,
+  );
   const usedIndexes = new Set<number>();
   const mentions: Mention[] = [];
   for (const mention of candidates.sort(compareMentions)) {
+    const isLooseGuess =
+      mention.words.length === 1 && mention.similarity < MIN_CLEAR_SIMILARITY;
+    if (hasClearMention && isLooseGuess) continue;
     if (mention.tokenIndexes.some(index => usedIndexes.has(index))) continue;
     for (const index of mention.tokenIndexes) usedIndexes.add(index);
     const hasRival = candidates.some(rival => isRivalReading(mention, rival));

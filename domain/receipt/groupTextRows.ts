@@ -11,14 +11,27 @@ type Box = Point & {
   angle: number;
 };
 
-/** Two boxes that may share a row. `offset` is what remains of their vertical distance along the text's direction. */
-type Pair = { left: Box; right: Box; distance: number; offset: number };
+/** Two boxes that may share a row. */
+type Pair = {
+  left: Box;
+  right: Box;
+  /** The horizontal distance between the centres. */
+  distance: number;
+  /** The vertical distance that the text's direction does not explain. */
+  offset: number;
+  /** From -0.5 at the top of the text to 0.5 at the bottom. */
+  position: number;
+};
+
+/** The slope of the rows in the middle of the text, and its change from top to bottom. */
+type Skew = { slope: number; drift: number };
 
 /** The largest slope that is searched for when the corners do not show it. */
 const MAX_SLOPE = 0.1;
-const SLOPE_STEP = 0.0025;
+const SLOPE_STEP = 0.005;
+const DRIFT_CANDIDATES = [0, -0.03, 0.03, -0.06, 0.06, -0.1, 0.1];
 /** A skew of one whole row aligns the columns too, so the search prefers small slopes. */
-const SLOPE_PENALTY = 3;
+const SLOPE_PENALTY = 2;
 /** These are fractions of the text height. */
 const MAX_ROW_OFFSET = 0.55;
 const ALIGNMENT_TOLERANCE = 0.3;
@@ -85,6 +98,8 @@ function findPairs(boxes: readonly Box[], textHeight: number): Pair[] {
   const columns = boxes.map(box => box.x);
   const maxRise =
     (Math.max(...columns) - Math.min(...columns)) * MAX_SLOPE + textHeight;
+  const top = boxes[0]?.y ?? 0;
+  const textExtent = (boxes.at(-1)?.y ?? 0) - top + textHeight;
   const pairs: Pair[] = [];
   boxes.forEach((upper, upperIndex) => {
     // Perspective and curled paper turn the text along the receipt.
@@ -107,26 +122,38 @@ function findPairs(boxes: readonly Box[], textHeight: number): Pair[] {
         right: direction > 0 ? lower : upper,
         distance,
         offset: (lower.y - upper.y) * direction - localSlope * distance,
+        position: (upper.y - top) / textExtent - 0.5,
       });
     }
   });
   return pairs;
 }
 
-/** Returns the slope that aligns the most pairs. It finds skew that upright bounding boxes hide. */
-function findResidualSlope(pairs: readonly Pair[], textHeight: number): number {
+function calculateError(
+  { offset, distance, position }: Pair,
+  skew: Skew,
+): number {
+  return Math.abs(offset - (skew.slope + skew.drift * position) * distance);
+}
+
+/** Returns the skew that aligns the most pairs. It finds what upright bounding boxes hide. */
+function findResidualSkew(pairs: readonly Pair[], textHeight: number): Skew {
   const tolerance = textHeight * ALIGNMENT_TOLERANCE;
-  let best = { slope: 0, score: 0 };
-  for (let slope = -MAX_SLOPE; slope <= MAX_SLOPE; slope += SLOPE_STEP) {
-    let alignment = 0;
-    for (const { offset, distance } of pairs) {
-      const error = (offset - slope * distance) / tolerance;
-      alignment += Math.max(0, 1 - error ** 2);
+  let best = { slope: 0, drift: 0, score: 0 };
+  for (const drift of DRIFT_CANDIDATES) {
+    for (let slope = -MAX_SLOPE; slope <= MAX_SLOPE; slope += SLOPE_STEP) {
+      const skew = { slope, drift };
+      let alignment = 0;
+      for (const pair of pairs) {
+        const error = calculateError(pair, skew) / tolerance;
+        if (error < 1) alignment += 1 - error * error;
+      }
+      const steepness = Math.abs(slope) + Math.abs(drift) / 4;
+      const score = alignment * (1 - SLOPE_PENALTY * steepness);
+      if (score > best.score) best = { slope, drift, score };
     }
-    const score = alignment * (1 - SLOPE_PENALTY * Math.abs(slope));
-    if (score > best.score) best = { slope, score };
   }
-  return best.slope;
+  return best;
 }
 
 /** Rebuilds the printed rows, top to bottom, each with its fragments joined left to right. */
@@ -135,12 +162,12 @@ export function groupTextRows(fragments: readonly TextFragment[]): string[] {
   const heights = boxes.map(box => box.height).sort((a, b) => a - b);
   const textHeight = heights[Math.floor(heights.length / 2)] ?? 0;
   const pairs = findPairs(boxes, textHeight);
-  const slope = findResidualSlope(pairs, textHeight);
+  const skew = findResidualSkew(pairs, textHeight);
 
   const links = pairs
     .map(pair => ({
       ...pair,
-      error: Math.abs(pair.offset - slope * pair.distance),
+      error: calculateError(pair, skew),
     }))
     .filter(({ error }) => error <= textHeight * MAX_ROW_OFFSET)
     .sort((first, second) => first.error - second.error);
@@ -157,7 +184,7 @@ export function groupTextRows(fragments: readonly TextFragment[]): string[] {
   }
 
   const getRowY = (row: readonly Box[]) =>
-    row.reduce((sum, box) => sum + box.y - slope * box.x, 0) / row.length;
+    row.reduce((sum, box) => sum + box.y - skew.slope * box.x, 0) / row.length;
   return [...new Set(rowsByBox.values())]
     .sort((upper, lower) => getRowY(upper) - getRowY(lower))
     .map(row =>

@@ -61,11 +61,17 @@ function compareHeads(left: Mention, right: Mention): number {
 }
 
 /** A raw ingredient beside another product is often a flavour or a dish: "CHEESE & ONION". */
-function rateOtherProduct(head: Mention, other: Mention): number {
+function rateOtherProduct(
+  head: Mention,
+  other: Mention,
+  isPlural: boolean,
+): number {
   const { precedence } = head.product;
   if (precedence > PRECEDENCE.staple) {
     const isBrandOfOtherProduct =
-      head.product.isBrand && other.product.precedence >= PRECEDENCE.processed;
+      precedence !== PRECEDENCE.supply &&
+      head.product.isBrand &&
+      other.product.precedence >= PRECEDENCE.processed;
     if (isBrandOfOtherProduct) return DOUBT_FACTOR;
     if (getHeadRank(other) < getHeadRank(head)) return 1;
     // Of two equal products, the last is the head only in an English compound.
@@ -73,22 +79,31 @@ function rateOtherProduct(head: Mention, other: Mention): number {
   }
   const isSeasoning =
     other.product.precedence === PRECEDENCE.flavouring &&
-    precedence === PRECEDENCE.staple;
+    (precedence === PRECEDENCE.staple || isPlural);
   return isSeasoning || other.product.isBrand
     ? MINOR_DOUBT_FACTOR
     : DOUBT_FACTOR;
+}
+
+/** True for a description, a short word, or a code without vowels that resembles no word. */
+function isNeutralToken({ text, candidates: [candidate] }: Token): boolean {
+  if (text.length < MIN_UNKNOWN_WORD_LENGTH) return true;
+  if (!candidate) return !/[aeiouy]/.test(text);
+  return (
+    DESCRIPTOR_WORDS.has(candidate.word) || GRAMMAR_WORDS.has(candidate.word)
+  );
 }
 
 /** An unknown word after a raw ingredient may be the real head noun. Before it, it is usually a brand. */
 function rateUnknownWord(
   head: Mention,
   tokenIndex: number,
-  isSpecific: boolean,
+  isCertainHead: boolean,
 ) {
   const { precedence, isBrand } = head.product;
   if (precedence > PRECEDENCE.staple)
     return isBrand ? MINOR_DOUBT_FACTOR : 0.97;
-  if (tokenIndex > head.endIndex && !isSpecific) return DOUBT_FACTOR;
+  if (tokenIndex > head.endIndex && !isCertainHead) return DOUBT_FACTOR;
   return precedence === PRECEDENCE.flavouring ? 0.75 : MINOR_DOUBT_FACTOR;
 }
 
@@ -112,6 +127,7 @@ function collectWords(words: readonly (string | null)[]): Set<string> {
 export function identifyProduct(
   lexicon: Lexicon,
   tokens: readonly Token[],
+  isSoldByWeight = false,
 ): Identification | null {
   const words = tokens.map(getLikelyWord);
   const allMentions = findMentions(lexicon, tokens);
@@ -126,31 +142,30 @@ export function identifyProduct(
   const [head] = mentions;
   if (!head) return null;
 
+  // An English compound puts its modifier in the singular, so a plural is the head.
+  const isPlural = /[^s]s$/.test(tokens[head.endIndex]?.text ?? '');
   const family = getFamily(head.product);
   const familyMentions: Mention[] = [];
   let confidence = 1;
   for (const mention of mentions) {
     if (getFamily(mention.product) === family) familyMentions.push(mention);
-    else confidence *= rateOtherProduct(head, mention);
+    else confidence *= rateOtherProduct(head, mention, isPlural);
   }
   confidence *= Math.max(...familyMentions.map(({ similarity }) => similarity));
 
-  const isSpecific =
+  const isCertainHead =
+    isPlural ||
     familyMentions.length > 1 ||
     head.words.length > 1 ||
-    (head.product.parent !== null && family.precedence === PRECEDENCE.staple);
+    head.product.parent !== null ||
+    (isSoldByWeight && head.product.precedence !== PRECEDENCE.staple);
   const mentionedIndexes = new Set(
     allMentions.flatMap(mention => mention.tokenIndexes),
   );
   tokens.forEach((token, tokenIndex) => {
-    const word = words[tokenIndex] ?? '';
-    const isExplained =
-      mentionedIndexes.has(tokenIndex) ||
-      DESCRIPTOR_WORDS.has(word) ||
-      GRAMMAR_WORDS.has(word) ||
-      token.text.length < MIN_UNKNOWN_WORD_LENGTH;
-    if (!isExplained)
-      confidence *= rateUnknownWord(head, tokenIndex, isSpecific);
+    if (!mentionedIndexes.has(tokenIndex) && !isNeutralToken(token)) {
+      confidence *= rateUnknownWord(head, tokenIndex, isCertainHead);
+    }
   });
 
   return {

@@ -1,8 +1,9 @@
 import { roundDecimal } from '../decimal';
 import { SUGGESTION_CATALOG } from '../suggestions';
 import { getCatalogLexicon } from './catalogLexicon';
+import { getCorrectionKey } from './correctionKey';
 import { findBestItem } from './findBestItem';
-import { identifyProduct } from './identifyProduct';
+import { DOUBT_FACTOR, identifyProduct } from './identifyProduct';
 import { indexItems, type MatchableItem } from './itemIndex';
 import { copyLexicon, type Lexicon } from './lexicon';
 import { parseReceipt, type ReceiptRow } from './parseReceipt';
@@ -29,28 +30,32 @@ const MIN_GUESS_CONFIDENCE = 0.3;
 const MISSING_PRICE_FACTOR = 0.75;
 /** North American receipts name milk by its fat content alone. */
 const MILK_FAT_PATTERN = /(^|\s)([12]|3\.25)%/;
+const VOLUME_PATTERN = /\d ?(ml|l|ltr|litre|fl ?oz)\b/;
 const NO_MATCH = { itemId: null, confidence: 0 };
+const NON_PRODUCT = {
+  ...NO_MATCH,
+  isProduct: false,
+  price: null,
+  packCount: null,
+  unitPrice: null,
+  correctionKey: null,
+  isCorrected: false,
+};
 
 export function isPreselected(match: ReceiptMatch): boolean {
   return match.confidence >= PRESELECT_CONFIDENCE;
 }
 
-/** Keeps sizes and percentages, which tell products apart, and drops product codes and flags. */
-function getCorrectionKey({ description }: ReceiptRow): string {
-  return description
-    .split(/[\s!-$&-/:-@[-`{-~]+/)
-    .filter(word =>
-      /\d/.test(word) ? !/^\d{3,}$/.test(word) : word.length > 0,
-    )
-    .join(' ');
-}
-
-function identifyRow(lexicon: Lexicon, { words, description }: ReceiptRow) {
-  const tokens = resolveTokens(lexicon, words);
-  const identification = identifyProduct(lexicon, tokens);
-  return !identification && MILK_FAT_PATTERN.test(description)
-    ? identifyProduct(lexicon, [...tokens, createExactToken('milk')])
-    : identification;
+function identifyRow(lexicon: Lexicon, row: ReceiptRow) {
+  const tokens = resolveTokens(lexicon, row.words);
+  const line = identifyProduct(lexicon, tokens, row.packCount === null);
+  if (!line && MILK_FAT_PATTERN.test(row.description)) {
+    return identifyProduct(lexicon, [...tokens, createExactToken('milk')]);
+  }
+  // Produce with a volume is the flavour of a drink, or canned: "PEACH 500ML".
+  return line?.product.isProduce && VOLUME_PATTERN.test(row.description)
+    ? { ...line, confidence: line.confidence * DOUBT_FACTOR }
+    : line;
 }
 
 /** Returns one match for each of `lines`, in the same order. */
@@ -69,7 +74,10 @@ export function matchReceiptLines(
   const lexicon = copyLexicon(getCatalogLexicon(SUGGESTION_CATALOG));
   const itemIndex = indexItems(lexicon, activeItems);
   const rows = parseReceipt(lines);
-  const hasPrices = rows.some(row => row.price !== null);
+  const pricedRows = rows.map(row => row.price !== null);
+  const firstPricedIndex = pricedRows.indexOf(true);
+  const lastPricedIndex = pricedRows.lastIndexOf(true);
+  const hasPrices = firstPricedIndex >= 0;
 
   const guessItem = (row: ReceiptRow) => {
     const line = identifyRow(lexicon, row);
@@ -82,28 +90,30 @@ export function matchReceiptLines(
       : { itemId: guess.itemId, confidence };
   };
 
-  return rows.map((row, index) => {
-    const { isProduct, price, packCount, unitPrice } = row;
-    const correctionKey = isProduct ? getCorrectionKey(row) : null;
-    const match = {
-      rawLine: lines[index] ?? '',
-      isProduct,
+  return rows.map((row, index): ReceiptMatch => {
+    const rawLine = lines[index] ?? '';
+    if (!row.isProduct) return { rawLine, ...NON_PRODUCT };
+
+    const { price, packCount, unitPrice } = row;
+    const correctionKey = getCorrectionKey(rawLine);
+    const product = {
+      rawLine,
+      isProduct: true,
       price,
       packCount,
       unitPrice,
       correctionKey,
-      isCorrected: false,
-      ...NO_MATCH,
     };
-    if (correctionKey === null) return match;
     const itemId = correctedIds.get(correctionKey);
-    return itemId === undefined
-      ? { ...match, ...guessItem(row) }
-      : {
-          ...match,
-          itemId,
-          confidence: itemId === null ? 0 : 1,
-          isCorrected: true,
-        };
+    if (itemId !== undefined) {
+      const confidence = itemId === null ? 0 : 1;
+      return { ...product, itemId, confidence, isCorrected: true };
+    }
+    const guess = guessItem(row);
+    const isHeaderOrFooter =
+      hasPrices && (index < firstPricedIndex || index > lastPricedIndex);
+    return guess.itemId === null && isHeaderOrFooter
+      ? { rawLine, ...NON_PRODUCT }
+      : { ...product, ...guess, isCorrected: false };
   });
 }

@@ -18,6 +18,9 @@ function toLine(rawLine: string): Line {
 }
 
 function scoreLinePair(first: Line, second: Line): number {
+  // Rules out most pairs before the edit distance is calculated.
+  if (first.amount !== second.amount && first.text[0] !== second.text[0])
+    return -Infinity;
   const shortLength = Math.min(first.text.length, second.text.length);
   const longLength = Math.max(first.text.length, second.text.length);
   const hasBothAmounts = first.amount !== null && second.amount !== null;

@@ -1,4 +1,9 @@
-import { multiplyDecimal, roundDecimal, toHundredths } from '../decimal';
+import {
+  addDecimals,
+  multiplyDecimal,
+  roundDecimal,
+  toHundredths,
+} from '../decimal';
 import { parseRow, type ParsedRow, type Quantity } from './parseRow';
 
 /** A row with the price and quantity that its adjacent rows contribute. */
@@ -31,18 +36,20 @@ function explainsAmount(detail: ParsedRow, product: ParsedRow): boolean {
 }
 
 /**
- * Stores print a detail row below its product or above it. The arithmetic
- * decides, then a missing price, then the order that the receipt otherwise uses.
+ * Stores print a detail row below its product or above it. A missing price
+ * or the arithmetic decides, and otherwise the order of `neighbours`.
  */
 function findDetailOwner(
   detail: ParsedRow,
   neighbours: readonly (ParsedRow | undefined)[],
 ): ParsedRow | undefined {
   const products = neighbours.filter(
-    (row): row is ParsedRow => row?.kind === 'product' && row.quantity === null,
+    (row): row is ParsedRow =>
+      row?.kind === 'product' && (row.quantity === null || row.amount === null),
   );
   const isWeight = detail.quantity?.count === null;
   return (
+    products.find(row => row.amount === null && detail.amount !== null) ??
     products.find(row => explainsAmount(detail, row)) ??
     products.find(row => row.amount === null) ??
     products.find(
@@ -65,23 +72,44 @@ function printsDetailsFirst(rows: readonly ParsedRow[]): boolean {
   return balance > 0;
 }
 
+/** An offer splits one product over two rows: "2 @ 2/$5.00 5.00", then "1 @ $2.99 2.99". */
+function addPriceTier(product: ParsedRow, detail: ParsedRow): void {
+  const count = detail.quantity?.count;
+  if (count && product.quantity?.count) {
+    product.quantity = {
+      count: product.quantity.count + count,
+      unitPrice: null,
+    };
+    product.amount = addDecimals(product.amount ?? 0, detail.amount ?? 0);
+  } else {
+    product.amount ??= detail.amount;
+  }
+}
+
 function attachDetailRows(rows: ParsedRow[]): void {
   const isDetailFirst = printsDetailsFirst(rows);
+  let previousOwner: ParsedRow | undefined;
   rows.forEach((detail, index) => {
-    if (detail.kind !== 'detail') return;
+    if (detail.kind !== 'detail') {
+      previousOwner = undefined;
+      return;
+    }
+    if (previousOwner && detail.amount !== null) {
+      addPriceTier(previousOwner, detail);
+      return;
+    }
     const neighbours = [rows[index - 1], rows[index + 1]];
     const owner = findDetailOwner(
       detail,
       isDetailFirst ? neighbours.reverse() : neighbours,
     );
     if (!owner) return;
-    owner.quantity = detail.quantity;
-    owner.amount =
-      detail.amount ??
-      (explainsAmount(detail, owner)
-        ? null
-        : calculateTotal(detail.quantity)) ??
-      owner.amount;
+    const total = explainsAmount(detail, owner)
+      ? null
+      : calculateTotal(detail.quantity);
+    owner.quantity = detail.quantity ?? owner.quantity;
+    owner.amount = detail.amount ?? total ?? owner.amount;
+    previousOwner = owner;
   });
 }
 
@@ -100,7 +128,6 @@ function attachCountColumn(rows: readonly ParsedRow[]): void {
   if (countedRows.length < minRowCount) return;
   for (const row of countedRows) {
     row.quantity ??= { count: parseInt(row.description, 10), unitPrice: null };
-    row.description = row.description.replace(LEADING_COUNT_PATTERN, '');
   }
 }
 
@@ -133,7 +160,7 @@ function toReceiptRow(row: ParsedRow): ReceiptRow {
 /** Returns one row for each of `lines`, in the same order. */
 export function parseReceipt(lines: readonly string[]): ReceiptRow[] {
   const rows = lines.map(parseRow);
-  attachDetailRows(rows);
+  attachDetailRows(rows.filter(row => row.kind !== 'note'));
   attachCountColumn(rows);
   cancelVoidedRows(rows);
   return rows.map(toReceiptRow);

@@ -11,8 +11,11 @@ import {
 export type Quantity = { count: number | null; unitPrice: number | null };
 
 export type ParsedRow = {
-  /** A `detail` row holds only the quantity or the price of an adjacent product. */
-  kind: 'product' | 'detail' | 'other';
+  /**
+   * A `detail` row holds only the quantity or the price of an adjacent product.
+   * A `note`, such as an offer or a tare weight, can stand between the two.
+   */
+  kind: 'product' | 'detail' | 'note' | 'other';
   /** The row without its amounts and quantity. */
   description: string;
   words: string[];
@@ -50,13 +53,24 @@ const COUNT_PATTERN = new RegExp(
 const MISREAD_COUNT_PATTERN = new RegExp(
   String.raw`^([1-9]\d?) [^\s$£€] ?(?:(\d{1,2}) ?/ ?)?(?:[$£€] ?| )(${NUMBER})(?: ea(?:ch)?)?(?= |$)`,
 );
-/** "2 x MILK" or "MILK QTY 2", but not the multipack "4 x 400g". */
+/** "2 x MILK", "(2) MILK" or "MILK QTY 2", but not the multipack "4 x 400g". */
 const BARE_COUNT_PATTERN =
-  /^([1-9]\d?) ?[x×] (?=[a-z])|\bqty:? ?([1-9]\d{0,2})\b/;
-/** "£1.55 each" on a row of its own. */
-const UNIT_PRICE_PATTERN = new RegExp(
-  `^@? ?${CURRENCY}(${NUMBER}) ?/? ?ea(?:ch)?$`,
+  /^([1-9]\d?) ?[x×] (?=[a-z])|^\(([1-9]\d?)\)|\bqty:? ?([1-9]\d{0,2})\b/;
+/** OCR puts a space beside the decimal point: "3. 99". */
+const SPLIT_AMOUNT_PATTERN = /(\d)(?: [.,] ?|[.,] )(\d{2})(?=$| [a-z]{1,2}$)/;
+/** A price for reference on a row of its own: "£1.55 each", "$2.99 ea or 2/$5.00", "$1.99 lmt 4". */
+const PRICE_NOTE_PATTERN = new RegExp(
+  String.raw`^@? ?(?:${CURRENCY}${NUMBER} ?/? ?(?:ea|each|lmt|limit)\b|\d ?(?:/|for) ?${CURRENCY}${NUMBER})`,
 );
+const DETAIL_WORDS = new Set([
+  'net',
+  'gross',
+  'tare',
+  'each',
+  'qty',
+  'for',
+  'per',
+]);
 const MAX_FLAG_LENGTH = 2;
 
 function parseAmount(text: string): number {
@@ -86,7 +100,7 @@ function matchPricedCount(text: string): QuantityMatch | null {
 function matchBareCount(text: string): QuantityMatch | null {
   const match = BARE_COUNT_PATTERN.exec(text);
   if (!match) return null;
-  const count = Number(match[1] ?? match[2]);
+  const count = Number(match[1] ?? match[2] ?? match[3]);
   return { quantity: { count, unitPrice: null }, matchedText: match[0] };
 }
 
@@ -103,7 +117,10 @@ function isNonProduct(words: readonly string[], amount: number | null) {
 }
 
 export function parseRow(rawLine: string): ParsedRow {
-  const normalizedText = normalizeReceiptText(rawLine);
+  const normalizedText = normalizeReceiptText(rawLine).replace(
+    SPLIT_AMOUNT_PATTERN,
+    '$1.$2',
+  );
   const { quantity = null, matchedText = '' } =
     matchWeight(normalizedText) ??
     matchPricedCount(normalizedText) ??
@@ -124,13 +141,14 @@ export function parseRow(rawLine: string): ParsedRow {
   const words = extractWords(description);
   const fields = { description, words, amount, quantity };
 
-  if (UNIT_PRICE_PATTERN.test(normalizedText)) {
-    return { ...fields, kind: 'other' };
-  }
+  if (!quantity && PRICE_NOTE_PATTERN.test(text))
+    return { ...fields, kind: 'note' };
   const hasName = words.some(
-    word =>
-      word.length > MAX_FLAG_LENGTH && !/^(net|each|qty|tare)$/.test(word),
+    word => word.length > MAX_FLAG_LENGTH && !DETAIL_WORDS.has(word),
   );
+  if (!hasName && words.some(word => DETAIL_WORDS.has(word)) && !quantity) {
+    return { ...fields, kind: 'note' };
+  }
   if (
     !hasName &&
     !isNegative &&

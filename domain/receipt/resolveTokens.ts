@@ -1,4 +1,9 @@
-import { EXPANSIONS, STOP_WORDS, type Lexicon } from './lexicon';
+import {
+  DESCRIPTOR_WORDS,
+  EXPANSIONS,
+  STOP_WORDS,
+  type Lexicon,
+} from './lexicon';
 import {
   findSimilarWords,
   WEAK_SIMILARITY,
@@ -38,7 +43,7 @@ function resolveKnownWord(lexicon: Lexicon, text: string): Token[] | null {
   const words = EXPANSIONS.get(text) ?? EXPANSIONS.get(stem);
   if (!words) {
     const isKnown = lexicon.words.has(stem) || GRAMMAR_WORDS.has(stem);
-    return isKnown ? [createExactToken(stem)] : null;
+    return isKnown ? [{ ...createExactToken(stem), text }] : null;
   }
   // A listed abbreviation can still complete another phrase: "COND MILK".
   const alternatives =
@@ -52,17 +57,33 @@ function resolveKnownWord(lexicon: Lexicon, text: string): Token[] | null {
   }));
 }
 
+/** A rival is a reading with another meaning: "yoghurt" is no rival of "yogurt", nor is a fragment of a phrase. */
+function isRivalWord(
+  lexicon: Lexicon,
+  word: string,
+  bestWord: string,
+): boolean {
+  const product = lexicon.productsByName.get(word);
+  if (!product)
+    return DESCRIPTOR_WORDS.has(word) && !DESCRIPTOR_WORDS.has(bestWord);
+  return product !== lexicon.productsByName.get(bestWord);
+}
+
 function guessSpelling(lexicon: Lexicon, text: string): Token {
-  const [best, ...others] = findSimilarWords(lexicon.spellings, stemWord(text));
-  if (!best) return { text, candidates: [] };
-  const lead = best.similarity - (others[0]?.similarity ?? 0);
-  return {
-    text,
-    candidates: [
-      lead >= MIN_SIMILARITY_LEAD ? best : weakenCandidate(best),
-      ...others.map(weakenCandidate),
-    ],
-  };
+  const candidates = findSimilarWords(lexicon.spellings, stemWord(text));
+  const minSimilarity = (candidates[0]?.similarity ?? 0) - MIN_SIMILARITY_LEAD;
+  const leaders = candidates.filter(
+    ({ similarity }) => similarity > minSimilarity,
+  );
+  const best = leaders.find(({ word }) =>
+    leaders.every(
+      other => other.word === word || !isRivalWord(lexicon, other.word, word),
+    ),
+  );
+  const others = candidates
+    .filter(candidate => candidate !== best)
+    .map(weakenCandidate);
+  return { text, candidates: best ? [best, ...others] : others };
 }
 
 /** Splits two known words that were printed without a space: "VEGOIL". */

@@ -8,7 +8,7 @@ org=organic orgnc=organic og=organic orig=original nat=natural reg=regular prem=
 lg=large lrg=large lge=large med=medium sm=small sml=small xl=large pk=pack pkg=package ea=each ct=count
 doz=dozen dz=dozen gal=gallon qt=quart btl=bottle bnch=bunch bch=bunch fam=family
 wht=white whi=white brn=brown brwn=brown grn=green blk=black ylw=yellow yel=yellow yllw=yellow drk=dark dk=dark
-whl=whole sr=sour swt=sweet shrd=shredded shrp=sharp slcd=sliced slc=sliced sli=sliced chpd=chopped dcd=diced
+whl=whole ln=lean rom=romaine tov=vine+tomato eng=english gh=greenhouse hh=hothouse sr=sour swt=sweet shrd=shredded shrp=sharp slcd=sliced slc=sliced sli=sliced chpd=chopped dcd=diced
 grnd=ground grd=ground gr=ground bnls=boneless sknls=skinless sdls=seedless smkd=smoked rstd=roasted
 unsltd=unsalted unslt=unsalted sltd=salted unswt=unsweetened hvy=heavy whp=whipping whip=whipping lt=light
 frz=frozen frzn=frozen fz=frozen froz=frozen frsh=fresh tin=canned tinned=canned can=canned cnd=canned

@@ -5,10 +5,10 @@ export const DESCRIPTORS = `
 organic natural original classic premium select choice finest best value basic essential everyday simply pure real
 traditional homestyle style deluxe fancy extra super ultra regular special signature gourmet great good new
 small medium large jumbo mini baby big giant petite family size bulk club party twin multi double triple single half
-pack package packet bag bagged box bottle jar tub carton case roll sheet bunch loose each punnet pouch sachet cup
+pack package packet bag bagged box bottle jar tub carton case sheet bunch loose each punnet pouch sachet cup
 clamshell prepack head heart crown floret stalk stick block piece portion dozen pint quart gallon litre liter pound ounce count net
 sliced slice shredded shred grated diced chopped minced crushed cubed cut chunk chunky halves peeled washed brushed trimmed pitted
-ground crumbled shaved flaked flake solid kernel strip spear ring thick thin fine coarse smooth creamy crunchy crispy
+ground crumbled shaved flaked flake solid kernel strip spear thick thin fine coarse smooth creamy crunchy crispy
 raw cooked roasted roast smoked unsmoked grilled baked toasted cured seasoned marinated steamed ripe ready eat instant quick easy cook
 boneless skinless bone skin lean fillet filet loin tenderloin shoulder belly chop rib streaky back middle center shank tail cutlet
 low reduced light lite fat nonfat lowfat full free range run cage grade barn pasture raised grass fed wild farm farmed caught
@@ -22,6 +22,9 @@ button closed flat baking cooking dessert snacking breakfast deli spreadable pul
 clover blossom wildflower manuka runny squeezy clear liquid kosher halal vegan fairtrade rspca approved
 active dry fast action scented unscented sensitive advanced complete clean total care ply tablet capsule caplet pod gel spray refill
 country valley harvest nature market farmer kitchen home house brand name first top forest star gram quarters batons cobs leaves root stem wide fashioned
+cavendish truss campari heirloom kanzi jazz envy spartan empire cortland cox bramley valencia cara imperial
+shepard conference packham desiree charlotte idaho oakleaf butterhead curly meyer globe cotton thompson crimson
+parboiled rindless rind unpasteurized pasteurised creamed omega cultured churned rigate farmhouse bakery wholesome fibre fiber
 sunny morning added source fortified homogenised microfiltered standard savers imperfect wonky odd
 `;
 

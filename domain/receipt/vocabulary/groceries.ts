@@ -51,7 +51,7 @@ canned chilli/con carne
 coconut milk
 coconut cream
 coconut water
-almond milk/almond beverage/almondmilk | | almond breeze
+almond milk/almond beverage/almondmilk | | almond breeze, silk almond, unsweetened almond
 oat milk/oat beverage/oat drink/oatmilk | | oatly
 soy milk/soya milk/soy beverage/soya drink/soymilk
 rice milk
@@ -67,10 +67,10 @@ whipped cream/whipped topping/cool whip
 cream cheese/soft cheese | | philadelphia
 cottage cheese
 coffee creamer/creamer/coffee cream/coffee whitener/half half | | coffee mate, coffeemate, international delight
-bread/loaf | sourdough, baguette, ciabatta, bloomer, rye bread, pumpernickel | hovis, warburtons, kingsmill, helgas, dempsters, tip top
+bread/loaf/sandwich bread/sandwich loaf/toast bread | sourdough, baguette, ciabatta, bloomer, rye bread, pumpernickel | hovis, warburtons, kingsmill, helgas, dempsters, tip top
 garlic bread
 flatbread/flat bread | naan/naan bread, pita/pitta/pita bread/pitta bread, roti, focaccia
-buns/bread rolls/dinner rolls/hamburger buns/burger buns/hot dog buns/hot dog rolls/baps/kaiser
+buns/bread rolls/potato rolls/sandwich rolls/dinner rolls/hamburger buns/burger buns/hot dog buns/hot dog rolls/baps/kaiser
 tortillas/flour tortillas/corn tortillas/tortilla wraps/wraps
 taco shells
 noodles | ramen, udon, soba, vermicelli | indomie, maruchan
@@ -109,11 +109,11 @@ stock/broth | stock cubes/bouillon/chicken stock cubes/beef stock cubes/vegetabl
 `;
 
 export const PREPARED_FOODS = `
-tuna/albacore/skipjack | | starkist, sirena
+tuna/albacore/skipjack | | starkist, rio mare, sirena
 sardines
 anchovies
 mackerel
-yogurt/yoghurt/yogourt | skyr | chobani, yoplait, activia, oikos, fage, danone, dannon, iogo, liberte, siggis
+yogurt/yoghurt/yogourt | skyr | chobani, yoplait, activia, oikos, fage, danone, dannon, iogo, liberte, astro, vaalia, jalna, muller, siggis
 salad dressing/dressing/vinaigrette/salad cream
 dip/tzatziki
 salad | coleslaw/slaw
@@ -125,7 +125,7 @@ croissants
 hot cross buns
 cinnamon rolls/cinnamon buns
 scones
-pastry/danish/strudel/eclairs
+pastry/turnover/cobbler/bakewell/macaroons/danish/strudel/eclairs
 dough/crust
 cookie dough
 pain au chocolat
@@ -140,13 +140,13 @@ frosting/icing
 cake/sponge cake/cheesecake/cupcakes/gateau
 brownies
 pie/tart/crumble/pasty/quiche
-pudding/custard/mousse/trifle/dessert
+pudding/fool/parfait/compote/custard/mousse/trifle/dessert
 soup/bisque/chowder | minestrone | progresso
-stew/casserole
+stew/casserole/hotpot/stroganoff/fajitas/tacos/satay/parmigiana/piccata/wellington/pate
 curry/korma/tikka/vindaloo/biryani/butter chicken
 fried rice/risotto/pilaf/paella
 stir fry/chow mein/pad thai
-mac cheese/macaroni cheese/kraft dinner
+mac cheese/macaroni cheese/kraft dinner/kd
 lasagne/lasagna/pasta bake
 ravioli/tortellini/gnocchi
 dumplings/gyoza/potstickers/wontons/pierogies/perogies/bao/dim sum
@@ -174,7 +174,7 @@ iced tea/ice tea/sweet tea
 iced coffee/cold brew/latte/frappuccino/cappuccino
 hot chocolate/drinking chocolate/hot cocoa
 sparkling water/seltzer/soda water/club soda/carbonated water/sparkling mineral water | | perrier, pellegrino, la croix, lacroix, bubly, topo chico
-soda/soft drink/pop/fizzy drink/soda pop | cola, ginger ale, root beer, ginger beer, cream soda | coke/coca cola, pepsi, sprite, fanta, dr pepper, mountain dew, canada dry, crush, fresca, irn bru
+soda/soft drink/pop/fizzy drink/soda pop | cola, ginger ale/gingerale, root beer, ginger beer, cream soda | coke/coca cola, pepsi, sprite, fanta, dr pepper, mountain dew, canada dry, crush, fresca, sunkist, mug root beer, barqs, irn bru
 tonic/tonic water
 lemonade
 limeade
@@ -195,15 +195,15 @@ export const SNACKS = `
 cereal/breakfast cereal | corn flakes/cornflakes, bran flakes, raisin bran, shredded wheat, wheat biscuits | cheerios, weetabix/weet bix/weetbix, rice krispies/rice bubbles, frosted flakes/frosties, froot loops, coco pops, shreddies, chex, mini wheats, lucky charms, toast crunch, honey bunches, nutri grain, grape nuts, cocoa puffs, apple jacks
 granola/granola cereal
 muesli
-granola bars/cereal bars/muesli bars/oat bars/chewy bars/snack bars/nut bars/flapjacks | | nature valley
+granola bars/cereal bars/muesli bars/oat bars/chewy bars/snack bars/nut bars/flapjacks | | nature valley, quaker chewy
 protein bars/energy bars | | clif
 bars
-crackers | saltines, crispbread, water biscuits | ritz, triscuit, wheat thins, cheez, goldfish, ryvita, jatz, salada
+crackers | saltines, crispbread, water biscuits | ritz, premium plus, breton, vita weat, sakata, arnotts shapes, triscuit, wheat thins, cheez, goldfish, ryvita, jatz, salada
 rice cakes
 breadsticks/bread sticks
-cookies/biscuits | shortbread, digestives, hobnobs, wafers, biscotti, custard creams | oreo, chips ahoy, tim tam
+cookies/biscuits | shortbread, digestives, hobnobs, wafers, biscotti, custard creams | oreo, mcvities, belvita, bear paws, scotch finger, chips ahoy, tim tam
 chips | potato chips/crisps/potato crisps/kettle chips, tortilla chips/corn chips/nacho chips/nachos
-potato chips | | lays, pringles, ruffles, walkers, miss vickies, salt vinegar, sour cream onion, smiths
+potato chips | | lays, pringles, ruffles, walkers, miss vickies, old dutch, cape cod, salt vinegar, sour cream onion, smiths
 tortilla chips | | doritos, tostitos
 snacks/puffs/curls/twists | | cheetos, twisties
 popcorn/popping corn/pop corn | | orville, skinnypop
@@ -212,10 +212,10 @@ trail mix
 jerky
 seaweed/nori
 candy/sweets/lollies/gummies/gummy/licorice/liquorice/jelly beans/toffee/fudge/lollipops | | haribo, skittles, twizzlers
-chocolate | truffles, peanut butter cups, easter eggs | cadbury, lindt, lindor, hersheys, toblerone, kitkat/kit kat, snickers, twix, maltesers, reeses, kinder, terrys, ferrero
+chocolate | truffles, peanut butter cups, easter eggs | cadbury, lindt, lindor, hersheys, toblerone, kitkat/kit kat, snickers, twix, maltesers, reeses, kinder, terrys, whittakers, ghirardelli, milka, dairy milk, ferrero
 marshmallows
 gum
-ice cream/icecream/gelato | | haagen dazs, ben jerrys, breyers, magnum
+ice cream/icecream/gelato | | haagen dazs, ben jerrys, breyers, chapmans, blue bell, magnum
 sorbet/popsicles/ice lollies/frozen yogurt
 cones
 `;

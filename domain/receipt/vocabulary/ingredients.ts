@@ -9,8 +9,6 @@ icing sugar/powdered sugar/confectioners sugar
 honey
 cinnamon/cinnamon sticks
 garlic/garlic cloves/garlic bulb
-lemons
-limes/key limes
 chillies/chili/chile/chilli/chili peppers/chili pepper/hot peppers | jalapeno/jalapeno peppers/jalapeno pepper, serrano/serrano peppers, habanero, poblano/poblano peppers, chipotle
 herbs | basil, parsley, cilantro/coriander, mint, dill, rosemary, thyme, sage, oregano, chives, bay leaves, lemongrass/lemon grass
 spices | cumin, paprika, turmeric, nutmeg, cayenne/cayenne pepper, cardamom, allspice, white pepper, crushed red pepper
@@ -25,6 +23,8 @@ maple
 export const PRODUCE = `
 apples | gala/gala apples/royal gala, fuji/fuji apples, honeycrisp/honey crisp, granny smith, pink lady, braeburn, mcintosh, ambrosia, red delicious, golden delicious, cosmic crisp
 bananas
+lemons
+limes/key limes
 oranges | navel/navel oranges, blood oranges
 mandarins/clementines/satsumas/tangerines/easy peelers/mandarin oranges | | cuties, halos
 grapes
@@ -47,11 +47,10 @@ pomegranate
 passionfruit/passion fruit
 rhubarb
 figs
-coconut
 avocados/hass
 plantains
 tomatoes | cherry tomatoes, grape tomatoes, roma tomatoes/roma, vine tomatoes, salad tomatoes, beefsteak tomatoes/beef tomatoes
-potatoes/spuds | russet, yukon gold, maris piper, king edward
+potatoes/spuds | dutch cream, russet, yukon gold, maris piper, king edward
 sweet potatoes/yams/kumara
 onions | red onions, yellow onions/brown onions, white onions, sweet onions/vidalia
 green onions/spring onions/scallions/salad onions
@@ -72,7 +71,7 @@ bok choy/pak choi/bok choi/choy
 cucumbers/cukes
 bell peppers/peppers/bell pepper/capsicum/sweet peppers/sweet pepper/red pepper/green pepper/yellow pepper/orange pepper/orange peppers/red bell/green bell
 mushrooms | cremini, portobello/portabella, shiitake, enoki, baby bella, oyster mushrooms, chestnut mushrooms
-green beans/string beans/french beans/runner beans/fine beans/haricots verts
+green beans/string beans/french beans/runner beans/fine beans/round beans/haricots verts
 snap peas/snow peas/mangetout/sugar snap/sugar snap peas
 zucchini/courgettes/zucchini squash
 eggplant/aubergine/egg plant
@@ -91,7 +90,7 @@ sprouts | brussels sprouts, bean sprouts
 `;
 
 export const INGREDIENTS = `
-milk | whole milk/full cream milk/homo milk/homogenized, skim milk/skimmed milk, semi skimmed milk/semi skimmed, long life milk/uht milk | lactaid, fairlife, cravendale
+milk | whole milk/full cream milk/homo milk/homogenized, skim milk/skimmed milk, semi skimmed milk/semi skimmed, long life milk/uht milk | lactaid, natrel, neilson, beatrice, dairyland, sealtest, fairlife, cravendale
 butter/sweet cream butter | | lurpak, western star
 cream | heavy cream/whipping cream/double cream/thickened cream/heavy whipping, single cream/light cream/table cream
 eggs
@@ -100,6 +99,7 @@ chocolate/chocolate bar/chocolate block | milk chocolate/milk chocolate bar, dar
 cocoa/cocoa powder/cacao
 nuts | peanuts, almonds, cashews, walnuts, pecans, pistachios, hazelnuts, macadamias, pine nuts, brazil nuts
 raisins/sultanas/currants
+coconut
 dates/medjool
 prunes
 olives/kalamata
@@ -141,7 +141,7 @@ steak | sirloin, ribeye/rib eye, striploin, porterhouse, scotch fillet, rump, fl
 pork/pork chops/pork loin/pork steaks/pork sirloin/pork mince/ground pork/back ribs/spare ribs
 bacon/rashers/turkey bacon | pancetta, lardons
 ham/gammon/ham steak | prosciutto
-fish | salmon/salmon steaks/sockeye, cod, haddock, tilapia, trout, halibut, pollock, basa, hake, barramundi, sea bass, catfish
+fish | salmon/salmon steaks/sockeye, sole, cod, haddock, tilapia, trout, halibut, pollock, basa, hake, barramundi, sea bass, catfish
 shrimp/prawns
 crab
 lobster

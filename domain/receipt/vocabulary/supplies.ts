@@ -1,9 +1,9 @@
 // Product table. `productTables.ts` describes the format.
 
 export const SUPPLIES = `
-toilet paper/toilet roll/toilet tissue/bath tissue/bathroom tissue/loo roll/tp | | charmin, andrex, cottonelle, quilton, angel soft, quilted northern, purex bath
+toilet paper/toilet roll/toilet tissue/bath tissue/bathroom tissue/loo roll/tp | | charmin, andrex, cottonelle, quilton, angel soft, quilted northern, cashmere, sorbent
 paper towels/kitchen roll/kitchen towels/kitchen paper | | bounty, spongetowels
-tissues/facial tissues | | kleenex, scotties
+tissues/facial tissues/facial | | kleenex, scotties
 napkins/serviettes
 trash bags/garbage bags/bin bags/bin liners/refuse sacks/rubbish bags/kitchen bags/tidy bags/trash liners
 freezer bags/storage bags/sandwich bags/zipper bags/food bags/resealable bags/snack bags | | ziploc
@@ -11,10 +11,10 @@ carrier bag/reusable bag/shopping bag/paper bag/carry bag/tote
 aluminum foil/foil/aluminium foil/tin foil/alfoil | | reynolds wrap
 plastic wrap/cling film/cling wrap/clingfilm/saran/glad wrap
 baking paper/parchment/greaseproof/wax paper
-dish soap/washing liquid/dishwashing liquid/dish liquid/dish detergent | | dawn, palmolive, morning fresh
+dish soap/washing liquid/dishwashing liquid/dish liquid/dish detergent | | dawn, sunlight dish, palmolive dish, morning fresh
 dishwasher tablets/dishwasher detergent/dishwasher pods/dishwasher/dishwashing tablets/dish tabs | | cascade, finish
 rinse aid/dishwasher salt/dishwasher cleaner
-laundry detergent/detergent/laundry/washing powder/laundry liquid/laundry powder/laundry soap | laundry pods/laundry capsules/detergent pods | tide, persil, ariel, gain, omo
+laundry detergent/detergent/laundry/washing powder/laundry liquid/laundry powder/laundry soap | laundry pods/laundry capsules/detergent pods | tide, persil, ariel, gain, omo, cold power, purex, radiant
 fabric softener/softener/fabric conditioner | | downy, lenor
 dryer sheets
 scent booster/beads
@@ -80,7 +80,7 @@ pet treats/dog treats/cat treats/dog biscuits/dog chews | | dentastix, milk bone
 cat litter/litter | | tidy cats, catsan
 pet food | | purina, iams
 bird seed
-flowers/bouquet/roses/tulips/orchid
+flowers/plant/bouquet/roses/tulips/orchid
 greeting card/birthday card/gift card
 magazine/book/newspaper
 toy

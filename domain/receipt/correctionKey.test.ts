@@ -1,0 +1,17 @@
+import { getCorrectionKey } from './correctionKey';
+
+test.each([
+  ['price and tax flag', 'ZING MIX 2.49 F', 'Zing Mix $2.79'],
+  ['count', '2 x ZING MIX 4.98', '1 ZING MIX 2.49'],
+  ['product code', '0123456789 ZING MIX 2.49', 'ZING MIX 2.49'],
+  ['misread letters', 'ZO0M MIX 2.49', 'ZOOM MIX 2.49'],
+])('ignores the %s', (_, firstLine, secondLine) => {
+  expect(getCorrectionKey(firstLine)).toBe(getCorrectionKey(secondLine));
+});
+
+test.each([
+  ['MILK 1% 2.49', 'MILK 2% 2.49'],
+  ['RICE 1KG 2.49', 'RICE 5KG 2.49'],
+])('distinguishes %s from %s', (firstLine, secondLine) => {
+  expect(getCorrectionKey(firstLine)).not.toBe(getCorrectionKey(secondLine));
+});
