@@ -1,4 +1,4 @@
-import { DOUBT_FACTOR, type Identification } from './identifyProduct';
+import { MAJOR_PENALTY, type Identification } from './identifyProduct';
 import type { IndexedItem, ItemIndex } from './itemIndex';
 import {
   DESCRIPTOR_WORDS,
@@ -27,6 +27,8 @@ const GENERALISATION_FACTOR = 0.95;
 const CATALOG_GROUP_SCORE = 0.8;
 const OTHER_VARIETY_SCORE = 0.4;
 const MISSING_DESCRIPTOR_FACTOR = 0.92;
+/** Naming the line's own product outweighs one shared word, but not two. */
+const SAME_PRODUCT_SPECIFICITY = 1.5;
 
 function scoreProduct(line: Identification, item: IndexedItem): number {
   if (item.words.every(word => line.words.has(word))) return 1;
@@ -40,10 +42,10 @@ function scoreProduct(line: Identification, item: IndexedItem): number {
   if (line.product.catalogGroup === item.product) return CATALOG_GROUP_SCORE;
   // "CHEESE" may be the tracked Cheddar, whereas "MOZZARELLA" is not.
   const isLineMoreGeneral = getAncestorDistance(item.product, line.product);
-  return isLineMoreGeneral ? DOUBT_FACTOR : OTHER_VARIETY_SCORE;
+  return isLineMoreGeneral ? MAJOR_PENALTY : OTHER_VARIETY_SCORE;
 }
 
-/** Scores the item's qualifiers that the line lacks. Without a distinctive one, the score is the share of words present. */
+/** Penalises the item's qualifiers that the line lacks. For unknown words, the score is the token overlap. */
 function scoreQualifiers(
   lexicon: Lexicon,
   line: Identification,
@@ -53,7 +55,7 @@ function scoreQualifiers(
   let missingWordCount = 0;
   for (const word of item.qualifiers) {
     if (line.words.has(word)) continue;
-    if (findProduct(lexicon, [word])) return DOUBT_FACTOR;
+    if (findProduct(lexicon, [word])) return MAJOR_PENALTY;
     if (DESCRIPTOR_WORDS.has(word)) {
       score = MISSING_DESCRIPTOR_FACTOR;
     } else missingWordCount++;
@@ -86,7 +88,7 @@ function rankItem(lexicon: Lexicon, line: Identification, item: IndexedItem) {
     scoreProduct(line, item) *
     scoreQualifiers(lexicon, line, item) *
     (hasOtherForm(line, item) || hasContrastingWord(line, item)
-      ? DOUBT_FACTOR
+      ? MAJOR_PENALTY
       : 1);
   const distance = getAncestorDistance(line.product, item.product);
   return {
@@ -95,7 +97,7 @@ function rankItem(lexicon: Lexicon, line: Identification, item: IndexedItem) {
     // Of several items that fit, the narrowest wins: Cheddar before Cheese.
     specificity:
       item.words.filter(word => line.words.has(word)).length +
-      (distance === 0 ? 1.5 : 0),
+      (distance === 0 ? SAME_PRODUCT_SPECIFICITY : 0),
   };
 }
 
@@ -126,7 +128,7 @@ export function findBestItem(
     (isFit(best)
       ? runnerUp.score === best.score &&
         runnerUp.specificity === best.specificity
-      : runnerUp.score >= DOUBT_FACTOR);
-  const score = isTie ? Math.min(best.score, DOUBT_FACTOR) : best.score;
+      : runnerUp.score >= MAJOR_PENALTY);
+  const score = isTie ? Math.min(best.score, MAJOR_PENALTY) : best.score;
   return { itemId: best.itemId, confidence: line.confidence * score };
 }

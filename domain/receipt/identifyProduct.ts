@@ -21,13 +21,15 @@ export type Identification = {
   confidence: number;
 };
 
-/** Takes any confidence below the pre-selection threshold. */
-export const DOUBT_FACTOR = 0.55;
-const MINOR_DOUBT_FACTOR = 0.88;
+/** Penalties multiply the confidence. A major one takes it below the pre-selection threshold. */
+export const MAJOR_PENALTY = 0.55;
+const MODERATE_PENALTY = 0.72;
+const MINOR_PENALTY = 0.88;
+const MINIMAL_PENALTY = 0.97;
 const MIN_UNKNOWN_WORD_LENGTH = 4;
 const CANNING_LIQUIDS = ['juice', 'syrup', 'water', 'brine'].map(stemWord);
 
-/** True for "TUNA IN olive oil", "NO salt", "sugar FREE" and "chicken FLAVOUR". */
+/** True for "TUNA IN olive oil", "NO salt" and "sugar FREE". */
 function isModifier(
   mention: Mention,
   mentions: readonly Mention[],
@@ -38,15 +40,13 @@ function isModifier(
   const isAbsent =
     words[mention.startIndex - 1] === 'no' ||
     (nextWord === 'free' && !isFreeRange);
-  const isFlavour =
-    nextWord === 'flavour' && mention.product.precedence <= PRECEDENCE.staple;
   const prepositionIndex = words.findIndex(
     word => word === 'in' || word === 'with',
   );
   const isAccompaniment =
     mention.startIndex > prepositionIndex &&
     mentions.some(other => other.startIndex < prepositionIndex);
-  return isAbsent || isFlavour || isAccompaniment;
+  return isAbsent || isAccompaniment;
 }
 
 /** A brand yields to a product of the same precedence: "COLGATE TOOTHBRUSH". */
@@ -72,17 +72,17 @@ function rateOtherProduct(
       precedence !== PRECEDENCE.supply &&
       head.product.isBrand &&
       other.product.precedence >= PRECEDENCE.processed;
-    if (isBrandOfOtherProduct) return DOUBT_FACTOR;
+    if (isBrandOfOtherProduct) return MAJOR_PENALTY;
     if (getHeadRank(other) < getHeadRank(head)) return 1;
     // Of two equal products, the last is the head only in an English compound.
-    return other.endIndex + 1 === head.startIndex ? 0.7 : DOUBT_FACTOR;
+    return other.endIndex + 1 === head.startIndex
+      ? MODERATE_PENALTY
+      : MAJOR_PENALTY;
   }
   const isSeasoning =
     other.product.precedence === PRECEDENCE.flavouring &&
     (precedence === PRECEDENCE.staple || isPlural);
-  return isSeasoning || other.product.isBrand
-    ? MINOR_DOUBT_FACTOR
-    : DOUBT_FACTOR;
+  return isSeasoning || other.product.isBrand ? MINOR_PENALTY : MAJOR_PENALTY;
 }
 
 /** True for a description, a short word, or a code without vowels that resembles no word. */
@@ -101,10 +101,13 @@ function rateUnknownWord(
   isCertainHead: boolean,
 ) {
   const { precedence, isBrand } = head.product;
-  if (precedence > PRECEDENCE.staple)
-    return isBrand ? MINOR_DOUBT_FACTOR : 0.97;
-  if (tokenIndex > head.endIndex && !isCertainHead) return DOUBT_FACTOR;
-  return precedence === PRECEDENCE.flavouring ? 0.75 : MINOR_DOUBT_FACTOR;
+  if (precedence > PRECEDENCE.staple) {
+    return isBrand ? MINOR_PENALTY : MINIMAL_PENALTY;
+  }
+  if (tokenIndex > head.endIndex && !isCertainHead) return MAJOR_PENALTY;
+  return precedence === PRECEDENCE.flavouring
+    ? MODERATE_PENALTY
+    : MINOR_PENALTY;
 }
 
 function findMostSpecificProduct(head: Mention, mentions: readonly Mention[]) {
@@ -146,7 +149,10 @@ export function identifyProduct(
   const isPlural = /[^s]s$/.test(tokens[head.endIndex]?.text ?? '');
   const family = getFamily(head.product);
   const familyMentions: Mention[] = [];
-  let confidence = 1;
+  const isFlavour =
+    words[head.endIndex + 1] === 'flavour' &&
+    head.product.precedence <= PRECEDENCE.staple;
+  let confidence = isFlavour ? MAJOR_PENALTY : 1;
   for (const mention of mentions) {
     if (getFamily(mention.product) === family) familyMentions.push(mention);
     else confidence *= rateOtherProduct(head, mention, isPlural);

@@ -52,14 +52,13 @@ export const EXPANSIONS = new Map(
   }),
 );
 
+function isContentWord(word: string): boolean {
+  return !STOP_WORDS.has(word);
+}
+
 /** Converts the words of a product name to the stems that the lexicon stores. */
 export function toStems(words: readonly string[]): string[] {
-  const stems: string[] = [];
-  for (const word of words) {
-    if (STOP_WORDS.has(word)) continue;
-    stems.push(stemWord(word));
-  }
-  return stems;
+  return words.filter(isContentWord).map(stemWord);
 }
 
 export function createProduct(precedence: number, isProduce = false): Product {
@@ -107,21 +106,21 @@ export function addWord(lexicon: Lexicon, word: string): void {
 
 /** Does nothing when `words` already names a product. */
 export function addPhrase(lexicon: Lexicon, words: string[], product: Product) {
-  const [firstWord] = words;
+  const firstWord = words[0];
   const name = words.join(' ');
   if (firstWord === undefined || lexicon.productsByName.has(name)) return;
   lexicon.productsByName.set(name, product);
-  for (const word of words) addWord(lexicon, word);
-  // The array is replaced, not extended, because copies of a lexicon share it.
-  const phrases = lexicon.phrasesByFirstWord.get(firstWord) ?? [];
-  lexicon.phrasesByFirstWord.set(firstWord, phrases.concat({ words, product }));
+  words.forEach(word => addWord(lexicon, word));
+  const phrases = lexicon.phrasesByFirstWord.get(firstWord);
+  if (phrases) phrases.push({ words, product });
+  else lexicon.phrasesByFirstWord.set(firstWord, [{ words, product }]);
 }
 
 /** Adds slash-separated synonyms to the product that the first one names, or else to `newProduct`. */
 function addSynonyms(lexicon: Lexicon, text: string, newProduct: Product) {
   const names = text.split('/').map(name => toStems(name.trim().split(' ')));
   const product = findProduct(lexicon, names[0] ?? []) ?? newProduct;
-  for (const words of names) addPhrase(lexicon, words, product);
+  names.forEach(words => addPhrase(lexicon, words, product));
   return product;
 }
 
@@ -144,18 +143,19 @@ function addProductTable(lexicon: Lexicon, table: ProductTable): void {
   }
 }
 
+function copyLists<T>(lists: Map<string, T[]>): Map<string, T[]> {
+  const copy = new Map<string, T[]>();
+  lists.forEach((list, key) => copy.set(key, list.slice()));
+  return copy;
+}
+
 /** Returns a copy that takes new words and phrases without changing `lexicon`. */
 export function copyLexicon(lexicon: Lexicon): Lexicon {
   return {
     words: new Set(lexicon.words),
-    spellings: new Map(
-      [...lexicon.spellings].map(([initial, entries]) => [
-        initial,
-        [...entries],
-      ]),
-    ),
+    spellings: copyLists(lexicon.spellings),
     productsByName: new Map(lexicon.productsByName),
-    phrasesByFirstWord: new Map(lexicon.phrasesByFirstWord),
+    phrasesByFirstWord: copyLists(lexicon.phrasesByFirstWord),
   };
 }
 

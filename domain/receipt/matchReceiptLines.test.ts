@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 import { SUGGESTION_CATALOG } from '../suggestions';
-import { getCorrectionKey } from './correctionKey';
+
 import { isPreselected, matchReceiptLines } from './matchReceiptLines';
 
 const createItems = names => names.map(name => ({ id: name, name }));
@@ -83,6 +83,8 @@ describe('does not pre-select', () => {
     ['HOISIN SAUCE 2.00', 'Tartare sauce'],
     ['COLGATE TOOTHBRUSH 2.00', 'Toothpaste'],
     ['BATTER 1.00', 'Butter'],
+    ['BANANA FLAVOURED MILK 1.00', 'Milk'],
+    ['SEA SALT FLAVOUR 1.00', 'Salt'],
     ['RICE 2.00', 'Rice semolina'],
   ])('%s as %s', (line, name) => {
     expect(getPreselectedId(line, [name])).toBeNull();
@@ -157,8 +159,10 @@ test('returns every line unchanged and in order, with a confidence from 0 to 1',
 
 describe('corrections', () => {
   const items = createItems(['Rice', 'Pasta']);
-  const matchCorrectedLine = (line, itemId) =>
-    matchReceiptLines([line], items, { [getCorrectionKey(line)]: itemId })[0];
+  function matchCorrectedLine(line, itemId) {
+    const [{ correctionKey }] = matchReceiptLines([line], items);
+    return matchReceiptLines([line], items, { [correctionKey]: itemId })[0];
+  }
 
   test('replace the guess', () => {
     expect(matchCorrectedLine('RICE 2.00', 'Pasta')).toMatchObject({

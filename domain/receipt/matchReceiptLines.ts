@@ -3,7 +3,7 @@ import { SUGGESTION_CATALOG } from '../suggestions';
 import { getCatalogLexicon } from './catalogLexicon';
 import { getCorrectionKey } from './correctionKey';
 import { findBestItem } from './findBestItem';
-import { DOUBT_FACTOR, identifyProduct } from './identifyProduct';
+import { MAJOR_PENALTY, identifyProduct } from './identifyProduct';
 import { indexItems, type MatchableItem } from './itemIndex';
 import { copyLexicon, type Lexicon } from './lexicon';
 import { parseReceipt, type ReceiptRow } from './parseReceipt';
@@ -54,7 +54,7 @@ function identifyRow(lexicon: Lexicon, row: ReceiptRow) {
   }
   // Produce with a volume is the flavour of a drink, or canned: "PEACH 500ML".
   return line?.product.isProduce && VOLUME_PATTERN.test(row.description)
-    ? { ...line, confidence: line.confidence * DOUBT_FACTOR }
+    ? { ...line, confidence: line.confidence * MAJOR_PENALTY }
     : line;
 }
 
@@ -95,7 +95,7 @@ export function matchReceiptLines(
     if (!row.isProduct) return { rawLine, ...NON_PRODUCT };
 
     const { price, packCount, unitPrice } = row;
-    const correctionKey = getCorrectionKey(rawLine);
+    const correctionKey = getCorrectionKey(row);
     const product = {
       rawLine,
       isProduct: true,

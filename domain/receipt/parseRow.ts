@@ -62,15 +62,7 @@ const SPLIT_AMOUNT_PATTERN = /(\d)(?: [.,] ?|[.,] )(\d{2})(?=$| [a-z]{1,2}$)/;
 const PRICE_NOTE_PATTERN = new RegExp(
   String.raw`^@? ?(?:${CURRENCY}${NUMBER} ?/? ?(?:ea|each|lmt|limit)\b|\d ?(?:/|for) ?${CURRENCY}${NUMBER})`,
 );
-const DETAIL_WORDS = new Set([
-  'net',
-  'gross',
-  'tare',
-  'each',
-  'qty',
-  'for',
-  'per',
-]);
+const DETAIL_WORDS = new Set(splitWords('net gross tare each qty for per'));
 const MAX_FLAG_LENGTH = 2;
 
 function parseAmount(text: string): number {
@@ -116,6 +108,23 @@ function isNonProduct(words: readonly string[], amount: number | null) {
   );
 }
 
+/** `text` is the normalised row without its quantity. */
+function classifyRow(
+  text: string,
+  { words, amount, quantity }: Omit<ParsedRow, 'kind'>,
+): ParsedRow['kind'] {
+  const hasName = words.some(
+    word => word.length > MAX_FLAG_LENGTH && !DETAIL_WORDS.has(word),
+  );
+  const isWeightNote = !hasName && words.some(word => DETAIL_WORDS.has(word));
+  if (!quantity && (isWeightNote || PRICE_NOTE_PATTERN.test(text)))
+    return 'note';
+  if (amount !== null && amount < 0) return 'other';
+  if (quantity && !hasName) return 'detail';
+  if (words.length === 0) return amount === null ? 'other' : 'detail';
+  return isNonProduct(extractWords(text), amount) ? 'other' : 'product';
+}
+
 export function parseRow(rawLine: string): ParsedRow {
   const normalizedText = normalizeReceiptText(rawLine).replace(
     SPLIT_AMOUNT_PATTERN,
@@ -140,25 +149,5 @@ export function parseRow(rawLine: string): ParsedRow {
   ).replace(AMOUNT_PATTERN, ' ');
   const words = extractWords(description);
   const fields = { description, words, amount, quantity };
-
-  if (!quantity && PRICE_NOTE_PATTERN.test(text))
-    return { ...fields, kind: 'note' };
-  const hasName = words.some(
-    word => word.length > MAX_FLAG_LENGTH && !DETAIL_WORDS.has(word),
-  );
-  if (!hasName && words.some(word => DETAIL_WORDS.has(word)) && !quantity) {
-    return { ...fields, kind: 'note' };
-  }
-  if (
-    !hasName &&
-    !isNegative &&
-    (quantity || (words.length === 0 && lastMatch))
-  ) {
-    return { ...fields, kind: 'detail' };
-  }
-  const isProduct =
-    words.length > 0 &&
-    !isNegative &&
-    !isNonProduct(extractWords(text), amount);
-  return { ...fields, kind: isProduct ? 'product' : 'other' };
+  return { ...fields, kind: classifyRow(text, fields) };
 }

@@ -26,6 +26,7 @@ export function addSpelling(index: SpellingIndex, word: string): void {
   else index.set(word.charAt(0), [entry]);
 }
 
+/** The longer the part that is printed, the fewer other words start with it. */
 function scoreTruncation(token: string, word: string): number {
   const coverage = token.length / word.length;
   if (token.length >= 5) return 0.8 + 0.15 * coverage;
