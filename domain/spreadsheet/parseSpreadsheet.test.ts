@@ -29,6 +29,7 @@ describe('layout', () => {
     ['no heading row', 'Rice,1.5\nCrème,2'],
     ['no heading row and decimal commas', 'Rice;1,5\nCrème;2,0'],
     ['no heading row and a title', 'Food\nRice,1.5\nCrème,2'],
+    ['no heading row and a padded title', 'Our stores,\n,\nRice,1.5\nCrème,2'],
     ['no heading row and row numbers', '1,Rice,1.5\n2,Crème,2'],
     ['headings in another language', 'Nazwa;Ilość\nRice;1,5\nCrème;2'],
     ['one unknown heading', 'Zutat;Menge\nRice;1,5\nCrème;2'],
