@@ -18,11 +18,11 @@ type CellPredicate = (cell: string) => boolean;
 
 export const isAmount: CellPredicate = cell =>
   'value' in parseAmountCell(cell, '.');
+const isBareNumber: CellPredicate = cell => /^\d[\d.,]*$/.test(cell);
 const isKind: CellPredicate = cell => 'value' in parseKindCell(cell);
 const isKindOnly: CellPredicate = cell =>
   isKind(cell) && !findBuiltInCategory(cell);
-export const isText: CellPredicate = cell =>
-  /\p{L}/u.test(cell) && !isAmount(cell);
+const isText: CellPredicate = cell => /\p{L}/u.test(cell) && !isAmount(cell);
 const isDate: CellPredicate = cell =>
   !isAmount(cell) && 'value' in parseDateCell(cell, 'day-first');
 const isPrice: CellPredicate = cell =>
@@ -62,7 +62,7 @@ function refineMatch(match: HeadingMatch, values: string[]): HeadingMatch {
   ) {
     return { ...match, field: 'keepsReserve' };
   }
-  if (field === 'unit' && matchesMajority(values, isAmount)) {
+  if (field === 'unit' && matchesMajority(values, isBareNumber)) {
     return { field: 'quantity', rank: Number.MAX_SAFE_INTEGER };
   }
   return match;

@@ -6,27 +6,6 @@ import type { SpreadsheetRow, UnreadableRow } from './types';
 /** The rows that describe one item. `item` is undefined for a new one. */
 export type RowGroup = { name: string; item?: Item; rows: SpreadsheetRow[] };
 
-function addToIndex(
-  index: Map<string, Set<RowGroup>>,
-  key: string | null | undefined,
-  group: RowGroup,
-) {
-  if (key) index.set(key, (index.get(key) ?? new Set<RowGroup>()).add(group));
-}
-
-/** Returns the groups that match both keys, or else those that match either. */
-function findCandidates(
-  nameMatches: ReadonlySet<RowGroup> = new Set(),
-  barcodeMatches: ReadonlySet<RowGroup> = new Set(),
-): RowGroup[] {
-  const fullMatches = [...barcodeMatches].filter(group =>
-    nameMatches.has(group),
-  );
-  return fullMatches.length > 0
-    ? fullMatches
-    : [...barcodeMatches, ...nameMatches];
-}
-
 /** Groups rows by normalised name or barcode, and links each group to its active item. */
 export function groupRows(
   rows: readonly SpreadsheetRow[],
@@ -35,33 +14,32 @@ export function groupRows(
   const groups: RowGroup[] = items
     .filter(item => !item.archived)
     .map(item => ({ name: item.name, item, rows: [] }));
-  const groupsByName = new Map<string, Set<RowGroup>>();
-  const groupsByBarcode = new Map<string, Set<RowGroup>>();
+  const groupsByName = new Map<string, RowGroup>();
+  const groupsByBarcode = new Map<string, RowGroup>();
   for (const group of groups) {
-    addToIndex(groupsByName, normalizeText(group.name), group);
-    addToIndex(groupsByBarcode, group.item?.barcode, group);
+    groupsByName.set(normalizeText(group.name), group);
+    if (group.item?.barcode) groupsByBarcode.set(group.item.barcode, group);
   }
 
   const rejectedRows: UnreadableRow[] = [];
   for (const row of rows) {
     const { lineNumber, text, name, details } = row;
     const normalizedName = normalizeText(name);
-    const candidates = findCandidates(
-      groupsByName.get(normalizedName),
-      groupsByBarcode.get(details.barcode ?? ''),
-    );
-    const isNew = candidates.length === 0;
-    const exceedsLimit = isNew && groups.length >= MAX_ACTIVE_ITEM_COUNT;
-    if (exceedsLimit || candidates.length > 1) {
-      const code = exceedsLimit ? 'item-limit' : 'ambiguous-item';
+    const nameMatch = groupsByName.get(normalizedName);
+    const barcodeMatch = groupsByBarcode.get(details.barcode ?? '');
+    const match = barcodeMatch ?? nameMatch;
+    const isAmbiguous = nameMatch !== undefined && nameMatch !== match;
+    const exceedsLimit = !match && groups.length >= MAX_ACTIVE_ITEM_COUNT;
+    if (isAmbiguous || exceedsLimit) {
+      const code = isAmbiguous ? 'ambiguous-item' : 'item-limit';
       rejectedRows.push({ lineNumber, text, code, field: 'name', value: name });
       continue;
     }
-    const group = candidates[0] ?? { name, rows: [] };
-    if (isNew) groups.push(group);
+    const group = match ?? { name, rows: [] };
+    if (!match) groups.push(group);
     group.rows.push(row);
-    addToIndex(groupsByName, normalizedName, group);
-    addToIndex(groupsByBarcode, details.barcode, group);
+    groupsByName.set(normalizedName, group);
+    if (details.barcode) groupsByBarcode.set(details.barcode, group);
   }
   return {
     groups: groups.filter(group => group.rows.length > 0),

@@ -1,9 +1,4 @@
-import {
-  detectFields,
-  isAmount,
-  isText,
-  matchesMajority,
-} from './columnMapping';
+import { detectFields, isAmount, matchesMajority } from './columnMapping';
 import { countHeadingFields, matchHeading } from './headings';
 import { isBlankCell } from './keywords';
 import { findModalCellCount, type CsvRecord } from './records';
@@ -20,8 +15,9 @@ const HEADING_SEARCH_COUNT = 30;
 const INFERENCE_SAMPLE_COUNT = 50;
 const PREVIEW_SAMPLE_COUNT = 3;
 
-function hasOnlyText({ cells }: CsvRecord): boolean {
-  return cells.filter(Boolean).every(isText);
+/** A year may be a heading, but any other number marks a data row. */
+function hasAmount({ cells }: CsvRecord): boolean {
+  return cells.some(cell => isAmount(cell) && !/^20\d\d$/.test(cell));
 }
 
 /** Returns -1 when the sheet has no heading row. */
@@ -32,27 +28,24 @@ function findHeadingIndex(records: readonly CsvRecord[]): number {
   const firstIndex = widths.findIndex(width => width >= minimumWidth);
 
   const scores = candidates.map((record, index) => {
-    const fieldCount = countHeadingFields(record.cells);
-    if (hasOnlyText(record)) {
-      return fieldCount > 1 || index === firstIndex ? fieldCount : 0;
-    }
-    // `Stock,2,cans` is a data row, although two of its cells are also headings.
     const hasName = record.cells.some(
       cell => matchHeading(cell)?.field === 'name',
     );
-    return hasName && fieldCount > 1 ? fieldCount : 0;
+    if (!hasName || hasAmount(record)) return 0;
+    const fieldCount = countHeadingFields(record.cells);
+    return fieldCount > 1 || index === firstIndex ? fieldCount : 0;
   });
   const bestScore = Math.max(...scores);
   if (bestScore > 0) return scores.indexOf(bestScore);
 
-  // Headings in another language: a row of text above a column of numbers.
+  // No known name heading: accept a row of text above a column of numbers.
   const [firstRecord, ...nextRecords] = candidates.slice(firstIndex);
   const isUnknownHeading =
     firstRecord !== undefined &&
-    hasOnlyText(firstRecord) &&
+    firstRecord.cells.every(cell => !isAmount(cell)) &&
     firstRecord.cells.some(
       (cell, index) =>
-        cell !== '' &&
+        !isBlankCell(cell) &&
         matchesMajority(getColumnValues(nextRecords, index), isAmount),
     );
   return isUnknownHeading ? firstIndex : -1;

@@ -1,12 +1,12 @@
 import { addDecimals, multiplyDecimal } from '../decimal';
 import { MAX_QUANTITY } from '../limits';
+import type { StockLocation } from '../stock';
 import { getConversionFactor } from '../units';
 import type { SheetBatch } from './planBatches';
 import type {
   ItemDetails,
   RowNote,
   SpreadsheetRow,
-  StockLocation,
   UnreadableRow,
 } from './types';
 

@@ -57,8 +57,12 @@ describe('layout', () => {
     ]);
   });
 
-  test('keeps a first data row whose cells resemble headings', () => {
-    expect(getQuantities('Stock,2,cans\nRice,1,bag')).toHaveLength(2);
+  test.each([
+    'Stock,2,cans\nRice,1,bag',
+    'Rice,2,kg,Food\nOats,1,kg,Food',
+    'Rice,,bag,pantry\nOats,1,kg,pantry',
+  ])('keeps the first row of %j, whose cells resemble headings', text => {
+    expect(getQuantities(text)).toHaveLength(2);
   });
 
   test('infers columns from their values', () => {
@@ -77,6 +81,8 @@ describe('layout', () => {
     ['Name,Type\nSoap,Supply', ['name', 'kind']],
     ['Name,Kind\nRice,Grains', ['name', 'category']],
     ['Name,Qty,Reserve\nRice,1,yes', ['name', 'quantity', 'keepsReserve']],
+    ['Name,Qty,Unit\nRice,3,500g', ['name', 'quantity', 'unit']],
+    ['#,Item,Qty,2026\n1,Rice,3,4', [null, 'name', 'quantity', null]],
     ['Name,Units\nRice,3', ['name', 'quantity']],
     [
       'Name,Pantry,Reserve,Qty\nRice,1,2,3',
@@ -170,6 +176,7 @@ describe('values', () => {
 
   test.each([
     ['Yogurt,large tub,', 'invalid-number', 'large tub'],
+    ['Rice,$2,kg', 'invalid-number', '$2'],
     ['Rice,-2,kg', 'out-of-range', '-2'],
     ['Rice,2 cans,kg', 'unit-mismatch', '2 cans'],
     [',2,kg', 'missing-name', ''],

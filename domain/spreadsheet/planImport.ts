@@ -1,6 +1,7 @@
 import type { CalendarDate } from '../dates';
 import { addDecimals } from '../decimal';
 import { sumBatches, type Item, type ReserveBatch } from '../item';
+import type { StockLocation } from '../stock';
 import { isMeasuredUnit } from '../units';
 import { groupRows } from './groupRows';
 import { DETAIL_FIELDS, mergeRows, type MergedRows } from './mergeRows';
@@ -10,7 +11,6 @@ import type {
   ImportedItem,
   RowNote,
   SpreadsheetRow,
-  StockLocation,
   UnreadableRow,
 } from './types';
 

@@ -7,9 +7,10 @@ import {
   MAX_NAME_LENGTH,
   MAX_UNIT_LENGTH,
 } from '../limits';
+import type { StockLocation } from '../stock';
 import { createKeywordMap, normalizeKeyword } from './keywords';
 import { getMarkedText, unescapeText } from './textMarker';
-import type { CellResult, StockLocation } from './types';
+import type { CellResult } from './types';
 import { normalizeUnit } from './unitNames';
 
 const REPLACEMENT_CHARACTER = '\uFFFD';

@@ -4,14 +4,15 @@ import type { SpreadsheetField } from './headings';
 
 export type DecimalSeparator = '.' | ',';
 export type DateOrder = 'day-first' | 'month-first';
-export type StockLocation = 'pantry' | 'reserve';
 
 export type FileErrorCode =
   | 'too-large'
   | 'too-many-columns'
   | 'empty'
+  /** An Excel, Numbers or OpenDocument file, or another ZIP archive. */
   | 'workbook'
   | 'json'
+  /** HTML, XML or RTF. */
   | 'markup'
   | 'utf-16'
   | 'binary';
@@ -23,16 +24,20 @@ export type CellErrorCode =
   | 'invalid-date'
   | 'ambiguous-date'
   | 'too-long'
+  /** The file was saved in another encoding, so a character is unreadable. */
   | 'not-utf-8'
   | 'unknown-value'
   | 'unit-mismatch'
+  /** The spreadsheet replaced digits of the barcode with an exponent or zeros. */
   | 'truncated-barcode';
 
 export type RowErrorCode =
   | CellErrorCode
   | 'missing-name'
   | 'unclosed-quote'
+  /** The row has more cells than the table, usually from an unquoted comma. */
   | 'extra-cells'
+  /** The name matches one item and the barcode another. */
   | 'ambiguous-item'
   | 'item-limit';
 
@@ -40,12 +45,15 @@ export type AdjustmentCode =
   | 'rounded'
   | 'blank-quantity'
   | 'text-ignored'
+  /** A month or a year was read as its last day. */
   | 'end-of-period'
   | 'multiplied-by-pack-size'
   | 'unit-assumed'
   | 'unit-converted'
   | 'pack-size-assumed'
+  /** An earlier row of the same item has another value, which is kept. */
   | 'conflicting-value'
+  /** Only reserve stock records dates. */
   | 'pantry-date-ignored';
 
 export type CellResult<Value> =

@@ -1,16 +1,11 @@
 import pluralize from 'pluralize';
-import { COUNTED_UNITS } from '../units';
+import { findPackUnit } from '../packUnits';
+import { COUNTED_UNITS, isMeasuredUnit } from '../units';
 import { createKeywordMap, normalizeKeyword } from './keywords';
 
 const UNITS_BY_SPELLING = createKeywordMap<string>([
   ...COUNTED_UNITS.map(unit => [unit, unit] as const),
-  ['g', 'g, gs, gr, gm, gram, gramm, gramme, grammi, gramo'],
-  ['kg', 'kg, kilo, kilogram, kilogramm, kilogramme'],
-  ['oz', 'oz, ounce'],
-  ['lb', 'lb, pound'],
-  ['ml', 'ml, millilitre, milliliter'],
-  ['L', 'l, lt, ltr, litre, liter, litro, litri'],
-  ['fl oz', 'fl oz, floz, fluid oz, fluid ounce'],
+  ['fl oz', 'fl oz, fluid oz, fluid ounce'],
   ['gal', 'gal, gallon'],
   ['piece', 'pc, pce, pz, each, ea, count, ct, whole, of, x, item, unit'],
   ['piece', 'stück, stk, pezzi'],
@@ -24,11 +19,20 @@ const UNITS_BY_SPELLING = createKeywordMap<string>([
   ['tsp', 'tsp, teaspoon'],
 ]);
 
+/** Omits the label spellings that scale the number or reduce a unit such as `slices` to pieces. */
+function findMeasuredUnit(keyword: string): string | undefined {
+  const packUnit = findPackUnit(keyword);
+  return packUnit?.factor === 1 && isMeasuredUnit(packUnit.unit)
+    ? packUnit.unit
+    : undefined;
+}
+
 /** Returns the identifier for a common spelling of a unit, such as `lb` for `Pounds`. */
 export function findKnownUnit(text: string): string | undefined {
   const keyword = normalizeKeyword(text.replace(/\(e?s\)$/i, ''));
   return (
     UNITS_BY_SPELLING.get(keyword) ??
+    findMeasuredUnit(keyword) ??
     UNITS_BY_SPELLING.get(pluralize.singular(keyword))
   );
 }
