@@ -1,0 +1,102 @@
+import { selectWeekStatus } from '../../store/selectors';
+import {
+  buildItem,
+  createSession,
+  relaunchSession,
+  TODAY,
+} from '../../test/factories';
+
+const getStatus = session => selectWeekStatus(session.store.getState());
+const getWeekStarts = session =>
+  session.records.weekCloses.recent.map(close => close.weekStart);
+
+async function createSessionAfterWeeks(weekCount) {
+  const session = await createSession({
+    items: [{ pantryQty: 1, reserveQty: 13 }],
+  });
+  await session.advanceDays(7 * weekCount);
+  return session;
+}
+
+test('a close stores the consumption and the figures after it', async () => {
+  const session = await createSessionAfterWeeks(0);
+  await session.closeWeek();
+  expect(session.records.weekCloses.recent).toMatchObject([
+    {
+      weekStart: TODAY,
+      progress: 0.5,
+      everydayWeeks: 13,
+      entries: [{ fromPantry: 1, fromReserve: 0, shortfall: 0 }],
+    },
+  ]);
+});
+
+test('a repeated request closes once', async () => {
+  const session = await createSessionAfterWeeks(0);
+  await session.actions.closeWeeks({ expectedCloseCount: 0 });
+  await session.actions.closeWeeks({ expectedCloseCount: 0 });
+  expect(session.records.weekCloses.count).toBe(1);
+});
+
+test('a close takes the oldest unclosed week', async () => {
+  const session = await createSessionAfterWeeks(3);
+  await session.closeWeek();
+  expect(getWeekStarts(session)).toEqual([TODAY]);
+});
+
+test('weeks before the first item are never overdue', async () => {
+  const session = await createSession();
+  await session.advanceDays(21);
+  await session.actions.addItems([buildItem()]);
+  expect(getStatus(session).overdueWeekCount).toBe(0);
+});
+
+test('the current week counts as closed only after its own close', async () => {
+  const session = await createSessionAfterWeeks(1);
+  await session.closeWeek();
+  expect(getStatus(session).isCurrentWeekClosed).toBe(false);
+  await session.closeWeek();
+  expect(getStatus(session).isCurrentWeekClosed).toBe(true);
+});
+
+test('a second close consumes again under the current week', async () => {
+  const session = await createSessionAfterWeeks(0);
+  await session.closeWeek();
+  await session.closeWeek();
+  expect(getWeekStarts(session)).toEqual([TODAY, TODAY]);
+  expect(session.getItem('Rice').reserveQty).toBe(12);
+});
+
+test.each([
+  [false, 11],
+  [true, 13],
+])(
+  'catching up 3 weeks with wasAway %p leaves a reserve of %p',
+  async (wasAway, expected) => {
+    const session = await createSessionAfterWeeks(3);
+    await session.actions.closeWeeks({
+      expectedCloseCount: 0,
+      weekCount: 3,
+      wasAway,
+    });
+    expect(getWeekStarts(session)).toEqual([TODAY, '2027-01-18', '2027-01-25']);
+    expect(session.getItem('Rice').reserveQty).toBe(expected);
+  },
+);
+
+test('undoing a catch-up after a relaunch brings back the earlier closes', async () => {
+  const session = await createSessionAfterWeeks(12);
+  await session.closeWeek();
+  await session.actions.closeWeeks({ expectedCloseCount: 1, weekCount: 10 });
+  const relaunched = await relaunchSession(session);
+  await relaunched.actions.undoClose();
+  expect(getWeekStarts(relaunched)).toEqual([TODAY]);
+});
+
+test('a close can be undone only once', async () => {
+  const session = await createSessionAfterWeeks(1);
+  await session.closeWeek();
+  await session.closeWeek();
+  await session.actions.undoClose();
+  expect(await session.actions.undoClose()).toBe(false);
+});

@@ -1,0 +1,18 @@
+import { createSearchPredicate, normalizeText } from './text';
+
+test.each(['creme', 'CRÈME', 'fraiche creme', '  crem '])(
+  'the query %p finds "Crème fraîche"',
+  query => {
+    expect(createSearchPredicate(query)(normalizeText('Crème fraîche'))).toBe(
+      true,
+    );
+  },
+);
+
+test('a query needs every word to match', () => {
+  expect(createSearchPredicate('brown rice')('white rice')).toBe(false);
+});
+
+test('a typographic apostrophe equals a straight one', () => {
+  expect(normalizeText('Baker’s yeast')).toBe("baker's yeast");
+});

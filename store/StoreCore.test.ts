@@ -1,0 +1,56 @@
+import { createSession, relaunchSession } from '../test/factories';
+
+async function createSessionWithFailingWrite() {
+  const session = await createSession({ items: [{ reserveQty: 5 }] });
+  const failingCallIndex = session.storage.calls.length;
+  session.storage.shouldFail = (_, callIndex) => callIndex === failingCallIndex;
+  const moveOne = () =>
+    session.actions.moveStock(session.getItem('Rice').id, 1, 'pantry');
+  return { session, moveOne };
+}
+
+test('memory changes before the write finishes', async () => {
+  const session = await createSession({ items: [{ reserveQty: 5 }] });
+  const saved = session.actions.moveStock(
+    session.getItem('Rice').id,
+    1,
+    'pantry',
+  );
+  expect(session.getItem('Rice').pantryQty).toBe(1);
+  await saved;
+});
+
+test('a confirm is one write', async () => {
+  const session = await createSession({ items: [{}, { name: 'Oats' }] });
+  await session.actions.generateList();
+  await session.actions.setAllLinesChecked(true);
+  session.storage.calls = [];
+  await session.actions.confirmList(session.records.openList.id);
+  expect(session.storage.calls).toEqual(['setMany']);
+});
+
+test('a failed write is reported', async () => {
+  const { session, moveOne } = await createSessionWithFailingWrite();
+  expect(await moveOne()).toBe(false);
+  expect(session.store.getState().failure).toEqual({ code: 'saveFailed' });
+});
+
+test('a failed write returns memory to what is stored', async () => {
+  const { session, moveOne } = await createSessionWithFailingWrite();
+  const before = session.records;
+  await moveOne();
+  expect(session.records).toBe(before);
+});
+
+test('an action built on a failed write is dropped with it', async () => {
+  const { session, moveOne } = await createSessionWithFailingWrite();
+  expect(await Promise.all([moveOne(), moveOne()])).toEqual([false, false]);
+  expect((await relaunchSession(session)).getItem('Rice').pantryQty).toBe(0);
+});
+
+test('the next action after a failed write is saved', async () => {
+  const { session, moveOne } = await createSessionWithFailingWrite();
+  await moveOne();
+  await moveOne();
+  expect((await relaunchSession(session)).getItem('Rice').pantryQty).toBe(1);
+});

@@ -1,0 +1,134 @@
+import { SampleSession } from '../../dev/samples/SampleSession';
+import { FakeStorage } from '../../dev/standIns/FakeStorage';
+import { buildHousehold, NOW } from '../../test/factories';
+import { selectAccessStatus } from '../selectors';
+
+const getStatus = session => selectAccessStatus(session.store.getState());
+
+async function setUpWithoutSubscription(behavior = 'normal') {
+  const session = new SampleSession(new FakeStorage(), NOW);
+  session.billing.subscription = 'none';
+  session.billing.behavior = behavior;
+  await session.setUp(buildHousehold());
+  return session;
+}
+
+async function relaunchOffline({ storage }, now) {
+  const session = new SampleSession(storage, now);
+  session.billing.behavior = 'unreachable';
+  await session.launch();
+  return session;
+}
+
+async function startTrialThenGoOffline() {
+  const session = await setUpWithoutSubscription();
+  await session.actions.purchaseSubscription('trial');
+  session.billing.behavior = 'unreachable';
+  return session;
+}
+
+test.each([
+  [6, 'free'],
+  [7, 'freePeriodEnded'],
+])(
+  '%p days after a first launch offline, the status is %s',
+  async (dayCount, expected) => {
+    const session = await setUpWithoutSubscription('unreachable');
+    await session.advanceDays(dayCount);
+    expect(getStatus(session)).toBe(expected);
+  },
+);
+
+test('erasing does not restart the free period', async () => {
+  const session = await setUpWithoutSubscription();
+  await session.advanceDays(7);
+  await session.actions.eraseRecords();
+  await session.actions.setUpHousehold(buildHousehold());
+  expect(getStatus(session)).toBe('freePeriodEnded');
+});
+
+test('once a subscription has been seen, the free period no longer applies', async () => {
+  const session = await setUpWithoutSubscription();
+  await session.actions.purchaseSubscription('monthly');
+  session.billing.subscription = 'none';
+  await session.actions.refreshEntitlement();
+  expect(getStatus(session)).toBe('lapsed');
+});
+
+test.each([
+  [6, 'trial'],
+  [7, 'lapsed'],
+])(
+  'after %p days with the store unreachable, a cached trial has status %s',
+  async (dayCount, expected) => {
+    const session = await startTrialThenGoOffline();
+    await session.advanceDays(dayCount);
+    expect(getStatus(session)).toBe(expected);
+  },
+);
+
+test('the cached entitlement survives a relaunch', async () => {
+  const session = await startTrialThenGoOffline();
+  expect(getStatus(await relaunchOffline(session, NOW))).toBe('trial');
+});
+
+test('setting the clock back and relaunching gains nothing', async () => {
+  const session = await startTrialThenGoOffline();
+  await session.advanceDays(8);
+  await session.actions.saveTime();
+  expect(getStatus(await relaunchOffline(session, NOW))).toBe('lapsed');
+});
+
+test('a store answer repairs a clock that was set ahead', async () => {
+  const session = await startTrialThenGoOffline();
+  await session.advanceDays(400);
+  session.billing.behavior = 'normal';
+  await session.advanceDays(-400);
+  expect(getStatus(session)).toBe('trial');
+});
+
+test.each([
+  ['refused', 'failed'],
+  ['unreachable', 'failed'],
+  ['cancelled', 'cancelled'],
+  ['pending', 'pending'],
+])(
+  'a purchase that is %s resolves %s and changes nothing',
+  async (behavior, expected) => {
+    const session = await setUpWithoutSubscription(behavior);
+    expect(await session.actions.purchaseSubscription('trial')).toBe(expected);
+    expect(session.store.getState().access.entitlement).toBeNull();
+  },
+);
+
+test('a check that started before a purchase does not override it', async () => {
+  const session = await setUpWithoutSubscription();
+  const staleEntitlement = await session.billing.getEntitlement();
+  let resolveCheck;
+  session.billing.getEntitlement = () =>
+    new Promise(resolve => (resolveCheck = resolve));
+  const check = session.actions.refreshEntitlement();
+  await session.actions.purchaseSubscription('monthly');
+  resolveCheck(staleEntitlement);
+  await check;
+  expect(getStatus(session)).toBe('subscribed');
+});
+
+test.each([
+  ['active', 'restored'],
+  ['none', 'nothingToRestore'],
+])(
+  'restoring with subscription %s resolves %s',
+  async (subscription, expected) => {
+    const session = await setUpWithoutSubscription();
+    session.billing.subscription = subscription;
+    expect(await session.actions.restoreSubscription()).toBe(expected);
+  },
+);
+
+test('preferences survive a relaunch', async () => {
+  const session = await setUpWithoutSubscription();
+  await session.actions.updatePreferences({ itemOrder: 'name' });
+  const relaunched = await relaunchOffline(session, NOW);
+  expect(relaunched.store.getState().preferences.itemOrder).toBe('name');
+});

@@ -1,0 +1,139 @@
+import fc from 'fast-check';
+import {
+  householdArbitrary,
+  itemsArbitrary,
+  PROPERTY_OPTIONS,
+  runSteps,
+  stepsArbitrary,
+} from '../../test/arbitraries';
+import { createSession, NOW } from '../../test/factories';
+import { readStoredRecords } from '../../test/readStoredRecords';
+import { parseBackup, serializeBackup } from './backupFile';
+
+async function exportText(session) {
+  await session.actions.exportBackup();
+  return session.files.sharedFiles.at(-1).text;
+}
+
+let text;
+let backup;
+beforeAll(async () => {
+  const session = await createSession({
+    items: [{ name: 'Crème "fraîche" 🍚' }],
+    emergencyItems: [{}],
+  });
+  await session.simulateWeeks(25);
+  text = await exportText(session);
+  backup = await parseBackup(text);
+});
+
+const editJson = edit => {
+  const json = JSON.parse(text);
+  edit(json);
+  return JSON.stringify(json);
+};
+
+test('export, erase and import give identical records', async () => {
+  await fc.assert(
+    fc.asyncProperty(
+      householdArbitrary,
+      itemsArbitrary(6),
+      stepsArbitrary,
+      async (household, items, steps) => {
+        const session = await createSession({
+          household,
+          items,
+          emergencyItems: [{}],
+        });
+        await runSteps(session, steps);
+        const before = await readStoredRecords(session.storage);
+        const exportedText = await exportText(session);
+        await session.actions.eraseRecords();
+        await session.actions.importBackup(await parseBackup(exportedText));
+        expect(await readStoredRecords(session.storage)).toEqual(before);
+      },
+    ),
+    { ...PROPERTY_OPTIONS, numRuns: 40 },
+  );
+});
+
+test('a backup holds no entitlement', () => {
+  expect(text).not.toMatch(/entitlement|expiresAt|firstSetupAt/);
+});
+
+test.each([
+  ['shared', NOW.toISOString()],
+  ['dismissed', null],
+])(
+  'a %s export leaves the last export date at %p',
+  async (shareResult, expected) => {
+    const session = await createSession();
+    session.files.shareResult = shareResult;
+    await session.actions.exportBackup();
+    expect(session.store.getState().preferences.lastExportAt).toBe(expected);
+  },
+);
+
+test.each([
+  ['a byte-order mark', () => `\uFEFF${text}`],
+  ['Windows line ends', () => text.replaceAll('\n', '\r\n')],
+  ['indentation', () => JSON.stringify(JSON.parse(text), null, '\t')],
+])('a backup saved again with %s reads the same', async (_, resave) => {
+  expect(await parseBackup(resave())).toEqual(backup);
+});
+
+test.each([
+  ['an empty file', 'notBackup', () => ''],
+  ['a spreadsheet', 'notBackup', () => 'Name,Amount\nRice,1'],
+  ['other JSON', 'notBackup', () => '[1, 2]'],
+  [
+    'a raw export',
+    'rawExport',
+    () => '{"format":"putby-raw-data","entries":[]}',
+  ],
+  ['half a backup', 'truncated', () => text.slice(0, text.length / 2)],
+  [
+    'a newer version',
+    'newerVersion',
+    () => editJson(json => (json.version += 1)),
+  ],
+  [
+    'a repeated item id',
+    'corrupt',
+    () => editJson(({ records }) => records.items.push(records.items[0])),
+  ],
+])('%s is refused as %s', async (_, code, getText) => {
+  await expect(parseBackup(getText())).rejects.toMatchObject({ code });
+});
+
+test('the error for an invalid record names its field', async () => {
+  const damagedText = editJson(
+    ({ records }) => (records.weekCloses[22].weekStart = 'soon'),
+  );
+  await expect(parseBackup(damagedText)).rejects.toThrow(
+    'weekCloses.22.weekStart',
+  );
+});
+
+test('an older backup is migrated', async () => {
+  const addPets = snapshot => ({
+    ...snapshot,
+    household: { ...snapshot.household, pets: 4 },
+  });
+  const { records } = await parseBackup(text, undefined, [addPets]);
+  expect(records.household.pets).toBe(4);
+});
+
+test('export stops at the size that import refuses', () => {
+  const serialize = maxBytes =>
+    [...serializeBackup(backup, undefined, maxBytes)].join('');
+  const byteCount = Buffer.byteLength(text);
+  expect(serialize(byteCount)).toHaveLength(byteCount);
+  expect(() => serialize(byteCount - 1)).toThrow('backup size exceeds');
+});
+
+test('progress rises to 1 while a backup is read', async () => {
+  const reports = [];
+  await parseBackup(text, progress => reports.push(progress));
+  expect(reports).toEqual([0.4, 0.5, 0.9, 1]);
+});

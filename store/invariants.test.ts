@@ -1,0 +1,123 @@
+import fc from 'fast-check';
+import { addDecimals } from '../domain/decimal';
+import { sumBatches } from '../domain/item';
+import { getTotalQuantity } from '../domain/reserve';
+import {
+  householdArbitrary,
+  hundredths,
+  itemsArbitrary,
+  PROPERTY_OPTIONS,
+  runSteps,
+  stepsArbitrary,
+} from '../test/arbitraries';
+import { createSession } from '../test/factories';
+import { readStoredRecords } from '../test/readStoredRecords';
+
+/** Runs `check` on households that have taken a random sequence of actions. */
+function assertForAnySession(check) {
+  return fc.assert(
+    fc.asyncProperty(
+      householdArbitrary,
+      itemsArbitrary(6),
+      stepsArbitrary,
+      hundredths(1, 300),
+      async (household, items, steps, quantity) => {
+        const session = await createSession({ household, items });
+        await runSteps(session, steps);
+        await check(session, quantity);
+      },
+    ),
+    { ...PROPERTY_OPTIONS, numRuns: 50 },
+  );
+}
+
+test('no quantity goes negative', () =>
+  assertForAnySession(({ records }) => {
+    const quantities = records.items.flatMap(item => [
+      item.pantryQty,
+      item.reserveQty,
+    ]);
+    expect(
+      Math.min(...quantities, records.household.savedBudget),
+    ).toBeGreaterThanOrEqual(0);
+  }));
+
+test('batches sum to reserveQty', () =>
+  assertForAnySession(({ records }) => {
+    for (const item of records.items)
+      expect(sumBatches(item.reserveBatches)).toBe(item.reserveQty);
+  }));
+
+test('a move keeps the total', () =>
+  assertForAnySession(async (session, quantity) => {
+    const totals = session.records.items.map(getTotalQuantity);
+    for (const [index, item] of session.records.items.entries()) {
+      await session.actions.moveStock(
+        item.id,
+        quantity,
+        index % 2 ? 'pantry' : 'reserve',
+      );
+    }
+    expect(session.records.items.map(getTotalQuantity)).toEqual(totals);
+  }));
+
+test('a close accounts for the whole weekly use', () =>
+  assertForAnySession(async session => {
+    await session.closeWeek();
+    for (const entry of session.records.weekCloses.recent.at(-1).entries) {
+      const item = session.records.items.find(({ id }) => id === entry.itemId);
+      expect(
+        addDecimals(
+          addDecimals(entry.fromPantry, entry.fromReserve),
+          entry.shortfall,
+        ),
+      ).toBe(item.weeklyUse);
+    }
+  }));
+
+test('a swap changes neither quantity', () =>
+  assertForAnySession(async session => {
+    const getQuantities = () =>
+      session.records.items.map(item => [item.pantryQty, item.reserveQty]);
+    await session.advanceDays(7);
+    await session.buyList();
+    const quantities = getQuantities();
+    await session.actions.putAway();
+    expect(getQuantities()).toEqual(quantities);
+  }));
+
+test('storage holds what memory holds', () =>
+  assertForAnySession(async ({ records, storage }) => {
+    const { confirmedLists, weekCloses, ...currentRecords } = records;
+    expect(await readStoredRecords(storage)).toMatchObject({
+      ...currentRecords,
+      confirmedLists: { count: confirmedLists.count },
+      weekCloses: { count: weekCloses.count },
+    });
+  }));
+
+test('undoing a confirm and its swaps restores the records', () =>
+  assertForAnySession(async session => {
+    await session.advanceDays(7);
+    await session.actions.generateList();
+    await session.actions.setAllLinesChecked(true);
+    const before = await readStoredRecords(session.storage);
+    await session.buyList();
+    await session.actions.putAway();
+    await session.actions.undoConfirm();
+    expect(await readStoredRecords(session.storage)).toEqual({
+      ...before,
+      confirmUndo: null,
+    });
+  }));
+
+test('undoing a close restores the records', () =>
+  assertForAnySession(async session => {
+    const before = await readStoredRecords(session.storage);
+    await session.closeWeek();
+    await session.actions.undoClose();
+    expect(await readStoredRecords(session.storage)).toEqual({
+      ...before,
+      closeUndo: null,
+    });
+  }));

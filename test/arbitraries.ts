@@ -1,0 +1,104 @@
+import fc from 'fast-check';
+import { buildHousehold, buildItem } from './factories';
+
+export const PROPERTY_OPTIONS = { seed: 20270111, numRuns: 100 };
+
+export const hundredths = (min, max) =>
+  fc.integer({ min, max }).map(value => value / 100);
+
+const itemFields = fc.record({
+  kind: fc.constantFrom('food', 'food', 'supply'),
+  unit: fc.constantFrom('kg', 'g', 'can', 'piece'),
+  packSize: fc.oneof(fc.constantFrom(1, 2, 12), hundredths(25, 600)),
+  packPrice: fc.oneof(fc.constantFrom(0, 1, 2, 35), hundredths(50, 1500)),
+  weeklyUse: fc.oneof(fc.constantFrom(0, 1), hundredths(1, 300)),
+  buyEvery: fc.constantFrom(1, 2, 4),
+  pantryQty: hundredths(0, 600),
+  reserveQty: fc.oneof(fc.constant(0), hundredths(0, 3000)),
+  keepsReserve: fc.constantFrom(true, true, true, false),
+  shelfLifeMonths: fc.constantFrom(null, null, 3, 12, 24),
+});
+
+export const itemsArbitrary = (maxLength = 12) =>
+  fc
+    .array(itemFields, { minLength: 1, maxLength, size: 'max' })
+    .map(fields =>
+      fields.map((item, index) =>
+        buildItem({ ...item, name: `Item ${String.fromCharCode(90 - index)}` }),
+      ),
+    );
+
+export const householdArbitrary = fc
+  .record({
+    targetMonths: fc.constantFrom(3, 6, 12),
+    weeklyExtraBudget: fc.oneof(
+      fc.constantFrom(0, 5, 20),
+      hundredths(500, 9000),
+    ),
+    weekStartDay: fc.integer({ min: 0, max: 6 }),
+  })
+  .map(buildHousehold);
+
+const pickItem = (session, index) => {
+  const activeItems = session.records.items.filter(item => !item.archived);
+  return activeItems[index % activeItems.length] ?? session.records.items[0];
+};
+
+const STEPS = {
+  shop: session => session.buyList(),
+  putAway: session => session.actions.putAway(),
+  close: session => session.closeWeek(),
+  advance: (session, index) => session.advanceDays(1 + index),
+  generate: session => session.actions.generateList(),
+  updateList: session => session.actions.updateList(),
+  saveUp: session => session.actions.saveUp(),
+  tickAll: session => session.actions.setAllLinesChecked(true),
+  undoConfirm: session => session.actions.undoConfirm(),
+  undoClose: session => session.actions.undoClose(),
+  moveToPantry: (session, index, quantity) =>
+    session.actions.moveStock(pickItem(session, index).id, quantity, 'pantry'),
+  moveToReserve: (session, index, quantity) =>
+    session.actions.moveStock(pickItem(session, index).id, quantity, 'reserve'),
+  consume: (session, index, quantity) =>
+    session.actions.consumeStock(pickItem(session, index).id, quantity),
+  setReserve: (session, index, reserveQty) =>
+    session.actions.updateItem(pickItem(session, index).id, { reserveQty }),
+  changeUnit: (session, index, reserveQty) =>
+    session.actions.updateItem(pickItem(session, index).id, {
+      unit: 'lb',
+      reserveQty,
+    }),
+  setDate: (session, index, quantity) =>
+    session.actions.setBatchDate(
+      { itemId: pickItem(session, index).id, batchIndex: 0, quantity },
+      '2027-06-01',
+    ),
+  discard: (session, index, quantity) =>
+    session.actions.discardBatch({
+      itemId: pickItem(session, index).id,
+      batchIndex: 0,
+      quantity,
+    }),
+  addLine: (session, index) =>
+    session.actions.addLine(pickItem(session, index).id, 'extra'),
+  deleteItem: (session, index) =>
+    session.actions.deleteItem(pickItem(session, index).id),
+  changeWeekStart: (session, index) =>
+    session.actions.updateHousehold({ weekStartDay: index % 7 }),
+};
+
+/** A random sequence of user actions, some of which the store refuses. */
+export const stepsArbitrary = fc.array(
+  fc.record({
+    name: fc.constantFrom(...Object.keys(STEPS), 'shop', 'close', 'advance'),
+    index: fc.nat(11),
+    quantity: hundredths(1, 500),
+  }),
+  { maxLength: 30, size: 'max' },
+);
+
+export async function runSteps(session, steps) {
+  for (const { name, index, quantity } of steps) {
+    await STEPS[name](session, index, quantity);
+  }
+}
