@@ -1,0 +1,68 @@
+import type { NavigatorScreenParams } from '@react-navigation/native';
+import type { NativeStackScreenProps } from '@react-navigation/native-stack';
+import type { ItemKind } from '../domain/categories';
+import type { ItemInput } from '../domain/item';
+import type { StockLocation } from '../domain/stock';
+import type { LookupResult } from '../services/productLookup/ProductLookupService';
+
+export type TabParamList = {
+  Dashboard: undefined;
+  Food: undefined;
+  Supplies: undefined;
+  Shopping: undefined;
+  Emergency: undefined;
+};
+
+export type NewItemParams = {
+  kind: ItemKind;
+  prefill?: Partial<ItemInput>;
+  /** Set after a barcode scan, for the editor's notice or credit. */
+  lookupStatus?: LookupResult['status'];
+};
+
+export type StackParamList = {
+  Welcome: undefined;
+  HouseholdSetup: undefined;
+  Recovery: undefined;
+
+  Tabs: NavigatorScreenParams<TabParamList> | undefined;
+  Plan: undefined;
+  History: undefined;
+  HistoryWeek: { weekIndex: number };
+  UseSoon: undefined;
+
+  AddItemMenu: { kind: ItemKind };
+  ItemDetail: { itemId: string };
+  ItemEditor: { itemId: string } | NewItemParams;
+  MoveStock: { itemId: string; source?: StockLocation };
+  AdjustStock: { itemId: string; reason: 'used' | 'bought' };
+  BatchEditor: { itemId: string; batchIndex: number };
+  StockCount: { kind: ItemKind };
+  Suggestions: { kind: ItemKind };
+  SuggestionDetails: { suggestionKeys: string[] };
+  BarcodeScan: { kind: ItemKind };
+
+  AddListLine: undefined;
+  ReceiptScan: undefined;
+  ReceiptReview: { lines: string[] };
+  PutAway: undefined;
+  CloseWeek: undefined;
+
+  EmergencyEditor: { emergencyItemId: string } | undefined;
+  WaterEditor: undefined;
+
+  Settings: undefined;
+  HouseholdEditor: undefined;
+  CurrencyPicker: undefined;
+  ReminderSettings: undefined;
+  BackupImport: undefined;
+  SpreadsheetImport: undefined;
+  EraseData: undefined;
+  About: undefined;
+
+  Paywall: undefined;
+  LegalDocument: { document: 'privacy' | 'terms' };
+};
+
+export type ScreenProps<Route extends keyof StackParamList> =
+  NativeStackScreenProps<StackParamList, Route>;
