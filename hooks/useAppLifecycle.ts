@@ -1,5 +1,6 @@
 import { useEffect } from 'react';
 import { AppState } from 'react-native';
+import { selectIsReady } from '../store/selectors';
 import { useActions } from './useActions';
 import { useAppSelector } from './useAppSelector';
 import { useServices } from './useServices';
@@ -10,7 +11,7 @@ const TIME_REFRESH_INTERVAL_MS = 60_000;
 export function useAppLifecycle(): void {
   const { billing } = useServices();
   const actions = useActions();
-  const isReady = useAppSelector(state => state.isLoaded && !state.loadFailure);
+  const isReady = useAppSelector(selectIsReady);
 
   useEffect(() => {
     void actions.loadRecords();

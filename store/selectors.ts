@@ -9,6 +9,9 @@ import { calculateReserveSummary } from '../domain/reserve';
 import { getWeekStatus } from '../domain/weekStatus';
 import type { AppState } from './AppState';
 
+/** True once storage has been read successfully. */
+export const selectIsReady = (state: AppState) =>
+  state.isLoaded && !state.loadFailure;
 export const selectToday = (state: AppState) => state.today;
 export const selectPreferences = (state: AppState) => state.preferences;
 export const selectAccessStatus = (state: AppState) =>

@@ -11,6 +11,7 @@ import {
 import { MAX_ACTIVE_ITEM_COUNT } from '../limits';
 import {
   getActiveItem,
+  indexItemsById,
   type OperationContext,
   patchHousehold,
   type Records,
@@ -21,6 +22,8 @@ import { setQuantities, setStock } from '../stock';
 
 /** Without `reserveBatches`, the reserve quantity becomes one batch stored today. */
 export type NewItem = ItemInput & { reserveBatches?: readonly ReserveBatch[] };
+
+type ItemUpdate = { itemId: string; changes: Partial<NewItem> };
 
 export function findItemByName(items: readonly Item[], name: string) {
   const normalizedName = getNormalizedName(name);
@@ -98,16 +101,17 @@ export function addItems(
 }
 
 /** When `changes` has a new unit, its quantities are in that unit and the batches keep their dates. */
-export function applyItemChanges(
+function applyItemChanges(
   item: Item,
-  changes: Partial<ItemInput>,
+  changes: Partial<NewItem>,
   context: OperationContext,
 ): Item {
   const input = itemInputSchema.parse({ ...item, ...changes });
-  const reserveBatches =
-    input.unit === item.unit
+  const {
+    reserveBatches = input.unit === item.unit
       ? item.reserveBatches
-      : scaleBatches(item.reserveBatches, input.reserveQty);
+      : scaleBatches(item.reserveBatches, input.reserveQty),
+  } = changes;
   // Setting the batches again also reorders them for a changed shelf life.
   const rebatched = setStock(
     { ...item, ...input },
@@ -117,19 +121,37 @@ export function applyItemChanges(
   return setQuantities(rebatched, input, context);
 }
 
+function updateItems(
+  records: Records,
+  context: OperationContext,
+  updates: readonly ItemUpdate[],
+): Records {
+  const updatedItems = updates.map(({ itemId, changes }) =>
+    applyItemChanges(getActiveItem(records, itemId), changes, context),
+  );
+  const updatedById = indexItemsById(updatedItems);
+  const otherItems = records.items.filter(item => !updatedById.has(item.id));
+  assertUnique(otherItems, updatedItems);
+  return replaceItems(records, updatedItems);
+}
+
 export function updateItem(
   records: Records,
   context: OperationContext,
   itemId: string,
   changes: Partial<ItemInput>,
 ): Records {
-  const item = getActiveItem(records, itemId);
-  const updatedItem = applyItemChanges(item, changes, context);
-  assertUnique(
-    records.items.filter(other => other !== item),
-    [updatedItem],
-  );
-  return replaceItems(records, [updatedItem]);
+  return updateItems(records, context, [{ itemId, changes }]);
+}
+
+/** Saves a spreadsheet import as one action. */
+export function importItems(
+  records: Records,
+  context: OperationContext,
+  newItems: readonly NewItem[],
+  updates: readonly ItemUpdate[],
+): Records {
+  return addItems(updateItems(records, context, updates), context, newItems);
 }
 
 /** Archives the item and removes its lines from the open list. History keeps its name. */

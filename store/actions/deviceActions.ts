@@ -1,7 +1,8 @@
 import { recordStoreAnswer } from '../../domain/access';
 import type { Entitlement } from '../../domain/entitlement';
 import type { Services } from '../../services/Services';
-import { type Preferences, preferencesSchema } from '../preferences';
+import type { Preferences } from '../preferences';
+import { selectIsReady } from '../selectors';
 import type { StoreCore } from '../StoreCore';
 
 export type PurchaseOutcome = 'purchased' | 'pending' | 'cancelled' | 'failed';
@@ -16,15 +17,10 @@ export function createDeviceActions(
   let latestRequestNumber = 0;
   let appliedRequestNumber = 0;
 
-  function canWrite(): boolean {
-    const { isLoaded, loadFailure } = state.getState();
-    return isLoaded && !loadFailure;
-  }
-
   /** The record in memory stays in force when the write fails, so a purchase is never withheld. */
   function saveAccess(): Promise<void> {
     return queue.enqueue(async () => {
-      if (!canWrite()) return;
+      if (!selectIsReady(state.getState())) return;
       const { access } = state.getState();
       await repository.saveDeviceRecords({ access }).catch((error: unknown) => {
         console.warn('Saving the access record failed', error);
@@ -85,11 +81,8 @@ export function createDeviceActions(
 
     updatePreferences(changes: Partial<Preferences>): Promise<boolean> {
       return queue.enqueue(async () => {
-        if (!canWrite()) return false;
-        const preferences = preferencesSchema.parse({
-          ...state.getState().preferences,
-          ...changes,
-        });
+        if (!selectIsReady(state.getState())) return false;
+        const preferences = { ...state.getState().preferences, ...changes };
         try {
           await repository.saveDeviceRecords({ preferences });
         } catch {

@@ -13,6 +13,7 @@ import {
 import {
   addItems,
   deleteItem,
+  importItems,
   updateItem,
 } from '../../domain/operations/items';
 import {
@@ -54,6 +55,7 @@ export function createRecordActions(core: StoreCore) {
     addItems: bind(addItems),
     updateItem: bind(updateItem),
     deleteItem: bind(deleteItem),
+    importItems: bind(importItems),
 
     moveStock: bind(moveStock),
     addStock: bind(addStock),

@@ -1,0 +1,54 @@
+import './global.css';
+import { useMemo } from 'react';
+import { ErrorBoundary } from 'react-error-boundary';
+import { StatusBar, StyleSheet, useColorScheme } from 'react-native';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { KeyboardProvider } from 'react-native-keyboard-controller';
+import { SafeAreaProvider } from 'react-native-safe-area-context';
+import { DialogProvider } from './components/dialog/DialogProvider';
+import { ToastProvider } from './components/toast/ToastProvider';
+import { AppContext } from './hooks/AppContext';
+import { useAppLifecycle } from './hooks/useAppLifecycle';
+import { useAppSelector } from './hooks/useAppSelector';
+import { useReminderSchedule } from './hooks/useReminderSchedule';
+import { RootNavigator } from './navigation/RootNavigator';
+import { CrashScreen } from './screens/recovery/CrashScreen';
+import type { Services } from './services/Services';
+import { createAppStore } from './store/createAppStore';
+
+/** The splash screen stays up until storage has been read. */
+function AppContent() {
+  useAppLifecycle();
+  useReminderSchedule();
+  const isLoaded = useAppSelector(state => state.isLoaded);
+  return isLoaded && <RootNavigator />;
+}
+
+export function App({ services }: { services: Services }) {
+  const environment = useMemo(
+    () => ({ services, store: createAppStore(services) }),
+    [services],
+  );
+  const isDark = useColorScheme() === 'dark';
+
+  return (
+    <GestureHandlerRootView style={styles.root}>
+      <StatusBar barStyle={isDark ? 'light-content' : 'dark-content'} />
+      <SafeAreaProvider>
+        <KeyboardProvider>
+          <AppContext value={environment}>
+            <ToastProvider>
+              <DialogProvider>
+                <ErrorBoundary FallbackComponent={CrashScreen}>
+                  <AppContent />
+                </ErrorBoundary>
+              </DialogProvider>
+            </ToastProvider>
+          </AppContext>
+        </KeyboardProvider>
+      </SafeAreaProvider>
+    </GestureHandlerRootView>
+  );
+}
+
+const styles = StyleSheet.create({ root: { flex: 1 } });

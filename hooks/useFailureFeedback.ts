@@ -1,0 +1,48 @@
+import { useEffect } from 'react';
+import { useToast } from '../components/toast/useToast';
+import { formatNumber } from '../domain/format/numbers';
+import {
+  MAX_ACTIVE_ITEM_COUNT,
+  MAX_EMERGENCY_ITEM_COUNT,
+} from '../domain/limits';
+import type { ActionFailure } from '../store/AppState';
+import { useAppEnvironment } from './AppContext';
+
+type ShownFailureCode = Exclude<ActionFailure['code'], 'readOnly'>;
+
+const MESSAGES: Record<ShownFailureCode, (itemName?: string) => string> = {
+  duplicateBarcode: name => `That barcode already belongs to ${name}.`,
+  duplicateName: name => `You already have ${name}.`,
+  emergencyItemLimit: () =>
+    `Putby holds up to ${formatNumber(MAX_EMERGENCY_ITEM_COUNT)} emergency entries. Delete one to add another.`,
+  insufficientStock: name => `There isn’t that much ${name} left.`,
+  invalidInput: () =>
+    'One of those values can’t be saved. Check them and try again.',
+  itemLimit: () =>
+    `Putby holds up to ${formatNumber(MAX_ACTIVE_ITEM_COUNT)} items. Delete some to add more.`,
+  listAlreadyOpen: () => 'You already have a list open.',
+  notFound: () => 'That’s no longer there, so nothing was changed.',
+  readFailed: () =>
+    'Your history couldn’t be read, so nothing was changed. Try again.',
+  saveFailed: () =>
+    'That change wasn’t saved. Check that your phone has free space, then try again.',
+  undoItemChanged: name =>
+    `That can’t be undone, because ${name} has changed since.`,
+  undoListOpen: () => 'Discard your open list first, then undo.',
+};
+
+/** Shows every refused or failed store action, so that screens need no error handling of their own. */
+export function useFailureFeedback(openPaywall: () => void): void {
+  const { store } = useAppEnvironment();
+  const { showError } = useToast();
+
+  useEffect(
+    () =>
+      store.subscribe(({ failure }, previousState) => {
+        if (!failure || failure === previousState.failure) return;
+        if (failure.code === 'readOnly') openPaywall();
+        else showError(MESSAGES[failure.code](failure.itemName));
+      }),
+    [openPaywall, showError, store],
+  );
+}

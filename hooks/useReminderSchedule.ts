@@ -1,0 +1,30 @@
+import { useEffect } from 'react';
+import { useToast } from '../components/toast/useToast';
+import { getNextReminderDate } from '../domain/reminder';
+import { selectIsReady } from '../store/selectors';
+import { useAppSelector } from './useAppSelector';
+import { useServices } from './useServices';
+
+/** Keeps the system's reminder equal to the preference. Rescheduling at launch corrects daylight-saving drift. */
+export function useReminderSchedule(): void {
+  const { clock, reminders } = useServices();
+  const { showError } = useToast();
+  const isReady = useAppSelector(selectIsReady);
+  const reminder = useAppSelector(state => state.preferences.reminder);
+
+  useEffect(() => {
+    if (!isReady) return;
+    const update = reminder
+      ? reminders.scheduleWeeklyReminder({
+          firstDate: getNextReminderDate(reminder, clock.getNow()),
+          title: 'Time for the weekly shop',
+          body: 'Open your list and put a little extra by.',
+        })
+      : reminders.cancelReminder();
+    update.catch(() =>
+      showError(
+        'Your weekly reminder couldn’t be updated. Check it in Settings.',
+      ),
+    );
+  }, [clock, isReady, reminder, reminders, showError]);
+}

@@ -1,0 +1,75 @@
+import {
+  DefaultTheme,
+  NavigationContainer,
+  useNavigationContainerRef,
+} from '@react-navigation/native';
+import { useCallback, useMemo, useState } from 'react';
+import { useAppSelector } from '../hooks/useAppSelector';
+import { useFailureFeedback } from '../hooks/useFailureFeedback';
+import { useServices } from '../hooks/useServices';
+import type { AppState } from '../store/AppState';
+import { selectAccessStatus } from '../store/selectors';
+import { useThemeColors } from '../theme/colors';
+import { MainNavigator } from './MainNavigator';
+import { RecoveryNavigator } from './RecoveryNavigator';
+import type { StackParamList } from './routes';
+import { SetupNavigator } from './SetupNavigator';
+
+const NAVIGATORS = {
+  recovery: RecoveryNavigator,
+  setup: SetupNavigator,
+  main: MainNavigator,
+};
+
+const PAYWALL_OVER_DASHBOARD = {
+  routes: [{ name: 'Tabs' }, { name: 'Paywall' }],
+};
+
+function selectPhase({ loadFailure, records }: AppState) {
+  if (loadFailure) return 'recovery';
+  return records ? 'main' : 'setup';
+}
+
+function selectIsSubscribed(state: AppState): boolean {
+  const status = selectAccessStatus(state);
+  return status === 'trial' || status === 'subscribed';
+}
+
+function useNavigationTheme() {
+  const { background } = useThemeColors();
+  return useMemo(
+    () => ({ ...DefaultTheme, colors: { ...DefaultTheme.colors, background } }),
+    [background],
+  );
+}
+
+/** Each phase has its own navigation state, so no screen outlives the records that it reads. */
+export function RootNavigator() {
+  const { splash } = useServices();
+  const theme = useNavigationTheme();
+  const navigationRef = useNavigationContainerRef<StackParamList>();
+  const phase = useAppSelector(selectPhase);
+  const isSubscribed = useAppSelector(selectIsSubscribed);
+
+  const [hasShownSetup, setHasShownSetup] = useState(false);
+  if (phase === 'setup' && !hasShownSetup) setHasShownSetup(true);
+  const opensPaywall = phase === 'main' && hasShownSetup && !isSubscribed;
+
+  useFailureFeedback(
+    useCallback(() => navigationRef.navigate('Paywall'), [navigationRef]),
+  );
+
+  const Navigator = NAVIGATORS[phase];
+  return (
+    <NavigationContainer
+      key={phase}
+      ref={navigationRef}
+      theme={theme}
+      documentTitle={{ enabled: false }}
+      initialState={opensPaywall ? PAYWALL_OVER_DASHBOARD : undefined}
+      onReady={() => void splash.hide()}
+    >
+      <Navigator />
+    </NavigationContainer>
+  );
+}
