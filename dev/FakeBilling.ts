@@ -26,8 +26,8 @@ export class FakeBilling implements BillingService {
 
   private readonly clock: Clock;
   private readonly listeners = new Set<() => void>();
-  private assignedSubscription: FakeSubscription = 'none';
-  private assignedAt: Date;
+  protected assignedSubscription: FakeSubscription = 'none';
+  protected assignedAt: Date;
   private pendingSubscription: FakeSubscription | null = null;
 
   constructor(clock: Clock) {
@@ -98,7 +98,7 @@ export class FakeBilling implements BillingService {
     this.notifySubscribers();
   }
 
-  private async purchaseSubscription(
+  protected async purchaseSubscription(
     subscription: FakeSubscription,
   ): Promise<PurchaseResult> {
     await this.simulateRequest();

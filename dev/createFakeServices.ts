@@ -1,8 +1,8 @@
+import type { Clock } from '../services/clock/Clock';
 import { FakeLookup } from '../test/FakeLookup';
 import { FakeOcr } from '../test/FakeOcr';
 import { FakeBilling } from './FakeBilling';
 import { FakeCamera } from './standIns/FakeCamera';
-import { FakeClock } from './standIns/FakeClock';
 import { FakeDatePicker } from './standIns/FakeDatePicker';
 import { FakeFiles } from './standIns/FakeFiles';
 import { FakeLinks } from './standIns/FakeLinks';
@@ -11,7 +11,7 @@ import { FakeReminders } from './standIns/FakeReminders';
 import { FakeSplash } from './standIns/FakeSplash';
 import { FakeStorage } from './standIns/FakeStorage';
 
-export function createFakeServices(clock: FakeClock) {
+export function createFakeServices<ClockType extends Clock>(clock: ClockType) {
   return {
     billing: new FakeBilling(clock),
     camera: new FakeCamera(),
@@ -27,5 +27,3 @@ export function createFakeServices(clock: FakeClock) {
     storage: new FakeStorage(),
   };
 }
-
-export type FakeServices = ReturnType<typeof createFakeServices>;

@@ -49,3 +49,55 @@ input:focus {
 #root * {
   scrollbar-width: none;
 }
+
+html > aside {
+  display: none;
+}
+
+@media (min-width: 760px) {
+  html {
+    display: flex;
+    align-items: center;
+    justify-content: center;
+    gap: 48px;
+    background: light-dark(#ddd5c5, #2b2823);
+  }
+
+  body {
+    /* Containment makes the frame the containing block of fixed-position modals. */
+    contain: paint;
+    width: 390px;
+    height: min(844px, 100% - 24px);
+    border-radius: 36px;
+    box-shadow: 0 18px 60px rgb(31 27 22 / 25%);
+  }
+
+  html > aside {
+    display: flex;
+    flex-direction: column;
+    gap: 8px;
+    width: 270px;
+    max-height: 100%;
+    overflow-y: auto;
+    color: light-dark(#1f1b16, #f5efe4);
+    font: 13px 'PlusJakartaSans-Medium';
+  }
+
+  html > aside h2 {
+    font: 19px 'Fraunces-Bold';
+  }
+
+  html > aside label {
+    display: flex;
+    align-items: center;
+    justify-content: space-between;
+  }
+
+  html > aside :is(select, input, button) {
+    min-width: 140px;
+    padding: 6px 8px;
+    border: 0;
+    border-radius: 10px;
+    background: light-dark(#faf6ee, #171512);
+  }
+}

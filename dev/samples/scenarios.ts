@@ -141,6 +141,16 @@ export const SCENARIOS = {
   },
   /** Long names, five-digit quantities, and items without a price or a weekly use. */
   extreme: { ageInWeeks: 1, populate: populateExtreme },
+  /** An item record that cannot be read, which opens the recovery screen. */
+  corrupt: {
+    ageInWeeks: 0,
+    async populate({ actions, storage }) {
+      await actions.addItems(FAMILY_ITEMS);
+      const keys = await storage.getAllKeys();
+      const itemKey = keys.find(key => key.includes('/items/')) ?? '';
+      await storage.setMany({ [itemKey]: '{"name":' });
+    },
+  },
 } satisfies Record<string, Scenario>;
 
 export type ScenarioName = keyof typeof SCENARIOS;

@@ -1,0 +1,111 @@
+// Captures every scene in scenes/ to build/screenshots, and fails on an axe violation or a console error.
+import { mkdirSync, readdirSync } from 'node:fs';
+import { createRequire } from 'node:module';
+import { parseArgs } from 'node:util';
+import { createDriver } from '../browser/createDriver.mjs';
+import { startPreview } from '../browser/startPreview.mjs';
+
+const OUTPUT_DIRECTORY = 'build/screenshots';
+const SETTLE_MS = 450;
+const AXE_PATH = createRequire(import.meta.url).resolve('axe-core/axe.min.js');
+const AXE_TAGS = ['wcag2a', 'wcag2aa', 'wcag21a', 'wcag21aa', 'wcag22aa'];
+
+const VIEWPORTS = {
+  390: { width: 390, height: 844 },
+  320: { width: 320, height: 640 },
+};
+
+const { values: options, positionals: filters } = parseArgs({
+  allowPositionals: true,
+  options: {
+    widths: { type: 'string', default: '390,320' },
+    schemes: { type: 'string', default: 'light,dark' },
+    'font-scale': { type: 'string' },
+    workers: { type: 'string', default: '2' },
+  },
+});
+
+/** A scene file exports flows. A flow opens the preview with `query`, and `run` calls `capture` for each state. */
+async function loadFlows() {
+  const directory = new URL('scenes/', import.meta.url);
+  const flows = [];
+  for (const fileName of readdirSync(directory)) {
+    const area = fileName.replace('.mjs', '');
+    const { FLOWS } = await import(new URL(fileName, directory));
+    flows.push(...FLOWS.map(flow => ({ ...flow, area })));
+  }
+  const matchesFilter = ({ area, name }) =>
+    filters.some(filter => `${area}/${name}`.startsWith(filter));
+  return filters.length > 0 ? flows.filter(matchesFilter) : flows;
+}
+
+async function findViolations(page) {
+  if (!(await page.evaluate(() => 'axe' in window))) {
+    await page.addScriptTag({ path: AXE_PATH });
+  }
+  const { violations } = await page.evaluate(
+    tags =>
+      window.axe.run('body', { runOnly: tags, resultTypes: ['violations'] }),
+    AXE_TAGS,
+  );
+  return violations.map(
+    ({ id, nodes }) => `axe ${id}: ${nodes[0].html.slice(0, 200)}`,
+  );
+}
+
+async function runFlow(preview, flow, width) {
+  const fontScale = options['font-scale'];
+  const { page, problems } = await preview.openPage(
+    { ...flow.query, ...(fontScale && { fontScale }) },
+    { ...VIEWPORTS[width], deviceScaleFactor: 2 },
+  );
+  let captureCount = 0;
+
+  async function capture(state) {
+    for (const colorScheme of options.schemes.split(',')) {
+      await page.emulateMedia({ colorScheme });
+      await page.waitForTimeout(SETTLE_MS);
+      const variant = [width, colorScheme, fontScale && `x${fontScale}`]
+        .filter(Boolean)
+        .join('-');
+      const directory = `${OUTPUT_DIRECTORY}/${variant}`;
+      mkdirSync(directory, { recursive: true });
+      await page.screenshot({ path: `${directory}/${flow.area}-${state}.png` });
+      const violations = await findViolations(page);
+      problems.push(
+        ...violations.map(
+          violation => `${state}, ${colorScheme}: ${violation}`,
+        ),
+      );
+      captureCount += 1;
+    }
+  }
+
+  try {
+    await flow.run({ ...createDriver(page), capture });
+  } catch (error) {
+    problems.push(error.message);
+  }
+  await page.close();
+  const label = `${flow.area}/${flow.name} at ${width} pt`;
+  console.log(
+    `${problems.length > 0 ? 'FAIL' : 'ok  '} ${label}: ${captureCount} screenshots`,
+  );
+  for (const problem of new Set(problems)) console.log(`     ${problem}`);
+  if (problems.length > 0) process.exitCode = 1;
+}
+
+const tasks = (await loadFlows()).flatMap(flow =>
+  options.widths.split(',').map(width => ({ flow, width })),
+);
+const preview = await startPreview();
+async function runWorker() {
+  for (let task = tasks.shift(); task; task = tasks.shift()) {
+    await runFlow(preview, task.flow, task.width);
+  }
+}
+try {
+  await Promise.all(Array.from({ length: Number(options.workers) }, runWorker));
+} finally {
+  await preview.stop();
+}
