@@ -76,13 +76,15 @@ export class ExtraAllocator {
 
     const packs: Candidate[] = [];
     let remaining = toHundredths(budget);
+    let endIndex = this.countAffordable(remaining);
     for (;;) {
-      const endIndex = this.countAffordable(remaining);
       const index = this.coverages.findLowestIndex(0, endIndex);
       const pack = this.buyPack(index, remaining);
       if (!pack) break;
       packs.push(pack);
       remaining -= pack.price;
+      const highestPrice = this.candidates[endIndex - 1]?.price ?? 0;
+      if (highestPrice > remaining) endIndex = this.countAffordable(remaining);
     }
     return { packs, unspentBudget: fromHundredths(remaining), savingsPack };
   }

@@ -1,4 +1,5 @@
 const NO_INDEX = -1;
+const ROOT_NODE = 1;
 
 /**
  * A segment tree over numbers. Updating a value and finding the lowest value
@@ -11,44 +12,54 @@ export class MinimumTree {
   private readonly nodes: number[];
 
   constructor(values: readonly number[]) {
-    const size = values.length;
     this.values = [...values];
-    this.nodes = new Array<number>(2 * size).fill(NO_INDEX);
-    for (let index = 0; index < size; index++) this.nodes[size + index] = index;
-    for (let node = size - 1; node > 0; node--) this.updateNode(node);
+    const indexes = values.map((_, index) => index);
+    this.nodes = indexes.concat(indexes);
+    for (let node = values.length - 1; node >= ROOT_NODE; node--) {
+      this.nodes[node] = this.pickLower(
+        this.nodes[2 * node],
+        this.nodes[2 * node + 1],
+      );
+    }
   }
 
   setValue(index: number, value: number): void {
-    this.values[index] = value;
-    for (let node = (this.values.length + index) >> 1; node > 0; node >>= 1) {
-      this.updateNode(node);
+    const { nodes, values } = this;
+    values[index] = value;
+    let lowestIndex = index;
+    for (let node = values.length + index; node > ROOT_NODE; node >>= 1) {
+      const siblingNode = node ^ 1;
+      lowestIndex = this.pickLower(lowestIndex, nodes[siblingNode]);
+      nodes[node >> 1] = lowestIndex;
     }
   }
 
   /** Returns the index of the lowest value in `[startIndex, endIndex)`, or -1. */
   findLowestIndex(startIndex: number, endIndex: number): number {
-    let lowestIndex = NO_INDEX;
-    let left = startIndex + this.values.length;
-    let right = endIndex + this.values.length;
-    for (; left < right; left >>= 1, right >>= 1) {
-      if (left & 1) lowestIndex = this.pickLower(lowestIndex, left++);
-      if (right & 1) lowestIndex = this.pickLower(lowestIndex, --right);
-    }
+    const rootIndex = this.nodes[ROOT_NODE] ?? NO_INDEX;
+    const lowestIndex =
+      rootIndex >= startIndex && rootIndex < endIndex
+        ? rootIndex
+        : this.searchRange(startIndex, endIndex);
     return this.values[lowestIndex] === Infinity ? NO_INDEX : lowestIndex;
   }
 
-  private updateNode(node: number): void {
-    const leftIndex = this.nodes[2 * node] ?? NO_INDEX;
-    this.nodes[node] = this.pickLower(leftIndex, 2 * node + 1);
+  private searchRange(startIndex: number, endIndex: number): number {
+    const { nodes, values } = this;
+    let lowestIndex = NO_INDEX;
+    let left = startIndex + values.length;
+    let right = endIndex + values.length;
+    for (; left < right; left >>= 1, right >>= 1) {
+      if (left & 1) lowestIndex = this.pickLower(lowestIndex, nodes[left++]);
+      if (right & 1) lowestIndex = this.pickLower(lowestIndex, nodes[--right]);
+    }
+    return lowestIndex;
   }
 
-  /** Returns `index` or the index held by `node`, whichever has the lower value. */
-  private pickLower(index: number, node: number): number {
-    const nodeIndex = this.nodes[node] ?? NO_INDEX;
-    if (index === NO_INDEX) return nodeIndex;
-    const value = this.values[index] ?? Infinity;
-    const nodeValue = this.values[nodeIndex] ?? Infinity;
-    if (value === nodeValue) return index < nodeIndex ? index : nodeIndex;
-    return value < nodeValue ? index : nodeIndex;
+  private pickLower(first = NO_INDEX, second = NO_INDEX): number {
+    const firstValue = this.values[first] ?? Infinity;
+    const secondValue = this.values[second] ?? Infinity;
+    if (firstValue === secondValue) return first < second ? first : second;
+    return firstValue < secondValue ? first : second;
   }
 }
