@@ -1,6 +1,101 @@
+import Plus from 'lucide-react-native/icons/plus';
+import { useMemo, useState } from 'react';
+import { View } from 'react-native';
+import { Button } from '../../components/Button';
+import { EmptyState } from '../../components/EmptyState';
+import { IconButton } from '../../components/IconButton';
 import { TabScreen } from '../../components/Screen';
+import { ScreenList } from '../../components/ScreenList';
+import { SectionTitle } from '../../components/SectionTitle';
 import { TabHeader } from '../../components/TabHeader';
+import type { EntrySummary } from '../../domain/emergencyBreakdown';
+import { useAppNavigation } from '../../hooks/useAppNavigation';
+import { useAppSelector } from '../../hooks/useAppSelector';
+import { selectToday } from '../../store/selectors';
+import { ReadOnlyBanner } from '../subscription/ReadOnlyBanner';
+import { EmergencyHero } from './EmergencyHero';
+import { EntryRow } from './EntryRow';
+import { EntrySheet } from './EntrySheet';
+import { selectEmergencyBreakdown } from './selectors';
+import { WaterCard } from './WaterCard';
+
+/** A string is a section title. */
+type Row = string | EntrySummary;
+
+const createSection = (title: string, summaries: EntrySummary[]): Row[] =>
+  summaries.length > 0 ? [title, ...summaries] : [];
+const getRowKey = (row: Row) => (typeof row === 'string' ? row : row.entry.id);
+const getRowType = (row: Row) => typeof row;
 
 export function EmergencyScreen() {
-  return <TabScreen header={<TabHeader title="Emergency" />}>{null}</TabScreen>;
+  const navigation = useAppNavigation();
+  const today = useAppSelector(selectToday);
+  const { unexpired, expired } = useAppSelector(selectEmergencyBreakdown);
+  const [openSummary, setOpenSummary] = useState<EntrySummary | null>(null);
+  const rows = useMemo(
+    () => [
+      ...createSection('In date', unexpired),
+      ...createSection('Expired', expired),
+    ],
+    [unexpired, expired],
+  );
+  const openEditor = () => navigation.navigate('EmergencyEditor');
+
+  return (
+    <TabScreen
+      scrollable={false}
+      header={
+        <TabHeader
+          title="Emergency"
+          caption="Kept apart from everyday food"
+          actions={
+            <IconButton
+              icon={Plus}
+              label="Add emergency food"
+              variant="primary"
+              onPress={openEditor}
+            />
+          }
+        />
+      }
+    >
+      <ScreenList
+        data={rows}
+        keyExtractor={getRowKey}
+        getItemType={getRowType}
+        renderItem={({ item: row }) =>
+          typeof row === 'string' ? (
+            <SectionTitle title={row} className="pt-5" />
+          ) : (
+            <EntryRow summary={row} today={today} onPress={setOpenSummary} />
+          )
+        }
+        ListHeaderComponent={
+          <View className="gap-3 pt-1">
+            <ReadOnlyBanner />
+            {rows.length > 0 && <EmergencyHero />}
+          </View>
+        }
+        ListEmptyComponent={
+          <EmptyState
+            title="No emergency food yet"
+            text="Add kits, freeze-dried meals or ration packs to see how long they would feed your household."
+          >
+            <Button
+              label="Add your first entry"
+              icon={Plus}
+              onPress={openEditor}
+            />
+          </EmptyState>
+        }
+        ListFooterComponent={<WaterCard />}
+      />
+      {openSummary && (
+        <EntrySheet
+          summary={openSummary}
+          onClose={() => setOpenSummary(null)}
+        />
+      )}
+    </TabScreen>
+  );
 }

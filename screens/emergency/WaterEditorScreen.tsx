@@ -1,8 +1,96 @@
-import { TabScreen } from '../../components/Screen';
-import { TabHeader } from '../../components/TabHeader';
+import { zodResolver } from '@hookform/resolvers/zod';
+import Droplets from 'lucide-react-native/icons/droplets';
+import { useForm, useWatch } from 'react-hook-form';
+import { z } from 'zod';
+import { Button } from '../../components/Button';
+import { FormDecimalField } from '../../components/FormDecimalField';
+import { Notice } from '../../components/Notice';
+import { SheetPanel } from '../../components/SheetPanel';
+import { multiplyDecimal } from '../../domain/decimal';
+import { formatQuantity } from '../../domain/format/numbers';
+import {
+  calculateWaterDays,
+  fromLitres,
+  getDailyWaterLitres,
+  toLitres,
+  WATER_TARGET_DAYS,
+} from '../../domain/water';
+import { useActions } from '../../hooks/useActions';
+import { useAppSelector } from '../../hooks/useAppSelector';
+import { useBusyAction } from '../../hooks/useBusyAction';
+import { useDecimalInputFormat } from '../../hooks/useDecimalInputFormat';
+import { useDiscardGuard } from '../../hooks/useDiscardGuard';
+import type { ScreenProps } from '../../navigation/routes';
+import { selectHousehold } from '../../store/selectors';
+import {
+  createNumberTextSchema,
+  QUANTITY_RULES,
+  readNumberText,
+} from '../common/formSchemas';
+import { formatDays } from './labels';
+import { useWaterUnit } from './useWaterUnit';
 
-export function WaterEditorScreen() {
+const UNIT_NAMES = { L: 'litres', gal: 'gallons' };
+
+const waterFormSchema = z.object({
+  quantity: createNumberTextSchema(QUANTITY_RULES),
+});
+
+export function WaterEditorScreen({ navigation }: ScreenProps<'WaterEditor'>) {
+  const actions = useActions();
+  const household = useAppSelector(selectHousehold);
+  const unit = useWaterUnit();
+  const formatInput = useDecimalInputFormat();
+  const storedQuantity = fromLitres(household.storedWaterLitres, unit);
+  const { control, handleSubmit, formState } = useForm({
+    resolver: zodResolver(waterFormSchema),
+    defaultValues: {
+      quantity: storedQuantity > 0 ? formatInput(storedQuantity) : '',
+    },
+  });
+  const leaveScreen = useDiscardGuard(formState.isDirty);
+  const [saveWater, isSaving] = useBusyAction(() =>
+    handleSubmit(async ({ quantity }) => {
+      if (await actions.setStoredWater(toLitres(quantity, unit))) leaveScreen();
+    })(),
+  );
+
+  const quantityText = useWatch({ control, name: 'quantity' });
+  const { value: quantity } = readNumberText(quantityText, QUANTITY_RULES);
+  const formatLitres = (litres: number) =>
+    formatQuantity(fromLitres(litres, unit), unit);
+  const targetLitres = multiplyDecimal(
+    getDailyWaterLitres(household),
+    WATER_TARGET_DAYS,
+  );
+
   return (
-    <TabScreen header={<TabHeader title="WaterEditor" />}>{null}</TabScreen>
+    <SheetPanel
+      title="Drinking water"
+      caption="Counted apart from your food"
+      onClose={navigation.goBack}
+      footer={<Button label="Save" busy={isSaving} onPress={saveWater} />}
+    >
+      <FormDecimalField
+        control={control}
+        name="quantity"
+        label="Water stored"
+        placeholder="0"
+        suffix={UNIT_NAMES[unit]}
+        autoFocus
+        onSubmitEditing={() => saveWater()}
+      />
+      <Notice
+        tone="info"
+        icon={Droplets}
+        prominent
+        title={
+          quantity
+            ? `Lasts ${formatDays(calculateWaterDays(household, toLitres(quantity, unit)))}`
+            : `Aim for ${formatDays(WATER_TARGET_DAYS)}`
+        }
+        text={`At ${formatLitres(toLitres(1, 'gal'))} a person each day, your household needs ${formatLitres(targetLitres)} for ${formatDays(WATER_TARGET_DAYS)}.`}
+      />
+    </SheetPanel>
   );
 }

@@ -1,0 +1,88 @@
+import { clsx } from 'clsx';
+import { View } from 'react-native';
+import { HeroCard } from '../../components/HeroCard';
+import { Text } from '../../components/Text';
+import type { TotalSegment } from '../../domain/emergencyBreakdown';
+import { formatLongDate } from '../../domain/format/dates';
+import { formatCount } from '../../domain/format/numbers';
+import { countPeople } from '../../domain/household';
+import { useAppSelector } from '../../hooks/useAppSelector';
+import {
+  selectEmergencyDays,
+  selectHousehold,
+  selectToday,
+} from '../../store/selectors';
+import { formatDays } from './labels';
+import { selectEmergencyBreakdown, selectNextDrop } from './selectors';
+
+/** A longer total does not fit one line of the hero figure at 320 pt. */
+const MAX_HERO_TEXT_LENGTH = 8;
+
+function getSegmentClassName(segment: TotalSegment, index: number) {
+  if (segment.isExpiringSoon) return 'bg-hero-accent';
+  return index % 2 === 0 ? 'bg-hero-info-accent' : 'bg-on-hero';
+}
+
+function SegmentBar({ segments }: { segments: readonly TotalSegment[] }) {
+  const totalDays = segments.reduce((total, { days }) => total + days, 0);
+  const description = segments
+    .map(
+      ({ name, days }) => `${name ?? 'Everything else'}, ${formatDays(days)}`,
+    )
+    .join('; ');
+  return (
+    <View
+      accessible
+      role="img"
+      aria-label={`Made up of: ${description}`}
+      className="mb-3 mt-1.5 h-2.5 flex-row gap-[3px]"
+    >
+      {segments.map((segment, index) => (
+        <View
+          key={index}
+          className={clsx(
+            'w-2.5 rounded-full',
+            getSegmentClassName(segment, index),
+          )}
+          style={{ flexGrow: (100 * segment.days) / totalDays }}
+        />
+      ))}
+    </View>
+  );
+}
+
+export function EmergencyHero() {
+  const peopleCount = countPeople(useAppSelector(selectHousehold));
+  const today = useAppSelector(selectToday);
+  const totalText = formatDays(useAppSelector(selectEmergencyDays));
+  const { segments } = useAppSelector(selectEmergencyBreakdown);
+  const nextDrop = useAppSelector(selectNextDrop);
+
+  function describeOutlook() {
+    if (segments.length === 0) return 'Everything here has expired';
+    if (!nextDrop) return 'No expiry date lowers this total';
+    return `Drops to ${formatDays(nextDrop.days)} on ${formatLongDate(nextDrop.date, today)}`;
+  }
+
+  return (
+    <HeroCard tone="info">
+      <Text variant="overline" color="heroInfoAccent">
+        {peopleCount === 1
+          ? 'Feeds you for'
+          : `Feeds your ${formatCount(peopleCount, 'person')} for`}
+      </Text>
+      <Text
+        variant={
+          totalText.length > MAX_HERO_TEXT_LENGTH ? 'figureLarge' : 'figureHero'
+        }
+        color="onHero"
+      >
+        {totalText}
+      </Text>
+      {segments.length > 0 && <SegmentBar segments={segments} />}
+      <Text variant="caption" color="heroInfoAccent">
+        {describeOutlook()}
+      </Text>
+    </HeroCard>
+  );
+}

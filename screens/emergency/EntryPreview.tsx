@@ -1,0 +1,58 @@
+import Shield from 'lucide-react-native/icons/shield';
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
+import { type Control, useWatch } from 'react-hook-form';
+import { z } from 'zod';
+import { Notice } from '../../components/Notice';
+import {
+  calculateEntryDays,
+  type EmergencyItemInput,
+  isExpired,
+} from '../../domain/emergency';
+import { formatCount } from '../../domain/format/numbers';
+import { countPeople } from '../../domain/household';
+import { useAppSelector } from '../../hooks/useAppSelector';
+import { selectHousehold, selectToday } from '../../store/selectors';
+import { entryFormSchema, type EntryFormValues } from './entryForm';
+import { formatDays, formatServings } from './labels';
+
+/** The preview does not wait for a valid name. */
+const previewSchema = entryFormSchema.extend({ name: z.string() });
+
+type EntryPreviewProps = {
+  control: Control<EntryFormValues, unknown, EmergencyItemInput>;
+};
+
+export function EntryPreview({ control }: EntryPreviewProps) {
+  const household = useAppSelector(selectHousehold);
+  const today = useAppSelector(selectToday);
+  const { data: entry } = previewSchema.safeParse(useWatch({ control }));
+
+  if (!entry) {
+    return (
+      <Notice
+        tone="neutral"
+        icon={Shield}
+        title="How long would it last?"
+        text="Fill in the numbers from the pack to find out."
+      />
+    );
+  }
+  if (isExpired(entry, today)) {
+    return (
+      <Notice
+        tone="danger"
+        icon={TriangleAlert}
+        title="This has expired"
+        text="It stays on your list, but isn’t counted in the total."
+      />
+    );
+  }
+  return (
+    <Notice
+      tone="info"
+      icon={Shield}
+      title={`Feeds your household for ${formatDays(calculateEntryDays(entry, household))}`}
+      text={`${formatServings(entry)} ÷ ${formatCount(countPeople(household), 'person')}`}
+    />
+  );
+}

@@ -1,0 +1,27 @@
+import { floorRatio } from '../../domain/decimal';
+import type { EmergencyItemInput } from '../../domain/emergency';
+import { formatCount, formatNumber } from '../../domain/format/numbers';
+
+export const TYPE_LABELS: Record<EmergencyItemInput['type'], string> = {
+  'freeze-dried': 'Freeze-dried',
+  MRE: 'MRE',
+  kit: 'Kit',
+  other: 'Other',
+};
+
+/** Rounds down: "40 days", or "under 1 day" for part of a day. */
+export function formatDays(days: number): string {
+  const wholeDays = floorRatio(days);
+  return wholeDays === 0 && days > 0
+    ? 'under 1 day'
+    : formatCount(wholeDays, 'day');
+}
+
+/** "1 × 4 people × 30 days". */
+export function formatServings(entry: EmergencyItemInput): string {
+  return [
+    formatNumber(entry.units),
+    formatCount(entry.peoplePerUnit, 'person'),
+    formatCount(entry.daysPerUnit, 'day'),
+  ].join(' × ');
+}

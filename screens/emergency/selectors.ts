@@ -1,0 +1,18 @@
+import { createSelector } from 'reselect';
+import { findNextDrop } from '../../domain/emergency';
+import { calculateEmergencyBreakdown } from '../../domain/emergencyBreakdown';
+import {
+  selectEmergencyItems,
+  selectHousehold,
+  selectToday,
+} from '../../store/selectors';
+
+export const selectEmergencyBreakdown = createSelector(
+  [selectEmergencyItems, selectHousehold, selectToday],
+  calculateEmergencyBreakdown,
+);
+
+export const selectNextDrop = createSelector(
+  [selectEmergencyItems, selectHousehold, selectToday],
+  findNextDrop,
+);

@@ -1,0 +1,8 @@
+import { getUnitSystem } from '../../domain/units';
+import type { WaterUnit } from '../../domain/water';
+import { useServices } from '../../hooks/useServices';
+
+export function useWaterUnit(): WaterUnit {
+  const { locale } = useServices();
+  return getUnitSystem(locale.getRegionCode()) === 'us' ? 'gal' : 'L';
+}
