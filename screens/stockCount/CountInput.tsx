@@ -1,0 +1,59 @@
+import { clsx } from 'clsx';
+import { useState } from 'react';
+import { View } from 'react-native';
+import { getFieldBoxClassName } from '../../components/Field';
+import { Text } from '../../components/Text';
+import { TextInput } from '../../components/TextInput';
+import { formatNumber, inflectUnit } from '../../domain/format/numbers';
+import type { Item } from '../../domain/item';
+import { useThemeColors } from '../../theme/colors';
+import { TONE_COLORS } from '../../theme/tones';
+import type { CountColumn } from './columns';
+import type { GridControl, RecordEdits } from './numberGrid/types';
+import { useGridCell } from './numberGrid/useGridCell';
+import { isCellChanged } from './numberGrid/useNumberGrid';
+
+export type CountRowProps = {
+  item: Item;
+  edits: RecordEdits<CountColumn['name']> | undefined;
+  control: GridControl<CountColumn['name']>;
+};
+
+export function CountInput({
+  item,
+  edits,
+  control,
+  column,
+}: CountRowProps & { column: CountColumn }) {
+  const colors = useThemeColors();
+  const [isFocused, setIsFocused] = useState(false);
+  const { inputProps, error } = useGridCell(control, item, column, edits);
+  const savedQuantity = item[column.name];
+  const isChanged = isCellChanged(savedQuantity, edits?.[column.name]);
+  const { foreground, background } = TONE_COLORS[column.tone];
+
+  return (
+    <View className="gap-0.5">
+      <View
+        className={clsx(getFieldBoxClassName(!!error, isFocused), 'px-1')}
+        style={isChanged && { backgroundColor: colors[background] }}
+      >
+        <TextInput
+          {...inputProps}
+          aria-label={`${column.label}, ${item.name}`}
+          accessibilityHint={error ?? inflectUnit(0, item.unit)}
+          placeholder="0"
+          onFocus={() => setIsFocused(true)}
+          onBlur={() => setIsFocused(false)}
+          className="min-h-11 min-w-11 flex-1 font-sans-semibold"
+          style={{ textAlign: 'center' }}
+        />
+      </View>
+      {isChanged && (
+        <Text variant="smallStrong" color={foreground} className="text-center">
+          was {formatNumber(savedQuantity)}
+        </Text>
+      )}
+    </View>
+  );
+}

@@ -1,0 +1,122 @@
+import { type ReactNode, useMemo, useState } from 'react';
+import { View } from 'react-native';
+import { Button } from '../../components/Button';
+import { EmptyState } from '../../components/EmptyState';
+import { ListHeading } from '../../components/ListHeading';
+import { StackScreen } from '../../components/Screen';
+import { ScreenList } from '../../components/ScreenList';
+import { SearchField } from '../../components/SearchField';
+import { Text } from '../../components/Text';
+import { useToast } from '../../components/toast/useToast';
+import { formatCount } from '../../domain/format/numbers';
+import type { Item } from '../../domain/item';
+import { useActions } from '../../hooks/useActions';
+import { useBusyAction } from '../../hooks/useBusyAction';
+import { useDiscardGuard } from '../../hooks/useDiscardGuard';
+import { ColumnLayout } from './ColumnLayout';
+import { COLUMNS } from './columns';
+import { CountRow } from './CountRow';
+import { createCountRows } from './createCountRows';
+import { useNumberGrid } from './numberGrid/useNumberGrid';
+
+const getRowKey = (row: Item | string) =>
+  typeof row === 'string' ? `category/${row}` : row.id;
+const getRowType = (row: Item | string) => typeof row;
+
+type StockCountFormProps = {
+  /** In category order. */
+  items: readonly Item[];
+  header: ReactNode;
+};
+
+export function StockCountForm({ items, header }: StockCountFormProps) {
+  const actions = useActions();
+  const toast = useToast();
+  const [query, setQuery] = useState('');
+  const rows = useMemo(() => createCountRows(items, query), [items, query]);
+  const { listRef, control, edits, changedRecords, validateCells, applyEdits } =
+    useNumberGrid(COLUMNS, items, rows);
+  const changeCount = changedRecords.length;
+  const leaveScreen = useDiscardGuard(changeCount > 0);
+
+  const [saveCounts, isSaving] = useBusyAction(async () => {
+    if (changeCount === 0) return leaveScreen();
+    // The search may hide the invalid row.
+    if (!validateCells()) return setQuery('');
+    if (await actions.saveStockCounts(changedRecords.map(applyEdits))) {
+      toast.showSuccess(`Updated ${formatCount(changeCount, 'item')}`);
+      leaveScreen();
+    }
+  });
+
+  function changeQuery(text: string) {
+    setQuery(text);
+    listRef.current?.scrollToTop({ animated: false });
+  }
+
+  return (
+    <StackScreen
+      scrollable={false}
+      header={header}
+      footer={
+        <Button
+          label={
+            changeCount > 0
+              ? `Save ${formatCount(changeCount, 'change')}`
+              : 'Done'
+          }
+          busy={isSaving}
+          onPress={saveCounts}
+        />
+      }
+    >
+      <View className="gap-3 px-gutter pb-1.5 pt-1">
+        <SearchField
+          label="Search your shelves"
+          value={query}
+          onChangeText={changeQuery}
+        />
+        {rows.length > 0 && (
+          <ColumnLayout>
+            {COLUMNS.map(({ name, label, tone }) => (
+              <Text
+                key={name}
+                variant="label"
+                color={tone}
+                className="text-center"
+              >
+                {label}
+              </Text>
+            ))}
+          </ColumnLayout>
+        )}
+      </View>
+      <ScreenList
+        ref={listRef}
+        data={rows}
+        keyExtractor={getRowKey}
+        getItemType={getRowType}
+        renderItem={({ item: row }) =>
+          typeof row === 'string' ? (
+            <ListHeading title={row} />
+          ) : (
+            <CountRow item={row} edits={edits.get(row.id)} control={control} />
+          )
+        }
+        ListEmptyComponent={
+          <EmptyState
+            illustration={null}
+            title={`No match for “${query.trim()}”`}
+            text="Try another name. The counts you’ve typed are still here."
+          >
+            <Button
+              label="Show everything"
+              variant="secondary"
+              onPress={() => changeQuery('')}
+            />
+          </EmptyState>
+        }
+      />
+    </StackScreen>
+  );
+}
