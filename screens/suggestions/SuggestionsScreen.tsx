@@ -1,8 +1,150 @@
-import { TabScreen } from '../../components/Screen';
-import { TabHeader } from '../../components/TabHeader';
+import type { FlashListRef } from '@shopify/flash-list';
+import Plus from 'lucide-react-native/icons/plus';
+import { useEffect, useMemo, useRef, useState } from 'react';
+import { Keyboard, useWindowDimensions, View } from 'react-native';
+import { Button } from '../../components/Button';
+import { EmptyState } from '../../components/EmptyState';
+import { ListHeading } from '../../components/ListHeading';
+import { StackScreen } from '../../components/Screen';
+import { ScreenList } from '../../components/ScreenList';
+import { SearchField } from '../../components/SearchField';
+import { SegmentedControl } from '../../components/SegmentedControl';
+import { StackHeader } from '../../components/StackHeader';
+import { formatCount } from '../../domain/format/numbers';
+import { searchSuggestions } from '../../domain/suggestions';
+import { useDiscardGuard } from '../../hooks/useDiscardGuard';
+import type { ScreenProps } from '../../navigation/routes';
+import { GUTTER, useFontScale } from '../../theme/layout';
+import { createTileRows, type TileRow } from './createTileRows';
+import { StarterSetCard } from './StarterSetCard';
+import { SuggestionTileRow } from './SuggestionTileRow';
+import { useSuggestionSelection } from './useSuggestionSelection';
 
-export function SuggestionsScreen() {
+/** Fits the longest word of the catalogue at a font scale of 1. */
+const MIN_TILE_WIDTH = 106;
+
+const KIND_OPTIONS = [
+  { value: 'food', label: 'Food' },
+  { value: 'supply', label: 'Supplies' },
+] as const;
+
+const getRowKey = (row: TileRow) =>
+  typeof row === 'string' ? row : row.map(({ key }) => key).join();
+const getRowType = (row: TileRow) => typeof row;
+
+function useColumnCount(): number {
+  const contentWidth = useWindowDimensions().width - 2 * GUTTER;
+  const tileWidth = MIN_TILE_WIDTH * Math.max(1, useFontScale());
+  return Math.max(1, Math.floor(contentWidth / tileWidth));
+}
+
+export function SuggestionsScreen({
+  navigation,
+  route,
+}: ScreenProps<'Suggestions'>) {
+  const [kind, setKind] = useState(route.params.kind);
+  const [query, setQuery] = useState('');
+  const selection = useSuggestionSelection();
+  const selectedCount = selection.selectedKeys.size;
+  useDiscardGuard(selectedCount > 0);
+
+  const searchText = query.trim();
+  const isSearching = searchText !== '';
+  const columnCount = useColumnCount();
+  const rows = useMemo(
+    () =>
+      createTileRows(
+        searchSuggestions(searchText, isSearching ? undefined : kind),
+        columnCount,
+      ),
+    [searchText, isSearching, kind, columnCount],
+  );
+
+  const listRef = useRef<FlashListRef<TileRow>>(null);
+  useEffect(() => {
+    listRef.current?.scrollToTop({ animated: false });
+  }, [rows]);
+
+  function openDetails() {
+    Keyboard.dismiss();
+    const suggestionKeys = [...selection.selectedKeys];
+    navigation.navigate('SuggestionDetails', { suggestionKeys });
+  }
+
+  function openItemEditor() {
+    navigation.navigate('ItemEditor', { kind, prefill: { name: searchText } });
+    setQuery('');
+  }
+
   return (
-    <TabScreen header={<TabHeader title="Suggestions" />}>{null}</TabScreen>
+    <StackScreen
+      scrollable={false}
+      header={
+        <StackHeader title="What do you buy?" onBack={navigation.goBack} />
+      }
+      footer={
+        <Button
+          label={
+            selectedCount > 0
+              ? `Continue with ${formatCount(selectedCount, 'item')}`
+              : 'Tick items to continue'
+          }
+          disabled={selectedCount === 0}
+          onPress={openDetails}
+        />
+      }
+    >
+      <View className="gap-2.5 px-gutter pb-2 pt-1">
+        <SearchField
+          label="Search suggestions"
+          value={query}
+          onChangeText={setQuery}
+        />
+        {!isSearching && (
+          <SegmentedControl
+            label="Suggestions for"
+            options={KIND_OPTIONS}
+            value={kind}
+            onChange={setKind}
+          />
+        )}
+      </View>
+      <ScreenList
+        ref={listRef}
+        data={rows}
+        keyExtractor={getRowKey}
+        getItemType={getRowType}
+        renderItem={({ item: row }) =>
+          typeof row === 'string' ? (
+            <ListHeading title={row} />
+          ) : (
+            <SuggestionTileRow
+              suggestions={row}
+              columnCount={columnCount}
+              selection={selection}
+            />
+          )
+        }
+        ListHeaderComponent={
+          isSearching ? null : (
+            <StarterSetCard kind={kind} selection={selection} />
+          )
+        }
+        ListEmptyComponent={
+          <EmptyState
+            illustration={null}
+            title={`No suggestion for “${searchText}”`}
+            text="You can still track it. Just fill in its details yourself."
+          >
+            <Button
+              label="Add it by hand"
+              variant="secondary"
+              icon={Plus}
+              onPress={openItemEditor}
+            />
+          </EmptyState>
+        }
+      />
+    </StackScreen>
   );
 }

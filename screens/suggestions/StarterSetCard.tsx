@@ -1,0 +1,46 @@
+import Sparkles from 'lucide-react-native/icons/sparkles';
+import { CheckRow } from '../../components/CheckRow';
+import { IconTile } from '../../components/IconTile';
+import { RowGroup } from '../../components/RowGroup';
+import type { ItemKind } from '../../domain/categories';
+import { formatCount } from '../../domain/format/numbers';
+import {
+  STARTER_SUGGESTION_KEYS,
+  SUGGESTION_CATALOG,
+} from '../../domain/suggestions';
+import type { SuggestionSelection } from './useSuggestionSelection';
+
+const NAMED_SUGGESTION_COUNT = 3;
+
+type StarterSetCardProps = { kind: ItemKind; selection: SuggestionSelection };
+
+/** Selects the starter suggestions that are not tracked yet. Renders nothing when all are tracked. */
+export function StarterSetCard({
+  kind,
+  selection: { trackedKeys, selectedKeys, setSelected },
+}: StarterSetCardProps) {
+  const keys = STARTER_SUGGESTION_KEYS[kind].filter(
+    key => !trackedKeys.has(key),
+  );
+  if (keys.length === 0) return null;
+
+  const names = SUGGESTION_CATALOG.filter(({ key }) => keys.includes(key))
+    .slice(0, NAMED_SUGGESTION_COUNT)
+    .map(({ name }) => name.toLowerCase());
+  const suffix = keys.length > names.length ? ' and more' : '';
+  const caption = `${formatCount(keys.length, 'staple')} in one tap: ${names.join(', ')}${suffix}`;
+
+  return (
+    <RowGroup className="mt-1">
+      <CheckRow
+        aria-label="Starter set"
+        accessibilityHint={caption}
+        leading={<IconTile icon={Sparkles} tone="primary" />}
+        title="Starter set"
+        caption={caption}
+        checked={keys.every(key => selectedKeys.has(key))}
+        onChange={isChecked => setSelected(keys, isChecked)}
+      />
+    </RowGroup>
+  );
+}
