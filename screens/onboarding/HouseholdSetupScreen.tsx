@@ -1,8 +1,60 @@
-import { TabScreen } from '../../components/Screen';
-import { TabHeader } from '../../components/TabHeader';
+import ChevronLeft from 'lucide-react-native/icons/chevron-left';
+import { View } from 'react-native';
+import { Button } from '../../components/Button';
+import { IconButton } from '../../components/IconButton';
+import { ProgressBar } from '../../components/ProgressBar';
+import { StackScreen } from '../../components/Screen';
+import { Text } from '../../components/Text';
+import { getDefaultBudget } from '../../domain/budget';
+import { useActions } from '../../hooks/useActions';
+import { useBusyAction } from '../../hooks/useBusyAction';
+import { useDiscardGuard } from '../../hooks/useDiscardGuard';
+import { useServices } from '../../hooks/useServices';
+import type { ScreenProps } from '../../navigation/routes';
+import { HouseholdFields } from './HouseholdFields';
+import { useHouseholdForm } from './useHouseholdForm';
 
-export function HouseholdSetupScreen() {
+function SetupHeader({ onBack }: { onBack: () => void }) {
   return (
-    <TabScreen header={<TabHeader title="HouseholdSetup" />}>{null}</TabScreen>
+    <View className="flex-row items-center gap-3 px-gutter py-1">
+      <IconButton icon={ChevronLeft} label="Back" onPress={onBack} />
+      <View
+        accessible
+        role="img"
+        aria-label="Step 2 of 2"
+        className="flex-1 flex-row gap-1.5"
+      >
+        <ProgressBar progress={1} className="flex-1" />
+        <ProgressBar progress={1} className="flex-1" />
+      </View>
+    </View>
+  );
+}
+
+export function HouseholdSetupScreen({
+  navigation,
+}: ScreenProps<'HouseholdSetup'>) {
+  const { setUpHousehold } = useActions();
+  const currency = useServices().locale.getCurrencyCode();
+  const { control, formState, handleSubmit } = useHouseholdForm({
+    adults: 2,
+    children: 0,
+    pets: 0,
+    targetMonths: 6,
+    weeklyExtraBudget: getDefaultBudget(currency),
+    weekStartDay: 1,
+    currency,
+  });
+  useDiscardGuard(formState.isDirty);
+  const [saveHousehold, isSaving] = useBusyAction(handleSubmit(setUpHousehold));
+
+  return (
+    <StackScreen
+      header={<SetupHeader onBack={navigation.goBack} />}
+      footer={<Button label="Save" busy={isSaving} onPress={saveHousehold} />}
+    >
+      <Text variant="title">{'Who are you\nstocking up for?'}</Text>
+      <HouseholdFields control={control} />
+    </StackScreen>
   );
 }

@@ -1,0 +1,43 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { type Control, useForm } from 'react-hook-form';
+import type { z } from 'zod';
+import { getBudgetLimit } from '../../domain/currency';
+import {
+  type HouseholdInput,
+  householdInputSchema,
+} from '../../domain/household';
+import { useDecimalInputFormat } from '../../hooks/useDecimalInputFormat';
+import { createNumberTextSchema } from '../common/formSchemas';
+
+export const getBudgetRules = (currency: string) => ({
+  max: getBudgetLimit(currency),
+});
+
+function createFormSchema(currency: string) {
+  return householdInputSchema.extend({
+    weeklyExtraBudget: createNumberTextSchema(getBudgetRules(currency)),
+  });
+}
+
+export type HouseholdFormControl = Control<
+  z.input<ReturnType<typeof createFormSchema>>,
+  unknown,
+  HouseholdInput
+>;
+
+type InitialValues = Omit<HouseholdInput, 'weeklyExtraBudget'> & {
+  /** Null leaves the field blank. */
+  weeklyExtraBudget: number | null;
+};
+
+export function useHouseholdForm(initialValues: InitialValues) {
+  const formatInput = useDecimalInputFormat();
+  const { currency, weeklyExtraBudget: budget } = initialValues;
+  return useForm({
+    resolver: zodResolver(createFormSchema(currency)),
+    defaultValues: {
+      ...initialValues,
+      weeklyExtraBudget: budget === null ? '' : formatInput(budget),
+    },
+  });
+}
