@@ -1,8 +1,83 @@
-import { TabScreen } from '../../components/Screen';
-import { TabHeader } from '../../components/TabHeader';
+import { useMemo, useState } from 'react';
+import { View } from 'react-native';
+import { createSelector } from 'reselect';
+import { Button } from '../../components/Button';
+import { EmptyState } from '../../components/EmptyState';
+import { StackScreen } from '../../components/Screen';
+import { ScreenList } from '../../components/ScreenList';
+import { SearchField } from '../../components/SearchField';
+import { SegmentedControl } from '../../components/SegmentedControl';
+import { StackHeader } from '../../components/StackHeader';
+import { GROUP_TITLES } from '../../domain/format/shoppingList';
+import { compareByName, getNormalizedName } from '../../domain/item';
+import { LINE_GROUPS, type LineGroup } from '../../domain/shoppingLine';
+import { createSearchPredicate } from '../../domain/text';
+import { useAppSelector } from '../../hooks/useAppSelector';
+import type { ScreenProps } from '../../navigation/routes';
+import { selectActiveItems } from '../../store/selectors';
+import { AddListLineRow } from './AddListLineRow';
 
-export function AddListLineScreen() {
+const GROUP_OPTIONS = LINE_GROUPS.map(group => ({
+  value: group,
+  label: GROUP_TITLES[group],
+}));
+
+const selectItemsByName = createSelector([selectActiveItems], items =>
+  [...items].sort(compareByName),
+);
+
+export function AddListLineScreen({ navigation }: ScreenProps<'AddListLine'>) {
+  const items = useAppSelector(selectItemsByName);
+  const [group, setGroup] = useState<LineGroup>('regular');
+  const [query, setQuery] = useState('');
+  const matchingItems = useMemo(() => {
+    const matchesQuery = createSearchPredicate(query);
+    return items.filter(item => matchesQuery(getNormalizedName(item.name)));
+  }, [items, query]);
+
+  const name = query.trim();
+  const openItemEditor = () =>
+    navigation.navigate('ItemEditor', { kind: 'food', prefill: { name } });
+
   return (
-    <TabScreen header={<TabHeader title="AddListLine" />}>{null}</TabScreen>
+    <StackScreen
+      scrollable={false}
+      header={<StackHeader title="Add to list" onBack={navigation.goBack} />}
+      footer={<Button label="Done" onPress={navigation.goBack} />}
+    >
+      <ScreenList
+        data={matchingItems}
+        renderItem={({ item }) => <AddListLineRow item={item} group={group} />}
+        keyExtractor={item => item.id}
+        ListHeaderComponent={
+          <View className="gap-2.5 py-1">
+            <SearchField
+              label="Search your items"
+              value={query}
+              onChangeText={setQuery}
+            />
+            <SegmentedControl
+              label="Add to"
+              options={GROUP_OPTIONS}
+              value={group}
+              onChange={setGroup}
+            />
+          </View>
+        }
+        ListEmptyComponent={
+          <EmptyState
+            illustration={null}
+            title={`No match for “${name}”`}
+            text="The list holds the food and supplies you track."
+          >
+            <Button
+              variant="secondary"
+              label="Add as a new item"
+              onPress={openItemEditor}
+            />
+          </EmptyState>
+        }
+      />
+    </StackScreen>
   );
 }

@@ -1,0 +1,111 @@
+import { clsx } from 'clsx';
+import { memo } from 'react';
+import { View } from 'react-native';
+import { SectionTitle } from '../../components/SectionTitle';
+import { Text } from '../../components/Text';
+import type { PreviewEntry } from '../../domain/closePreview';
+import { formatQuantity } from '../../domain/format/numbers';
+import { useIsCompactLayout } from '../shopping/useIsCompactLayout';
+
+export const CONSUMPTION_COLUMNS = [
+  {
+    field: 'fromPantry',
+    heading: 'Pantry',
+    label: 'From pantry',
+    suffix: 'from pantry',
+    color: 'accent',
+  },
+  {
+    field: 'fromReserve',
+    heading: 'Reserve',
+    label: 'From reserve',
+    suffix: 'from reserve',
+    color: 'primary',
+  },
+  {
+    field: 'shortfall',
+    heading: 'Short',
+    label: 'Ran short',
+    suffix: 'short',
+    color: 'danger',
+  },
+] as const;
+
+const CELL_CLASS_NAME = 'w-[70px] pl-1 text-right';
+
+export function ConsumptionHeading({ title }: { title: string }) {
+  const isCompact = useIsCompactLayout();
+  return (
+    <View className="flex-row items-baseline pt-5">
+      <SectionTitle title={title} className="flex-1" />
+      {!isCompact && (
+        <View aria-hidden className="flex-row">
+          {CONSUMPTION_COLUMNS.map(({ heading }) => (
+            <Text
+              key={heading}
+              variant="small"
+              color="textSecondary"
+              className={CELL_CLASS_NAME}
+            >
+              {heading}
+            </Text>
+          ))}
+        </View>
+      )}
+    </View>
+  );
+}
+
+/** A table row, or in a compact layout the name above its labelled quantities. */
+export const ConsumptionRow = memo(function ConsumptionRow({
+  entry,
+}: {
+  entry: PreviewEntry;
+}) {
+  const isCompact = useIsCompactLayout();
+  const { name, unit } = entry.item;
+  const cells = CONSUMPTION_COLUMNS.map(({ field, suffix, color }) => {
+    const text = formatQuantity(entry[field], unit);
+    const description = `${text} ${suffix}`;
+    return { field, color, text, description, isEmpty: entry[field] === 0 };
+  });
+  const filledCells = cells.filter(cell => !cell.isEmpty);
+
+  return (
+    <View
+      accessible
+      role="group"
+      aria-label={[name, ...filledCells.map(cell => cell.description)].join(
+        ', ',
+      )}
+      className={clsx(
+        'border-b border-border py-3',
+        !isCompact && 'flex-row items-center',
+      )}
+    >
+      <Text variant="bodyStrong" className={clsx(!isCompact && 'flex-1')}>
+        {name}
+      </Text>
+      {isCompact ? (
+        <View className="flex-row flex-wrap gap-x-3">
+          {filledCells.map(({ field, color, description }) => (
+            <Text key={field} variant="label" color={color} className="shrink">
+              {description}
+            </Text>
+          ))}
+        </View>
+      ) : (
+        cells.map(({ field, color, text, isEmpty }) => (
+          <Text
+            key={field}
+            variant="label"
+            color={isEmpty ? 'textSecondary' : color}
+            className={CELL_CLASS_NAME}
+          >
+            {isEmpty ? '–' : text}
+          </Text>
+        ))
+      )}
+    </View>
+  );
+});

@@ -1,0 +1,54 @@
+import Plus from 'lucide-react-native/icons/plus';
+import { memo } from 'react';
+import { IconButton } from '../../components/IconButton';
+import { ItemIcon } from '../../components/ItemIcon';
+import { ListRow } from '../../components/ListRow';
+import { formatMoney } from '../../domain/format/numbers';
+import { formatPack } from '../../domain/format/shoppingList';
+import { hasPrice, type Item } from '../../domain/item';
+import { getLineKey, type LineGroup } from '../../domain/shoppingLine';
+import { useActions } from '../../hooks/useActions';
+import { useAppSelector } from '../../hooks/useAppSelector';
+import { selectCurrency } from '../../store/selectors';
+import { PackStepper } from './PackStepper';
+import { selectLinesByKey } from './selectors';
+
+type AddListLineRowProps = { item: Item; group: LineGroup };
+
+export const AddListLineRow = memo(function AddListLineRow({
+  item,
+  group,
+}: AddListLineRowProps) {
+  const { addLine, removeLine, setBoughtPacks } = useActions();
+  const currency = useAppSelector(selectCurrency);
+  const lineKey = getLineKey({ group, itemId: item.id });
+  const line = useAppSelector(state => selectLinesByKey(state).get(lineKey));
+
+  function changePackCount(packCount: number) {
+    const isRemoval = packCount === 0 && line?.source === 'manual';
+    void (isRemoval ? removeLine(lineKey) : setBoughtPacks(lineKey, packCount));
+  }
+
+  const price = hasPrice(item)
+    ? formatMoney(item.packPrice, currency)
+    : 'No price';
+  return (
+    <ListRow
+      accessible
+      leading={<ItemIcon item={item} />}
+      title={item.name}
+      caption={`${formatPack(item)} · ${price}`}
+      control={
+        line ? (
+          <PackStepper line={line} onChange={changePackCount} />
+        ) : (
+          <IconButton
+            icon={Plus}
+            label={`Add ${item.name}`}
+            onPress={() => void addLine(item.id, group)}
+          />
+        )
+      }
+    />
+  );
+});

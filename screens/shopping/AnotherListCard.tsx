@@ -1,0 +1,51 @@
+import { View } from 'react-native';
+import { Button } from '../../components/Button';
+import { Card } from '../../components/Card';
+import { useDialog } from '../../components/dialog/useDialog';
+import { Text } from '../../components/Text';
+import { formatMoney } from '../../domain/format/numbers';
+import { useAppSelector } from '../../hooks/useAppSelector';
+import { useBusyAction } from '../../hooks/useBusyAction';
+import { selectCurrency } from '../../store/selectors';
+import { ScanReceiptRow } from './ScanReceiptRow';
+import { selectExtraStatus, selectListBudget } from './selectors';
+import { useGenerateList } from './useGenerateList';
+
+export function AnotherListCard() {
+  const dialog = useDialog();
+  const currency = useAppSelector(selectCurrency);
+  const budget = useAppSelector(selectListBudget);
+  const extraStatus = useAppSelector(selectExtraStatus);
+  const generateList = useGenerateList();
+  const [runGenerateList] = useBusyAction(generateList);
+
+  async function prepareReceiptList() {
+    const isAnotherShop = await dialog.confirm({
+      title: 'Is this receipt from another shop?',
+      message:
+        'It goes on a new list. What you’ve already confirmed is in your stock, so scanning the same shop would count it twice.',
+      confirmLabel: 'Scan for a new list',
+    });
+    return isAnotherShop && generateList();
+  }
+
+  return (
+    <Card className="gap-3">
+      <View>
+        <Text variant="bodyStrong">Shopping again this week?</Text>
+        <Text variant="caption" color="textSecondary">
+          {extraStatus === 'available'
+            ? `${formatMoney(budget, currency)} of this week’s extra budget is left.`
+            : 'Another list covers whatever your pantry still needs.'}
+        </Text>
+      </View>
+      <ScanReceiptRow prepareList={prepareReceiptList}>
+        <Button
+          variant="secondary"
+          label="Another list"
+          onPress={runGenerateList}
+        />
+      </ScanReceiptRow>
+    </Card>
+  );
+}

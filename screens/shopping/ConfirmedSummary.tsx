@@ -1,0 +1,48 @@
+import CircleCheck from 'lucide-react-native/icons/circle-check';
+import { Notice } from '../../components/Notice';
+import { useToast } from '../../components/toast/useToast';
+import { formatCount, formatMoney } from '../../domain/format/numbers';
+import { formatTotal } from '../../domain/format/shoppingList';
+import type { ListTotals } from '../../domain/listTotals';
+import { useActions } from '../../hooks/useActions';
+import { useAppSelector } from '../../hooks/useAppSelector';
+import { useBusyAction } from '../../hooks/useBusyAction';
+import { selectHousehold, selectRecords } from '../../store/selectors';
+import { selectSavingsTarget } from './selectors';
+
+export function ConfirmedSummary({ totals }: { totals: ListTotals }) {
+  const { undoConfirm } = useActions();
+  const toast = useToast();
+  const { currency, savedBudget } = useAppSelector(selectHousehold);
+  const savingsTarget = useAppSelector(selectSavingsTarget);
+  const canUndo = useAppSelector(
+    state => selectRecords(state).confirmUndo !== null,
+  );
+  const [reopenList] = useBusyAction(async () => {
+    if (await undoConfirm()) {
+      toast.showSuccess('List reopened. Your stock is back as it was.');
+    }
+  });
+
+  const textLines = [
+    totals.checkedLineCount > 0
+      ? `${formatCount(totals.checkedLineCount, 'item')} bought · ${formatTotal(totals, currency)}`
+      : 'Nothing bought this time',
+  ];
+  if (savingsTarget && savedBudget > 0) {
+    textLines.push(
+      `${formatMoney(savedBudget, currency)} put aside for ${savingsTarget.name}`,
+    );
+  }
+
+  return (
+    <Notice
+      prominent
+      tone="primary"
+      icon={CircleCheck}
+      title="List confirmed"
+      text={textLines.join('\n')}
+      action={canUndo ? { label: 'Undo', onPress: reopenList } : undefined}
+    />
+  );
+}

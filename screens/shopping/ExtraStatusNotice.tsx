@@ -1,0 +1,57 @@
+import Info from 'lucide-react-native/icons/info';
+import Sprout from 'lucide-react-native/icons/sprout';
+import Wallet from 'lucide-react-native/icons/wallet';
+import { Notice } from '../../components/Notice';
+import { useAppNavigation } from '../../hooks/useAppNavigation';
+import { useAppSelector } from '../../hooks/useAppSelector';
+import { selectExtraStatus } from './selectors';
+
+/** Says why no budget goes to the reserve. Renders nothing while the budget is available. */
+export function ExtraStatusNotice() {
+  const navigation = useAppNavigation();
+  const status = useAppSelector(selectExtraStatus);
+  switch (status) {
+    case 'available':
+      return null;
+    case 'goalReached':
+      return (
+        <Notice
+          tone="primary"
+          icon={Sprout}
+          title="Your reserve is at its goal"
+          text="No extras needed. Your usual shop keeps it fresh."
+        />
+      );
+    case 'noGoal':
+      return (
+        <Notice
+          tone="neutral"
+          icon={Info}
+          title="Nothing has a reserve goal yet"
+          text="An item gets one when it has a weekly use and keeps a reserve."
+        />
+      );
+    case 'zeroBudget':
+      return (
+        <Notice
+          tone="neutral"
+          icon={Wallet}
+          title="No extra budget"
+          text="Even a little each week grows your reserve."
+          action={{
+            label: 'Set a budget',
+            onPress: () => navigation.navigate('HouseholdEditor'),
+          }}
+        />
+      );
+    case 'budgetSpent':
+      return (
+        <Notice
+          tone="neutral"
+          icon={Wallet}
+          title="This week’s extra budget is used"
+          text="It’s been spent or put aside, and starts again next week."
+        />
+      );
+  }
+}

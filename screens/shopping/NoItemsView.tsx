@@ -1,0 +1,27 @@
+import { View } from 'react-native';
+import { Button } from '../../components/Button';
+import { EmptyState } from '../../components/EmptyState';
+import { TabScreen } from '../../components/Screen';
+import { useAppNavigation } from '../../hooks/useAppNavigation';
+import { ReadOnlyBanner } from '../subscription/ReadOnlyBanner';
+import { ShoppingHeader } from './ShoppingHeader';
+
+export function NoItemsView() {
+  const navigation = useAppNavigation();
+  return (
+    <TabScreen header={<ShoppingHeader />}>
+      <ReadOnlyBanner />
+      <View className="grow justify-center">
+        <EmptyState
+          title="Your list starts with your food"
+          text="Add what your family eats, and Putby writes each week’s list for you."
+        >
+          <Button
+            label="Add food"
+            onPress={() => navigation.navigate('AddItemMenu', { kind: 'food' })}
+          />
+        </EmptyState>
+      </View>
+    </TabScreen>
+  );
+}

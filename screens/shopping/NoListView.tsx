@@ -1,0 +1,84 @@
+import CalendarClock from 'lucide-react-native/icons/calendar-clock';
+import PackageOpen from 'lucide-react-native/icons/package-open';
+import { View } from 'react-native';
+import { Button } from '../../components/Button';
+import { EmptyState } from '../../components/EmptyState';
+import { JarShelf } from '../../components/JarShelf';
+import { Notice } from '../../components/Notice';
+import { TabScreen } from '../../components/Screen';
+import { formatBudget } from '../../domain/format/numbers';
+import { useAppNavigation } from '../../hooks/useAppNavigation';
+import { useAppSelector } from '../../hooks/useAppSelector';
+import { useBusyAction } from '../../hooks/useBusyAction';
+import { selectCurrency, selectWeekStatus } from '../../store/selectors';
+import { describeOverdueWeeks } from '../closeWeek/catchUpText';
+import { ReadOnlyBanner } from '../subscription/ReadOnlyBanner';
+import { ExtraStatusNotice } from './ExtraStatusNotice';
+import { ScanReceiptRow } from './ScanReceiptRow';
+import {
+  selectExtraStatus,
+  selectIsPutAwayPending,
+  selectListBudget,
+} from './selectors';
+import { ShoppingHeader } from './ShoppingHeader';
+import { useGenerateList } from './useGenerateList';
+
+export function NoListView() {
+  const navigation = useAppNavigation();
+  const currency = useAppSelector(selectCurrency);
+  const budget = useAppSelector(selectListBudget);
+  const extraStatus = useAppSelector(selectExtraStatus);
+  const isPutAwayPending = useAppSelector(selectIsPutAwayPending);
+  const { overdueWeekCount } = useAppSelector(selectWeekStatus);
+  const generateList = useGenerateList();
+  const [runGenerateList] = useBusyAction(generateList);
+
+  const extraText =
+    extraStatus === 'available'
+      ? `, then spends ${formatBudget(budget, currency)} on whatever is furthest from its reserve goal`
+      : '';
+
+  return (
+    <TabScreen
+      header={<ShoppingHeader />}
+      footer={
+        <ScanReceiptRow prepareList={generateList}>
+          <Button label="Generate list" onPress={runGenerateList} />
+        </ScanReceiptRow>
+      }
+    >
+      <ReadOnlyBanner />
+      {isPutAwayPending && (
+        <Notice
+          tone="accent"
+          icon={PackageOpen}
+          title="Your last shop isn’t put away"
+          action={{
+            label: 'Put away',
+            onPress: () => navigation.navigate('PutAway'),
+          }}
+        />
+      )}
+      {overdueWeekCount > 0 && (
+        <Notice
+          tone="warning"
+          icon={CalendarClock}
+          title={describeOverdueWeeks(overdueWeekCount)}
+          text="Catch up first, so your list knows what’s been eaten."
+          action={{
+            label: 'Review',
+            onPress: () => navigation.navigate('CloseWeek'),
+          }}
+        />
+      )}
+      <ExtraStatusNotice />
+      <View className="grow justify-center">
+        <EmptyState
+          illustration={<JarShelf />}
+          title="Ready for this week’s shop?"
+          text={`Putby lists the usual things you’re running low on${extraText}.`}
+        />
+      </View>
+    </TabScreen>
+  );
+}

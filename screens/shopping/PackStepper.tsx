@@ -1,0 +1,27 @@
+import { NumberStepper } from '../../components/NumberStepper';
+import { GROUP_TITLES } from '../../domain/format/shoppingList';
+import { MAX_PACK_COUNT } from '../../domain/limits';
+import { getLineKey, type ShoppingLine } from '../../domain/shoppingLine';
+
+/** Names the group too, because an item can have a line in each. */
+export function getLineLabel(line: ShoppingLine): string {
+  return `${line.name}, ${GROUP_TITLES[line.group]}`;
+}
+
+type PackStepperProps = {
+  line: ShoppingLine;
+  onChange: (packCount: number) => void;
+};
+
+export function PackStepper({ line, onChange }: PackStepperProps) {
+  return (
+    <NumberStepper
+      // A recycled row must not keep the focus or the typed text of another line.
+      key={getLineKey(line)}
+      label={`packs of ${getLineLabel(line)}`}
+      value={line.boughtPacks}
+      max={Math.max(MAX_PACK_COUNT, line.packs)}
+      onChange={onChange}
+    />
+  );
+}

@@ -1,0 +1,29 @@
+import type { ReactNode } from 'react';
+import { TabHeader } from '../../components/TabHeader';
+import { getWeekStart } from '../../domain/calendar';
+import { formatLongDate } from '../../domain/format/dates';
+import { useAppSelector } from '../../hooks/useAppSelector';
+import type { AppState } from '../../store/AppState';
+import {
+  selectHousehold,
+  selectOpenList,
+  selectWeekStatus,
+} from '../../store/selectors';
+
+const selectWeekStart = (state: AppState) =>
+  selectOpenList(state)?.weekStart ??
+  getWeekStart(
+    selectHousehold(state),
+    selectWeekStatus(state).currentWeekIndex,
+  );
+
+export function ShoppingHeader({ actions }: { actions?: ReactNode }) {
+  const weekStart = useAppSelector(selectWeekStart);
+  return (
+    <TabHeader
+      title="Shopping"
+      caption={`Week of ${formatLongDate(weekStart)}`}
+      actions={actions}
+    />
+  );
+}

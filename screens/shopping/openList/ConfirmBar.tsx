@@ -1,0 +1,45 @@
+import CheckCheck from 'lucide-react-native/icons/check-check';
+import { View } from 'react-native';
+import { Button } from '../../../components/Button';
+import { useActions } from '../../../hooks/useActions';
+import { useAppSelector } from '../../../hooks/useAppSelector';
+import { useIsLargeText } from '../../../theme/layout';
+import { ScanReceiptRow } from '../ScanReceiptRow';
+import { selectLineCount, selectListTotals } from '../selectors';
+import { ListTotal } from './ListTotal';
+import { useConfirmList } from './useConfirmList';
+
+/** At large text sizes the total is in the list's header, which leaves room for the lines. */
+export function ConfirmBar() {
+  const { setAllLinesChecked } = useActions();
+  const confirmList = useConfirmList();
+  const isLargeText = useIsLargeText();
+  const hasLines = useAppSelector(state => selectLineCount(state) > 0);
+  const isAllChecked = useAppSelector(
+    state =>
+      selectListTotals(state)?.checkedLineCount === selectLineCount(state),
+  );
+
+  return (
+    <>
+      {hasLines && (
+        <View className="-mx-gutter -mt-3 flex-row items-center justify-center border-t border-border pl-gutter pr-1 pt-1.5">
+          {!isLargeText && <ListTotal className="flex-1" />}
+          <Button
+            variant="text"
+            size="compact"
+            icon={CheckCheck}
+            label={isAllChecked ? 'Untick all' : 'Tick all'}
+            onPress={() => void setAllLinesChecked(!isAllChecked)}
+          />
+        </View>
+      )}
+      <ScanReceiptRow>
+        <Button
+          label={hasLines ? 'Confirm purchases' : 'Confirm list'}
+          onPress={confirmList}
+        />
+      </ScanReceiptRow>
+    </>
+  );
+}

@@ -1,0 +1,77 @@
+import { memo, useState } from 'react';
+import { View } from 'react-native';
+import { Button } from '../../../components/Button';
+import { ScreenList } from '../../../components/ScreenList';
+import { Text } from '../../../components/Text';
+import type { LineGroup, ShoppingLine } from '../../../domain/shoppingLine';
+import { useAppSelector } from '../../../hooks/useAppSelector';
+import { GroupTitle } from '../GroupTitle';
+import { selectLineCount, selectListTotals } from '../selectors';
+import { LineListHeader } from './LineListHeader';
+import { LineRow } from './LineRow';
+import { type OpenListRow, selectOpenListRows } from './rows';
+import { SavingsCard } from './SavingsCard';
+import { UnpricedHeading, UnpricedItemRow } from './UnpricedItemRow';
+import { useDiscardList } from './useDiscardList';
+
+function OpenGroupTitle({ group }: { group: LineGroup }) {
+  const cost = useAppSelector(
+    state => selectListTotals(state)?.[`${group}Cost`] ?? 0,
+  );
+  return <GroupTitle group={group} cost={cost} />;
+}
+
+function LineListFooter() {
+  const hasLines = useAppSelector(state => selectLineCount(state) > 0);
+  const discardList = useDiscardList();
+  return (
+    <View className="items-center gap-1 pt-4">
+      {hasLines && (
+        <Text variant="caption" color="textSecondary" className="text-center">
+          Tap a name to change its price or remove it.
+        </Text>
+      )}
+      <Button
+        variant="dangerText"
+        size="compact"
+        label="Discard list"
+        onPress={discardList}
+      />
+    </View>
+  );
+}
+
+type LineListProps = { onEditLine: (line: ShoppingLine) => void };
+
+export const LineList = memo(function LineList({ onEditLine }: LineListProps) {
+  const rows = useAppSelector(selectOpenListRows);
+  const [priceDrafts] = useState(() => new Map<string, string>());
+
+  function renderRow({ item: row }: { item: OpenListRow }) {
+    switch (row.type) {
+      case 'group':
+        return <OpenGroupTitle group={row.key} />;
+      case 'line':
+        return <LineRow lineKey={row.key} onEdit={onEditLine} />;
+      case 'savings':
+        return <SavingsCard target={row.target} />;
+      case 'unpricedHeading':
+        return <UnpricedHeading itemCount={row.itemCount} />;
+      case 'unpricedItem':
+        return (
+          <UnpricedItemRow key={row.key} item={row.item} drafts={priceDrafts} />
+        );
+    }
+  }
+
+  return (
+    <ScreenList
+      data={rows}
+      renderItem={renderRow}
+      keyExtractor={row => row.key}
+      getItemType={row => row.type}
+      ListHeaderComponent={LineListHeader}
+      ListFooterComponent={LineListFooter}
+    />
+  );
+});

@@ -1,0 +1,95 @@
+import CalendarClock from 'lucide-react-native/icons/calendar-clock';
+import RefreshCw from 'lucide-react-native/icons/refresh-cw';
+import { View } from 'react-native';
+import { EmptyState } from '../../../components/EmptyState';
+import { JarShelf } from '../../../components/JarShelf';
+import { Notice } from '../../../components/Notice';
+import { formatBudget } from '../../../domain/format/numbers';
+import { isListOutdated } from '../../../domain/operations/openList';
+import { useActions } from '../../../hooks/useActions';
+import { useAppSelector } from '../../../hooks/useAppSelector';
+import type { AppState } from '../../../store/AppState';
+import {
+  selectCurrency,
+  selectOpenList,
+  selectRecords,
+  selectWeekStatus,
+} from '../../../store/selectors';
+import { useIsLargeText } from '../../../theme/layout';
+import { ReadOnlyBanner } from '../../subscription/ReadOnlyBanner';
+import { ExtraStatusNotice } from '../ExtraStatusNotice';
+import {
+  selectExtraStatus,
+  selectLineCount,
+  selectListBudget,
+  selectListTotals,
+  selectSavingsTarget,
+} from '../selectors';
+import { BudgetCard } from './BudgetCard';
+import { ListTotal } from './ListTotal';
+import { useDiscardList } from './useDiscardList';
+
+function selectIsFromEarlierWeek(state: AppState): boolean {
+  const list = selectOpenList(state);
+  return !!list && list.weekIndex < selectWeekStatus(state).currentWeekIndex;
+}
+
+const selectHasBudgetFigures = (state: AppState) =>
+  selectExtraStatus(state) === 'available' ||
+  !!selectListTotals(state)?.usedBudget;
+
+function NothingToBuy() {
+  const currency = useAppSelector(selectCurrency);
+  const budget = useAppSelector(selectListBudget);
+  const savingsTarget = useAppSelector(selectSavingsTarget);
+  return (
+    <EmptyState
+      illustration={<JarShelf width={180} />}
+      title="Nothing to buy"
+      text={
+        savingsTarget && budget > 0
+          ? `Confirm the list to put this week’s ${formatBudget(budget, currency)} aside for ${savingsTarget.name}.`
+          : 'Tap + to add something, or confirm the list to finish.'
+      }
+    />
+  );
+}
+
+export function LineListHeader() {
+  const { updateList } = useActions();
+  const discardList = useDiscardList();
+  const isLargeText = useIsLargeText();
+  const hasLines = useAppSelector(state => selectLineCount(state) > 0);
+  const hasBudgetFigures = useAppSelector(selectHasBudgetFigures);
+  const isFromEarlierWeek = useAppSelector(selectIsFromEarlierWeek);
+  const isOutdated = useAppSelector(state =>
+    isListOutdated(selectRecords(state)),
+  );
+
+  return (
+    <View className="gap-3 pt-1">
+      <ReadOnlyBanner />
+      {isFromEarlierWeek && (
+        <Notice
+          tone="warning"
+          icon={CalendarClock}
+          title="This list is from an earlier week"
+          text="Confirm what you bought, or start again for this week."
+          action={{ label: 'Start again', onPress: discardList }}
+        />
+      )}
+      {isOutdated && (
+        <Notice
+          tone="warning"
+          icon={RefreshCw}
+          title="Things have changed"
+          text="Updating keeps your ticks and amounts."
+          action={{ label: 'Update list', onPress: () => void updateList() }}
+        />
+      )}
+      {hasBudgetFigures ? <BudgetCard /> : <ExtraStatusNotice />}
+      {!hasLines && <NothingToBuy />}
+      {hasLines && isLargeText && <ListTotal />}
+    </View>
+  );
+}

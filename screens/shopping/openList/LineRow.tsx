@@ -1,0 +1,91 @@
+import { memo } from 'react';
+import { Badge } from '../../../components/Badge';
+import { Checkbox } from '../../../components/Checkbox';
+import { ListRow } from '../../../components/ListRow';
+import { formatPercent } from '../../../domain/format/numbers';
+import {
+  formatBoughtPacks,
+  formatLineCost,
+} from '../../../domain/format/shoppingList';
+import { getCoverage } from '../../../domain/goal';
+import type { Household } from '../../../domain/household';
+import { hasPrice, type Item } from '../../../domain/item';
+import {
+  getLineQuantity,
+  type ShoppingLine,
+} from '../../../domain/shoppingLine';
+import { useActions } from '../../../hooks/useActions';
+import { useAppSelector } from '../../../hooks/useAppSelector';
+import { selectHousehold, selectItemsById } from '../../../store/selectors';
+import { getLineLabel, PackStepper } from '../PackStepper';
+import { selectLinesByKey } from '../selectors';
+
+/** "15% → 21% of goal". Null for a regular line and for an item without a goal. */
+function describeCoverageGain(
+  line: ShoppingLine,
+  item: Item,
+  household: Household,
+): string | null {
+  const before = line.group === 'extra' ? getCoverage(item, household) : null;
+  if (before === null) return null;
+  const after = getCoverage(item, household, getLineQuantity(line, item));
+  return `${formatPercent(before)} → ${formatPercent(after)} of goal`;
+}
+
+function getBadgeLabel(line: ShoppingLine): string | null {
+  if (!hasPrice(line)) return 'Add price';
+  return line.source === 'savings' ? 'From savings' : null;
+}
+
+type LineRowProps = {
+  lineKey: string;
+  onEdit: (line: ShoppingLine) => void;
+};
+
+export const LineRow = memo(function LineRow({
+  lineKey,
+  onEdit,
+}: LineRowProps) {
+  const { setBoughtPacks, setLineChecked } = useActions();
+  const household = useAppSelector(selectHousehold);
+  const line = useAppSelector(state => selectLinesByKey(state).get(lineKey));
+  const item = useAppSelector(
+    state => line && selectItemsById(state).get(line.itemId),
+  );
+  // A removed line's row renders once more before the list drops it.
+  if (!line || !item) return null;
+
+  const label = getLineLabel(line);
+  const badgeLabel = getBadgeLabel(line);
+  const caption = [
+    `${formatBoughtPacks(line)} · ${formatLineCost(line, household.currency)}`,
+    describeCoverageGain(line, item, household),
+  ]
+    .filter(Boolean)
+    .join('\n');
+
+  return (
+    <ListRow
+      title={line.name}
+      struckThrough={line.checked}
+      badge={badgeLabel && <Badge tone="warning" label={badgeLabel} />}
+      caption={caption}
+      aria-label={`Edit ${label}`}
+      accessibilityHint={[caption, badgeLabel].filter(Boolean).join(', ')}
+      onPress={() => onEdit(line)}
+      leadingControl={
+        <Checkbox
+          label={label}
+          checked={line.checked}
+          onChange={checked => void setLineChecked(lineKey, checked)}
+        />
+      }
+      control={
+        <PackStepper
+          line={line}
+          onChange={packCount => void setBoughtPacks(lineKey, packCount)}
+        />
+      }
+    />
+  );
+});

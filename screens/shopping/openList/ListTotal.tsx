@@ -1,0 +1,30 @@
+import { View } from 'react-native';
+import { Text } from '../../../components/Text';
+import { formatNumber } from '../../../domain/format/numbers';
+import {
+  formatTotal,
+  formatUnpricedCount,
+} from '../../../domain/format/shoppingList';
+import { useAppSelector } from '../../../hooks/useAppSelector';
+import { selectCurrency } from '../../../store/selectors';
+import { selectLineCount, selectListTotals } from '../selectors';
+
+export function ListTotal({ className }: { className?: string }) {
+  const currency = useAppSelector(selectCurrency);
+  const lineCount = useAppSelector(selectLineCount);
+  const totals = useAppSelector(selectListTotals);
+  if (!totals) return null;
+
+  const captionParts = [
+    `${formatNumber(totals.checkedLineCount)} of ${formatNumber(lineCount)} ticked`,
+    formatUnpricedCount(totals),
+  ];
+  return (
+    <View accessible className={className}>
+      <Text variant="bodyStrong">{formatTotal(totals, currency)}</Text>
+      <Text variant="caption" color="textSecondary">
+        {captionParts.filter(Boolean).join(' · ')}
+      </Text>
+    </View>
+  );
+}

@@ -1,0 +1,97 @@
+import Check from 'lucide-react-native/icons/check';
+import Tag from 'lucide-react-native/icons/tag';
+import { memo, useState } from 'react';
+import { View } from 'react-native';
+import { IconButton } from '../../../components/IconButton';
+import { Notice } from '../../../components/Notice';
+import { TextField } from '../../../components/TextField';
+import { useToast } from '../../../components/toast/useToast';
+import {
+  formatCount,
+  formatMoney,
+  getCurrencySymbol,
+} from '../../../domain/format/numbers';
+import { formatPack } from '../../../domain/format/shoppingList';
+import type { Item } from '../../../domain/item';
+import { MAX_PRICE } from '../../../domain/limits';
+import { useActions } from '../../../hooks/useActions';
+import { useAppSelector } from '../../../hooks/useAppSelector';
+import { useBusyAction } from '../../../hooks/useBusyAction';
+import { selectCurrency } from '../../../store/selectors';
+import { readNumberText } from '../../common/formSchemas';
+
+export function UnpricedHeading({ itemCount }: { itemCount: number }) {
+  return (
+    <Notice
+      tone="warning"
+      icon={Tag}
+      title={`${formatCount(itemCount, 'item')} skipped: no price`}
+      text="Type what a pack costs and it can join your reserve extras."
+      className="mt-3"
+    />
+  );
+}
+
+type UnpricedItemRowProps = {
+  item: Item;
+  /** Unsaved text by item id, which outlives a row that scrolls out of view. */
+  drafts: Map<string, string>;
+};
+
+/** Holds the state of one item, so the caller must key it by that item. */
+export const UnpricedItemRow = memo(function UnpricedItemRow({
+  item,
+  drafts,
+}: UnpricedItemRowProps) {
+  const { setItemPrice } = useActions();
+  const toast = useToast();
+  const currency = useAppSelector(selectCurrency);
+  const [text, setText] = useState(drafts.get(item.id) ?? '');
+  const [error, setError] = useState<string>();
+  const isBlank = text.trim() === '';
+
+  const [savePrice] = useBusyAction(async () => {
+    if (isBlank) return;
+    const price = readNumberText(text, { max: MAX_PRICE, positive: true });
+    setError(price.error);
+    if (price.error !== undefined) return;
+    if (await setItemPrice(item.id, price.value)) {
+      drafts.delete(item.id);
+      const priceText = formatMoney(price.value, currency);
+      toast.showSuccess(`${item.name} is now ${priceText} a pack`);
+    }
+  });
+
+  function changeText(nextText: string) {
+    drafts.set(item.id, nextText);
+    setText(nextText);
+    setError(undefined);
+  }
+
+  return (
+    <View className="pt-3">
+      <TextField
+        label={item.name}
+        labelColor="textPrimary"
+        aria-label={`Price of ${item.name}`}
+        prefix={getCurrencySymbol(currency)}
+        suffix={formatPack(item)}
+        keyboardType="decimal-pad"
+        value={text}
+        error={error}
+        onChangeText={changeText}
+        onBlur={() => savePrice()}
+        action={
+          !isBlank && (
+            <IconButton
+              icon={Check}
+              variant="plain"
+              label={`Save price of ${item.name}`}
+              onPress={savePrice}
+            />
+          )
+        }
+      />
+    </View>
+  );
+});

@@ -1,0 +1,83 @@
+import { createSelector, lruMemoize } from 'reselect';
+import { shallow } from 'zustand/shallow';
+import { getExtraStatus } from '../../domain/extraStatus';
+import { getRemainingBudget } from '../../domain/household';
+import { calculateListTotals } from '../../domain/listTotals';
+import { findSavingsTarget } from '../../domain/savings';
+import {
+  getLineKey,
+  type LineGroup,
+  type ShoppingLine,
+} from '../../domain/shoppingLine';
+import { findUnpricedItems } from '../../domain/shoppingList';
+import type { AppState } from '../../store/AppState';
+import {
+  selectActiveItems,
+  selectHousehold,
+  selectItems,
+  selectLatestConfirmedList,
+  selectOpenList,
+  selectWeekStatus,
+} from '../../store/selectors';
+
+const NO_LINES: readonly ShoppingLine[] = [];
+
+const selectLines = (state: AppState) =>
+  selectOpenList(state)?.lines ?? NO_LINES;
+
+export const selectLineCount = (state: AppState) => selectLines(state).length;
+
+export const selectLinesByKey = createSelector(
+  [selectLines],
+  lines => new Map(lines.map(line => [getLineKey(line), line])),
+);
+
+/** The selector keeps its result while lines are only ticked or edited, so the list does not render again. */
+export function createLineKeysSelector(group: LineGroup) {
+  return createSelector(
+    [selectLines],
+    lines => lines.filter(line => line.group === group).map(getLineKey),
+    { memoize: lruMemoize, memoizeOptions: { resultEqualityCheck: shallow } },
+  );
+}
+
+export const selectListTotals = createSelector(
+  [selectOpenList],
+  list => list && calculateListTotals(list),
+);
+
+/** The open list's budget, or what a new list would get. */
+export const selectListBudget = (state: AppState) =>
+  selectOpenList(state)?.budget ??
+  getRemainingBudget(
+    selectHousehold(state),
+    selectWeekStatus(state).currentWeekIndex,
+  );
+
+export const selectExtraStatus = createSelector(
+  [selectActiveItems, selectHousehold, selectListBudget],
+  getExtraStatus,
+);
+
+export const selectUnpricedItems = createSelector(
+  [selectItems, selectHousehold],
+  findUnpricedItems,
+);
+
+/** Null with a zero budget, where every pack exceeds the budget and nothing can be saved. */
+export const selectSavingsTarget = createSelector(
+  [selectItems, selectHousehold],
+  (items, household) =>
+    household.weeklyExtraBudget > 0
+      ? findSavingsTarget(items, household)
+      : null,
+);
+
+export function selectCurrentConfirmedList(state: AppState) {
+  const list = selectLatestConfirmedList(state);
+  const { currentWeekIndex } = selectWeekStatus(state);
+  return list?.weekIndex === currentWeekIndex ? list : null;
+}
+
+export const selectIsPutAwayPending = (state: AppState) =>
+  selectLatestConfirmedList(state)?.isPutAway === false;
