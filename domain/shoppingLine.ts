@@ -27,6 +27,15 @@ export const shoppingLineSchema = z.object({
   source: z.enum(['manual', 'savings']).optional(),
 });
 
+/** A receipt that was applied to a list. `lines` and `totals` identify a second scan of it. */
+export const appliedReceiptSchema = z.object({
+  lines: z.array(
+    z.object({ key: z.string(), price: decimalSchema.nullable() }),
+  ),
+  totals: z.array(decimalSchema),
+  purchases: z.array(z.object({ itemId: idSchema, packCount: countSchema })),
+});
+
 export const shoppingListSchema = z.object({
   id: idSchema,
   weekIndex: countSchema,
@@ -48,10 +57,12 @@ export const shoppingListSchema = z.object({
     })
     .nullable(),
   isPutAway: z.boolean(),
+  receipts: z.array(appliedReceiptSchema).default([]),
 });
 
 export type ShoppingLine = z.infer<typeof shoppingLineSchema>;
 export type ShoppingList = z.infer<typeof shoppingListSchema>;
+export type AppliedReceipt = z.infer<typeof appliedReceiptSchema>;
 export type LineGroup = ShoppingLine['group'];
 
 /** A list has at most one line for each item in each group. */

@@ -31,7 +31,11 @@ export function isListOutdated({ openList, items, household }: Records) {
 
 function buildOpenList(
   records: Records,
-  { id, weekIndex }: Pick<ShoppingList, 'id' | 'weekIndex'>,
+  {
+    id,
+    weekIndex,
+    receipts,
+  }: Pick<ShoppingList, 'id' | 'weekIndex' | 'receipts'>,
   keptLines: readonly ShoppingLine[],
 ): Records {
   const { items, household } = records;
@@ -49,6 +53,7 @@ function buildOpenList(
     inputVersion: getListInputVersion(items, household),
     outcome: null,
     isPutAway: false,
+    receipts,
   };
   return { ...records, openList };
 }
@@ -62,7 +67,8 @@ export function generateList(
     throw new RuleError('listAlreadyOpen', message);
   }
   const weekIndex = getWeekIndex(records.household, context.today);
-  return buildOpenList(records, { id: context.createId(), weekIndex }, []);
+  const list = { id: context.createId(), weekIndex, receipts: [] };
+  return buildOpenList(records, list, []);
 }
 
 function isEditedByUser(line: ShoppingLine): boolean {

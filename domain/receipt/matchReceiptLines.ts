@@ -73,7 +73,9 @@ export function matchReceiptLines(
   );
   const lexicon = copyLexicon(getCatalogLexicon(SUGGESTION_CATALOG));
   const itemIndex = indexItems(lexicon, activeItems);
-  const rows = parseReceipt(lines);
+  const rows = parseReceipt(lines, row =>
+    Boolean(correctedIds.get(getCorrectionKey(row))),
+  );
   const pricedRows = rows.map(row => row.price !== null);
   const firstPricedIndex = pricedRows.indexOf(true);
   const lastPricedIndex = pricedRows.lastIndexOf(true);
@@ -94,7 +96,7 @@ export function matchReceiptLines(
     const rawLine = lines[index] ?? '';
     if (!row.isProduct) return { rawLine, ...NON_PRODUCT };
 
-    const { price, packCount, unitPrice } = row;
+    const { price, packCount, unitPrice, weight } = row;
     const correctionKey = getCorrectionKey(row);
     const product = {
       rawLine,
@@ -102,6 +104,7 @@ export function matchReceiptLines(
       price,
       packCount,
       unitPrice,
+      weight,
       correctionKey,
     };
     const itemId = correctedIds.get(correctionKey);

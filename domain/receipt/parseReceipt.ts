@@ -4,7 +4,12 @@ import {
   roundDecimal,
   toHundredths,
 } from '../decimal';
-import { parseRow, type ParsedRow, type Quantity } from './parseRow';
+import {
+  parseRow,
+  type ParsedRow,
+  type Quantity,
+  type Weight,
+} from './parseRow';
 
 /** A row with the price and quantity that its adjacent rows contribute. */
 export type ReceiptRow = Pick<ParsedRow, 'description' | 'words'> & {
@@ -15,6 +20,8 @@ export type ReceiptRow = Pick<ParsedRow, 'description' | 'words'> & {
   packCount: number | null;
   /** The price of one pack. Null when `price` or `packCount` is. */
   unitPrice: number | null;
+  /** The printed weight of goods sold by weight. */
+  weight?: Weight;
 };
 
 const LEADING_COUNT_PATTERN = /^\s*([1-9]\d?) (?=[a-z*^#])/;
@@ -154,12 +161,23 @@ function toReceiptRow(row: ParsedRow): ReceiptRow {
   const statedCount = quantity ? quantity.count : 1;
   const packCount = isProduct ? statedCount : null;
   const unitPrice = price && packCount ? roundDecimal(price / packCount) : null;
-  return { description, words, isProduct, price, packCount, unitPrice };
+  const weight = quantity?.weight;
+  return { description, words, isProduct, price, packCount, unitPrice, weight };
 }
 
-/** Returns one row for each of `lines`, in the same order. */
-export function parseReceipt(lines: readonly string[]): ReceiptRow[] {
+/**
+ * Returns one row for each of `lines`, in the same order. `isKnownProduct`
+ * restores a product whose name reads as a total or a heading.
+ */
+export function parseReceipt(
+  lines: readonly string[],
+  isKnownProduct: (row: ParsedRow) => boolean = () => false,
+): ReceiptRow[] {
   const rows = lines.map(parseRow);
+  for (const row of rows) {
+    const isCandidate = row.kind === 'other' && (row.amount ?? 0) >= 0;
+    if (isCandidate && isKnownProduct(row)) row.kind = 'product';
+  }
   attachDetailRows(rows.filter(row => row.kind !== 'note'));
   attachCountColumn(rows);
   cancelVoidedRows(rows);

@@ -7,8 +7,14 @@ import {
   NON_PRODUCT_WORDS,
 } from './vocabulary/nonProductWords';
 
-/** A stated count, or a weight when `count` is null. */
-export type Quantity = { count: number | null; unitPrice: number | null };
+export type Weight = { amount: number; unit: string };
+
+/** A stated count, or goods sold by weight when `count` is null. */
+export type Quantity = {
+  count: number | null;
+  unitPrice: number | null;
+  weight?: Weight;
+};
 
 export type ParsedRow = {
   /**
@@ -42,6 +48,9 @@ const AMOUNT_PATTERN = new RegExp(
 const WEIGHT_PATTERN = new RegExp(
   String.raw`(?:\d*[.,]?\d+ ?${WEIGHT_UNIT}\b(?: net| gross)? ?(?:@|at\b|x) ?(?:1 ?${WEIGHT_UNIT} ?/ ?)?${CURRENCY}${NUMBER}(?: ?(?:/|per) ?${WEIGHT_UNIT}\b)?|(?:\d*[.,]\d+ ?${WEIGHT_UNIT}\b.{0,8}?)?${CURRENCY}${NUMBER} ?(?:/|per) ?${WEIGHT_UNIT}\b)`,
 );
+const WEIGHT_AMOUNT_PATTERN = new RegExp(
+  String.raw`^(\d*[.,]?\d+) ?(${WEIGHT_UNIT})\b`,
+);
 const PER_KILOGRAM_PATTERN = /\bper ?(?:kg|lb)\b/;
 /** Rules out most rows before the slower patterns run. */
 const WEIGHT_UNIT_PATTERN = /k[g9q]|[l1i]bs?\b|oz|\d ?g\b/;
@@ -71,12 +80,23 @@ function parseAmount(text: string): number {
 
 type QuantityMatch = { quantity: Quantity; matchedText: string };
 
+function parseWeight(text: string): Weight | undefined {
+  const [, amountText, unitText] = WEIGHT_AMOUNT_PATTERN.exec(text) ?? [];
+  if (!amountText || !unitText) return undefined;
+  return {
+    amount: Number(amountText.replace(',', '.')),
+    unit: unitText.replace(/^k.$/, 'kg').replace(/^.bs?$/, 'lb'),
+  };
+}
+
 function matchWeight(text: string): QuantityMatch | null {
   const match =
     WEIGHT_UNIT_PATTERN.test(text) &&
     (WEIGHT_PATTERN.exec(text) ?? PER_KILOGRAM_PATTERN.exec(text));
   if (!match) return null;
-  return { quantity: { count: null, unitPrice: null }, matchedText: match[0] };
+  const [matchedText] = match;
+  const weight = parseWeight(matchedText);
+  return { quantity: { count: null, unitPrice: null, weight }, matchedText };
 }
 
 function matchPricedCount(text: string): QuantityMatch | null {

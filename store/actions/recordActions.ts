@@ -30,6 +30,7 @@ import {
   saveUp,
   updateList,
 } from '../../domain/operations/openList';
+import { applyReceipt } from '../../domain/operations/receipt';
 import {
   addStock,
   consumeStock,
@@ -74,6 +75,7 @@ export function createRecordActions(core: StoreCore) {
     addLine: bind(addLine),
     removeLine: bind(removeLine),
     setItemPrice: bind(setItemPrice),
+    applyReceipt: bind(applyReceipt),
 
     confirmList: bind(confirmList),
     putAway: bind(putAway),
