@@ -1,8 +1,122 @@
-import { TabScreen } from '../../components/Screen';
-import { TabHeader } from '../../components/TabHeader';
+import { useRef } from 'react';
+import { View } from 'react-native';
+import { Touchable } from '../../components/Touchable';
+import { mergePhotoLines } from '../../domain/receipt/mergePhotoLines';
+import { useDiscardGuard } from '../../hooks/useDiscardGuard';
+import { useServices } from '../../hooks/useServices';
+import type { ScreenProps } from '../../navigation/routes';
+import type { PhotoCameraHandle } from '../../services/camera/CameraService';
+import { ReceiptPhotoStrip } from './ReceiptPhotoStrip';
+import { ScannerButton } from './ScannerButton';
+import type { Instructions } from './ScannerInstructions';
+import { ScannerLayout } from './ScannerLayout';
+import {
+  MAX_PHOTO_COUNT,
+  type PhotoFailure,
+  type ReceiptPhotos,
+  useReceiptPhotos,
+} from './useReceiptPhotos';
 
-export function ReceiptScanScreen() {
+const FAILURE_INSTRUCTIONS: Record<PhotoFailure, Instructions> = {
+  capture: {
+    title: 'The photo wasn’t taken',
+    text: 'Check that your phone has free space, then try again.',
+  },
+  recognition: {
+    title: 'That photo couldn’t be read',
+    text: 'Take it again, or go back and tick your list by hand.',
+  },
+  noText: {
+    title: 'No text found',
+    text: 'Flatten the receipt, move closer or turn on the torch, then try again.',
+  },
+};
+
+function getInstructions({
+  photos,
+  retakeIndex,
+  failure,
+  isFull,
+}: ReceiptPhotos): Instructions {
+  if (failure) return { ...FAILURE_INSTRUCTIONS[failure], isError: true };
+  if (retakeIndex !== null) {
+    return {
+      title: `Retake photo ${retakeIndex + 1}`,
+      text: 'Aim at the same part of the receipt.',
+    };
+  }
+  if (isFull) {
+    return {
+      title: `That’s the limit of ${MAX_PHOTO_COUNT} photos`,
+      text: 'Check these now, then scan the rest.',
+    };
+  }
+  if (photos.length > 0) {
+    return {
+      title: `Photo ${photos.length} read`,
+      text: 'Long receipt? Move down and take another, overlapping a few lines.',
+    };
+  }
+  return {
+    title: 'Start at the top of your receipt',
+    text: 'A long one can take several photos. They stay on your phone and are deleted once read.',
+  };
+}
+
+export function ReceiptScanScreen({ navigation }: ScreenProps<'ReceiptScan'>) {
+  const { camera } = useServices();
+  const cameraRef = useRef<PhotoCameraHandle>(null);
+  const receiptPhotos = useReceiptPhotos(cameraRef);
+  const { photos, isRecognizing, isFull, takePhoto } = receiptPhotos;
+  const hasPhotos = photos.length > 0;
+  const leaveScreen = useDiscardGuard(hasPhotos);
+
+  const reviewAction = {
+    label: 'Check receipt',
+    onPress: () =>
+      leaveScreen(() =>
+        navigation.replace('ReceiptReview', { lines: mergePhotoLines(photos) }),
+      ),
+  };
+  const listAction = {
+    label: 'Tick the list by hand',
+    onPress: navigation.goBack,
+  };
+
   return (
-    <TabScreen header={<TabHeader title="ReceiptScan" />}>{null}</TabScreen>
+    <ScannerLayout
+      title="Scan receipt"
+      shape="receipt"
+      progressLabel={isRecognizing ? 'Reading your receipt…' : undefined}
+      instructions={getInstructions(receiptPhotos)}
+      manualActions={hasPhotos ? [reviewAction, listAction] : [listAction]}
+      renderCamera={cameraProps => (
+        <camera.PhotoCameraView {...cameraProps} ref={cameraRef} />
+      )}
+      controls={
+        <>
+          {hasPhotos && <ReceiptPhotoStrip {...receiptPhotos} />}
+          <View className="flex-row items-center justify-center gap-4">
+            <Touchable
+              aria-label="Take photo"
+              disabled={isRecognizing || isFull}
+              onPress={() => takePhoto()}
+              className="rounded-full border-[3px] border-on-hero p-1"
+            >
+              <View className="h-14 w-14 rounded-full bg-on-hero" />
+            </Touchable>
+            {hasPhotos && (
+              <View className="flex-1">
+                <ScannerButton
+                  {...reviewAction}
+                  isPrimary
+                  disabled={isRecognizing}
+                />
+              </View>
+            )}
+          </View>
+        </>
+      }
+    />
   );
 }

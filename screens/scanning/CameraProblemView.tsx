@@ -1,0 +1,85 @@
+import CameraOff from 'lucide-react-native/icons/camera-off';
+import { ScrollView, View } from 'react-native';
+import { Icon } from '../../components/Icon';
+import { Text } from '../../components/Text';
+import { useToast } from '../../components/toast/useToast';
+import { useAnnouncement } from '../../components/useAnnouncement';
+import { useServices } from '../../hooks/useServices';
+import { useBottomInset } from '../../theme/layout';
+import { ScannerButton } from './ScannerButton';
+import type { CameraProblem } from './useCameraStatus';
+
+const MESSAGES: Record<CameraProblem, { title: string; text: string }> = {
+  denied: {
+    title: 'Putby needs the camera to scan',
+    text: 'Allow the camera in your phone’s settings, then come back. What it sees stays on your phone.',
+  },
+  restricted: {
+    title: 'The camera is restricted',
+    text: 'Parental controls or a work profile have switched it off. Whoever manages this phone can allow it in settings.',
+  },
+  absent: {
+    title: 'No camera found',
+    text: 'This device has no back camera, or it’s switched off in settings.',
+  },
+  failed: {
+    title: 'The camera stopped working',
+    text: 'Another app may be using it. Close that app and try again.',
+  },
+};
+
+export type ManualAction = { label: string; onPress: () => void };
+
+type CameraProblemViewProps = {
+  problem: CameraProblem;
+  /** The ways to continue without the camera. */
+  manualActions: readonly ManualAction[];
+  onRetry: () => void;
+};
+
+export function CameraProblemView({
+  problem,
+  manualActions,
+  onRetry,
+}: CameraProblemViewProps) {
+  const { links } = useServices();
+  const { showError } = useToast();
+  const bottomInset = useBottomInset();
+  const { title, text } = MESSAGES[problem];
+  useAnnouncement(title);
+
+  function openSettings() {
+    links
+      .openSystemSettings()
+      .catch(() => showError('Open your phone’s settings and look for Putby.'));
+  }
+
+  return (
+    <ScrollView alwaysBounceVertical={false} contentContainerClassName="grow">
+      <View className="grow items-center justify-center gap-2 px-8 py-6">
+        <View className="mb-3 rounded-hero bg-on-hero/10 p-5">
+          <Icon icon={CameraOff} color="heroAccent" size={36} />
+        </View>
+        <Text variant="subtitle" color="onHero" className="text-center">
+          {title}
+        </Text>
+        <Text color="onHeroMuted" className="text-center">
+          {text}
+        </Text>
+      </View>
+      <View className="gap-2 px-gutter" style={{ paddingBottom: bottomInset }}>
+        {problem === 'failed' && (
+          <ScannerButton isPrimary label="Try again" onPress={onRetry} />
+        )}
+        <ScannerButton
+          isPrimary={problem === 'denied'}
+          label="Open settings"
+          onPress={openSettings}
+        />
+        {manualActions.map(action => (
+          <ScannerButton key={action.label} {...action} />
+        ))}
+      </View>
+    </ScrollView>
+  );
+}

@@ -1,0 +1,29 @@
+import { ScrollView } from 'react-native';
+import { Text } from '../../components/Text';
+import { useAnnouncement } from '../../components/useAnnouncement';
+
+export type Instructions = { title: string; text: string; isError?: boolean };
+
+/** Scrolls at large text sizes, so that the controls under it stay on screen. */
+export function ScannerInstructions({ title, text, isError }: Instructions) {
+  useAnnouncement(`${title}. ${text}`);
+  return (
+    <ScrollView
+      alwaysBounceVertical={false}
+      className="grow-0"
+      contentContainerClassName="gap-1 px-gutter"
+    >
+      <Text
+        role={isError ? 'alert' : undefined}
+        variant="bodyStrong"
+        color={isError ? 'heroAccent' : 'onHero'}
+        className="text-center"
+      >
+        {title}
+      </Text>
+      <Text variant="caption" color="onHeroMuted" className="text-center">
+        {text}
+      </Text>
+    </ScrollView>
+  );
+}

@@ -1,0 +1,56 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { useForm } from 'react-hook-form';
+import { z } from 'zod';
+import { Button } from '../../components/Button';
+import { FormTextField } from '../../components/FormTextField';
+import { SheetModal } from '../../components/SheetModal';
+import { parseTypedBarcode } from '../../domain/barcode';
+
+const formSchema = z.object({
+  barcode: z.string().transform((text, context) => {
+    const barcode = parseTypedBarcode(text);
+    if (barcode !== null) return barcode;
+    context.addIssue(
+      text.trim() === ''
+        ? 'Enter the numbers under the bars'
+        : 'That isn’t a barcode. Check each digit, including the small ones at each end',
+    );
+    return z.NEVER;
+  }),
+});
+
+type TypedBarcodeSheetProps = {
+  /** Receives the normalised barcode. */
+  onSubmit: (barcode: string) => void;
+  onClose: () => void;
+};
+
+export function TypedBarcodeSheet({
+  onSubmit,
+  onClose,
+}: TypedBarcodeSheetProps) {
+  const { control, handleSubmit } = useForm({
+    resolver: zodResolver(formSchema),
+    defaultValues: { barcode: '' },
+  });
+  const submitForm = () =>
+    void handleSubmit(({ barcode }) => onSubmit(barcode))();
+
+  return (
+    <SheetModal
+      title="Type the barcode"
+      onClose={onClose}
+      footer={<Button label="Look up" onPress={submitForm} />}
+    >
+      <FormTextField
+        control={control}
+        name="barcode"
+        label="Barcode number"
+        hint="The 8, 12 or 13 digits under the bars"
+        keyboardType="number-pad"
+        autoFocus
+        onSubmitEditing={submitForm}
+      />
+    </SheetModal>
+  );
+}

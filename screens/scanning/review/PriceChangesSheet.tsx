@@ -1,0 +1,41 @@
+import { Button } from '../../../components/Button';
+import { ButtonRow } from '../../../components/ButtonRow';
+import { RowGroup } from '../../../components/RowGroup';
+import { SheetModal } from '../../../components/SheetModal';
+import { PriceChangeRow } from './PriceChangeRow';
+import type { ReceiptReview } from './useReceiptReview';
+
+type PriceChangesSheetProps = { review: ReceiptReview; onClose: () => void };
+
+export function PriceChangesSheet({ review, onClose }: PriceChangesSheetProps) {
+  const { priceChanges, isPriceAccepted, setPricesAccepted } = review;
+  const areAllAccepted = priceChanges.every(isPriceAccepted);
+  return (
+    <SheetModal
+      title="New prices"
+      caption="Choose the ones to use from now on. Leave one-off offers switched off."
+      onClose={onClose}
+      footer={
+        <ButtonRow>
+          <Button
+            variant="secondary"
+            label={areAllAccepted ? 'Use none' : 'Use all'}
+            onPress={() => setPricesAccepted(priceChanges, !areAllAccepted)}
+          />
+          <Button label="Done" onPress={onClose} />
+        </ButtonRow>
+      }
+    >
+      <RowGroup>
+        {priceChanges.map(change => (
+          <PriceChangeRow
+            key={change.item.id}
+            title={change.item.name}
+            change={change}
+            review={review}
+          />
+        ))}
+      </RowGroup>
+    </SheetModal>
+  );
+}

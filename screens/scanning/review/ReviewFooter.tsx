@@ -1,0 +1,56 @@
+import Tag from 'lucide-react-native/icons/tag';
+import { Button } from '../../../components/Button';
+import { formatCount, formatNumber } from '../../../domain/format/numbers';
+import type { ReceiptReview } from './useReceiptReview';
+
+type ReviewFooterProps = {
+  review: ReceiptReview;
+  isApplying: boolean;
+  onApply: () => void;
+  onOpenPrices: () => void;
+  onRescan: () => void;
+};
+
+function getPricesLabel({ priceChanges, isPriceAccepted }: ReceiptReview) {
+  const prices = formatCount(priceChanges.length, 'new price');
+  const acceptedCount = priceChanges.filter(isPriceAccepted).length;
+  return acceptedCount > 0
+    ? `Using ${formatNumber(acceptedCount)} of ${prices}`
+    : `Review ${prices}`;
+}
+
+export function ReviewFooter({
+  review,
+  isApplying,
+  onApply,
+  onOpenPrices,
+  onRescan,
+}: ReviewFooterProps) {
+  const { acceptedLineCount, hasAssignments, priceChanges } = review;
+  if (acceptedLineCount === 0 && !hasAssignments) {
+    return <Button variant="secondary" label="Scan again" onPress={onRescan} />;
+  }
+  return (
+    <>
+      {priceChanges.length > 0 && (
+        <Button
+          variant="text"
+          size="compact"
+          icon={Tag}
+          label={getPricesLabel(review)}
+          className="-mb-1 -mt-2"
+          onPress={onOpenPrices}
+        />
+      )}
+      <Button
+        label={
+          acceptedLineCount > 0
+            ? `Apply ${formatCount(acceptedLineCount, 'match')}`
+            : 'Save my choices'
+        }
+        busy={isApplying}
+        onPress={onApply}
+      />
+    </>
+  );
+}

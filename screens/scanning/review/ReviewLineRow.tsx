@@ -1,0 +1,65 @@
+import { memo } from 'react';
+import { shallow } from 'zustand/shallow';
+import { Badge } from '../../../components/Badge';
+import { Checkbox } from '../../../components/Checkbox';
+import { ListRow } from '../../../components/ListRow';
+import { formatMoney } from '../../../domain/format/numbers';
+import type { ReviewLine } from '../../../domain/receipt/reviewLines';
+import type { LineBadge } from './describeLine';
+import type { ReceiptReview } from './useReceiptReview';
+
+type ReviewLineRowProps = {
+  line: ReviewLine;
+  title: string;
+  badges: readonly LineBadge[];
+  currency: string;
+  onChange: ReceiptReview['updateLine'];
+  onOpen: (index: number) => void;
+};
+
+/** `badges` is a new array on each render, and a label determines its tone. */
+function toComparableProps({ badges, ...props }: ReviewLineRowProps) {
+  return { ...props, badgeLabels: badges.map(badge => badge.label).join() };
+}
+
+export const ReviewLineRow = memo(
+  function ReviewLineRow({
+    line,
+    title,
+    badges,
+    currency,
+    onChange,
+    onOpen,
+  }: ReviewLineRowProps) {
+    const { index, rawLine, price, itemId, isAccepted } = line;
+    const priceText = price === null ? undefined : formatMoney(price, currency);
+    const nameParts = [title, ...badges.map(badge => badge.label), rawLine];
+    return (
+      <ListRow
+        aria-label={nameParts.join(', ')}
+        accessibilityHint="Change this line"
+        title={title}
+        caption={rawLine}
+        value={priceText}
+        badge={badges.map(badge => (
+          <Badge key={badge.label} {...badge} />
+        ))}
+        chevron
+        onPress={() => onOpen(index)}
+        leadingControl={
+          <Checkbox
+            label={rawLine}
+            checked={isAccepted}
+            onChange={checked =>
+              itemId === null
+                ? onOpen(index)
+                : onChange(index, { isAccepted: checked })
+            }
+          />
+        }
+      />
+    );
+  },
+  (previous, next) =>
+    shallow(toComparableProps(previous), toComparableProps(next)),
+);

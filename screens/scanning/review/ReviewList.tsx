@@ -1,0 +1,78 @@
+import { useState } from 'react';
+import { Button } from '../../../components/Button';
+import { ListHeading } from '../../../components/ListHeading';
+import { ScreenList } from '../../../components/ScreenList';
+import { formatCount } from '../../../domain/format/numbers';
+import type {
+  ReviewLine,
+  ReviewSection,
+} from '../../../domain/receipt/reviewLines';
+import { useAppSelector } from '../../../hooks/useAppSelector';
+import { selectCurrency } from '../../../store/selectors';
+import { describeLine } from './describeLine';
+import { ReviewLineRow } from './ReviewLineRow';
+import { ReviewSummary } from './ReviewSummary';
+import type { ReceiptReview } from './useReceiptReview';
+
+const SECTIONS: { section: ReviewSection; heading: string }[] = [
+  { section: 'matched', heading: 'Matched' },
+  { section: 'uncertain', heading: 'Not sure' },
+  { section: 'untracked', heading: 'Not tracked' },
+  { section: 'other', heading: 'Other lines' },
+];
+
+/** Returns each non-empty section's heading, followed by its lines. */
+function buildEntries(lines: readonly ReviewLine[]): (string | ReviewLine)[] {
+  return SECTIONS.flatMap(({ section, heading }) => {
+    const sectionLines = lines.filter(line => line.section === section);
+    return sectionLines.length > 0 ? [heading, ...sectionLines] : [];
+  });
+}
+
+type ReviewListProps = {
+  review: ReceiptReview;
+  onOpenLine: (index: number) => void;
+};
+
+export function ReviewList({ review, onOpenLine }: ReviewListProps) {
+  const currency = useAppSelector(selectCurrency);
+  const [showsOtherLines, setShowsOtherLines] = useState(false);
+  const visibleLines = review.lines.filter(
+    line => showsOtherLines || line.section !== 'other',
+  );
+  const hiddenLineCount = review.lines.length - visibleLines.length;
+
+  return (
+    <ScreenList
+      data={buildEntries(visibleLines)}
+      keyExtractor={entry =>
+        typeof entry === 'string' ? entry : String(entry.index)
+      }
+      getItemType={entry => typeof entry}
+      renderItem={({ item: entry }) =>
+        typeof entry === 'string' ? (
+          <ListHeading title={entry} />
+        ) : (
+          <ReviewLineRow
+            line={entry}
+            {...describeLine(entry, review, currency)}
+            currency={currency}
+            onChange={review.updateLine}
+            onOpen={onOpenLine}
+          />
+        )
+      }
+      ListHeaderComponent={<ReviewSummary review={review} />}
+      ListFooterComponent={
+        hiddenLineCount > 0 ? (
+          <Button
+            variant="text"
+            label={`Show ${formatCount(hiddenLineCount, 'other line')}`}
+            className="mt-2"
+            onPress={() => setShowsOtherLines(true)}
+          />
+        ) : null
+      }
+    />
+  );
+}

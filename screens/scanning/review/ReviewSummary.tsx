@@ -1,0 +1,48 @@
+import ReceiptText from 'lucide-react-native/icons/receipt-text';
+import { View } from 'react-native';
+import { IconTile } from '../../../components/IconTile';
+import { ListRow } from '../../../components/ListRow';
+import { RowGroup } from '../../../components/RowGroup';
+import { SwitchRow } from '../../../components/SwitchRow';
+import { formatCount, formatNumber } from '../../../domain/format/numbers';
+import type { ReceiptReview } from './useReceiptReview';
+
+export function ReviewSummary({ review }: { review: ReceiptReview }) {
+  const productLineCount = review.lines.filter(
+    line => line.section !== 'other' || line.isAccepted,
+  ).length;
+  const hasProducts = productLineCount > 0;
+  return (
+    <View className="pt-1">
+      <RowGroup>
+        <ListRow
+          leading={
+            <IconTile
+              icon={ReceiptText}
+              tone={hasProducts ? 'primary' : 'warning'}
+            />
+          }
+          title={
+            hasProducts
+              ? `${formatNumber(review.acceptedLineCount)} of ${formatCount(productLineCount, 'line')} matched`
+              : 'No products found'
+          }
+          caption={
+            hasProducts
+              ? 'Tap a line to change it. We’ll remember.'
+              : 'Scan again with the names and prices in the frame.'
+          }
+        />
+        {review.resemblesEarlierReceipt && (
+          <SwitchRow
+            aria-label="This is a different receipt"
+            title="This is a different receipt"
+            caption="It looks like one you’ve applied, so nothing is counted twice unless you switch this on."
+            checked={review.isSeparate}
+            onChange={review.setIsSeparate}
+          />
+        )}
+      </RowGroup>
+    </View>
+  );
+}
