@@ -1,0 +1,40 @@
+import type { PropsWithChildren } from 'react';
+import { type PressableProps, View } from 'react-native';
+import { Text } from '../../components/Text';
+import { Touchable } from '../../components/Touchable';
+import { useAppNavigation } from '../../hooks/useAppNavigation';
+
+export function PaywallLink({
+  label,
+  ...pressableProps
+}: PressableProps & { label: string }) {
+  return (
+    <Touchable className="justify-center px-3.5" {...pressableProps}>
+      <Text variant="label" color="textSecondary">
+        {label}
+      </Text>
+    </Touchable>
+  );
+}
+
+/** The links to the legal documents, after any in `children`. */
+export function PaywallLinks({ children }: PropsWithChildren) {
+  const navigation = useAppNavigation();
+  return (
+    <View className="-my-1.5 flex-row flex-wrap justify-center">
+      {children}
+      <PaywallLink
+        label="Terms"
+        onPress={() =>
+          navigation.navigate('LegalDocument', { document: 'terms' })
+        }
+      />
+      <PaywallLink
+        label="Privacy"
+        onPress={() =>
+          navigation.navigate('LegalDocument', { document: 'privacy' })
+        }
+      />
+    </View>
+  );
+}

@@ -1,0 +1,66 @@
+import CalendarCheck from 'lucide-react-native/icons/calendar-check';
+import LockOpen from 'lucide-react-native/icons/lock-open';
+import ShieldCheck from 'lucide-react-native/icons/shield-check';
+import { View } from 'react-native';
+import { Card } from '../../components/Card';
+import { IconTile } from '../../components/IconTile';
+import { Text } from '../../components/Text';
+import { addCalendarDays, type CalendarDate } from '../../domain/dates';
+import { formatLongDate } from '../../domain/format/dates';
+import { useAppSelector } from '../../hooks/useAppSelector';
+import { selectToday } from '../../store/selectors';
+
+function createSteps(trialDayCount: number | null, today: CalendarDate) {
+  const billingStep =
+    trialDayCount === null
+      ? { title: 'Every month', text: 'Your plan renews. Cancel any time' }
+      : {
+          title: formatLongDate(addCalendarDays(today, trialDayCount), today),
+          // The App Store charges up to 24 hours before a trial ends.
+          text: 'Your plan starts. Cancel a day ahead to pay nothing',
+        };
+  return [
+    {
+      icon: LockOpen,
+      title: 'Today',
+      text: 'Weekly lists, scanners and your goal date',
+    },
+    { icon: CalendarCheck, ...billingStep },
+    {
+      icon: ShieldCheck,
+      title: 'Always yours',
+      text: 'With no plan, you can still read and export',
+    },
+  ];
+}
+
+export function PlanTimeline({
+  trialDayCount,
+}: {
+  trialDayCount: number | null;
+}) {
+  const steps = createSteps(trialDayCount, useAppSelector(selectToday));
+  return (
+    <Card>
+      {steps.map(({ icon, title, text }, index) => {
+        const hasNextStep = index < steps.length - 1;
+        return (
+          <View key={title} accessible className="flex-row gap-3">
+            <View className="items-center">
+              <IconTile icon={icon} tone="primary" />
+              {hasNextStep && (
+                <View className="my-1 min-h-3 w-0.5 grow rounded-full bg-border" />
+              )}
+            </View>
+            <View className={hasNextStep ? 'flex-1 pb-2' : 'flex-1'}>
+              <Text variant="bodyStrong">{title}</Text>
+              <Text variant="caption" color="textSecondary">
+                {text}
+              </Text>
+            </View>
+          </View>
+        );
+      })}
+    </Card>
+  );
+}
