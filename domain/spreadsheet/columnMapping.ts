@@ -132,3 +132,15 @@ export function detectFields(
   if (fields[nameIndex] === null) fields[nameIndex] = 'name';
   return fields;
 }
+
+/** Returns `fields` with `field` moved to `columnIndex`, because a field belongs to one column. */
+export function assignField(
+  fields: Readonly<Fields>,
+  columnIndex: number,
+  field: SpreadsheetField | null,
+): Fields {
+  return fields.map((currentField, index) => {
+    if (index === columnIndex) return field;
+    return currentField === field ? null : currentField;
+  });
+}

@@ -25,7 +25,11 @@ const HEADINGS = [
   'Shelf life (months)',
 ];
 
-const BUY_INTERVAL_LABELS = { 1: 'Weekly', 2: 'Every 2 weeks', 4: 'Monthly' };
+export const BUY_INTERVAL_LABELS = {
+  1: 'Weekly',
+  2: 'Every 2 weeks',
+  4: 'Monthly',
+};
 const BYTE_ORDER_MARK = '\uFEFF';
 
 type Cell = string | number;

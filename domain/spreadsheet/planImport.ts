@@ -70,7 +70,7 @@ function findChanges(
   return changes;
 }
 
-function compareByLineNumber(
+export function compareByLineNumber(
   left: { lineNumber: number },
   right: { lineNumber: number },
 ) {

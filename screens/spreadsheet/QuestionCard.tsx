@@ -1,0 +1,88 @@
+import Circle from 'lucide-react-native/icons/circle';
+import CircleCheck from 'lucide-react-native/icons/circle-check';
+import { View } from 'react-native';
+import { Icon } from '../../components/Icon';
+import { ListRow } from '../../components/ListRow';
+import { RowGroup } from '../../components/RowGroup';
+import { Text } from '../../components/Text';
+import { formatFullDate } from '../../domain/format/dates';
+import {
+  listDateInterpretations,
+  listNumberInterpretations,
+} from '../../domain/spreadsheet/interpretations';
+import type {
+  SpreadsheetOptions,
+  SpreadsheetQuestion,
+} from '../../domain/spreadsheet/types';
+import { useDecimalInputFormat } from '../../hooks/useDecimalInputFormat';
+
+type QuestionCardProps = {
+  question: SpreadsheetQuestion;
+  options: SpreadsheetOptions;
+  onAnswer: (answer: SpreadsheetOptions) => void;
+};
+
+type Choice = { title: string; caption: string; answer: SpreadsheetOptions };
+
+function useChoices({ id, value }: SpreadsheetQuestion): Choice[] {
+  // A grouped number would look like the ambiguous cell.
+  const formatUngrouped = useDecimalInputFormat();
+  if (id === 'dateOrder') {
+    return listDateInterpretations(value).map(({ dateOrder, date }) => ({
+      title: formatFullDate(date),
+      caption: dateOrder === 'day-first' ? 'Day first' : 'Month first',
+      answer: { dateOrder },
+    }));
+  }
+  return listNumberInterpretations(value).map(
+    ({ decimalSeparator, number }) => ({
+      title: formatUngrouped(number),
+      caption: `Decimals follow a ${decimalSeparator === ',' ? 'comma' : 'point'}`,
+      answer: { decimalSeparator },
+    }),
+  );
+}
+
+export function QuestionCard({
+  question,
+  options,
+  onAnswer,
+}: QuestionCardProps) {
+  const { id, lineNumber, value } = question;
+  const choices = useChoices(question);
+  const noun = id === 'dateOrder' ? 'date' : 'number';
+  const title = `Which ${noun} is “${value}”?`;
+  return (
+    <RowGroup>
+      <View className="pt-3">
+        <Text variant="section">{title}</Text>
+        <Text variant="caption" color="textSecondary">
+          It’s on line {lineNumber}. Your answer applies to every {noun} like
+          it.
+        </Text>
+      </View>
+      <View role="radiogroup" aria-label={title}>
+        {choices.map(({ answer, ...choiceText }) => {
+          const isChecked = answer[id] === options[id];
+          return (
+            <ListRow
+              key={answer[id]}
+              role="radio"
+              aria-label={`${choiceText.title}, ${choiceText.caption}`}
+              aria-checked={isChecked}
+              leading={
+                <Icon
+                  icon={isChecked ? CircleCheck : Circle}
+                  color={isChecked ? 'primary' : 'textSecondary'}
+                  size={26}
+                />
+              }
+              onPress={() => onAnswer(answer)}
+              {...choiceText}
+            />
+          );
+        })}
+      </View>
+    </RowGroup>
+  );
+}

@@ -1,0 +1,124 @@
+import { useCallback, useMemo, useState } from 'react';
+import { Button } from '../../components/Button';
+import { StackScreen } from '../../components/Screen';
+import { ScreenList } from '../../components/ScreenList';
+import { StackHeader } from '../../components/StackHeader';
+import { Text } from '../../components/Text';
+import { formatCount, inflectNoun } from '../../domain/format/numbers';
+import type { Item } from '../../domain/item';
+import type { ImportReview } from '../../domain/spreadsheet/reviewImport';
+import { useActions } from '../../hooks/useActions';
+import { useAppNavigation } from '../../hooks/useAppNavigation';
+import { useAppSelector } from '../../hooks/useAppSelector';
+import { useBusyAction } from '../../hooks/useBusyAction';
+import { useDiscardGuard } from '../../hooks/useDiscardGuard';
+import { selectItems } from '../../store/selectors';
+import { createReviewEntries, type ReviewEntry } from './reviewEntries';
+import { ReviewHeader } from './ReviewHeader';
+import { ReviewRow } from './ReviewRow';
+import { summarizeImport } from './rowMessages';
+import { type SpreadsheetFile, useImportDraft } from './useImportDraft';
+
+type ReviewStepProps = {
+  file: SpreadsheetFile;
+  onPickFile: () => void;
+  onImported: (review: ImportReview) => void;
+};
+
+const getEntryKey = (entry: ReviewEntry) => entry.key;
+const getEntryType = (entry: ReviewEntry) => entry.type;
+
+function useToggledKeys() {
+  const [keys, setKeys] = useState<ReadonlySet<string>>(new Set());
+  const toggleKey = useCallback(
+    (key: string) =>
+      setKeys(currentKeys => {
+        const nextKeys = new Set(currentKeys);
+        if (!nextKeys.delete(key)) nextKeys.add(key);
+        return nextKeys;
+      }),
+    [],
+  );
+  return [keys, toggleKey] as const;
+}
+
+export function ReviewStep({ file, onPickFile, onImported }: ReviewStepProps) {
+  const navigation = useAppNavigation();
+  const actions = useActions();
+  const currentItems = useAppSelector(selectItems);
+  // The store changes before the write completes, and the review must not be planned against its own result.
+  const [itemsBeforeSave, setItemsBeforeSave] = useState<readonly Item[]>();
+  const draft = useImportDraft(file, itemsBeforeSave ?? currentItems);
+  const { review, changeCount, hasNameColumn } = draft;
+  const questionCount = draft.sheet.questions.length;
+  useDiscardGuard(draft.options.columnFields !== undefined);
+
+  const [toggledKeys, toggleKey] = useToggledKeys();
+  const entries = useMemo(
+    () => (hasNameColumn ? createReviewEntries(review, toggledKeys) : []),
+    [hasNameColumn, review, toggledKeys],
+  );
+
+  const [importItems, isImporting] = useBusyAction(async () => {
+    setItemsBeforeSave(currentItems);
+    const isSaved = await actions.importItems(
+      review.newItems,
+      review.updates.map(({ item, changes }) => ({ itemId: item.id, changes })),
+    );
+    if (isSaved) onImported(review);
+    else setItemsBeforeSave(undefined);
+  });
+
+  const footer =
+    changeCount === 0 && questionCount === 0 ? (
+      <Button
+        label="Choose another file"
+        variant="secondary"
+        onPress={onPickFile}
+      />
+    ) : (
+      <>
+        <Text variant="caption" color="textSecondary" className="text-center">
+          {questionCount > 0
+            ? `First answer the ${inflectNoun(questionCount, 'question')} at the top`
+            : summarizeImport(review)}
+        </Text>
+        <Button
+          label={
+            questionCount > 0
+              ? 'Import'
+              : `Import ${formatCount(changeCount, 'item')}`
+          }
+          busy={isImporting || draft.isStale}
+          disabled={questionCount > 0}
+          onPress={importItems}
+        />
+      </>
+    );
+
+  return (
+    <StackScreen
+      header={
+        <StackHeader title="Check your sheet" onBack={navigation.goBack} />
+      }
+      footer={footer}
+      scrollable={false}
+    >
+      <ScreenList
+        data={entries}
+        keyExtractor={getEntryKey}
+        getItemType={getEntryType}
+        renderItem={({ item }) => (
+          <ReviewRow entry={item} onToggleGroup={toggleKey} />
+        )}
+        ListHeaderComponent={
+          <ReviewHeader
+            fileName={file.name}
+            draft={draft}
+            onPickFile={onPickFile}
+          />
+        }
+      />
+    </StackScreen>
+  );
+}

@@ -1,0 +1,85 @@
+import type { CalendarDate } from '../../domain/dates';
+import { formatShortDate } from '../../domain/format/dates';
+import {
+  formatCount,
+  formatMoney,
+  formatQuantity,
+} from '../../domain/format/numbers';
+import { hasPrice, type ItemInput } from '../../domain/item';
+import { BUY_INTERVAL_LABELS } from '../../domain/spreadsheet/exportSpreadsheet';
+import type { ImportPlan } from '../../domain/spreadsheet/planImport';
+import { DETAIL_FIELDS } from '../../domain/spreadsheet/mergeRows';
+import type { ImportedItem } from '../../domain/spreadsheet/types';
+import { compareStrings } from '../../domain/text';
+import { FIELD_LABELS } from './fieldLabels';
+
+const UPDATED_FIELDS = ['pantryQty', 'reserveQty', ...DETAIL_FIELDS] as const;
+
+function formatField(
+  item: ItemInput,
+  field: (typeof UPDATED_FIELDS)[number],
+  currency: string,
+): string {
+  switch (field) {
+    case 'pantryQty':
+    case 'reserveQty':
+    case 'packSize':
+    case 'weeklyUse':
+      return formatQuantity(item[field], item.unit);
+    case 'packPrice':
+      return hasPrice(item) ? formatMoney(item.packPrice, currency) : 'none';
+    case 'buyEvery':
+      return BUY_INTERVAL_LABELS[item.buyEvery];
+    case 'keepsReserve':
+      return item.keepsReserve ? 'yes' : 'no';
+    case 'shelfLifeMonths':
+      return item.shelfLifeMonths
+        ? formatCount(item.shelfLifeMonths, 'month')
+        : 'none';
+    default:
+      return item[field] ?? 'none';
+  }
+}
+
+/** Returns one line for each property that the import changes. */
+export function describeChanges(
+  { item, changes }: ImportPlan['updates'][number],
+  currency: string,
+): string[] {
+  const updatedItem = { ...item, ...changes };
+  return UPDATED_FIELDS.filter(field => field in changes).map(field => {
+    if (field === 'reserveQty' && item[field] === updatedItem[field]) {
+      return 'Reserve dates change';
+    }
+    const before = formatField(item, field, currency);
+    const after = formatField(updatedItem, field, currency);
+    return `${FIELD_LABELS[field]}: ${before} → ${after}`;
+  });
+}
+
+export function describeStockLocation(item: ItemInput): string {
+  if (item.pantryQty === 0) return item.reserveQty > 0 ? 'reserve' : 'no stock';
+  return item.reserveQty > 0 ? 'in total' : 'pantry';
+}
+
+export function describeNewItem(
+  item: ImportedItem,
+  currency: string,
+  today: CalendarDate,
+): string {
+  const { pantryQty, reserveQty, weeklyUse, unit } = item;
+  const [earliestDate] = item.reserveBatches
+    .flatMap(batch => batch.bestBefore ?? [])
+    .sort(compareStrings);
+  return [
+    item.category,
+    pantryQty > 0 &&
+      reserveQty > 0 &&
+      `${formatQuantity(reserveQty, unit)} in reserve`,
+    earliestDate && `best before ${formatShortDate(earliestDate, today)}`,
+    weeklyUse > 0 && `${formatQuantity(weeklyUse, unit)} a week`,
+    hasPrice(item) && formatMoney(item.packPrice, currency),
+  ]
+    .filter(Boolean)
+    .join(' · ');
+}

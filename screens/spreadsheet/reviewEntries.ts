@@ -1,0 +1,136 @@
+import { formatCount } from '../../domain/format/numbers';
+import type { Item } from '../../domain/item';
+import type { ImportReview } from '../../domain/spreadsheet/reviewImport';
+import type {
+  IgnoredLine,
+  ImportedItem,
+  RowNote,
+  UnreadableRow,
+} from '../../domain/spreadsheet/types';
+import type { Tone } from '../../theme/tones';
+import { describeNoteGroup, type RowText } from './rowMessages';
+
+/** More skipped rows than this start collapsed, so that the items stay within reach. */
+const MAX_EXPANDED_SKIPPED_ROW_COUNT = 10;
+
+type GroupOptions = RowText & {
+  key: string;
+  /** What the group's count counts. */
+  noun: string;
+  tone?: Tone;
+  startsExpanded?: boolean;
+};
+
+export type ReviewEntry = { key: string } & (
+  | { type: 'heading'; title: string }
+  | (RowText & {
+      type: 'group';
+      countText: string;
+      tone: Tone;
+      isExpanded: boolean;
+    })
+  | { type: 'skippedRow'; row: UnreadableRow }
+  | { type: 'note'; note: RowNote }
+  | { type: 'ignoredLine'; line: IgnoredLine }
+  | { type: 'unchangedItem'; item: Item }
+  | { type: 'update'; update: ImportReview['updates'][number] }
+  | { type: 'newItem'; item: ImportedItem }
+);
+
+function createSection(title: string, entries: ReviewEntry[]): ReviewEntry[] {
+  if (entries.length === 0) return [];
+  return [{ type: 'heading', key: title, title }, ...entries];
+}
+
+/** Flattens `review` into list entries. `toggledKeys` names the groups that the user switched from their default state. */
+export function createReviewEntries(
+  review: ImportReview,
+  toggledKeys: ReadonlySet<string>,
+): ReviewEntry[] {
+  const { skippedRows, noteGroups, ignoredLines, unchangedItems } = review;
+
+  function createGroup<Member>(
+    { noun, tone = 'neutral', startsExpanded = false, ...header }: GroupOptions,
+    members: readonly Member[],
+    createEntry: (member: Member, key: string) => ReviewEntry,
+  ): ReviewEntry[] {
+    if (members.length === 0) return [];
+    const isExpanded = startsExpanded !== toggledKeys.has(header.key);
+    const countText = formatCount(members.length, noun);
+    return [
+      { type: 'group', ...header, countText, tone, isExpanded },
+      ...(isExpanded ? members : []).map((member, index) =>
+        createEntry(member, `${header.key} ${index}`),
+      ),
+    ];
+  }
+
+  const skippedEntries = createGroup(
+    {
+      key: 'skipped',
+      title: 'Can’t be imported',
+      caption: 'Fix these in your sheet, or add them by hand later.',
+      noun: 'row',
+      tone: 'danger',
+      startsExpanded: skippedRows.length <= MAX_EXPANDED_SKIPPED_ROW_COUNT,
+    },
+    skippedRows,
+    (row, key) => ({ type: 'skippedRow', key, row }),
+  );
+  const noteEntries = noteGroups.flatMap(group =>
+    createGroup(
+      {
+        key: `${group.code} ${group.field}`,
+        noun: 'row',
+        ...describeNoteGroup(group),
+      },
+      group.notes,
+      (note, key) => ({ type: 'note', key, note }),
+    ),
+  );
+  const ignoredEntries = createGroup(
+    {
+      key: 'ignored',
+      title: 'Not items',
+      caption: 'Titles, totals and labels are passed over.',
+      noun: 'line',
+    },
+    ignoredLines,
+    (line, key) => ({ type: 'ignoredLine', key, line }),
+  );
+  const unchangedEntries = createGroup(
+    {
+      key: 'unchanged',
+      title: 'Already up to date',
+      caption: 'Putby matches your sheet.',
+      noun: 'item',
+    },
+    unchangedItems,
+    (item, key) => ({ type: 'unchangedItem', key, item }),
+  );
+
+  return [
+    ...createSection('Skipped', skippedEntries),
+    ...createSection('Good to know', [
+      ...noteEntries,
+      ...ignoredEntries,
+      ...unchangedEntries,
+    ]),
+    ...createSection(
+      'Updated items',
+      review.updates.map(update => ({
+        type: 'update',
+        key: `update ${update.item.id}`,
+        update,
+      })),
+    ),
+    ...createSection(
+      'New items',
+      review.newItems.map(item => ({
+        type: 'newItem',
+        key: `new ${item.name}`,
+        item,
+      })),
+    ),
+  ];
+}

@@ -1,0 +1,168 @@
+import { formatCount, formatNumber } from '../../domain/format/numbers';
+import { MAX_ACTIVE_ITEM_COUNT } from '../../domain/limits';
+import type {
+  ImportReview,
+  NoteGroup,
+} from '../../domain/spreadsheet/reviewImport';
+import type {
+  AdjustmentCode,
+  CellErrorCode,
+  IgnoredLine,
+  RowNote,
+  SourceLine,
+  UnreadableRow,
+} from '../../domain/spreadsheet/types';
+import { FIELD_LABELS } from './fieldLabels';
+
+export type RowText = { title: string; caption: string };
+
+const MAX_EXCERPT_LENGTH = 60;
+
+/** Each completes a sentence whose subject is the cell. */
+const CELL_ERROR_PREDICATES: Record<CellErrorCode, string> = {
+  'invalid-number': 'isn’t a number',
+  'ambiguous-number': 'could be two different numbers',
+  'out-of-range': 'is too small or too large',
+  'invalid-date': 'isn’t a date',
+  'ambiguous-date': 'could be two different dates',
+  'too-long': 'is too long',
+  'not-utf-8': 'has a damaged letter. Save the sheet as “CSV UTF-8”',
+  'unknown-value': 'isn’t one that Putby recognises',
+  'unit-mismatch': 'can’t be converted to the unit this item is counted in',
+  'truncated-barcode':
+    'was shortened by your spreadsheet app. Format the column as text and enter it again',
+};
+
+const ADJUSTMENT_TEXTS: Record<AdjustmentCode, RowText> = {
+  rounded: { title: 'rounded', caption: 'Putby keeps two decimal places.' },
+  'blank-quantity': {
+    title: 'left blank',
+    caption: 'New items start with no stock. Others keep theirs.',
+  },
+  'text-ignored': {
+    title: 'has extra words',
+    caption: 'Only the number and its unit are used.',
+  },
+  'end-of-period': {
+    title: 'has no day',
+    caption: 'The last day of that month or year is used.',
+  },
+  'multiplied-by-pack-size': {
+    title: 'counted in packs',
+    caption: 'It’s multiplied by the pack size.',
+  },
+  'unit-assumed': {
+    title: 'filled in',
+    caption: 'Your sheet gives no unit, so check these afterwards.',
+  },
+  'unit-converted': {
+    title: 'converted',
+    caption: 'Each item is counted in one unit.',
+  },
+  'pack-size-assumed': {
+    title: 'filled in',
+    caption: 'Check that your price is for this much.',
+  },
+  'conflicting-value': {
+    title: 'differs between rows',
+    caption: 'The item’s first row is used.',
+  },
+  'pantry-date-ignored': {
+    title: 'left out',
+    caption: 'Putby keeps dates for reserve stock only.',
+  },
+};
+
+const IGNORED_LINE_TITLES: Record<IgnoredLine['code'], string> = {
+  title: 'A title',
+  'repeated-heading': 'The headings again',
+  section: 'A section label',
+  total: 'A total',
+};
+
+/** Shortens text from the file, which may be as long as the file itself. */
+export function createExcerpt(text: string): string {
+  const characters = [...text.slice(0, 2 * MAX_EXCERPT_LENGTH + 1)];
+  const excerpt = characters.slice(0, MAX_EXCERPT_LENGTH).join('');
+  const ellipsis = excerpt.length < text.length ? '…' : '';
+  return excerpt.replace(/\s+/g, ' ') + ellipsis;
+}
+
+function formatSourceLine({ lineNumber, text }: SourceLine): string {
+  const excerpt = createExcerpt(text).replace(/[\s,;|]+$/, '');
+  return excerpt ? `Line ${lineNumber} · ${excerpt}` : `Line ${lineNumber}`;
+}
+
+function formatSkipReason({ code, field, value }: UnreadableRow): string {
+  const quotedValue = `“${createExcerpt(value)}”`;
+  switch (code) {
+    case 'missing-name':
+      return 'This row has no name';
+    case 'unclosed-quote':
+      return 'A quotation mark is opened and never closed';
+    case 'extra-cells':
+      return `${quotedValue} is past the last column. Look for a stray comma`;
+    case 'ambiguous-item':
+      return `${quotedValue} has the barcode of a different item`;
+    case 'item-limit':
+      return `No room for ${quotedValue}. Putby holds up to ${formatNumber(MAX_ACTIVE_ITEM_COUNT)} items`;
+    default:
+      return `${field ? FIELD_LABELS[field] : 'The value'} ${quotedValue} ${CELL_ERROR_PREDICATES[code]}`;
+  }
+}
+
+export function describeSkippedRow(row: UnreadableRow): RowText {
+  return { title: formatSkipReason(row), caption: formatSourceLine(row) };
+}
+
+export function describeIgnoredLine(line: IgnoredLine): RowText {
+  return {
+    title: IGNORED_LINE_TITLES[line.code],
+    caption: formatSourceLine(line),
+  };
+}
+
+export function describeNote({ name, lineNumber, value }: RowNote): RowText {
+  return {
+    title: name,
+    caption: formatSourceLine({ lineNumber, text: value }),
+  };
+}
+
+function isAdjustmentCode(code: RowNote['code']): code is AdjustmentCode {
+  return code in ADJUSTMENT_TEXTS;
+}
+
+export function describeNoteGroup({ code, field }: NoteGroup): RowText {
+  const label = FIELD_LABELS[field];
+  if (isAdjustmentCode(code)) {
+    const { title, caption } = ADJUSTMENT_TEXTS[code];
+    return { title: `${label} ${title}`, caption };
+  }
+  if (field === 'location') {
+    return {
+      title: 'Location isn’t pantry or reserve',
+      caption: 'This stock goes where a row with no location would.',
+    };
+  }
+  return {
+    title: `${label} left out`,
+    caption: `The value ${CELL_ERROR_PREDICATES[code]}.`,
+  };
+}
+
+/** "25 new · 2 updated · 1 row skipped". */
+export function summarizeImport({
+  newItems,
+  updates,
+  skippedRows,
+}: ImportReview): string {
+  return [
+    newItems.length > 0 && `${formatNumber(newItems.length)} new`,
+    updates.length > 0 && `${formatNumber(updates.length)} updated`,
+    skippedRows.length > 0 &&
+      `${formatCount(skippedRows.length, 'row')} skipped`,
+  ]
+    .filter(Boolean)
+    .join(' · ');
+}
