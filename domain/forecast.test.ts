@@ -4,15 +4,17 @@ import {
   itemsArbitrary,
   PROPERTY_OPTIONS,
 } from '../test/arbitraries';
-import { buildHousehold, buildItem, TODAY } from '../test/factories';
+import { buildHousehold, buildItem } from '../test/factories';
 import {
-  countShopsUntil,
+  calculateForecast,
   findBudgetForWeekCount,
   forecastGoal,
-  getShopDate,
 } from './forecast';
+import { runToCompletion } from './task';
 
 const household = buildHousehold();
+const findBudget = (...args) =>
+  runToCompletion(findBudgetForWeekCount(...args));
 
 test('26 packs at 2 take 3 shops of 20', () => {
   expect(forecastGoal([buildItem()], household)).toMatchObject({
@@ -68,13 +70,11 @@ test.each([
 );
 
 test('13 shops for 26 packs at 2 need a budget of 4', () => {
-  expect(findBudgetForWeekCount([buildItem()], household, 13)).toBe(4);
+  expect(findBudget([buildItem()], household, 13)).toBe(4);
 });
 
 test('no budget is proposed above the limit', () => {
-  expect(
-    findBudgetForWeekCount([buildItem({ packPrice: 9000 })], household, 2),
-  ).toBeNull();
+  expect(findBudget([buildItem({ packPrice: 9000 })], household, 2)).toBeNull();
 });
 
 test('the budget proposed for a number of shops meets it', () => {
@@ -84,11 +84,7 @@ test('the budget proposed for a number of shops meets it', () => {
       householdArbitrary,
       fc.integer({ min: 4, max: 150 }),
       (items, current, weekCount) => {
-        const weeklyExtraBudget = findBudgetForWeekCount(
-          items,
-          current,
-          weekCount,
-        );
+        const weeklyExtraBudget = findBudget(items, current, weekCount);
         const forecast = forecastGoal(items, { ...current, weeklyExtraBudget });
         fc.pre(
           weeklyExtraBudget !== null &&
@@ -102,24 +98,29 @@ test('the budget proposed for a number of shops meets it', () => {
   );
 });
 
-describe('shop dates', () => {
-  const afterShop = buildHousehold({
-    extraSpending: { weekIndex: 0, amount: 19 },
-  });
+test('a budget in thousands is proposed with three significant digits', () => {
+  const rice = buildItem({ packPrice: 14321 });
+  expect(findBudget([rice], buildHousehold({ currency: 'IDR' }), 1)).toBe(
+    373000,
+  );
+});
 
-  test('the first shop is today while the budget is unspent', () => {
-    expect(getShopDate(household, '2027-01-13', 1)).toBe('2027-01-13');
-  });
+test('the budget for a date past the forecast limit still gives a goal date', () => {
+  const items = [buildItem({ packPrice: 200 })];
+  const weeklyExtraBudget = findBudget(items, household, 5000);
+  expect(forecastGoal(items, { ...household, weeklyExtraBudget }).status).toBe(
+    'onTrack',
+  );
+});
 
-  test('the first shop is next week once the budget is spent', () => {
-    expect(getShopDate(afterShop, TODAY, 1)).toBe('2027-01-18');
-  });
+test('supplies are projected when no food has a goal', () => {
+  const forecast = forecastGoal([buildItem({ kind: 'supply' })], household);
+  expect(forecast.projectedKind).toBe('supply');
+  expect(forecast.projection.at(-1).progress).toBe(1);
+});
 
-  test.each([
-    ['2027-01-17', 0],
-    ['2027-01-18', 1],
-    ['2027-02-01', 3],
-  ])('until %s there are %p shops left', (date, expected) => {
-    expect(countShopsUntil(afterShop, TODAY, date)).toBe(expected);
-  });
+test('the calculation can pause before every shop', () => {
+  const slowHousehold = buildHousehold({ weeklyExtraBudget: 2 });
+  const pauses = [...calculateForecast([buildItem()], slowHousehold)];
+  expect(pauses.length).toBeGreaterThanOrEqual(26);
 });

@@ -1,10 +1,14 @@
-import { getWeekIndex, getWeekStart } from './calendar';
+import type { ItemKind } from './categories';
 import { getBudgetLimit } from './currency';
-import type { CalendarDate } from './dates';
-import { fromHundredths, multiplyDecimal, sumDecimals } from './decimal';
+import {
+  fromHundredths,
+  multiplyDecimal,
+  subtractToZero,
+  sumDecimals,
+} from './decimal';
 import { type Candidate, ExtraAllocator } from './ExtraAllocator';
 import { countPacksToGoal, getReserveGoal } from './goal';
-import { getSpentBudget, type Household } from './household';
+import type { Household } from './household';
 import { hasPrice, type Item } from './item';
 import {
   getSumDivisor,
@@ -14,6 +18,7 @@ import {
 } from './reserve';
 import { carrySavedBudget } from './savings';
 import { findUnpricedItems } from './shoppingList';
+import { runToCompletion, type Task } from './task';
 
 export const MAX_FORECAST_WEEK_COUNT = 520;
 
@@ -28,26 +33,30 @@ export type ForecastStatus =
 
 export type Forecast = {
   status: ForecastStatus;
+  weeklyExtraBudget: number;
   /** The weekly shops left until every priced item is at its goal, or null when unknown. */
   weekCount: number | null;
   unpricedItemCount: number;
   remainingCost: number;
-  /** The food reserve now, at index 0, and after each weekly shop. */
+  /** Food, unless only supplies have a goal. */
+  projectedKind: ItemKind;
+  /** The reserve of `projectedKind` now, at index 0, and after each weekly shop. */
   projection: ReserveSummary[];
 };
 
 /** Returns the shops until every priced item is at its goal, or null beyond `maxWeekCount`. */
-function simulateShops(
+function* simulateShops(
   items: readonly Item[],
   household: Household,
   maxWeekCount: number,
   onShop?: (packs: Candidate[]) => void,
-): number | null {
+): Task<number | null> {
   const allocator = new ExtraAllocator(items, household);
   let { savedBudget } = household;
   let weekCount = 0;
   for (; !allocator.isFinished(); weekCount++) {
     if (weekCount === maxWeekCount) return null;
+    yield;
     const { packs, savingsPack, unspentBudget } = allocator.allocateWeek(
       household.weeklyExtraBudget,
       savedBudget,
@@ -63,14 +72,19 @@ function simulateShops(
   return weekCount;
 }
 
-function projectShops(items: readonly Item[], household: Household) {
-  const sums = sumReserve(items, household, 'food');
+function* projectShops(
+  items: readonly Item[],
+  household: Household,
+  kind: ItemKind,
+) {
+  const sums = sumReserve(items, household, kind);
+  yield;
   const projection = [summarizeSums(sums)];
 
   const recordShop = (packs: Candidate[]) => {
     const addedByCandidate = new Map<Candidate, number>();
     for (const pack of packs) {
-      if (pack.item.kind !== 'food') continue;
+      if (pack.item.kind !== kind) continue;
       addedByCandidate.set(
         pack,
         (addedByCandidate.get(pack) ?? 0) + pack.packSize,
@@ -85,7 +99,7 @@ function projectShops(items: readonly Item[], household: Household) {
     projection.push(summarizeSums(sums));
   };
 
-  const weekCount = simulateShops(
+  const weekCount = yield* simulateShops(
     items,
     household,
     MAX_FORECAST_WEEK_COUNT,
@@ -105,30 +119,42 @@ function calculateRemainingCost(items: readonly Item[], household: Household) {
 }
 
 /** Forecasts a household that shops every week, buys the whole list and never taps "Save up". */
-export function forecastGoal(
+export function* calculateForecast(
   items: readonly Item[],
   household: Household,
-): Forecast {
+): Task<Forecast> {
+  const { weeklyExtraBudget } = household;
   const goalItems = items.filter(
     item => !item.archived && getReserveGoal(item, household) > 0,
   );
-  const { weekCount, projection } = projectShops(items, household);
   const unpricedItemCount = findUnpricedItems(goalItems, household).length;
+  yield;
   const remainingCost = calculateRemainingCost(goalItems, household);
+  yield;
+  const projectedKind: ItemKind = goalItems.some(item => item.kind === 'food')
+    ? 'food'
+    : 'supply';
+  const { weekCount, projection } = yield* projectShops(
+    items,
+    household,
+    projectedKind,
+  );
   const createForecast = (
     status: ForecastStatus,
     weekCount: number | null,
   ) => ({
     status,
+    weeklyExtraBudget,
     weekCount,
     unpricedItemCount,
     remainingCost,
+    projectedKind,
     projection,
   });
 
   if (goalItems.length === 0) return createForecast('noGoal', null);
   if (weekCount === null) {
-    const hasBudget = household.weeklyExtraBudget > 0;
+    const hasBudget = weeklyExtraBudget > 0;
     return createForecast(hasBudget ? 'beyondLimit' : 'noBudget', null);
   }
   if (weekCount > 0) return createForecast('onTrack', weekCount);
@@ -136,63 +162,57 @@ export function forecastGoal(
   return createForecast('noPrices', goalItems.some(hasPrice) ? 0 : null);
 }
 
+export function forecastGoal(
+  items: readonly Item[],
+  household: Household,
+): Forecast {
+  return runToCompletion(calculateForecast(items, household));
+}
+
+/** Returns the power of ten, 1 or more, that leaves `amount` three significant digits. */
+function getRoundingUnit(amount: number): number {
+  return 10 ** Math.max(0, String(Math.floor(amount)).length - 3);
+}
+
 /**
- * Returns a whole weekly budget that reaches the goal within `weekCount` shops
- * while one unit less does not, or null when the currency's limit does not.
+ * Returns a round weekly budget that reaches the goal within `weekCount` shops
+ * while one rounding unit less does not, or null when the currency's limit does not.
  */
-export function findBudgetForWeekCount(
+export function* findBudgetForWeekCount(
   items: readonly Item[],
   household: Household,
   weekCount: number,
-): number | null {
+): Task<number | null> {
   if (weekCount < 1) return null;
-  const isEnough = (weeklyExtraBudget: number) =>
-    simulateShops(items, { ...household, weeklyExtraBudget }, weekCount) !==
-    null;
+  const maxWeekCount = Math.min(weekCount, MAX_FORECAST_WEEK_COUNT);
+  const unfundedCost = subtractToZero(
+    calculateRemainingCost(items, household),
+    household.savedBudget,
+  );
+  const averageCost = unfundedCost / maxWeekCount;
   const budgetLimit = getBudgetLimit(household.currency);
-  const unfundedCost =
-    calculateRemainingCost(items, household) - household.savedBudget;
+  if (averageCost > budgetLimit) return null;
 
-  // The answer is usually just above the average weekly cost, so search upward from there.
-  let insufficient = Math.max(0, Math.ceil(unfundedCost / weekCount) - 1);
-  let sufficient = Math.min(insufficient + 1, budgetLimit);
-  for (let step = 2; !isEnough(sufficient); step *= 2) {
-    if (sufficient === budgetLimit) return null;
+  const unit = getRoundingUnit(averageCost);
+  const maxUnitCount = budgetLimit / unit;
+  function* isEnough(unitCount: number): Task<boolean> {
+    yield;
+    const trial = { ...household, weeklyExtraBudget: unitCount * unit };
+    return (yield* simulateShops(items, trial, maxWeekCount)) !== null;
+  }
+
+  // The answer is usually just above `averageCost`, so search upward from there, counting in units.
+  let insufficient = Math.max(0, Math.ceil(averageCost / unit) - 1);
+  let sufficient = insufficient + 1;
+  for (let step = 2; !(yield* isEnough(sufficient)); step *= 2) {
+    if (sufficient === maxUnitCount) return null;
     insufficient = sufficient;
-    sufficient = Math.min(sufficient + step, budgetLimit);
+    sufficient = Math.min(sufficient + step, maxUnitCount);
   }
   while (sufficient - insufficient > 1) {
     const middle = Math.floor((insufficient + sufficient) / 2);
-    if (isEnough(middle)) sufficient = middle;
+    if (yield* isEnough(middle)) sufficient = middle;
     else insufficient = middle;
   }
-  return sufficient;
-}
-
-/** The next shop with a whole budget is this week's, unless some of it is already spent. */
-function getNextShopWeekIndex(household: Household, today: CalendarDate) {
-  const weekIndex = getWeekIndex(household, today);
-  return getSpentBudget(household, weekIndex) > 0 ? weekIndex + 1 : weekIndex;
-}
-
-/** Returns the date of shop number `shopNumber`, counted from 1: the start of its week, or today. */
-export function getShopDate(
-  household: Household,
-  today: CalendarDate,
-  shopNumber: number,
-): CalendarDate {
-  const weekIndex = getNextShopWeekIndex(household, today) + shopNumber - 1;
-  const weekStart = getWeekStart(household, weekIndex);
-  return weekStart > today ? weekStart : today;
-}
-
-/** Returns the number of shops whose `getShopDate` is on or before `date`. */
-export function countShopsUntil(
-  household: Household,
-  today: CalendarDate,
-  date: CalendarDate,
-): number {
-  if (date < today) return 0;
-  const nextShopWeekIndex = getNextShopWeekIndex(household, today);
-  return getWeekIndex(household, date) - nextShopWeekIndex + 1;
+  return sufficient * unit;
 }

@@ -1,0 +1,49 @@
+import { WEEKS_PER_MONTH } from './dates';
+import type { Forecast } from './forecast';
+import { toDisplayDuration } from './format/numbers';
+import type { Household } from './household';
+
+const MILESTONE_MONTH_COUNTS = { 3: [1, 2], 6: [1, 3, 4, 5], 12: [1, 3, 6, 9] };
+const WEEKS_PER_YEAR = 52;
+
+export type Milestone = {
+  monthCount: number;
+  /** The shop that reaches it, counted from 1, or 0 when it is already reached. */
+  shopNumber: number;
+};
+
+/** Rounds as the Dashboard does, so that a milestone agrees with the figure shown there. */
+function toDisplayedMonths(weekCount: number): number {
+  const { count, noun } = toDisplayDuration(weekCount);
+  return noun === 'month' ? count : weekCount / WEEKS_PER_MONTH;
+}
+
+/** Returns the months of everyday food before the target that the projection reaches. */
+export function findMilestones(
+  { projectedKind, projection }: Forecast,
+  { targetMonths }: Household,
+): Milestone[] {
+  if (projectedKind !== 'food') return [];
+  return MILESTONE_MONTH_COUNTS[targetMonths]
+    .map(monthCount => ({
+      monthCount,
+      shopNumber: projection.findIndex(
+        point => toDisplayedMonths(point.everydayWeeks) >= monthCount,
+      ),
+    }))
+    .filter(milestone => milestone.shopNumber >= 0);
+}
+
+/**
+ * Returns the largest of 1, 5, 10, 50, 100 and so on that is at most a quarter of
+ * the budget. A budget of 0 is replaced by one that would finish in a year.
+ */
+export function getBudgetStep({
+  weeklyExtraBudget,
+  remainingCost,
+}: Pick<Forecast, 'weeklyExtraBudget' | 'remainingCost'>): number {
+  const budget = weeklyExtraBudget || remainingCost / WEEKS_PER_YEAR;
+  const maxStep = Math.max(1, budget / 4);
+  const powerOfTen = 10 ** Math.floor(Math.log10(maxStep));
+  return maxStep >= 5 * powerOfTen ? 5 * powerOfTen : powerOfTen;
+}

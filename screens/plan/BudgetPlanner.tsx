@@ -1,0 +1,93 @@
+import { useState } from 'react';
+import { Button } from '../../components/Button';
+import { NumberStepper } from '../../components/NumberStepper';
+import { SegmentedControl } from '../../components/SegmentedControl';
+import { useToast } from '../../components/toast/useToast';
+import { getBudgetLimit } from '../../domain/currency';
+import type { CalendarDate } from '../../domain/dates';
+import type { Forecast } from '../../domain/forecast';
+import { formatBudget, getCurrencySymbol } from '../../domain/format/numbers';
+import { getBudgetStep } from '../../domain/plan';
+import { useActions } from '../../hooks/useActions';
+import { useAppSelector } from '../../hooks/useAppSelector';
+import { useBusyAction } from '../../hooks/useBusyAction';
+import { selectHousehold } from '../../store/selectors';
+import { BudgetCard } from './BudgetCard';
+import { GoalDateFields } from './GoalDateFields';
+import { Milestones } from './Milestones';
+import { PlanHero } from './PlanHero';
+import { PlanLayout } from './PlanLayout';
+import { useForecast } from './useForecast';
+import { useRequiredBudget } from './useRequiredBudget';
+
+const MODES = [
+  { value: 'budget', label: 'Try a budget' },
+  { value: 'date', label: 'Pick a date' },
+] as const;
+
+/** The plan while priced items are below their goal. `current` is the forecast for the household's budget. */
+export function BudgetPlanner({ current }: { current: Forecast }) {
+  const { updateHousehold } = useActions();
+  const { showSuccess } = useToast();
+  const { currency, weeklyExtraBudget } = useAppSelector(selectHousehold);
+  const [mode, setMode] = useState<'budget' | 'date'>('budget');
+  const [enteredBudget, setEnteredBudget] = useState(weeklyExtraBudget);
+  const [goalDate, setGoalDate] = useState<CalendarDate | null>(null);
+
+  const requiredBudget = useRequiredBudget(mode === 'date' ? goalDate : null);
+  const trialBudget =
+    mode === 'date'
+      ? (requiredBudget.result ?? weeklyExtraBudget)
+      : enteredBudget;
+  const trial = useForecast(trialBudget) ?? current;
+  const trialBudgetText = `${formatBudget(trialBudget, currency)} a week`;
+
+  const [adoptBudget, isSaving] = useBusyAction(async () => {
+    if (!(await updateHousehold({ weeklyExtraBudget: trialBudget }))) return;
+    setEnteredBudget(trialBudget);
+    showSuccess(`Your extra budget is now ${trialBudgetText}`);
+  });
+
+  return (
+    <PlanLayout
+      footer={
+        trialBudget === weeklyExtraBudget ? undefined : (
+          <Button
+            label={`Use ${trialBudgetText}`}
+            busy={isSaving || requiredBudget.isPending}
+            onPress={adoptBudget}
+          />
+        )
+      }
+    >
+      <PlanHero trial={trial} current={current} />
+      <SegmentedControl
+        label="Plan by"
+        options={MODES}
+        value={mode}
+        onChange={setMode}
+      />
+      {mode === 'budget' ? (
+        <BudgetCard remainingCost={current.remainingCost}>
+          <NumberStepper
+            label="Extra each week"
+            decimal
+            prefix={getCurrencySymbol(currency)}
+            value={enteredBudget}
+            onChange={setEnteredBudget}
+            step={getBudgetStep(current)}
+            max={getBudgetLimit(currency)}
+          />
+        </BudgetCard>
+      ) : (
+        <GoalDateFields
+          current={current}
+          date={goalDate}
+          onChange={setGoalDate}
+          requiredBudget={requiredBudget}
+        />
+      )}
+      <Milestones forecast={trial} />
+    </PlanLayout>
+  );
+}

@@ -1,0 +1,78 @@
+import { ActivityIndicator } from 'react-native';
+import { Notice } from '../../components/Notice';
+import { Text } from '../../components/Text';
+import { getBudgetLimit } from '../../domain/currency';
+import type { CalendarDate } from '../../domain/dates';
+import type { Forecast } from '../../domain/forecast';
+import { formatLongDate } from '../../domain/format/dates';
+import { formatBudget } from '../../domain/format/numbers';
+import { useAppSelector } from '../../hooks/useAppSelector';
+import { selectCurrency } from '../../store/selectors';
+import { useThemeColors } from '../../theme/colors';
+import { DateField } from '../common/DateField';
+import { BudgetCard } from './BudgetCard';
+import type { RequiredBudget } from './useRequiredBudget';
+import { useShopDate } from './useShopDate';
+
+type GoalDateFieldsProps = {
+  current: Forecast;
+  date: CalendarDate | null;
+  onChange: (date: CalendarDate | null) => void;
+  requiredBudget: RequiredBudget;
+};
+
+export function GoalDateFields({
+  current,
+  date,
+  onChange,
+  requiredBudget,
+}: GoalDateFieldsProps) {
+  const colors = useThemeColors();
+  const currency = useAppSelector(selectCurrency);
+  const getShopDate = useShopDate();
+  const nextShopDate = getShopDate(1);
+  const { result: budget, isPending } = requiredBudget;
+
+  function renderResult(goalDate: CalendarDate) {
+    if (isPending || typeof budget === 'number') {
+      return (
+        <BudgetCard remainingCost={current.remainingCost}>
+          {isPending ? (
+            <ActivityIndicator
+              aria-label="Working out the budget"
+              color={colors.primary}
+            />
+          ) : (
+            <Text variant="figure">{formatBudget(budget ?? 0, currency)}</Text>
+          )}
+        </BudgetCard>
+      );
+    }
+    return (
+      <Notice
+        announced
+        tone="warning"
+        title="Pick a later date"
+        text={
+          goalDate < nextShopDate
+            ? `Your next shop is on ${formatLongDate(nextShopDate)}.`
+            : `Even ${formatBudget(getBudgetLimit(currency), currency)} a week wouldn’t get there by then.`
+        }
+      />
+    );
+  }
+
+  return (
+    <>
+      <DateField
+        label="Reach the goal by"
+        placeholder="Choose a date"
+        hint={date ? undefined : 'We’ll work out the weekly budget it needs.'}
+        value={date}
+        initialDate={getShopDate(current.weekCount ?? 1)}
+        onChange={onChange}
+      />
+      {date && renderResult(date)}
+    </>
+  );
+}

@@ -1,0 +1,64 @@
+import { View } from 'react-native';
+import { CheckMark } from '../../components/Checkbox';
+import { ListRow } from '../../components/ListRow';
+import { SectionTitle } from '../../components/SectionTitle';
+import { Text } from '../../components/Text';
+import type { Forecast } from '../../domain/forecast';
+import { formatLongMonth } from '../../domain/format/dates';
+import { formatCount } from '../../domain/format/numbers';
+import { findMilestones } from '../../domain/plan';
+import { useAppSelector } from '../../hooks/useAppSelector';
+import { selectHousehold } from '../../store/selectors';
+import { useShopDate } from './useShopDate';
+
+function MilestoneRow({
+  title,
+  shopNumber,
+}: {
+  title: string;
+  shopNumber: number;
+}) {
+  const getShopDate = useShopDate();
+  const isReached = shopNumber === 0;
+  const status = isReached
+    ? 'Reached'
+    : formatLongMonth(getShopDate(shopNumber));
+  return (
+    <ListRow
+      accessible
+      role="group"
+      aria-label={`${title}, ${status}`}
+      title={title}
+      leading={<CheckMark checked={isReached} />}
+      trailing={
+        <Text variant="caption" color="textSecondary">
+          {status}
+        </Text>
+      }
+    />
+  );
+}
+
+export function Milestones({ forecast }: { forecast: Forecast }) {
+  const household = useAppSelector(selectHousehold);
+  const milestones = findMilestones(forecast, household);
+  if (milestones.length === 0 && forecast.weekCount === null) return null;
+  return (
+    <View>
+      <SectionTitle title="On the way" className="pt-1" />
+      {milestones.map(({ monthCount, shopNumber }) => (
+        <MilestoneRow
+          key={monthCount}
+          title={`${formatCount(monthCount, 'month')} of food`}
+          shopNumber={shopNumber}
+        />
+      ))}
+      {forecast.weekCount !== null && (
+        <MilestoneRow
+          title={`${household.targetMonths}-month goal`}
+          shopNumber={forecast.weekCount}
+        />
+      )}
+    </View>
+  );
+}

@@ -1,0 +1,31 @@
+import { useMemo } from 'react';
+import type { CalendarDate } from '../../domain/dates';
+import { findBudgetForWeekCount } from '../../domain/forecast';
+import { countShopsUntil } from '../../domain/shopDates';
+import { useAppSelector } from '../../hooks/useAppSelector';
+import {
+  selectHousehold,
+  selectItems,
+  selectToday,
+} from '../../store/selectors';
+import { SlicedTask } from './SlicedTask';
+import { useTaskResult } from './useTaskResult';
+
+export type RequiredBudget = {
+  /** Null when no budget meets the date, and undefined without a date or a first result. */
+  result: number | null | undefined;
+  isPending: boolean;
+};
+
+/** Searches for the weekly budget that reaches the goal by `date`. */
+export function useRequiredBudget(date: CalendarDate | null): RequiredBudget {
+  const items = useAppSelector(selectItems);
+  const household = useAppSelector(selectHousehold);
+  const today = useAppSelector(selectToday);
+  const task = useMemo(() => {
+    if (date === null) return null;
+    const shopCount = countShopsUntil(household, today, date);
+    return new SlicedTask(findBudgetForWeekCount(items, household, shopCount));
+  }, [date, household, items, today]);
+  return useTaskResult(task);
+}
