@@ -1,6 +1,84 @@
-import { TabScreen } from '../../components/Screen';
-import { TabHeader } from '../../components/TabHeader';
+import { useCallback, useMemo, useState } from 'react';
+import { View } from 'react-native';
+import { Button } from '../../components/Button';
+import { EmptyState } from '../../components/EmptyState';
+import { LoadingState } from '../../components/LoadingState';
+import { StackScreen } from '../../components/Screen';
+import { ScreenList } from '../../components/ScreenList';
+import { SectionTitle } from '../../components/SectionTitle';
+import { StackHeader } from '../../components/StackHeader';
+import type { HistoryWeek } from '../../domain/history';
+import type { ScreenProps } from '../../navigation/routes';
+import { ReadFailureNotice } from './ReadFailureNotice';
+import { createHistoryPager } from './readHistory';
+import { UndoCard } from './UndoCard';
+import { useHistorySource } from './useHistorySource';
+import { useLoadedValue } from './useLoadedValue';
+import { WeekRow } from './WeekRow';
 
-export function HistoryScreen() {
-  return <TabScreen header={<TabHeader title="History" />}>{null}</TabScreen>;
+/** One read of each log usually completes this many weeks. */
+const INITIAL_WEEK_COUNT = 5;
+const WEEKS_PER_PAGE = 24;
+
+const renderWeek = ({ item }: { item: HistoryWeek }) => <WeekRow week={item} />;
+
+export function HistoryScreen({ navigation }: ScreenProps<'History'>) {
+  const source = useHistorySource();
+  const [minWeekCount, setMinWeekCount] = useState(INITIAL_WEEK_COUNT);
+  const readPage = useMemo(() => createHistoryPager(source), [source]);
+  const {
+    value: page,
+    isLoading,
+    hasFailed,
+    retry,
+  } = useLoadedValue(
+    useCallback(() => readPage(minWeekCount), [minWeekCount, readPage]),
+  );
+
+  function renderFooter() {
+    if (hasFailed) return <ReadFailureNotice onRetry={retry} />;
+    if (!page) return <LoadingState label="Loading your history" />;
+    if (page.hasEarlierWeeks) {
+      return (
+        <Button
+          label="Show earlier weeks"
+          variant="secondary"
+          busy={isLoading}
+          onPress={() => setMinWeekCount(page.weeks.length + WEEKS_PER_PAGE)}
+        />
+      );
+    }
+    if (page.weeks.length > 0) return null;
+    return (
+      <EmptyState
+        title="No history yet"
+        text="Each shop you confirm and each week you close is kept here."
+      >
+        <Button
+          label="Go to shopping"
+          onPress={() => navigation.popTo('Tabs', { screen: 'Shopping' })}
+        />
+      </EmptyState>
+    );
+  }
+
+  return (
+    <StackScreen
+      header={<StackHeader title="History" onBack={navigation.goBack} />}
+      scrollable={false}
+    >
+      <ScreenList
+        data={page?.weeks}
+        keyExtractor={week => String(week.weekIndex)}
+        renderItem={renderWeek}
+        ListHeaderComponent={
+          <View className="gap-4 pt-1">
+            <UndoCard />
+            {!!page?.weeks.length && <SectionTitle title="Week by week" />}
+          </View>
+        }
+        ListFooterComponent={<View className="pt-4">{renderFooter()}</View>}
+      />
+    </StackScreen>
+  );
 }

@@ -1,8 +1,76 @@
-import { TabScreen } from '../../components/Screen';
-import { TabHeader } from '../../components/TabHeader';
+import { useCallback, useMemo } from 'react';
+import { ListRow } from '../../components/ListRow';
+import { LoadingState } from '../../components/LoadingState';
+import { StackScreen } from '../../components/Screen';
+import { ScreenList } from '../../components/ScreenList';
+import { SectionTitle } from '../../components/SectionTitle';
+import { StackHeader } from '../../components/StackHeader';
+import { type HistoryWeek, summarizeWeek } from '../../domain/history';
+import { useAppSelector } from '../../hooks/useAppSelector';
+import type { ScreenProps } from '../../navigation/routes';
+import { selectCurrency, selectItemsById } from '../../store/selectors';
+import { ReadFailureNotice } from './ReadFailureNotice';
+import { readHistoryWeek } from './readHistory';
+import { useHistorySource } from './useHistorySource';
+import { useLoadedValue } from './useLoadedValue';
+import { useWeekRange } from './useWeekRange';
+import { buildWeekDetailRows, type WeekDetailRow } from './weekDetailRows';
+import { WeekOverview } from './WeekOverview';
 
-export function HistoryWeekScreen() {
+function renderRow({ item: row }: { item: WeekDetailRow }) {
+  return row.type === 'heading' ? (
+    <SectionTitle title={row.title} className="pt-5" />
+  ) : (
+    <ListRow accessible {...row.detail} />
+  );
+}
+
+function WeekDetails({ week }: { week: HistoryWeek }) {
+  const itemsById = useAppSelector(selectItemsById);
+  const currency = useAppSelector(selectCurrency);
+  const summary = useMemo(() => summarizeWeek(week), [week]);
+  const rows = useMemo(
+    () => buildWeekDetailRows(summary, itemsById, currency),
+    [currency, itemsById, summary],
+  );
   return (
-    <TabScreen header={<TabHeader title="HistoryWeek" />}>{null}</TabScreen>
+    <ScreenList
+      data={rows}
+      keyExtractor={row => row.key}
+      getItemType={row => row.type}
+      renderItem={renderRow}
+      ListHeaderComponent={<WeekOverview week={week} summary={summary} />}
+    />
+  );
+}
+
+export function HistoryWeekScreen({
+  navigation,
+  route,
+}: ScreenProps<'HistoryWeek'>) {
+  const { weekIndex } = route.params;
+  const title = useWeekRange(weekIndex);
+  const source = useHistorySource();
+  const {
+    value: week,
+    hasFailed,
+    retry,
+  } = useLoadedValue(
+    useCallback(() => readHistoryWeek(source, weekIndex), [source, weekIndex]),
+  );
+
+  function renderBody() {
+    if (week) return <WeekDetails week={week} />;
+    if (hasFailed) return <ReadFailureNotice onRetry={retry} />;
+    return <LoadingState label="Loading this week" />;
+  }
+
+  return (
+    <StackScreen
+      header={<StackHeader title={title} onBack={navigation.goBack} />}
+      scrollable={!week}
+    >
+      {renderBody()}
+    </StackScreen>
   );
 }

@@ -1,0 +1,131 @@
+import type { LucideIcon } from 'lucide-react-native';
+import CalendarCheck from 'lucide-react-native/icons/calendar-check';
+import ShoppingBasket from 'lucide-react-native/icons/shopping-basket';
+import { Button } from '../../components/Button';
+import { useDialog } from '../../components/dialog/useDialog';
+import { IconTile } from '../../components/IconTile';
+import { ListRow } from '../../components/ListRow';
+import { RowGroup } from '../../components/RowGroup';
+import { useToast } from '../../components/toast/useToast';
+import { formatShortDate } from '../../domain/format/dates';
+import { formatCount } from '../../domain/format/numbers';
+import { getLatestEntry } from '../../domain/log';
+import {
+  findCloseUndoBlocker,
+  findConfirmUndoBlocker,
+  type UndoBlocker,
+} from '../../domain/undoBlocker';
+import { useActions } from '../../hooks/useActions';
+import { useAppSelector } from '../../hooks/useAppSelector';
+import { useBusyAction } from '../../hooks/useBusyAction';
+import { selectRecords } from '../../store/selectors';
+
+type UndoRowProps = {
+  icon: LucideIcon;
+  noun: 'shop' | 'close';
+  caption: string;
+  /** What the undo does, shown before it is confirmed. */
+  consequence: string;
+  successText: string;
+  blocker: UndoBlocker | null;
+  undo: () => Promise<boolean>;
+};
+
+function describeBlocker(blocker: UndoBlocker, noun: UndoRowProps['noun']) {
+  switch (blocker.cause) {
+    case 'changedItem':
+      return `Can’t be undone: ${blocker.item.name} has changed since`;
+    case 'openList':
+      return 'To undo it, discard your open list first';
+    case 'laterAction':
+      return `To undo it, undo the last ${noun === 'shop' ? 'close' : 'shop'} first`;
+  }
+}
+
+function UndoRow({
+  icon,
+  noun,
+  caption,
+  consequence,
+  successText,
+  blocker,
+  undo,
+}: UndoRowProps) {
+  const { confirm } = useDialog();
+  const { showSuccess } = useToast();
+  const [runUndo] = useBusyAction(async () => {
+    const isConfirmed = await confirm({
+      title: `Undo the last ${noun}?`,
+      message: consequence,
+      confirmLabel: `Undo ${noun}`,
+    });
+    if (isConfirmed && (await undo())) showSuccess(successText);
+  });
+
+  return (
+    <ListRow
+      title={`Last ${noun}`}
+      caption={blocker ? describeBlocker(blocker, noun) : caption}
+      leading={<IconTile icon={icon} tone={blocker ? 'neutral' : 'accent'} />}
+      control={
+        !blocker && (
+          <Button
+            label="Undo"
+            aria-label={`Undo last ${noun}`}
+            variant="secondary"
+            size="compact"
+            onPress={runUndo}
+          />
+        )
+      }
+    />
+  );
+}
+
+/** Renders nothing when there is neither a confirm nor a close to undo. */
+export function UndoCard() {
+  const { undoClose, undoConfirm } = useActions();
+  const records = useAppSelector(selectRecords);
+  const { closeUndo, confirmUndo, confirmedLists, weekCloses } = records;
+  const list = confirmUndo && getLatestEntry(confirmedLists);
+  const close = closeUndo && getLatestEntry(weekCloses);
+  if (!list && !close) return null;
+
+  const closedWeekCount = weekCloses.count - (closeUndo?.priorCloseCount ?? 0);
+  const closedWeeks = formatCount(closedWeekCount, 'week');
+  const isCatchUp = closedWeekCount > 1;
+  return (
+    <RowGroup>
+      {close && (
+        <UndoRow
+          icon={CalendarCheck}
+          noun="close"
+          caption={
+            isCatchUp
+              ? `${closedWeeks} at once`
+              : `Week of ${formatShortDate(close.weekStart)}`
+          }
+          consequence={
+            isCatchUp
+              ? `You closed ${closedWeeks} together, so they’re undone together. What they used goes back into stock.`
+              : 'What that week used goes back into stock.'
+          }
+          successText="Close undone"
+          blocker={findCloseUndoBlocker(records)}
+          undo={undoClose}
+        />
+      )}
+      {list && (
+        <UndoRow
+          icon={ShoppingBasket}
+          noun="shop"
+          caption={`Week of ${formatShortDate(list.weekStart)}`}
+          consequence="What you bought comes out of stock, any swaps are reversed, and the list opens again."
+          successText="Shop undone. Your list is open again."
+          blocker={findConfirmUndoBlocker(records)}
+          undo={undoConfirm}
+        />
+      )}
+    </RowGroup>
+  );
+}

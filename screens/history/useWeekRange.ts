@@ -1,0 +1,17 @@
+import { getWeekEnd, getWeekStart } from '../../domain/calendar';
+import { parseCalendarDate } from '../../domain/dates';
+import { formatDateRange } from '../../domain/format/dates';
+import { useAppSelector } from '../../hooks/useAppSelector';
+import { selectHousehold, selectToday } from '../../store/selectors';
+
+/** Returns a week's dates as "11 – 17 January", with the year when it ends in another one. */
+export function useWeekRange(weekIndex: number): string {
+  const household = useAppSelector(selectHousehold);
+  const today = useAppSelector(selectToday);
+  const weekEnd = getWeekEnd(household, weekIndex);
+  const range = formatDateRange(getWeekStart(household, weekIndex), weekEnd);
+  const year = parseCalendarDate(weekEnd).getFullYear();
+  return year === parseCalendarDate(today).getFullYear()
+    ? range
+    : `${range} ${year}`;
+}
