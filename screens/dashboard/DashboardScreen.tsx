@@ -1,6 +1,93 @@
+import Plus from 'lucide-react-native/icons/plus';
+import Settings from 'lucide-react-native/icons/settings';
+import { Button } from '../../components/Button';
+import { EmptyState } from '../../components/EmptyState';
+import { IconButton } from '../../components/IconButton';
 import { TabScreen } from '../../components/Screen';
 import { TabHeader } from '../../components/TabHeader';
+import { getWeekStart } from '../../domain/calendar';
+import { formatLongDate } from '../../domain/format/dates';
+import { useAppNavigation } from '../../hooks/useAppNavigation';
+import { useAppSelector } from '../../hooks/useAppSelector';
+import {
+  selectEmergencyItems,
+  selectHousehold,
+  selectWeekCloses,
+  selectWeekStatus,
+} from '../../store/selectors';
+import { ReadOnlyBanner } from '../subscription/ReadOnlyBanner';
+import { BackupPrompt } from './BackupPrompt';
+import { CorrectionCard } from './CorrectionCard';
+import { FullReserveCard } from './FullReserveCard';
+import { GoalHero } from './GoalHero';
+import { HistoryCard } from './HistoryCard';
+import { RunsOutFirst } from './RunsOutFirst';
+import { selectHasFood, selectHasSupplies } from './selectors';
+import { SuppliesCard } from './SuppliesCard';
+import { SupplyFigures } from './SupplyFigures';
+import { UseSoonCard } from './UseSoonCard';
+import { WeekCard } from './WeekCard';
+
+function NoFoodState() {
+  const navigation = useAppNavigation();
+  return (
+    <EmptyState
+      title="Add foods your family eats"
+      text="Start with five or six staples. We’ll work out what to buy each week."
+    >
+      <Button
+        label="Add item"
+        icon={Plus}
+        onPress={() => navigation.navigate('ItemEditor', { kind: 'food' })}
+      />
+      <Button
+        label="Browse suggestions"
+        variant="secondary"
+        onPress={() => navigation.navigate('Suggestions', { kind: 'food' })}
+      />
+    </EmptyState>
+  );
+}
 
 export function DashboardScreen() {
-  return <TabScreen header={<TabHeader title="Dashboard" />}>{null}</TabScreen>;
+  const navigation = useAppNavigation();
+  const household = useAppSelector(selectHousehold);
+  const { currentWeekIndex } = useAppSelector(selectWeekStatus);
+  const hasFood = useAppSelector(selectHasFood);
+  const hasSupplies = useAppSelector(selectHasSupplies);
+  const hasEmergencyFood = useAppSelector(selectEmergencyItems).length > 0;
+  const hasCloses = useAppSelector(selectWeekCloses).count > 0;
+  const hasItems = hasFood || hasSupplies;
+  const hasRecords = hasItems || hasEmergencyFood;
+
+  return (
+    <TabScreen
+      header={
+        <TabHeader
+          title="Your reserve"
+          caption={`Week of ${formatLongDate(getWeekStart(household, currentWeekIndex))}`}
+          actions={
+            <IconButton
+              icon={Settings}
+              label="Settings"
+              onPress={() => navigation.navigate('Settings')}
+            />
+          }
+        />
+      }
+    >
+      <ReadOnlyBanner />
+      <GoalHero hasItems={hasItems} />
+      {(hasFood || hasEmergencyFood) && <SupplyFigures />}
+      {hasItems && <WeekCard />}
+      <FullReserveCard />
+      {(hasItems || hasCloses) && <HistoryCard />}
+      <UseSoonCard />
+      <RunsOutFirst />
+      {hasSupplies && <SuppliesCard />}
+      <CorrectionCard />
+      {!hasFood && <NoFoodState />}
+      {hasRecords && <BackupPrompt />}
+    </TabScreen>
+  );
 }

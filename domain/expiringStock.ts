@@ -1,0 +1,47 @@
+import type { CalendarDate } from './dates';
+import { type EmergencyItem, isExpired, isExpiringSoon } from './emergency';
+import { compareByName, type Item } from './item';
+import { assessStockRisk, type StockRisk } from './rotation';
+import { compareStrings } from './text';
+
+export type ExpiringItem = StockRisk & {
+  item: Item;
+  /** True when `bestBefore` comes from the shelf life and not from a pack. */
+  isEstimate: boolean;
+};
+
+export type ExpiringEmergencyItem = EmergencyItem & { expires: CalendarDate };
+
+/** Returns the items with reserve stock past its date or at risk, earliest date first. */
+export function findExpiringItems(
+  items: readonly Item[],
+  today: CalendarDate,
+): ExpiringItem[] {
+  return items
+    .flatMap(item => {
+      const risk = item.archived ? null : assessStockRisk(item, today);
+      if (!risk) return [];
+      const isEstimate = !item.reserveBatches.some(
+        batch => batch.bestBefore === risk.bestBefore,
+      );
+      return { ...risk, item, isEstimate };
+    })
+    .sort(
+      (left, right) =>
+        compareStrings(left.bestBefore, right.bestBefore) ||
+        compareByName(left.item, right.item),
+    );
+}
+
+/** Returns the entries that have expired or expire soon, earliest date first. */
+export function findExpiringEmergencyItems(
+  emergencyItems: readonly EmergencyItem[],
+  today: CalendarDate,
+): ExpiringEmergencyItem[] {
+  return emergencyItems
+    .filter(
+      (entry): entry is ExpiringEmergencyItem =>
+        isExpired(entry, today) || isExpiringSoon(entry, today),
+    )
+    .sort((left, right) => compareStrings(left.expires, right.expires));
+}

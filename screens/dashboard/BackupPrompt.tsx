@@ -1,0 +1,24 @@
+import Archive from 'lucide-react-native/icons/archive';
+import { Notice } from '../../components/Notice';
+import { useAppNavigation } from '../../hooks/useAppNavigation';
+import { useAppSelector } from '../../hooks/useAppSelector';
+import { selectIsBackupOverdue, selectLastExportAt } from './selectors';
+
+/** Renders nothing until a backup is overdue. */
+export function BackupPrompt() {
+  const navigation = useAppNavigation();
+  const lastExportAt = useAppSelector(selectLastExportAt);
+  if (!useAppSelector(selectIsBackupOverdue)) return null;
+  return (
+    <Notice
+      tone="neutral"
+      icon={Archive}
+      title={lastExportAt ? 'Time for a fresh backup' : 'No backup yet'}
+      text="Your records live only on this phone."
+      action={{
+        label: 'Back up',
+        onPress: () => navigation.navigate('Settings'),
+      }}
+    />
+  );
+}

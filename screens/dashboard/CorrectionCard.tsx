@@ -1,0 +1,55 @@
+import { View } from 'react-native';
+import { Button } from '../../components/Button';
+import { Card } from '../../components/Card';
+import { ItemIcon } from '../../components/ItemIcon';
+import { ListRow } from '../../components/ListRow';
+import { SectionTitle } from '../../components/SectionTitle';
+import { Text } from '../../components/Text';
+import { formatCount, formatQuantity } from '../../domain/format/numbers';
+import { useAppNavigation } from '../../hooks/useAppNavigation';
+import { useAppSelector } from '../../hooks/useAppSelector';
+import { selectItemsToCorrect } from './selectors';
+
+const SHOWN_ITEM_COUNT = 3;
+
+/** Offers to correct the items whose pantry stock keeps running out. Renders nothing without any. */
+export function CorrectionCard() {
+  const navigation = useAppNavigation();
+  const items = useAppSelector(selectItemsToCorrect);
+  const [firstItem] = items;
+  if (!firstItem) return null;
+
+  return (
+    <Card className="gap-1">
+      <SectionTitle title="Worth a check" />
+      <Text variant="caption" color="textSecondary">
+        {formatCount(items.length, 'item')} ran out in the pantry three weeks
+        running. The weekly use or the stock may be off.
+      </Text>
+      <View>
+        {items.slice(0, SHOWN_ITEM_COUNT).map((item, index, shownItems) => (
+          <ListRow
+            key={item.id}
+            aria-label={`Correct ${item.name}`}
+            title={item.name}
+            caption={`${formatQuantity(item.weeklyUse, item.unit)} a week`}
+            leading={<ItemIcon item={item} />}
+            chevron
+            divider={index < shownItems.length - 1}
+            onPress={() =>
+              navigation.navigate('ItemEditor', { itemId: item.id })
+            }
+          />
+        ))}
+      </View>
+      <Button
+        label="Count your stock"
+        variant="secondary"
+        size="compact"
+        onPress={() =>
+          navigation.navigate('StockCount', { kind: firstItem.kind })
+        }
+      />
+    </Card>
+  );
+}

@@ -1,0 +1,19 @@
+import { Card } from '../../components/Card';
+import { EmptyState } from '../../components/EmptyState';
+import { JarShelf } from '../../components/JarShelf';
+import { useAppSelector } from '../../hooks/useAppSelector';
+import { selectReserveSummary } from '../../store/selectors';
+
+/** Renders nothing until every food is at its goal. */
+export function FullReserveCard() {
+  if (useAppSelector(selectReserveSummary).progress !== 1) return null;
+  return (
+    <Card padded={false} className="px-4">
+      <EmptyState
+        illustration={<JarShelf width={190} />}
+        title="Your shelves are full"
+        text="Keep swapping old for new as you shop, and it all stays fresh."
+      />
+    </Card>
+  );
+}

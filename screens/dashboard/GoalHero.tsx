@@ -1,0 +1,111 @@
+import { clsx } from 'clsx';
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import { useWindowDimensions, View } from 'react-native';
+import { HeroCard } from '../../components/HeroCard';
+import { Icon } from '../../components/Icon';
+import { ProgressRing } from '../../components/ProgressRing';
+import { Text } from '../../components/Text';
+import type { CalendarDate } from '../../domain/dates';
+import type { Forecast } from '../../domain/forecast';
+import { formatLongMonth } from '../../domain/format/dates';
+import { formatBudget, formatPercent } from '../../domain/format/numbers';
+import { useAppNavigation } from '../../hooks/useAppNavigation';
+import { useAppSelector } from '../../hooks/useAppSelector';
+import { selectHousehold, selectReserveSummary } from '../../store/selectors';
+import { useIsLargeText } from '../../theme/layout';
+import { describeUnpricedItems, UNDATED_HEADLINES } from '../plan/forecastText';
+import { useForecast } from '../plan/useForecast';
+import { useShopDate } from '../plan/useShopDate';
+
+const MIN_FULL_RING_WINDOW_WIDTH = 375;
+const COMPACT_RING_SIZE = 92;
+
+/** The ring measures food, so the headline names supplies when only they are left to buy. */
+function getHeadline(
+  forecast: Forecast,
+  getShopDate: (shopNumber: number) => CalendarDate,
+): string {
+  if (forecast.status !== 'onTrack') return UNDATED_HEADLINES[forecast.status];
+  const month = formatLongMonth(getShopDate(forecast.weekCount ?? 0));
+  const isFoodLeftToBuy =
+    forecast.projectedKind === 'food' && forecast.projection[0]?.progress !== 1;
+  return isFoodLeftToBuy ? `On track for\n${month}` : `Supplies by\n${month}`;
+}
+
+export function GoalHero({ hasItems }: { hasItems: boolean }) {
+  const navigation = useAppNavigation();
+  const isLargeText = useIsLargeText();
+  const isNarrow = useWindowDimensions().width < MIN_FULL_RING_WINDOW_WIDTH;
+  const { targetMonths, weeklyExtraBudget, currency } =
+    useAppSelector(selectHousehold);
+  const { progress } = useAppSelector(selectReserveSummary);
+  const forecast = useForecast();
+  const getShopDate = useShopDate();
+
+  const percent = formatPercent(progress);
+  const goal = `${targetMonths}-month goal`;
+  const headline = forecast
+    ? getHeadline(forecast, getShopDate)
+    : UNDATED_HEADLINES.noGoal;
+  const caption =
+    forecast?.status === 'goalReached'
+      ? 'See what’s next'
+      : `${formatBudget(weeklyExtraBudget, currency)} extra a week`;
+  const unpricedText = forecast?.unpricedItemCount
+    ? describeUnpricedItems(forecast.unpricedItemCount)
+    : null;
+  const buttonProps = hasItems && {
+    'aria-label': [
+      'Your plan',
+      goal,
+      progress !== null && percent,
+      headline.replace('\n', ' '),
+      caption,
+      unpricedText,
+    ]
+      .filter(Boolean)
+      .join(', '),
+    onPress: () => navigation.navigate('Plan'),
+  };
+
+  return (
+    <HeroCard className="gap-3" {...buttonProps}>
+      <View
+        className={clsx(
+          !isLargeText && 'flex-row items-center',
+          isNarrow ? 'gap-3.5' : 'gap-5',
+        )}
+      >
+        <ProgressRing
+          label="Reserve progress"
+          progress={progress}
+          valueText={percent}
+          size={isNarrow && !isLargeText ? COMPACT_RING_SIZE : undefined}
+        />
+        <View className={clsx('gap-1', !isLargeText && 'flex-1')}>
+          <Text variant="overline" color="heroAccent">
+            {goal}
+          </Text>
+          <Text variant={isNarrow ? 'section' : 'subtitle'} color="onHero">
+            {headline}
+          </Text>
+          <View className="flex-row items-center gap-1">
+            <Text variant="caption" color="onHeroMuted" className="shrink">
+              {caption}
+            </Text>
+            {hasItems && (
+              <Icon icon={ChevronRight} color="onHeroMuted" size={15} />
+            )}
+          </View>
+        </View>
+      </View>
+      {unpricedText && (
+        <View className="-mb-1.5 border-t border-hero-track pt-2.5">
+          <Text variant="caption" color="onHeroMuted">
+            {unpricedText}
+          </Text>
+        </View>
+      )}
+    </HeroCard>
+  );
+}

@@ -1,0 +1,52 @@
+import { View } from 'react-native';
+import { Badge } from '../../components/Badge';
+import { ItemIcon } from '../../components/ItemIcon';
+import { ListRow } from '../../components/ListRow';
+import { SectionTitle } from '../../components/SectionTitle';
+import { formatDuration, formatQuantity } from '../../domain/format/numbers';
+import { getTotalQuantity } from '../../domain/reserve';
+import { useAppNavigation } from '../../hooks/useAppNavigation';
+import { useAppSelector } from '../../hooks/useAppSelector';
+import type { Tone } from '../../theme/tones';
+import { selectRankedFoods } from './selectors';
+
+const SHOWN_FOOD_COUNT = 3;
+const LOW_STOCK_WEEK_COUNT = 8;
+
+function getBadgeProps(weeksOnHand: number): { label: string; tone: Tone } {
+  if (weeksOnHand === 0) return { label: 'None left', tone: 'danger' };
+  if (weeksOnHand < 1) return { label: 'Under a week', tone: 'danger' };
+  return {
+    label: formatDuration(weeksOnHand),
+    tone: weeksOnHand < LOW_STOCK_WEEK_COUNT ? 'warning' : 'primary',
+  };
+}
+
+export function RunsOutFirst() {
+  const navigation = useAppNavigation();
+  const foods = useAppSelector(selectRankedFoods).slice(0, SHOWN_FOOD_COUNT);
+  if (foods.length === 0) return null;
+  return (
+    <View>
+      <SectionTitle title="Runs out first" className="pt-1" />
+      {foods.map(({ item, weeksOnHand }, index) => {
+        const badgeProps = getBadgeProps(weeksOnHand);
+        const caption = `${formatQuantity(getTotalQuantity(item), item.unit)} in all`;
+        return (
+          <ListRow
+            key={item.id}
+            aria-label={`${item.name}, ${caption}, ${badgeProps.label}`}
+            title={item.name}
+            caption={caption}
+            leading={<ItemIcon item={item} />}
+            trailing={<Badge {...badgeProps} />}
+            divider={index < foods.length - 1}
+            onPress={() =>
+              navigation.navigate('ItemDetail', { itemId: item.id })
+            }
+          />
+        );
+      })}
+    </View>
+  );
+}

@@ -1,0 +1,34 @@
+import SprayCan from 'lucide-react-native/icons/spray-can';
+import { IconTile } from '../../components/IconTile';
+import { ListRow } from '../../components/ListRow';
+import { ProgressBar } from '../../components/ProgressBar';
+import { RowGroup } from '../../components/RowGroup';
+import { formatDuration, formatPercent } from '../../domain/format/numbers';
+import { useAppNavigation } from '../../hooks/useAppNavigation';
+import { useAppSelector } from '../../hooks/useAppSelector';
+import { selectSuppliesSummary } from './selectors';
+
+export function SuppliesCard() {
+  const navigation = useAppNavigation();
+  const { progress, everydayWeeks } = useAppSelector(selectSuppliesSummary);
+  const value = formatPercent(progress);
+  const caption =
+    progress === null
+      ? 'No reserve goal yet'
+      : `${formatDuration(everydayWeeks)} on hand`;
+  return (
+    <RowGroup>
+      <ListRow
+        aria-label={`Supplies reserve, ${value}, ${caption}`}
+        title="Supplies reserve"
+        caption={caption}
+        value={value}
+        valueColor="primary"
+        leading={<IconTile icon={SprayCan} tone="primary" />}
+        onPress={() => navigation.navigate('Tabs', { screen: 'Supplies' })}
+      >
+        <ProgressBar progress={progress ?? 0} animationKey="supplies" />
+      </ListRow>
+    </RowGroup>
+  );
+}

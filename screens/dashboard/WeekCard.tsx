@@ -1,0 +1,50 @@
+import { View } from 'react-native';
+import { Button } from '../../components/Button';
+import { ButtonRow } from '../../components/ButtonRow';
+import { Card } from '../../components/Card';
+import { IconTile } from '../../components/IconTile';
+import { Text } from '../../components/Text';
+import { useAppNavigation } from '../../hooks/useAppNavigation';
+import { useAppSelector } from '../../hooks/useAppSelector';
+import { selectNextStep } from './selectors';
+import { useStepContent } from './useStepContent';
+
+/** The suggested step. "Close week" is always present, and is the main action when it is that step. */
+export function WeekCard() {
+  const navigation = useAppNavigation();
+  const step = useAppSelector(selectNextStep);
+  const { icon, tone, title, caption, action } = useStepContent(step);
+  const isClosingDue = step === 'closeWeek' || step === 'closeOverdueWeeks';
+  const closeButton = (
+    <Button
+      label="Close week"
+      size="compact"
+      variant={isClosingDue ? 'primary' : 'secondary'}
+      className="grow"
+      onPress={() => navigation.navigate('CloseWeek')}
+    />
+  );
+
+  return (
+    <Card className="gap-3">
+      <View className="flex-row flex-wrap items-center gap-x-1.5 gap-y-3">
+        <View className="max-w-full grow-[100] flex-row items-center gap-3">
+          <IconTile icon={icon} tone={tone} />
+          <View className="shrink">
+            <Text variant="bodyStrong">{title}</Text>
+            <Text variant="caption" color="textSecondary">
+              {caption}
+            </Text>
+          </View>
+        </View>
+        {!action && closeButton}
+      </View>
+      {action && (
+        <ButtonRow>
+          <Button size="compact" {...action} />
+          {closeButton}
+        </ButtonRow>
+      )}
+    </Card>
+  );
+}

@@ -1,0 +1,54 @@
+import { createSelector } from 'reselect';
+import { isBackupOverdue } from '../../domain/backupPrompt';
+import { getNextStep } from '../../domain/nextStep';
+import {
+  calculateReserveSummary,
+  rankFoodsByWeeksOnHand,
+} from '../../domain/reserve';
+import { findItemsToCorrect } from '../../domain/weekClose';
+import type { AppState } from '../../store/AppState';
+import {
+  selectActiveItems,
+  selectHousehold,
+  selectItems,
+  selectPreferences,
+  selectRecords,
+  selectToday,
+  selectWeekCloses,
+} from '../../store/selectors';
+
+export const selectHasFood = createSelector([selectActiveItems], items =>
+  items.some(item => item.kind === 'food'),
+);
+
+export const selectHasSupplies = createSelector([selectActiveItems], items =>
+  items.some(item => item.kind === 'supply'),
+);
+
+export const selectNextStep = createSelector(
+  [selectRecords, selectToday],
+  getNextStep,
+);
+
+export const selectRankedFoods = createSelector(
+  [selectItems],
+  rankFoodsByWeeksOnHand,
+);
+
+export const selectSuppliesSummary = createSelector(
+  [selectItems, selectHousehold],
+  (items, household) => calculateReserveSummary(items, household, 'supply'),
+);
+
+export const selectItemsToCorrect = createSelector(
+  [selectItems, selectWeekCloses],
+  (items, closes) => findItemsToCorrect(items, closes.recent),
+);
+
+export const selectLastExportAt = (state: AppState) =>
+  selectPreferences(state).lastExportAt;
+
+export const selectIsBackupOverdue = createSelector(
+  [selectHousehold, selectLastExportAt, selectToday],
+  isBackupOverdue,
+);

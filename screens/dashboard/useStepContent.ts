@@ -1,0 +1,112 @@
+import type { LucideIcon } from 'lucide-react-native';
+import CalendarCheck from 'lucide-react-native/icons/calendar-check';
+import CalendarClock from 'lucide-react-native/icons/calendar-clock';
+import CircleCheck from 'lucide-react-native/icons/circle-check';
+import PackageOpen from 'lucide-react-native/icons/package-open';
+import Pencil from 'lucide-react-native/icons/pencil';
+import ShoppingBasket from 'lucide-react-native/icons/shopping-basket';
+import { getWeekStart } from '../../domain/calendar';
+import { countDaysBetween } from '../../domain/dates';
+import { formatShortDate } from '../../domain/format/dates';
+import { formatCount, formatNumber } from '../../domain/format/numbers';
+import type { NextStep } from '../../domain/nextStep';
+import { useAppNavigation } from '../../hooks/useAppNavigation';
+import { useAppSelector } from '../../hooks/useAppSelector';
+import type { TabParamList } from '../../navigation/routes';
+import {
+  selectHousehold,
+  selectToday,
+  selectWeekStatus,
+} from '../../store/selectors';
+import type { Tone } from '../../theme/tones';
+import { selectHasFood } from './selectors';
+
+type StepContent = {
+  icon: LucideIcon;
+  tone: Tone;
+  title: string;
+  caption: string;
+  /** Absent when the step is to close the week or to wait. */
+  action?: { label: string; onPress: () => void };
+};
+
+export function useStepContent(step: NextStep): StepContent {
+  const navigation = useAppNavigation();
+  const household = useAppSelector(selectHousehold);
+  const today = useAppSelector(selectToday);
+  const hasFood = useAppSelector(selectHasFood);
+  const { currentWeekIndex, overdueWeekCount } =
+    useAppSelector(selectWeekStatus);
+
+  const nextWeekStart = getWeekStart(household, currentWeekIndex + 1);
+  const daysLeft = `${formatCount(countDaysBetween(today, nextWeekStart), 'day')} left this week`;
+  const createTabAction = (label: string, screen: keyof TabParamList) => ({
+    label,
+    onPress: () => navigation.navigate('Tabs', { screen }),
+  });
+
+  switch (step) {
+    case 'setWeeklyUse':
+      return {
+        icon: Pencil,
+        tone: 'warning',
+        title: 'How much do you use?',
+        caption: 'Your list and goal start from weekly use',
+        action: createTabAction(
+          'Set weekly use',
+          hasFood ? 'Food' : 'Supplies',
+        ),
+      };
+    case 'closeOverdueWeeks':
+      return {
+        icon: CalendarClock,
+        tone: 'warning',
+        title: 'Time to catch up',
+        caption:
+          overdueWeekCount === 1
+            ? 'Last week is still open'
+            : `${formatNumber(overdueWeekCount)} weeks are still open`,
+      };
+    case 'startList':
+      return {
+        icon: ShoppingBasket,
+        tone: 'accent',
+        title: 'Time for this week’s shop',
+        caption: daysLeft,
+        action: createTabAction('Start shopping', 'Shopping'),
+      };
+    case 'finishList':
+      return {
+        icon: ShoppingBasket,
+        tone: 'accent',
+        title: 'Your list is ready',
+        caption: 'Tick what you buy, then confirm',
+        action: createTabAction('Open list', 'Shopping'),
+      };
+    case 'putAway':
+      return {
+        icon: PackageOpen,
+        tone: 'accent',
+        title: 'Put your shopping away',
+        caption: 'Swap old packs for new ones',
+        action: {
+          label: 'Put away',
+          onPress: () => navigation.navigate('PutAway'),
+        },
+      };
+    case 'closeWeek':
+      return {
+        icon: CalendarCheck,
+        tone: 'accent',
+        title: 'Shopping done',
+        caption: daysLeft,
+      };
+    case 'waitForNextWeek':
+      return {
+        icon: CircleCheck,
+        tone: 'primary',
+        title: 'Week closed',
+        caption: `Next starts ${formatShortDate(nextWeekStart)}`,
+      };
+  }
+}
