@@ -1,0 +1,88 @@
+import { getCoverage } from './goal';
+import type { Household } from './household';
+import {
+  compareByCategory,
+  compareByName,
+  getNormalizedName,
+  type Item,
+} from './item';
+import { getTotalQuantity } from './reserve';
+import { getQuantityIn, type StockLocation } from './stock';
+import { createSearchPredicate } from './text';
+
+export type ItemOrder = 'category' | 'name' | 'coverage';
+export type StockView = StockLocation | 'combined';
+
+export type ItemEntry = {
+  type: 'item';
+  key: string;
+  item: Item;
+  normalizedName: string;
+  /** Null for an item without a goal. */
+  coverage: number | null;
+};
+
+export type InventoryEntry =
+  ItemEntry | { type: 'heading'; key: string; category: string };
+
+/** Above every coverage, so that items without a goal sort last. */
+const NO_GOAL_RANK = 2;
+
+const COMPARATORS: Record<
+  ItemOrder,
+  (left: ItemEntry, right: ItemEntry) => number
+> = {
+  category: (left, right) => compareByCategory(left.item, right.item),
+  name: (left, right) => compareByName(left.item, right.item),
+  coverage: (left, right) =>
+    (left.coverage ?? NO_GOAL_RANK) - (right.coverage ?? NO_GOAL_RANK) ||
+    compareByName(left.item, right.item),
+};
+
+/** Does the work that does not depend on the search text. */
+export function sortInventory(
+  items: readonly Item[],
+  household: Household,
+  order: ItemOrder,
+): ItemEntry[] {
+  return items
+    .map((item): ItemEntry => ({
+      type: 'item',
+      key: item.id,
+      item,
+      normalizedName: getNormalizedName(item.name),
+      coverage: getCoverage(item, household),
+    }))
+    .sort(COMPARATORS[order]);
+}
+
+/** Keeps the entries whose name matches `query`. In category order, a heading precedes each category. */
+export function filterInventory(
+  sortedEntries: readonly ItemEntry[],
+  query: string,
+  order: ItemOrder,
+): InventoryEntry[] {
+  const matchesQuery = createSearchPredicate(query);
+  const matches = sortedEntries.filter(entry =>
+    matchesQuery(entry.normalizedName),
+  );
+  if (order !== 'category') return matches;
+
+  const entries: InventoryEntry[] = [];
+  let previousCategory: string | undefined;
+  for (const entry of matches) {
+    const { category } = entry.item;
+    if (category !== previousCategory) {
+      entries.push({ type: 'heading', key: `heading/${category}`, category });
+      previousCategory = category;
+    }
+    entries.push(entry);
+  }
+  return entries;
+}
+
+export function getViewQuantity(item: Item, view: StockView): number {
+  return view === 'combined'
+    ? getTotalQuantity(item)
+    : getQuantityIn(item, view);
+}
