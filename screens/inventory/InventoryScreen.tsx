@@ -1,7 +1,78 @@
+import Plus from 'lucide-react-native/icons/plus';
+import { useMemo } from 'react';
+import { IconButton } from '../../components/IconButton';
 import { TabScreen } from '../../components/Screen';
 import { TabHeader } from '../../components/TabHeader';
 import type { ItemKind } from '../../domain/categories';
+import { formatCount, formatNumber } from '../../domain/format/numbers';
+import { type ItemEntry, sortInventory } from '../../domain/inventory';
+import { useAppNavigation } from '../../hooks/useAppNavigation';
+import { useAppSelector } from '../../hooks/useAppSelector';
+import {
+  selectActiveItems,
+  selectHousehold,
+  selectPreferences,
+} from '../../store/selectors';
+import { ReadOnlyBanner } from '../subscription/ReadOnlyBanner';
+import { EmptyInventory } from './EmptyInventory';
+import { InventoryList } from './InventoryList';
+import { ItemOrderButton } from './ItemOrderButton';
+import { KIND_TEXT } from './kindText';
+
+function describeCounts(entries: readonly ItemEntry[], noun: string): string {
+  if (entries.length === 0) return 'Nothing here yet';
+  const countText = formatCount(entries.length, noun);
+  const atGoalCount = entries.filter(entry => entry.coverage === 1).length;
+  return atGoalCount === 0
+    ? countText
+    : `${countText} · ${formatNumber(atGoalCount)} at goal`;
+}
 
 export function InventoryScreen({ kind }: { kind: ItemKind }) {
-  return <TabScreen header={<TabHeader title={kind} />}>{null}</TabScreen>;
+  const navigation = useAppNavigation();
+  const items = useAppSelector(selectActiveItems);
+  const household = useAppSelector(selectHousehold);
+  const { itemOrder } = useAppSelector(selectPreferences);
+  const sortedEntries = useMemo(() => {
+    const itemsOfKind = items.filter(item => item.kind === kind);
+    return sortInventory(itemsOfKind, household, itemOrder);
+  }, [items, kind, household, itemOrder]);
+  const isEmpty = sortedEntries.length === 0;
+  const { title, noun, addLabel } = KIND_TEXT[kind];
+
+  return (
+    <TabScreen
+      scrollable={isEmpty}
+      header={
+        <TabHeader
+          title={title}
+          caption={describeCounts(sortedEntries, noun)}
+          actions={
+            <>
+              {!isEmpty && <ItemOrderButton order={itemOrder} />}
+              <IconButton
+                icon={Plus}
+                label={addLabel}
+                variant="primary"
+                onPress={() => navigation.navigate('AddItemMenu', { kind })}
+              />
+            </>
+          }
+        />
+      }
+    >
+      {isEmpty ? (
+        <>
+          <ReadOnlyBanner />
+          <EmptyInventory kind={kind} />
+        </>
+      ) : (
+        <InventoryList
+          kind={kind}
+          sortedEntries={sortedEntries}
+          order={itemOrder}
+        />
+      )}
+    </TabScreen>
+  );
 }

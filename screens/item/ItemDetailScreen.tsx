@@ -1,8 +1,102 @@
-import { TabScreen } from '../../components/Screen';
-import { TabHeader } from '../../components/TabHeader';
+import ArrowLeftRight from 'lucide-react-native/icons/arrow-left-right';
+import Info from 'lucide-react-native/icons/info';
+import Minus from 'lucide-react-native/icons/minus';
+import Pencil from 'lucide-react-native/icons/pencil';
+import Plus from 'lucide-react-native/icons/plus';
+import { Button } from '../../components/Button';
+import { ButtonRow } from '../../components/ButtonRow';
+import { EmptyState } from '../../components/EmptyState';
+import { IconButton } from '../../components/IconButton';
+import { Notice } from '../../components/Notice';
+import { StackScreen } from '../../components/Screen';
+import { StackHeader } from '../../components/StackHeader';
+import { getTotalQuantity } from '../../domain/reserve';
+import { useAppSelector } from '../../hooks/useAppSelector';
+import type { ScreenProps } from '../../navigation/routes';
+import { selectItemsById } from '../../store/selectors';
+import { BatchList } from './BatchList';
+import { GoalCard } from './GoalCard';
+import { ItemFacts } from './ItemFacts';
+import { RiskNotices } from './RiskNotices';
+import { StockCards } from './StockCards';
 
-export function ItemDetailScreen() {
+export function ItemDetailScreen({
+  navigation,
+  route,
+}: ScreenProps<'ItemDetail'>) {
+  const { itemId } = route.params;
+  const item = useAppSelector(state => selectItemsById(state).get(itemId));
+
+  if (!item || item.archived) {
+    return (
+      <StackScreen
+        header={<StackHeader title={item?.name} onBack={navigation.goBack} />}
+      >
+        <EmptyState
+          title="This item was deleted"
+          text="It no longer counts towards your reserve."
+        />
+      </StackScreen>
+    );
+  }
+
+  const hasStock = getTotalQuantity(item) > 0;
+  const openEditor = () => navigation.navigate('ItemEditor', { itemId });
+  const openAdjustSheet = (reason: 'used' | 'bought') =>
+    navigation.navigate('AdjustStock', { itemId, reason });
+
   return (
-    <TabScreen header={<TabHeader title="ItemDetail" />}>{null}</TabScreen>
+    <StackScreen
+      header={
+        <StackHeader
+          title={item.name}
+          onBack={navigation.goBack}
+          action={
+            <IconButton icon={Pencil} label="Edit" onPress={openEditor} />
+          }
+        />
+      }
+      footer={
+        hasStock && (
+          <Button
+            label="Move stock"
+            icon={ArrowLeftRight}
+            onPress={() => navigation.navigate('MoveStock', { itemId })}
+          />
+        )
+      }
+    >
+      <GoalCard item={item} />
+      {item.weeklyUse === 0 && (
+        <Notice
+          tone="neutral"
+          icon={Info}
+          text="It joins your shopping list once we know how much you use."
+          action={{ label: 'Set weekly use', onPress: openEditor }}
+        />
+      )}
+      <RiskNotices item={item} />
+      <StockCards item={item} />
+      <ButtonRow>
+        {hasStock && (
+          <Button
+            label="Used some"
+            icon={Minus}
+            variant="secondary"
+            size="compact"
+            onPress={() => openAdjustSheet('used')}
+          />
+        )}
+        <Button
+          label="Bought some"
+          icon={Plus}
+          variant="secondary"
+          size="compact"
+          onPress={() => openAdjustSheet('bought')}
+        />
+      </ButtonRow>
+      <ItemFacts item={item} />
+      {item.reserveBatches.length > 0 && <BatchList item={item} />}
+    </StackScreen>
   );
 }

@@ -1,8 +1,72 @@
-import { TabScreen } from '../../components/Screen';
-import { TabHeader } from '../../components/TabHeader';
+import { useWatch } from 'react-hook-form';
+import { useToast } from '../../components/toast/useToast';
+import type { ItemInput } from '../../domain/item';
+import { createBlankItem, getItemChanges } from '../../domain/itemEditing';
+import { getUnitSystem } from '../../domain/units';
+import { useActions } from '../../hooks/useActions';
+import { useServices } from '../../hooks/useServices';
+import type { NewItemParams, ScreenProps } from '../../navigation/routes';
+import { useInitialItem } from '../item/useInitialItem';
+import { ItemEditor } from './ItemEditor';
+import { LookupNotice } from './LookupNotice';
+import { useItemForm } from './useItemForm';
 
-export function ItemEditorScreen() {
+function NewItemEditor({ kind, prefill = {}, lookupStatus }: NewItemParams) {
+  const { addItems } = useActions();
+  const toast = useToast();
+  const unitSystem = getUnitSystem(useServices().locale.getRegionCode());
+  const blankItem = createBlankItem(prefill.kind ?? kind, unitSystem);
+  const itemForm = useItemForm({ ...blankItem, ...prefill }, prefill);
+  const chosenKind = useWatch({ control: itemForm.form.control, name: 'kind' });
+
+  async function saveItem(input: ItemInput) {
+    const isSaved = await addItems([input]);
+    if (isSaved) toast.showSuccess(`${input.name} added`);
+    return isSaved;
+  }
+
   return (
-    <TabScreen header={<TabHeader title="ItemEditor" />}>{null}</TabScreen>
+    <ItemEditor
+      {...itemForm}
+      title={chosenKind === 'food' ? 'New food' : 'New supply'}
+      saveItem={saveItem}
+    >
+      {lookupStatus && <LookupNotice status={lookupStatus} />}
+    </ItemEditor>
+  );
+}
+
+function StoredItemEditor({ itemId }: { itemId: string }) {
+  const { updateItem } = useActions();
+  const toast = useToast();
+  const item = useInitialItem(itemId);
+  const itemForm = useItemForm(item, null);
+
+  async function saveItem(input: ItemInput) {
+    const changes = getItemChanges(item, input);
+    // A new revision would mark the open list as outdated and prevent an undo.
+    if (Object.keys(changes).length === 0) return true;
+    const isSaved = await updateItem(itemId, changes);
+    if (isSaved) toast.showSuccess('Changes saved');
+    return isSaved;
+  }
+
+  return (
+    <ItemEditor
+      {...itemForm}
+      title={item.name}
+      storedItem={item}
+      saveItem={saveItem}
+    />
+  );
+}
+
+export function ItemEditorScreen({
+  route: { params },
+}: ScreenProps<'ItemEditor'>) {
+  return 'itemId' in params ? (
+    <StoredItemEditor itemId={params.itemId} />
+  ) : (
+    <NewItemEditor {...params} />
   );
 }

@@ -1,0 +1,62 @@
+import ClipboardCheck from 'lucide-react-native/icons/clipboard-check';
+import { View } from 'react-native';
+import { Button } from '../../components/Button';
+import { SearchField } from '../../components/SearchField';
+import { SegmentedControl } from '../../components/SegmentedControl';
+import type { ItemKind } from '../../domain/categories';
+import type { StockView } from '../../domain/inventory';
+import { useAppNavigation } from '../../hooks/useAppNavigation';
+import { useIsLargeText } from '../../theme/layout';
+import { KIND_TEXT } from './kindText';
+
+const VIEW_OPTIONS = [
+  { value: 'pantry', label: 'Pantry' },
+  { value: 'reserve', label: 'Reserve' },
+  { value: 'combined', label: 'Combined' },
+] as const;
+
+type InventoryControlsProps = {
+  kind: ItemKind;
+  query: string;
+  onChangeQuery: (query: string) => void;
+  view: StockView;
+  onChangeView: (view: StockView) => void;
+};
+
+export function InventoryControls({
+  kind,
+  query,
+  onChangeQuery,
+  view,
+  onChangeView,
+}: InventoryControlsProps) {
+  const navigation = useAppNavigation();
+  const isLargeText = useIsLargeText();
+  return (
+    <View className="gap-2.5 px-gutter py-1">
+      <View className={isLargeText ? 'gap-2.5' : 'flex-row gap-2'}>
+        <View className={isLargeText ? undefined : 'flex-1'}>
+          <SearchField
+            label={KIND_TEXT[kind].searchLabel}
+            value={query}
+            onChangeText={onChangeQuery}
+          />
+        </View>
+        <Button
+          label="Count"
+          aria-label="Count stock"
+          icon={ClipboardCheck}
+          variant="secondary"
+          size="compact"
+          onPress={() => navigation.navigate('StockCount', { kind })}
+        />
+      </View>
+      <SegmentedControl
+        label="Quantity shown"
+        options={VIEW_OPTIONS}
+        value={view}
+        onChange={onChangeView}
+      />
+    </View>
+  );
+}

@@ -1,0 +1,43 @@
+import { Badge } from '../../components/Badge';
+import { ListRow } from '../../components/ListRow';
+import { getBestBefore } from '../../domain/batches';
+import { getBatchStatus } from '../../domain/batchStatus';
+import type { CalendarDate } from '../../domain/dates';
+import { formatShortDate, formatShortMonth } from '../../domain/format/dates';
+import { formatQuantity } from '../../domain/format/numbers';
+import type { Item, ReserveBatch } from '../../domain/item';
+import { useAppNavigation } from '../../hooks/useAppNavigation';
+import { useAppSelector } from '../../hooks/useAppSelector';
+import { selectToday } from '../../store/selectors';
+import { RISK_BADGES } from './riskBadges';
+
+type BatchRowProps = { item: Item; batch: ReserveBatch; batchIndex: number };
+
+function describeDate(batch: ReserveBatch, item: Item, today: CalendarDate) {
+  const bestBefore = getBestBefore(batch, item);
+  if (bestBefore === null) return 'No date';
+  return batch.bestBefore === null
+    ? `Best before ${formatShortMonth(bestBefore)} (estimate)`
+    : `Best before ${formatShortDate(bestBefore, today)}`;
+}
+
+export function BatchRow({ item, batch, batchIndex }: BatchRowProps) {
+  const navigation = useAppNavigation();
+  const today = useAppSelector(selectToday);
+  const status = getBatchStatus(item, batchIndex, today);
+  const badge = status === 'inDate' ? null : RISK_BADGES[status];
+  const title = `${formatQuantity(batch.quantity, item.unit)} stored ${formatShortDate(batch.storedOn, today)}`;
+  const caption = describeDate(batch, item, today);
+  return (
+    <ListRow
+      aria-label={[title, badge?.label, caption].filter(Boolean).join(', ')}
+      title={title}
+      caption={caption}
+      badge={badge && <Badge {...badge} />}
+      chevron
+      onPress={() =>
+        navigation.navigate('BatchEditor', { itemId: item.id, batchIndex })
+      }
+    />
+  );
+}

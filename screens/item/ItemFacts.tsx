@@ -1,0 +1,37 @@
+import { ListRow } from '../../components/ListRow';
+import { RowGroup } from '../../components/RowGroup';
+import {
+  formatCount,
+  formatMoney,
+  formatQuantity,
+} from '../../domain/format/numbers';
+import { hasPrice, type Item } from '../../domain/item';
+import { useAppSelector } from '../../hooks/useAppSelector';
+import { selectCurrency } from '../../store/selectors';
+import { BUY_INTERVAL_LABELS } from './buyIntervalLabels';
+
+export function ItemFacts({ item }: { item: Item }) {
+  const currency = useAppSelector(selectCurrency);
+  const { unit, weeklyUse, shelfLifeMonths } = item;
+  return (
+    <RowGroup>
+      <ListRow
+        title="Weekly use"
+        value={weeklyUse > 0 ? formatQuantity(weeklyUse, unit) : 'Not set'}
+      />
+      <ListRow
+        title={`Pack of ${formatQuantity(item.packSize, unit)}`}
+        value={
+          hasPrice(item) ? formatMoney(item.packPrice, currency) : 'No price'
+        }
+      />
+      <ListRow title="Bought" value={BUY_INTERVAL_LABELS[item.buyEvery]} />
+      {item.keepsReserve && shelfLifeMonths !== null && (
+        <ListRow
+          title="Shelf life"
+          value={formatCount(shelfLifeMonths, 'month')}
+        />
+      )}
+    </RowGroup>
+  );
+}

@@ -1,0 +1,52 @@
+import { ChoiceChips } from '../../components/ChoiceChips';
+import { TextField } from '../../components/TextField';
+import { multiplyDecimal } from '../../domain/decimal';
+import { formatCount, inflectUnit } from '../../domain/format/numbers';
+import type { Item } from '../../domain/item';
+import type { QuantityInput } from './useQuantityInput';
+
+const QUICK_PACK_COUNTS = [1, 2, 3];
+
+function createQuickOptions(packSize: number, maxQuantity: number) {
+  const packOptions = QUICK_PACK_COUNTS.map(packCount => ({
+    value: multiplyDecimal(packSize, packCount),
+    label: formatCount(packCount, 'pack'),
+  })).filter(option => option.value < maxQuantity);
+  return maxQuantity === Infinity
+    ? packOptions
+    : [...packOptions, { value: maxQuantity, label: 'All' }];
+}
+
+type QuantityFieldProps = { item: Item; input: QuantityInput; hint?: string };
+
+/** A quantity of `item`, typed or chosen in packs. */
+export function QuantityField({
+  item,
+  input: { inputRef, text, setText, quantity, setQuantity, maxQuantity, error },
+  hint,
+}: QuantityFieldProps) {
+  const quickOptions = createQuickOptions(item.packSize, maxQuantity);
+  return (
+    <>
+      <TextField
+        ref={inputRef}
+        label="Quantity"
+        value={text}
+        onChangeText={setText}
+        suffix={inflectUnit(quantity ?? 0, item.unit)}
+        hint={hint}
+        error={error}
+        keyboardType="decimal-pad"
+        selectTextOnFocus
+      />
+      {maxQuantity > 0 && (
+        <ChoiceChips
+          label="Quick amounts"
+          options={quickOptions}
+          value={quantity ?? 0}
+          onChange={setQuantity}
+        />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,33 @@
+import Clock from 'lucide-react-native/icons/clock';
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
+import { Notice } from '../../components/Notice';
+import { formatQuantity } from '../../domain/format/numbers';
+import type { Item } from '../../domain/item';
+import { assessStockRisk } from '../../domain/rotation';
+import { useAppSelector } from '../../hooks/useAppSelector';
+import { selectToday } from '../../store/selectors';
+
+export function RiskNotices({ item }: { item: Item }) {
+  const risk = assessStockRisk(item, useAppSelector(selectToday));
+  if (!risk) return null;
+  return (
+    <>
+      {risk.pastDateQuantity > 0 && (
+        <Notice
+          tone="danger"
+          icon={TriangleAlert}
+          title={`${formatQuantity(risk.pastDateQuantity, item.unit)} past the best-before date`}
+          text="It still counts until you use or discard it."
+        />
+      )}
+      {risk.atRiskQuantity > 0 && (
+        <Notice
+          tone="warning"
+          icon={Clock}
+          title={`Use ${formatQuantity(risk.atRiskQuantity, item.unit)} soon`}
+          text="At your usual pace, that much would pass its date."
+        />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,53 @@
+import { View } from 'react-native';
+import { Card } from '../../components/Card';
+import { Text } from '../../components/Text';
+import { addDecimals } from '../../domain/decimal';
+import { formatNumber, formatQuantity } from '../../domain/format/numbers';
+import type { Item } from '../../domain/item';
+import { getQuantityIn, type StockChange } from '../../domain/stock';
+
+const LOCATIONS = [
+  { location: 'pantry', label: 'Pantry', color: 'accent' },
+  { location: 'reserve', label: 'Reserve', color: 'primary' },
+] as const;
+
+type StockPreviewProps = { item: Item; change: StockChange };
+
+/** Shows the pantry and reserve quantities before and after `change`. */
+export function StockPreview({ item, change }: StockPreviewProps) {
+  return (
+    <Card className="gap-2.5">
+      {LOCATIONS.map(({ location, label, color }) => {
+        const before = getQuantityIn(item, location);
+        const after = addDecimals(before, change[location] ?? 0);
+        const beforeText = formatNumber(before);
+        const afterText = formatQuantity(after, item.unit);
+        const isChanged = after !== before;
+        return (
+          <View
+            key={location}
+            accessible
+            role="group"
+            aria-label={
+              isChanged
+                ? `${label}, from ${beforeText} to ${afterText}`
+                : `${label}, ${afterText}`
+            }
+            className="flex-row flex-wrap justify-between gap-x-3"
+          >
+            <Text variant="bodyStrong" color={color}>
+              {label}
+            </Text>
+            <Text
+              variant="bodyStrong"
+              color={isChanged ? 'textPrimary' : 'textSecondary'}
+              className="shrink"
+            >
+              {isChanged ? `${beforeText} → ${afterText}` : afterText}
+            </Text>
+          </View>
+        );
+      })}
+    </Card>
+  );
+}

@@ -1,0 +1,66 @@
+import { useState } from 'react';
+import { useWatch } from 'react-hook-form';
+import { FieldRow } from '../../components/FieldRow';
+import { SelectField } from '../../components/SelectField';
+import { CATEGORIES } from '../../domain/categories';
+import { createItemInput, type Suggestion } from '../../domain/suggestions';
+import { getUnitSystem } from '../../domain/units';
+import { useAppSelector } from '../../hooks/useAppSelector';
+import { useServices } from '../../hooks/useServices';
+import { selectActiveItems, selectHousehold } from '../../store/selectors';
+import type { UnitChangeResult } from './ItemFormController';
+import { NameField } from './NameField';
+import { UnitChangeNotice } from './UnitChangeNotice';
+import { UnitField } from './UnitField';
+import type { ItemFormProps } from './useItemForm';
+
+/** The name, category and unit. */
+export function IdentityFields({
+  form: { control },
+  controller,
+  isNew,
+}: ItemFormProps & { isNew: boolean }) {
+  const { locale } = useServices();
+  const household = useAppSelector(selectHousehold);
+  const items = useAppSelector(selectActiveItems);
+  const [kind, category, unit] = useWatch({
+    control,
+    name: ['kind', 'category', 'unit'],
+  });
+  const [unitChange, setUnitChange] = useState<UnitChangeResult | null>(null);
+
+  const categories = new Set([
+    ...CATEGORIES[kind],
+    ...items.filter(item => item.kind === kind).map(item => item.category),
+    category,
+  ]);
+
+  function applySuggestion(suggestion: Suggestion) {
+    const unitSystem = getUnitSystem(locale.getRegionCode());
+    const suggested = createItemInput(suggestion, household, unitSystem);
+    setUnitChange(controller.applySuggestion(suggested));
+  }
+
+  function changeUnit(nextUnit: string) {
+    if (nextUnit !== unit) setUnitChange(controller.changeUnit(nextUnit));
+  }
+
+  return (
+    <>
+      <NameField
+        control={control}
+        onSelectSuggestion={isNew ? applySuggestion : undefined}
+      />
+      <FieldRow>
+        <SelectField
+          label="Category"
+          options={[...categories].map(value => ({ value, label: value }))}
+          value={category}
+          onChange={value => controller.setValues({ category: value })}
+        />
+        <UnitField value={unit} onChange={changeUnit} />
+      </FieldRow>
+      {unitChange && <UnitChangeNotice result={unitChange} unit={unit} />}
+    </>
+  );
+}

@@ -1,0 +1,52 @@
+import ScanBarcode from 'lucide-react-native/icons/scan-barcode';
+import WifiOff from 'lucide-react-native/icons/wifi-off';
+import { Notice } from '../../components/Notice';
+import { useToast } from '../../components/toast/useToast';
+import { useServices } from '../../hooks/useServices';
+import type {
+  LookupFailure,
+  LookupResult,
+} from '../../services/productLookup/ProductLookupService';
+
+/** Names the source and links to its licences. */
+const CREDIT_URL = 'https://world.openfoodfacts.org/terms-of-use';
+
+const FAILURE_TITLES: Record<LookupFailure, string> = {
+  notFound: 'We couldn’t find that product',
+  timeout: 'The lookup took too long',
+  offline: 'You’re offline',
+  rateLimited: 'Too many lookups just now',
+  malformed: 'We couldn’t read the lookup’s answer',
+  serverError: 'The lookup service isn’t working',
+};
+
+export function LookupNotice({ status }: { status: LookupResult['status'] }) {
+  const { links } = useServices();
+  const toast = useToast();
+
+  if (status !== 'found') {
+    return (
+      <Notice
+        announced
+        tone="warning"
+        icon={status === 'offline' ? WifiOff : ScanBarcode}
+        title={FAILURE_TITLES[status]}
+        text="Only the barcode is filled in. Add the rest, and the next scan will know it."
+      />
+    );
+  }
+
+  const openCredit = () =>
+    links
+      .openUrl(CREDIT_URL)
+      .catch(() => toast.showError('That page couldn’t be opened.'));
+  return (
+    <Notice
+      tone="neutral"
+      icon={ScanBarcode}
+      title="Details from Open Food Facts"
+      text="Open Database Licence (ODbL)"
+      action={{ label: 'View source', onPress: openCredit }}
+    />
+  );
+}

@@ -1,0 +1,79 @@
+import { useState } from 'react';
+import { useWatch } from 'react-hook-form';
+import { View } from 'react-native';
+import { FormTextField } from '../../components/FormTextField';
+import { Text } from '../../components/Text';
+import { Touchable } from '../../components/Touchable';
+import type { ItemKind } from '../../domain/categories';
+import { findItemByName } from '../../domain/operations/items';
+import { searchSuggestions, type Suggestion } from '../../domain/suggestions';
+import { useAppSelector } from '../../hooks/useAppSelector';
+import { selectActiveItems } from '../../store/selectors';
+import type { ItemForm } from './itemFormSchema';
+
+const MIN_QUERY_LENGTH = 2;
+const MAX_SUGGESTION_COUNT = 3;
+
+type NameSuggestionsProps = {
+  query: string;
+  kind: ItemKind;
+  onSelect: (suggestion: Suggestion) => void;
+};
+
+function NameSuggestions({ query, kind, onSelect }: NameSuggestionsProps) {
+  const items = useAppSelector(selectActiveItems);
+  if (query.trim().length < MIN_QUERY_LENGTH) return null;
+  const suggestions = searchSuggestions(query, kind)
+    .slice(0, MAX_SUGGESTION_COUNT)
+    .filter(suggestion => !findItemByName(items, suggestion.name));
+
+  return (
+    <View className="flex-row flex-wrap gap-x-2">
+      {suggestions.map(suggestion => (
+        <Touchable
+          key={suggestion.key}
+          aria-label={`Fill in ${suggestion.name}`}
+          className="max-w-full justify-end pt-2"
+          onPress={() => onSelect(suggestion)}
+        >
+          <View className="rounded-[18px] bg-primary-subtle px-3.5 py-[9px]">
+            <Text variant="label" color="primary">
+              {suggestion.name}
+            </Text>
+          </View>
+        </Touchable>
+      ))}
+    </View>
+  );
+}
+
+type NameFieldProps = {
+  control: ItemForm['control'];
+  /** Absent for a stored item, which gets no suggestions. */
+  onSelectSuggestion?: (suggestion: Suggestion) => void;
+};
+
+export function NameField({ control, onSelectSuggestion }: NameFieldProps) {
+  const [name, kind] = useWatch({ control, name: ['name', 'kind'] });
+  const [selectedName, setSelectedName] = useState<string | null>(null);
+  return (
+    <View>
+      <FormTextField
+        control={control}
+        name="name"
+        label="Name"
+        autoCapitalize="sentences"
+      />
+      {onSelectSuggestion && name !== selectedName && (
+        <NameSuggestions
+          query={name}
+          kind={kind}
+          onSelect={suggestion => {
+            setSelectedName(suggestion.name);
+            onSelectSuggestion(suggestion);
+          }}
+        />
+      )}
+    </View>
+  );
+}

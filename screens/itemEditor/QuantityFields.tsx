@@ -1,0 +1,86 @@
+import { useWatch } from 'react-hook-form';
+import { Field } from '../../components/Field';
+import { FieldRow } from '../../components/FieldRow';
+import { FormDecimalField } from '../../components/FormDecimalField';
+import { SegmentedControl } from '../../components/SegmentedControl';
+import { parseDecimal } from '../../domain/decimal';
+import {
+  getCurrencySymbol,
+  inflectNoun,
+  inflectUnit,
+} from '../../domain/format/numbers';
+import { BUY_INTERVALS } from '../../domain/item';
+import { useAppSelector } from '../../hooks/useAppSelector';
+import { selectCurrency } from '../../store/selectors';
+import { BUY_INTERVAL_LABELS } from '../item/buyIntervalLabels';
+import type { QuantityFieldName } from './ItemFormController';
+import type { ItemFormProps } from './useItemForm';
+
+const BUY_INTERVAL_FIELD_LABEL = 'How often you buy it';
+const BUY_INTERVAL_OPTIONS = BUY_INTERVALS.map(value => ({
+  value,
+  label: BUY_INTERVAL_LABELS[value],
+}));
+
+/** The pack, the weekly use and the stock. */
+export function QuantityFields({ form, controller }: ItemFormProps) {
+  const { control } = form;
+  const currency = useAppSelector(selectCurrency);
+  const values = useWatch({ control, compute: formValues => formValues });
+
+  const getQuantityProps = (name: QuantityFieldName) => ({
+    control,
+    name,
+    suffix: inflectUnit(parseDecimal(values[name]) ?? 0, values.unit),
+    onChangeText: () => controller.recordTypedQuantity(name),
+  });
+
+  return (
+    <>
+      <FieldRow>
+        <FormDecimalField label="Pack size" {...getQuantityProps('packSize')} />
+        <FormDecimalField
+          control={control}
+          name="packPrice"
+          label="Price per pack"
+          prefix={getCurrencySymbol(currency)}
+        />
+      </FieldRow>
+      <FieldRow>
+        <FormDecimalField
+          label="Weekly use"
+          {...getQuantityProps('weeklyUse')}
+        />
+        <FormDecimalField
+          control={control}
+          name="packWeeks"
+          label="Or: one pack lasts"
+          suffix={inflectNoun(parseDecimal(values.packWeeks) ?? 0, 'week')}
+          onChangeText={() => controller.recordTypedPackWeeks()}
+        />
+      </FieldRow>
+      <Field label={BUY_INTERVAL_FIELD_LABEL}>
+        <SegmentedControl
+          label={BUY_INTERVAL_FIELD_LABEL}
+          options={BUY_INTERVAL_OPTIONS}
+          value={values.buyEvery}
+          onChange={buyEvery => controller.setValues({ buyEvery })}
+        />
+      </Field>
+      <FieldRow>
+        <FormDecimalField
+          label="In pantry"
+          labelColor="accent"
+          placeholder="0"
+          {...getQuantityProps('pantryQty')}
+        />
+        <FormDecimalField
+          label="In reserve"
+          labelColor="primary"
+          placeholder="0"
+          {...getQuantityProps('reserveQty')}
+        />
+      </FieldRow>
+    </>
+  );
+}

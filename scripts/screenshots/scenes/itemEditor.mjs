@@ -1,0 +1,52 @@
+import { openFood } from './item.mjs';
+
+export const FLOWS = [
+  {
+    name: 'stored',
+    query: { scenario: 'family' },
+    async run(driver) {
+      const { capture, fillField, press, scroll } = driver;
+      await openFood(driver, 'Rice');
+      await press('Edit');
+      await capture('stored');
+      await scroll(3000);
+      await capture('stored-end');
+      await press('Unit, kg');
+      await capture('units');
+      await press('bag', 'radio');
+      await capture('check-amounts');
+      await fillField('Name', 'Pasta');
+      await press('Save');
+      await capture('duplicate');
+      await press('Keep editing');
+      await press('Delete item');
+      await capture('delete');
+    },
+  },
+  {
+    name: 'new',
+    query: { scenario: 'empty' },
+    async run({ capture, fillField, openTab, press }) {
+      await openTab('Food');
+      await press('Add food');
+      await press('Manual');
+      await capture('new');
+      await fillField('Name', 'bea');
+      await capture('suggestions');
+      await fillField('Name', '');
+      await fillField('Pack size', '0');
+      await fillField('Weekly use', '1,2,3');
+      await press('Save');
+      await capture('errors');
+    },
+  },
+  {
+    name: 'extreme',
+    query: { scenario: 'extreme' },
+    async run(driver) {
+      await openFood(driver, 'Organic');
+      await driver.press('Edit');
+      await driver.capture('extreme');
+    },
+  },
+];
