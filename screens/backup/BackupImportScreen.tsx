@@ -1,8 +1,104 @@
-import { TabScreen } from '../../components/Screen';
-import { TabHeader } from '../../components/TabHeader';
+import { usePreventRemove } from '@react-navigation/native';
+import CircleAlert from 'lucide-react-native/icons/circle-alert';
+import { useEffect } from 'react';
+import { Button } from '../../components/Button';
+import { EmptyState } from '../../components/EmptyState';
+import { JarShelf } from '../../components/JarShelf';
+import { Notice } from '../../components/Notice';
+import { StackScreen } from '../../components/Screen';
+import { StackHeader } from '../../components/StackHeader';
+import { useToast } from '../../components/toast/useToast';
+import { useAppSelector } from '../../hooks/useAppSelector';
+import type { ScreenProps } from '../../navigation/routes';
+import { BackupPreview } from './BackupPreview';
+import { IMPORT_FAILURE_MESSAGES, type ImportFailure } from './importFailures';
+import { ImportProgress } from './ImportProgress';
+import { useBackupImport } from './useBackupImport';
 
-export function BackupImportScreen() {
+function FailureNotice({ failure }: { failure: ImportFailure }) {
+  const { title, text } = IMPORT_FAILURE_MESSAGES[failure];
   return (
-    <TabScreen header={<TabHeader title="BackupImport" />}>{null}</TabScreen>
+    <Notice
+      announced
+      tone="danger"
+      icon={CircleAlert}
+      title={title}
+      text={`${text} Nothing was changed.`}
+    />
+  );
+}
+
+export function BackupImportScreen({
+  navigation,
+}: ScreenProps<'BackupImport'>) {
+  const { showError } = useToast();
+  const { step, pickFile, isPicking, importBackup } = useBackupImport();
+  const replacesData = useAppSelector(
+    state => state.records !== null || state.loadFailure !== null,
+  );
+  const isWriting = step.name === 'import' || step.name === 'done';
+
+  usePreventRemove(step.name === 'import', () =>
+    showError('Your backup is still being restored.'),
+  );
+  // After an import during setup or recovery, the navigator is replaced and this screen is already unmounted.
+  useEffect(() => {
+    if (step.name === 'done') navigation.popTo('Tabs', { screen: 'Dashboard' });
+  }, [navigation, step.name]);
+
+  const header = (
+    <StackHeader
+      title="Import backup"
+      onBack={isWriting ? undefined : navigation.goBack}
+    />
+  );
+
+  if (step.name === 'pick') {
+    return (
+      <StackScreen
+        header={header}
+        footer={
+          <Button label="Choose a file" busy={isPicking} onPress={pickFile} />
+        }
+      >
+        {step.failure && <FailureNotice failure={step.failure} />}
+        <EmptyState
+          illustration={<JarShelf />}
+          title="Bring your shelves back"
+          text="Choose a backup that you exported from Putby. You’ll see what it holds before anything changes."
+        />
+      </StackScreen>
+    );
+  }
+
+  if (step.name === 'preview') {
+    return (
+      <StackScreen
+        header={header}
+        footer={
+          <Button
+            label={replacesData ? 'Replace my data' : 'Restore backup'}
+            variant={replacesData ? 'danger' : 'primary'}
+            disabled={isPicking}
+            onPress={importBackup}
+          />
+        }
+      >
+        <BackupPreview backup={step.backup} replacesData={replacesData} />
+        <Button
+          label="Choose another file"
+          variant="text"
+          size="compact"
+          busy={isPicking}
+          onPress={pickFile}
+        />
+      </StackScreen>
+    );
+  }
+
+  return (
+    <StackScreen header={header}>
+      <ImportProgress isWriting={isWriting} progress={step.progress} />
+    </StackScreen>
   );
 }

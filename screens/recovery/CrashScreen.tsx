@@ -1,11 +1,33 @@
+import { useEffect } from 'react';
 import type { FallbackProps } from 'react-error-boundary';
 import { Button } from '../../components/Button';
+import { EmptyState } from '../../components/EmptyState';
+import { RowGroup } from '../../components/RowGroup';
 import { StackScreen } from '../../components/Screen';
+import { useServices } from '../../hooks/useServices';
+import { DataExportRow } from '../backup/DataExportRow';
+import { TechnicalDetail } from './TechnicalDetail';
 
-export function CrashScreen({ resetErrorBoundary }: FallbackProps) {
+/** The error boundary's fallback. It renders outside navigation. */
+export function CrashScreen({ error, resetErrorBoundary }: FallbackProps) {
+  const { splash } = useServices();
+  // An error during launch occurs before the navigator hides the splash screen.
+  useEffect(() => {
+    void splash.hide();
+  }, [splash]);
+
   return (
-    <StackScreen>
-      <Button label="Restart" onPress={resetErrorBoundary} />
+    <StackScreen
+      footer={<Button label="Restart" onPress={resetErrorBoundary} />}
+    >
+      <EmptyState
+        title="Something went wrong"
+        text="Everything you saved is still on this phone. Restart to carry on, or export a copy first."
+      />
+      <RowGroup>
+        <DataExportRow />
+      </RowGroup>
+      <TechnicalDetail detail={String(error)} />
     </StackScreen>
   );
 }

@@ -1,6 +1,56 @@
-import { TabScreen } from '../../components/Screen';
-import { TabHeader } from '../../components/TabHeader';
+import { Button } from '../../components/Button';
+import { EmptyState } from '../../components/EmptyState';
+import { RowGroup } from '../../components/RowGroup';
+import { StackScreen } from '../../components/Screen';
+import { useToast } from '../../components/toast/useToast';
+import { useAppEnvironment } from '../../hooks/AppContext';
+import { useAppSelector } from '../../hooks/useAppSelector';
+import { useBusyAction } from '../../hooks/useBusyAction';
+import type { LoadFailure } from '../../store/AppState';
+import { BackupImportRow } from '../backup/BackupImportRow';
+import { DataExportRow } from '../backup/DataExportRow';
+import { EraseDataRow } from '../settings/EraseDataRow';
+import { TechnicalDetail } from './TechnicalDetail';
+
+const MESSAGES: Record<LoadFailure['cause'], { title: string; text: string }> =
+  {
+    corrupt: {
+      title: 'Some of your data can’t be read',
+      text: 'Nothing has been changed. Export the raw data to keep a copy, then import your latest backup.',
+    },
+    newerVersion: {
+      title: 'Putby needs an update',
+      text: 'Your data was saved by a newer version. Nothing has been changed. Update Putby to open it.',
+    },
+    readFailed: {
+      title: 'Your data didn’t load',
+      text: 'Nothing has been changed. Try again, and if that doesn’t help, free some space and restart your phone.',
+    },
+  };
 
 export function RecoveryScreen() {
-  return <TabScreen header={<TabHeader title="Recovery" />}>{null}</TabScreen>;
+  const { actions, getState } = useAppEnvironment().store;
+  const { showError } = useToast();
+  const loadFailure = useAppSelector(state => state.loadFailure);
+  const [retryLoad, isRetrying] = useBusyAction(async () => {
+    await actions.loadRecords();
+    if (getState().loadFailure) showError('Your data still can’t be opened.');
+  });
+  if (!loadFailure) return null;
+
+  return (
+    <StackScreen
+      footer={
+        <Button label="Try again" busy={isRetrying} onPress={retryLoad} />
+      }
+    >
+      <EmptyState {...MESSAGES[loadFailure.cause]} />
+      <RowGroup>
+        <DataExportRow />
+        <BackupImportRow />
+        <EraseDataRow caption="Start again, as a last resort" />
+      </RowGroup>
+      <TechnicalDetail detail={loadFailure.detail} />
+    </StackScreen>
+  );
 }

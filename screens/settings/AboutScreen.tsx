@@ -1,6 +1,68 @@
-import { TabScreen } from '../../components/Screen';
-import { TabHeader } from '../../components/TabHeader';
+import ExternalLink from 'lucide-react-native/icons/external-link';
+import FileText from 'lucide-react-native/icons/file-text';
+import ShieldCheck from 'lucide-react-native/icons/shield-check';
+import appConfig from '../../app.json';
+import { EmptyState } from '../../components/EmptyState';
+import { Icon } from '../../components/Icon';
+import { JarShelf } from '../../components/JarShelf';
+import { ListRow } from '../../components/ListRow';
+import { RowGroup } from '../../components/RowGroup';
+import { StackScreen } from '../../components/Screen';
+import { StackHeader } from '../../components/StackHeader';
+import { useToast } from '../../components/toast/useToast';
+import { useServices } from '../../hooks/useServices';
+import type { ScreenProps } from '../../navigation/routes';
+import { CREDITS } from './credits';
+import { SettingsGroup } from './SettingsGroup';
+import { SettingsRow } from './SettingsRow';
 
-export function AboutScreen() {
-  return <TabScreen header={<TabHeader title="About" />}>{null}</TabScreen>;
+export function AboutScreen({ navigation }: ScreenProps<'About'>) {
+  const { links } = useServices();
+  const { showError } = useToast();
+  const openUrl = (url: string) =>
+    void links
+      .openUrl(url)
+      .catch(() => showError(`That link couldn’t be opened. Visit ${url}`));
+  const openDocument = (document: 'privacy' | 'terms') =>
+    navigation.navigate('LegalDocument', { document });
+
+  return (
+    <StackScreen
+      header={<StackHeader title="About" onBack={navigation.goBack} />}
+    >
+      <EmptyState
+        illustration={<JarShelf width={180} />}
+        title={appConfig.displayName}
+        text={`Version ${appConfig.version}`}
+      />
+      <RowGroup>
+        <SettingsRow
+          icon={ShieldCheck}
+          title="Privacy"
+          chevron
+          onPress={() => openDocument('privacy')}
+        />
+        <SettingsRow
+          icon={FileText}
+          title="Terms of use"
+          chevron
+          onPress={() => openDocument('terms')}
+        />
+      </RowGroup>
+      <SettingsGroup title="With thanks to">
+        {CREDITS.map(({ title, caption, url }) => (
+          <ListRow
+            key={url}
+            role="link"
+            title={title}
+            caption={caption}
+            indicator={
+              <Icon icon={ExternalLink} color="textSecondary" size={18} />
+            }
+            onPress={() => openUrl(url)}
+          />
+        ))}
+      </SettingsGroup>
+    </StackScreen>
+  );
 }

@@ -1,8 +1,81 @@
-import { TabScreen } from '../../components/Screen';
-import { TabHeader } from '../../components/TabHeader';
+import { useWatch } from 'react-hook-form';
+import { Button } from '../../components/Button';
+import { useDialog } from '../../components/dialog/useDialog';
+import { StackScreen } from '../../components/Screen';
+import { StackHeader } from '../../components/StackHeader';
+import { useToast } from '../../components/toast/useToast';
+import { formatLongDate, WEEK_DAY_NAMES } from '../../domain/format/dates';
+import { formatCount } from '../../domain/format/numbers';
+import { countPeople, type HouseholdInput } from '../../domain/household';
+import { isScaledByPeople } from '../../domain/operations/household';
+import { getWeekStartChangeDate } from '../../domain/weekStartChange';
+import { useActions } from '../../hooks/useActions';
+import { useAppSelector } from '../../hooks/useAppSelector';
+import { useBusyAction } from '../../hooks/useBusyAction';
+import { useDiscardGuard } from '../../hooks/useDiscardGuard';
+import type { ScreenProps } from '../../navigation/routes';
+import {
+  selectActiveItems,
+  selectHousehold,
+  selectToday,
+} from '../../store/selectors';
+import { HouseholdFields } from '../onboarding/HouseholdFields';
+import { useHouseholdForm } from '../onboarding/useHouseholdForm';
 
-export function HouseholdEditorScreen() {
+export function HouseholdEditorScreen({
+  navigation,
+}: ScreenProps<'HouseholdEditor'>) {
+  const { updateHousehold } = useActions();
+  const dialog = useDialog();
+  const { showSuccess } = useToast();
+  const household = useAppSelector(selectHousehold);
+  const items = useAppSelector(selectActiveItems);
+  const today = useAppSelector(selectToday);
+  const { control, formState, handleSubmit } = useHouseholdForm(household);
+  const leaveScreen = useDiscardGuard(formState.isDirty);
+
+  const weekStartDay = useWatch({ control, name: 'weekStartDay' });
+  const changeDate = getWeekStartChangeDate(household, weekStartDay, today);
+  const weekStartHint = changeDate
+    ? `This takes effect on ${WEEK_DAY_NAMES[weekStartDay]} ${formatLongDate(changeDate, today)}. The current week runs until then.`
+    : undefined;
+
+  /** Resolves null when the user cancels. */
+  async function chooseScaling(peopleCount: number) {
+    const previousCount = countPeople(household);
+    const itemCount = items.filter(isScaledByPeople).length;
+    if (peopleCount === previousCount || itemCount === 0) return 'keep';
+    const verb = peopleCount > previousCount ? 'raise' : 'lower';
+    return dialog.choose({
+      title: `Adjust for ${formatCount(peopleCount, 'person')}?`,
+      message: `You were shopping for ${previousCount}. Putby can ${verb} the weekly use of ${formatCount(itemCount, 'item')} to match, and your goals will follow. Pet supplies stay the same.`,
+      actions: [
+        { value: 'scale', label: 'Adjust weekly use' },
+        { value: 'keep', label: 'Keep as it is' },
+      ],
+    });
+  }
+
+  async function submitHousehold(input: HouseholdInput) {
+    const scaling = await chooseScaling(countPeople(input));
+    if (scaling === null) return;
+    const scalesWeeklyUse = scaling === 'scale';
+    if (await updateHousehold(input, { scalesWeeklyUse })) {
+      showSuccess('Household saved');
+      leaveScreen();
+    }
+  }
+
+  const [saveHousehold, isSaving] = useBusyAction(
+    handleSubmit(submitHousehold),
+  );
+
   return (
-    <TabScreen header={<TabHeader title="HouseholdEditor" />}>{null}</TabScreen>
+    <StackScreen
+      header={<StackHeader title="Household" onBack={navigation.goBack} />}
+      footer={<Button label="Save" busy={isSaving} onPress={saveHousehold} />}
+    >
+      <HouseholdFields control={control} weekStartHint={weekStartHint} />
+    </StackScreen>
   );
 }

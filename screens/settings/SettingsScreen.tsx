@@ -1,6 +1,62 @@
-import { TabScreen } from '../../components/Screen';
-import { TabHeader } from '../../components/TabHeader';
+import FileInput from 'lucide-react-native/icons/file-input';
+import FileOutput from 'lucide-react-native/icons/file-output';
+import Info from 'lucide-react-native/icons/info';
+import { RowGroup } from '../../components/RowGroup';
+import { StackScreen } from '../../components/Screen';
+import { StackHeader } from '../../components/StackHeader';
+import type { ScreenProps } from '../../navigation/routes';
+import { BackupImportRow } from '../backup/BackupImportRow';
+import { DataExportRow } from '../backup/DataExportRow';
+import { useSpreadsheetExport } from '../spreadsheet/useSpreadsheetExport';
+import { EraseDataRow } from './EraseDataRow';
+import { HouseholdGroup } from './HouseholdGroup';
+import { SettingsGroup } from './SettingsGroup';
+import { SettingsRow } from './SettingsRow';
+import { SubscriptionGroup } from './SubscriptionGroup';
 
-export function SettingsScreen() {
-  return <TabScreen header={<TabHeader title="Settings" />}>{null}</TabScreen>;
+export function SettingsScreen({ navigation }: ScreenProps<'Settings'>) {
+  const [exportSpreadsheet, isExporting] = useSpreadsheetExport();
+
+  return (
+    <StackScreen
+      header={<StackHeader title="Settings" onBack={navigation.goBack} />}
+    >
+      <HouseholdGroup />
+      <SettingsGroup
+        title="Backup"
+        note="This phone holds the only copy of your data. Keep a backup somewhere else, such as your cloud drive."
+      >
+        <DataExportRow />
+        <BackupImportRow />
+      </SettingsGroup>
+      <SettingsGroup title="Spreadsheet">
+        <SettingsRow
+          icon={FileOutput}
+          title="Export spreadsheet"
+          caption="Your items, as a CSV file"
+          busy={isExporting}
+          onPress={exportSpreadsheet}
+        />
+        <SettingsRow
+          icon={FileInput}
+          title="Import spreadsheet"
+          caption="Add items from a CSV file"
+          chevron
+          onPress={() => navigation.navigate('SpreadsheetImport')}
+        />
+      </SettingsGroup>
+      <SubscriptionGroup />
+      <RowGroup className="mt-2">
+        <SettingsRow
+          icon={Info}
+          tone="neutral"
+          title="About Putby"
+          caption="Privacy, terms and credits"
+          chevron
+          onPress={() => navigation.navigate('About')}
+        />
+        <EraseDataRow />
+      </RowGroup>
+    </StackScreen>
+  );
 }

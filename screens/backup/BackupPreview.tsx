@@ -1,0 +1,69 @@
+import FileCheck from 'lucide-react-native/icons/file-check';
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
+import { IconTile } from '../../components/IconTile';
+import { ListRow } from '../../components/ListRow';
+import { Notice } from '../../components/Notice';
+import { RowGroup } from '../../components/RowGroup';
+import { toCalendarDate } from '../../domain/dates';
+import { formatFullDate } from '../../domain/format/dates';
+import { formatNumber } from '../../domain/format/numbers';
+import { formatMembers } from '../../domain/format/settings';
+import { countRecords } from '../../domain/recordCounts';
+import { useAppSelector } from '../../hooks/useAppSelector';
+import type { Backup } from '../../store/format/backupFile';
+import { DataExportRow } from './DataExportRow';
+
+const COUNT_ROWS = [
+  { key: 'foodCount', title: 'Foods' },
+  { key: 'supplyCount', title: 'Supplies' },
+  { key: 'emergencyItemCount', title: 'Emergency food' },
+  { key: 'confirmedListCount', title: 'Shopping trips' },
+  { key: 'weekCloseCount', title: 'Weeks closed' },
+] as const;
+
+type BackupPreviewProps = { backup: Backup; replacesData: boolean };
+
+export function BackupPreview({ backup, replacesData }: BackupPreviewProps) {
+  const records = useAppSelector(state => state.records);
+  const currentCounts = records && countRecords(records);
+  const backupCounts = countRecords(backup.records);
+  const exportDate = toCalendarDate(new Date(backup.exportedAt));
+
+  return (
+    <>
+      <RowGroup>
+        <ListRow
+          leading={<IconTile icon={FileCheck} tone="primary" />}
+          title={`Backup from ${formatFullDate(exportDate)}`}
+          caption={formatMembers(backup.records.household)}
+        />
+        {COUNT_ROWS.map(({ key, title }) => (
+          <ListRow
+            key={key}
+            accessible
+            title={title}
+            caption={
+              currentCounts
+                ? `Replaces ${formatNumber(currentCounts[key])} on this phone`
+                : undefined
+            }
+            value={formatNumber(backupCounts[key])}
+          />
+        ))}
+      </RowGroup>
+      {replacesData && (
+        <>
+          <Notice
+            tone="warning"
+            icon={TriangleAlert}
+            title="This replaces everything on this phone"
+            text="It can’t be undone, so export what’s here first."
+          />
+          <RowGroup>
+            <DataExportRow />
+          </RowGroup>
+        </>
+      )}
+    </>
+  );
+}

@@ -1,0 +1,45 @@
+import { MAX_BACKUP_BYTES } from '../../domain/limits';
+import type { PickFileFailure } from '../../services/files/FileService';
+import type { DataErrorCode } from '../../store/format/DataError';
+
+export type ImportFailure = PickFileFailure | DataErrorCode;
+
+export const BACKUP_SIZE_LIMIT_TEXT = `${MAX_BACKUP_BYTES / 1024 ** 2} MB`;
+
+export const IMPORT_FAILURE_MESSAGES: Record<
+  ImportFailure,
+  { title: string; text: string }
+> = {
+  tooLarge: {
+    title: 'That file is too large',
+    text: `A Putby backup is never over ${BACKUP_SIZE_LIMIT_TEXT}. Check that you chose the right file.`,
+  },
+  notUtf8: {
+    title: 'That file isn’t UTF-8 text',
+    text: 'It’s another kind of file, or another app has saved over it. Choose the file that Putby exported.',
+  },
+  unreadable: {
+    title: 'That file couldn’t be opened',
+    text: 'If it’s in cloud storage, download it to this phone first, then try again.',
+  },
+  notBackup: {
+    title: 'That isn’t a Putby backup',
+    text: 'Look for a file whose name starts with “putby-backup”.',
+  },
+  rawExport: {
+    title: 'That’s raw data, not a backup',
+    text: 'Raw data is kept for repairs and can’t be imported. Look for a file whose name starts with “putby-backup”.',
+  },
+  truncated: {
+    title: 'That backup is incomplete',
+    text: 'Part of the file is missing. Download or copy it again, or choose an earlier backup.',
+  },
+  corrupt: {
+    title: 'That backup is damaged',
+    text: 'Some of what it holds can’t be read. Try another copy, or an earlier backup.',
+  },
+  newerVersion: {
+    title: 'That backup is from a newer Putby',
+    text: 'Update Putby on this phone, then try again.',
+  },
+};

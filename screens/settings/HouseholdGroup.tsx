@@ -1,0 +1,59 @@
+import Bell from 'lucide-react-native/icons/bell';
+import BellOff from 'lucide-react-native/icons/bell-off';
+import Coins from 'lucide-react-native/icons/coins';
+import Users from 'lucide-react-native/icons/users';
+import { RowGroup } from '../../components/RowGroup';
+import { getCurrency } from '../../domain/currencyList';
+import { WEEK_DAY_NAMES } from '../../domain/format/dates';
+import { formatBudget } from '../../domain/format/numbers';
+import {
+  formatMembers,
+  formatReminderTime,
+} from '../../domain/format/settings';
+import type { Reminder } from '../../domain/reminder';
+import { useAppNavigation } from '../../hooks/useAppNavigation';
+import { useAppSelector } from '../../hooks/useAppSelector';
+import { selectHousehold, selectPreferences } from '../../store/selectors';
+import { SettingsRow } from './SettingsRow';
+import { useIsNotificationDenied } from './useIsNotificationDenied';
+
+function describeReminder(reminder: Reminder | null, isDenied: boolean) {
+  if (!reminder) return 'Off';
+  if (isDenied) return 'Notifications are off for Putby';
+  return `${WEEK_DAY_NAMES[reminder.weekDay]}s at ${formatReminderTime(reminder)}`;
+}
+
+export function HouseholdGroup() {
+  const navigation = useAppNavigation();
+  const household = useAppSelector(selectHousehold);
+  const { reminder } = useAppSelector(selectPreferences);
+  const isDenied = useIsNotificationDenied(reminder !== null);
+  const { currency, targetMonths, weeklyExtraBudget } = household;
+
+  return (
+    <RowGroup>
+      <SettingsRow
+        icon={Users}
+        title="Household"
+        caption={`${formatMembers(household)}\n${targetMonths}-month goal, ${formatBudget(weeklyExtraBudget, currency)} a week`}
+        chevron
+        onPress={() => navigation.navigate('HouseholdEditor')}
+      />
+      <SettingsRow
+        icon={Coins}
+        title="Currency"
+        caption={getCurrency(currency).name}
+        chevron
+        onPress={() => navigation.navigate('CurrencyPicker')}
+      />
+      <SettingsRow
+        icon={isDenied ? BellOff : Bell}
+        tone={isDenied ? 'warning' : 'primary'}
+        title="Weekly reminder"
+        caption={describeReminder(reminder, isDenied)}
+        chevron
+        onPress={() => navigation.navigate('ReminderSettings')}
+      />
+    </RowGroup>
+  );
+}

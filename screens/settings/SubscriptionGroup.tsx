@@ -1,0 +1,89 @@
+import BadgeCheck from 'lucide-react-native/icons/badge-check';
+import CreditCard from 'lucide-react-native/icons/credit-card';
+import Lock from 'lucide-react-native/icons/lock';
+import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
+import { useToast } from '../../components/toast/useToast';
+import {
+  type AccessRecord,
+  getAccessStatus,
+  isReadOnly,
+} from '../../domain/access';
+import { formatCount } from '../../domain/format/numbers';
+import { countFreeDaysLeft } from '../../domain/freePeriod';
+import { useActions } from '../../hooks/useActions';
+import { useAppNavigation } from '../../hooks/useAppNavigation';
+import { useAppSelector } from '../../hooks/useAppSelector';
+import { useBusyAction } from '../../hooks/useBusyAction';
+import { useServices } from '../../hooks/useServices';
+import { STORE_NAME } from '../subscription/storeName';
+import { SettingsGroup } from './SettingsGroup';
+import { SettingsRow } from './SettingsRow';
+
+const READ_ONLY_CAPTION = 'Subscribe to make changes';
+const UNREACHABLE_MESSAGE = `Can’t reach ${STORE_NAME}. Check your connection, then try again.`;
+
+function describeAccess(access: AccessRecord) {
+  switch (getAccessStatus(access)) {
+    case 'free':
+      return {
+        title: `${formatCount(countFreeDaysLeft(access), 'free day')} left`,
+        caption: 'See the monthly plan',
+      };
+    case 'trial':
+      return { title: 'Free trial', caption: 'Then the monthly plan' };
+    case 'subscribed':
+      return { title: 'Subscribed', caption: 'Monthly plan' };
+    case 'freePeriodEnded':
+      return { title: 'Your free days have ended', caption: READ_ONLY_CAPTION };
+    case 'lapsed':
+      return { title: 'Your plan has ended', caption: READ_ONLY_CAPTION };
+  }
+}
+
+export function SubscriptionGroup() {
+  const navigation = useAppNavigation();
+  const actions = useActions();
+  const { billing } = useServices();
+  const { showError, showSuccess } = useToast();
+  const access = useAppSelector(state => state.access);
+  const hasEnded = isReadOnly(access);
+
+  const [openManagement, isOpening] = useBusyAction(() =>
+    billing
+      .openSubscriptionManagement()
+      .catch(() => showError(UNREACHABLE_MESSAGE)),
+  );
+
+  const [restoreSubscription, isRestoring] = useBusyAction(async () => {
+    const outcome = await actions.restoreSubscription();
+    if (outcome === 'restored') showSuccess('Your subscription is restored');
+    else if (outcome === 'failed') showError(UNREACHABLE_MESSAGE);
+    else showError(`No active plan was found in ${STORE_NAME}.`);
+  });
+
+  return (
+    <SettingsGroup title="Subscription">
+      <SettingsRow
+        icon={hasEnded ? Lock : BadgeCheck}
+        tone={hasEnded ? 'warning' : 'primary'}
+        {...describeAccess(access)}
+        chevron
+        onPress={() => navigation.navigate('Paywall')}
+      />
+      <SettingsRow
+        icon={CreditCard}
+        title="Manage subscription"
+        caption={`In ${STORE_NAME}`}
+        busy={isOpening}
+        onPress={openManagement}
+      />
+      <SettingsRow
+        icon={RotateCcw}
+        title="Restore subscription"
+        caption="If you’ve subscribed before"
+        busy={isRestoring}
+        onPress={restoreSubscription}
+      />
+    </SettingsGroup>
+  );
+}

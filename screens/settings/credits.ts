@@ -1,0 +1,33 @@
+export const CREDITS = [
+  {
+    title: 'Open Food Facts',
+    caption:
+      'Barcode lookups contain information from Open Food Facts, made available under the Open Database License (ODbL).',
+    url: 'https://world.openfoodfacts.org',
+  },
+  {
+    title: 'Open Database License',
+    caption: 'The terms for using that information.',
+    url: 'https://opendatacommons.org/licenses/odbl/1-0/',
+  },
+  {
+    title: 'USDA FSIS FoodKeeper',
+    caption: 'Suggested shelf lives. Public domain.',
+    url: 'https://www.foodsafety.gov/keep-food-safe/foodkeeper-app',
+  },
+  {
+    title: 'Ready.gov',
+    caption: 'Advice on how much water to store.',
+    url: 'https://www.ready.gov/water',
+  },
+  {
+    title: 'Fraunces and Plus Jakarta Sans',
+    caption: 'Typefaces, under the SIL Open Font License.',
+    url: 'https://openfontlicense.org',
+  },
+  {
+    title: 'Lucide',
+    caption: 'Icons, under the ISC License.',
+    url: 'https://lucide.dev/license',
+  },
+];
