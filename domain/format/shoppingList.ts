@@ -34,9 +34,10 @@ export function formatPack(pack: Pack): string {
   return isMeasuredUnit(pack.unit) ? `${quantity} pack` : `Pack of ${quantity}`;
 }
 
-/** "4 × 2 L", "2 × 12 pieces", "3 loaves". */
+/** "4 × 2 L", "2 × 12 pieces", "3 loaves". One pack reads as in `formatPack`. */
 export function formatBoughtPacks(line: ShoppingLine): string {
   const { boughtPacks, packSize, unit } = line;
+  if (boughtPacks === 1) return formatPack(line);
   return isSingleUnit(line)
     ? formatQuantity(boughtPacks, unit)
     : `${formatNumber(boughtPacks)} × ${formatQuantity(packSize, unit)}`;

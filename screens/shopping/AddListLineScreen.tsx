@@ -1,4 +1,5 @@
-import { useMemo, useState } from 'react';
+import type { FlashListRef } from '@shopify/flash-list';
+import { useMemo, useRef, useState } from 'react';
 import { View } from 'react-native';
 import { createSelector } from 'reselect';
 import { Button } from '../../components/Button';
@@ -9,7 +10,7 @@ import { SearchField } from '../../components/SearchField';
 import { SegmentedControl } from '../../components/SegmentedControl';
 import { StackHeader } from '../../components/StackHeader';
 import { GROUP_TITLES } from '../../domain/format/shoppingList';
-import { compareByName, getNormalizedName } from '../../domain/item';
+import { compareByName, getNormalizedName, type Item } from '../../domain/item';
 import { LINE_GROUPS, type LineGroup } from '../../domain/shoppingLine';
 import { createSearchPredicate } from '../../domain/text';
 import { useAppSelector } from '../../hooks/useAppSelector';
@@ -28,12 +29,18 @@ const selectItemsByName = createSelector([selectActiveItems], items =>
 
 export function AddListLineScreen({ navigation }: ScreenProps<'AddListLine'>) {
   const items = useAppSelector(selectItemsByName);
+  const listRef = useRef<FlashListRef<Item>>(null);
   const [group, setGroup] = useState<LineGroup>('regular');
   const [query, setQuery] = useState('');
   const matchingItems = useMemo(() => {
     const matchesQuery = createSearchPredicate(query);
     return items.filter(item => matchesQuery(getNormalizedName(item.name)));
   }, [items, query]);
+
+  function changeQuery(text: string) {
+    setQuery(text);
+    listRef.current?.scrollToOffset({ offset: 0, animated: false });
+  }
 
   const name = query.trim();
   const openItemEditor = () =>
@@ -42,19 +49,14 @@ export function AddListLineScreen({ navigation }: ScreenProps<'AddListLine'>) {
   return (
     <StackScreen
       scrollable={false}
-      header={<StackHeader title="Add to list" onBack={navigation.goBack} />}
-      footer={<Button label="Done" onPress={navigation.goBack} />}
-    >
-      <ScreenList
-        data={matchingItems}
-        renderItem={({ item }) => <AddListLineRow item={item} group={group} />}
-        keyExtractor={item => item.id}
-        ListHeaderComponent={
-          <View className="gap-2.5 py-1">
+      header={
+        <>
+          <StackHeader title="Add to list" onBack={navigation.goBack} />
+          <View className="gap-2.5 px-gutter py-1">
             <SearchField
               label="Search your items"
               value={query}
-              onChangeText={setQuery}
+              onChangeText={changeQuery}
             />
             <SegmentedControl
               label="Add to"
@@ -63,7 +65,15 @@ export function AddListLineScreen({ navigation }: ScreenProps<'AddListLine'>) {
               onChange={setGroup}
             />
           </View>
-        }
+        </>
+      }
+      footer={<Button label="Done" onPress={navigation.goBack} />}
+    >
+      <ScreenList
+        ref={listRef}
+        data={matchingItems}
+        renderItem={({ item }) => <AddListLineRow item={item} group={group} />}
+        keyExtractor={item => item.id}
         ListEmptyComponent={
           <EmptyState
             illustration={null}

@@ -49,7 +49,7 @@ function NothingToBuy() {
       text={
         savingsTarget && budget > 0
           ? `Confirm the list to put this week’s ${formatBudget(budget, currency)} aside for ${savingsTarget.name}.`
-          : 'Tap + to add something, or confirm the list to finish.'
+          : 'Tap + to add something, or confirm the list and you’re done for now.'
       }
     />
   );

@@ -55,7 +55,6 @@ export const LineRow = memo(function LineRow({
   // A removed line's row renders once more before the list drops it.
   if (!line || !item) return null;
 
-  const label = getLineLabel(line);
   const badgeLabel = getBadgeLabel(line);
   const caption = [
     `${formatBoughtPacks(line)} · ${formatLineCost(line, household.currency)}`,
@@ -70,12 +69,11 @@ export const LineRow = memo(function LineRow({
       struckThrough={line.checked}
       badge={badgeLabel && <Badge tone="warning" label={badgeLabel} />}
       caption={caption}
-      aria-label={`Edit ${label}`}
-      accessibilityHint={[caption, badgeLabel].filter(Boolean).join(', ')}
+      accessibilityHint="Change the price, or remove from the list"
       onPress={() => onEdit(line)}
       leadingControl={
         <Checkbox
-          label={label}
+          label={getLineLabel(line)}
           checked={line.checked}
           onChange={checked => void setLineChecked(lineKey, checked)}
         />

@@ -8,8 +8,7 @@ export const FLOWS = [
       await openTab('Shopping');
       await capture('no-list');
       await press('Generate list');
-      await press(/, Regular$/, 'checkbox');
-      await scroll(-LIST_END);
+      await press('Breakfast cereal, Regular', 'checkbox');
       await capture('open');
       await scroll(LIST_END);
       await scroll(LIST_END);
@@ -17,7 +16,7 @@ export const FLOWS = [
       await press('Save up');
       await capture('save-up');
       await press('Cancel');
-      await press(/^Edit .*, Reserve extra$/);
+      await press(/% of goal/);
       await capture('line-sheet');
       await fillField('Price per pack', '1,2,3');
       await press('Save price');
@@ -83,6 +82,10 @@ export const FLOWS = [
       await openTab('Shopping');
       await press('Generate list');
       await capture('goal-reached');
+      await press('Add to list');
+      await press('Add Apples');
+      await press('Add Bananas');
+      await press('Done');
       await press('Tick all');
       await press('Confirm purchases');
       await capture('put-away-no-extras');

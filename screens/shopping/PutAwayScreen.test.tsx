@@ -1,0 +1,65 @@
+import { screen } from '@testing-library/react-native';
+import { openTab, press, renderApp } from '../../test/renderApp';
+
+const SWAP_LABEL = 'Rice · swap 1 kg';
+
+/** Stores the items on 11 January and confirms a list on 13 January. */
+async function openPutAway(item, weeklyExtraBudget = 4) {
+  const app = await renderApp({
+    household: { weeklyExtraBudget },
+    items: [item],
+    async prepare(session) {
+      await session.advanceDays(2);
+      await session.buyList();
+    },
+  });
+  await openTab('Shopping');
+  await press('Put away');
+  return app;
+}
+
+const expectText = text => expect(screen.getByText(text)).toBeOnTheScreen();
+const readOldestBatch = async app =>
+  (await app.readItem('Rice')).reserveBatches[0];
+
+test('shows what the shop added to the reserve', async () => {
+  await openPutAway({ reserveQty: 13 });
+  expectText('50% → 57%');
+  expectText('This shop added 14 days to your reserve');
+  expectText('2 kg');
+});
+
+test('Done applies the swaps, which start ticked', async () => {
+  const app = await openPutAway({ reserveQty: 13 });
+  expect(screen.getByRole('checkbox', { name: SWAP_LABEL })).toBeChecked();
+  await press('Done');
+  expect((await readOldestBatch(app)).quantity).toBe(12);
+  expect(screen.queryByText('Put away')).toBeNull();
+});
+
+test('Done skips an unticked swap', async () => {
+  const app = await openPutAway({ reserveQty: 13 });
+  await press(SWAP_LABEL, 'checkbox');
+  await press('Done');
+  expect((await readOldestBatch(app)).quantity).toBe(13);
+});
+
+test('a failed save keeps the screen and its ticks', async () => {
+  const { services } = await openPutAway({ reserveQty: 13 });
+  await press(SWAP_LABEL, 'checkbox');
+  services.storage.shouldFail = method => method === 'setMany';
+  await press('Done');
+  expect(screen.getByRole('checkbox', { name: SWAP_LABEL })).not.toBeChecked();
+});
+
+test('without older stock, regular packs go straight to the pantry', async () => {
+  await openPutAway({});
+  expectText('Straight to the pantry');
+  expect(screen.queryByText('Swap old for new')).toBeNull();
+});
+
+test('without extras, says that the reserve is unchanged', async () => {
+  await openPutAway({ reserveQty: 13 }, 0);
+  expectText('Your reserve stays at 50% of its goal');
+  expect(screen.queryByText('Add to the reserve')).toBeNull();
+});

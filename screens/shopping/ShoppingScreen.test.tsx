@@ -1,0 +1,388 @@
+import { screen } from '@testing-library/react-native';
+import * as textModule from '../../components/Text';
+import { fillField, openTab, press, renderApp } from '../../test/renderApp';
+
+const MILK = {
+  name: 'Milk',
+  category: 'Dairy',
+  unit: 'L',
+  keepsReserve: false,
+};
+/** With a budget of 5: Rice and Milk in Regular, and 2 packs of Rice in Reserve extra. */
+const SEED = { household: { weeklyExtraBudget: 5 }, items: [{}, MILK] };
+const DOG_FOOD = { name: 'Dog food', packPrice: 8, pantryQty: 1 };
+
+async function openShopping(options = {}) {
+  const app = await renderApp({ ...SEED, ...options });
+  await openTab('Shopping');
+  return app;
+}
+
+async function openList(options) {
+  const app = await openShopping(options);
+  await press('Generate list');
+  return app;
+}
+
+const expectText = text => expect(screen.getByText(text)).toBeOnTheScreen();
+const expectNoText = text => expect(screen.queryByText(text)).toBeNull();
+const getCheckboxNames = () =>
+  screen.getAllByRole('checkbox').map(box => box.props.accessibilityLabel);
+
+async function lapseSubscription(session) {
+  session.billing.subscription = 'lapsed';
+  await session.actions.refreshEntitlement();
+}
+
+afterEach(() => jest.restoreAllMocks());
+
+test('a usual week takes 8 taps', async () => {
+  const app = await renderApp(SEED);
+  await openTab('Shopping');
+  await press('Generate list');
+  await press('Tick all');
+  await press('Confirm purchases');
+  await press('Done');
+  await openTab('Dashboard');
+  await press('Close week');
+  await press('Close week');
+
+  const { confirmedLists, weekCloses } = await app.readRecords();
+  expect(confirmedLists.recent).toMatchObject([{ isPutAway: true }]);
+  expect(weekCloses.count).toBe(1);
+  expect(await app.readItem('Rice')).toMatchObject({
+    pantryQty: 0,
+    reserveQty: 2,
+  });
+});
+
+describe('without a list', () => {
+  const skipThreeWeeks = {
+    items: [{ pantryQty: 3 }],
+    prepare: session => session.advanceDays(21),
+  };
+
+  test('asks for food when there are no items', async () => {
+    await openShopping({ items: [] });
+    expect(screen.getByRole('button', { name: 'Add food' })).toBeOnTheScreen();
+    expectNoText('Generate list');
+  });
+
+  test('closes overdue weeks before it builds the list', async () => {
+    const app = await openList(skipThreeWeeks);
+    await press('Close 3 weeks');
+    expect((await app.readItem('Rice')).pantryQty).toBe(0);
+    expect(getCheckboxNames()).toContain('Rice, Regular');
+  });
+
+  test('"We were away" closes overdue weeks without consumption', async () => {
+    const app = await openList(skipThreeWeeks);
+    await press('We were away');
+    expect((await app.readRecords()).weekCloses.count).toBe(3);
+    expect(getCheckboxNames()).toEqual(['Rice, Reserve extra']);
+  });
+
+  test('cancelling the catch-up builds no list', async () => {
+    const app = await openList(skipThreeWeeks);
+    await press('Cancel');
+    expect((await app.readRecords()).openList).toBeNull();
+  });
+
+  test('Scan receipt generates a list and opens the scanner', async () => {
+    const app = await openShopping();
+    await press('Scan receipt');
+    expect((await app.readRecords()).openList).not.toBeNull();
+    expect(screen.queryByRole('tab', { name: 'Shopping' })).toBeNull();
+  });
+
+  test('generates nothing while read-only', async () => {
+    const app = await openShopping({ prepare: lapseSubscription });
+    expectText('Read-only for now');
+    await press('Generate list');
+    expect((await app.readRecords()).openList).toBeNull();
+  });
+});
+
+describe('an open list', () => {
+  test('shows the costs, the budget and why each extra was chosen', async () => {
+    await openList();
+    expectText('$4.00 to pantry');
+    expectText('$4.00 to reserve');
+    expectText('Total $8.00');
+    expectText('$1.00 left');
+    expectText('2 × 1 kg · $4.00 0% → 7% of goal');
+  });
+
+  test('a tick keeps the order, and a second tap unticks', async () => {
+    await openList();
+    const names = getCheckboxNames();
+    await press('Milk, Regular', 'checkbox');
+    expect(getCheckboxNames()).toEqual(names);
+    expectText('1 of 3 ticked');
+    await press('Milk, Regular', 'checkbox');
+    expectText('0 of 3 ticked');
+  });
+
+  test('a tick renders that row and the totals only, once each', async () => {
+    const textSpy = jest.spyOn(textModule, 'Text');
+    await openList({ items: [{}, MILK, DOG_FOOD] });
+    textSpy.mockClear();
+    await press('Milk, Regular', 'checkbox');
+    expect(textSpy.mock.calls.map(([props]) => props.children)).toEqual([
+      ...['Extra budget used', '$4.00', 'of $5', '$1.00 left'],
+      ...['Milk', '1 L pack · $2.00'],
+      ...['Total $8.00', '1 of 3 ticked'],
+    ]);
+  });
+
+  test('Tick all becomes Untick all', async () => {
+    await openList();
+    await press('Tick all');
+    expectText('3 of 3 ticked');
+    await press('Untick all');
+    expectText('0 of 3 ticked');
+  });
+
+  test('the budget follows the bought packs', async () => {
+    await openList();
+    await press('Decrease packs of Rice, Reserve extra');
+    expectText('$3.00 left');
+    await fillField('packs of Rice, Reserve extra', '4');
+    expectText('$3.00 over');
+  });
+
+  test('Update list adds a new item and keeps the ticks', async () => {
+    await openShopping({
+      async prepare({ actions, records }) {
+        await actions.generateList();
+        await actions.setAllLinesChecked(true);
+        await actions.addItems([{ ...records.items[1], name: 'Cream' }]);
+      },
+    });
+    await press('Update list');
+    expectText('3 of 4 ticked');
+    expectNoText('Update list');
+  });
+
+  test('a list from an earlier week can be started again', async () => {
+    await openShopping({
+      async prepare(session) {
+        await session.actions.generateList();
+        await session.advanceDays(7);
+      },
+    });
+    expectText('This list is from an earlier week');
+    await press('Start again');
+    await press('Discard');
+    expectText('Week of 18 January');
+  });
+
+  test('is kept when the discard is cancelled', async () => {
+    const app = await openList();
+    await press('Discard list');
+    await press('Keep list');
+    expect((await app.readRecords()).openList).not.toBeNull();
+  });
+
+  test('is shared as text with the latest ticks', async () => {
+    const { services } = await openList();
+    await press('Milk, Regular', 'checkbox');
+    await press('Share list');
+    expect(services.files.sharedTexts).toEqual([
+      expect.stringMatching(/\[x\] Milk.*Reserve extra.*Total \$8\.00/s),
+    ]);
+  });
+
+  test('reports a failed share', async () => {
+    const { services } = await openList();
+    services.files.shareResult = 'failed';
+    await press('Share list');
+    expectText('The list couldn’t be shared. Try again.');
+  });
+
+  test('a zero budget shows no budget card and no saving card', async () => {
+    await openList({ household: { weeklyExtraBudget: 0 } });
+    expectText('No extra budget');
+    expectNoText('Extra budget used');
+    expectNoText(/put aside/);
+  });
+
+  test('says when the goal is reached', async () => {
+    await openList({ items: [{ reserveQty: 26 }] });
+    expectText('Your reserve is at its goal');
+    expect(getCheckboxNames()).toEqual(['Rice, Regular']);
+  });
+});
+
+describe('prices', () => {
+  const UNPRICED = { items: [{ packPrice: 0 }, MILK] };
+
+  test('a corrected price updates the line and the item', async () => {
+    const app = await openList();
+    await press(/^Milk/);
+    await fillField('Price per pack', '2,5');
+    await press('Save price');
+    expectText('1 L pack · $2.50');
+    expect((await app.readItem('Milk')).packPrice).toBe(2.5);
+  });
+
+  test('an invalid price stays in the sheet with a message', async () => {
+    await openList();
+    await press(/^Milk/);
+    await fillField('Price per pack', '1,2,3');
+    await press('Save price');
+    expectText('Enter a number, such as 2 or 1.5');
+    expect(screen.getByLabelText('Price per pack')).toHaveDisplayValue('1,2,3');
+  });
+
+  test('closing the sheet asks about an unsaved price', async () => {
+    await openList();
+    await press(/^Milk/);
+    await fillField('Price per pack', '3');
+    await press('Close');
+    expectText('Discard the new price?');
+  });
+
+  test('the sheet gives way to the Paywall while read-only', async () => {
+    const app = await openShopping({
+      async prepare(session) {
+        await session.actions.generateList();
+        await lapseSubscription(session);
+      },
+    });
+    await press(/^Milk/);
+    await fillField('Price per pack', '3');
+    await press('Save price');
+    expect(
+      screen.queryByText('Save price', { includeHiddenElements: true }),
+    ).toBeNull();
+    expect((await app.readItem('Milk')).packPrice).toBe(2);
+  });
+
+  test('a line is removed from its sheet', async () => {
+    await openList();
+    await press(/^Milk/);
+    await press('Remove from list');
+    await press('Remove');
+    expect(getCheckboxNames()).toEqual([
+      'Rice, Regular',
+      'Rice, Reserve extra',
+    ]);
+  });
+
+  test('an unpriced item is flagged, and the total is incomplete', async () => {
+    await openList(UNPRICED);
+    expectText('1 item skipped: no price');
+    expectText('Total at least $2.00');
+    expectText('0 of 2 ticked · 1 price missing');
+  });
+
+  test('a price typed on the list adds the skipped extra', async () => {
+    await openList(UNPRICED);
+    await fillField('Price of Rice', '2');
+    expect(getCheckboxNames()).toContain('Rice, Reserve extra');
+    expectNoText(/skipped/);
+  });
+
+  test('an invalid price typed on the list stays with a message', async () => {
+    await openList(UNPRICED);
+    await fillField('Price of Rice', '-2');
+    expectText('Can’t be less than 0');
+    expect(screen.getByLabelText('Price of Rice')).toHaveDisplayValue('-2');
+  });
+});
+
+describe('saving up', () => {
+  test('Save up sets the budget aside and drops the extras', async () => {
+    await openList({ items: [{}, DOG_FOOD] });
+    await press('Save up');
+    await press('Put $5.00 aside');
+    expectText('$5.00 put aside so far');
+    expect(getCheckboxNames()).toEqual(['Rice, Regular']);
+  });
+
+  test('confirming an empty list saves the unspent budget', async () => {
+    const app = await openList({ items: [DOG_FOOD] });
+    expectText('Nothing to buy');
+    await press('Confirm list');
+    expectText(/\$5\.00 put aside for Dog food/);
+    expect((await app.readRecords()).household.savedBudget).toBe(5);
+  });
+
+  test('a line paid from savings says so', async () => {
+    await openList({
+      items: [{ ...DOG_FOOD, pantryQty: 9 }],
+      prepare: session => session.simulateWeeks(2),
+    });
+    expectText('From savings');
+    expectText('$5.00 left');
+    expectNoText('Save up');
+  });
+});
+
+describe('confirming', () => {
+  const confirmed = { prepare: session => session.buyList() };
+
+  test('adds only the ticked lines, after asking', async () => {
+    const app = await openList();
+    await press('Milk, Regular', 'checkbox');
+    await press('Confirm purchases');
+    expectText('2 items not ticked');
+    await press('Confirm 1 ticked item');
+    expect((await app.readItem('Milk')).pantryQty).toBe(1);
+    expect((await app.readItem('Rice')).pantryQty).toBe(0);
+  });
+
+  test('offers to tick everything when nothing is ticked', async () => {
+    const app = await openList();
+    await press('Confirm purchases');
+    await press('Tick all and confirm');
+    expect((await app.readItem('Rice')).reserveQty).toBe(2);
+  });
+
+  test('skips Put away when nothing was bought', async () => {
+    await openList();
+    await press('Confirm purchases');
+    await press('I bought nothing');
+    expectText('Nothing bought this time');
+    expectNoText('Put away');
+  });
+
+  test('a failed save leaves the list open with its ticks', async () => {
+    const { services } = await openList();
+    await press('Tick all');
+    services.storage.shouldFail = method => method === 'setMany';
+    await press('Confirm purchases');
+    expectText(/That change wasn’t saved/);
+    expectText('3 of 3 ticked');
+  });
+
+  test('a confirmed list shows what was bought and offers Put away', async () => {
+    await openShopping(confirmed);
+    expectText('List confirmed');
+    expectText('3 items bought · Total $8.00');
+    await press('Put away');
+    expectText('Add to the reserve');
+  });
+
+  test('Undo reopens the list and restores the stock', async () => {
+    const app = await openShopping(confirmed);
+    await press('Undo');
+    expectText('3 of 3 ticked');
+    expect((await app.readItem('Rice')).reserveQty).toBe(0);
+  });
+
+  test('another list gets what is left of the budget', async () => {
+    await openShopping(confirmed);
+    await press('Another list');
+    expectText('of $1');
+  });
+
+  test('Scan receipt asks before it starts another list', async () => {
+    const app = await openShopping(confirmed);
+    await press('Scan receipt');
+    expect((await app.readRecords()).openList).toBeNull();
+    await press('Scan for a new list');
+    expect((await app.readRecords()).openList).not.toBeNull();
+  });
+});
