@@ -11,8 +11,8 @@ import type { CameraProblem } from './useCameraStatus';
 
 const MESSAGES: Record<CameraProblem, { title: string; text: string }> = {
   denied: {
-    title: 'Putby needs the camera to scan',
-    text: 'Allow the camera in your phone’s settings, then come back. What it sees stays on your phone.',
+    title: 'Putby needs the camera',
+    text: 'To scan, allow the camera in your phone’s settings. Pictures never leave your phone.',
   },
   restricted: {
     title: 'The camera is restricted',

@@ -48,7 +48,7 @@ function getInstructions({
   if (isFull) {
     return {
       title: `That’s the limit of ${MAX_PHOTO_COUNT} photos`,
-      text: 'Check these now, then scan the rest.',
+      text: 'Tap Done and apply these, then scan the rest.',
     };
   }
   if (photos.length > 0) {
@@ -72,7 +72,7 @@ export function ReceiptScanScreen({ navigation }: ScreenProps<'ReceiptScan'>) {
   const leaveScreen = useDiscardGuard(hasPhotos);
 
   const reviewAction = {
-    label: 'Check receipt',
+    label: 'Use the photos so far',
     onPress: () =>
       leaveScreen(() =>
         navigation.replace('ReceiptReview', { lines: mergePhotoLines(photos) }),
@@ -96,7 +96,7 @@ export function ReceiptScanScreen({ navigation }: ScreenProps<'ReceiptScan'>) {
       controls={
         <>
           {hasPhotos && <ReceiptPhotoStrip {...receiptPhotos} />}
-          <View className="flex-row items-center justify-center gap-4">
+          <View className="flex-row items-center gap-3"><View className="flex-1" />
             <Touchable
               aria-label="Take photo"
               disabled={isRecognizing || isFull}
@@ -105,15 +105,7 @@ export function ReceiptScanScreen({ navigation }: ScreenProps<'ReceiptScan'>) {
             >
               <View className="h-14 w-14 rounded-full bg-on-hero" />
             </Touchable>
-            {hasPhotos && (
-              <View className="flex-1">
-                <ScannerButton
-                  {...reviewAction}
-                  isPrimary
-                  disabled={isRecognizing}
-                />
-              </View>
-            )}
+<View className="flex-1">{hasPhotos && (<ScannerButton label="Done" isPrimary disabled={isRecognizing} onPress={reviewAction.onPress} />)}</View>
           </View>
         </>
       }

@@ -24,7 +24,7 @@ export function ScannerButton({
       disabled={disabled}
       onPress={() => onPress()}
       className={clsx(
-        'flex-row items-center justify-center gap-2 rounded-[26px] px-5 py-4',
+        'flex-row items-center justify-center gap-2 rounded-[26px] px-2 py-4',
         isPrimary ? 'bg-hero-accent' : 'bg-on-hero/15',
       )}
     >

@@ -16,6 +16,7 @@ import {
 } from '../../../domain/receipt/reviewLines';
 import { useAppSelector } from '../../../hooks/useAppSelector';
 import { selectActiveItems } from '../../../store/selectors';
+import { getPrintedName } from './describeLine';
 import { PriceChangeRow } from './PriceChangeRow';
 import type { ReceiptReview } from './useReceiptReview';
 
@@ -23,7 +24,6 @@ const selectItemOptions = createSelector([selectActiveItems], items =>
   [...items].sort(compareByName).map(item => ({
     value: item.id,
     label: item.name,
-    accessibleName: item.name,
     caption: item.category,
   })),
 );
@@ -81,7 +81,7 @@ export function LineSheet({
   if (!item) {
     return (
       <OptionSheet
-        title={line.rawLine}
+        title={getPrintedName(line)}
         options={options}
         value={null}
         onSelect={assignItem}
@@ -101,7 +101,7 @@ export function LineSheet({
 
   return (
     <SheetModal
-      title={line.rawLine}
+      title="Change this line" caption={line.rawLine}
       onClose={onClose}
       footer={
         <ButtonRow>

@@ -21,7 +21,6 @@ export function PriceChangeRow({ title, change, review }: PriceChangeRowProps) {
     : `${newPrice}, had no price`;
   return (
     <SwitchRow
-      aria-label={`${title}, ${caption}`}
       title={title}
       caption={caption}
       checked={review.isPriceAccepted(change)}

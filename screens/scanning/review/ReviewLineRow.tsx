@@ -1,11 +1,12 @@
 import { memo } from 'react';
+import { View } from 'react-native';
 import { shallow } from 'zustand/shallow';
 import { Badge } from '../../../components/Badge';
 import { Checkbox } from '../../../components/Checkbox';
 import { ListRow } from '../../../components/ListRow';
 import { formatMoney } from '../../../domain/format/numbers';
 import type { ReviewLine } from '../../../domain/receipt/reviewLines';
-import type { LineBadge } from './describeLine';
+import { getPrintedName, type LineBadge } from './describeLine';
 import type { ReceiptReview } from './useReceiptReview';
 
 type ReviewLineRowProps = {
@@ -33,16 +34,14 @@ export const ReviewLineRow = memo(
   }: ReviewLineRowProps) {
     const { index, rawLine, price, itemId, isAccepted } = line;
     const priceText = price === null ? undefined : formatMoney(price, currency);
-    const nameParts = [title, ...badges.map(badge => badge.label), rawLine];
     return (
       <ListRow
-        aria-label={nameParts.join(', ')}
         accessibilityHint="Change this line"
         title={title}
-        caption={rawLine}
+        caption={getPrintedName(line)}
         value={priceText}
         badge={badges.map(badge => (
-          <Badge key={badge.label} {...badge} />
+          <View key={badge.label} className="max-w-full py-px"><Badge {...badge} /></View>
         ))}
         chevron
         onPress={() => onOpen(index)}

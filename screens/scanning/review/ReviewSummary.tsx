@@ -35,9 +35,8 @@ export function ReviewSummary({ review }: { review: ReceiptReview }) {
         />
         {review.resemblesEarlierReceipt && (
           <SwitchRow
-            aria-label="This is a different receipt"
-            title="This is a different receipt"
-            caption="It looks like one you’ve applied, so nothing is counted twice unless you switch this on."
+            title="Count as a new receipt"
+            caption="This looks like one you’ve already applied, so we won’t count it twice."
             checked={review.isSeparate}
             onChange={review.setIsSeparate}
           />

@@ -15,6 +15,15 @@ import type { ReceiptReview } from './useReceiptReview';
 
 export type LineBadge = { label: string; tone: Tone };
 
+const TRAILING_PRICE_PATTERN = /([^@\s])\s+[$£€]?(\d+)[.,](\d{2})$/;
+
+/** Returns the raw line without a trailing amount that the row shows as its price. */
+export function getPrintedName({ rawLine, price }: ReviewLine): string {
+  return rawLine.replace(TRAILING_PRICE_PATTERN, (text, prefix: string, whole: string, decimals: string) =>
+    Number(`${whole}.${decimals}`) === price ? prefix : text,
+  );
+}
+
 function getConfidenceBadge(line: ReviewLine): LineBadge {
   if (line.source === 'user') return { label: 'Your choice', tone: 'primary' };
   if (line.source === 'correction') {

@@ -1,0 +1,112 @@
+const LIST_END = 100_000;
+
+async function openBarcodeScanner({ openTab, press }) {
+  await openTab('Food');
+  await press('Add food');
+  await press(/^Scan barcode/);
+}
+
+async function openReceiptScanner({ openTab, press }) {
+  await openTab('Shopping');
+  await press('Scan receipt');
+}
+
+async function readReceipt({ press, waitForText }) {
+  await press('Take photo');
+  await press('Done');
+  await waitForText('lines matched');
+}
+
+function createCameraProblemFlow(camera, openScanner) {
+  return {
+    name: `camera-${camera}`,
+    query: { scenario: 'family', camera },
+    async run(driver) {
+      await openScanner(driver);
+      await driver.capture(`camera-${camera}`);
+    },
+  };
+}
+
+function createPhotoFailureFlow(receipt) {
+  return {
+    name: `photo-${receipt}`,
+    query: { scenario: 'family', receipt },
+    async run(driver) {
+      await openReceiptScanner(driver);
+      await driver.press('Take photo');
+      await driver.capture(`photo-${receipt}`);
+    },
+  };
+}
+
+export const FLOWS = [
+  {
+    name: 'barcode',
+    query: { scenario: 'family' },
+    async run(driver) {
+      const { capture, fillField, press } = driver;
+      await openBarcodeScanner(driver);
+      await capture('barcode');
+      await press('Type the barcode');
+      await fillField('Barcode number', '5012345678901');
+      await press('Look up');
+      await capture('barcode-typed');
+    },
+  },
+  {
+    name: 'receipt',
+    query: { scenario: 'family' },
+    async run(driver) {
+      const { capture, press, scroll } = driver;
+      await openReceiptScanner(driver);
+      await capture('receipt');
+      await press('Turn torch on');
+      await press('Take photo');
+      await press('Take photo');
+      await capture('receipt-photos');
+      await press(/^Photo 2/);
+      await capture('receipt-photo-menu');
+      await press('Remove');
+      await press('Done');
+      await capture('review');
+      await press(/PNT BTR/);
+      await capture('review-line');
+      await press('Done');
+      await press(/^Review \d+ new price/);
+      await press('Use all');
+      await capture('review-prices');
+      await press('Done');
+      await scroll(LIST_END);
+      await scroll(LIST_END);
+      await capture('review-end');
+      await press(/BIRTHDAY CARD/);
+      await capture('review-picker');
+      await press('Always ignore');
+      await press(/^Show \d+ other lines/);
+      await scroll(400);
+      await capture('review-other-lines');
+      await press(/^Apply/);
+      await press('Scan receipt');
+      await readReceipt(driver);
+      await capture('review-repeat');
+    },
+  },
+  {
+    name: 'large',
+    query: { scenario: 'large' },
+    async run(driver) {
+      await openReceiptScanner(driver);
+      await readReceipt(driver);
+      await driver.press(/LONG GRAIN RICE/);
+      await driver.press(/^Item, /);
+      await driver.page.getByRole('searchbox').last().fill('rice 1');
+      await driver.capture('review-large-picker');
+    },
+  },
+  createCameraProblemFlow('denied', openReceiptScanner),
+  createCameraProblemFlow('restricted', openBarcodeScanner),
+  createCameraProblemFlow('absent', openBarcodeScanner),
+  createPhotoFailureFlow('blank'),
+  createPhotoFailureFlow('failed'),
+];
