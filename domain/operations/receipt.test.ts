@@ -7,7 +7,11 @@ import { indexItemsById } from '../records';
 import { isListOutdated } from './openList';
 import { MAX_CORRECTION_COUNT } from './receipt';
 
-const RECEIPT = ['LONG GRAIN RICE 3 @ 2.00 6.00', 'GIFT WRAP 4.50', 'TOTAL 10.50'];
+const RECEIPT = [
+  'LONG GRAIN RICE 3 @ 2.00 6.00',
+  'GIFT WRAP 4.50',
+  'TOTAL 10.50',
+];
 const OTHER_RECEIPT = ['BASMATI RICE 2.49', 'TOTAL 2.49'];
 const createRiceReceipt = packCount => [`RICE ${packCount} @ 2.00`];
 
@@ -39,7 +43,14 @@ async function createListSession() {
       .map(line => `${line.group} ${line.name} ${line.boughtPacks}`)
       .join(', ');
   const { actions } = session;
-  return { session, actions, riceId, applyReceipt, getCheckedLines, describeTicks };
+  return {
+    session,
+    actions,
+    riceId,
+    applyReceipt,
+    getCheckedLines,
+    describeTicks,
+  };
 }
 
 describe('one receipt', () => {
@@ -55,7 +66,8 @@ describe('one receipt', () => {
   });
 
   test('an item with only an extra line gets no regular line', async () => {
-    const { actions, riceId, applyReceipt, describeTicks } = await createListSession();
+    const { actions, riceId, applyReceipt, describeTicks } =
+      await createListSession();
     await actions.removeLine(`regular:${riceId}`);
     await applyReceipt(RECEIPT);
     expect(describeTicks()).toBe('extra Rice 3');
@@ -72,7 +84,10 @@ describe('one receipt', () => {
     await applyReceipt(RECEIPT);
     expect(session.getItem('Rice').pantryQty).toBe(0);
     await actions.confirmList(session.records.openList.id);
-    expect(session.getItem('Rice')).toMatchObject({ pantryQty: 2, reserveQty: 1 });
+    expect(session.getItem('Rice')).toMatchObject({
+      pantryQty: 2,
+      reserveQty: 1,
+    });
   });
 
   test('ticks, prices and corrections are saved in one write', async () => {
@@ -87,11 +102,14 @@ describe('one receipt', () => {
   });
 
   test('a deleted item refuses the whole receipt', async () => {
-    const { session, actions, riceId, applyReceipt } = await createListSession();
+    const { session, actions, riceId, applyReceipt } =
+      await createListSession();
     await actions.deleteItem(riceId);
     const { records } = session;
     const purchases = [{ itemId: riceId, packCount: 1 }];
-    expect(await applyReceipt(RECEIPT, { purchases, corrections: { card: null } })).toBe(false);
+    expect(
+      await applyReceipt(RECEIPT, { purchases, corrections: { card: null } }),
+    ).toBe(false);
     expect(session.records).toBe(records);
   });
 
@@ -115,14 +133,16 @@ describe('ticks made by hand', () => {
   });
 
   test('keep their groups when the receipt agrees', async () => {
-    const { actions, riceId, applyReceipt, describeTicks } = await createListSession();
+    const { actions, riceId, applyReceipt, describeTicks } =
+      await createListSession();
     await actions.setLineChecked(`extra:${riceId}`, true);
     await applyReceipt(RECEIPT);
     expect(describeTicks()).toBe('extra Rice 3');
   });
 
   test('stay on items that the receipt lacks', async () => {
-    const { actions, riceId, applyReceipt, describeTicks } = await createListSession();
+    const { actions, riceId, applyReceipt, describeTicks } =
+      await createListSession();
     await actions.setLineChecked(`regular:${riceId}`, true);
     await applyReceipt(['OATS 2.00']);
     expect(describeTicks()).toBe('regular Oats 1, regular Rice 2');
@@ -132,7 +152,10 @@ describe('ticks made by hand', () => {
 describe('the same receipt again', () => {
   test.each([
     ['identically', RECEIPT],
-    ['with misread letters', ['L0NG GRAlN RICE 3 @ 2.00 6.00', 'G1FT WRAP 4.50', 'T0TAL 10.50']],
+    [
+      'with misread letters',
+      ['L0NG GRAlN RICE 3 @ 2.00 6.00', 'G1FT WRAP 4.50', 'T0TAL 10.50'],
+    ],
     ['with a misread total', [...RECEIPT.slice(0, 2), 'TOTAL 18.50']],
     ['without its total', RECEIPT.slice(0, 1)],
     ['without its count', ['LONG GRAIN RICE 6.00', ...RECEIPT.slice(1)]],
@@ -150,11 +173,14 @@ describe('the same receipt again', () => {
     await applyReceipt(RECEIPT);
     await applyReceipt(['OATS 2.00', ...RECEIPT]);
     await applyReceipt(['OATS 2.00', ...RECEIPT]);
-    expect(describeTicks()).toBe('regular Oats 1, regular Rice 2, extra Rice 1');
+    expect(describeTicks()).toBe(
+      'regular Oats 1, regular Rice 2, extra Rice 1',
+    );
   });
 
   test('keeps a count that the user edited since', async () => {
-    const { actions, riceId, applyReceipt, describeTicks } = await createListSession();
+    const { actions, riceId, applyReceipt, describeTicks } =
+      await createListSession();
     await applyReceipt(RECEIPT);
     await actions.setBoughtPacks(`regular:${riceId}`, 1);
     await applyReceipt(RECEIPT);
@@ -169,21 +195,25 @@ describe('the same receipt again', () => {
     expect(describeTicks()).toBe('regular Rice 2, extra Rice 1');
   });
 
-  test.each(['updateList', 'saveUp'])('is recognised after %s', async actionName => {
-    const { session, actions, applyReceipt } = await createListSession();
-    await applyReceipt(RECEIPT);
-    await actions[actionName]();
-    const { openList } = session.records;
-    expect(openList.receipts).toHaveLength(1);
-    await applyReceipt(RECEIPT);
-    expect(session.records.openList).toEqual(openList);
-  });
+  test.each(['updateList', 'saveUp'])(
+    'is recognised after %s',
+    async actionName => {
+      const { session, actions, applyReceipt } = await createListSession();
+      await applyReceipt(RECEIPT);
+      await actions[actionName]();
+      const { openList } = session.records;
+      expect(openList.receipts).toHaveLength(1);
+      await applyReceipt(RECEIPT);
+      expect(session.records.openList).toEqual(openList);
+    },
+  );
 
   test.each([
     ['is not counted on a second list of the week', 0, ''],
     ['counts on the list of a later week', 7, 'extra Rice 3'],
   ])('%s', async (_name, dayCount, expected) => {
-    const { session, actions, applyReceipt, describeTicks } = await createListSession();
+    const { session, actions, applyReceipt, describeTicks } =
+      await createListSession();
     await applyReceipt(RECEIPT);
     await actions.confirmList(session.records.openList.id);
     await session.advanceDays(dayCount);
@@ -209,7 +239,8 @@ describe('a different receipt', () => {
   });
 
   test('does not double its packs when they were ticked by hand', async () => {
-    const { actions, riceId, applyReceipt, describeTicks } = await createListSession();
+    const { actions, riceId, applyReceipt, describeTicks } =
+      await createListSession();
     await applyReceipt(RECEIPT);
     await actions.setBoughtPacks(`extra:${riceId}`, 2);
     await applyReceipt(OTHER_RECEIPT);
@@ -222,12 +253,16 @@ describe('a different receipt', () => {
       { rawLines: OTHER_RECEIPT, packCount: 1 },
       { rawLines: ['RICE 4 @ 1.98', 'OATS 1.95', 'TOTAL 9.87'], packCount: 5 },
     ];
-    const scansArbitrary = fc.array(fc.constantFrom(...receipts), { maxLength: 7 });
+    const scansArbitrary = fc.array(fc.constantFrom(...receipts), {
+      maxLength: 7,
+    });
     await fc.assert(
       fc.asyncProperty(scansArbitrary, async scans => {
         const { applyReceipt, getCheckedLines } = await createListSession();
         for (const { rawLines } of scans) await applyReceipt(rawLines);
-        expect(getCheckedLines().reduce((sum, line) => sum + line.boughtPacks, 0)).toBe(
+        expect(
+          getCheckedLines().reduce((sum, line) => sum + line.boughtPacks, 0),
+        ).toBe(
           [...new Set(scans)].reduce((sum, scan) => sum + scan.packCount, 0),
         );
       }),
@@ -244,7 +279,8 @@ describe('prices', () => {
   });
 
   test('update the item and its line without outdating the list', async () => {
-    const { session, riceId, applyReceipt, getCheckedLines } = await createListSession();
+    const { session, riceId, applyReceipt, getCheckedLines } =
+      await createListSession();
     await applyReceipt(OTHER_RECEIPT, { prices: new Map([[riceId, 2.49]]) });
     expect(session.getItem('Rice').packPrice).toBe(2.49);
     expect(getCheckedLines()[0].packPrice).toBe(2.49);
@@ -255,12 +291,18 @@ describe('prices', () => {
 test('the correction limit evicts the least recently used key', async () => {
   const { session, riceId, applyReceipt } = await createListSession();
   const corrections = Object.fromEntries(
-    Array.from({ length: MAX_CORRECTION_COUNT }, (_, index) => [`key ${index}`, null]),
+    Array.from({ length: MAX_CORRECTION_COUNT }, (_, index) => [
+      `key ${index}`,
+      null,
+    ]),
   );
   await applyReceipt([], { corrections });
   await applyReceipt([], { corrections: { 'key 0': riceId, 'new key': null } });
   const { receiptCorrections } = session.records;
   expect(Object.keys(receiptCorrections)).toHaveLength(MAX_CORRECTION_COUNT);
-  expect(receiptCorrections).toMatchObject({ 'key 0': riceId, 'new key': null });
+  expect(receiptCorrections).toMatchObject({
+    'key 0': riceId,
+    'new key': null,
+  });
   expect(receiptCorrections).not.toHaveProperty(['key 1']);
 });

@@ -39,7 +39,7 @@ export function BarcodeScanScreen({
       barcode,
     };
     navigation.replace('ItemEditor', {
-      kind: prefill.kind ?? route.params.kind,
+      kind: route.params.kind,
       prefill,
       lookupStatus: result.status,
     });

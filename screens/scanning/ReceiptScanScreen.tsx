@@ -96,7 +96,8 @@ export function ReceiptScanScreen({ navigation }: ScreenProps<'ReceiptScan'>) {
       controls={
         <>
           {hasPhotos && <ReceiptPhotoStrip {...receiptPhotos} />}
-          <View className="flex-row items-center gap-3"><View className="flex-1" />
+          <View className="flex-row items-center gap-3">
+            <View className="flex-1" />
             <Touchable
               aria-label="Take photo"
               disabled={isRecognizing || isFull}
@@ -105,7 +106,16 @@ export function ReceiptScanScreen({ navigation }: ScreenProps<'ReceiptScan'>) {
             >
               <View className="h-14 w-14 rounded-full bg-on-hero" />
             </Touchable>
-<View className="flex-1">{hasPhotos && (<ScannerButton label="Done" isPrimary disabled={isRecognizing} onPress={reviewAction.onPress} />)}</View>
+            <View className="flex-1">
+              {hasPhotos && (
+                <ScannerButton
+                  label="Done"
+                  isPrimary
+                  disabled={isRecognizing}
+                  onPress={reviewAction.onPress}
+                />
+              )}
+            </View>
           </View>
         </>
       }

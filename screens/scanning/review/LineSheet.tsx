@@ -101,7 +101,8 @@ export function LineSheet({
 
   return (
     <SheetModal
-      title="Change this line" caption={line.rawLine}
+      title="Change this line"
+      caption={line.rawLine}
       onClose={onClose}
       footer={
         <ButtonRow>

@@ -41,7 +41,9 @@ export const ReviewLineRow = memo(
         caption={getPrintedName(line)}
         value={priceText}
         badge={badges.map(badge => (
-          <View key={badge.label} className="max-w-full py-px"><Badge {...badge} /></View>
+          <View key={badge.label} className="max-w-full py-px">
+            <Badge {...badge} />
+          </View>
         ))}
         chevron
         onPress={() => onOpen(index)}

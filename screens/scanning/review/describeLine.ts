@@ -10,6 +10,7 @@ import {
   getLinePurchase,
   type ReviewLine,
 } from '../../../domain/receipt/reviewLines';
+import type { ReceiptPurchase } from '../../../domain/receipt/sumPurchases';
 import type { Tone } from '../../../theme/tones';
 import type { ReceiptReview } from './useReceiptReview';
 
@@ -19,8 +20,10 @@ const TRAILING_PRICE_PATTERN = /([^@\s])\s+[$£€]?(\d+)[.,](\d{2})$/;
 
 /** Returns the raw line without a trailing amount that the row shows as its price. */
 export function getPrintedName({ rawLine, price }: ReviewLine): string {
-  return rawLine.replace(TRAILING_PRICE_PATTERN, (text, prefix: string, whole: string, decimals: string) =>
-    Number(`${whole}.${decimals}`) === price ? prefix : text,
+  return rawLine.replace(
+    TRAILING_PRICE_PATTERN,
+    (text, prefix: string, whole: string, decimals: string) =>
+      Number(`${whole}.${decimals}`) === price ? prefix : text,
   );
 }
 
@@ -33,20 +36,16 @@ function getConfidenceBadge(line: ReviewLine): LineBadge {
   return { label: formatPercent(line.confidence), tone };
 }
 
-/** Names the packs of `item` that the list already counts, when they affect the result. */
+/** Names the packs of the item that the list already counts, when they affect the result. */
 function getCountBadge(
-  line: ReviewLine,
-  item: Item,
-  { isAlreadyCounted, countedPacks, purchases }: ReceiptReview,
+  { itemId, packCount }: ReceiptPurchase,
+  { isAlreadyCounted, countedPacks }: ReceiptReview,
 ): LineBadge | undefined {
-  if (isAlreadyCounted(item.id)) {
+  if (isAlreadyCounted(itemId)) {
     return { label: 'Already counted', tone: 'neutral' };
   }
-  const checkedPacks = countedPacks?.checkedPacks.get(item.id) ?? 0;
-  const receiptPacks = countedPacks?.receiptPacks.get(item.id) ?? 0;
-  const { packCount } =
-    purchases.find(({ itemId }) => itemId === item.id) ??
-    getLinePurchase(line, item);
+  const checkedPacks = countedPacks?.checkedPacks.get(itemId) ?? 0;
+  const receiptPacks = countedPacks?.receiptPacks.get(itemId) ?? 0;
   if (checkedPacks > receiptPacks + packCount) {
     const label = `You ticked ${formatNumber(checkedPacks)}`;
     return { label, tone: 'warning' };
@@ -57,14 +56,12 @@ function getCountBadge(
 }
 
 function getPriceBadge(
-  line: ReviewLine,
+  purchase: ReceiptPurchase,
   item: Item,
   review: ReceiptReview,
   currency: string,
 ): LineBadge | undefined {
-  // A guess would be compared with the price of what may be another product.
-  if (line.section === 'uncertain' && !line.isAccepted) return undefined;
-  const change = findPriceChange(getLinePurchase(line, item), item);
+  const change = findPriceChange(purchase, item);
   if (!change) return undefined;
   if (review.isPriceAccepted(change)) {
     const label = `Now ${formatMoney(change.price, currency)}`;
@@ -87,15 +84,25 @@ export function describeLine(
     const title = line.source === 'matcher' ? 'Choose an item' : 'Ignored';
     return { title, badges: [] };
   }
-  const { packCount } = getLinePurchase(line, item);
+  const linePurchase = getLinePurchase(line, item);
+  const { packCount } = linePurchase;
+  const title =
+    packCount > 1 ? `${item.name} × ${formatNumber(packCount)}` : item.name;
   const isGuess = line.section === 'uncertain' && line.source === 'matcher';
-  const name = isGuess && !line.isAccepted ? `${item.name}?` : item.name;
+  if (isGuess && !line.isAccepted) {
+    return { title: `${title}?`, badges: [getConfidenceBadge(line)] };
+  }
+  // An unticked line keeps its badges, so that the row keeps its height.
+  const purchase =
+    review.purchases.find(
+      ({ itemId }) => line.isAccepted && itemId === item.id,
+    ) ?? linePurchase;
   return {
-    title: packCount > 1 ? `${name} × ${formatNumber(packCount)}` : name,
+    title,
     badges: [
       getConfidenceBadge(line),
-      getPriceBadge(line, item, review, currency),
-      getCountBadge(line, item, review),
+      getPriceBadge(purchase, item, review, currency),
+      getCountBadge(purchase, review),
     ].filter(badge => badge !== undefined),
   };
 }
