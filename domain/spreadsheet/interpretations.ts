@@ -22,8 +22,7 @@ export function listDateInterpretations(
 export function listNumberInterpretations(
   cell: string,
 ): { decimalSeparator: DecimalSeparator; number: number }[] {
-  const [digits = ''] =
-    /\d{1,3} ?[.,] ?\d{3}/.exec(cell.normalize('NFKC')) ?? [];
+  const [digits = ''] = /\d{1,3}[.,]\d{3}/.exec(cell.normalize('NFKC')) ?? [];
   return DECIMAL_SEPARATORS.flatMap(decimalSeparator => {
     const result = parseAmountCell(digits, decimalSeparator);
     return 'value' in result

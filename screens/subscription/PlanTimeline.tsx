@@ -17,7 +17,7 @@ function createSteps(trialDayCount: number | null, today: CalendarDate) {
       : {
           title: formatLongDate(addCalendarDays(today, trialDayCount), today),
           // The App Store charges up to 24 hours before a trial ends.
-          text: 'Your plan starts. Cancel a day ahead to pay nothing',
+          text: 'Your plan starts. Cancel by the day before',
         };
   return [
     {

@@ -35,7 +35,7 @@ const CONTACT_SECTION = {
 
 const PRIVACY: LegalDocument = {
   title: 'Privacy',
-  headline: 'Your records stay on your phone',
+  headline: 'Your records stay with you',
   summary:
     'Putby has no account, no server of its own and no adverts. We can’t see what you store, buy or eat.',
   sections: [

@@ -1,0 +1,312 @@
+import { screen } from '@testing-library/react-native';
+import { addCalendarDays } from '../../domain/dates';
+import { MAX_SPREADSHEET_BYTES } from '../../domain/limits';
+import { TODAY } from '../../test/factories';
+import { fillField, press, renderApp } from '../../test/renderApp';
+
+const RICE = { name: 'Rice', pantryQty: 1, reserveQty: 2 };
+
+async function openImport(seed) {
+  const app = await renderApp(seed);
+  await press('Settings');
+  await press('Import spreadsheet');
+  return app;
+}
+
+function pickSheet({ services }, text, buttonName = 'Choose a file') {
+  services.files.pickResult = { status: 'picked', name: 'pantry.csv', text };
+  return press(buttonName);
+}
+
+async function reviewSheet(text, seed) {
+  const app = await openImport(seed);
+  await pickSheet(app, text);
+  return app;
+}
+
+describe('choosing a file', () => {
+  test.each([
+    ['an empty file', '', 'That file is empty'],
+    ['a backup', '{"items": []}', /^That’s a JSON file/],
+    ['a workbook', 'PK\x03\x04data', /save it as “CSV UTF-8”/],
+    ['a large file', 'a'.repeat(MAX_SPREADSHEET_BYTES + 1), /up to 2 MB/],
+  ])('%s is refused with the cause', async (_, text, expectedText) => {
+    await reviewSheet(text);
+    expect(screen.getByText(expectedText)).toBeVisible();
+  });
+
+  test.each([
+    ['notUtf8', /save it as “CSV UTF-8”/],
+    ['unreadable', /download it to this phone/],
+  ])('the picker failure %s names the fix', async (status, expectedText) => {
+    const { services } = await openImport();
+    services.files.pickResult = { status };
+    await press('Choose a file');
+    expect(screen.getByText(expectedText)).toBeVisible();
+  });
+
+  test('cancelling the picker keeps the current review', async () => {
+    const { services } = await reviewSheet('Name,Amount\nRice,2');
+    services.files.pickResult = { status: 'cancelled' };
+    await press('Change file');
+    expect(screen.getByText('Rice')).toBeVisible();
+  });
+
+  test('another file starts with its own column mapping', async () => {
+    const app = await reviewSheet('Name,Amount\nRice,2 kg');
+    await press(/^Columns/);
+    await press('Amount, Quantity');
+    await press('Not used', 'radio');
+    await pickSheet(app, 'Name,Amount\nOats,3 kg', 'Change file');
+    expect(screen.getByText('3 kg')).toBeVisible();
+  });
+});
+
+describe('the review', () => {
+  test('shows Rice, 1.5 for a decimal comma, and saves nothing yet', async () => {
+    const { readRecords } = await reviewSheet('Name;Amount\nRice;1,5');
+    expect(screen.getByText('Rice')).toBeVisible();
+    expect(screen.getByText('1.5 packs')).toBeVisible();
+    expect((await readRecords()).items).toEqual([]);
+  });
+
+  test('shows each changed value before and after', async () => {
+    await reviewSheet('Name,Amount,Price\nrice,5 kg,2.5', { items: [RICE] });
+    expect(screen.getByText(/Reserve quantity: 2 kg → 5 kg/)).toBeVisible();
+    expect(screen.getByText(/Price per pack: \$2.00 → \$2.50/)).toBeVisible();
+  });
+
+  test('lists an unreadable row with its line, value and reason', async () => {
+    await reviewSheet('Name,Amount\nRice,2 kg\nYoghurt,large tub');
+    expect(
+      screen.getByText('Quantity “large tub” isn’t a number'),
+    ).toBeVisible();
+    expect(screen.getByText('Line 3 · Yoghurt,large tub')).toBeVisible();
+    expect(screen.getByText('1 new · 1 row skipped')).toBeVisible();
+  });
+
+  test('groups notes by kind, and lists their rows on request', async () => {
+    await reviewSheet('Name,Amount\nRice,0.6667 kg\nOats,0.3333 kg');
+    expect(screen.queryByText('Line 2 · 0.6667 kg')).toBeNull();
+    await press(/^Quantity rounded, 2 rows/);
+    expect(screen.getByText('Line 2 · 0.6667 kg')).toBeVisible();
+  });
+
+  test('lists the ignored lines on request', async () => {
+    await reviewSheet('Our shelf\n\nName,Amount\nRice,2 kg\nTotal,2');
+    await press(/^Not items, 2 lines/);
+    expect(screen.getByText('Line 1 · Our shelf')).toBeVisible();
+    expect(screen.getByText('Line 5 · Total,2')).toBeVisible();
+  });
+
+  test('a sheet with only headings has nothing to import', async () => {
+    await reviewSheet('Name,Amount\n');
+    expect(screen.getByText('This sheet has no items in it.')).toBeVisible();
+    expect(screen.queryByRole('button', { name: /^Import/ })).toBeNull();
+  });
+
+  test('renders only the visible rows of a long sheet', async () => {
+    const rows = Array.from(
+      { length: 2500 },
+      (_, index) => `Jar ${index},1 kg`,
+    );
+    await reviewSheet(['Name,Amount', ...rows].join('\n'));
+    expect(screen.getByText('2,000 new · 500 rows skipped')).toBeVisible();
+    expect(screen.getAllByText(/^Jar \d+$/).length).toBeLessThan(100);
+  });
+});
+
+describe('the column mapping', () => {
+  test('a column can be given another field', async () => {
+    const { readItem } = await reviewSheet('Rice,2,1.5\nOats,3,2.25');
+    await press('Column 3, Not used');
+    await press('Price per pack', 'radio');
+    await press('Import 2 items');
+    expect(await readItem('Oats')).toMatchObject({ packPrice: 2.25 });
+  });
+
+  test('turning the headings on stops the first row being an item', async () => {
+    await reviewSheet('Larder,2026\nRice,2\nOats,3');
+    expect(screen.getByText('3 new')).toBeVisible();
+    await press('The sheet has headings', 'switch');
+    expect(screen.getByText('2 new')).toBeVisible();
+  });
+
+  test('without a name column, the screen asks for one', async () => {
+    await reviewSheet('1,2\n3,4');
+    expect(screen.getByText('Which column has the names?')).toBeVisible();
+  });
+
+  test('leaving after a change asks first', async () => {
+    await reviewSheet('Rice,2,1.5\nOats,3,2.25');
+    await press('Column 3, Not used');
+    await press('Price per pack', 'radio');
+    await press('Back');
+    expect(screen.getByText('Discard your changes?')).toBeOnTheScreen();
+  });
+});
+
+describe('questions', () => {
+  test('an ambiguous date blocks Import until it is answered', async () => {
+    const { readItem } = await reviewSheet(
+      'Name,Amount,Best before\nRice,2 kg,03/04/2028',
+    );
+    expect(screen.getByRole('button', { name: 'Import' })).toBeDisabled();
+    await press('4 March 2028, Month first', 'radio');
+    await press('Import 1 item');
+    expect((await readItem('Rice')).reserveBatches).toMatchObject([
+      { bestBefore: '2028-03-04' },
+    ]);
+  });
+
+  test('the answer about an ambiguous number can be changed', async () => {
+    await reviewSheet('Name;Amount\nRice;1.250 g');
+    await press('1.25, Decimals follow a point', 'radio');
+    expect(screen.getByText('1.25 g')).toBeVisible();
+    await press('1250, Decimals follow a comma', 'radio');
+    expect(screen.getByText('1,250 g')).toBeVisible();
+  });
+});
+
+describe('importing', () => {
+  test('stock goes to the chosen location', async () => {
+    const { readItem } = await reviewSheet('Name,Amount\nRice,2 kg');
+    await press('Pantry', 'radio');
+    await press('Import 1 item');
+    expect(await readItem('Rice')).toMatchObject({
+      pantryQty: 2,
+      reserveQty: 0,
+    });
+  });
+
+  test.each([
+    ['Replace stock', 5],
+    ['Add to stock', 7],
+  ])('"%s" leaves a reserve of %d', async (mode, reserveQty) => {
+    const { readItem } = await reviewSheet('Name,Amount\nRice,5 kg', {
+      items: [RICE],
+    });
+    await press(mode, 'radio');
+    await press('Import 1 item');
+    expect(await readItem('Rice')).toMatchObject({ pantryQty: 1, reserveQty });
+  });
+
+  test('batches are saved as previewed', async () => {
+    const { readItem } = await reviewSheet(
+      [
+        'Name,Amount,Best before,Purchase date',
+        'Tuna,4 cans,2029-05-01,',
+        'Tuna,6 cans,2028-02-01,2026-02-01',
+        'Rice,3 kg,2028-09-30,',
+      ].join('\n'),
+      { items: [RICE] },
+    );
+    expect(screen.getByText('10 cans')).toBeVisible();
+    expect(screen.getByText(/best before 1 Feb 2028/)).toBeVisible();
+    await press('Import 2 items');
+    expect((await readItem('Tuna')).reserveBatches).toEqual([
+      { quantity: 6, storedOn: '2026-02-01', bestBefore: '2028-02-01' },
+      { quantity: 4, storedOn: TODAY, bestBefore: '2029-05-01' },
+    ]);
+    expect((await readItem('Rice')).reserveBatches).toEqual([
+      { quantity: 3, storedOn: TODAY, bestBefore: '2028-09-30' },
+    ]);
+  });
+
+  test('after a failed save, Import can be tried again', async () => {
+    const { readItem, services } = await reviewSheet('Name,Amount\nRice,5 kg', {
+      items: [RICE],
+    });
+    await press('Add to stock', 'radio');
+    services.storage.shouldFail = method => method === 'setMany';
+    await press('Import 1 item');
+    expect(screen.getByText(/wasn’t saved/)).toBeOnTheScreen();
+    services.storage.shouldFail = () => false;
+    await press('Import 1 item');
+    expect((await readItem('Rice')).reserveQty).toBe(7);
+  });
+
+  test('the result lists each item until it has a weekly use', async () => {
+    await reviewSheet('Name,Amount\nRice,2 kg\nOats,3 kg');
+    await press('Import 2 items');
+    await press('Set weekly use for Rice');
+    await fillField('Weekly use', '1');
+    await press('Save');
+    expect(screen.getByText('2 items imported')).toBeVisible();
+    expect(screen.getAllByRole('button', { name: /^Set weekly/ })).toEqual([
+      screen.getByRole('button', { name: 'Set weekly use for Oats' }),
+    ]);
+  });
+
+  test.each([
+    ['Rice', 'Food'],
+    ['Toilet paper', 'Supplies'],
+  ])('importing %s leads to %s', async (name, tab) => {
+    await reviewSheet(`Name,Amount\n${name},2`);
+    await press('Import 1 item');
+    await press(`Go to ${tab}`);
+    expect(screen.getByRole('tab', { name: tab })).toBeSelected();
+  });
+});
+
+describe('exporting', () => {
+  async function exportItems(seed) {
+    const app = await renderApp(seed);
+    await press('Settings');
+    await press('Export spreadsheet');
+    return { ...app, file: app.services.files.sharedFiles[0] };
+  }
+
+  test.each(['.', ','])(
+    'export then import changes nothing with the decimal separator "%s"',
+    async decimalSeparator => {
+      const reserveBatches = [
+        { quantity: 1.25, storedOn: '2026-03-01', bestBefore: '2027-09-01' },
+        { quantity: 2, storedOn: '2026-08-01', bestBefore: null },
+      ];
+      const app = await exportItems({
+        items: [
+          { name: 'Rice', pantryQty: 0.5, reserveQty: 3.25, reserveBatches },
+          { name: '=Soap', kind: 'supply', category: 'Soap', unit: 'bar' },
+        ],
+        configure: ({ locale }) => Object.assign(locale, { decimalSeparator }),
+      });
+      expect(app.file.text).toContain(`0${decimalSeparator}5`);
+      await press('Import spreadsheet');
+      await pickSheet(app, app.file.text);
+      expect(screen.getByText(/already match this sheet/)).toBeVisible();
+      expect(screen.getByText('2 items')).toBeVisible();
+    },
+  );
+
+  test('with no items, nothing is shared', async () => {
+    const { file } = await exportItems();
+    expect(screen.getByText(/nothing to export/)).toBeOnTheScreen();
+    expect(file).toBeUndefined();
+  });
+
+  test('a failure is shown', async () => {
+    await exportItems({
+      items: [RICE],
+      configure: ({ files }) => (files.shareResult = 'failed'),
+    });
+    expect(screen.getByText(/couldn’t be exported/)).toBeOnTheScreen();
+  });
+
+  test('leaving out the dates needs a confirmation', async () => {
+    const reserveBatches = Array.from({ length: 250 }, (_, index) => ({
+      quantity: 1,
+      storedOn: TODAY,
+      bestBefore: addCalendarDays(TODAY, index),
+    }));
+    const items = Array.from({ length: 40 }, (_, index) => ({
+      name: `${'米'.repeat(70)} ${index}`,
+      reserveQty: reserveBatches.length,
+      reserveBatches,
+    }));
+    const { file, services } = await exportItems({ items });
+    expect(file).toBeUndefined();
+    await press('Export without dates');
+    expect(services.files.sharedFiles).toHaveLength(1);
+  });
+});
