@@ -1,7 +1,6 @@
 import { memo } from 'react';
 import { Badge } from '../../components/Badge';
 import { ItemIcon } from '../../components/ItemIcon';
-import { ListRow } from '../../components/ListRow';
 import { ProgressBar } from '../../components/ProgressBar';
 import type { CalendarDate } from '../../domain/dates';
 import { formatPercent, formatQuantity } from '../../domain/format/numbers';
@@ -12,11 +11,7 @@ import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useAppSelector } from '../../hooks/useAppSelector';
 import { selectToday } from '../../store/selectors';
 import { RISK_BADGES } from '../item/riskBadges';
-import { SwipeToMove } from './SwipeToMove';
-
-const ACCESSIBILITY_ACTIONS = [
-  { name: 'move', label: 'Move between pantry and reserve' },
-];
+import { MovableRow } from './MovableRow';
 
 type InventoryRowProps = {
   item: Item;
@@ -39,7 +34,8 @@ function getBadge(item: Item, coverage: number | null, today: CalendarDate) {
     : null;
 }
 
-function describeCoverage(item: Item, coverage: number | null): string {
+function describeCoverage(item: Item, coverage: number | null) {
+  if (item.weeklyUse === 0) return undefined;
   if (coverage !== null) return `${formatPercent(coverage)} of goal`;
   return item.keepsReserve ? 'No goal' : 'No reserve';
 }
@@ -66,31 +62,28 @@ export const InventoryRow = memo(function InventoryRow({
     });
 
   return (
-    <SwipeToMove onMove={openMoveSheet}>
-      <ListRow
-        aria-label={[
-          item.name,
-          badge?.label,
-          weeklyUseText,
-          quantityText,
-          coverageText,
-        ]
-          .filter(Boolean)
-          .join(', ')}
-        accessibilityActions={ACCESSIBILITY_ACTIONS}
-        onAccessibilityAction={openMoveSheet}
-        leading={<ItemIcon item={item} />}
-        title={item.name}
-        badge={badge && <Badge {...badge} />}
-        caption={weeklyUseText}
-        value={quantityText}
-        valueCaption={coverageText}
-        onPress={() => navigation.navigate('ItemDetail', { itemId: item.id })}
-      >
-        {coverage !== null && (
-          <ProgressBar progress={coverage} animationKey={item.id} />
-        )}
-      </ListRow>
-    </SwipeToMove>
+    <MovableRow
+      aria-label={[
+        item.name,
+        badge?.label,
+        weeklyUseText,
+        quantityText,
+        coverageText,
+      ]
+        .filter(Boolean)
+        .join(', ')}
+      leading={<ItemIcon item={item} />}
+      title={item.name}
+      badge={badge && <Badge {...badge} />}
+      caption={weeklyUseText}
+      value={quantityText}
+      valueCaption={coverageText}
+      onPress={() => navigation.navigate('ItemDetail', { itemId: item.id })}
+      onMove={openMoveSheet}
+    >
+      {coverage !== null && (
+        <ProgressBar progress={coverage} animationKey={item.id} />
+      )}
+    </MovableRow>
   );
 });

@@ -49,7 +49,7 @@ function UsedStockSheet({ item }: { item: Item }) {
         <Notice
           tone="neutral"
           icon={Info}
-          title="Only enter what you used on top"
+          title="Only enter the extra you used"
           text={`Close week already takes your usual ${formatQuantity(item.weeklyUse, item.unit)}.`}
         />
       )}

@@ -71,8 +71,8 @@ export function BatchEditorScreen({
 
   return (
     <SheetPanel
-      title={`${batchQuantityText} stored ${formatLongDate(batch.storedOn, today)}`}
-      caption={item.name}
+      title={`Batch of ${batchQuantityText}`}
+      caption={`${item.name} · stored ${formatLongDate(batch.storedOn, today)}`}
       onClose={navigation.goBack}
       footer={<Button label="Save date" busy={isSaving} onPress={saveDate} />}
     >

@@ -25,7 +25,7 @@ export function RiskNotices({ item }: { item: Item }) {
           tone="warning"
           icon={Clock}
           title={`Use ${formatQuantity(risk.atRiskQuantity, item.unit)} soon`}
-          text="At your usual pace, that much would pass its date."
+          text="It’s more than you’d use by its date."
         />
       )}
     </>

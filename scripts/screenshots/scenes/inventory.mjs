@@ -1,10 +1,10 @@
-/** Drags a row to the left and holds it there. */
-async function dragRow(page, name) {
+async function swipeRowLeft(page, name) {
   const row = await page.getByRole('button', { name }).boundingBox();
   const y = row.y + row.height / 2;
   await page.mouse.move(row.x + row.width - 10, y);
   await page.mouse.down();
   await page.mouse.move(row.x + row.width - 130, y, { steps: 8 });
+  await page.mouse.up();
 }
 
 export const FLOWS = [
@@ -29,11 +29,11 @@ export const FLOWS = [
       await page
         .getByRole('button', { name: /^Tuna,/ })
         .evaluate(row => row.scrollIntoView({ block: 'center' }));
-      await dragRow(page, /^Tuna,/);
-      await capture('swipe');
-      await page.mouse.up();
+      await swipeRowLeft(page, /^Tuna,/);
       await waitForText('Reserve to pantry');
+      await capture('swiped');
       await press('Close');
+      await searchField.fill('');
       await openTab('Supplies');
       await capture('supplies');
     },

@@ -29,7 +29,7 @@ export const FLOWS = [
     async run({ capture, fillField, openTab, press }) {
       await openTab('Food');
       await press('Add food');
-      await press('Manual');
+      await press(/^Manual/);
       await capture('new');
       await fillField('Name', 'bea');
       await capture('suggestions');
@@ -49,4 +49,16 @@ export const FLOWS = [
       await driver.capture('extreme');
     },
   },
+  ...['found', 'offline'].map(lookup => ({
+    name: `lookup-${lookup}`,
+    query: { scenario: 'empty', lookup },
+    async run({ capture, openTab, press, waitForText }) {
+      await openTab('Food');
+      await press('Add food');
+      await press(/^Scan barcode/);
+      await press('Simulate scan');
+      await waitForText('New food');
+      await capture(`lookup-${lookup}`);
+    },
+  })),
 ];
