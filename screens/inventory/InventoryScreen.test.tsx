@@ -126,7 +126,8 @@ test('the add menu is gone after leaving the editor that it opened', async () =>
 
 test('the list and an item stay viewable while read-only', async () => {
   await openFood([RICE], {
-    configure: ({ billing }) => billing.assignSubscription('lapsed'),
+    configure: ({ billing }) =>
+      Object.assign(billing, { subscription: 'lapsed' }),
   });
   expect(screen.getByText('Read-only for now')).toBeOnTheScreen();
   await press(/^Rice,/);
