@@ -113,7 +113,7 @@ export function EmergencyEditorScreen({
         control={control}
         name="name"
         label="Name"
-        placeholder="30-day family kit"
+        placeholder="Such as 30-day family kit"
         {...getNextKeyProps('units')}
       />
       <Controller

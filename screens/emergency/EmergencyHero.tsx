@@ -60,7 +60,7 @@ export function EmergencyHero() {
 
   function describeOutlook() {
     if (segments.length === 0) return 'Everything here has expired';
-    if (!nextDrop) return 'No expiry date lowers this total';
+    if (!nextDrop) return 'Not due to drop';
     return `Drops to ${formatDays(nextDrop.days)} on ${formatLongDate(nextDrop.date, today)}`;
   }
 

@@ -79,7 +79,7 @@ export function EmergencyScreen() {
         ListEmptyComponent={
           <EmptyState
             title="No emergency food yet"
-            text="Add kits, freeze-dried meals or ration packs to see how long they would feed your household."
+            text="Add kits, freeze-dried meals or rations to see how long they would feed you."
           >
             <Button
               label="Add your first entry"

@@ -43,7 +43,7 @@ export function EntryPreview({ control }: EntryPreviewProps) {
         tone="danger"
         icon={TriangleAlert}
         title="This has expired"
-        text="It stays on your list, but isn’t counted in the total."
+        text="It’s listed, but not counted in the total."
       />
     );
   }

@@ -5,6 +5,10 @@ export const FLOWS = [
     async run({ capture, openTab, press, scroll, fillField }) {
       await openTab('Emergency');
       await capture('family');
+      await press(/^Drinking water/);
+      await fillField('Water stored', '60');
+      await capture('water');
+      await press('Save');
       await press(/^Freeze-dried meals/);
       await capture('entry');
       await press('Edit');
@@ -14,9 +18,6 @@ export const FLOWS = [
       await press('Used one');
       await scroll(2000);
       await capture('used-one');
-      await press(/^Drinking water/);
-      await fillField('Water stored', '60');
-      await capture('water');
     },
   },
   {
