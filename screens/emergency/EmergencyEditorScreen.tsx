@@ -66,7 +66,7 @@ export function EmergencyEditorScreen({
       ? actions.updateEmergencyItem(entry.id, input)
       : actions.addEmergencyItem(input));
     if (!isSaved) return;
-    toast.showSuccess(`Saved ${input.name}`);
+    toast.showSuccess(`${input.name} saved`);
     leaveScreen();
   }
   const [submitForm, isSaving] = useBusyAction(() => handleSubmit(saveEntry)());
@@ -79,7 +79,7 @@ export function EmergencyEditorScreen({
       destructive: true,
     });
     if (!isConfirmed || !(await actions.deleteEmergencyItem(id))) return;
-    toast.showSuccess(`Deleted ${name}`);
+    toast.showSuccess(`${name} deleted`);
     leaveScreen();
   });
 

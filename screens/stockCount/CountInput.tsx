@@ -36,7 +36,7 @@ export function CountInput({
     <View className="gap-0.5">
       <View
         className={clsx(getFieldBoxClassName(!!error, isFocused), 'px-1')}
-        style={isChanged && { backgroundColor: colors[background] }}
+        style={isChanged && !error && { backgroundColor: colors[background] }}
       >
         <TextInput
           {...inputProps}

@@ -30,7 +30,7 @@ export const CountRow = memo(function CountRow(rowProps: CountRowProps) {
           <View className="flex-1">
             <Text variant="bodyStrong">{item.name}</Text>
             <Text variant="caption" color="textSecondary">
-              {inflectUnit(0, item.unit)}
+              in {inflectUnit(0, item.unit)}
             </Text>
           </View>
         </View>

@@ -9,6 +9,7 @@ import { SearchField } from '../../components/SearchField';
 import { Text } from '../../components/Text';
 import { useToast } from '../../components/toast/useToast';
 import { formatCount } from '../../domain/format/numbers';
+import { filterInventory, type ItemEntry } from '../../domain/inventory';
 import type { Item } from '../../domain/item';
 import { useActions } from '../../hooks/useActions';
 import { useBusyAction } from '../../hooks/useBusyAction';
@@ -16,7 +17,6 @@ import { useDiscardGuard } from '../../hooks/useDiscardGuard';
 import { ColumnLayout } from './ColumnLayout';
 import { COLUMNS } from './columns';
 import { CountRow } from './CountRow';
-import { createCountRows } from './createCountRows';
 import { useNumberGrid } from './numberGrid/useNumberGrid';
 
 const getRowKey = (row: Item | string) =>
@@ -25,15 +25,22 @@ const getRowType = (row: Item | string) => typeof row;
 
 type StockCountFormProps = {
   /** In category order. */
-  items: readonly Item[];
+  entries: readonly ItemEntry[];
   header: ReactNode;
 };
 
-export function StockCountForm({ items, header }: StockCountFormProps) {
+export function StockCountForm({ entries, header }: StockCountFormProps) {
   const actions = useActions();
   const toast = useToast();
   const [query, setQuery] = useState('');
-  const rows = useMemo(() => createCountRows(items, query), [items, query]);
+  const items = useMemo(() => entries.map(({ item }) => item), [entries]);
+  const rows = useMemo(
+    () =>
+      filterInventory(entries, query, 'category').map(entry =>
+        entry.type === 'heading' ? entry.category : entry.item,
+      ),
+    [entries, query],
+  );
   const { listRef, control, edits, changedRecords, validateCells, applyEdits } =
     useNumberGrid(COLUMNS, items, rows);
   const changeCount = changedRecords.length;
@@ -106,8 +113,8 @@ export function StockCountForm({ items, header }: StockCountFormProps) {
         ListEmptyComponent={
           <EmptyState
             illustration={null}
-            title={`No match for “${query.trim()}”`}
-            text="Try another name. The counts you’ve typed are still here."
+            title="Nothing by that name"
+            text="Try a shorter word. Your counts so far are kept."
           >
             <Button
               label="Show everything"

@@ -3,10 +3,10 @@ import { Button } from '../../components/Button';
 import { EmptyState } from '../../components/EmptyState';
 import { StackScreen } from '../../components/Screen';
 import { StackHeader } from '../../components/StackHeader';
-import { compareByCategory } from '../../domain/item';
+import { sortInventory } from '../../domain/inventory';
 import { useAppSelector } from '../../hooks/useAppSelector';
 import type { ScreenProps } from '../../navigation/routes';
-import { selectActiveItems } from '../../store/selectors';
+import { selectActiveItems, selectHousehold } from '../../store/selectors';
 import { StockCountForm } from './StockCountForm';
 
 const TITLES = { food: 'Count your food', supply: 'Count your supplies' };
@@ -17,15 +17,22 @@ export function StockCountScreen({
 }: ScreenProps<'StockCount'>) {
   const { kind } = route.params;
   const activeItems = useAppSelector(selectActiveItems);
+  const household = useAppSelector(selectHousehold);
   // Read once, so that the change marks stay while the save is pending.
-  const [items] = useState(() =>
-    activeItems.filter(item => item.kind === kind).sort(compareByCategory),
+  const [entries] = useState(() =>
+    sortInventory(
+      activeItems.filter(item => item.kind === kind),
+      household,
+      'category',
+    ),
   );
   const header = (
     <StackHeader title={TITLES[kind]} onBack={navigation.goBack} />
   );
 
-  if (items.length > 0) return <StockCountForm items={items} header={header} />;
+  if (entries.length > 0) {
+    return <StockCountForm entries={entries} header={header} />;
+  }
   return (
     <StackScreen header={header}>
       <EmptyState

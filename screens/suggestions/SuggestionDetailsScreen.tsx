@@ -79,7 +79,7 @@ export function SuggestionDetailsScreen({
             tone="primary"
             icon={Users}
             title={`Estimated for ${formatCount(countPeople(household), 'person')}`}
-            text="A rough price is enough. Anything without one waits to join your reserve extras."
+            text="Rough prices are fine. An item needs one before it can be bought for your reserve."
             className="mt-1"
           />
         }

@@ -64,8 +64,8 @@ describe('the browser', () => {
 
   test('offers to add an unknown name by hand', async () => {
     await openSuggestions();
-    await fillField('Search suggestions', ' Damson gin ');
-    await press('Add it by hand');
+    await fillField('Search suggestions', ' damson gin ');
+    await press('Add “Damson gin”');
     expect(screen.getByLabelText('Name')).toHaveDisplayValue('Damson gin');
   });
 
@@ -95,7 +95,7 @@ describe('use and prices', () => {
     expect(screen.getByLabelText('Weekly use, Rice')).toHaveDisplayValue(
       '0,75',
     );
-    expect(screen.getByLabelText('Price for 1 kg, Rice')).toHaveDisplayValue(
+    expect(screen.getByLabelText('Price for 2 kg, Rice')).toHaveDisplayValue(
       '',
     );
   });
@@ -103,7 +103,7 @@ describe('use and prices', () => {
   test('adds every item, with or without a price, and returns to the tab', async () => {
     const app = await openStarterDetails();
     await fillField('Weekly use, Rice', '3');
-    await fillField('Price for 2 lb, Rice', '2,49');
+    await fillField('Price for 5 lb, Rice', '2,49');
     await press('Add 12 items');
     expect((await app.readRecords()).items).toHaveLength(12);
     expect(await app.readItem('Rice')).toMatchObject({
@@ -121,26 +121,26 @@ describe('use and prices', () => {
       await submitField(labels.at(-1));
       labels.push(getFocusedLabel());
     }
-    expect(labels[1]).toBe('Price for 2 lb, Rice');
+    expect(labels[1]).toBe('Price for 5 lb, Rice');
     expect(new Set(labels).size).toBe(24);
   });
 
   test('shows an error beside its field, focuses it and adds nothing', async () => {
     const app = await openStarterDetails();
-    await fillField('Price for 2 lb, Rice', '-2');
+    await fillField('Price for 5 lb, Rice', '-2');
     await press('Add 12 items');
     await flushUpdates(500);
     expect(screen.getByText('Can’t be less than 0')).toBeOnTheScreen();
-    expect(getFocusedLabel()).toBe('Price for 2 lb, Rice');
+    expect(getFocusedLabel()).toBe('Price for 5 lb, Rice');
     expect((await app.readRecords()).items).toEqual([]);
   });
 
   test('keeps the prices after a failed save', async () => {
     const { services } = await openStarterDetails();
-    await fillField('Price for 2 lb, Rice', '2');
+    await fillField('Price for 5 lb, Rice', '2');
     services.storage.shouldFail = method => method === 'setMany';
     await press('Add 12 items');
-    expect(screen.getByLabelText('Price for 2 lb, Rice')).toHaveDisplayValue(
+    expect(screen.getByLabelText('Price for 5 lb, Rice')).toHaveDisplayValue(
       '2',
     );
   });

@@ -1,9 +1,7 @@
 import type { FlashListRef } from '@shopify/flash-list';
-import Plus from 'lucide-react-native/icons/plus';
 import { useEffect, useMemo, useRef, useState } from 'react';
 import { Keyboard, useWindowDimensions, View } from 'react-native';
 import { Button } from '../../components/Button';
-import { EmptyState } from '../../components/EmptyState';
 import { ListHeading } from '../../components/ListHeading';
 import { StackScreen } from '../../components/Screen';
 import { ScreenList } from '../../components/ScreenList';
@@ -15,6 +13,7 @@ import { searchSuggestions } from '../../domain/suggestions';
 import { useDiscardGuard } from '../../hooks/useDiscardGuard';
 import type { ScreenProps } from '../../navigation/routes';
 import { GUTTER, useFontScale } from '../../theme/layout';
+import { NoSearchResults } from '../inventory/NoSearchResults';
 import { createTileRows, type TileRow } from './createTileRows';
 import { StarterSetCard } from './StarterSetCard';
 import { SuggestionTileRow } from './SuggestionTileRow';
@@ -65,15 +64,16 @@ export function SuggestionsScreen({
     listRef.current?.scrollToTop({ animated: false });
   }, [rows]);
 
+  // A search without results would still offer the item that was just added by hand.
+  useEffect(
+    () => navigation.addListener('blur', () => setQuery('')),
+    [navigation],
+  );
+
   function openDetails() {
     Keyboard.dismiss();
     const suggestionKeys = [...selection.selectedKeys];
     navigation.navigate('SuggestionDetails', { suggestionKeys });
-  }
-
-  function openItemEditor() {
-    navigation.navigate('ItemEditor', { kind, prefill: { name: searchText } });
-    setQuery('');
   }
 
   return (
@@ -131,18 +131,9 @@ export function SuggestionsScreen({
           )
         }
         ListEmptyComponent={
-          <EmptyState
-            illustration={null}
-            title={`No suggestion for “${searchText}”`}
-            text="You can still track it. Just fill in its details yourself."
-          >
-            <Button
-              label="Add it by hand"
-              variant="secondary"
-              icon={Plus}
-              onPress={openItemEditor}
-            />
-          </EmptyState>
+          <View className="-mx-gutter">
+            <NoSearchResults kind={kind} query={query} />
+          </View>
         }
       />
     </StackScreen>

@@ -2,14 +2,15 @@ export const FLOWS = [
   {
     name: 'family',
     query: { scenario: 'family' },
-    async run({ capture, openTab, press, fillField }) {
+    async run({ capture, openTab, press, fillField, page }) {
+      const searchField = page.getByLabel('Search your shelves');
       await openTab('Food');
       await press('Count stock');
       await capture('family');
-      await fillField('Search your shelves', 'tuna');
+      await searchField.fill('tuna');
       await fillField('Pantry, Tuna', '5');
       await fillField('Reserve, Tuna', '1,2,3');
-      await fillField('Search your shelves', 'marzipan');
+      await searchField.fill('marzipan');
       await capture('no-results');
       await press('Save 1 change');
       await capture('error');

@@ -2,20 +2,21 @@ export const FLOWS = [
   {
     name: 'starter',
     query: { scenario: 'empty' },
-    async run({ capture, openTab, press, fillField }) {
+    async run({ capture, openTab, press, fillField, page }) {
+      const searchField = page.getByLabel('Search suggestions');
       await openTab('Food');
       await press('Browse suggestions');
       await capture('browser');
       await press('Starter set', 'checkbox');
       await capture('starter-set');
-      await fillField('Search suggestions', 'sauce');
+      await searchField.fill('sauce');
       await capture('search');
-      await fillField('Search suggestions', 'Grandma’s damson gin');
+      await searchField.fill('Grandma’s damson gin');
       await capture('no-results');
       await press('Continue with 12 items');
-      await fillField('Price for 2 lb, Rice', '2.49');
+      await fillField('Price for 5 lb, Rice', '2.49');
       await capture('details');
-      await fillField('Price for 2 lb, Rice', '2.499');
+      await fillField('Price for 5 lb, Rice', '2.499');
       await press('Add 12 items');
       await capture('details-error');
     },
@@ -25,7 +26,7 @@ export const FLOWS = [
     query: { scenario: 'family' },
     async run({ capture, openTab, press }) {
       await openTab('Supplies');
-      await press(/^Add /);
+      await press('Add supplies');
       await press('Browse suggestions');
       await capture('tracked');
     },
