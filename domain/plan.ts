@@ -1,9 +1,9 @@
 import { WEEKS_PER_MONTH } from './dates';
 import type { Forecast } from './forecast';
-import { toDisplayDuration } from './format/numbers';
+import { toDisplayDuration, toPercent } from './format/numbers';
 import type { Household } from './household';
 
-const MILESTONE_MONTH_COUNTS = { 3: [1, 2], 6: [1, 3, 4, 5], 12: [1, 3, 6, 9] };
+const MILESTONE_MONTH_COUNTS = { 3: [1, 2], 6: [1, 3, 4], 12: [1, 3, 6, 9] };
 const WEEKS_PER_YEAR = 52;
 
 export type Milestone = {
@@ -32,6 +32,20 @@ export function findMilestones(
       ),
     }))
     .filter(milestone => milestone.shopNumber >= 0);
+}
+
+/** Returns the shop that completes the food reserve when supplies take longer, and otherwise null. */
+export function findFoodGoalShopNumber({
+  projectedKind,
+  projection,
+}: Forecast): number | null {
+  if (projectedKind !== 'food') return null;
+  const shopNumber = projection.findIndex(
+    point => toPercent(point.progress ?? 0) === 100,
+  );
+  return shopNumber >= 0 && shopNumber < projection.length - 1
+    ? shopNumber
+    : null;
 }
 
 /**

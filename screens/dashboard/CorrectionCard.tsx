@@ -30,7 +30,7 @@ export function CorrectionCard() {
         {items.slice(0, SHOWN_ITEM_COUNT).map((item, index, shownItems) => (
           <ListRow
             key={item.id}
-            aria-label={`Correct ${item.name}`}
+            accessibilityHint="Opens the item to correct it"
             title={item.name}
             caption={`${formatQuantity(item.weeklyUse, item.unit)} a week`}
             leading={<ItemIcon item={item} />}

@@ -57,8 +57,8 @@ export function GoalHero({ hasItems }: { hasItems: boolean }) {
   const buttonProps = hasItems && {
     'aria-label': [
       'Your plan',
-      goal,
       progress !== null && percent,
+      goal,
       headline.replace('\n', ' '),
       caption,
       unpricedText,

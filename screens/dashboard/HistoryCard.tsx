@@ -1,8 +1,12 @@
+import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { View } from 'react-native';
 import { Badge } from '../../components/Badge';
 import { Card } from '../../components/Card';
 import { Icon } from '../../components/Icon';
+import { IconTile } from '../../components/IconTile';
+import { ListRow } from '../../components/ListRow';
+import { RowGroup } from '../../components/RowGroup';
 import { SectionTitle } from '../../components/SectionTitle';
 import { Text } from '../../components/Text';
 import { formatShortDate } from '../../domain/format/dates';
@@ -15,63 +19,74 @@ import { getFinalCloses } from '../../domain/history';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useAppSelector } from '../../hooks/useAppSelector';
 import { selectReserveSummary, selectWeekCloses } from '../../store/selectors';
+import type { Tone } from '../../theme/tones';
 import { type Bar, BAR_COUNT, WeekBars } from './WeekBars';
 
-function ChangeBadge({ from, to }: { from: number; to: number }) {
-  const pointCount = toPercent(to) - toPercent(from);
+/** Compares the first bar with the last. Returns null when they are equal. */
+function describeChange(bars: Bar[]): { label: string; tone: Tone } | null {
+  const percents = bars.flatMap(bar =>
+    bar.progress === null ? [] : toPercent(bar.progress),
+  );
+  const pointCount = (percents.at(-1) ?? 0) - (percents[0] ?? 0);
   if (pointCount === 0) return null;
   const points = formatCount(Math.abs(pointCount), 'point');
-  return pointCount > 0 ? (
-    <Badge label={`+${points}`} />
-  ) : (
-    <Badge label={`−${points}`} tone="neutral" />
-  );
+  return pointCount > 0
+    ? { label: `+${points}`, tone: 'primary' }
+    : { label: `−${points}`, tone: 'neutral' };
 }
 
+/** The chart of recent closes. Without a food goal there is nothing to chart, so it only opens History. */
 export function HistoryCard() {
   const navigation = useAppNavigation();
   const { progress } = useAppSelector(selectReserveSummary);
   const { recent } = useAppSelector(selectWeekCloses);
-  const closes = getFinalCloses(recent).slice(1 - BAR_COUNT);
-  const firstProgress = closes[0]?.progress ?? null;
-  const bars: Bar[] = [
-    ...closes.map(close => ({
+  const openHistory = () => navigation.navigate('History');
+
+  if (progress === null) {
+    return (
+      <RowGroup>
+        <ListRow
+          title="History"
+          caption="What you bought and used"
+          leading={<IconTile icon={CalendarDays} tone="neutral" />}
+          chevron
+          onPress={openHistory}
+        />
+      </RowGroup>
+    );
+  }
+
+  const closeBars = getFinalCloses(recent)
+    .slice(1 - BAR_COUNT)
+    .map(close => ({
       label: formatShortDate(close.weekStart),
       progress: close.progress,
-    })),
-    { label: 'Now', progress },
-  ];
-
-  const hasChart = progress !== null;
-  const chartText = bars
-    .map(bar => `${bar.label} ${formatPercent(bar.progress)}`)
-    .join(', ');
-  const hint = hasChart
-    ? closes.length === 0 && 'Each week you close adds a bar.'
-    : 'What you bought and used, week by week.';
+    }));
+  const bars = [...closeBars, { label: 'Now', progress }];
+  const title = `Last ${BAR_COUNT} weeks`;
+  const change = describeChange(bars);
+  const hint = closeBars.length === 0 && 'Each week you close adds a bar.';
+  const barTexts = bars.map(
+    bar => `${formatPercent(bar.progress)} ${bar.label}`,
+  );
 
   return (
     <Card
-      aria-label={
-        hasChart ? `History, last ${BAR_COUNT} weeks: ${chartText}` : 'History'
-      }
-      onPress={() => navigation.navigate('History')}
+      aria-label={['History', title, change?.label, ...barTexts, hint]
+        .filter(Boolean)
+        .join(', ')}
+      onPress={openHistory}
       className="gap-2"
     >
       <View className="flex-row items-center gap-1.5">
         <SectionTitle
-          title={hasChart ? `Last ${BAR_COUNT} weeks` : 'History'}
+          title={title}
           className="flex-1"
-          trailing={
-            hasChart &&
-            firstProgress !== null && (
-              <ChangeBadge from={firstProgress} to={progress} />
-            )
-          }
+          trailing={change && <Badge {...change} />}
         />
         <Icon icon={ChevronRight} color="textSecondary" size={18} />
       </View>
-      {hasChart && <WeekBars bars={bars} />}
+      <WeekBars bars={bars} />
       {hint && (
         <Text variant="caption" color="textSecondary">
           {hint}

@@ -19,7 +19,7 @@ export function SuppliesCard() {
   return (
     <RowGroup>
       <ListRow
-        aria-label={`Supplies reserve, ${value}, ${caption}`}
+        aria-label={`Supplies reserve, ${caption}, ${value}`}
         title="Supplies reserve"
         caption={caption}
         value={value}

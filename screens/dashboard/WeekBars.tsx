@@ -19,10 +19,10 @@ function BarRows({ bars }: { bars: Bar[] }) {
   return bars.map(({ label, progress }, index) => (
     <View key={index} className="gap-1">
       <View className="flex-row justify-between">
+        <Text variant="smallStrong">{formatPercent(progress)}</Text>
         <Text variant="small" color="textSecondary">
           {label}
         </Text>
-        <Text variant="smallStrong">{formatPercent(progress)}</Text>
       </View>
       <ProgressBar progress={progress ?? 0} />
     </View>

@@ -64,8 +64,8 @@ export function useStepContent(step: NextStep): StepContent {
         title: 'Time to catch up',
         caption:
           overdueWeekCount === 1
-            ? 'Last week is still open'
-            : `${formatNumber(overdueWeekCount)} weeks are still open`,
+            ? 'Last week still open'
+            : `${formatNumber(overdueWeekCount)} weeks still open`,
       };
     case 'startList':
       return {

@@ -6,7 +6,7 @@ import { Text } from '../../components/Text';
 import type { Forecast } from '../../domain/forecast';
 import { formatLongMonth } from '../../domain/format/dates';
 import { formatCount } from '../../domain/format/numbers';
-import { findMilestones } from '../../domain/plan';
+import { findFoodGoalShopNumber, findMilestones } from '../../domain/plan';
 import { useAppSelector } from '../../hooks/useAppSelector';
 import { selectHousehold } from '../../store/selectors';
 import { useShopDate } from './useShopDate';
@@ -42,6 +42,7 @@ function MilestoneRow({
 export function Milestones({ forecast }: { forecast: Forecast }) {
   const household = useAppSelector(selectHousehold);
   const milestones = findMilestones(forecast, household);
+  const foodGoalShopNumber = findFoodGoalShopNumber(forecast);
   if (milestones.length === 0 && forecast.weekCount === null) return null;
   return (
     <View>
@@ -53,9 +54,19 @@ export function Milestones({ forecast }: { forecast: Forecast }) {
           shopNumber={shopNumber}
         />
       ))}
+      {foodGoalShopNumber !== null && (
+        <MilestoneRow
+          title="All food at its goal"
+          shopNumber={foodGoalShopNumber}
+        />
+      )}
       {forecast.weekCount !== null && (
         <MilestoneRow
-          title={`${household.targetMonths}-month goal`}
+          title={
+            foodGoalShopNumber === null
+              ? `${household.targetMonths}-month goal`
+              : 'All supplies too'
+          }
           shopNumber={forecast.weekCount}
         />
       )}

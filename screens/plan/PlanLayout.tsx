@@ -28,7 +28,7 @@ const UnpricedItemRow = memo(function UnpricedItemRow({
   const navigation = useAppNavigation();
   return (
     <ListRow
-      aria-label={`Add price for ${item.name}`}
+      aria-label={`${item.name}, Add price`}
       title={item.name}
       leading={<ItemIcon item={item} />}
       value="Add price"

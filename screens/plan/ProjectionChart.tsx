@@ -14,7 +14,7 @@ const DOT_RADIUS = 6;
 const LABEL_WIDTH = 76;
 const MAX_LABEL_FONT_SCALE = 1.2;
 /** A slower current plan is cut off at this multiple of the trial plan's length. */
-const MAX_LENGTH_RATIO = 3;
+const MAX_LENGTH_RATIO = 4;
 
 type ProjectionChartProps = { trial: Forecast; current: Forecast };
 
@@ -55,6 +55,8 @@ export function ProjectionChart({ trial, current }: ProjectionChartProps) {
     ? Math.min(countShops(current), trialEnd * MAX_LENGTH_RATIO)
     : trialEnd;
   const axisEnd = Math.max(trialEnd, currentEnd, 1);
+  const isCurrentCutOff =
+    currentEnd > trialEnd && currentEnd < countShops(current);
   const innerEnd = Math.min(trialEnd, currentEnd);
 
   const getX = (shopNumber: number) =>
@@ -93,7 +95,9 @@ export function ProjectionChart({ trial, current }: ProjectionChartProps) {
       onLayout={event => setWidth(event.nativeEvent.layout.width)}
       className="mt-2"
     >
-      <AxisLabel text="Goal" />
+      <AxisLabel
+        text={trial.projectedKind === 'food' ? 'Food goal' : 'Supplies goal'}
+      />
       <Svg width={width} height={HEIGHT}>
         <Line
           x1={0}
@@ -151,7 +155,7 @@ export function ProjectionChart({ trial, current }: ProjectionChartProps) {
             {renderMonth(innerEnd)}
           </View>
         )}
-        {renderMonth(axisEnd)}
+        {!isCurrentCutOff && renderMonth(axisEnd)}
       </View>
     </View>
   );

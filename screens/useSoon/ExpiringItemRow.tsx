@@ -30,7 +30,7 @@ export const ExpiringItemRow = memo(function ExpiringItemRow({
 
   return (
     <ListRow
-      aria-label={`${item.name}, ${quantityText}, ${dateText}`}
+      aria-label={`${item.name}, ${dateText}, ${quantityText}`}
       title={item.name}
       caption={dateText}
       leading={<ItemIcon item={item} />}

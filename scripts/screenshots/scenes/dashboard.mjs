@@ -6,7 +6,7 @@ export const FLOWS = [
       await capture('family');
       await scroll(2000);
       await capture('family-end');
-      await relaunchOn('2027-02-03');
+      await relaunchOn('2027-02-17');
       await capture('overdue');
       await scroll(2000);
       await capture('backup-prompt');

@@ -5,10 +5,7 @@ export const FLOWS = [
     async run({ capture, press, scroll }) {
       await press(/^History/);
       await capture('weeks');
-      await press('Undo last close');
-      await capture('undo');
-      await press('Undo close');
-      await capture('undone');
+
       await press(/^28 December/);
       await capture('week');
       await scroll(2500);
@@ -20,8 +17,14 @@ export const FLOWS = [
     query: { scenario: 'extreme' },
     async run({ capture, press }) {
       await press(/^History/);
+      await capture('undoable');
       await press(/of goal/);
       await capture('extreme-week');
+      await press('Back');
+      await press('Undo last close');
+      await capture('undo');
+      await press('Undo close');
+      await capture('undone');
     },
   },
   {

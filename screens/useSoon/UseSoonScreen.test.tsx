@@ -1,0 +1,51 @@
+import { screen } from '@testing-library/react-native';
+import { fillField, press, renderApp } from '../../test/renderApp';
+
+const getButton = name => screen.getByRole('button', { name });
+
+/** 20 cans of tuna, eaten at 1 a week. */
+async function openWithTuna(bestBefore) {
+  const app = await renderApp({
+    items: [{ name: 'Tuna', unit: 'can', reserveQty: 20 }],
+    prepare: session =>
+      session.actions.setBatchDate(
+        { itemId: session.getItem('Tuna').id, batchIndex: 0, quantity: 20 },
+        bestBefore,
+      ),
+  });
+  await press('Use soon, Tuna');
+  return app;
+}
+
+test('20 cans with 12 weeks left show 8 at risk', async () => {
+  await openWithTuna('2027-04-05');
+  expect(getButton('Tuna, Best before 5 Apr, 8 cans at risk')).toBeVisible();
+});
+
+test('stock past its date has its own section', async () => {
+  await openWithTuna('2027-01-10');
+  expect(screen.getByRole('heading', { name: 'Past its date' })).toBeVisible();
+  expect(screen.getByText('20 cans past the date')).toBeVisible();
+});
+
+test('moving the stock to the pantry empties the list', async () => {
+  const { readItem } = await openWithTuna('2027-01-10');
+  await press('Move Tuna to the pantry');
+  await fillField(/^Quantity/, '20');
+  await press('Move');
+  expect((await readItem('Tuna')).pantryQty).toBe(20);
+  expect(screen.getByText('Nothing to use up')).toBeVisible();
+});
+
+test('emergency food is listed when it has expired or expires soon', async () => {
+  await renderApp({
+    emergencyItems: [
+      { name: 'Bars', expires: '2027-01-10' },
+      { name: 'Meals', expires: '2027-03-01' },
+      { name: 'Kit', expires: '2030-01-01' },
+    ],
+  });
+  await press('Use soon, Bars and 1 more');
+  expect(getButton(/^Bars, Expired 10 Jan/)).toBeVisible();
+  expect(getButton(/^Meals, Expires 1 Mar/)).toBeVisible();
+});
