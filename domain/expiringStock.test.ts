@@ -1,5 +1,11 @@
-import { buildEmergencyItem, buildItem, TODAY } from '../test/factories';
-import { findExpiringEmergencyItems, findExpiringItems } from './expiringStock';
+import {
+  buildEmergencyItem,
+  buildHousehold,
+  buildItem,
+  TODAY,
+} from '../test/factories';
+import { calculateEmergencyBreakdown } from './emergencyBreakdown';
+import { findExpiringEntries, findExpiringItems } from './expiringStock';
 
 const buildDatedItem = (name, bestBefore, overrides = {}) =>
   buildItem({
@@ -35,8 +41,13 @@ test('emergency food is listed from 60 days before its date, earliest first', ()
   const entries = ['2027-03-13', '2027-03-12', null, '2027-01-10'].map(
     expires => buildEmergencyItem({ expires }),
   );
-  const dates = findExpiringEmergencyItems(entries, TODAY).map(
-    entry => entry.expires,
+  const { unexpired, expired } = calculateEmergencyBreakdown(
+    entries,
+    buildHousehold(),
+    TODAY,
+  );
+  const dates = findExpiringEntries([...unexpired, ...expired]).map(
+    summary => summary.entry.expires,
   );
   expect(dates).toEqual(['2027-01-10', '2027-03-12']);
 });

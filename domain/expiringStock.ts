@@ -1,5 +1,5 @@
 import type { CalendarDate } from './dates';
-import { type EmergencyItem, isExpired, isExpiringSoon } from './emergency';
+import type { EntrySummary } from './emergencyBreakdown';
 import { compareByName, type Item } from './item';
 import { assessStockRisk, type StockRisk } from './rotation';
 import { compareStrings } from './text';
@@ -9,8 +9,6 @@ export type ExpiringItem = StockRisk & {
   /** True when `bestBefore` comes from the shelf life and not from a pack. */
   isEstimate: boolean;
 };
-
-export type ExpiringEmergencyItem = EmergencyItem & { expires: CalendarDate };
 
 /** Returns the items with reserve stock past its date or at risk, earliest date first. */
 export function findExpiringItems(
@@ -33,15 +31,13 @@ export function findExpiringItems(
     );
 }
 
-/** Returns the entries that have expired or expire soon, earliest date first. */
-export function findExpiringEmergencyItems(
-  emergencyItems: readonly EmergencyItem[],
-  today: CalendarDate,
-): ExpiringEmergencyItem[] {
-  return emergencyItems
-    .filter(
-      (entry): entry is ExpiringEmergencyItem =>
-        isExpired(entry, today) || isExpiringSoon(entry, today),
-    )
-    .sort((left, right) => compareStrings(left.expires, right.expires));
+/** Returns the emergency entries that have expired or expire soon, earliest date first. */
+export function findExpiringEntries(
+  summaries: readonly EntrySummary[],
+): EntrySummary[] {
+  return summaries
+    .filter(summary => summary.status !== 'inDate')
+    .sort((left, right) =>
+      compareStrings(left.entry.expires ?? '', right.entry.expires ?? ''),
+    );
 }

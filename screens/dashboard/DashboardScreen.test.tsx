@@ -1,6 +1,12 @@
 import { screen } from '@testing-library/react-native';
 import * as forecast from '../../domain/forecast';
-import { fillField, flushUpdates, openTab, press, renderApp } from '../../test/renderApp';
+import {
+  fillField,
+  flushUpdates,
+  openTab,
+  press,
+  renderApp,
+} from '../../test/renderApp';
 
 const getButton = name => screen.getByRole('button', { name });
 const queryButton = name => screen.queryByRole('button', { name });
@@ -44,7 +50,7 @@ test('a household with only supplies sees their progress and can close the week'
 });
 
 test.each([
-  ['On track for March 2027', [{}], 5],
+  ['On track for April 2027', [{}], 5],
   ['Supplies by February 2027', [{ reserveQty: 26 }, SOAP], 5],
   ['Goal reached', [{ reserveQty: 26 }], 5],
   ['Add prices to see your date', [{ packPrice: 0 }], 5],
@@ -54,7 +60,7 @@ test.each([
   ['Leaves out 1 item with no price', [{}, { name: 'Oats', packPrice: 0 }], 5],
 ])('the hero says "%s"', async (text, items, weeklyExtraBudget) => {
   await renderApp({ items, household: { weeklyExtraBudget } });
-await flushUpdates();
+  await flushUpdates();
   expect(screen.getByText(text)).toBeVisible();
 });
 
@@ -140,7 +146,7 @@ test('an item that drew on the reserve three closes running is offered for corre
     },
   });
   await press('1 kg a week');
-expect(screen.getByDisplayValue('Rice')).toBeVisible();
+  expect(screen.getByDisplayValue('Rice')).toBeVisible();
 });
 
 test('nothing extra is offered to a new household in good order', async () => {

@@ -6,7 +6,7 @@ import { formatNumber } from '../../domain/format/numbers';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useAppSelector } from '../../hooks/useAppSelector';
 import {
-  selectExpiringEmergencyItems,
+  selectExpiringEntries,
   selectExpiringItems,
 } from '../useSoon/selectors';
 
@@ -14,11 +14,11 @@ import {
 export function UseSoonCard() {
   const navigation = useAppNavigation();
   const items = useAppSelector(selectExpiringItems);
-  const emergencyItems = useAppSelector(selectExpiringEmergencyItems);
-  const firstName = (items[0]?.item ?? emergencyItems[0])?.name;
+  const entries = useAppSelector(selectExpiringEntries);
+  const firstName = (items[0]?.item ?? entries[0]?.entry)?.name;
   if (!firstName) return null;
 
-  const otherCount = items.length + emergencyItems.length - 1;
+  const otherCount = items.length + entries.length - 1;
   const caption =
     otherCount > 0
       ? `${firstName} and ${formatNumber(otherCount)} more`

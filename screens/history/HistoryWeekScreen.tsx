@@ -1,5 +1,4 @@
 import { useCallback, useMemo } from 'react';
-import { ListRow } from '../../components/ListRow';
 import { LoadingState } from '../../components/LoadingState';
 import { StackScreen } from '../../components/Screen';
 import { ScreenList } from '../../components/ScreenList';
@@ -9,6 +8,7 @@ import { type HistoryWeek, summarizeWeek } from '../../domain/history';
 import { useAppSelector } from '../../hooks/useAppSelector';
 import type { ScreenProps } from '../../navigation/routes';
 import { selectCurrency, selectItemsById } from '../../store/selectors';
+import { DetailRow } from './DetailRow';
 import { ReadFailureNotice } from './ReadFailureNotice';
 import { readHistoryWeek } from './readHistory';
 import { useHistorySource } from './useHistorySource';
@@ -21,7 +21,7 @@ function renderRow({ item: row }: { item: WeekDetailRow }) {
   return row.type === 'heading' ? (
     <SectionTitle title={row.title} className="pt-5" />
   ) : (
-    <ListRow accessible {...row.detail} />
+    <DetailRow detail={row.detail} />
   );
 }
 

@@ -7,7 +7,8 @@ import { compareStrings } from '../../domain/text';
 import type { ConsumptionEntry } from '../../domain/weekClose';
 import type { ColorToken } from '../../theme/colors';
 
-type Detail = {
+export type Detail = {
+  itemId: string;
   title: string;
   value: string;
   caption?: string;
@@ -46,6 +47,7 @@ export function buildWeekDetailRows(
     itemsById.get(itemId)?.name ?? 'Deleted item';
 
   const describeShortfall = (entry: ConsumptionEntry): Detail => ({
+    itemId: entry.itemId,
     title: getName(entry),
     value: `${formatQuantity(entry.shortfall, entry.unit)} short`,
     valueColor: 'danger',
@@ -54,6 +56,7 @@ export function buildWeekDetailRows(
     purchases
       .filter(line => line.group === group)
       .map(line => ({
+        itemId: line.itemId,
         title: line.name,
         caption: formatQuantity(
           multiplyDecimal(line.packSize, line.boughtPacks),
@@ -72,7 +75,12 @@ export function buildWeekDetailRows(
         ? `${formatQuantity(fromReserve, unit)} from the reserve`
         : undefined;
     return [
-      { title: getName(entry), caption, value: formatQuantity(quantity, unit) },
+      {
+        itemId: entry.itemId,
+        title: getName(entry),
+        caption,
+        value: formatQuantity(quantity, unit),
+      },
     ];
   };
 

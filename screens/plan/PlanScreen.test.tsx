@@ -1,5 +1,5 @@
 import { screen } from '@testing-library/react-native';
-import { fillField, flushUpdates, press, renderApp } from '../../test/renderApp';
+import { fillField, press, renderApp } from '../../test/renderApp';
 
 /** By default, 26 packs at 2 and a budget of 2 take 26 shops. */
 async function openPlan({ items = [{}], household = {} } = {}) {
@@ -16,7 +16,6 @@ async function pickDate(date) {
   await press(/^Reach the goal by/);
   await fillField('Date (YYYY-MM-DD)', date);
   await press('Done');
-await flushUpdates();
 }
 
 const getHeading = name => screen.getByRole('heading', { name });

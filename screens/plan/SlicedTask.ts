@@ -3,6 +3,9 @@ import type { Task } from '../../domain/task';
 /** Half a frame, which leaves the rest for taps and rendering. */
 const SLICE_DURATION_MS = 8;
 
+/** One frame, in which the change that started the task is painted. */
+const START_DELAY_MS = 16;
+
 /** Runs a `Task` in time slices, with a turn of the event loop before each. */
 export class SlicedTask<Result> {
   private readonly task: Task<Result>;
@@ -28,7 +31,7 @@ export class SlicedTask<Result> {
       if (this.completion) onComplete(this.completion.value);
       else timer = setTimeout(runSlice, 0);
     };
-    let timer = setTimeout(runSlice, 0);
+    let timer = setTimeout(runSlice, START_DELAY_MS);
     return () => clearTimeout(timer);
   }
 }

@@ -1,3 +1,4 @@
+import { useState } from 'react';
 import { View } from 'react-native';
 import { createSelector } from 'reselect';
 import { EmptyState } from '../../components/EmptyState';
@@ -7,20 +8,20 @@ import { ScreenList } from '../../components/ScreenList';
 import { SectionTitle } from '../../components/SectionTitle';
 import { StackHeader } from '../../components/StackHeader';
 import { Text } from '../../components/Text';
-import type {
-  ExpiringEmergencyItem,
-  ExpiringItem,
-} from '../../domain/expiringStock';
+import type { EntrySummary } from '../../domain/emergencyBreakdown';
+import type { ExpiringItem } from '../../domain/expiringStock';
 import { useAppSelector } from '../../hooks/useAppSelector';
 import type { ScreenProps } from '../../navigation/routes';
-import { ExpiringEmergencyRow } from './ExpiringEmergencyRow';
+import { selectToday } from '../../store/selectors';
+import { EntryRow } from '../emergency/EntryRow';
+import { EntrySheet } from '../emergency/EntrySheet';
 import { ExpiringItemRow } from './ExpiringItemRow';
-import { selectExpiringEmergencyItems, selectExpiringItems } from './selectors';
+import { selectExpiringEntries, selectExpiringItems } from './selectors';
 
 type Row = { key: string } & (
   | { type: 'heading'; title: string; advice: string }
   | { type: 'item'; stock: ExpiringItem }
-  | { type: 'emergency'; entry: ExpiringEmergencyItem }
+  | { type: 'emergency'; summary: EntrySummary }
 );
 
 function createSection(title: string, advice: string, rows: Row[]): Row[] {
@@ -35,11 +36,11 @@ const toItemRow = (stock: ExpiringItem): Row => ({
 });
 
 const selectRows = createSelector(
-  [selectExpiringItems, selectExpiringEmergencyItems],
-  (items, emergencyItems) => [
+  [selectExpiringItems, selectExpiringEntries],
+  (items, summaries) => [
     ...createSection(
       'Past its date',
-      'Often still fine, so it’s still counted. Move it to the pantry, or open it to fix the date or discard it.',
+      'It still counts as stock. Check it, then move it to the pantry, or open it to fix the date or discard it.',
       items.filter(stock => stock.pastDateQuantity > 0).map(toItemRow),
     ),
     ...createSection(
@@ -50,31 +51,41 @@ const selectRows = createSelector(
     ...createSection(
       'Emergency food',
       'Eat it before it expires, then replace it.',
-      emergencyItems.map(entry => ({
+      summaries.map(summary => ({
         type: 'emergency',
-        key: entry.id,
-        entry,
+        key: summary.entry.id,
+        summary,
       })),
     ),
   ],
 );
 
-function renderRow({ item: row, index }: { item: Row; index: number }) {
-  if (row.type === 'item') return <ExpiringItemRow stock={row.stock} />;
-  if (row.type === 'emergency')
-    return <ExpiringEmergencyRow entry={row.entry} />;
-  return (
-    <View className={index === 0 ? 'gap-1 py-1' : 'gap-1 pb-1 pt-6'}>
-      <SectionTitle title={row.title} />
-      <Text variant="caption" color="textSecondary">
-        {row.advice}
-      </Text>
-    </View>
-  );
-}
-
 export function UseSoonScreen({ navigation }: ScreenProps<'UseSoon'>) {
   const rows = useAppSelector(selectRows);
+  const today = useAppSelector(selectToday);
+  const [openSummary, setOpenSummary] = useState<EntrySummary | null>(null);
+
+  function renderRow({ item: row, index }: { item: Row; index: number }) {
+    if (row.type === 'item') return <ExpiringItemRow stock={row.stock} />;
+    if (row.type === 'emergency') {
+      return (
+        <EntryRow
+          summary={row.summary}
+          today={today}
+          onPress={setOpenSummary}
+        />
+      );
+    }
+    return (
+      <View className={index === 0 ? 'gap-1 py-1' : 'gap-1 pb-1 pt-6'}>
+        <SectionTitle title={row.title} />
+        <Text variant="caption" color="textSecondary">
+          {row.advice}
+        </Text>
+      </View>
+    );
+  }
+
   return (
     <StackScreen
       header={<StackHeader title="Use soon" onBack={navigation.goBack} />}
@@ -93,6 +104,12 @@ export function UseSoonScreen({ navigation }: ScreenProps<'UseSoon'>) {
           />
         }
       />
+      {openSummary && (
+        <EntrySheet
+          summary={openSummary}
+          onClose={() => setOpenSummary(null)}
+        />
+      )}
     </StackScreen>
   );
 }

@@ -1,20 +1,17 @@
 import { createSelector } from 'reselect';
 import {
-  findExpiringEmergencyItems,
+  findExpiringEntries,
   findExpiringItems,
 } from '../../domain/expiringStock';
-import {
-  selectEmergencyItems,
-  selectItems,
-  selectToday,
-} from '../../store/selectors';
+import { selectItems, selectToday } from '../../store/selectors';
+import { selectEmergencyBreakdown } from '../emergency/selectors';
 
 export const selectExpiringItems = createSelector(
   [selectItems, selectToday],
   findExpiringItems,
 );
 
-export const selectExpiringEmergencyItems = createSelector(
-  [selectEmergencyItems, selectToday],
-  findExpiringEmergencyItems,
+export const selectExpiringEntries = createSelector(
+  [selectEmergencyBreakdown],
+  ({ unexpired, expired }) => findExpiringEntries([...unexpired, ...expired]),
 );
