@@ -8,7 +8,7 @@ export function BackupImportRow() {
     <SettingsRow
       icon={ArchiveRestore}
       title="Import backup"
-      caption="Replaces what’s on this phone"
+      caption="Replaces your Putby data"
       chevron
       onPress={() => navigation.navigate('BackupImport')}
     />

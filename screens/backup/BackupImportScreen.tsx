@@ -1,6 +1,7 @@
 import { usePreventRemove } from '@react-navigation/native';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import { useEffect } from 'react';
+import { View } from 'react-native';
 import { Button } from '../../components/Button';
 import { EmptyState } from '../../components/EmptyState';
 import { JarShelf } from '../../components/JarShelf';
@@ -62,11 +63,13 @@ export function BackupImportScreen({
         }
       >
         {step.failure && <FailureNotice failure={step.failure} />}
-        <EmptyState
-          illustration={<JarShelf />}
-          title="Bring your shelves back"
-          text="Choose a backup that you exported from Putby. You’ll see what it holds before anything changes."
-        />
+        <View className="grow justify-center">
+          <EmptyState
+            illustration={<JarShelf />}
+            title="Bring your shelves back"
+            text="Choose a Putby backup. You’ll see what it holds before anything changes."
+          />
+        </View>
       </StackScreen>
     );
   }

@@ -31,6 +31,14 @@ export function BackupPreview({ backup, replacesData }: BackupPreviewProps) {
 
   return (
     <>
+      {replacesData && (
+        <Notice
+          tone="warning"
+          icon={TriangleAlert}
+          title="This replaces all your Putby data"
+          text="It can’t be undone. To keep what you have now, export it below first."
+        />
+      )}
       <RowGroup>
         <ListRow
           leading={<IconTile icon={FileCheck} tone="primary" />}
@@ -52,17 +60,9 @@ export function BackupPreview({ backup, replacesData }: BackupPreviewProps) {
         ))}
       </RowGroup>
       {replacesData && (
-        <>
-          <Notice
-            tone="warning"
-            icon={TriangleAlert}
-            title="This replaces everything on this phone"
-            text="It can’t be undone, so export what’s here first."
-          />
-          <RowGroup>
-            <DataExportRow />
-          </RowGroup>
-        </>
+        <RowGroup>
+          <DataExportRow />
+        </RowGroup>
       )}
     </>
   );

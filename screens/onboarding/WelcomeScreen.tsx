@@ -1,7 +1,8 @@
+import { clsx } from 'clsx';
 import Repeat from 'lucide-react-native/icons/repeat';
 import ShoppingBasket from 'lucide-react-native/icons/shopping-basket';
 import Sprout from 'lucide-react-native/icons/sprout';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { Button } from '../../components/Button';
 import { IconTile } from '../../components/IconTile';
 import { JarShelf } from '../../components/JarShelf';
@@ -11,28 +12,32 @@ import { StackScreen } from '../../components/Screen';
 import { Text } from '../../components/Text';
 import type { ScreenProps } from '../../navigation/routes';
 
+/** A shorter window gets a smaller illustration, so that the content fits without scrolling. */
+const MIN_REGULAR_WINDOW_HEIGHT = 760;
+
 const BENEFITS = [
   {
     icon: ShoppingBasket,
     tone: 'accent',
     title: 'Shop as usual',
-    caption: 'One list, with a little extra on it',
+    caption: 'One list, plus a little extra',
   },
   {
     icon: Sprout,
     tone: 'primary',
     title: 'Watch your reserve grow',
-    caption: '3 to 12 months of what you really eat',
+    caption: '3 to 12 months of your food',
   },
   {
     icon: Repeat,
     tone: 'warning',
     title: 'Keep it fresh',
-    caption: 'The oldest packs get eaten first',
+    caption: 'Eat the oldest packs first',
   },
 ] as const;
 
 export function WelcomeScreen({ navigation }: ScreenProps<'Welcome'>) {
+  const isCompact = useWindowDimensions().height < MIN_REGULAR_WINDOW_HEIGHT;
   return (
     <StackScreen
       footer={
@@ -50,8 +55,10 @@ export function WelcomeScreen({ navigation }: ScreenProps<'Welcome'>) {
         </>
       }
     >
-      <View className="grow justify-center gap-5">
-        <JarShelf />
+      <View
+        className={clsx('grow justify-center', isCompact ? 'gap-3' : 'gap-5')}
+      >
+        <JarShelf width={isCompact ? 150 : 280} />
         <View className="gap-2">
           <Text variant="title" className="text-center">
             Welcome to Putby

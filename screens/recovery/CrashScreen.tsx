@@ -1,11 +1,11 @@
 import { useEffect } from 'react';
 import type { FallbackProps } from 'react-error-boundary';
 import { Button } from '../../components/Button';
-import { EmptyState } from '../../components/EmptyState';
 import { RowGroup } from '../../components/RowGroup';
 import { StackScreen } from '../../components/Screen';
 import { useServices } from '../../hooks/useServices';
 import { DataExportRow } from '../backup/DataExportRow';
+import { FailureHeading } from './FailureHeading';
 import { TechnicalDetail } from './TechnicalDetail';
 
 /** The error boundary's fallback. It renders outside navigation. */
@@ -20,7 +20,7 @@ export function CrashScreen({ error, resetErrorBoundary }: FallbackProps) {
     <StackScreen
       footer={<Button label="Restart" onPress={resetErrorBoundary} />}
     >
-      <EmptyState
+      <FailureHeading
         title="Something went wrong"
         text="Everything you saved is still on this phone. Restart to carry on, or export a copy first."
       />

@@ -1,5 +1,4 @@
 import { Button } from '../../components/Button';
-import { EmptyState } from '../../components/EmptyState';
 import { RowGroup } from '../../components/RowGroup';
 import { StackScreen } from '../../components/Screen';
 import { useToast } from '../../components/toast/useToast';
@@ -10,6 +9,7 @@ import type { LoadFailure } from '../../store/AppState';
 import { BackupImportRow } from '../backup/BackupImportRow';
 import { DataExportRow } from '../backup/DataExportRow';
 import { EraseDataRow } from '../settings/EraseDataRow';
+import { FailureHeading } from './FailureHeading';
 import { TechnicalDetail } from './TechnicalDetail';
 
 const MESSAGES: Record<LoadFailure['cause'], { title: string; text: string }> =
@@ -44,7 +44,7 @@ export function RecoveryScreen() {
         <Button label="Try again" busy={isRetrying} onPress={retryLoad} />
       }
     >
-      <EmptyState {...MESSAGES[loadFailure.cause]} />
+      <FailureHeading {...MESSAGES[loadFailure.cause]} />
       <RowGroup>
         <DataExportRow />
         <BackupImportRow />

@@ -5,7 +5,7 @@ async function searchCurrency(query, household = {}) {
   const app = await renderApp({ household, items: [{ packPrice: 2 }] });
   await press('Settings');
   await press('Currency');
-  await fillField('Search currencies', query);
+  await fillField('Search', query);
   return app;
 }
 
@@ -22,7 +22,7 @@ test('a change relabels prices and keeps their numbers', async () => {
 test('the user is told that nothing is converted, and can cancel', async () => {
   const app = await searchCurrency('eur');
   await press('Euro, EUR', 'radio');
-  expect(screen.getByText(/Nothing is converted/)).toBeOnTheScreen();
+  expect(screen.getByText(/relabelled, not converted/)).toBeOnTheScreen();
   await press('Cancel');
   expect((await app.readRecords()).household.currency).toBe('USD');
 });

@@ -51,7 +51,7 @@ function describeChange(household: Household, code: string, budget: number) {
   );
   const limitText =
     budget < household.weeklyExtraBudget ? `, the most allowed in ${code}` : '';
-  return `Prices keep their numbers and only change their label. Nothing is converted.\n\nYour ${previousText} a week becomes ${formatBudget(budget, code)}${limitText}.`;
+  return `Prices are relabelled, not converted. Your ${previousText} a week becomes ${formatBudget(budget, code)}${limitText}.`;
 }
 
 export function CurrencyPickerScreen({
@@ -88,11 +88,7 @@ export function CurrencyPickerScreen({
       header={<StackHeader title="Currency" onBack={navigation.goBack} />}
     >
       <View className="px-gutter py-1">
-        <SearchField
-          label="Search currencies"
-          value={query}
-          onChangeText={setQuery}
-        />
+        <SearchField label="Search" value={query} onChangeText={setQuery} />
       </View>
       <ScreenList
         // Each search starts at the top of its results.

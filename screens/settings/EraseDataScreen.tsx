@@ -73,7 +73,7 @@ export function EraseDataScreen({ navigation }: ScreenProps<'EraseData'>) {
         autoCorrect={false}
       />
       <Text variant="caption" color="textSecondary">
-        If you have a subscription, it’s kept. Erasing doesn’t cancel it.
+        Your subscription is kept, not cancelled.
       </Text>
     </StackScreen>
   );

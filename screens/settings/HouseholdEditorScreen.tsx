@@ -47,8 +47,8 @@ export function HouseholdEditorScreen({
     if (peopleCount === previousCount || itemCount === 0) return 'keep';
     const verb = peopleCount > previousCount ? 'raise' : 'lower';
     return dialog.choose({
-      title: `Adjust for ${formatCount(peopleCount, 'person')}?`,
-      message: `You were shopping for ${previousCount}. Putby can ${verb} the weekly use of ${formatCount(itemCount, 'item')} to match, and your goals will follow. Pet supplies stay the same.`,
+      title: `Adjust from ${previousCount} to ${formatCount(peopleCount, 'person')}?`,
+      message: `Putby can ${verb} the weekly use of ${formatCount(itemCount, 'item')} to match. Pet supplies stay the same.`,
       actions: [
         { value: 'scale', label: 'Adjust weekly use' },
         { value: 'keep', label: 'Keep as it is' },

@@ -92,7 +92,7 @@ export function ReminderSettingsScreen({
         />
       </RowGroup>
       <Text variant="caption" color="textSecondary">
-        One notification a week. Tap it to open your shopping list.
+        One notification a week, which opens your list.
       </Text>
       {isDenied && <PermissionNotice />}
       {reminder && (

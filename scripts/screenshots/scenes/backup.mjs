@@ -19,9 +19,6 @@ export const FLOWS = [
       await pickFile('Choose a file', 'backup.json', text);
       await waitForText('Backup from');
       await capture('preview');
-      await press('Replace my data');
-      await waitForText('Backup restored');
-      await capture('restored');
     },
   },
 ];
