@@ -50,6 +50,15 @@ export const FLOWS = [
     },
   },
   {
+    name: 'subscribed',
+    query: { scenario: 'empty' },
+    async run({ capture, press }) {
+      await press('Settings');
+      await press('Subscribed');
+      await capture('subscribed');
+    },
+  },
+  {
     name: 'slow',
     query: { store: 'slow' },
     async run(driver) {
