@@ -68,8 +68,7 @@ export function ColumnMapping({
     return (
       <ListRow
         key={index}
-        aria-label={`${title}, ${label}`}
-        accessibilityHint={samples}
+        aria-label={`${title}, ${samples}, ${label}`}
         title={title}
         caption={samples}
         value={label}
@@ -83,7 +82,6 @@ export function ColumnMapping({
   return (
     <>
       <DisclosureRow
-        aria-label={`Columns, ${summarizeFields(fields)}`}
         title="Columns"
         caption={
           isExpanded

@@ -81,7 +81,7 @@ export function IntroductionStep({
         />
       )}
       <View className="gap-1.5 py-1">
-        <Text variant="headline">Bring the list you already keep</Text>
+        <Text variant="headline">Bring your own list</Text>
         <Text color="textSecondary">
           Add your food and supplies in one go, with one item on each row.
         </Text>

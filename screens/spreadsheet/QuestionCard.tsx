@@ -57,8 +57,7 @@ export function QuestionCard({
       <View className="pt-3">
         <Text variant="section">{title}</Text>
         <Text variant="caption" color="textSecondary">
-          It’s on line {lineNumber}. Your answer applies to every {noun} like
-          it.
+          On line {lineNumber}. Others like it are read the same way.
         </Text>
       </View>
       <View role="radiogroup" aria-label={title}>

@@ -80,7 +80,7 @@ export const ReviewRow = memo(function ReviewRow({
       );
     case 'update': {
       const { item } = entry.update;
-      const changes = describeChanges(entry.update, currency);
+      const changes = describeChanges(entry.update, currency, today);
       return (
         <ListRow
           accessible

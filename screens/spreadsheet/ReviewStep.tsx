@@ -69,6 +69,10 @@ export function ReviewStep({ file, onPickFile, onImported }: ReviewStepProps) {
     else setItemsBeforeSave(undefined);
   });
 
+  const footerCaption =
+    questionCount > 0
+      ? `First answer the ${inflectNoun(questionCount, 'question')} at the top`
+      : summarizeImport(review);
   const footer =
     changeCount === 0 && questionCount === 0 ? (
       <Button
@@ -78,11 +82,11 @@ export function ReviewStep({ file, onPickFile, onImported }: ReviewStepProps) {
       />
     ) : (
       <>
-        <Text variant="caption" color="textSecondary" className="text-center">
-          {questionCount > 0
-            ? `First answer the ${inflectNoun(questionCount, 'question')} at the top`
-            : summarizeImport(review)}
-        </Text>
+        {!!footerCaption && (
+          <Text variant="caption" color="textSecondary" className="text-center">
+            {footerCaption}
+          </Text>
+        )}
         <Button
           label={
             questionCount > 0

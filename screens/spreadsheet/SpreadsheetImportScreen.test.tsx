@@ -9,7 +9,7 @@ const RICE = { name: 'Rice', pantryQty: 1, reserveQty: 2 };
 async function openImport(seed) {
   const app = await renderApp(seed);
   await press('Settings');
-  await press('Import spreadsheet');
+  await press(/^Import spreadsheet/);
   return app;
 }
 
@@ -55,7 +55,7 @@ describe('choosing a file', () => {
   test('another file starts with its own column mapping', async () => {
     const app = await reviewSheet('Name,Amount\nRice,2 kg');
     await press(/^Columns/);
-    await press('Amount, Quantity');
+    await press(/^Amount, /);
     await press('Not used', 'radio');
     await pickSheet(app, 'Name,Amount\nOats,3 kg', 'Change file');
     expect(screen.getByText('3 kg')).toBeVisible();
@@ -119,7 +119,7 @@ describe('the review', () => {
 describe('the column mapping', () => {
   test('a column can be given another field', async () => {
     const { readItem } = await reviewSheet('Rice,2,1.5\nOats,3,2.25');
-    await press('Column 3, Not used');
+    await press('Column 3, 1.5 · 2.25, Not used');
     await press('Price per pack', 'radio');
     await press('Import 2 items');
     expect(await readItem('Oats')).toMatchObject({ packPrice: 2.25 });
@@ -127,9 +127,9 @@ describe('the column mapping', () => {
 
   test('turning the headings on stops the first row being an item', async () => {
     await reviewSheet('Larder,2026\nRice,2\nOats,3');
-    expect(screen.getByText('3 new')).toBeVisible();
+    expect(screen.getByText('Import 3 items')).toBeVisible();
     await press('The sheet has headings', 'switch');
-    expect(screen.getByText('2 new')).toBeVisible();
+    expect(screen.getByText('Import 2 items')).toBeVisible();
   });
 
   test('without a name column, the screen asks for one', async () => {
@@ -139,7 +139,7 @@ describe('the column mapping', () => {
 
   test('leaving after a change asks first', async () => {
     await reviewSheet('Rice,2,1.5\nOats,3,2.25');
-    await press('Column 3, Not used');
+    await press('Column 3, 1.5 · 2.25, Not used');
     await press('Price per pack', 'radio');
     await press('Back');
     expect(screen.getByText('Discard your changes?')).toBeOnTheScreen();
@@ -203,6 +203,7 @@ describe('importing', () => {
     );
     expect(screen.getByText('10 cans')).toBeVisible();
     expect(screen.getByText(/best before 1 Feb 2028/)).toBeVisible();
+    expect(screen.getByText(/Best before: none → 30 Sep 2028/)).toBeVisible();
     await press('Import 2 items');
     expect((await readItem('Tuna')).reserveBatches).toEqual([
       { quantity: 6, storedOn: '2026-02-01', bestBefore: '2028-02-01' },
@@ -253,7 +254,7 @@ describe('exporting', () => {
   async function exportItems(seed) {
     const app = await renderApp(seed);
     await press('Settings');
-    await press('Export spreadsheet');
+    await press(/^Export spreadsheet/);
     return { ...app, file: app.services.files.sharedFiles[0] };
   }
 
@@ -272,7 +273,7 @@ describe('exporting', () => {
         configure: ({ locale }) => Object.assign(locale, { decimalSeparator }),
       });
       expect(app.file.text).toContain(`0${decimalSeparator}5`);
-      await press('Import spreadsheet');
+      await press(/^Import spreadsheet/);
       await pickSheet(app, app.file.text);
       expect(screen.getByText(/already match this sheet/)).toBeVisible();
       expect(screen.getByText('2 items')).toBeVisible();

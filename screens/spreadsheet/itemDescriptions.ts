@@ -41,20 +41,45 @@ function formatField(
   }
 }
 
+function formatEarliestDate(
+  item: ImportedItem,
+  today: CalendarDate,
+): string | undefined {
+  const [date] = item.reserveBatches
+    .flatMap(batch => batch.bestBefore ?? [])
+    .sort(compareStrings);
+  return date && formatShortDate(date, today);
+}
+
+function describeDateChange(
+  item: ImportedItem,
+  updatedItem: ImportedItem,
+  today: CalendarDate,
+): string[] {
+  const before = formatEarliestDate(item, today) ?? 'none';
+  const after = formatEarliestDate(updatedItem, today) ?? 'none';
+  if (before !== after) return [`Best before: ${before} → ${after}`];
+  const hasOnlyNewDates =
+    item.reserveBatches !== updatedItem.reserveBatches &&
+    item.reserveQty === updatedItem.reserveQty;
+  return hasOnlyNewDates ? ['Some reserve dates change'] : [];
+}
+
 /** Returns one line for each property that the import changes. */
 export function describeChanges(
   { item, changes }: ImportPlan['updates'][number],
   currency: string,
+  today: CalendarDate,
 ): string[] {
   const updatedItem = { ...item, ...changes };
-  return UPDATED_FIELDS.filter(field => field in changes).map(field => {
-    if (field === 'reserveQty' && item[field] === updatedItem[field]) {
-      return 'Reserve dates change';
-    }
+  const fieldChanges = UPDATED_FIELDS.filter(
+    field => item[field] !== updatedItem[field],
+  ).map(field => {
     const before = formatField(item, field, currency);
     const after = formatField(updatedItem, field, currency);
     return `${FIELD_LABELS[field]}: ${before} → ${after}`;
   });
+  return [...fieldChanges, ...describeDateChange(item, updatedItem, today)];
 }
 
 export function describeStockLocation(item: ItemInput): string {
@@ -68,15 +93,13 @@ export function describeNewItem(
   today: CalendarDate,
 ): string {
   const { pantryQty, reserveQty, weeklyUse, unit } = item;
-  const [earliestDate] = item.reserveBatches
-    .flatMap(batch => batch.bestBefore ?? [])
-    .sort(compareStrings);
+  const earliestDate = formatEarliestDate(item, today);
   return [
     item.category,
     pantryQty > 0 &&
       reserveQty > 0 &&
       `${formatQuantity(reserveQty, unit)} in reserve`,
-    earliestDate && `best before ${formatShortDate(earliestDate, today)}`,
+    earliestDate && `best before ${earliestDate}`,
     weeklyUse > 0 && `${formatQuantity(weeklyUse, unit)} a week`,
     hasPrice(item) && formatMoney(item.packPrice, currency),
   ]

@@ -142,7 +142,7 @@ export function describeNoteGroup({ code, field }: NoteGroup): RowText {
   if (field === 'location') {
     return {
       title: 'Location isn’t pantry or reserve',
-      caption: 'This stock goes where a row with no location would.',
+      caption: 'These are imported like rows with no location.',
     };
   }
   return {
@@ -151,12 +151,13 @@ export function describeNoteGroup({ code, field }: NoteGroup): RowText {
   };
 }
 
-/** "25 new · 2 updated · 1 row skipped". */
+/** "25 new · 2 updated · 1 row skipped". Undefined when every row is a new item, because the item count says it all. */
 export function summarizeImport({
   newItems,
   updates,
   skippedRows,
-}: ImportReview): string {
+}: ImportReview): string | undefined {
+  if (updates.length === 0 && skippedRows.length === 0) return undefined;
   return [
     newItems.length > 0 && `${formatNumber(newItems.length)} new`,
     updates.length > 0 && `${formatNumber(updates.length)} updated`,

@@ -182,7 +182,7 @@ describe('purchasing', () => {
   test('a subscriber is offered management and no purchase', async () => {
     const { services } = await renderApp();
     await press('Settings');
-    await press('Subscribed');
+    await press(/^Subscribed/);
     expect(screen.queryByText('$2.99 a month')).toBeNull();
     await press('Manage subscription');
     expect(services.billing.managementOpenCount).toBe(1);

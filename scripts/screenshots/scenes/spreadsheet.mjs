@@ -37,7 +37,7 @@ export const FLOWS = [
       await capture('review');
       await press(/^Columns/);
       await capture('columns');
-      await press('Price, Price per pack');
+      await press(/^Price, /);
       await capture('column-options');
       await press('Close');
       await press('Import 5 items');

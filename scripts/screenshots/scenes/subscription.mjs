@@ -54,7 +54,7 @@ export const FLOWS = [
     query: { scenario: 'empty' },
     async run({ capture, press }) {
       await press('Settings');
-      await press('Subscribed');
+      await press(/^Subscribed/);
       await capture('subscribed');
     },
   },
