@@ -74,7 +74,12 @@ export function mergeRows(
 
     const factor = getConversionFactor(rowUnit, unit);
     if (factor === null) {
-      rejectRow({ code: 'unit-mismatch', field: 'unit', value: rowUnit });
+      rejectRow({
+        code: 'unit-mismatch',
+        field: 'unit',
+        value: rowUnit,
+        expectedUnit: unit,
+      });
       continue;
     }
     const getQuantity = (location: StockLocation) =>

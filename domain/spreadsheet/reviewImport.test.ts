@@ -13,7 +13,7 @@ test('unreadable and unmergeable rows are listed together in file order', () => 
     [buildItem()],
   );
   expect(skippedRows).toMatchObject([
-    { lineNumber: 2, code: 'unit-mismatch' },
+    { lineNumber: 2, code: 'unit-mismatch', expectedUnit: 'kg' },
     { lineNumber: 3, code: 'invalid-number' },
   ]);
 });
@@ -24,6 +24,15 @@ test('a skipped row has no notes', () => {
     [buildItem()],
   );
   expect(noteGroups).toEqual([]);
+});
+
+test.each([
+  ['rice,2 kg', true],
+  ['rice,2 cans', false],
+  ['Oats,2 kg', false],
+])('"Rice,1 kg" and "%s" give hasMergedRows %s', (line, hasMergedRows) => {
+  const review = reviewLines(['Name,Amount', 'Rice,1 kg', line]);
+  expect(review).toMatchObject({ hasMergedRows });
 });
 
 test('notes are grouped by code and field', () => {

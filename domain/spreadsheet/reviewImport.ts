@@ -24,6 +24,8 @@ export type ImportReview = Omit<ImportPlan, 'rejectedRows' | 'notes'> & {
   skippedRows: UnreadableRow[];
   noteGroups: NoteGroup[];
   ignoredLines: IgnoredLine[];
+  /** Whether any item is made of more than one row. */
+  hasMergedRows: boolean;
   /** Whether `settings.destination` applies to any row. */
   hasUnassignedStock: boolean;
   /** Whether any row states its own location. */
@@ -62,6 +64,10 @@ export function reviewImport(
   const importedRowNotes = [...sheet.notes, ...notes].filter(
     note => !isAmbiguous(note) && !rejectedLineNumbers.has(note.lineNumber),
   );
+  const itemCount =
+    changes.newItems.length +
+    changes.updates.length +
+    changes.unchangedItems.length;
   return {
     ...changes,
     skippedRows: [...sheet.unreadableRows, ...rejectedRows]
@@ -69,6 +75,7 @@ export function reviewImport(
       .sort(compareByLineNumber),
     noteGroups: groupNotes(importedRowNotes.sort(compareByLineNumber)),
     ignoredLines: sheet.ignoredLines,
+    hasMergedRows: sheet.rows.length - rejectedRows.length > itemCount,
     hasUnassignedStock: sheet.rows.some(
       row => row.stock.unassigned !== undefined,
     ),

@@ -66,6 +66,8 @@ export type UnreadableRow = SourceLine & {
   code: RowErrorCode;
   field: SpreadsheetField | null;
   value: string;
+  /** The item's unit, when the row's unit does not convert to it. */
+  expectedUnit?: string;
 };
 
 /** A remark on an imported row. A `CellErrorCode` means that `value` was left out. */

@@ -2,6 +2,7 @@ import { useState } from 'react';
 import { ListRow } from '../../components/ListRow';
 import { OptionSheet } from '../../components/OptionSheet';
 import { SwitchRow } from '../../components/SwitchRow';
+import { formatCount } from '../../domain/format/numbers';
 import { assignField } from '../../domain/spreadsheet/columnMapping';
 import {
   SPREADSHEET_FIELDS,
@@ -41,9 +42,12 @@ function getColumnTitle(column: SpreadsheetColumn | undefined, index: number) {
 function summarizeFields(fields: readonly (SpreadsheetField | null)[]) {
   const labels = fields.flatMap(field => (field ? FIELD_LABELS[field] : []));
   const unusedCount = fields.length - labels.length;
-  return [labels.join(', '), unusedCount > 0 && `${unusedCount} not used`]
+  return [
+    labels.join(', '),
+    unusedCount > 0 && `${formatCount(unusedCount, 'column')} not used`,
+  ]
     .filter(Boolean)
-    .join(' · ');
+    .join('\n');
 }
 
 /** Rows for a `RowGroup`. They start expanded when the mapping is inferred from values or lacks an essential field. */

@@ -69,7 +69,10 @@ export function ReviewHeader({
   onPickFile,
 }: ReviewHeaderProps) {
   const { sheet, review, options, settings, changeSettings } = draft;
-  const rowCount = sheet.rows.length + sheet.unreadableRows.length;
+  const rowCountText = formatCount(
+    sheet.rows.length + sheet.unreadableRows.length,
+    'row',
+  );
   const hasExistingItems =
     review.updates.length + review.unchangedItems.length > 0;
 
@@ -87,7 +90,11 @@ export function ReviewHeader({
         <ListRow
           leading={<IconTile icon={FileSpreadsheet} tone="primary" />}
           title={fileName}
-          caption={formatCount(rowCount, 'row')}
+          caption={
+            review.hasMergedRows
+              ? `${rowCountText}, with repeats added up`
+              : rowCountText
+          }
           control={
             <Button
               label="Change"

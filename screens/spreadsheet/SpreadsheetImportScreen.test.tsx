@@ -85,6 +85,11 @@ describe('the review', () => {
     expect(screen.getByText('1 new · 1 row skipped')).toBeVisible();
   });
 
+  test('names both units when a row does not convert', async () => {
+    await reviewSheet('Name,Amount\nRice,2 bags', { items: [RICE] });
+    expect(screen.getByText(/counted in “kg”, and “bag”/)).toBeVisible();
+  });
+
   test('groups notes by kind, and lists their rows on request', async () => {
     await reviewSheet('Name,Amount\nRice,0.6667 kg\nOats,0.3333 kg');
     expect(screen.queryByText('Line 2 · 0.6667 kg')).toBeNull();

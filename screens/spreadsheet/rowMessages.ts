@@ -28,7 +28,7 @@ const CELL_ERROR_PREDICATES: Record<CellErrorCode, string> = {
   'too-long': 'is too long',
   'not-utf-8': 'has a damaged letter. Save the sheet as “CSV UTF-8”',
   'unknown-value': 'isn’t one that Putby recognises',
-  'unit-mismatch': 'can’t be converted to the unit this item is counted in',
+  'unit-mismatch': 'doesn’t convert to the row’s unit',
   'truncated-barcode':
     'was shortened by your spreadsheet app. Format the column as text and enter it again',
 };
@@ -93,8 +93,16 @@ function formatSourceLine({ lineNumber, text }: SourceLine): string {
   return excerpt ? `Line ${lineNumber} · ${excerpt}` : `Line ${lineNumber}`;
 }
 
-function formatSkipReason({ code, field, value }: UnreadableRow): string {
+function formatSkipReason({
+  code,
+  field,
+  value,
+  expectedUnit,
+}: UnreadableRow): string {
   const quotedValue = `“${createExcerpt(value)}”`;
+  if (expectedUnit) {
+    return `This item is counted in “${expectedUnit}”, and ${quotedValue} doesn’t convert`;
+  }
   switch (code) {
     case 'missing-name':
       return 'This row has no name';
@@ -151,7 +159,7 @@ export function describeNoteGroup({ code, field }: NoteGroup): RowText {
   };
 }
 
-/** "25 new · 2 updated · 1 row skipped". Undefined when every row is a new item, because the item count says it all. */
+/** "25 new · 2 updated · 1 row skipped". Undefined when every row is a new item. */
 export function summarizeImport({
   newItems,
   updates,
