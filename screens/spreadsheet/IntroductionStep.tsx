@@ -13,6 +13,7 @@ import { StackScreen } from '../../components/Screen';
 import { StackHeader } from '../../components/StackHeader';
 import { Text } from '../../components/Text';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
+import { useIsLargeText } from '../../theme/layout';
 import { FILE_PROBLEM_MESSAGES, type FileProblem } from './fileProblems';
 
 const POINTS = [
@@ -49,6 +50,7 @@ export function IntroductionStep({
   onPickFile,
 }: IntroductionStepProps) {
   const navigation = useAppNavigation();
+  const isLargeText = useIsLargeText();
   const header = (
     <StackHeader title="Import spreadsheet" onBack={navigation.goBack} />
   );
@@ -91,7 +93,7 @@ export function IntroductionStep({
           <ListRow
             key={pointText.title}
             accessible
-            leading={<IconTile icon={icon} tone="primary" />}
+            leading={!isLargeText && <IconTile icon={icon} tone="primary" />}
             {...pointText}
           />
         ))}

@@ -24,8 +24,8 @@ function OfferPrice({ displayPrice, trialDayCount }: SubscriptionOffer) {
         {displayPrice} a month
       </Text>
       <Text variant="caption" color="textSecondary" className="text-center">
-        {firstPaymentText} Renews automatically until you cancel under
-        Subscriptions in {STORE_NAME}.
+        {firstPaymentText} Renews automatically until you cancel in {STORE_NAME}
+        .
       </Text>
     </View>
   );

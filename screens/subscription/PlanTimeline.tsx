@@ -52,7 +52,7 @@ export function PlanTimeline({
                 <View className="my-1 min-h-3 w-0.5 grow rounded-full bg-border" />
               )}
             </View>
-            <View className={hasNextStep ? 'flex-1 pb-2' : 'flex-1'}>
+            <View className={hasNextStep ? 'flex-1 pb-3' : 'flex-1'}>
               <Text variant="bodyStrong">{title}</Text>
               <Text variant="caption" color="textSecondary">
                 {text}

@@ -28,12 +28,14 @@ export const FLOWS = [
     name: 'clean',
     query: { scenario: 'empty' },
     async run(driver) {
-      const { capture, pickFile, press } = driver;
+      const { capture, pickFile, press, waitForText } = driver;
       await openImport(driver);
       await capture('introduction');
       await pickFile('Choose a file', 'pantry.json', '{"items": []}');
+      await waitForText('JSON file');
       await capture('file-problem');
       await pickFile('Choose another file', 'pantry.csv', CLEAN_SHEET);
+      await waitForText('Import 5 items');
       await capture('review');
       await press(/^Columns/);
       await capture('columns');
@@ -48,9 +50,10 @@ export const FLOWS = [
     name: 'untidy',
     query: { scenario: 'family' },
     async run(driver) {
-      const { capture, page, pickFile, press, scroll } = driver;
+      const { capture, page, pickFile, press, scroll, waitForText } = driver;
       await openImport(driver);
       await pickFile('Choose a file', 'Food storage 2027.csv', UNTIDY_SHEET);
+      await waitForText('Which date');
       await capture('questions');
       await press(/^3 April 2028/, 'radio');
       await press(/^1\.25,/, 'radio');
@@ -61,6 +64,7 @@ export const FLOWS = [
       await capture('changes');
       await scroll(-10_000);
       await pickFile('Change file', 'headings.csv', 'Name,Quantity\n');
+      await waitForText('Nothing to import');
       await capture('nothing-to-import');
     },
   },
