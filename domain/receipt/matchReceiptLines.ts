@@ -37,7 +37,6 @@ const NON_PRODUCT = {
   isProduct: false,
   price: null,
   packCount: null,
-  unitPrice: null,
   correctionKey: null,
   isCorrected: false,
 };
@@ -96,14 +95,13 @@ export function matchReceiptLines(
     const rawLine = lines[index] ?? '';
     if (!row.isProduct) return { rawLine, ...NON_PRODUCT };
 
-    const { price, packCount, unitPrice, weight } = row;
+    const { price, packCount, weight } = row;
     const correctionKey = getCorrectionKey(row);
     const product = {
       rawLine,
       isProduct: true,
       price,
       packCount,
-      unitPrice,
       weight,
       correctionKey,
     };

@@ -1,9 +1,4 @@
-import {
-  addDecimals,
-  multiplyDecimal,
-  roundDecimal,
-  toHundredths,
-} from '../decimal';
+import { addDecimals, multiplyDecimal, toHundredths } from '../decimal';
 import {
   parseRow,
   type ParsedRow,
@@ -18,8 +13,6 @@ export type ReceiptRow = Pick<ParsedRow, 'description' | 'words'> & {
   price: number | null;
   /** Null for goods sold by weight and for rows that are not products. */
   packCount: number | null;
-  /** The price of one pack. Null when `price` or `packCount` is. */
-  unitPrice: number | null;
   /** The printed weight of goods sold by weight. */
   weight?: Weight;
 };
@@ -160,9 +153,8 @@ function toReceiptRow(row: ParsedRow): ReceiptRow {
   const price = isProduct ? (row.amount ?? calculateTotal(quantity)) : null;
   const statedCount = quantity ? quantity.count : 1;
   const packCount = isProduct ? statedCount : null;
-  const unitPrice = price && packCount ? roundDecimal(price / packCount) : null;
   const weight = quantity?.weight;
-  return { description, words, isProduct, price, packCount, unitPrice, weight };
+  return { description, words, isProduct, price, packCount, weight };
 }
 
 /**

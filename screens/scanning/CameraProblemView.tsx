@@ -5,7 +5,7 @@ import { Text } from '../../components/Text';
 import { useToast } from '../../components/toast/useToast';
 import { useAnnouncement } from '../../components/useAnnouncement';
 import { useServices } from '../../hooks/useServices';
-import { useBottomInset } from '../../theme/layout';
+import { useBottomInset, useIsLargeText } from '../../theme/layout';
 import { ScannerButton } from './ScannerButton';
 import type { CameraProblem } from './useCameraStatus';
 
@@ -45,6 +45,7 @@ export function CameraProblemView({
   const { links } = useServices();
   const { showError } = useToast();
   const bottomInset = useBottomInset();
+  const isLargeText = useIsLargeText();
   const { title, text } = MESSAGES[problem];
   useAnnouncement(title);
 
@@ -55,19 +56,30 @@ export function CameraProblemView({
   }
 
   return (
-    <ScrollView alwaysBounceVertical={false} contentContainerClassName="grow">
-      <View className="grow items-center justify-center gap-2 px-8 py-6">
-        <View className="mb-3 rounded-hero bg-on-hero/10 p-5">
-          <Icon icon={CameraOff} color="heroAccent" size={36} />
+    <>
+      <ScrollView
+        alwaysBounceVertical={false}
+        tabIndex={0}
+        contentContainerClassName="grow"
+      >
+        <View className="grow items-center justify-center gap-2 px-gutter py-4">
+          {!isLargeText && (
+            <View className="mb-3 rounded-hero bg-on-hero/10 p-5">
+              <Icon icon={CameraOff} color="heroAccent" size={36} />
+            </View>
+          )}
+          <Text variant="subtitle" color="onHero" className="text-center">
+            {title}
+          </Text>
+          <Text color="onHeroMuted" className="text-center">
+            {text}
+          </Text>
         </View>
-        <Text variant="subtitle" color="onHero" className="text-center">
-          {title}
-        </Text>
-        <Text color="onHeroMuted" className="text-center">
-          {text}
-        </Text>
-      </View>
-      <View className="gap-2 px-gutter" style={{ paddingBottom: bottomInset }}>
+      </ScrollView>
+      <View
+        className="gap-2 px-gutter pt-2"
+        style={{ paddingBottom: bottomInset }}
+      >
         {problem === 'failed' && (
           <ScannerButton isPrimary label="Try again" onPress={onRetry} />
         )}
@@ -80,6 +92,6 @@ export function CameraProblemView({
           <ScannerButton key={action.label} {...action} />
         ))}
       </View>
-    </ScrollView>
+    </>
   );
 }

@@ -24,7 +24,8 @@ export function ScannerButton({
       disabled={disabled}
       onPress={() => onPress()}
       className={clsx(
-        'flex-row items-center justify-center gap-2 rounded-[26px] px-2 py-4',
+        'flex-row items-center justify-center gap-2 rounded-[26px] py-4',
+        icon ? 'px-5' : 'px-2',
         isPrimary ? 'bg-hero-accent' : 'bg-on-hero/15',
       )}
     >

@@ -4,13 +4,14 @@ import { useAnnouncement } from '../../components/useAnnouncement';
 
 export type Instructions = { title: string; text: string; isError?: boolean };
 
-/** Scrolls at large text sizes, so that the controls under it stay on screen. */
+/** Scrolls at large text sizes, so that the camera and the controls stay visible. */
 export function ScannerInstructions({ title, text, isError }: Instructions) {
   useAnnouncement(`${title}. ${text}`);
   return (
     <ScrollView
       alwaysBounceVertical={false}
-      className="grow-0"
+      className="max-h-32 grow-0"
+      tabIndex={0}
       contentContainerClassName="gap-1 px-gutter"
     >
       <Text

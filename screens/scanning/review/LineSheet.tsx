@@ -102,7 +102,6 @@ export function LineSheet({
   return (
     <SheetModal
       title="Change this line"
-      caption={line.rawLine}
       onClose={onClose}
       footer={
         <ButtonRow>
@@ -116,6 +115,7 @@ export function LineSheet({
     >
       <SelectField
         label="Item"
+        hint={`On the receipt: ${line.rawLine}`}
         options={options}
         value={item.id}
         onChange={assignItem}

@@ -2,6 +2,7 @@ import { Button } from '../../../components/Button';
 import { ButtonRow } from '../../../components/ButtonRow';
 import { RowGroup } from '../../../components/RowGroup';
 import { SheetModal } from '../../../components/SheetModal';
+import { Text } from '../../../components/Text';
 import { PriceChangeRow } from './PriceChangeRow';
 import type { ReceiptReview } from './useReceiptReview';
 
@@ -13,7 +14,6 @@ export function PriceChangesSheet({ review, onClose }: PriceChangesSheetProps) {
   return (
     <SheetModal
       title="New prices"
-      caption="Choose the ones to use from now on. Leave one-off offers switched off."
       onClose={onClose}
       footer={
         <ButtonRow>
@@ -26,6 +26,9 @@ export function PriceChangesSheet({ review, onClose }: PriceChangesSheetProps) {
         </ButtonRow>
       }
     >
+      <Text color="textSecondary">
+        Choose the ones to use from now on. Leave one-off offers switched off.
+      </Text>
       <RowGroup>
         {priceChanges.map(change => (
           <PriceChangeRow

@@ -98,8 +98,8 @@ export const FLOWS = [
     async run(driver) {
       await openReceiptScanner(driver);
       await readReceipt(driver);
-      await driver.press(/LONG GRAIN RICE/);
-      await driver.press(/^Item, /);
+      await driver.scroll(LIST_END);
+      await driver.press(/BIRTHDAY CARD/);
       await driver.page.getByRole('searchbox').last().fill('rice 1');
       await driver.capture('review-large-picker');
     },
