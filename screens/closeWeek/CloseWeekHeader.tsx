@@ -9,6 +9,7 @@ import { StatCard, StatRow } from '../../components/StatCard';
 import { Text } from '../../components/Text';
 import { formatDateRange } from '../../domain/format/dates';
 import { formatNumber, inflectNoun } from '../../domain/format/numbers';
+import { useIsCompactLayout } from '../shopping/useIsCompactLayout';
 import {
   AWAY_LABEL,
   describeOverdueWeeks,
@@ -32,8 +33,8 @@ function CatchUpCard({ weekCount, onCatchUp }: CatchUpCardProps) {
         <Text variant="bodyStrong">{describeOverdueWeeks(weekCount)}</Text>
         <Text variant="caption" color="textSecondary">
           {hasSeveralWeeks
-            ? 'Close the oldest below, or all of them at once. Weeks away use nothing.'
-            : 'Close it below. If you were away, it uses nothing.'}
+ ? 'Close the oldest below, or all of them at once.' : 'Close it below.'}{' '}
+ If you were away, your stock stays as it is.
         </Text>
       </View>
       <ButtonRow>
@@ -66,6 +67,7 @@ export function CloseWeekHeader({
   onCatchUp,
   onOpenList,
 }: CloseWeekHeaderProps) {
+  const isCompact = useIsCompactLayout();
   const { itemCounts, overdueWeekCount } = summary;
   return (
     <View className="gap-3 pt-1">
@@ -96,10 +98,10 @@ export function CloseWeekHeader({
         <Text variant="headline">What your family used</Text>
       </View>
       <StatRow>
-        {CONSUMPTION_COLUMNS.map(({ field, label, color }) => (
+        {CONSUMPTION_COLUMNS.map(({ field, heading, label, color }) => (
           <StatCard
             key={field}
-            label={label}
+            label={isCompact ? heading : label}
             labelColor={color}
             value={formatNumber(itemCounts[field])}
             caption={inflectNoun(itemCounts[field], 'item')}

@@ -1,5 +1,5 @@
 import { screen } from '@testing-library/react-native';
-import { press, renderApp } from '../../test/renderApp';
+import { fillField, press, renderApp } from '../../test/renderApp';
 
 async function openCloseWeek(options = {}) {
   const app = await renderApp({ items: [{ pantryQty: 5 }], ...options });
@@ -23,8 +23,20 @@ test('previews the dates, the counts and the use of each item', async () => {
   expectLabel('From pantry, 2, items');
   expectLabel('From reserve, 1, item');
   expectLabel('Ran short, 1, item');
-  expectLabel('Coffee, 0.5 kg from pantry, 0.3 kg from reserve, 0.2 kg short');
-  expectLabel('Rice, 1 kg from pantry');
+  expectLabel('0.5 kg from pantry');
+  expectLabel('0.3 kg from reserve');
+  expectLabel('0.2 kg short');
+  expectLabel('1 kg from pantry');
+});
+
+test('follows a correction made from the row of an item', async () => {
+  await openCloseWeek();
+  await press(/^Rice/);
+  await press('Used some');
+  await fillField('XQTY', '4.5');
+  await press('XSAVE');
+  await press('Back');
+  expectLabel('0.5 kg short');
 });
 
 test('omits "Worth a look" when the pantry covers everything', async () => {

@@ -3,8 +3,10 @@ import { memo } from 'react';
 import { View } from 'react-native';
 import { SectionTitle } from '../../components/SectionTitle';
 import { Text } from '../../components/Text';
+import { Touchable } from '../../components/Touchable';
 import type { PreviewEntry } from '../../domain/closePreview';
 import { formatQuantity } from '../../domain/format/numbers';
+import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useIsCompactLayout } from '../shopping/useIsCompactLayout';
 
 export const CONSUMPTION_COLUMNS = [
@@ -63,7 +65,8 @@ export const ConsumptionRow = memo(function ConsumptionRow({
   entry: PreviewEntry;
 }) {
   const isCompact = useIsCompactLayout();
-  const { name, unit } = entry.item;
+  const navigation = useAppNavigation();
+  const { id, name, unit } = entry.item;
   const cells = CONSUMPTION_COLUMNS.map(({ field, suffix, color }) => {
     const text = formatQuantity(entry[field], unit);
     const description = `${text} ${suffix}`;
@@ -72,12 +75,9 @@ export const ConsumptionRow = memo(function ConsumptionRow({
   const filledCells = cells.filter(cell => !cell.isEmpty);
 
   return (
-    <View
-      accessible
-      role="group"
-      aria-label={[name, ...filledCells.map(cell => cell.description)].join(
-        ', ',
-      )}
+    <Touchable
+      accessibilityHint="Opens the item, to correct its stock or weekly use"
+      onPress={() => navigation.navigate('ItemDetail', { itemId: id })}
       className={clsx(
         'border-b border-border py-3',
         !isCompact && 'flex-row items-center',
@@ -95,9 +95,11 @@ export const ConsumptionRow = memo(function ConsumptionRow({
           ))}
         </View>
       ) : (
-        cells.map(({ field, color, text, isEmpty }) => (
+        cells.map(({ field, color, text, description, isEmpty }) => (
           <Text
             key={field}
+            aria-hidden={isEmpty}
+            aria-label={description}
             variant="label"
             color={isEmpty ? 'textSecondary' : color}
             className={CELL_CLASS_NAME}
@@ -106,6 +108,6 @@ export const ConsumptionRow = memo(function ConsumptionRow({
           </Text>
         ))
       )}
-    </View>
+    </Touchable>
   );
 });

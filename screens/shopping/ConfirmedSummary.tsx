@@ -9,10 +9,12 @@ import { useAppSelector } from '../../hooks/useAppSelector';
 import { useBusyAction } from '../../hooks/useBusyAction';
 import { selectHousehold, selectRecords } from '../../store/selectors';
 import { selectSavingsTarget } from './selectors';
+import { useIsCompactLayout } from './useIsCompactLayout';
 
 export function ConfirmedSummary({ totals }: { totals: ListTotals }) {
   const { undoConfirm } = useActions();
   const toast = useToast();
+  const isCompact = useIsCompactLayout();
   const { currency, savedBudget } = useAppSelector(selectHousehold);
   const savingsTarget = useAppSelector(selectSavingsTarget);
   const canUndo = useAppSelector(
@@ -39,7 +41,7 @@ export function ConfirmedSummary({ totals }: { totals: ListTotals }) {
     <Notice
       prominent
       tone="primary"
-      icon={CircleCheck}
+      icon={isCompact ? undefined : CircleCheck}
       title="List confirmed"
       text={textLines.join('\n')}
       action={canUndo ? { label: 'Undo', onPress: reopenList } : undefined}
