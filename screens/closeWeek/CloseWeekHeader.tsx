@@ -33,8 +33,9 @@ function CatchUpCard({ weekCount, onCatchUp }: CatchUpCardProps) {
         <Text variant="bodyStrong">{describeOverdueWeeks(weekCount)}</Text>
         <Text variant="caption" color="textSecondary">
           {hasSeveralWeeks
- ? 'Close the oldest below, or all of them at once.' : 'Close it below.'}{' '}
- If you were away, your stock stays as it is.
+            ? 'Close the oldest below, or all of them at once.'
+            : 'Close it below.'}{' '}
+          If you were away, your stock stays as it is.
         </Text>
       </View>
       <ButtonRow>

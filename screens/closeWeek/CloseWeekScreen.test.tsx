@@ -33,8 +33,8 @@ test('follows a correction made from the row of an item', async () => {
   await openCloseWeek();
   await press(/^Rice/);
   await press('Used some');
-  await fillField('XQTY', '4.5');
-  await press('XSAVE');
+  await fillField('Quantity', '4.5');
+  await press('Take from stock');
   await press('Back');
   expectLabel('0.5 kg short');
 });

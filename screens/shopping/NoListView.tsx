@@ -11,6 +11,7 @@ import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useAppSelector } from '../../hooks/useAppSelector';
 import { useBusyAction } from '../../hooks/useBusyAction';
 import { selectCurrency, selectWeekStatus } from '../../store/selectors';
+import { useIsLargeText } from '../../theme/layout';
 import { describeOverdueWeeks } from '../closeWeek/catchUpText';
 import { ReadOnlyBanner } from '../subscription/ReadOnlyBanner';
 import { ExtraStatusNotice } from './ExtraStatusNotice';
@@ -25,6 +26,7 @@ import { useGenerateList } from './useGenerateList';
 
 export function NoListView() {
   const navigation = useAppNavigation();
+  const isLargeText = useIsLargeText();
   const currency = useAppSelector(selectCurrency);
   const budget = useAppSelector(selectListBudget);
   const extraStatus = useAppSelector(selectExtraStatus);
@@ -74,7 +76,7 @@ export function NoListView() {
       <ExtraStatusNotice />
       <View className="grow justify-center">
         <EmptyState
-          illustration={<JarShelf />}
+          illustration={isLargeText ? null : <JarShelf />}
           title="Ready for this week’s shop?"
           text={`Putby lists the usual things you’re running low on${extraText}.`}
         />

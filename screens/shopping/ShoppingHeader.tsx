@@ -9,6 +9,7 @@ import {
   selectOpenList,
   selectWeekStatus,
 } from '../../store/selectors';
+import { useIsLargeText } from '../../theme/layout';
 
 const selectWeekStart = (state: AppState) =>
   selectOpenList(state)?.weekStart ??
@@ -18,11 +19,12 @@ const selectWeekStart = (state: AppState) =>
   );
 
 export function ShoppingHeader({ actions }: { actions?: ReactNode }) {
-  const weekStart = useAppSelector(selectWeekStart);
+  const isLargeText = useIsLargeText();
+  const dateText = formatLongDate(useAppSelector(selectWeekStart));
   return (
     <TabHeader
       title="Shopping"
-      caption={`Week of ${formatLongDate(weekStart)}`}
+      caption={isLargeText && actions ? dateText : `Week of ${dateText}`}
       actions={actions}
     />
   );

@@ -9,7 +9,7 @@ import { selectLineCount, selectListTotals } from '../selectors';
 import { ListTotal } from './ListTotal';
 import { useConfirmList } from './useConfirmList';
 
-/** At large text sizes the total is in the list's header, which leaves room for the lines. */
+/** At large text sizes the total moves to the list's header and the label shortens, to leave room for the lines. */
 export function ConfirmBar() {
   const { setAllLinesChecked } = useActions();
   const confirmList = useConfirmList();
@@ -19,6 +19,7 @@ export function ConfirmBar() {
     state =>
       selectListTotals(state)?.checkedLineCount === selectLineCount(state),
   );
+  const confirmLabel = hasLines ? 'Confirm purchases' : 'Confirm list';
 
   return (
     <>
@@ -36,7 +37,8 @@ export function ConfirmBar() {
       )}
       <ScanReceiptRow>
         <Button
-          label={hasLines ? 'Confirm purchases' : 'Confirm list'}
+          label={isLargeText ? 'Confirm' : confirmLabel}
+          aria-label={confirmLabel}
           onPress={confirmList}
         />
       </ScanReceiptRow>
