@@ -41,14 +41,14 @@ test('removes an added item at 0 packs', async () => {
 
 test('search ignores case and accents', async () => {
   await openAddToList();
-  await fillField('Search your items', 'CREME');
+  await fillField('Search items', 'CREME');
   expect(screen.getByText('Crème fraîche')).toBeOnTheScreen();
   expect(screen.queryByText('Rice')).toBeNull();
 });
 
 test('offers to add a name that matches no item', async () => {
   await openAddToList();
-  await fillField('Search your items', 'Birthday cake');
+  await fillField('Search items', 'Birthday cake');
   await press('Add as a new item');
   expect(screen.getByLabelText('Name')).toHaveDisplayValue('Birthday cake');
 });

@@ -54,7 +54,7 @@ export function AddListLineScreen({ navigation }: ScreenProps<'AddListLine'>) {
           <StackHeader title="Add to list" onBack={navigation.goBack} />
           <View className="gap-2.5 px-gutter py-1">
             <SearchField
-              label="Search your items"
+              label="Search items"
               value={query}
               onChangeText={changeQuery}
             />

@@ -71,11 +71,10 @@ export const UnpricedItemRow = memo(function UnpricedItemRow({
   return (
     <View className="pt-3">
       <TextField
-        label={item.name}
+        label={`${item.name} · ${formatPack(item)}`}
         labelColor="textPrimary"
         aria-label={`Price of ${item.name}`}
         prefix={getCurrencySymbol(currency)}
-        suffix={formatPack(item)}
         keyboardType="decimal-pad"
         value={text}
         error={error}

@@ -25,7 +25,7 @@ export const FLOWS = [
       await press('Discard');
       await press('Add to list');
       await capture('add-line');
-      await page.getByLabel('Search your items').fill('Birthday cake');
+      await page.getByLabel('Search items').fill('Birthday cake');
       await capture('add-line-no-results');
       await press('Done');
       await press('Confirm purchases');
