@@ -29,6 +29,7 @@ export const FLOWS = [
     async run(driver) {
       const { capture, openTab, press, relaunchOn } = driver;
       await completeSetup(driver);
+      await driver.waitForText('Try again');
       await capture('unreachable');
       await relaunchOn('2027-01-25');
       await openTab('Emergency');
@@ -63,6 +64,7 @@ export const FLOWS = [
     query: { store: 'slow' },
     async run(driver) {
       await completeSetup(driver);
+      await driver.waitForText('Checking with');
       await driver.capture('loading');
       await driver.press('Start trial');
       await driver.capture('purchasing');
