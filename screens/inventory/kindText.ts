@@ -15,8 +15,8 @@ export const KIND_TEXT = {
     noun: 'supply',
     searchLabel: 'Search supplies',
     addLabel: 'Add supplies',
-    emptyTitle: 'Add the supplies you rely on',
+    emptyTitle: 'Add everyday supplies',
     emptyText:
-      'Soap, medicine, toilet paper, pet food. They build up just as your food does.',
+      'Soap, medicine and toilet paper build up just as your food does.',
   },
 } satisfies Record<ItemKind, Record<string, string>>;

@@ -1,8 +1,5 @@
 import ArrowLeftRight from 'lucide-react-native/icons/arrow-left-right';
-import Info from 'lucide-react-native/icons/info';
-import Minus from 'lucide-react-native/icons/minus';
 import Pencil from 'lucide-react-native/icons/pencil';
-import Plus from 'lucide-react-native/icons/plus';
 import { Button } from '../../components/Button';
 import { ButtonRow } from '../../components/ButtonRow';
 import { EmptyState } from '../../components/EmptyState';
@@ -70,8 +67,7 @@ export function ItemDetailScreen({
       {item.weeklyUse === 0 && (
         <Notice
           tone="neutral"
-          icon={Info}
-          text="It joins your shopping list once we know how much you use."
+          text="Not on your shopping list yet"
           action={{ label: 'Set weekly use', onPress: openEditor }}
         />
       )}
@@ -81,7 +77,6 @@ export function ItemDetailScreen({
         {hasStock && (
           <Button
             label="Used some"
-            icon={Minus}
             variant="secondary"
             size="compact"
             onPress={() => openAdjustSheet('used')}
@@ -89,7 +84,6 @@ export function ItemDetailScreen({
         )}
         <Button
           label="Bought some"
-          icon={Plus}
           variant="secondary"
           size="compact"
           onPress={() => openAdjustSheet('bought')}

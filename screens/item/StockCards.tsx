@@ -7,6 +7,9 @@ import {
 } from '../../domain/format/numbers';
 import type { Item } from '../../domain/item';
 
+/** The characters that fit a half-width card at 320 pt. */
+const MAX_HALF_WIDTH_FIGURE_LENGTH = 7;
+
 function describeDuration(quantity: number, weeklyUse: number) {
   if (quantity === 0 || weeklyUse === 0) return undefined;
   const weekCount = divideDecimals(quantity, weeklyUse);
@@ -21,18 +24,25 @@ export function StockCards({ item }: { item: Item }) {
     unit: inflectUnit(quantity, item.unit),
     caption: describeDuration(quantity, item.weeklyUse),
   });
-  return (
+  const pantry = describeStock(item.pantryQty);
+  const reserve = describeStock(item.reserveQty);
+  const pantryCard = (
+    <StatCard label="In pantry" labelColor="accent" {...pantry} />
+  );
+  const reserveCard = (
+    <StatCard label="In reserve" labelColor="primary" {...reserve} />
+  );
+
+  const figureLength = Math.max(pantry.value.length, reserve.value.length);
+  return figureLength > MAX_HALF_WIDTH_FIGURE_LENGTH ? (
+    <>
+      <StatRow>{pantryCard}</StatRow>
+      <StatRow>{reserveCard}</StatRow>
+    </>
+  ) : (
     <StatRow>
-      <StatCard
-        label="In pantry"
-        labelColor="accent"
-        {...describeStock(item.pantryQty)}
-      />
-      <StatCard
-        label="In reserve"
-        labelColor="primary"
-        {...describeStock(item.reserveQty)}
-      />
+      {pantryCard}
+      {reserveCard}
     </StatRow>
   );
 }

@@ -33,7 +33,7 @@ export function StockPreview({ item, change }: StockPreviewProps) {
                 ? `${label}, from ${beforeText} to ${afterText}`
                 : `${label}, ${afterText}`
             }
-            className="flex-row flex-wrap justify-between gap-x-3"
+            className="flex-row flex-wrap gap-x-3"
           >
             <Text variant="bodyStrong" color={color}>
               {label}
@@ -41,7 +41,7 @@ export function StockPreview({ item, change }: StockPreviewProps) {
             <Text
               variant="bodyStrong"
               color={isChanged ? 'textPrimary' : 'textSecondary'}
-              className="shrink"
+              className="shrink grow text-right"
             >
               {isChanged ? `${beforeText} → ${afterText}` : afterText}
             </Text>

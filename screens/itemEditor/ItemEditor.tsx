@@ -46,7 +46,7 @@ export function ItemEditor({
   });
   const [submitForm, isSaving] = useBusyAction(
     form.handleSubmit(async input => {
-      if ((await checkUniqueness(input)) && (await saveItem(input))) {
+      if (checkUniqueness(input) && (await saveItem(input))) {
         leaveScreen();
       }
     }),

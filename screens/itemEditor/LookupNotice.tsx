@@ -43,7 +43,6 @@ export function LookupNotice({ status }: { status: LookupResult['status'] }) {
   return (
     <Notice
       tone="neutral"
-      icon={ScanBarcode}
       title="Details from Open Food Facts"
       text="Open Database Licence (ODbL)"
       action={{ label: 'View source', onPress: openCredit }}

@@ -26,9 +26,18 @@ function NameSuggestions({ query, kind, onSelect }: NameSuggestionsProps) {
   const suggestions = searchSuggestions(query, kind)
     .slice(0, MAX_SUGGESTION_COUNT)
     .filter(suggestion => !findItemByName(items, suggestion.name));
+  if (suggestions.length === 0) return null;
 
   return (
-    <View className="flex-row flex-wrap gap-x-2">
+    <View className="flex-row flex-wrap items-center gap-x-2">
+      <Text
+        aria-hidden
+        variant="caption"
+        color="textSecondary"
+        className="pt-2"
+      >
+        Fill in
+      </Text>
       {suggestions.map(suggestion => (
         <Touchable
           key={suggestion.key}

@@ -11,6 +11,8 @@ import { useAppSelector } from '../../hooks/useAppSelector';
 import { selectActiveItems } from '../../store/selectors';
 import type { ItemForm } from './itemFormSchema';
 
+type Duplicate = { item: Item; field: 'name' | 'barcode'; message: string };
+
 type DuplicateCheckOptions = {
   form: ItemForm;
   /** Absent for a new item. */
@@ -18,19 +20,22 @@ type DuplicateCheckOptions = {
   leaveScreen: (navigate: () => void) => void;
 };
 
-function findDuplicate(items: readonly Item[], { name, barcode }: ItemInput) {
+function findDuplicate(
+  items: readonly Item[],
+  { name, barcode }: ItemInput,
+): Duplicate | null {
   const sameBarcode = barcode && findItemByBarcode(items, barcode);
   if (sameBarcode) {
     const message = `That barcode belongs to ${sameBarcode.name}`;
-    return { item: sameBarcode, field: 'barcode', message } as const;
+    return { item: sameBarcode, field: 'barcode', message };
   }
   const sameName = findItemByName(items, name);
   if (!sameName) return null;
   const message = `You already have ${sameName.name}`;
-  return { item: sameName, field: 'name', message } as const;
+  return { item: sameName, field: 'name', message };
 }
 
-/** Returns a function that resolves true when `input` is unique, and otherwise offers the existing item. */
+/** Returns a function that returns true when `input` is unique, and otherwise offers the existing item. */
 export function useDuplicateCheck({
   form,
   itemId,
@@ -42,18 +47,14 @@ export function useDuplicateCheck({
   const { updateItem } = useActions();
   const items = useAppSelector(selectActiveItems);
 
-  return async function checkUniqueness(input: ItemInput): Promise<boolean> {
-    const otherItems = items.filter(item => item.id !== itemId);
-    const duplicate = findDuplicate(otherItems, input);
-    if (!duplicate) return true;
-
-    const { item, field, message } = duplicate;
-    const { barcode } = input;
+  async function offerDuplicate(
+    { item, field, message }: Duplicate,
+    barcode: string | null,
+  ) {
     const canAddBarcode = !itemId && barcode !== null && item.barcode === null;
-    form.setError(field, { message });
     const choice = await dialog.choose({
       title: message,
-      message: `Go to that item instead, or change the ${field} here.`,
+      message: `Change the ${field} here, or go to that item without saving this one.`,
       cancelLabel: 'Keep editing',
       actions: [
         ...(canAddBarcode
@@ -63,15 +64,20 @@ export function useDuplicateCheck({
       ],
     });
 
-    if (choice === null) {
-      form.setFocus(field);
-      return false;
-    }
+    if (choice === null) return form.setFocus(field);
     if (choice === 'addBarcode') {
-      if (!(await updateItem(item.id, { barcode }))) return false;
+      if (!(await updateItem(item.id, { barcode }))) return;
       toast.showSuccess('Barcode saved');
     }
     leaveScreen(() => navigation.replace('ItemDetail', { itemId: item.id }));
+  }
+
+  return function checkUniqueness(input: ItemInput): boolean {
+    const otherItems = items.filter(item => item.id !== itemId);
+    const duplicate = findDuplicate(otherItems, input);
+    if (!duplicate) return true;
+    form.setError(duplicate.field, { message: duplicate.message });
+    void offerDuplicate(duplicate, input.barcode);
     return false;
   };
 }

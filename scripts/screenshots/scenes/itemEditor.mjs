@@ -52,11 +52,13 @@ export const FLOWS = [
   ...['found', 'offline'].map(lookup => ({
     name: `lookup-${lookup}`,
     query: { scenario: 'empty', lookup },
-    async run({ capture, openTab, press, waitForText }) {
+    async run({ capture, fillField, openTab, press, waitForText }) {
       await openTab('Food');
       await press('Add food');
       await press(/^Scan barcode/);
-      await press('Simulate scan');
+      await press('Type the barcode');
+      await fillField('Barcode number', '5012345678900');
+      await press('Look up');
       await waitForText('New food');
       await capture(`lookup-${lookup}`);
     },
