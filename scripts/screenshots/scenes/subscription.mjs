@@ -29,7 +29,7 @@ export const FLOWS = [
     async run(driver) {
       const { capture, openTab, press, relaunchOn } = driver;
       await completeSetup(driver);
-      await driver.waitForText('Try again');
+      await press('Try again');
       await capture('unreachable');
       await relaunchOn('2027-01-25');
       await openTab('Emergency');
