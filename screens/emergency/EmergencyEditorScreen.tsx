@@ -94,7 +94,7 @@ export function EmergencyEditorScreen({
     <StackScreen
       header={
         <StackHeader
-          title={entry ? 'Edit emergency food' : 'Add emergency food'}
+          title="Emergency food"
           onBack={navigation.goBack}
           action={
             entry && (

@@ -12,6 +12,7 @@ import {
   selectHousehold,
   selectToday,
 } from '../../store/selectors';
+import { useIsLargeText } from '../../theme/layout';
 import { formatDays } from './labels';
 import { selectEmergencyBreakdown, selectNextDrop } from './selectors';
 
@@ -53,6 +54,7 @@ function SegmentBar({ segments }: { segments: readonly TotalSegment[] }) {
 
 export function EmergencyHero() {
   const peopleCount = countPeople(useAppSelector(selectHousehold));
+  const isLargeText = useIsLargeText();
   const today = useAppSelector(selectToday);
   const totalText = formatDays(useAppSelector(selectEmergencyDays));
   const { segments } = useAppSelector(selectEmergencyBreakdown);
@@ -73,7 +75,9 @@ export function EmergencyHero() {
       </Text>
       <Text
         variant={
-          totalText.length > MAX_HERO_TEXT_LENGTH ? 'figureLarge' : 'figureHero'
+          isLargeText || totalText.length > MAX_HERO_TEXT_LENGTH
+            ? 'figureLarge'
+            : 'figureHero'
         }
         color="onHero"
       >

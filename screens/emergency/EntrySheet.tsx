@@ -40,17 +40,6 @@ export function EntrySheet({ summary, onClose }: EntrySheetProps) {
       title={entry.name}
       caption={`${TYPE_LABELS[entry.type]} · ${formatServings(entry)}`}
       onClose={onClose}
-      footer={
-        <ButtonRow>
-          <Button
-            label="Edit"
-            variant="secondary"
-            icon={Pencil}
-            onPress={openEditor}
-          />
-          <Button label="Used one" icon={Utensils} onPress={consumeAndClose} />
-        </ButtonRow>
-      }
     >
       <RowGroup>
         <ListRow title="Units left" value={formatNumber(entry.units)} />
@@ -63,6 +52,15 @@ export function EntrySheet({ summary, onClose }: EntrySheetProps) {
           value={entry.expires ? formatFullDate(entry.expires) : 'No date'}
         />
       </RowGroup>
+      <ButtonRow>
+        <Button
+          label="Edit"
+          variant="secondary"
+          icon={Pencil}
+          onPress={openEditor}
+        />
+        <Button label="Used one" icon={Utensils} onPress={consumeAndClose} />
+      </ButtonRow>
     </SheetModal>
   );
 }

@@ -17,6 +17,7 @@ import { useDiscardGuard } from '../../hooks/useDiscardGuard';
 import { ColumnLayout } from './ColumnLayout';
 import { COLUMNS } from './columns';
 import { CountRow } from './CountRow';
+import { InvalidRowsNotice } from './numberGrid/InvalidRowsNotice';
 import { useNumberGrid } from './numberGrid/useNumberGrid';
 
 const getRowKey = (row: Item | string) =>
@@ -41,16 +42,17 @@ export function StockCountForm({ entries, header }: StockCountFormProps) {
       ),
     [entries, query],
   );
-  const { listRef, control, edits, changedRecords, validateCells, applyEdits } =
-    useNumberGrid(COLUMNS, items, rows);
-  const changeCount = changedRecords.length;
+  const { listRef, ...grid } = useNumberGrid(COLUMNS, items, rows);
+  const changeCount = grid.changedRecords.length;
   const leaveScreen = useDiscardGuard(changeCount > 0);
 
   const [saveCounts, isSaving] = useBusyAction(async () => {
     if (changeCount === 0) return leaveScreen();
-    // The search may hide the invalid row.
-    if (!validateCells()) return setQuery('');
-    if (await actions.saveStockCounts(changedRecords.map(applyEdits))) {
+    // The invalid rows replace the search results.
+    if (!grid.validateCells()) return setQuery('');
+    if (
+      await actions.saveStockCounts(grid.changedRecords.map(grid.applyEdits))
+    ) {
       toast.showSuccess(`Updated ${formatCount(changeCount, 'item')}`);
       leaveScreen();
     }
@@ -58,6 +60,7 @@ export function StockCountForm({ entries, header }: StockCountFormProps) {
 
   function changeQuery(text: string) {
     setQuery(text);
+    grid.showAllRows();
     listRef.current?.scrollToTop({ animated: false });
   }
 
@@ -79,7 +82,7 @@ export function StockCountForm({ entries, header }: StockCountFormProps) {
     >
       <View className="gap-3 px-gutter pb-1.5 pt-1">
         <SearchField
-          label="Search your shelves"
+          label="Find an item"
           value={query}
           onChangeText={changeQuery}
         />
@@ -99,16 +102,26 @@ export function StockCountForm({ entries, header }: StockCountFormProps) {
         )}
       </View>
       <ScreenList
+        key={grid.listKey}
         ref={listRef}
-        data={rows}
+        data={grid.visibleRows}
         keyExtractor={getRowKey}
         getItemType={getRowType}
         renderItem={({ item: row }) =>
           typeof row === 'string' ? (
             <ListHeading title={row} />
           ) : (
-            <CountRow item={row} edits={edits.get(row.id)} control={control} />
+            <CountRow
+              item={row}
+              edits={grid.edits.get(row.id)}
+              control={grid.control}
+            />
           )
+        }
+        ListHeaderComponent={
+          grid.isNarrowedToErrors ? (
+            <InvalidRowsNotice onShowAll={grid.showAllRows} />
+          ) : null
         }
         ListEmptyComponent={
           <EmptyState

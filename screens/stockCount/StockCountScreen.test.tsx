@@ -1,12 +1,6 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { TextInput } from 'react-native';
-import {
-  fillField,
-  flushUpdates,
-  openTab,
-  press,
-  renderApp,
-} from '../../test/renderApp';
+import { fillField, openTab, press, renderApp } from '../../test/renderApp';
 
 const ITEMS = [
   { name: 'Tuna', category: 'Canned', unit: 'can', reserveQty: 8 },
@@ -26,7 +20,7 @@ async function openStockCount(items = ITEMS) {
   return app;
 }
 
-const searchFor = text => fillField('Search your shelves', text);
+const searchFor = text => fillField('Find an item', text);
 const getFocusedLabel = () =>
   TextInput.prototype.focus.mock.contexts.at(-1).props['aria-label'];
 
@@ -91,10 +85,21 @@ test('brings an invalid entry among 2,000 rows into view, and saves nothing', as
   await searchFor('0001');
   await fillField('Pantry, Item 0001', '4');
   await press('Save 2 changes');
-  await flushUpdates(500);
   expect(screen.getByText(/^Reserve: Enter a number/)).toBeOnTheScreen();
   expect(getFocusedLabel()).toBe('Reserve, Item 1500');
   expect(await app.readItem('Item 0001')).toMatchObject({ pantryQty: 0 });
+});
+
+test('shows only the invalid rows until asked for all, then saves the correction', async () => {
+  const app = await openStockCount();
+  await fillField('Pantry, Tuna', '-1');
+  await press('Save 1 change');
+  expect(screen.queryByLabelText('Pantry, Rice')).toBeNull();
+  await fillField('Pantry, Tuna', '1');
+  await press('Show all');
+  await fillField('Pantry, Rice', '3');
+  await press('Save 2 changes');
+  expect(await app.readItem('Tuna')).toMatchObject({ pantryQty: 1 });
 });
 
 test('keeps the typed counts after a failed save', async () => {

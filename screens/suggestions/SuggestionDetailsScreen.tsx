@@ -17,6 +17,7 @@ import { useDiscardGuard } from '../../hooks/useDiscardGuard';
 import { useServices } from '../../hooks/useServices';
 import type { ScreenProps } from '../../navigation/routes';
 import { selectHousehold } from '../../store/selectors';
+import { InvalidRowsNotice } from '../stockCount/numberGrid/InvalidRowsNotice';
 import { useNumberGrid } from '../stockCount/numberGrid/useNumberGrid';
 import { DETAILS_COLUMNS, DetailsRow } from './DetailsRow';
 
@@ -38,13 +39,15 @@ export function SuggestionDetailsScreen({
       }),
     );
   });
-  const { listRef, control, edits, changedRecords, validateCells, applyEdits } =
-    useNumberGrid(DETAILS_COLUMNS, items, items);
-  const leaveScreen = useDiscardGuard(changedRecords.length > 0);
+  const { listRef, ...grid } = useNumberGrid(DETAILS_COLUMNS, items, items);
+  const leaveScreen = useDiscardGuard(grid.changedRecords.length > 0);
   const itemCountText = formatCount(items.length, 'item');
 
   const [addItems, isSaving] = useBusyAction(async () => {
-    if (validateCells() && (await actions.addItems(items.map(applyEdits)))) {
+    if (
+      grid.validateCells() &&
+      (await actions.addItems(items.map(grid.applyEdits)))
+    ) {
       toast.showSuccess(`Added ${itemCountText}`);
       leaveScreen(() => navigation.popTo('Tabs'));
     }
@@ -63,25 +66,30 @@ export function SuggestionDetailsScreen({
       }
     >
       <ScreenList
+        key={grid.listKey}
         ref={listRef}
-        data={items}
+        data={grid.visibleRows}
         keyExtractor={({ id }) => id}
         renderItem={({ item }) => (
           <DetailsRow
             item={item}
             currency={household.currency}
-            edits={edits.get(item.id)}
-            control={control}
+            edits={grid.edits.get(item.id)}
+            control={grid.control}
           />
         )}
         ListHeaderComponent={
-          <Notice
-            tone="primary"
-            icon={Users}
-            title={`Estimated for ${formatCount(countPeople(household), 'person')}`}
-            text="Rough prices are fine. An item needs one before it can be bought for your reserve."
-            className="mt-1"
-          />
+          grid.isNarrowedToErrors ? (
+            <InvalidRowsNotice onShowAll={grid.showAllRows} />
+          ) : (
+            <Notice
+              tone="primary"
+              icon={Users}
+              title={`Estimated for ${formatCount(countPeople(household), 'person')}`}
+              text="Rough prices are fine. An item needs one before it can be bought for your reserve."
+              className="mt-1"
+            />
+          )
         }
       />
     </StackScreen>

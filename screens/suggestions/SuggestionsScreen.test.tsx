@@ -40,7 +40,7 @@ describe('the browser', () => {
 
   test('searches both kinds', async () => {
     await openSuggestions();
-    await fillField('Search suggestions', 'shampoo');
+    await fillField('Find an item', 'shampoo');
     expect(getCheckbox('Shampoo')).toBeOnTheScreen();
     expect(screen.queryByRole('checkbox', { name: 'Rice' })).toBeNull();
   });
@@ -64,7 +64,7 @@ describe('the browser', () => {
 
   test('offers to add an unknown name by hand', async () => {
     await openSuggestions();
-    await fillField('Search suggestions', ' damson gin ');
+    await fillField('Find an item', ' damson gin ');
     await press('Add “Damson gin”');
     expect(screen.getByLabelText('Name')).toHaveDisplayValue('Damson gin');
   });
@@ -129,7 +129,6 @@ describe('use and prices', () => {
     const app = await openStarterDetails();
     await fillField('Price for 5 lb, Rice', '-2');
     await press('Add 12 items');
-    await flushUpdates(500);
     expect(screen.getByText('Can’t be less than 0')).toBeOnTheScreen();
     expect(getFocusedLabel()).toBe('Price for 5 lb, Rice');
     expect((await app.readRecords()).items).toEqual([]);

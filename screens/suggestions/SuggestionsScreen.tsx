@@ -96,7 +96,7 @@ export function SuggestionsScreen({
     >
       <View className="gap-2.5 px-gutter pb-2 pt-1">
         <SearchField
-          label="Search suggestions"
+          label="Find an item"
           value={query}
           onChangeText={setQuery}
         />

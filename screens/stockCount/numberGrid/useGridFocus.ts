@@ -1,11 +1,5 @@
 import type { FlashListRef } from '@shopify/flash-list';
-import {
-  useCallback,
-  useEffect,
-  useEffectEvent,
-  useRef,
-  useState,
-} from 'react';
+import { useCallback, useRef } from 'react';
 import { Keyboard } from 'react-native';
 import type { TextInputHandle } from '../../../components/TextInput';
 import type { GridCell, GridColumn, GridRow } from './types';
@@ -39,22 +33,20 @@ export function useGridFocus<Name extends string, Row extends GridRow>(
 ) {
   const listRef = useRef<FlashListRef<Row>>(null);
   const inputs = useRef(new Map<string, TextInputHandle>());
-  // Held in state so that the scroll follows the render, which may change `rows`.
-  const [revealedCell, revealCell] = useState<GridCell<Name> | null>(null);
+  const pendingCellKey = useRef<string | null>(null);
 
-  const scrollAndFocus = useEffectEvent(async (cell: GridCell<Name>) => {
-    const index = findRowIndex(rows, cell.id);
-    await listRef.current?.scrollToIndex({ index });
-    inputs.current.get(getCellKey(cell))?.focus();
-  });
-  useEffect(() => {
-    if (revealedCell) void scrollAndFocus(revealedCell);
-  }, [revealedCell]);
+  const focusOnMount = useCallback((cell: GridCell<Name>) => {
+    pendingCellKey.current = getCellKey(cell);
+  }, []);
 
   const registerInput = useCallback(
     (cell: GridCell<Name>, input: TextInputHandle) => {
       const key = getCellKey(cell);
       inputs.current.set(key, input);
+      if (pendingCellKey.current === key) {
+        pendingCellKey.current = null;
+        input.focus();
+      }
       return () => {
         if (inputs.current.get(key) === input) inputs.current.delete(key);
         // A recycled input that kept focus would send keystrokes to another record.
@@ -69,11 +61,13 @@ export function useGridFocus<Name extends string, Row extends GridRow>(
       const nextCell = findNextCell(columns, rows, cell);
       if (!nextCell) return Keyboard.dismiss();
       const input = inputs.current.get(getCellKey(nextCell));
-      if (input) input.focus();
-      else revealCell(nextCell);
+      if (input) return input.focus();
+      focusOnMount(nextCell);
+      const index = findRowIndex(rows, nextCell.id);
+      void listRef.current?.scrollToIndex({ index });
     },
-    [columns, rows],
+    [columns, rows, focusOnMount],
   );
 
-  return { listRef, registerInput, focusNextCell, revealCell };
+  return { listRef, registerInput, focusNextCell, focusOnMount };
 }

@@ -17,8 +17,8 @@ export function isCellChanged(initialValue: number, edit?: CellEdit): boolean {
 
 /**
  * The form state of a virtualised list whose rows hold numeric fields. Rows are
- * recycled, so typed text is held here, by record id. `rows` is the list's
- * data: any subset of `records`, with strings for headings.
+ * recycled, so typed text is held here, by record id. `rows` is what the list
+ * shows: any subset of `records`, with strings for headings.
  */
 export function useNumberGrid<
   Name extends string,
@@ -30,10 +30,13 @@ export function useNumberGrid<
   rows: readonly Row[],
 ) {
   const [edits, setEdits] = useState(new Map<string, RecordEdits<Name>>());
-  const [showsErrors, setShowsErrors] = useState(false);
-  const { listRef, registerInput, focusNextCell, revealCell } = useGridFocus(
+  const [failedSubmitCount, setFailedSubmitCount] = useState(0);
+  const showsErrors = failedSubmitCount > 0;
+  const [invalidRecords, setInvalidRecords] = useState<Value[] | null>(null);
+  const visibleRows: readonly (Row | Value)[] = invalidRecords ?? rows;
+  const { listRef, registerInput, focusNextCell, focusOnMount } = useGridFocus(
     columns,
-    rows,
+    visibleRows,
   );
 
   const setText = useCallback(
@@ -61,17 +64,22 @@ export function useNumberGrid<
     );
   });
 
-  /** Returns true when all text is valid. Otherwise shows the errors, and scrolls to and focuses the first. */
+  const findInvalidColumn = ({ id }: Value) =>
+    columns.find(({ name }) => edits.get(id)?.[name]?.error);
+
+  /**
+   * Returns true when all text is valid. Otherwise narrows the list to the invalid
+   * records and focuses the first: `scrollToIndex` misses a distant, unmeasured row.
+   */
   function validateCells(): boolean {
-    for (const { id } of changedRecords) {
-      const column = columns.find(({ name }) => edits.get(id)?.[name]?.error);
-      if (column) {
-        setShowsErrors(true);
-        revealCell({ id, column });
-        return false;
-      }
-    }
-    return true;
+    const failedRecords = changedRecords.filter(findInvalidColumn);
+    const [firstRecord] = failedRecords;
+    const column = firstRecord && findInvalidColumn(firstRecord);
+    if (!column) return true;
+    setInvalidRecords(failedRecords);
+    setFailedSubmitCount(count => count + 1);
+    focusOnMount({ id: firstRecord.id, column });
+    return false;
   }
 
   /** Returns a copy of `record` with its valid typed values. */
@@ -83,5 +91,17 @@ export function useNumberGrid<
     return { ...record, ...Object.fromEntries(values) };
   }
 
-  return { listRef, control, edits, changedRecords, validateCells, applyEdits };
+  return {
+    /** The list's React key. A new list starts at the top and mounts the cell to focus. */
+    listKey: failedSubmitCount,
+    listRef,
+    visibleRows,
+    isNarrowedToErrors: invalidRecords !== null,
+    showAllRows: () => setInvalidRecords(null),
+    control,
+    edits,
+    changedRecords,
+    validateCells,
+    applyEdits,
+  };
 }

@@ -3,7 +3,7 @@ export const FLOWS = [
     name: 'family',
     query: { scenario: 'family' },
     async run({ capture, openTab, press, fillField, page }) {
-      const searchField = page.getByLabel('Search your shelves');
+      const searchField = page.getByLabel('Find an item');
       await openTab('Food');
       await press('Count stock');
       await capture('family');

@@ -3,7 +3,7 @@ export const FLOWS = [
     name: 'starter',
     query: { scenario: 'empty' },
     async run({ capture, openTab, press, fillField, page }) {
-      const searchField = page.getByLabel('Search suggestions');
+      const searchField = page.getByLabel('Find an item');
       await openTab('Food');
       await press('Browse suggestions');
       await capture('browser');

@@ -1,0 +1,14 @@
+import { Notice } from '../../../components/Notice';
+
+/** Heads a grid that a failed submit has narrowed to its invalid rows. */
+export function InvalidRowsNotice({ onShowAll }: { onShowAll: () => void }) {
+  return (
+    <Notice
+      tone="warning"
+      title="Check this before saving"
+      text="The rest is kept as you typed it."
+      action={{ label: 'Show all', onPress: onShowAll }}
+      className="mt-1"
+    />
+  );
+}
