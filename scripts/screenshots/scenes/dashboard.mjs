@@ -2,7 +2,7 @@ export const FLOWS = [
   {
     name: 'family',
     query: { scenario: 'family', date: '2027-01-11' },
-    async run({ capture, scroll, relaunchOn }) {
+    async run({ capture, press, scroll, relaunchOn }) {
       await capture('family');
       await scroll(2000);
       await capture('family-end');
@@ -10,9 +10,13 @@ export const FLOWS = [
       await capture('overdue');
       await scroll(2000);
       await capture('backup-prompt');
+      await press('Close week');
+      await press('Close 5 weeks');
+      await scroll(3000);
+      await capture('corrections');
     },
   },
-  ...['empty', 'goalReached', 'extreme', 'lapsed'].map(scenario => ({
+  ...['empty', 'goalReached', 'extreme', 'lapsed', 'large'].map(scenario => ({
     name: scenario,
     query: { scenario },
     async run({ capture, scroll }) {
