@@ -6,7 +6,7 @@ import type { Household } from './household';
 const MILESTONE_MONTH_COUNTS = { 3: [1, 2], 6: [1, 3, 4], 12: [1, 3, 6, 9] };
 const WEEKS_PER_YEAR = 52;
 
-export type Milestone = {
+type Milestone = {
   monthCount: number;
   /** The shop that reaches it, counted from 1, or 0 when it is already reached. */
   shopNumber: number;

@@ -87,7 +87,7 @@ test('the forecast is calculated once for the Dashboard, Plan and an adopted bud
 
 test('the suggested step of a new week opens Shopping', async () => {
   await renderApp({ items: [RICE] });
-  await press('Start shopping');
+  await press('Start list');
   expect(screen.getByRole('tab', { name: 'Shopping' })).toBeSelected();
 });
 
@@ -114,10 +114,11 @@ test('the chart has a text equivalent of five closes and now', async () => {
     prepare: session => session.simulateWeeks(7),
   });
   expect(
-    getButton(
-      'History, Last 6 weeks, +15 points, 11% 25 Jan, 15% 1 Feb, 19% 8 Feb, 23% 15 Feb, 26% 22 Feb, 26% Now',
+    screen.getByLabelText(
+      '25 Jan 11%, 1 Feb 15%, 8 Feb 19%, 15 Feb 23%, 22 Feb 26%, Now 26%',
     ),
   ).toBeVisible();
+  expect(screen.getByText('+15 points')).toBeVisible();
 });
 
 test('the three foods that run out first are listed, shortest first', async () => {

@@ -1,6 +1,6 @@
 import { clsx } from 'clsx';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 import { HeroCard } from '../../components/HeroCard';
 import { Icon } from '../../components/Icon';
 import { ProgressRing } from '../../components/ProgressRing';
@@ -16,8 +16,8 @@ import { useIsLargeText } from '../../theme/layout';
 import { describeUnpricedItems, UNDATED_HEADLINES } from '../plan/forecastText';
 import { useForecast } from '../plan/useForecast';
 import { useShopDate } from '../plan/useShopDate';
+import { useIsNarrow } from './useIsNarrow';
 
-const MIN_FULL_RING_WINDOW_WIDTH = 375;
 const COMPACT_RING_SIZE = 92;
 
 /** The ring measures food, so the headline names supplies when only they are left to buy. */
@@ -35,7 +35,7 @@ function getHeadline(
 export function GoalHero({ hasItems }: { hasItems: boolean }) {
   const navigation = useAppNavigation();
   const isLargeText = useIsLargeText();
-  const isNarrow = useWindowDimensions().width < MIN_FULL_RING_WINDOW_WIDTH;
+  const isNarrow = useIsNarrow();
   const { targetMonths, weeklyExtraBudget, currency } =
     useAppSelector(selectHousehold);
   const { progress } = useAppSelector(selectReserveSummary);

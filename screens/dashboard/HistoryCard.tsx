@@ -10,11 +10,7 @@ import { RowGroup } from '../../components/RowGroup';
 import { SectionTitle } from '../../components/SectionTitle';
 import { Text } from '../../components/Text';
 import { formatShortDate } from '../../domain/format/dates';
-import {
-  formatCount,
-  formatPercent,
-  toPercent,
-} from '../../domain/format/numbers';
+import { formatCount, toPercent } from '../../domain/format/numbers';
 import { getFinalCloses } from '../../domain/history';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useAppSelector } from '../../hooks/useAppSelector';
@@ -63,33 +59,26 @@ export function HistoryCard() {
       progress: close.progress,
     }));
   const bars = [...closeBars, { label: 'Now', progress }];
-  const title = `Last ${BAR_COUNT} weeks`;
   const change = describeChange(bars);
-  const hint = closeBars.length === 0 && 'Each week you close adds a bar.';
-  const barTexts = bars.map(
-    bar => `${formatPercent(bar.progress)} ${bar.label}`,
-  );
 
   return (
     <Card
-      aria-label={['History', title, change?.label, ...barTexts, hint]
-        .filter(Boolean)
-        .join(', ')}
+      accessibilityHint="Opens your history"
       onPress={openHistory}
       className="gap-2"
     >
       <View className="flex-row items-center gap-1.5">
         <SectionTitle
-          title={title}
+          title={`Last ${BAR_COUNT} weeks`}
           className="flex-1"
           trailing={change && <Badge {...change} />}
         />
         <Icon icon={ChevronRight} color="textSecondary" size={18} />
       </View>
       <WeekBars bars={bars} />
-      {hint && (
+      {closeBars.length === 0 && (
         <Text variant="caption" color="textSecondary">
-          {hint}
+          Each week you close adds a bar.
         </Text>
       )}
     </Card>

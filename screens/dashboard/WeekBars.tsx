@@ -1,17 +1,16 @@
 import { clsx } from 'clsx';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 import { ProgressBar } from '../../components/ProgressBar';
 import { Text } from '../../components/Text';
 import { formatPercent } from '../../domain/format/numbers';
-import { useFontScale, useIsLargeText } from '../../theme/layout';
+import { useIsLargeText } from '../../theme/layout';
+import { useIsNarrow } from './useIsNarrow';
 
 export const BAR_COUNT = 6;
 const MAX_BAR_HEIGHT = 68;
 const MIN_BAR_HEIGHT = 6;
 /** The top of the scale is at least this, so that a small reserve does not look full. */
 const MIN_SCALE_PROGRESS = 0.25;
-/** In a narrower window, at normal text size, "28 Dec" does not fit under a bar. */
-const MIN_ONE_LINE_WINDOW_WIDTH = 360;
 
 export type Bar = { label: string; progress: number | null };
 
@@ -19,10 +18,10 @@ function BarRows({ bars }: { bars: Bar[] }) {
   return bars.map(({ label, progress }, index) => (
     <View key={index} className="gap-1">
       <View className="flex-row justify-between">
-        <Text variant="smallStrong">{formatPercent(progress)}</Text>
         <Text variant="small" color="textSecondary">
           {label}
         </Text>
+        <Text variant="smallStrong">{formatPercent(progress)}</Text>
       </View>
       <ProgressBar progress={progress ?? 0} />
     </View>
@@ -30,11 +29,8 @@ function BarRows({ bars }: { bars: Bar[] }) {
 }
 
 /** Draws `bars` with the last one emphasised, then an outline for each week still to come. */
-export function WeekBars({ bars }: { bars: Bar[] }) {
-  const isLargeText = useIsLargeText();
-  const isNarrow =
-    useWindowDimensions().width / useFontScale() < MIN_ONE_LINE_WINDOW_WIDTH;
-  if (isLargeText) return <BarRows bars={bars} />;
+function BarColumns({ bars }: { bars: Bar[] }) {
+  const isNarrow = useIsNarrow();
 
   const scaleProgress = Math.max(
     MIN_SCALE_PROGRESS,
@@ -89,6 +85,18 @@ export function WeekBars({ bars }: { bars: Bar[] }) {
           </View>
         );
       })}
+    </View>
+  );
+}
+
+export function WeekBars({ bars }: { bars: Bar[] }) {
+  const Bars = useIsLargeText() ? BarRows : BarColumns;
+  const barTexts = bars.map(
+    bar => `${bar.label} ${formatPercent(bar.progress)}`,
+  );
+  return (
+    <View role="img" aria-label={barTexts.join(', ')} className="gap-2">
+      <Bars bars={bars} />
     </View>
   );
 }

@@ -73,7 +73,7 @@ export function useStepContent(step: NextStep): StepContent {
         tone: 'accent',
         title: 'Time for this week’s shop',
         caption: daysLeft,
-        action: createTabAction('Start shopping', 'Shopping'),
+        action: createTabAction('Start list', 'Shopping'),
       };
     case 'finishList':
       return {

@@ -7,7 +7,7 @@ const simulateOneWeek = session => session.simulateWeeks(1);
 
 async function openHistory(prepare, items = [{}]) {
   const app = await renderApp({ items, prepare });
-  await press(/^History/);
+  await press(/^(Last 6 weeks|History)/);
   return app;
 }
 
@@ -50,7 +50,7 @@ describe('weeks', () => {
       prepare: simulateOneWeek,
     });
     services.storage.shouldFail = method => method === 'getMany';
-    await press(/^History/);
+    await press(/^(Last 6 weeks|History)/);
     services.storage.shouldFail = () => false;
     await press('Try again');
     expect(getButton(/^11 – 17 January/)).toBeVisible();

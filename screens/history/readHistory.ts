@@ -17,7 +17,7 @@ export type HistorySource = {
   closes: LogSource<WeekClose>;
 };
 
-export type HistoryPage = { weeks: HistoryWeek[]; hasEarlierWeeks: boolean };
+type HistoryPage = { weeks: HistoryWeek[]; hasEarlierWeeks: boolean };
 
 /** The newest entries of a log, extended backwards on demand. */
 class LogTail<Entry extends WeekEntry> {

@@ -34,17 +34,20 @@ export function GoalDateFields({
   const { result: budget, isPending } = requiredBudget;
 
   function renderResult(goalDate: CalendarDate) {
-    if (isPending || typeof budget === 'number') {
+    if (isPending || budget === undefined) {
       return (
         <BudgetCard remainingCost={current.remainingCost}>
-          {isPending ? (
-            <ActivityIndicator
-              aria-label="Working out the budget"
-              color={colors.primary}
-            />
-          ) : (
-            <Text variant="figure">{formatBudget(budget ?? 0, currency)}</Text>
-          )}
+          <ActivityIndicator
+            aria-label="Working out the budget"
+            color={colors.primary}
+          />
+        </BudgetCard>
+      );
+    }
+    if (budget !== null) {
+      return (
+        <BudgetCard remainingCost={current.remainingCost}>
+          <Text variant="figure">{formatBudget(budget, currency)}</Text>
         </BudgetCard>
       );
     }

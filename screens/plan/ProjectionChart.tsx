@@ -6,13 +6,12 @@ import type { Forecast } from '../../domain/forecast';
 import { formatShortMonth } from '../../domain/format/dates';
 import { formatPercent } from '../../domain/format/numbers';
 import { type ColorToken, useThemeColors } from '../../theme/colors';
-import { GUTTER } from '../../theme/layout';
+import { GUTTER, useIsLargeText } from '../../theme/layout';
 import { useShopDate } from './useShopDate';
 
 const HEIGHT = 132;
 const DOT_RADIUS = 6;
 const LABEL_WIDTH = 76;
-const MAX_LABEL_FONT_SCALE = 1.2;
 /** A slower current plan is cut off at this multiple of the trial plan's length. */
 const MAX_LENGTH_RATIO = 4;
 
@@ -30,11 +29,7 @@ function AxisLabel({
   color?: ColorToken;
 }) {
   return (
-    <Text
-      variant="small"
-      color={color}
-      maxFontSizeMultiplier={MAX_LABEL_FONT_SCALE}
-    >
+    <Text variant="small" color={color}>
       {text}
     </Text>
   );
@@ -44,6 +39,7 @@ function AxisLabel({
 export function ProjectionChart({ trial, current }: ProjectionChartProps) {
   const colors = useThemeColors();
   const getShopDate = useShopDate();
+  const isLargeText = useIsLargeText();
   const windowWidth = useWindowDimensions().width;
   const [width, setWidth] = useState(windowWidth - 4 * GUTTER);
 
@@ -147,7 +143,7 @@ export function ProjectionChart({ trial, current }: ProjectionChartProps) {
       </Svg>
       <View className="mt-1.5 flex-row justify-between">
         <AxisLabel text="Now" />
-        {innerEnd < axisEnd && (
+        {innerEnd < axisEnd && !isLargeText && (
           <View
             className="absolute items-center"
             style={{ left: innerLabelLeft, width: LABEL_WIDTH }}

@@ -2,8 +2,12 @@ export const FLOWS = [
   {
     name: 'family',
     query: { scenario: 'family', date: '2027-01-11' },
-    async run({ capture, press, scroll, relaunchOn }) {
+    async run({ capture, page, press, scroll, relaunchOn }) {
       await capture('family');
+      await page
+        .getByText('Last 6 weeks')
+        .evaluate(title => title.scrollIntoView());
+      await capture('chart');
       await scroll(2000);
       await capture('family-end');
       await relaunchOn('2027-02-17');

@@ -3,7 +3,7 @@ export const FLOWS = [
     name: 'family',
     query: { scenario: 'family', date: '2027-01-11' },
     async run({ capture, press, scroll }) {
-      await press(/^History/);
+      await press(/^Last 6 weeks/);
       await capture('weeks');
 
       await press(/^28 December/);
@@ -16,7 +16,7 @@ export const FLOWS = [
     name: 'extreme',
     query: { scenario: 'extreme' },
     async run({ capture, press }) {
-      await press(/^History/);
+      await press(/^Last 6 weeks/);
       await capture('undoable');
       await press(/of goal/);
       await capture('extreme-week');
@@ -31,7 +31,7 @@ export const FLOWS = [
     name: 'empty',
     query: { scenario: 'goalReached' },
     async run({ capture, press }) {
-      await press(/^History/);
+      await press(/^Last 6 weeks/);
       await capture('empty');
     },
   },
