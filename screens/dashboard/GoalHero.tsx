@@ -18,6 +18,7 @@ import { useForecast } from '../plan/useForecast';
 import { useShopDate } from '../plan/useShopDate';
 import { useIsNarrow } from './useIsNarrow';
 
+const RING_SIZE = 110;
 const COMPACT_RING_SIZE = 92;
 
 /** The ring measures food, so the headline names supplies when only they are left to buy. */
@@ -71,16 +72,13 @@ export function GoalHero({ hasItems }: { hasItems: boolean }) {
   return (
     <HeroCard className="gap-3" {...buttonProps}>
       <View
-        className={clsx(
-          !isLargeText && 'flex-row items-center',
-          isNarrow ? 'gap-3.5' : 'gap-5',
-        )}
+        className={clsx(!isLargeText && 'flex-row items-center', 'gap-3.5')}
       >
         <ProgressRing
           label="Reserve progress"
           progress={progress}
           valueText={percent}
-          size={isNarrow && !isLargeText ? COMPACT_RING_SIZE : undefined}
+          size={isNarrow && !isLargeText ? COMPACT_RING_SIZE : RING_SIZE}
         />
         <View className={clsx('gap-1', !isLargeText && 'flex-1')}>
           <Text variant="overline" color="heroAccent">
