@@ -1,5 +1,6 @@
 import { clsx } from 'clsx';
 import { View } from 'react-native';
+import { useIsLargeText } from '../theme/layout';
 import { SHADOWS } from '../theme/shadows';
 import type { ChoiceProps, ChoiceValue } from './choice';
 import { RadioOption } from './RadioOption';
@@ -12,6 +13,7 @@ export function ChoiceChips<Value extends ChoiceValue>({
   value,
   onChange,
 }: ChoiceProps<Value>) {
+  const isLargeText = useIsLargeText();
   return (
     <View
       role="radiogroup"
@@ -28,7 +30,8 @@ export function ChoiceChips<Value extends ChoiceValue>({
         >
           <View
             className={clsx(
-              'min-w-[34px] grow items-center justify-center rounded-full px-1',
+              'min-w-[34px] grow items-center justify-center rounded-full',
+ isLargeText ? 'px-4' : 'px-1',
               option.value === value ? 'bg-primary' : 'bg-surface',
             )}
             style={SHADOWS.resting}

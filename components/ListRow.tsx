@@ -83,7 +83,7 @@ export function ListRow({
               }
             >
               <View className={isLargeText ? 'w-full' : 'flex-1'}>
-                <View className="flex-row flex-wrap items-center gap-x-2">
+                <View className="flex-row flex-wrap items-center gap-x-2 gap-y-0.5">
                   <Text
                     variant="bodyStrong"
                     color={struckThrough ? 'textSecondary' : titleColor}

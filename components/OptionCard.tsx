@@ -22,8 +22,6 @@ export function OptionCard({
   return (
     <RowGroup>
       <ListRow
-        aria-label={title}
-        accessibilityHint={description}
         leading={<IconTile icon={icon} tone={tone} />}
         title={title}
         caption={description}

@@ -21,6 +21,8 @@ export function ScreenScrollView(scrollViewProps: ScreenScrollViewProps) {
       bottomOffset={footerHeight + FOCUSED_FIELD_MARGIN}
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode="interactive"
+      // A hardware keyboard can then scroll a body that has no control.
+      tabIndex={0}
       {...scrollViewProps}
     />
   );

@@ -1,4 +1,5 @@
 // The browser preview: the whole App with a stand-in for every service.
+import './preview/fitWindowToFrame';
 import { createRoot } from 'react-dom/client';
 import { App } from '../App';
 import { ControlPanel } from './preview/ControlPanel';

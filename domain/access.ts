@@ -45,6 +45,10 @@ export function getAccessStatus(record: AccessRecord): AccessStatus {
   return entitlement.trial ? 'trial' : 'subscribed';
 }
 
+export function isSubscribed(status: AccessStatus): boolean {
+  return status === 'trial' || status === 'subscribed';
+}
+
 export function isReadOnly(record: AccessRecord): boolean {
   const status = getAccessStatus(record);
   return status === 'lapsed' || status === 'freePeriodEnded';
@@ -56,7 +60,11 @@ export function recordTime(record: AccessRecord, now: Date): AccessRecord {
   return isLatest ? { ...record, latestSeenAt: now.toISOString() } : record;
 }
 
-/** A store answer also resets the latest time seen, which repairs a clock that was set ahead. */
+/**
+ * Once a trial or subscription has been seen, a store answer also resets the
+ * latest time seen, which repairs a clock that was set ahead. An answer before
+ * then says nothing about the free period, and changes nothing.
+ */
 export function recordStoreAnswer(
   record: AccessRecord,
   entitlement: Entitlement,
@@ -66,9 +74,6 @@ export function recordStoreAnswer(
     record.entitlement !== null ||
     entitlement.active ||
     entitlement.expiresAt !== null;
-  return {
-    ...record,
-    entitlement: hasBeenSeen ? entitlement : null,
-    latestSeenAt: now.toISOString(),
-  };
+  if (!hasBeenSeen) return record;
+  return { ...record, entitlement, latestSeenAt: now.toISOString() };
 }

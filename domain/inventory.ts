@@ -10,7 +10,8 @@ import { getTotalQuantity } from './reserve';
 import { getQuantityIn, type StockLocation } from './stock';
 import { createSearchPredicate } from './text';
 
-export type ItemOrder = 'category' | 'name' | 'coverage';
+export const ITEM_ORDERS = ['category', 'name', 'coverage'] as const;
+export type ItemOrder = (typeof ITEM_ORDERS)[number];
 export type StockView = StockLocation | 'combined';
 
 export type ItemEntry = {

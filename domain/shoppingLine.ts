@@ -46,6 +46,8 @@ export const shoppingListSchema = z.object({
   /** The household's `savedBudget` when the list was built. */
   savedBudget: decimalSchema,
   lines: z.array(shoppingLineSchema),
+  /** The `getLineKey` of each line that the user removed, which an update must not bring back. */
+  removedLineKeys: z.array(z.string()).default([]),
   /** The `getListInputVersion` that the lines were built from. */
   inputVersion: z.string(),
   /** What confirming added to the food reserve. Null while the list is open. */

@@ -6,6 +6,7 @@ import { compareByCategory, hasPrice, type Item } from './item';
 import { sumLineCosts } from './listTotals';
 import {
   createLine,
+  getLineKey,
   LINE_GROUPS,
   type LineGroup,
   type ShoppingLine,
@@ -75,20 +76,19 @@ export function sortLines(
 
 /**
  * Builds the week's lines. `keptLines` are returned unchanged: each stands in
- * for its item in its group, and the extra ones are paid for first.
+ * for its item in its group, and the extra ones are paid for first. No line
+ * is built for a key in `removedLineKeys`.
  */
 export function buildShoppingLines(
   items: readonly Item[],
   household: Household,
   weekIndex: number,
   keptLines: readonly ShoppingLine[] = [],
+  removedLineKeys: readonly string[] = [],
 ): ShoppingLine[] {
-  const getUnlistedItems = (group: LineGroup) => {
-    const keptItemIds = new Set(
-      keptLines.filter(line => line.group === group).map(line => line.itemId),
-    );
-    return items.filter(item => !item.archived && !keptItemIds.has(item.id));
-  };
+  const settledKeys = new Set([...keptLines.map(getLineKey), ...removedLineKeys]);
+  const getUnlistedItems = (group: LineGroup) =>
+    items.filter(item => !item.archived && !settledKeys.has(getLineKey({ group, itemId: item.id })));
   const keptCosts = sumLineCosts(keptLines, household.savedBudget);
   const isSavingsPackKept = keptLines.some(line => line.source === 'savings');
 

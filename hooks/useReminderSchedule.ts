@@ -1,11 +1,15 @@
 import { useEffect } from 'react';
+import { AppState } from 'react-native';
 import { useToast } from '../components/toast/useToast';
 import { getNextReminderDate } from '../domain/reminder';
 import { selectIsReady } from '../store/selectors';
 import { useAppSelector } from './useAppSelector';
 import { useServices } from './useServices';
 
-/** Keeps the system's reminder equal to the preference. Rescheduling at launch corrects daylight-saving drift. */
+/**
+ * Keeps the system's reminder equal to the preference. Rescheduling at launch and in
+ * the foreground corrects daylight-saving drift and follows a restored permission.
+ */
 export function useReminderSchedule(): void {
   const { clock, reminders } = useServices();
   const { showError } = useToast();
@@ -14,17 +18,21 @@ export function useReminderSchedule(): void {
 
   useEffect(() => {
     if (!isReady) return;
-    const update = reminder
-      ? reminders.scheduleWeeklyReminder({
-          firstDate: getNextReminderDate(reminder, clock.getNow()),
-          title: 'Time for the weekly shop',
-          body: 'Open your list and put a little extra by.',
-        })
-      : reminders.cancelReminder();
-    update.catch(() =>
-      showError(
-        'Your weekly reminder couldn’t be updated. Check it in Settings.',
-      ),
-    );
+    function updateSchedule() {
+      const update = reminder
+        ? reminders.scheduleWeeklyReminder({
+            firstDate: getNextReminderDate(reminder, clock.getNow()),
+            title: 'Time for the weekly shop',
+            body: 'Open your list and put a little extra by.',
+          })
+        : reminders.cancelReminder();
+      update.catch(() => showError('Your weekly reminder couldn’t be updated. Check it in Settings.'));
+    }
+
+    updateSchedule();
+    const subscription = AppState.addEventListener('change', status => {
+      if (status === 'active' && reminder) updateSchedule();
+    });
+    return () => subscription.remove();
   }, [clock, isReady, reminder, reminders, showError]);
 }

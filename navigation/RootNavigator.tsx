@@ -4,6 +4,7 @@ import {
   useNavigationContainerRef,
 } from '@react-navigation/native';
 import { useCallback, useMemo, useState } from 'react';
+import { isSubscribed } from '../domain/access';
 import { useAppSelector } from '../hooks/useAppSelector';
 import { useFailureFeedback } from '../hooks/useFailureFeedback';
 import { useServices } from '../hooks/useServices';
@@ -30,11 +31,6 @@ function selectPhase({ loadFailure, records }: AppState) {
   return records ? 'main' : 'setup';
 }
 
-function selectIsSubscribed(state: AppState): boolean {
-  const status = selectAccessStatus(state);
-  return status === 'trial' || status === 'subscribed';
-}
-
 function useNavigationTheme() {
   const { background } = useThemeColors();
   return useMemo(
@@ -49,11 +45,11 @@ export function RootNavigator() {
   const theme = useNavigationTheme();
   const navigationRef = useNavigationContainerRef<StackParamList>();
   const phase = useAppSelector(selectPhase);
-  const isSubscribed = useAppSelector(selectIsSubscribed);
+  const accessStatus = useAppSelector(selectAccessStatus);
 
   const [hasShownSetup, setHasShownSetup] = useState(false);
   if (phase === 'setup' && !hasShownSetup) setHasShownSetup(true);
-  const opensPaywall = phase === 'main' && hasShownSetup && !isSubscribed;
+  const opensPaywall = phase === 'main' && hasShownSetup && !isSubscribed(accessStatus);
 
   useFailureFeedback(
     useCallback(() => navigationRef.navigate('Paywall'), [navigationRef]),

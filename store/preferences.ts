@@ -1,10 +1,11 @@
 import { z } from 'zod';
 import { instantSchema } from '../domain/fieldSchemas';
+import { ITEM_ORDERS } from '../domain/inventory';
 import { reminderSchema } from '../domain/reminder';
 
 /** Settings of this device. They are in no backup, and stay editable while read-only. */
 export const preferencesSchema = z.object({
-  itemOrder: z.enum(['category', 'name', 'coverage']).default('category'),
+  itemOrder: z.enum(ITEM_ORDERS).default('category'),
   lastExportAt: instantSchema.nullable().default(null),
   reminder: reminderSchema.nullable().default(null),
 });

@@ -7,6 +7,8 @@ export const TAB_BAR_HEIGHT = 62;
 export const MAX_FONT_SCALE = 2;
 const LARGE_FONT_SCALE = 1.3;
 const MIN_BOTTOM_INSET = 12;
+const MIN_REGULAR_WIDTH = 372;
+const MIN_REGULAR_HEIGHT = 760;
 
 /** Returns the system font scale, capped at `MAX_FONT_SCALE` as the app's text is. */
 export function useFontScale(): number {
@@ -26,4 +28,14 @@ export function useBottomInset(): number {
 /** Returns the distance from the bottom of the window to the top of the tab bar. */
 export function useTabBarInset(): number {
   return useBottomInset() + TAB_BAR_HEIGHT;
+}
+
+/** Returns true when the window, relative to the font scale, is too narrow for a full row of labels. */
+export function useIsCompactLayout(): boolean {
+  return useWindowDimensions().width / useFontScale() < MIN_REGULAR_WIDTH;
+}
+
+/** Returns true when a full-size illustration would push the screen's content out of view. */
+export function useIsShortWindow(): boolean {
+  return useWindowDimensions().height < MIN_REGULAR_HEIGHT;
 }

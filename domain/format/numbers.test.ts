@@ -3,6 +3,7 @@ import {
   formatDecimalInput,
   formatDuration,
   formatMoney,
+  formatMoneyInput,
   formatPercent,
   formatQuantity,
   getCurrencySymbol,
@@ -59,6 +60,13 @@ test.each([
   [15, '3.5 months'],
 ])('%p weeks read %p', (weekCount, expected) => {
   expect(formatDuration(weekCount)).toBe(expected);
+});
+
+test.each([
+  [3.5, '3,50'],
+  [20, '20'],
+])('an amount of %p fills a field as %p', (amount, expected) => {
+  expect(formatMoneyInput(amount, ',')).toBe(expected);
 });
 
 test('a field value has the device separator and no grouping', () => {

@@ -36,6 +36,12 @@ export function formatDecimalInput(value: number, decimalSeparator: string) {
   return String(value).replace('.', decimalSeparator);
 }
 
+/** As `formatDecimalInput`, with both decimals unless the amount is whole: "3.50", "20". */
+export function formatMoneyInput(amount: number, decimalSeparator: string) {
+  const decimalCount = Number.isInteger(amount) ? 0 : 2;
+  return amount.toFixed(decimalCount).replace('.', decimalSeparator);
+}
+
 /** Returns `noun` in the form that follows `count`. */
 export function inflectNoun(count: number, noun: string): string {
   return count === 1 ? noun : getPlural(noun);

@@ -7,6 +7,7 @@ import {
   type Records,
   replaceItems,
 } from '../records';
+import { findSavingsTarget } from '../savings';
 import {
   createLine,
   getLineKey,
@@ -69,18 +70,23 @@ export function addLine(
   itemId: string,
   group: LineGroup,
 ): Records {
-  const { lines } = getOpenList(records);
+  const list = getOpenList(records);
   const lineKey = getLineKey({ group, itemId });
-  const existingLine = lines.find(line => getLineKey(line) === lineKey);
+  const existingLine = list.lines.find(line => getLineKey(line) === lineKey);
   if (existingLine) {
     const boughtPacks = existingLine.boughtPacks + 1;
     return patchLine(records, lineKey, { boughtPacks });
   }
-  const line = createLine(getActiveItem(records, itemId), group, 1);
-  return setLines(
-    records,
-    sortLines([...lines, { ...line, source: 'manual' }], records.items),
-  );
+  const { household, items } = records;
+  const item = getActiveItem(records, itemId);
+  const isPaidFromSavings =
+    group === 'extra' &&
+    item.packPrice <= household.savedBudget &&
+    item === findSavingsTarget(items, household);
+  const line: ShoppingLine = { ...createLine(item, group, 1), source: isPaidFromSavings ? 'savings' : 'manual' };
+  const lines = sortLines([...list.lines, line], items);
+  const removedLineKeys = list.removedLineKeys.filter(key => key !== lineKey);
+  return { ...records, openList: { ...list, lines, removedLineKeys } };
 }
 
 export function removeLine(
@@ -88,11 +94,10 @@ export function removeLine(
   _context: OperationContext,
   lineKey: string,
 ): Records {
-  const { lines } = getOpenList(records);
-  return setLines(
-    records,
-    lines.filter(line => getLineKey(line) !== lineKey),
-  );
+  const list = getOpenList(records);
+  const lines = list.lines.filter(line => getLineKey(line) !== lineKey);
+  const removedLineKeys = [...list.removedLineKeys, lineKey];
+  return { ...records, openList: { ...list, lines, removedLineKeys } };
 }
 
 /** Sets prices on the items and on their lines. No line is added, removed or moved. */

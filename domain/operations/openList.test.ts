@@ -78,6 +78,13 @@ test('updating keeps ticks and edits, and spends the rest of the budget', async 
   ]);
 });
 
+test('a removed line stays off the list after an update', async () => {
+  const { actions, getKey, describeLines } = await createListSession();
+  await actions.removeLine(getKey('extra'));
+  await actions.updateList();
+  expect(describeLines()).toEqual(['regular Rice ×1']);
+});
+
 test('a line added by hand survives an update', async () => {
   const { session, actions, describeLines } = await createListSession({
     items: [{ pantryQty: 5, reserveQty: 26 }],
@@ -135,6 +142,17 @@ describe('saving up', () => {
     await actions.setLineChecked(getKey('extra'), true);
     await actions.saveUp();
     expect(session.records.household.savedBudget).toBe(14);
+  });
+
+  test('pays for the pack from the savings after it is removed and added again', async () => {
+    const { session, actions, getKey } = await createListSession({ items });
+    await actions.saveUp();
+    await session.simulateWeeks(1);
+    await actions.generateList();
+    await actions.saveUp();
+    await actions.removeLine(getKey('extra', 'Dog food'));
+    await actions.addLine(session.getItem('Dog food').id, 'extra');
+    expect(calculateListTotals(session.records.openList).usedSavings).toBe(33);
   });
 
   test('buys the pack from the savings once they cover it', async () => {

@@ -31,29 +31,24 @@ export function isListOutdated({ openList, items, household }: Records) {
 
 function buildOpenList(
   records: Records,
-  {
-    id,
-    weekIndex,
-    receipts,
-  }: Pick<ShoppingList, 'id' | 'weekIndex' | 'receipts'>,
+  list: Pick<ShoppingList, 'id' | 'weekIndex' | 'receipts' | 'removedLineKeys'>,
   keptLines: readonly ShoppingLine[],
 ): Records {
   const { items, household } = records;
+  const { weekIndex, removedLineKeys } = list;
   const refreshedLines = keptLines.map(line =>
     refreshLine(line, getActiveItem(records, line.itemId)),
   );
   const openList: ShoppingList = {
-    id,
-    weekIndex,
+    ...list,
     weekStart: getWeekStart(household, weekIndex),
     status: 'open',
     budget: getRemainingBudget(household, weekIndex),
     savedBudget: household.savedBudget,
-    lines: buildShoppingLines(items, household, weekIndex, refreshedLines),
+    lines: buildShoppingLines(items, household, weekIndex, refreshedLines, removedLineKeys),
     inputVersion: getListInputVersion(items, household),
     outcome: null,
     isPutAway: false,
-    receipts,
   };
   return { ...records, openList };
 }
@@ -67,7 +62,7 @@ export function generateList(
     throw new RuleError('listAlreadyOpen', message);
   }
   const weekIndex = getWeekIndex(records.household, context.today);
-  const list = { id: context.createId(), weekIndex, receipts: [] };
+  const list = { id: context.createId(), weekIndex, receipts: [], removedLineKeys: [] };
   return buildOpenList(records, list, []);
 }
 
@@ -77,7 +72,7 @@ function isEditedByUser(line: ShoppingLine): boolean {
   );
 }
 
-/** Rebuilds the open list around the lines that the user ticked, edited or added. */
+/** Rebuilds the open list around the lines that the user ticked, edited, added or removed. */
 export function updateList(records: Records): Records {
   const list = getOpenList(records);
   return buildOpenList(records, list, list.lines.filter(isEditedByUser));

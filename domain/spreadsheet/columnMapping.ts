@@ -11,7 +11,7 @@ import {
   parseKindCell,
   parseLocationCell,
 } from './textCells';
-import { findKnownUnit } from './unitNames';
+import { findKnownUnit } from '../unitNames';
 
 type Fields = (SpreadsheetField | null)[];
 type CellPredicate = (cell: string) => boolean;

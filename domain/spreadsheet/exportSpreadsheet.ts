@@ -3,7 +3,7 @@ import type { CalendarDate } from '../dates';
 import { addDecimals, subtractDecimals, sumDecimals } from '../decimal';
 import { compareByCategory, hasPrice, type Item } from '../item';
 import { exceedsSizeLimit } from './fileErrors';
-import { isBlankCell } from './keywords';
+import { isBlankCell } from './blankCells';
 import { parseCategoryCell, parseUnitCell } from './textCells';
 import { addTextMarker, escapeText } from './textMarker';
 import type { CellResult, DecimalSeparator } from './types';

@@ -1,6 +1,6 @@
 import { detectFields, isAmount, matchesMajority } from './columnMapping';
 import { countHeadingFields, matchHeading } from './headings';
-import { isBlankCell } from './keywords';
+import { isBlankCell } from './blankCells';
 import { findModalCellCount, type CsvRecord } from './records';
 import type { SpreadsheetColumn, SpreadsheetOptions } from './types';
 

@@ -3,7 +3,7 @@ import { addDecimals, roundDecimal, sumDecimals } from '../decimal';
 import { MAX_SHELF_LIFE_MONTHS } from '../limits';
 import { parseDateCell } from './dateCells';
 import type { SpreadsheetField } from './headings';
-import { createKeywordMap, normalizeKeyword } from './keywords';
+import { createKeywordMap, normalizeKeyword } from '../keywords';
 import { parseAmountCell, parsePriceCell } from './numberCells';
 import type { CsvRecord } from './records';
 import { readQuantities } from './rowQuantities';

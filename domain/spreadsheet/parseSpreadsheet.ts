@@ -1,7 +1,8 @@
 import { detectDateOrder } from './dateCells';
 import { findFileError } from './fileErrors';
 import type { SpreadsheetField } from './headings';
-import { isBlankCell, normalizeKeyword } from './keywords';
+import { normalizeKeyword } from '../keywords';
+import { isBlankCell } from './blankCells';
 import { countUsedCells, detectLayout, type Layout } from './layout';
 import { detectDecimalSeparator } from './numberCells';
 import { parseRow } from './parseRow';

@@ -1,5 +1,5 @@
 import { matchHeading, type SpreadsheetField } from './headings';
-import { isBlankCell } from './keywords';
+import { isBlankCell } from './blankCells';
 import type { CsvRecord } from './records';
 import type {
   AdjustmentCode,

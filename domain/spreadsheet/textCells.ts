@@ -8,10 +8,10 @@ import {
   MAX_UNIT_LENGTH,
 } from '../limits';
 import type { StockLocation } from '../stock';
-import { createKeywordMap, normalizeKeyword } from './keywords';
+import { createKeywordMap, normalizeKeyword } from '../keywords';
 import { getMarkedText, unescapeText } from './textMarker';
 import type { CellResult } from './types';
-import { normalizeUnit } from './unitNames';
+import { normalizeUnit } from '../unitNames';
 
 const REPLACEMENT_CHARACTER = '\uFFFD';
 /** Excel saves a long number as `5.01E+12`, and reloads that as `5010000000000`. */

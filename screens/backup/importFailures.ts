@@ -1,6 +1,7 @@
 import { MAX_BACKUP_BYTES } from '../../domain/limits';
 import type { PickFileFailure } from '../../services/files/FileService';
 import type { DataErrorCode } from '../../store/format/DataError';
+import { UNREADABLE_FILE_MESSAGE } from '../common/unreadableFileMessage';
 
 export type ImportFailure = PickFileFailure | DataErrorCode;
 
@@ -18,10 +19,7 @@ export const IMPORT_FAILURE_MESSAGES: Record<
     title: 'That file isn’t UTF-8 text',
     text: 'It’s another kind of file, or another app has saved over it. Choose the file that Putby exported.',
   },
-  unreadable: {
-    title: 'That file couldn’t be opened',
-    text: 'If it’s in cloud storage, download it to this phone first, then try again.',
-  },
+  unreadable: UNREADABLE_FILE_MESSAGE,
   notBackup: {
     title: 'That isn’t a Putby backup',
     text: 'Look for a file whose name starts with “putby-backup”.',

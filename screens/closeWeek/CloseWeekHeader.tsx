@@ -9,7 +9,7 @@ import { StatCard, StatRow } from '../../components/StatCard';
 import { Text } from '../../components/Text';
 import { formatDateRange } from '../../domain/format/dates';
 import { formatNumber, inflectNoun } from '../../domain/format/numbers';
-import { useIsCompactLayout } from '../shopping/useIsCompactLayout';
+import { useIsCompactLayout } from '../../theme/layout';
 import {
   AWAY_LABEL,
   describeOverdueWeeks,

@@ -7,7 +7,7 @@ import { Touchable } from '../../components/Touchable';
 import type { PreviewEntry } from '../../domain/closePreview';
 import { formatQuantity } from '../../domain/format/numbers';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
-import { useIsCompactLayout } from '../shopping/useIsCompactLayout';
+import { useIsCompactLayout } from '../../theme/layout';
 
 export const CONSUMPTION_COLUMNS = [
   {

@@ -1,8 +1,7 @@
 import ScanBarcode from 'lucide-react-native/icons/scan-barcode';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
 import { Notice } from '../../components/Notice';
-import { useToast } from '../../components/toast/useToast';
-import { useServices } from '../../hooks/useServices';
+import { useOpenLink } from '../../hooks/useOpenLink';
 import type {
   LookupFailure,
   LookupResult,
@@ -21,8 +20,7 @@ const FAILURE_TITLES: Record<LookupFailure, string> = {
 };
 
 export function LookupNotice({ status }: { status: LookupResult['status'] }) {
-  const { links } = useServices();
-  const toast = useToast();
+  const openLink = useOpenLink();
 
   if (status !== 'found') {
     return (
@@ -36,16 +34,12 @@ export function LookupNotice({ status }: { status: LookupResult['status'] }) {
     );
   }
 
-  const openCredit = () =>
-    links
-      .openUrl(CREDIT_URL)
-      .catch(() => toast.showError('That page couldn’t be opened.'));
   return (
     <Notice
       tone="neutral"
       title="Details from Open Food Facts"
       text="Open Database Licence (ODbL)"
-      action={{ label: 'View source', onPress: openCredit }}
+      action={{ label: 'View source', onPress: () => openLink(CREDIT_URL) }}
     />
   );
 }

@@ -5,7 +5,7 @@ import { OptionSheet } from '../../components/OptionSheet';
 import { PickerField } from '../../components/PickerField';
 import { TextField } from '../../components/TextField';
 import { MAX_UNIT_LENGTH } from '../../domain/limits';
-import { normalizeUnit } from '../../domain/spreadsheet/unitNames';
+import { normalizeUnit } from '../../domain/unitNames';
 import { COUNTED_UNITS, MEASURED_UNITS } from '../../domain/units';
 
 const UNIT_OPTIONS = [...MEASURED_UNITS, ...COUNTED_UNITS].map(unit => ({

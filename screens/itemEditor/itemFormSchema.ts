@@ -2,7 +2,7 @@ import type { UseFormReturn } from 'react-hook-form';
 import { z } from 'zod';
 import { parseTypedBarcode } from '../../domain/barcode';
 import { parseDecimal } from '../../domain/decimal';
-import { type ItemInput, itemInputSchema } from '../../domain/item';
+import { type ItemInput, itemInputSchema, hasPrice } from '../../domain/item';
 import { invertPackRate } from '../../domain/itemEditing';
 import { MAX_QUANTITY, MAX_SHELF_LIFE_MONTHS } from '../../domain/limits';
 import {
@@ -76,6 +76,7 @@ export type ItemForm = UseFormReturn<ItemFormValues, unknown, ItemInput>;
 export function toFormValues(
   item: ItemInput,
   formatField: (value: number) => string,
+  formatPrice: (amount: number) => string,
 ): ItemFormValues {
   return {
     kind: item.kind,
@@ -83,7 +84,7 @@ export function toFormValues(
     category: item.category,
     unit: item.unit,
     packSize: formatField(item.packSize),
-    packPrice: formatField(item.packPrice),
+    packPrice: hasPrice(item) ? formatPrice(item.packPrice) : '',
     weeklyUse: formatField(item.weeklyUse),
     packWeeks: formatField(invertPackRate(item.packSize, item.weeklyUse)),
     buyEvery: item.buyEvery,

@@ -3,6 +3,7 @@ import { useState } from 'react';
 import { useForm } from 'react-hook-form';
 import type { ItemInput } from '../../domain/item';
 import { useDecimalInputFormat } from '../../hooks/useDecimalInputFormat';
+import { useMoneyInputFormat } from '../../hooks/useMoneyInputFormat';
 import { ItemFormController } from './ItemFormController';
 import {
   createItemFormSchema,
@@ -18,11 +19,12 @@ export function useItemForm(
   prefill: Partial<ItemInput> | null,
 ): ItemFormProps {
   const formatInput = useDecimalInputFormat();
+  const formatPrice = useMoneyInputFormat();
   const formatField = (value: number) => (value ? formatInput(value) : '');
   const [schema] = useState(() => createItemFormSchema(initialItem));
   const form = useForm({
     resolver: zodResolver(schema),
-    defaultValues: toFormValues(initialItem, formatField),
+    defaultValues: toFormValues(initialItem, formatField, formatPrice),
   });
   const [controller] = useState(
     () =>

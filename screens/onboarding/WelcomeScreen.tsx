@@ -2,7 +2,7 @@ import { clsx } from 'clsx';
 import Repeat from 'lucide-react-native/icons/repeat';
 import ShoppingBasket from 'lucide-react-native/icons/shopping-basket';
 import Sprout from 'lucide-react-native/icons/sprout';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 import { Button } from '../../components/Button';
 import { IconTile } from '../../components/IconTile';
 import { JarShelf } from '../../components/JarShelf';
@@ -11,9 +11,7 @@ import { RowGroup } from '../../components/RowGroup';
 import { StackScreen } from '../../components/Screen';
 import { Text } from '../../components/Text';
 import type { ScreenProps } from '../../navigation/routes';
-
-/** A shorter window gets a smaller illustration, so that the content fits without scrolling. */
-const MIN_REGULAR_WINDOW_HEIGHT = 760;
+import { useIsShortWindow } from '../../theme/layout';
 
 const BENEFITS = [
   {
@@ -37,7 +35,7 @@ const BENEFITS = [
 ] as const;
 
 export function WelcomeScreen({ navigation }: ScreenProps<'Welcome'>) {
-  const isCompact = useWindowDimensions().height < MIN_REGULAR_WINDOW_HEIGHT;
+  const isCompact = useIsShortWindow();
   return (
     <StackScreen
       footer={

@@ -6,7 +6,7 @@ import {
   type HouseholdInput,
   householdInputSchema,
 } from '../../domain/household';
-import { useDecimalInputFormat } from '../../hooks/useDecimalInputFormat';
+import { useMoneyInputFormat } from '../../hooks/useMoneyInputFormat';
 import { createNumberTextSchema } from '../common/formSchemas';
 
 export const getBudgetRules = (currency: string) => ({
@@ -31,7 +31,7 @@ type InitialValues = Omit<HouseholdInput, 'weeklyExtraBudget'> & {
 };
 
 export function useHouseholdForm(initialValues: InitialValues) {
-  const formatInput = useDecimalInputFormat();
+  const formatInput = useMoneyInputFormat();
   const { currency, weeklyExtraBudget: budget } = initialValues;
   return useForm({
     resolver: zodResolver(createFormSchema(currency)),

@@ -9,20 +9,14 @@ import { ListRow } from '../../components/ListRow';
 import { RowGroup } from '../../components/RowGroup';
 import { StackScreen } from '../../components/Screen';
 import { StackHeader } from '../../components/StackHeader';
-import { useToast } from '../../components/toast/useToast';
-import { useServices } from '../../hooks/useServices';
+import { useOpenLink } from '../../hooks/useOpenLink';
 import type { ScreenProps } from '../../navigation/routes';
 import { CREDITS } from './credits';
 import { SettingsGroup } from './SettingsGroup';
 import { SettingsRow } from './SettingsRow';
 
 export function AboutScreen({ navigation }: ScreenProps<'About'>) {
-  const { links } = useServices();
-  const { showError } = useToast();
-  const openUrl = (url: string) =>
-    void links
-      .openUrl(url)
-      .catch(() => showError(`That link couldn’t be opened. Visit ${url}`));
+  const openLink = useOpenLink();
   const openDocument = (document: 'privacy' | 'terms') =>
     navigation.navigate('LegalDocument', { document });
 
@@ -59,7 +53,7 @@ export function AboutScreen({ navigation }: ScreenProps<'About'>) {
             indicator={
               <Icon icon={ExternalLink} color="textSecondary" size={18} />
             }
-            onPress={() => openUrl(url)}
+            onPress={() => openLink(url)}
           />
         ))}
       </SettingsGroup>

@@ -14,13 +14,12 @@ import { useActions } from '../../hooks/useActions';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useAppSelector } from '../../hooks/useAppSelector';
 import { useBusyAction } from '../../hooks/useBusyAction';
-import { useServices } from '../../hooks/useServices';
-import { STORE_NAME } from '../subscription/storeName';
+import { STORE_NAME, STORE_UNREACHABLE_MESSAGE } from '../subscription/storeName';
+import { useSubscriptionManagement } from '../subscription/useSubscriptionManagement';
 import { SettingsGroup } from './SettingsGroup';
 import { SettingsRow } from './SettingsRow';
 
 const READ_ONLY_CAPTION = 'Subscribe to make changes';
-const UNREACHABLE_MESSAGE = `Can’t reach ${STORE_NAME}. Check your connection, then try again.`;
 
 function describeAccess(access: AccessRecord) {
   switch (getAccessStatus(access)) {
@@ -43,21 +42,16 @@ function describeAccess(access: AccessRecord) {
 export function SubscriptionGroup() {
   const navigation = useAppNavigation();
   const actions = useActions();
-  const { billing } = useServices();
   const { showError, showSuccess } = useToast();
   const access = useAppSelector(state => state.access);
   const hasEnded = isReadOnly(access);
 
-  const [openManagement, isOpening] = useBusyAction(() =>
-    billing
-      .openSubscriptionManagement()
-      .catch(() => showError(UNREACHABLE_MESSAGE)),
-  );
+  const [openManagement, isOpening] = useSubscriptionManagement();
 
   const [restoreSubscription, isRestoring] = useBusyAction(async () => {
     const outcome = await actions.restoreSubscription();
     if (outcome === 'restored') showSuccess('Your subscription is restored');
-    else if (outcome === 'failed') showError(UNREACHABLE_MESSAGE);
+    else if (outcome === 'failed') showError(STORE_UNREACHABLE_MESSAGE);
     else showError(`No active plan was found in ${STORE_NAME}.`);
   });
 

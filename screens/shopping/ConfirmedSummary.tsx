@@ -8,8 +8,8 @@ import { useActions } from '../../hooks/useActions';
 import { useAppSelector } from '../../hooks/useAppSelector';
 import { useBusyAction } from '../../hooks/useBusyAction';
 import { selectHousehold, selectRecords } from '../../store/selectors';
+import { useIsCompactLayout } from '../../theme/layout';
 import { selectSavingsTarget } from './selectors';
-import { useIsCompactLayout } from './useIsCompactLayout';
 
 export function ConfirmedSummary({ totals }: { totals: ListTotals }) {
   const { undoConfirm } = useActions();

@@ -6,7 +6,7 @@ import { ButtonRow } from '../../components/ButtonRow';
 import { IconButton } from '../../components/IconButton';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useBusyAction } from '../../hooks/useBusyAction';
-import { useIsCompactLayout } from './useIsCompactLayout';
+import { useIsCompactLayout } from '../../theme/layout';
 
 type ScanReceiptRowProps = PropsWithChildren<{
   /** Opens a list for the receipt's matches. The scanner opens only when it resolves true. */

@@ -1,6 +1,7 @@
 import { MAX_SPREADSHEET_BYTES } from '../../domain/limits';
 import type { FileErrorCode } from '../../domain/spreadsheet/types';
 import type { PickFileFailure } from '../../services/files/FileService';
+import { UNREADABLE_FILE_MESSAGE } from '../common/unreadableFileMessage';
 
 export type FileProblem = FileErrorCode | PickFileFailure;
 
@@ -24,10 +25,7 @@ export const FILE_PROBLEM_MESSAGES: Record<
     title: 'That isn’t a CSV UTF-8 file',
     text: `It may be a workbook, or text saved in an older format. ${SAVE_AS_CSV}`,
   },
-  unreadable: {
-    title: 'That file couldn’t be opened',
-    text: 'If it’s in cloud storage, download it to this phone first, then try again.',
-  },
+  unreadable: UNREADABLE_FILE_MESSAGE,
   'too-many-columns': {
     title: 'That sheet has too many columns',
     text: 'Put each item on its own row, remove the columns you don’t need, and save it again.',

@@ -3,7 +3,7 @@ import { useEffect, useEffectEvent, useState } from 'react';
 import { View } from 'react-native';
 import { StackScreen } from '../../components/Screen';
 import { StackHeader } from '../../components/StackHeader';
-import type { AccessStatus } from '../../domain/access';
+import { type AccessStatus, isSubscribed } from '../../domain/access';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useAppSelector } from '../../hooks/useAppSelector';
 import { selectAccessStatus } from '../../store/selectors';
@@ -20,10 +20,6 @@ type PaywallProps = {
   /** Called when a purchase, a restore or a later approval grants access while the Paywall is open. */
   onSubscribed?: () => void;
 };
-
-function isSubscribed(status: AccessStatus): boolean {
-  return status === 'trial' || status === 'subscribed';
-}
 
 /** Returns the status to display. Gaining access does not change it, so the text stays the same while the Paywall closes. */
 function useDisplayedStatus(onSubscribed?: () => void): AccessStatus {

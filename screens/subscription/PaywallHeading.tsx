@@ -1,12 +1,9 @@
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 import { JarShelf } from '../../components/JarShelf';
 import { Text } from '../../components/Text';
 import type { AccessStatus } from '../../domain/access';
-import { useIsLargeText } from '../../theme/layout';
+import { useIsLargeText, useIsShortWindow } from '../../theme/layout';
 import { STORE_NAME } from './storeName';
-
-/** In a shorter window, the illustration would push the plan's terms out of view. */
-const MIN_ILLUSTRATED_WINDOW_HEIGHT = 760;
 
 const HEADINGS: Record<AccessStatus, { title: string; text: string }> = {
   free: {
@@ -32,9 +29,9 @@ const HEADINGS: Record<AccessStatus, { title: string; text: string }> = {
 };
 
 export function PaywallHeading({ status }: { status: AccessStatus }) {
-  const { height } = useWindowDimensions();
+  const isShortWindow = useIsShortWindow();
   const isLargeText = useIsLargeText();
-  const isIllustrated = height >= MIN_ILLUSTRATED_WINDOW_HEIGHT && !isLargeText;
+  const isIllustrated = !isShortWindow && !isLargeText;
   const { title, text } = HEADINGS[status];
   return (
     <View className="items-center gap-4 pb-1">

@@ -79,6 +79,13 @@ test('setting the clock back and relaunching gains nothing', async () => {
   expect(getStatus(await relaunchOffline(session, NOW))).toBe('lapsed');
 });
 
+test('setting the clock back while online does not renew the free period', async () => {
+  const session = await setUpWithoutSubscription();
+  await session.advanceDays(8);
+  await session.advanceDays(-8);
+  expect(getStatus(session)).toBe('freePeriodEnded');
+});
+
 test('a store answer repairs a clock that was set ahead', async () => {
   const session = await startTrialThenGoOffline();
   await session.advanceDays(400);

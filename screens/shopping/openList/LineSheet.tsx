@@ -13,7 +13,7 @@ import { getLineKey, type ShoppingLine } from '../../../domain/shoppingLine';
 import { useActions } from '../../../hooks/useActions';
 import { useAppSelector } from '../../../hooks/useAppSelector';
 import { useBusyAction } from '../../../hooks/useBusyAction';
-import { useDecimalInputFormat } from '../../../hooks/useDecimalInputFormat';
+import { useMoneyInputFormat } from '../../../hooks/useMoneyInputFormat';
 import { selectCurrency } from '../../../store/selectors';
 import { createNumberTextSchema, PRICE_RULES } from '../../common/formSchemas';
 
@@ -28,7 +28,7 @@ export function LineSheet({ line, onClose }: LineSheetProps) {
   const dialog = useDialog();
   const isFocused = useIsFocused();
   const currency = useAppSelector(selectCurrency);
-  const formatInput = useDecimalInputFormat();
+  const formatInput = useMoneyInputFormat();
   const {
     control,
     handleSubmit,

@@ -1,6 +1,6 @@
 import pluralize from 'pluralize';
-import { findPackUnit } from '../packUnits';
-import { COUNTED_UNITS, isMeasuredUnit } from '../units';
+import { findPackUnit } from './packUnits';
+import { COUNTED_UNITS, isMeasuredUnit } from './units';
 import { createKeywordMap, normalizeKeyword } from './keywords';
 
 const UNITS_BY_SPELLING = createKeywordMap<string>([

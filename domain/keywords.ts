@@ -1,4 +1,4 @@
-import { normalizeText } from '../text';
+import { normalizeText } from './text';
 
 /** Reduces a heading or keyword to lower-case words: `Use-by` and `useBy` both give `use by`. */
 export function normalizeKeyword(text: string): string {
@@ -23,9 +23,3 @@ export function createKeywordMap<const Value>(
   );
 }
 
-const PLACEHOLDER_PATTERN = /^([-–—?]*|n\/?a|null)$/i;
-
-/** Returns true for an empty cell and for a placeholder such as `-` or `n/a`. */
-export function isBlankCell(cell: string): boolean {
-  return PLACEHOLDER_PATTERN.test(cell);
-}
