@@ -31,7 +31,7 @@ export function ChoiceChips<Value extends ChoiceValue>({
           <View
             className={clsx(
               'min-w-[34px] grow items-center justify-center rounded-full',
- isLargeText ? 'px-4' : 'px-1',
+              isLargeText ? 'px-4' : 'px-1',
               option.value === value ? 'bg-primary' : 'bg-surface',
             )}
             style={SHADOWS.resting}

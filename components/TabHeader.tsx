@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
+import { useIsLargeText } from '../theme/layout';
 import { Text } from './Text';
 
 type TabHeaderProps = {
@@ -10,6 +11,7 @@ type TabHeaderProps = {
 };
 
 export function TabHeader({ title, caption, actions }: TabHeaderProps) {
+  const isLargeText = useIsLargeText();
   return (
     <View className="flex-row items-center gap-2 px-gutter pb-2.5 pt-1">
       <View className="flex-1">
@@ -18,7 +20,11 @@ export function TabHeader({ title, caption, actions }: TabHeaderProps) {
             {caption}
           </Text>
         )}
-        <Text variant="title" numberOfLines={1} adjustsFontSizeToFit>
+        <Text
+          variant={isLargeText ? 'subtitle' : 'title'}
+          numberOfLines={1}
+          adjustsFontSizeToFit
+        >
           {title}
         </Text>
       </View>

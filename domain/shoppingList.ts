@@ -86,9 +86,16 @@ export function buildShoppingLines(
   keptLines: readonly ShoppingLine[] = [],
   removedLineKeys: readonly string[] = [],
 ): ShoppingLine[] {
-  const settledKeys = new Set([...keptLines.map(getLineKey), ...removedLineKeys]);
+  const settledKeys = new Set([
+    ...keptLines.map(getLineKey),
+    ...removedLineKeys,
+  ]);
   const getUnlistedItems = (group: LineGroup) =>
-    items.filter(item => !item.archived && !settledKeys.has(getLineKey({ group, itemId: item.id })));
+    items.filter(
+      item =>
+        !item.archived &&
+        !settledKeys.has(getLineKey({ group, itemId: item.id })),
+    );
   const keptCosts = sumLineCosts(keptLines, household.savedBudget);
   const isSavingsPackKept = keptLines.some(line => line.source === 'savings');
 

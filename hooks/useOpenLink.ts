@@ -6,5 +6,7 @@ export function useOpenLink(): (url: string) => void {
   const { links } = useServices();
   const { showError } = useToast();
   return url =>
-    void links.openUrl(url).catch(() => showError(`That link couldn’t be opened. Visit ${url}`));
+    void links
+      .openUrl(url)
+      .catch(() => showError(`That link couldn’t be opened. Visit ${url}`));
 }

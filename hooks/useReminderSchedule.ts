@@ -26,7 +26,11 @@ export function useReminderSchedule(): void {
             body: 'Open your list and put a little extra by.',
           })
         : reminders.cancelReminder();
-      update.catch(() => showError('Your weekly reminder couldn’t be updated. Check it in Settings.'));
+      update.catch(() =>
+        showError(
+          'Your weekly reminder couldn’t be updated. Check it in Settings.',
+        ),
+      );
     }
 
     updateSchedule();

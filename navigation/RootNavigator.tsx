@@ -49,7 +49,8 @@ export function RootNavigator() {
 
   const [hasShownSetup, setHasShownSetup] = useState(false);
   if (phase === 'setup' && !hasShownSetup) setHasShownSetup(true);
-  const opensPaywall = phase === 'main' && hasShownSetup && !isSubscribed(accessStatus);
+  const opensPaywall =
+    phase === 'main' && hasShownSetup && !isSubscribed(accessStatus);
 
   useFailureFeedback(
     useCallback(() => navigationRef.navigate('Paywall'), [navigationRef]),

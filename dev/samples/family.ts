@@ -25,3 +25,9 @@ export function createManyItems(itemCount: number): ItemInput[] {
   );
   return copies.flat().slice(0, itemCount);
 }
+
+/** Returns the family's weekly budget, raised in proportion for more items than the family has. */
+export function getScaledBudget(itemCount: number): number {
+  const scale = Math.max(1, itemCount / FAMILY_ITEMS.length);
+  return Math.round(FAMILY_HOUSEHOLD.weeklyExtraBudget * scale);
+}

@@ -4,7 +4,12 @@ import { getReserveGoal } from '../../domain/goal';
 import type { ItemInput } from '../../domain/item';
 import { MAX_ACTIVE_ITEM_COUNT } from '../../domain/limits';
 import type { StorageService } from '../../services/storage/StorageService';
-import { createManyItems, FAMILY_HOUSEHOLD, FAMILY_ITEMS } from './family';
+import {
+  createManyItems,
+  FAMILY_HOUSEHOLD,
+  FAMILY_ITEMS,
+  getScaledBudget,
+} from './family';
 import { SampleSession } from './SampleSession';
 
 type Scenario = {
@@ -119,18 +124,27 @@ async function populateExtreme(session: SampleSession) {
   await session.simulateWeeks(1);
 }
 
+function createSizedScenario(itemCount: number): Scenario {
+  const ageInWeeks = 4;
+  return {
+    ageInWeeks,
+    async populate(session) {
+      await session.actions.updateHousehold({
+        weeklyExtraBudget: getScaledBudget(itemCount),
+      });
+      await session.actions.addItems(createManyItems(itemCount));
+      await session.simulateWeeks(ageInWeeks);
+    },
+  };
+}
+
 export const SCENARIOS = {
   family: { ageInWeeks: FAMILY_AGE_IN_WEEKS, populate: populateFamily },
   /** The family's records. The entry point pairs them with a lapsed subscription. */
   lapsed: { ageInWeeks: FAMILY_AGE_IN_WEEKS, populate: populateFamily },
-  large: {
-    ageInWeeks: 2,
-    async populate(session) {
-      await session.actions.updateHousehold({ weeklyExtraBudget: 500 });
-      await session.actions.addItems(createManyItems(MAX_ACTIVE_ITEM_COUNT));
-      await session.simulateWeeks(2);
-    },
-  },
+  small: createSizedScenario(20),
+  medium: createSizedScenario(200),
+  large: createSizedScenario(MAX_ACTIVE_ITEM_COUNT),
   empty: { ageInWeeks: 0, populate: () => Promise.resolve() },
   goalReached: {
     ageInWeeks: 0,

@@ -83,7 +83,10 @@ export function addLine(
     group === 'extra' &&
     item.packPrice <= household.savedBudget &&
     item === findSavingsTarget(items, household);
-  const line: ShoppingLine = { ...createLine(item, group, 1), source: isPaidFromSavings ? 'savings' : 'manual' };
+  const line: ShoppingLine = {
+    ...createLine(item, group, 1),
+    source: isPaidFromSavings ? 'savings' : 'manual',
+  };
   const lines = sortLines([...list.lines, line], items);
   const removedLineKeys = list.removedLineKeys.filter(key => key !== lineKey);
   return { ...records, openList: { ...list, lines, removedLineKeys } };

@@ -45,7 +45,13 @@ function buildOpenList(
     status: 'open',
     budget: getRemainingBudget(household, weekIndex),
     savedBudget: household.savedBudget,
-    lines: buildShoppingLines(items, household, weekIndex, refreshedLines, removedLineKeys),
+    lines: buildShoppingLines(
+      items,
+      household,
+      weekIndex,
+      refreshedLines,
+      removedLineKeys,
+    ),
     inputVersion: getListInputVersion(items, household),
     outcome: null,
     isPutAway: false,
@@ -62,7 +68,12 @@ export function generateList(
     throw new RuleError('listAlreadyOpen', message);
   }
   const weekIndex = getWeekIndex(records.household, context.today);
-  const list = { id: context.createId(), weekIndex, receipts: [], removedLineKeys: [] };
+  const list = {
+    id: context.createId(),
+    weekIndex,
+    receipts: [],
+    removedLineKeys: [],
+  };
   return buildOpenList(records, list, []);
 }
 

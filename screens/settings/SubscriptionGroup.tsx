@@ -14,7 +14,10 @@ import { useActions } from '../../hooks/useActions';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useAppSelector } from '../../hooks/useAppSelector';
 import { useBusyAction } from '../../hooks/useBusyAction';
-import { STORE_NAME, STORE_UNREACHABLE_MESSAGE } from '../subscription/storeName';
+import {
+  STORE_NAME,
+  STORE_UNREACHABLE_MESSAGE,
+} from '../subscription/storeName';
 import { useSubscriptionManagement } from '../subscription/useSubscriptionManagement';
 import { SettingsGroup } from './SettingsGroup';
 import { SettingsRow } from './SettingsRow';

@@ -9,9 +9,9 @@ import type { Item } from '../../domain/item';
 import { useThemeColors } from '../../theme/colors';
 import { TONE_COLORS } from '../../theme/tones';
 import type { CountColumn } from './columns';
-import type { GridControl, RecordEdits } from './numberGrid/types';
-import { useGridCell } from './numberGrid/useGridCell';
-import { isCellChanged } from './numberGrid/useNumberGrid';
+import type { GridControl, RecordEdits } from '../common/numberGrid/types';
+import { useGridCell } from '../common/numberGrid/useGridCell';
+import { isCellChanged } from '../common/numberGrid/useNumberGrid';
 
 export type CountRowProps = {
   item: Item;

@@ -17,8 +17,8 @@ import { useDiscardGuard } from '../../hooks/useDiscardGuard';
 import { ColumnLayout } from './ColumnLayout';
 import { COLUMNS } from './columns';
 import { CountRow } from './CountRow';
-import { InvalidRowsNotice } from './numberGrid/InvalidRowsNotice';
-import { useNumberGrid } from './numberGrid/useNumberGrid';
+import { InvalidRowsNotice } from '../common/numberGrid/InvalidRowsNotice';
+import { useNumberGrid } from '../common/numberGrid/useNumberGrid';
 
 const getRowKey = (row: Item | string) =>
   typeof row === 'string' ? `category/${row}` : row.id;

@@ -3,5 +3,11 @@ import { useSubscriptionManagement } from './useSubscriptionManagement';
 
 export function ManageSubscriptionButton() {
   const [openManagement, isOpening] = useSubscriptionManagement();
-  return <Button label="Manage subscription" busy={isOpening} onPress={openManagement} />;
+  return (
+    <Button
+      label="Manage subscription"
+      busy={isOpening}
+      onPress={openManagement}
+    />
+  );
 }

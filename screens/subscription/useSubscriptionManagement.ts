@@ -8,6 +8,8 @@ export function useSubscriptionManagement() {
   const { billing } = useServices();
   const { showError } = useToast();
   return useBusyAction(() =>
-    billing.openSubscriptionManagement().catch(() => showError(STORE_UNREACHABLE_MESSAGE)),
+    billing
+      .openSubscriptionManagement()
+      .catch(() => showError(STORE_UNREACHABLE_MESSAGE)),
   );
 }

@@ -11,8 +11,8 @@ import {
 } from '../../domain/format/numbers';
 import type { ItemInput } from '../../domain/item';
 import { PRICE_RULES } from '../common/formSchemas';
-import type { GridControl, RecordEdits } from '../stockCount/numberGrid/types';
-import { useGridCell } from '../stockCount/numberGrid/useGridCell';
+import type { GridControl, RecordEdits } from '../common/numberGrid/types';
+import { useGridCell } from '../common/numberGrid/useGridCell';
 
 const WEEKLY_USE_COLUMN = { name: 'weeklyUse', rules: {} } as const;
 const PRICE_COLUMN = { name: 'packPrice', rules: PRICE_RULES } as const;

@@ -17,8 +17,8 @@ import { useDiscardGuard } from '../../hooks/useDiscardGuard';
 import { useServices } from '../../hooks/useServices';
 import type { ScreenProps } from '../../navigation/routes';
 import { selectHousehold } from '../../store/selectors';
-import { InvalidRowsNotice } from '../stockCount/numberGrid/InvalidRowsNotice';
-import { useNumberGrid } from '../stockCount/numberGrid/useNumberGrid';
+import { InvalidRowsNotice } from '../common/numberGrid/InvalidRowsNotice';
+import { useNumberGrid } from '../common/numberGrid/useNumberGrid';
 import { DETAILS_COLUMNS, DetailsRow } from './DetailsRow';
 
 export function SuggestionDetailsScreen({

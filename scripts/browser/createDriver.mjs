@@ -15,6 +15,7 @@ export function createDriver(page) {
 
   return {
     page,
+    findByRole,
     press,
     openTab: name => press(name, 'tab'),
     fillField: (label, text) => findByRole('textbox', label).fill(text),

@@ -1,5 +1,5 @@
 import { useCallback, useMemo, useState } from 'react';
-import { readNumberText } from '../../common/formSchemas';
+import { readNumberText } from '../formSchemas';
 import type {
   CellEdit,
   GridCell,

@@ -1,5 +1,5 @@
 import type { TextInputHandle } from '../../../components/TextInput';
-import type { readNumberText } from '../../common/formSchemas';
+import type { readNumberText } from '../formSchemas';
 
 export type GridColumn<Name extends string> = {
   name: Name;
