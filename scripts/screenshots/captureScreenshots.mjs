@@ -6,7 +6,8 @@ import { createDriver } from '../browser/createDriver.mjs';
 import { startPreview } from '../browser/startPreview.mjs';
 
 const OUTPUT_DIRECTORY = 'build/screenshots';
-const SETTLE_MS = 450;
+const SETTLE_MS = 500;
+const SCHEME_CHANGE_MS = 200;
 const AXE_PATH = createRequire(import.meta.url).resolve('axe-core/axe.min.js');
 const AXE_TAGS = ['wcag2a', 'wcag2aa', 'wcag21a', 'wcag21aa', 'wcag22aa'];
 
@@ -62,9 +63,11 @@ async function runFlow(preview, flow, width) {
   let captureCount = 0;
 
   async function capture(state) {
+    // react-native-web misses a change of colour scheme that arrives during a render.
+    await page.waitForTimeout(SETTLE_MS);
     for (const colorScheme of options.schemes.split(',')) {
       await page.emulateMedia({ colorScheme });
-      await page.waitForTimeout(SETTLE_MS);
+      await page.waitForTimeout(SCHEME_CHANGE_MS);
       const variant = [width, colorScheme, fontScale && `x${fontScale}`]
         .filter(Boolean)
         .join('-');

@@ -5,7 +5,7 @@ export const FLOWS = [
     async run({ capture, openTab, press, fillField, page }) {
       const searchField = page.getByLabel('Find an item');
       await openTab('Food');
-      await press('Browse suggestions');
+      await press(/^Browse suggestions/);
       await capture('browser');
       await press('Starter set', 'checkbox');
       await capture('starter-set');
@@ -27,7 +27,7 @@ export const FLOWS = [
     async run({ capture, openTab, press }) {
       await openTab('Supplies');
       await press('Add supplies');
-      await press('Browse suggestions');
+      await press(/^Browse suggestions/);
       await capture('tracked');
     },
   },
