@@ -10,6 +10,7 @@ import { getLineKey, type LineGroup } from '../../domain/shoppingLine';
 import { useActions } from '../../hooks/useActions';
 import { useAppSelector } from '../../hooks/useAppSelector';
 import { selectCurrency } from '../../store/selectors';
+import { useIsCompactLayout } from '../../theme/layout';
 import { PackStepper } from './PackStepper';
 import { selectLinesByKey } from './selectors';
 
@@ -20,6 +21,7 @@ export const AddListLineRow = memo(function AddListLineRow({
   group,
 }: AddListLineRowProps) {
   const { addLine, removeLine, setBoughtPacks } = useActions();
+  const isCompact = useIsCompactLayout();
   const currency = useAppSelector(selectCurrency);
   const lineKey = getLineKey({ group, itemId: item.id });
   const line = useAppSelector(state => selectLinesByKey(state).get(lineKey));
@@ -35,7 +37,7 @@ export const AddListLineRow = memo(function AddListLineRow({
   return (
     <ListRow
       accessible
-      leading={<ItemIcon item={item} />}
+      leading={isCompact ? undefined : <ItemIcon item={item} />}
       title={item.name}
       caption={`${formatPack(item)} · ${price}`}
       control={

@@ -11,7 +11,7 @@ import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useAppSelector } from '../../hooks/useAppSelector';
 import { useBusyAction } from '../../hooks/useBusyAction';
 import { selectCurrency, selectWeekStatus } from '../../store/selectors';
-import { useIsLargeText } from '../../theme/layout';
+import { useIsLargeText, useIsShortWindow } from '../../theme/layout';
 import { describeOverdueWeeks } from '../closeWeek/catchUpText';
 import { ReadOnlyBanner } from '../subscription/ReadOnlyBanner';
 import { ExtraStatusNotice } from './ExtraStatusNotice';
@@ -27,6 +27,7 @@ import { useGenerateList } from './useGenerateList';
 export function NoListView() {
   const navigation = useAppNavigation();
   const isLargeText = useIsLargeText();
+  const isShortWindow = useIsShortWindow();
   const currency = useAppSelector(selectCurrency);
   const budget = useAppSelector(selectListBudget);
   const extraStatus = useAppSelector(selectExtraStatus);
@@ -76,7 +77,11 @@ export function NoListView() {
       <ExtraStatusNotice />
       <View className="grow justify-center">
         <EmptyState
-          illustration={isLargeText ? null : <JarShelf />}
+          illustration={
+            isLargeText ? null : (
+              <JarShelf width={isShortWindow ? 120 : undefined} />
+            )
+          }
           title="Ready for this week’s shop?"
           text={`Putby lists the usual things you’re running low on${extraText}.`}
         />

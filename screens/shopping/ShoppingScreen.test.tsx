@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 import * as textModule from '../../components/Text';
 import { fillField, openTab, press, renderApp } from '../../test/renderApp';
 
@@ -177,6 +177,17 @@ describe('an open list', () => {
     expectText('Week of 18 January');
   });
 
+  test('a list from an earlier week is not offered an update', async () => {
+    await openShopping({
+      async prepare(session) {
+        await session.actions.generateList();
+        await session.actions.updateHousehold({ targetMonths: 12 });
+        await session.advanceDays(7);
+      },
+    });
+    expectNoText('Update list');
+  });
+
   test('is kept when the discard is cancelled', async () => {
     const app = await openList();
     await press('Discard list');
@@ -205,6 +216,15 @@ describe('an open list', () => {
     expectText('No extra budget');
     expectNoText('Extra budget used');
     expectNoText(/put aside/);
+  });
+
+  test('a budget set after the list was built is not called used', async () => {
+    await openList({ household: { weeklyExtraBudget: 0 } });
+    await press('Set a budget');
+    await fillField('Extra to spend each week', '10');
+    await press('Save');
+    expectText('Things have changed');
+    expectNoText(/extra budget/i);
   });
 
   test('says when the goal is reached', async () => {
@@ -284,6 +304,14 @@ describe('prices', () => {
     expectNoText(/skipped/);
   });
 
+  test('a price that is still being typed is saved when its row unmounts', async () => {
+    const app = await openList(UNPRICED);
+    await press('Tick all');
+    await fireEvent.changeText(screen.getByLabelText('Price of Rice'), '2');
+    await press('Confirm purchases');
+    expect((await app.readItem('Rice')).packPrice).toBe(2);
+  });
+
   test('an invalid price typed on the list stays with a message', async () => {
     await openList(UNPRICED);
     await fillField('Price of Rice', '-2');
@@ -293,6 +321,11 @@ describe('prices', () => {
 });
 
 describe('saving up', () => {
+  test('the card gives its reason while nothing is saved', async () => {
+    await openList({ items: [{}, DOG_FOOD] });
+    expectText('That’s more than a week’s extra budget');
+  });
+
   test('Save up sets the budget aside and drops the extras', async () => {
     await openList({ items: [{}, DOG_FOOD] });
     await press('Save up');

@@ -46,16 +46,20 @@ export const selectListTotals = createSelector(
   list => list && calculateListTotals(list),
 );
 
-/** The open list's budget, or what a new list would get. */
-export const selectListBudget = (state: AppState) =>
-  selectOpenList(state)?.budget ??
+/** The budget that a new or updated list would get. */
+const selectRemainingBudget = (state: AppState) =>
   getRemainingBudget(
     selectHousehold(state),
-    selectWeekStatus(state).currentWeekIndex,
+    selectOpenList(state)?.weekIndex ??
+      selectWeekStatus(state).currentWeekIndex,
   );
 
+/** The open list's budget, or what a new list would get. */
+export const selectListBudget = (state: AppState) =>
+  selectOpenList(state)?.budget ?? selectRemainingBudget(state);
+
 export const selectExtraStatus = createSelector(
-  [selectActiveItems, selectHousehold, selectListBudget],
+  [selectActiveItems, selectHousehold, selectRemainingBudget],
   getExtraStatus,
 );
 
@@ -81,3 +85,8 @@ export function selectCurrentConfirmedList(state: AppState) {
 
 export const selectIsPutAwayPending = (state: AppState) =>
   selectLatestConfirmedList(state)?.isPutAway === false;
+
+export function selectIsListFromEarlierWeek(state: AppState): boolean {
+  const list = selectOpenList(state);
+  return !!list && list.weekIndex < selectWeekStatus(state).currentWeekIndex;
+}

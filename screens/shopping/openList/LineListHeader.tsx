@@ -9,17 +9,13 @@ import { isListOutdated } from '../../../domain/operations/openList';
 import { useActions } from '../../../hooks/useActions';
 import { useAppSelector } from '../../../hooks/useAppSelector';
 import type { AppState } from '../../../store/AppState';
-import {
-  selectCurrency,
-  selectOpenList,
-  selectRecords,
-  selectWeekStatus,
-} from '../../../store/selectors';
+import { selectCurrency, selectRecords } from '../../../store/selectors';
 import { useIsLargeText } from '../../../theme/layout';
 import { ReadOnlyBanner } from '../../subscription/ReadOnlyBanner';
 import { ExtraStatusNotice } from '../ExtraStatusNotice';
 import {
   selectExtraStatus,
+  selectIsListFromEarlierWeek,
   selectLineCount,
   selectListBudget,
   selectListTotals,
@@ -29,13 +25,8 @@ import { BudgetCard } from './BudgetCard';
 import { ListTotal } from './ListTotal';
 import { useDiscardList } from './useDiscardList';
 
-function selectIsFromEarlierWeek(state: AppState): boolean {
-  const list = selectOpenList(state);
-  return !!list && list.weekIndex < selectWeekStatus(state).currentWeekIndex;
-}
-
 const selectHasBudgetFigures = (state: AppState) =>
-  selectExtraStatus(state) === 'available' ||
+  (selectExtraStatus(state) === 'available' && selectListBudget(state) > 0) ||
   !!selectListTotals(state)?.usedBudget;
 
 function NothingToBuy() {
@@ -61,7 +52,7 @@ export function LineListHeader() {
   const isLargeText = useIsLargeText();
   const hasLines = useAppSelector(state => selectLineCount(state) > 0);
   const hasBudgetFigures = useAppSelector(selectHasBudgetFigures);
-  const isFromEarlierWeek = useAppSelector(selectIsFromEarlierWeek);
+  const isFromEarlierWeek = useAppSelector(selectIsListFromEarlierWeek);
   const isOutdated = useAppSelector(state =>
     isListOutdated(selectRecords(state)),
   );
@@ -78,7 +69,7 @@ export function LineListHeader() {
           action={{ label: 'Start again', onPress: discardList }}
         />
       )}
-      {isOutdated && (
+      {isOutdated && !isFromEarlierWeek && (
         <Notice
           tone="warning"
           icon={RefreshCw}

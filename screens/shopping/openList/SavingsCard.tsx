@@ -30,15 +30,21 @@ export function SavingsCard({ target }: { target: Item }) {
   });
 
   const isCovered = savedBudget >= target.packPrice;
-  const savedText = `${formatMoney(savedBudget, currency)} put aside`;
+
+  function describeSavings() {
+    if (savedBudget === 0) return 'That’s more than a week’s extra budget';
+    const savedText = `${formatMoney(savedBudget, currency)} put aside`;
+    return isCovered
+      ? `${savedText}, enough for a pack`
+      : `${savedText} so far`;
+  }
+
   return (
     <Notice
       tone="warning"
       icon={PiggyBank}
       title={`${target.name} costs ${formatMoney(target.packPrice, currency)}`}
-      text={
-        isCovered ? `${savedText}, enough for a pack` : `${savedText} so far`
-      }
+      text={describeSavings()}
       action={
         !isCovered && amount > 0
           ? { label: 'Save up', onPress: requestSaveUp }

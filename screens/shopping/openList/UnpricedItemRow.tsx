@@ -1,6 +1,6 @@
 import Check from 'lucide-react-native/icons/check';
 import Tag from 'lucide-react-native/icons/tag';
-import { memo, useState } from 'react';
+import { memo, useEffect, useRef, useState } from 'react';
 import { View } from 'react-native';
 import { IconButton } from '../../../components/IconButton';
 import { Notice } from '../../../components/Notice';
@@ -32,6 +32,9 @@ export function UnpricedHeading({ itemCount }: { itemCount: number }) {
   );
 }
 
+const readPrice = (text: string) =>
+  readNumberText(text, { max: MAX_PRICE, positive: true });
+
 type UnpricedItemRowProps = {
   item: Item;
   /** Unsaved text by item id, which outlives a row that scrolls out of view. */
@@ -47,12 +50,16 @@ export const UnpricedItemRow = memo(function UnpricedItemRow({
   const toast = useToast();
   const currency = useAppSelector(selectCurrency);
   const [text, setText] = useState(drafts.get(item.id) ?? '');
-  const [error, setError] = useState<string>();
   const isBlank = text.trim() === '';
+  const [error, setError] = useState(() =>
+    isBlank ? undefined : readPrice(text).error,
+  );
+  const pendingSave = useRef<(() => void) | null>(null);
 
-  const [savePrice] = useBusyAction(async () => {
-    if (isBlank) return;
-    const price = readNumberText(text, { max: MAX_PRICE, positive: true });
+  const [savePrice] = useBusyAction(async (draft: string) => {
+    pendingSave.current = null;
+    if (draft.trim() === '') return;
+    const price = readPrice(draft);
     setError(price.error);
     if (price.error !== undefined) return;
     if (await setItemPrice(item.id, price.value)) {
@@ -62,7 +69,11 @@ export const UnpricedItemRow = memo(function UnpricedItemRow({
     }
   });
 
+  // A focused field gets no blur event when its row is recycled or the list is confirmed.
+  useEffect(() => () => pendingSave.current?.(), []);
+
   function changeText(nextText: string) {
+    pendingSave.current = () => savePrice(nextText);
     drafts.set(item.id, nextText);
     setText(nextText);
     setError(undefined);
@@ -79,14 +90,14 @@ export const UnpricedItemRow = memo(function UnpricedItemRow({
         value={text}
         error={error}
         onChangeText={changeText}
-        onBlur={() => savePrice()}
+        onBlur={() => savePrice(text)}
         action={
           !isBlank && (
             <IconButton
               icon={Check}
               variant="plain"
               label={`Save price of ${item.name}`}
-              onPress={savePrice}
+              onPress={() => savePrice(text)}
             />
           )
         }
