@@ -13,7 +13,7 @@ import {
   selectToday,
 } from '../../store/selectors';
 import { useIsLargeText } from '../../theme/layout';
-import { formatDays } from './labels';
+import { formatDays, formatEntryDays } from './labels';
 import { selectEmergencyBreakdown, selectNextDrop } from './selectors';
 
 /** A longer total does not fit one line of the hero figure at 320 pt. */
@@ -28,7 +28,8 @@ function SegmentBar({ segments }: { segments: readonly TotalSegment[] }) {
   const totalDays = segments.reduce((total, { days }) => total + days, 0);
   const description = segments
     .map(
-      ({ name, days }) => `${name ?? 'Everything else'}, ${formatDays(days)}`,
+      ({ name, days }) =>
+        `${name ?? 'Everything else'}, ${formatEntryDays(days)}`,
     )
     .join('; ');
   return (

@@ -43,6 +43,15 @@ describe('the total', () => {
     expect(screen.getByText('Expired 10 Jan')).toBeOnTheScreen();
   });
 
+  test('equals the sum of entries that last part of a day', async () => {
+    const entry = { peoplePerUnit: 3, daysPerUnit: 1.5 };
+    await openEmergency({
+      emergencyItems: [entry, { ...entry, name: 'Bars' }],
+    });
+    expect(screen.getByText('3 days')).toBeOnTheScreen();
+    expect(screen.getAllByText('1.5 days')).toHaveLength(2);
+  });
+
   test('does not round part of a day to nothing', async () => {
     await openEmergency({
       emergencyItems: [{ peoplePerUnit: 1, daysPerUnit: 1 }],

@@ -13,7 +13,7 @@ import { countPeople } from '../../domain/household';
 import { useAppSelector } from '../../hooks/useAppSelector';
 import { selectHousehold, selectToday } from '../../store/selectors';
 import { entryFormSchema, type EntryFormValues } from './entryForm';
-import { formatDays, formatServings } from './labels';
+import { formatEntryDays, formatServings } from './labels';
 
 /** The preview does not wait for a valid name. */
 const previewSchema = entryFormSchema.extend({ name: z.string() });
@@ -51,7 +51,7 @@ export function EntryPreview({ control }: EntryPreviewProps) {
     <Notice
       tone="info"
       icon={Shield}
-      title={`Feeds your household for ${formatDays(calculateEntryDays(entry, household))}`}
+      title={`Feeds your household for ${formatEntryDays(calculateEntryDays(entry, household))}`}
       text={`${formatServings(entry)} ÷ ${formatCount(countPeople(household), 'person')}`}
     />
   );

@@ -10,7 +10,7 @@ import { ListRow } from '../../components/ListRow';
 import type { CalendarDate } from '../../domain/dates';
 import type { EntrySummary } from '../../domain/emergencyBreakdown';
 import { formatShortDate } from '../../domain/format/dates';
-import { formatDays, formatServings } from './labels';
+import { formatEntryDays, formatServings } from './labels';
 
 const TYPE_ICONS = {
   'freeze-dried': Soup,
@@ -42,7 +42,7 @@ export const EntryRow = memo(function EntryRow({
   const caption = isExpired
     ? 'Not counted in the total'
     : formatServings(entry);
-  const value = isExpired ? undefined : formatDays(days);
+  const value = isExpired ? undefined : formatEntryDays(days);
   const expiryText =
     status !== 'inDate' &&
     entry.expires &&

@@ -10,7 +10,7 @@ import { formatFullDate } from '../../domain/format/dates';
 import { formatNumber } from '../../domain/format/numbers';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useBusyAction } from '../../hooks/useBusyAction';
-import { formatDays, formatServings, TYPE_LABELS } from './labels';
+import { formatEntryDays, formatServings, TYPE_LABELS } from './labels';
 import { useConsumeUnit } from './useConsumeUnit';
 
 const EXPIRY_ROWS = {
@@ -45,7 +45,7 @@ export function EntrySheet({ summary, onClose }: EntrySheetProps) {
         <ListRow title="Units left" value={formatNumber(entry.units)} />
         <ListRow
           title="Feeds your household"
-          value={status === 'expired' ? 'Not counted' : formatDays(days)}
+          value={status === 'expired' ? 'Not counted' : formatEntryDays(days)}
         />
         <ListRow
           {...EXPIRY_ROWS[status]}

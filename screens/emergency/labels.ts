@@ -17,6 +17,13 @@ export function formatDays(days: number): string {
     : formatCount(wholeDays, 'day');
 }
 
+/** Rounds down to a tenth, so that the entries add up to the total beside them: "1.5 days". */
+export function formatEntryDays(days: number): string {
+  return days < 1
+    ? formatDays(days)
+    : formatCount(floorRatio(days * 10) / 10, 'day');
+}
+
 /** "1 × 4 people × 30 days". */
 export function formatServings(entry: EmergencyItemInput): string {
   return [
