@@ -45,7 +45,16 @@ test('emergency food is listed when it has expired or expires soon', async () =>
       { name: 'Kit', expires: '2030-01-01' },
     ],
   });
-  await press('Use soon, Bars and 1 more');
+  await press('Use soon, Meals and 1 more');
   expect(getButton(/^Bars, Expired 10 Jan/)).toBeVisible();
   expect(getButton(/^Meals, Expires 1 Mar/)).toBeVisible();
+});
+
+test('expired emergency food is not offered for eating', async () => {
+  await renderApp({
+    emergencyItems: [{ name: 'Bars', expires: '2027-01-10' }],
+  });
+  await press('Needs replacing, Bars');
+  expect(screen.getByText('Expired emergency food')).toBeVisible();
+  expect(screen.queryByText(/^Eat it/)).toBeNull();
 });

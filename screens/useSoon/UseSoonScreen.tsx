@@ -35,6 +35,12 @@ const toItemRow = (stock: ExpiringItem): Row => ({
   stock,
 });
 
+const toEmergencyRow = (summary: EntrySummary): Row => ({
+  type: 'emergency',
+  key: summary.entry.id,
+  summary,
+});
+
 const selectRows = createSelector(
   [selectExpiringItems, selectExpiringEntries],
   (items, summaries) => [
@@ -51,11 +57,16 @@ const selectRows = createSelector(
     ...createSection(
       'Emergency food',
       'Eat it before it expires, then replace it.',
-      summaries.map(summary => ({
-        type: 'emergency',
-        key: summary.entry.id,
-        summary,
-      })),
+      summaries
+        .filter(({ status }) => status !== 'expired')
+        .map(toEmergencyRow),
+    ),
+    ...createSection(
+      'Expired emergency food',
+      'It no longer counts. Replace it, then update or delete the entry.',
+      summaries
+        .filter(({ status }) => status === 'expired')
+        .map(toEmergencyRow),
     ),
   ],
 );
