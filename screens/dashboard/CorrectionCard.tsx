@@ -7,15 +7,15 @@ import { SectionTitle } from '../../components/SectionTitle';
 import { Text } from '../../components/Text';
 import { formatCount, formatQuantity } from '../../domain/format/numbers';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
-import { useAppSelector } from '../../hooks/useAppSelector';
 import { selectItemsToCorrect } from './selectors';
+import { useFocusedSelector } from './useFocusedSelector';
 
 const SHOWN_ITEM_COUNT = 3;
 
 /** Offers to correct the items whose pantry stock keeps running out. Renders nothing without any. */
 export function CorrectionCard() {
   const navigation = useAppNavigation();
-  const items = useAppSelector(selectItemsToCorrect);
+  const items = useFocusedSelector(selectItemsToCorrect);
   const [firstItem] = items;
   if (!firstItem) return null;
 

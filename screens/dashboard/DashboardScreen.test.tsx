@@ -7,6 +7,7 @@ import {
   press,
   renderApp,
 } from '../../test/renderApp';
+import { selectRankedFoods } from './selectors';
 
 const getButton = name => screen.getByRole('button', { name });
 const queryButton = name => screen.queryByRole('button', { name });
@@ -67,7 +68,7 @@ test.each([
 test('the figures are shown before the forecast is calculated', async () => {
   await renderApp({ items: [RICE] });
   expect(getButton(/^Everyday food/)).toBeVisible();
-  expect(screen.queryByText(/^On track/)).toBeNull();
+  expect(screen.getByText('Working out your date…')).toBeVisible();
 });
 
 test('the forecast is calculated once for the Dashboard, Plan and an adopted budget', async () => {
@@ -100,6 +101,31 @@ test.each([
   await renderApp({ items: [RICE], prepare });
   expect(screen.getByText(text)).toBeVisible();
   expect(getButton('Close week')).toBeEnabled();
+});
+
+test('a list left open from a closed week is not called ready', async () => {
+  await renderApp({
+    items: [RICE],
+    async prepare(session) {
+      await session.actions.generateList();
+      await session.closeWeek();
+      await session.advanceDays(7);
+    },
+  });
+  expect(screen.getByText('An earlier list is still open')).toBeVisible();
+});
+
+test('foods are ranked again only when the Dashboard regains focus', async () => {
+  await renderApp({ items: [RICE] });
+  await openTab('Shopping');
+  selectRankedFoods.resetRecomputations();
+  await press('Generate list');
+  await press('Tick all');
+  await press('Confirm purchases');
+  await press('Done');
+  expect(selectRankedFoods.recomputations()).toBe(0);
+  await openTab('Dashboard');
+  expect(getButton(/^Rice, 24 kg in all/)).toBeVisible();
 });
 
 test('the chart explains itself before the first close', async () => {

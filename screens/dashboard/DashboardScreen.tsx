@@ -15,6 +15,7 @@ import {
   selectWeekCloses,
   selectWeekStatus,
 } from '../../store/selectors';
+import { useIsShortWindow } from '../../theme/layout';
 import { ReadOnlyBanner } from '../subscription/ReadOnlyBanner';
 import { BackupPrompt } from './BackupPrompt';
 import { CorrectionCard } from './CorrectionCard';
@@ -30,8 +31,10 @@ import { WeekCard } from './WeekCard';
 
 function NoFoodState() {
   const navigation = useAppNavigation();
+  const isShortWindow = useIsShortWindow();
   return (
     <EmptyState
+      illustration={isShortWindow ? null : undefined}
       title="Add foods your family eats"
       text="Start with five or six staples. We’ll work out what to buy each week."
     >

@@ -1,12 +1,12 @@
 import { Card } from '../../components/Card';
 import { EmptyState } from '../../components/EmptyState';
 import { JarShelf } from '../../components/JarShelf';
-import { useAppSelector } from '../../hooks/useAppSelector';
 import { selectReserveSummary } from '../../store/selectors';
+import { useFocusedSelector } from './useFocusedSelector';
 
 /** Renders nothing until every food is at its goal. */
 export function FullReserveCard() {
-  if (useAppSelector(selectReserveSummary).progress !== 1) return null;
+  if (useFocusedSelector(selectReserveSummary).progress !== 1) return null;
   return (
     <Card padded={false} className="px-4">
       <EmptyState

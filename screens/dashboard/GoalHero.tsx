@@ -16,6 +16,7 @@ import { useIsLargeText } from '../../theme/layout';
 import { describeUnpricedItems, UNDATED_HEADLINES } from '../plan/forecastText';
 import { useForecast } from '../plan/useForecast';
 import { useShopDate } from '../plan/useShopDate';
+import { useFocusedSelector } from './useFocusedSelector';
 import { useIsNarrow } from './useIsNarrow';
 
 const RING_SIZE = 110;
@@ -39,15 +40,18 @@ export function GoalHero({ hasItems }: { hasItems: boolean }) {
   const isNarrow = useIsNarrow();
   const { targetMonths, weeklyExtraBudget, currency } =
     useAppSelector(selectHousehold);
-  const { progress } = useAppSelector(selectReserveSummary);
+  const { progress } = useFocusedSelector(selectReserveSummary);
   const forecast = useForecast();
   const getShopDate = useShopDate();
 
   const percent = formatPercent(progress);
   const goal = `${targetMonths}-month goal`;
+  const pendingHeadline = hasItems
+    ? 'Working out\nyour date…'
+    : UNDATED_HEADLINES.noGoal;
   const headline = forecast
     ? getHeadline(forecast, getShopDate)
-    : UNDATED_HEADLINES.noGoal;
+    : pendingHeadline;
   const caption =
     forecast?.status === 'goalReached'
       ? 'See what’s next'

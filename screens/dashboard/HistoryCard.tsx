@@ -16,6 +16,7 @@ import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useAppSelector } from '../../hooks/useAppSelector';
 import { selectReserveSummary, selectWeekCloses } from '../../store/selectors';
 import type { Tone } from '../../theme/tones';
+import { useFocusedSelector } from './useFocusedSelector';
 import { type Bar, BAR_COUNT, WeekBars } from './WeekBars';
 
 /** Compares the first bar with the last. Returns null when they are equal. */
@@ -34,7 +35,7 @@ function describeChange(bars: Bar[]): { label: string; tone: Tone } | null {
 /** The chart of recent closes. Without a food goal there is nothing to chart, so it only opens History. */
 export function HistoryCard() {
   const navigation = useAppNavigation();
-  const { progress } = useAppSelector(selectReserveSummary);
+  const { progress } = useFocusedSelector(selectReserveSummary);
   const { recent } = useAppSelector(selectWeekCloses);
   const openHistory = () => navigation.navigate('History');
 

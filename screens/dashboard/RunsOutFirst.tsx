@@ -6,9 +6,9 @@ import { SectionTitle } from '../../components/SectionTitle';
 import { formatDuration, formatQuantity } from '../../domain/format/numbers';
 import { getTotalQuantity } from '../../domain/reserve';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
-import { useAppSelector } from '../../hooks/useAppSelector';
 import type { Tone } from '../../theme/tones';
 import { selectRankedFoods } from './selectors';
+import { useFocusedSelector } from './useFocusedSelector';
 
 const SHOWN_FOOD_COUNT = 3;
 const LOW_STOCK_WEEK_COUNT = 8;
@@ -24,7 +24,10 @@ function getBadgeProps(weeksOnHand: number): { label: string; tone: Tone } {
 
 export function RunsOutFirst() {
   const navigation = useAppNavigation();
-  const foods = useAppSelector(selectRankedFoods).slice(0, SHOWN_FOOD_COUNT);
+  const foods = useFocusedSelector(selectRankedFoods).slice(
+    0,
+    SHOWN_FOOD_COUNT,
+  );
   if (foods.length === 0) return null;
   return (
     <View>

@@ -5,12 +5,12 @@ import { ProgressBar } from '../../components/ProgressBar';
 import { RowGroup } from '../../components/RowGroup';
 import { formatDuration, formatPercent } from '../../domain/format/numbers';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
-import { useAppSelector } from '../../hooks/useAppSelector';
 import { selectSuppliesSummary } from './selectors';
+import { useFocusedSelector } from './useFocusedSelector';
 
 export function SuppliesCard() {
   const navigation = useAppNavigation();
-  const { progress, everydayWeeks } = useAppSelector(selectSuppliesSummary);
+  const { progress, everydayWeeks } = useFocusedSelector(selectSuppliesSummary);
   const value = formatPercent(progress);
   const caption =
     progress === null

@@ -1,5 +1,7 @@
 import { View } from 'react-native';
+import { Card } from '../../components/Card';
 import { StatCard, StatRow } from '../../components/StatCard';
+import { Text } from '../../components/Text';
 import { floorRatio } from '../../domain/decimal';
 import {
   formatCount,
@@ -16,7 +18,10 @@ import {
   selectHousehold,
   selectReserveSummary,
 } from '../../store/selectors';
+import { useFocusedSelector } from './useFocusedSelector';
 import { useIsNarrow } from './useIsNarrow';
+
+const TOTAL_LABEL = 'Total supply';
 
 /** A duration in months has its weeks beneath. One in weeks has `weekCaption` there. */
 function getDurationProps(weekCount: number, weekCaption: string) {
@@ -31,21 +36,44 @@ function getDurationProps(weekCount: number, weekCaption: string) {
   };
 }
 
+/** The total as a full-width row, for a window too narrow for three cards. */
+function TotalRow({
+  value,
+  unit,
+  caption,
+}: ReturnType<typeof getDurationProps>) {
+  return (
+    <Card
+      accessible
+      role="group"
+      aria-label={`${TOTAL_LABEL}, ${value} ${unit}, ${caption}`}
+      padded={false}
+      className="flex-row flex-wrap items-center justify-between gap-x-3 px-3 py-2"
+    >
+      <View>
+        <Text variant="smallStrong">{TOTAL_LABEL}</Text>
+        <Text variant="small" color="textSecondary">
+          {caption}
+        </Text>
+      </View>
+      <View className="shrink flex-row flex-wrap items-baseline gap-x-1">
+        <Text variant="figure">{value}</Text>
+        <Text variant="smallStrong">{unit}</Text>
+      </View>
+    </Card>
+  );
+}
+
 export function SupplyFigures() {
   const navigation = useAppNavigation();
   const isNarrow = useIsNarrow();
   const peopleCount = countPeople(useAppSelector(selectHousehold));
-  const { everydayWeeks } = useAppSelector(selectReserveSummary);
+  const { everydayWeeks } = useFocusedSelector(selectReserveSummary);
   const emergencyDays = useAppSelector(selectEmergencyDays);
   const wholeDays = floorRatio(emergencyDays);
   const totalWeeks = calculateTotalSupplyWeeks(everydayWeeks, emergencyDays);
 
-  const totalCard = (
-    <StatCard
-      label="Total supply"
-      {...getDurationProps(totalWeeks, 'all your food')}
-    />
-  );
+  const total = getDurationProps(totalWeeks, 'all your food');
 
   return (
     <View className="gap-2">
@@ -64,9 +92,9 @@ export function SupplyFigures() {
           caption={`for ${formatCount(peopleCount, 'person')}`}
           onPress={() => navigation.navigate('Tabs', { screen: 'Emergency' })}
         />
-        {!isNarrow && totalCard}
+        {!isNarrow && <StatCard label={TOTAL_LABEL} {...total} />}
       </StatRow>
-      {isNarrow && <StatRow>{totalCard}</StatRow>}
+      {isNarrow && <TotalRow {...total} />}
     </View>
   );
 }

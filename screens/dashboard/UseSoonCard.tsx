@@ -9,15 +9,19 @@ import {
   selectExpiringEntries,
   selectExpiringItems,
 } from '../useSoon/selectors';
+import { useFocusedSelector } from './useFocusedSelector';
 
 /** Renders nothing while no stock is near or past its date. */
 export function UseSoonCard() {
   const navigation = useAppNavigation();
-  const items = useAppSelector(selectExpiringItems);
+  const items = useFocusedSelector(selectExpiringItems);
   const entries = useAppSelector(selectExpiringEntries);
-  const firstName = (items[0]?.item ?? entries[0]?.entry)?.name;
+  const firstUsable =
+    items[0]?.item ?? entries.find(({ status }) => status !== 'expired')?.entry;
+  const firstName = (firstUsable ?? entries[0]?.entry)?.name;
   if (!firstName) return null;
 
+  const title = firstUsable ? 'Use soon' : 'Needs replacing';
   const otherCount = items.length + entries.length - 1;
   const caption =
     otherCount > 0
@@ -26,8 +30,8 @@ export function UseSoonCard() {
   return (
     <RowGroup>
       <ListRow
-        aria-label={`Use soon, ${caption}`}
-        title="Use soon"
+        aria-label={`${title}, ${caption}`}
+        title={title}
         caption={caption}
         leading={<IconTile icon={Hourglass} tone="warning" />}
         chevron

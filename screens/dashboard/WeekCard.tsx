@@ -41,8 +41,8 @@ export function WeekCard() {
       </View>
       {action && (
         <ButtonRow>
-          <Button size="compact" {...action} />
           {closeButton}
+          <Button size="compact" {...action} />
         </ButtonRow>
       )}
     </Card>

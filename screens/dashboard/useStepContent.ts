@@ -19,6 +19,7 @@ import {
   selectWeekStatus,
 } from '../../store/selectors';
 import type { Tone } from '../../theme/tones';
+import { selectIsListFromEarlierWeek } from '../shopping/selectors';
 import { selectHasFood } from './selectors';
 
 type StepContent = {
@@ -35,6 +36,7 @@ export function useStepContent(step: NextStep): StepContent {
   const household = useAppSelector(selectHousehold);
   const today = useAppSelector(selectToday);
   const hasFood = useAppSelector(selectHasFood);
+  const isListFromEarlierWeek = useAppSelector(selectIsListFromEarlierWeek);
   const { currentWeekIndex, overdueWeekCount } =
     useAppSelector(selectWeekStatus);
 
@@ -79,8 +81,12 @@ export function useStepContent(step: NextStep): StepContent {
       return {
         icon: ShoppingBasket,
         tone: 'accent',
-        title: 'Your list is ready',
-        caption: 'Tick what you buy, then confirm',
+        title: isListFromEarlierWeek
+          ? 'An earlier list is still open'
+          : 'Your list is ready',
+        caption: isListFromEarlierWeek
+          ? 'Confirm it, or start again'
+          : 'Tick what you buy, then confirm',
         action: createTabAction('Open list', 'Shopping'),
       };
     case 'putAway':
