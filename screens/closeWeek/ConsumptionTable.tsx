@@ -33,7 +33,7 @@ export const CONSUMPTION_COLUMNS = [
   },
 ] as const;
 
-const CELL_CLASS_NAME = 'w-[70px] pl-1 text-right';
+const CELL_CLASS_NAME = 'min-w-[70px] max-w-[88px] pl-1 text-right';
 
 export function ConsumptionHeading({ title }: { title: string }) {
   const isCompact = useIsCompactLayout();

@@ -4,16 +4,22 @@ import { StackScreen } from '../../components/Screen';
 import { ScreenList } from '../../components/ScreenList';
 import { SectionTitle } from '../../components/SectionTitle';
 import { StackHeader } from '../../components/StackHeader';
+import { getWeekStart } from '../../domain/calendar';
+import { formatShortDate } from '../../domain/format/dates';
 import { type HistoryWeek, summarizeWeek } from '../../domain/history';
 import { useAppSelector } from '../../hooks/useAppSelector';
 import type { ScreenProps } from '../../navigation/routes';
-import { selectCurrency, selectItemsById } from '../../store/selectors';
+import {
+  selectCurrency,
+  selectHousehold,
+  selectItemsById,
+  selectToday,
+} from '../../store/selectors';
 import { DetailRow } from './DetailRow';
 import { ReadFailureNotice } from './ReadFailureNotice';
 import { readHistoryWeek } from './readHistory';
 import { useHistorySource } from './useHistorySource';
 import { useLoadedValue } from './useLoadedValue';
-import { useWeekRange } from './useWeekRange';
 import { buildWeekDetailRows, type WeekDetailRow } from './weekDetailRows';
 import { WeekOverview } from './WeekOverview';
 
@@ -49,7 +55,8 @@ export function HistoryWeekScreen({
   route,
 }: ScreenProps<'HistoryWeek'>) {
   const { weekIndex } = route.params;
-  const title = useWeekRange(weekIndex);
+  const weekStart = getWeekStart(useAppSelector(selectHousehold), weekIndex);
+  const title = `Week of ${formatShortDate(weekStart, useAppSelector(selectToday))}`;
   const source = useHistorySource();
   const {
     value: week,
