@@ -13,16 +13,45 @@ export type Candidate = {
   reserve: number;
 };
 
+export type PackCounts = Map<Candidate, number>;
+
 export type WeekAllocation = {
-  /** One element for each pack bought from the week's budget, in the order chosen. */
-  packs: Candidate[];
+  /** Includes `savingsPack`. */
+  packCounts: PackCounts;
   unspentBudget: number;
   /** The pack bought from the saved budget, if any. */
   savingsPack: Candidate | null;
 };
 
+/** After this many single packs for each affordable candidate, a bulk step costs less than continuing. */
+const BULK_STEP_INTERVAL = 16;
+const BISECTION_COUNT = 50;
+
 function getCandidateCoverage({ reserve, goal }: Candidate): number {
   return reserve < goal ? reserve / goal : Infinity;
+}
+
+/** Returns the unrounded packs that bring `candidate` up to `coverage`. */
+function countPacksToCoverage(candidate: Candidate, coverage: number): number {
+  const { goal, reserve, packSize } = candidate;
+  return Math.max(0, (coverage * goal - reserve) / packSize);
+}
+
+/** Returns the highest coverage that `amount` buys for all of `candidates`. */
+function findAffordableCoverage(candidates: Candidate[], amount: number) {
+  let low = 0;
+  let high = 1;
+  for (let step = 0; step < BISECTION_COUNT; step++) {
+    const middle = (low + high) / 2;
+    let cost = 0;
+    for (const candidate of candidates) {
+      const packCount = Math.ceil(countPacksToCoverage(candidate, middle));
+      cost += packCount * candidate.price;
+    }
+    if (cost <= amount) low = middle;
+    else high = middle;
+  }
+  return low;
 }
 
 /**
@@ -69,24 +98,29 @@ export class ExtraAllocator {
   }
 
   allocateWeek(budget: number, savedBudget: number): WeekAllocation {
-    const savingsPack = this.buyPack(
-      this.findSavingsIndex(),
-      toHundredths(savedBudget),
-    );
+    const packCounts: PackCounts = new Map();
+    const savingsIndex = this.findSavingsIndex();
+    const target = this.candidates[savingsIndex];
+    const savingsPack =
+      target && target.price <= toHundredths(savedBudget) ? target : null;
+    if (savingsPack) this.buyPacks(savingsIndex, 1, packCounts);
 
-    const packs: Candidate[] = [];
     let remaining = toHundredths(budget);
     let endIndex = this.countAffordable(remaining);
+    let singlePackCount = 0;
     for (;;) {
       const index = this.coverages.findLowestIndex(0, endIndex);
-      const pack = this.buyPack(index, remaining);
-      if (!pack) break;
-      packs.push(pack);
-      remaining -= pack.price;
+      if (index < 0) break;
+      remaining -= this.buyPacks(index, 1, packCounts);
+      if (++singlePackCount >= BULK_STEP_INTERVAL * endIndex) {
+        remaining -= this.buyInBulk(endIndex, remaining, packCounts);
+        singlePackCount = 0;
+      }
       const highestPrice = this.candidates[endIndex - 1]?.price ?? 0;
       if (highestPrice > remaining) endIndex = this.countAffordable(remaining);
     }
-    return { packs, unspentBudget: fromHundredths(remaining), savingsPack };
+    const unspentBudget = fromHundredths(remaining);
+    return { packCounts, unspentBudget, savingsPack };
   }
 
   private findSavingsIndex(): number {
@@ -96,13 +130,28 @@ export class ExtraAllocator {
     );
   }
 
-  /** Adds one pack of the candidate at `index`, unless there is none or it costs more than `amount`. */
-  private buyPack(index: number, amount: number): Candidate | null {
+  /** Adds packs of the candidate at `index` to its reserve and to `packCounts`. Returns their cost. */
+  private buyPacks(index: number, packCount: number, packCounts: PackCounts) {
     const candidate = this.candidates[index];
-    if (!candidate || candidate.price > amount) return null;
-    candidate.reserve += candidate.packSize;
+    if (!candidate || packCount === 0) return 0;
+    candidate.reserve += packCount * candidate.packSize;
     this.coverages.setValue(index, getCandidateCoverage(candidate));
-    return candidate;
+    packCounts.set(candidate, (packCounts.get(candidate) ?? 0) + packCount);
+    return packCount * candidate.price;
+  }
+
+  /**
+   * Bounds the time for tiny, cheap packs, of which a budget can buy a billion.
+   * The one-pack rule would buy every pack below the affordable coverage in any
+   * case. Rounding down leaves the ties at that coverage to it. Returns the cost.
+   */
+  private buyInBulk(endIndex: number, amount: number, packCounts: PackCounts) {
+    const candidates = this.candidates.slice(0, endIndex);
+    const coverage = findAffordableCoverage(candidates, amount);
+    return candidates.reduce((cost, candidate, index) => {
+      const packCount = Math.floor(countPacksToCoverage(candidate, coverage));
+      return cost + this.buyPacks(index, packCount, packCounts);
+    }, 0);
   }
 
   /** Binary search for the number of candidates that cost at most `amount`. */

@@ -44,6 +44,16 @@ test('a pack above the budget is bought once two weeks are saved', () => {
   expect(forecastGoal([dogFood], household).weekCount).toBe(3);
 });
 
+test('2.6 billion packs at 0.01 take 3 shops at the highest budget', () => {
+  const item = buildItem({
+    packSize: 0.01,
+    packPrice: 0.01,
+    weeklyUse: 999_999,
+  });
+  const highestBudget = buildHousehold({ weeklyExtraBudget: 10_000_000 });
+  expect(forecastGoal([item], highestBudget).weekCount).toBe(3);
+});
+
 test('unpriced items are left out and counted', () => {
   const items = [buildItem(), buildItem({ name: 'Oats', packPrice: 0 })];
   expect(forecastGoal(items, household)).toMatchObject({

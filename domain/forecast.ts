@@ -6,7 +6,7 @@ import {
   subtractToZero,
   sumDecimals,
 } from './decimal';
-import { type Candidate, ExtraAllocator } from './ExtraAllocator';
+import { ExtraAllocator, type PackCounts } from './ExtraAllocator';
 import { countPacksToGoal, getReserveGoal } from './goal';
 import type { Household } from './household';
 import { hasPrice, type Item } from './item';
@@ -49,7 +49,7 @@ function* simulateShops(
   items: readonly Item[],
   household: Household,
   maxWeekCount: number,
-  onShop?: (packs: Candidate[]) => void,
+  onShop?: (packCounts: PackCounts) => void,
 ): Task<number | null> {
   const allocator = new ExtraAllocator(items, household);
   let { savedBudget } = household;
@@ -57,7 +57,7 @@ function* simulateShops(
   for (; !allocator.isFinished(); weekCount++) {
     if (weekCount === maxWeekCount) return null;
     yield;
-    const { packs, savingsPack, unspentBudget } = allocator.allocateWeek(
+    const { packCounts, savingsPack, unspentBudget } = allocator.allocateWeek(
       household.weeklyExtraBudget,
       savedBudget,
     );
@@ -67,7 +67,7 @@ function* simulateShops(
       unspentBudget,
       target: allocator.getSavingsTarget(),
     });
-    onShop?.(savingsPack ? [...packs, savingsPack] : packs);
+    onShop?.(packCounts);
   }
   return weekCount;
 }
@@ -81,16 +81,10 @@ function* projectShops(
   yield;
   const projection = [summarizeSums(sums)];
 
-  const recordShop = (packs: Candidate[]) => {
-    const addedByCandidate = new Map<Candidate, number>();
-    for (const pack of packs) {
-      if (pack.item.kind !== kind) continue;
-      addedByCandidate.set(
-        pack,
-        (addedByCandidate.get(pack) ?? 0) + pack.packSize,
-      );
-    }
-    addedByCandidate.forEach((added, { item, reserve, goal }) => {
+  const recordShop = (packCounts: PackCounts) => {
+    packCounts.forEach((packCount, { item, packSize, reserve, goal }) => {
+      if (item.kind !== kind) return;
+      const added = packCount * packSize;
       const divisor = getSumDivisor(item);
       const excess = Math.max(0, reserve - goal);
       sums.stock += fromHundredths(added) / divisor;

@@ -141,6 +141,32 @@ describe('extra lines', () => {
     );
   });
 
+  test('the builder equals the literal loop when a budget buys thousands of packs', () => {
+    const shrinkPack = (item, index) =>
+      index % 3 === 2
+        ? item
+        : { ...item, packSize: 0.05, packPrice: (1 + (index % 2)) / 100 };
+    fc.assert(
+      fc.property(itemsArbitrary(), householdArbitrary, (items, household) => {
+        const smallItems = items.map(shrinkPack);
+        expect(buildPacks('extra', smallItems, household)).toEqual(
+          runLiteralExtraLoop(smallItems, household),
+        );
+      }),
+      PROPERTY_OPTIONS,
+    );
+  });
+
+  test('the highest budget buys a billion of the smallest, cheapest packs', () => {
+    const items = ['Oats', 'Rice'].map(name =>
+      buildItem({ name, packSize: 0.01, packPrice: 0.01, weeklyUse: 999_999 }),
+    );
+    expect(buildPacks('extra', items, withBudget(9_999_999.99))).toEqual({
+      Oats: 500_000_000,
+      Rice: 499_999_999,
+    });
+  });
+
   test('the extra costs at most the budget', () => {
     fc.assert(
       fc.property(itemsArbitrary(), householdArbitrary, (items, household) => {

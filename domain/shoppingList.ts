@@ -39,20 +39,13 @@ function buildExtraLines(
   savedBudget: number,
 ): ShoppingLine[] {
   const allocator = new ExtraAllocator(items, household);
-  const { packs, savingsPack } = allocator.allocateWeek(budget, savedBudget);
-
-  const packCounts = new Map<Item, number>();
-  for (const { item } of packs) {
-    packCounts.set(item, (packCounts.get(item) ?? 0) + 1);
-  }
+  const week = allocator.allocateWeek(budget, savedBudget);
   const lines: ShoppingLine[] = [];
-  packCounts.forEach((packCount, item) => {
-    lines.push(createLine(item, 'extra', packCount));
+  week.packCounts.forEach((packCount, candidate) => {
+    const line = createLine(candidate.item, 'extra', packCount);
+    const isPaidFromSavings = candidate === week.savingsPack;
+    lines.push(isPaidFromSavings ? { ...line, source: 'savings' } : line);
   });
-  if (savingsPack) {
-    const line = createLine(savingsPack.item, 'extra', 1);
-    lines.push({ ...line, source: 'savings' });
-  }
   return lines;
 }
 
