@@ -2,11 +2,12 @@ import { z } from 'zod';
 import { HIGH_BUDGET_LIMIT } from './currency';
 import { subtractToZero } from './decimal';
 import {
-  countSchema,
-  dateSchema,
+  amountSchema,
   decimalSchema,
   idSchema,
-  instantSchema,
+  recordDateSchema,
+  recordInstantSchema,
+  weekIndexSchema,
 } from './fieldSchemas';
 import { MAX_MEMBER_COUNT } from './limits';
 
@@ -30,25 +31,38 @@ export const householdInputSchema = z.object({
 
 /** Fixes the first day of one week. Later weeks follow every seven days until the next anchor. */
 const weekAnchorSchema = z.object({
-  weekIndex: countSchema,
-  weekStart: dateSchema,
+  weekIndex: weekIndexSchema,
+  weekStart: recordDateSchema,
 });
+
+function isChronological(anchors: WeekAnchor[]): boolean {
+  return anchors.every((anchor, index) => {
+    const previous = anchors[index - 1];
+    return previous
+      ? anchor.weekIndex > previous.weekIndex &&
+          anchor.weekStart > previous.weekStart
+      : anchor.weekIndex === 0;
+  });
+}
 
 export const householdSchema = householdInputSchema.extend({
   id: idSchema,
-  createdAt: instantSchema,
+  createdAt: recordInstantSchema,
   /** One anchor from setup, and one for each change of `weekStartDay`. */
-  weekAnchors: z.array(weekAnchorSchema).default([]),
+  weekAnchors: z
+    .array(weekAnchorSchema)
+    .refine(isChronological, 'anchors must ascend from weekIndex 0')
+    .default([]),
   /** The week in which the first item was added. Earlier weeks are never closed. */
-  firstItemWeekIndex: countSchema.nullable().default(null),
+  firstItemWeekIndex: weekIndexSchema.nullable().default(null),
   /** Extra budget kept for a pack that costs more than `weeklyExtraBudget`. */
-  savedBudget: decimalSchema.default(0),
+  savedBudget: amountSchema.default(0),
   /** Extra budget spent or saved in the latest week that used any. */
   extraSpending: z
-    .object({ weekIndex: countSchema, amount: decimalSchema })
+    .object({ weekIndex: weekIndexSchema, amount: decimalSchema })
     .nullable()
     .default(null),
-  storedWaterLitres: decimalSchema.default(0),
+  storedWaterLitres: amountSchema.default(0),
 });
 
 export type HouseholdInput = z.infer<typeof householdInputSchema>;

@@ -3,12 +3,14 @@ import { getCategoryRank, ITEM_KINDS } from './categories';
 import { toCalendarDate } from './dates';
 import { sumDecimals } from './decimal';
 import {
+  amountSchema,
   countSchema,
   dateSchema,
   decimalSchema,
   idSchema,
-  instantSchema,
   nameSchema,
+  recordDateSchema,
+  recordInstantSchema,
 } from './fieldSchemas';
 import {
   MAX_BARCODE_LENGTH,
@@ -23,8 +25,8 @@ import { compareStrings, normalizeText } from './text';
 export const BUY_INTERVALS = [1, 2, 4] as const;
 
 export const reserveBatchSchema = z.object({
-  quantity: decimalSchema.positive(),
-  storedOn: dateSchema,
+  quantity: amountSchema.positive(),
+  storedOn: recordDateSchema,
   /** The date on the pack. When null, it is estimated from the item's shelf life. */
   bestBefore: dateSchema.nullable(),
 });
@@ -35,13 +37,13 @@ export const itemInputSchema = z.object({
   name: nameSchema,
   category: z.string().trim().min(1).max(MAX_CATEGORY_LENGTH),
   unit: z.string().trim().min(1).max(MAX_UNIT_LENGTH),
-  packSize: decimalSchema.positive(),
+  packSize: amountSchema.positive(),
   /** 0 means that the price is unknown. */
   packPrice: decimalSchema.max(MAX_PRICE),
-  weeklyUse: decimalSchema,
+  weeklyUse: amountSchema,
   buyEvery: z.literal(BUY_INTERVALS),
-  pantryQty: decimalSchema,
-  reserveQty: decimalSchema,
+  pantryQty: amountSchema,
+  reserveQty: amountSchema,
   barcode: z.string().min(1).max(MAX_BARCODE_LENGTH).nullable(),
   keepsReserve: z.boolean().default(true),
   shelfLifeMonths: decimalSchema
@@ -54,7 +56,7 @@ export const itemInputSchema = z.object({
 const itemFieldsSchema = itemInputSchema.extend({
   id: idSchema,
   archived: z.boolean(),
-  updatedAt: instantSchema,
+  updatedAt: recordInstantSchema,
   /** Incremented by every change, so that undo and the open list can detect one. */
   revision: countSchema.default(0),
   reserveBatches: z.array(reserveBatchSchema).default([]),

@@ -1,9 +1,9 @@
 import { z } from 'zod';
 import {
+  amountSchema,
   countSchema,
-  decimalSchema,
   idSchema,
-  instantSchema,
+  recordInstantSchema,
 } from './fieldSchemas';
 import { householdSchema } from './household';
 import { type Item, reserveBatchSchema, sumBatches } from './item';
@@ -12,9 +12,9 @@ import { RuleError } from './RuleError';
 /** An item's values before an action. `reserveBatches` is present only when the action changed it. */
 const priorStockSchema = z.object({
   itemId: idSchema,
-  pantryQty: decimalSchema,
+  pantryQty: amountSchema,
   reserveBatches: z.array(reserveBatchSchema).optional(),
-  updatedAt: instantSchema,
+  updatedAt: recordInstantSchema,
   revision: countSchema,
   /** The item's revision after the action. Any other value means that it has changed since. */
   expectedRevision: countSchema,

@@ -1,11 +1,11 @@
 import { z } from 'zod';
 import { subtractDecimals, sumDecimals } from './decimal';
 import {
-  countSchema,
-  dateSchema,
   decimalSchema,
   idSchema,
   instantSchema,
+  recordDateSchema,
+  weekIndexSchema,
 } from './fieldSchemas';
 import type { Item } from './item';
 
@@ -23,8 +23,8 @@ const consumptionEntrySchema = z.object({
 
 export const weekCloseSchema = z.object({
   id: idSchema,
-  weekIndex: countSchema,
-  weekStart: dateSchema,
+  weekIndex: weekIndexSchema,
+  weekStart: recordDateSchema,
   closedAt: instantSchema,
   /** True when the week was closed with no consumption. */
   wasAway: z.boolean(),

@@ -1,6 +1,6 @@
 import { findWeekStart, reanchorWeeks } from '../calendar';
 import { multiplyDecimal } from '../decimal';
-import { decimalSchema } from '../fieldSchemas';
+import { amountSchema } from '../fieldSchemas';
 import {
   countPeople,
   type HouseholdInput,
@@ -82,6 +82,6 @@ export function setStoredWater(
   _context: OperationContext,
   litres: number,
 ): Records {
-  const storedWaterLitres = decimalSchema.parse(litres);
+  const storedWaterLitres = amountSchema.parse(litres);
   return patchHousehold(records, { storedWaterLitres });
 }

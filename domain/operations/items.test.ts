@@ -79,3 +79,13 @@ test('changing the unit keeps the dates of the batches', async () => {
     { quantity: 2000, storedOn: TODAY, bestBefore: null },
   ]);
 });
+
+test('a batch that storage would refuse at launch is not saved', async () => {
+  const session = await createSession();
+  const reserveBatches = [
+    { quantity: 1, storedOn: '2027-01-11', bestBefore: '2027-02-30' },
+  ];
+  expect(
+    await session.actions.addItems([{ ...buildItem(), reserveBatches }]),
+  ).toBe(false);
+});

@@ -5,6 +5,7 @@ import {
   type Item,
   type ItemInput,
   itemInputSchema,
+  itemSchema,
   type ReserveBatch,
   reviseItem,
 } from '../item';
@@ -75,7 +76,7 @@ function createItem(newItem: NewItem, context: OperationContext): Item {
   const reserveBatches = newItem.reserveBatches ?? [
     createBatch(input.reserveQty, context.today),
   ];
-  return setStock(item, { reserveBatches }, context);
+  return itemSchema.parse(setStock(item, { reserveBatches }, context));
 }
 
 export function addItems(
@@ -118,7 +119,7 @@ function applyItemChanges(
     { reserveBatches },
     context,
   );
-  return setQuantities(rebatched, input, context);
+  return itemSchema.parse(setQuantities(rebatched, input, context));
 }
 
 function updateItems(

@@ -1,6 +1,6 @@
 import type { CalendarDate } from '../dates';
 import { subtractDecimals } from '../decimal';
-import { dateSchema, decimalSchema } from '../fieldSchemas';
+import { amountSchema, dateSchema } from '../fieldSchemas';
 import type { Item, ReserveBatch } from '../item';
 import {
   getActiveItem,
@@ -37,7 +37,7 @@ export function moveStock(
   quantity: number,
   destination: StockLocation,
 ): Records {
-  const moved = decimalSchema.parse(quantity);
+  const moved = amountSchema.parse(quantity);
   const toPantry = destination === 'pantry' ? moved : -moved;
   const change = { pantry: toPantry, reserve: -toPantry };
   return changeItemStock(records, context, itemId, change);
@@ -50,7 +50,7 @@ export function addStock(
   quantity: number,
   destination: StockLocation,
 ): Records {
-  const change = { [destination]: decimalSchema.parse(quantity) };
+  const change = { [destination]: amountSchema.parse(quantity) };
   return changeItemStock(records, context, itemId, change);
 }
 
@@ -61,7 +61,7 @@ export function consumeStock(
   itemId: string,
   quantity: number,
 ): Records {
-  const used = decimalSchema.parse(quantity);
+  const used = amountSchema.parse(quantity);
   const item = getActiveItem(records, itemId);
   const { fromPantry } = calculateConsumption(item, used);
   const reserve = subtractDecimals(fromPantry, used);
@@ -76,8 +76,8 @@ export function saveStockCounts(
 ): Records {
   const changedItems = counts.flatMap(count => {
     const item = getActiveItem(records, count.id);
-    const pantryQty = decimalSchema.parse(count.pantryQty);
-    const reserveQty = decimalSchema.parse(count.reserveQty);
+    const pantryQty = amountSchema.parse(count.pantryQty);
+    const reserveQty = amountSchema.parse(count.reserveQty);
     return pantryQty === item.pantryQty && reserveQty === item.reserveQty
       ? []
       : setQuantities(item, { pantryQty, reserveQty }, context);
@@ -86,18 +86,20 @@ export function saveStockCounts(
 }
 
 /**
- * Splits `quantity` off one batch and replaces it with the result of
+ * Splits `part` off one batch and replaces it with the result of
  * `replacePart`. The rest of the batch is unchanged.
  */
 function splitBatch(
   records: Records,
   context: OperationContext,
-  { itemId, batchIndex, quantity }: BatchPart,
-  replacePart: (part: ReserveBatch) => ReserveBatch[],
+  part: BatchPart,
+  replacePart: (batch: ReserveBatch) => ReserveBatch[],
 ): Records {
+  const { itemId, batchIndex } = part;
+  const quantity = amountSchema.parse(part.quantity);
   const item = getActiveItem(records, itemId);
   const batch = item.reserveBatches[batchIndex];
-  if (!batch || decimalSchema.parse(quantity) > batch.quantity) {
+  if (!batch || quantity > batch.quantity) {
     const message = `batch ${batchIndex} of item ${itemId} holds less than ${quantity}`;
     throw new RuleError('insufficientStock', message, item.name);
   }

@@ -115,6 +115,39 @@ test('the error for an invalid record names its field', async () => {
   );
 });
 
+test.each([
+  ['items.0.pantryQty', ({ items }) => (items[0].pantryQty = 1e308)],
+  [
+    'items.0.reserveBatches.0.storedOn',
+    ({ items }) => (items[0].reserveBatches[0].storedOn = '9999-12-31'),
+  ],
+  [
+    'weekCloses.0.weekIndex',
+    ({ weekCloses }) => (weekCloses[0].weekIndex = 1e9),
+  ],
+  [
+    'household.weekAnchors',
+    ({ household }) =>
+      household.weekAnchors.push({ weekIndex: 0, weekStart: '2030-01-07' }),
+  ],
+  [
+    'confirmedLists.24',
+    ({ confirmedLists }) =>
+      confirmedLists[24].lines.push(confirmedLists[24].lines[0]),
+  ],
+])(
+  'a value of %s that the app cannot calculate with is refused',
+  async (path, edit) => {
+    const editedText = editJson(({ records }) => edit(records));
+    await expect(parseBackup(editedText)).rejects.toThrow(path);
+  },
+);
+
+test('a backup with closes removed by hand has no close to undo', async () => {
+  const editedText = editJson(({ records }) => records.weekCloses.splice(0, 5));
+  expect((await parseBackup(editedText)).records.closeUndo).toBeNull();
+});
+
 test('an older backup is migrated', async () => {
   const addPets = snapshot => ({
     ...snapshot,

@@ -95,6 +95,14 @@ function parseBackupJson(text: string): unknown {
   }
 }
 
+/** A file from which closes were removed by hand still imports, with nothing to undo. */
+function dropUnmatchedCloseUndo(records: Records): Records {
+  const { closeUndo, weekCloses } = records;
+  return closeUndo && closeUndo.priorCloseCount >= weekCloses.count
+    ? { ...records, closeUndo: null }
+    : records;
+}
+
 /** Validates a whole backup file and migrates it. Throws a `DataError` that names the cause. */
 export async function parseBackup(
   text: string,
@@ -111,5 +119,8 @@ export async function parseBackup(
   assertKnownVersion(version, migrations);
   const { exportedAt, records } = parseData(backupSchema, json, 'backup');
   const snapshot = migrateSnapshot(records, version, migrations);
-  return { exportedAt, records: await parseSnapshot(snapshot, onProgress) };
+  return {
+    exportedAt,
+    records: dropUnmatchedCloseUndo(await parseSnapshot(snapshot, onProgress)),
+  };
 }

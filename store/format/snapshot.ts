@@ -3,10 +3,17 @@ import { emergencyItemSchema } from '../../domain/emergency';
 import { idSchema } from '../../domain/fieldSchemas';
 import { householdSchema } from '../../domain/household';
 import { itemSchema } from '../../domain/item';
-import { MAX_ACTIVE_ITEM_COUNT } from '../../domain/limits';
+import {
+  MAX_ACTIVE_ITEM_COUNT,
+  MAX_EMERGENCY_ITEM_COUNT,
+} from '../../domain/limits';
 import type { Log } from '../../domain/log';
 import { indexItemsById, type Records } from '../../domain/records';
-import { getLineKey, shoppingListSchema } from '../../domain/shoppingLine';
+import {
+  getLineKey,
+  type ShoppingList,
+  shoppingListSchema,
+} from '../../domain/shoppingLine';
 import { closeUndoSchema, confirmUndoSchema } from '../../domain/undo';
 import { weekCloseSchema } from '../../domain/weekClose';
 import {
@@ -19,22 +26,24 @@ import type { RawSnapshot } from './migrations';
 
 export const HISTORY_BATCH_SIZE = 20;
 
-export const LOG_SCHEMAS = {
-  confirmedLists: shoppingListSchema.extend({ status: z.literal('confirmed') }),
-  weekCloses: weekCloseSchema,
-};
-
-export type LogName = keyof typeof LOG_SCHEMAS;
-
 const isUnique = (keys: string[]) => new Set(keys).size === keys.length;
 const hasUniqueIds = (records: { id: string }[]) =>
   isUnique(records.map(record => record.id));
 
-const openListSchema = shoppingListSchema
-  .extend({ status: z.literal('open') })
-  .refine(list => isUnique(list.lines.map(getLineKey)), {
-    error: 'lines must have unique group and itemId pairs',
-  });
+function createListSchema(status: ShoppingList['status']) {
+  return shoppingListSchema
+    .extend({ status: z.literal(status) })
+    .refine(list => isUnique(list.lines.map(getLineKey)), {
+      error: 'lines must have unique group and itemId pairs',
+    });
+}
+
+export const LOG_SCHEMAS = {
+  confirmedLists: createListSchema('confirmed'),
+  weekCloses: weekCloseSchema,
+};
+
+export type LogName = keyof typeof LOG_SCHEMAS;
 
 /** The history is validated separately, in batches. */
 const snapshotSchema = z
@@ -50,8 +59,9 @@ const snapshotSchema = z
       ),
     emergencyItems: z
       .array(emergencyItemSchema)
+      .max(MAX_EMERGENCY_ITEM_COUNT)
       .refine(hasUniqueIds, { error: 'ids must be unique' }),
-    openList: openListSchema.nullable(),
+    openList: createListSchema('open').nullable(),
     receiptCorrections: z.record(z.string(), idSchema.nullable()),
     confirmUndo: confirmUndoSchema.nullable(),
     closeUndo: closeUndoSchema.nullable(),
