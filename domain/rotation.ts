@@ -18,7 +18,12 @@ import { setStock } from './stock';
 import { isMeasuredUnit } from './units';
 
 /** New packs go to the reserve, and the same quantity of the oldest comes to the pantry. */
-export type Swap = { item: Item; quantity: number; oldestBatch: ReserveBatch };
+export type Swap = {
+  item: Item;
+  quantity: number;
+  oldestBatch: ReserveBatch;
+  boughtOn: CalendarDate;
+};
 
 export type StockRisk = {
   /** In date, but not eaten before its date at the item's weekly use. */
@@ -28,13 +33,14 @@ export type StockRisk = {
   bestBefore: CalendarDate;
 };
 
-/** Proposes a swap for each regular purchase on `list` that has older reserve stock. */
+/** Proposes a swap for each regular purchase on `list` that has reserve stock from before that shop. */
 export function proposeSwaps(
   list: ShoppingList,
   itemsById: ReadonlyMap<string, Item>,
   today: CalendarDate,
 ): Swap[] {
-  const newBatch = createBatch(0, today);
+  const boughtOn = list.confirmedOn ?? today;
+  const newBatch = createBatch(0, boughtOn);
   return list.lines.flatMap(line => {
     const item = itemsById.get(line.itemId);
     if (!item || item.archived || line.group !== 'regular') return [];
@@ -47,14 +53,19 @@ export function proposeSwaps(
       item.pantryQty,
       sumBatches(olderBatches),
     );
-    return oldestBatch && quantity > 0 ? [{ item, quantity, oldestBatch }] : [];
+    return oldestBatch && quantity > 0
+      ? [{ item, quantity, oldestBatch, boughtOn }]
+      : [];
   });
 }
 
-export function applySwap({ item, quantity }: Swap, now: Timestamp): Item {
+export function applySwap(
+  { item, quantity, boughtOn }: Swap,
+  now: Timestamp,
+): Item {
   const reserveBatches = [
     ...takeFromBatches(item.reserveBatches, quantity),
-    createBatch(quantity, now.today),
+    createBatch(quantity, boughtOn),
   ];
   return setStock(item, { reserveBatches }, now);
 }

@@ -2,9 +2,10 @@ import { z } from 'zod';
 import { multiplyDecimal } from './decimal';
 import {
   countSchema,
-  dateSchema,
   decimalSchema,
   idSchema,
+  recordDateSchema,
+  weekIndexSchema,
 } from './fieldSchemas';
 import type { Item } from './item';
 
@@ -38,8 +39,8 @@ export const appliedReceiptSchema = z.object({
 
 export const shoppingListSchema = z.object({
   id: idSchema,
-  weekIndex: countSchema,
-  weekStart: dateSchema,
+  weekIndex: weekIndexSchema,
+  weekStart: recordDateSchema,
   status: z.enum(['open', 'confirmed']),
   /** The part of the week's extra budget that this list may spend. */
   budget: decimalSchema,
@@ -58,6 +59,8 @@ export const shoppingListSchema = z.object({
       addedReserveDays: z.number(),
     })
     .nullable(),
+  /** Null while the list is open. */
+  confirmedOn: recordDateSchema.nullable().default(null),
   isPutAway: z.boolean(),
   receipts: z.array(appliedReceiptSchema).default([]),
 });

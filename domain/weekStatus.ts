@@ -13,12 +13,29 @@ export type WeekStatus = {
   isCurrentWeekClosed: boolean;
 };
 
+/**
+ * Travelling west can return `today` to the week before one that already has a
+ * shop or a close. That later week stays current. A larger gap means that the
+ * clock was wrong, and the calendar decides.
+ */
+export function getCurrentWeekIndex(
+  household: Household,
+  latestClose: WeekClose | null,
+  today: CalendarDate,
+): number {
+  const weekIndex = getWeekIndex(household, today);
+  const hasNextWeekStarted = [latestClose, household.extraSpending].some(
+    record => record?.weekIndex === weekIndex + 1,
+  );
+  return hasNextWeekStarted ? weekIndex + 1 : weekIndex;
+}
+
 export function getWeekStatus(
   household: Household,
   latestClose: WeekClose | null,
   today: CalendarDate,
 ): WeekStatus {
-  const currentWeekIndex = getWeekIndex(household, today);
+  const currentWeekIndex = getCurrentWeekIndex(household, latestClose, today);
   const oldestUnclosedIndex = Math.max(
     household.firstItemWeekIndex ?? currentWeekIndex,
     latestClose ? latestClose.weekIndex + 1 : 0,

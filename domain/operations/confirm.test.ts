@@ -122,6 +122,22 @@ describe('putting away', () => {
     expect(session.getItem('Rice').reserveBatches).toEqual(SWAPPED_BATCHES);
   });
 
+  test('dates the new packs from the shop when done days later', async () => {
+    const session = await buyAfterOneWeek();
+    await session.advanceDays(3);
+    await session.actions.putAway();
+    expect(session.getItem('Rice').reserveBatches).toEqual(SWAPPED_BATCHES);
+  });
+
+  test('does not swap with the extras of the same shop a day later', async () => {
+    const session = await createSession({ items: [{}] });
+    await session.buyList();
+    await session.advanceDays(1);
+    const before = session.getItem('Rice');
+    await session.actions.putAway();
+    expect(session.getItem('Rice')).toBe(before);
+  });
+
   test('swaps once when repeated', async () => {
     const session = await buyAfterOneWeek();
     await session.actions.putAway();

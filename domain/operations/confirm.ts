@@ -107,6 +107,7 @@ export function confirmList(
     ...openList,
     status: 'confirmed',
     outcome: measureOutcome(records, purchased),
+    confirmedOn: context.today,
   };
   return {
     ...settleBudget(purchased, openList),
@@ -183,6 +184,7 @@ export function undoConfirm(
       lines,
       status: 'open',
       outcome: null,
+      confirmedOn: null,
       isPutAway: false,
     },
     confirmedLists: priorLists,

@@ -1,7 +1,8 @@
-import { getWeekIndex, getWeekStart } from '../calendar';
+import { getWeekStart } from '../calendar';
 import { addDecimals, subtractToZero } from '../decimal';
 import { getRemainingBudget, getSpentBudget } from '../household';
 import { sumLineCosts } from '../listTotals';
+import { getLatestEntry } from '../log';
 import {
   getActiveItem,
   type OperationContext,
@@ -15,6 +16,7 @@ import {
   type ShoppingList,
 } from '../shoppingLine';
 import { buildShoppingLines, getListInputVersion } from '../shoppingList';
+import { getCurrentWeekIndex } from '../weekStatus';
 
 export function getOpenList(records: Records): ShoppingList {
   if (!records.openList) throw new RuleError('notFound', 'openList is null');
@@ -54,6 +56,7 @@ function buildOpenList(
     ),
     inputVersion: getListInputVersion(items, household),
     outcome: null,
+    confirmedOn: null,
     isPutAway: false,
   };
   return { ...records, openList };
@@ -67,7 +70,11 @@ export function generateList(
     const message = `list ${records.openList.id} is still open`;
     throw new RuleError('listAlreadyOpen', message);
   }
-  const weekIndex = getWeekIndex(records.household, context.today);
+  const weekIndex = getCurrentWeekIndex(
+    records.household,
+    getLatestEntry(records.weekCloses),
+    context.today,
+  );
   const list = {
     id: context.createId(),
     weekIndex,
