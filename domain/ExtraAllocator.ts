@@ -5,7 +5,7 @@ import { compareByName, hasPrice, type Item } from './item';
 import { MinimumTree } from './MinimumTree';
 
 /** An item below its goal. Amounts are in hundredths. */
-export type Candidate = {
+type Candidate = {
   readonly item: Item;
   readonly price: number;
   readonly packSize: number;

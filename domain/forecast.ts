@@ -20,7 +20,7 @@ import { carrySavedBudget } from './savings';
 import { findUnpricedItems } from './shoppingList';
 import { runToCompletion, type Task } from './task';
 
-export const MAX_FORECAST_WEEK_COUNT = 520;
+const MAX_FORECAST_WEEK_COUNT = 520;
 
 export type ForecastStatus =
   | 'onTrack'

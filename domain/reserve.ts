@@ -35,7 +35,7 @@ export function getSumDivisor(item: Item): number {
   }
 }
 
-export function isCountedInSums(item: Item, kind: ItemKind): boolean {
+function isCountedInSums(item: Item, kind: ItemKind): boolean {
   return (
     item.kind === kind &&
     !item.archived &&

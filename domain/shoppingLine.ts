@@ -11,7 +11,7 @@ import type { Item } from './item';
 
 export const LINE_GROUPS = ['regular', 'extra'] as const;
 
-export const shoppingLineSchema = z.object({
+const shoppingLineSchema = z.object({
   itemId: idSchema,
   group: z.enum(LINE_GROUPS),
   packs: countSchema,

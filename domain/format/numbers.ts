@@ -4,7 +4,7 @@ import { floorRatio } from '../decimal';
 import { memoizeByValue } from '../memoize';
 import { isMeasuredUnit } from '../units';
 
-export const NO_VALUE = '—';
+const NO_VALUE = '—';
 
 /** From this many weeks on, a duration is shown in months. */
 const MONTH_DISPLAY_WEEK_COUNT = 8;
