@@ -1,16 +1,8 @@
 import { z } from 'zod';
 import { roundDecimal } from './decimal';
-import {
-  MAX_NAME_LENGTH,
-  MAX_RECORD_YEAR,
-  MAX_STORED_AMOUNT,
-  MAX_WEEK_INDEX,
-} from './limits';
+import { MAX_NAME_LENGTH, MAX_STORED_AMOUNT, MAX_WEEK_INDEX } from './limits';
 
-const RECORD_YEAR_ERROR = `year must be at most ${MAX_RECORD_YEAR}`;
-
-const isRecordYear = (isoText: string) =>
-  Number(isoText.slice(0, 4)) <= MAX_RECORD_YEAR;
+const recordYearCheck = z.regex(/^[0-2]/, 'year must be at most 2999');
 
 export const idSchema = z.string().min(1);
 export const countSchema = z.number().nonnegative().multipleOf(1);
@@ -26,11 +18,5 @@ export const decimalSchema = z.number().nonnegative().overwrite(roundDecimal);
 export const amountSchema = decimalSchema.max(MAX_STORED_AMOUNT);
 
 /** The date of an action. Adding a shelf life or `MAX_WEEK_INDEX` weeks to it still gives a four-digit year. */
-export const recordDateSchema = dateSchema.refine(
-  isRecordYear,
-  RECORD_YEAR_ERROR,
-);
-export const recordInstantSchema = instantSchema.refine(
-  isRecordYear,
-  RECORD_YEAR_ERROR,
-);
+export const recordDateSchema = dateSchema.check(recordYearCheck);
+export const recordInstantSchema = instantSchema.check(recordYearCheck);

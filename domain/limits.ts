@@ -15,7 +15,6 @@ export const MAX_PACK_COUNT = 9999;
 /** Limits on stored values, beyond any real use. They refuse an edited backup that would overflow a calculation. */
 export const MAX_STORED_AMOUNT = 1e12;
 export const MAX_WEEK_INDEX = 100_000;
-export const MAX_RECORD_YEAR = 2999;
 
 export const MAX_BACKUP_BYTES = 200 * 1024 * 1024;
 export const MAX_SPREADSHEET_BYTES = 2 * 1024 * 1024;
