@@ -1,7 +1,7 @@
 import { groupTextRows } from './groupTextRows';
 
 const ROWS = [
-  ['THE CORNER SHOP, 14 MARKET STREET'],
+  ['CORNER SHOP'],
   ['PORRIDGE OATS', '1.99'],
   ['JAM', '5.00'],
   ['2 @ 2.50'],
@@ -42,7 +42,7 @@ test.each([0, 4, -15, 90, 180])(
   },
 );
 
-test.each([0.05, -0.05])(
+test.each([0.05, -0.05, 0.07, -0.07])(
   'rebuilds rows of slope %d from upright boxes',
   slope => {
     const fragments = createFragments(corners => {

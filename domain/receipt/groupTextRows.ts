@@ -21,6 +21,8 @@ type Pair = {
   offset: number;
   /** From -0.5 at the top of the text to 0.5 at the bottom. */
   position: number;
+  /** How much the pair's alignment counts towards a skew. */
+  weight: number;
 };
 
 /** The slope of the rows in the middle of the text, and its change from top to bottom. */
@@ -32,6 +34,9 @@ const SLOPE_STEP = 0.005;
 const DRIFT_CANDIDATES = [0, -0.03, 0.03, -0.06, 0.06, -0.1, 0.1];
 /** A skew of one whole row aligns the columns too, so the search prefers small slopes. */
 const SLOPE_PENALTY = 2;
+/** A total always has its amount beside it, which a skew of one whole row takes from the last one. */
+const TOTAL_LABEL_PATTERN = /total|balance|change/i;
+const TOTAL_PAIR_WEIGHT = 3;
 /** These are fractions of the text height. */
 const MAX_ROW_OFFSET = 0.55;
 const ALIGNMENT_TOLERANCE = 0.3;
@@ -117,9 +122,11 @@ function findPairs(boxes: readonly Box[], textHeight: number): Pair[] {
       if (!areSideBySide(upper, lower, textHeight)) continue;
       const direction = Math.sign(lower.x - upper.x);
       const distance = Math.abs(lower.x - upper.x);
+      const [left, right] = direction > 0 ? [upper, lower] : [lower, upper];
       pairs.push({
-        left: direction > 0 ? upper : lower,
-        right: direction > 0 ? lower : upper,
+        left,
+        right,
+        weight: TOTAL_LABEL_PATTERN.test(left.text) ? TOTAL_PAIR_WEIGHT : 1,
         distance,
         offset: (lower.y - upper.y) * direction - localSlope * distance,
         position: (upper.y - top) / textExtent - 0.5,
@@ -146,7 +153,7 @@ function findResidualSkew(pairs: readonly Pair[], textHeight: number): Skew {
       let alignment = 0;
       for (const pair of pairs) {
         const error = calculateError(pair, skew) / tolerance;
-        if (error < 1) alignment += 1 - error * error;
+        if (error < 1) alignment += pair.weight * (1 - error * error);
       }
       const steepness = Math.abs(slope) + Math.abs(drift) / 4;
       const score = alignment * (1 - SLOPE_PENALTY * steepness);
