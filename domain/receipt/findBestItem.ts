@@ -6,6 +6,7 @@ import {
   getAncestorDistance,
   getFamily,
   type Lexicon,
+  type Product,
 } from './lexicon';
 import { splitWords, stemWord } from './tokenizeText';
 import {
@@ -30,6 +31,15 @@ const MISSING_DESCRIPTOR_FACTOR = 0.92;
 /** Naming the line's own product outweighs one shared word, but not two. */
 const SAME_PRODUCT_SPECIFICITY = 1.5;
 
+/** A brand is in the catalogue entry of its product: Oatly is oat milk, which is Plant milk. */
+function getCatalogGroup({
+  catalogGroup,
+  isBrand,
+  parent,
+}: Product): Product | null {
+  return catalogGroup ?? (isBrand && parent ? parent.catalogGroup : null);
+}
+
 function scoreProduct(line: Identification, item: IndexedItem): number {
   if (item.words.every(word => line.words.has(word))) return 1;
   let score = 0;
@@ -39,7 +49,8 @@ function scoreProduct(line: Identification, item: IndexedItem): number {
     score = Math.max(score, GENERALISATION_FACTOR ** (distance + 1));
   }
   if (score > 0) return score;
-  if (line.product.catalogGroup === item.product) return CATALOG_GROUP_SCORE;
+  if (getCatalogGroup(line.product) === item.product)
+    return CATALOG_GROUP_SCORE;
   // "CHEESE" may be the tracked Cheddar, whereas "MOZZARELLA" is not.
   const isLineMoreGeneral = getAncestorDistance(item.product, line.product);
   return isLineMoreGeneral ? MAJOR_PENALTY : OTHER_VARIETY_SCORE;
@@ -109,7 +120,7 @@ export function findBestItem(
 ): ItemGuess | null {
   const { product } = line;
   const families = new Set(
-    [product, product.catalogGroup ?? product].map(getFamily),
+    [product, getCatalogGroup(product) ?? product].map(getFamily),
   );
   const ranking = [...families]
     .flatMap(family => itemIndex.get(family) ?? [])

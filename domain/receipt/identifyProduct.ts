@@ -7,7 +7,8 @@ import {
   type Product,
 } from './lexicon';
 import { getLikelyWord, GRAMMAR_WORDS, type Token } from './resolveTokens';
-import { stemWord } from './tokenizeText';
+import { splitWords, stemWord } from './tokenizeText';
+import { FLAVOUR_FRUITS } from './vocabulary/descriptors';
 import { PRECEDENCE } from './vocabulary/productTables';
 
 /** What a receipt line or an item name refers to. */
@@ -27,6 +28,7 @@ const MODERATE_PENALTY = 0.72;
 const MINOR_PENALTY = 0.88;
 const MINIMAL_PENALTY = 0.97;
 const MIN_UNKNOWN_WORD_LENGTH = 4;
+const FLAVOUR_FRUIT_WORDS = new Set(splitWords(FLAVOUR_FRUITS).map(stemWord));
 const CANNING_LIQUIDS = ['juice', 'syrup', 'water', 'brine'].map(stemWord);
 
 /** True for "TUNA IN olive oil", "NO salt" and "sugar FREE". */
@@ -73,6 +75,14 @@ function rateOtherProduct(
       head.product.isBrand &&
       other.product.precedence >= PRECEDENCE.processed;
     if (isBrandOfOtherProduct) return MAJOR_PENALTY;
+    // A singular noun directly before a made product may only describe it: "PRETZEL BUNS".
+    const isCompoundModifier =
+      !isPlural &&
+      head.words.length === 1 &&
+      head.endIndex + 1 === other.startIndex &&
+      other.product.precedence >= PRECEDENCE.processed &&
+      !other.product.isBrand;
+    if (isCompoundModifier) return MAJOR_PENALTY;
     if (getHeadRank(other) < getHeadRank(head)) return 1;
     // Of two equal products, the last is the head only in an English compound.
     return other.endIndex + 1 === head.startIndex
@@ -165,12 +175,19 @@ export function identifyProduct(
     head.words.length > 1 ||
     head.product.parent !== null ||
     (isSoldByWeight && head.product.precedence !== PRECEDENCE.staple);
+  // After an unknown brand, "LIME" may be a drink, whereas "LIMES" is the fruit.
+  const isPossibleFlavour =
+    !isPlural &&
+    !isSoldByWeight &&
+    FLAVOUR_FRUIT_WORDS.has(head.words.join(' '));
   const mentionedIndexes = new Set(
     allMentions.flatMap(mention => mention.tokenIndexes),
   );
   tokens.forEach((token, tokenIndex) => {
     if (!mentionedIndexes.has(tokenIndex) && !isNeutralToken(token)) {
-      confidence *= rateUnknownWord(head, tokenIndex, isCertainHead);
+      confidence *= isPossibleFlavour
+        ? MAJOR_PENALTY
+        : rateUnknownWord(head, tokenIndex, isCertainHead);
     }
   });
 

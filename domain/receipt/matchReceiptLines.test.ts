@@ -16,6 +16,10 @@ describe('pre-selects', () => {
     ['dropped vowels', 'BLBRRY 250G 2.50', 'Blueberries'],
     ['a truncated word', 'CAULIFL 1.10', 'Cauliflower'],
     ['a truncated phrase', 'PEANUT BU 3.10', 'Peanut butter'],
+    ['a truncation that fits two varieties', 'THIN SPAGH 1.10', 'Pasta'],
+    ['two letters that end a phrase', 'GRANOLA BR 2.10', 'Granola bars'],
+    ['plural fruit of an unknown brand', 'NORVIK LIMES 1.50', 'Limes'],
+    ['milk from a dairy', 'HILL DAIRY LIGHT MILK 2L 2.10', 'Milk'],
     ['abbreviations', 'BNLS CHKN BRST 7.20', 'Chicken breast'],
     ['a digit read for a letter', 'P0TAT0ES 2.00', 'Potatoes'],
     ['a letter read for another', 'RlCE 2.00', 'Rice'],
@@ -25,6 +29,7 @@ describe('pre-selects', () => {
     ['a variety', 'MATURE CHEDDAR 3.50', 'Cheese'],
     ['a synonym', 'LOO ROLL 9PK 4.00', 'Toilet paper'],
     ['a catalogue alias', 'PILCHARDS 1.20', 'Sardines'],
+    ['a brand of a catalogue alias', 'OATLY 1L 2.10', 'Plant milk'],
     ['a brand', 'PAMPERS SZ4 12.00', 'Diapers'],
     ['the head noun', 'HONEY OAT BREAD 2.20', 'Bread'],
     ['the product before "in"', 'SALMON IN OLIVE OIL 3.00', 'Salmon'],
@@ -86,6 +91,13 @@ describe('does not pre-select', () => {
     ['BANANA FLAVOURED MILK 1.00', 'Milk'],
     ['SEA SALT FLAVOUR 1.00', 'Salt'],
     ['RICE 2.00', 'Rice semolina'],
+    ['DAIRY MILK 110G 1.50', 'Milk'],
+    ['PRETZEL BUNS 3.00', 'Pretzels'],
+    ['DIAPER PASTE 4.00', 'Diapers'],
+    ['NORVIK LIME 1.50', 'Limes'],
+    ['CBT GREEK STYLE 1.00', 'Bread'],
+    ['SMITHFIELD PORK 5.00', 'Potato chips'],
+    ['FRI 12 MARCH', 'French fries'],
   ])('%s as %s', (line, name) => {
     expect(getPreselectedId(line, [name])).toBeNull();
   });

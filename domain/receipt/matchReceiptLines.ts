@@ -5,7 +5,13 @@ import { getCorrectionKey } from './correctionKey';
 import { findBestItem } from './findBestItem';
 import { MAJOR_PENALTY, identifyProduct } from './identifyProduct';
 import { indexItems, type MatchableItem } from './itemIndex';
-import { copyLexicon, type Lexicon } from './lexicon';
+import {
+  copyLexicon,
+  findProduct,
+  getFamily,
+  type Lexicon,
+  type Product,
+} from './lexicon';
 import { parseReceipt, type ReceiptRow } from './parseReceipt';
 import { createExactToken, resolveTokens } from './resolveTokens';
 
@@ -31,6 +37,7 @@ const MISSING_PRICE_FACTOR = 0.75;
 /** North American receipts name milk by its fat content alone. */
 const MILK_FAT_PATTERN = /(^|\s)([12]|3\.25)%/;
 const VOLUME_PATTERN = /\d ?(ml|l|ltr|litre|fl ?oz)\b/;
+const GRAMS_PATTERN = /\d{2} ?(g|gram)\b/;
 const NO_MATCH = { itemId: null, confidence: 0 };
 const NON_PRODUCT = {
   ...NO_MATCH,
@@ -45,14 +52,24 @@ export function isPreselected(match: ReceiptMatch): boolean {
   return match.confidence >= PRESELECT_CONFIDENCE;
 }
 
+/** Produce with a volume is a drink or canned ("PEACH 500ML"), and milk with a mass is chocolate or powder. */
+function hasUnlikelySize(
+  lexicon: Lexicon,
+  product: Product,
+  { description }: ReceiptRow,
+): boolean {
+  if (product.isProduce) return VOLUME_PATTERN.test(description);
+  const isMilk = getFamily(product) === findProduct(lexicon, ['milk']);
+  return isMilk && GRAMS_PATTERN.test(description);
+}
+
 function identifyRow(lexicon: Lexicon, row: ReceiptRow) {
   const tokens = resolveTokens(lexicon, row.words);
   const line = identifyProduct(lexicon, tokens, row.packCount === null);
   if (!line && MILK_FAT_PATTERN.test(row.description)) {
     return identifyProduct(lexicon, [...tokens, createExactToken('milk')]);
   }
-  // Produce with a volume is the flavour of a drink, or canned: "PEACH 500ML".
-  return line?.product.isProduce && VOLUME_PATTERN.test(row.description)
+  return line && hasUnlikelySize(lexicon, line.product, row)
     ? { ...line, confidence: line.confidence * MAJOR_PENALTY }
     : line;
 }

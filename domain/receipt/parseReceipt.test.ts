@@ -14,6 +14,8 @@ test.each([
   ['OATS .99 F', 0.99],
   ['OATS 012345678901 2.49N', 2.49],
   ['OATS 1,249.00', 1249],
+  ['OATS 1.249,00', 1249],
+  ['OATS ¥2,480', null],
   ['COLA 1.25L 2.49', 2.49],
   ['COLA 1.25L', null],
   ['MILK 3.25%', null],
@@ -36,6 +38,10 @@ test.each([
   [['OATS 3 @ 1.99 5.97']],
   [['3 x OATS 5.97']],
   [['(3) OATS 5.97']],
+  [['3 QTY OATS 5.97']],
+  [['OATS 3 QTY 5.97']],
+  [['4053 3@ OATS 5.97']],
+  [['OATS', '3 @ 2.49', 'was 7.47 now 5.97']],
 ])('reads three packs from %j', lines => {
   expect(parseProducts(lines)).toEqual([[3, 5.97]]);
 });
@@ -74,6 +80,8 @@ test.each([
   [['PEARS', '0.81 kg Gross', '-0.01 kg Tare', '0.80 kg Net @ $3.00/kg 2.40']],
   [['PEARS 0.8kg @ 3.00/kg 2.40']],
   [['PEARS PERKG 2.40']],
+  [['PEARS', '0,800 kg x 3,00 EUR/kg 2,40']],
+  [['PEARS 2.40', '(G) 1.21lb - (T) 0.01lb', '(N) 1.20 lb x 2.00/lb']],
 ])('gives no pack count for the weighed goods in %j', lines => {
   expect(parseReceipt(lines)[0]).toMatchObject({
     price: 2.4,
@@ -83,6 +91,10 @@ test.each([
 
 test('takes a price from a row of its own', () => {
   expect(parseProducts(['OATS', '2.49'])).toEqual([[1, 2.49]]);
+});
+
+test('takes a reduced price from the row below', () => {
+  expect(parseProducts(['OATS', 'was 2.99 now 2.49 F'])).toEqual([[1, 2.49]]);
 });
 
 test('cancels one purchase for a voided row', () => {

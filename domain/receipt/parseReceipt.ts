@@ -1,6 +1,7 @@
 import { addDecimals, multiplyDecimal, toHundredths } from '../decimal';
 import {
   parseRow,
+  REDUCED_PRICE_PATTERN,
   type ParsedRow,
   type Quantity,
   type Weight,
@@ -81,6 +82,8 @@ function addPriceTier(product: ParsedRow, detail: ParsedRow): void {
       unitPrice: null,
     };
     product.amount = addDecimals(product.amount ?? 0, detail.amount ?? 0);
+  } else if (REDUCED_PRICE_PATTERN.test(detail.description)) {
+    product.amount = detail.amount;
   } else {
     product.amount ??= detail.amount;
   }

@@ -36,8 +36,9 @@ const LEADING_WORD_SET = new Set(splitWords(LEADING_WORDS));
 const HEADER_WORD_SET = new Set(splitWords(HEADER_WORDS));
 
 const CURRENCY = String.raw`(?:[$£€] ?|\bs(?=\d))?`;
-const NUMBER = String.raw`(?:\d{1,3}(?:,\d{3})+\.|\d*[.,])\d{2}`;
+const NUMBER = String.raw`(?:\d{1,3}(?:(?:,\d{3})+\.|(?:\.\d{3})+,)|\d*[.,])\d{2}`;
 const WEIGHT_UNIT = String.raw`(?:k[g9q]|[l1i]bs?|oz|g)`;
+const PER_WEIGHT_UNIT = String.raw`(?: ?(?:eur|gbp|[$£€]))? ?(?:/|per) ?${WEIGHT_UNIT}\b`;
 
 /** An amount of money, but not a size such as "1.25L" or a rate such as "3.25%". */
 const AMOUNT_PATTERN = new RegExp(
@@ -46,7 +47,7 @@ const AMOUNT_PATTERN = new RegExp(
 );
 /** "1.035 kg @ $1.52/kg", "2.1 lb @ 1 lb /0.58" or a bare "1.52/kg". */
 const WEIGHT_PATTERN = new RegExp(
-  String.raw`(?:\d*[.,]?\d+ ?${WEIGHT_UNIT}\b(?: net| gross)? ?(?:@|at\b|x) ?(?:1 ?${WEIGHT_UNIT} ?/ ?)?${CURRENCY}${NUMBER}(?: ?(?:/|per) ?${WEIGHT_UNIT}\b)?|(?:\d*[.,]\d+ ?${WEIGHT_UNIT}\b.{0,8}?)?${CURRENCY}${NUMBER} ?(?:/|per) ?${WEIGHT_UNIT}\b)`,
+  String.raw`(?:\d*[.,]?\d+ ?${WEIGHT_UNIT}\b(?: net| gross)? ?(?:@|at\b|x) ?(?:1 ?${WEIGHT_UNIT} ?/ ?)?${CURRENCY}${NUMBER}(?:${PER_WEIGHT_UNIT})?|(?:\d*[.,]\d+ ?${WEIGHT_UNIT}\b.{0,8}?)?${CURRENCY}${NUMBER}${PER_WEIGHT_UNIT})`,
 );
 const WEIGHT_AMOUNT_PATTERN = new RegExp(
   String.raw`^(\d*[.,]?\d+) ?(${WEIGHT_UNIT})\b`,
@@ -62,15 +63,21 @@ const COUNT_PATTERN = new RegExp(
 const MISREAD_COUNT_PATTERN = new RegExp(
   String.raw`^([1-9]\d?) [^\s$£€] ?(?:(\d{1,2}) ?/ ?)?(?:[$£€] ?| )(${NUMBER})(?: ea(?:ch)?)?(?= |$)`,
 );
-/** "2 x MILK", "(2) MILK" or "MILK QTY 2", but not the multipack "4 x 400g". */
-const BARE_COUNT_PATTERN =
-  /^([1-9]\d?) ?[x×] (?=[a-z])|^\(([1-9]\d?)\)|\bqty:? ?([1-9]\d{0,2})\b/;
+/** "2 x MILK", "(2) MILK", "MILK QTY 2", "2 QTY MILK" or "2@ MILK", but not the multipack "4 x 400g". */
+const BARE_COUNT_PATTERNS = [
+  /^([1-9]\d?) ?[x×] (?=[a-z])/,
+  /^\(([1-9]\d?)\)/,
+  /\bqty:? ?([1-9]\d{0,2})\b(?![.,]\d)/,
+  /(?:^| )([1-9]\d?) ?(?:qty\b|@ (?=[a-z]))/,
+];
 /** OCR puts a space beside the decimal point: "3. 99". */
 const SPLIT_AMOUNT_PATTERN = /(\d)(?: [.,] ?|[.,] )(\d{2})(?=$| [a-z]{1,2}$)/;
 /** A price for reference on a row of its own: "£1.55 each", "$2.99 ea or 2/$5.00", "$1.99 lmt 4". */
 const PRICE_NOTE_PATTERN = new RegExp(
   String.raw`^@? ?(?:${CURRENCY}${NUMBER} ?/? ?(?:ea|each|lmt|limit)\b|\d ?(?:/|for) ?${CURRENCY}${NUMBER})`,
 );
+/** The price of the row above: "was 2.19 now 1.49". */
+export const REDUCED_PRICE_PATTERN = /^ ?was\b.* now /;
 const DETAIL_WORDS = new Set(splitWords('net gross tare each qty for per'));
 const MAX_FLAG_LENGTH = 2;
 
@@ -110,10 +117,13 @@ function matchPricedCount(text: string): QuantityMatch | null {
 }
 
 function matchBareCount(text: string): QuantityMatch | null {
-  const match = BARE_COUNT_PATTERN.exec(text);
-  if (!match) return null;
-  const count = Number(match[1] ?? match[2] ?? match[3]);
-  return { quantity: { count, unitPrice: null }, matchedText: match[0] };
+  for (const pattern of BARE_COUNT_PATTERNS) {
+    const match = pattern.exec(text);
+    if (!match) continue;
+    const count = Number(match[1]);
+    return { quantity: { count, unitPrice: null }, matchedText: match[0] };
+  }
+  return null;
 }
 
 function isNonProduct(words: readonly string[], amount: number | null) {
@@ -136,11 +146,15 @@ function classifyRow(
   const hasName = words.some(
     word => word.length > MAX_FLAG_LENGTH && !DETAIL_WORDS.has(word),
   );
-  const isWeightNote = !hasName && words.some(word => DETAIL_WORDS.has(word));
+  const isWeightNote =
+    !hasName &&
+    (words.some(word => DETAIL_WORDS.has(word)) ||
+      (amount === null && WEIGHT_UNIT_PATTERN.test(text)));
   if (!quantity && (isWeightNote || PRICE_NOTE_PATTERN.test(text)))
     return 'note';
   if (amount !== null && amount < 0) return 'other';
   if (quantity && !hasName) return 'detail';
+  if (REDUCED_PRICE_PATTERN.test(text)) return 'detail';
   if (words.length === 0) return amount === null ? 'other' : 'detail';
   return isNonProduct(extractWords(text), amount) ? 'other' : 'product';
 }

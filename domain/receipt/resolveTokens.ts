@@ -1,6 +1,7 @@
 import {
   DESCRIPTOR_WORDS,
   EXPANSIONS,
+  getFamily,
   STOP_WORDS,
   type Lexicon,
 } from './lexicon';
@@ -57,7 +58,7 @@ function resolveKnownWord(lexicon: Lexicon, text: string): Token[] | null {
   }));
 }
 
-/** A rival is a reading with another meaning: "yoghurt" is no rival of "yogurt", nor is a fragment of a phrase. */
+/** A rival is a reading of another product family: "spaghettini" is no rival of "spaghetti", nor is a fragment of a phrase. */
 function isRivalWord(
   lexicon: Lexicon,
   word: string,
@@ -66,7 +67,8 @@ function isRivalWord(
   const product = lexicon.productsByName.get(word);
   if (!product)
     return DESCRIPTOR_WORDS.has(word) && !DESCRIPTOR_WORDS.has(bestWord);
-  return product !== lexicon.productsByName.get(bestWord);
+  const bestProduct = lexicon.productsByName.get(bestWord);
+  return !bestProduct || getFamily(product) !== getFamily(bestProduct);
 }
 
 function guessSpelling(lexicon: Lexicon, text: string): Token {
@@ -86,10 +88,12 @@ function guessSpelling(lexicon: Lexicon, text: string): Token {
   return { text, candidates: best ? [best, ...others] : others };
 }
 
-/** Splits two known words that were printed without a space: "VEGOIL". */
+/** Splits two known words that were printed without a space: "VEGOIL". A brand is no such part: "SMITHFIELD". */
 function splitCompound(lexicon: Lexicon, text: string): Token[] | null {
   const isKnown = (part: string) =>
-    EXPANSIONS.has(part) || lexicon.words.has(stemWord(part));
+    EXPANSIONS.has(part) ||
+    (lexicon.words.has(stemWord(part)) &&
+      !lexicon.productsByName.get(stemWord(part))?.isBrand);
   const lastIndex = text.length - MIN_COMPOUND_PART_LENGTH;
   for (let index = lastIndex; index >= MIN_COMPOUND_PART_LENGTH; index--) {
     const parts = [text.slice(0, index), text.slice(index)];

@@ -9,6 +9,7 @@ export type SpellingIndex = Map<string, { word: string; mask: number }[]>;
 /** Enough to complete a phrase ("PEANUT BU"), but not to name a product alone. */
 export const WEAK_SIMILARITY = 0.55;
 const MIN_MISSPELLING_LENGTH = 5;
+const MAX_THREE_LETTER_EXPANSION_LENGTH = 6;
 const VOWELS = 'aeiou';
 
 function createLetterMask(word: string): number {
@@ -49,7 +50,12 @@ function scoreContraction(token: string, word: string): number {
   }
   if (tokenIndex < token.length || innerConsonantCount > 2) return 0;
   const omissionCount = innerConsonantCount + Math.min(finalConsonantCount, 1);
-  if (omissionCount === 0) return token.length >= 4 ? 0.9 : 0.72;
+  if (omissionCount === 0) {
+    if (token.length >= 4) return 0.9;
+    // Three letters that fit a long word are more often a brand code: "CBT" is not ciabatta.
+    const isShortWord = word.length <= MAX_THREE_LETTER_EXPANSION_LENGTH;
+    return token.length === 3 && isShortWord ? 0.72 : WEAK_SIMILARITY;
+  }
   // A token that keeps its vowels is more likely an unknown word than a contraction.
   const hasVowels = /.[aeiou].*[aeiou]./.test(token);
   const spareLetterCount = token.length - omissionCount - (hasVowels ? 2 : 0);
@@ -85,9 +91,7 @@ export function findSimilarWords(
     if (foreignLetters & (foreignLetters - 1)) continue;
     const similarity = word.startsWith(token)
       ? scoreTruncation(token, word)
-      : (!foreignLetters &&
-          token.length > 2 &&
-          scoreContraction(token, word)) ||
+      : (!foreignLetters && scoreContraction(token, word)) ||
         scoreMisspelling(token, word);
     if (similarity > 0) candidates.push({ word, similarity });
   }

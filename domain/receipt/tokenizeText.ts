@@ -1,7 +1,9 @@
 import { normalizeText } from '../text';
 
-/** Plurals that name a different product from their singular. */
-const INVARIANT_PLURALS = new Set(['peppers', 'greens', 'sweets', 'shorts']);
+/** Plurals whose stem is another product or word. */
+const INVARIANT_PLURALS = new Set(
+  splitWords('peppers greens sweets shorts fries'),
+);
 const UNIT_WORDS = new Set(
   splitWords('kg gm mg lb lbs fl oz floz ml lt ltr ct pk pc pcs ea'),
 );

@@ -4,7 +4,7 @@
  * of an expansion.
  */
 export const ABBREVIATIONS = `
-org=organic orgnc=organic og=organic orig=original nat=natural reg=regular prem=premium asst=assorted
+org=organic orgnc=organic og=organic orig=original dlx=deluxe dbl=double nat=natural reg=regular prem=premium asst=assorted
 lg=large lrg=large lge=large med=medium sm=small sml=small xl=large pk=pack pkg=package ea=each ct=count
 doz=dozen dz=dozen gal=gallon qt=quart btl=bottle bnch=bunch bch=bunch fam=family
 wht=white whi=white brn=brown brwn=brown grn=green blk=black ylw=yellow yel=yellow yllw=yellow drk=dark dk=dark
@@ -15,10 +15,10 @@ frz=frozen frzn=frozen fz=frozen froz=frozen frsh=fresh tin=canned tinned=canned
 sundried=dried dehydrated=dried gran=granulated ap=all+purpose xv=extra+virgin ev=extra+virgin grk=greek ital=italian
 chkn=chicken chk=chicken ckn=chicken chic=chicken chick=chicken chix=chicken chck=chicken brst=breast thgh=thigh
 bf=beef prk=pork trky=turkey turk=turkey bcn=bacon saus=sausage ssg=sausage stk=steak flt=fillet
-chs=cheese chse=cheese chz=cheese ched=cheddar chdr=cheddar mozz=mozzarella parm=parmesan cott=cottage
+chs=cheese chse=cheese chz=cheese ched=cheddar chdr=cheddar mozz=mozzarella moz=mozzarella parm=parmesan cott=cottage
 mlk=milk btr=butter bttr=butter butr=butter crm=cream crmr=creamer yog=yogurt ygrt=yogurt ygt=yogurt marg=margarine
 pb=peanut+butter pnut=peanut pnt=peanut alm=almond choc=chocolate chc=chocolate van=vanilla cinn=cinnamon
-tom=tomato tmto=tomato pot=potato ptto=potato veg=vegetable vegie=vegetable ppr=paper
+tom=tomato tmto=tomato pot=potato ptto=potato veg=vegetable vegie=vegetable ppr=pepper
 ban=banana appl=apple apl=apple straw=strawberry strwb=strawberry bluebry=blueberry rasp=raspberry cran=cranberry
 avo=avocado broc=broccoli cuc=cucumber mush=mushroom lett=lettuce spin=spinach onin=onion grlc=garlic lmn=lemon
 brd=bread bgl=bagel tort=tortilla flr=flour sgr=sugar slt=salt pwdr=powder pwd=powder bkg=baking bkng=baking

@@ -25,6 +25,7 @@ country valley harvest nature market farmer kitchen home house brand name first 
 cavendish truss campari heirloom kanzi jazz envy spartan empire cortland cox bramley valencia cara imperial
 shepard conference packham desiree charlotte idaho oakleaf butterhead curly meyer globe cotton thompson crimson
 parboiled rindless rind unpasteurized pasteurised creamed omega cultured churned rigate farmhouse bakery wholesome fibre fiber
+medley gulf headless deveined steam steamable artisan
 sunny morning added source fortified homogenised microfiltered standard savers imperfect wonky odd
 `;
 
@@ -32,7 +33,7 @@ sunny morning added source fortified homogenised microfiltered standard savers i
 export const GENERAL_BRANDS = `
 kirkland kroger tesco sainsbury asda morrisons waitrose aldi lidl coles woolworths safeway publix wegmans meijer walmart target
 compliments selection macro gather truth lucerne heinz kraft nestle campbell kellogg quaker dole chiquita goya hunts
-del monte birds eye mccain tyson perdue dove nivea clorox glad hefty   kerrygold tillamook sargento driscoll
+del monte birds eye mccain tyson perdue dove nivea clorox glad hefty kerrygold tillamook sargento driscoll
 `;
 
 /** Qualifiers of which a product has at most one from each line: brown rice is not white rice. */
@@ -46,3 +47,8 @@ smooth crunchy
 
 /** Qualifiers that make produce a different product from the fresh one. */
 export const PRESERVED_FORMS = 'frozen canned dried pickled';
+
+/** In the singular, these are as often the flavour of a drink or a yoghurt as the fruit. */
+export const FLAVOUR_FRUITS = `
+lemon lime orange grape grapefruit strawberry raspberry blueberry cranberry berry cherry peach mango watermelon coconut
+`;

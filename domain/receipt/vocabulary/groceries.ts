@@ -83,6 +83,7 @@ pastrami
 corned beef
 luncheon meat/lunch meat/spam
 juice/nectar | orange juice/oj, apple juice, grape juice, cranberry juice, pineapple juice, tomato juice, grapefruit juice, mango juice
+orange juice | | simply orange, tropicana orange, minute maid orange
 lemon juice
 lime juice
 coffee/filter coffee | coffee beans/whole bean coffee, instant coffee/coffee granules, coffee pods/coffee capsules/kcups, espresso | nescafe, folgers, maxwell house, lavazza, moccona, kenco, nespresso
@@ -146,7 +147,7 @@ stew/casserole/hotpot/stroganoff/fajitas/tacos/satay/parmigiana/piccata/wellingt
 curry/korma/tikka/vindaloo/biryani/butter chicken
 fried rice/risotto/pilaf/paella
 stir fry/chow mein/pad thai
-mac cheese/macaroni cheese/kraft dinner/kd
+mac cheese/macaroni cheese/shells cheese/shells cheddar/mac cheddar/macaroni cheddar/kraft dinner/kd
 lasagne/lasagna/pasta bake
 ravioli/tortellini/gnocchi
 dumplings/gyoza/potstickers/wontons/pierogies/perogies/bao/dim sum
@@ -173,12 +174,12 @@ tea/tea bags/teabags | green tea, black tea, earl grey, english breakfast, chai,
 iced tea/ice tea/sweet tea
 iced coffee/cold brew/latte/frappuccino/cappuccino
 hot chocolate/drinking chocolate/hot cocoa
-sparkling water/seltzer/soda water/club soda/carbonated water/sparkling mineral water | | perrier, pellegrino, la croix, lacroix, bubly, topo chico
+sparkling water/seltzer/soda water/club soda/carbonated water/sparkling mineral water | | perrier, pellegrino, la croix, lacroix, bubly, topo chico, spindrift, waterloo
 soda/soft drink/pop/fizzy drink/soda pop | cola, ginger ale/gingerale, root beer, ginger beer, cream soda | coke/coca cola, pepsi, sprite, fanta, dr pepper, mountain dew, canada dry, crush, fresca, sunkist, mug root beer, barqs, irn bru
 tonic/tonic water
 lemonade
 limeade
-drink/beverage/punch/cocktail
+drink/beverage/punch/cocktail | | snapple, capri sun, kool aid, ribena, robinsons, sunny delight
 cordial
 fruit cocktail
 energy drink | | red bull, monster, rockstar
@@ -192,27 +193,27 @@ spirits/liqueur | vodka, gin, rum, whisky/whiskey, tequila
 `;
 
 export const SNACKS = `
-cereal/breakfast cereal | corn flakes/cornflakes, bran flakes, raisin bran, shredded wheat, wheat biscuits | cheerios, weetabix/weet bix/weetbix, rice krispies/rice bubbles, frosted flakes/frosties, froot loops, coco pops, shreddies, chex, mini wheats, lucky charms, toast crunch, honey bunches, nutri grain, grape nuts, cocoa puffs, apple jacks
+cereal/breakfast cereal | corn flakes/cornflakes, bran flakes, raisin bran, shredded wheat, wheat biscuits, toasted oats/crispy oats, crisp rice/crispy rice | cheerios, weetabix/weet bix/weetbix, rice krispies/rice bubbles, frosted flakes/frosties, froot loops, coco pops, shreddies, chex, mini wheats, lucky charms, toast crunch, honey bunches, nutri grain, grape nuts, cocoa puffs, apple jacks
 granola/granola cereal
 muesli
 granola bars/cereal bars/muesli bars/oat bars/chewy bars/snack bars/nut bars/flapjacks | | nature valley, quaker chewy
 protein bars/energy bars | | clif
 bars
-crackers | saltines, crispbread, water biscuits | ritz, premium plus, breton, vita weat, sakata, arnotts shapes, triscuit, wheat thins, cheez, goldfish, ryvita, jatz, salada
+crackers | saltines, crispbread, water biscuits | ritz, premium plus, breton, vita weat, sakata, arnotts shapes, triscuit, wheat thins, cheez, goldfish, ryvita, mini cheddars, jatz, salada
 rice cakes
 breadsticks/bread sticks
-cookies/biscuits | shortbread, digestives, hobnobs, wafers, biscotti, custard creams | oreo, mcvities, belvita, bear paws, scotch finger, chips ahoy, tim tam
+cookies/biscuits | sandwich cremes, shortbread, digestives, hobnobs, wafers, biscotti, custard creams | oreo, mcvities, belvita, bear paws, scotch finger, chips ahoy, tim tam
 chips | potato chips/crisps/potato crisps/kettle chips, tortilla chips/corn chips/nacho chips/nachos
 potato chips | | lays, pringles, ruffles, walkers, miss vickies, old dutch, cape cod, salt vinegar, sour cream onion, smiths
 tortilla chips | | doritos, tostitos
 snacks/puffs/curls/twists | | cheetos, twisties
-popcorn/popping corn/pop corn | | orville, skinnypop
+popcorn/popping corn/pop corn/kettle corn/caramel corn | | orville, skinnypop
 pretzels
 trail mix
 jerky
 seaweed/nori
-candy/sweets/lollies/gummies/gummy/licorice/liquorice/jelly beans/toffee/fudge/lollipops | | haribo, skittles, twizzlers
-chocolate | truffles, peanut butter cups, easter eggs | cadbury, lindt, lindor, hersheys, toblerone, kitkat/kit kat, snickers, twix, maltesers, reeses, kinder, terrys, whittakers, ghirardelli, milka, dairy milk, ferrero
+candy/sweets/lollies/gummies/gummy/gummi/bears/licorice/liquorice/jelly beans/toffee/fudge/lollipops | | haribo, skittles, twizzlers
+chocolate | truffles, peanut butter cups, easter eggs | cadbury, lindt, lindor, hersheys, toblerone, kitkat/kit kat, snickers, twix, maltesers, reeses, kinder, terrys, whittakers, ghirardelli, milka, milkybar, ferrero
 marshmallows
 gum
 ice cream/icecream/gelato | | haagen dazs, ben jerrys, breyers, chapmans, blue bell, magnum

@@ -3,13 +3,13 @@
 export const FLAVOURINGS = `
 salt | sea salt, table salt, kosher salt
 black pepper/pepper/peppercorns/ground pepper/cracked pepper/black peppercorns
-sugar | white sugar/granulated sugar, caster sugar, cane sugar, raw sugar
+sugar | white sugar/granulated sugar, caster sugar, cane sugar, raw sugar | domino sugar, silver spoon, tate lyle, redpath
 brown sugar/demerara/muscovado/yellow sugar/demerara sugar
 icing sugar/powdered sugar/confectioners sugar
 honey
 cinnamon/cinnamon sticks
 garlic/garlic cloves/garlic bulb
-chillies/chili/chile/chilli/chili peppers/chili pepper/hot peppers | jalapeno/jalapeno peppers/jalapeno pepper, serrano/serrano peppers, habanero, poblano/poblano peppers, chipotle
+chillies/chili/chile/chilli/chili peppers/chili pepper/hot peppers | jalapeno/jalapeno peppers/jalapeno pepper, serrano/serrano peppers, habanero/habanero peppers, poblano/poblano peppers, chipotle/chipotle peppers, anaheim/anaheim peppers, shishito/shishito peppers, banana peppers, scotch bonnet, pepperoncini
 herbs | basil, parsley, cilantro/coriander, mint, dill, rosemary, thyme, sage, oregano, chives, bay leaves, lemongrass/lemon grass
 spices | cumin, paprika, turmeric, nutmeg, cayenne/cayenne pepper, cardamom, allspice, white pepper, crushed red pepper
 ginger/ginger root
@@ -49,7 +49,7 @@ rhubarb
 figs
 avocados/hass
 plantains
-tomatoes | cherry tomatoes, grape tomatoes, roma tomatoes/roma, vine tomatoes, salad tomatoes, beefsteak tomatoes/beef tomatoes
+tomatoes | cherry tomatoes, grape tomatoes, roma tomatoes/roma/plum tomatoes, vine tomatoes, salad tomatoes, beefsteak tomatoes/beef tomatoes
 potatoes/spuds | dutch cream, russet, yukon gold, maris piper, king edward
 sweet potatoes/yams/kumara
 onions | red onions, yellow onions/brown onions, white onions, sweet onions/vidalia
@@ -69,7 +69,7 @@ greens/spring mix/salad leaves
 arugula/rocket
 bok choy/pak choi/bok choi/choy
 cucumbers/cukes
-bell peppers/peppers/bell pepper/capsicum/sweet peppers/sweet pepper/red pepper/green pepper/yellow pepper/orange pepper/orange peppers/red bell/green bell
+bell peppers/peppers/bell pepper/capsicum/sweet peppers/sweet pepper/red pepper/green pepper/yellow pepper/orange pepper/orange peppers/red bell/green bell/red bell pepper/green bell pepper/yellow bell pepper
 mushrooms | cremini, portobello/portabella, shiitake, enoki, baby bella, oyster mushrooms, chestnut mushrooms
 green beans/string beans/french beans/runner beans/fine beans/round beans/haricots verts
 snap peas/snow peas/mangetout/sugar snap/sugar snap peas
@@ -92,8 +92,8 @@ sprouts | brussels sprouts, bean sprouts
 export const INGREDIENTS = `
 milk | whole milk/full cream milk/homo milk/homogenized, skim milk/skimmed milk, semi skimmed milk/semi skimmed, long life milk/uht milk | lactaid, natrel, neilson, beatrice, dairyland, sealtest, fairlife, cravendale
 butter/sweet cream butter | | lurpak, western star
-cream | heavy cream/whipping cream/double cream/thickened cream/heavy whipping, single cream/light cream/table cream
-eggs
+cream | heavy cream/whipping cream/double cream/thickened cream/thick cream/heavy whipping, single cream/light cream/table cream
+eggs | | egglands
 egg whites/liquid eggs
 chocolate/chocolate bar/chocolate block | milk chocolate/milk chocolate bar, dark chocolate, white chocolate
 cocoa/cocoa powder/cacao
@@ -113,7 +113,7 @@ water/bottled water/spring water/drinking water/still water/mineral water/purifi
 
 export const STAPLES = `
 rice | basmati, jasmine rice, arborio, sushi rice, risotto rice, long grain, calrose | sunrice, mahatma, tilda
-pasta | spaghetti, penne, fusilli, macaroni/elbows, rigatoni, linguine, fettuccine, tagliatelle, farfalle, rotini, orzo, ziti, angel hair, conchiglie, pappardelle, bucatini, spaghettini, lasagne sheets/lasagna sheets/lasagna noodles | barilla, de cecco, catelli, san remo
+pasta | spaghetti, penne, fusilli, macaroni/elbows, rigatoni, linguine, fettuccine, tagliatelle, farfalle, rotini, orzo, ziti, angel hair, conchiglie, pappardelle, bucatini, rotelle, orecchiette, tagliolini, cavatappi, gemelli, ditalini, capellini, manicotti, cannelloni, pasta shells, spaghettini, lasagne sheets/lasagna sheets/lasagna noodles | barilla, de cecco, catelli, san remo, ronzoni, creamette, muellers, garofalo
 oats/rolled oats/oatmeal/porridge/porridge oats/quick oats/steel cut oats
 quinoa
 couscous/cous cous
@@ -123,14 +123,15 @@ cornmeal/polenta/corn meal/grits
 beans | black beans/turtle beans, kidney beans, pinto beans, cannellini, navy beans/haricot beans, butter beans/lima beans, borlotti, broad beans
 chickpeas/chick peas/garbanzo/garbanzo beans
 lentils/dal/dhal/masoor
-split peas
+split peas/green split peas/yellow split peas
+black eyed peas/blackeye peas
 edamame
 tofu/bean curd
 tempeh
-cheese/string cheese/cheese sticks | cheddar, mozzarella, parmesan/parmigiano/reggiano, feta/fetta, gouda, brie, camembert, provolone, havarti, edam, emmental, gruyere, halloumi/haloumi, colby, monterey jack, pepper jack, muenster, asiago, pecorino, manchego, stilton, gorgonzola, red leicester, grana padano, paneer, bocconcini, queso | babybel, cathedral city, kraft singles, cheestrings
+cheese/string cheese/cheese sticks/american singles | cheddar, mozzarella, parmesan/parmigiano/reggiano, feta/fetta, gouda, brie, camembert, provolone, havarti, edam, emmental, gruyere, halloumi/haloumi, colby, monterey jack, pepper jack, muenster, asiago, pecorino, manchego, stilton, gorgonzola, red leicester, grana padano, paneer, bocconcini, queso, cotija, oaxaca, romano, fontina, burrata, chevre, jarlsberg, wensleydale, double gloucester | babybel, cathedral city, kraft singles, cheestrings
 ricotta/ricotta cheese
 mascarpone
-chicken/chicken steaks | chicken breast/chicken tenders, chicken thighs, chicken wings, chicken drumsticks/drumsticks/chicken legs, ground chicken/chicken mince
+chicken/chicken steaks | chicken breast/chicken tenders/boneless breast, chicken thighs/boneless thighs, chicken wings, chicken drumsticks/drumsticks/chicken legs, ground chicken/chicken mince
 turkey
 ground turkey/turkey mince/minced turkey
 duck

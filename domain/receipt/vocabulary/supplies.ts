@@ -5,7 +5,7 @@ toilet paper/toilet roll/toilet tissue/bath tissue/bathroom tissue/loo roll/tp |
 paper towels/kitchen roll/kitchen towels/kitchen paper | | bounty, spongetowels
 tissues/facial tissues/facial | | kleenex, scotties
 napkins/serviettes
-trash bags/garbage bags/bin bags/bin liners/refuse sacks/rubbish bags/kitchen bags/tidy bags/trash liners
+trash bags/garbage bags/bin bags/bin liners/refuse sacks/rubbish bags/kitchen bags/tidy bags/trash liners/trash
 freezer bags/storage bags/sandwich bags/zipper bags/food bags/resealable bags/snack bags | | ziploc
 carrier bag/reusable bag/shopping bag/paper bag/carry bag/tote
 aluminum foil/foil/aluminium foil/tin foil/alfoil | | reynolds wrap
@@ -77,13 +77,14 @@ baby food | | gerber
 dog food/puppy food | | dog, puppy, pedigree, beneful, cesar
 cat food/kitten food | | cat, kitten, whiskas, friskies, fancy feast, meow mix, felix, sheba
 pet treats/dog treats/cat treats/dog biscuits/dog chews | | dentastix, milk bone, temptations, dreamies
-cat litter/litter | | tidy cats, catsan
+cat litter/litter | | tidy cats, catsan, fresh step, scoop away
 pet food | | purina, iams
 bird seed
 flowers/plant/bouquet/roses/tulips/orchid
 greeting card/birthday card/gift card
 magazine/book/newspaper
 toy
+trash can/pedal bin
 plates/cutlery/mug/pan/tray/container
 cooker/maker/grinder/peeler/opener/dispenser/holder/brush
 clothing/shirt/socks/shorts/pants/towel
