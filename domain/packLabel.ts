@@ -1,6 +1,6 @@
 import { findPackUnit } from './packUnits';
 import { normalizeText } from './text';
-import { isMeasuredUnit } from './units';
+import { getConversionFactor, isMeasuredUnit } from './units';
 
 /** One statement of size on a label: `multiplier` × `amount` `unit`. */
 export type PackClause = { multiplier: number; amount: number; unit: string };
@@ -11,8 +11,16 @@ const NUMBER_PATTERN = /^(\d+|\d*[.,]\d+)$/;
 const CLAUSE_SEPARATOR = /[()[\]/|=;]|,(?!\d)/;
 
 /** Text showing that a printed amount is not the pack's total. */
-const PARTIAL_AMOUNT_PATTERN =
-  /^-|\+|\b(each|per|par|chacune?|cada|je|servings?|portions?|twin|duo|half|two|three|four|six|deux|trois|quatre)\b/;
+const PARTIAL_AMOUNT_PATTERNS = [
+  /^-|^\. |\+/,
+  /\b(each|per|par|chacune?|cada|je|servings?|portions?|makes|yields?|protein)\b/,
+  /\b(multi ?pack|twin|duo|double|triple|trio|half|deux|trois|quatre|quart de)\b/,
+  /\b(two|three|four|five|six|seven|eight|nine|ten|twelve|twenty)\b|^dozen/,
+  // A can size, as in "#10 can", and a sum, as in "1 qt 1 pt".
+  /(#|\bno) ?\d|(qt|quart|gal) \d+ ?(pt|pint)/,
+];
+/** From this size, a part of a multipack is the capacity of a bag: "20 x 50 L". */
+const MAX_PART_LITERS = 10;
 const DRAINED_WEIGHT_PATTERN =
   /drain|egoutt|escurr|abtropf|sgocciol|drenad|uitlek/;
 const PINT_CLAUSE_PATTERN = /^ ?[\d.]+ ?(pints?|pt) ?$/;
@@ -23,6 +31,7 @@ const NOTATION_REWRITES: [RegExp, string][] = [
   [/(\p{L}), ?/gu, '$1, '],
   [/(fl|fluid) ?(oz|ounces?)\b|oz (fl|liq)\b/g, 'floz'],
   [/\b(us|large|medium|small|mega)\b ?/g, ''],
+  [/\b(?:double|triple|giant|jumbo) (?=rolls)/g, ''],
   [/\btea bags\b/g, 'teabags'],
   [/\b(\d) 000(?!\d)/g, '$1000'],
   [/(^|[\d (]|\d ?(?:k?g|gr|[mc]?l|oz))[xх](?= ?\d)|×/g, '$1*'],
@@ -111,6 +120,8 @@ function parseClause(text: string): PackClause | null {
     (product, term) => product * Number(term.numberText),
     1,
   );
+  const liters = amount * (getConversionFactor(unit, 'L') ?? 0);
+  if (multiplier > 1 && liters >= MAX_PART_LITERS) return null;
   return { multiplier, amount, unit };
 }
 
@@ -120,7 +131,7 @@ function parseClause(text: string): PackClause | null {
  */
 export function parsePackClauses(label: string): PackClause[] | null {
   const text = normalizeLabel(label);
-  if (PARTIAL_AMOUNT_PATTERN.test(text)) return null;
+  if (PARTIAL_AMOUNT_PATTERNS.some(pattern => pattern.test(text))) return null;
   const clauses = text
     .split(CLAUSE_SEPARATOR)
     .filter((part, index) => index === 0 || !DRAINED_WEIGHT_PATTERN.test(part))

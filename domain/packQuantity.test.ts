@@ -52,6 +52,7 @@ const PARSED_LABELS = {
     ['80 tea bags', 80, 'piece'],
     ['pack of 6', 6, 'piece'],
     ['4 cans', 4, 'can'],
+    ['12 double rolls', 12, 'roll'],
   ],
 };
 
@@ -61,7 +62,20 @@ const REFUSED_LABELS = {
   'an ambiguous number': ['1.134 g', '6 330 ml', '12/16 oz', '400-500 g'],
   'a count beside a measure': ['6 cans, 330 ml', '12 oz (340 g) x 6'],
   'conflicting sizes': ['400 g / 240 g', '25 g (1 L)', '4 x 1 pint (568 ml)'],
-  'a partial amount': ['200 g + 200 g', '125 g each', 'twin pack 400 g'],
+  'a partial amount': [
+    '200 g + 200 g',
+    '125 g each',
+    'twin pack 400 g',
+    '1 qt 1 pt',
+  ],
+  'a count in words': ['triple pack 80 g', 'five 25 g bars', 'multipack 25 g'],
+  'a number that is not the contents': [
+    '#10 can',
+    'No. 10 can',
+    'makes 2 litres',
+    '20 g protein',
+    '20 x 50 L',
+  ],
 };
 
 describe.each(Object.entries(PARSED_LABELS))('with %s', (_group, cases) => {
