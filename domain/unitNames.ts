@@ -19,6 +19,9 @@ const UNITS_BY_SPELLING = createKeywordMap<string>([
   ['tsp', 'tsp, teaspoon'],
 ]);
 
+/** The large can of long-term food storage. It is no ordinary can, so it is a unit of its own. */
+const NUMBER_TEN_CAN_PATTERN = /^(#|no\.?) ?10( cans?)?$/i;
+
 /** Omits the label spellings that scale the number or reduce a unit such as `slices` to pieces. */
 function findMeasuredUnit(keyword: string): string | undefined {
   const packUnit = findPackUnit(keyword);
@@ -29,6 +32,7 @@ function findMeasuredUnit(keyword: string): string | undefined {
 
 /** Returns the identifier for a common spelling of a unit, such as `lb` for `Pounds`. */
 export function findKnownUnit(text: string): string | undefined {
+  if (NUMBER_TEN_CAN_PATTERN.test(text)) return '#10 can';
   const keyword = normalizeKeyword(text.replace(/\(e?s\)$/i, ''));
   return (
     UNITS_BY_SPELLING.get(keyword) ??

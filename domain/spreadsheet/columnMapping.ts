@@ -1,5 +1,6 @@
 import { parseDateCell } from './dateCells';
 import {
+  isTotalHeading,
   matchHeading,
   type HeadingMatch,
   type SpreadsheetField,
@@ -25,13 +26,14 @@ const isKindOnly: CellPredicate = cell =>
 const isText: CellPredicate = cell => /\p{L}/u.test(cell) && !isAmount(cell);
 const isDate: CellPredicate = cell =>
   !isAmount(cell) && 'value' in parseDateCell(cell, 'day-first');
+const isYear: CellPredicate = cell => /^20[2-9]\d$/.test(cell);
 const isPrice: CellPredicate = cell =>
   /\p{Sc}/u.test(cell) && 'value' in parsePriceCell(cell, '.');
 
 /** From the most distinctive kind of value to the least. */
 const VALUE_PREDICATES: readonly [SpreadsheetField, CellPredicate][] = [
   ['barcode', cell => 'value' in parseBarcodeCell(cell)],
-  ['bestBefore', isDate],
+  ['bestBefore', cell => isDate(cell) || isYear(cell)],
   ['packPrice', isPrice],
   ['unit', cell => findKnownUnit(cell) !== undefined],
   ['location', cell => 'value' in parseLocationCell(cell)],
@@ -68,10 +70,26 @@ function refineMatch(match: HeadingMatch, values: string[]): HeadingMatch {
   return match;
 }
 
+/** Returns the index of `Amount` in `Count, Amount, Unit`, where it is the size of one pack, or -1. */
+function findSizeAmountIndex(headings: readonly string[]): number {
+  const hasCount = headings.some(heading =>
+    /^(count|qty\.?|quantity)$/i.test(heading),
+  );
+  return headings.findIndex(
+    (heading, index) =>
+      hasCount &&
+      /^(amount|amt\.?)$/i.test(heading) &&
+      matchHeading(headings[index + 1] ?? '')?.field === 'unit',
+  );
+}
+
 function mapHeadings(headings: readonly string[], columnValues: string[][]) {
   const fields: Fields = columnValues.map(() => null);
+  const sizeAmountIndex = findSizeAmountIndex(headings);
   const matches = columnValues.flatMap((values, index) => {
-    const match = matchHeading(headings[index] ?? '');
+    const match = matchHeading(
+      index === sizeAmountIndex ? 'Size' : (headings[index] ?? ''),
+    );
     return match ? { ...refineMatch(match, values), index } : [];
   });
   matches.sort((left, right) => left.rank - right.rank);
@@ -83,8 +101,11 @@ function mapHeadings(headings: readonly string[], columnValues: string[][]) {
   const sizeIndex = fields.indexOf('packSize');
   const hasPantry = fields.includes('pantryQty');
   const hasReserve = fields.includes('reserveQty');
-  if (quantityIndex >= 0 && hasPantry && hasReserve) {
-    // Beside both of its parts, the quantity column is their total.
+  const includesOtherColumns = isTotalHeading(headings[quantityIndex] ?? '')
+    ? hasPantry || hasReserve
+    : hasPantry && hasReserve;
+  if (quantityIndex >= 0 && includesOtherColumns) {
+    // Counting a total beside its parts would count that stock twice.
     fields[quantityIndex] = null;
   } else if (sizeIndex >= 0 && !hasPantry && !hasReserve) {
     if (quantityIndex < 0 && /weight/i.test(headings[sizeIndex] ?? '')) {

@@ -28,6 +28,8 @@ test.each([
   ['Sept 2027', '2027-09-30'],
   ['June 2027', '2027-06-30'],
   ['Mar-27', '2027-03-31'],
+  ["Mar '27", '2027-03-31'],
+  ['6/45', '2045-06-30'],
   ['2045', '2045-12-31'],
 ])('reads the period %s as its last day', (cell, value) => {
   expect(parseDateCell(cell)).toEqual({ value, adjustment: 'end-of-period' });

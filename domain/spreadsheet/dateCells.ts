@@ -27,6 +27,7 @@ const NO_DATE_PATTERN = /^(never|none|indefinite(ly)?|2999-12-31.*)$/;
 /** A time of day, or Grocy's relative date: `in 2 months`, `3 days ago`, `today`. */
 const SUFFIX_PATTERN =
   /(,? |t)\d{1,2}:\d{2}.*$| (in .*|(an? |a few |\d+ )\w+ ago|today)$/;
+const SHORT_YEAR_PATTERN = /^[a-z]{3}-\d{2}$|^[a-z]+\.? ?['’]\d{2}$/i;
 const WEEKDAY_PATTERN = /^(mon|tue|wed|thu|fri|sat|sun)[a-z]*,? /;
 
 function splitDate(cell: string): string[] {
@@ -36,7 +37,7 @@ function splitDate(cell: string): string[] {
     .replace(SUFFIX_PATTERN, '')
     .replace(WEEKDAY_PATTERN, '')
     .replace(/(\d)(st|nd|rd|th)\b/, '$1')
-    .split(/[-/., ]+/)
+    .split(/[-/., '’]+/)
     .filter(Boolean);
 }
 
@@ -76,15 +77,15 @@ function createDate(
     : { value };
 }
 
-/** Parses `2030`, `2027-03`, `03/2027`, `March 2027` and Excel's `Mar-27`. */
+/** Parses `2030`, `2027-03`, `03/2027`, `6/45`, `March 2027`, `Mar '27` and Excel's `Mar-27`. */
 function parsePeriod(cell: string, parts: string[]): CellResult<CalendarDate> {
   const [first = '', second = '12'] = parts;
   if (first.length === 4 && !isMonthName(first)) {
     return createDate(first, second);
   }
-  return second.length === 4 || /^[a-z]{3}-\d{2}$/i.test(cell)
-    ? createDate(second, first)
-    : { error: 'invalid-date' };
+  // Two digits up to 31 may be a day, unless the notation marks them as a year.
+  const isYear = Number(second) > 31 || SHORT_YEAR_PATTERN.test(cell);
+  return isYear ? createDate(second, first) : { error: 'invalid-date' };
 }
 
 /** Returns the order that `cell` proves, as `31/12/2026` and `12/31/2026` do. */

@@ -36,7 +36,7 @@ const FIELDS_BY_HEADING = createKeywordMap<SpreadsheetField>([
   ['quantity', 'quantity, quantities, qty, amount, amounts, amt, count, have'],
   ['quantity', 'stock, inventory, how many, menge, anzahl, bestand, quantité'],
   ['quantity', 'quantità, cantidad, quantidade, aantal, total quantity'],
-  ['quantity', 'total qty, number'],
+  ['quantity', 'total qty, number, number of containers, of containers'],
   ['unit', 'unit, units, uom, unit of measure, unit of measurement, measure'],
   ['unit', 'quantity unit, einheit, unité, unità, unidad, eenheid, container'],
   ['location', 'location, storage location, stored in, where, place, storage'],
@@ -75,6 +75,9 @@ const HEADING_RANKS = new Map(
 );
 
 const MAX_HEADING_LENGTH = 60;
+/** Marks the stock that is held, as opposed to a goal: `Amount I have`, `Pounds on hand`. */
+const HELD_STOCK_PATTERN = / (i have|we have|have|on hand|in stock|stored)$/;
+const TOTAL_PATTERN = /^total( |$)/;
 const PERIOD_PATTERN = /^(day|week|month|year)s?$/;
 
 export type HeadingMatch = {
@@ -93,14 +96,34 @@ function findHeading(keyword: string, unit?: string): HeadingMatch | null {
 
 function findHeadingUnit(text: string): string | undefined {
   const keyword = normalizeKeyword(text).replace(/^in /, '');
-  return PERIOD_PATTERN.test(keyword) ? keyword : findKnownUnit(keyword);
+  if (PERIOD_PATTERN.test(keyword)) return keyword;
+  return findKnownUnit(text) ?? findKnownUnit(keyword);
+}
+
+export function isTotalHeading(heading: string): boolean {
+  return TOTAL_PATTERN.test(normalizeKeyword(heading));
+}
+
+/** Matches `Amount I have` and `Total lbs`. A total takes the field only when no other column does. */
+function matchQualifiedQuantity(keyword: string): HeadingMatch | null {
+  const isTotal = TOTAL_PATTERN.test(keyword);
+  const subject = keyword.replace(
+    isTotal ? TOTAL_PATTERN : HELD_STOCK_PATTERN,
+    '',
+  );
+  if (subject === keyword) return null;
+  const unit = findKnownUnit(subject);
+  const isQuantity =
+    subject === '' || unit || FIELDS_BY_HEADING.get(subject) === 'quantity';
+  const rank = HEADING_RANKS.size + Number(isTotal);
+  return isQuantity ? { field: 'quantity', rank, unit } : null;
 }
 
 export function matchHeading(heading: string): HeadingMatch | null {
   if (heading === '' || heading.length > MAX_HEADING_LENGTH) return null;
   const keyword = normalizeKeyword(heading.replace(/\p{Sc}/gu, ''));
-  const exactMatch = findHeading(keyword);
-  if (exactMatch) return exactMatch;
+  const match = findHeading(keyword) ?? matchQualifiedQuantity(keyword);
+  if (match) return match;
 
   const [, label, qualifier] = /^(.+?)[([](.*)[)\]]$/.exec(heading) ?? [];
   if (label && qualifier !== undefined) {

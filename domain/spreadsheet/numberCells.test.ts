@@ -24,6 +24,9 @@ test.each([
   ['3 Loaves', 3, 'loaf'],
   ['2 Buckets', 2, 'bucket'],
   ['3 x 400 g', 1200, 'g'],
+  ['400g x 3', 1200, 'g'],
+  ['2 500 g', 2500, 'g'],
+  ['6 #10 cans', 6, '#10 can'],
 ])('reads %s as %d %s', (cell, quantity, unit) => {
   expect(parseAmountCell(cell)).toEqual({ value: { quantity, unit } });
 });
@@ -32,6 +35,9 @@ test.each([
   ['0.6667', 0.67, 'rounded'],
   ['1/3', 0.33, 'rounded'],
   ['2 cans (400 g)', 2, 'text-ignored'],
+  ['2 500 g packs', 1000, 'text-ignored'],
+  ['2 5-gal buckets', 10, 'text-ignored'],
+  ['6 (15 oz) cans', 90, 'text-ignored'],
   ['2 cans of beans', 2, 'text-ignored'],
   ['3 Packs 1 opened', 3, 'text-ignored'],
 ])('reads %s as %d with the adjustment %s', (cell, quantity, adjustment) => {
@@ -50,7 +56,7 @@ test.each([
   ['1/0', 'invalid-number'],
   ['50%', 'invalid-number'],
   ['1 lb 8 oz', 'invalid-number'],
-  ['2 400g cans', 'invalid-number'],
+  ['2 400g', 'invalid-number'],
   ['#VALUE!', 'invalid-number'],
   ['Infinity', 'invalid-number'],
   ['-2', 'out-of-range'],

@@ -9,6 +9,10 @@ const MAX_CELL_LENGTH = 80;
 const FRACTION_PATTERN = /^(?:(\d+)[ -])?(\d+)\/(\d+)/;
 const DIGITS_PATTERN = /^([\d.,]+(?:[ '’]\d{3}\b[\d.,]*)*)(e[+-]?\d+)?/i;
 const MULTIPLIER_PATTERN = /^(\d+) ?[x×] ?(?=\d)/i;
+/** "2 25 lb bags", "2 5-gal buckets" or "6 (15 oz) cans". */
+const SIZED_CONTAINERS_PATTERN =
+  /^(\d+) \(?(\d[\d.,]*)[ -]?([a-z]+)\)? ((?:bag|bottle|box|bucket|can|carton|jar|jug|pack|packet|pail|pouch|sack|tin|tub)(?:e?s)?)$/i;
+const TRAILING_MULTIPLIER_PATTERN = /^(\d[\d.,]* ?[a-z]+) [x×] ?(\d+)$/i;
 const AMBIGUOUS_PATTERN = /^[1-9]\d{0,2}[.,]\d{3}$/;
 const NUMBER_PATTERNS = {
   '.': /^(\d*|[1-9]\d{0,2}(,\d{2,3})*,\d{3})(\.\d*)?$/,
@@ -83,7 +87,7 @@ function parseLeadingNumber(
 /** Parses the text after a number. Words after a known unit, as in `cans of beans`, are ignored. */
 function parseUnitSuffix(suffix: string): CellResult<string | undefined> {
   if (suffix === '') return { value: undefined };
-  const knownUnit = /^\p{L}/u.test(suffix) && findKnownUnit(suffix);
+  const knownUnit = /^[\p{L}#]/u.test(suffix) && findKnownUnit(suffix);
   if (knownUnit) return { value: knownUnit };
   if (!UNIT_PATTERN.test(suffix)) return { error: 'invalid-number' };
   const firstWordUnit = findKnownUnit(suffix.replace(/ .*/, ''));
@@ -102,7 +106,9 @@ export function parseAmountCell(
   sheetSeparator?: DecimalSeparator,
 ): CellResult<Amount> {
   if (cell.length > MAX_CELL_LENGTH) return { error: 'invalid-number' };
-  const fullText = normalizeNumberText(cell);
+  const fullText = normalizeNumberText(cell)
+    .replace(SIZED_CONTAINERS_PATTERN, '$1 x $2 $3 $4')
+    .replace(TRAILING_MULTIPLIER_PATTERN, '$2 x $1');
   const text = fullText.replace(REMARK_PATTERN, '') || fullText;
   const [multiplierText = '', multiplier = 1] =
     MULTIPLIER_PATTERN.exec(text) ?? [];

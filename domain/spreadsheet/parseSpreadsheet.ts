@@ -1,19 +1,12 @@
+import { classifyRecord } from './classifyRecord';
 import { detectDateOrder } from './dateCells';
 import { findFileError } from './fileErrors';
 import type { SpreadsheetField } from './headings';
-import { normalizeKeyword } from '../keywords';
-import { isBlankCell } from './blankCells';
 import { countUsedCells, detectLayout, type Layout } from './layout';
 import { detectDecimalSeparator } from './numberCells';
 import { parseRow } from './parseRow';
 import { readRecords, type CsvRecord } from './records';
-import {
-  getCell,
-  indexColumns,
-  type ColumnIndex,
-  type SheetFormat,
-} from './rowReader';
-import { findBuiltInCategory } from './textCells';
+import { getCell, indexColumns, type SheetFormat } from './rowReader';
 import type {
   FileErrorCode,
   IgnoredLine,
@@ -34,10 +27,6 @@ const NUMBER_FIELDS = [
   'weeklyUse',
   'shelfLifeMonths',
 ] as const;
-/** A row that has one of these is an item, even when its name is "Total". */
-const ITEM_ONLY_FIELDS = ['kind', 'category', 'barcode', 'bestBefore'] as const;
-const TOTAL_PATTERN =
-  /^((grand |sub ?)?totals?( (items|value|cost|weight|quantity|stock))?|sum|summe|gesamt|totale)$/;
 const QUESTION_IDS = [
   ['ambiguous-date', 'dateOrder'],
   ['ambiguous-number', 'decimalSeparator'],
@@ -87,41 +76,6 @@ function detectFormat(
       options.decimalSeparator ??
       detectConvention(NUMBER_FIELDS, detectDecimalSeparator),
   };
-}
-
-/** Identifies a record that belongs to the sheet's structure and is not an item. */
-function classifyRecord(
-  record: CsvRecord,
-  { headingRecord }: Layout,
-  columnIndex: ColumnIndex,
-): IgnoredLine['code'] | null {
-  const values = record.cells.filter(cell => !isBlankCell(cell));
-  const label = values[0];
-  if (label === undefined) return 'section';
-
-  const isRepeatedHeading =
-    headingRecord !== undefined &&
-    values.length >= Math.min(2, columnIndex.size) &&
-    [...columnIndex.values()].every(
-      ({ index }) =>
-        record.cells[index]?.toLowerCase() ===
-        headingRecord.cells[index]?.toLowerCase(),
-    );
-  if (isRepeatedHeading) return 'repeated-heading';
-
-  const name = getCell(record, columnIndex, 'name');
-  const isTotal =
-    TOTAL_PATTERN.test(normalizeKeyword(name || label)) &&
-    ITEM_ONLY_FIELDS.every(field =>
-      ['', label].includes(getCell(record, columnIndex, field)),
-    );
-  if (isTotal) return 'total';
-
-  const isSection =
-    values.length === 1 &&
-    columnIndex.size > 1 &&
-    (label.endsWith(':') || findBuiltInCategory(label) !== undefined);
-  return isSection ? 'section' : null;
 }
 
 function findStructureError(
