@@ -32,7 +32,6 @@ export function BatchEditorScreen({
   const today = useAppSelector(selectToday);
   const [bestBefore, setBestBefore] = useState(batch.bestBefore);
   const isDateChanged = bestBefore !== batch.bestBefore;
-  const leaveScreen = useDiscardGuard(isDateChanged);
   const estimate = getBestBefore({ ...batch, bestBefore: null }, item);
   const batchQuantityText = formatQuantity(batch.quantity, item.unit);
   const input = useQuantityInput({
@@ -42,6 +41,7 @@ export function BatchEditorScreen({
       message: `This batch only has ${batchQuantityText}`,
     },
   });
+  const leaveScreen = useDiscardGuard(isDateChanged || input.isTyped);
 
   const [saveDate, isSaving] = useBusyAction(async () => {
     const quantity = input.submitQuantity();

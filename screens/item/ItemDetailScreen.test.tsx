@@ -97,6 +97,21 @@ describe('Move', () => {
     expect(await readRice()).toMatchObject(STOCKED);
   });
 
+  test('asks before closing with a typed quantity', async () => {
+    await openMoveSheet();
+    await fillField('Quantity', '5');
+    await press('Close');
+    await press('Keep editing');
+    expect(screen.getByLabelText('Quantity')).toHaveDisplayValue('5');
+  });
+
+  test('closes without asking after a quick amount', async () => {
+    await openMoveSheet();
+    await press('2 packs', 'radio');
+    await press('Close');
+    expect(screen.queryByLabelText('Quantity')).toBeNull();
+  });
+
   test('checks the quantity again for the other direction', async () => {
     await openMoveSheet();
     await fillField('Quantity', '5');

@@ -7,6 +7,7 @@ import type { Item } from '../../domain/item';
 import type { StockChange } from '../../domain/stock';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useBusyAction } from '../../hooks/useBusyAction';
+import { useDiscardGuard } from '../../hooks/useDiscardGuard';
 import { QuantityField } from './QuantityField';
 import { StockPreview } from './StockPreview';
 import type { QuantityInput } from './useQuantityInput';
@@ -36,10 +37,11 @@ export function StockSheet({
 }: StockSheetProps) {
   const navigation = useAppNavigation();
   const toast = useToast();
+  const leaveScreen = useDiscardGuard(input.isTyped);
   const [submitChange, isSaving] = useBusyAction(async () => {
     const quantity = input.submitQuantity();
     if (quantity === null || !(await saveChange(quantity))) return;
-    navigation.goBack();
+    leaveScreen();
     toast.showSuccess(describeResult(formatQuantity(quantity, item.unit)));
   });
 

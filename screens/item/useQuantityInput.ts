@@ -19,11 +19,12 @@ export function useQuantityInput({
 }: QuantityInputOptions) {
   const formatInput = useDecimalInputFormat();
   const inputRef = useRef<TextInputHandle>(null);
-  const [typedText, setText] = useState<string | null>(null);
+  const [entry, setEntry] = useState<{ text: string; isTyped: boolean }>();
   const [isSubmitted, setIsSubmitted] = useState(false);
 
   const maxQuantity = limit?.quantity ?? Infinity;
-  const text = typedText ?? formatInput(Math.min(defaultQuantity, maxQuantity));
+  const text =
+    entry?.text ?? formatInput(Math.min(defaultQuantity, maxQuantity));
   // Stock can exceed the limit on entered values, and all of it can be taken.
   const { value, error } = readNumberText(text, {
     positive: true,
@@ -36,13 +37,16 @@ export function useQuantityInput({
   return {
     inputRef,
     text,
-    setText,
+    setText: (typedText: string) =>
+      setEntry({ text: typedText, isTyped: true }),
+    /** False for the default and for a quick amount. */
+    isTyped: entry?.isTyped ?? false,
     maxQuantity,
     /** Null while the text is invalid. */
     quantity,
     error: isOverLimit ? limit?.message : textError,
     setQuantity: (chosenQuantity: number) =>
-      setText(formatInput(chosenQuantity)),
+      setEntry({ text: formatInput(chosenQuantity), isTyped: false }),
     /** Returns the quantity, or null after focusing the field and showing its error. */
     submitQuantity(): number | null {
       setIsSubmitted(true);

@@ -18,6 +18,7 @@ export const FLOWS = [
       await fillField('Quantity', '200');
       await capture('move-refused');
       await press('Close');
+      await press('Discard');
       await press('Used some');
       await capture('used');
       await press('Close');
