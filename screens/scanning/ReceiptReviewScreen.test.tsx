@@ -139,6 +139,17 @@ test('a receipt with nothing to apply offers another scan', async () => {
   expect(getRow('Take photo')).toBeOnTheScreen();
 });
 
+test('a receipt with only uncertain matches asks for ticks', async () => {
+  await openReview({ lines: ['HONEY GLOW 4.99'] });
+  expect(getRow('Tick lines to apply')).toBeDisabled();
+});
+
+test('a total is labelled as not a product', async () => {
+  await openReview();
+  await press(/^Show \d+ other lines/);
+  expect(getRow(/TOTAL/)).toHaveTextContent(/^Not a product/);
+});
+
 test('an accepted price updates the item', async () => {
   const { readItem } = await openReview();
   await press('Review 1 new price');

@@ -14,9 +14,10 @@ type ReviewFooterProps = {
 function getPricesLabel({ priceChanges, isPriceAccepted }: ReceiptReview) {
   const prices = formatCount(priceChanges.length, 'new price');
   const acceptedCount = priceChanges.filter(isPriceAccepted).length;
-  return acceptedCount > 0
-    ? `Using ${formatNumber(acceptedCount)} of ${prices}`
-    : `Review ${prices}`;
+  if (acceptedCount === 0) return `Review ${prices}`;
+  return acceptedCount === priceChanges.length
+    ? `Using ${prices}`
+    : `Using ${formatNumber(acceptedCount)} of ${prices}`;
 }
 
 export function ReviewFooter({
@@ -28,7 +29,11 @@ export function ReviewFooter({
 }: ReviewFooterProps) {
   const { acceptedLineCount, hasAssignments, priceChanges } = review;
   if (acceptedLineCount === 0 && !hasAssignments) {
-    return <Button variant="secondary" label="Scan again" onPress={onRescan} />;
+    return review.lines.some(line => line.itemId !== null) ? (
+      <Button label="Tick lines to apply" disabled onPress={onApply} />
+    ) : (
+      <Button variant="secondary" label="Scan again" onPress={onRescan} />
+    );
   }
   return (
     <>

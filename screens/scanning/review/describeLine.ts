@@ -27,6 +27,11 @@ export function getPrintedName({ rawLine, price }: ReviewLine): string {
   );
 }
 
+function getUnassignedTitle({ source, section }: ReviewLine): string {
+  if (source !== 'matcher') return 'Ignored';
+  return section === 'other' ? 'Not a product' : 'Choose an item';
+}
+
 function getConfidenceBadge(line: ReviewLine): LineBadge {
   if (line.source === 'user') return { label: 'Your choice', tone: 'primary' };
   if (line.source === 'correction') {
@@ -80,10 +85,7 @@ export function describeLine(
   currency: string,
 ): { title: string; badges: LineBadge[] } {
   const item = line.itemId !== null && review.itemsById.get(line.itemId);
-  if (!item) {
-    const title = line.source === 'matcher' ? 'Choose an item' : 'Ignored';
-    return { title, badges: [] };
-  }
+  if (!item) return { title: getUnassignedTitle(line), badges: [] };
   const linePurchase = getLinePurchase(line, item);
   const { packCount } = linePurchase;
   const title =

@@ -98,6 +98,7 @@ export const FLOWS = [
     async run(driver) {
       await openReceiptScanner(driver);
       await readReceipt(driver);
+      await driver.capture('review-uncertain');
       await driver.scroll(LIST_END);
       await driver.press(/BIRTHDAY CARD/);
       await driver.page.getByRole('searchbox').last().fill('rice 1');
