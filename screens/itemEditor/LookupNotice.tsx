@@ -38,7 +38,7 @@ export function LookupNotice({ status }: { status: LookupResult['status'] }) {
     <Notice
       tone="neutral"
       title="Details from Open Food Facts"
-      text="Open Database Licence (ODbL)"
+      text="Open Database License (ODbL)"
       action={{ label: 'View source', onPress: () => openLink(CREDIT_URL) }}
     />
   );

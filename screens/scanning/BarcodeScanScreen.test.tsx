@@ -1,4 +1,4 @@
-import { act, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 import { StatusBar } from 'react-native';
 import {
   fillField,
@@ -84,6 +84,18 @@ describe('scanning', () => {
       screen.getByRole('progressbar', { name: 'Looking it up…' }),
     ).toBeOnTheScreen();
     expect(camera.activeView).toBeUndefined();
+  });
+
+  test('a partly typed barcode is kept unless it is discarded', async () => {
+    await openScanner();
+    await press('Type the barcode');
+    await fillField('Barcode number', '501234');
+    fireEvent(screen.getByLabelText('Barcode number'), 'requestClose');
+    await flushUpdates();
+    await press('Keep editing');
+    expect(screen.getByLabelText('Barcode number')).toHaveDisplayValue(
+      '501234',
+    );
   });
 
   test('closing during the lookup opens no editor afterwards', async () => {

@@ -7,6 +7,7 @@ import { StatusBar, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { IconButton } from '../../components/IconButton';
 import { Text } from '../../components/Text';
+import { useToastInset } from '../../components/toast/useToastInset';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import type { CameraViewProps } from '../../services/camera/CameraService';
 import { useBottomInset } from '../../theme/layout';
@@ -50,6 +51,8 @@ export function ScannerLayout({
   const bottomInset = useBottomInset();
   const { status, isForeground, checkCamera, reportError } = useCameraStatus();
   const [isTorchOn, setIsTorchOn] = useState(false);
+  const [panelHeight, setPanelHeight] = useState(bottomInset);
+  useToastInset(panelHeight);
   const isGranted = status === 'granted';
   const isActive = isFocused && isForeground && !isPaused;
 
@@ -99,6 +102,7 @@ export function ScannerLayout({
         <View
           className="shrink gap-3 rounded-t-[28px] bg-scrim/90 pt-5"
           style={{ paddingBottom: bottomInset }}
+          onLayout={event => setPanelHeight(event.nativeEvent.layout.height)}
         >
           <ScannerInstructions {...instructions} />
           <View className="gap-3 px-gutter">{controls}</View>

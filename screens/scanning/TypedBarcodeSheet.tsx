@@ -2,9 +2,11 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { useForm } from 'react-hook-form';
 import { z } from 'zod';
 import { Button } from '../../components/Button';
+import { useDialog } from '../../components/dialog/useDialog';
 import { FormTextField } from '../../components/FormTextField';
 import { SheetModal } from '../../components/SheetModal';
 import { parseTypedBarcode } from '../../domain/barcode';
+import { useBusyAction } from '../../hooks/useBusyAction';
 
 const formSchema = z.object({
   barcode: z.string().transform((text, context) => {
@@ -29,17 +31,30 @@ export function TypedBarcodeSheet({
   onSubmit,
   onClose,
 }: TypedBarcodeSheetProps) {
-  const { control, handleSubmit } = useForm({
+  const dialog = useDialog();
+  const { control, getValues, handleSubmit } = useForm({
     resolver: zodResolver(formSchema),
     defaultValues: { barcode: '' },
   });
   const submitForm = () =>
     void handleSubmit(({ barcode }) => onSubmit(barcode))();
 
+  const [requestClose] = useBusyAction(async () => {
+    const canClose =
+      getValues('barcode').trim() === '' ||
+      (await dialog.confirm({
+        title: 'Discard this number?',
+        confirmLabel: 'Discard',
+        cancelLabel: 'Keep editing',
+        destructive: true,
+      }));
+    if (canClose) onClose();
+  });
+
   return (
     <SheetModal
       title="Type the barcode"
-      onClose={onClose}
+      onClose={() => requestClose()}
       footer={<Button label="Look up" onPress={submitForm} />}
     >
       <FormTextField
