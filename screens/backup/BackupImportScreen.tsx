@@ -59,7 +59,11 @@ export function BackupImportScreen({
       <StackScreen
         header={header}
         footer={
-          <Button label="Choose a file" busy={isPicking} onPress={pickFile} />
+          <Button
+            label={step.failure ? 'Choose another file' : 'Choose a file'}
+            busy={isPicking}
+            onPress={pickFile}
+          />
         }
       >
         {step.failure && <FailureNotice failure={step.failure} />}

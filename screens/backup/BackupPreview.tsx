@@ -32,12 +32,17 @@ export function BackupPreview({ backup, replacesData }: BackupPreviewProps) {
   return (
     <>
       {replacesData && (
-        <Notice
-          tone="warning"
-          icon={TriangleAlert}
-          title="This replaces all your Putby data"
-          text="It can’t be undone. To keep what you have now, export it below first."
-        />
+        <>
+          <Notice
+            tone="warning"
+            icon={TriangleAlert}
+            title="This replaces all your Putby data"
+            text="It can’t be undone. To keep what you have now, export it first."
+          />
+          <RowGroup>
+            <DataExportRow />
+          </RowGroup>
+        </>
       )}
       <RowGroup>
         <ListRow
@@ -59,11 +64,6 @@ export function BackupPreview({ backup, replacesData }: BackupPreviewProps) {
           />
         ))}
       </RowGroup>
-      {replacesData && (
-        <RowGroup>
-          <DataExportRow />
-        </RowGroup>
-      )}
     </>
   );
 }

@@ -40,6 +40,12 @@ test('a budget above the new limit is lowered after saying so', async () => {
   expect((await app.readRecords()).household.weeklyExtraBudget).toBe(10000);
 });
 
+test('choosing the current currency returns to Settings', async () => {
+  await searchCurrency('us dollar');
+  await press('US Dollar, USD', 'radio');
+  expect(screen.getByRole('heading', { name: 'Settings' })).toBeOnTheScreen();
+});
+
 test('a search without matches says what to try', async () => {
   await searchCurrency('doubloon');
   expect(screen.getByText('No currency matches')).toBeOnTheScreen();

@@ -67,7 +67,7 @@ export function CurrencyPickerScreen({
 
   const changeCurrency = useCallback(
     async ({ code, name }: Currency) => {
-      if (code === household.currency) return;
+      if (code === household.currency) return navigation.goBack();
       const weeklyExtraBudget = clampBudget(household.weeklyExtraBudget, code);
       const isSaved =
         (await dialog.confirm({

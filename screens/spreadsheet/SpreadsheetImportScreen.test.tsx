@@ -291,6 +291,19 @@ describe('exporting', () => {
     expect(file).toBeUndefined();
   });
 
+  test.each([
+    ['shared', 1],
+    ['dismissed', 0],
+  ])('a %s export shows %i success toasts', async (shareResult, toastCount) => {
+    await exportItems({
+      items: [RICE],
+      configure: ({ files }) => (files.shareResult = shareResult),
+    });
+    expect(screen.queryAllByText('Spreadsheet exported')).toHaveLength(
+      toastCount,
+    );
+  });
+
   test('a failure is shown', async () => {
     await exportItems({
       items: [RICE],

@@ -10,7 +10,7 @@ import { selectActiveItems, selectToday } from '../../store/selectors';
 export function useSpreadsheetExport() {
   const { files, locale } = useServices();
   const dialog = useDialog();
-  const { showError } = useToast();
+  const { showError, showSuccess } = useToast();
   const items = useAppSelector(selectActiveItems);
   const today = useAppSelector(selectToday);
 
@@ -33,11 +33,12 @@ export function useSpreadsheetExport() {
     );
     if (!includesDates && !(await confirmOmittedDates())) return;
     try {
-      await files.shareTextFile({
+      const result = await files.shareTextFile({
         fileName: `putby-items-${today}.csv`,
         mimeType: 'text/csv',
         chunks: [text],
       });
+      if (result === 'shared') showSuccess('Spreadsheet exported');
     } catch {
       showError(
         'The spreadsheet couldn’t be exported. Check that your phone has free space, then try again.',

@@ -16,7 +16,7 @@ export const FLOWS = [
       await capture('pick');
       await pickFile('Choose a file', 'backup.json', text.slice(0, 500));
       await capture('truncated');
-      await pickFile('Choose a file', 'backup.json', text);
+      await pickFile('Choose another file', 'backup.json', text);
       await waitForText('Backup from');
       await capture('preview');
     },
