@@ -81,7 +81,7 @@ export function LineSheet({
   if (!item) {
     return (
       <OptionSheet
-        title={`Which item is “${getPrintedName(line)}”?`}
+        title={getPrintedName(line)}
         options={options}
         value={null}
         onSelect={assignItem}
