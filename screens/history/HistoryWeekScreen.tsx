@@ -13,7 +13,6 @@ import {
   selectCurrency,
   selectHousehold,
   selectItemsById,
-  selectToday,
 } from '../../store/selectors';
 import { DetailRow } from './DetailRow';
 import { ReadFailureNotice } from './ReadFailureNotice';
@@ -56,7 +55,7 @@ export function HistoryWeekScreen({
 }: ScreenProps<'HistoryWeek'>) {
   const { weekIndex } = route.params;
   const weekStart = getWeekStart(useAppSelector(selectHousehold), weekIndex);
-  const title = `Week of ${formatShortDate(weekStart, useAppSelector(selectToday))}`;
+  const title = `Week of ${formatShortDate(weekStart)}`;
   const source = useHistorySource();
   const {
     value: week,
