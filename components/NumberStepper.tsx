@@ -10,7 +10,8 @@ import { Text } from './Text';
 import { TextInput } from './TextInput';
 import { Touchable } from './Touchable';
 
-const DIGIT_WIDTH = 11;
+const MAX_DIGIT_WIDTH = 11;
+const MEAN_DIGIT_WIDTH = 9.5;
 const MIN_INPUT_WIDTH = 26;
 const INCOMPLETE_DECIMAL_PATTERN = /^[.,]?$/;
 const INTEGER_PATTERN = /^\d*$/;
@@ -63,6 +64,10 @@ export function NumberStepper({
   const fontScale = useFontScale();
   const [draftText, setDraftText] = useState<string | null>(null);
   const text = draftText ?? String(value);
+  const scaledLength = text.length * fontScale;
+  const inputWidth = Math.max(MIN_INPUT_WIDTH, scaledLength * MAX_DIGIT_WIDTH);
+  // Equals the unused width after left-aligned digits, which centres them together with the prefix.
+  const prefixMargin = inputWidth - scaledLength * MEAN_DIGIT_WIDTH;
   const clampValue = (candidate: number) =>
     Math.min(Math.max(candidate, min), max);
 
@@ -92,7 +97,7 @@ export function NumberStepper({
         disabled={disabled || value <= min}
         onPress={() => applyStep(-step)}
       />
-      {!!prefix && <Text variant="button">{prefix}</Text>}
+      {!!prefix && <Text style={{ marginLeft: prefixMargin }}>{prefix}</Text>}
       <TextInput
         aria-label={label}
         value={text}
@@ -102,13 +107,7 @@ export function NumberStepper({
         keyboardType={decimal ? 'decimal-pad' : 'number-pad'}
         selectTextOnFocus
         className="relative min-h-11 font-sans-bold"
-        style={{
-          textAlign: prefix ? 'left' : 'center',
-          width: Math.max(
-            MIN_INPUT_WIDTH,
-            text.length * DIGIT_WIDTH * fontScale,
-          ),
-        }}
+        style={{ textAlign: prefix ? 'left' : 'center', width: inputWidth }}
       />
       <StepButton
         icon={Plus}

@@ -4,7 +4,8 @@ import {
   useEffect,
   useRef,
 } from 'react';
-import { Keyboard, ScrollView, TextInput, View } from 'react-native';
+import { ScrollView, TextInput, View } from 'react-native';
+import { KeyboardEvents } from 'react-native-keyboard-controller';
 
 /** Leaves room above the focused input for its label. */
 const LABEL_HEIGHT = 36;
@@ -15,7 +16,8 @@ export function SheetScrollView({ children }: PropsWithChildren) {
   const contentRef = useRef<ComponentRef<typeof View>>(null);
 
   useEffect(() => {
-    const subscription = Keyboard.addListener('keyboardDidShow', () => {
+    // On Android, React Native's own Keyboard events observe only the activity's window, not a Modal's.
+    const subscription = KeyboardEvents.addListener('keyboardDidShow', () => {
       if (!contentRef.current) return;
       TextInput.State.currentlyFocusedInput()?.measureLayout(
         contentRef.current,
