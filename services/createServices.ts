@@ -13,6 +13,12 @@ import type { Services } from './Services';
 import { createSplashService } from './splash/createSplashService';
 import { createStorageService } from './storage/createStorageService';
 
+/** Open Food Facts asks for `Name/Version (contact email)`. The publisher sets `contactEmail` in app.json. */
+function formatUserAgent(): string {
+  const product = `${app.name}/${app.version}`;
+  return app.contactEmail ? `${product} (${app.contactEmail})` : product;
+}
+
 /** Creates the real services. Call it once, at module scope of an entry point. */
 export function createServices(): Services {
   const clock = createClock();
@@ -28,7 +34,7 @@ export function createServices(): Services {
     locale: createLocaleService(),
     productLookup: createProductLookupService({
       baseUrl: 'https://world.openfoodfacts.org',
-      userAgent: `${app.name}/${app.version}`,
+      userAgent: formatUserAgent(),
     }),
     receiptOcr: createReceiptOcr(files.deleteFile),
     reminders: createReminderService(),

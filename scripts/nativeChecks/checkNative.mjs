@@ -1,5 +1,9 @@
 // Checks the native projects without a platform SDK. Requires git, python3 and ktlint on PATH.
-import { checkAutolinking, checkXcodeTarget } from './checkProjects.mjs';
+import {
+  checkAutolinking,
+  checkVersions,
+  checkXcodeTarget,
+} from './checkProjects.mjs';
 import {
   checkKotlinStyle,
   checkMarkupSyntax,
@@ -15,6 +19,7 @@ const CHECKS = {
   'Property lists and XML parse': checkMarkupSyntax,
   'The Xcode target has every source and resource': checkXcodeTarget,
   'Native dependencies are autolinked': checkAutolinking,
+  'Every version equals the one in app.json': checkVersions,
 };
 
 function collectErrors(check) {

@@ -98,3 +98,24 @@ export function checkAutolinking() {
   }
   return errors;
 }
+
+const VERSION_PATTERNS_BY_PATH = {
+  'package.json': /^ {2}"version": "(.+)"/gm,
+  'android/app/build.gradle': /versionName "(.+)"/g,
+  'ios/Putby.xcodeproj/project.pbxproj': /MARKETING_VERSION = (.+);/g,
+};
+
+/** The About screen and the User-Agent read app.json; the stores read the native projects. */
+export function checkVersions() {
+  const { version: expectedVersion } = JSON.parse(readText('app.json'));
+  return Object.entries(VERSION_PATTERNS_BY_PATH).flatMap(([path, pattern]) => {
+    const matches = [...readText(path).matchAll(pattern)];
+    if (matches.length === 0) return [`${path} has no match for ${pattern}.`];
+    return matches
+      .filter(([, version]) => version !== expectedVersion)
+      .map(
+        ([, version]) =>
+          `${path} has version ${version}, but app.json has ${expectedVersion}.`,
+      );
+  });
+}
