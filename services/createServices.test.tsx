@@ -15,7 +15,7 @@ jest.mock('@notifee/react-native', () => ({
   cancelNotification: async () => {},
 }));
 jest.mock('@react-native-async-storage/async-storage', () =>
-  require('@react-native-async-storage/async-storage/jest'),
+  jest.requireActual('@react-native-async-storage/async-storage/jest'),
 );
 jest.mock('@react-native-community/datetimepicker', () => ({}));
 jest.mock('@react-native-documents/picker', () => ({ types: {} }));
@@ -24,7 +24,9 @@ jest.mock('react-native-fs', () => ({
   exists: async () => true,
   unlink: jest.fn(),
 }));
-jest.mock('react-native-localize', () => require('react-native-localize/mock'));
+jest.mock('react-native-localize', () =>
+  jest.requireActual('react-native-localize/mock'),
+);
 jest.mock('react-native-share', () => ({}));
 jest.mock('react-native-vision-camera', () => ({}));
 jest.mock('react-native-vision-camera-barcode-scanner', () => ({}));
