@@ -9,7 +9,8 @@ mkdir -p "$output_directory"
 for platform in ios android; do
   bundle_path=$output_directory/$platform.js
   bytecode_path=$output_directory/$platform.hbc
-  npx react-native bundle --platform "$platform" --dev false --minify false --entry-file index.js \
+  # android/app/build.gradle and ios/.xcode.env pass the same --minify to release builds.
+  npx react-native bundle --platform "$platform" --dev false --minify true --entry-file index.js \
     --bundle-output "$bundle_path" --sourcemap-output "$bundle_path.map" \
     --assets-dest "$output_directory/$platform-assets"
   # -output-source-map moves debug information out of the bytecode, as the Gradle release build does.
