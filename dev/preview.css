@@ -50,6 +50,12 @@ input:focus {
   scrollbar-width: none;
 }
 
+/* A covered screen keeps its layout, as on a phone. FlashList would otherwise measure rows at height 0 and mount them all. */
+#root [aria-hidden='true'][style*='display: none'] {
+  display: flex !important;
+  visibility: hidden;
+}
+
 html > aside {
   display: none;
 }
