@@ -30,7 +30,7 @@ export const IMPORT_FAILURE_MESSAGES: Record<
   },
   truncated: {
     title: 'That backup is incomplete',
-    text: 'Part of the file is missing. Download or copy it again, or choose an earlier backup.',
+    text: 'Part of the file is missing, or it has been edited. Download or copy it again, or choose an earlier backup.',
   },
   corrupt: {
     title: 'That backup is damaged',

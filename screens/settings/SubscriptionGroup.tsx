@@ -7,9 +7,9 @@ import {
   type AccessRecord,
   getAccessStatus,
   isReadOnly,
+  countFreeDaysLeft,
 } from '../../domain/access';
 import { formatCount } from '../../domain/format/numbers';
-import { countFreeDaysLeft } from '../../domain/freePeriod';
 import { useActions } from '../../hooks/useActions';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useAppSelector } from '../../hooks/useAppSelector';

@@ -1,4 +1,4 @@
-import { countFreeDaysLeft } from './freePeriod';
+import { countFreeDaysLeft } from './access';
 
 test.each([
   [null, 7],
