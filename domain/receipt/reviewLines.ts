@@ -31,7 +31,7 @@ export type ReviewLine = Pick<
 
 export type PriceChange = { item: Item; price: number };
 
-const LETTER_PATTERN = /\p{L}/u;
+const LETTER_PATTERN = new RegExp(String.raw`\p{L}`, 'u');
 
 function getSection(match: ReceiptMatch): ReviewSection {
   if (!match.isProduct) return 'other';

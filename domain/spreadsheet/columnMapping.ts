@@ -14,6 +14,8 @@ import {
 } from './textCells';
 import { findKnownUnit } from '../unitNames';
 
+const LETTER_PATTERN = new RegExp(String.raw`\p{L}`, 'u');
+
 type Fields = (SpreadsheetField | null)[];
 type CellPredicate = (cell: string) => boolean;
 
@@ -23,7 +25,8 @@ const isBareNumber: CellPredicate = cell => /^\d[\d.,]*$/.test(cell);
 const isKind: CellPredicate = cell => 'value' in parseKindCell(cell);
 const isKindOnly: CellPredicate = cell =>
   isKind(cell) && !findBuiltInCategory(cell);
-const isText: CellPredicate = cell => /\p{L}/u.test(cell) && !isAmount(cell);
+const isText: CellPredicate = cell =>
+  LETTER_PATTERN.test(cell) && !isAmount(cell);
 const isDate: CellPredicate = cell =>
   !isAmount(cell) && 'value' in parseDateCell(cell, 'day-first');
 const isYear: CellPredicate = cell => /^20[2-9]\d$/.test(cell);

@@ -18,7 +18,8 @@ const NUMBER_PATTERNS = {
   '.': /^(\d*|[1-9]\d{0,2}(,\d{2,3})*,\d{3})(\.\d*)?$/,
   ',': /^(\d*|[1-9]\d{0,2}(\.\d{3})+)(,\d*)?$/,
 };
-const UNIT_PATTERN = /^\p{L}[\p{L}\p{M} .]*$/u;
+const UNIT_START_PATTERN = new RegExp(String.raw`^[\p{L}#]`, 'u');
+const UNIT_PATTERN = new RegExp(String.raw`^\p{L}[\p{L}\p{M} .]*$`, 'u');
 /** A remark in brackets, or Grocy's count of opened packs and its total of sub-products. */
 const REMARK_PATTERN = / ?\((?!e?s\)).*\)$| [\d.,]+ opened.*$/i;
 const CURRENCY =
@@ -87,7 +88,7 @@ function parseLeadingNumber(
 /** Parses the text after a number. Words after a known unit, as in `cans of beans`, are ignored. */
 function parseUnitSuffix(suffix: string): CellResult<string | undefined> {
   if (suffix === '') return { value: undefined };
-  const knownUnit = /^[\p{L}#]/u.test(suffix) && findKnownUnit(suffix);
+  const knownUnit = UNIT_START_PATTERN.test(suffix) && findKnownUnit(suffix);
   if (knownUnit) return { value: knownUnit };
   if (!UNIT_PATTERN.test(suffix)) return { error: 'invalid-number' };
   const firstWordUnit = findKnownUnit(suffix.replace(/ .*/, ''));
