@@ -35,7 +35,7 @@ module.exports = {
     '!./**/*.test.tsx',
   ],
   presets: [require('nativewind/preset')],
-  blocklist: BROWSER_ONLY_CLASSES,
+  blocklist: BROWSER_ONLY_CLASSES.flatMap(name => [name, `!${name}`]),
   // Shadows come from theme/shadows.ts: NativeWind remounts a view that gains a shadow class.
   corePlugins: { boxShadow: false },
   theme: {

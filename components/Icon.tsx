@@ -1,4 +1,5 @@
 import type { LucideIcon } from 'lucide-react-native';
+import { memo } from 'react';
 import { View } from 'react-native';
 import { type ColorToken, useThemeColors } from '../theme/colors';
 
@@ -10,7 +11,7 @@ type IconProps = {
 };
 
 /** A decorative icon, hidden from screen readers. */
-export function Icon({
+export const Icon = memo(function Icon({
   icon: Glyph,
   color = 'textPrimary',
   size = 20,
@@ -22,4 +23,4 @@ export function Icon({
       <Glyph color={colors[color]} size={size} strokeWidth={strokeWidth} />
     </View>
   );
-}
+});

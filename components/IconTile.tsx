@@ -1,4 +1,5 @@
 import type { LucideIcon } from 'lucide-react-native';
+import { memo } from 'react';
 import { View } from 'react-native';
 import { useThemeColors } from '../theme/colors';
 import { type Tone, TONE_COLORS } from '../theme/tones';
@@ -11,7 +12,11 @@ type IconTileProps = {
   size?: number;
 };
 
-export function IconTile({ icon, tone, size = 44 }: IconTileProps) {
+export const IconTile = memo(function IconTile({
+  icon,
+  tone,
+  size = 44,
+}: IconTileProps) {
   const colors = useThemeColors();
   const { foreground, background } = TONE_COLORS[tone];
   return (
@@ -22,4 +27,4 @@ export function IconTile({ icon, tone, size = 44 }: IconTileProps) {
       <Icon icon={icon} color={foreground} size={size / 2} />
     </View>
   );
-}
+});

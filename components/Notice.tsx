@@ -2,7 +2,7 @@ import { clsx } from 'clsx';
 import type { LucideIcon } from 'lucide-react-native';
 import { View } from 'react-native';
 import { useThemeColors } from '../theme/colors';
-import { useIsLargeText } from '../theme/layout';
+import { useIsCompactLayout } from '../theme/layout';
 import { type Tone, TONE_COLORS } from '../theme/tones';
 import { Icon } from './Icon';
 import { Text } from './Text';
@@ -33,7 +33,7 @@ export function Notice({
   className,
 }: NoticeProps) {
   const colors = useThemeColors();
-  const isLargeText = useIsLargeText();
+  const isActionStacked = useIsCompactLayout();
   const { foreground, background } = TONE_COLORS[tone];
   useAnnouncement(
     announced ? [title, text].filter(Boolean).join('. ') : undefined,
@@ -44,7 +44,7 @@ export function Notice({
       role={announced ? 'alert' : undefined}
       className={clsx(
         'rounded-2xl px-3.5',
-        isLargeText ? 'items-start' : 'flex-row items-center gap-3',
+        isActionStacked ? 'items-end' : 'flex-row items-center gap-3',
         className,
       )}
       style={{ backgroundColor: colors[background] }}
@@ -52,7 +52,7 @@ export function Notice({
       <View
         className={clsx(
           'flex-row items-center gap-3 py-3',
-          isLargeText ? 'w-full' : 'flex-1',
+          isActionStacked ? 'w-full' : 'flex-1',
         )}
       >
         {icon && (
@@ -79,7 +79,7 @@ export function Notice({
           onPress={() => action.onPress()}
           className={clsx(
             'min-w-11 items-center justify-center',
-            !isLargeText && 'max-w-[35%]',
+            isActionStacked ? '-mt-3' : 'max-w-[35%]',
           )}
         >
           <Text variant="labelStrong" color={foreground}>

@@ -1,7 +1,7 @@
 import type { LucideIcon } from 'lucide-react-native';
 import Minus from 'lucide-react-native/icons/minus';
 import Plus from 'lucide-react-native/icons/plus';
-import { useState } from 'react';
+import { memo, useState } from 'react';
 import { View } from 'react-native';
 import { addDecimals, parseDecimal } from '../domain/decimal';
 import { useFontScale } from '../theme/layout';
@@ -50,7 +50,7 @@ function StepButton({ icon, label, ...touchableProps }: StepButtonProps) {
   );
 }
 
-export function NumberStepper({
+export const NumberStepper = memo(function NumberStepper({
   label,
   value,
   onChange,
@@ -117,4 +117,4 @@ export function NumberStepper({
       />
     </View>
   );
-}
+});

@@ -8,7 +8,7 @@ import { Text } from '../../components/Text';
 import { formatCount, formatQuantity } from '../../domain/format/numbers';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { selectItemsToCorrect } from './selectors';
-import { useFocusedSelector } from './useFocusedSelector';
+import { useFocusedSelector } from '../../hooks/useFocusedSelector';
 
 const SHOWN_ITEM_COUNT = 3;
 

@@ -2,7 +2,7 @@ import { Card } from '../../components/Card';
 import { EmptyState } from '../../components/EmptyState';
 import { JarShelf } from '../../components/JarShelf';
 import { selectReserveSummary } from '../../store/selectors';
-import { useFocusedSelector } from './useFocusedSelector';
+import { useFocusedSelector } from '../../hooks/useFocusedSelector';
 
 /** Renders nothing until every food is at its goal. */
 export function FullReserveCard() {

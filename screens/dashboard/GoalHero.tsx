@@ -16,7 +16,7 @@ import { useIsLargeText } from '../../theme/layout';
 import { describeUnpricedItems, UNDATED_HEADLINES } from '../plan/forecastText';
 import { useForecast } from '../plan/useForecast';
 import { useShopDate } from '../plan/useShopDate';
-import { useFocusedSelector } from './useFocusedSelector';
+import { useFocusedSelector } from '../../hooks/useFocusedSelector';
 import { useIsNarrow } from './useIsNarrow';
 
 const RING_SIZE = 110;

@@ -16,7 +16,7 @@ import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useAppSelector } from '../../hooks/useAppSelector';
 import { selectReserveSummary, selectWeekCloses } from '../../store/selectors';
 import type { Tone } from '../../theme/tones';
-import { useFocusedSelector } from './useFocusedSelector';
+import { useFocusedSelector } from '../../hooks/useFocusedSelector';
 import { type Bar, BAR_COUNT, WeekBars } from './WeekBars';
 
 /** Compares the first bar with the last. Returns null when they are equal. */

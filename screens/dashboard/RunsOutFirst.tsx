@@ -8,7 +8,7 @@ import { getTotalQuantity } from '../../domain/reserve';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import type { Tone } from '../../theme/tones';
 import { selectRankedFoods } from './selectors';
-import { useFocusedSelector } from './useFocusedSelector';
+import { useFocusedSelector } from '../../hooks/useFocusedSelector';
 
 const SHOWN_FOOD_COUNT = 3;
 const LOW_STOCK_WEEK_COUNT = 8;

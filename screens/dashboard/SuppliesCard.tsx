@@ -6,7 +6,7 @@ import { RowGroup } from '../../components/RowGroup';
 import { formatDuration, formatPercent } from '../../domain/format/numbers';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { selectSuppliesSummary } from './selectors';
-import { useFocusedSelector } from './useFocusedSelector';
+import { useFocusedSelector } from '../../hooks/useFocusedSelector';
 
 export function SuppliesCard() {
   const navigation = useAppNavigation();

@@ -18,7 +18,7 @@ import {
   selectHousehold,
   selectReserveSummary,
 } from '../../store/selectors';
-import { useFocusedSelector } from './useFocusedSelector';
+import { useFocusedSelector } from '../../hooks/useFocusedSelector';
 import { useIsNarrow } from './useIsNarrow';
 
 const TOTAL_LABEL = 'Total supply';

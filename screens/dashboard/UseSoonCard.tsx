@@ -9,7 +9,7 @@ import {
   selectExpiringEntries,
   selectExpiringItems,
 } from '../useSoon/selectors';
-import { useFocusedSelector } from './useFocusedSelector';
+import { useFocusedSelector } from '../../hooks/useFocusedSelector';
 
 /** Renders nothing while no stock is near or past its date. */
 export function UseSoonCard() {

@@ -8,6 +8,7 @@ import { formatCount, formatNumber } from '../../domain/format/numbers';
 import { type ItemEntry, sortInventory } from '../../domain/inventory';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useAppSelector } from '../../hooks/useAppSelector';
+import { useFocusedSelector } from '../../hooks/useFocusedSelector';
 import {
   selectActiveItems,
   selectHousehold,
@@ -30,7 +31,7 @@ function describeCounts(entries: readonly ItemEntry[], noun: string): string {
 
 export function InventoryScreen({ kind }: { kind: ItemKind }) {
   const navigation = useAppNavigation();
-  const items = useAppSelector(selectActiveItems);
+  const items = useFocusedSelector(selectActiveItems);
   const household = useAppSelector(selectHousehold);
   const { itemOrder } = useAppSelector(selectPreferences);
   const sortedEntries = useMemo(() => {

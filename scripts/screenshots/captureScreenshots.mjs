@@ -44,14 +44,38 @@ async function findViolations(page) {
   if (!(await page.evaluate(() => 'axe' in window))) {
     await page.addScriptTag({ path: AXE_PATH });
   }
-  const { violations } = await page.evaluate(
-    tags =>
-      window.axe.run('body', { runOnly: tags, resultTypes: ['violations'] }),
-    AXE_TAGS,
-  );
-  return violations.map(
-    ({ id, nodes }) => `axe ${id}: ${nodes[0].html.slice(0, 200)}`,
-  );
+  return page.evaluate(async tags => {
+    const options = {
+      runOnly: tags,
+      resultTypes: ['violations'],
+      elementRef: true,
+    };
+    const { violations } = await window.axe.run('body', options);
+    return violations.flatMap(({ id, nodes }) =>
+      nodes
+        .filter(
+          ({ element }) =>
+            id !== 'label-content-name-mismatch' || !isClipped(element),
+        )
+        .map(node => `axe ${id}: ${node.html.slice(0, 200)}`),
+    );
+
+    /** axe compares a name with the text in view only, so it misjudges a row that a scroll view cuts off. */
+    function isClipped(element) {
+      const { top, bottom } = element.getBoundingClientRect();
+      for (
+        let parent = element.parentElement;
+        parent;
+        parent = parent.parentElement
+      ) {
+        const bounds = parent.getBoundingClientRect();
+        const isScrollView = getComputedStyle(parent).overflowY === 'auto';
+        if (isScrollView && (top < bounds.top || bottom > bounds.bottom))
+          return true;
+      }
+      return false;
+    }
+  }, AXE_TAGS);
 }
 
 async function runFlow(preview, flow, width) {

@@ -1,4 +1,4 @@
-import { memo } from 'react';
+import { memo, useCallback } from 'react';
 import { Badge } from '../../../components/Badge';
 import { Checkbox } from '../../../components/Checkbox';
 import { ListRow } from '../../../components/ListRow';
@@ -52,6 +52,10 @@ export const LineRow = memo(function LineRow({
   const item = useAppSelector(
     state => line && selectItemsById(state).get(line.itemId),
   );
+  const changePackCount = useCallback(
+    (packCount: number) => void setBoughtPacks(lineKey, packCount),
+    [lineKey, setBoughtPacks],
+  );
   // A removed line's row renders once more before the list drops it.
   if (!line || !item) return null;
 
@@ -78,12 +82,7 @@ export const LineRow = memo(function LineRow({
           onChange={checked => void setLineChecked(lineKey, checked)}
         />
       }
-      control={
-        <PackStepper
-          line={line}
-          onChange={packCount => void setBoughtPacks(lineKey, packCount)}
-        />
-      }
+      control={<PackStepper line={line} onChange={changePackCount} />}
     />
   );
 });

@@ -1,7 +1,7 @@
 import { useCallback, useSyncExternalStore } from 'react';
-import { useAppEnvironment } from '../../hooks/AppContext';
-import { useAppNavigation } from '../../hooks/useAppNavigation';
-import type { AppState } from '../../store/AppState';
+import { useAppEnvironment } from './AppContext';
+import { useAppNavigation } from './useAppNavigation';
+import type { AppState } from '../store/AppState';
 
 /**
  * `useAppSelector` for a selector that visits every item. A frozen screen still
