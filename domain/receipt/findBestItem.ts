@@ -1,4 +1,4 @@
-import { MAJOR_PENALTY, type Identification } from './identifyProduct';
+import type { Identification } from './identifyProduct';
 import type { IndexedItem, ItemIndex } from './itemIndex';
 import {
   DESCRIPTOR_WORDS,
@@ -8,6 +8,7 @@ import {
   type Lexicon,
   type Product,
 } from './lexicon';
+import { MAJOR_PENALTY } from './penalties';
 import { splitWords, stemWord } from './tokenizeText';
 import {
   CONTRASTING_QUALIFIERS,

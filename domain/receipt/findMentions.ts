@@ -16,7 +16,9 @@ type Occurrence = { tokenIndex: number; similarity: number };
 const REORDERED_FACTOR = 0.94;
 const GAP_FACTOR = 0.9;
 const MAX_GAP_LENGTH = 2;
-const MIN_CLEAR_SIMILARITY = 0.8;
+export const MIN_CLEAR_SIMILARITY = 0.8;
+/** Reached by a listed abbreviation, or by a word with only its vowels dropped. */
+export const MIN_CERTAIN_SIMILARITY = 0.88;
 
 /** Maps each candidate word to the tokens that may stand for it, most similar first. */
 function indexOccurrences(tokens: readonly Token[]) {
@@ -106,6 +108,21 @@ function isRivalReading(mention: Mention, rival: Mention): boolean {
   );
 }
 
+/**
+ * A loosely spelt word does not compete with a product that is spelt out:
+ * "LETTUCE ROM". A brand needs a closer spelling still: "SCOT SALMON" is not Scotties.
+ */
+function isOutweighed(mention: Mention, other: Mention): boolean {
+  const minSimilarity = mention.product.isBrand
+    ? MIN_CERTAIN_SIMILARITY
+    : MIN_CLEAR_SIMILARITY;
+  return (
+    mention.words.length === 1 &&
+    mention.similarity < minSimilarity &&
+    other.similarity >= minSimilarity
+  );
+}
+
 /** Returns the product names in `tokens`. Where names share a token, the longer or closer one is kept. */
 export function findMentions(
   lexicon: Lexicon,
@@ -123,16 +140,10 @@ export function findMentions(
   }
   if (candidates.length <= 1) return candidates;
 
-  // A loose guess does not compete with a product that is spelt out: "LETTUCE ROM".
-  const hasClearMention = candidates.some(
-    ({ similarity }) => similarity >= MIN_CLEAR_SIMILARITY,
-  );
   const usedIndexes = new Set<number>();
   const mentions: Mention[] = [];
   for (const mention of candidates.sort(compareMentions)) {
-    const isLooseGuess =
-      mention.words.length === 1 && mention.similarity < MIN_CLEAR_SIMILARITY;
-    if (hasClearMention && isLooseGuess) continue;
+    if (candidates.some(other => isOutweighed(mention, other))) continue;
     if (mention.tokenIndexes.some(index => usedIndexes.has(index))) continue;
     for (const index of mention.tokenIndexes) usedIndexes.add(index);
     const hasRival = candidates.some(rival => isRivalReading(mention, rival));

@@ -1,14 +1,14 @@
 import { findMentions, type Mention } from './findMentions';
 import {
-  DESCRIPTOR_WORDS,
   getAncestorDistance,
   getFamily,
   type Lexicon,
   type Product,
 } from './lexicon';
-import { getLikelyWord, GRAMMAR_WORDS, type Token } from './resolveTokens';
-import { splitWords, stemWord } from './tokenizeText';
-import { FLAVOUR_FRUITS } from './vocabulary/descriptors';
+import { MAJOR_PENALTY, MINOR_PENALTY, MODERATE_PENALTY } from './penalties';
+import { rateExtraTokens } from './rateExtraTokens';
+import { getLikelyWord, type Token } from './resolveTokens';
+import { stemWord } from './tokenizeText';
 import { PRECEDENCE } from './vocabulary/productTables';
 
 /** What a receipt line or an item name refers to. */
@@ -22,13 +22,6 @@ export type Identification = {
   confidence: number;
 };
 
-/** Penalties multiply the confidence. A major one takes it below the pre-selection threshold. */
-export const MAJOR_PENALTY = 0.55;
-const MODERATE_PENALTY = 0.72;
-const MINOR_PENALTY = 0.88;
-const MINIMAL_PENALTY = 0.97;
-const MIN_UNKNOWN_WORD_LENGTH = 4;
-const FLAVOUR_FRUIT_WORDS = new Set(splitWords(FLAVOUR_FRUITS).map(stemWord));
 const CANNING_LIQUIDS = ['juice', 'syrup', 'water', 'brine'].map(stemWord);
 
 /** True for "TUNA IN olive oil", "NO salt" and "sugar FREE". */
@@ -95,31 +88,6 @@ function rateOtherProduct(
   return isSeasoning || other.product.isBrand ? MINOR_PENALTY : MAJOR_PENALTY;
 }
 
-/** True for a description, a short word, or a code without vowels that resembles no word. */
-function isNeutralToken({ text, candidates: [candidate] }: Token): boolean {
-  if (text.length < MIN_UNKNOWN_WORD_LENGTH) return true;
-  if (!candidate) return !/[aeiouy]/.test(text);
-  return (
-    DESCRIPTOR_WORDS.has(candidate.word) || GRAMMAR_WORDS.has(candidate.word)
-  );
-}
-
-/** An unknown word after a raw ingredient may be the real head noun. Before it, it is usually a brand. */
-function rateUnknownWord(
-  head: Mention,
-  tokenIndex: number,
-  isCertainHead: boolean,
-) {
-  const { precedence, isBrand } = head.product;
-  if (precedence > PRECEDENCE.staple) {
-    return isBrand ? MINOR_PENALTY : MINIMAL_PENALTY;
-  }
-  if (tokenIndex > head.endIndex && !isCertainHead) return MAJOR_PENALTY;
-  return precedence === PRECEDENCE.flavouring
-    ? MODERATE_PENALTY
-    : MINOR_PENALTY;
-}
-
 function findMostSpecificProduct(head: Mention, mentions: readonly Mention[]) {
   return mentions.reduce(
     (product, mention) =>
@@ -167,28 +135,20 @@ export function identifyProduct(
     if (getFamily(mention.product) === family) familyMentions.push(mention);
     else confidence *= rateOtherProduct(head, mention, isPlural);
   }
-  confidence *= Math.max(...familyMentions.map(({ similarity }) => similarity));
+  const similarity = Math.max(
+    ...familyMentions.map(mention => mention.similarity),
+  );
+  confidence *= similarity;
 
-  const isCertainHead =
-    isPlural ||
-    familyMentions.length > 1 ||
-    head.words.length > 1 ||
-    head.product.parent !== null ||
-    (isSoldByWeight && head.product.precedence !== PRECEDENCE.staple);
-  // After an unknown brand, "LIME" may be a drink, whereas "LIMES" is the fruit.
-  const isPossibleFlavour =
-    !isPlural &&
-    !isSoldByWeight &&
-    FLAVOUR_FRUIT_WORDS.has(head.words.join(' '));
   const mentionedIndexes = new Set(
     allMentions.flatMap(mention => mention.tokenIndexes),
   );
-  tokens.forEach((token, tokenIndex) => {
-    if (!mentionedIndexes.has(tokenIndex) && !isNeutralToken(token)) {
-      confidence *= isPossibleFlavour
-        ? MAJOR_PENALTY
-        : rateUnknownWord(head, tokenIndex, isCertainHead);
-    }
+  confidence *= rateExtraTokens(lexicon, tokens, mentionedIndexes, {
+    ...head,
+    similarity,
+    isPlural,
+    isSoldByWeight,
+    isNamedTwice: familyMentions.length > 1,
   });
 
   return {

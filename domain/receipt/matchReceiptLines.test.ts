@@ -42,6 +42,15 @@ describe('pre-selects', () => {
     ['a name outside the vocabulary', 'GOCHUJNG 4.00', 'Gochujang'],
     ['two of three unknown words', 'NASI GORENG 3.00', 'Nasi goreng bumbu'],
     ['an accented name', 'CREME FRAICHE 1.40', 'Crème fraîche'],
+    ['an initial and an ending', 'CHESTNUT M/ROOMS 1.20', 'Mushrooms'],
+    ['an initial that starts a phrase', 'VANILLA I/CREAM 3.00', 'Ice cream'],
+    ['an initial before a whole product', 'F/RANGE EGGS 2.00', 'Eggs'],
+    [
+      'a product after a word that resembles a brand',
+      'SCOT SALMON 5.00',
+      'Salmon',
+    ],
+    ['white eggs as eggs', 'LARGE WHITE EGGS 3.00', 'Eggs'],
     ['a name in another script', 'ГРЕЧКА 1.40', 'Гречка'],
   ])('%s', (_, line, name) => {
     expect(getPreselectedId(line, [name])).toBe(name);
@@ -97,6 +106,13 @@ describe('does not pre-select', () => {
     ['NORVIK LIME 1.50', 'Limes'],
     ['CBT GREEK STYLE 1.00', 'Bread'],
     ['SMITHFIELD PORK 5.00', 'Potato chips'],
+    ['ROASTED MUSHROOM PIZ 4.00', 'Mushrooms'],
+    ['JAM DNUTS 1.50', 'Jam'],
+    ['NORVIK BCRNT 2.00', 'Baking soda'],
+    ['BROCCOLI FLOR 2.00', 'Flour'],
+    ['CRISP APPLE 1.00', 'Potato chips'],
+    ['PROTEIN POT 1.50', 'Potatoes'],
+    ['ICE POPS 2.00', 'Soda'],
     ['FRI 12 MARCH', 'French fries'],
   ])('%s as %s', (line, name) => {
     expect(getPreselectedId(line, [name])).toBeNull();

@@ -3,7 +3,7 @@ import { SUGGESTION_CATALOG } from '../suggestions';
 import { getCatalogLexicon } from './catalogLexicon';
 import { getCorrectionKey } from './correctionKey';
 import { findBestItem } from './findBestItem';
-import { MAJOR_PENALTY, identifyProduct } from './identifyProduct';
+import { identifyProduct } from './identifyProduct';
 import { indexItems, type MatchableItem } from './itemIndex';
 import {
   copyLexicon,
@@ -13,12 +13,14 @@ import {
   type Product,
 } from './lexicon';
 import { parseReceipt, type ReceiptRow } from './parseReceipt';
+import { MAJOR_PENALTY } from './penalties';
 import { createExactToken, resolveTokens } from './resolveTokens';
+import { extractWordsAndInitials } from './tokenizeText';
 
 /** From a line's `correctionKey` to an item id, or to null for a product that the household does not track. */
 export type ReceiptCorrections = Record<string, string | null>;
 
-export type ReceiptMatch = Omit<ReceiptRow, 'description' | 'words'> & {
+export type ReceiptMatch = Omit<ReceiptRow, 'description'> & {
   rawLine: string;
   /** The best guess, which may be too uncertain to pre-select. */
   itemId: string | null;
@@ -64,7 +66,10 @@ function hasUnlikelySize(
 }
 
 function identifyRow(lexicon: Lexicon, row: ReceiptRow) {
-  const tokens = resolveTokens(lexicon, row.words);
+  const tokens = resolveTokens(
+    lexicon,
+    extractWordsAndInitials(row.description),
+  );
   const line = identifyProduct(lexicon, tokens, row.packCount === null);
   if (!line && MILK_FAT_PATTERN.test(row.description)) {
     return identifyProduct(lexicon, [...tokens, createExactToken('milk')]);

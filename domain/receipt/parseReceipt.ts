@@ -8,7 +8,7 @@ import {
 } from './parseRow';
 
 /** A row with the price and quantity that its adjacent rows contribute. */
-export type ReceiptRow = Pick<ParsedRow, 'description' | 'words'> & {
+export type ReceiptRow = Pick<ParsedRow, 'description'> & {
   isProduct: boolean;
   /** The total for the row, before separate discount rows. */
   price: number | null;
@@ -151,13 +151,13 @@ function cancelVoidedRows(rows: readonly ParsedRow[]): void {
 }
 
 function toReceiptRow(row: ParsedRow): ReceiptRow {
-  const { description, words, quantity } = row;
+  const { description, quantity } = row;
   const isProduct = row.kind === 'product';
   const price = isProduct ? (row.amount ?? calculateTotal(quantity)) : null;
   const statedCount = quantity ? quantity.count : 1;
   const packCount = isProduct ? statedCount : null;
   const weight = quantity?.weight;
-  return { description, words, isProduct, price, packCount, weight };
+  return { description, isProduct, price, packCount, weight };
 }
 
 /**

@@ -123,6 +123,25 @@ function isSplitWord(lexicon: Lexicon, first: string, second: string): boolean {
   );
 }
 
+/** Resolves one word printed as an initial and an ending: "M/ROOMS". Returns null for two words, as in "I/CREAM". */
+function resolveElision(lexicon: Lexicon, initial: string, ending: string) {
+  const token = guessSpelling(lexicon, initial + ending);
+  const isElided = getLikelyWord(token)?.endsWith(stemWord(ending));
+  return isElided ? token : null;
+}
+
+/** Returns the token of one word that was printed in two parts, or null when they are two words. */
+function joinWordParts(
+  lexicon: Lexicon,
+  first: string,
+  second: string,
+): Token | null {
+  if (first.length === 1) return resolveElision(lexicon, first, second);
+  return isSplitWord(lexicon, first, second)
+    ? createExactToken(stemWord(first + second))
+    : null;
+}
+
 /** Resolves the words of a receipt line against the lexicon. */
 export function resolveTokens(
   lexicon: Lexicon,
@@ -132,8 +151,9 @@ export function resolveTokens(
   for (let index = 0; index < words.length; index++) {
     const word = words[index] ?? '';
     const nextWord = words[index + 1];
-    if (nextWord && isSplitWord(lexicon, word, nextWord)) {
-      tokens.push(createExactToken(stemWord(word + nextWord)));
+    const joinedToken = nextWord && joinWordParts(lexicon, word, nextWord);
+    if (joinedToken) {
+      tokens.push(joinedToken);
       index++;
     } else if (!STOP_WORDS.has(word)) {
       tokens.push(...resolveWord(lexicon, word));

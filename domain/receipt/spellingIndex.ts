@@ -8,6 +8,8 @@ export type SpellingIndex = Map<string, { word: string; mask: number }[]>;
 
 /** Enough to complete a phrase ("PEANUT BU"), but not to name a product alone. */
 export const WEAK_SIMILARITY = 0.55;
+const ELISION_SIMILARITY = 0.87;
+const MIN_ELISION_LENGTH = 5;
 const MIN_MISSPELLING_LENGTH = 5;
 const MAX_THREE_LETTER_EXPANSION_LENGTH = 6;
 const VOWELS = 'aeiou';
@@ -51,7 +53,9 @@ function scoreContraction(token: string, word: string): number {
   if (tokenIndex < token.length || innerConsonantCount > 2) return 0;
   const omissionCount = innerConsonantCount + Math.min(finalConsonantCount, 1);
   if (omissionCount === 0) {
-    if (token.length >= 4) return 0.9;
+    if (token.length > 4) return 0.9;
+    // Four letters with an inner vowel are as often a truncation: "BRIT" is not burrito.
+    if (token.length === 4) return /.[aeiou]./.test(token) ? 0.78 : 0.9;
     // Three letters that fit a long word are more often a brand code: "CBT" is not ciabatta.
     const isShortWord = word.length <= MAX_THREE_LETTER_EXPANSION_LENGTH;
     return token.length === 3 && isShortWord ? 0.72 : WEAK_SIMILARITY;
@@ -61,6 +65,23 @@ function scoreContraction(token: string, word: string): number {
   const spareLetterCount = token.length - omissionCount - (hasVowels ? 2 : 0);
   if (spareLetterCount >= 4) return 0.8;
   return spareLetterCount >= 2 ? WEAK_SIMILARITY : 0;
+}
+
+/** True when `token` is the initial and the last part of `word`: "MROOM" for mushroom. */
+function isElision(token: string, word: string): boolean {
+  return (
+    token.length >= MIN_ELISION_LENGTH &&
+    word.length > token.length + 1 &&
+    word.endsWith(token.slice(1))
+  );
+}
+
+function scoreAbbreviation(token: string, word: string): number {
+  const isElided = !VOWELS.includes(token.charAt(1)) && isElision(token, word);
+  return Math.max(
+    isElided ? ELISION_SIMILARITY : 0,
+    scoreContraction(token, word),
+  );
 }
 
 /** Maps letters that OCR confuses to one representative. */
@@ -91,7 +112,7 @@ export function findSimilarWords(
     if (foreignLetters & (foreignLetters - 1)) continue;
     const similarity = word.startsWith(token)
       ? scoreTruncation(token, word)
-      : (!foreignLetters && scoreContraction(token, word)) ||
+      : (!foreignLetters && scoreAbbreviation(token, word)) ||
         scoreMisspelling(token, word);
     if (similarity > 0) candidates.push({ word, similarity });
   }

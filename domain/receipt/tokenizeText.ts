@@ -2,7 +2,7 @@ import { normalizeText } from '../text';
 
 /** Plurals whose stem is another product or word. */
 const INVARIANT_PLURALS = new Set(
-  splitWords('peppers greens sweets shorts fries'),
+  splitWords('peppers greens sweets shorts fries crisps pops thins nachos'),
 );
 const UNIT_WORDS = new Set(
   splitWords('kg gm mg lb lbs fl oz floz ml lt ltr ct pk pc pcs ea'),
@@ -10,6 +10,11 @@ const UNIT_WORDS = new Set(
 
 /** Letters of any script. */
 const WORD_PATTERN = /[a-z\u00df-\u00f6\u00f8-\u1fff\u3040-\ud7af]{2,}/g;
+/** Also matches an initial before a slash: the "i" of "I/CREAM". */
+const WORD_OR_INITIAL_PATTERN = new RegExp(
+  `${WORD_PATTERN.source}|\\b[a-z](?=/[a-z]{3})`,
+  'g',
+);
 const MISREAD_DIGIT_PATTERN =
   /[a-z][0158]{1,2}[a-z]|[a-z]{2}0\b|\b0[a-z]{3}|\b5(?!pack|pint|lit|gal)[a-z]{4}/;
 const CODE_OR_MULTIPACK_PATTERN = /\d{3}|\dx\d/;
@@ -63,10 +68,19 @@ export function normalizeReceiptText(text: string): string {
     : normalizedText;
 }
 
+function matchWords(normalizedText: string, pattern: RegExp): string[] {
+  const words = normalizedText.replace(' w/', ' with ').match(pattern);
+  return words?.filter(word => !UNIT_WORDS.has(word)) ?? [];
+}
+
 /** Returns the words of normalised text, without numbers, units, symbols and single letters. */
 export function extractWords(normalizedText: string): string[] {
-  const words = normalizedText.replace(' w/', ' with ').match(WORD_PATTERN);
-  return words?.filter(word => !UNIT_WORDS.has(word)) ?? [];
+  return matchWords(normalizedText, WORD_PATTERN);
+}
+
+/** As `extractWords`, but keeps a single letter that abbreviates a word before a slash. */
+export function extractWordsAndInitials(normalizedText: string): string[] {
+  return matchWords(normalizedText, WORD_OR_INITIAL_PATTERN);
 }
 
 export function tokenizeText(text: string): string[] {

@@ -27,6 +27,7 @@ shepard conference packham desiree charlotte idaho oakleaf butterhead curly meye
 parboiled rindless rind unpasteurized pasteurised creamed omega cultured churned rigate farmhouse bakery wholesome fibre fiber
 medley gulf headless deveined steam steamable artisan
 sunny morning added source fortified homogenised microfiltered standard savers imperfect wonky odd
+crisp salty smart moisture links bunched breaded unwaxed uncured milkfat joint fully length tips
 `;
 
 /** Store brands and brands that span many products, so they name no product. */
@@ -48,7 +49,8 @@ smooth crunchy
 /** Qualifiers that make produce a different product from the fresh one. */
 export const PRESERVED_FORMS = 'frozen canned dried pickled';
 
-/** In the singular, these are as often the flavour of a drink or a yoghurt as the fruit. */
-export const FLAVOUR_FRUITS = `
+/** In the singular, these are as often the flavour of another product as the product itself. */
+export const FLAVOURS = `
 lemon lime orange grape grapefruit strawberry raspberry blueberry cranberry berry cherry peach mango watermelon coconut
+tangerine clementine almond
 `;

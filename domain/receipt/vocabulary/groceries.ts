@@ -25,7 +25,7 @@ avocado oil
 cooking spray/oil spray
 ghee
 lard/shortening
-margarine/buttery spread/vegetable spread/olive spread | | becel, flora, country crock, nuttelex
+margarine/buttery spread/vegetable spread/olive spread | | stork, becel, flora, country crock, nuttelex
 vinegar | balsamic, cider vinegar/apple cider vinegar, rice vinegar, wine vinegar, malt vinegar
 syrup | maple syrup, pancake syrup, golden syrup, corn syrup, agave
 molasses/treacle
@@ -35,16 +35,19 @@ peanut butter | | jif, skippy
 nut butter | almond butter, cashew butter
 chocolate spread/hazelnut spread | | nutella
 spread
+topping/filling
+puree
 tahini
 curd
 paste | curry paste, miso
 tomato paste/tomato puree/tomato concentrate
-canned tomatoes/tinned tomatoes/diced tomatoes/chopped tomatoes/crushed tomatoes/peeled tomatoes/stewed tomatoes/whole tomatoes/san marzano/polpa | | rotel
+canned tomatoes/tinned tomatoes/diced tomatoes/chopped tomatoes/crushed tomatoes/peeled tomatoes/stewed tomatoes/whole tomatoes/peeled plum tomatoes/fire roasted tomatoes/san marzano/polpa | | rotel
 passata/strained tomatoes
 baked beans/pork beans/beanz
 refried beans
 wheat berries
 soya mince/vegan mince/veggie mince
+mincemeat
 instant mashed potato
 dried fruit
 canned chilli/con carne
@@ -55,8 +58,9 @@ almond milk/almond beverage/almondmilk | | almond breeze, silk almond, unsweeten
 oat milk/oat beverage/oat drink/oatmilk | | oatly
 soy milk/soya milk/soy beverage/soya drink/soymilk
 rice milk
-plant milk
+plant milk | hemp milk, cashew milk, flax milk
 chocolate milk
+eggnog/egg nog
 powdered milk/milk powder/dry milk/dried milk/skim milk powder
 evaporated milk
 condensed milk
@@ -67,15 +71,16 @@ whipped cream/whipped topping/cool whip
 cream cheese/soft cheese | | philadelphia
 cottage cheese
 coffee creamer/creamer/coffee cream/coffee whitener/half half | | coffee mate, coffeemate, international delight
-bread/loaf/sandwich bread/sandwich loaf/toast bread | sourdough, baguette, ciabatta, bloomer, rye bread, pumpernickel | hovis, warburtons, kingsmill, helgas, dempsters, tip top
+bread/loaf/loaves/sandwich bread/sandwich loaf/toast bread | sourdough, baguette, ciabatta, bloomer, boule, batard, rye bread, pumpernickel | hovis, warburtons, kingsmill, helgas, dempsters, tip top
 garlic bread
+brioche
 flatbread/flat bread | naan/naan bread, pita/pitta/pita bread/pitta bread, roti, focaccia
-buns/bread rolls/potato rolls/sandwich rolls/dinner rolls/hamburger buns/burger buns/hot dog buns/hot dog rolls/baps/kaiser
+buns/bread rolls/white rolls/crusty rolls/seeded rolls/potato rolls/sandwich rolls/dinner rolls/hamburger buns/burger buns/hot dog buns/hot dog rolls/baps/kaiser
 tortillas/flour tortillas/corn tortillas/tortilla wraps/wraps
 taco shells
 noodles | ramen, udon, soba, vermicelli | indomie, maruchan
 sausages/bangers | bratwurst/brats, chipolatas, kielbasa, chorizo
-hot dogs/hotdogs/wieners/franks/frankfurters/frankfurts
+hot dogs/hotdogs/bun length franks/wieners/franks/frankfurters/frankfurts
 salami
 pepperoni
 bologna
@@ -86,7 +91,7 @@ juice/nectar | orange juice/oj, apple juice, grape juice, cranberry juice, pinea
 orange juice | | simply orange, tropicana orange, minute maid orange
 lemon juice
 lime juice
-coffee/filter coffee | coffee beans/whole bean coffee, instant coffee/coffee granules, coffee pods/coffee capsules/kcups, espresso | nescafe, folgers, maxwell house, lavazza, moccona, kenco, nespresso
+coffee/filter coffee | dark roast, medium roast, coffee beans/whole bean coffee, instant coffee/coffee granules, coffee pods/coffee capsules/kcups, espresso | nescafe, folgers, maxwell house, lavazza, moccona, kenco, nespresso
 pickles/gherkins/dills/cornichons | | vlasic, bicks
 sauerkraut
 kimchi
@@ -130,18 +135,20 @@ pastry/turnover/cobbler/bakewell/macaroons/danish/strudel/eclairs
 dough/crust
 cookie dough
 pain au chocolat
+panettone/stollen
+french toast
 corn dogs
 potato gratin/gratin
 donuts/doughnuts
 pancakes/pikelets/crepes
 waffles | | eggo
 pancake mix/waffle mix/pancake batter | | bisquick
-baking mix/cake mix/brownie mix/muffin mix/cookie mix
+baking mix/bread mix/cornbread/corn bread/cake mix/brownie mix/muffin mix/cookie mix
 frosting/icing
 cake/sponge cake/cheesecake/cupcakes/gateau
 brownies
 pie/tart/crumble/pasty/quiche
-pudding/fool/parfait/compote/custard/mousse/trifle/dessert
+pudding/rice pudding/muller rice/tiramisu/profiteroles/fool/parfait/compote/custard/mousse/trifle/dessert
 soup/bisque/chowder | minestrone | progresso
 stew/casserole/hotpot/stroganoff/fajitas/tacos/satay/parmigiana/piccata/wellington/pate
 curry/korma/tikka/vindaloo/biryani/butter chicken
@@ -155,18 +162,20 @@ spring rolls/egg rolls/samosas
 sausage rolls
 rice paper
 scotch eggs
-pizza | | digiorno, delissio
+pizza rolls
+pizza | | goodfellas, digiorno, delissio
 burgers/patties/hamburgers/cheeseburgers/sliders
 meatballs/meatloaf
-nuggets/goujons/schnitzel/kiev/popcorn chicken
+meat substitute/meatless/meat free/seitan | | quorn
+nuggets/goujons/dippers/schnitzel/kiev/kyiv/popcorn chicken
 fish fingers/fish sticks/fish cakes/fishcakes
-french fries/fries/oven chips/frozen chips/potato wedges/crinkle cut fries
+french fries/fries/oven chips/frozen chips/crinkle cut chips/straight cut chips/potato wedges/crinkle cut fries
 hash browns/hashbrowns/tater tots/tots/mash/mashed potatoes
 onion rings
-sandwich/panini/sub
+sandwich/panini/sub/breakfast wrap
 burritos/enchiladas/quesadilla/taquitos/tamales
 sushi
-falafel/fritters/kebabs/skewers
+falafel/bhajis/croquettes/fritters/kebabs/skewers
 stuffing
 croutons
 ready meal/dinner/entree/meal/platter/bites/bowl/kit
@@ -199,24 +208,25 @@ muesli
 granola bars/cereal bars/muesli bars/oat bars/chewy bars/snack bars/nut bars/flapjacks | | nature valley, quaker chewy
 protein bars/energy bars | | clif
 bars
-crackers | saltines, crispbread, water biscuits | ritz, premium plus, breton, vita weat, sakata, arnotts shapes, triscuit, wheat thins, cheez, goldfish, ryvita, mini cheddars, jatz, salada
-rice cakes
+crackers | saltines, crispbread, water biscuits | jacobs, carrs, tuc, ritz, premium plus, breton, vita weat, sakata, arnotts shapes, triscuit, wheat thins, cheez, goldfish, ryvita, mini cheddars, jatz, salada
+rice cakes/rice thins/corn thins/corn cakes
 breadsticks/bread sticks
-cookies/biscuits | sandwich cremes, shortbread, digestives, hobnobs, wafers, biscotti, custard creams | oreo, mcvities, belvita, bear paws, scotch finger, chips ahoy, tim tam
+cookies/biscuits | sandwich cremes, shortbread, digestives, hobnobs, wafers, biscotti, custard creams | jaffa cakes, tunnocks, bahlsen, oreo, mcvities, belvita, bear paws, scotch finger, chips ahoy, tim tam
 chips | potato chips/crisps/potato crisps/kettle chips, tortilla chips/corn chips/nacho chips/nachos
-potato chips | | lays, pringles, ruffles, walkers, miss vickies, old dutch, cape cod, salt vinegar, sour cream onion, smiths
+potato chips | | lays, pringles, ruffles, walkers, miss vickies, old dutch, cape cod, salt vinegar, sour cream onion, smiths, mccoys, seabrook, tyrrells
 tortilla chips | | doritos, tostitos
-snacks/puffs/curls/twists | | cheetos, twisties
+fruit crisps/vegetable crisps/oat crisps/rice crisps
+snacks/puffs/curls/twists | | hula hoops, wotsits, cheetos, twisties
 popcorn/popping corn/pop corn/kettle corn/caramel corn | | orville, skinnypop
-pretzels
+pretzels/pretzel crisps
 trail mix
 jerky
 seaweed/nori
 candy/sweets/lollies/gummies/gummy/gummi/bears/licorice/liquorice/jelly beans/toffee/fudge/lollipops | | haribo, skittles, twizzlers
-chocolate | truffles, peanut butter cups, easter eggs | cadbury, lindt, lindor, hersheys, toblerone, kitkat/kit kat, snickers, twix, maltesers, reeses, kinder, terrys, whittakers, ghirardelli, milka, milkybar, ferrero
+chocolate | truffles, peanut butter cups, easter eggs | galaxy, mars, wispa, tonys, after eight, cadbury, lindt, lindor, hersheys, toblerone, kitkat/kit kat, snickers, twix, maltesers, reeses, kinder, terrys, whittakers, ghirardelli, milka, milkybar, ferrero
 marshmallows
 gum
-ice cream/icecream/gelato | | haagen dazs, ben jerrys, breyers, chapmans, blue bell, magnum
-sorbet/popsicles/ice lollies/frozen yogurt
+ice cream/icecream/gelato | | viennetta, nuii, haagen dazs, ben jerrys, breyers, chapmans, blue bell, magnum
+sorbet/pops/popsicles/ice lollies/frozen yogurt
 cones
 `;

@@ -49,8 +49,8 @@ rhubarb
 figs
 avocados/hass
 plantains
-tomatoes | cherry tomatoes, grape tomatoes, roma tomatoes/roma/plum tomatoes, vine tomatoes, salad tomatoes, beefsteak tomatoes/beef tomatoes
-potatoes/spuds | dutch cream, russet, yukon gold, maris piper, king edward
+tomatoes | cherry tomatoes, grape tomatoes, roma tomatoes/roma/plum tomatoes, vine tomatoes, cherry vine tomatoes, cocktail tomatoes, salad tomatoes, beefsteak tomatoes/beef tomatoes
+potatoes/spuds/baking potatoes/baby potatoes/white potatoes/red potatoes | dutch cream, russet/russet potatoes, yukon gold, maris piper/piper potatoes, king edward
 sweet potatoes/yams/kumara
 onions | red onions, yellow onions/brown onions, white onions, sweet onions/vidalia
 green onions/spring onions/scallions/salad onions
@@ -58,7 +58,7 @@ shallots
 leeks
 carrots
 celery
-broccoli | broccolini, tenderstem
+broccoli | sprouting broccoli, broccolini, tenderstem
 cauliflower
 cabbage | savoy, napa, wombok
 lettuce | romaine/cos lettuce, iceberg, butter lettuce, little gem, green leaf, red leaf
@@ -69,7 +69,7 @@ greens/spring mix/salad leaves
 arugula/rocket
 bok choy/pak choi/bok choi/choy
 cucumbers/cukes
-bell peppers/peppers/bell pepper/capsicum/sweet peppers/sweet pepper/red pepper/green pepper/yellow pepper/orange pepper/orange peppers/red bell/green bell/red bell pepper/green bell pepper/yellow bell pepper
+bell peppers/peppers/bell pepper/capsicum/sweet peppers/sweet pepper/red pepper/green pepper/yellow pepper/orange pepper/orange peppers/red bell/green bell/red bell pepper/green bell pepper/yellow bell pepper/orange bell pepper/romano peppers
 mushrooms | cremini, portobello/portabella, shiitake, enoki, baby bella, oyster mushrooms, chestnut mushrooms
 green beans/string beans/french beans/runner beans/fine beans/round beans/haricots verts
 snap peas/snow peas/mangetout/sugar snap/sugar snap peas
@@ -90,10 +90,10 @@ sprouts | brussels sprouts, bean sprouts
 `;
 
 export const INGREDIENTS = `
-milk | whole milk/full cream milk/homo milk/homogenized, skim milk/skimmed milk, semi skimmed milk/semi skimmed, long life milk/uht milk | lactaid, natrel, neilson, beatrice, dairyland, sealtest, fairlife, cravendale
+milk | whole milk/full cream milk/homo milk/homogenized, skim milk/skimmed milk/skimmed, semi skimmed milk/semi skimmed, long life milk/uht milk | lactaid, natrel, neilson, beatrice, dairyland, sealtest, fairlife, cravendale
 butter/sweet cream butter | | lurpak, western star
 cream | heavy cream/whipping cream/double cream/thickened cream/thick cream/heavy whipping, single cream/light cream/table cream
-eggs | | egglands
+eggs/white eggs | | egglands
 egg whites/liquid eggs
 chocolate/chocolate bar/chocolate block | milk chocolate/milk chocolate bar, dark chocolate, white chocolate
 cocoa/cocoa powder/cacao
@@ -113,7 +113,7 @@ water/bottled water/spring water/drinking water/still water/mineral water/purifi
 
 export const STAPLES = `
 rice | basmati, jasmine rice, arborio, sushi rice, risotto rice, long grain, calrose | sunrice, mahatma, tilda
-pasta | spaghetti, penne, fusilli, macaroni/elbows, rigatoni, linguine, fettuccine, tagliatelle, farfalle, rotini, orzo, ziti, angel hair, conchiglie, pappardelle, bucatini, rotelle, orecchiette, tagliolini, cavatappi, gemelli, ditalini, capellini, manicotti, cannelloni, pasta shells, spaghettini, lasagne sheets/lasagna sheets/lasagna noodles | barilla, de cecco, catelli, san remo, ronzoni, creamette, muellers, garofalo
+pasta | rice pasta, lentil pasta, egg pasta, lasagne pasta/lasagna pasta, spaghetti, penne, fusilli, macaroni/elbows, rigatoni, linguine, fettuccine, tagliatelle, farfalle, rotini, orzo, ziti, angel hair, conchiglie, pappardelle, bucatini, rotelle, orecchiette, tagliolini, cavatappi, gemelli, ditalini, capellini, manicotti, cannelloni, pasta shells, spaghettini, lasagne sheets/lasagna sheets/lasagna noodles | barilla, de cecco, catelli, san remo, ronzoni, creamette, muellers, garofalo
 oats/rolled oats/oatmeal/porridge/porridge oats/quick oats/steel cut oats
 quinoa
 couscous/cous cous
@@ -128,7 +128,7 @@ black eyed peas/blackeye peas
 edamame
 tofu/bean curd
 tempeh
-cheese/string cheese/cheese sticks/american singles | cheddar, mozzarella, parmesan/parmigiano/reggiano, feta/fetta, gouda, brie, camembert, provolone, havarti, edam, emmental, gruyere, halloumi/haloumi, colby, monterey jack, pepper jack, muenster, asiago, pecorino, manchego, stilton, gorgonzola, red leicester, grana padano, paneer, bocconcini, queso, cotija, oaxaca, romano, fontina, burrata, chevre, jarlsberg, wensleydale, double gloucester | babybel, cathedral city, kraft singles, cheestrings
+cheese/string cheese/cheese sticks/american singles/milk cheese | cheddar/mature cheddar/sharp cheddar, roquefort, mozzarella, parmesan/parmigiano/reggiano, feta/fetta, gouda, brie, camembert, provolone, havarti, edam, emmental, gruyere, halloumi/haloumi, colby, monterey jack, pepper jack, muenster, asiago, pecorino, manchego, stilton, gorgonzola, red leicester, grana padano, paneer, bocconcini, queso, cotija, oaxaca, romano, fontina, burrata, chevre, jarlsberg, wensleydale, double gloucester | babybel, leerdammer, boursin, cathedral city, kraft singles, cheestrings
 ricotta/ricotta cheese
 mascarpone
 chicken/chicken steaks | chicken breast/chicken tenders/boneless breast, chicken thighs/boneless thighs, chicken wings, chicken drumsticks/drumsticks/chicken legs, ground chicken/chicken mince
@@ -142,8 +142,8 @@ steak | sirloin, ribeye/rib eye, striploin, porterhouse, scotch fillet, rump, fl
 pork/pork chops/pork loin/pork steaks/pork sirloin/pork mince/ground pork/back ribs/spare ribs
 bacon/rashers/turkey bacon | pancetta, lardons
 ham/gammon/ham steak | prosciutto
-fish | salmon/salmon steaks/sockeye, sole, cod, haddock, tilapia, trout, halibut, pollock, basa, hake, barramundi, sea bass, catfish
-shrimp/prawns
+fish | salmon/salmon steaks/sockeye, sole, cod, haddock, tilapia, trout, halibut, pollock, basa, hake, barramundi, sea bass, catfish, plaice
+shrimp/prawns/king prawns
 crab
 lobster
 scallops

@@ -2,10 +2,10 @@
 
 export const SUPPLIES = `
 toilet paper/toilet roll/toilet tissue/bath tissue/bathroom tissue/loo roll/tp | | charmin, andrex, cottonelle, quilton, angel soft, quilted northern, cashmere, sorbent
-paper towels/kitchen roll/kitchen towels/kitchen paper | | bounty, spongetowels
+paper towels/kitchen roll/kitchen towels/kitchen paper | | plenty, bounty, spongetowels
 tissues/facial tissues/facial | | kleenex, scotties
 napkins/serviettes
-trash bags/garbage bags/bin bags/bin liners/refuse sacks/rubbish bags/kitchen bags/tidy bags/trash liners/trash
+trash bags/garbage bags/bin bags/bin liners/refuse sacks/refuse/rubbish bags/kitchen bags/tidy bags/trash liners/trash
 freezer bags/storage bags/sandwich bags/zipper bags/food bags/resealable bags/snack bags | | ziploc
 carrier bag/reusable bag/shopping bag/paper bag/carry bag/tote
 aluminum foil/foil/aluminium foil/tin foil/alfoil | | reynolds wrap
@@ -14,7 +14,7 @@ baking paper/parchment/greaseproof/wax paper
 dish soap/washing liquid/dishwashing liquid/dish liquid/dish detergent | | dawn, sunlight dish, palmolive dish, morning fresh
 dishwasher tablets/dishwasher detergent/dishwasher pods/dishwasher/dishwashing tablets/dish tabs | | cascade, finish
 rinse aid/dishwasher salt/dishwasher cleaner
-laundry detergent/detergent/laundry/washing powder/laundry liquid/laundry powder/laundry soap | laundry pods/laundry capsules/detergent pods | tide, persil, ariel, gain, omo, cold power, purex, radiant
+laundry detergent/detergent/laundry/washing powder/laundry liquid/laundry powder/laundry soap | laundry pods/laundry capsules/detergent pods | tide, persil, ariel, gain, omo, cold power, surf, purex, radiant
 fabric softener/softener/fabric conditioner | | downy, lenor
 dryer sheets
 scent booster/beads
@@ -22,6 +22,7 @@ stain remover | | oxiclean, vanish
 bleach | | domestos, javex
 cleaner/cleaning spray/disinfectant/all purpose cleaner/surface spray | glass cleaner, toilet cleaner, floor cleaner | lysol, dettol, pine sol, fabuloso
 glass cleaner | | windex
+polish
 sponges/scourers/scrubber
 cloths
 gloves
@@ -41,7 +42,7 @@ toothbrush/tooth brush
 floss/dental floss
 mouthwash/mouth wash | | listerine
 deodorant/antiperspirant/deo | | rexona, speed stick, old spice, mitchum
-lotion/moisturiser/moisturizer/hand cream/face cream/body cream/body butter/baby oil/essential oil
+lotion/serum/moisturiser/moisturizer/hand cream/face cream/body cream/body butter/baby oil/essential oil
 lip balm/balm/lip
 sunscreen/sun cream/spf
 razors/blades | | gillette
@@ -61,7 +62,7 @@ throat lozenges/lozenges/cough drops
 antacid | | tums, gaviscon
 vitamins/multivitamins | | centrum
 supplements/fish oil/liver oil/protein powder/probiotics
-bandages/plasters/band aid/bandaid
+bandages/plasters/band aid/bandaid | | elastoplast
 ointment
 batteries | | duracell, energizer
 light bulbs/lightbulbs
@@ -73,10 +74,10 @@ training pants
 diapers/nappies | | pampers, huggies, luvs
 wipes | baby wipes/water wipes/huggies wipes/pampers wipes, cleaning wipes/disinfecting wipes/disinfectant wipes/surface wipes/lysol wipes/clorox wipes, face wipes/facial wipes
 baby formula/formula/infant milk | | similac, enfamil, aptamil
-baby food | | gerber
+baby food/teething wafers | | gerber, organix
 dog food/puppy food | | dog, puppy, pedigree, beneful, cesar
 cat food/kitten food | | cat, kitten, whiskas, friskies, fancy feast, meow mix, felix, sheba
-pet treats/dog treats/cat treats/dog biscuits/dog chews | | dentastix, milk bone, temptations, dreamies
+pet treats/dog snacks/dog treats/cat treats/dog biscuits/dog chews | | dentastix, milk bone, temptations, dreamies
 cat litter/litter | | tidy cats, catsan, fresh step, scoop away
 pet food | | purina, iams
 bird seed
