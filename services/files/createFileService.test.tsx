@@ -50,7 +50,7 @@ const fetchFile = jest
   .mockImplementation(async uri => {
     const bytes = files.get(decodeURIComponent(new URL(uri).pathname));
     const isRefused = Platform.OS === 'ios' && !isUtf8(bytes);
-    return { text: async () => (isRefused ? null : bytes.toString()) };
+    return { text: async () => (isRefused ? undefined : bytes.toString()) };
   });
 
 beforeEach(() => {

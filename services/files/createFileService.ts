@@ -41,9 +41,12 @@ async function discardTemporaryFile(path: string): Promise<void> {
   await Promise.allSettled([deleteFile(path)]);
 }
 
-/** For invalid UTF-8, iOS returns null and Android substitutes U+FFFD. Binary data and UTF-16 contain NUL. */
-function isIntactText(text: string | null, byteCount: number): text is string {
-  if (text === null || text.includes('\0')) return false;
+/** For invalid UTF-8, iOS resolves undefined and Android substitutes U+FFFD. Binary data and UTF-16 contain NUL. */
+function isIntactText(
+  text: string | undefined,
+  byteCount: number,
+): text is string {
+  if (typeof text !== 'string' || text.includes('\0')) return false;
   // A file can contain U+FFFD itself; a substitution changes the byte count.
   return !text.includes('\ufffd') || new Blob([text]).size === byteCount;
 }
