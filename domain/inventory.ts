@@ -1,10 +1,10 @@
 import { getCoverage } from './goal';
 import type { Household } from './household';
 import {
-  compareByCategory,
   compareByName,
   getNormalizedName,
   type Item,
+  sortByCategory,
 } from './item';
 import { getTotalQuantity } from './reserve';
 import { getQuantityIn, type StockLocation } from './stock';
@@ -29,16 +29,9 @@ export type InventoryEntry =
 /** Above every coverage, so that items without a goal sort last. */
 const NO_GOAL_RANK = 2;
 
-const COMPARATORS: Record<
-  ItemOrder,
-  (left: ItemEntry, right: ItemEntry) => number
-> = {
-  category: (left, right) => compareByCategory(left.item, right.item),
-  name: (left, right) => compareByName(left.item, right.item),
-  coverage: (left, right) =>
-    (left.coverage ?? NO_GOAL_RANK) - (right.coverage ?? NO_GOAL_RANK) ||
-    compareByName(left.item, right.item),
-};
+function compareByCoverage(left: ItemEntry, right: ItemEntry): number {
+  return (left.coverage ?? NO_GOAL_RANK) - (right.coverage ?? NO_GOAL_RANK);
+}
 
 /** Does the work that does not depend on the search text. */
 export function sortInventory(
@@ -46,15 +39,24 @@ export function sortInventory(
   household: Household,
   order: ItemOrder,
 ): ItemEntry[] {
-  return items
-    .map((item): ItemEntry => ({
-      type: 'item',
-      key: item.id,
-      item,
-      normalizedName: getNormalizedName(item.name),
-      coverage: getCoverage(item, household),
-    }))
-    .sort(COMPARATORS[order]);
+  const sortedItems =
+    order === 'category'
+      ? sortByCategory(items)
+      : [...items].sort(compareByName);
+  const entries = sortedItems.map((item): ItemEntry => ({
+    type: 'item',
+    key: item.id,
+    item,
+    normalizedName: getNormalizedName(item.name),
+    coverage: getCoverage(item, household),
+  }));
+  return order === 'coverage'
+    ? entries.sort(
+        (left, right) =>
+          compareByCoverage(left, right) ||
+          compareByName(left.item, right.item),
+      )
+    : entries;
 }
 
 /** Keeps the entries whose name matches `query`. In category order, a heading precedes each category. */

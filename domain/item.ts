@@ -106,10 +106,17 @@ export function compareByName(left: Item, right: Item): number {
   );
 }
 
-export function compareByCategory(left: Item, right: Item): number {
-  return (
-    getCategoryRank(left.category) - getCategoryRank(right.category) ||
-    compareStrings(left.category, right.category) ||
-    compareByName(left, right)
-  );
+/** Orders by category, then name. Each key is built once, not once for each comparison. */
+export function sortByCategory(items: readonly Item[]): Item[] {
+  return items
+    .map(item => ({
+      item,
+      rank: getCategoryRank(item.category),
+      key: `${item.category}\0${getNormalizedName(item.name)}`,
+    }))
+    .sort(
+      (left, right) =>
+        left.rank - right.rank || compareStrings(left.key, right.key),
+    )
+    .map(({ item }) => item);
 }

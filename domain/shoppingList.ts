@@ -2,7 +2,7 @@ import { multiplyDecimal, subtractToZero } from './decimal';
 import { ExtraAllocator } from './ExtraAllocator';
 import { countPacksNeeded, isBelowGoal } from './goal';
 import { getRemainingBudget, type Household } from './household';
-import { compareByCategory, hasPrice, type Item } from './item';
+import { hasPrice, type Item, sortByCategory } from './item';
 import { sumLineCosts } from './listTotals';
 import {
   createLine,
@@ -55,9 +55,9 @@ export function sortLines(
   items: readonly Item[],
 ): ShoppingLine[] {
   const lineItemIds = new Set(lines.map(line => line.itemId));
-  const sortedItems = items
-    .filter(item => lineItemIds.has(item.id))
-    .sort(compareByCategory);
+  const sortedItems = sortByCategory(
+    items.filter(item => lineItemIds.has(item.id)),
+  );
   return LINE_GROUPS.flatMap(group => {
     const linesByItemId = new Map<string, ShoppingLine>();
     for (const line of lines) {

@@ -1,7 +1,7 @@
 import Papa from 'papaparse';
 import type { CalendarDate } from '../dates';
 import { addDecimals, subtractDecimals, sumDecimals } from '../decimal';
-import { compareByCategory, hasPrice, type Item } from '../item';
+import { hasPrice, type Item, sortByCategory } from '../item';
 import { exceedsSizeLimit } from './fileErrors';
 import { isBlankCell } from './blankCells';
 import { parseCategoryCell, parseUnitCell } from './textCells';
@@ -128,9 +128,7 @@ export function exportSpreadsheet(
   items: readonly Item[],
   decimalSeparator: DecimalSeparator = '.',
 ): { text: string; includesDates: boolean } {
-  const activeItems = items
-    .filter(item => !item.archived)
-    .sort(compareByCategory);
+  const activeItems = sortByCategory(items.filter(item => !item.archived));
   const createFile = (includesDates: boolean) => {
     const rows = activeItems.flatMap(item =>
       createItemRows(item, includesDates),

@@ -1,5 +1,5 @@
 import { createSelector } from 'reselect';
-import { compareByCategory, type Item } from '../../../domain/item';
+import { type Item, sortByCategory } from '../../../domain/item';
 import type { LineGroup } from '../../../domain/shoppingLine';
 import {
   createLineKeysSelector,
@@ -27,13 +27,11 @@ const selectUnpricedRows = createSelector(
   [selectUnpricedItems],
   (items): OpenListRow[] => {
     if (items.length === 0) return [];
-    const itemRows = [...items]
-      .sort(compareByCategory)
-      .map((item): OpenListRow => ({
-        type: 'unpricedItem',
-        key: `unpriced:${item.id}`,
-        item,
-      }));
+    const itemRows = sortByCategory(items).map((item): OpenListRow => ({
+      type: 'unpricedItem',
+      key: `unpriced:${item.id}`,
+      item,
+    }));
     const itemCount = items.length;
     return [
       { type: 'unpricedHeading', key: 'unpricedHeading', itemCount },
