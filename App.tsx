@@ -11,7 +11,7 @@ import { AppContext } from './hooks/AppContext';
 import { useAppLifecycle } from './hooks/useAppLifecycle';
 import { useAppSelector } from './hooks/useAppSelector';
 import { useReminderSchedule } from './hooks/useReminderSchedule';
-import { RootNavigator } from './navigation/RootNavigator';
+import { PhaseNavigator } from './navigation/PhaseNavigator';
 import { CrashScreen } from './screens/recovery/CrashScreen';
 import type { Services } from './services/Services';
 import { createAppStore } from './store/createAppStore';
@@ -21,7 +21,7 @@ function AppContent() {
   useAppLifecycle();
   useReminderSchedule();
   const isLoaded = useAppSelector(state => state.isLoaded);
-  return isLoaded && <RootNavigator />;
+  return isLoaded && <PhaseNavigator />;
 }
 
 export function App({ services }: { services: Services }) {

@@ -4,7 +4,7 @@ import { type Item, type ReserveBatch, sumBatches } from './item';
 import { memoizeByValue } from './memoize';
 import { compareStrings } from './text';
 
-type ShelfLife = Pick<Item, 'shelfLifeMonths'>;
+type ShelfLifeFields = Pick<Item, 'shelfLifeMonths'>;
 
 const DAYS_PER_MONTH = 30;
 const AFTER_EVERY_DATE = '9999-99-99';
@@ -21,7 +21,7 @@ const estimateBestBefore = memoizeByValue(
 /** Returns the date on the pack, else the estimate from the shelf life, else null. */
 export function getBestBefore(
   batch: ReserveBatch,
-  { shelfLifeMonths }: ShelfLife,
+  { shelfLifeMonths }: ShelfLifeFields,
 ): CalendarDate | null {
   if (batch.bestBefore !== null) return batch.bestBefore;
   if (shelfLifeMonths === null) return null;
@@ -32,7 +32,7 @@ export function getBestBefore(
 export function compareBatches(
   left: ReserveBatch,
   right: ReserveBatch,
-  item: ShelfLife,
+  item: ShelfLifeFields,
 ): number {
   const ageOrder = compareStrings(left.storedOn, right.storedOn);
   if (left.bestBefore === right.bestBefore) return ageOrder;
@@ -46,7 +46,7 @@ export function compareBatches(
 /** Sorts with `compareBatches`, merges batches with equal dates and drops empty ones. */
 export function normalizeBatches(
   batches: readonly ReserveBatch[],
-  item: ShelfLife,
+  item: ShelfLifeFields,
 ): ReserveBatch[] {
   const sortedBatches = batches
     .filter(batch => batch.quantity > 0)

@@ -42,7 +42,7 @@ export function findKnownUnit(text: string): string | undefined {
 }
 
 /** Returns a known unit's identifier, or else `text` in the lower-case singular. */
-export function normalizeUnit(text: string): string {
+export function toUnitIdentifier(text: string): string {
   return (
     findKnownUnit(text) ??
     pluralize.singular(text.normalize('NFKC').toLowerCase().replace(/\.$/, ''))

@@ -12,9 +12,9 @@ import { ItemDetailScreen } from '../screens/item/ItemDetailScreen';
 import { MoveStockScreen } from '../screens/item/MoveStockScreen';
 import { ItemEditorScreen } from '../screens/itemEditor/ItemEditorScreen';
 import { PlanScreen } from '../screens/plan/PlanScreen';
-import { BarcodeScanScreen } from '../screens/scanning/BarcodeScanScreen';
-import { ReceiptReviewScreen } from '../screens/scanning/ReceiptReviewScreen';
-import { ReceiptScanScreen } from '../screens/scanning/ReceiptScanScreen';
+import { BarcodeCameraScreen } from '../screens/scanning/BarcodeCameraScreen';
+import { ReceiptMatchesScreen } from '../screens/scanning/ReceiptMatchesScreen';
+import { ReceiptCameraScreen } from '../screens/scanning/ReceiptCameraScreen';
 import { AboutScreen } from '../screens/settings/AboutScreen';
 import { CurrencyPickerScreen } from '../screens/settings/CurrencyPickerScreen';
 import { EraseDataScreen } from '../screens/settings/EraseDataScreen';
@@ -26,13 +26,13 @@ import { PutAwayScreen } from '../screens/shopping/PutAwayScreen';
 import { SpreadsheetImportScreen } from '../screens/spreadsheet/SpreadsheetImportScreen';
 import { StockCountScreen } from '../screens/stockCount/StockCountScreen';
 import { LegalDocumentScreen } from '../screens/subscription/LegalDocumentScreen';
-import { PaywallScreen } from '../screens/subscription/PaywallScreen';
+import { SubscribeScreen } from '../screens/subscription/SubscribeScreen';
 import { SuggestionDetailsScreen } from '../screens/suggestions/SuggestionDetailsScreen';
 import { SuggestionsScreen } from '../screens/suggestions/SuggestionsScreen';
 import { UseSoonScreen } from '../screens/useSoon/UseSoonScreen';
 import { WriteAccessGate } from '../screens/subscription/WriteAccessGate';
 import { SHEET_OPTIONS, Stack, STACK_OPTIONS } from './stack';
-import { TabNavigator } from './TabNavigator';
+import { BottomTabs } from './BottomTabs';
 
 function renderWriteAccessGate({ children }: { children: ReactNode }) {
   return <WriteAccessGate>{children}</WriteAccessGate>;
@@ -42,7 +42,7 @@ function renderWriteAccessGate({ children }: { children: ReactNode }) {
 export function MainNavigator() {
   return (
     <Stack.Navigator screenOptions={STACK_OPTIONS}>
-      <Stack.Screen name="Tabs" component={TabNavigator} />
+      <Stack.Screen name="Tabs" component={BottomTabs} />
       <Stack.Screen name="Plan" component={PlanScreen} />
       <Stack.Screen name="History" component={HistoryScreen} />
       <Stack.Screen name="HistoryWeek" component={HistoryWeekScreen} />
@@ -59,7 +59,7 @@ export function MainNavigator() {
       <Stack.Screen name="LegalDocument" component={LegalDocumentScreen} />
       <Stack.Screen
         name="Paywall"
-        component={PaywallScreen}
+        component={SubscribeScreen}
         options={{ animation: 'slide_from_bottom' }}
       />
 
@@ -71,10 +71,10 @@ export function MainNavigator() {
           name="SuggestionDetails"
           component={SuggestionDetailsScreen}
         />
-        <Stack.Screen name="BarcodeScan" component={BarcodeScanScreen} />
+        <Stack.Screen name="BarcodeCamera" component={BarcodeCameraScreen} />
         <Stack.Screen name="AddListLine" component={AddListLineScreen} />
-        <Stack.Screen name="ReceiptScan" component={ReceiptScanScreen} />
-        <Stack.Screen name="ReceiptReview" component={ReceiptReviewScreen} />
+        <Stack.Screen name="ReceiptCamera" component={ReceiptCameraScreen} />
+        <Stack.Screen name="ReceiptMatches" component={ReceiptMatchesScreen} />
         <Stack.Screen name="PutAway" component={PutAwayScreen} />
         <Stack.Screen name="CloseWeek" component={CloseWeekScreen} />
         <Stack.Screen

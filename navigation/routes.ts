@@ -5,7 +5,7 @@ import type { ItemInput } from '../domain/item';
 import type { StockLocation } from '../domain/stock';
 import type { LookupResult } from '../services/productLookup/ProductLookupService';
 
-export type TabParamList = {
+export type BottomTabRoutes = {
   Dashboard: undefined;
   Food: undefined;
   Supplies: undefined;
@@ -25,7 +25,7 @@ export type StackParamList = {
   HouseholdSetup: undefined;
   Recovery: undefined;
 
-  Tabs: NavigatorScreenParams<TabParamList> | undefined;
+  Tabs: NavigatorScreenParams<BottomTabRoutes> | undefined;
   Plan: undefined;
   History: undefined;
   HistoryWeek: { weekIndex: number };
@@ -40,11 +40,11 @@ export type StackParamList = {
   StockCount: { kind: ItemKind };
   Suggestions: { kind: ItemKind };
   SuggestionDetails: { suggestionKeys: string[] };
-  BarcodeScan: { kind: ItemKind };
+  BarcodeCamera: { kind: ItemKind };
 
   AddListLine: undefined;
-  ReceiptScan: undefined;
-  ReceiptReview: { lines: string[] };
+  ReceiptCamera: undefined;
+  ReceiptMatches: { lines: string[] };
   PutAway: undefined;
   CloseWeek: undefined;
 

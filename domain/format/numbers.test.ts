@@ -5,7 +5,7 @@ import {
   formatMoney,
   formatMoneyInput,
   formatPercent,
-  formatQuantity,
+  formatWithUnit,
   getCurrencySymbol,
 } from './numbers';
 
@@ -19,7 +19,7 @@ test.each([
   [2, 'box', '2 boxes'],
   [2, 'tins', '2 tins'],
 ])('%p %s reads %p', (quantity, unit, expected) => {
-  expect(formatQuantity(quantity, unit)).toBe(expected);
+  expect(formatWithUnit(quantity, unit)).toBe(expected);
 });
 
 test.each([

@@ -58,7 +58,7 @@ export function inflectUnit(quantity: number, unit: string): string {
 }
 
 /** "1 can", "2 kg", "3 loaves". */
-export function formatQuantity(quantity: number, unit: string): string {
+export function formatWithUnit(quantity: number, unit: string): string {
   return `${formatNumber(quantity)} ${inflectUnit(quantity, unit)}`;
 }
 

@@ -13,7 +13,7 @@ import {
   formatCount,
   formatMoney,
   formatNumber,
-  formatQuantity,
+  formatWithUnit,
 } from './numbers';
 
 type Pack = Pick<ShoppingLine, 'packSize' | 'unit'>;
@@ -29,7 +29,7 @@ function isSingleUnit({ packSize, unit }: Pack): boolean {
 
 /** "2 L pack", "Pack of 12 pieces", "1 loaf". */
 export function formatPack(pack: Pack): string {
-  const quantity = formatQuantity(pack.packSize, pack.unit);
+  const quantity = formatWithUnit(pack.packSize, pack.unit);
   if (isSingleUnit(pack)) return quantity;
   return isMeasuredUnit(pack.unit) ? `${quantity} pack` : `Pack of ${quantity}`;
 }
@@ -39,8 +39,8 @@ export function formatBoughtPacks(line: ShoppingLine): string {
   const { boughtPacks, packSize, unit } = line;
   if (boughtPacks === 1) return formatPack(line);
   return isSingleUnit(line)
-    ? formatQuantity(boughtPacks, unit)
-    : `${formatNumber(boughtPacks)} × ${formatQuantity(packSize, unit)}`;
+    ? formatWithUnit(boughtPacks, unit)
+    : `${formatNumber(boughtPacks)} × ${formatWithUnit(packSize, unit)}`;
 }
 
 export function formatLineCost(line: ShoppingLine, currency: string): string {

@@ -32,7 +32,7 @@ export type ReceiptMatch = Omit<ReceiptRow, 'description'> & {
   isCorrected: boolean;
 };
 
-export const PRESELECT_CONFIDENCE = 0.6;
+const PRESELECT_CONFIDENCE = 0.6;
 const MIN_GUESS_CONFIDENCE = 0.3;
 /** On a receipt whose products have prices, a row without one is often a heading. */
 const MISSING_PRICE_FACTOR = 0.75;

@@ -1,7 +1,7 @@
 import { roundDecimal } from '../decimal';
 import { MAX_PRICE, MAX_QUANTITY, MAX_UNIT_LENGTH } from '../limits';
 import type { CellResult, DecimalSeparator } from './types';
-import { findKnownUnit, normalizeUnit } from '../unitNames';
+import { findKnownUnit, toUnitIdentifier } from '../unitNames';
 
 export type Amount = { quantity: number; unit?: string };
 
@@ -95,7 +95,7 @@ function parseUnitSuffix(suffix: string): CellResult<string | undefined> {
   if (firstWordUnit && firstWordUnit !== 'piece') {
     return { value: firstWordUnit, adjustment: 'text-ignored' };
   }
-  const unit = normalizeUnit(suffix);
+  const unit = toUnitIdentifier(suffix);
   return unit.length > MAX_UNIT_LENGTH
     ? { error: 'too-long' }
     : { value: unit };

@@ -11,7 +11,7 @@ import type { StockLocation } from '../stock';
 import { createKeywordMap, normalizeKeyword } from '../keywords';
 import { getMarkedText, unescapeText } from './textMarker';
 import type { CellResult } from './types';
-import { normalizeUnit } from '../unitNames';
+import { toUnitIdentifier } from '../unitNames';
 
 const REPLACEMENT_CHARACTER = '\uFFFD';
 /** Excel saves a long number as `5.01E+12`, and reloads that as `5010000000000`. */
@@ -44,7 +44,7 @@ export function parseNameCell(cell: string): CellResult<string> {
 
 export function parseUnitCell(cell: string): CellResult<string> {
   if (cell.length > 2 * MAX_UNIT_LENGTH) return { error: 'too-long' };
-  const unit = getMarkedText(cell) ?? normalizeUnit(cell);
+  const unit = getMarkedText(cell) ?? toUnitIdentifier(cell);
   return parseText(unit.trim(), MAX_UNIT_LENGTH);
 }
 

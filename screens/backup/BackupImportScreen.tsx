@@ -3,7 +3,7 @@ import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import { useEffect } from 'react';
 import { View } from 'react-native';
 import { Button } from '../../components/Button';
-import { EmptyState } from '../../components/EmptyState';
+import { EmptyView } from '../../components/EmptyView';
 import { JarShelf } from '../../components/JarShelf';
 import { Notice } from '../../components/Notice';
 import { StackScreen } from '../../components/Screen';
@@ -68,7 +68,7 @@ export function BackupImportScreen({
       >
         {step.failure && <FailureNotice failure={step.failure} />}
         <View className="grow justify-center">
-          <EmptyState
+          <EmptyView
             illustration={<JarShelf />}
             title="Bring your shelves back"
             text="Choose a Putby backup. You’ll see what it holds before anything changes."

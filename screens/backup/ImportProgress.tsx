@@ -1,5 +1,5 @@
 import { View } from 'react-native';
-import { EmptyState } from '../../components/EmptyState';
+import { EmptyView } from '../../components/EmptyView';
 import { JarShelf } from '../../components/JarShelf';
 import { ProgressBar } from '../../components/ProgressBar';
 import { useAnnouncement } from '../../components/useAnnouncement';
@@ -11,7 +11,7 @@ export function ImportProgress({ isWriting, progress }: ImportProgressProps) {
   useAnnouncement(title);
   return (
     <View className="grow justify-center">
-      <EmptyState
+      <EmptyView
         illustration={<JarShelf />}
         title={title}
         text={
@@ -21,7 +21,7 @@ export function ImportProgress({ isWriting, progress }: ImportProgressProps) {
         }
       >
         <ProgressBar label={title} progress={progress} />
-      </EmptyState>
+      </EmptyView>
     </View>
   );
 }

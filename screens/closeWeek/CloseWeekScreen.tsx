@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { View } from 'react-native';
 import { Button } from '../../components/Button';
 import { useDialog } from '../../components/dialog/useDialog';
-import { EmptyState } from '../../components/EmptyState';
+import { EmptyView } from '../../components/EmptyView';
 import { StackScreen } from '../../components/Screen';
 import { ScreenList } from '../../components/ScreenList';
 import { StackHeader } from '../../components/StackHeader';
@@ -80,7 +80,7 @@ export function CloseWeekScreen({ navigation }: ScreenProps<'CloseWeek'>) {
     return (
       <StackScreen header={header}>
         <View className="grow justify-center">
-          <EmptyState
+          <EmptyView
             title="Nothing to close yet"
             text="Closing a week takes what your family used off your stock. First add some food, with how much you use in a week."
           >
@@ -88,7 +88,7 @@ export function CloseWeekScreen({ navigation }: ScreenProps<'CloseWeek'>) {
               label="Go to Food"
               onPress={() => navigation.popTo('Tabs', { screen: 'Food' })}
             />
-          </EmptyState>
+          </EmptyView>
         </View>
       </StackScreen>
     );

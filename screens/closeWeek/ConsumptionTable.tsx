@@ -5,7 +5,7 @@ import { SectionTitle } from '../../components/SectionTitle';
 import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
 import type { PreviewEntry } from '../../domain/closePreview';
-import { formatQuantity } from '../../domain/format/numbers';
+import { formatWithUnit } from '../../domain/format/numbers';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useIsCompactLayout } from '../../theme/layout';
 
@@ -68,7 +68,7 @@ export const ConsumptionRow = memo(function ConsumptionRow({
   const navigation = useAppNavigation();
   const { id, name, unit } = entry.item;
   const cells = CONSUMPTION_COLUMNS.map(({ field, suffix, color }) => {
-    const text = formatQuantity(entry[field], unit);
+    const text = formatWithUnit(entry[field], unit);
     const description = `${text} ${suffix}`;
     return { field, color, text, description, isEmpty: entry[field] === 0 };
   });

@@ -5,7 +5,7 @@ import { ItemIcon } from '../../components/ItemIcon';
 import { ListRow } from '../../components/ListRow';
 import { SectionTitle } from '../../components/SectionTitle';
 import { Text } from '../../components/Text';
-import { formatCount, formatQuantity } from '../../domain/format/numbers';
+import { formatCount, formatWithUnit } from '../../domain/format/numbers';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { selectItemsToCorrect } from './selectors';
 import { useFocusedSelector } from '../../hooks/useFocusedSelector';
@@ -32,7 +32,7 @@ export function CorrectionCard() {
             key={item.id}
             accessibilityHint="Opens the item to correct it"
             title={item.name}
-            caption={`${formatQuantity(item.weeklyUse, item.unit)} a week`}
+            caption={`${formatWithUnit(item.weeklyUse, item.unit)} a week`}
             leading={<ItemIcon item={item} />}
             chevron
             divider={index < shownItems.length - 1}

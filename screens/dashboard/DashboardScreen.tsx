@@ -1,7 +1,7 @@
 import Plus from 'lucide-react-native/icons/plus';
 import Settings from 'lucide-react-native/icons/settings';
 import { Button } from '../../components/Button';
-import { EmptyState } from '../../components/EmptyState';
+import { EmptyView } from '../../components/EmptyView';
 import { IconButton } from '../../components/IconButton';
 import { TabScreen } from '../../components/Screen';
 import { TabHeader } from '../../components/TabHeader';
@@ -33,7 +33,7 @@ function NoFoodState() {
   const navigation = useAppNavigation();
   const isShortWindow = useIsShortWindow();
   return (
-    <EmptyState
+    <EmptyView
       illustration={isShortWindow ? null : undefined}
       title="Add foods your family eats"
       text="Start with five or six staples. We’ll work out what to buy each week."
@@ -48,7 +48,7 @@ function NoFoodState() {
         variant="secondary"
         onPress={() => navigation.navigate('Suggestions', { kind: 'food' })}
       />
-    </EmptyState>
+    </EmptyView>
   );
 }
 

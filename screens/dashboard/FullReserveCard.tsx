@@ -1,5 +1,5 @@
 import { Card } from '../../components/Card';
-import { EmptyState } from '../../components/EmptyState';
+import { EmptyView } from '../../components/EmptyView';
 import { JarShelf } from '../../components/JarShelf';
 import { selectReserveSummary } from '../../store/selectors';
 import { useFocusedSelector } from '../../hooks/useFocusedSelector';
@@ -9,7 +9,7 @@ export function FullReserveCard() {
   if (useFocusedSelector(selectReserveSummary).progress !== 1) return null;
   return (
     <Card padded={false} className="px-4">
-      <EmptyState
+      <EmptyView
         illustration={<JarShelf width={190} />}
         title="Your shelves are full"
         text="Keep swapping old for new as you shop, and it all stays fresh."

@@ -3,7 +3,7 @@ import { Badge } from '../../components/Badge';
 import { ItemIcon } from '../../components/ItemIcon';
 import { ListRow } from '../../components/ListRow';
 import { SectionTitle } from '../../components/SectionTitle';
-import { formatDuration, formatQuantity } from '../../domain/format/numbers';
+import { formatDuration, formatWithUnit } from '../../domain/format/numbers';
 import { getTotalQuantity } from '../../domain/reserve';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import type { Tone } from '../../theme/tones';
@@ -34,7 +34,7 @@ export function RunsOutFirst() {
       <SectionTitle title="Runs out first" className="pt-1" />
       {foods.map(({ item, weeksOnHand }, index) => {
         const badgeProps = getBadgeProps(weeksOnHand);
-        const caption = `${formatQuantity(getTotalQuantity(item), item.unit)} in all`;
+        const caption = `${formatWithUnit(getTotalQuantity(item), item.unit)} in all`;
         return (
           <ListRow
             key={item.id}

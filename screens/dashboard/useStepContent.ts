@@ -12,7 +12,7 @@ import { formatCount, formatNumber } from '../../domain/format/numbers';
 import type { NextStep } from '../../domain/nextStep';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useAppSelector } from '../../hooks/useAppSelector';
-import type { TabParamList } from '../../navigation/routes';
+import type { BottomTabRoutes } from '../../navigation/routes';
 import {
   selectHousehold,
   selectToday,
@@ -42,7 +42,7 @@ export function useStepContent(step: NextStep): StepContent {
 
   const nextWeekStart = getWeekStart(household, currentWeekIndex + 1);
   const daysLeft = `${formatCount(countDaysBetween(today, nextWeekStart), 'day')} left this week`;
-  const createTabAction = (label: string, screen: keyof TabParamList) => ({
+  const createTabAction = (label: string, screen: keyof BottomTabRoutes) => ({
     label,
     onPress: () => navigation.navigate('Tabs', { screen }),
   });

@@ -2,7 +2,7 @@ import Plus from 'lucide-react-native/icons/plus';
 import { useMemo, useState } from 'react';
 import { View } from 'react-native';
 import { Button } from '../../components/Button';
-import { EmptyState } from '../../components/EmptyState';
+import { EmptyView } from '../../components/EmptyView';
 import { IconButton } from '../../components/IconButton';
 import { TabScreen } from '../../components/Screen';
 import { ScreenList } from '../../components/ScreenList';
@@ -77,7 +77,7 @@ export function EmergencyScreen() {
           </View>
         }
         ListEmptyComponent={
-          <EmptyState
+          <EmptyView
             title="No emergency food yet"
             text="Add kits, freeze-dried meals or rations to see how long they would feed you."
           >
@@ -86,7 +86,7 @@ export function EmergencyScreen() {
               icon={Plus}
               onPress={openEditor}
             />
-          </EmptyState>
+          </EmptyView>
         }
         ListFooterComponent={<WaterCard />}
       />

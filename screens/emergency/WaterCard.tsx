@@ -3,7 +3,7 @@ import { IconTile } from '../../components/IconTile';
 import { ListRow } from '../../components/ListRow';
 import { ProgressBar } from '../../components/ProgressBar';
 import { RowGroup } from '../../components/RowGroup';
-import { formatQuantity } from '../../domain/format/numbers';
+import { formatWithUnit } from '../../domain/format/numbers';
 import {
   calculateWaterDays,
   fromLitres,
@@ -25,7 +25,7 @@ export function WaterCard() {
   const days = calculateWaterDays(household, litres);
   const storedText =
     litres > 0
-      ? `${formatQuantity(fromLitres(litres, unit), unit)} stored`
+      ? `${formatWithUnit(fromLitres(litres, unit), unit)} stored`
       : 'None stored';
   const targetText = `${days >= WATER_TARGET_DAYS ? 'covers' : 'aim for'} ${formatDays(WATER_TARGET_DAYS)}`;
   const value = litres > 0 ? formatDays(days) : 'Add';

@@ -7,7 +7,7 @@ import { FormDecimalField } from '../../components/FormDecimalField';
 import { Notice } from '../../components/Notice';
 import { SheetPanel } from '../../components/SheetPanel';
 import { multiplyDecimal } from '../../domain/decimal';
-import { formatQuantity } from '../../domain/format/numbers';
+import { formatWithUnit } from '../../domain/format/numbers';
 import {
   calculateWaterDays,
   fromLitres,
@@ -58,7 +58,7 @@ export function WaterEditorScreen({ navigation }: ScreenProps<'WaterEditor'>) {
   const quantityText = useWatch({ control, name: 'quantity' });
   const { value: quantity } = readNumberText(quantityText, QUANTITY_RULES);
   const formatLitres = (litres: number) =>
-    formatQuantity(fromLitres(litres, unit), unit);
+    formatWithUnit(fromLitres(litres, unit), unit);
   const targetLitres = multiplyDecimal(
     getDailyWaterLitres(household),
     WATER_TARGET_DAYS,

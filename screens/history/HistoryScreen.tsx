@@ -1,7 +1,7 @@
 import { useCallback, useMemo, useState } from 'react';
 import { View } from 'react-native';
 import { Button } from '../../components/Button';
-import { EmptyState } from '../../components/EmptyState';
+import { EmptyView } from '../../components/EmptyView';
 import { LoadingState } from '../../components/LoadingState';
 import { StackScreen } from '../../components/Screen';
 import { ScreenList } from '../../components/ScreenList';
@@ -50,7 +50,7 @@ export function HistoryScreen({ navigation }: ScreenProps<'History'>) {
     }
     if (page.weeks.length > 0) return null;
     return (
-      <EmptyState
+      <EmptyView
         title="No history yet"
         text="Each shop you confirm and each week you close is kept here."
       >
@@ -58,7 +58,7 @@ export function HistoryScreen({ navigation }: ScreenProps<'History'>) {
           label="Go to shopping"
           onPress={() => navigation.popTo('Tabs', { screen: 'Shopping' })}
         />
-      </EmptyState>
+      </EmptyView>
     );
   }
 

@@ -1,5 +1,5 @@
 import { addDecimals, multiplyDecimal } from '../../domain/decimal';
-import { formatMoney, formatQuantity } from '../../domain/format/numbers';
+import { formatMoney, formatWithUnit } from '../../domain/format/numbers';
 import type { WeekSummary } from '../../domain/history';
 import { getNormalizedName, hasPrice, type Item } from '../../domain/item';
 import { getLineCost, type LineGroup } from '../../domain/shoppingLine';
@@ -49,7 +49,7 @@ export function buildWeekDetailRows(
   const describeShortfall = (entry: ConsumptionEntry): Detail => ({
     itemId: entry.itemId,
     title: getName(entry),
-    value: `${formatQuantity(entry.shortfall, entry.unit)} short`,
+    value: `${formatWithUnit(entry.shortfall, entry.unit)} short`,
     valueColor: 'danger',
   });
   const describePurchases = (group: LineGroup): Detail[] =>
@@ -58,7 +58,7 @@ export function buildWeekDetailRows(
       .map(line => ({
         itemId: line.itemId,
         title: line.name,
-        caption: formatQuantity(
+        caption: formatWithUnit(
           multiplyDecimal(line.packSize, line.boughtPacks),
           line.unit,
         ),
@@ -72,14 +72,14 @@ export function buildWeekDetailRows(
     if (quantity === 0) return [];
     const caption =
       fromReserve > 0
-        ? `${formatQuantity(fromReserve, unit)} from the reserve`
+        ? `${formatWithUnit(fromReserve, unit)} from the reserve`
         : undefined;
     return [
       {
         itemId: entry.itemId,
         title: getName(entry),
         caption,
-        value: formatQuantity(quantity, unit),
+        value: formatWithUnit(quantity, unit),
       },
     ];
   };

@@ -23,7 +23,7 @@ export function AddItemMenuScreen({
         icon={ScanBarcode}
         title="Scan barcode"
         description="Fill in the details from the pack"
-        onPress={() => navigation.replace('BarcodeScan', { kind })}
+        onPress={() => navigation.replace('BarcodeCamera', { kind })}
       />
       <OptionCard
         icon={LayoutGrid}

@@ -1,6 +1,6 @@
 import Plus from 'lucide-react-native/icons/plus';
 import { Button } from '../../components/Button';
-import { EmptyState } from '../../components/EmptyState';
+import { EmptyView } from '../../components/EmptyView';
 import type { ItemKind } from '../../domain/categories';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { KIND_TEXT } from './kindText';
@@ -9,7 +9,7 @@ export function EmptyInventory({ kind }: { kind: ItemKind }) {
   const navigation = useAppNavigation();
   const { emptyTitle, emptyText } = KIND_TEXT[kind];
   return (
-    <EmptyState title={emptyTitle} text={emptyText}>
+    <EmptyView title={emptyTitle} text={emptyText}>
       <Button
         label="Add item"
         icon={Plus}
@@ -20,6 +20,6 @@ export function EmptyInventory({ kind }: { kind: ItemKind }) {
         variant="secondary"
         onPress={() => navigation.navigate('Suggestions', { kind })}
       />
-    </EmptyState>
+    </EmptyView>
   );
 }

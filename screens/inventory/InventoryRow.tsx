@@ -3,7 +3,7 @@ import { Badge } from '../../components/Badge';
 import { ItemIcon } from '../../components/ItemIcon';
 import { ProgressBar } from '../../components/ProgressBar';
 import type { CalendarDate } from '../../domain/dates';
-import { formatPercent, formatQuantity } from '../../domain/format/numbers';
+import { formatPercent, formatWithUnit } from '../../domain/format/numbers';
 import { getViewQuantity, type StockView } from '../../domain/inventory';
 import type { Item } from '../../domain/item';
 import { assessStockRisk } from '../../domain/rotation';
@@ -48,11 +48,11 @@ export const InventoryRow = memo(function InventoryRow({
   const navigation = useAppNavigation();
   const today = useAppSelector(selectToday);
   const badge = getBadge(item, coverage, today);
-  const quantityText = formatQuantity(getViewQuantity(item, view), item.unit);
+  const quantityText = formatWithUnit(getViewQuantity(item, view), item.unit);
   const coverageText = describeCoverage(item, coverage);
   const weeklyUseText =
     item.weeklyUse > 0
-      ? `${formatQuantity(item.weeklyUse, item.unit)} a week`
+      ? `${formatWithUnit(item.weeklyUse, item.unit)} a week`
       : undefined;
 
   const openMoveSheet = () =>

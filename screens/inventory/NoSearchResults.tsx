@@ -1,7 +1,7 @@
 import Plus from 'lucide-react-native/icons/plus';
 import { View } from 'react-native';
 import { Button } from '../../components/Button';
-import { EmptyState } from '../../components/EmptyState';
+import { EmptyView } from '../../components/EmptyView';
 import type { ItemKind } from '../../domain/categories';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 
@@ -12,7 +12,7 @@ export function NoSearchResults({ kind, query }: NoSearchResultsProps) {
   const name = query.trim().replace(/^./, letter => letter.toUpperCase());
   return (
     <View className="px-gutter">
-      <EmptyState
+      <EmptyView
         illustration={null}
         title="Nothing by that name"
         text="Try a shorter word, or add it now."
@@ -24,7 +24,7 @@ export function NoSearchResults({ kind, query }: NoSearchResultsProps) {
             navigation.navigate('ItemEditor', { kind, prefill: { name } })
           }
         />
-      </EmptyState>
+      </EmptyView>
     </View>
   );
 }

@@ -2,7 +2,7 @@ import Info from 'lucide-react-native/icons/info';
 import { useState } from 'react';
 import { Notice } from '../../components/Notice';
 import { SegmentedControl } from '../../components/SegmentedControl';
-import { formatQuantity } from '../../domain/format/numbers';
+import { formatWithUnit } from '../../domain/format/numbers';
 import type { Item } from '../../domain/item';
 import { getTotalQuantity } from '../../domain/reserve';
 import type { StockLocation } from '../../domain/stock';
@@ -25,7 +25,7 @@ function UsedStockSheet({ item }: { item: Item }) {
     defaultQuantity: item.packSize,
     limit: {
       quantity: totalQuantity,
-      message: `You only have ${formatQuantity(totalQuantity, item.unit)} in all`,
+      message: `You only have ${formatWithUnit(totalQuantity, item.unit)} in all`,
     },
   });
 
@@ -50,7 +50,7 @@ function UsedStockSheet({ item }: { item: Item }) {
           tone="neutral"
           icon={Info}
           title="Only enter the extra you used"
-          text={`Close week already takes your usual ${formatQuantity(item.weeklyUse, item.unit)}.`}
+          text={`Close week already takes your usual ${formatWithUnit(item.weeklyUse, item.unit)}.`}
         />
       )}
     </StockSheet>

@@ -5,7 +5,7 @@ import { SheetPanel } from '../../components/SheetPanel';
 import { useToast } from '../../components/toast/useToast';
 import { getBestBefore } from '../../domain/batches';
 import { formatLongDate, formatLongMonth } from '../../domain/format/dates';
-import { formatQuantity } from '../../domain/format/numbers';
+import { formatWithUnit } from '../../domain/format/numbers';
 import { useActions } from '../../hooks/useActions';
 import { useAppSelector } from '../../hooks/useAppSelector';
 import { useBusyAction } from '../../hooks/useBusyAction';
@@ -33,7 +33,7 @@ export function BatchEditorScreen({
   const [bestBefore, setBestBefore] = useState(batch.bestBefore);
   const isDateChanged = bestBefore !== batch.bestBefore;
   const estimate = getBestBefore({ ...batch, bestBefore: null }, item);
-  const batchQuantityText = formatQuantity(batch.quantity, item.unit);
+  const batchQuantityText = formatWithUnit(batch.quantity, item.unit);
   const input = useQuantityInput({
     defaultQuantity: batch.quantity,
     limit: {
@@ -56,7 +56,7 @@ export function BatchEditorScreen({
   const [discardStock] = useBusyAction(async () => {
     const quantity = input.submitQuantity();
     if (quantity === null) return;
-    const quantityText = formatQuantity(quantity, item.unit);
+    const quantityText = formatWithUnit(quantity, item.unit);
     const isConfirmed = await dialog.confirm({
       title: `Discard ${quantityText}?`,
       message: `It comes out of your ${item.name} reserve.`,

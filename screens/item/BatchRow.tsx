@@ -4,7 +4,7 @@ import { getBestBefore } from '../../domain/batches';
 import { getBatchStatus } from '../../domain/batchStatus';
 import type { CalendarDate } from '../../domain/dates';
 import { formatShortDate, formatShortMonth } from '../../domain/format/dates';
-import { formatQuantity } from '../../domain/format/numbers';
+import { formatWithUnit } from '../../domain/format/numbers';
 import type { Item, ReserveBatch } from '../../domain/item';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useAppSelector } from '../../hooks/useAppSelector';
@@ -26,7 +26,7 @@ export function BatchRow({ item, batch, batchIndex }: BatchRowProps) {
   const today = useAppSelector(selectToday);
   const status = getBatchStatus(item, batchIndex, today);
   const badge = status === 'inDate' ? null : RISK_BADGES[status];
-  const title = `${formatQuantity(batch.quantity, item.unit)} stored ${formatShortDate(batch.storedOn, today)}`;
+  const title = `${formatWithUnit(batch.quantity, item.unit)} stored ${formatShortDate(batch.storedOn, today)}`;
   const caption = describeDate(batch, item, today);
   return (
     <ListRow

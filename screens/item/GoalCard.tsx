@@ -9,7 +9,7 @@ import {
   formatBudget,
   formatNumber,
   formatPercent,
-  formatQuantity,
+  formatWithUnit,
   inflectNoun,
 } from '../../domain/format/numbers';
 import {
@@ -36,7 +36,7 @@ function describeGoal(item: ItemInput, household: Household) {
   const goal = getReserveGoal(item, household);
   if (goal > 0) {
     return {
-      title: `${formatNumber(item.reserveQty)} of ${formatQuantity(goal, item.unit)} in reserve`,
+      title: `${formatNumber(item.reserveQty)} of ${formatWithUnit(goal, item.unit)} in reserve`,
       caption: describeRemainder(item, household),
     };
   }

@@ -2,7 +2,7 @@ import ArrowLeftRight from 'lucide-react-native/icons/arrow-left-right';
 import Pencil from 'lucide-react-native/icons/pencil';
 import { Button } from '../../components/Button';
 import { ButtonRow } from '../../components/ButtonRow';
-import { EmptyState } from '../../components/EmptyState';
+import { EmptyView } from '../../components/EmptyView';
 import { IconButton } from '../../components/IconButton';
 import { Notice } from '../../components/Notice';
 import { StackScreen } from '../../components/Screen';
@@ -29,7 +29,7 @@ export function ItemDetailScreen({
       <StackScreen
         header={<StackHeader title={item?.name} onBack={navigation.goBack} />}
       >
-        <EmptyState
+        <EmptyView
           title="This item was deleted"
           text="It no longer counts towards your reserve."
         />

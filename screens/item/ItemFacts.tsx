@@ -3,7 +3,7 @@ import { RowGroup } from '../../components/RowGroup';
 import {
   formatCount,
   formatMoney,
-  formatQuantity,
+  formatWithUnit,
 } from '../../domain/format/numbers';
 import { hasPrice, type Item } from '../../domain/item';
 import { useAppSelector } from '../../hooks/useAppSelector';
@@ -17,10 +17,10 @@ export function ItemFacts({ item }: { item: Item }) {
     <RowGroup>
       <ListRow
         title="Weekly use"
-        value={weeklyUse > 0 ? formatQuantity(weeklyUse, unit) : 'Not set'}
+        value={weeklyUse > 0 ? formatWithUnit(weeklyUse, unit) : 'Not set'}
       />
       <ListRow
-        title={`Pack of ${formatQuantity(item.packSize, unit)}`}
+        title={`Pack of ${formatWithUnit(item.packSize, unit)}`}
         value={
           hasPrice(item) ? formatMoney(item.packPrice, currency) : 'No price'
         }

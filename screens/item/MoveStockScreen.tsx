@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { SegmentedControl } from '../../components/SegmentedControl';
-import { formatQuantity } from '../../domain/format/numbers';
+import { formatWithUnit } from '../../domain/format/numbers';
 import { getQuantityIn, type StockLocation } from '../../domain/stock';
 import { useActions } from '../../hooks/useActions';
 import type { ScreenProps } from '../../navigation/routes';
@@ -28,7 +28,7 @@ export function MoveStockScreen({ route }: ScreenProps<'MoveStock'>) {
       message:
         sourceQuantity === 0
           ? `There’s nothing in the ${source} to move`
-          : `You only have ${formatQuantity(sourceQuantity, item.unit)} in the ${source}`,
+          : `You only have ${formatWithUnit(sourceQuantity, item.unit)} in the ${source}`,
     },
   });
 

@@ -1,7 +1,7 @@
 import Clock from 'lucide-react-native/icons/clock';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { Notice } from '../../components/Notice';
-import { formatQuantity } from '../../domain/format/numbers';
+import { formatWithUnit } from '../../domain/format/numbers';
 import type { Item } from '../../domain/item';
 import { assessStockRisk } from '../../domain/rotation';
 import { useAppSelector } from '../../hooks/useAppSelector';
@@ -16,7 +16,7 @@ export function RiskNotices({ item }: { item: Item }) {
         <Notice
           tone="danger"
           icon={TriangleAlert}
-          title={`${formatQuantity(risk.pastDateQuantity, item.unit)} past the best-before date`}
+          title={`${formatWithUnit(risk.pastDateQuantity, item.unit)} past the best-before date`}
           text="It still counts until you use or discard it."
         />
       )}
@@ -24,7 +24,7 @@ export function RiskNotices({ item }: { item: Item }) {
         <Notice
           tone="warning"
           icon={Clock}
-          title={`Use ${formatQuantity(risk.atRiskQuantity, item.unit)} soon`}
+          title={`Use ${formatWithUnit(risk.atRiskQuantity, item.unit)} soon`}
           text="It’s more than you’d use by its date."
         />
       )}

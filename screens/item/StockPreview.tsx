@@ -2,11 +2,11 @@ import { View } from 'react-native';
 import { Card } from '../../components/Card';
 import { Text } from '../../components/Text';
 import { addDecimals } from '../../domain/decimal';
-import { formatNumber, formatQuantity } from '../../domain/format/numbers';
+import { formatNumber, formatWithUnit } from '../../domain/format/numbers';
 import type { Item } from '../../domain/item';
 import { getQuantityIn, type StockChange } from '../../domain/stock';
 
-const LOCATIONS = [
+const PREVIEW_LOCATIONS = [
   { location: 'pantry', label: 'Pantry', color: 'accent' },
   { location: 'reserve', label: 'Reserve', color: 'primary' },
 ] as const;
@@ -17,11 +17,11 @@ type StockPreviewProps = { item: Item; change: StockChange };
 export function StockPreview({ item, change }: StockPreviewProps) {
   return (
     <Card className="gap-2.5">
-      {LOCATIONS.map(({ location, label, color }) => {
+      {PREVIEW_LOCATIONS.map(({ location, label, color }) => {
         const before = getQuantityIn(item, location);
         const after = addDecimals(before, change[location] ?? 0);
         const beforeText = formatNumber(before);
-        const afterText = formatQuantity(after, item.unit);
+        const afterText = formatWithUnit(after, item.unit);
         const isChanged = after !== before;
         return (
           <View

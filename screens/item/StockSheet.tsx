@@ -2,7 +2,7 @@ import type { PropsWithChildren } from 'react';
 import { Button } from '../../components/Button';
 import { SheetPanel } from '../../components/SheetPanel';
 import { useToast } from '../../components/toast/useToast';
-import { formatQuantity } from '../../domain/format/numbers';
+import { formatWithUnit } from '../../domain/format/numbers';
 import type { Item } from '../../domain/item';
 import type { StockChange } from '../../domain/stock';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
@@ -42,7 +42,7 @@ export function StockSheet({
     const quantity = input.submitQuantity();
     if (quantity === null || !(await saveChange(quantity))) return;
     leaveScreen();
-    toast.showSuccess(describeResult(formatQuantity(quantity, item.unit)));
+    toast.showSuccess(describeResult(formatWithUnit(quantity, item.unit)));
   });
 
   return (

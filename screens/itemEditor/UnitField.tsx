@@ -5,7 +5,7 @@ import { OptionSheet } from '../../components/OptionSheet';
 import { PickerField } from '../../components/PickerField';
 import { TextField } from '../../components/TextField';
 import { MAX_UNIT_LENGTH } from '../../domain/limits';
-import { normalizeUnit } from '../../domain/unitNames';
+import { toUnitIdentifier } from '../../domain/unitNames';
 import { COUNTED_UNITS, MEASURED_UNITS } from '../../domain/units';
 
 const UNIT_OPTIONS = [...MEASURED_UNITS, ...COUNTED_UNITS].map(unit => ({
@@ -21,7 +21,7 @@ function CustomUnitInput({ value, onChange }: UnitFieldProps) {
   const [error, setError] = useState<string>();
 
   function submitUnit() {
-    const unit = text.trim() === value ? value : normalizeUnit(text.trim());
+    const unit = text.trim() === value ? value : toUnitIdentifier(text.trim());
     if (unit === '') setError('Enter a unit, such as tub');
     else if (unit.length > MAX_UNIT_LENGTH) {
       setError(`Use up to ${MAX_UNIT_LENGTH} characters`);

@@ -1,5 +1,5 @@
 import { Button } from '../../components/Button';
-import { EmptyState } from '../../components/EmptyState';
+import { EmptyView } from '../../components/EmptyView';
 import { JarShelf } from '../../components/JarShelf';
 import { LoadingState } from '../../components/LoadingState';
 import { TARGET_MONTHS } from '../../domain/household';
@@ -27,7 +27,7 @@ export function PlanScreen({ navigation }: ScreenProps<'Plan'>) {
     case 'noGoal':
       return (
         <PlanLayout>
-          <EmptyState
+          <EmptyView
             title="Nothing to plan yet"
             text="An item gets a goal once it has a weekly use and keeps a reserve."
           >
@@ -35,13 +35,13 @@ export function PlanScreen({ navigation }: ScreenProps<'Plan'>) {
               label="Go to your food"
               onPress={() => navigation.popTo('Tabs', { screen: 'Food' })}
             />
-          </EmptyState>
+          </EmptyView>
         </PlanLayout>
       );
     case 'noPrices':
       return (
         <PlanLayout>
-          <EmptyState
+          <EmptyView
             title={UNDATED_HEADLINES.noPrices}
             text="Everything still below its goal needs a price. A rough one is fine."
           />
@@ -50,7 +50,7 @@ export function PlanScreen({ navigation }: ScreenProps<'Plan'>) {
     case 'goalReached':
       return (
         <PlanLayout>
-          <EmptyState
+          <EmptyView
             illustration={<JarShelf />}
             title={UNDATED_HEADLINES.goalReached}
             text={`Your ${targetMonths}-month reserve is complete. Keep shopping each week and swapping old for new, so it stays fresh.`}
@@ -62,7 +62,7 @@ export function PlanScreen({ navigation }: ScreenProps<'Plan'>) {
                 onPress={() => navigation.navigate('HouseholdEditor')}
               />
             )}
-          </EmptyState>
+          </EmptyView>
         </PlanLayout>
       );
     default:

@@ -2,7 +2,7 @@ import ExternalLink from 'lucide-react-native/icons/external-link';
 import FileText from 'lucide-react-native/icons/file-text';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import appConfig from '../../app.json';
-import { EmptyState } from '../../components/EmptyState';
+import { EmptyView } from '../../components/EmptyView';
 import { Icon } from '../../components/Icon';
 import { JarShelf } from '../../components/JarShelf';
 import { ListRow } from '../../components/ListRow';
@@ -24,7 +24,7 @@ export function AboutScreen({ navigation }: ScreenProps<'About'>) {
     <StackScreen
       header={<StackHeader title="About" onBack={navigation.goBack} />}
     >
-      <EmptyState
+      <EmptyView
         illustration={<JarShelf width={180} />}
         title={appConfig.displayName}
         text={`Version ${appConfig.version}`}

@@ -2,7 +2,7 @@ import Check from 'lucide-react-native/icons/check';
 import { memo, useCallback, useState } from 'react';
 import { View } from 'react-native';
 import { useDialog } from '../../components/dialog/useDialog';
-import { EmptyState } from '../../components/EmptyState';
+import { EmptyView } from '../../components/EmptyView';
 import { Icon } from '../../components/Icon';
 import { ListRow } from '../../components/ListRow';
 import { StackScreen } from '../../components/Screen';
@@ -105,7 +105,7 @@ export function CurrencyPickerScreen({
           />
         )}
         ListEmptyComponent={
-          <EmptyState
+          <EmptyView
             illustration={null}
             title="No currency matches"
             text="Try its name, its country or a code such as EUR."

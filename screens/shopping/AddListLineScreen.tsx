@@ -3,7 +3,7 @@ import { useMemo, useRef, useState } from 'react';
 import { View } from 'react-native';
 import { createSelector } from 'reselect';
 import { Button } from '../../components/Button';
-import { EmptyState } from '../../components/EmptyState';
+import { EmptyView } from '../../components/EmptyView';
 import { StackScreen } from '../../components/Screen';
 import { ScreenList } from '../../components/ScreenList';
 import { SearchField } from '../../components/SearchField';
@@ -75,7 +75,7 @@ export function AddListLineScreen({ navigation }: ScreenProps<'AddListLine'>) {
         renderItem={({ item }) => <AddListLineRow item={item} group={group} />}
         keyExtractor={item => item.id}
         ListEmptyComponent={
-          <EmptyState
+          <EmptyView
             illustration={null}
             title={`No match for “${name}”`}
             text="The list holds the food and supplies you track."
@@ -85,7 +85,7 @@ export function AddListLineScreen({ navigation }: ScreenProps<'AddListLine'>) {
               label="Add as a new item"
               onPress={openItemEditor}
             />
-          </EmptyState>
+          </EmptyView>
         }
       />
     </StackScreen>

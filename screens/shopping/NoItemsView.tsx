@@ -1,6 +1,6 @@
 import { View } from 'react-native';
 import { Button } from '../../components/Button';
-import { EmptyState } from '../../components/EmptyState';
+import { EmptyView } from '../../components/EmptyView';
 import { TabScreen } from '../../components/Screen';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { ReadOnlyBanner } from '../subscription/ReadOnlyBanner';
@@ -12,7 +12,7 @@ export function NoItemsView() {
     <TabScreen header={<ShoppingHeader />}>
       <ReadOnlyBanner />
       <View className="grow justify-center">
-        <EmptyState
+        <EmptyView
           title="Your list starts with your food"
           text="Add what your family eats, and Putby writes each week’s list for you."
         >
@@ -20,7 +20,7 @@ export function NoItemsView() {
             label="Add food"
             onPress={() => navigation.navigate('AddItemMenu', { kind: 'food' })}
           />
-        </EmptyState>
+        </EmptyView>
       </View>
     </TabScreen>
   );

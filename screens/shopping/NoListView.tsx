@@ -2,7 +2,7 @@ import CalendarClock from 'lucide-react-native/icons/calendar-clock';
 import PackageOpen from 'lucide-react-native/icons/package-open';
 import { View } from 'react-native';
 import { Button } from '../../components/Button';
-import { EmptyState } from '../../components/EmptyState';
+import { EmptyView } from '../../components/EmptyView';
 import { JarShelf } from '../../components/JarShelf';
 import { Notice } from '../../components/Notice';
 import { TabScreen } from '../../components/Screen';
@@ -76,7 +76,7 @@ export function NoListView() {
       )}
       <ExtraStatusNotice />
       <View className="grow justify-center">
-        <EmptyState
+        <EmptyView
           illustration={
             isLargeText ? null : (
               <JarShelf width={isShortWindow ? 120 : undefined} />

@@ -1,7 +1,7 @@
 import { useCallback, useState } from 'react';
 import { View } from 'react-native';
 import { Button } from '../../components/Button';
-import { EmptyState } from '../../components/EmptyState';
+import { EmptyView } from '../../components/EmptyView';
 import { JarShelf } from '../../components/JarShelf';
 import { ListRow } from '../../components/ListRow';
 import { StackScreen } from '../../components/Screen';
@@ -89,7 +89,7 @@ export function PutAwayScreen({ navigation }: ScreenProps<'PutAway'>) {
           )
         }
         ListEmptyComponent={
-          <EmptyState
+          <EmptyView
             illustration={<JarShelf />}
             title="Nothing to put away"
             text="Everything you bought is already in its place."

@@ -19,7 +19,7 @@ export function ScanReceiptRow({ prepareList, children }: ScanReceiptRowProps) {
   const isCompact = useIsCompactLayout();
   const [openScanner] = useBusyAction(async () => {
     if (!prepareList || (await prepareList())) {
-      navigation.navigate('ReceiptScan');
+      navigation.navigate('ReceiptCamera');
     }
   });
   const scanProps = {

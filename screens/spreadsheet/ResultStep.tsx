@@ -2,7 +2,7 @@ import CircleCheck from 'lucide-react-native/icons/circle-check';
 import { memo, useMemo } from 'react';
 import { View } from 'react-native';
 import { Button } from '../../components/Button';
-import { EmptyState } from '../../components/EmptyState';
+import { EmptyView } from '../../components/EmptyView';
 import { ItemIcon } from '../../components/ItemIcon';
 import { JarShelf } from '../../components/JarShelf';
 import { ListRow } from '../../components/ListRow';
@@ -91,7 +91,7 @@ export function ResultStep({ review }: { review: ImportReview }) {
           </>
         }
         ListEmptyComponent={
-          <EmptyState
+          <EmptyView
             illustration={<JarShelf />}
             title="All on the shelf"
             text="Your goals and your next shopping list will use the new figures."

@@ -6,7 +6,7 @@ import { ListHeading } from '../../components/ListHeading';
 import { ListRow } from '../../components/ListRow';
 import { Text } from '../../components/Text';
 import { addDecimals } from '../../domain/decimal';
-import { formatQuantity } from '../../domain/format/numbers';
+import { formatWithUnit } from '../../domain/format/numbers';
 import type { ItemInput } from '../../domain/item';
 import { useAppSelector } from '../../hooks/useAppSelector';
 import { selectCurrency, selectToday } from '../../store/selectors';
@@ -30,7 +30,7 @@ type ReviewRowProps = {
 };
 
 function formatTotalQuantity({ pantryQty, reserveQty, unit }: ItemInput) {
-  return formatQuantity(addDecimals(pantryQty, reserveQty), unit);
+  return formatWithUnit(addDecimals(pantryQty, reserveQty), unit);
 }
 
 function GroupMemberRow({ title, caption }: RowText) {

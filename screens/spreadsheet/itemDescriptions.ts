@@ -3,7 +3,7 @@ import { formatShortDate } from '../../domain/format/dates';
 import {
   formatCount,
   formatMoney,
-  formatQuantity,
+  formatWithUnit,
 } from '../../domain/format/numbers';
 import { hasPrice, type ItemInput } from '../../domain/item';
 import { BUY_INTERVAL_LABELS } from '../../domain/spreadsheet/exportSpreadsheet';
@@ -25,7 +25,7 @@ function formatField(
     case 'reserveQty':
     case 'packSize':
     case 'weeklyUse':
-      return formatQuantity(item[field], item.unit);
+      return formatWithUnit(item[field], item.unit);
     case 'packPrice':
       return hasPrice(item) ? formatMoney(item.packPrice, currency) : 'none';
     case 'buyEvery':
@@ -98,9 +98,9 @@ export function describeNewItem(
     item.category,
     pantryQty > 0 &&
       reserveQty > 0 &&
-      `${formatQuantity(reserveQty, unit)} in reserve`,
+      `${formatWithUnit(reserveQty, unit)} in reserve`,
     earliestDate && `best before ${earliestDate}`,
-    weeklyUse > 0 && `${formatQuantity(weeklyUse, unit)} a week`,
+    weeklyUse > 0 && `${formatWithUnit(weeklyUse, unit)} a week`,
     hasPrice(item) && formatMoney(item.packPrice, currency),
   ]
     .filter(Boolean)

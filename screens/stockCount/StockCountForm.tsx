@@ -1,7 +1,7 @@
 import { type ReactNode, useMemo, useState } from 'react';
 import { View } from 'react-native';
 import { Button } from '../../components/Button';
-import { EmptyState } from '../../components/EmptyState';
+import { EmptyView } from '../../components/EmptyView';
 import { ListHeading } from '../../components/ListHeading';
 import { StackScreen } from '../../components/Screen';
 import { ScreenList } from '../../components/ScreenList';
@@ -124,7 +124,7 @@ export function StockCountForm({ entries, header }: StockCountFormProps) {
           ) : null
         }
         ListEmptyComponent={
-          <EmptyState
+          <EmptyView
             illustration={null}
             title="Nothing by that name"
             text="Try a shorter word. Your counts so far are kept."
@@ -134,7 +134,7 @@ export function StockCountForm({ entries, header }: StockCountFormProps) {
               variant="secondary"
               onPress={() => changeQuery('')}
             />
-          </EmptyState>
+          </EmptyView>
         }
       />
     </StackScreen>

@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { Button } from '../../components/Button';
-import { EmptyState } from '../../components/EmptyState';
+import { EmptyView } from '../../components/EmptyView';
 import { StackScreen } from '../../components/Screen';
 import { StackHeader } from '../../components/StackHeader';
 import { sortInventory } from '../../domain/inventory';
@@ -35,7 +35,7 @@ export function StockCountScreen({
   }
   return (
     <StackScreen header={header}>
-      <EmptyState
+      <EmptyView
         title="Nothing to count yet"
         text="Add what you keep at home, then come back to check it against your shelves."
       >
@@ -43,7 +43,7 @@ export function StockCountScreen({
           label="Browse suggestions"
           onPress={() => navigation.replace('Suggestions', { kind })}
         />
-      </EmptyState>
+      </EmptyView>
     </StackScreen>
   );
 }

@@ -4,14 +4,14 @@ import { QUANTITY_RULES } from '../common/formSchemas';
 
 const MIN_SINGLE_LINE_WIDTH = 360;
 
-export const PANTRY_COLUMN = {
+const PANTRY_COLUMN = {
   name: 'pantryQty',
   rules: QUANTITY_RULES,
   label: 'Pantry',
   tone: 'accent',
 } as const;
 
-export const RESERVE_COLUMN = {
+const RESERVE_COLUMN = {
   name: 'reserveQty',
   rules: QUANTITY_RULES,
   label: 'Reserve',

@@ -5,7 +5,7 @@ import { ItemIcon } from '../../components/ItemIcon';
 import { Text } from '../../components/Text';
 import { TextField } from '../../components/TextField';
 import {
-  formatQuantity,
+  formatWithUnit,
   getCurrencySymbol,
   inflectUnit,
 } from '../../domain/format/numbers';
@@ -36,7 +36,7 @@ export const DetailsRow = memo(function DetailsRow({
 }: DetailsRowProps) {
   const weeklyUse = useGridCell(control, item, WEEKLY_USE_COLUMN, edits);
   const price = useGridCell(control, item, PRICE_COLUMN, edits);
-  const priceLabel = `Price for ${formatQuantity(item.packSize, item.unit)}`;
+  const priceLabel = `Price for ${formatWithUnit(item.packSize, item.unit)}`;
 
   return (
     <View className="gap-2 border-b border-border pb-3.5 pt-3">

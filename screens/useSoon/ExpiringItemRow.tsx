@@ -5,7 +5,7 @@ import { ListRow } from '../../components/ListRow';
 import { Text } from '../../components/Text';
 import type { ExpiringItem } from '../../domain/expiringStock';
 import { formatShortDate } from '../../domain/format/dates';
-import { formatQuantity } from '../../domain/format/numbers';
+import { formatWithUnit } from '../../domain/format/numbers';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useAppSelector } from '../../hooks/useAppSelector';
 import { selectToday } from '../../store/selectors';
@@ -20,9 +20,9 @@ export const ExpiringItemRow = memo(function ExpiringItemRow({
   const { item, pastDateQuantity, atRiskQuantity } = stock;
   const quantityText = [
     pastDateQuantity > 0 &&
-      `${formatQuantity(pastDateQuantity, item.unit)} past the date`,
+      `${formatWithUnit(pastDateQuantity, item.unit)} past the date`,
     atRiskQuantity > 0 &&
-      `${formatQuantity(atRiskQuantity, item.unit)} at risk`,
+      `${formatWithUnit(atRiskQuantity, item.unit)} at risk`,
   ]
     .filter(Boolean)
     .join(', ');

@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { View } from 'react-native';
 import { createSelector } from 'reselect';
-import { EmptyState } from '../../components/EmptyState';
+import { EmptyView } from '../../components/EmptyView';
 import { JarShelf } from '../../components/JarShelf';
 import { StackScreen } from '../../components/Screen';
 import { ScreenList } from '../../components/ScreenList';
@@ -108,7 +108,7 @@ export function UseSoonScreen({ navigation }: ScreenProps<'UseSoon'>) {
         getItemType={row => row.type}
         renderItem={renderRow}
         ListEmptyComponent={
-          <EmptyState
+          <EmptyView
             illustration={<JarShelf />}
             title="Nothing to use up"
             text="Anything that might not be used before its date will show up here, while there’s still time."

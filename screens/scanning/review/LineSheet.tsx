@@ -7,7 +7,7 @@ import { OptionSheet } from '../../../components/OptionSheet';
 import { RowGroup } from '../../../components/RowGroup';
 import { SelectField } from '../../../components/SelectField';
 import { SheetModal } from '../../../components/SheetModal';
-import { formatQuantity } from '../../../domain/format/numbers';
+import { formatWithUnit } from '../../../domain/format/numbers';
 import { compareByName, type Item } from '../../../domain/item';
 import { MAX_PACK_COUNT } from '../../../domain/limits';
 import {
@@ -39,7 +39,7 @@ function PackCountRow({ line, item, review }: LineProps & { item: Item }) {
       />
     );
   }
-  const packSize = `${formatQuantity(item.packSize, item.unit)} each`;
+  const packSize = `${formatWithUnit(item.packSize, item.unit)} each`;
   const isEstimate = line.packCount === null;
   return (
     <ListRow

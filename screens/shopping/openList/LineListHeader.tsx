@@ -1,7 +1,7 @@
 import CalendarClock from 'lucide-react-native/icons/calendar-clock';
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import { View } from 'react-native';
-import { EmptyState } from '../../../components/EmptyState';
+import { EmptyView } from '../../../components/EmptyView';
 import { JarShelf } from '../../../components/JarShelf';
 import { Notice } from '../../../components/Notice';
 import { formatBudget } from '../../../domain/format/numbers';
@@ -34,7 +34,7 @@ function NothingToBuy() {
   const budget = useAppSelector(selectListBudget);
   const savingsTarget = useAppSelector(selectSavingsTarget);
   return (
-    <EmptyState
+    <EmptyView
       illustration={<JarShelf width={180} />}
       title="Nothing to buy"
       text={

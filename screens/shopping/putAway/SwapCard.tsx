@@ -3,7 +3,7 @@ import { CheckRow } from '../../../components/CheckRow';
 import { ItemIcon } from '../../../components/ItemIcon';
 import { RowGroup } from '../../../components/RowGroup';
 import { formatLongDate, formatLongMonth } from '../../../domain/format/dates';
-import { formatQuantity } from '../../../domain/format/numbers';
+import { formatWithUnit } from '../../../domain/format/numbers';
 import type { Swap } from '../../../domain/rotation';
 import { useAppSelector } from '../../../hooks/useAppSelector';
 import { selectToday } from '../../../store/selectors';
@@ -20,7 +20,7 @@ export const SwapCard = memo(function SwapCard({
   onChange,
 }: SwapCardProps) {
   const today = useAppSelector(selectToday);
-  const title = `${item.name} · swap ${formatQuantity(quantity, item.unit)}`;
+  const title = `${item.name} · swap ${formatWithUnit(quantity, item.unit)}`;
   const caption = oldestBatch.bestBefore
     ? `Oldest is best before ${formatLongDate(oldestBatch.bestBefore, today)}`
     : `Oldest stored in ${formatLongMonth(oldestBatch.storedOn)}`;

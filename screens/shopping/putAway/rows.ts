@@ -1,5 +1,5 @@
 import { createSelector } from 'reselect';
-import { formatQuantity } from '../../../domain/format/numbers';
+import { formatWithUnit } from '../../../domain/format/numbers';
 import { getPurchasedLines } from '../../../domain/listTotals';
 import { proposeSwaps, type Swap } from '../../../domain/rotation';
 import {
@@ -39,7 +39,7 @@ export const selectPutAwayContent = createSelector(
       const item = itemsById.get(line.itemId);
       if (!item || item.archived) return [];
       const { name, unit } = item;
-      const quantityText = formatQuantity(getLineQuantity(line, item), unit);
+      const quantityText = formatWithUnit(getLineQuantity(line, item), unit);
       return [{ type: 'purchase', key: getLineKey(line), name, quantityText }];
     };
     const extraLines = lines.filter(line => line.group === 'extra');

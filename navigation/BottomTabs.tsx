@@ -8,10 +8,10 @@ import { DashboardScreen } from '../screens/dashboard/DashboardScreen';
 import { EmergencyScreen } from '../screens/emergency/EmergencyScreen';
 import { InventoryScreen } from '../screens/inventory/InventoryScreen';
 import { ShoppingScreen } from '../screens/shopping/ShoppingScreen';
-import type { ScreenProps, TabParamList } from './routes';
+import type { ScreenProps, BottomTabRoutes } from './routes';
 import { TabBar } from './TabBar';
 
-const Tabs = createBottomTabNavigator<TabParamList>();
+const Tabs = createBottomTabNavigator<BottomTabRoutes>();
 
 // A frozen tab does not render for changes made on another one.
 const TAB_OPTIONS = { headerShown: false, freezeOnBlur: true };
@@ -20,7 +20,7 @@ const renderTabBar = (props: BottomTabBarProps) => <TabBar {...props} />;
 const FoodScreen = () => <InventoryScreen kind="food" />;
 const SuppliesScreen = () => <InventoryScreen kind="supply" />;
 
-export function TabNavigator({ navigation }: ScreenProps<'Tabs'>) {
+export function BottomTabs({ navigation }: ScreenProps<'Tabs'>) {
   const { reminders } = useServices();
   useEffect(
     () =>

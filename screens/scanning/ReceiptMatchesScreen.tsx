@@ -19,7 +19,7 @@ import {
 
 const TITLE = 'Check your receipt';
 
-type ReceiptReviewScreenProps = ScreenProps<'ReceiptReview'>;
+type ReceiptReviewScreenProps = ScreenProps<'ReceiptMatches'>;
 
 function describeResult({ purchases, isAlreadyCounted }: ReceiptReview) {
   if (purchases.length === 0) return 'Saved for your next receipt';
@@ -59,7 +59,7 @@ function ReviewContent({ navigation, route }: ReceiptReviewScreenProps) {
           isApplying={isApplying}
           onApply={applyReceipt}
           onOpenPrices={() => setIsPricesOpen(true)}
-          onRescan={() => navigation.replace('ReceiptScan')}
+          onRescan={() => navigation.replace('ReceiptCamera')}
         />
       }
     >
@@ -81,7 +81,7 @@ function ReviewContent({ navigation, route }: ReceiptReviewScreenProps) {
   );
 }
 
-export function ReceiptReviewScreen(props: ReceiptReviewScreenProps) {
+export function ReceiptMatchesScreen(props: ReceiptReviewScreenProps) {
   // Matching runs in a second render, after the first has started the native transition.
   const hasCommitted = useDeferredValue(true, false);
   if (hasCommitted) return <ReviewContent {...props} />;

@@ -63,7 +63,9 @@ function getInstructions({
   };
 }
 
-export function ReceiptScanScreen({ navigation }: ScreenProps<'ReceiptScan'>) {
+export function ReceiptCameraScreen({
+  navigation,
+}: ScreenProps<'ReceiptCamera'>) {
   const { camera } = useServices();
   const cameraRef = useRef<PhotoCameraHandle>(null);
   const receiptPhotos = useReceiptPhotos(cameraRef);
@@ -75,7 +77,9 @@ export function ReceiptScanScreen({ navigation }: ScreenProps<'ReceiptScan'>) {
     label: 'Use the photos so far',
     onPress: () =>
       leaveScreen(() =>
-        navigation.replace('ReceiptReview', { lines: mergePhotoLines(photos) }),
+        navigation.replace('ReceiptMatches', {
+          lines: mergePhotoLines(photos),
+        }),
       ),
   };
   const listAction = {

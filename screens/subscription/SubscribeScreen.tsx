@@ -1,6 +1,6 @@
 import type { ScreenProps } from '../../navigation/routes';
 import { Paywall } from './Paywall';
 
-export function PaywallScreen({ navigation }: ScreenProps<'Paywall'>) {
+export function SubscribeScreen({ navigation }: ScreenProps<'Paywall'>) {
   return <Paywall onSubscribed={navigation.goBack} />;
 }

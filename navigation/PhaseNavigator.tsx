@@ -40,7 +40,7 @@ function useNavigationTheme() {
 }
 
 /** Each phase has its own navigation state, so no screen outlives the records that it reads. */
-export function RootNavigator() {
+export function PhaseNavigator() {
   const { splash } = useServices();
   const theme = useNavigationTheme();
   const navigationRef = useNavigationContainerRef<StackParamList>();

@@ -3,7 +3,7 @@ import { View } from 'react-native';
 import { JarShelf } from './JarShelf';
 import { Text } from './Text';
 
-type EmptyStateProps = {
+type EmptyViewProps = {
   title: string;
   text?: string;
   /** Replaces the nearly empty shelf; null shows no illustration. */
@@ -12,12 +12,12 @@ type EmptyStateProps = {
   children?: ReactNode;
 };
 
-export function EmptyState({
+export function EmptyView({
   title,
   text,
   illustration = <JarShelf variant="empty" />,
   children,
-}: EmptyStateProps) {
+}: EmptyViewProps) {
   return (
     <View className="gap-5 py-6">
       {illustration && <View className="items-center">{illustration}</View>}

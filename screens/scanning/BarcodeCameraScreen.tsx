@@ -17,10 +17,10 @@ const INSTRUCTIONS = {
   text: 'New products are looked up on Open Food Facts.',
 };
 
-export function BarcodeScanScreen({
+export function BarcodeCameraScreen({
   navigation,
   route,
-}: ScreenProps<'BarcodeScan'>) {
+}: ScreenProps<'BarcodeCamera'>) {
   const { camera, productLookup } = useServices();
   const items = useAppSelector(selectItems);
   const [isTyping, setIsTyping] = useState(false);
