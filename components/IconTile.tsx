@@ -1,5 +1,4 @@
 import type { LucideIcon } from 'lucide-react-native';
-import { memo } from 'react';
 import { View } from 'react-native';
 import { useThemeColors } from '../theme/colors';
 import { type Tone, TONE_COLORS } from '../theme/tones';
@@ -12,11 +11,7 @@ type IconTileProps = {
   size?: number;
 };
 
-export const IconTile = memo(function IconTile({
-  icon,
-  tone,
-  size = 44,
-}: IconTileProps) {
+export function IconTile({ icon, tone, size = 44 }: IconTileProps) {
   const colors = useThemeColors();
   const { foreground, background } = TONE_COLORS[tone];
   return (
@@ -27,4 +22,4 @@ export const IconTile = memo(function IconTile({
       <Icon icon={icon} color={foreground} size={size / 2} />
     </View>
   );
-});
+}
