@@ -24,6 +24,14 @@ type ProgressRingProps = {
   size?: number;
 };
 
+/** Returns the largest figure that stays clear of the ring. */
+function getFigureVariant(valueText: string, size: number) {
+  const isLongText = valueText.length > 3;
+  const isSmallRing = size < 110;
+  if (isLongText && isSmallRing) return 'figureSmall';
+  return isLongText || isSmallRing ? 'figure' : 'figureLarge';
+}
+
 /** A progress ring in the colours of a `HeroCard`. */
 export function ProgressRing({
   progress,
@@ -53,7 +61,6 @@ export function ProgressRing({
     fill: 'none',
     strokeWidth: STROKE_WIDTH,
   };
-  const isFigureWide = valueText.length > 3 || size < 110;
 
   return (
     <View
@@ -77,7 +84,7 @@ export function ProgressRing({
         </Svg>
       </View>
       <Text
-        variant={isFigureWide ? 'figure' : 'figureLarge'}
+        variant={getFigureVariant(valueText, size)}
         color="onHero"
         maxFontSizeMultiplier={1.1}
       >
