@@ -1,6 +1,7 @@
 import fc from 'fast-check';
 import Papa from 'papaparse';
-import { itemInputSchema, itemSchema, sumBatches } from '../item';
+import { buildItem } from '../../test/factories';
+import { itemInputSchema, sumBatches } from '../item';
 import { MAX_ACTIVE_ITEM_COUNT } from '../limits';
 import { normalizeText } from '../text';
 import { exportSpreadsheet } from './exportSpreadsheet';
@@ -15,22 +16,14 @@ const HOSTILE_FRAGMENTS = [
 ];
 
 const createItem = ({ reserveBatches = [], ...overrides }) =>
-  itemSchema.parse({
+  buildItem({
     id: 'rice',
-    kind: 'food',
-    name: 'Rice',
-    category: 'Grains',
-    unit: 'kg',
-    packSize: 1,
     packPrice: 1.5,
     weeklyUse: 0.25,
     buyEvery: 2,
     pantryQty: 1,
     reserveQty: sumBatches(reserveBatches),
     reserveBatches,
-    barcode: null,
-    archived: false,
-    updatedAt: '2026-09-01T12:00:00Z',
     ...overrides,
   });
 

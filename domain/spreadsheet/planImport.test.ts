@@ -1,4 +1,4 @@
-import { itemSchema } from '../item';
+import { buildItem } from '../../test/factories';
 import { MAX_ACTIVE_ITEM_COUNT } from '../limits';
 import { findSuggestion } from '../suggestions';
 import { parseSpreadsheet } from './parseSpreadsheet';
@@ -8,25 +8,14 @@ const TODAY = '2027-01-10';
 const BARCODE = '5012345678900';
 
 const createItem = (overrides = {}) =>
-  itemSchema.parse({
+  buildItem({
     id: 'rice',
-    kind: 'food',
-    name: 'Rice',
-    category: 'Grains',
-    unit: 'kg',
-    packSize: 1,
-    packPrice: 2,
-    weeklyUse: 1,
-    buyEvery: 1,
     pantryQty: 1,
     reserveQty: 5,
     reserveBatches: [
       { quantity: 2, storedOn: '2026-01-01', bestBefore: '2027-06-01' },
       { quantity: 3, storedOn: '2026-09-01', bestBefore: null },
     ],
-    barcode: null,
-    archived: false,
-    updatedAt: '2026-09-01T12:00:00Z',
     ...overrides,
   });
 
