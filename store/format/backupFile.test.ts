@@ -148,6 +148,19 @@ test('a backup with closes removed by hand has no close to undo', async () => {
   expect((await parseBackup(editedText)).records.closeUndo).toBeNull();
 });
 
+test('a backup with 2,001 emergency entries is refused', async () => {
+  const oversizedText = editJson(({ records }) => {
+    const [entry] = records.emergencyItems;
+    records.emergencyItems = Array.from({ length: 2001 }, (_, index) => ({
+      ...entry,
+      id: `entry-${index}`,
+    }));
+  });
+  await expect(parseBackup(oversizedText)).rejects.toThrow(
+    'records.emergencyItems',
+  );
+});
+
 test('an older backup is migrated', async () => {
   const addPets = snapshot => ({
     ...snapshot,
