@@ -1,5 +1,5 @@
 const plugin = require('tailwindcss/plugin');
-const { light, dark, constant } = require('./theme/colors.json');
+const { light, dark, constant } = require('./theme/colorTokens.json');
 
 // Tailwind also extracts these words from identifiers and prose. Blocking them keeps the preview equal to the phone.
 const BROWSER_ONLY_CLASSES = `

@@ -1,4 +1,4 @@
-import tokens from './colors.json';
+import tokens from './colorTokens.json';
 import { TONE_COLORS } from './tones';
 
 const MIN_TEXT_CONTRAST = 4.5;

@@ -1,5 +1,5 @@
 import { useColorScheme } from 'react-native';
-import tokens from './colors.json';
+import tokens from './colorTokens.json';
 
 const LIGHT_COLORS = { ...tokens.light, ...tokens.constant };
 const DARK_COLORS = { ...tokens.dark, ...tokens.constant };
