@@ -3,7 +3,7 @@ import { render, screen, userEvent } from '@testing-library/react-native';
 import { useForm } from 'react-hook-form';
 import { AccessibilityInfo } from 'react-native';
 import { z } from 'zod';
-import { parseDecimal } from '../domain/decimal';
+import { parseDecimal } from '../domain/common/decimal';
 import { Button } from './Button';
 import { FormDecimalField } from './FormDecimalField';
 

@@ -3,7 +3,7 @@ import Can from 'lucide-react-native/icons/can';
 import Fish from 'lucide-react-native/icons/fish';
 import Package from 'lucide-react-native/icons/package';
 import Utensils from 'lucide-react-native/icons/utensils';
-import { SUGGESTION_CATALOG } from '../domain/suggestions';
+import { SUGGESTION_CATALOG } from '../domain/catalog/suggestions';
 import { IconTile } from './IconTile';
 import { ItemIcon } from './ItemIcon';
 import { getItemIcon } from './itemIcons';

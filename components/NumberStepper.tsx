@@ -3,7 +3,7 @@ import Minus from 'lucide-react-native/icons/minus';
 import Plus from 'lucide-react-native/icons/plus';
 import { memo, useState } from 'react';
 import { View } from 'react-native';
-import { addDecimals, parseDecimal } from '../domain/decimal';
+import { addDecimals, parseDecimal } from '../domain/common/decimal';
 import { useFontScale } from '../theme/layout';
 import { Icon } from './Icon';
 import { Text } from './Text';

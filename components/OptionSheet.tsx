@@ -1,7 +1,7 @@
 import Check from 'lucide-react-native/icons/check';
 import { type ReactNode, useState } from 'react';
 import { FlatList, View } from 'react-native';
-import { createSearchPredicate, normalizeText } from '../domain/text';
+import { createSearchPredicate, normalizeText } from '../domain/common/text';
 import { GUTTER } from '../theme/layout';
 import type { ChoiceOption, ChoiceValue } from './choice';
 import { Icon } from './Icon';

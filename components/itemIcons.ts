@@ -102,9 +102,9 @@ import Wheat from 'lucide-react-native/icons/wheat';
 import Wine from 'lucide-react-native/icons/wine';
 import type { ItemIconName } from '../domain/catalog/iconName';
 import { CATALOG_SECTIONS } from '../domain/catalog/sections';
-import type { ItemKind } from '../domain/categories';
-import type { Item } from '../domain/item';
-import { findSuggestionBySuffix } from '../domain/suggestions';
+import type { ItemKind } from '../domain/items/categories';
+import type { Item } from '../domain/items/item';
+import { findSuggestionBySuffix } from '../domain/catalog/suggestions';
 import type { Tone } from '../theme/tones';
 
 export type ItemIconSource = Pick<Item, 'name' | 'category' | 'kind'>;

@@ -1,6 +1,6 @@
 import { addDays } from 'date-fns/addDays';
 import { addMonths } from 'date-fns/addMonths';
-import type { Entitlement } from '../domain/entitlement';
+import type { Entitlement } from '../domain/access/entitlement';
 import type {
   BillingService,
   PurchaseResult,

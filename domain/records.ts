@@ -1,13 +1,13 @@
 import { weakMapMemoize } from 'reselect';
-import type { Timestamp } from './dates';
-import type { EmergencyItem } from './emergency';
-import type { Household } from './household';
-import type { Item } from './item';
-import type { Log } from './log';
+import type { Timestamp } from './common/dates';
+import type { EmergencyItem } from './emergency/emergency';
+import type { Household } from './household/household';
+import type { Item } from './items/item';
+import type { Log } from './common/log';
 import { RuleError } from './RuleError';
-import type { ShoppingList } from './shoppingLine';
-import type { CloseUndo, ConfirmUndo } from './undo';
-import type { WeekClose } from './weekClose';
+import type { ShoppingList } from './shopping/shoppingLine';
+import type { CloseUndo, ConfirmUndo } from './stock/undo';
+import type { WeekClose } from './weeks/weekClose';
 
 /** How many history entries are in memory after launch. */
 export const RECENT_LIST_COUNT = 1;

@@ -1,5 +1,5 @@
 import { useCallback } from 'react';
-import { formatDecimalInput } from '../domain/format/numbers';
+import { formatDecimalInput } from '../i18n/numbers';
 import { useServices } from './useServices';
 
 /** Returns a function that formats a number for a text field, with the device's decimal separator. */

@@ -1,6 +1,6 @@
 import { useEffect } from 'react';
 import { useToast } from '../components/toast/useToast';
-import { formatNumber } from '../domain/format/numbers';
+import { formatNumber } from '../i18n/numbers';
 import {
   MAX_ACTIVE_ITEM_COUNT,
   MAX_EMERGENCY_ITEM_COUNT,

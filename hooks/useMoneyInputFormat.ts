@@ -1,4 +1,4 @@
-import { formatMoneyInput } from '../domain/format/numbers';
+import { formatMoneyInput } from '../i18n/numbers';
 import { useServices } from './useServices';
 
 /** Returns a function that formats an amount for a text field, with the device's decimal separator. */

@@ -4,7 +4,7 @@ import {
   useNavigationContainerRef,
 } from '@react-navigation/native';
 import { useCallback, useMemo, useState } from 'react';
-import { isSubscribed } from '../domain/access';
+import { isSubscribed } from '../domain/access/access';
 import { useAppSelector } from '../hooks/useAppSelector';
 import { useFailureFeedback } from '../hooks/useFailureFeedback';
 import { useServices } from '../hooks/useServices';

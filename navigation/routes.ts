@@ -1,8 +1,8 @@
 import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
-import type { ItemKind } from '../domain/categories';
-import type { ItemInput } from '../domain/item';
-import type { StockLocation } from '../domain/stock';
+import type { ItemKind } from '../domain/items/categories';
+import type { ItemInput } from '../domain/items/item';
+import type { StockLocation } from '../domain/stock/stock';
 import type { LookupResult } from '../services/productLookup/ProductLookupService';
 
 export type BottomTabRoutes = {

@@ -1,5 +1,5 @@
-import type { AccessRecord } from '../domain/access';
-import type { CalendarDate } from '../domain/dates';
+import type { AccessRecord } from '../domain/access/access';
+import type { CalendarDate } from '../domain/common/dates';
 import type { Records } from '../domain/records';
 import type { RuleErrorCode } from '../domain/RuleError';
 import type { Preferences } from './preferences';

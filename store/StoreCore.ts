@@ -5,8 +5,8 @@ import {
   INITIAL_ACCESS_RECORD,
   isReadOnly,
   recordTime,
-} from '../domain/access';
-import { createTimestamp, toCalendarDate } from '../domain/dates';
+} from '../domain/access/access';
+import { createTimestamp, toCalendarDate } from '../domain/common/dates';
 import type { Operation, OperationContext, Records } from '../domain/records';
 import { RuleError } from '../domain/RuleError';
 import type { Clock } from '../services/clock/Clock';

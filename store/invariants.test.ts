@@ -1,7 +1,7 @@
 import fc from 'fast-check';
-import { addDecimals } from '../domain/decimal';
-import { sumBatches } from '../domain/item';
-import { getTotalQuantity } from '../domain/reserve';
+import { addDecimals } from '../domain/common/decimal';
+import { sumBatches } from '../domain/items/item';
+import { getTotalQuantity } from '../domain/reserve/reserve';
 import {
   householdArbitrary,
   hundredths,

@@ -1,7 +1,7 @@
 import { z } from 'zod';
-import { instantSchema } from '../domain/fieldSchemas';
-import { ITEM_ORDERS } from '../domain/inventory';
-import { reminderSchema } from '../domain/reminder';
+import { instantSchema } from '../domain/common/fieldSchemas';
+import { ITEM_ORDERS } from '../domain/items/inventory';
+import { reminderSchema } from '../domain/weeks/reminder';
 
 /** Settings of this device. They are in no backup, and stay editable while read-only. */
 export const preferencesSchema = z.object({

@@ -1,12 +1,12 @@
 /** Selectors that several screens share. Those that read records are for screens after setup. */
 
 import { createSelector } from 'reselect';
-import { getAccessStatus, isReadOnly } from '../domain/access';
-import { calculateEmergencyDays } from '../domain/emergency';
-import { getLatestEntry } from '../domain/log';
+import { getAccessStatus, isReadOnly } from '../domain/access/access';
+import { calculateEmergencyDays } from '../domain/emergency/emergency';
+import { getLatestEntry } from '../domain/common/log';
 import { indexItemsById, type Records } from '../domain/records';
-import { calculateReserveSummary } from '../domain/reserve';
-import { getWeekStatus } from '../domain/weekStatus';
+import { calculateReserveSummary } from '../domain/reserve/reserve';
+import { getWeekStatus } from '../domain/weeks/weekStatus';
 import type { AppState } from './AppState';
 
 /** True once storage has been read successfully. */

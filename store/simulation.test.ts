@@ -1,9 +1,9 @@
 import fc from 'fast-check';
 import { FAMILY_HOUSEHOLD, FAMILY_ITEMS } from '../dev/samples/family';
-import { getBestBefore } from '../domain/batches';
-import { forecastGoal } from '../domain/forecast';
-import { isBelowGoal } from '../domain/goal';
-import { hasPrice } from '../domain/item';
+import { getBestBefore } from '../domain/stock/batches';
+import { forecastGoal } from '../domain/reserve/forecast';
+import { isBelowGoal } from '../domain/reserve/goal';
+import { hasPrice } from '../domain/items/item';
 import {
   householdArbitrary,
   itemsArbitrary,

@@ -1,8 +1,11 @@
 import { SampleSession } from '../dev/samples/SampleSession';
 import { FakeStorage } from '../dev/standIns/FakeStorage';
-import { emergencyItemSchema } from '../domain/emergency';
-import { householdInputSchema, householdSchema } from '../domain/household';
-import { itemSchema } from '../domain/item';
+import { emergencyItemSchema } from '../domain/emergency/emergency';
+import {
+  householdInputSchema,
+  householdSchema,
+} from '../domain/household/household';
+import { itemSchema } from '../domain/items/item';
 
 /** Monday 11 January 2027, local noon. */
 export const NOW = new Date(2027, 0, 11, 12);

@@ -1,5 +1,5 @@
-import { toHundredths } from '../domain/decimal';
-import { getReserveGoal } from '../domain/goal';
+import { toHundredths } from '../domain/common/decimal';
+import { getReserveGoal } from '../domain/reserve/goal';
 
 /**
  * The reserve-extra rule with no optimisation: scan every item for each pack.

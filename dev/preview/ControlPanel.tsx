@@ -1,5 +1,5 @@
 import { useEffect, useReducer } from 'react';
-import { addCalendarDays, toCalendarDate } from '../../domain/dates';
+import { addCalendarDays, toCalendarDate } from '../../domain/common/dates';
 import { SCENARIOS } from '../samples/scenarios';
 import type { Control } from './controls';
 import type { PreviewServices } from './createPreviewServices';

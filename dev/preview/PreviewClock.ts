@@ -3,7 +3,7 @@ import {
   type CalendarDate,
   countDaysBetween,
   toCalendarDate,
-} from '../../domain/dates';
+} from '../../domain/common/dates';
 import type { Clock } from '../../services/clock/Clock';
 
 /** The real time of day, on a date that can be set. */

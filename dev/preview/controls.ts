@@ -1,4 +1,4 @@
-import { toCalendarDate } from '../../domain/dates';
+import { toCalendarDate } from '../../domain/common/dates';
 import type { PreviewServices } from './createPreviewServices';
 
 /** A setting of a stand-in. The panel shows it, and the query parameter `name` sets it. */

@@ -1,4 +1,4 @@
-import type { HouseholdInput } from '../../domain/household';
+import type { HouseholdInput } from '../../domain/household/household';
 import type { StorageService } from '../../services/storage/StorageService';
 import { type AppStore, createAppStore } from '../../store/createAppStore';
 import { selectRecords } from '../../store/selectors';

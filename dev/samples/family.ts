@@ -1,5 +1,5 @@
-import { householdInputSchema } from '../../domain/household';
-import { type ItemInput, itemInputSchema } from '../../domain/item';
+import { householdInputSchema } from '../../domain/household/household';
+import { type ItemInput, itemInputSchema } from '../../domain/items/item';
 import family from './family.json';
 
 /** An invented family of four, with estimated prices and shelf lives. */

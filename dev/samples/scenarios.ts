@@ -1,7 +1,7 @@
 import { subWeeks } from 'date-fns/subWeeks';
-import { addCalendarDays, toCalendarDate } from '../../domain/dates';
-import { getReserveGoal } from '../../domain/goal';
-import type { ItemInput } from '../../domain/item';
+import { addCalendarDays, toCalendarDate } from '../../domain/common/dates';
+import { getReserveGoal } from '../../domain/reserve/goal';
+import type { ItemInput } from '../../domain/items/item';
 import { MAX_ACTIVE_ITEM_COUNT } from '../../domain/limits';
 import type { StorageService } from '../../services/storage/StorageService';
 import {

@@ -1,7 +1,7 @@
-import type { Category, ItemKind } from '../categories';
-import { DAYS_PER_WEEK, WEEKS_PER_MONTH } from '../dates';
-import { roundDecimal } from '../decimal';
-import type { ItemInput } from '../item';
+import type { Category, ItemKind } from '../items/categories';
+import { DAYS_PER_WEEK, WEEKS_PER_MONTH } from '../common/dates';
+import { roundDecimal } from '../common/decimal';
+import type { ItemInput } from '../items/item';
 import type { ItemIconName } from './iconName';
 import type { CatalogEntry, CatalogSection, UsageBasis } from './types';
 

@@ -1,5 +1,5 @@
-import type { Category, ItemKind } from '../categories';
-import type { ItemInput } from '../item';
+import type { Category, ItemKind } from '../items/categories';
+import type { ItemInput } from '../items/item';
 import type { ItemIconName } from './iconName';
 
 /** What a weekly use is multiplied by. `household` does not scale. */

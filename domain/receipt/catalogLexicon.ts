@@ -1,5 +1,5 @@
 import { weakMapMemoize } from 'reselect';
-import type { Suggestion } from '../suggestions';
+import type { Suggestion } from '../catalog/suggestions';
 import {
   addPhrase,
   createLexicon,

@@ -1,7 +1,7 @@
-import { getPurchasedLines } from '../listTotals';
-import { getLatestEntry } from '../log';
+import { getPurchasedLines } from '../shopping/listTotals';
+import { getLatestEntry } from '../common/log';
 import type { Records } from '../records';
-import type { AppliedReceipt, ShoppingList } from '../shoppingLine';
+import type { AppliedReceipt, ShoppingList } from '../shopping/shoppingLine';
 import { isSameReceipt, type ReceiptSignature } from './receiptSignature';
 
 type PackCounts = ReadonlyMap<string, number>;

@@ -1,6 +1,6 @@
-import { hasPrice, type Item } from '../item';
+import { hasPrice, type Item } from '../items/item';
 import { MAX_PACK_COUNT } from '../limits';
-import { getConversionFactor } from '../units';
+import { getConversionFactor } from '../units/units';
 import type { ReceiptRow } from './parseReceipt';
 
 type WeighedRow = Pick<ReceiptRow, 'weight' | 'price'>;

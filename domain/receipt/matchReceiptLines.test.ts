@@ -1,5 +1,5 @@
 import fc from 'fast-check';
-import { SUGGESTION_CATALOG } from '../suggestions';
+import { SUGGESTION_CATALOG } from '../catalog/suggestions';
 
 import { isPreselected, matchReceiptLines } from './matchReceiptLines';
 

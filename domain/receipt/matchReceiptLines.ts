@@ -1,5 +1,5 @@
-import { roundDecimal } from '../decimal';
-import { SUGGESTION_CATALOG } from '../suggestions';
+import { roundDecimal } from '../common/decimal';
+import { SUGGESTION_CATALOG } from '../catalog/suggestions';
 import { getCatalogLexicon } from './catalogLexicon';
 import { getCorrectionKey } from './correctionKey';
 import { findBestItem } from './findBestItem';

@@ -1,4 +1,4 @@
-import { addDecimals, multiplyDecimal, toHundredths } from '../decimal';
+import { addDecimals, multiplyDecimal, toHundredths } from '../common/decimal';
 import {
   parseRow,
   REDUCED_PRICE_PATTERN,

@@ -1,4 +1,4 @@
-import { divideDecimals, roundDecimal } from '../decimal';
+import { divideDecimals, roundDecimal } from '../common/decimal';
 import { extractWords, normalizeReceiptText, splitWords } from './tokenizeText';
 import {
   ADMINISTRATIVE_WORDS,

@@ -1,5 +1,5 @@
 import { distance } from 'fastest-levenshtein';
-import type { AppliedReceipt } from '../shoppingLine';
+import type { AppliedReceipt } from '../shopping/shoppingLine';
 import { getCorrectionKey } from './correctionKey';
 import { parseReceipt } from './parseReceipt';
 import { parseRow } from './parseRow';

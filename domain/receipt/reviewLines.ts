@@ -1,5 +1,5 @@
-import { multiplyDecimal } from '../decimal';
-import type { Item } from '../item';
+import { multiplyDecimal } from '../common/decimal';
+import type { Item } from '../items/item';
 import { MAX_NAME_LENGTH, MAX_PRICE } from '../limits';
 import { getCorrectionKey } from './correctionKey';
 import { estimatePackCount } from './estimatePackCount';

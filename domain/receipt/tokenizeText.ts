@@ -1,4 +1,4 @@
-import { normalizeText } from '../text';
+import { normalizeText } from '../common/text';
 
 /** Plurals whose stem is another product or word. */
 const INVARIANT_PLURALS = new Set(

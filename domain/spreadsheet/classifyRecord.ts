@@ -1,4 +1,4 @@
-import { normalizeKeyword } from '../keywords';
+import { normalizeKeyword } from '../common/keywords';
 import { isBlankCell } from './blankCells';
 import type { Layout } from './layout';
 import type { CsvRecord } from './records';

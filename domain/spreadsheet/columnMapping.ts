@@ -12,7 +12,7 @@ import {
   parseKindCell,
   parseLocationCell,
 } from './textCells';
-import { findKnownUnit } from '../unitNames';
+import { findKnownUnit } from '../units/unitNames';
 
 const LETTER_PATTERN = new RegExp(String.raw`\p{L}`, 'u');
 

@@ -1,4 +1,4 @@
-import { addCalendarDays, type CalendarDate } from '../dates';
+import { addCalendarDays, type CalendarDate } from '../common/dates';
 import type { CellResult, DateOrder } from './types';
 
 const MONTH_NAMES = [

@@ -1,9 +1,9 @@
 import fc from 'fast-check';
 import Papa from 'papaparse';
 import { buildItem } from '../../test/factories';
-import { itemInputSchema, sumBatches } from '../item';
+import { itemInputSchema, sumBatches } from '../items/item';
 import { MAX_ACTIVE_ITEM_COUNT } from '../limits';
-import { normalizeText } from '../text';
+import { normalizeText } from '../common/text';
 import { exportSpreadsheet } from './exportSpreadsheet';
 import { parseSpreadsheet } from './parseSpreadsheet';
 import { planImport } from './planImport';

@@ -1,7 +1,7 @@
 import Papa from 'papaparse';
-import type { CalendarDate } from '../dates';
-import { addDecimals, subtractDecimals, sumDecimals } from '../decimal';
-import { hasPrice, type Item, sortByCategory } from '../item';
+import type { CalendarDate } from '../common/dates';
+import { addDecimals, subtractDecimals, sumDecimals } from '../common/decimal';
+import { hasPrice, type Item, sortByCategory } from '../items/item';
 import { exceedsSizeLimit } from './fileErrors';
 import { isBlankCell } from './blankCells';
 import { parseCategoryCell, parseUnitCell } from './textCells';

@@ -1,6 +1,6 @@
-import type { Item } from '../item';
+import type { Item } from '../items/item';
 import { MAX_ACTIVE_ITEM_COUNT } from '../limits';
-import { normalizeText } from '../text';
+import { normalizeText } from '../common/text';
 import type { SpreadsheetRow, UnreadableRow } from './types';
 
 /** The rows that describe one item. `item` is undefined for a new one. */

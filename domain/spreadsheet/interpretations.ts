@@ -1,4 +1,4 @@
-import type { CalendarDate } from '../dates';
+import type { CalendarDate } from '../common/dates';
 import { parseDateCell } from './dateCells';
 import { parseAmountCell } from './numberCells';
 import type { DateOrder, DecimalSeparator } from './types';

@@ -1,7 +1,7 @@
-import { addDecimals, multiplyDecimal } from '../decimal';
+import { addDecimals, multiplyDecimal } from '../common/decimal';
 import { MAX_QUANTITY } from '../limits';
-import type { StockLocation } from '../stock';
-import { getConversionFactor } from '../units';
+import type { StockLocation } from '../stock/stock';
+import { getConversionFactor } from '../units/units';
 import type { SheetBatch } from './planBatches';
 import type {
   ItemDetails,

@@ -3,10 +3,10 @@ import {
   DEFAULT_CATEGORY,
   ITEM_KINDS,
   type ItemKind,
-} from '../categories';
-import type { CalendarDate } from '../dates';
-import { findSuggestion, type Suggestion } from '../suggestions';
-import { convertQuantity, COUNTED_UNITS, isMeasuredUnit } from '../units';
+} from '../items/categories';
+import type { CalendarDate } from '../common/dates';
+import { findSuggestion, type Suggestion } from '../catalog/suggestions';
+import { convertQuantity, COUNTED_UNITS, isMeasuredUnit } from '../units/units';
 import type { RowGroup } from './groupRows';
 import type { MergedRows } from './mergeRows';
 import { planBatches } from './planBatches';

@@ -1,9 +1,9 @@
-import { DAYS_PER_WEEK, WEEKS_PER_MONTH } from '../dates';
-import { addDecimals, roundDecimal, sumDecimals } from '../decimal';
+import { DAYS_PER_WEEK, WEEKS_PER_MONTH } from '../common/dates';
+import { addDecimals, roundDecimal, sumDecimals } from '../common/decimal';
 import { MAX_SHELF_LIFE_MONTHS } from '../limits';
 import { parseDateCell } from './dateCells';
 import type { SpreadsheetField } from './headings';
-import { createKeywordMap, normalizeKeyword } from '../keywords';
+import { createKeywordMap, normalizeKeyword } from '../common/keywords';
 import { parseAmountCell, parsePriceCell } from './numberCells';
 import type { CsvRecord } from './records';
 import { readQuantities } from './rowQuantities';

@@ -1,6 +1,6 @@
-import type { CalendarDate } from '../dates';
-import { addDecimals, subtractDecimals } from '../decimal';
-import type { ReserveBatch } from '../item';
+import type { CalendarDate } from '../common/dates';
+import { addDecimals, subtractDecimals } from '../common/decimal';
+import type { ReserveBatch } from '../items/item';
 
 export type SheetBatch = {
   quantity: number;

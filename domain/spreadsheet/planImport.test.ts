@@ -1,6 +1,6 @@
 import { buildItem } from '../../test/factories';
 import { MAX_ACTIVE_ITEM_COUNT } from '../limits';
-import { findSuggestion } from '../suggestions';
+import { findSuggestion } from '../catalog/suggestions';
 import { parseSpreadsheet } from './parseSpreadsheet';
 import { planImport } from './planImport';
 

@@ -1,8 +1,8 @@
-import type { CalendarDate } from '../dates';
-import { addDecimals } from '../decimal';
-import { sumBatches, type Item, type ReserveBatch } from '../item';
-import type { StockLocation } from '../stock';
-import { isMeasuredUnit } from '../units';
+import type { CalendarDate } from '../common/dates';
+import { addDecimals } from '../common/decimal';
+import { sumBatches, type Item, type ReserveBatch } from '../items/item';
+import type { StockLocation } from '../stock/stock';
+import { isMeasuredUnit } from '../units/units';
 import { groupRows } from './groupRows';
 import { DETAIL_FIELDS, mergeRows, type MergedRows } from './mergeRows';
 import { createNewItem, selectUnit } from './newItem';

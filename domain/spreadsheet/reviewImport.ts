@@ -1,4 +1,4 @@
-import type { Item } from '../item';
+import type { Item } from '../items/item';
 import type { SpreadsheetField } from './headings';
 import {
   compareByLineNumber,

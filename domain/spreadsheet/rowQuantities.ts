@@ -1,6 +1,6 @@
-import { multiplyDecimal } from '../decimal';
+import { multiplyDecimal } from '../common/decimal';
 import { MAX_QUANTITY } from '../limits';
-import { convertQuantity } from '../units';
+import { convertQuantity } from '../units/units';
 import type { SpreadsheetField } from './headings';
 import { parseAmountCell, type Amount } from './numberCells';
 import type { RowReader } from './rowReader';

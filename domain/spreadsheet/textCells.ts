@@ -1,17 +1,17 @@
-import { parseTypedBarcode } from '../barcode';
-import { CATEGORIES, type ItemKind } from '../categories';
-import type { ItemInput } from '../item';
+import { parseTypedBarcode } from '../items/barcode';
+import { CATEGORIES, type ItemKind } from '../items/categories';
+import type { ItemInput } from '../items/item';
 import {
   MAX_BARCODE_LENGTH,
   MAX_CATEGORY_LENGTH,
   MAX_NAME_LENGTH,
   MAX_UNIT_LENGTH,
 } from '../limits';
-import type { StockLocation } from '../stock';
-import { createKeywordMap, normalizeKeyword } from '../keywords';
+import type { StockLocation } from '../stock/stock';
+import { createKeywordMap, normalizeKeyword } from '../common/keywords';
 import { getMarkedText, unescapeText } from './textMarker';
 import type { CellResult } from './types';
-import { toUnitIdentifier } from '../unitNames';
+import { toUnitIdentifier } from '../units/unitNames';
 
 const REPLACEMENT_CHARACTER = '\uFFFD';
 /** Excel saves a long number as `5.01E+12`, and reloads that as `5010000000000`. */

@@ -1,5 +1,5 @@
-import type { CalendarDate } from '../dates';
-import type { ItemInput, ReserveBatch } from '../item';
+import type { CalendarDate } from '../common/dates';
+import type { ItemInput, ReserveBatch } from '../items/item';
 import type { SpreadsheetField } from './headings';
 
 export type DecimalSeparator = '.' | ',';

@@ -1,7 +1,7 @@
 import Share from 'lucide-react-native/icons/share';
 import { ProgressBar } from '../../components/ProgressBar';
-import { type CalendarDate, toCalendarDate } from '../../domain/dates';
-import { formatLongDate } from '../../domain/format/dates';
+import { type CalendarDate, toCalendarDate } from '../../domain/common/dates';
+import { formatLongDate } from '../../i18n/dates';
 import { useAppSelector } from '../../hooks/useAppSelector';
 import { selectPreferences, selectToday } from '../../store/selectors';
 import { SettingsRow } from '../settings/SettingsRow';

@@ -7,8 +7,8 @@ import { Card } from '../../components/Card';
 import { Notice } from '../../components/Notice';
 import { StatCard, StatRow } from '../../components/StatCard';
 import { Text } from '../../components/Text';
-import { formatDateRange } from '../../domain/format/dates';
-import { formatNumber, inflectNoun } from '../../domain/format/numbers';
+import { formatDateRange } from '../../i18n/dates';
+import { formatNumber, inflectNoun } from '../../i18n/numbers';
 import { useIsCompactLayout } from '../../theme/layout';
 import {
   AWAY_LABEL,

@@ -4,8 +4,8 @@ import { View } from 'react-native';
 import { SectionTitle } from '../../components/SectionTitle';
 import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
-import type { PreviewEntry } from '../../domain/closePreview';
-import { formatWithUnit } from '../../domain/format/numbers';
+import type { PreviewEntry } from '../../domain/weeks/closePreview';
+import { formatWithUnit } from '../../i18n/numbers';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useIsCompactLayout } from '../../theme/layout';
 

@@ -1,4 +1,4 @@
-import { formatCount } from '../../domain/format/numbers';
+import { formatCount } from '../../i18n/numbers';
 
 export const AWAY_LABEL = 'We were away';
 

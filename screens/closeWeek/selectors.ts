@@ -1,9 +1,9 @@
 import { createSelector } from 'reselect';
-import { getWeekEnd, getWeekStart } from '../../domain/calendar';
+import { getWeekEnd, getWeekStart } from '../../domain/weeks/calendar';
 import {
   buildClosePreview,
   type PreviewEntry,
-} from '../../domain/closePreview';
+} from '../../domain/weeks/closePreview';
 import { selectRecords, selectWeekStatus } from '../../store/selectors';
 
 export type PreviewRow =

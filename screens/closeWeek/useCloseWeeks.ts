@@ -1,6 +1,6 @@
 import { useToast } from '../../components/toast/useToast';
-import { formatCount } from '../../domain/format/numbers';
-import type { CloseRequest } from '../../domain/operations/close';
+import { formatCount } from '../../i18n/numbers';
+import type { CloseRequest } from '../../domain/weeks/closeOperations';
 import { useActions } from '../../hooks/useActions';
 
 function describeClose({ weekCount = 1, wasAway }: CloseRequest): string {

@@ -5,8 +5,8 @@ import {
   type CalendarDate,
   parseCalendarDate,
   toCalendarDate,
-} from '../../domain/dates';
-import { formatFullDate } from '../../domain/format/dates';
+} from '../../domain/common/dates';
+import { formatFullDate } from '../../i18n/dates';
 import { useAppSelector } from '../../hooks/useAppSelector';
 import { useServices } from '../../hooks/useServices';
 import { selectToday } from '../../store/selectors';

@@ -1,8 +1,8 @@
 /** Schemas for typed text. Their messages appear beside the field. */
 
 import { z } from 'zod';
-import { parseDecimal } from '../../domain/decimal';
-import { formatNumber } from '../../domain/format/numbers';
+import { parseDecimal } from '../../domain/common/decimal';
+import { formatNumber } from '../../i18n/numbers';
 import { MAX_NAME_LENGTH, MAX_PRICE, MAX_QUANTITY } from '../../domain/limits';
 
 type NumberRules = {

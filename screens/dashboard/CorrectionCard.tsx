@@ -5,7 +5,7 @@ import { ItemIcon } from '../../components/ItemIcon';
 import { ListRow } from '../../components/ListRow';
 import { SectionTitle } from '../../components/SectionTitle';
 import { Text } from '../../components/Text';
-import { formatCount, formatWithUnit } from '../../domain/format/numbers';
+import { formatCount, formatWithUnit } from '../../i18n/numbers';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { selectItemsToCorrect } from './selectors';
 import { useFocusedSelector } from '../../hooks/useFocusedSelector';

@@ -1,5 +1,5 @@
 import { screen } from '@testing-library/react-native';
-import * as forecast from '../../domain/forecast';
+import * as forecast from '../../domain/reserve/forecast';
 import {
   fillField,
   flushUpdates,

@@ -5,8 +5,8 @@ import { EmptyView } from '../../components/EmptyView';
 import { IconButton } from '../../components/IconButton';
 import { TabScreen } from '../../components/Screen';
 import { TabHeader } from '../../components/TabHeader';
-import { getWeekStart } from '../../domain/calendar';
-import { formatLongDate } from '../../domain/format/dates';
+import { getWeekStart } from '../../domain/weeks/calendar';
+import { formatLongDate } from '../../i18n/dates';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useAppSelector } from '../../hooks/useAppSelector';
 import {

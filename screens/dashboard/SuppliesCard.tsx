@@ -3,7 +3,7 @@ import { IconTile } from '../../components/IconTile';
 import { ListRow } from '../../components/ListRow';
 import { ProgressBar } from '../../components/ProgressBar';
 import { RowGroup } from '../../components/RowGroup';
-import { formatDuration, formatPercent } from '../../domain/format/numbers';
+import { formatDuration, formatPercent } from '../../i18n/numbers';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { selectSuppliesSummary } from './selectors';
 import { useFocusedSelector } from '../../hooks/useFocusedSelector';

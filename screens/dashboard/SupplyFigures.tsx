@@ -2,15 +2,15 @@ import { View } from 'react-native';
 import { Card } from '../../components/Card';
 import { StatCard, StatRow } from '../../components/StatCard';
 import { Text } from '../../components/Text';
-import { floorRatio } from '../../domain/decimal';
+import { floorRatio } from '../../domain/common/decimal';
 import {
   formatCount,
   formatNumber,
   inflectNoun,
   toDisplayDuration,
-} from '../../domain/format/numbers';
-import { countPeople } from '../../domain/household';
-import { calculateTotalSupplyWeeks } from '../../domain/reserve';
+} from '../../i18n/numbers';
+import { countPeople } from '../../domain/household/household';
+import { calculateTotalSupplyWeeks } from '../../domain/reserve/reserve';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useAppSelector } from '../../hooks/useAppSelector';
 import {

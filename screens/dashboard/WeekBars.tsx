@@ -2,7 +2,7 @@ import { clsx } from 'clsx';
 import { View } from 'react-native';
 import { ProgressBar } from '../../components/ProgressBar';
 import { Text } from '../../components/Text';
-import { formatPercent } from '../../domain/format/numbers';
+import { formatPercent } from '../../i18n/numbers';
 import { useIsLargeText } from '../../theme/layout';
 import { useIsNarrow } from './useIsNarrow';
 

@@ -1,11 +1,11 @@
 import { createSelector } from 'reselect';
-import { isBackupOverdue } from '../../domain/backupPrompt';
-import { getNextStep } from '../../domain/nextStep';
+import { isBackupOverdue } from '../../domain/backup/backupPrompt';
+import { getNextStep } from '../../domain/weeks/nextStep';
 import {
   calculateReserveSummary,
   rankFoodsByWeeksOnHand,
-} from '../../domain/reserve';
-import { findItemsToCorrect } from '../../domain/weekClose';
+} from '../../domain/reserve/reserve';
+import { findItemsToCorrect } from '../../domain/weeks/weekClose';
 import type { AppState } from '../../store/AppState';
 import {
   selectActiveItems,

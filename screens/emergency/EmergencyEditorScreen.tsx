@@ -17,7 +17,7 @@ import {
   EMERGENCY_TYPES,
   type EmergencyItem,
   type EmergencyItemInput,
-} from '../../domain/emergency';
+} from '../../domain/emergency/emergency';
 import { useActions } from '../../hooks/useActions';
 import { useAppSelector } from '../../hooks/useAppSelector';
 import { useBusyAction } from '../../hooks/useBusyAction';

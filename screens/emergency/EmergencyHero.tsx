@@ -2,10 +2,10 @@ import { clsx } from 'clsx';
 import { View } from 'react-native';
 import { HeroCard } from '../../components/HeroCard';
 import { Text } from '../../components/Text';
-import type { TotalSegment } from '../../domain/emergencyBreakdown';
-import { formatLongDate } from '../../domain/format/dates';
-import { formatCount } from '../../domain/format/numbers';
-import { countPeople } from '../../domain/household';
+import type { TotalSegment } from '../../domain/emergency/emergencyBreakdown';
+import { formatLongDate } from '../../i18n/dates';
+import { formatCount } from '../../i18n/numbers';
+import { countPeople } from '../../domain/household/household';
 import { useAppSelector } from '../../hooks/useAppSelector';
 import {
   selectEmergencyDays,

@@ -8,7 +8,7 @@ import { TabScreen } from '../../components/Screen';
 import { ScreenList } from '../../components/ScreenList';
 import { SectionTitle } from '../../components/SectionTitle';
 import { TabHeader } from '../../components/TabHeader';
-import type { EntrySummary } from '../../domain/emergencyBreakdown';
+import type { EntrySummary } from '../../domain/emergency/emergencyBreakdown';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useAppSelector } from '../../hooks/useAppSelector';
 import { selectToday } from '../../store/selectors';

@@ -7,9 +7,9 @@ import {
   calculateEntryDays,
   type EmergencyItemInput,
   isExpired,
-} from '../../domain/emergency';
-import { formatCount } from '../../domain/format/numbers';
-import { countPeople } from '../../domain/household';
+} from '../../domain/emergency/emergency';
+import { formatCount } from '../../i18n/numbers';
+import { countPeople } from '../../domain/household/household';
 import { useAppSelector } from '../../hooks/useAppSelector';
 import { selectHousehold, selectToday } from '../../store/selectors';
 import { entryFormSchema, type EntryFormValues } from './entryForm';

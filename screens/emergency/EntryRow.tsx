@@ -7,9 +7,9 @@ import { memo } from 'react';
 import { Badge } from '../../components/Badge';
 import { IconTile } from '../../components/IconTile';
 import { ListRow } from '../../components/ListRow';
-import type { CalendarDate } from '../../domain/dates';
-import type { EntrySummary } from '../../domain/emergencyBreakdown';
-import { formatShortDate } from '../../domain/format/dates';
+import type { CalendarDate } from '../../domain/common/dates';
+import type { EntrySummary } from '../../domain/emergency/emergencyBreakdown';
+import { formatShortDate } from '../../i18n/dates';
 import { formatEntryDays, formatServings } from './labels';
 
 const TYPE_ICONS = {

@@ -3,12 +3,12 @@ import { IconTile } from '../../components/IconTile';
 import { ListRow } from '../../components/ListRow';
 import { ProgressBar } from '../../components/ProgressBar';
 import { RowGroup } from '../../components/RowGroup';
-import { formatWithUnit } from '../../domain/format/numbers';
+import { formatWithUnit } from '../../i18n/numbers';
 import {
   calculateWaterDays,
   fromLitres,
   WATER_TARGET_DAYS,
-} from '../../domain/water';
+} from '../../domain/emergency/water';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useAppSelector } from '../../hooks/useAppSelector';
 import { selectHousehold } from '../../store/selectors';

@@ -6,15 +6,15 @@ import { Button } from '../../components/Button';
 import { FormDecimalField } from '../../components/FormDecimalField';
 import { Notice } from '../../components/Notice';
 import { SheetPanel } from '../../components/SheetPanel';
-import { multiplyDecimal } from '../../domain/decimal';
-import { formatWithUnit } from '../../domain/format/numbers';
+import { multiplyDecimal } from '../../domain/common/decimal';
+import { formatWithUnit } from '../../i18n/numbers';
 import {
   calculateWaterDays,
   fromLitres,
   getDailyWaterLitres,
   toLitres,
   WATER_TARGET_DAYS,
-} from '../../domain/water';
+} from '../../domain/emergency/water';
 import { useActions } from '../../hooks/useActions';
 import { useAppSelector } from '../../hooks/useAppSelector';
 import { useBusyAction } from '../../hooks/useBusyAction';

@@ -3,7 +3,7 @@ import {
   type EmergencyItemInput,
   emergencyItemInputSchema,
   MAX_EMERGENCY_VALUE,
-} from '../../domain/emergency';
+} from '../../domain/emergency/emergency';
 import { createNumberTextSchema, nameTextSchema } from '../common/formSchemas';
 
 const DAY_RULES = { positive: true, max: MAX_EMERGENCY_VALUE };

@@ -1,6 +1,6 @@
-import { floorRatio } from '../../domain/decimal';
-import type { EmergencyItemInput } from '../../domain/emergency';
-import { formatCount, formatNumber } from '../../domain/format/numbers';
+import { floorRatio } from '../../domain/common/decimal';
+import type { EmergencyItemInput } from '../../domain/emergency/emergency';
+import { formatCount, formatNumber } from '../../i18n/numbers';
 
 export const TYPE_LABELS: Record<EmergencyItemInput['type'], string> = {
   'freeze-dried': 'Freeze-dried',

@@ -1,6 +1,6 @@
 import { createSelector } from 'reselect';
-import { findNextDrop } from '../../domain/emergency';
-import { calculateEmergencyBreakdown } from '../../domain/emergencyBreakdown';
+import { findNextDrop } from '../../domain/emergency/emergency';
+import { calculateEmergencyBreakdown } from '../../domain/emergency/emergencyBreakdown';
 import {
   selectEmergencyItems,
   selectHousehold,

@@ -1,6 +1,6 @@
 import { useToast } from '../../components/toast/useToast';
-import type { EmergencyItem } from '../../domain/emergency';
-import { formatNumber } from '../../domain/format/numbers';
+import type { EmergencyItem } from '../../domain/emergency/emergency';
+import { formatNumber } from '../../i18n/numbers';
 import { useActions } from '../../hooks/useActions';
 
 /** Returns a function that removes one unit of an entry and offers Undo. */

@@ -1,5 +1,5 @@
-import { getUnitSystem } from '../../domain/units';
-import type { WaterUnit } from '../../domain/water';
+import { getUnitSystem } from '../../domain/units/units';
+import type { WaterUnit } from '../../domain/emergency/water';
 import { useServices } from '../../hooks/useServices';
 
 export function useWaterUnit(): WaterUnit {

@@ -7,7 +7,7 @@ import { StackScreen } from '../../components/Screen';
 import { ScreenList } from '../../components/ScreenList';
 import { SectionTitle } from '../../components/SectionTitle';
 import { StackHeader } from '../../components/StackHeader';
-import type { HistoryWeek } from '../../domain/history';
+import type { HistoryWeek } from '../../domain/weeks/history';
 import type { ScreenProps } from '../../navigation/routes';
 import { ReadFailureNotice } from './ReadFailureNotice';
 import { createHistoryPager } from './readHistory';

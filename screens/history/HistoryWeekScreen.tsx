@@ -4,9 +4,9 @@ import { StackScreen } from '../../components/Screen';
 import { ScreenList } from '../../components/ScreenList';
 import { SectionTitle } from '../../components/SectionTitle';
 import { StackHeader } from '../../components/StackHeader';
-import { getWeekStart } from '../../domain/calendar';
-import { formatShortDate } from '../../domain/format/dates';
-import { type HistoryWeek, summarizeWeek } from '../../domain/history';
+import { getWeekStart } from '../../domain/weeks/calendar';
+import { formatShortDate } from '../../i18n/dates';
+import { type HistoryWeek, summarizeWeek } from '../../domain/weeks/history';
 import { useAppSelector } from '../../hooks/useAppSelector';
 import type { ScreenProps } from '../../navigation/routes';
 import {

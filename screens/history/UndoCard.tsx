@@ -7,14 +7,14 @@ import { IconTile } from '../../components/IconTile';
 import { ListRow } from '../../components/ListRow';
 import { RowGroup } from '../../components/RowGroup';
 import { useToast } from '../../components/toast/useToast';
-import { formatShortDate } from '../../domain/format/dates';
-import { formatCount } from '../../domain/format/numbers';
-import { getLatestEntry } from '../../domain/log';
+import { formatShortDate } from '../../i18n/dates';
+import { formatCount } from '../../i18n/numbers';
+import { getLatestEntry } from '../../domain/common/log';
 import {
   findCloseUndoBlocker,
   findConfirmUndoBlocker,
   type UndoBlocker,
-} from '../../domain/undoBlocker';
+} from '../../domain/stock/undoBlocker';
 import { useActions } from '../../hooks/useActions';
 import { useAppSelector } from '../../hooks/useAppSelector';
 import { useBusyAction } from '../../hooks/useBusyAction';

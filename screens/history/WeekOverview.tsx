@@ -2,12 +2,8 @@ import { View } from 'react-native';
 import { Notice } from '../../components/Notice';
 import { ListRow } from '../../components/ListRow';
 import { RowGroup } from '../../components/RowGroup';
-import {
-  formatCount,
-  formatMoney,
-  formatPercent,
-} from '../../domain/format/numbers';
-import type { HistoryWeek, WeekSummary } from '../../domain/history';
+import { formatCount, formatMoney, formatPercent } from '../../i18n/numbers';
+import type { HistoryWeek, WeekSummary } from '../../domain/weeks/history';
 import { useAppSelector } from '../../hooks/useAppSelector';
 import { selectCurrency } from '../../store/selectors';
 

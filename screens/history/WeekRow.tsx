@@ -3,16 +3,12 @@ import { View } from 'react-native';
 import { Badge } from '../../components/Badge';
 import { ListRow } from '../../components/ListRow';
 import { ProgressBar } from '../../components/ProgressBar';
-import {
-  formatCount,
-  formatMoney,
-  formatPercent,
-} from '../../domain/format/numbers';
+import { formatCount, formatMoney, formatPercent } from '../../i18n/numbers';
 import {
   type HistoryWeek,
   summarizeWeek,
   type WeekSummary,
-} from '../../domain/history';
+} from '../../domain/weeks/history';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useAppSelector } from '../../hooks/useAppSelector';
 import { selectCurrency } from '../../store/selectors';

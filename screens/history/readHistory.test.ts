@@ -1,5 +1,5 @@
 import fc from 'fast-check';
-import { groupByWeek } from '../../domain/history';
+import { groupByWeek } from '../../domain/weeks/history';
 import { PROPERTY_OPTIONS } from '../../test/arbitraries';
 import { createHistoryPager, readHistoryWeek } from './readHistory';
 

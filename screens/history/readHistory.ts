@@ -1,6 +1,6 @@
-import { groupByWeek, type HistoryWeek } from '../../domain/history';
-import type { ShoppingList } from '../../domain/shoppingLine';
-import type { WeekClose } from '../../domain/weekClose';
+import { groupByWeek, type HistoryWeek } from '../../domain/weeks/history';
+import type { ShoppingList } from '../../domain/shopping/shoppingLine';
+import type { WeekClose } from '../../domain/weeks/weekClose';
 
 const ENTRIES_PER_READ = 6;
 

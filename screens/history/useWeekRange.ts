@@ -1,6 +1,6 @@
-import { getWeekEnd, getWeekStart } from '../../domain/calendar';
-import { parseCalendarDate } from '../../domain/dates';
-import { formatDateRange } from '../../domain/format/dates';
+import { getWeekEnd, getWeekStart } from '../../domain/weeks/calendar';
+import { parseCalendarDate } from '../../domain/common/dates';
+import { formatDateRange } from '../../i18n/dates';
 import { useAppSelector } from '../../hooks/useAppSelector';
 import { selectHousehold, selectToday } from '../../store/selectors';
 

@@ -1,10 +1,17 @@
-import { addDecimals, multiplyDecimal } from '../../domain/decimal';
-import { formatMoney, formatWithUnit } from '../../domain/format/numbers';
-import type { WeekSummary } from '../../domain/history';
-import { getNormalizedName, hasPrice, type Item } from '../../domain/item';
-import { getLineCost, type LineGroup } from '../../domain/shoppingLine';
-import { compareStrings } from '../../domain/text';
-import type { ConsumptionEntry } from '../../domain/weekClose';
+import { addDecimals, multiplyDecimal } from '../../domain/common/decimal';
+import { formatMoney, formatWithUnit } from '../../i18n/numbers';
+import type { WeekSummary } from '../../domain/weeks/history';
+import {
+  getNormalizedName,
+  hasPrice,
+  type Item,
+} from '../../domain/items/item';
+import {
+  getLineCost,
+  type LineGroup,
+} from '../../domain/shopping/shoppingLine';
+import { compareStrings } from '../../domain/common/text';
+import type { ConsumptionEntry } from '../../domain/weeks/weekClose';
 import type { ColorToken } from '../../theme/colors';
 
 export type Detail = {

@@ -1,7 +1,7 @@
 import Plus from 'lucide-react-native/icons/plus';
 import { Button } from '../../components/Button';
 import { EmptyView } from '../../components/EmptyView';
-import type { ItemKind } from '../../domain/categories';
+import type { ItemKind } from '../../domain/items/categories';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { KIND_TEXT } from './kindText';
 

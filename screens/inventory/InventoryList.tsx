@@ -3,14 +3,14 @@ import { useCallback, useEffect, useMemo, useRef, useState } from 'react';
 import { View } from 'react-native';
 import { ListHeading } from '../../components/ListHeading';
 import { ScreenList } from '../../components/ScreenList';
-import type { ItemKind } from '../../domain/categories';
+import type { ItemKind } from '../../domain/items/categories';
 import {
   filterInventory,
   type InventoryEntry,
   type ItemEntry,
   type ItemOrder,
   type StockView,
-} from '../../domain/inventory';
+} from '../../domain/items/inventory';
 import { useIsLargeText } from '../../theme/layout';
 import { ReadOnlyBanner } from '../subscription/ReadOnlyBanner';
 import { InventoryControls } from './InventoryControls';

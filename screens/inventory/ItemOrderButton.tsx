@@ -2,7 +2,7 @@ import ArrowDownUp from 'lucide-react-native/icons/arrow-down-up';
 import { useState } from 'react';
 import { IconButton } from '../../components/IconButton';
 import { OptionSheet } from '../../components/OptionSheet';
-import type { ItemOrder } from '../../domain/inventory';
+import type { ItemOrder } from '../../domain/items/inventory';
 import { useActions } from '../../hooks/useActions';
 
 const ORDER_OPTIONS = [

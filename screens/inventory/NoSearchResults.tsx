@@ -2,7 +2,7 @@ import Plus from 'lucide-react-native/icons/plus';
 import { View } from 'react-native';
 import { Button } from '../../components/Button';
 import { EmptyView } from '../../components/EmptyView';
-import type { ItemKind } from '../../domain/categories';
+import type { ItemKind } from '../../domain/items/categories';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 
 type NoSearchResultsProps = { kind: ItemKind; query: string };

@@ -1,4 +1,4 @@
-import type { ItemKind } from '../../domain/categories';
+import type { ItemKind } from '../../domain/items/categories';
 
 export const KIND_TEXT = {
   food: {

@@ -3,8 +3,8 @@ import { View } from 'react-native';
 import { Button } from '../../components/Button';
 import { SectionTitle } from '../../components/SectionTitle';
 import { Text } from '../../components/Text';
-import { formatNumber } from '../../domain/format/numbers';
-import type { Item } from '../../domain/item';
+import { formatNumber } from '../../i18n/numbers';
+import type { Item } from '../../domain/items/item';
 import { BatchRow } from './BatchRow';
 
 const COLLAPSED_ROW_COUNT = 4;

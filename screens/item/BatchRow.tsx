@@ -1,11 +1,11 @@
 import { Badge } from '../../components/Badge';
 import { ListRow } from '../../components/ListRow';
-import { getBestBefore } from '../../domain/batches';
-import { getBatchStatus } from '../../domain/batchStatus';
-import type { CalendarDate } from '../../domain/dates';
-import { formatShortDate, formatShortMonth } from '../../domain/format/dates';
-import { formatWithUnit } from '../../domain/format/numbers';
-import type { Item, ReserveBatch } from '../../domain/item';
+import { getBestBefore } from '../../domain/stock/batches';
+import { getBatchStatus } from '../../domain/stock/batchStatus';
+import type { CalendarDate } from '../../domain/common/dates';
+import { formatShortDate, formatShortMonth } from '../../i18n/dates';
+import { formatWithUnit } from '../../i18n/numbers';
+import type { Item, ReserveBatch } from '../../domain/items/item';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useAppSelector } from '../../hooks/useAppSelector';
 import { selectToday } from '../../store/selectors';

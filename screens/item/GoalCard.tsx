@@ -4,22 +4,22 @@ import { ItemIcon } from '../../components/ItemIcon';
 import { ListRow } from '../../components/ListRow';
 import { ProgressBar } from '../../components/ProgressBar';
 import { Text } from '../../components/Text';
-import { multiplyDecimal } from '../../domain/decimal';
+import { multiplyDecimal } from '../../domain/common/decimal';
 import {
   formatBudget,
   formatNumber,
   formatPercent,
   formatWithUnit,
   inflectNoun,
-} from '../../domain/format/numbers';
+} from '../../i18n/numbers';
 import {
   countPacksToGoal,
   getCoverage,
   getReserveGoal,
   isGoalLimitedByShelfLife,
-} from '../../domain/goal';
-import type { Household } from '../../domain/household';
-import { hasPrice, type ItemInput } from '../../domain/item';
+} from '../../domain/reserve/goal';
+import type { Household } from '../../domain/household/household';
+import { hasPrice, type ItemInput } from '../../domain/items/item';
 import { useAppSelector } from '../../hooks/useAppSelector';
 import { selectHousehold } from '../../store/selectors';
 

@@ -7,7 +7,7 @@ import { IconButton } from '../../components/IconButton';
 import { Notice } from '../../components/Notice';
 import { StackScreen } from '../../components/Screen';
 import { StackHeader } from '../../components/StackHeader';
-import { getTotalQuantity } from '../../domain/reserve';
+import { getTotalQuantity } from '../../domain/reserve/reserve';
 import { useAppSelector } from '../../hooks/useAppSelector';
 import type { ScreenProps } from '../../navigation/routes';
 import { selectItemsById } from '../../store/selectors';

@@ -1,11 +1,7 @@
 import { ListRow } from '../../components/ListRow';
 import { RowGroup } from '../../components/RowGroup';
-import {
-  formatCount,
-  formatMoney,
-  formatWithUnit,
-} from '../../domain/format/numbers';
-import { hasPrice, type Item } from '../../domain/item';
+import { formatCount, formatMoney, formatWithUnit } from '../../i18n/numbers';
+import { hasPrice, type Item } from '../../domain/items/item';
 import { useAppSelector } from '../../hooks/useAppSelector';
 import { selectCurrency } from '../../store/selectors';
 import { BUY_INTERVAL_LABELS } from './buyIntervalLabels';

@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { SegmentedControl } from '../../components/SegmentedControl';
-import { formatWithUnit } from '../../domain/format/numbers';
-import { getQuantityIn, type StockLocation } from '../../domain/stock';
+import { formatWithUnit } from '../../i18n/numbers';
+import { getQuantityIn, type StockLocation } from '../../domain/stock/stock';
 import { useActions } from '../../hooks/useActions';
 import type { ScreenProps } from '../../navigation/routes';
 import { StockSheet } from './StockSheet';

@@ -1,8 +1,8 @@
 import { ChoiceChips } from '../../components/ChoiceChips';
 import { TextField } from '../../components/TextField';
-import { multiplyDecimal } from '../../domain/decimal';
-import { formatCount, inflectUnit } from '../../domain/format/numbers';
-import type { Item } from '../../domain/item';
+import { multiplyDecimal } from '../../domain/common/decimal';
+import { formatCount, inflectUnit } from '../../i18n/numbers';
+import type { Item } from '../../domain/items/item';
 import type { QuantityInput } from './useQuantityInput';
 
 const QUICK_PACK_COUNTS = [1, 2, 3];

@@ -1,9 +1,9 @@
 import Clock from 'lucide-react-native/icons/clock';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { Notice } from '../../components/Notice';
-import { formatWithUnit } from '../../domain/format/numbers';
-import type { Item } from '../../domain/item';
-import { assessStockRisk } from '../../domain/rotation';
+import { formatWithUnit } from '../../i18n/numbers';
+import type { Item } from '../../domain/items/item';
+import { assessStockRisk } from '../../domain/stock/rotation';
 import { useAppSelector } from '../../hooks/useAppSelector';
 import { selectToday } from '../../store/selectors';
 

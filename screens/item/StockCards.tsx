@@ -1,11 +1,7 @@
 import { StatCard, StatRow } from '../../components/StatCard';
-import { divideDecimals } from '../../domain/decimal';
-import {
-  formatDuration,
-  formatNumber,
-  inflectUnit,
-} from '../../domain/format/numbers';
-import type { Item } from '../../domain/item';
+import { divideDecimals } from '../../domain/common/decimal';
+import { formatDuration, formatNumber, inflectUnit } from '../../i18n/numbers';
+import type { Item } from '../../domain/items/item';
 
 /** The characters that fit a half-width card at 320 pt. */
 const MAX_HALF_WIDTH_FIGURE_LENGTH = 7;

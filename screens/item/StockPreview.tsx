@@ -1,10 +1,10 @@
 import { View } from 'react-native';
 import { Card } from '../../components/Card';
 import { Text } from '../../components/Text';
-import { addDecimals } from '../../domain/decimal';
-import { formatNumber, formatWithUnit } from '../../domain/format/numbers';
-import type { Item } from '../../domain/item';
-import { getQuantityIn, type StockChange } from '../../domain/stock';
+import { addDecimals } from '../../domain/common/decimal';
+import { formatNumber, formatWithUnit } from '../../i18n/numbers';
+import type { Item } from '../../domain/items/item';
+import { getQuantityIn, type StockChange } from '../../domain/stock/stock';
 
 const PREVIEW_LOCATIONS = [
   { location: 'pantry', label: 'Pantry', color: 'accent' },

@@ -1,4 +1,4 @@
-import type { Item } from '../../domain/item';
+import type { Item } from '../../domain/items/item';
 
 export const BUY_INTERVAL_LABELS: Record<Item['buyEvery'], string> = {
   1: 'Weekly',

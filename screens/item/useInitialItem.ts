@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import type { Item } from '../../domain/item';
+import type { Item } from '../../domain/items/item';
 import { useAppSelector } from '../../hooks/useAppSelector';
 import { selectItemsById } from '../../store/selectors';
 

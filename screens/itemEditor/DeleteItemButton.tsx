@@ -2,7 +2,7 @@ import Trash from 'lucide-react-native/icons/trash';
 import { useDialog } from '../../components/dialog/useDialog';
 import { IconButton } from '../../components/IconButton';
 import { useToast } from '../../components/toast/useToast';
-import type { Item } from '../../domain/item';
+import type { Item } from '../../domain/items/item';
 import { useActions } from '../../hooks/useActions';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useBusyAction } from '../../hooks/useBusyAction';

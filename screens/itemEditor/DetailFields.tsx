@@ -4,8 +4,8 @@ import { FormDecimalField } from '../../components/FormDecimalField';
 import { FormTextField } from '../../components/FormTextField';
 import { SegmentedControl } from '../../components/SegmentedControl';
 import { SwitchRow } from '../../components/SwitchRow';
-import { parseDecimal } from '../../domain/decimal';
-import { inflectNoun } from '../../domain/format/numbers';
+import { parseDecimal } from '../../domain/common/decimal';
+import { inflectNoun } from '../../i18n/numbers';
 import type { ItemFormProps } from './useItemForm';
 
 const KIND_FIELD_LABEL = 'Listed under';

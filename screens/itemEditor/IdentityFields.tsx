@@ -2,9 +2,12 @@ import { useState } from 'react';
 import { useWatch } from 'react-hook-form';
 import { FieldRow } from '../../components/FieldRow';
 import { SelectField } from '../../components/SelectField';
-import { CATEGORIES } from '../../domain/categories';
-import { createItemInput, type Suggestion } from '../../domain/suggestions';
-import { getUnitSystem } from '../../domain/units';
+import { CATEGORIES } from '../../domain/items/categories';
+import {
+  createItemInput,
+  type Suggestion,
+} from '../../domain/catalog/suggestions';
+import { getUnitSystem } from '../../domain/units/units';
 import { useAppSelector } from '../../hooks/useAppSelector';
 import { useServices } from '../../hooks/useServices';
 import { selectActiveItems, selectHousehold } from '../../store/selectors';

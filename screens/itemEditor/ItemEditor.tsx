@@ -3,7 +3,7 @@ import { useWatch } from 'react-hook-form';
 import { Button } from '../../components/Button';
 import { StackScreen } from '../../components/Screen';
 import { StackHeader } from '../../components/StackHeader';
-import type { Item, ItemInput } from '../../domain/item';
+import type { Item, ItemInput } from '../../domain/items/item';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useBusyAction } from '../../hooks/useBusyAction';
 import { useDiscardGuard } from '../../hooks/useDiscardGuard';

@@ -1,5 +1,5 @@
 import { screen } from '@testing-library/react-native';
-import { findSuggestion } from '../../domain/suggestions';
+import { findSuggestion } from '../../domain/catalog/suggestions';
 import { fillField, openTab, press, renderApp } from '../../test/renderApp';
 
 const BARCODE = '5012345678900';

@@ -1,8 +1,11 @@
 import { useWatch } from 'react-hook-form';
 import { useToast } from '../../components/toast/useToast';
-import type { ItemInput } from '../../domain/item';
-import { createBlankItem, getItemChanges } from '../../domain/itemEditing';
-import { getUnitSystem } from '../../domain/units';
+import type { ItemInput } from '../../domain/items/item';
+import {
+  createBlankItem,
+  getItemChanges,
+} from '../../domain/items/itemEditing';
+import { getUnitSystem } from '../../domain/units/units';
 import { useActions } from '../../hooks/useActions';
 import { useServices } from '../../hooks/useServices';
 import type { NewItemParams, ScreenProps } from '../../navigation/routes';

@@ -1,12 +1,12 @@
-import type { ItemKind } from '../../domain/categories';
-import { parseDecimal } from '../../domain/decimal';
-import type { ItemInput } from '../../domain/item';
+import type { ItemKind } from '../../domain/items/categories';
+import { parseDecimal } from '../../domain/common/decimal';
+import type { ItemInput } from '../../domain/items/item';
 import {
   convertMeasurement,
   getCategoryForKind,
   invertPackRate,
   type Measurement,
-} from '../../domain/itemEditing';
+} from '../../domain/items/itemEditing';
 import {
   type ItemForm,
   type ItemFormValues,

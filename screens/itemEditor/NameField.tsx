@@ -4,9 +4,12 @@ import { View } from 'react-native';
 import { FormTextField } from '../../components/FormTextField';
 import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
-import type { ItemKind } from '../../domain/categories';
-import { findItemByName } from '../../domain/operations/items';
-import { searchSuggestions, type Suggestion } from '../../domain/suggestions';
+import type { ItemKind } from '../../domain/items/categories';
+import { findItemByName } from '../../domain/items/itemOperations';
+import {
+  searchSuggestions,
+  type Suggestion,
+} from '../../domain/catalog/suggestions';
 import { useAppSelector } from '../../hooks/useAppSelector';
 import { selectActiveItems } from '../../store/selectors';
 import type { ItemForm } from './itemFormSchema';

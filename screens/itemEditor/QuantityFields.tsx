@@ -3,13 +3,13 @@ import { Field } from '../../components/Field';
 import { FieldRow } from '../../components/FieldRow';
 import { FormDecimalField } from '../../components/FormDecimalField';
 import { SegmentedControl } from '../../components/SegmentedControl';
-import { parseDecimal } from '../../domain/decimal';
+import { parseDecimal } from '../../domain/common/decimal';
 import {
   getCurrencySymbol,
   inflectNoun,
   inflectUnit,
-} from '../../domain/format/numbers';
-import { BUY_INTERVALS } from '../../domain/item';
+} from '../../i18n/numbers';
+import { BUY_INTERVALS } from '../../domain/items/item';
 import { useAppSelector } from '../../hooks/useAppSelector';
 import { selectCurrency } from '../../store/selectors';
 import { BUY_INTERVAL_LABELS } from '../item/buyIntervalLabels';

@@ -1,6 +1,6 @@
 import Scale from 'lucide-react-native/icons/scale';
 import { Notice } from '../../components/Notice';
-import { inflectUnit } from '../../domain/format/numbers';
+import { inflectUnit } from '../../i18n/numbers';
 import type { UnitChangeResult } from './ItemFormController';
 
 type UnitChangeNoticeProps = { result: UnitChangeResult; unit: string };

@@ -5,8 +5,8 @@ import { OptionSheet } from '../../components/OptionSheet';
 import { PickerField } from '../../components/PickerField';
 import { TextField } from '../../components/TextField';
 import { MAX_UNIT_LENGTH } from '../../domain/limits';
-import { toUnitIdentifier } from '../../domain/unitNames';
-import { COUNTED_UNITS, MEASURED_UNITS } from '../../domain/units';
+import { toUnitIdentifier } from '../../domain/units/unitNames';
+import { COUNTED_UNITS, MEASURED_UNITS } from '../../domain/units/units';
 
 const UNIT_OPTIONS = [...MEASURED_UNITS, ...COUNTED_UNITS].map(unit => ({
   value: unit,

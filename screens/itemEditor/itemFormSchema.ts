@@ -1,9 +1,13 @@
 import type { UseFormReturn } from 'react-hook-form';
 import { z } from 'zod';
-import { parseTypedBarcode } from '../../domain/barcode';
-import { parseDecimal } from '../../domain/decimal';
-import { type ItemInput, itemInputSchema, hasPrice } from '../../domain/item';
-import { invertPackRate } from '../../domain/itemEditing';
+import { parseTypedBarcode } from '../../domain/items/barcode';
+import { parseDecimal } from '../../domain/common/decimal';
+import {
+  type ItemInput,
+  itemInputSchema,
+  hasPrice,
+} from '../../domain/items/item';
+import { invertPackRate } from '../../domain/items/itemEditing';
 import { MAX_QUANTITY, MAX_SHELF_LIFE_MONTHS } from '../../domain/limits';
 import {
   createNumberTextSchema,

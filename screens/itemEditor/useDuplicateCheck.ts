@@ -1,10 +1,10 @@
 import { useDialog } from '../../components/dialog/useDialog';
 import { useToast } from '../../components/toast/useToast';
-import type { Item, ItemInput } from '../../domain/item';
+import type { Item, ItemInput } from '../../domain/items/item';
 import {
   findItemByBarcode,
   findItemByName,
-} from '../../domain/operations/items';
+} from '../../domain/items/itemOperations';
 import { useActions } from '../../hooks/useActions';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useAppSelector } from '../../hooks/useAppSelector';

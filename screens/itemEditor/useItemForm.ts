@@ -1,7 +1,7 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useState } from 'react';
 import { useForm } from 'react-hook-form';
-import type { ItemInput } from '../../domain/item';
+import type { ItemInput } from '../../domain/items/item';
 import { useDecimalInputFormat } from '../../hooks/useDecimalInputFormat';
 import { useMoneyInputFormat } from '../../hooks/useMoneyInputFormat';
 import { ItemFormController } from './ItemFormController';

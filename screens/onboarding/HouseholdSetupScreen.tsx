@@ -5,7 +5,7 @@ import { IconButton } from '../../components/IconButton';
 import { ProgressBar } from '../../components/ProgressBar';
 import { StackScreen } from '../../components/Screen';
 import { Text } from '../../components/Text';
-import { getDefaultBudget } from '../../domain/budget';
+import { getDefaultBudget } from '../../domain/household/budget';
 import { useActions } from '../../hooks/useActions';
 import { useBusyAction } from '../../hooks/useBusyAction';
 import { useDiscardGuard } from '../../hooks/useDiscardGuard';

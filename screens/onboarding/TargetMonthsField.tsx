@@ -3,7 +3,10 @@ import { View } from 'react-native';
 import { Field } from '../../components/Field';
 import { RadioOption } from '../../components/RadioOption';
 import { Text } from '../../components/Text';
-import { type Household, TARGET_MONTHS } from '../../domain/household';
+import {
+  type Household,
+  TARGET_MONTHS,
+} from '../../domain/household/household';
 import { useIsLargeText } from '../../theme/layout';
 import { SHADOWS } from '../../theme/shadows';
 

@@ -1,7 +1,7 @@
 import { ChoiceChips } from '../../components/ChoiceChips';
 import { Field, type FieldProps } from '../../components/Field';
-import { WEEK_DAY_NAMES } from '../../domain/format/dates';
-import type { Household } from '../../domain/household';
+import { WEEK_DAY_NAMES } from '../../i18n/dates';
+import type { Household } from '../../domain/household/household';
 
 type WeekDay = Household['weekStartDay'];
 

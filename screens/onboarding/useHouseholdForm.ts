@@ -1,11 +1,11 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { type Control, useForm } from 'react-hook-form';
 import type { z } from 'zod';
-import { getBudgetLimit } from '../../domain/currency';
+import { getBudgetLimit } from '../../domain/household/currency';
 import {
   type HouseholdInput,
   householdInputSchema,
-} from '../../domain/household';
+} from '../../domain/household/household';
 import { useMoneyInputFormat } from '../../hooks/useMoneyInputFormat';
 import { createNumberTextSchema } from '../common/formSchemas';
 

@@ -1,11 +1,11 @@
 import { ActivityIndicator } from 'react-native';
 import { Notice } from '../../components/Notice';
 import { Text } from '../../components/Text';
-import { getBudgetLimit } from '../../domain/currency';
-import type { CalendarDate } from '../../domain/dates';
-import type { Forecast } from '../../domain/forecast';
-import { formatLongDate } from '../../domain/format/dates';
-import { formatBudget } from '../../domain/format/numbers';
+import { getBudgetLimit } from '../../domain/household/currency';
+import type { CalendarDate } from '../../domain/common/dates';
+import type { Forecast } from '../../domain/reserve/forecast';
+import { formatLongDate } from '../../i18n/dates';
+import { formatBudget } from '../../i18n/numbers';
 import { useAppSelector } from '../../hooks/useAppSelector';
 import { selectCurrency } from '../../store/selectors';
 import { useThemeColors } from '../../theme/colors';

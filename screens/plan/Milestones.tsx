@@ -3,10 +3,13 @@ import { CheckMark } from '../../components/Checkbox';
 import { ListRow } from '../../components/ListRow';
 import { SectionTitle } from '../../components/SectionTitle';
 import { Text } from '../../components/Text';
-import type { Forecast } from '../../domain/forecast';
-import { formatLongMonth } from '../../domain/format/dates';
-import { formatCount } from '../../domain/format/numbers';
-import { findFoodGoalShopNumber, findMilestones } from '../../domain/plan';
+import type { Forecast } from '../../domain/reserve/forecast';
+import { formatLongMonth } from '../../i18n/dates';
+import { formatCount } from '../../i18n/numbers';
+import {
+  findFoodGoalShopNumber,
+  findMilestones,
+} from '../../domain/reserve/plan';
 import { useAppSelector } from '../../hooks/useAppSelector';
 import { selectHousehold } from '../../store/selectors';
 import { useShopDate } from './useShopDate';

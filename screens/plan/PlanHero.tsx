@@ -1,13 +1,9 @@
 import { HeroCard } from '../../components/HeroCard';
 import { Text } from '../../components/Text';
 import { useAnnouncement } from '../../components/useAnnouncement';
-import type { Forecast } from '../../domain/forecast';
-import { formatLongMonth } from '../../domain/format/dates';
-import {
-  formatBudget,
-  formatCount,
-  formatDuration,
-} from '../../domain/format/numbers';
+import type { Forecast } from '../../domain/reserve/forecast';
+import { formatLongMonth } from '../../i18n/dates';
+import { formatBudget, formatCount, formatDuration } from '../../i18n/numbers';
 import { useAppSelector } from '../../hooks/useAppSelector';
 import { selectCurrency } from '../../store/selectors';
 import { ProjectionChart } from './ProjectionChart';

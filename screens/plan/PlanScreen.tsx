@@ -2,7 +2,7 @@ import { Button } from '../../components/Button';
 import { EmptyView } from '../../components/EmptyView';
 import { JarShelf } from '../../components/JarShelf';
 import { LoadingState } from '../../components/LoadingState';
-import { TARGET_MONTHS } from '../../domain/household';
+import { TARGET_MONTHS } from '../../domain/household/household';
 import { useAppSelector } from '../../hooks/useAppSelector';
 import type { ScreenProps } from '../../navigation/routes';
 import { selectHousehold } from '../../store/selectors';

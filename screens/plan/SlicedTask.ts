@@ -1,4 +1,4 @@
-import type { Task } from '../../domain/task';
+import type { Task } from '../../domain/common/task';
 
 /** Half a frame, which leaves the rest for taps and rendering. */
 const SLICE_DURATION_MS = 8;

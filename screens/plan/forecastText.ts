@@ -1,5 +1,5 @@
-import type { ForecastStatus } from '../../domain/forecast';
-import { formatCount } from '../../domain/format/numbers';
+import type { ForecastStatus } from '../../domain/reserve/forecast';
+import { formatCount } from '../../i18n/numbers';
 
 /** The headline of each forecast that has no date. */
 export const UNDATED_HEADLINES: Record<

@@ -1,6 +1,9 @@
-import { calculateForecast, type Forecast } from '../../domain/forecast';
-import type { Household } from '../../domain/household';
-import type { Item } from '../../domain/item';
+import {
+  calculateForecast,
+  type Forecast,
+} from '../../domain/reserve/forecast';
+import type { Household } from '../../domain/household/household';
+import type { Item } from '../../domain/items/item';
 import { useAppSelector } from '../../hooks/useAppSelector';
 import { selectHousehold, selectItems } from '../../store/selectors';
 import { SlicedTask } from './SlicedTask';

@@ -1,7 +1,7 @@
 import { useMemo } from 'react';
-import type { CalendarDate } from '../../domain/dates';
-import { findBudgetForWeekCount } from '../../domain/forecast';
-import { countShopsUntil } from '../../domain/shopDates';
+import type { CalendarDate } from '../../domain/common/dates';
+import { findBudgetForWeekCount } from '../../domain/reserve/forecast';
+import { countShopsUntil } from '../../domain/weeks/shopDates';
 import { useAppSelector } from '../../hooks/useAppSelector';
 import {
   selectHousehold,

@@ -1,5 +1,5 @@
-import type { CalendarDate } from '../../domain/dates';
-import { getShopDate } from '../../domain/shopDates';
+import type { CalendarDate } from '../../domain/common/dates';
+import { getShopDate } from '../../domain/weeks/shopDates';
 import { useAppSelector } from '../../hooks/useAppSelector';
 import { selectHousehold, selectToday } from '../../store/selectors';
 

@@ -1,8 +1,8 @@
 import Keyboard from 'lucide-react-native/icons/keyboard';
 import { useState } from 'react';
-import { normalizeBarcode } from '../../domain/barcode';
-import { findItemByBarcode } from '../../domain/operations/items';
-import { createItemPrefill } from '../../domain/productLookup';
+import { normalizeBarcode } from '../../domain/items/barcode';
+import { findItemByBarcode } from '../../domain/items/itemOperations';
+import { createItemPrefill } from '../../domain/items/productLookup';
 import { useAppSelector } from '../../hooks/useAppSelector';
 import { useBusyAction } from '../../hooks/useBusyAction';
 import { useServices } from '../../hooks/useServices';

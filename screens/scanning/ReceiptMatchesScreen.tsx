@@ -3,7 +3,7 @@ import { LoadingState } from '../../components/LoadingState';
 import { StackScreen } from '../../components/Screen';
 import { StackHeader } from '../../components/StackHeader';
 import { useToast } from '../../components/toast/useToast';
-import { formatCount } from '../../domain/format/numbers';
+import { formatCount } from '../../i18n/numbers';
 import { useActions } from '../../hooks/useActions';
 import { useBusyAction } from '../../hooks/useBusyAction';
 import { useDiscardGuard } from '../../hooks/useDiscardGuard';

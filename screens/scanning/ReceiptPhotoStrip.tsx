@@ -6,7 +6,7 @@ import { useDialog } from '../../components/dialog/useDialog';
 import { Icon } from '../../components/Icon';
 import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
-import { formatCount } from '../../domain/format/numbers';
+import { formatCount } from '../../i18n/numbers';
 import type { ReceiptPhotos } from './useReceiptPhotos';
 
 export function ReceiptPhotoStrip({

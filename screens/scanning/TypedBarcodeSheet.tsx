@@ -5,7 +5,7 @@ import { Button } from '../../components/Button';
 import { useDialog } from '../../components/dialog/useDialog';
 import { FormTextField } from '../../components/FormTextField';
 import { SheetModal } from '../../components/SheetModal';
-import { parseTypedBarcode } from '../../domain/barcode';
+import { parseTypedBarcode } from '../../domain/items/barcode';
 import { useBusyAction } from '../../hooks/useBusyAction';
 
 const formSchema = z.object({

@@ -10,10 +10,13 @@ import { ScreenList } from '../../components/ScreenList';
 import { SearchField } from '../../components/SearchField';
 import { StackHeader } from '../../components/StackHeader';
 import { useToast } from '../../components/toast/useToast';
-import { clampBudget } from '../../domain/budget';
-import { type Currency, searchCurrencies } from '../../domain/currencyList';
-import { formatBudget } from '../../domain/format/numbers';
-import type { Household } from '../../domain/household';
+import { clampBudget } from '../../domain/household/budget';
+import {
+  type Currency,
+  searchCurrencies,
+} from '../../domain/household/currencyList';
+import { formatBudget } from '../../i18n/numbers';
+import type { Household } from '../../domain/household/household';
 import { useActions } from '../../hooks/useActions';
 import { useAppSelector } from '../../hooks/useAppSelector';
 import type { ScreenProps } from '../../navigation/routes';

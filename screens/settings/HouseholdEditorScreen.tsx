@@ -4,11 +4,14 @@ import { useDialog } from '../../components/dialog/useDialog';
 import { StackScreen } from '../../components/Screen';
 import { StackHeader } from '../../components/StackHeader';
 import { useToast } from '../../components/toast/useToast';
-import { getWeekStartChangeDate } from '../../domain/calendar';
-import { formatLongDate, WEEK_DAY_NAMES } from '../../domain/format/dates';
-import { formatCount } from '../../domain/format/numbers';
-import { countPeople, type HouseholdInput } from '../../domain/household';
-import { isScaledByPeople } from '../../domain/operations/household';
+import { getWeekStartChangeDate } from '../../domain/weeks/calendar';
+import { formatLongDate, WEEK_DAY_NAMES } from '../../i18n/dates';
+import { formatCount } from '../../i18n/numbers';
+import {
+  countPeople,
+  type HouseholdInput,
+} from '../../domain/household/household';
+import { isScaledByPeople } from '../../domain/household/householdOperations';
 import { useActions } from '../../hooks/useActions';
 import { useAppSelector } from '../../hooks/useAppSelector';
 import { useBusyAction } from '../../hooks/useBusyAction';

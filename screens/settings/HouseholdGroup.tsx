@@ -3,14 +3,11 @@ import BellOff from 'lucide-react-native/icons/bell-off';
 import Coins from 'lucide-react-native/icons/coins';
 import Users from 'lucide-react-native/icons/users';
 import { RowGroup } from '../../components/RowGroup';
-import { getCurrency } from '../../domain/currencyList';
-import { WEEK_DAY_NAMES } from '../../domain/format/dates';
-import { formatBudget } from '../../domain/format/numbers';
-import {
-  formatMembers,
-  formatReminderTime,
-} from '../../domain/format/settings';
-import type { Reminder } from '../../domain/reminder';
+import { getCurrency } from '../../domain/household/currencyList';
+import { WEEK_DAY_NAMES } from '../../i18n/dates';
+import { formatBudget } from '../../i18n/numbers';
+import { formatMembers, formatReminderTime } from '../../i18n/settings';
+import type { Reminder } from '../../domain/weeks/reminder';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useAppSelector } from '../../hooks/useAppSelector';
 import { selectHousehold, selectPreferences } from '../../store/selectors';

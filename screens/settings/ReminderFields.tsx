@@ -1,8 +1,8 @@
 import Clock from 'lucide-react-native/icons/clock';
 import { useState } from 'react';
 import { PickerField } from '../../components/PickerField';
-import { formatReminderTime, toTimeOfDay } from '../../domain/format/settings';
-import type { Reminder } from '../../domain/reminder';
+import { formatReminderTime, toTimeOfDay } from '../../i18n/settings';
+import type { Reminder } from '../../domain/weeks/reminder';
 import { useServices } from '../../hooks/useServices';
 import { WeekDayField } from '../onboarding/WeekDayField';
 

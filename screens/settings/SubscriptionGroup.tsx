@@ -8,8 +8,8 @@ import {
   getAccessStatus,
   isReadOnly,
   countFreeDaysLeft,
-} from '../../domain/access';
-import { formatCount } from '../../domain/format/numbers';
+} from '../../domain/access/access';
+import { formatCount } from '../../i18n/numbers';
 import { useActions } from '../../hooks/useActions';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useAppSelector } from '../../hooks/useAppSelector';

@@ -9,10 +9,17 @@ import { ScreenList } from '../../components/ScreenList';
 import { SearchField } from '../../components/SearchField';
 import { SegmentedControl } from '../../components/SegmentedControl';
 import { StackHeader } from '../../components/StackHeader';
-import { GROUP_TITLES } from '../../domain/format/shoppingList';
-import { compareByName, getNormalizedName, type Item } from '../../domain/item';
-import { LINE_GROUPS, type LineGroup } from '../../domain/shoppingLine';
-import { createSearchPredicate } from '../../domain/text';
+import { GROUP_TITLES } from '../../i18n/shoppingList';
+import {
+  compareByName,
+  getNormalizedName,
+  type Item,
+} from '../../domain/items/item';
+import {
+  LINE_GROUPS,
+  type LineGroup,
+} from '../../domain/shopping/shoppingLine';
+import { createSearchPredicate } from '../../domain/common/text';
 import { useAppSelector } from '../../hooks/useAppSelector';
 import type { ScreenProps } from '../../navigation/routes';
 import { selectActiveItems } from '../../store/selectors';

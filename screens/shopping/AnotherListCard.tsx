@@ -3,7 +3,7 @@ import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
 import { useDialog } from '../../components/dialog/useDialog';
 import { Text } from '../../components/Text';
-import { formatMoney } from '../../domain/format/numbers';
+import { formatMoney } from '../../i18n/numbers';
 import { useAppSelector } from '../../hooks/useAppSelector';
 import { useBusyAction } from '../../hooks/useBusyAction';
 import { selectCurrency } from '../../store/selectors';

@@ -4,21 +4,18 @@ import { Button } from '../../components/Button';
 import { ListRow } from '../../components/ListRow';
 import { TabScreen } from '../../components/Screen';
 import { ScreenList } from '../../components/ScreenList';
-import {
-  formatBoughtPacks,
-  formatLineCost,
-} from '../../domain/format/shoppingList';
+import { formatBoughtPacks, formatLineCost } from '../../i18n/shoppingList';
 import {
   calculateListTotals,
   getPurchasedLines,
-} from '../../domain/listTotals';
+} from '../../domain/shopping/listTotals';
 import {
   getLineKey,
   LINE_GROUPS,
   type LineGroup,
   type ShoppingLine,
   type ShoppingList,
-} from '../../domain/shoppingLine';
+} from '../../domain/shopping/shoppingLine';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useAppSelector } from '../../hooks/useAppSelector';
 import { selectCurrency } from '../../store/selectors';

@@ -1,9 +1,9 @@
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import { Notice } from '../../components/Notice';
 import { useToast } from '../../components/toast/useToast';
-import { formatCount, formatMoney } from '../../domain/format/numbers';
-import { formatTotal } from '../../domain/format/shoppingList';
-import type { ListTotals } from '../../domain/listTotals';
+import { formatCount, formatMoney } from '../../i18n/numbers';
+import { formatTotal } from '../../i18n/shoppingList';
+import type { ListTotals } from '../../domain/shopping/listTotals';
 import { useActions } from '../../hooks/useActions';
 import { useAppSelector } from '../../hooks/useAppSelector';
 import { useBusyAction } from '../../hooks/useBusyAction';

@@ -1,8 +1,8 @@
 import { SectionTitle } from '../../components/SectionTitle';
 import { Text } from '../../components/Text';
-import { formatMoney } from '../../domain/format/numbers';
-import { GROUP_TITLES } from '../../domain/format/shoppingList';
-import type { LineGroup } from '../../domain/shoppingLine';
+import { formatMoney } from '../../i18n/numbers';
+import { GROUP_TITLES } from '../../i18n/shoppingList';
+import type { LineGroup } from '../../domain/shopping/shoppingLine';
 import { useAppSelector } from '../../hooks/useAppSelector';
 import { selectCurrency } from '../../store/selectors';
 

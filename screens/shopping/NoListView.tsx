@@ -6,7 +6,7 @@ import { EmptyView } from '../../components/EmptyView';
 import { JarShelf } from '../../components/JarShelf';
 import { Notice } from '../../components/Notice';
 import { TabScreen } from '../../components/Screen';
-import { formatBudget } from '../../domain/format/numbers';
+import { formatBudget } from '../../i18n/numbers';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useAppSelector } from '../../hooks/useAppSelector';
 import { useBusyAction } from '../../hooks/useBusyAction';

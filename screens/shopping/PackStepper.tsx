@@ -1,7 +1,10 @@
 import { NumberStepper } from '../../components/NumberStepper';
-import { GROUP_TITLES } from '../../domain/format/shoppingList';
+import { GROUP_TITLES } from '../../i18n/shoppingList';
 import { MAX_PACK_COUNT } from '../../domain/limits';
-import { getLineKey, type ShoppingLine } from '../../domain/shoppingLine';
+import {
+  getLineKey,
+  type ShoppingLine,
+} from '../../domain/shopping/shoppingLine';
 
 /** Names the group too, because an item can have a line in each. */
 export function getLineLabel(line: ShoppingLine): string {

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { TabHeader } from '../../components/TabHeader';
-import { getWeekStart } from '../../domain/calendar';
-import { formatLongDate } from '../../domain/format/dates';
+import { getWeekStart } from '../../domain/weeks/calendar';
+import { formatLongDate } from '../../i18n/dates';
 import { useAppSelector } from '../../hooks/useAppSelector';
 import type { AppState } from '../../store/AppState';
 import {

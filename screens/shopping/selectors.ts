@@ -1,15 +1,15 @@
 import { createSelector, lruMemoize } from 'reselect';
 import { shallow } from 'zustand/shallow';
-import { getExtraStatus } from '../../domain/extraStatus';
-import { getRemainingBudget } from '../../domain/household';
-import { calculateListTotals } from '../../domain/listTotals';
-import { findSavingsTarget } from '../../domain/savings';
+import { getExtraStatus } from '../../domain/shopping/extraStatus';
+import { getRemainingBudget } from '../../domain/household/household';
+import { calculateListTotals } from '../../domain/shopping/listTotals';
+import { findSavingsTarget } from '../../domain/shopping/savings';
 import {
   getLineKey,
   type LineGroup,
   type ShoppingLine,
-} from '../../domain/shoppingLine';
-import { findUnpricedItems } from '../../domain/shoppingList';
+} from '../../domain/shopping/shoppingLine';
+import { findUnpricedItems } from '../../domain/shopping/shoppingList';
 import type { AppState } from '../../store/AppState';
 import {
   selectActiveItems,

@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { ListRow } from '../../components/ListRow';
 import { OptionSheet } from '../../components/OptionSheet';
 import { SwitchRow } from '../../components/SwitchRow';
-import { formatCount } from '../../domain/format/numbers';
+import { formatCount } from '../../i18n/numbers';
 import { assignField } from '../../domain/spreadsheet/columnMapping';
 import {
   SPREADSHEET_FIELDS,

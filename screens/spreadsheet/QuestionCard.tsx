@@ -5,7 +5,7 @@ import { Icon } from '../../components/Icon';
 import { ListRow } from '../../components/ListRow';
 import { RowGroup } from '../../components/RowGroup';
 import { Text } from '../../components/Text';
-import { formatFullDate } from '../../domain/format/dates';
+import { formatFullDate } from '../../i18n/dates';
 import {
   listDateInterpretations,
   listNumberInterpretations,

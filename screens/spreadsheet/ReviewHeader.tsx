@@ -8,7 +8,7 @@ import { ListRow } from '../../components/ListRow';
 import { Notice } from '../../components/Notice';
 import { RowGroup } from '../../components/RowGroup';
 import { SegmentedControl } from '../../components/SegmentedControl';
-import { formatCount } from '../../domain/format/numbers';
+import { formatCount } from '../../i18n/numbers';
 import type { ImportReview } from '../../domain/spreadsheet/reviewImport';
 import { ColumnMapping } from './ColumnMapping';
 import { QuestionCard } from './QuestionCard';

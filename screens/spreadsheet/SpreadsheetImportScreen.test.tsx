@@ -1,5 +1,5 @@
 import { screen } from '@testing-library/react-native';
-import { addCalendarDays } from '../../domain/dates';
+import { addCalendarDays } from '../../domain/common/dates';
 import { MAX_SPREADSHEET_BYTES } from '../../domain/limits';
 import { TODAY } from '../../test/factories';
 import { fillField, press, renderApp } from '../../test/renderApp';

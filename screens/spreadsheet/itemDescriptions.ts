@@ -1,16 +1,12 @@
-import type { CalendarDate } from '../../domain/dates';
-import { formatShortDate } from '../../domain/format/dates';
-import {
-  formatCount,
-  formatMoney,
-  formatWithUnit,
-} from '../../domain/format/numbers';
-import { hasPrice, type ItemInput } from '../../domain/item';
+import type { CalendarDate } from '../../domain/common/dates';
+import { formatShortDate } from '../../i18n/dates';
+import { formatCount, formatMoney, formatWithUnit } from '../../i18n/numbers';
+import { hasPrice, type ItemInput } from '../../domain/items/item';
 import { BUY_INTERVAL_LABELS } from '../../domain/spreadsheet/exportSpreadsheet';
 import type { ImportPlan } from '../../domain/spreadsheet/planImport';
 import { DETAIL_FIELDS } from '../../domain/spreadsheet/mergeRows';
 import type { ImportedItem } from '../../domain/spreadsheet/types';
-import { compareStrings } from '../../domain/text';
+import { compareStrings } from '../../domain/common/text';
 import { FIELD_LABELS } from './fieldLabels';
 
 const UPDATED_FIELDS = ['pantryQty', 'reserveQty', ...DETAIL_FIELDS] as const;

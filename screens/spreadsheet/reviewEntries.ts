@@ -1,5 +1,5 @@
-import { formatCount } from '../../domain/format/numbers';
-import type { Item } from '../../domain/item';
+import { formatCount } from '../../i18n/numbers';
+import type { Item } from '../../domain/items/item';
 import type { ImportReview } from '../../domain/spreadsheet/reviewImport';
 import type {
   IgnoredLine,

@@ -1,4 +1,4 @@
-import { formatCount, formatNumber } from '../../domain/format/numbers';
+import { formatCount, formatNumber } from '../../i18n/numbers';
 import { MAX_ACTIVE_ITEM_COUNT } from '../../domain/limits';
 import type {
   ImportReview,

@@ -1,5 +1,5 @@
 import { useDeferredValue, useMemo, useState } from 'react';
-import type { Item } from '../../domain/item';
+import type { Item } from '../../domain/items/item';
 import { parseSpreadsheet } from '../../domain/spreadsheet/parseSpreadsheet';
 import type { ImportSettings } from '../../domain/spreadsheet/planImport';
 import { reviewImport } from '../../domain/spreadsheet/reviewImport';
@@ -8,7 +8,7 @@ import type {
   SpreadsheetOptions,
   SpreadsheetQuestion,
 } from '../../domain/spreadsheet/types';
-import { compareStrings } from '../../domain/text';
+import { compareStrings } from '../../domain/common/text';
 import { useAppSelector } from '../../hooks/useAppSelector';
 import { selectToday } from '../../store/selectors';
 

@@ -5,7 +5,7 @@ import { View } from 'react-native';
 import { ItemIcon } from '../../components/ItemIcon';
 import { Notice } from '../../components/Notice';
 import { Text } from '../../components/Text';
-import { inflectUnit } from '../../domain/format/numbers';
+import { inflectUnit } from '../../i18n/numbers';
 import { ColumnLayout } from './ColumnLayout';
 import { COLUMNS, useIsStacked } from './columns';
 import { CountInput, type CountRowProps } from './CountInput';

@@ -3,7 +3,7 @@ import { Button } from '../../components/Button';
 import { EmptyView } from '../../components/EmptyView';
 import { StackScreen } from '../../components/Screen';
 import { StackHeader } from '../../components/StackHeader';
-import { sortInventory } from '../../domain/inventory';
+import { sortInventory } from '../../domain/items/inventory';
 import { useAppSelector } from '../../hooks/useAppSelector';
 import type { ScreenProps } from '../../navigation/routes';
 import { selectActiveItems, selectHousehold } from '../../store/selectors';

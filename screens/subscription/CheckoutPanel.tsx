@@ -2,7 +2,7 @@ import { View } from 'react-native';
 import { Button } from '../../components/Button';
 import { LoadingState } from '../../components/LoadingState';
 import { Text } from '../../components/Text';
-import { formatCount } from '../../domain/format/numbers';
+import { formatCount } from '../../i18n/numbers';
 import type { SubscriptionOffer } from '../../services/billing/BillingService';
 import { CheckoutNotice } from './CheckoutNotice';
 import { PaywallLink, PaywallLinks } from './PaywallLinks';

@@ -3,7 +3,7 @@ import { useEffect, useEffectEvent, useState } from 'react';
 import { View } from 'react-native';
 import { StackScreen } from '../../components/Screen';
 import { StackHeader } from '../../components/StackHeader';
-import { type AccessStatus, isSubscribed } from '../../domain/access';
+import { type AccessStatus, isSubscribed } from '../../domain/access/access';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useAppSelector } from '../../hooks/useAppSelector';
 import { selectAccessStatus } from '../../store/selectors';

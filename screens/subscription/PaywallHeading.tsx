@@ -1,7 +1,7 @@
 import { View } from 'react-native';
 import { JarShelf } from '../../components/JarShelf';
 import { Text } from '../../components/Text';
-import type { AccessStatus } from '../../domain/access';
+import type { AccessStatus } from '../../domain/access/access';
 import { useIsLargeText, useIsShortWindow } from '../../theme/layout';
 import { STORE_NAME } from './storeName';
 

@@ -5,8 +5,8 @@ import { View } from 'react-native';
 import { Card } from '../../components/Card';
 import { IconTile } from '../../components/IconTile';
 import { Text } from '../../components/Text';
-import { addCalendarDays, type CalendarDate } from '../../domain/dates';
-import { formatLongDate } from '../../domain/format/dates';
+import { addCalendarDays, type CalendarDate } from '../../domain/common/dates';
+import { formatLongDate } from '../../i18n/dates';
 import { useAppSelector } from '../../hooks/useAppSelector';
 import { selectToday } from '../../store/selectors';
 

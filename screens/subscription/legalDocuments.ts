@@ -1,5 +1,5 @@
 import { Platform } from 'react-native';
-import { FREE_PERIOD_DAYS } from '../../domain/access';
+import { FREE_PERIOD_DAYS } from '../../domain/access/access';
 import type { StackParamList } from '../../navigation/routes';
 import { STORE_NAME } from './storeName';
 

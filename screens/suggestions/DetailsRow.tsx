@@ -8,8 +8,8 @@ import {
   formatWithUnit,
   getCurrencySymbol,
   inflectUnit,
-} from '../../domain/format/numbers';
-import type { ItemInput } from '../../domain/item';
+} from '../../i18n/numbers';
+import type { ItemInput } from '../../domain/items/item';
 import { PRICE_RULES } from '../common/formSchemas';
 import type { GridControl, RecordEdits } from '../common/numberGrid/types';
 import { useGridCell } from '../common/numberGrid/useGridCell';

@@ -2,12 +2,12 @@ import Sparkles from 'lucide-react-native/icons/sparkles';
 import { CheckRow } from '../../components/CheckRow';
 import { IconTile } from '../../components/IconTile';
 import { RowGroup } from '../../components/RowGroup';
-import type { ItemKind } from '../../domain/categories';
-import { formatCount } from '../../domain/format/numbers';
+import type { ItemKind } from '../../domain/items/categories';
+import { formatCount } from '../../i18n/numbers';
 import {
   STARTER_SUGGESTION_KEYS,
   SUGGESTION_CATALOG,
-} from '../../domain/suggestions';
+} from '../../domain/catalog/suggestions';
 import type { SuggestionSelection } from './useSuggestionSelection';
 
 const NAMED_SUGGESTION_COUNT = 3;

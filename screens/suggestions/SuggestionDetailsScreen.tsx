@@ -6,10 +6,13 @@ import { StackScreen } from '../../components/Screen';
 import { ScreenList } from '../../components/ScreenList';
 import { StackHeader } from '../../components/StackHeader';
 import { useToast } from '../../components/toast/useToast';
-import { formatCount } from '../../domain/format/numbers';
-import { countPeople } from '../../domain/household';
-import { createItemInput, SUGGESTION_CATALOG } from '../../domain/suggestions';
-import { getUnitSystem } from '../../domain/units';
+import { formatCount } from '../../i18n/numbers';
+import { countPeople } from '../../domain/household/household';
+import {
+  createItemInput,
+  SUGGESTION_CATALOG,
+} from '../../domain/catalog/suggestions';
+import { getUnitSystem } from '../../domain/units/units';
 import { useActions } from '../../hooks/useActions';
 import { useAppSelector } from '../../hooks/useAppSelector';
 import { useBusyAction } from '../../hooks/useBusyAction';

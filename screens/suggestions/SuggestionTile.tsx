@@ -5,7 +5,7 @@ import { CheckMark } from '../../components/Checkbox';
 import { ItemIcon } from '../../components/ItemIcon';
 import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
-import type { Suggestion } from '../../domain/suggestions';
+import type { Suggestion } from '../../domain/catalog/suggestions';
 import type { SuggestionSelection } from './useSuggestionSelection';
 
 const TRACKED_LABEL = 'Already added';

@@ -1,5 +1,5 @@
 import { View } from 'react-native';
-import type { Suggestion } from '../../domain/suggestions';
+import type { Suggestion } from '../../domain/catalog/suggestions';
 import { SuggestionTile } from './SuggestionTile';
 import type { SuggestionSelection } from './useSuggestionSelection';
 

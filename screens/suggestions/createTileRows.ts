@@ -1,4 +1,4 @@
-import type { Suggestion } from '../../domain/suggestions';
+import type { Suggestion } from '../../domain/catalog/suggestions';
 
 /** A category's name, or one line of its tiles. */
 export type TileRow = string | Suggestion[];

@@ -1,6 +1,6 @@
 import { useCallback, useMemo, useState } from 'react';
 import { createSelector } from 'reselect';
-import { findTrackedSuggestionKeys } from '../../domain/trackedSuggestions';
+import { findTrackedSuggestionKeys } from '../../domain/catalog/trackedSuggestions';
 import { useAppSelector } from '../../hooks/useAppSelector';
 import { selectItems } from '../../store/selectors';
 

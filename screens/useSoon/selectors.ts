@@ -2,7 +2,7 @@ import { createSelector } from 'reselect';
 import {
   findExpiringEntries,
   findExpiringItems,
-} from '../../domain/expiringStock';
+} from '../../domain/stock/expiringStock';
 import { selectItems, selectToday } from '../../store/selectors';
 import { selectEmergencyBreakdown } from '../emergency/selectors';
 

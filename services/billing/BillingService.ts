@@ -1,4 +1,4 @@
-import type { Entitlement } from '../../domain/entitlement';
+import type { Entitlement } from '../../domain/access/entitlement';
 
 export type SubscriptionOffer = {
   /** The monthly price as the store formats it, such as "2,99 €". */

@@ -1,5 +1,5 @@
 import fc from 'fast-check';
-import { entitlementSchema } from '../../domain/entitlement';
+import { entitlementSchema } from '../../domain/access/entitlement';
 import { deriveEntitlement } from './deriveEntitlement';
 
 const NOW = new Date('2027-01-10T12:00:00.000Z');

@@ -1,6 +1,6 @@
 import { addMonths } from 'date-fns/addMonths';
 import { millisecondsInDay } from 'date-fns/constants';
-import type { Entitlement } from '../../domain/entitlement';
+import type { Entitlement } from '../../domain/access/entitlement';
 import type { StorePurchase } from '../../specs/NativeBilling';
 
 /** How long access continues past the end of a period that is due to renew, so that a late or offline renewal does not interrupt it. */

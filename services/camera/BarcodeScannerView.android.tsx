@@ -1,5 +1,5 @@
 import { useBarcodeScannerOutput } from 'react-native-vision-camera-barcode-scanner';
-import type { BarcodeFormat } from '../../domain/barcode';
+import type { BarcodeFormat } from '../../domain/items/barcode';
 import { BackCamera } from './BackCamera';
 import type { BarcodeScannerViewProps } from './CameraService';
 

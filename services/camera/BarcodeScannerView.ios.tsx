@@ -1,5 +1,5 @@
 import { isScannedCode, useObjectOutput } from 'react-native-vision-camera';
-import type { BarcodeFormat } from '../../domain/barcode';
+import type { BarcodeFormat } from '../../domain/items/barcode';
 import { BackCamera } from './BackCamera';
 import type { BarcodeScannerViewProps } from './CameraService';
 

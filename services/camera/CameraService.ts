@@ -1,5 +1,5 @@
 import type { ComponentType, Ref } from 'react';
-import type { BarcodeFormat } from '../../domain/barcode';
+import type { BarcodeFormat } from '../../domain/items/barcode';
 
 export type CameraPermissionStatus =
   'granted' | 'denied' | 'restricted' | 'notDetermined';

@@ -8,7 +8,7 @@ import {
 import { Platform } from 'react-native';
 import RNFS from 'react-native-fs';
 import Share, { type ShareOptions } from 'react-native-share';
-import { MILLISECONDS_PER_DAY } from '../../domain/dates';
+import { MILLISECONDS_PER_DAY } from '../../domain/common/dates';
 import type {
   FileService,
   PickFileOptions,

@@ -1,4 +1,4 @@
-import type { ProductLookup } from '../../domain/productLookup';
+import type { ProductLookup } from '../../domain/items/productLookup';
 
 export type LookupFailure =
   | 'notFound'

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { selectCategoryTag } from '../../domain/productCategories';
+import { selectCategoryTag } from '../../domain/items/productCategories';
 import type { LookupResult } from './ProductLookupService';
 
 // Contributors fill these fields, so a missing or mistyped one must not discard the others.

@@ -1,5 +1,5 @@
-import { recordStoreAnswer } from '../../domain/access';
-import type { Entitlement } from '../../domain/entitlement';
+import { recordStoreAnswer } from '../../domain/access/access';
+import type { Entitlement } from '../../domain/access/entitlement';
 import type { Services } from '../../services/Services';
 import type { Preferences } from '../preferences';
 import { selectIsReady } from '../selectors';

@@ -1,14 +1,14 @@
-import type { Log } from '../../domain/log';
-import { undoClose } from '../../domain/operations/close';
-import { undoConfirm } from '../../domain/operations/confirm';
+import type { Log } from '../../domain/common/log';
+import { undoClose } from '../../domain/weeks/closeOperations';
+import { undoConfirm } from '../../domain/shopping/confirmOperations';
 import {
   type Operation,
   RECENT_CLOSE_COUNT,
   RECENT_LIST_COUNT,
   type Records,
 } from '../../domain/records';
-import type { ShoppingList } from '../../domain/shoppingLine';
-import type { WeekClose } from '../../domain/weekClose';
+import type { ShoppingList } from '../../domain/shopping/shoppingLine';
+import type { WeekClose } from '../../domain/weeks/weekClose';
 import { LOG_SCHEMAS } from '../format/snapshot';
 import type { StoreCore } from '../StoreCore';
 

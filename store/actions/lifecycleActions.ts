@@ -1,5 +1,5 @@
-import type { HouseholdInput } from '../../domain/household';
-import { createRecords } from '../../domain/operations/household';
+import type { HouseholdInput } from '../../domain/household/household';
+import { createRecords } from '../../domain/household/householdOperations';
 import type { Records } from '../../domain/records';
 import type { LoadFailure } from '../AppState';
 import type { Backup } from '../format/backupFile';

@@ -1,21 +1,21 @@
-import { closeWeeks } from '../../domain/operations/close';
-import { confirmList, putAway } from '../../domain/operations/confirm';
+import { closeWeeks } from '../../domain/weeks/closeOperations';
+import { confirmList, putAway } from '../../domain/shopping/confirmOperations';
 import {
   addEmergencyItem,
   consumeEmergencyUnit,
   deleteEmergencyItem,
   updateEmergencyItem,
-} from '../../domain/operations/emergency';
+} from '../../domain/emergency/emergencyOperations';
 import {
   setStoredWater,
   updateHousehold,
-} from '../../domain/operations/household';
+} from '../../domain/household/householdOperations';
 import {
   addItems,
   deleteItem,
   importItems,
   updateItem,
-} from '../../domain/operations/items';
+} from '../../domain/items/itemOperations';
 import {
   addLine,
   removeLine,
@@ -23,14 +23,14 @@ import {
   setBoughtPacks,
   setItemPrice,
   setLineChecked,
-} from '../../domain/operations/lines';
+} from '../../domain/shopping/lineOperations';
 import {
   discardList,
   generateList,
   saveUp,
   updateList,
-} from '../../domain/operations/openList';
-import { applyReceipt } from '../../domain/operations/receipt';
+} from '../../domain/shopping/listOperations';
+import { applyReceipt } from '../../domain/receipt/receiptOperations';
 import {
   addStock,
   consumeStock,
@@ -38,7 +38,7 @@ import {
   moveStock,
   saveStockCounts,
   setBatchDate,
-} from '../../domain/operations/stock';
+} from '../../domain/stock/stockOperations';
 import type { Operation } from '../../domain/records';
 import type { StoreCore } from '../StoreCore';
 

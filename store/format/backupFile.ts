@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { instantSchema } from '../../domain/fieldSchemas';
+import { instantSchema } from '../../domain/common/fieldSchemas';
 import { MAX_BACKUP_BYTES } from '../../domain/limits';
 import type { Records } from '../../domain/records';
 import type { ProgressListener } from '../progress';

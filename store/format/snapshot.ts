@@ -1,21 +1,21 @@
 import { z } from 'zod';
-import { emergencyItemSchema } from '../../domain/emergency';
-import { idSchema } from '../../domain/fieldSchemas';
-import { householdSchema } from '../../domain/household';
-import { itemSchema } from '../../domain/item';
+import { emergencyItemSchema } from '../../domain/emergency/emergency';
+import { idSchema } from '../../domain/common/fieldSchemas';
+import { householdSchema } from '../../domain/household/household';
+import { itemSchema } from '../../domain/items/item';
 import {
   MAX_ACTIVE_ITEM_COUNT,
   MAX_EMERGENCY_ITEM_COUNT,
 } from '../../domain/limits';
-import type { Log } from '../../domain/log';
+import type { Log } from '../../domain/common/log';
 import { indexItemsById, type Records } from '../../domain/records';
 import {
   getLineKey,
   type ShoppingList,
   shoppingListSchema,
-} from '../../domain/shoppingLine';
-import { closeUndoSchema, confirmUndoSchema } from '../../domain/undo';
-import { weekCloseSchema } from '../../domain/weekClose';
+} from '../../domain/shopping/shoppingLine';
+import { closeUndoSchema, confirmUndoSchema } from '../../domain/stock/undo';
+import { weekCloseSchema } from '../../domain/weeks/weekClose';
 import {
   mapInBatches,
   type ProgressListener,

@@ -5,7 +5,7 @@ import {
   type AccessRecord,
   accessRecordSchema,
   INITIAL_ACCESS_RECORD,
-} from '../../domain/access';
+} from '../../domain/access/access';
 import type { StorageService } from '../../services/storage/StorageService';
 import { parseData, parseJson } from '../format/DataError';
 import {

@@ -1,4 +1,4 @@
-import { getFirstRecentIndex, type Log } from '../../domain/log';
+import { getFirstRecentIndex, type Log } from '../../domain/common/log';
 import type { Records } from '../../domain/records';
 import type { LogName } from '../format/snapshot';
 import {

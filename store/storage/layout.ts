@@ -1,7 +1,7 @@
 /** The keys of the records within a generation. */
 
 import { z } from 'zod';
-import { countSchema, idSchema } from '../../domain/fieldSchemas';
+import { countSchema, idSchema } from '../../domain/common/fieldSchemas';
 import type { Records } from '../../domain/records';
 import type { LogName } from '../format/snapshot';
 

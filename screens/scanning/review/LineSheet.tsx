@@ -7,8 +7,8 @@ import { OptionSheet } from '../../../components/OptionSheet';
 import { RowGroup } from '../../../components/RowGroup';
 import { SelectField } from '../../../components/SelectField';
 import { SheetModal } from '../../../components/SheetModal';
-import { formatWithUnit } from '../../../domain/format/numbers';
-import { compareByName, type Item } from '../../../domain/item';
+import { formatWithUnit } from '../../../i18n/numbers';
+import { compareByName, type Item } from '../../../domain/items/item';
 import { MAX_PACK_COUNT } from '../../../domain/limits';
 import {
   getLinePurchase,

@@ -1,6 +1,6 @@
 import { SwitchRow } from '../../../components/SwitchRow';
-import { formatMoney } from '../../../domain/format/numbers';
-import { hasPrice } from '../../../domain/item';
+import { formatMoney } from '../../../i18n/numbers';
+import { hasPrice } from '../../../domain/items/item';
 import type { PriceChange } from '../../../domain/receipt/reviewLines';
 import { useAppSelector } from '../../../hooks/useAppSelector';
 import { selectCurrency } from '../../../store/selectors';

@@ -1,6 +1,6 @@
 import Tag from 'lucide-react-native/icons/tag';
 import { Button } from '../../../components/Button';
-import { formatCount, formatNumber } from '../../../domain/format/numbers';
+import { formatCount, formatNumber } from '../../../i18n/numbers';
 import type { ReceiptReview } from './useReceiptReview';
 
 type ReviewFooterProps = {

@@ -4,7 +4,7 @@ import { shallow } from 'zustand/shallow';
 import { Badge } from '../../../components/Badge';
 import { Checkbox } from '../../../components/Checkbox';
 import { ListRow } from '../../../components/ListRow';
-import { formatMoney } from '../../../domain/format/numbers';
+import { formatMoney } from '../../../i18n/numbers';
 import type { ReviewLine } from '../../../domain/receipt/reviewLines';
 import { getPrintedName, type LineBadge } from './describeLine';
 import type { ReceiptReview } from './useReceiptReview';

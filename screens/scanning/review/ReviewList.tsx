@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { Button } from '../../../components/Button';
 import { ListHeading } from '../../../components/ListHeading';
 import { ScreenList } from '../../../components/ScreenList';
-import { formatCount } from '../../../domain/format/numbers';
+import { formatCount } from '../../../i18n/numbers';
 import type {
   ReviewLine,
   ReviewSection,

@@ -4,7 +4,7 @@ import { IconTile } from '../../../components/IconTile';
 import { ListRow } from '../../../components/ListRow';
 import { RowGroup } from '../../../components/RowGroup';
 import { SwitchRow } from '../../../components/SwitchRow';
-import { formatCount, formatNumber } from '../../../domain/format/numbers';
+import { formatCount, formatNumber } from '../../../i18n/numbers';
 import type { ReceiptReview } from './useReceiptReview';
 
 export function ReviewSummary({ review }: { review: ReceiptReview }) {

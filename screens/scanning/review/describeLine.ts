@@ -3,8 +3,8 @@ import {
   formatMoney,
   formatNumber,
   formatPercent,
-} from '../../../domain/format/numbers';
-import { hasPrice, type Item } from '../../../domain/item';
+} from '../../../i18n/numbers';
+import { hasPrice, type Item } from '../../../domain/items/item';
 import {
   findPriceChange,
   getLinePurchase,

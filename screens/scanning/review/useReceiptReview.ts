@@ -1,5 +1,5 @@
 import { useCallback, useMemo, useState } from 'react';
-import type { ReviewedReceipt } from '../../../domain/operations/receipt';
+import type { ReviewedReceipt } from '../../../domain/receipt/receiptOperations';
 import {
   countPacks,
   findRepeatedItemIds,

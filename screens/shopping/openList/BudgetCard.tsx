@@ -3,7 +3,7 @@ import { Badge } from '../../../components/Badge';
 import { Card } from '../../../components/Card';
 import { ProgressBar } from '../../../components/ProgressBar';
 import { Text } from '../../../components/Text';
-import { formatBudget, formatMoney } from '../../../domain/format/numbers';
+import { formatBudget, formatMoney } from '../../../i18n/numbers';
 import { useAppSelector } from '../../../hooks/useAppSelector';
 import { selectCurrency } from '../../../store/selectors';
 import { selectListBudget, selectListTotals } from '../selectors';

@@ -3,7 +3,10 @@ import { View } from 'react-native';
 import { Button } from '../../../components/Button';
 import { ScreenList } from '../../../components/ScreenList';
 import { Text } from '../../../components/Text';
-import type { LineGroup, ShoppingLine } from '../../../domain/shoppingLine';
+import type {
+  LineGroup,
+  ShoppingLine,
+} from '../../../domain/shopping/shoppingLine';
 import { useAppSelector } from '../../../hooks/useAppSelector';
 import { GroupTitle } from '../GroupTitle';
 import { selectLineCount, selectListTotals } from '../selectors';

@@ -2,18 +2,15 @@ import { memo, useCallback } from 'react';
 import { Badge } from '../../../components/Badge';
 import { Checkbox } from '../../../components/Checkbox';
 import { ListRow } from '../../../components/ListRow';
-import { formatPercent } from '../../../domain/format/numbers';
-import {
-  formatBoughtPacks,
-  formatLineCost,
-} from '../../../domain/format/shoppingList';
-import { getCoverage } from '../../../domain/goal';
-import type { Household } from '../../../domain/household';
-import { hasPrice, type Item } from '../../../domain/item';
+import { formatPercent } from '../../../i18n/numbers';
+import { formatBoughtPacks, formatLineCost } from '../../../i18n/shoppingList';
+import { getCoverage } from '../../../domain/reserve/goal';
+import type { Household } from '../../../domain/household/household';
+import { hasPrice, type Item } from '../../../domain/items/item';
 import {
   getLineQuantity,
   type ShoppingLine,
-} from '../../../domain/shoppingLine';
+} from '../../../domain/shopping/shoppingLine';
 import { useActions } from '../../../hooks/useActions';
 import { useAppSelector } from '../../../hooks/useAppSelector';
 import { selectHousehold, selectItemsById } from '../../../store/selectors';

@@ -6,10 +6,13 @@ import { Button } from '../../../components/Button';
 import { useDialog } from '../../../components/dialog/useDialog';
 import { FormDecimalField } from '../../../components/FormDecimalField';
 import { SheetModal } from '../../../components/SheetModal';
-import { getCurrencySymbol } from '../../../domain/format/numbers';
-import { formatPack, GROUP_TITLES } from '../../../domain/format/shoppingList';
-import { hasPrice } from '../../../domain/item';
-import { getLineKey, type ShoppingLine } from '../../../domain/shoppingLine';
+import { getCurrencySymbol } from '../../../i18n/numbers';
+import { formatPack, GROUP_TITLES } from '../../../i18n/shoppingList';
+import { hasPrice } from '../../../domain/items/item';
+import {
+  getLineKey,
+  type ShoppingLine,
+} from '../../../domain/shopping/shoppingLine';
 import { useActions } from '../../../hooks/useActions';
 import { useAppSelector } from '../../../hooks/useAppSelector';
 import { useBusyAction } from '../../../hooks/useBusyAction';

@@ -1,10 +1,7 @@
 import { View } from 'react-native';
 import { Text } from '../../../components/Text';
-import { formatNumber } from '../../../domain/format/numbers';
-import {
-  formatTotal,
-  formatUnpricedCount,
-} from '../../../domain/format/shoppingList';
+import { formatNumber } from '../../../i18n/numbers';
+import { formatTotal, formatUnpricedCount } from '../../../i18n/shoppingList';
 import { useAppSelector } from '../../../hooks/useAppSelector';
 import { selectCurrency } from '../../../store/selectors';
 import { selectLineCount, selectListTotals } from '../selectors';

@@ -2,7 +2,7 @@ import Plus from 'lucide-react-native/icons/plus';
 import { useState } from 'react';
 import { IconButton } from '../../../components/IconButton';
 import { TabScreen } from '../../../components/Screen';
-import type { ShoppingLine } from '../../../domain/shoppingLine';
+import type { ShoppingLine } from '../../../domain/shopping/shoppingLine';
 import { useAppNavigation } from '../../../hooks/useAppNavigation';
 import { ShoppingHeader } from '../ShoppingHeader';
 import { ConfirmBar } from './ConfirmBar';

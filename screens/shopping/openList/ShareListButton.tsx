@@ -1,8 +1,8 @@
 import Share from 'lucide-react-native/icons/share';
 import { IconButton } from '../../../components/IconButton';
 import { useToast } from '../../../components/toast/useToast';
-import { formatListText } from '../../../domain/format/shoppingList';
-import { getOpenList } from '../../../domain/operations/openList';
+import { formatListText } from '../../../i18n/shoppingList';
+import { getOpenList } from '../../../domain/shopping/listOperations';
 import { useAppEnvironment } from '../../../hooks/AppContext';
 import { useAppSelector } from '../../../hooks/useAppSelector';
 import { useBusyAction } from '../../../hooks/useBusyAction';

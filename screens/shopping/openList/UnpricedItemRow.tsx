@@ -10,9 +10,9 @@ import {
   formatCount,
   formatMoney,
   getCurrencySymbol,
-} from '../../../domain/format/numbers';
-import { formatPack } from '../../../domain/format/shoppingList';
-import type { Item } from '../../../domain/item';
+} from '../../../i18n/numbers';
+import { formatPack } from '../../../i18n/shoppingList';
+import type { Item } from '../../../domain/items/item';
 import { MAX_PRICE } from '../../../domain/limits';
 import { useActions } from '../../../hooks/useActions';
 import { useAppSelector } from '../../../hooks/useAppSelector';

@@ -1,6 +1,6 @@
 import { createSelector } from 'reselect';
-import { type Item, sortByCategory } from '../../../domain/item';
-import type { LineGroup } from '../../../domain/shoppingLine';
+import { type Item, sortByCategory } from '../../../domain/items/item';
+import type { LineGroup } from '../../../domain/shopping/shoppingLine';
 import {
   createLineKeysSelector,
   selectSavingsTarget,

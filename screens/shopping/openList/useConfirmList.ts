@@ -1,7 +1,7 @@
 import { useDialog } from '../../../components/dialog/useDialog';
-import { formatCount } from '../../../domain/format/numbers';
-import { getPurchasedLines } from '../../../domain/listTotals';
-import { getOpenList } from '../../../domain/operations/openList';
+import { formatCount } from '../../../i18n/numbers';
+import { getPurchasedLines } from '../../../domain/shopping/listTotals';
+import { getOpenList } from '../../../domain/shopping/listOperations';
 import { useAppEnvironment } from '../../../hooks/AppContext';
 import { useAppNavigation } from '../../../hooks/useAppNavigation';
 import { useBusyAction } from '../../../hooks/useBusyAction';

@@ -1,9 +1,9 @@
 import ShoppingBasket from 'lucide-react-native/icons/shopping-basket';
 import Sprout from 'lucide-react-native/icons/sprout';
 import { Notice } from '../../../components/Notice';
-import { floorRatio } from '../../../domain/decimal';
-import { formatCount, formatPercent } from '../../../domain/format/numbers';
-import type { ShoppingList } from '../../../domain/shoppingLine';
+import { floorRatio } from '../../../domain/common/decimal';
+import { formatCount, formatPercent } from '../../../i18n/numbers';
+import type { ShoppingList } from '../../../domain/shopping/shoppingLine';
 
 type OutcomeNoticeProps = {
   outcome: NonNullable<ShoppingList['outcome']>;

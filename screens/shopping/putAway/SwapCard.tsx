@@ -2,9 +2,9 @@ import { memo } from 'react';
 import { CheckRow } from '../../../components/CheckRow';
 import { ItemIcon } from '../../../components/ItemIcon';
 import { RowGroup } from '../../../components/RowGroup';
-import { formatLongDate, formatLongMonth } from '../../../domain/format/dates';
-import { formatWithUnit } from '../../../domain/format/numbers';
-import type { Swap } from '../../../domain/rotation';
+import { formatLongDate, formatLongMonth } from '../../../i18n/dates';
+import { formatWithUnit } from '../../../i18n/numbers';
+import type { Swap } from '../../../domain/stock/rotation';
 import { useAppSelector } from '../../../hooks/useAppSelector';
 import { selectToday } from '../../../store/selectors';
 

@@ -1,12 +1,12 @@
 import { createSelector } from 'reselect';
-import { formatWithUnit } from '../../../domain/format/numbers';
-import { getPurchasedLines } from '../../../domain/listTotals';
-import { proposeSwaps, type Swap } from '../../../domain/rotation';
+import { formatWithUnit } from '../../../i18n/numbers';
+import { getPurchasedLines } from '../../../domain/shopping/listTotals';
+import { proposeSwaps, type Swap } from '../../../domain/stock/rotation';
 import {
   getLineKey,
   getLineQuantity,
   type ShoppingLine,
-} from '../../../domain/shoppingLine';
+} from '../../../domain/shopping/shoppingLine';
 import {
   selectItemsById,
   selectLatestConfirmedList,

@@ -1,0 +1,12 @@
+import { z } from 'zod';
+import { instantSchema } from '../common/fieldSchemas';
+
+export const entitlementSchema = z.object({
+  active: z.boolean(),
+  trial: z.boolean(),
+  /** When a cached entitlement stops granting access. Android estimates it, so it is not a renewal date. */
+  expiresAt: instantSchema.nullable(),
+  checkedAt: instantSchema,
+});
+
+export type Entitlement = z.infer<typeof entitlementSchema>;

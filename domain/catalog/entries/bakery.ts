@@ -1,0 +1,91 @@
+import type { CatalogSection } from '../types';
+
+export const BAKERY: CatalogSection = {
+  kind: 'food',
+  category: 'Bakery',
+  defaults: { icon: 'croissant', buyEvery: 1, keepsReserve: false },
+  entries: [
+    {
+      name: 'Bread',
+      aliases:
+        'white bread, brown bread, wholemeal bread, whole wheat bread, sliced bread, sourdough, rye bread',
+      icon: 'sandwich',
+      pack: [1, 'loaf'],
+      weeklyUse: 0.75,
+      shelfLifeDays: 18,
+    },
+    {
+      name: 'Bread rolls',
+      aliases:
+        'buns, burger buns, hamburger buns, hot dog buns, dinner rolls, baps',
+      icon: 'hamburger',
+      pack: [6, 'piece'],
+      usPack: [8, 'piece'],
+      weeklyUse: 1.5,
+      shelfLifeDays: 18,
+    },
+    {
+      name: 'Baguette',
+      aliases: 'french stick, french bread',
+      icon: 'wheat',
+      pack: [1, 'piece'],
+      weeklyUse: 0.25,
+    },
+    {
+      name: 'Bagels',
+      icon: 'donut',
+      pack: [5, 'piece'],
+      usPack: [6, 'piece'],
+      weeklyUse: 1,
+      shelfLifeDays: 2,
+    },
+    {
+      name: 'Tortillas',
+      aliases: 'wraps, flour tortillas, tortilla wraps',
+      icon: 'layers',
+      pack: [8, 'piece'],
+      usPack: [10, 'piece'],
+      weeklyUse: 2,
+      shelfLifeMonths: 3,
+    },
+    {
+      name: 'Flatbread',
+      aliases: 'pitta, pita, pitta bread, pita bread, naan, chapati, roti',
+      icon: 'layers',
+      pack: [6, 'piece'],
+      weeklyUse: 1,
+      shelfLifeDays: 18,
+    },
+    {
+      name: 'English muffins',
+      aliases: 'toasting muffins',
+      icon: 'layers',
+      pack: [4, 'piece'],
+      usPack: [6, 'piece'],
+      weeklyUse: 1,
+    },
+    {
+      name: 'Croissants',
+      pack: [4, 'piece'],
+      weeklyUse: 1,
+    },
+    {
+      name: 'Muffins',
+      aliases: 'blueberry muffins',
+      icon: 'cupcake',
+      pack: [4, 'piece'],
+      weeklyUse: 1,
+      shelfLifeDays: 7,
+    },
+    {
+      name: 'Cake',
+      aliases: 'sponge cake, chocolate cake, carrot cake',
+      icon: 'cake-slice',
+      pack: [1, 'piece'],
+      weeklyUse: 0.5,
+      usageBasis: 'household',
+      buyEvery: 2,
+      shelfLifeDays: 7,
+    },
+  ],
+};

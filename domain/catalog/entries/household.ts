@@ -1,0 +1,86 @@
+import type { CatalogSection } from '../types';
+
+export const HOUSEHOLD: CatalogSection = {
+  kind: 'supply',
+  category: 'Household',
+  defaults: { icon: 'house', buyEvery: 4, usageBasis: 'household' },
+  entries: [
+    {
+      name: 'Aluminium foil',
+      aliases: 'aluminum foil, foil, tin foil, kitchen foil',
+      icon: 'scroll',
+      pack: [1, 'roll'],
+      weeklyUse: 0.1,
+    },
+    {
+      name: 'Cling film',
+      aliases: 'plastic wrap, cling wrap, saran wrap',
+      icon: 'scroll',
+      pack: [1, 'roll'],
+      weeklyUse: 0.08,
+    },
+    {
+      name: 'Food bags',
+      aliases: 'freezer bags, sandwich bags, zip bags, ziploc bags',
+      icon: 'paper-bag',
+      pack: [50, 'piece'],
+      weeklyUse: 5,
+    },
+    {
+      name: 'AA batteries',
+      aliases: 'batteries, double a batteries',
+      icon: 'battery-full',
+      pack: [8, 'piece'],
+      weeklyUse: 0.5,
+    },
+    {
+      name: 'AAA batteries',
+      aliases: 'triple a batteries',
+      icon: 'battery-full',
+      pack: [8, 'piece'],
+      weeklyUse: 0.4,
+    },
+    {
+      name: 'Light bulbs',
+      aliases: 'lightbulbs, led bulbs, light globes',
+      icon: 'lightbulb',
+      pack: [4, 'piece'],
+      weeklyUse: 0.08,
+    },
+    {
+      name: 'Candles',
+      aliases: 'tea lights, tealights',
+      icon: 'flame',
+      pack: [12, 'piece'],
+      weeklyUse: 0.5,
+    },
+    {
+      name: 'Matches',
+      aliases: 'safety matches',
+      icon: 'flame-kindling',
+      pack: [1, 'box'],
+      weeklyUse: 0.05,
+    },
+    {
+      name: 'Water filters',
+      aliases: 'water filter cartridges',
+      icon: 'glass-water',
+      pack: [3, 'piece'],
+      weeklyUse: 0.2,
+    },
+    {
+      name: 'Insect repellent',
+      aliases: 'bug spray, mosquito repellent',
+      icon: 'spray-can',
+      pack: [1, 'bottle'],
+      weeklyUse: 0.04,
+    },
+    {
+      name: 'Air freshener',
+      aliases: 'room spray',
+      icon: 'spray-can',
+      pack: [1, 'can'],
+      weeklyUse: 0.1,
+    },
+  ],
+};

@@ -1,0 +1,66 @@
+import type { CatalogSection } from '../types';
+
+export const OILS: CatalogSection = {
+  kind: 'food',
+  category: 'Oils',
+  defaults: { icon: 'droplet', buyEvery: 4 },
+  entries: [
+    {
+      name: 'Vegetable oil',
+      aliases: 'cooking oil, canola oil, rapeseed oil, sunflower oil, corn oil',
+      pack: [1, 'L'],
+      usPack: [24, 'fl oz'],
+      weeklyUse: 0.06,
+      shelfLifeMonths: 12,
+    },
+    {
+      name: 'Olive oil',
+      aliases: 'extra virgin olive oil, evoo',
+      pack: [1, 'L'],
+      usPack: [25, 'fl oz'],
+      weeklyUse: 0.05,
+      shelfLifeMonths: 12,
+    },
+    {
+      name: 'Coconut oil',
+      pack: [500, 'ml'],
+      usPack: [14, 'fl oz'],
+      weeklyUse: 10,
+      shelfLifeMonths: 36,
+    },
+    {
+      name: 'Sesame oil',
+      aliases: 'toasted sesame oil',
+      pack: [250, 'ml'],
+      usPack: [5, 'fl oz'],
+      weeklyUse: 3,
+      shelfLifeMonths: 24,
+    },
+    {
+      name: 'Cooking spray',
+      aliases: 'oil spray, spray oil',
+      icon: 'spray-can',
+      pack: [1, 'can'],
+      weeklyUse: 0.08,
+      usageBasis: 'household',
+      shelfLifeMonths: 24,
+    },
+    {
+      name: 'Ghee',
+      aliases: 'clarified butter',
+      pack: [500, 'g'],
+      usPack: [13, 'oz'],
+      weeklyUse: 15,
+      shelfLifeMonths: 8,
+    },
+    {
+      name: 'Shortening',
+      aliases: 'vegetable shortening, vegetable fat',
+      icon: 'cuboid',
+      pack: [500, 'g'],
+      usPack: [16, 'oz'],
+      weeklyUse: 10,
+      shelfLifeMonths: 24,
+    },
+  ],
+};

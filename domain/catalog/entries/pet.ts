@@ -1,0 +1,83 @@
+import type { CatalogSection } from '../types';
+
+export const PET: CatalogSection = {
+  kind: 'supply',
+  category: 'Pet',
+  defaults: { icon: 'paw-print', buyEvery: 4, usageBasis: 'pet' },
+  entries: [
+    {
+      name: 'Dog food',
+      aliases: 'dry dog food, dog kibble',
+      icon: 'dog',
+      pack: [12, 'kg'],
+      usPack: [30, 'lb'],
+      weeklyUse: 2,
+    },
+    {
+      name: 'Wet dog food',
+      aliases: 'canned dog food, tinned dog food',
+      icon: 'dog',
+      pack: [6, 'can'],
+      weeklyUse: 4,
+      buyEvery: 2,
+    },
+    {
+      name: 'Dog treats',
+      aliases: 'dog biscuits, dog chews',
+      icon: 'bone',
+      pack: [1, 'bag'],
+      weeklyUse: 0.3,
+    },
+    {
+      name: 'Dog waste bags',
+      aliases: 'poo bags, poop bags',
+      icon: 'trash',
+      pack: [120, 'piece'],
+      weeklyUse: 14,
+    },
+    {
+      name: 'Cat food',
+      aliases: 'dry cat food, cat kibble, cat biscuits',
+      icon: 'cat',
+      pack: [2, 'kg'],
+      usPack: [7, 'lb'],
+      weeklyUse: 0.4,
+    },
+    {
+      name: 'Wet cat food',
+      aliases: 'cat food pouches, canned cat food',
+      icon: 'cat',
+      pack: [12, 'piece'],
+      weeklyUse: 14,
+      buyEvery: 2,
+    },
+    {
+      name: 'Cat treats',
+      icon: 'fish',
+      pack: [1, 'bag'],
+      weeklyUse: 0.5,
+    },
+    {
+      name: 'Cat litter',
+      aliases: 'kitty litter, clumping litter',
+      pack: [10, 'kg'],
+      usPack: [20, 'lb'],
+      weeklyUse: 2,
+    },
+    {
+      name: 'Bird seed',
+      aliases: 'birdseed, bird food',
+      icon: 'bird',
+      pack: [1, 'kg'],
+      usPack: [2, 'lb'],
+      weeklyUse: 0.1,
+    },
+    {
+      name: 'Flea treatment',
+      aliases: 'flea and tick treatment, flea drops',
+      icon: 'pipette',
+      pack: [3, 'piece'],
+      weeklyUse: 0.25,
+    },
+  ],
+};

@@ -1,0 +1,97 @@
+import type { CatalogSection } from '../types';
+
+export const SPREADS: CatalogSection = {
+  kind: 'food',
+  category: 'Spreads',
+  defaults: { icon: 'sandwich', buyEvery: 4 },
+  entries: [
+    {
+      name: 'Peanut butter',
+      aliases:
+        'crunchy peanut butter, smooth peanut butter, creamy peanut butter',
+      icon: 'nut',
+      pack: [1, 'jar'],
+      weeklyUse: 0.125,
+      buyEvery: 2,
+      shelfLifeMonths: 24,
+    },
+    {
+      name: 'Almond butter',
+      icon: 'nut',
+      pack: [1, 'jar'],
+      weeklyUse: 0.05,
+      shelfLifeMonths: 12,
+    },
+    {
+      name: 'Jam',
+      aliases:
+        'preserves, fruit spread, strawberry jam, raspberry jam, grape jelly',
+      icon: 'cherry',
+      pack: [1, 'jar'],
+      weeklyUse: 0.08,
+      shelfLifeMonths: 18,
+    },
+    {
+      name: 'Marmalade',
+      aliases: 'orange marmalade',
+      icon: 'citrus',
+      pack: [1, 'jar'],
+      weeklyUse: 0.05,
+      shelfLifeMonths: 18,
+    },
+    {
+      name: 'Honey',
+      aliases: 'runny honey, clear honey, raw honey',
+      icon: 'hexagon',
+      pack: [1, 'jar'],
+      weeklyUse: 0.04,
+      shelfLifeMonths: 24,
+    },
+    {
+      name: 'Maple syrup',
+      icon: 'droplet',
+      pack: [250, 'ml'],
+      usPack: [12, 'fl oz'],
+      weeklyUse: 15,
+      shelfLifeMonths: 24,
+    },
+    {
+      name: 'Golden syrup',
+      aliases: 'light treacle',
+      icon: 'droplet',
+      pack: [1, 'bottle'],
+      weeklyUse: 0.03,
+      shelfLifeMonths: 12,
+    },
+    {
+      name: 'Chocolate spread',
+      aliases: 'hazelnut spread, nutella',
+      icon: 'chocolate-bar',
+      pack: [1, 'jar'],
+      weeklyUse: 0.06,
+    },
+    {
+      name: 'Yeast extract',
+      aliases: 'marmite, vegemite',
+      pack: [1, 'jar'],
+      weeklyUse: 0.02,
+    },
+    {
+      name: 'Tahini',
+      aliases: 'sesame paste',
+      pack: [1, 'jar'],
+      weeklyUse: 0.03,
+      shelfLifeMonths: 12,
+    },
+    {
+      name: 'Hummus',
+      aliases: 'houmous, hommus',
+      icon: 'bean',
+      pack: [200, 'g'],
+      usPack: [10, 'oz'],
+      weeklyUse: 60,
+      buyEvery: 1,
+      keepsReserve: false,
+    },
+  ],
+};

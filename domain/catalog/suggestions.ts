@@ -1,0 +1,174 @@
+import pluralize from 'pluralize';
+import { weakMapMemoize } from 'reselect';
+import { CATALOG_SECTIONS } from './sections';
+import { createSuggestions, type Suggestion } from './suggestion';
+import type { ItemKind } from '../items/categories';
+import { roundDecimal } from '../common/decimal';
+import type { ItemInput } from '../items/item';
+import { MAX_ACTIVE_ITEM_COUNT } from '../limits';
+import { createSearchPredicate, normalizeText } from '../common/text';
+import { getConversionFactor, type UnitSystem } from '../units/units';
+
+export type { Suggestion };
+
+type MemberCounts = { adults: number; children: number; pets: number };
+
+/** In category display order. */
+export const SUGGESTION_CATALOG: Suggestion[] =
+  CATALOG_SECTIONS.flatMap(createSuggestions);
+
+/** Staples that store well and that most households use. */
+export const STARTER_SUGGESTION_KEYS: Record<ItemKind, readonly string[]> = {
+  food: [
+    'rice',
+    'pasta',
+    'rolled-oats',
+    'lentils',
+    'canned-tomatoes',
+    'black-beans',
+    'tuna',
+    'flour',
+    'sugar',
+    'vegetable-oil',
+    'peanut-butter',
+    'salt',
+  ],
+  supply: [
+    'toilet-paper',
+    'bar-soap',
+    'shampoo',
+    'toothpaste',
+    'dish-soap',
+    'laundry-detergent',
+    'trash-bags',
+  ],
+};
+
+function normalizeTerm(text: string): string {
+  return normalizeText(text.replace(/-/g, ' ').replace(/&/g, ' and '));
+}
+
+const SEARCH_ENTRIES = SUGGESTION_CATALOG.map(suggestion => {
+  const name = normalizeTerm(suggestion.name);
+  return { suggestion, name, terms: [name, ...suggestion.aliases] };
+});
+
+const SUGGESTIONS_BY_TERM = new Map(
+  SEARCH_ENTRIES.flatMap(({ suggestion, terms }) =>
+    terms.map(term => [term, suggestion] as const),
+  ),
+);
+
+/** Holds the suffixes of every item name, at 5 words a name. */
+const NAME_CACHE_SIZE = 5 * MAX_ACTIVE_ITEM_COUNT;
+
+/** Returns the entry with `name` as its name or an alias, ignoring case, accents and plural. */
+export const findSuggestion = weakMapMemoize(
+  (name: string): Suggestion | undefined => {
+    const term = normalizeTerm(name);
+    return (
+      SUGGESTIONS_BY_TERM.get(term) ??
+      SUGGESTIONS_BY_TERM.get(pluralize.plural(term)) ??
+      SUGGESTIONS_BY_TERM.get(pluralize.singular(term))
+    );
+  },
+  { maxSize: NAME_CACHE_SIZE },
+);
+
+/**
+ * Returns the entry of `kind` that matches the most trailing words of `name`:
+ * "Organic peanut butter" gives Peanut butter. The match is approximate, so it
+ * suits an icon but not an item's unit or shelf life.
+ */
+export function findSuggestionBySuffix(
+  name: string,
+  kind: ItemKind,
+): Suggestion | undefined {
+  const words = name.trim().split(/\s+/);
+  for (let index = 0; index < words.length; index += 1) {
+    const suggestion = findSuggestion(words.slice(index).join(' '));
+    if (suggestion?.kind === kind) return suggestion;
+  }
+  return undefined;
+}
+
+/** Returns the matches, most relevant first. A blank `query` matches every entry. */
+export function searchSuggestions(
+  query: string,
+  kind?: ItemKind,
+): Suggestion[] {
+  const term = normalizeTerm(query);
+  const exactMatch = findSuggestion(query);
+  const containsWords = createSearchPredicate(term);
+  const hasWordPrefix = (text: string) => ` ${text}`.includes(` ${term}`);
+  const entries = SEARCH_ENTRIES.filter(
+    ({ suggestion }) => kind === undefined || suggestion.kind === kind,
+  );
+  const matchesByRelevance = [
+    entries.filter(({ name }) => name === term),
+    entries.filter(({ name }) => name.startsWith(term)),
+    entries.filter(({ suggestion }) => suggestion === exactMatch),
+    entries.filter(({ name }) => hasWordPrefix(name)),
+    entries.filter(({ terms }) => terms.some(hasWordPrefix)),
+    entries.filter(({ terms }) => terms.some(containsWords)),
+  ].flat();
+  return [...new Set(matchesByRelevance)].map(entry => entry.suggestion);
+}
+
+const ROUNDING_STEPS = [
+  { minimum: 100, step: 10 },
+  { minimum: 30, step: 5 },
+  { minimum: 5, step: 1 },
+  { minimum: 2, step: 0.5 },
+  { minimum: 1, step: 0.25 },
+  { minimum: 0.2, step: 0.05 },
+];
+const MIN_QUANTITY = 0.01;
+
+/** Rounds to a step that grows with `quantity`, and never to 0. */
+function roundEstimate(quantity: number): number {
+  const step =
+    ROUNDING_STEPS.find(({ minimum }) => quantity >= minimum)?.step ??
+    MIN_QUANTITY;
+  return roundDecimal(Math.max(1, Math.round(quantity / step)) * step);
+}
+
+/** Returns an item with no price or stock, and a weekly use estimated for the household. */
+export function createItemInput(
+  suggestion: Suggestion,
+  { adults, children, pets }: MemberCounts,
+  unitSystem: UnitSystem,
+): ItemInput {
+  const unit = unitSystem === 'us' ? suggestion.usUnit : suggestion.unit;
+  const conversionFactor = getConversionFactor(suggestion.unit, unit);
+  if (conversionFactor === null) {
+    throw new Error(
+      `Suggestion "${suggestion.key}": no conversion from ${suggestion.unit} to ${unit}`,
+    );
+  }
+  const consumerCount = {
+    person: adults + children,
+    adult: adults,
+    // Choosing a pet item implies a pet, even when the household lists none.
+    pet: Math.max(1, pets),
+    household: 1,
+  }[suggestion.usageBasis];
+
+  return {
+    kind: suggestion.kind,
+    name: suggestion.name,
+    category: suggestion.category,
+    unit,
+    packSize: unitSystem === 'us' ? suggestion.usPackSize : suggestion.packSize,
+    packPrice: 0,
+    weeklyUse: roundEstimate(
+      suggestion.weeklyUse * consumerCount * conversionFactor,
+    ),
+    buyEvery: suggestion.buyEvery,
+    pantryQty: 0,
+    reserveQty: 0,
+    barcode: null,
+    keepsReserve: suggestion.keepsReserve,
+    shelfLifeMonths: suggestion.shelfLifeMonths,
+  };
+}

@@ -1,0 +1,13 @@
+import type { Item } from '../items/item';
+import { findSuggestion } from './suggestions';
+
+/** Returns the keys of the suggestions that an active item matches by name or alias. */
+export function findTrackedSuggestionKeys(
+  items: readonly Item[],
+): ReadonlySet<string> {
+  return new Set(
+    items
+      .filter(item => !item.archived)
+      .flatMap(item => findSuggestion(item.name)?.key ?? []),
+  );
+}

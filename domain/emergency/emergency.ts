@@ -1,0 +1,93 @@
+import { z } from 'zod';
+import {
+  addCalendarDays,
+  type CalendarDate,
+  countDaysBetween,
+} from '../common/dates';
+import { floorRatio, multiplyDecimal, sumDecimals } from '../common/decimal';
+import {
+  dateSchema,
+  decimalSchema,
+  idSchema,
+  nameSchema,
+} from '../common/fieldSchemas';
+import { countPeople, type Household } from '../household/household';
+import { compareStrings } from '../common/text';
+
+export const EMERGENCY_TYPES = ['freeze-dried', 'MRE', 'kit', 'other'] as const;
+export const MAX_EMERGENCY_VALUE = 9999;
+export const EXPIRY_WARNING_DAYS = 60;
+
+/** The fields that the user enters. */
+export const emergencyItemInputSchema = z.object({
+  name: nameSchema,
+  type: z.enum(EMERGENCY_TYPES),
+  units: z.int().min(1).max(MAX_EMERGENCY_VALUE),
+  peoplePerUnit: z.int().min(1).max(MAX_EMERGENCY_VALUE),
+  daysPerUnit: decimalSchema.positive().max(MAX_EMERGENCY_VALUE),
+  expires: dateSchema.nullable(),
+});
+
+export const emergencyItemSchema = emergencyItemInputSchema.extend({
+  id: idSchema,
+});
+
+export type EmergencyItemInput = z.infer<typeof emergencyItemInputSchema>;
+export type EmergencyItem = z.infer<typeof emergencyItemSchema>;
+
+/** An entry counts through its expiry day. */
+export function isExpired(entry: EmergencyItemInput, today: CalendarDate) {
+  return entry.expires !== null && entry.expires < today;
+}
+
+export function isExpiringSoon(entry: EmergencyItemInput, today: CalendarDate) {
+  return (
+    entry.expires !== null &&
+    !isExpired(entry, today) &&
+    countDaysBetween(today, entry.expires) <= EXPIRY_WARNING_DAYS
+  );
+}
+
+function getPersonDays(entry: EmergencyItemInput): number {
+  return multiplyDecimal(entry.daysPerUnit, entry.units * entry.peoplePerUnit);
+}
+
+/** Returns the unrounded days that one entry feeds the household, expired or not. */
+export function calculateEntryDays(
+  entry: EmergencyItemInput,
+  household: Household,
+): number {
+  return getPersonDays(entry) / countPeople(household);
+}
+
+/** Returns the unrounded days that the unexpired entries feed the household. */
+export function calculateEmergencyDays(
+  emergencyItems: readonly EmergencyItem[],
+  household: Household,
+  today: CalendarDate,
+): number {
+  const inDate = emergencyItems.filter(entry => !isExpired(entry, today));
+  return sumDecimals(inDate.map(getPersonDays)) / countPeople(household);
+}
+
+/** Returns the first date on which expiry lowers the total in whole days, and the total from then. */
+export function findNextDrop(
+  emergencyItems: readonly EmergencyItem[],
+  household: Household,
+  today: CalendarDate,
+): { date: CalendarDate; days: number } | null {
+  const calculateDays = (date: CalendarDate) =>
+    calculateEmergencyDays(emergencyItems, household, date);
+  const currentDays = calculateDays(today);
+  const expiryDates = emergencyItems
+    .flatMap(entry => entry.expires ?? [])
+    .filter(expires => expires >= today)
+    .sort(compareStrings);
+
+  for (const expires of new Set(expiryDates)) {
+    const date = addCalendarDays(expires, 1);
+    const days = calculateDays(date);
+    if (floorRatio(days) < floorRatio(currentDays)) return { date, days };
+  }
+  return null;
+}

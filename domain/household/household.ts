@@ -1,0 +1,91 @@
+import { z } from 'zod';
+import { HIGH_BUDGET_LIMIT } from './currency';
+import { subtractToZero } from '../common/decimal';
+import {
+  amountSchema,
+  decimalSchema,
+  idSchema,
+  recordDateSchema,
+  recordInstantSchema,
+  weekIndexSchema,
+} from '../common/fieldSchemas';
+import { MAX_MEMBER_COUNT } from '../limits';
+
+export const TARGET_MONTHS = [3, 6, 12] as const;
+export const WEEK_DAYS = [0, 1, 2, 3, 4, 5, 6] as const;
+
+const TARGET_WEEK_COUNTS = { 3: 13, 6: 26, 12: 52 } as const;
+
+/** The fields that the user enters. */
+export const householdInputSchema = z.object({
+  adults: z.int().min(1).max(MAX_MEMBER_COUNT),
+  children: z.int().min(0).max(MAX_MEMBER_COUNT),
+  pets: z.int().min(0).max(MAX_MEMBER_COUNT),
+  targetMonths: z.literal(TARGET_MONTHS),
+  /** Forms apply `getBudgetLimit`. A stored budget stays valid when the currency changes. */
+  weeklyExtraBudget: decimalSchema.max(HIGH_BUDGET_LIMIT),
+  /** 0 is Sunday. */
+  weekStartDay: z.literal(WEEK_DAYS),
+  currency: z.string().regex(/^[A-Z]{3}$/),
+});
+
+/** Fixes the first day of one week. Later weeks follow every seven days until the next anchor. */
+const weekAnchorSchema = z.object({
+  weekIndex: weekIndexSchema,
+  weekStart: recordDateSchema,
+});
+
+function isChronological(anchors: WeekAnchor[]): boolean {
+  return anchors.every((anchor, index) => {
+    const previous = anchors[index - 1];
+    return previous
+      ? anchor.weekIndex > previous.weekIndex &&
+          anchor.weekStart > previous.weekStart
+      : anchor.weekIndex === 0;
+  });
+}
+
+export const householdSchema = householdInputSchema.extend({
+  id: idSchema,
+  createdAt: recordInstantSchema,
+  /** One anchor from setup, and one for each change of `weekStartDay`. */
+  weekAnchors: z
+    .array(weekAnchorSchema)
+    .refine(isChronological, 'anchors must ascend from weekIndex 0')
+    .default([]),
+  /** The week in which the first item was added. Earlier weeks are never closed. */
+  firstItemWeekIndex: weekIndexSchema.nullable().default(null),
+  /** Extra budget kept for a pack that costs more than `weeklyExtraBudget`. */
+  savedBudget: amountSchema.default(0),
+  /** Extra budget spent or saved in the latest week that used any. */
+  extraSpending: z
+    .object({ weekIndex: weekIndexSchema, amount: decimalSchema })
+    .nullable()
+    .default(null),
+  storedWaterLitres: amountSchema.default(0),
+});
+
+export type HouseholdInput = z.infer<typeof householdInputSchema>;
+export type Household = z.infer<typeof householdSchema>;
+export type WeekAnchor = z.infer<typeof weekAnchorSchema>;
+
+/** Adults and children. Pets are not counted. */
+export function countPeople(household: { adults: number; children: number }) {
+  return household.adults + household.children;
+}
+
+export function getTargetWeekCount(household: Pick<Household, 'targetMonths'>) {
+  return TARGET_WEEK_COUNTS[household.targetMonths];
+}
+
+export function getSpentBudget(household: Household, weekIndex: number) {
+  const { extraSpending } = household;
+  return extraSpending?.weekIndex === weekIndex ? extraSpending.amount : 0;
+}
+
+export function getRemainingBudget(household: Household, weekIndex: number) {
+  return subtractToZero(
+    household.weeklyExtraBudget,
+    getSpentBudget(household, weekIndex),
+  );
+}

@@ -1,0 +1,78 @@
+import { CATEGORIES, DEFAULT_CATEGORY, type ItemKind } from './categories';
+import { divideDecimals, roundDecimal } from '../common/decimal';
+import type { ItemInput } from './item';
+import { getConversionFactor, type UnitSystem } from '../units/units';
+
+export type Measurement = { quantity: number; unit: string };
+
+const MIN_QUANTITY = 0.01;
+const MAX_ROUNDING_ERROR = 0.05;
+const DEFAULT_FOOD_UNITS = { metric: 'kg', us: 'lb' };
+
+export function createBlankItem(
+  kind: ItemKind,
+  unitSystem: UnitSystem,
+): ItemInput {
+  return {
+    kind,
+    name: '',
+    category: DEFAULT_CATEGORY,
+    unit: kind === 'food' ? DEFAULT_FOOD_UNITS[unitSystem] : 'pack',
+    packSize: 1,
+    packPrice: 0,
+    weeklyUse: 0,
+    buyEvery: 1,
+    pantryQty: 0,
+    reserveQty: 0,
+    barcode: null,
+    keepsReserve: true,
+    shelfLifeMonths: null,
+  };
+}
+
+/** Returns the fields of `input` that differ from `item`. */
+export function getItemChanges(
+  item: ItemInput,
+  input: ItemInput,
+): Partial<ItemInput> {
+  return Object.fromEntries(
+    Object.entries(input).filter(
+      ([field, value]) => value !== item[field as keyof ItemInput],
+    ),
+  );
+}
+
+/** A built-in category of the other kind becomes the default. Any other category is kept. */
+export function getCategoryForKind(category: string, kind: ItemKind): string {
+  const otherCategories: readonly string[] =
+    CATEGORIES[kind === 'food' ? 'supply' : 'food'];
+  return otherCategories.includes(category) ? DEFAULT_CATEGORY : category;
+}
+
+/**
+ * Converts a weekly use to the weeks that one pack lasts, or those weeks to the
+ * weekly use: each is `packSize` divided by the other. A `rate` of 0 gives 0.
+ */
+export function invertPackRate(packSize: number, rate: number): number {
+  return rate === 0 ? 0 : roundDecimal(divideDecimals(packSize, rate));
+}
+
+/**
+ * Returns the quantity in `toUnit`, or null when no conversion exists. A
+ * positive quantity never becomes 0. `isApproximate` is set when two decimals
+ * of `toUnit` are too coarse for it.
+ */
+export function convertMeasurement(
+  { quantity, unit }: Measurement,
+  toUnit: string,
+): { quantity: number; isApproximate: boolean } | null {
+  if (quantity === 0) return { quantity, isApproximate: false };
+  const factor = getConversionFactor(unit, toUnit);
+  if (factor === null) return null;
+  const exact = quantity * factor;
+  const rounded = Math.max(MIN_QUANTITY, roundDecimal(exact));
+  return {
+    quantity: rounded,
+    isApproximate: Math.abs(rounded - exact) > exact * MAX_ROUNDING_ERROR,
+  };
+}

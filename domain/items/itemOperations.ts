@@ -1,0 +1,174 @@
+import { createBatch, scaleBatches } from '../stock/batches';
+import { getWeekIndex } from '../weeks/calendar';
+import {
+  getNormalizedName,
+  type Item,
+  type ItemInput,
+  itemInputSchema,
+  itemSchema,
+  type ReserveBatch,
+  reviseItem,
+} from './item';
+import { MAX_ACTIVE_ITEM_COUNT } from '../limits';
+import {
+  getActiveItem,
+  indexItemsById,
+  type OperationContext,
+  patchHousehold,
+  type Records,
+  replaceItems,
+} from '../records';
+import { RuleError } from '../RuleError';
+import { setQuantities, setStock } from '../stock/stock';
+
+/** Without `reserveBatches`, the reserve quantity becomes one batch stored today. */
+export type NewItem = ItemInput & { reserveBatches?: readonly ReserveBatch[] };
+
+type ItemUpdate = { itemId: string; changes: Partial<NewItem> };
+
+export function findItemByName(items: readonly Item[], name: string) {
+  const normalizedName = getNormalizedName(name);
+  return items.find(
+    item => !item.archived && getNormalizedName(item.name) === normalizedName,
+  );
+}
+
+/** `barcode` must be normalised. */
+export function findItemByBarcode(items: readonly Item[], barcode: string) {
+  return items.find(item => !item.archived && item.barcode === barcode);
+}
+
+/** Throws when an item in `newItems` shares its name or barcode with another active item. */
+function assertUnique(otherItems: readonly Item[], newItems: readonly Item[]) {
+  const itemsByName = new Map<string, Item>();
+  const itemsByBarcode = new Map<string | null, Item>();
+  const register = (item: Item) => {
+    itemsByName.set(getNormalizedName(item.name), item);
+    if (item.barcode !== null) itemsByBarcode.set(item.barcode, item);
+  };
+  otherItems.filter(item => !item.archived).forEach(register);
+
+  for (const item of newItems) {
+    const sameName = itemsByName.get(getNormalizedName(item.name));
+    if (sameName) {
+      const message = `name "${item.name}" belongs to item ${sameName.id}`;
+      throw new RuleError('duplicateName', message, sameName.name);
+    }
+    const sameBarcode = itemsByBarcode.get(item.barcode);
+    if (sameBarcode) {
+      const message = `barcode ${item.barcode} belongs to item ${sameBarcode.id}`;
+      throw new RuleError('duplicateBarcode', message, sameBarcode.name);
+    }
+    register(item);
+  }
+}
+
+function createItem(newItem: NewItem, context: OperationContext): Item {
+  const input = itemInputSchema.parse(newItem);
+  const item = {
+    ...input,
+    id: context.createId(),
+    archived: false,
+    updatedAt: context.instant,
+    revision: 0,
+    reserveBatches: [],
+  };
+  const reserveBatches = newItem.reserveBatches ?? [
+    createBatch(input.reserveQty, context.today),
+  ];
+  return itemSchema.parse(setStock(item, { reserveBatches }, context));
+}
+
+export function addItems(
+  records: Records,
+  context: OperationContext,
+  inputs: readonly NewItem[],
+): Records {
+  if (inputs.length === 0) return records;
+  const activeCount =
+    records.items.filter(item => !item.archived).length + inputs.length;
+  if (activeCount > MAX_ACTIVE_ITEM_COUNT) {
+    const message = `active item count ${activeCount} exceeds ${MAX_ACTIVE_ITEM_COUNT}`;
+    throw new RuleError('itemLimit', message);
+  }
+  const newItems = inputs.map(input => createItem(input, context));
+  assertUnique(records.items, newItems);
+
+  const { household } = records;
+  const updated = { ...records, items: [...records.items, ...newItems] };
+  if (household.firstItemWeekIndex !== null) return updated;
+  const firstItemWeekIndex = getWeekIndex(household, context.today);
+  return patchHousehold(updated, { firstItemWeekIndex });
+}
+
+/** When `changes` has a new unit, its quantities are in that unit and the batches keep their dates. */
+function applyItemChanges(
+  item: Item,
+  changes: Partial<NewItem>,
+  context: OperationContext,
+): Item {
+  const input = itemInputSchema.parse({ ...item, ...changes });
+  const {
+    reserveBatches = input.unit === item.unit
+      ? item.reserveBatches
+      : scaleBatches(item.reserveBatches, input.reserveQty),
+  } = changes;
+  // Setting the batches again also reorders them for a changed shelf life.
+  const rebatched = setStock(
+    { ...item, ...input },
+    { reserveBatches },
+    context,
+  );
+  return itemSchema.parse(setQuantities(rebatched, input, context));
+}
+
+function updateItems(
+  records: Records,
+  context: OperationContext,
+  updates: readonly ItemUpdate[],
+): Records {
+  const updatedItems = updates.map(({ itemId, changes }) =>
+    applyItemChanges(getActiveItem(records, itemId), changes, context),
+  );
+  const updatedById = indexItemsById(updatedItems);
+  const otherItems = records.items.filter(item => !updatedById.has(item.id));
+  assertUnique(otherItems, updatedItems);
+  return replaceItems(records, updatedItems);
+}
+
+export function updateItem(
+  records: Records,
+  context: OperationContext,
+  itemId: string,
+  changes: Partial<ItemInput>,
+): Records {
+  return updateItems(records, context, [{ itemId, changes }]);
+}
+
+/** Saves a spreadsheet import as one action. */
+export function importItems(
+  records: Records,
+  context: OperationContext,
+  newItems: readonly NewItem[],
+  updates: readonly ItemUpdate[],
+): Records {
+  return addItems(updateItems(records, context, updates), context, newItems);
+}
+
+/** Archives the item and removes its lines from the open list. History keeps its name. */
+export function deleteItem(
+  records: Records,
+  context: OperationContext,
+  itemId: string,
+): Records {
+  const item = getActiveItem(records, itemId);
+  const archivedItem = reviseItem(item, { archived: true }, context.instant);
+  const { openList } = records;
+  return {
+    ...replaceItems(records, [archivedItem]),
+    openList: openList && {
+      ...openList,
+      lines: openList.lines.filter(line => line.itemId !== itemId),
+    },
+  };
+}

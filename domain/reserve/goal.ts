@@ -1,0 +1,72 @@
+import { WEEKS_PER_MONTH } from '../common/dates';
+import {
+  addDecimals,
+  divideDecimals,
+  floorRatio,
+  multiplyDecimal,
+  subtractToZero,
+} from '../common/decimal';
+import { getTargetWeekCount, type Household } from '../household/household';
+import type { ItemInput } from '../items/item';
+
+type GoalItem = Pick<
+  ItemInput,
+  'buyEvery' | 'keepsReserve' | 'packSize' | 'shelfLifeMonths' | 'weeklyUse'
+>;
+type StockedItem = GoalItem & Pick<ItemInput, 'reserveQty'>;
+type Target = Pick<Household, 'targetMonths'>;
+
+/** The most stock, in whole packs, that is eaten before its shelf life ends. */
+function getShelfLifeLimit(item: GoalItem): number {
+  if (item.shelfLifeMonths === null) return Infinity;
+  const shelfLifeWeeks = floorRatio(item.shelfLifeMonths * WEEKS_PER_MONTH);
+  const eaten = multiplyDecimal(item.weeklyUse, shelfLifeWeeks - item.buyEvery);
+  const packCount = Math.floor(divideDecimals(eaten, item.packSize)) - 1;
+  return multiplyDecimal(item.packSize, Math.max(0, packCount));
+}
+
+function getUnlimitedGoal(item: GoalItem, household: Target): number {
+  return item.keepsReserve
+    ? multiplyDecimal(item.weeklyUse, getTargetWeekCount(household))
+    : 0;
+}
+
+/** Returns the reserve goal in the item's unit. 0 means that the item has no goal. */
+export function getReserveGoal(item: GoalItem, household: Target): number {
+  return Math.min(getUnlimitedGoal(item, household), getShelfLifeLimit(item));
+}
+
+export function isGoalLimitedByShelfLife(item: GoalItem, household: Target) {
+  return getShelfLifeLimit(item) < getUnlimitedGoal(item, household);
+}
+
+/** Returns reserve ÷ goal from 0 to 1 after adding `addedQuantity`, or null without a goal. */
+export function getCoverage(
+  item: StockedItem,
+  household: Target,
+  addedQuantity = 0,
+): number | null {
+  const goal = getReserveGoal(item, household);
+  if (goal === 0) return null;
+  const reserveQty = addDecimals(item.reserveQty, addedQuantity);
+  return Math.min(1, divideDecimals(reserveQty, goal));
+}
+
+/** Returns the packs needed to bring `quantity` up to `targetQuantity`. */
+export function countPacksNeeded(
+  quantity: number,
+  targetQuantity: number,
+  packSize: number,
+): number {
+  const missingQuantity = subtractToZero(targetQuantity, quantity);
+  return Math.ceil(divideDecimals(missingQuantity, packSize));
+}
+
+export function countPacksToGoal(item: StockedItem, household: Target) {
+  const goal = getReserveGoal(item, household);
+  return countPacksNeeded(item.reserveQty, goal, item.packSize);
+}
+
+export function isBelowGoal(item: StockedItem, household: Target): boolean {
+  return item.reserveQty < getReserveGoal(item, household);
+}

@@ -1,0 +1,105 @@
+import type { ItemKind } from '../items/categories';
+import { DAYS_PER_WEEK } from '../common/dates';
+import { addDecimals, divideDecimals } from '../common/decimal';
+import { getReserveGoal } from './goal';
+import type { Household } from '../household/household';
+import { compareByName, type Item } from '../items/item';
+
+export type ReserveSummary = {
+  /** From 0 to 1, or null when no item has a goal. */
+  progress: number | null;
+  everydayWeeks: number;
+};
+
+/** Quantities summed across items, each divided by its `getSumDivisor`. */
+export type ReserveSums = {
+  goal: number;
+  reserveTowardGoal: number;
+  stock: number;
+  weeklyUse: number;
+};
+
+/** Scales small units down, so that an item kept in grams does not outweigh one kept in kilograms. */
+export function getSumDivisor(item: Item): number {
+  switch (item.unit) {
+    case 'g':
+    case 'ml':
+      return 1000;
+    case 'oz':
+    case 'fl oz':
+      return 16;
+    case 'piece':
+      return item.packSize;
+    default:
+      return 1;
+  }
+}
+
+function isCountedInSums(item: Item, kind: ItemKind): boolean {
+  return (
+    item.kind === kind &&
+    !item.archived &&
+    item.keepsReserve &&
+    item.weeklyUse > 0
+  );
+}
+
+export function getTotalQuantity(item: Item): number {
+  return addDecimals(item.pantryQty, item.reserveQty);
+}
+
+export function sumReserve(
+  items: readonly Item[],
+  household: Household,
+  kind: ItemKind,
+): ReserveSums {
+  const sums = { goal: 0, reserveTowardGoal: 0, stock: 0, weeklyUse: 0 };
+  for (const item of items) {
+    if (!isCountedInSums(item, kind)) continue;
+    const divisor = getSumDivisor(item);
+    const goal = getReserveGoal(item, household);
+    sums.goal += goal / divisor;
+    sums.reserveTowardGoal += Math.min(item.reserveQty, goal) / divisor;
+    sums.stock += getTotalQuantity(item) / divisor;
+    sums.weeklyUse += item.weeklyUse / divisor;
+  }
+  return sums;
+}
+
+export function summarizeSums(sums: ReserveSums): ReserveSummary {
+  return {
+    progress:
+      sums.goal > 0 ? Math.min(1, sums.reserveTowardGoal / sums.goal) : null,
+    everydayWeeks: sums.weeklyUse > 0 ? sums.stock / sums.weeklyUse : 0,
+  };
+}
+
+export function calculateReserveSummary(
+  items: readonly Item[],
+  household: Household,
+  kind: ItemKind = 'food',
+): ReserveSummary {
+  return summarizeSums(sumReserve(items, household, kind));
+}
+
+export function calculateTotalSupplyWeeks(
+  everydayWeeks: number,
+  emergencyDays: number,
+): number {
+  return everydayWeeks + emergencyDays / DAYS_PER_WEEK;
+}
+
+/** Returns the reserve foods with the weeks that pantry and reserve last, shortest first. */
+export function rankFoodsByWeeksOnHand(items: readonly Item[]) {
+  return items
+    .filter(item => isCountedInSums(item, 'food'))
+    .map(item => ({
+      item,
+      weeksOnHand: divideDecimals(getTotalQuantity(item), item.weeklyUse),
+    }))
+    .sort(
+      (left, right) =>
+        left.weeksOnHand - right.weeksOnHand ||
+        compareByName(left.item, right.item),
+    );
+}

@@ -1,0 +1,196 @@
+import { createSession, TODAY } from '../../test/factories';
+import { getLatestEntry } from '../common/log';
+
+const getFailure = session => session.store.getState().failure;
+
+test('regular packs go to the pantry and extra packs to the reserve', async () => {
+  const session = await createSession({
+    items: [{ name: 'Eggs', weeklyUse: 14, packSize: 12, packPrice: 5 }],
+  });
+  await session.buyList();
+  expect(session.getItem('Eggs')).toMatchObject({
+    pantryQty: 24,
+    reserveQty: 48,
+  });
+});
+
+test('unticked lines add nothing', async () => {
+  const session = await createSession({ items: [{}] });
+  await session.actions.generateList();
+  await session.actions.confirmList(session.records.openList.id);
+  expect(session.getItem('Rice')).toMatchObject({
+    pantryQty: 0,
+    reserveQty: 0,
+  });
+});
+
+test('confirming twice adds the packs once', async () => {
+  const session = await createSession({ items: [{ weeklyUse: 2 }] });
+  await session.actions.generateList();
+  await session.actions.setAllLinesChecked(true);
+  const { id } = session.records.openList;
+  await Promise.all([
+    session.actions.confirmList(id),
+    session.actions.confirmList(id),
+  ]);
+  expect(session.getItem('Rice').pantryQty).toBe(2);
+});
+
+test('a line built in another unit adds packs of the current size', async () => {
+  const session = await createSession({ items: [{}] });
+  await session.actions.generateList();
+  await session.actions.updateItem(session.getItem('Rice').id, {
+    unit: 'g',
+    packSize: 1000,
+    weeklyUse: 1000,
+  });
+  await session.buyList();
+  expect(session.getItem('Rice').pantryQty).toBe(1000);
+});
+
+test('the confirmed list records what the shop added to the reserve', async () => {
+  const session = await createSession({ items: [{ reserveQty: 3 }] });
+  await session.buyList();
+  expect(getLatestEntry(session.records.confirmedLists)).toMatchObject({
+    status: 'confirmed',
+    outcome: {
+      progressBefore: 3 / 26,
+      progressAfter: 0.5,
+      addedReserveDays: 70,
+    },
+  });
+});
+
+describe('the budget', () => {
+  test.each([
+    [0, 2],
+    [7, 20],
+  ])(
+    '%p days after spending 18 of 20, a list may spend %p',
+    async (dayCount, expected) => {
+      const session = await createSession({ items: [{ packPrice: 6 }] });
+      await session.buyList();
+      await session.advanceDays(dayCount);
+      await session.actions.generateList();
+      expect(session.records.openList.budget).toBe(expected);
+    },
+  );
+
+  const withDogFood = [{ packPrice: 6 }, { name: 'Dog food', packPrice: 33 }];
+
+  test('what is left is saved while a pack costs more than the budget', async () => {
+    const session = await createSession({ items: withDogFood });
+    await session.buyList();
+    expect(session.records.household.savedBudget).toBe(2);
+  });
+
+  test('a saved amount counts as spent for its week', async () => {
+    const session = await createSession({ items: withDogFood });
+    await session.buyList();
+    await session.actions.generateList();
+    expect(session.records.openList.budget).toBe(0);
+  });
+
+  test('the savings return to 0 when no pack needs them', async () => {
+    const session = await createSession({ items: withDogFood });
+    await session.simulateWeeks(1);
+    await session.actions.deleteItem(session.getItem('Dog food').id);
+    await session.buyList();
+    expect(session.records.household.savedBudget).toBe(0);
+  });
+});
+
+async function buyAfterOneWeek() {
+  const session = await createSession({
+    household: { weeklyExtraBudget: 0 },
+    items: [{ weeklyUse: 2, reserveQty: 5 }],
+  });
+  await session.advanceDays(7);
+  await session.buyList();
+  return session;
+}
+
+describe('putting away', () => {
+  const SWAPPED_BATCHES = [
+    { quantity: 3, storedOn: TODAY, bestBefore: null },
+    { quantity: 2, storedOn: '2027-01-18', bestBefore: null },
+  ];
+
+  test('swaps the oldest reserve stock for the new packs', async () => {
+    const session = await buyAfterOneWeek();
+    await session.actions.putAway();
+    expect(session.getItem('Rice').reserveBatches).toEqual(SWAPPED_BATCHES);
+  });
+
+  test('dates the new packs from the shop when done days later', async () => {
+    const session = await buyAfterOneWeek();
+    await session.advanceDays(3);
+    await session.actions.putAway();
+    expect(session.getItem('Rice').reserveBatches).toEqual(SWAPPED_BATCHES);
+  });
+
+  test('does not swap with the extras of the same shop a day later', async () => {
+    const session = await createSession({ items: [{}] });
+    await session.buyList();
+    await session.advanceDays(1);
+    const before = session.getItem('Rice');
+    await session.actions.putAway();
+    expect(session.getItem('Rice')).toBe(before);
+  });
+
+  test('swaps once when repeated', async () => {
+    const session = await buyAfterOneWeek();
+    await session.actions.putAway();
+    await session.actions.putAway();
+    expect(session.getItem('Rice').reserveBatches).toEqual(SWAPPED_BATCHES);
+  });
+
+  test('leaves a declined item as it is', async () => {
+    const session = await buyAfterOneWeek();
+    const before = session.getItem('Rice');
+    await session.actions.putAway(new Set([before.id]));
+    expect(session.getItem('Rice')).toBe(before);
+  });
+});
+
+describe('undoing', () => {
+  test('reopens the list with its ticks', async () => {
+    const session = await buyAfterOneWeek();
+    await session.actions.undoConfirm();
+    expect(session.records.openList).toMatchObject({
+      status: 'open',
+      lines: [{ checked: true }],
+    });
+  });
+
+  test('is refused with the name of an item that has changed since', async () => {
+    const session = await buyAfterOneWeek();
+    await session.actions.moveStock(session.getItem('Rice').id, 1, 'reserve');
+    await session.actions.undoConfirm();
+    expect(getFailure(session)).toEqual({
+      code: 'undoItemChanged',
+      itemName: 'Rice',
+    });
+  });
+
+  test('is refused when an item changed between the confirm and its swap', async () => {
+    const session = await buyAfterOneWeek();
+    await session.actions.consumeStock(session.getItem('Rice').id, 1);
+    await session.actions.putAway();
+    expect(await session.actions.undoConfirm()).toBe(false);
+  });
+
+  test('is refused while another list is open', async () => {
+    const session = await buyAfterOneWeek();
+    await session.actions.generateList();
+    await session.actions.undoConfirm();
+    expect(getFailure(session).code).toBe('undoListOpen');
+  });
+
+  test('works again once the close that followed is undone', async () => {
+    const session = await buyAfterOneWeek();
+    await session.closeWeek();
+    await session.actions.undoClose();
+    expect(await session.actions.undoConfirm()).toBe(true);
+  });
+});

@@ -1,0 +1,168 @@
+import { createSession } from '../../test/factories';
+import { calculateListTotals } from './listTotals';
+import { isListOutdated } from './listOperations';
+
+async function createListSession(options = {}) {
+  const session = await createSession({ items: [{}], ...options });
+  await session.actions.generateList();
+  const getKey = (group, name = 'Rice') =>
+    `${group}:${session.getItem(name).id}`;
+  const describeLines = () =>
+    session.records.openList.lines.map(
+      line =>
+        `${line.group} ${line.name} ×${line.boughtPacks}${line.checked ? ' ✓' : ''}`,
+    );
+  return { session, actions: session.actions, getKey, describeLines };
+}
+
+test('a second list is refused while one is open', async () => {
+  const { actions } = await createListSession();
+  expect(await actions.generateList()).toBe(false);
+});
+
+test('ticking the second of three lines keeps the order', async () => {
+  const { actions, getKey, describeLines } = await createListSession({
+    household: { weeklyExtraBudget: 0 },
+    items: [{ name: 'Oats' }, { name: 'Pasta' }, {}],
+  });
+  await actions.setLineChecked(getKey('regular', 'Pasta'), true);
+  expect(describeLines()).toEqual([
+    'regular Oats ×1',
+    'regular Pasta ×1 ✓',
+    'regular Rice ×1',
+  ]);
+});
+
+test('lowering bought packs from 3 to 1 leaves 8 of a budget of 10', async () => {
+  const { session, actions, getKey } = await createListSession({
+    household: { weeklyExtraBudget: 10 },
+    items: [{ reserveQty: 23 }],
+  });
+  await actions.setBoughtPacks(getKey('extra'), 1);
+  expect(calculateListTotals(session.records.openList).remainingBudget).toBe(8);
+});
+
+test('the totals count the lines without a price', async () => {
+  const { session } = await createListSession({ items: [{ packPrice: 0 }] });
+  expect(calculateListTotals(session.records.openList)).toMatchObject({
+    totalCost: 0,
+    unpricedLineCount: 1,
+  });
+});
+
+test('an item change marks the list outdated and leaves its lines as built', async () => {
+  const { session, actions } = await createListSession();
+  await actions.updateItem(session.getItem('Rice').id, { packPrice: 4 });
+  expect(isListOutdated(session.records)).toBe(true);
+  expect(session.records.openList.lines[0].packPrice).toBe(2);
+});
+
+test('editing a line does not mark the list outdated', async () => {
+  const { session, actions, getKey } = await createListSession();
+  await actions.setBoughtPacks(getKey('extra'), 1);
+  expect(isListOutdated(session.records)).toBe(false);
+});
+
+test('updating keeps ticks and edits, and spends the rest of the budget', async () => {
+  const { actions, getKey, describeLines } = await createListSession({
+    items: [{}, { name: 'Oats' }],
+  });
+  await actions.setLineChecked(getKey('regular'), true);
+  await actions.setBoughtPacks(getKey('extra'), 2);
+  await actions.updateList();
+  expect(describeLines()).toEqual([
+    'regular Oats ×1',
+    'regular Rice ×1 ✓',
+    'extra Oats ×8',
+    'extra Rice ×2',
+  ]);
+});
+
+test('a removed line stays off the list after an update', async () => {
+  const { actions, getKey, describeLines } = await createListSession();
+  await actions.removeLine(getKey('extra'));
+  await actions.updateList();
+  expect(describeLines()).toEqual(['regular Rice ×1']);
+});
+
+test('a line added by hand survives an update', async () => {
+  const { session, actions, describeLines } = await createListSession({
+    items: [{ pantryQty: 5, reserveQty: 26 }],
+  });
+  await actions.addLine(session.getItem('Rice').id, 'regular');
+  await actions.updateList();
+  expect(describeLines()).toEqual(['regular Rice ×1']);
+});
+
+test('correcting a price updates the item and its lines without rebuilding', async () => {
+  const { session, actions } = await createListSession();
+  await actions.setItemPrice(session.getItem('Rice').id, 2.5);
+  expect(session.getItem('Rice').packPrice).toBe(2.5);
+  expect(calculateListTotals(session.records.openList)).toMatchObject({
+    regularCost: 2.5,
+    remainingBudget: -5,
+  });
+});
+
+test('a first price brings a skipped item into the extra group', async () => {
+  const { session, actions, describeLines } = await createListSession({
+    items: [{ packPrice: 0 }],
+  });
+  await actions.setItemPrice(session.getItem('Rice').id, 5);
+  expect(describeLines()).toEqual(['regular Rice ×1', 'extra Rice ×4']);
+});
+
+describe('saving up', () => {
+  const items = [
+    { pantryQty: 9 },
+    { name: 'Dog food', packPrice: 33, pantryQty: 9 },
+  ];
+
+  test('sets the whole budget aside and drops the extras', async () => {
+    const { session, actions, describeLines } = await createListSession({
+      items,
+    });
+    await actions.saveUp();
+    expect(session.records.household.savedBudget).toBe(20);
+    expect(describeLines()).toEqual([]);
+  });
+
+  test('cannot set the same week aside twice', async () => {
+    const { session, actions } = await createListSession({ items });
+    await actions.saveUp();
+    await actions.discardList();
+    await actions.generateList();
+    await actions.saveUp();
+    expect(session.records.household.savedBudget).toBe(20);
+  });
+
+  test('keeps the budget of ticked extras', async () => {
+    const { session, actions, getKey } = await createListSession({ items });
+    await actions.setBoughtPacks(getKey('extra'), 3);
+    await actions.setLineChecked(getKey('extra'), true);
+    await actions.saveUp();
+    expect(session.records.household.savedBudget).toBe(14);
+  });
+
+  test('pays for the pack from the savings after it is removed and added again', async () => {
+    const { session, actions, getKey } = await createListSession({ items });
+    await actions.saveUp();
+    await session.simulateWeeks(1);
+    await actions.generateList();
+    await actions.saveUp();
+    await actions.removeLine(getKey('extra', 'Dog food'));
+    await actions.addLine(session.getItem('Dog food').id, 'extra');
+    expect(calculateListTotals(session.records.openList).usedSavings).toBe(33);
+  });
+
+  test('buys the pack from the savings once they cover it', async () => {
+    const { session, actions } = await createListSession({ items });
+    await actions.saveUp();
+    await session.simulateWeeks(1);
+    await actions.generateList();
+    await actions.saveUp();
+    await session.buyList();
+    expect(session.getItem('Dog food').reserveQty).toBe(1);
+    expect(session.records.household.savedBudget).toBe(7);
+  });
+});

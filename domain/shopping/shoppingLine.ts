@@ -1,0 +1,117 @@
+import { z } from 'zod';
+import { multiplyDecimal } from '../common/decimal';
+import {
+  countSchema,
+  decimalSchema,
+  idSchema,
+  recordDateSchema,
+  weekIndexSchema,
+} from '../common/fieldSchemas';
+import type { Item } from '../items/item';
+
+export const LINE_GROUPS = ['regular', 'extra'] as const;
+
+const shoppingLineSchema = z.object({
+  itemId: idSchema,
+  group: z.enum(LINE_GROUPS),
+  packs: countSchema,
+  /** The cost of `packs`. `getLineCost` gives the cost of `boughtPacks`. */
+  cost: decimalSchema,
+  boughtPacks: countSchema,
+  checked: z.boolean(),
+  /** The item's name, unit, pack size and price when the line was built. */
+  name: z.string(),
+  unit: z.string(),
+  packSize: decimalSchema,
+  packPrice: decimalSchema,
+  /** Set when the user added the line, or when it is paid from `savedBudget`. */
+  source: z.enum(['manual', 'savings']).optional(),
+});
+
+/** A receipt that was applied to a list. `lines` and `totals` identify a second scan of it. */
+export const appliedReceiptSchema = z.object({
+  lines: z.array(
+    z.object({ key: z.string(), price: decimalSchema.nullable() }),
+  ),
+  totals: z.array(decimalSchema),
+  purchases: z.array(z.object({ itemId: idSchema, packCount: countSchema })),
+});
+
+export const shoppingListSchema = z.object({
+  id: idSchema,
+  weekIndex: weekIndexSchema,
+  weekStart: recordDateSchema,
+  status: z.enum(['open', 'confirmed']),
+  /** The part of the week's extra budget that this list may spend. */
+  budget: decimalSchema,
+  /** The household's `savedBudget` when the list was built. */
+  savedBudget: decimalSchema,
+  lines: z.array(shoppingLineSchema),
+  /** The `getLineKey` of each line that the user removed, which an update must not bring back. */
+  removedLineKeys: z.array(z.string()).default([]),
+  /** The `getListInputVersion` that the lines were built from. */
+  inputVersion: z.string(),
+  /** What confirming added to the food reserve. Null while the list is open. */
+  outcome: z
+    .object({
+      progressBefore: z.number().nullable(),
+      progressAfter: z.number().nullable(),
+      addedReserveDays: z.number(),
+    })
+    .nullable(),
+  /** Null while the list is open. */
+  confirmedOn: recordDateSchema.nullable().default(null),
+  isPutAway: z.boolean(),
+  receipts: z.array(appliedReceiptSchema).default([]),
+});
+
+export type ShoppingLine = z.infer<typeof shoppingLineSchema>;
+export type ShoppingList = z.infer<typeof shoppingListSchema>;
+export type AppliedReceipt = z.infer<typeof appliedReceiptSchema>;
+export type LineGroup = ShoppingLine['group'];
+
+/** A list has at most one line for each item in each group. */
+export function getLineKey(line: Pick<ShoppingLine, 'group' | 'itemId'>) {
+  return `${line.group}:${line.itemId}`;
+}
+
+export function createLine(
+  item: Item,
+  group: LineGroup,
+  packs: number,
+): ShoppingLine {
+  return {
+    itemId: item.id,
+    group,
+    packs,
+    cost: multiplyDecimal(item.packPrice, packs),
+    boughtPacks: packs,
+    checked: false,
+    name: item.name,
+    unit: item.unit,
+    packSize: item.packSize,
+    packPrice: item.packPrice,
+  };
+}
+
+/** Takes the name, unit, pack size and price from `item`, and keeps the user's edits. */
+export function refreshLine(line: ShoppingLine, item: Item): ShoppingLine {
+  const { boughtPacks, checked } = line;
+  const refreshedLine = createLine(item, line.group, line.packs);
+  return { ...line, ...refreshedLine, boughtPacks, checked };
+}
+
+export function getLineCost(line: ShoppingLine): number {
+  return multiplyDecimal(line.packPrice, line.boughtPacks);
+}
+
+/** Returns the quantity of `boughtPacks` in the item's current unit. */
+export function getLineQuantity(line: ShoppingLine, item: Item): number {
+  const packSize = line.unit === item.unit ? line.packSize : item.packSize;
+  return multiplyDecimal(packSize, line.boughtPacks);
+}
+
+/** Returns the quantity that confirming adds: 0 for an unticked line. */
+export function getBoughtQuantity(line: ShoppingLine, item: Item): number {
+  return line.checked ? getLineQuantity(line, item) : 0;
+}

@@ -1,0 +1,48 @@
+import { createSession } from '../../test/factories';
+import { findCloseUndoBlocker, findConfirmUndoBlocker } from './undoBlocker';
+
+async function createShoppedSession() {
+  const session = await createSession({ items: [{}] });
+  await session.buyList();
+  return session;
+}
+
+test('nothing blocks the undo of the latest action', async () => {
+  const { records } = await createShoppedSession();
+  expect(findConfirmUndoBlocker(records)).toBeNull();
+});
+
+test('an open list blocks the undo of a confirm', async () => {
+  const session = await createShoppedSession();
+  await session.actions.generateList();
+  expect(findConfirmUndoBlocker(session.records)).toEqual({
+    cause: 'openList',
+  });
+});
+
+test('a later close must be undone before a confirm', async () => {
+  const session = await createShoppedSession();
+  await session.closeWeek();
+  expect(findConfirmUndoBlocker(session.records)).toEqual({
+    cause: 'laterAction',
+  });
+});
+
+test('a later confirm must be undone before a close', async () => {
+  const session = await createShoppedSession();
+  await session.closeWeek();
+  await session.buyList();
+  expect(findCloseUndoBlocker(session.records)).toEqual({
+    cause: 'laterAction',
+  });
+});
+
+test('an edit between a confirm and a close names the item', async () => {
+  const session = await createShoppedSession();
+  await session.actions.setItemPrice(session.getItem('Rice').id, 3);
+  await session.closeWeek();
+  expect(findConfirmUndoBlocker(session.records)).toMatchObject({
+    cause: 'changedItem',
+    item: { name: 'Rice' },
+  });
+});

@@ -1,0 +1,32 @@
+import type { CalendarDate } from '../common/dates';
+import { getLatestEntry } from '../common/log';
+import { indexItemsById, type Records } from '../records';
+import { proposeSwaps } from '../stock/rotation';
+import { isConsumedWeekly } from './weekClose';
+import { getWeekStatus } from './weekStatus';
+
+export type NextStep =
+  | 'setWeeklyUse'
+  | 'closeOverdueWeeks'
+  | 'finishList'
+  | 'waitForNextWeek'
+  | 'startList'
+  | 'putAway'
+  | 'closeWeek';
+
+/** Returns the one step of the weekly routine that the Dashboard suggests. */
+export function getNextStep(records: Records, today: CalendarDate): NextStep {
+  const { household, items, weekCloses, confirmedLists } = records;
+  const week = getWeekStatus(household, getLatestEntry(weekCloses), today);
+  if (!items.some(isConsumedWeekly)) return 'setWeeklyUse';
+  if (week.overdueWeekCount > 0) return 'closeOverdueWeeks';
+  if (records.openList) return 'finishList';
+  if (week.isCurrentWeekClosed) return 'waitForNextWeek';
+
+  const list = getLatestEntry(confirmedLists);
+  if (list?.weekIndex !== week.currentWeekIndex) return 'startList';
+  const hasPendingSwaps =
+    !list.isPutAway &&
+    proposeSwaps(list, indexItemsById(items), today).length > 0;
+  return hasPendingSwaps ? 'putAway' : 'closeWeek';
+}
