@@ -1,6 +1,6 @@
 import { useEffect } from 'react';
 import { AppState } from 'react-native';
-import { selectIsReady } from '../store/selectors';
+import { selectIsReady } from '../store/selectors/records';
 import { useActions } from './useActions';
 import { useAppSelector } from './useAppSelector';
 import { useServices } from './useServices';

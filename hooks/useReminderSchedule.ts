@@ -2,7 +2,7 @@ import { useEffect } from 'react';
 import { AppState } from 'react-native';
 import { useToast } from '../components/toast/useToast';
 import { getNextReminderDate } from '../domain/weeks/reminder';
-import { selectIsReady } from '../store/selectors';
+import { selectIsReady } from '../store/selectors/records';
 import { useAppSelector } from './useAppSelector';
 import { useServices } from './useServices';
 

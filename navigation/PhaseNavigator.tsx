@@ -9,7 +9,7 @@ import { useAppSelector } from '../hooks/useAppSelector';
 import { useFailureFeedback } from '../hooks/useFailureFeedback';
 import { useServices } from '../hooks/useServices';
 import type { AppState } from '../store/AppState';
-import { selectAccessStatus } from '../store/selectors';
+import { selectAccessStatus } from '../store/selectors/records';
 import { useThemeColors } from '../theme/colors';
 import { MainNavigator } from './MainNavigator';
 import { RecoveryNavigator } from './RecoveryNavigator';

@@ -1,6 +1,6 @@
 import { buildHousehold, createSession } from '../test/factories';
 import { parseBackup } from './format/backupFile';
-import { selectIsReadOnly } from './selectors';
+import { selectIsReadOnly } from './selectors/records';
 
 /** Every other action, including any added later, must be refused while read-only. */
 const ALLOWED_ACTIONS = [

@@ -1,7 +1,7 @@
 import type { HouseholdInput } from '../../domain/household/household';
 import type { StorageService } from '../../services/storage/StorageService';
 import { type AppStore, createAppStore } from '../../store/createAppStore';
-import { selectRecords } from '../../store/selectors';
+import { selectRecords } from '../../store/selectors/records';
 import { FakeBilling } from '../FakeBilling';
 import { FakeClock } from '../standIns/FakeClock';
 import { FakeFiles } from '../standIns/FakeFiles';

@@ -1,4 +1,4 @@
-import { selectWeekStatus } from '../../store/selectors';
+import { selectWeekStatus } from '../../store/selectors/records';
 import {
   buildItem,
   createSession,

@@ -1,4 +1,4 @@
-import { selectWeekStatus } from '../../store/selectors';
+import { selectWeekStatus } from '../../store/selectors/records';
 import { createSession } from '../../test/factories';
 
 const getStatus = session => selectWeekStatus(session.store.getState());

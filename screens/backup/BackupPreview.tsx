@@ -11,7 +11,7 @@ import { formatMembers } from '../../i18n/settings';
 import { countRecords } from '../../domain/backup/recordCounts';
 import { useAppSelector } from '../../hooks/useAppSelector';
 import type { Backup } from '../../store/format/backupFile';
-import { DataExportRow } from './DataExportRow';
+import { DataExportRow } from '../common/backup/DataExportRow';
 
 const COUNT_ROWS = [
   { key: 'foodCount', title: 'Foods' },

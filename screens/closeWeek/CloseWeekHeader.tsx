@@ -14,7 +14,7 @@ import {
   AWAY_LABEL,
   describeOverdueWeeks,
   formatCloseLabel,
-} from './catchUpText';
+} from '../common/weeks/catchUpText';
 import { CONSUMPTION_COLUMNS } from './ConsumptionTable';
 import { type CloseSummary, hasOpenListWithin } from './selectors';
 

@@ -17,7 +17,7 @@ import {
   type PreviewRow,
   selectCloseSummary,
 } from './selectors';
-import { useCloseWeeks } from './useCloseWeeks';
+import { useCloseWeeks } from '../common/weeks/useCloseWeeks';
 
 const renderRow = ({ item: row }: { item: PreviewRow }) =>
   row.type === 'section' ? (

@@ -4,7 +4,7 @@ import {
   buildClosePreview,
   type PreviewEntry,
 } from '../../domain/weeks/closePreview';
-import { selectRecords, selectWeekStatus } from '../../store/selectors';
+import { selectRecords, selectWeekStatus } from '../../store/selectors/records';
 
 export type PreviewRow =
   | { type: 'section'; key: string; title: string }

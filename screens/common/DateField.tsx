@@ -9,7 +9,7 @@ import {
 import { formatFullDate } from '../../i18n/dates';
 import { useAppSelector } from '../../hooks/useAppSelector';
 import { useServices } from '../../hooks/useServices';
-import { selectToday } from '../../store/selectors';
+import { selectToday } from '../../store/selectors/records';
 
 type DateFieldProps = {
   label: string;

@@ -14,9 +14,9 @@ import {
   selectHousehold,
   selectWeekCloses,
   selectWeekStatus,
-} from '../../store/selectors';
+} from '../../store/selectors/records';
 import { useIsShortWindow } from '../../theme/layout';
-import { ReadOnlyBanner } from '../subscription/ReadOnlyBanner';
+import { ReadOnlyBanner } from '../common/subscription/ReadOnlyBanner';
 import { BackupPrompt } from './BackupPrompt';
 import { CorrectionCard } from './CorrectionCard';
 import { FullReserveCard } from './FullReserveCard';

@@ -1,7 +1,7 @@
 import { Card } from '../../components/Card';
 import { EmptyView } from '../../components/EmptyView';
 import { JarShelf } from '../../components/JarShelf';
-import { selectReserveSummary } from '../../store/selectors';
+import { selectReserveSummary } from '../../store/selectors/records';
 import { useFocusedSelector } from '../../hooks/useFocusedSelector';
 
 /** Renders nothing until every food is at its goal. */

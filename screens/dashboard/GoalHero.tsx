@@ -11,11 +11,17 @@ import { formatLongMonth } from '../../i18n/dates';
 import { formatBudget, formatPercent } from '../../i18n/numbers';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useAppSelector } from '../../hooks/useAppSelector';
-import { selectHousehold, selectReserveSummary } from '../../store/selectors';
+import {
+  selectHousehold,
+  selectReserveSummary,
+} from '../../store/selectors/records';
 import { useIsLargeText } from '../../theme/layout';
-import { describeUnpricedItems, UNDATED_HEADLINES } from '../plan/forecastText';
-import { useForecast } from '../plan/useForecast';
-import { useShopDate } from '../plan/useShopDate';
+import {
+  describeUnpricedItems,
+  UNDATED_HEADLINES,
+} from '../common/forecast/forecastText';
+import { useForecast } from '../common/forecast/useForecast';
+import { useShopDate } from '../common/forecast/useShopDate';
 import { useFocusedSelector } from '../../hooks/useFocusedSelector';
 import { useIsNarrow } from './useIsNarrow';
 

@@ -14,7 +14,10 @@ import { formatCount, toPercent } from '../../i18n/numbers';
 import { getFinalCloses } from '../../domain/weeks/history';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useAppSelector } from '../../hooks/useAppSelector';
-import { selectReserveSummary, selectWeekCloses } from '../../store/selectors';
+import {
+  selectReserveSummary,
+  selectWeekCloses,
+} from '../../store/selectors/records';
 import type { Tone } from '../../theme/tones';
 import { useFocusedSelector } from '../../hooks/useFocusedSelector';
 import { type Bar, BAR_COUNT, WeekBars } from './WeekBars';

@@ -17,7 +17,7 @@ import {
   selectEmergencyDays,
   selectHousehold,
   selectReserveSummary,
-} from '../../store/selectors';
+} from '../../store/selectors/records';
 import { useFocusedSelector } from '../../hooks/useFocusedSelector';
 import { useIsNarrow } from './useIsNarrow';
 

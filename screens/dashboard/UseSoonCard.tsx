@@ -8,7 +8,7 @@ import { useAppSelector } from '../../hooks/useAppSelector';
 import {
   selectExpiringEntries,
   selectExpiringItems,
-} from '../useSoon/selectors';
+} from '../../store/selectors/expiring';
 import { useFocusedSelector } from '../../hooks/useFocusedSelector';
 
 /** Renders nothing while no stock is near or past its date. */

@@ -15,7 +15,7 @@ import {
   selectRecords,
   selectToday,
   selectWeekCloses,
-} from '../../store/selectors';
+} from '../../store/selectors/records';
 
 export const selectHasFood = createSelector([selectActiveItems], items =>
   items.some(item => item.kind === 'food'),

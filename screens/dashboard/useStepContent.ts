@@ -17,9 +17,9 @@ import {
   selectHousehold,
   selectToday,
   selectWeekStatus,
-} from '../../store/selectors';
+} from '../../store/selectors/records';
 import type { Tone } from '../../theme/tones';
-import { selectIsListFromEarlierWeek } from '../shopping/selectors';
+import { selectIsListFromEarlierWeek } from '../../store/selectors/shopping';
 import { selectHasFood } from './selectors';
 
 type StepContent = {

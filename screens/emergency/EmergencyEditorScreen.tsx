@@ -24,7 +24,7 @@ import { useBusyAction } from '../../hooks/useBusyAction';
 import { useDecimalInputFormat } from '../../hooks/useDecimalInputFormat';
 import { useDiscardGuard } from '../../hooks/useDiscardGuard';
 import type { ScreenProps } from '../../navigation/routes';
-import { selectEmergencyItems } from '../../store/selectors';
+import { selectEmergencyItems } from '../../store/selectors/records';
 import { DateField } from '../common/DateField';
 import {
   entryFormSchema,
@@ -33,7 +33,7 @@ import {
   toEntryFormValues,
 } from './entryForm';
 import { EntryPreview } from './EntryPreview';
-import { TYPE_LABELS } from './labels';
+import { TYPE_LABELS } from '../common/emergency/labels';
 
 const TYPE_OPTIONS = EMERGENCY_TYPES.map(value => ({
   value,

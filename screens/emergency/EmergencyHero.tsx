@@ -11,10 +11,13 @@ import {
   selectEmergencyDays,
   selectHousehold,
   selectToday,
-} from '../../store/selectors';
+} from '../../store/selectors/records';
 import { useIsLargeText } from '../../theme/layout';
-import { formatDays, formatEntryDays } from './labels';
-import { selectEmergencyBreakdown, selectNextDrop } from './selectors';
+import { formatDays, formatEntryDays } from '../common/emergency/labels';
+import {
+  selectEmergencyBreakdown,
+  selectNextDrop,
+} from '../../store/selectors/emergency';
 
 /** A longer total does not fit one line of the hero figure at 320 pt. */
 const MAX_HERO_TEXT_LENGTH = 8;

@@ -11,12 +11,12 @@ import { TabHeader } from '../../components/TabHeader';
 import type { EntrySummary } from '../../domain/emergency/emergencyBreakdown';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useAppSelector } from '../../hooks/useAppSelector';
-import { selectToday } from '../../store/selectors';
-import { ReadOnlyBanner } from '../subscription/ReadOnlyBanner';
+import { selectToday } from '../../store/selectors/records';
+import { ReadOnlyBanner } from '../common/subscription/ReadOnlyBanner';
 import { EmergencyHero } from './EmergencyHero';
-import { EntryRow } from './EntryRow';
-import { EntrySheet } from './EntrySheet';
-import { selectEmergencyBreakdown } from './selectors';
+import { EntryRow } from '../common/emergency/EntryRow';
+import { EntrySheet } from '../common/emergency/EntrySheet';
+import { selectEmergencyBreakdown } from '../../store/selectors/emergency';
 import { WaterCard } from './WaterCard';
 
 /** A string is a section title. */

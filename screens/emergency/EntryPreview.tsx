@@ -11,9 +11,9 @@ import {
 import { formatCount } from '../../i18n/numbers';
 import { countPeople } from '../../domain/household/household';
 import { useAppSelector } from '../../hooks/useAppSelector';
-import { selectHousehold, selectToday } from '../../store/selectors';
+import { selectHousehold, selectToday } from '../../store/selectors/records';
 import { entryFormSchema, type EntryFormValues } from './entryForm';
-import { formatEntryDays, formatServings } from './labels';
+import { formatEntryDays, formatServings } from '../common/emergency/labels';
 
 /** The preview does not wait for a valid name. */
 const previewSchema = entryFormSchema.extend({ name: z.string() });

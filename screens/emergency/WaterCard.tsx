@@ -11,8 +11,8 @@ import {
 } from '../../domain/emergency/water';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useAppSelector } from '../../hooks/useAppSelector';
-import { selectHousehold } from '../../store/selectors';
-import { formatDays } from './labels';
+import { selectHousehold } from '../../store/selectors/records';
+import { formatDays } from '../common/emergency/labels';
 import { useWaterUnit } from './useWaterUnit';
 
 const TITLE = 'Drinking water';

@@ -21,13 +21,13 @@ import { useBusyAction } from '../../hooks/useBusyAction';
 import { useDecimalInputFormat } from '../../hooks/useDecimalInputFormat';
 import { useDiscardGuard } from '../../hooks/useDiscardGuard';
 import type { ScreenProps } from '../../navigation/routes';
-import { selectHousehold } from '../../store/selectors';
+import { selectHousehold } from '../../store/selectors/records';
 import {
   createNumberTextSchema,
   QUANTITY_RULES,
   readNumberText,
 } from '../common/formSchemas';
-import { formatDays } from './labels';
+import { formatDays } from '../common/emergency/labels';
 import { useWaterUnit } from './useWaterUnit';
 
 const UNIT_NAMES = { L: 'litres', gal: 'gallons' };

@@ -3,7 +3,7 @@ import { ItemIcon } from '../../components/ItemIcon';
 import { ListRow } from '../../components/ListRow';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useAppSelector } from '../../hooks/useAppSelector';
-import { selectItemsById } from '../../store/selectors';
+import { selectItemsById } from '../../store/selectors/records';
 import type { Detail } from './weekDetailRows';
 
 /** Opens the item, unless it has been deleted. */

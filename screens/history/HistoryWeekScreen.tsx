@@ -13,7 +13,7 @@ import {
   selectCurrency,
   selectHousehold,
   selectItemsById,
-} from '../../store/selectors';
+} from '../../store/selectors/records';
 import { DetailRow } from './DetailRow';
 import { ReadFailureNotice } from './ReadFailureNotice';
 import { readHistoryWeek } from './readHistory';

@@ -18,7 +18,7 @@ import {
 import { useActions } from '../../hooks/useActions';
 import { useAppSelector } from '../../hooks/useAppSelector';
 import { useBusyAction } from '../../hooks/useBusyAction';
-import { selectRecords } from '../../store/selectors';
+import { selectRecords } from '../../store/selectors/records';
 
 type UndoRowProps = {
   icon: LucideIcon;

@@ -5,7 +5,7 @@ import { RowGroup } from '../../components/RowGroup';
 import { formatCount, formatMoney, formatPercent } from '../../i18n/numbers';
 import type { HistoryWeek, WeekSummary } from '../../domain/weeks/history';
 import { useAppSelector } from '../../hooks/useAppSelector';
-import { selectCurrency } from '../../store/selectors';
+import { selectCurrency } from '../../store/selectors/records';
 
 type WeekOverviewProps = { week: HistoryWeek; summary: WeekSummary };
 

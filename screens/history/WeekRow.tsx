@@ -11,7 +11,7 @@ import {
 } from '../../domain/weeks/history';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useAppSelector } from '../../hooks/useAppSelector';
-import { selectCurrency } from '../../store/selectors';
+import { selectCurrency } from '../../store/selectors/records';
 import type { Tone } from '../../theme/tones';
 import { useWeekRange } from './useWeekRange';
 

@@ -1,7 +1,7 @@
 import { useMemo } from 'react';
 import { useActions } from '../../hooks/useActions';
 import { useAppSelector } from '../../hooks/useAppSelector';
-import { selectRecords, selectWeekCloses } from '../../store/selectors';
+import { selectRecords, selectWeekCloses } from '../../store/selectors/records';
 import type { HistorySource } from './readHistory';
 
 /** The result changes whenever either log does. */

@@ -2,7 +2,7 @@ import { getWeekEnd, getWeekStart } from '../../domain/weeks/calendar';
 import { parseCalendarDate } from '../../domain/common/dates';
 import { formatDateRange } from '../../i18n/dates';
 import { useAppSelector } from '../../hooks/useAppSelector';
-import { selectHousehold, selectToday } from '../../store/selectors';
+import { selectHousehold, selectToday } from '../../store/selectors/records';
 
 /** Returns a week's dates as "11 – 17 January", with the year when it ends in another one. */
 export function useWeekRange(weekIndex: number): string {

@@ -12,10 +12,10 @@ import {
   type StockView,
 } from '../../domain/items/inventory';
 import { useIsLargeText } from '../../theme/layout';
-import { ReadOnlyBanner } from '../subscription/ReadOnlyBanner';
+import { ReadOnlyBanner } from '../common/subscription/ReadOnlyBanner';
 import { InventoryControls } from './InventoryControls';
 import { InventoryRow } from './InventoryRow';
-import { NoSearchResults } from './NoSearchResults';
+import { NoSearchResults } from '../common/items/NoSearchResults';
 
 const getEntryKey = (entry: InventoryEntry) => entry.key;
 const getEntryType = (entry: InventoryEntry) => entry.type;

@@ -9,8 +9,8 @@ import type { Item } from '../../domain/items/item';
 import { assessStockRisk } from '../../domain/stock/rotation';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useAppSelector } from '../../hooks/useAppSelector';
-import { selectToday } from '../../store/selectors';
-import { RISK_BADGES } from '../item/riskBadges';
+import { selectToday } from '../../store/selectors/records';
+import { RISK_BADGES } from '../common/items/riskBadges';
 import { MovableRow } from './MovableRow';
 
 type InventoryRowProps = {

@@ -13,8 +13,8 @@ import {
   selectActiveItems,
   selectHousehold,
   selectPreferences,
-} from '../../store/selectors';
-import { ReadOnlyBanner } from '../subscription/ReadOnlyBanner';
+} from '../../store/selectors/records';
+import { ReadOnlyBanner } from '../common/subscription/ReadOnlyBanner';
 import { EmptyInventory } from './EmptyInventory';
 import { InventoryList } from './InventoryList';
 import { ItemOrderButton } from './ItemOrderButton';

@@ -10,7 +10,7 @@ import { calculateConsumption } from '../../domain/weeks/weekClose';
 import { useActions } from '../../hooks/useActions';
 import type { ScreenProps } from '../../navigation/routes';
 import { StockSheet } from './StockSheet';
-import { useInitialItem } from './useInitialItem';
+import { useInitialItem } from '../common/items/useInitialItem';
 import { useQuantityInput } from './useQuantityInput';
 
 const DESTINATION_OPTIONS = [

@@ -11,10 +11,10 @@ import { useAppSelector } from '../../hooks/useAppSelector';
 import { useBusyAction } from '../../hooks/useBusyAction';
 import { useDiscardGuard } from '../../hooks/useDiscardGuard';
 import type { ScreenProps } from '../../navigation/routes';
-import { selectToday } from '../../store/selectors';
+import { selectToday } from '../../store/selectors/records';
 import { DateField } from '../common/DateField';
 import { QuantityField } from './QuantityField';
-import { useInitialItem } from './useInitialItem';
+import { useInitialItem } from '../common/items/useInitialItem';
 import { useQuantityInput } from './useQuantityInput';
 
 export function BatchEditorScreen({

@@ -8,8 +8,8 @@ import { formatWithUnit } from '../../i18n/numbers';
 import type { Item, ReserveBatch } from '../../domain/items/item';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useAppSelector } from '../../hooks/useAppSelector';
-import { selectToday } from '../../store/selectors';
-import { RISK_BADGES } from './riskBadges';
+import { selectToday } from '../../store/selectors/records';
+import { RISK_BADGES } from '../common/items/riskBadges';
 
 type BatchRowProps = { item: Item; batch: ReserveBatch; batchIndex: number };
 

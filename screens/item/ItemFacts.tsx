@@ -3,8 +3,8 @@ import { RowGroup } from '../../components/RowGroup';
 import { formatCount, formatMoney, formatWithUnit } from '../../i18n/numbers';
 import { hasPrice, type Item } from '../../domain/items/item';
 import { useAppSelector } from '../../hooks/useAppSelector';
-import { selectCurrency } from '../../store/selectors';
-import { BUY_INTERVAL_LABELS } from './buyIntervalLabels';
+import { selectCurrency } from '../../store/selectors/records';
+import { BUY_INTERVAL_LABELS } from '../common/items/buyIntervalLabels';
 
 export function ItemFacts({ item }: { item: Item }) {
   const currency = useAppSelector(selectCurrency);

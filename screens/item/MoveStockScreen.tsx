@@ -5,7 +5,7 @@ import { getQuantityIn, type StockLocation } from '../../domain/stock/stock';
 import { useActions } from '../../hooks/useActions';
 import type { ScreenProps } from '../../navigation/routes';
 import { StockSheet } from './StockSheet';
-import { useInitialItem } from './useInitialItem';
+import { useInitialItem } from '../common/items/useInitialItem';
 import { useQuantityInput } from './useQuantityInput';
 
 const SOURCE_OPTIONS = [

@@ -5,7 +5,7 @@ import { formatWithUnit } from '../../i18n/numbers';
 import type { Item } from '../../domain/items/item';
 import { assessStockRisk } from '../../domain/stock/rotation';
 import { useAppSelector } from '../../hooks/useAppSelector';
-import { selectToday } from '../../store/selectors';
+import { selectToday } from '../../store/selectors/records';
 
 export function RiskNotices({ item }: { item: Item }) {
   const risk = assessStockRisk(item, useAppSelector(selectToday));

@@ -10,7 +10,10 @@ import {
 import { getUnitSystem } from '../../domain/units/units';
 import { useAppSelector } from '../../hooks/useAppSelector';
 import { useServices } from '../../hooks/useServices';
-import { selectActiveItems, selectHousehold } from '../../store/selectors';
+import {
+  selectActiveItems,
+  selectHousehold,
+} from '../../store/selectors/records';
 import type { UnitChangeResult } from './ItemFormController';
 import { NameField } from './NameField';
 import { UnitChangeNotice } from './UnitChangeNotice';

@@ -7,7 +7,7 @@ import type { Item, ItemInput } from '../../domain/items/item';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useBusyAction } from '../../hooks/useBusyAction';
 import { useDiscardGuard } from '../../hooks/useDiscardGuard';
-import { GoalCard } from '../item/GoalCard';
+import { GoalCard } from '../common/items/GoalCard';
 import { DeleteItemButton } from './DeleteItemButton';
 import { DetailFields } from './DetailFields';
 import { IdentityFields } from './IdentityFields';

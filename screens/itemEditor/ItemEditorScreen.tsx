@@ -9,7 +9,7 @@ import { getUnitSystem } from '../../domain/units/units';
 import { useActions } from '../../hooks/useActions';
 import { useServices } from '../../hooks/useServices';
 import type { NewItemParams, ScreenProps } from '../../navigation/routes';
-import { useInitialItem } from '../item/useInitialItem';
+import { useInitialItem } from '../common/items/useInitialItem';
 import { ItemEditor } from './ItemEditor';
 import { LookupNotice } from './LookupNotice';
 import { useItemForm } from './useItemForm';

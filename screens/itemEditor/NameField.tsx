@@ -11,7 +11,7 @@ import {
   type Suggestion,
 } from '../../domain/catalog/suggestions';
 import { useAppSelector } from '../../hooks/useAppSelector';
-import { selectActiveItems } from '../../store/selectors';
+import { selectActiveItems } from '../../store/selectors/records';
 import type { ItemForm } from './itemFormSchema';
 
 const MIN_QUERY_LENGTH = 2;

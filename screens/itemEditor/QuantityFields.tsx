@@ -11,8 +11,8 @@ import {
 } from '../../i18n/numbers';
 import { BUY_INTERVALS } from '../../domain/items/item';
 import { useAppSelector } from '../../hooks/useAppSelector';
-import { selectCurrency } from '../../store/selectors';
-import { BUY_INTERVAL_LABELS } from '../item/buyIntervalLabels';
+import { selectCurrency } from '../../store/selectors/records';
+import { BUY_INTERVAL_LABELS } from '../common/items/buyIntervalLabels';
 import type { QuantityFieldName } from './ItemFormController';
 import type { ItemFormProps } from './useItemForm';
 

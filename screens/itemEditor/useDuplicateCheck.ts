@@ -8,7 +8,7 @@ import {
 import { useActions } from '../../hooks/useActions';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useAppSelector } from '../../hooks/useAppSelector';
-import { selectActiveItems } from '../../store/selectors';
+import { selectActiveItems } from '../../store/selectors/records';
 import type { ItemForm } from './itemFormSchema';
 
 type Duplicate = { item: Item; field: 'name' | 'barcode'; message: string };

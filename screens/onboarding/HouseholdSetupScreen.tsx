@@ -11,8 +11,8 @@ import { useBusyAction } from '../../hooks/useBusyAction';
 import { useDiscardGuard } from '../../hooks/useDiscardGuard';
 import { useServices } from '../../hooks/useServices';
 import type { ScreenProps } from '../../navigation/routes';
-import { HouseholdFields } from './HouseholdFields';
-import { useHouseholdForm } from './useHouseholdForm';
+import { HouseholdFields } from '../common/household/HouseholdFields';
+import { useHouseholdForm } from '../common/household/useHouseholdForm';
 
 function SetupHeader({ onBack }: { onBack: () => void }) {
   return (

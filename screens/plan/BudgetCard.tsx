@@ -4,7 +4,7 @@ import { Card } from '../../components/Card';
 import { Text } from '../../components/Text';
 import { formatBudget } from '../../i18n/numbers';
 import { useAppSelector } from '../../hooks/useAppSelector';
-import { selectCurrency } from '../../store/selectors';
+import { selectCurrency } from '../../store/selectors/records';
 
 /** Labels the weekly budget, which `children` shows or edits. */
 export function BudgetCard({

@@ -11,13 +11,13 @@ import { getBudgetStep } from '../../domain/reserve/plan';
 import { useActions } from '../../hooks/useActions';
 import { useAppSelector } from '../../hooks/useAppSelector';
 import { useBusyAction } from '../../hooks/useBusyAction';
-import { selectHousehold } from '../../store/selectors';
+import { selectHousehold } from '../../store/selectors/records';
 import { BudgetCard } from './BudgetCard';
 import { GoalDateFields } from './GoalDateFields';
 import { Milestones } from './Milestones';
 import { PlanHero } from './PlanHero';
 import { PlanLayout } from './PlanLayout';
-import { useForecast } from './useForecast';
+import { useForecast } from '../common/forecast/useForecast';
 import { useRequiredBudget } from './useRequiredBudget';
 
 const MODES = [

@@ -7,12 +7,12 @@ import type { Forecast } from '../../domain/reserve/forecast';
 import { formatLongDate } from '../../i18n/dates';
 import { formatBudget } from '../../i18n/numbers';
 import { useAppSelector } from '../../hooks/useAppSelector';
-import { selectCurrency } from '../../store/selectors';
+import { selectCurrency } from '../../store/selectors/records';
 import { useThemeColors } from '../../theme/colors';
 import { DateField } from '../common/DateField';
 import { BudgetCard } from './BudgetCard';
 import type { RequiredBudget } from './useRequiredBudget';
-import { useShopDate } from './useShopDate';
+import { useShopDate } from '../common/forecast/useShopDate';
 
 type GoalDateFieldsProps = {
   current: Forecast;

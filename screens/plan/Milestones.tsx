@@ -11,8 +11,8 @@ import {
   findMilestones,
 } from '../../domain/reserve/plan';
 import { useAppSelector } from '../../hooks/useAppSelector';
-import { selectHousehold } from '../../store/selectors';
-import { useShopDate } from './useShopDate';
+import { selectHousehold } from '../../store/selectors/records';
+import { useShopDate } from '../common/forecast/useShopDate';
 
 function MilestoneRow({
   title,

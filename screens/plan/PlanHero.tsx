@@ -5,9 +5,9 @@ import type { Forecast } from '../../domain/reserve/forecast';
 import { formatLongMonth } from '../../i18n/dates';
 import { formatBudget, formatCount, formatDuration } from '../../i18n/numbers';
 import { useAppSelector } from '../../hooks/useAppSelector';
-import { selectCurrency } from '../../store/selectors';
+import { selectCurrency } from '../../store/selectors/records';
 import { ProjectionChart } from './ProjectionChart';
-import { useShopDate } from './useShopDate';
+import { useShopDate } from '../common/forecast/useShopDate';
 
 type PlanHeroProps = { trial: Forecast; current: Forecast };
 

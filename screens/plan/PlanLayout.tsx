@@ -12,8 +12,8 @@ import { compareByName, type Item } from '../../domain/items/item';
 import { findUnpricedItems } from '../../domain/shopping/shoppingList';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useAppSelector } from '../../hooks/useAppSelector';
-import { selectHousehold, selectItems } from '../../store/selectors';
-import { describeUnpricedItems } from './forecastText';
+import { selectHousehold, selectItems } from '../../store/selectors/records';
+import { describeUnpricedItems } from '../common/forecast/forecastText';
 
 const selectUnpricedItems = createSelector(
   [selectItems, selectHousehold],

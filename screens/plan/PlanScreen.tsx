@@ -5,11 +5,11 @@ import { LoadingState } from '../../components/LoadingState';
 import { TARGET_MONTHS } from '../../domain/household/household';
 import { useAppSelector } from '../../hooks/useAppSelector';
 import type { ScreenProps } from '../../navigation/routes';
-import { selectHousehold } from '../../store/selectors';
+import { selectHousehold } from '../../store/selectors/records';
 import { BudgetPlanner } from './BudgetPlanner';
-import { UNDATED_HEADLINES } from './forecastText';
+import { UNDATED_HEADLINES } from '../common/forecast/forecastText';
 import { PlanLayout } from './PlanLayout';
-import { useForecast } from './useForecast';
+import { useForecast } from '../common/forecast/useForecast';
 
 export function PlanScreen({ navigation }: ScreenProps<'Plan'>) {
   const { targetMonths } = useAppSelector(selectHousehold);

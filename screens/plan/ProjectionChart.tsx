@@ -7,7 +7,7 @@ import { formatShortMonth } from '../../i18n/dates';
 import { formatPercent } from '../../i18n/numbers';
 import { type ColorToken, useThemeColors } from '../../theme/colors';
 import { GUTTER, useIsLargeText } from '../../theme/layout';
-import { useShopDate } from './useShopDate';
+import { useShopDate } from '../common/forecast/useShopDate';
 
 const HEIGHT = 132;
 const DOT_RADIUS = 6;

@@ -7,9 +7,9 @@ import {
   selectHousehold,
   selectItems,
   selectToday,
-} from '../../store/selectors';
-import { SlicedTask } from './SlicedTask';
-import { useTaskResult } from './useTaskResult';
+} from '../../store/selectors/records';
+import { SlicedTask } from '../common/forecast/SlicedTask';
+import { useTaskResult } from '../common/forecast/useTaskResult';
 
 export type RequiredBudget = {
   /** Null when no budget meets the date, and undefined without a date or a first result. */

@@ -4,7 +4,7 @@ import { Button } from '../../components/Button';
 import { RowGroup } from '../../components/RowGroup';
 import { StackScreen } from '../../components/Screen';
 import { useServices } from '../../hooks/useServices';
-import { DataExportRow } from '../backup/DataExportRow';
+import { DataExportRow } from '../common/backup/DataExportRow';
 import { FailureHeading } from './FailureHeading';
 import { TechnicalDetail } from './TechnicalDetail';
 

@@ -6,9 +6,9 @@ import { useAppEnvironment } from '../../hooks/AppContext';
 import { useAppSelector } from '../../hooks/useAppSelector';
 import { useBusyAction } from '../../hooks/useBusyAction';
 import type { LoadFailure } from '../../store/AppState';
-import { BackupImportRow } from '../backup/BackupImportRow';
-import { DataExportRow } from '../backup/DataExportRow';
-import { EraseDataRow } from '../settings/EraseDataRow';
+import { BackupImportRow } from '../common/backup/BackupImportRow';
+import { DataExportRow } from '../common/backup/DataExportRow';
+import { EraseDataRow } from '../common/backup/EraseDataRow';
 import { FailureHeading } from './FailureHeading';
 import { TechnicalDetail } from './TechnicalDetail';
 

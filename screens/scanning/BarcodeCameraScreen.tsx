@@ -7,7 +7,7 @@ import { useAppSelector } from '../../hooks/useAppSelector';
 import { useBusyAction } from '../../hooks/useBusyAction';
 import { useServices } from '../../hooks/useServices';
 import type { ScreenProps } from '../../navigation/routes';
-import { selectItems } from '../../store/selectors';
+import { selectItems } from '../../store/selectors/records';
 import { ScannerButton } from './ScannerButton';
 import { ScannerLayout } from './ScannerLayout';
 import { TypedBarcodeSheet } from './TypedBarcodeSheet';

@@ -13,7 +13,7 @@ import { useOpenLink } from '../../hooks/useOpenLink';
 import type { ScreenProps } from '../../navigation/routes';
 import { CREDITS } from './credits';
 import { SettingsGroup } from './SettingsGroup';
-import { SettingsRow } from './SettingsRow';
+import { SettingsRow } from '../../components/SettingsRow';
 
 export function AboutScreen({ navigation }: ScreenProps<'About'>) {
   const openLink = useOpenLink();

@@ -20,7 +20,7 @@ import type { Household } from '../../domain/household/household';
 import { useActions } from '../../hooks/useActions';
 import { useAppSelector } from '../../hooks/useAppSelector';
 import type { ScreenProps } from '../../navigation/routes';
-import { selectHousehold } from '../../store/selectors';
+import { selectHousehold } from '../../store/selectors/records';
 
 type CurrencyRowProps = {
   currency: Currency;

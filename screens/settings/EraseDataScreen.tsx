@@ -13,7 +13,7 @@ import { useToast } from '../../components/toast/useToast';
 import { useActions } from '../../hooks/useActions';
 import { useBusyAction } from '../../hooks/useBusyAction';
 import type { ScreenProps } from '../../navigation/routes';
-import { DataExportRow } from '../backup/DataExportRow';
+import { DataExportRow } from '../common/backup/DataExportRow';
 
 const CONFIRMATION_WORD = 'ERASE';
 

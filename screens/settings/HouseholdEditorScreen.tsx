@@ -21,9 +21,9 @@ import {
   selectActiveItems,
   selectHousehold,
   selectToday,
-} from '../../store/selectors';
-import { HouseholdFields } from '../onboarding/HouseholdFields';
-import { useHouseholdForm } from '../onboarding/useHouseholdForm';
+} from '../../store/selectors/records';
+import { HouseholdFields } from '../common/household/HouseholdFields';
+import { useHouseholdForm } from '../common/household/useHouseholdForm';
 
 export function HouseholdEditorScreen({
   navigation,

@@ -10,8 +10,11 @@ import { formatMembers, formatReminderTime } from '../../i18n/settings';
 import type { Reminder } from '../../domain/weeks/reminder';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useAppSelector } from '../../hooks/useAppSelector';
-import { selectHousehold, selectPreferences } from '../../store/selectors';
-import { SettingsRow } from './SettingsRow';
+import {
+  selectHousehold,
+  selectPreferences,
+} from '../../store/selectors/records';
+import { SettingsRow } from '../../components/SettingsRow';
 import { useIsNotificationDenied } from './useIsNotificationDenied';
 
 function describeReminder(reminder: Reminder | null, isDenied: boolean) {

@@ -4,7 +4,7 @@ import { PickerField } from '../../components/PickerField';
 import { formatReminderTime, toTimeOfDay } from '../../i18n/settings';
 import type { Reminder } from '../../domain/weeks/reminder';
 import { useServices } from '../../hooks/useServices';
-import { WeekDayField } from '../onboarding/WeekDayField';
+import { WeekDayField } from '../common/household/WeekDayField';
 
 type ReminderFieldsProps = {
   reminder: Reminder;

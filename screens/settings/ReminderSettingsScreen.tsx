@@ -15,7 +15,10 @@ import { useAppSelector } from '../../hooks/useAppSelector';
 import { useBusyAction } from '../../hooks/useBusyAction';
 import { useServices } from '../../hooks/useServices';
 import type { ScreenProps } from '../../navigation/routes';
-import { selectHousehold, selectPreferences } from '../../store/selectors';
+import {
+  selectHousehold,
+  selectPreferences,
+} from '../../store/selectors/records';
 import { useIsLargeText } from '../../theme/layout';
 import { ReminderFields } from './ReminderFields';
 import { useIsNotificationDenied } from './useIsNotificationDenied';

@@ -5,13 +5,13 @@ import { RowGroup } from '../../components/RowGroup';
 import { StackScreen } from '../../components/Screen';
 import { StackHeader } from '../../components/StackHeader';
 import type { ScreenProps } from '../../navigation/routes';
-import { BackupImportRow } from '../backup/BackupImportRow';
-import { DataExportRow } from '../backup/DataExportRow';
-import { useSpreadsheetExport } from '../spreadsheet/useSpreadsheetExport';
-import { EraseDataRow } from './EraseDataRow';
+import { BackupImportRow } from '../common/backup/BackupImportRow';
+import { DataExportRow } from '../common/backup/DataExportRow';
+import { useSpreadsheetExport } from '../common/backup/useSpreadsheetExport';
+import { EraseDataRow } from '../common/backup/EraseDataRow';
 import { HouseholdGroup } from './HouseholdGroup';
 import { SettingsGroup } from './SettingsGroup';
-import { SettingsRow } from './SettingsRow';
+import { SettingsRow } from '../../components/SettingsRow';
 import { SubscriptionGroup } from './SubscriptionGroup';
 
 export function SettingsScreen({ navigation }: ScreenProps<'Settings'>) {

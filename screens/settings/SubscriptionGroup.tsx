@@ -17,10 +17,10 @@ import { useBusyAction } from '../../hooks/useBusyAction';
 import {
   STORE_NAME,
   STORE_UNREACHABLE_MESSAGE,
-} from '../subscription/storeName';
-import { useSubscriptionManagement } from '../subscription/useSubscriptionManagement';
+} from '../common/subscription/storeName';
+import { useSubscriptionManagement } from '../common/subscription/useSubscriptionManagement';
 import { SettingsGroup } from './SettingsGroup';
-import { SettingsRow } from './SettingsRow';
+import { SettingsRow } from '../../components/SettingsRow';
 
 const READ_ONLY_CAPTION = 'Subscribe to make changes';
 

@@ -9,10 +9,10 @@ import { hasPrice, type Item } from '../../domain/items/item';
 import { getLineKey, type LineGroup } from '../../domain/shopping/shoppingLine';
 import { useActions } from '../../hooks/useActions';
 import { useAppSelector } from '../../hooks/useAppSelector';
-import { selectCurrency } from '../../store/selectors';
+import { selectCurrency } from '../../store/selectors/records';
 import { useIsCompactLayout } from '../../theme/layout';
 import { PackStepper } from './PackStepper';
-import { selectLinesByKey } from './selectors';
+import { selectLinesByKey } from '../../store/selectors/shopping';
 
 type AddListLineRowProps = { item: Item; group: LineGroup };
 

@@ -22,7 +22,7 @@ import {
 import { createSearchPredicate } from '../../domain/common/text';
 import { useAppSelector } from '../../hooks/useAppSelector';
 import type { ScreenProps } from '../../navigation/routes';
-import { selectActiveItems } from '../../store/selectors';
+import { selectActiveItems } from '../../store/selectors/records';
 import { AddListLineRow } from './AddListLineRow';
 
 const GROUP_OPTIONS = LINE_GROUPS.map(group => ({

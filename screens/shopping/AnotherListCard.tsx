@@ -6,9 +6,12 @@ import { Text } from '../../components/Text';
 import { formatMoney } from '../../i18n/numbers';
 import { useAppSelector } from '../../hooks/useAppSelector';
 import { useBusyAction } from '../../hooks/useBusyAction';
-import { selectCurrency } from '../../store/selectors';
+import { selectCurrency } from '../../store/selectors/records';
 import { ScanReceiptRow } from './ScanReceiptRow';
-import { selectExtraStatus, selectListBudget } from './selectors';
+import {
+  selectExtraStatus,
+  selectListBudget,
+} from '../../store/selectors/shopping';
 import { useGenerateList } from './useGenerateList';
 
 export function AnotherListCard() {

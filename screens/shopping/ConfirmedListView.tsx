@@ -18,8 +18,8 @@ import {
 } from '../../domain/shopping/shoppingLine';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useAppSelector } from '../../hooks/useAppSelector';
-import { selectCurrency } from '../../store/selectors';
-import { ReadOnlyBanner } from '../subscription/ReadOnlyBanner';
+import { selectCurrency } from '../../store/selectors/records';
+import { ReadOnlyBanner } from '../common/subscription/ReadOnlyBanner';
 import { AnotherListCard } from './AnotherListCard';
 import { ConfirmedSummary } from './ConfirmedSummary';
 import { GroupTitle } from './GroupTitle';

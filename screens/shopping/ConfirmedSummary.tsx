@@ -7,9 +7,9 @@ import type { ListTotals } from '../../domain/shopping/listTotals';
 import { useActions } from '../../hooks/useActions';
 import { useAppSelector } from '../../hooks/useAppSelector';
 import { useBusyAction } from '../../hooks/useBusyAction';
-import { selectHousehold, selectRecords } from '../../store/selectors';
+import { selectHousehold, selectRecords } from '../../store/selectors/records';
 import { useIsCompactLayout } from '../../theme/layout';
-import { selectSavingsTarget } from './selectors';
+import { selectSavingsTarget } from '../../store/selectors/shopping';
 
 export function ConfirmedSummary({ totals }: { totals: ListTotals }) {
   const { undoConfirm } = useActions();

@@ -4,7 +4,7 @@ import Wallet from 'lucide-react-native/icons/wallet';
 import { Notice } from '../../components/Notice';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useAppSelector } from '../../hooks/useAppSelector';
-import { selectExtraStatus } from './selectors';
+import { selectExtraStatus } from '../../store/selectors/shopping';
 
 /** Says why no budget goes to the reserve. Renders nothing while the budget is available. */
 export function ExtraStatusNotice() {

@@ -4,7 +4,7 @@ import { formatMoney } from '../../i18n/numbers';
 import { GROUP_TITLES } from '../../i18n/shoppingList';
 import type { LineGroup } from '../../domain/shopping/shoppingLine';
 import { useAppSelector } from '../../hooks/useAppSelector';
-import { selectCurrency } from '../../store/selectors';
+import { selectCurrency } from '../../store/selectors/records';
 
 const DESTINATIONS = {
   regular: { name: 'pantry', color: 'accent' },

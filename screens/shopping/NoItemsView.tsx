@@ -3,7 +3,7 @@ import { Button } from '../../components/Button';
 import { EmptyView } from '../../components/EmptyView';
 import { TabScreen } from '../../components/Screen';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
-import { ReadOnlyBanner } from '../subscription/ReadOnlyBanner';
+import { ReadOnlyBanner } from '../common/subscription/ReadOnlyBanner';
 import { ShoppingHeader } from './ShoppingHeader';
 
 export function NoItemsView() {

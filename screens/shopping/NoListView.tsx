@@ -10,17 +10,20 @@ import { formatBudget } from '../../i18n/numbers';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useAppSelector } from '../../hooks/useAppSelector';
 import { useBusyAction } from '../../hooks/useBusyAction';
-import { selectCurrency, selectWeekStatus } from '../../store/selectors';
+import {
+  selectCurrency,
+  selectWeekStatus,
+} from '../../store/selectors/records';
 import { useIsLargeText, useIsShortWindow } from '../../theme/layout';
-import { describeOverdueWeeks } from '../closeWeek/catchUpText';
-import { ReadOnlyBanner } from '../subscription/ReadOnlyBanner';
+import { describeOverdueWeeks } from '../common/weeks/catchUpText';
+import { ReadOnlyBanner } from '../common/subscription/ReadOnlyBanner';
 import { ExtraStatusNotice } from './ExtraStatusNotice';
 import { ScanReceiptRow } from './ScanReceiptRow';
 import {
   selectExtraStatus,
   selectIsPutAwayPending,
   selectListBudget,
-} from './selectors';
+} from '../../store/selectors/shopping';
 import { ShoppingHeader } from './ShoppingHeader';
 import { useGenerateList } from './useGenerateList';
 

@@ -8,7 +8,7 @@ import {
   selectHousehold,
   selectOpenList,
   selectWeekStatus,
-} from '../../store/selectors';
+} from '../../store/selectors/records';
 import { useIsLargeText } from '../../theme/layout';
 
 const selectWeekStart = (state: AppState) =>

@@ -1,10 +1,13 @@
 import { useAppSelector } from '../../hooks/useAppSelector';
-import { selectActiveItems, selectOpenList } from '../../store/selectors';
+import {
+  selectActiveItems,
+  selectOpenList,
+} from '../../store/selectors/records';
 import { ConfirmedListView } from './ConfirmedListView';
 import { NoItemsView } from './NoItemsView';
 import { NoListView } from './NoListView';
 import { OpenListView } from './openList/OpenListView';
-import { selectCurrentConfirmedList } from './selectors';
+import { selectCurrentConfirmedList } from '../../store/selectors/shopping';
 
 export function ShoppingScreen() {
   const hasItems = useAppSelector(state => selectActiveItems(state).length > 0);

@@ -1,13 +1,16 @@
 import { useDialog } from '../../components/dialog/useDialog';
 import { useActions } from '../../hooks/useActions';
 import { useAppSelector } from '../../hooks/useAppSelector';
-import { selectWeekCloses, selectWeekStatus } from '../../store/selectors';
+import {
+  selectWeekCloses,
+  selectWeekStatus,
+} from '../../store/selectors/records';
 import {
   AWAY_LABEL,
   describeOverdueWeeks,
   formatCloseLabel,
-} from '../closeWeek/catchUpText';
-import { useCloseWeeks } from '../closeWeek/useCloseWeeks';
+} from '../common/weeks/catchUpText';
+import { useCloseWeeks } from '../common/weeks/useCloseWeeks';
 
 /** Returns a function that offers to close overdue weeks, generates a list and resolves whether one is open. */
 export function useGenerateList() {

@@ -17,7 +17,7 @@ import type { Item } from '../../domain/items/item';
 import type { ImportReview } from '../../domain/spreadsheet/reviewImport';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useAppSelector } from '../../hooks/useAppSelector';
-import { selectActiveItems } from '../../store/selectors';
+import { selectActiveItems } from '../../store/selectors/records';
 import { summarizeImport } from './rowMessages';
 
 const WeeklyUseRow = memo(function WeeklyUseRow({ item }: { item: Item }) {

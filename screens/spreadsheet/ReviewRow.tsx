@@ -9,7 +9,7 @@ import { addDecimals } from '../../domain/common/decimal';
 import { formatWithUnit } from '../../i18n/numbers';
 import type { ItemInput } from '../../domain/items/item';
 import { useAppSelector } from '../../hooks/useAppSelector';
-import { selectCurrency, selectToday } from '../../store/selectors';
+import { selectCurrency, selectToday } from '../../store/selectors/records';
 import { DisclosureRow } from './DisclosureRow';
 import {
   describeChanges,

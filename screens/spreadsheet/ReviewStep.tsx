@@ -12,7 +12,7 @@ import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useAppSelector } from '../../hooks/useAppSelector';
 import { useBusyAction } from '../../hooks/useBusyAction';
 import { useDiscardGuard } from '../../hooks/useDiscardGuard';
-import { selectItems } from '../../store/selectors';
+import { selectItems } from '../../store/selectors/records';
 import { createReviewEntries, type ReviewEntry } from './reviewEntries';
 import { ReviewHeader } from './ReviewHeader';
 import { ReviewRow } from './ReviewRow';

@@ -10,7 +10,7 @@ import type {
 } from '../../domain/spreadsheet/types';
 import { compareStrings } from '../../domain/common/text';
 import { useAppSelector } from '../../hooks/useAppSelector';
-import { selectToday } from '../../store/selectors';
+import { selectToday } from '../../store/selectors/records';
 
 export type SpreadsheetFile = {
   name: string;

@@ -6,7 +6,10 @@ import { StackHeader } from '../../components/StackHeader';
 import { sortInventory } from '../../domain/items/inventory';
 import { useAppSelector } from '../../hooks/useAppSelector';
 import type { ScreenProps } from '../../navigation/routes';
-import { selectActiveItems, selectHousehold } from '../../store/selectors';
+import {
+  selectActiveItems,
+  selectHousehold,
+} from '../../store/selectors/records';
 import { StockCountForm } from './StockCountForm';
 
 const TITLES = { food: 'Count your food', supply: 'Count your supplies' };

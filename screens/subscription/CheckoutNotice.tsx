@@ -9,7 +9,7 @@ import { toCalendarDate } from '../../domain/common/dates';
 import { formatLongDate } from '../../i18n/dates';
 import { useAppSelector } from '../../hooks/useAppSelector';
 import type { AppState } from '../../store/AppState';
-import { STORE_NAME } from './storeName';
+import { STORE_NAME } from '../common/subscription/storeName';
 import type { Checkout, CheckoutOutcome } from './useCheckout';
 
 const NOTICES: Record<CheckoutOutcome, ComponentProps<typeof Notice>> = {

@@ -6,7 +6,7 @@ import { formatCount } from '../../i18n/numbers';
 import type { SubscriptionOffer } from '../../services/billing/BillingService';
 import { CheckoutNotice } from './CheckoutNotice';
 import { PaywallLink, PaywallLinks } from './PaywallLinks';
-import { STORE_NAME } from './storeName';
+import { STORE_NAME } from '../common/subscription/storeName';
 import type { Checkout } from './useCheckout';
 
 /** Both stores require the billed price to be more prominent than the trial. */

@@ -1,5 +1,5 @@
 import { Button } from '../../components/Button';
-import { useSubscriptionManagement } from './useSubscriptionManagement';
+import { useSubscriptionManagement } from '../common/subscription/useSubscriptionManagement';
 
 export function ManageSubscriptionButton() {
   const [openManagement, isOpening] = useSubscriptionManagement();

@@ -6,7 +6,7 @@ import { StackHeader } from '../../components/StackHeader';
 import { type AccessStatus, isSubscribed } from '../../domain/access/access';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useAppSelector } from '../../hooks/useAppSelector';
-import { selectAccessStatus } from '../../store/selectors';
+import { selectAccessStatus } from '../../store/selectors/records';
 import { useIsLargeText } from '../../theme/layout';
 import { CheckoutPanel } from './CheckoutPanel';
 import { ManageSubscriptionButton } from './ManageSubscriptionButton';

@@ -3,7 +3,7 @@ import { JarShelf } from '../../components/JarShelf';
 import { Text } from '../../components/Text';
 import type { AccessStatus } from '../../domain/access/access';
 import { useIsLargeText, useIsShortWindow } from '../../theme/layout';
-import { STORE_NAME } from './storeName';
+import { STORE_NAME } from '../common/subscription/storeName';
 
 const HEADINGS: Record<AccessStatus, { title: string; text: string }> = {
   free: {

@@ -8,7 +8,7 @@ import { Text } from '../../components/Text';
 import { addCalendarDays, type CalendarDate } from '../../domain/common/dates';
 import { formatLongDate } from '../../i18n/dates';
 import { useAppSelector } from '../../hooks/useAppSelector';
-import { selectToday } from '../../store/selectors';
+import { selectToday } from '../../store/selectors/records';
 
 function createSteps(trialDayCount: number | null, today: CalendarDate) {
   const billingStep =

@@ -1,6 +1,6 @@
 import { type ReactNode, useState } from 'react';
 import { useAppSelector } from '../../hooks/useAppSelector';
-import { selectIsReadOnly } from '../../store/selectors';
+import { selectIsReadOnly } from '../../store/selectors/records';
 import { Paywall } from './Paywall';
 
 /**

@@ -1,7 +1,7 @@
 import { Platform } from 'react-native';
 import { FREE_PERIOD_DAYS } from '../../domain/access/access';
 import type { StackParamList } from '../../navigation/routes';
-import { STORE_NAME } from './storeName';
+import { STORE_NAME } from '../common/subscription/storeName';
 
 type LegalDocument = {
   title: string;

@@ -19,7 +19,7 @@ import { useBusyAction } from '../../hooks/useBusyAction';
 import { useDiscardGuard } from '../../hooks/useDiscardGuard';
 import { useServices } from '../../hooks/useServices';
 import type { ScreenProps } from '../../navigation/routes';
-import { selectHousehold } from '../../store/selectors';
+import { selectHousehold } from '../../store/selectors/records';
 import { InvalidRowsNotice } from '../common/numberGrid/InvalidRowsNotice';
 import { useNumberGrid } from '../common/numberGrid/useNumberGrid';
 import { DETAILS_COLUMNS, DetailsRow } from './DetailsRow';

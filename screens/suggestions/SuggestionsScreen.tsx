@@ -13,7 +13,7 @@ import { searchSuggestions } from '../../domain/catalog/suggestions';
 import { useDiscardGuard } from '../../hooks/useDiscardGuard';
 import type { ScreenProps } from '../../navigation/routes';
 import { GUTTER, useFontScale } from '../../theme/layout';
-import { NoSearchResults } from '../inventory/NoSearchResults';
+import { NoSearchResults } from '../common/items/NoSearchResults';
 import { createTileRows, type TileRow } from './createTileRows';
 import { StarterSetCard } from './StarterSetCard';
 import { SuggestionTileRow } from './SuggestionTileRow';

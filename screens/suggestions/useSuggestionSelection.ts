@@ -2,7 +2,7 @@ import { useCallback, useMemo, useState } from 'react';
 import { createSelector } from 'reselect';
 import { findTrackedSuggestionKeys } from '../../domain/catalog/trackedSuggestions';
 import { useAppSelector } from '../../hooks/useAppSelector';
-import { selectItems } from '../../store/selectors';
+import { selectItems } from '../../store/selectors/records';
 
 const selectTrackedKeys = createSelector(
   [selectItems],

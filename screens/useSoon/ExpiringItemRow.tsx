@@ -8,7 +8,7 @@ import { formatShortDate } from '../../i18n/dates';
 import { formatWithUnit } from '../../i18n/numbers';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useAppSelector } from '../../hooks/useAppSelector';
-import { selectToday } from '../../store/selectors';
+import { selectToday } from '../../store/selectors/records';
 
 export const ExpiringItemRow = memo(function ExpiringItemRow({
   stock,

@@ -12,11 +12,14 @@ import type { EntrySummary } from '../../domain/emergency/emergencyBreakdown';
 import type { ExpiringItem } from '../../domain/stock/expiringStock';
 import { useAppSelector } from '../../hooks/useAppSelector';
 import type { ScreenProps } from '../../navigation/routes';
-import { selectToday } from '../../store/selectors';
-import { EntryRow } from '../emergency/EntryRow';
-import { EntrySheet } from '../emergency/EntrySheet';
+import { selectToday } from '../../store/selectors/records';
+import { EntryRow } from '../common/emergency/EntryRow';
+import { EntrySheet } from '../common/emergency/EntrySheet';
 import { ExpiringItemRow } from './ExpiringItemRow';
-import { selectExpiringEntries, selectExpiringItems } from './selectors';
+import {
+  selectExpiringEntries,
+  selectExpiringItems,
+} from '../../store/selectors/expiring';
 
 type Row = { key: string } & (
   | { type: 'heading'; title: string; advice: string }

@@ -1,7 +1,7 @@
 import { SampleSession } from '../../dev/samples/SampleSession';
 import { FakeStorage } from '../../dev/standIns/FakeStorage';
 import { buildHousehold, NOW } from '../../test/factories';
-import { selectAccessStatus } from '../selectors';
+import { selectAccessStatus } from '../selectors/records';
 
 const getStatus = session => selectAccessStatus(session.store.getState());
 

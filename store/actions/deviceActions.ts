@@ -2,7 +2,7 @@ import { recordStoreAnswer } from '../../domain/access/access';
 import type { Entitlement } from '../../domain/access/entitlement';
 import type { Services } from '../../services/Services';
 import type { Preferences } from '../preferences';
-import { selectIsReady } from '../selectors';
+import { selectIsReady } from '../selectors/records';
 import type { StoreCore } from '../StoreCore';
 
 export type PurchaseOutcome = 'purchased' | 'pending' | 'cancelled' | 'failed';

@@ -15,7 +15,7 @@ import {
   type ReviewLine,
 } from '../../../domain/receipt/reviewLines';
 import { useAppSelector } from '../../../hooks/useAppSelector';
-import { selectActiveItems } from '../../../store/selectors';
+import { selectActiveItems } from '../../../store/selectors/records';
 import { getPrintedName } from './describeLine';
 import { PriceChangeRow } from './PriceChangeRow';
 import type { ReceiptReview } from './useReceiptReview';

@@ -3,7 +3,7 @@ import { formatMoney } from '../../../i18n/numbers';
 import { hasPrice } from '../../../domain/items/item';
 import type { PriceChange } from '../../../domain/receipt/reviewLines';
 import { useAppSelector } from '../../../hooks/useAppSelector';
-import { selectCurrency } from '../../../store/selectors';
+import { selectCurrency } from '../../../store/selectors/records';
 import type { ReceiptReview } from './useReceiptReview';
 
 type PriceChangeRowProps = {

@@ -8,7 +8,7 @@ import type {
   ReviewSection,
 } from '../../../domain/receipt/reviewLines';
 import { useAppSelector } from '../../../hooks/useAppSelector';
-import { selectCurrency } from '../../../store/selectors';
+import { selectCurrency } from '../../../store/selectors/records';
 import { describeLine } from './describeLine';
 import { ReviewLineRow } from './ReviewLineRow';
 import { ReviewSummary } from './ReviewSummary';

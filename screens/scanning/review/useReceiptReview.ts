@@ -17,7 +17,7 @@ import {
 } from '../../../domain/receipt/reviewLines';
 import { indexItemsById, type Records } from '../../../domain/records';
 import { useAppSelector } from '../../../hooks/useAppSelector';
-import { selectRecords } from '../../../store/selectors';
+import { selectRecords } from '../../../store/selectors/records';
 
 function analyzeReceipt(rawLines: readonly string[], records: Records) {
   const { items, receiptCorrections, openList } = records;

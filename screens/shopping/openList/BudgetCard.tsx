@@ -5,8 +5,11 @@ import { ProgressBar } from '../../../components/ProgressBar';
 import { Text } from '../../../components/Text';
 import { formatBudget, formatMoney } from '../../../i18n/numbers';
 import { useAppSelector } from '../../../hooks/useAppSelector';
-import { selectCurrency } from '../../../store/selectors';
-import { selectListBudget, selectListTotals } from '../selectors';
+import { selectCurrency } from '../../../store/selectors/records';
+import {
+  selectListBudget,
+  selectListTotals,
+} from '../../../store/selectors/shopping';
 
 export function BudgetCard() {
   const currency = useAppSelector(selectCurrency);

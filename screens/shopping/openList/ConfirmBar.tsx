@@ -5,7 +5,10 @@ import { useActions } from '../../../hooks/useActions';
 import { useAppSelector } from '../../../hooks/useAppSelector';
 import { useIsLargeText } from '../../../theme/layout';
 import { ScanReceiptRow } from '../ScanReceiptRow';
-import { selectLineCount, selectListTotals } from '../selectors';
+import {
+  selectLineCount,
+  selectListTotals,
+} from '../../../store/selectors/shopping';
 import { ListTotal } from './ListTotal';
 import { useConfirmList } from './useConfirmList';
 

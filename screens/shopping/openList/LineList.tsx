@@ -9,7 +9,10 @@ import type {
 } from '../../../domain/shopping/shoppingLine';
 import { useAppSelector } from '../../../hooks/useAppSelector';
 import { GroupTitle } from '../GroupTitle';
-import { selectLineCount, selectListTotals } from '../selectors';
+import {
+  selectLineCount,
+  selectListTotals,
+} from '../../../store/selectors/shopping';
 import { LineListHeader } from './LineListHeader';
 import { LineRow } from './LineRow';
 import { type OpenListRow, selectOpenListRows } from './rows';

@@ -9,9 +9,12 @@ import { isListOutdated } from '../../../domain/shopping/listOperations';
 import { useActions } from '../../../hooks/useActions';
 import { useAppSelector } from '../../../hooks/useAppSelector';
 import type { AppState } from '../../../store/AppState';
-import { selectCurrency, selectRecords } from '../../../store/selectors';
+import {
+  selectCurrency,
+  selectRecords,
+} from '../../../store/selectors/records';
 import { useIsLargeText } from '../../../theme/layout';
-import { ReadOnlyBanner } from '../../subscription/ReadOnlyBanner';
+import { ReadOnlyBanner } from '../../common/subscription/ReadOnlyBanner';
 import { ExtraStatusNotice } from '../ExtraStatusNotice';
 import {
   selectExtraStatus,
@@ -20,7 +23,7 @@ import {
   selectListBudget,
   selectListTotals,
   selectSavingsTarget,
-} from '../selectors';
+} from '../../../store/selectors/shopping';
 import { BudgetCard } from './BudgetCard';
 import { ListTotal } from './ListTotal';
 import { useDiscardList } from './useDiscardList';

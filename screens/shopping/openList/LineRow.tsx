@@ -13,9 +13,12 @@ import {
 } from '../../../domain/shopping/shoppingLine';
 import { useActions } from '../../../hooks/useActions';
 import { useAppSelector } from '../../../hooks/useAppSelector';
-import { selectHousehold, selectItemsById } from '../../../store/selectors';
+import {
+  selectHousehold,
+  selectItemsById,
+} from '../../../store/selectors/records';
 import { getLineLabel, PackStepper } from '../PackStepper';
-import { selectLinesByKey } from '../selectors';
+import { selectLinesByKey } from '../../../store/selectors/shopping';
 
 /** "15% → 21% of goal". Null for a regular line and for an item without a goal. */
 function describeCoverageGain(

@@ -17,7 +17,7 @@ import { useActions } from '../../../hooks/useActions';
 import { useAppSelector } from '../../../hooks/useAppSelector';
 import { useBusyAction } from '../../../hooks/useBusyAction';
 import { useMoneyInputFormat } from '../../../hooks/useMoneyInputFormat';
-import { selectCurrency } from '../../../store/selectors';
+import { selectCurrency } from '../../../store/selectors/records';
 import { createNumberTextSchema, PRICE_RULES } from '../../common/formSchemas';
 
 const priceFormSchema = z.object({

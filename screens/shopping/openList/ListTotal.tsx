@@ -3,8 +3,11 @@ import { Text } from '../../../components/Text';
 import { formatNumber } from '../../../i18n/numbers';
 import { formatTotal, formatUnpricedCount } from '../../../i18n/shoppingList';
 import { useAppSelector } from '../../../hooks/useAppSelector';
-import { selectCurrency } from '../../../store/selectors';
-import { selectLineCount, selectListTotals } from '../selectors';
+import { selectCurrency } from '../../../store/selectors/records';
+import {
+  selectLineCount,
+  selectListTotals,
+} from '../../../store/selectors/shopping';
 
 export function ListTotal({ className }: { className?: string }) {
   const currency = useAppSelector(selectCurrency);

@@ -8,7 +8,10 @@ import { getSaveUpAmount } from '../../../domain/shopping/listOperations';
 import { useActions } from '../../../hooks/useActions';
 import { useAppSelector } from '../../../hooks/useAppSelector';
 import { useBusyAction } from '../../../hooks/useBusyAction';
-import { selectHousehold, selectRecords } from '../../../store/selectors';
+import {
+  selectHousehold,
+  selectRecords,
+} from '../../../store/selectors/records';
 
 export function SavingsCard({ target }: { target: Item }) {
   const { saveUp } = useActions();

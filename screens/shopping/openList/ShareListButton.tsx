@@ -6,8 +6,8 @@ import { getOpenList } from '../../../domain/shopping/listOperations';
 import { useAppEnvironment } from '../../../hooks/AppContext';
 import { useAppSelector } from '../../../hooks/useAppSelector';
 import { useBusyAction } from '../../../hooks/useBusyAction';
-import { selectRecords } from '../../../store/selectors';
-import { selectLineCount } from '../selectors';
+import { selectRecords } from '../../../store/selectors/records';
+import { selectLineCount } from '../../../store/selectors/shopping';
 
 export function ShareListButton() {
   const { services, store } = useAppEnvironment();

@@ -17,7 +17,7 @@ import { MAX_PRICE } from '../../../domain/limits';
 import { useActions } from '../../../hooks/useActions';
 import { useAppSelector } from '../../../hooks/useAppSelector';
 import { useBusyAction } from '../../../hooks/useBusyAction';
-import { selectCurrency } from '../../../store/selectors';
+import { selectCurrency } from '../../../store/selectors/records';
 import { readNumberText } from '../../common/formSchemas';
 
 export function UnpricedHeading({ itemCount }: { itemCount: number }) {

@@ -5,7 +5,7 @@ import {
   createLineKeysSelector,
   selectSavingsTarget,
   selectUnpricedItems,
-} from '../selectors';
+} from '../../../store/selectors/shopping';
 
 /** A line row holds only the line's key, so ticking a line leaves the rows unchanged. */
 export type OpenListRow =

@@ -5,7 +5,7 @@ import { getOpenList } from '../../../domain/shopping/listOperations';
 import { useAppEnvironment } from '../../../hooks/AppContext';
 import { useAppNavigation } from '../../../hooks/useAppNavigation';
 import { useBusyAction } from '../../../hooks/useBusyAction';
-import { selectRecords } from '../../../store/selectors';
+import { selectRecords } from '../../../store/selectors/records';
 
 const CHECK_ALL_ACTION = {
   value: 'all',

@@ -6,7 +6,7 @@ import { formatLongDate, formatLongMonth } from '../../../i18n/dates';
 import { formatWithUnit } from '../../../i18n/numbers';
 import type { Swap } from '../../../domain/stock/rotation';
 import { useAppSelector } from '../../../hooks/useAppSelector';
-import { selectToday } from '../../../store/selectors';
+import { selectToday } from '../../../store/selectors/records';
 
 type SwapCardProps = {
   swap: Swap;

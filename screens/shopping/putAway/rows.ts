@@ -11,7 +11,7 @@ import {
   selectItemsById,
   selectLatestConfirmedList,
   selectToday,
-} from '../../../store/selectors';
+} from '../../../store/selectors/records';
 
 export type PutAwayRow =
   | { type: 'section'; key: string; title: string; text?: string }

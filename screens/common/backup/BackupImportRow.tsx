@@ -1,0 +1,16 @@
+import ArchiveRestore from 'lucide-react-native/icons/archive-restore';
+import { useAppNavigation } from '../../../hooks/useAppNavigation';
+import { SettingsRow } from '../../../components/SettingsRow';
+
+export function BackupImportRow() {
+  const navigation = useAppNavigation();
+  return (
+    <SettingsRow
+      icon={ArchiveRestore}
+      title="Import backup"
+      caption="Replaces your Putby data"
+      chevron
+      onPress={() => navigation.navigate('BackupImport')}
+    />
+  );
+}

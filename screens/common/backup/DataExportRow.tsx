@@ -1,0 +1,42 @@
+import Share from 'lucide-react-native/icons/share';
+import { ProgressBar } from '../../../components/ProgressBar';
+import {
+  type CalendarDate,
+  toCalendarDate,
+} from '../../../domain/common/dates';
+import { formatLongDate } from '../../../i18n/dates';
+import { useAppSelector } from '../../../hooks/useAppSelector';
+import {
+  selectPreferences,
+  selectToday,
+} from '../../../store/selectors/records';
+import { SettingsRow } from '../../../components/SettingsRow';
+import { useDataExport } from './useDataExport';
+
+function describeLastExport(instant: string | null, today: CalendarDate) {
+  if (instant === null) return 'No backup yet';
+  const date = toCalendarDate(new Date(instant));
+  return `Last exported ${date === today ? 'today' : formatLongDate(date, today)}`;
+}
+
+/** A row that exports a backup, or the raw data while no records are loaded. It works outside navigation. */
+export function DataExportRow() {
+  const { exportData, isBackup, isExporting, progress } = useDataExport();
+  const { lastExportAt } = useAppSelector(selectPreferences);
+  const today = useAppSelector(selectToday);
+  const idleCaption = isBackup
+    ? describeLastExport(lastExportAt, today)
+    : 'A copy of everything stored, just as it is';
+
+  return (
+    <SettingsRow
+      icon={Share}
+      title={isBackup ? 'Export backup' : 'Export raw data'}
+      caption={isExporting ? 'Preparing your file…' : idleCaption}
+      busy={isExporting}
+      onPress={exportData}
+    >
+      {isExporting && isBackup && <ProgressBar progress={progress} />}
+    </SettingsRow>
+  );
+}

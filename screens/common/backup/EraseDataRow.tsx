@@ -1,0 +1,17 @@
+import Trash2 from 'lucide-react-native/icons/trash-2';
+import { useAppNavigation } from '../../../hooks/useAppNavigation';
+import { SettingsRow } from '../../../components/SettingsRow';
+
+export function EraseDataRow({ caption }: { caption?: string }) {
+  const navigation = useAppNavigation();
+  return (
+    <SettingsRow
+      icon={Trash2}
+      tone="danger"
+      title="Erase all data"
+      caption={caption}
+      chevron
+      onPress={() => navigation.navigate('EraseData')}
+    />
+  );
+}

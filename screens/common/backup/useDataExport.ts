@@ -1,0 +1,36 @@
+import { useState } from 'react';
+import { useToast } from '../../../components/toast/useToast';
+import { useAppEnvironment } from '../../../hooks/AppContext';
+import { useAppSelector } from '../../../hooks/useAppSelector';
+import { useBusyAction } from '../../../hooks/useBusyAction';
+import { BACKUP_SIZE_LIMIT_TEXT } from '../../backup/importFailures';
+
+const FAILURE_MESSAGES = {
+  failed:
+    'Your data couldn’t be exported. Check that your phone has free space, then try again.',
+  tooLarge: `Your backup would be over ${BACKUP_SIZE_LIMIT_TEXT}, too large to restore. Export a spreadsheet to keep your items.`,
+  corrupt: 'Part of your data couldn’t be read, so no backup was made.',
+};
+
+/** Exports a backup, or the raw data while no records are loaded, and shows the outcome. */
+export function useDataExport() {
+  const { actions, getState } = useAppEnvironment().store;
+  const { showError, showSuccess } = useToast();
+  const isBackup = useAppSelector(state => state.records !== null);
+  const [progress, setProgress] = useState(0);
+
+  const [exportData, isExporting] = useBusyAction(async () => {
+    setProgress(0);
+    const outcome = await (isBackup
+      ? actions.exportBackup(setProgress)
+      : actions.exportRawData());
+    if (outcome === 'shared') {
+      showSuccess(isBackup ? 'Backup exported' : 'Raw data exported');
+    } else if (outcome !== 'dismissed') {
+      const hasFoundCorruptData = isBackup && getState().loadFailure !== null;
+      showError(FAILURE_MESSAGES[hasFoundCorruptData ? 'corrupt' : outcome]);
+    }
+  });
+
+  return { exportData, isBackup, isExporting, progress };
+}

@@ -1,0 +1,66 @@
+import Pencil from 'lucide-react-native/icons/pencil';
+import Utensils from 'lucide-react-native/icons/utensils';
+import { Button } from '../../../components/Button';
+import { ButtonRow } from '../../../components/ButtonRow';
+import { ListRow } from '../../../components/ListRow';
+import { RowGroup } from '../../../components/RowGroup';
+import { SheetModal } from '../../../components/SheetModal';
+import type { EntrySummary } from '../../../domain/emergency/emergencyBreakdown';
+import { formatFullDate } from '../../../i18n/dates';
+import { formatNumber } from '../../../i18n/numbers';
+import { useAppNavigation } from '../../../hooks/useAppNavigation';
+import { useBusyAction } from '../../../hooks/useBusyAction';
+import { formatEntryDays, formatServings, TYPE_LABELS } from './labels';
+import { useConsumeUnit } from './useConsumeUnit';
+
+const EXPIRY_ROWS = {
+  inDate: { title: 'Expires', valueColor: 'textPrimary' },
+  expiringSoon: { title: 'Expires soon', valueColor: 'warning' },
+  expired: { title: 'Expired', valueColor: 'danger' },
+} as const;
+
+type EntrySheetProps = { summary: EntrySummary; onClose: () => void };
+
+export function EntrySheet({ summary, onClose }: EntrySheetProps) {
+  const { entry, days, status } = summary;
+  const navigation = useAppNavigation();
+  const consumeUnit = useConsumeUnit();
+  const [consumeAndClose] = useBusyAction(() => {
+    onClose();
+    return consumeUnit(entry);
+  });
+
+  function openEditor() {
+    onClose();
+    navigation.navigate('EmergencyEditor', { emergencyItemId: entry.id });
+  }
+
+  return (
+    <SheetModal
+      title={entry.name}
+      caption={`${TYPE_LABELS[entry.type]} · ${formatServings(entry)}`}
+      onClose={onClose}
+    >
+      <RowGroup>
+        <ListRow title="Units left" value={formatNumber(entry.units)} />
+        <ListRow
+          title="Feeds your household"
+          value={status === 'expired' ? 'Not counted' : formatEntryDays(days)}
+        />
+        <ListRow
+          {...EXPIRY_ROWS[status]}
+          value={entry.expires ? formatFullDate(entry.expires) : 'No date'}
+        />
+      </RowGroup>
+      <ButtonRow>
+        <Button
+          label="Edit"
+          variant="secondary"
+          icon={Pencil}
+          onPress={openEditor}
+        />
+        <Button label="Used one" icon={Utensils} onPress={consumeAndClose} />
+      </ButtonRow>
+    </SheetModal>
+  );
+}

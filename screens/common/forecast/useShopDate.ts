@@ -1,0 +1,11 @@
+import type { CalendarDate } from '../../../domain/common/dates';
+import { getShopDate } from '../../../domain/weeks/shopDates';
+import { useAppSelector } from '../../../hooks/useAppSelector';
+import { selectHousehold, selectToday } from '../../../store/selectors/records';
+
+/** Returns a function from a shop's number, counted from 1, to its date. */
+export function useShopDate(): (shopNumber: number) => CalendarDate {
+  const household = useAppSelector(selectHousehold);
+  const today = useAppSelector(selectToday);
+  return shopNumber => getShopDate(household, today, shopNumber);
+}

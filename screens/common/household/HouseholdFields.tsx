@@ -1,0 +1,106 @@
+import Baby from 'lucide-react-native/icons/baby';
+import PawPrint from 'lucide-react-native/icons/paw-print';
+import User from 'lucide-react-native/icons/user';
+import { Controller, useWatch } from 'react-hook-form';
+import { FormDecimalField } from '../../../components/FormDecimalField';
+import { IconTile } from '../../../components/IconTile';
+import { ListRow } from '../../../components/ListRow';
+import { NumberStepper } from '../../../components/NumberStepper';
+import { RowGroup } from '../../../components/RowGroup';
+import { estimateMonthlyBudget } from '../../../domain/household/budget';
+import { formatBudget, getCurrencySymbol } from '../../../i18n/numbers';
+import { MAX_MEMBER_COUNT } from '../../../domain/limits';
+import { useIsLargeText } from '../../../theme/layout';
+import { readNumberText } from '../formSchemas';
+import { TargetMonthsField } from './TargetMonthsField';
+import { getBudgetRules, type HouseholdFormControl } from './useHouseholdForm';
+import { WeekDayField } from './WeekDayField';
+
+const MEMBER_ROWS = [
+  { name: 'adults', label: 'Adults', min: 1, icon: User, tone: 'primary' },
+  { name: 'children', label: 'Children', min: 0, icon: Baby, tone: 'accent' },
+  { name: 'pets', label: 'Pets', min: 0, icon: PawPrint, tone: 'warning' },
+] as const;
+
+function BudgetField({ control }: { control: HouseholdFormControl }) {
+  const isLargeText = useIsLargeText();
+  const [text, currency] = useWatch({
+    control,
+    name: ['weeklyExtraBudget', 'currency'],
+  });
+  const { value = 0 } = readNumberText(text, getBudgetRules(currency));
+  const monthlyBudget = estimateMonthlyBudget(value);
+  const estimate =
+    monthlyBudget > 0
+      ? `about ${formatBudget(monthlyBudget, currency)} a month`
+      : undefined;
+
+  return (
+    <FormDecimalField
+      control={control}
+      name="weeklyExtraBudget"
+      label="Extra to spend each week"
+      prefix={getCurrencySymbol(currency)}
+      {...(isLargeText ? { hint: estimate } : { suffix: estimate })}
+    />
+  );
+}
+
+type HouseholdFieldsProps = {
+  control: HouseholdFormControl;
+  weekStartHint?: string;
+};
+
+export function HouseholdFields({
+  control,
+  weekStartHint,
+}: HouseholdFieldsProps) {
+  return (
+    <>
+      <RowGroup>
+        {MEMBER_ROWS.map(({ name, label, min, icon, tone }) => (
+          <Controller
+            key={name}
+            control={control}
+            name={name}
+            render={({ field }) => (
+              <ListRow
+                title={label}
+                leading={<IconTile icon={icon} tone={tone} />}
+                control={
+                  <NumberStepper
+                    label={label}
+                    value={field.value}
+                    onChange={field.onChange}
+                    min={min}
+                    max={MAX_MEMBER_COUNT}
+                  />
+                }
+              />
+            )}
+          />
+        ))}
+      </RowGroup>
+      <Controller
+        control={control}
+        name="targetMonths"
+        render={({ field }) => (
+          <TargetMonthsField value={field.value} onChange={field.onChange} />
+        )}
+      />
+      <BudgetField control={control} />
+      <Controller
+        control={control}
+        name="weekStartDay"
+        render={({ field }) => (
+          <WeekDayField
+            label="Your week starts on"
+            hint={weekStartHint}
+            value={field.value}
+            onChange={field.onChange}
+          />
+        )}
+      />
+    </>
+  );
+}

@@ -1,0 +1,62 @@
+/** Selectors that several screens share. Those that read records are for screens after setup. */
+
+import { createSelector } from 'reselect';
+import { getAccessStatus, isReadOnly } from '../../domain/access/access';
+import { calculateEmergencyDays } from '../../domain/emergency/emergency';
+import { getLatestEntry } from '../../domain/common/log';
+import { indexItemsById, type Records } from '../../domain/records';
+import { calculateReserveSummary } from '../../domain/reserve/reserve';
+import { getWeekStatus } from '../../domain/weeks/weekStatus';
+import type { AppState } from '../AppState';
+
+/** True once storage has been read successfully. */
+export const selectIsReady = (state: AppState) =>
+  state.isLoaded && !state.loadFailure;
+export const selectToday = (state: AppState) => state.today;
+export const selectPreferences = (state: AppState) => state.preferences;
+export const selectAccessStatus = (state: AppState) =>
+  getAccessStatus(state.access);
+export const selectIsReadOnly = (state: AppState) => isReadOnly(state.access);
+
+export function selectRecords({ records }: AppState): Records {
+  if (!records) throw new Error('state.records is null before setup');
+  return records;
+}
+
+export const selectHousehold = (state: AppState) =>
+  selectRecords(state).household;
+export const selectCurrency = (state: AppState) =>
+  selectHousehold(state).currency;
+
+/** Includes archived items. */
+export const selectItems = (state: AppState) => selectRecords(state).items;
+export const selectItemsById = (state: AppState) =>
+  indexItemsById(selectItems(state));
+export const selectActiveItems = createSelector([selectItems], items =>
+  items.filter(item => !item.archived),
+);
+
+export const selectEmergencyItems = (state: AppState) =>
+  selectRecords(state).emergencyItems;
+export const selectOpenList = (state: AppState) =>
+  selectRecords(state).openList;
+export const selectLatestConfirmedList = (state: AppState) =>
+  getLatestEntry(selectRecords(state).confirmedLists);
+export const selectWeekCloses = (state: AppState) =>
+  selectRecords(state).weekCloses;
+
+export const selectWeekStatus = createSelector(
+  [selectHousehold, selectWeekCloses, selectToday],
+  (household, closes, today) =>
+    getWeekStatus(household, getLatestEntry(closes), today),
+);
+
+export const selectReserveSummary = createSelector(
+  [selectItems, selectHousehold],
+  calculateReserveSummary,
+);
+
+export const selectEmergencyDays = createSelector(
+  [selectEmergencyItems, selectHousehold, selectToday],
+  calculateEmergencyDays,
+);
