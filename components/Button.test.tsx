@@ -1,5 +1,5 @@
 import { render, screen, userEvent } from '@testing-library/react-native';
-import tokens from '../theme/colors.json';
+import tokens from '../theme/colorTokens.json';
 import { Button } from './Button';
 
 test('calls onPress without the press event', async () => {

@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 import { fillField, openTab, press, renderApp } from '../../test/renderApp';
-import { light } from '../../theme/colors.json';
+import { light } from '../../theme/colorTokens.json';
 
 async function openEmergency(options) {
   const app = await renderApp(options);
