@@ -1,13 +1,9 @@
 import pluralize from 'pluralize';
-import { WEEKS_PER_MONTH } from '../domain/common/dates';
-import { floorRatio } from '../domain/common/decimal';
 import { memoizeByValue } from '../domain/common/memoize';
+import { roundDuration, toPercent } from '../domain/reserve/rounding';
 import { isMeasuredUnit } from '../domain/units/units';
 
 const NO_VALUE = '—';
-
-/** From this many weeks on, a duration is shown in months. */
-const MONTH_DISPLAY_WEEK_COUNT = 8;
 
 const decimalFormat = new Intl.NumberFormat(undefined, {
   maximumFractionDigits: 2,
@@ -77,28 +73,12 @@ export function getCurrencySymbol(currency: string): string {
   return formatBudget(0, currency).replace(/[\p{Nd}\s]/gu, '');
 }
 
-/** Rounds down, so that 100 means finished. */
-export function toPercent(ratio: number): number {
-  return floorRatio(ratio * 100);
-}
-
 export function formatPercent(ratio: number | null): string {
   return ratio === null ? NO_VALUE : `${toPercent(ratio)}%`;
 }
 
-/** Returns whole weeks, rounded down, or from 8 weeks on, months to the nearest half. */
-export function toDisplayDuration(weekCount: number) {
-  const wholeWeeks = floorRatio(weekCount);
-  return wholeWeeks < MONTH_DISPLAY_WEEK_COUNT
-    ? { count: wholeWeeks, noun: 'week' as const }
-    : {
-        count: Math.round((weekCount / WEEKS_PER_MONTH) * 2) / 2,
-        noun: 'month' as const,
-      };
-}
-
 /** "7 weeks", "3.5 months". */
 export function formatDuration(weekCount: number): string {
-  const { count, noun } = toDisplayDuration(weekCount);
+  const { count, noun } = roundDuration(weekCount);
   return formatCount(count, noun);
 }

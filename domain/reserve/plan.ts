@@ -1,6 +1,6 @@
 import { WEEKS_PER_MONTH } from '../common/dates';
 import type { Forecast } from './forecast';
-import { toDisplayDuration, toPercent } from '../../i18n/numbers';
+import { roundDuration, toPercent } from './rounding';
 import type { Household } from '../household/household';
 
 const MILESTONE_MONTH_COUNTS = { 3: [1, 2], 6: [1, 3, 4], 12: [1, 3, 6, 9] };
@@ -14,7 +14,7 @@ type Milestone = {
 
 /** Rounds as the Dashboard does, so that a milestone agrees with the figure shown there. */
 function toDisplayedMonths(weekCount: number): number {
-  const { count, noun } = toDisplayDuration(weekCount);
+  const { count, noun } = roundDuration(weekCount);
   return noun === 'month' ? count : weekCount / WEEKS_PER_MONTH;
 }
 

@@ -3,12 +3,8 @@ import { Card } from '../../components/Card';
 import { StatCard, StatRow } from '../../components/StatCard';
 import { Text } from '../../components/Text';
 import { floorRatio } from '../../domain/common/decimal';
-import {
-  formatCount,
-  formatNumber,
-  inflectNoun,
-  toDisplayDuration,
-} from '../../i18n/numbers';
+import { roundDuration } from '../../domain/reserve/rounding';
+import { formatCount, formatNumber, inflectNoun } from '../../i18n/numbers';
 import { countPeople } from '../../domain/household/household';
 import { calculateTotalSupplyWeeks } from '../../domain/reserve/reserve';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
@@ -25,7 +21,7 @@ const TOTAL_LABEL = 'Total supply';
 
 /** A duration in months has its weeks beneath. One in weeks has `weekCaption` there. */
 function getDurationProps(weekCount: number, weekCaption: string) {
-  const { count, noun } = toDisplayDuration(weekCount);
+  const { count, noun } = roundDuration(weekCount);
   return {
     value: formatNumber(count),
     unit: inflectNoun(count, noun),
