@@ -1,6 +1,6 @@
 import { householdInputSchema } from '../../domain/household/household';
 import { type ItemInput, itemInputSchema } from '../../domain/items/item';
-import family from './family.json';
+import family from './familyData.json';
 
 /** An invented family of four, with estimated prices and shelf lives. */
 export const FAMILY_HOUSEHOLD = householdInputSchema.parse(family.household);
