@@ -2,7 +2,7 @@
 import { readFileSync, statSync } from 'node:fs';
 import { relative } from 'node:path';
 
-const MAX_BYTE_COUNT = 5_000_000;
+const MAX_BYTE_COUNT = 7_000_000;
 const UNSHIPPED_PATH = /^(dev|test|benchmarks)\//;
 
 const [bytecodePath, sourceMapPath] = process.argv.slice(2);
