@@ -6,11 +6,7 @@ import { getConversionFactor, isMeasuredUnit } from './units';
 export type PackClause = { multiplier: number; amount: number; unit: string };
 
 const OUNCES_PER_POUND = 16;
-// Babel expands each \p{L} in a regular expression literal to 8 KB of ranges. Hermes supports it natively.
-const TERM_PATTERN = new RegExp(
-  String.raw`([\d.,]*\d)[ -]?(cm3|[\p{L}\p{M}]*)`,
-  'gu',
-);
+const TERM_PATTERN = /([\d.,]*\d)[ -]?(cm3|[\p{L}\p{M}]*)/gu;
 const NUMBER_PATTERN = /^(\d+|\d*[.,]\d+)$/;
 const CLAUSE_SEPARATOR = /[()[\]/|=;]|,(?!\d)/;
 
@@ -31,18 +27,15 @@ const PINT_CLAUSE_PATTERN = /^ ?[\d.]+ ?(pints?|pt) ?$/;
 
 /** Applied in order, to reduce the notations on labels to numbers, unit words and `*`. */
 const NOTATION_REWRITES: [RegExp, string][] = [
-  [new RegExp(String.raw`(\p{L})\. ?`, 'gu'), '$1 '],
-  [new RegExp(String.raw`(\p{L}), ?`, 'gu'), '$1, '],
+  [/(\p{L})\. ?/gu, '$1 '],
+  [/(\p{L}), ?/gu, '$1, '],
   [/(fl|fluid) ?(oz|ounces?)\b|oz (fl|liq)\b/g, 'floz'],
   [/\b(us|large|medium|small|mega)\b ?/g, ''],
   [/\b(?:double|triple|giant|jumbo) (?=rolls)/g, ''],
   [/\btea bags\b/g, 'teabags'],
   [/\b(\d) 000(?!\d)/g, '$1000'],
   [/(^|[\d (]|\d ?(?:k?g|gr|[mc]?l|oz))[xх](?= ?\d)|×/g, '$1*'],
-  [
-    new RegExp(String.raw`(\d ?\p{L}+) (?:of|de|a|di|da) (?=\d)`, 'gu'),
-    '$1 * ',
-  ],
+  [/(\d ?\p{L}+) (?:of|de|a|di|da) (?=\d)/gu, '$1 * '],
   [/^(?:pack|box|lot|boite|paquet) (?:of|de) (\d+)$/, '$1 pcs'],
 ];
 
