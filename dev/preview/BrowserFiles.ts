@@ -1,8 +1,10 @@
 import type {
+  ExportMethod,
   FileService,
+  OutputFile,
+  PickBinaryFileResult,
   PickFileOptions,
   PickFileResult,
-  TextFile,
 } from '../../services/files/FileService';
 
 function openFileDialog(): Promise<File | undefined> {
@@ -14,7 +16,7 @@ function openFileDialog(): Promise<File | undefined> {
   });
 }
 
-/** The browser's file dialog stands in for the picker, and a download for the share sheet. */
+/** The browser's file dialog stands in for the picker, and a download for the save dialog and the share sheet. */
 export class BrowserFiles implements FileService {
   async pickTextFile({ maxBytes }: PickFileOptions): Promise<PickFileResult> {
     const file = await openFileDialog();
@@ -26,22 +28,35 @@ export class BrowserFiles implements FileService {
       : { status: 'picked', name: file.name, text };
   }
 
-  async shareTextFile({ fileName, mimeType, chunks }: TextFile) {
-    const parts: string[] = [];
-    for await (const chunk of chunks) parts.push(chunk);
+  async pickBinaryFile({
+    maxBytes,
+  }: PickFileOptions): Promise<PickBinaryFileResult> {
+    const file = await openFileDialog();
+    if (!file) return { status: 'cancelled' };
+    if (file.size > maxBytes) return { status: 'tooLarge' };
+    const bytes = new Uint8Array(await file.arrayBuffer());
+    return { status: 'picked', name: file.name, bytes };
+  }
+
+  async exportFile(
+    { fileName, mimeType, chunks }: OutputFile,
+    method: ExportMethod,
+  ) {
+    const parts: BlobPart[] = [];
+    for await (const chunk of chunks) parts.push(chunk.slice());
     const link = document.createElement('a');
     link.href = URL.createObjectURL(new Blob(parts, { type: mimeType }));
     link.download = fileName;
     link.click();
-    return 'shared' as const;
+    return method === 'save' ? 'saved' : 'shared';
   }
 
-  shareText(text: string) {
-    return this.shareTextFile({
-      fileName: 'shared.txt',
-      mimeType: 'text/plain',
-      chunks: [text],
-    });
+  async shareText(text: string) {
+    await this.exportFile(
+      { fileName: 'shared.txt', mimeType: 'text/plain', chunks: [text] },
+      'share',
+    );
+    return 'shared' as const;
   }
 
   /** The stand-in camera writes no photo. */

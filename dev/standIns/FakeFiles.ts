@@ -1,16 +1,31 @@
 import type {
+  ExportMethod,
+  ExportResult,
   FileService,
+  OutputFile,
+  PickBinaryFileResult,
   PickFileOptions,
   PickFileResult,
   ShareResult,
-  TextFile,
 } from '../../services/files/FileService';
+
+type ExportedFile = {
+  fileName: string;
+  mimeType: string;
+  method: ExportMethod;
+  /** The string chunks, joined. */
+  text: string;
+  /** The binary chunks, joined. */
+  bytes: Uint8Array;
+};
 
 export class FakeFiles implements FileService {
   pickResult: PickFileResult = { status: 'cancelled' };
-  /** With `failed`, both share methods reject. */
+  binaryPickResult: PickBinaryFileResult = { status: 'cancelled' };
+  /** Applies to the save dialog too. With `failed`, `exportFile` and `shareText` reject. */
   shareResult: ShareResult | 'failed' = 'shared';
-  sharedFiles: { fileName: string; mimeType: string; text: string }[] = [];
+  /** Every file passed to `exportFile`, with either method. */
+  sharedFiles: ExportedFile[] = [];
   sharedTexts: string[] = [];
   deletedPaths: string[] = [];
 
@@ -21,12 +36,28 @@ export class FakeFiles implements FileService {
     return isTooLarge ? { status: 'tooLarge' } : result;
   }
 
-  async shareTextFile({ fileName, mimeType, chunks }: TextFile) {
+  async pickBinaryFile({
+    maxBytes,
+  }: PickFileOptions): Promise<PickBinaryFileResult> {
+    const result = this.binaryPickResult;
+    const isTooLarge =
+      result.status === 'picked' && result.bytes.length > maxBytes;
+    return isTooLarge ? { status: 'tooLarge' } : result;
+  }
+
+  async exportFile(
+    { fileName, mimeType, chunks }: OutputFile,
+    method: ExportMethod,
+  ): Promise<ExportResult> {
     let text = '';
-    for await (const chunk of chunks) text += chunk;
+    let bytes = new Uint8Array();
+    for await (const chunk of chunks) {
+      if (typeof chunk === 'string') text += chunk;
+      else bytes = Uint8Array.from([...bytes, ...chunk]);
+    }
     const result = this.getShareResult();
-    this.sharedFiles.push({ fileName, mimeType, text });
-    return result;
+    this.sharedFiles.push({ fileName, mimeType, method, text, bytes });
+    return result === 'shared' && method === 'save' ? 'saved' : result;
   }
 
   async shareText(text: string) {

@@ -6,6 +6,7 @@ import { StackScreen } from '../../components/Screen';
 import { StackHeader } from '../../components/StackHeader';
 import type { ScreenProps } from '../../navigation/routes';
 import { BackupImportRow } from '../common/backup/BackupImportRow';
+import { BackupShareRow } from '../common/backup/BackupShareRow';
 import { DataExportRow } from '../common/backup/DataExportRow';
 import { useSpreadsheetExport } from '../common/backup/useSpreadsheetExport';
 import { EraseDataRow } from '../common/backup/EraseDataRow';
@@ -27,6 +28,7 @@ export function SettingsScreen({ navigation }: ScreenProps<'Settings'>) {
         note="This phone holds the only copy of your data. Keep a backup somewhere else, such as your cloud drive."
       >
         <DataExportRow />
+        <BackupShareRow />
         <BackupImportRow />
       </SettingsGroup>
       <SettingsGroup title="Spreadsheet">

@@ -1,4 +1,8 @@
-import { keepLocalCopy, pick } from '@react-native-documents/picker';
+import {
+  keepLocalCopy,
+  pick,
+  saveDocuments,
+} from '@react-native-documents/picker';
 import { isUtf8 } from 'node:buffer';
 import { NativeModules, Platform } from 'react-native';
 import Share from 'react-native-share';
@@ -25,6 +29,7 @@ jest.mock('react-native-fs', () => {
         const [name] = key.slice(path.length + 1).split('/');
         return { name, path: `${path}/${name}` };
       }),
+    readFile: async path => files.get(path).toString('base64'),
     writeFile: async (path, base64) => files.set(path, decode(base64)),
     appendFile: jest.fn(async (path, base64) =>
       files.set(path, Buffer.concat([files.get(path), decode(base64)])),
@@ -35,6 +40,7 @@ jest.mock('react-native-fs', () => {
 jest.mock('react-native-share', () => ({ open: jest.fn() }));
 jest.mock('@react-native-documents/picker', () => ({
   pick: jest.fn(),
+  saveDocuments: jest.fn(),
   keepLocalCopy: jest.fn(),
   types: {},
   errorCodes: { OPERATION_CANCELED: 'OPERATION_CANCELED' },
@@ -59,7 +65,7 @@ beforeEach(() => {
   Share.open.mockResolvedValue({ success: true });
 });
 
-describe('pickTextFile', () => {
+describe('picking a file', () => {
   const pickFile = () => service.pickTextFile({ kind: 'backup', maxBytes: 20 });
 
   /** iOS copies the picked file to a temporary directory; Android gives a content URI. */
@@ -87,6 +93,19 @@ describe('pickTextFile', () => {
         name: 'my food.csv',
         text,
       });
+      expect(files.size).toBe(0);
+    },
+  );
+
+  it.each([[[0x50, 0x4b, 0, 0xff]], [[]]])(
+    'reads the bytes %j undecoded',
+    async bytes => {
+      stubPickedFile(Buffer.from(bytes));
+      const result = await service.pickBinaryFile({
+        kind: 'spreadsheet',
+        maxBytes: 20,
+      });
+      expect([...result.bytes]).toEqual(bytes);
       expect(files.size).toBe(0);
     },
   );
@@ -136,9 +155,12 @@ describe('pickTextFile', () => {
   });
 });
 
-describe('shareTextFile', () => {
+describe('exportFile with the share method', () => {
   const shareChunks = (chunks, fileName = 'backup.json') =>
-    service.shareTextFile({ fileName, mimeType: 'application/json', chunks });
+    service.exportFile(
+      { fileName, mimeType: 'application/json', chunks },
+      'share',
+    );
 
   it('appends each chunk to a cache file and shares that file', async () => {
     async function* generateChunks() {
@@ -178,6 +200,36 @@ describe('shareTextFile', () => {
       jest.advanceTimersByTime(thirteenHoursMs);
     }
     expect([...files.values()].map(String)).toEqual(['second', 'third']);
+  });
+});
+
+describe('exportFile with the save method', () => {
+  const saveChunks = chunks =>
+    service.exportFile(
+      { fileName: 'items.xlsx', mimeType: 'application/zip', chunks },
+      'save',
+    );
+
+  it('saves binary chunks unchanged and deletes its copy', async () => {
+    let savedBytes;
+    saveDocuments.mockImplementation(async ({ sourceUris: [uri] }) => {
+      savedBytes = [...files.get(new URL(uri).pathname)];
+      return [{ error: null }];
+    });
+    const chunks = [Uint8Array.of(0x50, 0), Uint8Array.of(0xff)];
+    expect(await saveChunks(chunks)).toBe('saved');
+    expect(savedBytes).toEqual([0x50, 0, 0xff]);
+    expect(files.size).toBe(0);
+  });
+
+  it('resolves dismissed when the dialog is cancelled', async () => {
+    saveDocuments.mockRejectedValue({ code: 'OPERATION_CANCELED' });
+    expect(await saveChunks(['{}'])).toBe('dismissed');
+  });
+
+  it('rejects when the destination was not written', async () => {
+    saveDocuments.mockResolvedValue([{ error: 'No output stream found' }]);
+    await expect(saveChunks(['{}'])).rejects.toThrow('No output stream found');
   });
 });
 

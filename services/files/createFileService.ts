@@ -3,23 +3,28 @@ import {
   isErrorWithCode,
   keepLocalCopy,
   pick,
+  saveDocuments,
   types,
 } from '@react-native-documents/picker';
+import { fromByteArray, toByteArray } from 'base64-js';
 import { Platform } from 'react-native';
 import RNFS from 'react-native-fs';
 import Share, { type ShareOptions } from 'react-native-share';
 import { MILLISECONDS_PER_DAY } from '../../domain/common/dates';
 import type {
+  ExportMethod,
+  ExportResult,
   FileService,
+  OutputFile,
+  PickBinaryFileResult,
   PickFileOptions,
   PickFileResult,
   ShareResult,
-  TextFile,
 } from './FileService';
 
 const IOS_FILE_TYPES = {
   backup: [types.json, types.plainText],
-  spreadsheet: ['public.delimited-values-text', types.plainText],
+  spreadsheet: ['public.delimited-values-text', types.plainText, types.xlsx],
 };
 
 /** The share provider on Android exposes only the cache directory. */
@@ -51,25 +56,33 @@ function isIntactText(
   return !text.includes('\ufffd') || new Blob([text]).size === byteCount;
 }
 
-async function readLocalCopy(
-  fileUri: string,
-  name: string,
-  maxBytes: number,
-): Promise<PickFileResult> {
-  const { size } = await RNFS.stat(toPath(fileUri));
-  if (size > maxBytes) return { status: 'tooLarge' };
+/** `fileUri` is null for an empty file that has no local copy. */
+type PickedFile = { name: string; fileUri: string | null; size: number };
+
+async function readText({
+  name,
+  fileUri,
+  size,
+}: PickedFile): Promise<PickFileResult> {
   // fetch decodes natively. RNFS.readFile decodes in JavaScript, too slowly for a large backup.
-  const response = await fetch(fileUri);
-  const text = await response.text();
+  const text = fileUri ? await (await fetch(fileUri)).text() : '';
   return isIntactText(text, size)
     ? { status: 'picked', name, text }
     : { status: 'notUtf8' };
 }
 
-async function pickAndReadFile({
-  kind,
-  maxBytes,
-}: PickFileOptions): Promise<PickFileResult> {
+async function readBytes({
+  name,
+  fileUri,
+}: PickedFile): Promise<PickBinaryFileResult> {
+  const base64 = fileUri ? await RNFS.readFile(toPath(fileUri), 'base64') : '';
+  return { status: 'picked', name, bytes: toByteArray(base64) };
+}
+
+async function pickAndReadFile<Result>(
+  { kind, maxBytes }: PickFileOptions,
+  readFile: (file: PickedFile) => Promise<Result>,
+): Promise<Result | { status: 'tooLarge' | 'unreadable' }> {
   // Android providers disagree on the MIME types of JSON and CSV, so any file can be picked there.
   const [file] = await pick({
     type: Platform.OS === 'ios' ? IOS_FILE_TYPES[kind] : types.allFiles,
@@ -88,22 +101,49 @@ async function pickAndReadFile({
   if (copy.status === 'error') {
     // Android reports the copy of an empty file as an error.
     return file.size === 0
-      ? { status: 'picked', name, text: '' }
+      ? readFile({ name, fileUri: null, size: 0 })
       : { status: 'unreadable' };
   }
 
+  const path = toPath(copy.localUri);
   try {
-    return await readLocalCopy(copy.localUri, name, maxBytes);
+    const { size } = await RNFS.stat(path);
+    if (size > maxBytes) return { status: 'tooLarge' };
+    return await readFile({ name, fileUri: copy.localUri, size });
   } finally {
     // keepLocalCopy creates a directory for each call.
-    await discardTemporaryFile(toPath(copy.localUri).replace(/\/[^/]+$/, ''));
+    await discardTemporaryFile(path.replace(/\/[^/]+$/, ''));
   }
 }
 
-function classifyPickError(error: unknown): PickFileResult {
-  const isCancelled =
-    isErrorWithCode(error) && error.code === errorCodes.OPERATION_CANCELED;
-  return { status: isCancelled ? 'cancelled' : 'unreadable' };
+function isCancellation(error: unknown): boolean {
+  return isErrorWithCode(error) && error.code === errorCodes.OPERATION_CANCELED;
+}
+
+function classifyPickError(error: unknown) {
+  return isCancellation(error)
+    ? ({ status: 'cancelled' } as const)
+    : ({ status: 'unreadable' } as const);
+}
+
+async function openSaveDialog(
+  fileUri: string,
+  { fileName, mimeType }: OutputFile,
+): Promise<ExportResult> {
+  try {
+    const [{ error }] = await saveDocuments({
+      sourceUris: [fileUri],
+      fileName,
+      mimeType,
+      copy: true,
+    });
+    // Android resolves with `error` when it could not open or fill the destination.
+    if (error) throw new Error(`Saving ${fileName} failed: ${error}`);
+    return 'saved';
+  } catch (error) {
+    if (isCancellation(error)) return 'dismissed';
+    throw error;
+  }
 }
 
 async function openShareSheet(options: ShareOptions): Promise<ShareResult> {
@@ -121,34 +161,44 @@ async function deleteExpiredExports(): Promise<void> {
   );
 }
 
-async function shareTextFile({
-  fileName,
-  mimeType,
-  chunks,
-}: TextFile): Promise<ShareResult> {
+async function writeChunks(path: string, chunks: OutputFile['chunks']) {
+  await RNFS.writeFile(path, '', 'utf8');
+  for await (const chunk of chunks) {
+    await (typeof chunk === 'string'
+      ? RNFS.appendFile(path, chunk, 'utf8')
+      : RNFS.appendFile(path, fromByteArray(chunk), 'base64'));
+  }
+}
+
+async function exportFile(
+  file: OutputFile,
+  method: ExportMethod,
+): Promise<ExportResult> {
   const directory = `${EXPORTS_DIRECTORY}/${Date.now()}`;
   await RNFS.mkdir(directory);
   await deleteExpiredExports();
 
-  const path = `${directory}/${fileName}`;
+  const path = `${directory}/${file.fileName}`;
   try {
-    await RNFS.writeFile(path, '', 'utf8');
-    for await (const chunk of chunks) {
-      await RNFS.appendFile(path, chunk, 'utf8');
-    }
+    await writeChunks(path, file.chunks);
   } catch (error) {
     await discardTemporaryFile(directory);
     throw error;
   }
 
   const url = `file://${path.split('/').map(encodeURIComponent).join('/')}`;
-  return openShareSheet({ url, type: mimeType });
+  return method === 'share'
+    ? openShareSheet({ url, type: file.mimeType })
+    : openSaveDialog(url, file).finally(() => discardTemporaryFile(directory));
 }
 
 export function createFileService(): FileService {
   return {
-    pickTextFile: options => pickAndReadFile(options).catch(classifyPickError),
-    shareTextFile,
+    pickTextFile: options =>
+      pickAndReadFile(options, readText).catch(classifyPickError),
+    pickBinaryFile: options =>
+      pickAndReadFile(options, readBytes).catch(classifyPickError),
+    exportFile,
     shareText: message => openShareSheet({ message }),
     deleteFile,
   };

@@ -1,6 +1,7 @@
 import type {
+  ExportMethod,
+  ExportResult,
   FileService,
-  ShareResult,
 } from '../../services/files/FileService';
 import { serializeBackup, serializeRawExport } from '../format/backupFile';
 import { DataError } from '../format/DataError';
@@ -9,7 +10,7 @@ import { type ProgressListener, scaleProgress } from '../progress';
 import type { StoreCore } from '../StoreCore';
 import { toLoadFailure } from './lifecycleActions';
 
-export type ExportOutcome = ShareResult | 'tooLarge' | 'failed';
+export type ExportOutcome = ExportResult | 'tooLarge' | 'failed';
 
 const JSON_MIME_TYPE = 'application/json';
 
@@ -21,20 +22,26 @@ export function createExportActions(
 ) {
   const { queue, repository } = core;
 
-  async function shareBackup(onProgress?: ProgressListener) {
+  async function writeBackup(
+    onProgress: ProgressListener | undefined,
+    method: ExportMethod,
+  ) {
     const { instant: exportedAt, today } = core.createContext();
     const records = await queue.enqueue(() =>
       repository.readCompleteRecords(scaleProgress(onProgress, 0, 0.7)),
     );
-    const result = await files.shareTextFile({
-      fileName: `putby-backup-${today}.json`,
-      mimeType: JSON_MIME_TYPE,
-      chunks: serializeBackup(
-        { exportedAt, records },
-        scaleProgress(onProgress, 0.7, 1),
-      ),
-    });
-    if (result === 'shared') {
+    const result = await files.exportFile(
+      {
+        fileName: `putby-backup-${today}.json`,
+        mimeType: JSON_MIME_TYPE,
+        chunks: serializeBackup(
+          { exportedAt, records },
+          scaleProgress(onProgress, 0.7, 1),
+        ),
+      },
+      method,
+    );
+    if (result !== 'dismissed') {
       await updatePreferences({ lastExportAt: exportedAt });
     }
     return result;
@@ -42,9 +49,12 @@ export function createExportActions(
 
   return {
     /** A corrupt history record opens the recovery screen, where the raw data can still be exported. */
-    async exportBackup(onProgress?: ProgressListener): Promise<ExportOutcome> {
+    async exportBackup(
+      onProgress?: ProgressListener,
+      method: ExportMethod = 'save',
+    ): Promise<ExportOutcome> {
       try {
-        return await shareBackup(onProgress);
+        return await writeBackup(onProgress, method);
       } catch (error) {
         if (!(error instanceof DataError)) return 'failed';
         if (error.code === 'tooLarge') return 'tooLarge';
@@ -56,11 +66,14 @@ export function createExportActions(
     async exportRawData(): Promise<ExportOutcome> {
       try {
         const entries = await queue.enqueue(() => repository.readRawEntries());
-        return await files.shareTextFile({
-          fileName: `putby-raw-data-${core.createContext().today}.json`,
-          mimeType: JSON_MIME_TYPE,
-          chunks: serializeRawExport(entries),
-        });
+        return await files.exportFile(
+          {
+            fileName: `putby-raw-data-${core.createContext().today}.json`,
+            mimeType: JSON_MIME_TYPE,
+            chunks: serializeRawExport(entries),
+          },
+          'save',
+        );
       } catch {
         return 'failed';
       }

@@ -1,4 +1,4 @@
-import Share from 'lucide-react-native/icons/share';
+import Download from 'lucide-react-native/icons/download';
 import { ProgressBar } from '../../../components/ProgressBar';
 import {
   type CalendarDate,
@@ -30,7 +30,7 @@ export function DataExportRow() {
 
   return (
     <SettingsRow
-      icon={Share}
+      icon={Download}
       title={isBackup ? 'Export backup' : 'Export raw data'}
       caption={isExporting ? 'Preparing your file…' : idleCaption}
       busy={isExporting}

@@ -3,6 +3,7 @@ import { useToast } from '../../../components/toast/useToast';
 import { useAppEnvironment } from '../../../hooks/AppContext';
 import { useAppSelector } from '../../../hooks/useAppSelector';
 import { useBusyAction } from '../../../hooks/useBusyAction';
+import type { ExportMethod } from '../../../services/files/FileService';
 import { BACKUP_SIZE_LIMIT_TEXT } from '../../backup/importFailures';
 
 const FAILURE_MESSAGES = {
@@ -13,7 +14,7 @@ const FAILURE_MESSAGES = {
 };
 
 /** Exports a backup, or the raw data while no records are loaded, and shows the outcome. */
-export function useDataExport() {
+export function useDataExport(method: ExportMethod = 'save') {
   const { actions, getState } = useAppEnvironment().store;
   const { showError, showSuccess } = useToast();
   const isBackup = useAppSelector(state => state.records !== null);
@@ -22,9 +23,9 @@ export function useDataExport() {
   const [exportData, isExporting] = useBusyAction(async () => {
     setProgress(0);
     const outcome = await (isBackup
-      ? actions.exportBackup(setProgress)
+      ? actions.exportBackup(setProgress, method)
       : actions.exportRawData());
-    if (outcome === 'shared') {
+    if (outcome === 'saved' || outcome === 'shared') {
       showSuccess(isBackup ? 'Backup exported' : 'Raw data exported');
     } else if (outcome !== 'dismissed') {
       const hasFoundCorruptData = isBackup && getState().loadFailure !== null;

@@ -4,12 +4,16 @@ import { exportSpreadsheet } from '../../../domain/spreadsheet/exportSpreadsheet
 import { useAppSelector } from '../../../hooks/useAppSelector';
 import { useBusyAction } from '../../../hooks/useBusyAction';
 import { useServices } from '../../../hooks/useServices';
+import type {
+  ExportMethod,
+  OutputFile,
+} from '../../../services/files/FileService';
 import {
   selectActiveItems,
   selectToday,
 } from '../../../store/selectors/records';
 
-/** Returns a press handler that shares the active items as CSV, and whether it is running. */
+/** Returns a press handler that saves the active items as CSV, and whether it is running. */
 export function useSpreadsheetExport() {
   const { files, locale } = useServices();
   const dialog = useDialog();
@@ -25,6 +29,20 @@ export function useSpreadsheetExport() {
       confirmLabel: 'Export without dates',
     });
 
+  async function exportFile(file: OutputFile, method: ExportMethod) {
+    try {
+      if ((await files.exportFile(file, method)) !== 'saved') return;
+      showSuccess('Spreadsheet exported', {
+        label: 'Share',
+        onPress: () => void exportFile(file, 'share'),
+      });
+    } catch {
+      showError(
+        'The spreadsheet couldn’t be exported. Check that your phone has free space, then try again.',
+      );
+    }
+  }
+
   return useBusyAction(async () => {
     if (items.length === 0) {
       showError('There’s nothing to export yet. Add some items first.');
@@ -35,17 +53,13 @@ export function useSpreadsheetExport() {
       locale.getDecimalSeparator() === ',' ? ',' : '.',
     );
     if (!includesDates && !(await confirmOmittedDates())) return;
-    try {
-      const result = await files.shareTextFile({
+    await exportFile(
+      {
         fileName: `putby-items-${today}.csv`,
         mimeType: 'text/csv',
         chunks: [text],
-      });
-      if (result === 'shared') showSuccess('Spreadsheet exported');
-    } catch {
-      showError(
-        'The spreadsheet couldn’t be exported. Check that your phone has free space, then try again.',
-      );
-    }
+      },
+      'save',
+    );
   });
 }
