@@ -76,6 +76,16 @@ describe('SUGGESTION_CATALOG', () => {
     expect(perishableEntries.filter(entry => entry.keepsReserve)).toEqual([]);
   });
 
+  test('gives every fresh food a shelf life, drinks excepted', () => {
+    const undatedEntries = filterByKind('food').filter(
+      entry =>
+        !entry.keepsReserve &&
+        entry.category !== 'Drinks' &&
+        entry.shelfLifeMonths === null,
+    );
+    expect(undatedEntries.map(entry => entry.name)).toEqual([]);
+  });
+
   test.each([
     ['Rice', 24],
     ['Apples', 0.69],

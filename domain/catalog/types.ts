@@ -30,8 +30,11 @@ export type CatalogEntry = Partial<EntryDefaults> & {
   /** An estimate per `usageBasis`, in the unit of `pack`. */
   weeklyUse: number;
   /**
-   * Shelf lives are the upper pantry figures of USDA FSIS FoodKeeper (public
-   * domain). They are omitted where it gives no figure or no limit.
+   * Shelf lives are the upper figures of USDA FSIS FoodKeeper (public domain)
+   * for the pantry, refrigerator or freezer, wherever the food is usually kept.
+   * Eggs have the lower figure, milk and cheese the figure after opening, and a
+   * fresh food that it omits the figure of its closest relative. Other entries
+   * have none where it gives no figure or no limit.
    */
   shelfLifeMonths?: number;
   /** Replaces `shelfLifeMonths` where FoodKeeper gives days or weeks. */

@@ -30,6 +30,7 @@ export const BAKERY: CatalogSection = {
       icon: 'wheat',
       pack: [1, 'piece'],
       weeklyUse: 0.25,
+      shelfLifeDays: 5,
     },
     {
       name: 'Bagels',
@@ -63,11 +64,13 @@ export const BAKERY: CatalogSection = {
       pack: [4, 'piece'],
       usPack: [6, 'piece'],
       weeklyUse: 1,
+      shelfLifeDays: 18,
     },
     {
       name: 'Croissants',
       pack: [4, 'piece'],
       weeklyUse: 1,
+      shelfLifeDays: 10,
     },
     {
       name: 'Muffins',

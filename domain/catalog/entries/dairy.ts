@@ -12,6 +12,7 @@ export const DAIRY: CatalogSection = {
       pack: [2, 'L'],
       usPack: [1, 'gal'],
       weeklyUse: 2,
+      shelfLifeDays: 10,
     },
     {
       name: 'Long-life milk',
@@ -39,6 +40,7 @@ export const DAIRY: CatalogSection = {
       pack: [1, 'L'],
       usPack: [64, 'fl oz'],
       weeklyUse: 0.5,
+      shelfLifeDays: 10,
     },
     {
       name: 'Eggs',
@@ -46,6 +48,7 @@ export const DAIRY: CatalogSection = {
       icon: 'egg',
       pack: [12, 'piece'],
       weeklyUse: 4.5,
+      shelfLifeDays: 21,
     },
     {
       name: 'Butter',
@@ -55,6 +58,7 @@ export const DAIRY: CatalogSection = {
       usPack: [16, 'oz'],
       weeklyUse: 60,
       buyEvery: 2,
+      shelfLifeMonths: 2,
     },
     {
       name: 'Margarine',
@@ -64,6 +68,7 @@ export const DAIRY: CatalogSection = {
       usPack: [15, 'oz'],
       weeklyUse: 50,
       buyEvery: 2,
+      shelfLifeMonths: 6,
     },
     {
       name: 'Cheese',
@@ -73,6 +78,7 @@ export const DAIRY: CatalogSection = {
       pack: [400, 'g'],
       usPack: [8, 'oz'],
       weeklyUse: 100,
+      shelfLifeDays: 28,
     },
     {
       name: 'Cream cheese',
@@ -82,6 +88,7 @@ export const DAIRY: CatalogSection = {
       usPack: [8, 'oz'],
       weeklyUse: 40,
       buyEvery: 2,
+      shelfLifeDays: 14,
     },
     {
       name: 'Cottage cheese',
@@ -89,6 +96,7 @@ export const DAIRY: CatalogSection = {
       pack: [300, 'g'],
       usPack: [16, 'oz'],
       weeklyUse: 75,
+      shelfLifeDays: 14,
     },
     {
       name: 'Yogurt',
@@ -98,6 +106,7 @@ export const DAIRY: CatalogSection = {
       pack: [500, 'g'],
       usPack: [32, 'oz'],
       weeklyUse: 250,
+      shelfLifeDays: 14,
     },
     {
       name: 'Cream',
@@ -107,6 +116,7 @@ export const DAIRY: CatalogSection = {
       usPack: [16, 'fl oz'],
       weeklyUse: 50,
       buyEvery: 2,
+      shelfLifeDays: 10,
     },
     {
       name: 'Sour cream',
@@ -116,6 +126,7 @@ export const DAIRY: CatalogSection = {
       usPack: [16, 'oz'],
       weeklyUse: 40,
       buyEvery: 2,
+      shelfLifeDays: 14,
     },
     {
       name: 'Coffee creamer',
@@ -126,6 +137,7 @@ export const DAIRY: CatalogSection = {
       weeklyUse: 150,
       usageBasis: 'adult',
       buyEvery: 2,
+      shelfLifeDays: 21,
     },
   ],
 };

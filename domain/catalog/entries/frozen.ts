@@ -86,6 +86,7 @@ export const FROZEN: CatalogSection = {
       usPack: [2, 'lb'],
       weeklyUse: 0.15,
       keepsReserve: false,
+      shelfLifeMonths: 12,
     },
     {
       name: 'Frozen pizza',
@@ -95,6 +96,7 @@ export const FROZEN: CatalogSection = {
       weeklyUse: 0.3,
       buyEvery: 1,
       keepsReserve: false,
+      shelfLifeMonths: 12,
     },
     {
       name: 'Ready meals',
@@ -104,6 +106,7 @@ export const FROZEN: CatalogSection = {
       weeklyUse: 0.5,
       buyEvery: 1,
       keepsReserve: false,
+      shelfLifeMonths: 12,
     },
     {
       name: 'Ice cream',
@@ -113,6 +116,7 @@ export const FROZEN: CatalogSection = {
       usPack: [48, 'fl oz'],
       weeklyUse: 0.125,
       keepsReserve: false,
+      shelfLifeMonths: 6,
     },
   ],
 };

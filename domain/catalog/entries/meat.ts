@@ -13,6 +13,7 @@ export const MEAT: CatalogSection = {
       pack: [1, 'kg'],
       usPack: [2, 'lb'],
       weeklyUse: 0.25,
+      shelfLifeDays: 2,
     },
     {
       name: 'Chicken thighs',
@@ -21,6 +22,7 @@ export const MEAT: CatalogSection = {
       pack: [1, 'kg'],
       usPack: [2, 'lb'],
       weeklyUse: 0.15,
+      shelfLifeDays: 2,
     },
     {
       name: 'Chicken drumsticks',
@@ -30,6 +32,7 @@ export const MEAT: CatalogSection = {
       usPack: [2, 'lb'],
       weeklyUse: 0.15,
       buyEvery: 2,
+      shelfLifeDays: 2,
     },
     {
       name: 'Whole chicken',
@@ -38,6 +41,7 @@ export const MEAT: CatalogSection = {
       pack: [1, 'piece'],
       weeklyUse: 0.15,
       buyEvery: 2,
+      shelfLifeDays: 2,
     },
     {
       name: 'Minced beef',
@@ -45,6 +49,7 @@ export const MEAT: CatalogSection = {
       pack: [500, 'g'],
       usPack: [1, 'lb'],
       weeklyUse: 125,
+      shelfLifeDays: 2,
     },
     {
       name: 'Minced turkey',
@@ -54,6 +59,7 @@ export const MEAT: CatalogSection = {
       usPack: [1, 'lb'],
       weeklyUse: 75,
       buyEvery: 2,
+      shelfLifeDays: 2,
     },
     {
       name: 'Steak',
@@ -62,6 +68,7 @@ export const MEAT: CatalogSection = {
       usPack: [1, 'lb'],
       weeklyUse: 100,
       buyEvery: 2,
+      shelfLifeDays: 5,
     },
     {
       name: 'Stewing beef',
@@ -70,6 +77,7 @@ export const MEAT: CatalogSection = {
       usPack: [1, 'lb'],
       weeklyUse: 75,
       buyEvery: 2,
+      shelfLifeDays: 5,
     },
     {
       name: 'Burgers',
@@ -78,6 +86,7 @@ export const MEAT: CatalogSection = {
       pack: [4, 'piece'],
       weeklyUse: 0.5,
       buyEvery: 2,
+      shelfLifeDays: 2,
     },
     {
       name: 'Pork',
@@ -86,6 +95,7 @@ export const MEAT: CatalogSection = {
       pack: [500, 'g'],
       usPack: [1, 'lb'],
       weeklyUse: 100,
+      shelfLifeDays: 5,
     },
     {
       name: 'Lamb',
@@ -94,6 +104,7 @@ export const MEAT: CatalogSection = {
       usPack: [1, 'lb'],
       weeklyUse: 60,
       buyEvery: 2,
+      shelfLifeDays: 5,
     },
     {
       name: 'Sausages',
@@ -102,6 +113,7 @@ export const MEAT: CatalogSection = {
       pack: [450, 'g'],
       usPack: [1, 'lb'],
       weeklyUse: 100,
+      shelfLifeDays: 2,
     },
     {
       name: 'Hot dogs',
@@ -110,6 +122,7 @@ export const MEAT: CatalogSection = {
       pack: [8, 'piece'],
       weeklyUse: 1,
       buyEvery: 2,
+      shelfLifeDays: 14,
     },
     {
       name: 'Bacon',
@@ -118,6 +131,7 @@ export const MEAT: CatalogSection = {
       pack: [300, 'g'],
       usPack: [12, 'oz'],
       weeklyUse: 60,
+      shelfLifeDays: 7,
     },
     {
       name: 'Ham',
@@ -126,6 +140,7 @@ export const MEAT: CatalogSection = {
       pack: [200, 'g'],
       usPack: [8, 'oz'],
       weeklyUse: 60,
+      shelfLifeDays: 14,
     },
     {
       name: 'Sliced turkey',
@@ -134,6 +149,7 @@ export const MEAT: CatalogSection = {
       pack: [200, 'g'],
       usPack: [8, 'oz'],
       weeklyUse: 50,
+      shelfLifeDays: 14,
     },
     {
       name: 'Salami',
@@ -143,6 +159,7 @@ export const MEAT: CatalogSection = {
       usPack: [4, 'oz'],
       weeklyUse: 25,
       buyEvery: 2,
+      shelfLifeDays: 14,
     },
     {
       name: 'Salmon',
@@ -151,6 +168,7 @@ export const MEAT: CatalogSection = {
       pack: [500, 'g'],
       usPack: [1, 'lb'],
       weeklyUse: 100,
+      shelfLifeDays: 2,
     },
   ],
 };

@@ -20,6 +20,7 @@ export const PRODUCE: CatalogSection = {
       icon: 'banana',
       pack: [6, 'piece'],
       weeklyUse: 3,
+      shelfLifeDays: 3,
     },
     {
       name: 'Oranges',
@@ -29,21 +30,21 @@ export const PRODUCE: CatalogSection = {
       pack: [1, 'kg'],
       usPack: [3, 'lb'],
       weeklyUse: 0.25,
-      shelfLifeDays: 10,
+      shelfLifeDays: 21,
     },
     {
       name: 'Lemons',
       icon: 'citrus',
       pack: [1, 'piece'],
       weeklyUse: 0.5,
-      shelfLifeDays: 10,
+      shelfLifeDays: 21,
     },
     {
       name: 'Limes',
       icon: 'citrus',
       pack: [1, 'piece'],
       weeklyUse: 0.25,
-      shelfLifeDays: 10,
+      shelfLifeDays: 21,
     },
     {
       name: 'Grapes',
@@ -52,7 +53,7 @@ export const PRODUCE: CatalogSection = {
       pack: [500, 'g'],
       usPack: [2, 'lb'],
       weeklyUse: 125,
-      shelfLifeDays: 1,
+      shelfLifeDays: 7,
     },
     {
       name: 'Strawberries',
@@ -60,6 +61,7 @@ export const PRODUCE: CatalogSection = {
       pack: [400, 'g'],
       usPack: [1, 'lb'],
       weeklyUse: 100,
+      shelfLifeDays: 3,
     },
     {
       name: 'Blueberries',
@@ -67,6 +69,7 @@ export const PRODUCE: CatalogSection = {
       pack: [200, 'g'],
       usPack: [6, 'oz'],
       weeklyUse: 50,
+      shelfLifeDays: 14,
     },
     {
       name: 'Raspberries',
@@ -74,6 +77,7 @@ export const PRODUCE: CatalogSection = {
       pack: [150, 'g'],
       usPack: [6, 'oz'],
       weeklyUse: 40,
+      shelfLifeDays: 3,
     },
     {
       name: 'Pears',
@@ -81,6 +85,7 @@ export const PRODUCE: CatalogSection = {
       icon: 'apple',
       pack: [4, 'piece'],
       weeklyUse: 1,
+      shelfLifeDays: 5,
     },
     {
       name: 'Peaches',
@@ -88,6 +93,7 @@ export const PRODUCE: CatalogSection = {
       icon: 'apple',
       pack: [4, 'piece'],
       weeklyUse: 1,
+      shelfLifeDays: 5,
     },
     {
       name: 'Melon',
@@ -95,7 +101,7 @@ export const PRODUCE: CatalogSection = {
       icon: 'citrus',
       pack: [1, 'piece'],
       weeklyUse: 0.25,
-      shelfLifeDays: 4,
+      shelfLifeDays: 14,
     },
     {
       name: 'Pineapple',
@@ -103,13 +109,14 @@ export const PRODUCE: CatalogSection = {
       pack: [1, 'piece'],
       weeklyUse: 0.15,
       buyEvery: 2,
+      shelfLifeDays: 7,
     },
     {
       name: 'Mangoes',
       icon: 'apple',
       pack: [1, 'piece'],
       weeklyUse: 0.5,
-      shelfLifeDays: 5,
+      shelfLifeDays: 7,
     },
     {
       name: 'Avocados',
@@ -117,6 +124,7 @@ export const PRODUCE: CatalogSection = {
       icon: 'avocado',
       pack: [1, 'piece'],
       weeklyUse: 0.75,
+      shelfLifeDays: 4,
     },
     {
       name: 'Potatoes',
@@ -153,7 +161,7 @@ export const PRODUCE: CatalogSection = {
       icon: 'sprout',
       pack: [1, 'pack'],
       weeklyUse: 0.25,
-      shelfLifeMonths: 1,
+      shelfLifeDays: 7,
     },
     {
       name: 'Garlic',
@@ -172,7 +180,7 @@ export const PRODUCE: CatalogSection = {
       usPack: [4, 'oz'],
       weeklyUse: 10,
       buyEvery: 2,
-      shelfLifeDays: 5,
+      shelfLifeDays: 21,
     },
     {
       name: 'Carrots',
@@ -181,6 +189,7 @@ export const PRODUCE: CatalogSection = {
       pack: [1, 'kg'],
       usPack: [2, 'lb'],
       weeklyUse: 0.2,
+      shelfLifeDays: 21,
     },
     {
       name: 'Tomatoes',
@@ -189,6 +198,7 @@ export const PRODUCE: CatalogSection = {
       pack: [500, 'g'],
       usPack: [1, 'lb'],
       weeklyUse: 200,
+      shelfLifeDays: 7,
     },
     {
       name: 'Cucumber',
@@ -196,6 +206,7 @@ export const PRODUCE: CatalogSection = {
       icon: 'salad',
       pack: [1, 'piece'],
       weeklyUse: 0.4,
+      shelfLifeDays: 6,
     },
     {
       name: 'Bell peppers',
@@ -204,6 +215,7 @@ export const PRODUCE: CatalogSection = {
       icon: 'salad',
       pack: [3, 'piece'],
       weeklyUse: 0.75,
+      shelfLifeDays: 14,
     },
     {
       name: 'Chillies',
@@ -213,12 +225,14 @@ export const PRODUCE: CatalogSection = {
       weeklyUse: 0.5,
       usageBasis: 'household',
       buyEvery: 2,
+      shelfLifeDays: 7,
     },
     {
       name: 'Lettuce',
       aliases: 'iceberg, romaine, cos lettuce, little gem',
       pack: [1, 'piece'],
       weeklyUse: 0.4,
+      shelfLifeDays: 14,
     },
     {
       name: 'Salad leaves',
@@ -226,6 +240,7 @@ export const PRODUCE: CatalogSection = {
       icon: 'salad',
       pack: [1, 'bag'],
       weeklyUse: 0.3,
+      shelfLifeDays: 5,
     },
     {
       name: 'Spinach',
@@ -233,6 +248,7 @@ export const PRODUCE: CatalogSection = {
       pack: [250, 'g'],
       usPack: [8, 'oz'],
       weeklyUse: 60,
+      shelfLifeDays: 7,
     },
     {
       name: 'Kale',
@@ -240,6 +256,7 @@ export const PRODUCE: CatalogSection = {
       pack: [200, 'g'],
       usPack: [8, 'oz'],
       weeklyUse: 40,
+      shelfLifeDays: 5,
     },
     {
       name: 'Cabbage',
@@ -247,6 +264,7 @@ export const PRODUCE: CatalogSection = {
       pack: [1, 'piece'],
       weeklyUse: 0.15,
       buyEvery: 2,
+      shelfLifeDays: 14,
     },
     {
       name: 'Broccoli',
@@ -254,12 +272,14 @@ export const PRODUCE: CatalogSection = {
       icon: 'broccoli',
       pack: [1, 'piece'],
       weeklyUse: 0.4,
+      shelfLifeDays: 5,
     },
     {
       name: 'Cauliflower',
       icon: 'broccoli',
       pack: [1, 'piece'],
       weeklyUse: 0.2,
+      shelfLifeDays: 5,
     },
     {
       name: 'Green beans',
@@ -268,6 +288,7 @@ export const PRODUCE: CatalogSection = {
       pack: [250, 'g'],
       usPack: [12, 'oz'],
       weeklyUse: 60,
+      shelfLifeDays: 5,
     },
     {
       name: 'Courgettes',
@@ -284,7 +305,7 @@ export const PRODUCE: CatalogSection = {
       icon: 'salad',
       pack: [1, 'piece'],
       weeklyUse: 0.25,
-      shelfLifeDays: 1,
+      shelfLifeDays: 7,
     },
     {
       name: 'Butternut squash',
@@ -301,6 +322,7 @@ export const PRODUCE: CatalogSection = {
       pack: [1, 'pack'],
       weeklyUse: 0.15,
       buyEvery: 2,
+      shelfLifeDays: 14,
     },
     {
       name: 'Mushrooms',
@@ -309,6 +331,7 @@ export const PRODUCE: CatalogSection = {
       pack: [250, 'g'],
       usPack: [8, 'oz'],
       weeklyUse: 60,
+      shelfLifeDays: 7,
     },
     {
       name: 'Fresh herbs',
@@ -317,7 +340,7 @@ export const PRODUCE: CatalogSection = {
       pack: [1, 'pack'],
       weeklyUse: 1,
       usageBasis: 'household',
-      shelfLifeDays: 14,
+      shelfLifeDays: 10,
     },
   ],
 };

@@ -65,6 +65,7 @@ export const PULSES: CatalogSection = {
       weeklyUse: 100,
       buyEvery: 1,
       keepsReserve: false,
+      shelfLifeDays: 7,
     },
   ],
 };

@@ -45,6 +45,7 @@ export const SNACKS: CatalogSection = {
       pack: [1, 'bag'],
       weeklyUse: 0.2,
       keepsReserve: false,
+      shelfLifeMonths: 2,
     },
     {
       name: 'Pretzels',

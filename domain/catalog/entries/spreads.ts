@@ -92,6 +92,7 @@ export const SPREADS: CatalogSection = {
       weeklyUse: 60,
       buyEvery: 1,
       keepsReserve: false,
+      shelfLifeDays: 7,
     },
   ],
 };
