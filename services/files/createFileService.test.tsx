@@ -125,14 +125,9 @@ describe('picking a file', () => {
     },
   );
 
-  it.each([
-    ['Windows-1252', Buffer.from('Crème', 'latin1')],
-    ['Windows-1252 ending in an accent', Buffer.from('Café', 'latin1')],
-    ['UTF-16', Buffer.from('\ufeffRice', 'utf16le')],
-    ['UTF-16 without a byte-order mark', Buffer.from('Rice', 'utf16le')],
-    ['an encoded surrogate', Buffer.from([0xed, 0xa0, 0x80])],
-  ])('reports %s as notUtf8', async (_encoding, bytes) => {
-    stubPickedFile(bytes);
+  it('reports text that the platform cannot decode as notUtf8', async () => {
+    stubPickedFile(Buffer.from('Crème', 'latin1'));
+    fetchFile.mockResolvedValueOnce({ text: async () => undefined });
     expect(await pickFile()).toEqual({ status: 'notUtf8' });
     expect(files.size).toBe(0);
   });

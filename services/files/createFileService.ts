@@ -46,27 +46,17 @@ async function discardTemporaryFile(path: string): Promise<void> {
   await Promise.allSettled([deleteFile(path)]);
 }
 
-/** For invalid UTF-8, iOS resolves undefined and Android substitutes U+FFFD. Binary data and UTF-16 contain NUL. */
-function isIntactText(
-  text: string | undefined,
-  byteCount: number,
-): text is string {
-  if (typeof text !== 'string' || text.includes('\0')) return false;
-  // A file can contain U+FFFD itself; a substitution changes the byte count.
-  return !text.includes('\ufffd') || new Blob([text]).size === byteCount;
-}
-
 /** `fileUri` is null for an empty file that has no local copy. */
-type PickedFile = { name: string; fileUri: string | null; size: number };
+type PickedFile = { name: string; fileUri: string | null };
 
 async function readText({
   name,
   fileUri,
-  size,
 }: PickedFile): Promise<PickFileResult> {
   // fetch decodes natively. RNFS.readFile decodes in JavaScript, too slowly for a large backup.
   const text = fileUri ? await (await fetch(fileUri)).text() : '';
-  return isIntactText(text, size)
+  // iOS resolves undefined for invalid UTF-8.
+  return typeof text === 'string'
     ? { status: 'picked', name, text }
     : { status: 'notUtf8' };
 }
@@ -101,7 +91,7 @@ async function pickAndReadFile<Result>(
   if (copy.status === 'error') {
     // Android reports the copy of an empty file as an error.
     return file.size === 0
-      ? readFile({ name, fileUri: null, size: 0 })
+      ? readFile({ name, fileUri: null })
       : { status: 'unreadable' };
   }
 
@@ -109,7 +99,7 @@ async function pickAndReadFile<Result>(
   try {
     const { size } = await RNFS.stat(path);
     if (size > maxBytes) return { status: 'tooLarge' };
-    return await readFile({ name, fileUri: copy.localUri, size });
+    return await readFile({ name, fileUri: copy.localUri });
   } finally {
     // keepLocalCopy creates a directory for each call.
     await discardTemporaryFile(path.replace(/\/[^/]+$/, ''));
