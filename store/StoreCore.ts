@@ -9,6 +9,7 @@ import {
 import { createTimestamp, toCalendarDate } from '../domain/common/dates';
 import type { Operation, OperationContext, Records } from '../domain/records';
 import { RuleError } from '../domain/RuleError';
+import { correctCalendar } from '../domain/weeks/clockCorrection';
 import type { Clock } from '../services/clock/Clock';
 import type { ActionFailure, AppState } from './AppState';
 import { DEFAULT_PREFERENCES } from './preferences';
@@ -48,13 +49,17 @@ export class StoreCore {
     };
   }
 
-  /** Updates today's date and the latest time seen. */
+  /** Updates today's date and the latest time seen, and corrects the calendar when the clock has gone back. */
   refreshTime(): void {
     const now = this.clock.getNow();
     this.state.setState(({ access }) => ({
       today: toCalendarDate(now),
       access: recordTime(access, now),
     }));
+    const { records } = this.state.getState();
+    if (!records) return;
+    const corrected = correctCalendar(records, createTimestamp(now));
+    if (corrected !== records) void this.commitRecords(corrected);
   }
 
   reportFailure(failure: ActionFailure): false {

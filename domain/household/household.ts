@@ -33,22 +33,26 @@ export const householdInputSchema = z.object({
 const weekAnchorSchema = z.object({
   weekIndex: weekIndexSchema,
   weekStart: recordDateSchema,
+  /** Set by `correctCalendar`. Such an anchor may precede the one before it. */
+  isClockCorrection: z.boolean().optional(),
 });
 
 function isChronological(anchors: WeekAnchor[]): boolean {
   return anchors.every((anchor, index) => {
     const previous = anchors[index - 1];
-    return previous
-      ? anchor.weekIndex > previous.weekIndex &&
-          anchor.weekStart > previous.weekStart
-      : anchor.weekIndex === 0;
+    if (!previous) return anchor.weekIndex === 0;
+    return (
+      anchor.isClockCorrection ||
+      (anchor.weekIndex > previous.weekIndex &&
+        anchor.weekStart > previous.weekStart)
+    );
   });
 }
 
 export const householdSchema = householdInputSchema.extend({
   id: idSchema,
   createdAt: recordInstantSchema,
-  /** One anchor from setup, and one for each change of `weekStartDay`. */
+  /** One anchor from setup, and one for each change of `weekStartDay` or clock correction. */
   weekAnchors: z
     .array(weekAnchorSchema)
     .refine(isChronological, 'anchors must ascend from weekIndex 0')

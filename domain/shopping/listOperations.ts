@@ -2,7 +2,6 @@ import { getWeekStart } from '../weeks/calendar';
 import { addDecimals, subtractToZero } from '../common/decimal';
 import { getRemainingBudget, getSpentBudget } from '../household/household';
 import { sumLineCosts } from './listTotals';
-import { getLatestEntry } from '../common/log';
 import {
   getActiveItem,
   type OperationContext,
@@ -16,7 +15,7 @@ import {
   type ShoppingList,
 } from './shoppingLine';
 import { buildShoppingLines, getListInputVersion } from './shoppingList';
-import { getCurrentWeekIndex } from '../weeks/weekStatus';
+import { getWeekStatus } from '../weeks/weekStatus';
 
 export function getOpenList(records: Records): ShoppingList {
   if (!records.openList) throw new RuleError('notFound', 'openList is null');
@@ -57,6 +56,8 @@ function buildOpenList(
     inputVersion: getListInputVersion(items, household),
     outcome: null,
     confirmedOn: null,
+    isOffList: false,
+    earlierShopWeekIndexes: [],
     isPutAway: false,
   };
   return { ...records, openList };
@@ -70,14 +71,9 @@ export function generateList(
     const message = `list ${records.openList.id} is still open`;
     throw new RuleError('listAlreadyOpen', message);
   }
-  const weekIndex = getCurrentWeekIndex(
-    records.household,
-    getLatestEntry(records.weekCloses),
-    context.today,
-  );
   const list = {
     id: context.createId(),
-    weekIndex,
+    weekIndex: getWeekStatus(records, context.today).currentWeekIndex,
     receipts: [],
     removedLineKeys: [],
   };

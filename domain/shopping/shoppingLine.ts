@@ -61,6 +61,10 @@ export const shoppingListSchema = z.object({
     .nullable(),
   /** Null while the list is open. */
   confirmedOn: recordDateSchema.nullable().default(null),
+  /** True for a purchase off the list, which is not the week's shop. */
+  isOffList: z.boolean().default(false),
+  /** The latest weeks with a shop before this list, whose lists are not in memory. */
+  earlierShopWeekIndexes: z.array(weekIndexSchema).default([]),
   isPutAway: z.boolean(),
   receipts: z.array(appliedReceiptSchema).default([]),
 });

@@ -15,7 +15,9 @@ export function findWeekStart(date: CalendarDate, weekStartDay: number) {
   return addCalendarDays(date, -elapsedDays);
 }
 
-function getAnchors(household: Household): [WeekAnchor, ...WeekAnchor[]] {
+export function getAnchors(
+  household: Household,
+): [WeekAnchor, ...WeekAnchor[]] {
   const [firstAnchor, ...laterAnchors] = household.weekAnchors;
   if (firstAnchor) return [firstAnchor, ...laterAnchors];
   const setupDate = toCalendarDate(new Date(household.createdAt));
@@ -50,7 +52,12 @@ export function getWeekStart(household: Household, weekIndex: number) {
 
 /** Returns the last day of the week. */
 export function getWeekEnd(household: Household, weekIndex: number) {
-  return addCalendarDays(getWeekStart(household, weekIndex + 1), -1);
+  const weekStart = getWeekStart(household, weekIndex);
+  const nextWeekStart = getWeekStart(household, weekIndex + 1);
+  // After a clock correction, the next week starts earlier than this one.
+  return nextWeekStart > weekStart
+    ? addCalendarDays(nextWeekStart, -1)
+    : addCalendarDays(weekStart, DAYS_PER_WEEK - 1);
 }
 
 /**

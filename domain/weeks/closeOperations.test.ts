@@ -54,9 +54,9 @@ test('weeks before the first item are never overdue', async () => {
 test('the current week counts as closed only after its own close', async () => {
   const session = await createSessionAfterWeeks(1);
   await session.closeWeek();
-  expect(getStatus(session).isCurrentWeekClosed).toBe(false);
+  expect(getStatus(session).isCalendarWeekClosed).toBe(false);
   await session.closeWeek();
-  expect(getStatus(session).isCurrentWeekClosed).toBe(true);
+  expect(getStatus(session).isCalendarWeekClosed).toBe(true);
 });
 
 test('a second close consumes again under the current week', async () => {

@@ -1,5 +1,5 @@
 import { getWeekStart } from './calendar';
-import { appendToLog, getLatestEntry, type Log } from '../common/log';
+import { appendToLog, type Log } from '../common/log';
 import type { Item } from '../items/item';
 import {
   type OperationContext,
@@ -48,15 +48,12 @@ export function closeWeeks(
 ): Records {
   const { household, weekCloses } = records;
   if (expectedCloseCount !== weekCloses.count) return records;
-  const { closingWeekIndex, currentWeekIndex } = getWeekStatus(
-    household,
-    getLatestEntry(weekCloses),
+  const { closingWeekIndex, overdueWeekCount } = getWeekStatus(
+    records,
     context.today,
   );
-  const lastWeekIndex = Math.min(
-    closingWeekIndex + weekCount - 1,
-    currentWeekIndex,
-  );
+  const lastWeekIndex =
+    closingWeekIndex + Math.min(weekCount - 1, overdueWeekCount);
 
   let { items } = records;
   const closes: WeekClose[] = [];

@@ -16,15 +16,15 @@ export type NextStep =
 
 /** Returns the one step of the weekly routine that the Dashboard suggests. */
 export function getNextStep(records: Records, today: CalendarDate): NextStep {
-  const { household, items, weekCloses, confirmedLists } = records;
-  const week = getWeekStatus(household, getLatestEntry(weekCloses), today);
+  const { items, confirmedLists } = records;
+  const week = getWeekStatus(records, today);
   if (!items.some(isConsumedWeekly)) return 'setWeeklyUse';
   if (week.overdueWeekCount > 0) return 'closeOverdueWeeks';
   if (records.openList) return 'finishList';
-  if (week.isCurrentWeekClosed) return 'waitForNextWeek';
+  if (week.isCalendarWeekClosed) return 'waitForNextWeek';
 
   const list = getLatestEntry(confirmedLists);
-  if (list?.weekIndex !== week.currentWeekIndex) return 'startList';
+  if (!list || !week.hasShop) return 'startList';
   const hasPendingSwaps =
     !list.isPutAway &&
     proposeSwaps(list, indexItemsById(items), today).length > 0;

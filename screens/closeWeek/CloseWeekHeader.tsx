@@ -72,7 +72,7 @@ export function CloseWeekHeader({
   const { itemCounts, overdueWeekCount } = summary;
   return (
     <View className="gap-3 pt-1">
-      {summary.isCurrentWeekClosed && (
+      {summary.isCalendarWeekClosed && (
         <Notice
           tone="warning"
           icon={TriangleAlert}

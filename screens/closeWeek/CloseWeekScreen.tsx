@@ -60,7 +60,7 @@ export function CloseWeekScreen({ navigation }: ScreenProps<'CloseWeek'>) {
 
   const [requestClose, isBusy] = useBusyAction(
     async ({ weekCount, wasAway }: CloseOptions) => {
-      if (summary.isCurrentWeekClosed && !(await confirmSecondClose())) return;
+      if (summary.isCalendarWeekClosed && !(await confirmSecondClose())) return;
       const isListAffected = !wasAway && hasOpenListWithin(summary, weekCount);
       if (isListAffected && !(await confirmClosingWithOpenList())) return;
 

@@ -112,7 +112,7 @@ export function useStepContent(step: NextStep): StepContent {
         icon: CircleCheck,
         tone: 'primary',
         title: 'Week closed',
-        caption: `Next starts ${formatShortDate(nextWeekStart)}`,
+        caption: `Next starts ${formatShortDate(getWeekStart(household, currentWeekIndex))}`,
       };
   }
 }

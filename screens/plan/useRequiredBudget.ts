@@ -7,6 +7,7 @@ import {
   selectHousehold,
   selectItems,
   selectToday,
+  selectWeekStatus,
 } from '../../store/selectors/records';
 import { SlicedTask } from '../common/forecast/SlicedTask';
 import { useTaskResult } from '../common/forecast/useTaskResult';
@@ -22,10 +23,11 @@ export function useRequiredBudget(date: CalendarDate | null): RequiredBudget {
   const items = useAppSelector(selectItems);
   const household = useAppSelector(selectHousehold);
   const today = useAppSelector(selectToday);
+  const week = useAppSelector(selectWeekStatus);
   const task = useMemo(() => {
     if (date === null) return null;
-    const shopCount = countShopsUntil(household, today, date);
+    const shopCount = countShopsUntil(household, week, today, date);
     return new SlicedTask(findBudgetForWeekCount(items, household, shopCount));
-  }, [date, household, items, today]);
+  }, [date, household, items, today, week]);
   return useTaskResult(task);
 }

@@ -45,10 +45,13 @@ export const selectLatestConfirmedList = (state: AppState) =>
 export const selectWeekCloses = (state: AppState) =>
   selectRecords(state).weekCloses;
 
+const selectConfirmedLists = (state: AppState) =>
+  selectRecords(state).confirmedLists;
+
 export const selectWeekStatus = createSelector(
-  [selectHousehold, selectWeekCloses, selectToday],
-  (household, closes, today) =>
-    getWeekStatus(household, getLatestEntry(closes), today),
+  [selectHousehold, selectWeekCloses, selectConfirmedLists, selectToday],
+  (household, weekCloses, confirmedLists, today) =>
+    getWeekStatus({ household, weekCloses, confirmedLists }, today),
 );
 
 export const selectReserveSummary = createSelector(

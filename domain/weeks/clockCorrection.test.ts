@@ -1,0 +1,59 @@
+import { selectWeekStatus } from '../../store/selectors/records';
+import { createSession, relaunchSession } from '../../test/factories';
+import { getWeekEnd, getWeekStart } from './calendar';
+import { MAX_OVERDUE_WEEK_COUNT } from './weekStatus';
+
+const DAYS_PER_YEAR = 364;
+
+const getStatus = session => selectWeekStatus(session.store.getState());
+
+async function setUpOneYearAhead(weekCount = 0) {
+  const session = await createSession({ items: [{ reserveQty: 5 }] });
+  await session.simulateWeeks(weekCount);
+  await session.advanceDays(-DAYS_PER_YEAR);
+  return session;
+}
+
+test('weeks advance after a setup with the clock a year ahead', async () => {
+  const session = await setUpOneYearAhead();
+  await session.advanceDays(14);
+  expect(getStatus(session).currentWeekIndex).toBe(2);
+});
+
+test('weeks continue after those closed with the clock ahead', async () => {
+  const session = await setUpOneYearAhead(3);
+  await session.advanceDays(7);
+  expect(getStatus(session)).toMatchObject({
+    currentWeekIndex: 3,
+    overdueWeekCount: 0,
+    isCalendarWeekClosed: false,
+  });
+});
+
+test('the week before a correction still has seven days', async () => {
+  const { household } = (await setUpOneYearAhead(3)).records;
+  expect([getWeekStart(household, 1), getWeekEnd(household, 1)]).toEqual([
+    '2027-01-18',
+    '2027-01-24',
+  ]);
+});
+
+test('a correction survives a relaunch', async () => {
+  const relaunched = await relaunchSession(await setUpOneYearAhead());
+  expect(getWeekStart(relaunched.records.household, 0)).toBe('2026-01-12');
+});
+
+test('a clock that is behind for a while changes nothing once it returns', async () => {
+  const session = await createSession({ items: [{ reserveQty: 5 }] });
+  await session.simulateWeeks(3);
+  const { records } = session;
+  await session.advanceDays(-20 * DAYS_PER_YEAR);
+  await session.advanceDays(20 * DAYS_PER_YEAR);
+  expect(session.records).toEqual(records);
+});
+
+test('a setup with the clock decades behind leaves a bounded catch-up', async () => {
+  const session = await createSession({ items: [{}] });
+  await session.advanceDays(27 * DAYS_PER_YEAR);
+  expect(getStatus(session).overdueWeekCount).toBe(MAX_OVERDUE_WEEK_COUNT);
+});
