@@ -1,14 +1,16 @@
 export type RuleErrorCode =
   | 'duplicateBarcode'
+  | 'duplicateLocation'
   | 'duplicateName'
   | 'emergencyItemLimit'
   | 'insufficientStock'
   | 'itemLimit'
   | 'listAlreadyOpen'
+  | 'locationLimit'
   | 'notFound'
   | 'readOnly'
-  | 'undoItemChanged'
-  | 'undoListOpen';
+  | 'undoListOpen'
+  | 'undoStockGone';
 
 /** An action that the rules refuse. Screens choose the user's wording from `code`. */
 export class RuleError extends Error {

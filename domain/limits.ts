@@ -4,6 +4,9 @@ export const MAX_NAME_LENGTH = 80;
 export const MAX_CATEGORY_LENGTH = 40;
 export const MAX_UNIT_LENGTH = 20;
 export const MAX_BARCODE_LENGTH = 40;
+export const MAX_OTHER_PACK_COUNT = 50;
+export const MAX_LOCATION_COUNT = 100;
+export const MAX_LOCATION_NAME_LENGTH = 40;
 export const MAX_MEMBER_COUNT = 20;
 export const MAX_SHELF_LIFE_MONTHS = 600;
 

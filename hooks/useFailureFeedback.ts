@@ -4,6 +4,7 @@ import { formatNumber } from '../i18n/numbers';
 import {
   MAX_ACTIVE_ITEM_COUNT,
   MAX_EMERGENCY_ITEM_COUNT,
+  MAX_LOCATION_COUNT,
 } from '../domain/limits';
 import type { ActionFailure } from '../store/AppState';
 import { useAppEnvironment } from './AppContext';
@@ -12,6 +13,7 @@ type ShownFailureCode = Exclude<ActionFailure['code'], 'readOnly'>;
 
 const MESSAGES: Record<ShownFailureCode, (itemName?: string) => string> = {
   duplicateBarcode: name => `That barcode already belongs to ${name}.`,
+  duplicateLocation: name => `You already have a location called ${name}.`,
   duplicateName: name => `You already have ${name}.`,
   emergencyItemLimit: () =>
     `Putby holds up to ${formatNumber(MAX_EMERGENCY_ITEM_COUNT)} emergency entries. Delete one to add another.`,
@@ -21,14 +23,16 @@ const MESSAGES: Record<ShownFailureCode, (itemName?: string) => string> = {
   itemLimit: () =>
     `Putby holds up to ${formatNumber(MAX_ACTIVE_ITEM_COUNT)} items. Delete some to add more.`,
   listAlreadyOpen: () => 'You already have a list open.',
+  locationLimit: () =>
+    `Putby holds up to ${formatNumber(MAX_LOCATION_COUNT)} locations. Remove one to add another.`,
   notFound: () => 'That’s no longer there, so nothing was changed.',
   readFailed: () =>
     'Your history couldn’t be read, so nothing was changed. Try again.',
   saveFailed: () =>
     'That change wasn’t saved. Check that your phone has free space, then try again.',
-  undoItemChanged: name =>
-    `That can’t be undone, because ${name} has changed since.`,
   undoListOpen: () => 'Discard your open list first, then undo.',
+  undoStockGone: name =>
+    `That can’t be undone, because some of the ${name} is gone.`,
 };
 
 /** Shows every refused or failed store action, so that screens need no error handling of their own. */

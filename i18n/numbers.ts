@@ -1,7 +1,9 @@
 import pluralize from 'pluralize';
 import { memoizeByValue } from '../domain/common/memoize';
 import { roundDuration, toPercent } from '../domain/reserve/rounding';
-import { isMeasuredUnit } from '../domain/units/units';
+import { inflectUnit } from './labels';
+
+export { inflectUnit };
 
 const NO_VALUE = '—';
 
@@ -46,11 +48,6 @@ export function inflectNoun(count: number, noun: string): string {
 /** "1 week", "3 items". */
 export function formatCount(count: number, noun: string): string {
   return `${formatNumber(count)} ${inflectNoun(count, noun)}`;
-}
-
-/** Returns the unit in the form that follows `quantity`. Unit symbols have no plural. */
-export function inflectUnit(quantity: number, unit: string): string {
-  return isMeasuredUnit(unit) ? unit : inflectNoun(quantity, unit);
 }
 
 /** "1 can", "2 kg", "3 loaves". */

@@ -2,7 +2,7 @@ import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 import type { ItemKind } from '../domain/items/categories';
 import type { ItemInput } from '../domain/items/item';
-import type { StockLocation } from '../domain/stock/stock';
+import type { StockArea } from '../domain/stock/batch';
 import type { LookupResult } from '../services/productLookup/ProductLookupService';
 
 export type BottomTabRoutes = {
@@ -34,7 +34,7 @@ export type StackParamList = {
   AddItemMenu: { kind: ItemKind };
   ItemDetail: { itemId: string };
   ItemEditor: { itemId: string } | NewItemParams;
-  MoveStock: { itemId: string; source?: StockLocation };
+  MoveStock: { itemId: string; source?: StockArea };
   AdjustStock: { itemId: string; reason: 'used' | 'bought' };
   BatchEditor: { itemId: string; batchIndex: number };
   StockCount: { kind: ItemKind };

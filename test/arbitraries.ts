@@ -70,12 +70,18 @@ const STEPS = {
     }),
   setDate: (session, index, quantity) =>
     session.actions.setBatchDate(
-      { itemId: pickItem(session, index).id, batchIndex: 0, quantity },
+      {
+        itemId: pickItem(session, index).id,
+        area: 'reserve',
+        batchIndex: 0,
+        quantity,
+      },
       '2027-06-01',
     ),
   discard: (session, index, quantity) =>
     session.actions.discardBatch({
       itemId: pickItem(session, index).id,
+      area: 'reserve',
       batchIndex: 0,
       quantity,
     }),

@@ -73,7 +73,7 @@ async function populateFamily(session: SampleSession) {
   const tuna = session.getItem('Tuna');
   const quantity = tuna.reserveBatches[0]?.quantity ?? 0;
   await session.actions.setBatchDate(
-    { itemId: tuna.id, batchIndex: 0, quantity },
+    { itemId: tuna.id, area: 'reserve', batchIndex: 0, quantity },
     addCalendarDays(toCalendarDate(session.clock.getNow()), 5),
   );
 }

@@ -37,7 +37,7 @@ export function createSuggestions(section: CatalogSection): Suggestion[] {
     const [packSize, unit] = entry.pack;
     const [usPackSize, usUnit] = entry.usPack ?? entry.pack;
     return {
-      key: entry.name.toLowerCase().replace(/\W+/g, '-'),
+      key: entry.key,
       kind,
       name: entry.name,
       category,

@@ -213,6 +213,10 @@ describe('createItemInput', () => {
       barcode: null,
       keepsReserve: true,
       shelfLifeMonths: 24,
+      otherPacks: [],
+      isLongTerm: false,
+      longTermGoal: null,
+      catalogKey: 'rice',
     });
   });
 

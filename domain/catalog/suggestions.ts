@@ -170,5 +170,9 @@ export function createItemInput(
     barcode: null,
     keepsReserve: suggestion.keepsReserve,
     shelfLifeMonths: suggestion.shelfLifeMonths,
+    otherPacks: [],
+    isLongTerm: false,
+    longTermGoal: null,
+    catalogKey: suggestion.key,
   };
 }

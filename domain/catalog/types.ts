@@ -17,6 +17,8 @@ type EntryDefaults = {
 };
 
 export type CatalogEntry = Partial<EntryDefaults> & {
+  /** Items store it as `catalogKey`, so it never changes. */
+  key: string;
   name: string;
   /**
    * Regional names and common varieties, in lower case without accents or

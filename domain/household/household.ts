@@ -9,7 +9,11 @@ import {
   recordInstantSchema,
   weekIndexSchema,
 } from '../common/fieldSchemas';
-import { MAX_MEMBER_COUNT } from '../limits';
+import {
+  MAX_LOCATION_COUNT,
+  MAX_LOCATION_NAME_LENGTH,
+  MAX_MEMBER_COUNT,
+} from '../limits';
 
 export const TARGET_MONTHS = [3, 6, 12] as const;
 export const WEEK_DAYS = [0, 1, 2, 3, 4, 5, 6] as const;
@@ -49,6 +53,12 @@ function isChronological(anchors: WeekAnchor[]): boolean {
   });
 }
 
+/** A place that the user named, such as Basement. */
+export const locationSchema = z.object({
+  id: idSchema,
+  name: z.string().trim().min(1).max(MAX_LOCATION_NAME_LENGTH),
+});
+
 export const householdSchema = householdInputSchema.extend({
   id: idSchema,
   createdAt: recordInstantSchema,
@@ -67,10 +77,12 @@ export const householdSchema = householdInputSchema.extend({
     .nullable()
     .default(null),
   storedWaterLitres: amountSchema.default(0),
+  locations: z.array(locationSchema).max(MAX_LOCATION_COUNT).default([]),
 });
 
 export type HouseholdInput = z.infer<typeof householdInputSchema>;
 export type Household = z.infer<typeof householdSchema>;
+export type StorageLocation = z.infer<typeof locationSchema>;
 export type WeekAnchor = z.infer<typeof weekAnchorSchema>;
 
 /** Adults and children. Pets are not counted. */

@@ -3,7 +3,7 @@ export type ItemKind = (typeof ITEM_KINDS)[number];
 
 export const DEFAULT_CATEGORY = 'Other';
 
-/** Built-in categories in display order. An imported item may have any other category. */
+/** The ids of the built-in categories, in display order. Records store them, so they never change. Any other category is the user's own. */
 export const CATEGORIES = {
   food: [
     'Grains',

@@ -7,12 +7,13 @@ import {
   sortByCategory,
 } from './item';
 import { getTotalQuantity } from '../reserve/reserve';
-import { getQuantityIn, type StockLocation } from '../stock/stock';
+import { getQuantityIn } from '../stock/stock';
+import type { StockArea } from '../stock/batch';
 import { createSearchPredicate } from '../common/text';
 
 export const ITEM_ORDERS = ['category', 'name', 'coverage'] as const;
 export type ItemOrder = (typeof ITEM_ORDERS)[number];
-export type StockView = StockLocation | 'combined';
+export type StockView = StockArea | 'combined';
 
 export type ItemEntry = {
   type: 'item';

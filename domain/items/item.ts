@@ -1,34 +1,38 @@
 import { z } from 'zod';
 import { getCategoryRank, ITEM_KINDS } from './categories';
 import { toCalendarDate } from '../common/dates';
-import { sumDecimals } from '../common/decimal';
 import {
   amountSchema,
   countSchema,
-  dateSchema,
   decimalSchema,
   idSchema,
   nameSchema,
-  recordDateSchema,
   recordInstantSchema,
 } from '../common/fieldSchemas';
 import {
   MAX_BARCODE_LENGTH,
   MAX_CATEGORY_LENGTH,
+  MAX_OTHER_PACK_COUNT,
   MAX_PRICE,
   MAX_SHELF_LIFE_MONTHS,
   MAX_UNIT_LENGTH,
 } from '../limits';
 import { memoizeByValue } from '../common/memoize';
 import { compareStrings, normalizeText } from '../common/text';
+import { type Batch, batchSchema, sumBatches } from '../stock/batch';
 
 export const BUY_INTERVALS = [1, 2, 4] as const;
 
-export const reserveBatchSchema = z.object({
-  quantity: amountSchema.positive(),
-  storedOn: recordDateSchema,
-  /** The date on the pack. When null, it is estimated from the item's shelf life. */
-  bestBefore: dateSchema.nullable(),
+const packSizeSchema = amountSchema.positive();
+/** 0 means that the price is unknown. */
+const priceSchema = decimalSchema.max(MAX_PRICE);
+const barcodeSchema = z.string().min(1).max(MAX_BARCODE_LENGTH).nullable();
+
+/** `size` is in the item's unit. */
+export const packSchema = z.object({
+  size: packSizeSchema,
+  barcode: barcodeSchema.default(null),
+  price: priceSchema.default(0),
 });
 
 /** The fields that the user enters. */
@@ -37,48 +41,78 @@ export const itemInputSchema = z.object({
   name: nameSchema,
   category: z.string().trim().min(1).max(MAX_CATEGORY_LENGTH),
   unit: z.string().trim().min(1).max(MAX_UNIT_LENGTH),
-  packSize: amountSchema.positive(),
-  /** 0 means that the price is unknown. */
-  packPrice: decimalSchema.max(MAX_PRICE),
+  /** With `packPrice` and `barcode`, the usual pack, which lists plan with. */
+  packSize: packSizeSchema,
+  packPrice: priceSchema,
   weeklyUse: amountSchema,
   buyEvery: z.literal(BUY_INTERVALS),
   pantryQty: amountSchema,
   reserveQty: amountSchema,
-  barcode: z.string().min(1).max(MAX_BARCODE_LENGTH).nullable(),
+  barcode: barcodeSchema,
   keepsReserve: z.boolean().default(true),
   shelfLifeMonths: decimalSchema
     .positive()
     .max(MAX_SHELF_LIFE_MONTHS)
     .nullable()
     .default(null),
+  otherPacks: z.array(packSchema).max(MAX_OTHER_PACK_COUNT).default([]),
+  /** Read it with `getStorageMode`. */
+  isLongTerm: z.boolean().default(false),
+  /** The goal of a long-term item, in its unit. */
+  longTermGoal: amountSchema.positive().nullable().default(null),
+  /** The key of the catalogue entry that the item was made from. */
+  catalogKey: idSchema.nullable().default(null),
 });
 
 const itemFieldsSchema = itemInputSchema.extend({
   id: idSchema,
   archived: z.boolean(),
   updatedAt: recordInstantSchema,
-  /** Incremented by every change, so that undo and the open list can detect one. */
+  /** Incremented by every change, so that the open list can detect one. */
   revision: countSchema.default(0),
-  reserveBatches: z.array(reserveBatchSchema).default([]),
+  pantryBatches: z.array(batchSchema).default([]),
+  reserveBatches: z.array(batchSchema).default([]),
+  /** Where reserve stock was last put, and where the next goes. */
+  lastLocationId: idSchema.nullable().default(null),
 });
 
-export type ReserveBatch = z.infer<typeof reserveBatchSchema>;
+export type Pack = z.infer<typeof packSchema>;
 export type ItemInput = z.infer<typeof itemInputSchema>;
 export type Item = z.infer<typeof itemFieldsSchema>;
+export type StorageMode = 'fresh' | 'rotating' | 'longTerm';
 
-function addDefaultBatch(item: Item): Item {
-  if (item.reserveQty === 0 || item.reserveBatches.length > 0) return item;
-  const storedOn = toCalendarDate(new Date(item.updatedAt));
-  const batch = { quantity: item.reserveQty, storedOn, bestBefore: null };
-  return { ...item, reserveBatches: [batch] };
+export function getStorageMode(
+  item: Pick<ItemInput, 'isLongTerm' | 'keepsReserve'>,
+): StorageMode {
+  if (item.isLongTerm) return 'longTerm';
+  return item.keepsReserve ? 'rotating' : 'fresh';
 }
 
-export function sumBatches(batches: readonly ReserveBatch[]): number {
-  return sumDecimals(batches.map(batch => batch.quantity));
+/** A quantity without batches becomes one batch, stored on the day of the item's last change. */
+function addDefaultBatches(item: Item): Item {
+  function completeBatches(batches: Batch[], quantity: number): Batch[] {
+    if (quantity === 0 || batches.length > 0) return batches;
+    const storedOn = toCalendarDate(new Date(item.updatedAt));
+    return [{ quantity, storedOn, bestBefore: null }];
+  }
+  return {
+    ...item,
+    pantryBatches: completeBatches(item.pantryBatches, item.pantryQty),
+    reserveBatches: completeBatches(item.reserveBatches, item.reserveQty),
+  };
+}
+
+/** Having no weekly use keeps a long-term item off the regular list, and out of closes and the food sums. */
+function applyLongTermRules(item: Item): Item {
+  return item.isLongTerm ? { ...item, weeklyUse: 0, keepsReserve: true } : item;
 }
 
 export const itemSchema = itemFieldsSchema
-  .transform(addDefaultBatch)
+  .transform(item => applyLongTermRules(addDefaultBatches(item)))
+  .refine(item => sumBatches(item.pantryBatches) === item.pantryQty, {
+    path: ['pantryBatches'],
+    error: 'pantryBatches quantities must sum to pantryQty',
+  })
   .refine(item => sumBatches(item.reserveBatches) === item.reserveQty, {
     path: ['reserveBatches'],
     error: 'reserveBatches quantities must sum to reserveQty',

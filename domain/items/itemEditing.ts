@@ -27,17 +27,24 @@ export function createBlankItem(
     barcode: null,
     keepsReserve: true,
     shelfLifeMonths: null,
+    otherPacks: [],
+    isLongTerm: false,
+    longTermGoal: null,
+    catalogKey: null,
   };
 }
 
-/** Returns the fields of `input` that differ from `item`. */
+/** Returns the fields of `input` that differ from `item`. With a new unit, every quantity differs. */
 export function getItemChanges(
   item: ItemInput,
   input: ItemInput,
 ): Partial<ItemInput> {
+  if (input.unit !== item.unit) return input;
   return Object.fromEntries(
     Object.entries(input).filter(
-      ([field, value]) => value !== item[field as keyof ItemInput],
+      ([field, value]) =>
+        JSON.stringify(value) !==
+        JSON.stringify(item[field as keyof ItemInput]),
     ),
   );
 }

@@ -1,4 +1,4 @@
-import { createBatch, scaleBatches } from '../stock/batches';
+import { createBatch } from '../stock/batches';
 import { getWeekIndex } from '../weeks/calendar';
 import {
   getNormalizedName,
@@ -6,7 +6,6 @@ import {
   type ItemInput,
   itemInputSchema,
   itemSchema,
-  type ReserveBatch,
   reviseItem,
 } from './item';
 import { MAX_ACTIVE_ITEM_COUNT } from '../limits';
@@ -19,10 +18,12 @@ import {
   replaceItems,
 } from '../records';
 import { RuleError } from '../RuleError';
-import { setQuantities, setStock } from '../stock/stock';
+import { setQuantities, setStock, type Stock } from '../stock/stock';
+import { findPackByBarcode, getBarcodes } from './packs';
+import { convertItem, convertLine } from './unitChange';
 
-/** Without `reserveBatches`, the reserve quantity becomes one batch stored today. */
-export type NewItem = ItemInput & { reserveBatches?: readonly ReserveBatch[] };
+/** An area without batches gets one for its quantity, stored today. */
+export type NewItem = ItemInput & Stock;
 
 type ItemUpdate = { itemId: string; changes: Partial<NewItem> };
 
@@ -35,16 +36,16 @@ export function findItemByName(items: readonly Item[], name: string) {
 
 /** `barcode` must be normalised. */
 export function findItemByBarcode(items: readonly Item[], barcode: string) {
-  return items.find(item => !item.archived && item.barcode === barcode);
+  return items.find(item => !item.archived && findPackByBarcode(item, barcode));
 }
 
 /** Throws when an item in `newItems` shares its name or barcode with another active item. */
 function assertUnique(otherItems: readonly Item[], newItems: readonly Item[]) {
   const itemsByName = new Map<string, Item>();
-  const itemsByBarcode = new Map<string | null, Item>();
+  const itemsByBarcode = new Map<string, Item>();
   const register = (item: Item) => {
     itemsByName.set(getNormalizedName(item.name), item);
-    if (item.barcode !== null) itemsByBarcode.set(item.barcode, item);
+    for (const barcode of getBarcodes(item)) itemsByBarcode.set(barcode, item);
   };
   otherItems.filter(item => !item.archived).forEach(register);
 
@@ -54,10 +55,13 @@ function assertUnique(otherItems: readonly Item[], newItems: readonly Item[]) {
       const message = `name "${item.name}" belongs to item ${sameName.id}`;
       throw new RuleError('duplicateName', message, sameName.name);
     }
-    const sameBarcode = itemsByBarcode.get(item.barcode);
-    if (sameBarcode) {
-      const message = `barcode ${item.barcode} belongs to item ${sameBarcode.id}`;
-      throw new RuleError('duplicateBarcode', message, sameBarcode.name);
+    for (const barcode of getBarcodes(item)) {
+      const sameBarcode = itemsByBarcode.get(barcode);
+      if (sameBarcode) {
+        const message = `barcode ${barcode} belongs to item ${sameBarcode.id}`;
+        throw new RuleError('duplicateBarcode', message, sameBarcode.name);
+      }
+      itemsByBarcode.set(barcode, item);
     }
     register(item);
   }
@@ -71,12 +75,17 @@ function createItem(newItem: NewItem, context: OperationContext): Item {
     archived: false,
     updatedAt: context.instant,
     revision: 0,
+    pantryBatches: [],
     reserveBatches: [],
+    lastLocationId: newItem.reserveBatches?.at(-1)?.locationId ?? null,
   };
-  const reserveBatches = newItem.reserveBatches ?? [
-    createBatch(input.reserveQty, context.today),
-  ];
-  return itemSchema.parse(setStock(item, { reserveBatches }, context));
+  const {
+    pantryBatches = [createBatch(input.pantryQty, context.today)],
+    reserveBatches = [createBatch(input.reserveQty, context.today)],
+  } = newItem;
+  return itemSchema.parse(
+    setStock(item, { pantryBatches, reserveBatches }, context),
+  );
 }
 
 export function addItems(
@@ -101,25 +110,44 @@ export function addItems(
   return patchHousehold(updated, { firstItemWeekIndex });
 }
 
-/** When `changes` has a new unit, its quantities are in that unit and the batches keep their dates. */
+/**
+ * A new unit converts the item first. The quantities in `changes` are in that
+ * unit, and a changed total is then a separate addition or removal.
+ */
 function applyItemChanges(
   item: Item,
   changes: Partial<NewItem>,
   context: OperationContext,
 ): Item {
-  const input = itemInputSchema.parse({ ...item, ...changes });
+  const converted = convertItem(item, changes);
+  const input = itemInputSchema.parse({ ...converted, ...changes });
   const {
-    reserveBatches = input.unit === item.unit
-      ? item.reserveBatches
-      : scaleBatches(item.reserveBatches, input.reserveQty),
+    pantryBatches = converted.pantryBatches,
+    reserveBatches = converted.reserveBatches,
   } = changes;
   // Setting the batches again also reorders them for a changed shelf life.
   const rebatched = setStock(
-    { ...item, ...input },
-    { reserveBatches },
+    { ...converted, ...input },
+    { pantryBatches, reserveBatches },
     context,
   );
   return itemSchema.parse(setQuantities(rebatched, input, context));
+}
+
+function convertOpenLines(
+  records: Records,
+  updatedById: ReadonlyMap<string, Item>,
+): Records {
+  const { openList } = records;
+  if (!openList) return records;
+  const lines = openList.lines.map(line => {
+    const updatedItem = updatedById.get(line.itemId);
+    return updatedItem
+      ? convertLine(line, getActiveItem(records, line.itemId), updatedItem)
+      : line;
+  });
+  const isChanged = lines.some((line, index) => line !== openList.lines[index]);
+  return isChanged ? { ...records, openList: { ...openList, lines } } : records;
 }
 
 function updateItems(
@@ -133,7 +161,7 @@ function updateItems(
   const updatedById = indexItemsById(updatedItems);
   const otherItems = records.items.filter(item => !updatedById.has(item.id));
   assertUnique(otherItems, updatedItems);
-  return replaceItems(records, updatedItems);
+  return replaceItems(convertOpenLines(records, updatedById), updatedItems);
 }
 
 export function updateItem(

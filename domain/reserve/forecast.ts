@@ -1,4 +1,3 @@
-import type { ItemKind } from '../items/categories';
 import { getBudgetLimit } from '../household/currency';
 import {
   fromHundredths,
@@ -11,7 +10,9 @@ import { countPacksToGoal, getReserveGoal } from './goal';
 import type { Household } from '../household/household';
 import { hasPrice, type Item } from '../items/item';
 import {
+  getReserveGroup,
   getSumDivisor,
+  type ReserveGroup,
   type ReserveSummary,
   summarizeSums,
   sumReserve,
@@ -21,6 +22,7 @@ import { findUnpricedItems } from '../shopping/shoppingList';
 import { runToCompletion, type Task } from '../common/task';
 
 const MAX_FORECAST_WEEK_COUNT = 520;
+const PREFERRED_GROUPS = ['food', 'longTerm'] as const;
 
 export type ForecastStatus =
   | 'onTrack'
@@ -38,8 +40,8 @@ export type Forecast = {
   weekCount: number | null;
   unpricedItemCount: number;
   remainingCost: number;
-  /** Food, unless only supplies have a goal. */
-  projectedKind: ItemKind;
+  /** The first of food, long-term storage and supplies that has a goal. */
+  projectedKind: ReserveGroup;
   /** The reserve of `projectedKind` now, at index 0, and after each weekly shop. */
   projection: ReserveSummary[];
 };
@@ -75,15 +77,15 @@ function* simulateShops(
 function* projectShops(
   items: readonly Item[],
   household: Household,
-  kind: ItemKind,
+  group: ReserveGroup,
 ) {
-  const sums = sumReserve(items, household, kind);
+  const sums = sumReserve(items, household, group);
   yield;
   const projection = [summarizeSums(sums)];
 
   const recordShop = (packCounts: PackCounts) => {
     packCounts.forEach((packCount, { item, packSize, reserve, goal }) => {
-      if (item.kind !== kind) return;
+      if (getReserveGroup(item) !== group) return;
       const added = packCount * packSize;
       const divisor = getSumDivisor(item);
       const excess = Math.max(0, reserve - goal);
@@ -125,9 +127,10 @@ export function* calculateForecast(
   yield;
   const remainingCost = calculateRemainingCost(goalItems, household);
   yield;
-  const projectedKind: ItemKind = goalItems.some(item => item.kind === 'food')
-    ? 'food'
-    : 'supply';
+  const projectedKind: ReserveGroup =
+    PREFERRED_GROUPS.find(group =>
+      goalItems.some(item => getReserveGroup(item) === group),
+    ) ?? 'supply';
   const { weekCount, projection } = yield* projectShops(
     items,
     household,

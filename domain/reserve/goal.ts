@@ -11,7 +11,13 @@ import type { ItemInput } from '../items/item';
 
 type GoalItem = Pick<
   ItemInput,
-  'buyEvery' | 'keepsReserve' | 'packSize' | 'shelfLifeMonths' | 'weeklyUse'
+  | 'buyEvery'
+  | 'isLongTerm'
+  | 'keepsReserve'
+  | 'longTermGoal'
+  | 'packSize'
+  | 'shelfLifeMonths'
+  | 'weeklyUse'
 >;
 type StockedItem = GoalItem & Pick<ItemInput, 'reserveQty'>;
 type Target = Pick<Household, 'targetMonths'>;
@@ -33,10 +39,12 @@ function getUnlimitedGoal(item: GoalItem, household: Target): number {
 
 /** Returns the reserve goal in the item's unit. 0 means that the item has no goal. */
 export function getReserveGoal(item: GoalItem, household: Target): number {
+  if (item.isLongTerm) return item.longTermGoal ?? 0;
   return Math.min(getUnlimitedGoal(item, household), getShelfLifeLimit(item));
 }
 
 export function isGoalLimitedByShelfLife(item: GoalItem, household: Target) {
+  if (item.isLongTerm) return false;
   return getShelfLifeLimit(item) < getUnlimitedGoal(item, household);
 }
 

@@ -4,6 +4,7 @@ import { addDecimals, divideDecimals } from '../common/decimal';
 import { getReserveGoal } from './goal';
 import type { Household } from '../household/household';
 import { compareByName, type Item } from '../items/item';
+import { getConversionFactor } from '../units/units';
 
 export type ReserveSummary = {
   /** From 0 to 1, or null when no item has a goal. */
@@ -19,29 +20,26 @@ export type ReserveSums = {
   weeklyUse: number;
 };
 
-/** Scales small units down, so that an item kept in grams does not outweigh one kept in kilograms. */
+/** Long-term items have sums of their own, apart from their kind's. */
+export type ReserveGroup = ItemKind | 'longTerm';
+
+/** Returns how much of the item counts as 1 in a sum: a kilogram, a litre, a pack of pieces or one other unit. */
 export function getSumDivisor(item: Item): number {
-  switch (item.unit) {
-    case 'g':
-    case 'ml':
-      return 1000;
-    case 'oz':
-    case 'fl oz':
-      return 16;
-    case 'piece':
-      return item.packSize;
-    default:
-      return 1;
-  }
+  if (item.unit === 'piece') return item.packSize;
+  return (
+    getConversionFactor('kg', item.unit) ??
+    getConversionFactor('L', item.unit) ??
+    1
+  );
 }
 
-function isCountedInSums(item: Item, kind: ItemKind): boolean {
-  return (
-    item.kind === kind &&
-    !item.archived &&
-    item.keepsReserve &&
-    item.weeklyUse > 0
-  );
+export function getReserveGroup(item: Item): ReserveGroup {
+  return item.isLongTerm ? 'longTerm' : item.kind;
+}
+
+function isCountedInSums(item: Item, group: ReserveGroup): boolean {
+  if (item.archived || getReserveGroup(item) !== group) return false;
+  return item.isLongTerm || (item.keepsReserve && item.weeklyUse > 0);
 }
 
 export function getTotalQuantity(item: Item): number {
@@ -51,11 +49,11 @@ export function getTotalQuantity(item: Item): number {
 export function sumReserve(
   items: readonly Item[],
   household: Household,
-  kind: ItemKind,
+  group: ReserveGroup,
 ): ReserveSums {
   const sums = { goal: 0, reserveTowardGoal: 0, stock: 0, weeklyUse: 0 };
   for (const item of items) {
-    if (!isCountedInSums(item, kind)) continue;
+    if (!isCountedInSums(item, group)) continue;
     const divisor = getSumDivisor(item);
     const goal = getReserveGoal(item, household);
     sums.goal += goal / divisor;
@@ -77,9 +75,9 @@ export function summarizeSums(sums: ReserveSums): ReserveSummary {
 export function calculateReserveSummary(
   items: readonly Item[],
   household: Household,
-  kind: ItemKind = 'food',
+  group: ReserveGroup = 'food',
 ): ReserveSummary {
-  return summarizeSums(sumReserve(items, household, kind));
+  return summarizeSums(sumReserve(items, household, group));
 }
 
 export function calculateTotalSupplyWeeks(

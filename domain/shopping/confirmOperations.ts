@@ -28,11 +28,8 @@ import {
   type ShoppingList,
 } from './shoppingLine';
 import { changeStock } from '../stock/stock';
-import {
-  capturePriorStocks,
-  extendPriorStocks,
-  restorePriorStocks,
-} from '../stock/undo';
+import { diffStock, reverseStock } from '../stock/stockDelta';
+import { convertLine } from '../items/unitChange';
 import { addExtraSpending } from './listOperations';
 
 /** Regular packs go to the pantry and extra packs to the reserve. */
@@ -118,7 +115,7 @@ export function confirmList(
       RECENT_LIST_COUNT,
     ),
     confirmUndo: {
-      priorStocks: capturePriorStocks(records.items, purchased.items),
+      stockDeltas: diffStock(records.items, purchased.items),
       savedBudget: household.savedBudget,
       extraSpending: household.extraSpending,
     },
@@ -148,10 +145,10 @@ export function putAway(
     }),
     confirmUndo: confirmUndo && {
       ...confirmUndo,
-      priorStocks: extendPriorStocks(
-        confirmUndo.priorStocks,
-        capturePriorStocks(records.items, swapped.items),
-      ),
+      stockDeltas: [
+        ...confirmUndo.stockDeltas,
+        ...diffStock(records.items, swapped.items),
+      ],
     },
   };
 }
@@ -159,7 +156,7 @@ export function putAway(
 /** Reopens the latest confirmed list and undoes its swaps. `priorLists` is the log without that list. */
 export function undoConfirm(
   records: Records,
-  _context: OperationContext,
+  context: OperationContext,
   priorLists: Log<ShoppingList>,
 ): Records {
   const { confirmUndo, confirmedLists, openList } = records;
@@ -170,12 +167,13 @@ export function undoConfirm(
   if (openList) {
     throw new RuleError('undoListOpen', `list ${openList.id} is still open`);
   }
-  const { priorStocks, savedBudget, extraSpending } = confirmUndo;
-  const items = restorePriorStocks(records.items, priorStocks);
+  const { stockDeltas, savedBudget, extraSpending } = confirmUndo;
+  const { items } = reverseStock(records, context, stockDeltas);
   const itemsById = indexItemsById(items);
-  const lines = list.lines.filter(
-    line => itemsById.get(line.itemId)?.archived === false,
-  );
+  const lines = list.lines.flatMap(line => {
+    const item = itemsById.get(line.itemId);
+    return item?.archived === false ? convertLine(line, line, item) : [];
+  });
   return {
     ...patchHousehold(records, { savedBudget, extraSpending }),
     items,

@@ -8,6 +8,7 @@ import {
   weekIndexSchema,
 } from '../common/fieldSchemas';
 import type { Item } from '../items/item';
+import { findPackBySize, getUnitFactor } from '../items/packs';
 
 export const LINE_GROUPS = ['regular', 'extra'] as const;
 
@@ -19,8 +20,8 @@ const shoppingLineSchema = z.object({
   cost: decimalSchema,
   boughtPacks: countSchema,
   checked: z.boolean(),
-  /** The item's name, unit, pack size and price when the line was built. */
   name: z.string(),
+  /** The line's quantity is `boughtPacks` × `packSize` in `unit`, whatever its item becomes. */
   unit: z.string(),
   packSize: decimalSchema,
   packPrice: decimalSchema,
@@ -98,11 +99,12 @@ export function createLine(
   };
 }
 
-/** Takes the name, unit, pack size and price from `item`, and keeps the user's edits. */
+/** Takes the name from `item`, and the price of its pack of the line's size. The line's quantity never changes. */
 export function refreshLine(line: ShoppingLine, item: Item): ShoppingLine {
-  const { boughtPacks, checked } = line;
-  const refreshedLine = createLine(item, line.group, line.packs);
-  return { ...line, ...refreshedLine, boughtPacks, checked };
+  const pack = findPackBySize(item, line.packSize, line.unit);
+  const packPrice = pack?.price ?? line.packPrice;
+  const cost = multiplyDecimal(packPrice, line.packs);
+  return { ...line, name: item.name, packPrice, cost };
 }
 
 export function getLineCost(line: ShoppingLine): number {
@@ -111,8 +113,8 @@ export function getLineCost(line: ShoppingLine): number {
 
 /** Returns the quantity of `boughtPacks` in the item's current unit. */
 export function getLineQuantity(line: ShoppingLine, item: Item): number {
-  const packSize = line.unit === item.unit ? line.packSize : item.packSize;
-  return multiplyDecimal(packSize, line.boughtPacks);
+  const factor = getUnitFactor(line, item);
+  return multiplyDecimal(line.packSize, line.boughtPacks * factor);
 }
 
 /** Returns the quantity that confirming adds: 0 for an unticked line. */

@@ -1,7 +1,8 @@
 import fc from 'fast-check';
 import Papa from 'papaparse';
 import { buildItem } from '../../test/factories';
-import { itemInputSchema, sumBatches } from '../items/item';
+import { itemInputSchema } from '../items/item';
+import { sumBatches } from '../stock/batch';
 import { MAX_ACTIVE_ITEM_COUNT } from '../limits';
 import { normalizeText } from '../common/text';
 import { exportSpreadsheet } from './exportSpreadsheet';
@@ -92,7 +93,10 @@ function indexValuesByName(items) {
         item.reserveBatches.filter(batch => batch.bestBefore === date),
       ),
     );
-    return [item.name, { ...itemInputSchema.parse(item), quantitiesByDate }];
+    return [
+      item.name,
+      { ...itemInputSchema.parse(item), catalogKey: null, quantitiesByDate },
+    ];
   });
   return Object.fromEntries(entries);
 }

@@ -1,6 +1,6 @@
 import { addDecimals, multiplyDecimal } from '../common/decimal';
 import { MAX_QUANTITY } from '../limits';
-import type { StockLocation } from '../stock/stock';
+import type { StockArea } from '../stock/batch';
 import { getConversionFactor } from '../units/units';
 import type { SheetBatch } from './planBatches';
 import type {
@@ -53,7 +53,7 @@ function scaleDetails(details: ItemDetails, factor: number): ItemDetails {
 export function mergeRows(
   rows: readonly SpreadsheetRow[],
   unit: string,
-  destination: StockLocation,
+  destination: StockArea,
 ): MergedRows {
   const merged: MergedRows = {
     lineNumbers: [],
@@ -82,7 +82,7 @@ export function mergeRows(
       });
       continue;
     }
-    const getQuantity = (location: StockLocation) =>
+    const getQuantity = (location: StockArea) =>
       scaleQuantity(
         addQuantities(
           row.stock[location],

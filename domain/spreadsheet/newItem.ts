@@ -89,6 +89,10 @@ export function createNewItem(
     barcode: null,
     keepsReserve: suggestion?.keepsReserve ?? true,
     shelfLifeMonths: suggestion?.shelfLifeMonths ?? null,
+    otherPacks: [],
+    isLongTerm: false,
+    longTermGoal: null,
+    catalogKey: suggestion?.key ?? null,
     ...details,
     reserveBatches: planBatches(batches, [], today),
   };

@@ -1,6 +1,6 @@
 import type { CalendarDate } from '../common/dates';
 import { addDecimals, subtractDecimals } from '../common/decimal';
-import type { ReserveBatch } from '../items/item';
+import type { Batch } from '../stock/batch';
 
 export type SheetBatch = {
   quantity: number;
@@ -21,10 +21,10 @@ function getBatchKey({ bestBefore, storedOn }: SheetBatch): string {
  */
 export function planBatches(
   sheetBatches: readonly SheetBatch[],
-  existingBatches: readonly ReserveBatch[],
+  existingBatches: readonly Batch[],
   today: CalendarDate,
-): ReserveBatch[] {
-  const unmatchedByKey = new Map<string, ReserveBatch>();
+): Batch[] {
+  const unmatchedByKey = new Map<string, Batch>();
   for (const batch of sheetBatches) {
     const key = getBatchKey(batch);
     const previous = unmatchedByKey.get(key);

@@ -1,7 +1,8 @@
 import type { CalendarDate } from '../common/dates';
 import { addDecimals } from '../common/decimal';
-import { sumBatches, type Item, type ReserveBatch } from '../items/item';
-import type { StockLocation } from '../stock/stock';
+import type { Item } from '../items/item';
+import { sumBatches, type Batch } from '../stock/batch';
+import type { StockArea } from '../stock/batch';
 import { isMeasuredUnit } from '../units/units';
 import { groupRows } from './groupRows';
 import { DETAIL_FIELDS, mergeRows, type MergedRows } from './mergeRows';
@@ -16,7 +17,7 @@ import type {
 
 export type ImportSettings = {
   /** Receives each quantity for which the sheet states no location. */
-  destination: StockLocation;
+  destination: StockArea;
   today: CalendarDate;
   /** Whether a quantity replaces an existing item's stock (the default) or is added to it. */
   mode?: 'replace' | 'add';
@@ -31,7 +32,7 @@ export type ImportPlan = {
   notes: RowNote[];
 };
 
-function hasEqualBatches(left: ReserveBatch[], right: ReserveBatch[]) {
+function hasEqualBatches(left: Batch[], right: Batch[]) {
   return (
     left.length === right.length &&
     left.every(

@@ -7,7 +7,7 @@ import {
   MAX_NAME_LENGTH,
   MAX_UNIT_LENGTH,
 } from '../limits';
-import type { StockLocation } from '../stock/stock';
+import type { StockArea } from '../stock/batch';
 import { createKeywordMap, normalizeKeyword } from '../common/keywords';
 import { getMarkedText, unescapeText } from './textMarker';
 import type { CellResult } from './types';
@@ -90,7 +90,7 @@ export const parseKindCell = createKeywordParser<ItemKind>([
   ['supply', 'supply, supplies, non-food, nonfood, household'],
 ]);
 
-export const parseLocationCell = createKeywordParser<StockLocation>([
+export const parseLocationCell = createKeywordParser<StockArea>([
   ['pantry', 'pantry, kitchen, cupboard, fridge, refrigerator, in use'],
   ['reserve', 'reserve, stockpile, storage, food storage, long term'],
   ['reserve', 'long term storage, deep pantry'],

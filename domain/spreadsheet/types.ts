@@ -1,5 +1,6 @@
 import type { CalendarDate } from '../common/dates';
-import type { ItemInput, ReserveBatch } from '../items/item';
+import type { ItemInput } from '../items/item';
+import type { Batch } from '../stock/batch';
 import type { SpreadsheetField } from './headings';
 
 export type DecimalSeparator = '.' | ',';
@@ -133,4 +134,4 @@ export type ParsedSpreadsheet = {
   questions: SpreadsheetQuestion[];
 };
 
-export type ImportedItem = ItemInput & { reserveBatches: ReserveBatch[] };
+export type ImportedItem = ItemInput & { reserveBatches: Batch[] };

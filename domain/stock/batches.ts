@@ -8,9 +8,10 @@ import {
   multiplyDecimal,
   subtractDecimals,
 } from '../common/decimal';
-import { type Item, type ReserveBatch, sumBatches } from '../items/item';
+import type { Item } from '../items/item';
 import { memoizeByValue } from '../common/memoize';
 import { compareStrings } from '../common/text';
+import { type Batch, sumBatches } from './batch';
 
 type ShelfLifeFields = Pick<Item, 'shelfLifeMonths'>;
 
@@ -28,7 +29,7 @@ const estimateBestBefore = memoizeByValue(
 
 /** Returns the date on the pack, else the estimate from the shelf life, else null. */
 export function getBestBefore(
-  batch: ReserveBatch,
+  batch: Batch,
   { shelfLifeMonths }: ShelfLifeFields,
 ): CalendarDate | null {
   if (batch.bestBefore !== null) return batch.bestBefore;
@@ -36,10 +37,10 @@ export function getBestBefore(
   return estimateBestBefore(batch.storedOn, shelfLifeMonths);
 }
 
-/** Orders batches as they leave the reserve: by best-before date, undated last, then by age. */
+/** Orders batches as they leave: by best-before date, undated last, then by age. */
 export function compareBatches(
-  left: ReserveBatch,
-  right: ReserveBatch,
+  left: Batch,
+  right: Batch,
   item: ShelfLifeFields,
 ): number {
   const ageOrder = compareStrings(left.storedOn, right.storedOn);
@@ -51,22 +52,39 @@ export function compareBatches(
   return dateOrder || ageOrder;
 }
 
-/** Sorts with `compareBatches`, merges batches with equal dates and drops empty ones. */
-export function normalizeBatches(
-  batches: readonly ReserveBatch[],
-  item: ShelfLifeFields,
-): ReserveBatch[] {
-  const sortedBatches = batches
-    .filter(batch => batch.quantity > 0)
-    .sort((left, right) => compareBatches(left, right, item));
+/** True when the batches differ at most in quantity. */
+export function hasSameFacts(left: Batch, right: Batch): boolean {
+  return (
+    left.storedOn === right.storedOn &&
+    left.bestBefore === right.bestBefore &&
+    left.locationId === right.locationId
+  );
+}
 
-  const mergedBatches: ReserveBatch[] = [];
+/** Breaks the ties of `compareBatches`, so that batches with the same facts are adjacent. */
+function compareOtherFacts(left: Batch, right: Batch): number {
+  return (
+    compareStrings(left.bestBefore ?? '', right.bestBefore ?? '') ||
+    compareStrings(left.locationId ?? '', right.locationId ?? '')
+  );
+}
+
+/** Sorts with `compareBatches`, merges batches with the same facts and drops empty ones. */
+export function normalizeBatches(
+  batches: readonly Batch[],
+  item: ShelfLifeFields,
+): Batch[] {
+  const sortedBatches = batches.filter(batch => batch.quantity > 0);
+  if (sortedBatches.length < 2) return sortedBatches;
+  sortedBatches.sort(
+    (left, right) =>
+      compareBatches(left, right, item) || compareOtherFacts(left, right),
+  );
+
+  const mergedBatches: Batch[] = [];
   for (const batch of sortedBatches) {
     const previous = mergedBatches[mergedBatches.length - 1];
-    if (
-      previous?.storedOn === batch.storedOn &&
-      previous.bestBefore === batch.bestBefore
-    ) {
+    if (previous && hasSameFacts(previous, batch)) {
       const quantity = addDecimals(previous.quantity, batch.quantity);
       mergedBatches[mergedBatches.length - 1] = { ...batch, quantity };
     } else {
@@ -76,29 +94,47 @@ export function normalizeBatches(
   return mergedBatches;
 }
 
-export function createBatch(quantity: number, storedOn: CalendarDate) {
-  return { quantity, storedOn, bestBefore: null };
+export function setLocation(batch: Batch, locationId: string | null): Batch {
+  const { quantity, storedOn, bestBefore } = batch;
+  return locationId === null
+    ? { quantity, storedOn, bestBefore }
+    : { quantity, storedOn, bestBefore, locationId };
 }
 
-/** Removes `quantity` from the front of the sorted `batches`. */
-export function takeFromBatches(
-  batches: readonly ReserveBatch[],
+export function createBatch(
   quantity: number,
-): ReserveBatch[] {
+  storedOn: CalendarDate,
+  locationId: string | null = null,
+): Batch {
+  return setLocation({ quantity, storedOn, bestBefore: null }, locationId);
+}
+
+/** Splits up to `quantity` off the front of the sorted `batches`. */
+export function splitBatches(batches: readonly Batch[], quantity: number) {
+  const taken: Batch[] = [];
+  const remaining: Batch[] = [];
   let remainder = quantity;
-  return batches.map(batch => {
-    if (remainder === 0) return batch;
-    const taken = Math.min(batch.quantity, remainder);
-    remainder = subtractDecimals(remainder, taken);
-    return { ...batch, quantity: subtractDecimals(batch.quantity, taken) };
-  });
+  for (const batch of batches) {
+    if (remainder === 0) {
+      remaining.push(batch);
+    } else if (batch.quantity <= remainder) {
+      taken.push(batch);
+      remainder = subtractDecimals(remainder, batch.quantity);
+    } else {
+      const leftover = subtractDecimals(batch.quantity, remainder);
+      taken.push({ ...batch, quantity: remainder });
+      remaining.push({ ...batch, quantity: leftover });
+      remainder = 0;
+    }
+  }
+  return { taken, remaining };
 }
 
 /** Scales `batches` in proportion so that they sum to exactly `total`. */
 export function scaleBatches(
-  batches: readonly ReserveBatch[],
+  batches: readonly Batch[],
   total: number,
-): ReserveBatch[] {
+): Batch[] {
   const currentTotal = sumBatches(batches);
   let currentSum = 0;
   let scaledSum = 0;

@@ -2,7 +2,8 @@ import {
   compareBatches,
   createBatch,
   getBestBefore,
-  takeFromBatches,
+  setLocation,
+  splitBatches,
 } from './batches';
 import {
   type CalendarDate,
@@ -15,17 +16,19 @@ import {
   multiplyDecimal,
   subtractToZero,
 } from '../common/decimal';
-import { EXPIRY_WARNING_DAYS } from '../emergency/emergency';
-import { type Item, type ReserveBatch, sumBatches } from '../items/item';
+import type { Item } from '../items/item';
+import { type Batch, sumBatches } from './batch';
 import { getBoughtQuantity, type ShoppingList } from '../shopping/shoppingLine';
 import { setStock } from './stock';
 import { isMeasuredUnit } from '../units/units';
+
+const UNUSED_STOCK_WARNING_DAYS = 60;
 
 /** New packs go to the reserve, and the same quantity of the oldest comes to the pantry. */
 export type Swap = {
   item: Item;
   quantity: number;
-  oldestBatch: ReserveBatch;
+  oldestBatch: Batch;
   boughtOn: CalendarDate;
 };
 
@@ -54,7 +57,9 @@ export function proposeSwaps(
     const [oldestBatch] = olderBatches;
     const quantity = Math.min(
       getBoughtQuantity(line, item),
-      item.pantryQty,
+      sumBatches(
+        item.pantryBatches.filter(batch => batch.storedOn === boughtOn),
+      ),
       sumBatches(olderBatches),
     );
     return oldestBatch && quantity > 0
@@ -63,21 +68,32 @@ export function proposeSwaps(
   });
 }
 
+/** The two quantities exchange areas and locations, and keep their dates. */
 export function applySwap(
-  { item, quantity, boughtOn }: Swap,
+  { item, quantity, oldestBatch, boughtOn }: Swap,
   now: Timestamp,
 ): Item {
-  const reserveBatches = [
-    ...takeFromBatches(item.reserveBatches, quantity),
-    createBatch(quantity, boughtOn),
+  const isBought = (batch: Batch) => batch.storedOn === boughtOn;
+  const bought = splitBatches(item.pantryBatches.filter(isBought), quantity);
+  const oldest = splitBatches(item.reserveBatches, quantity);
+  const reserveLocationId = oldestBatch.locationId ?? null;
+  const pantryLocationId = bought.taken[0]?.locationId ?? null;
+  const pantryBatches = [
+    ...item.pantryBatches.filter(batch => !isBought(batch)),
+    ...bought.remaining,
+    ...oldest.taken.map(batch => setLocation(batch, pantryLocationId)),
   ];
-  return setStock(item, { reserveBatches }, now);
+  const reserveBatches = [
+    ...oldest.remaining,
+    ...bought.taken.map(batch => setLocation(batch, reserveLocationId)),
+  ];
+  return setStock(item, { pantryBatches, reserveBatches }, now);
 }
 
 /**
  * Returns the reserve stock that is past its date or will not be eaten before
  * it, or null when there is none. An item without a weekly use has no eating
- * rate, so its stock is at risk only within `EXPIRY_WARNING_DAYS` of its date.
+ * rate, so its stock is at risk only within `UNUSED_STOCK_WARNING_DAYS` of its date.
  */
 export function assessStockRisk(
   item: Item,
@@ -97,7 +113,7 @@ export function assessStockRisk(
       continue;
     }
     const daysLeft = countDaysBetween(today, bestBefore);
-    if (item.weeklyUse === 0 && daysLeft > EXPIRY_WARNING_DAYS) break;
+    if (item.weeklyUse === 0 && daysLeft > UNUSED_STOCK_WARNING_DAYS) break;
 
     const useByDate = multiplyDecimal(item.weeklyUse, daysLeft / DAYS_PER_WEEK);
     const edibleQuantity = subtractToZero(useByDate, eatenQuantity);

@@ -1,64 +1,130 @@
-import { createBatch, normalizeBatches, takeFromBatches } from './batches';
 import type { Timestamp } from '../common/dates';
-import { addDecimals, subtractDecimals } from '../common/decimal';
-import {
-  type Item,
-  type ReserveBatch,
-  reviseItem,
-  sumBatches,
-} from '../items/item';
+import { subtractDecimals } from '../common/decimal';
+import { type Item, reviseItem } from '../items/item';
 import { RuleError } from '../RuleError';
+import { type Batch, getOtherArea, type StockArea, sumBatches } from './batch';
+import {
+  createBatch,
+  normalizeBatches,
+  setLocation,
+  splitBatches,
+} from './batches';
 
-export type StockLocation = 'pantry' | 'reserve';
+export const BATCH_FIELDS = {
+  pantry: 'pantryBatches',
+  reserve: 'reserveBatches',
+} as const;
 
-type Stock = { pantryQty?: number; reserveBatches?: readonly ReserveBatch[] };
+export type Stock = {
+  pantryBatches?: readonly Batch[];
+  reserveBatches?: readonly Batch[];
+};
 
 /** Signed amounts in the item's unit. */
-export type StockChange = Partial<Record<StockLocation, number>>;
+export type StockChange = Partial<Record<StockArea, number>>;
 
-function assertInStock(item: Item, location: StockLocation, quantity: number) {
-  if (quantity >= 0) return;
-  throw new RuleError(
-    'insufficientStock',
-    `${location} quantity of item ${item.id} would be ${quantity}`,
-    item.name,
-  );
+export function getBatches(item: Item, area: StockArea): readonly Batch[] {
+  return item[BATCH_FIELDS[area]];
+}
+
+export function getQuantityIn(item: Item, area: StockArea): number {
+  return area === 'pantry' ? item.pantryQty : item.reserveQty;
 }
 
 /**
  * The one function that writes stock. It keeps the batches in leaving order
- * and derives `reserveQty` from them.
+ * and derives `pantryQty` and `reserveQty` from them.
  */
-export function setStock(item: Item, stock: Stock, now: Timestamp): Item {
-  const { pantryQty = item.pantryQty } = stock;
-  assertInStock(item, 'pantry', pantryQty);
-  if (!stock.reserveBatches) {
-    return reviseItem(item, { pantryQty }, now.instant);
+export function setStock(
+  item: Item,
+  stock: Stock,
+  now: Pick<Timestamp, 'instant'>,
+): Item {
+  const changes: Partial<Item> = {};
+  if (stock.pantryBatches) {
+    changes.pantryBatches = normalizeBatches(stock.pantryBatches, item);
+    changes.pantryQty = sumBatches(changes.pantryBatches);
   }
-  const reserveBatches = normalizeBatches(stock.reserveBatches, item);
-  const reserveQty = sumBatches(reserveBatches);
-  return reviseItem(
-    item,
-    { pantryQty, reserveQty, reserveBatches },
-    now.instant,
-  );
+  if (stock.reserveBatches) {
+    changes.reserveBatches = normalizeBatches(stock.reserveBatches, item);
+    changes.reserveQty = sumBatches(changes.reserveBatches);
+  }
+  return reviseItem(item, changes, now.instant);
 }
 
-/** Added reserve stock becomes a batch stored today. Removed stock leaves earliest date first. */
+/** Makes `locationId` the default for the item's next reserve stock. */
+export function rememberLocation(item: Item, locationId?: string | null): Item {
+  return locationId ? { ...item, lastLocationId: locationId } : item;
+}
+
+/** The pantry has no default location. */
+export function getDefaultLocationId(item: Item, area: StockArea) {
+  return area === 'reserve' ? item.lastLocationId : null;
+}
+
+function takeStock(item: Item, area: StockArea, quantity: number) {
+  if (quantity > getQuantityIn(item, area)) {
+    const message = `${area} of item ${item.id} holds less than ${quantity}`;
+    throw new RuleError('insufficientStock', message, item.name);
+  }
+  return splitBatches(getBatches(item, area), quantity);
+}
+
+/** Added stock becomes a batch stored today. Removed stock leaves earliest date first. */
 export function changeStock(
   item: Item,
   { pantry = 0, reserve = 0 }: StockChange,
   now: Timestamp,
 ): Item {
-  const pantryQty = addDecimals(item.pantryQty, pantry);
-  if (reserve === 0) return setStock(item, { pantryQty }, now);
+  function changeBatches(area: StockArea, amount: number) {
+    if (amount === 0) return undefined;
+    if (amount < 0) return takeStock(item, area, -amount).remaining;
+    const locationId = getDefaultLocationId(item, area);
+    const batch = createBatch(amount, now.today, locationId);
+    return [...getBatches(item, area), batch];
+  }
+  const pantryBatches = changeBatches('pantry', pantry);
+  const reserveBatches = changeBatches('reserve', reserve);
+  return setStock(item, { pantryBatches, reserveBatches }, now);
+}
 
-  assertInStock(item, 'reserve', addDecimals(item.reserveQty, reserve));
-  const reserveBatches =
-    reserve > 0
-      ? [...item.reserveBatches, createBatch(reserve, now.today)]
-      : takeFromBatches(item.reserveBatches, -reserve);
-  return setStock(item, { pantryQty, reserveBatches }, now);
+export function addBatch(
+  item: Item,
+  area: StockArea,
+  batch: Batch,
+  now: Timestamp,
+): Item {
+  const stock = { [BATCH_FIELDS[area]]: [...getBatches(item, area), batch] };
+  const locationId = area === 'reserve' ? batch.locationId : null;
+  return setStock(rememberLocation(item, locationId), stock, now);
+}
+
+/**
+ * Moves the stock with the earliest dates to `destination`, keeping its dates.
+ * It keeps its location when `locationId` is undefined, and has none when null.
+ */
+export function transferStock(
+  item: Item,
+  quantity: number,
+  destination: StockArea,
+  now: Timestamp,
+  locationId?: string | null,
+): Item {
+  const source = getOtherArea(destination);
+  const { taken, remaining } = takeStock(item, source, quantity);
+  const movedBatches =
+    locationId === undefined
+      ? taken
+      : taken.map(batch => setLocation(batch, locationId));
+  const stock = {
+    [BATCH_FIELDS[source]]: remaining,
+    [BATCH_FIELDS[destination]]: [
+      ...getBatches(item, destination),
+      ...movedBatches,
+    ],
+  };
+  const reserveLocationId = destination === 'reserve' ? locationId : null;
+  return setStock(rememberLocation(item, reserveLocationId), stock, now);
 }
 
 export function setQuantities(
@@ -69,8 +135,4 @@ export function setQuantities(
   const pantry = subtractDecimals(pantryQty, item.pantryQty);
   const reserve = subtractDecimals(reserveQty, item.reserveQty);
   return changeStock(item, { pantry, reserve }, now);
-}
-
-export function getQuantityIn(item: Item, location: StockLocation): number {
-  return location === 'pantry' ? item.pantryQty : item.reserveQty;
 }

@@ -68,7 +68,7 @@ test('stock leaves the reserve earliest date first', async () => {
   await session.advanceDays(7);
   await actions.addStock(itemId, 3, 'reserve');
   await actions.setBatchDate(
-    { itemId, batchIndex: 1, quantity: 3 },
+    { itemId, area: 'reserve', batchIndex: 1, quantity: 3 },
     '2027-03-01',
   );
   await actions.moveStock(itemId, 3, 'pantry');
@@ -82,7 +82,7 @@ test('dating part of a batch splits it', async () => {
     reserveQty: 5,
   });
   await actions.setBatchDate(
-    { itemId, batchIndex: 0, quantity: 2 },
+    { itemId, area: 'reserve', batchIndex: 0, quantity: 2 },
     '2027-03-01',
   );
   expect(getRice().reserveBatches).toEqual([
@@ -95,7 +95,12 @@ test('discarding lowers the reserve', async () => {
   const { actions, itemId, getRice } = await createRiceSession({
     reserveQty: 5,
   });
-  await actions.discardBatch({ itemId, batchIndex: 0, quantity: 2 });
+  await actions.discardBatch({
+    itemId,
+    area: 'reserve',
+    batchIndex: 0,
+    quantity: 2,
+  });
   expect(getRice().reserveQty).toBe(3);
 });
 

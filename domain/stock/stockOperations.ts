@@ -1,7 +1,7 @@
 import type { CalendarDate } from '../common/dates';
 import { subtractDecimals } from '../common/decimal';
 import { amountSchema, dateSchema } from '../common/fieldSchemas';
-import type { Item, ReserveBatch } from '../items/item';
+import type { Item } from '../items/item';
 import {
   getActiveItem,
   type OperationContext,
@@ -9,49 +9,65 @@ import {
   replaceItems,
 } from '../records';
 import { RuleError } from '../RuleError';
+import { type Batch, batchSchema, type StockArea } from './batch';
+import { setLocation } from './batches';
+import { assertLocationExists } from './locations';
 import {
+  addBatch,
+  BATCH_FIELDS,
   changeStock,
+  getBatches,
+  getDefaultLocationId,
   setQuantities,
   setStock,
-  type StockChange,
-  type StockLocation,
+  transferStock,
 } from './stock';
 import { calculateConsumption } from '../weeks/weekClose';
 
 export type StockCount = Pick<Item, 'id' | 'pantryQty' | 'reserveQty'>;
 
-function changeItemStock(
-  records: Records,
-  context: OperationContext,
-  itemId: string,
-  change: StockChange,
-): Records {
-  const item = getActiveItem(records, itemId);
-  return replaceItems(records, [changeStock(item, change, context)]);
-}
-
+/** The stock keeps its location when `locationId` is undefined. */
 export function moveStock(
   records: Records,
   context: OperationContext,
   itemId: string,
   quantity: number,
-  destination: StockLocation,
+  destination: StockArea,
+  locationId?: string | null,
 ): Records {
+  assertLocationExists(records, locationId);
+  const item = getActiveItem(records, itemId);
   const moved = amountSchema.parse(quantity);
-  const toPantry = destination === 'pantry' ? moved : -moved;
-  const change = { pantry: toPantry, reserve: -toPantry };
-  return changeItemStock(records, context, itemId, change);
+  return replaceItems(records, [
+    transferStock(item, moved, destination, context, locationId),
+  ]);
 }
+
+/** What the user may state about stock. An undefined field keeps its value or default. */
+export type BatchDetails = {
+  bestBefore?: CalendarDate | null;
+  locationId?: string | null;
+};
 
 export function addStock(
   records: Records,
   context: OperationContext,
   itemId: string,
   quantity: number,
-  destination: StockLocation,
+  destination: StockArea,
+  details: BatchDetails = {},
 ): Records {
-  const change = { [destination]: amountSchema.parse(quantity) };
-  return changeItemStock(records, context, itemId, change);
+  const item = getActiveItem(records, itemId);
+  const {
+    bestBefore = null,
+    locationId = getDefaultLocationId(item, destination),
+  } = details;
+  assertLocationExists(records, locationId);
+  const batch = setLocation(
+    batchSchema.parse({ quantity, storedOn: context.today, bestBefore }),
+    locationId,
+  );
+  return replaceItems(records, [addBatch(item, destination, batch, context)]);
 }
 
 /** Takes `quantity` from the pantry first. It is refused when pantry and reserve hold less. */
@@ -66,7 +82,7 @@ export function consumeStock(
   const { fromPantry } = calculateConsumption(item, used);
   const reserve = subtractDecimals(fromPantry, used);
   const change = { pantry: -fromPantry, reserve };
-  return changeItemStock(records, context, itemId, change);
+  return replaceItems(records, [changeStock(item, change, context)]);
 }
 
 export function saveStockCounts(
@@ -93,27 +109,30 @@ function splitBatch(
   records: Records,
   context: OperationContext,
   part: BatchPart,
-  replacePart: (batch: ReserveBatch) => ReserveBatch[],
+  replacePart: (batch: Batch) => Batch[],
 ): Records {
-  const { itemId, batchIndex } = part;
+  const { itemId, area, batchIndex } = part;
   const quantity = amountSchema.parse(part.quantity);
   const item = getActiveItem(records, itemId);
-  const batch = item.reserveBatches[batchIndex];
+  const batches = getBatches(item, area);
+  const batch = batches[batchIndex];
   if (!batch || quantity > batch.quantity) {
-    const message = `batch ${batchIndex} of item ${itemId} holds less than ${quantity}`;
+    const message = `${area} batch ${batchIndex} of item ${itemId} holds less than ${quantity}`;
     throw new RuleError('insufficientStock', message, item.name);
   }
-  const reserveBatches = [
-    ...item.reserveBatches.filter(other => other !== batch),
+  const newBatches = [
+    ...batches.filter(other => other !== batch),
     { ...batch, quantity: subtractDecimals(batch.quantity, quantity) },
     ...replacePart({ ...batch, quantity }),
   ];
-  return replaceItems(records, [setStock(item, { reserveBatches }, context)]);
+  const stock = { [BATCH_FIELDS[area]]: newBatches };
+  return replaceItems(records, [setStock(item, stock, context)]);
 }
 
-/** All or part of the batch at `batchIndex` in an item's `reserveBatches`. */
+/** All or part of the batch at `batchIndex` among an item's batches in `area`. */
 export type BatchPart = {
   itemId: string;
+  area: StockArea;
   batchIndex: number;
   quantity: number;
 };

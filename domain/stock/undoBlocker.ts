@@ -1,28 +1,29 @@
 import type { Item } from '../items/item';
 import type { Records } from '../records';
-import { findChangedItem, type PriorStock, restorePriorStocks } from './undo';
+import { findIrreversibleItem, type StockDelta } from './stockDelta';
 
 /** Why an undo would be refused. `laterAction` means that undoing the other action first allows it. */
 export type UndoBlocker =
-  { cause: 'openList' | 'laterAction' } | { cause: 'changedItem'; item: Item };
+  { cause: 'openList' | 'laterAction' } | { cause: 'stockGone'; item: Item };
 
-type UndoRecord = { priorStocks: readonly PriorStock[] } | null;
+type UndoRecord = { stockDeltas: readonly StockDelta[] } | null;
 
 function findStockBlocker(
   items: readonly Item[],
   undo: UndoRecord,
   otherUndo: UndoRecord,
 ): UndoBlocker | null {
-  if (!undo) return null;
-  const isOtherUndoable =
-    otherUndo !== null && !findChangedItem(items, otherUndo.priorStocks);
-  const changedItem = findChangedItem(items, undo.priorStocks);
-  if (!changedItem) return null;
-  if (!isOtherUndoable) return { cause: 'changedItem', item: changedItem };
-
-  const restoredItems = restorePriorStocks(items, otherUndo.priorStocks);
-  const item = findChangedItem(restoredItems, undo.priorStocks);
-  return item ? { cause: 'changedItem', item } : { cause: 'laterAction' };
+  const item = undo && findIrreversibleItem(items, undo.stockDeltas);
+  if (!item) return null;
+  const isUndoableAfterOther =
+    otherUndo !== null &&
+    !findIrreversibleItem(items, [
+      ...undo.stockDeltas,
+      ...otherUndo.stockDeltas,
+    ]);
+  return isUndoableAfterOther
+    ? { cause: 'laterAction' }
+    : { cause: 'stockGone', item };
 }
 
 export function findConfirmUndoBlocker(records: Records): UndoBlocker | null {

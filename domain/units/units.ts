@@ -16,8 +16,8 @@ const MEASURES = new Map<string, Measure>([
 
 export const MEASURED_UNITS: readonly string[] = [...MEASURES.keys()];
 
-/** Counted units, in the singular. An item may also have a unit that the user typed. */
-export const COUNTED_UNITS: readonly string[] = [
+/** The ids of the counted units that the editor offers. Records store unit ids, so they never change. */
+const COMMON_COUNTED_UNITS = [
   'piece',
   'can',
   'jar',
@@ -30,7 +30,28 @@ export const COUNTED_UNITS: readonly string[] = [
   'loaf',
   'bar',
   'tube',
-];
+] as const;
+
+/** Built in too, but chosen by typing or importing them. Any other unit is the user's own. */
+export const RARE_COUNTED_UNITS = [
+  '#10 can',
+  'bucket',
+  'cup',
+  'head',
+  'load',
+  'pint',
+  'pouch',
+  'quart',
+  'sachet',
+  'stick',
+  'tablet',
+  'tub',
+] as const;
+
+export const COUNTED_UNITS: readonly string[] = COMMON_COUNTED_UNITS;
+
+export type CountedUnit =
+  (typeof COMMON_COUNTED_UNITS)[number] | (typeof RARE_COUNTED_UNITS)[number];
 
 export type UnitSystem = 'metric' | 'us';
 

@@ -9,7 +9,7 @@ import {
 import { calculateReserveSummary } from '../reserve/reserve';
 import { RuleError } from '../RuleError';
 import { changeStock } from '../stock/stock';
-import { capturePriorStocks, restorePriorStocks } from '../stock/undo';
+import { diffStock, reverseStock } from '../stock/stockDelta';
 import {
   calculateConsumption,
   type ConsumptionEntry,
@@ -81,7 +81,7 @@ export function closeWeeks(
     weekCloses: appendToLog(weekCloses, closes, RECENT_CLOSE_COUNT),
     closeUndo: {
       priorCloseCount: weekCloses.count,
-      priorStocks: capturePriorStocks(records.items, items),
+      stockDeltas: diffStock(records.items, items),
     },
   };
 }
@@ -89,7 +89,7 @@ export function closeWeeks(
 /** Undoes every week that the latest `closeWeeks` closed. `priorCloses` is the log without them. */
 export function undoClose(
   records: Records,
-  _context: OperationContext,
+  context: OperationContext,
   priorCloses: Log<WeekClose>,
 ): Records {
   const { closeUndo } = records;
@@ -98,8 +98,7 @@ export function undoClose(
     throw new RuleError('notFound', message);
   }
   return {
-    ...records,
-    items: restorePriorStocks(records.items, closeUndo.priorStocks),
+    ...reverseStock(records, context, closeUndo.stockDeltas),
     weekCloses: priorCloses,
     closeUndo: null,
   };

@@ -119,13 +119,15 @@ describe('undo', () => {
     expect((await readRecords()).openList.status).toBe('open');
   });
 
-  test('names the item that has changed since', async () => {
+  test('names the item whose stock is gone', async () => {
     await openHistory(async session => {
       await session.buyList();
-      await session.actions.setItemPrice(session.getItem('Rice').id, 3);
+      await session.actions.updateItem(session.getItem('Rice').id, {
+        reserveQty: 0,
+      });
     });
     expect(
-      screen.getByText('Can’t be undone: Rice has changed since'),
+      screen.getByText('Can’t be undone: some of the Rice is gone'),
     ).toBeVisible();
     expect(queryButton('Undo last shop')).toBeNull();
   });

@@ -33,8 +33,8 @@ type UndoRowProps = {
 
 function describeBlocker(blocker: UndoBlocker, noun: UndoRowProps['noun']) {
   switch (blocker.cause) {
-    case 'changedItem':
-      return `Can’t be undone: ${blocker.item.name} has changed since`;
+    case 'stockGone':
+      return `Can’t be undone: some of the ${blocker.item.name} is gone`;
     case 'openList':
       return 'To undo it, discard your open list first';
     case 'laterAction':

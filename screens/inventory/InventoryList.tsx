@@ -1,6 +1,7 @@
 import type { FlashListRef, ListRenderItem } from '@shopify/flash-list';
 import { useCallback, useEffect, useMemo, useRef, useState } from 'react';
 import { View } from 'react-native';
+import { formatCategory } from '../../i18n/labels';
 import { ListHeading } from '../../components/ListHeading';
 import { ScreenList } from '../../components/ScreenList';
 import type { ItemKind } from '../../domain/items/categories';
@@ -47,7 +48,7 @@ export function InventoryList({
     ({ item: entry }) =>
       entry.type === 'heading' ? (
         <View className="px-gutter">
-          <ListHeading title={entry.category} />
+          <ListHeading title={formatCategory(entry.category)} />
         </View>
       ) : (
         <InventoryRow item={entry.item} coverage={entry.coverage} view={view} />

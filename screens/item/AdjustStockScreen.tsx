@@ -5,7 +5,7 @@ import { SegmentedControl } from '../../components/SegmentedControl';
 import { formatWithUnit } from '../../i18n/numbers';
 import type { Item } from '../../domain/items/item';
 import { getTotalQuantity } from '../../domain/reserve/reserve';
-import type { StockLocation } from '../../domain/stock/stock';
+import type { StockArea } from '../../domain/stock/batch';
 import { calculateConsumption } from '../../domain/weeks/weekClose';
 import { useActions } from '../../hooks/useActions';
 import type { ScreenProps } from '../../navigation/routes';
@@ -59,7 +59,7 @@ function UsedStockSheet({ item }: { item: Item }) {
 
 function BoughtStockSheet({ item }: { item: Item }) {
   const { addStock } = useActions();
-  const [destination, setDestination] = useState<StockLocation>('pantry');
+  const [destination, setDestination] = useState<StockArea>('pantry');
   const input = useQuantityInput({ defaultQuantity: item.packSize });
 
   return (

@@ -47,7 +47,12 @@ export function BatchEditorScreen({
     const quantity = input.submitQuantity();
     if (quantity === null) return;
     if (!isDateChanged) return leaveScreen();
-    if (await setBatchDate({ itemId, batchIndex, quantity }, bestBefore)) {
+    if (
+      await setBatchDate(
+        { itemId, area: 'reserve', batchIndex, quantity },
+        bestBefore,
+      )
+    ) {
       leaveScreen();
       toast.showSuccess(bestBefore === null ? 'Date cleared' : 'Date saved');
     }
@@ -63,7 +68,10 @@ export function BatchEditorScreen({
       confirmLabel: 'Discard',
       destructive: true,
     });
-    if (isConfirmed && (await discardBatch({ itemId, batchIndex, quantity }))) {
+    if (
+      isConfirmed &&
+      (await discardBatch({ itemId, area: 'reserve', batchIndex, quantity }))
+    ) {
       leaveScreen();
       toast.showSuccess(`Discarded ${quantityText}`);
     }

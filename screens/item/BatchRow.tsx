@@ -5,15 +5,16 @@ import { getBatchStatus } from '../../domain/stock/batchStatus';
 import type { CalendarDate } from '../../domain/common/dates';
 import { formatShortDate, formatShortMonth } from '../../i18n/dates';
 import { formatWithUnit } from '../../i18n/numbers';
-import type { Item, ReserveBatch } from '../../domain/items/item';
+import type { Item } from '../../domain/items/item';
+import type { Batch } from '../../domain/stock/batch';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useAppSelector } from '../../hooks/useAppSelector';
 import { selectToday } from '../../store/selectors/records';
 import { RISK_BADGES } from '../common/items/riskBadges';
 
-type BatchRowProps = { item: Item; batch: ReserveBatch; batchIndex: number };
+type BatchRowProps = { item: Item; batch: Batch; batchIndex: number };
 
-function describeDate(batch: ReserveBatch, item: Item, today: CalendarDate) {
+function describeDate(batch: Batch, item: Item, today: CalendarDate) {
   const bestBefore = getBestBefore(batch, item);
   if (bestBefore === null) return 'No date';
   return batch.bestBefore === null

@@ -1,7 +1,8 @@
 import { useState } from 'react';
 import { SegmentedControl } from '../../components/SegmentedControl';
 import { formatWithUnit } from '../../i18n/numbers';
-import { getQuantityIn, type StockLocation } from '../../domain/stock/stock';
+import { getQuantityIn } from '../../domain/stock/stock';
+import type { StockArea } from '../../domain/stock/batch';
 import { useActions } from '../../hooks/useActions';
 import type { ScreenProps } from '../../navigation/routes';
 import { StockSheet } from './StockSheet';
@@ -16,7 +17,7 @@ const SOURCE_OPTIONS = [
 export function MoveStockScreen({ route }: ScreenProps<'MoveStock'>) {
   const { moveStock } = useActions();
   const item = useInitialItem(route.params.itemId);
-  const [source, setSource] = useState<StockLocation>(
+  const [source, setSource] = useState<StockArea>(
     route.params.source ?? (item.reserveQty > 0 ? 'reserve' : 'pantry'),
   );
   const destination = source === 'pantry' ? 'reserve' : 'pantry';

@@ -2,6 +2,7 @@ import { useState } from 'react';
 import { useWatch } from 'react-hook-form';
 import { FieldRow } from '../../components/FieldRow';
 import { SelectField } from '../../components/SelectField';
+import { formatCategory } from '../../i18n/labels';
 import { CATEGORIES } from '../../domain/items/categories';
 import {
   createItemInput,
@@ -60,7 +61,10 @@ export function IdentityFields({
       <FieldRow>
         <SelectField
           label="Category"
-          options={[...categories].map(value => ({ value, label: value }))}
+          options={[...categories].map(value => ({
+            value,
+            label: formatCategory(value),
+          }))}
           value={category}
           onChange={value => controller.setValues({ category: value })}
         />

@@ -47,7 +47,7 @@ function StoredItemEditor({ itemId }: { itemId: string }) {
 
   async function saveItem(input: ItemInput) {
     const changes = getItemChanges(item, input);
-    // A new revision would mark the open list as outdated and prevent an undo.
+    // A new revision would mark the open list as outdated.
     if (Object.keys(changes).length === 0) return true;
     const isSaved = await updateItem(itemId, changes);
     if (isSaved) toast.showSuccess('Changes saved');

@@ -58,6 +58,10 @@ export function createItemFormSchema(initialItem: ItemInput) {
       pantryQty: createStockSchema(initialItem.pantryQty),
       reserveQty: createStockSchema(initialItem.reserveQty),
       keepsReserve: z.boolean(),
+      otherPacks: z.custom<ItemInput['otherPacks']>(),
+      isLongTerm: z.boolean(),
+      longTermGoal: z.number().nullable(),
+      catalogKey: z.string().nullable(),
       shelfLifeMonths: shelfLifeTextSchema,
       barcode: createBarcodeTextSchema(initialItem.barcode),
     })
@@ -97,6 +101,10 @@ export function toFormValues(
     keepsReserve: item.keepsReserve,
     shelfLifeMonths: formatField(item.shelfLifeMonths ?? 0),
     barcode: item.barcode ?? '',
+    otherPacks: item.otherPacks,
+    isLongTerm: item.isLongTerm,
+    longTermGoal: item.longTermGoal,
+    catalogKey: item.catalogKey,
   };
 }
 

@@ -92,7 +92,7 @@ export function ProjectionChart({ trial, current }: ProjectionChartProps) {
       className="mt-2"
     >
       <AxisLabel
-        text={trial.projectedKind === 'food' ? 'Food goal' : 'Supplies goal'}
+        text={trial.projectedKind === 'supply' ? 'Supplies goal' : 'Food goal'}
       />
       <Svg width={width} height={HEIGHT}>
         <Line

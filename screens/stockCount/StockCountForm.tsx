@@ -2,6 +2,7 @@ import { type ReactNode, useMemo, useState } from 'react';
 import { View } from 'react-native';
 import { Button } from '../../components/Button';
 import { EmptyView } from '../../components/EmptyView';
+import { formatCategory } from '../../i18n/labels';
 import { ListHeading } from '../../components/ListHeading';
 import { StackScreen } from '../../components/Screen';
 import { ScreenList } from '../../components/ScreenList';
@@ -109,7 +110,7 @@ export function StockCountForm({ entries, header }: StockCountFormProps) {
         getItemType={getRowType}
         renderItem={({ item: row }) =>
           typeof row === 'string' ? (
-            <ListHeading title={row} />
+            <ListHeading title={formatCategory(row)} />
           ) : (
             <CountRow
               item={row}

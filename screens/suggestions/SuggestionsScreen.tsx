@@ -2,6 +2,7 @@ import type { FlashListRef } from '@shopify/flash-list';
 import { useEffect, useMemo, useRef, useState } from 'react';
 import { Keyboard, useWindowDimensions, View } from 'react-native';
 import { Button } from '../../components/Button';
+import { formatCategory } from '../../i18n/labels';
 import { ListHeading } from '../../components/ListHeading';
 import { StackScreen } from '../../components/Screen';
 import { ScreenList } from '../../components/ScreenList';
@@ -116,7 +117,7 @@ export function SuggestionsScreen({
         getItemType={getRowType}
         renderItem={({ item: row }) =>
           typeof row === 'string' ? (
-            <ListHeading title={row} />
+            <ListHeading title={formatCategory(row)} />
           ) : (
             <SuggestionTileRow
               suggestions={row}

@@ -39,6 +39,12 @@ import {
   saveStockCounts,
   setBatchDate,
 } from '../../domain/stock/stockOperations';
+import {
+  addLocation,
+  removeLocation,
+  renameLocation,
+} from '../../domain/stock/locations';
+import { reverseStock } from '../../domain/stock/stockDelta';
 import type { Operation } from '../../domain/records';
 import type { StoreCore } from '../StoreCore';
 
@@ -64,6 +70,11 @@ export function createRecordActions(core: StoreCore) {
     saveStockCounts: bind(saveStockCounts),
     setBatchDate: bind(setBatchDate),
     discardBatch: bind(discardBatch),
+    reverseStock: bind(reverseStock),
+
+    addLocation: bind(addLocation),
+    renameLocation: bind(renameLocation),
+    removeLocation: bind(removeLocation),
 
     generateList: bind(generateList),
     updateList: bind(updateList),

@@ -9,6 +9,7 @@ import {
 import { createSession, NOW } from '../../test/factories';
 import { readStoredRecords } from '../../test/readStoredRecords';
 import { parseBackup, serializeBackup } from './backupFile';
+import { MIGRATIONS } from './migrations';
 
 async function exportText(session) {
   await session.actions.exportBackup();
@@ -166,7 +167,10 @@ test('an older backup is migrated', async () => {
     ...snapshot,
     household: { ...snapshot.household, pets: 4 },
   });
-  const { records } = await parseBackup(text, undefined, [addPets]);
+  const { records } = await parseBackup(text, undefined, [
+    ...MIGRATIONS,
+    addPets,
+  ]);
   expect(records.household.pets).toBe(4);
 });
 

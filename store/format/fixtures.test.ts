@@ -1,5 +1,6 @@
 import { readFileSync } from 'node:fs';
 import path from 'node:path';
+import { SampleSession } from '../../dev/samples/SampleSession';
 import { FakeStorage } from '../../dev/standIns/FakeStorage';
 import { readStoredRecords } from '../../test/readStoredRecords';
 import { parseBackup } from './backupFile';
@@ -27,9 +28,45 @@ test.each(VERSIONS)(
 test('a backup of version 1 opens with every value that it holds', async () => {
   const text = readFixture('backup-v1.json');
   const { records } = await parseBackup(text);
+  const omitPriorStocks = (key, value) =>
+    key === 'priorStocks' ? undefined : value;
   expect({
     ...records,
     confirmedLists: records.confirmedLists.recent,
     weekCloses: records.weekCloses.recent,
-  }).toMatchObject(JSON.parse(text).records);
+  }).toMatchObject(JSON.parse(text, omitPriorStocks).records);
+});
+
+async function openVersion1() {
+  const entries = Object.entries(JSON.parse(readFixture('storage-v1.json')));
+  const now = new Date(2027, 1, 1, 12);
+  const session = new SampleSession(new FakeStorage(entries), now);
+  await session.launch();
+  return session;
+}
+
+test('a pantry quantity of version 1 becomes a batch', async () => {
+  const session = await openVersion1();
+  expect(session.getItem('Dog food').pantryBatches).toEqual([
+    { quantity: 7, storedOn: '2027-01-18', bestBefore: null },
+  ]);
+});
+
+test('an item of version 1 with a catalogue name gets its key', async () => {
+  const session = await openVersion1();
+  expect(session.getItem('Rice').catalogKey).toBe('rice');
+});
+
+test('a close and a confirm made by version 1 can still be undone', async () => {
+  const session = await openVersion1();
+  await session.actions.discardList();
+  await session.actions.undoClose();
+  await session.actions.undoConfirm();
+  expect(session.getItem('Rice')).toMatchObject({
+    pantryQty: 0,
+    reserveBatches: [
+      { quantity: 1, storedOn: '2027-01-11', bestBefore: '2027-09-30' },
+      { quantity: 4, storedOn: '2027-01-11', bestBefore: null },
+    ],
+  });
 });

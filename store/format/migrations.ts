@@ -1,4 +1,5 @@
 import { DataError } from './DataError';
+import { migrateVersion1 } from './migrateVersion1';
 
 /** A household's records as plain JSON, not yet validated. Storage and backup files share this shape. */
 export type RawSnapshot = Record<string, unknown>;
@@ -6,7 +7,7 @@ export type RawSnapshot = Record<string, unknown>;
 export type Migration = (snapshot: RawSnapshot) => RawSnapshot;
 
 /** The migration at index `n` turns version `n + 1` into version `n + 2`. Append only; see docs/data.md. */
-export const MIGRATIONS: readonly Migration[] = [];
+export const MIGRATIONS: readonly Migration[] = [migrateVersion1];
 
 export function getLatestVersion(migrations = MIGRATIONS): number {
   return migrations.length + 1;

@@ -6,6 +6,7 @@ import {
 } from '../../test/factories';
 import { readStoredRecords } from '../../test/readStoredRecords';
 import { parseBackup } from '../format/backupFile';
+import { MIGRATIONS } from '../format/migrations';
 import { Repository } from './Repository';
 
 const findKey = (storage, pattern) =>
@@ -158,7 +159,9 @@ describe('migrating', () => {
     household: { ...snapshot.household, pets: snapshot.household.pets + 1 },
   });
   const open = (storage, migrations) =>
-    new Repository(storage, migrations).open(() => undefined);
+    new Repository(storage, [...MIGRATIONS, ...migrations]).open(
+      () => undefined,
+    );
 
   test('runs each migration once and keeps the history', async () => {
     const { storage } = await createStoredHousehold(8);

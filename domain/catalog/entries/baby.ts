@@ -10,6 +10,7 @@ export const BABY: CatalogSection = {
   defaults: { icon: 'baby', buyEvery: 2, usageBasis: 'household' },
   entries: [
     {
+      key: 'diapers',
       name: 'Diapers',
       aliases: 'nappies, pampers, disposable nappies',
       pack: [60, 'piece'],
@@ -17,6 +18,7 @@ export const BABY: CatalogSection = {
       weeklyUse: 35,
     },
     {
+      key: 'training-pants',
       name: 'Training pants',
       aliases: 'pull ups, nappy pants',
       pack: [30, 'piece'],
@@ -24,6 +26,7 @@ export const BABY: CatalogSection = {
       weeklyUse: 21,
     },
     {
+      key: 'baby-wipes',
       name: 'Baby wipes',
       aliases: 'wet wipes, nappy wipes',
       icon: 'package-open',
@@ -31,6 +34,7 @@ export const BABY: CatalogSection = {
       weeklyUse: 1.5,
     },
     {
+      key: 'nappy-cream',
       name: 'Nappy cream',
       aliases: 'diaper cream, diaper rash cream, nappy rash cream',
       icon: 'tube-lotion',
@@ -39,6 +43,7 @@ export const BABY: CatalogSection = {
       buyEvery: 4,
     },
     {
+      key: 'nappy-bags',
       name: 'Nappy bags',
       aliases: 'nappy sacks, diaper disposal bags',
       icon: 'trash',
@@ -47,6 +52,7 @@ export const BABY: CatalogSection = {
       buyEvery: 4,
     },
     {
+      key: 'baby-formula',
       name: 'Baby formula',
       aliases: 'infant formula, formula, baby milk, follow on milk',
       icon: 'milk',
@@ -57,6 +63,7 @@ export const BABY: CatalogSection = {
       keepsReserve: false,
     },
     {
+      key: 'baby-food',
       name: 'Baby food',
       aliases: 'baby puree, baby food pouches',
       icon: 'soup',
@@ -66,6 +73,7 @@ export const BABY: CatalogSection = {
       keepsReserve: false,
     },
     {
+      key: 'baby-wash',
       name: 'Baby wash',
       aliases: 'baby shampoo, baby bath',
       icon: 'bath',

@@ -6,6 +6,7 @@ export const BAKERY: CatalogSection = {
   defaults: { icon: 'croissant', buyEvery: 1, keepsReserve: false },
   entries: [
     {
+      key: 'bread',
       name: 'Bread',
       aliases:
         'white bread, brown bread, wholemeal bread, whole wheat bread, sliced bread, sourdough, rye bread',
@@ -15,6 +16,7 @@ export const BAKERY: CatalogSection = {
       shelfLifeDays: 18,
     },
     {
+      key: 'bread-rolls',
       name: 'Bread rolls',
       aliases:
         'buns, burger buns, hamburger buns, hot dog buns, dinner rolls, baps',
@@ -25,6 +27,7 @@ export const BAKERY: CatalogSection = {
       shelfLifeDays: 18,
     },
     {
+      key: 'baguette',
       name: 'Baguette',
       aliases: 'french stick, french bread',
       icon: 'wheat',
@@ -33,6 +36,7 @@ export const BAKERY: CatalogSection = {
       shelfLifeDays: 5,
     },
     {
+      key: 'bagels',
       name: 'Bagels',
       icon: 'donut',
       pack: [5, 'piece'],
@@ -41,6 +45,7 @@ export const BAKERY: CatalogSection = {
       shelfLifeDays: 2,
     },
     {
+      key: 'tortillas',
       name: 'Tortillas',
       aliases: 'wraps, flour tortillas, tortilla wraps',
       icon: 'layers',
@@ -50,6 +55,7 @@ export const BAKERY: CatalogSection = {
       shelfLifeMonths: 3,
     },
     {
+      key: 'flatbread',
       name: 'Flatbread',
       aliases: 'pitta, pita, pitta bread, pita bread, naan, chapati, roti',
       icon: 'layers',
@@ -58,6 +64,7 @@ export const BAKERY: CatalogSection = {
       shelfLifeDays: 18,
     },
     {
+      key: 'english-muffins',
       name: 'English muffins',
       aliases: 'toasting muffins',
       icon: 'layers',
@@ -67,12 +74,14 @@ export const BAKERY: CatalogSection = {
       shelfLifeDays: 18,
     },
     {
+      key: 'croissants',
       name: 'Croissants',
       pack: [4, 'piece'],
       weeklyUse: 1,
       shelfLifeDays: 10,
     },
     {
+      key: 'muffins',
       name: 'Muffins',
       aliases: 'blueberry muffins',
       icon: 'cupcake',
@@ -81,6 +90,7 @@ export const BAKERY: CatalogSection = {
       shelfLifeDays: 7,
     },
     {
+      key: 'cake',
       name: 'Cake',
       aliases: 'sponge cake, chocolate cake, carrot cake',
       icon: 'cake-slice',

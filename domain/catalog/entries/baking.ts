@@ -6,6 +6,7 @@ export const BAKING: CatalogSection = {
   defaults: { icon: 'chef-hat', buyEvery: 4 },
   entries: [
     {
+      key: 'flour',
       name: 'Flour',
       aliases:
         'plain flour, all purpose flour, white flour, self raising flour, self rising flour',
@@ -16,6 +17,7 @@ export const BAKING: CatalogSection = {
       shelfLifeMonths: 12,
     },
     {
+      key: 'bread-flour',
       name: 'Bread flour',
       aliases: 'strong flour, strong white flour, bakers flour',
       icon: 'paper-bag',
@@ -25,6 +27,7 @@ export const BAKING: CatalogSection = {
       shelfLifeMonths: 12,
     },
     {
+      key: 'wholemeal-flour',
       name: 'Wholemeal flour',
       aliases: 'whole wheat flour, wholewheat flour, atta',
       icon: 'paper-bag',
@@ -34,6 +37,7 @@ export const BAKING: CatalogSection = {
       shelfLifeMonths: 12,
     },
     {
+      key: 'sugar',
       name: 'Sugar',
       aliases: 'white sugar, granulated sugar, caster sugar, cane sugar',
       icon: 'cuboid',
@@ -42,6 +46,7 @@ export const BAKING: CatalogSection = {
       weeklyUse: 0.06,
     },
     {
+      key: 'brown-sugar',
       name: 'Brown sugar',
       aliases: 'demerara, muscovado, soft brown sugar',
       icon: 'cuboid',
@@ -50,6 +55,7 @@ export const BAKING: CatalogSection = {
       weeklyUse: 25,
     },
     {
+      key: 'icing-sugar',
       name: 'Icing sugar',
       aliases: 'powdered sugar, confectioners sugar',
       icon: 'cupcake',
@@ -59,6 +65,7 @@ export const BAKING: CatalogSection = {
       usageBasis: 'household',
     },
     {
+      key: 'baking-powder',
       name: 'Baking powder',
       pack: [170, 'g'],
       usPack: [8, 'oz'],
@@ -67,6 +74,7 @@ export const BAKING: CatalogSection = {
       shelfLifeMonths: 18,
     },
     {
+      key: 'baking-soda',
       name: 'Baking soda',
       aliases: 'bicarbonate of soda, bicarb, bicarb soda',
       pack: [200, 'g'],
@@ -76,6 +84,7 @@ export const BAKING: CatalogSection = {
       shelfLifeMonths: 36,
     },
     {
+      key: 'yeast',
       name: 'Yeast',
       aliases:
         'dried yeast, instant yeast, active dry yeast, fast action yeast',
@@ -86,6 +95,7 @@ export const BAKING: CatalogSection = {
       shelfLifeMonths: 24,
     },
     {
+      key: 'cornflour',
       name: 'Cornflour',
       aliases: 'cornstarch, corn starch',
       pack: [500, 'g'],
@@ -95,6 +105,7 @@ export const BAKING: CatalogSection = {
       shelfLifeMonths: 24,
     },
     {
+      key: 'cocoa-powder',
       name: 'Cocoa powder',
       aliases: 'cocoa, baking cocoa, cacao powder',
       icon: 'chocolate-bar',
@@ -104,6 +115,7 @@ export const BAKING: CatalogSection = {
       usageBasis: 'household',
     },
     {
+      key: 'chocolate-chips',
       name: 'Chocolate chips',
       aliases: 'choc chips, baking chocolate, cooking chocolate',
       icon: 'chocolate-bar',
@@ -113,6 +125,7 @@ export const BAKING: CatalogSection = {
       shelfLifeMonths: 24,
     },
     {
+      key: 'vanilla-extract',
       name: 'Vanilla extract',
       aliases: 'vanilla essence',
       icon: 'pipette',
@@ -123,6 +136,7 @@ export const BAKING: CatalogSection = {
       shelfLifeMonths: 24,
     },
     {
+      key: 'desiccated-coconut',
       name: 'Desiccated coconut',
       aliases: 'shredded coconut, coconut flakes',
       icon: 'nut',
@@ -133,6 +147,7 @@ export const BAKING: CatalogSection = {
       shelfLifeMonths: 12,
     },
     {
+      key: 'pancake-mix',
       name: 'Pancake mix',
       aliases: 'waffle mix',
       icon: 'layers',
@@ -142,6 +157,7 @@ export const BAKING: CatalogSection = {
       shelfLifeMonths: 9,
     },
     {
+      key: 'cake-mix',
       name: 'Cake mix',
       aliases: 'brownie mix',
       icon: 'cake-slice',
@@ -151,6 +167,7 @@ export const BAKING: CatalogSection = {
       shelfLifeMonths: 18,
     },
     {
+      key: 'breadcrumbs',
       name: 'Breadcrumbs',
       aliases: 'bread crumbs, panko',
       icon: 'wheat',

@@ -6,6 +6,7 @@ export const CANNED: CatalogSection = {
   defaults: { icon: 'can', buyEvery: 2 },
   entries: [
     {
+      key: 'canned-tomatoes',
       name: 'Canned tomatoes',
       aliases:
         'tinned tomatoes, chopped tomatoes, diced tomatoes, crushed tomatoes, peeled tomatoes',
@@ -15,6 +16,7 @@ export const CANNED: CatalogSection = {
       shelfLifeMonths: 18,
     },
     {
+      key: 'tomato-paste',
       name: 'Tomato paste',
       aliases: 'tomato puree, tomato concentrate',
       pack: [1, 'can'],
@@ -23,6 +25,7 @@ export const CANNED: CatalogSection = {
       shelfLifeMonths: 27,
     },
     {
+      key: 'baked-beans',
       name: 'Baked beans',
       aliases: 'pork and beans, beans in tomato sauce',
       icon: 'bean',
@@ -31,6 +34,7 @@ export const CANNED: CatalogSection = {
       shelfLifeMonths: 60,
     },
     {
+      key: 'black-beans',
       name: 'Black beans',
       aliases: 'canned black beans, turtle beans',
       icon: 'bean',
@@ -39,6 +43,7 @@ export const CANNED: CatalogSection = {
       shelfLifeMonths: 60,
     },
     {
+      key: 'kidney-beans',
       name: 'Kidney beans',
       aliases: 'red kidney beans, red beans',
       icon: 'bean',
@@ -47,6 +52,7 @@ export const CANNED: CatalogSection = {
       shelfLifeMonths: 60,
     },
     {
+      key: 'white-beans',
       name: 'White beans',
       aliases:
         'cannellini beans, haricot beans, navy beans, butter beans, great northern beans',
@@ -56,6 +62,7 @@ export const CANNED: CatalogSection = {
       shelfLifeMonths: 60,
     },
     {
+      key: 'pinto-beans',
       name: 'Pinto beans',
       aliases: 'canned pinto beans',
       icon: 'bean',
@@ -64,6 +71,7 @@ export const CANNED: CatalogSection = {
       shelfLifeMonths: 60,
     },
     {
+      key: 'refried-beans',
       name: 'Refried beans',
       icon: 'bean',
       pack: [1, 'can'],
@@ -72,6 +80,7 @@ export const CANNED: CatalogSection = {
       shelfLifeMonths: 36,
     },
     {
+      key: 'chickpeas',
       name: 'Chickpeas',
       aliases: 'chick peas, garbanzo beans, garbanzos, canned chickpeas',
       icon: 'bean',
@@ -80,6 +89,7 @@ export const CANNED: CatalogSection = {
       shelfLifeMonths: 60,
     },
     {
+      key: 'sweetcorn',
       name: 'Sweetcorn',
       aliases:
         'sweet corn, canned corn, corn kernels, whole kernel corn, creamed corn',
@@ -88,6 +98,7 @@ export const CANNED: CatalogSection = {
       shelfLifeMonths: 60,
     },
     {
+      key: 'canned-peas',
       name: 'Canned peas',
       aliases: 'tinned peas, mushy peas',
       pack: [1, 'can'],
@@ -95,6 +106,7 @@ export const CANNED: CatalogSection = {
       shelfLifeMonths: 60,
     },
     {
+      key: 'canned-green-beans',
       name: 'Canned green beans',
       aliases: 'tinned green beans, cut green beans',
       pack: [1, 'can'],
@@ -102,6 +114,7 @@ export const CANNED: CatalogSection = {
       shelfLifeMonths: 60,
     },
     {
+      key: 'canned-vegetables',
       name: 'Canned vegetables',
       aliases:
         'tinned vegetables, canned carrots, canned potatoes, canned mushrooms',
@@ -110,6 +123,7 @@ export const CANNED: CatalogSection = {
       shelfLifeMonths: 60,
     },
     {
+      key: 'tuna',
       name: 'Tuna',
       aliases: 'canned tuna, tinned tuna, tuna fish, tuna chunks, albacore',
       icon: 'fish',
@@ -118,6 +132,7 @@ export const CANNED: CatalogSection = {
       shelfLifeMonths: 36,
     },
     {
+      key: 'canned-salmon',
       name: 'Canned salmon',
       aliases: 'tinned salmon, pink salmon',
       icon: 'fish',
@@ -127,6 +142,7 @@ export const CANNED: CatalogSection = {
       shelfLifeMonths: 60,
     },
     {
+      key: 'sardines',
       name: 'Sardines',
       aliases: 'canned sardines, tinned sardines, pilchards',
       icon: 'fish',
@@ -136,6 +152,7 @@ export const CANNED: CatalogSection = {
       shelfLifeMonths: 60,
     },
     {
+      key: 'canned-chicken',
       name: 'Canned chicken',
       aliases: 'tinned chicken, chunk chicken',
       icon: 'drumstick',
@@ -145,6 +162,7 @@ export const CANNED: CatalogSection = {
       shelfLifeMonths: 60,
     },
     {
+      key: 'canned-meat',
       name: 'Canned meat',
       aliases: 'tinned meat, corned beef, luncheon meat, spam',
       icon: 'ham',
@@ -154,6 +172,7 @@ export const CANNED: CatalogSection = {
       shelfLifeMonths: 60,
     },
     {
+      key: 'chicken-soup',
       name: 'Chicken soup',
       aliases: 'chicken noodle soup, cream of chicken soup',
       icon: 'soup',
@@ -162,6 +181,7 @@ export const CANNED: CatalogSection = {
       shelfLifeMonths: 60,
     },
     {
+      key: 'tomato-soup',
       name: 'Tomato soup',
       aliases: 'cream of tomato soup',
       icon: 'soup',
@@ -170,6 +190,7 @@ export const CANNED: CatalogSection = {
       shelfLifeMonths: 18,
     },
     {
+      key: 'vegetable-soup',
       name: 'Vegetable soup',
       aliases: 'minestrone, lentil soup',
       icon: 'soup',
@@ -178,6 +199,7 @@ export const CANNED: CatalogSection = {
       shelfLifeMonths: 60,
     },
     {
+      key: 'mushroom-soup',
       name: 'Mushroom soup',
       aliases: 'cream of mushroom soup',
       icon: 'soup',
@@ -187,6 +209,7 @@ export const CANNED: CatalogSection = {
       shelfLifeMonths: 60,
     },
     {
+      key: 'canned-chilli',
       name: 'Canned chilli',
       aliases: 'canned chili, chilli con carne, chili con carne',
       icon: 'cooking-pot',
@@ -196,6 +219,7 @@ export const CANNED: CatalogSection = {
       shelfLifeMonths: 60,
     },
     {
+      key: 'broth',
       name: 'Broth',
       aliases:
         'chicken broth, beef broth, vegetable broth, chicken stock, beef stock, vegetable stock',
@@ -205,6 +229,7 @@ export const CANNED: CatalogSection = {
       weeklyUse: 0.15,
     },
     {
+      key: 'coconut-milk',
       name: 'Coconut milk',
       pack: [1, 'can'],
       weeklyUse: 0.25,
@@ -212,6 +237,7 @@ export const CANNED: CatalogSection = {
       shelfLifeMonths: 60,
     },
     {
+      key: 'evaporated-milk',
       name: 'Evaporated milk',
       icon: 'milk',
       pack: [1, 'can'],
@@ -220,6 +246,7 @@ export const CANNED: CatalogSection = {
       shelfLifeMonths: 12,
     },
     {
+      key: 'condensed-milk',
       name: 'Condensed milk',
       aliases: 'sweetened condensed milk',
       icon: 'milk',
@@ -229,6 +256,7 @@ export const CANNED: CatalogSection = {
       shelfLifeMonths: 12,
     },
     {
+      key: 'canned-peaches',
       name: 'Canned peaches',
       aliases: 'tinned peaches, peach slices, sliced peaches',
       pack: [1, 'can'],
@@ -237,6 +265,7 @@ export const CANNED: CatalogSection = {
       shelfLifeMonths: 18,
     },
     {
+      key: 'canned-pineapple',
       name: 'Canned pineapple',
       aliases: 'tinned pineapple, pineapple chunks, crushed pineapple',
       pack: [1, 'can'],
@@ -245,6 +274,7 @@ export const CANNED: CatalogSection = {
       shelfLifeMonths: 18,
     },
     {
+      key: 'fruit-cocktail',
       name: 'Fruit cocktail',
       aliases: 'canned fruit, tinned fruit, fruit cups',
       icon: 'cherry',
@@ -254,6 +284,7 @@ export const CANNED: CatalogSection = {
       shelfLifeMonths: 18,
     },
     {
+      key: 'apple-sauce',
       name: 'Apple sauce',
       aliases: 'applesauce, apple puree',
       icon: 'apple',
@@ -263,6 +294,7 @@ export const CANNED: CatalogSection = {
       shelfLifeMonths: 18,
     },
     {
+      key: 'olives',
       name: 'Olives',
       aliases: 'black olives, green olives, kalamata olives',
       pack: [1, 'jar'],
@@ -271,6 +303,7 @@ export const CANNED: CatalogSection = {
       shelfLifeMonths: 18,
     },
     {
+      key: 'pickles',
       name: 'Pickles',
       aliases: 'gherkins, dill pickles, cornichons',
       pack: [1, 'jar'],

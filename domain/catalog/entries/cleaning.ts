@@ -6,6 +6,7 @@ export const CLEANING: CatalogSection = {
   defaults: { icon: 'spray-can', buyEvery: 4 },
   entries: [
     {
+      key: 'dish-soap',
       name: 'Dish soap',
       aliases:
         'washing up liquid, dishwashing liquid, dish liquid, dish detergent',
@@ -15,6 +16,7 @@ export const CLEANING: CatalogSection = {
       weeklyUse: 40,
     },
     {
+      key: 'dishwasher-tablets',
       name: 'Dishwasher tablets',
       aliases: 'dishwasher pods, dishwasher tabs, dishwasher detergent',
       icon: 'utensils',
@@ -24,6 +26,7 @@ export const CLEANING: CatalogSection = {
       usageBasis: 'household',
     },
     {
+      key: 'rinse-aid',
       name: 'Rinse aid',
       aliases: 'dishwasher rinse',
       icon: 'sparkles',
@@ -33,6 +36,7 @@ export const CLEANING: CatalogSection = {
       usageBasis: 'household',
     },
     {
+      key: 'laundry-detergent',
       name: 'Laundry detergent',
       aliases: 'washing powder, laundry liquid, laundry powder, laundry soap',
       icon: 'washing-machine',
@@ -41,6 +45,7 @@ export const CLEANING: CatalogSection = {
       weeklyUse: 0.06,
     },
     {
+      key: 'laundry-pods',
       name: 'Laundry pods',
       aliases: 'laundry capsules, washing capsules, detergent pods',
       icon: 'washing-machine',
@@ -49,6 +54,7 @@ export const CLEANING: CatalogSection = {
       weeklyUse: 1.5,
     },
     {
+      key: 'fabric-softener',
       name: 'Fabric softener',
       aliases: 'fabric conditioner',
       icon: 'shirt',
@@ -57,6 +63,7 @@ export const CLEANING: CatalogSection = {
       weeklyUse: 0.04,
     },
     {
+      key: 'stain-remover',
       name: 'Stain remover',
       icon: 'shirt',
       pack: [1, 'bottle'],
@@ -64,6 +71,7 @@ export const CLEANING: CatalogSection = {
       usageBasis: 'household',
     },
     {
+      key: 'bleach',
       name: 'Bleach',
       aliases: 'chlorine bleach, thick bleach',
       icon: 'flask-conical',
@@ -73,6 +81,7 @@ export const CLEANING: CatalogSection = {
       usageBasis: 'household',
     },
     {
+      key: 'all-purpose-cleaner',
       name: 'All-purpose cleaner',
       aliases:
         'multi purpose cleaner, surface cleaner, surface spray, kitchen cleaner',
@@ -81,6 +90,7 @@ export const CLEANING: CatalogSection = {
       usageBasis: 'household',
     },
     {
+      key: 'bathroom-cleaner',
       name: 'Bathroom cleaner',
       aliases: 'shower cleaner, bathroom spray',
       icon: 'bath',
@@ -89,6 +99,7 @@ export const CLEANING: CatalogSection = {
       usageBasis: 'household',
     },
     {
+      key: 'toilet-cleaner',
       name: 'Toilet cleaner',
       aliases: 'toilet bowl cleaner, toilet gel',
       icon: 'toilet',
@@ -97,6 +108,7 @@ export const CLEANING: CatalogSection = {
       usageBasis: 'household',
     },
     {
+      key: 'glass-cleaner',
       name: 'Glass cleaner',
       aliases: 'window cleaner, windex',
       pack: [1, 'bottle'],
@@ -104,6 +116,7 @@ export const CLEANING: CatalogSection = {
       usageBasis: 'household',
     },
     {
+      key: 'floor-cleaner',
       name: 'Floor cleaner',
       icon: 'mop',
       pack: [1, 'L'],
@@ -112,6 +125,7 @@ export const CLEANING: CatalogSection = {
       usageBasis: 'household',
     },
     {
+      key: 'disinfectant-wipes',
       name: 'Disinfectant wipes',
       aliases:
         'disinfecting wipes, antibacterial wipes, cleaning wipes, surface wipes',
@@ -121,6 +135,7 @@ export const CLEANING: CatalogSection = {
       usageBasis: 'household',
     },
     {
+      key: 'sponges',
       name: 'Sponges',
       aliases: 'scourers, scouring pads, dish sponges',
       icon: 'brush-cleaning',
@@ -129,6 +144,7 @@ export const CLEANING: CatalogSection = {
       usageBasis: 'household',
     },
     {
+      key: 'rubber-gloves',
       name: 'Rubber gloves',
       aliases: 'washing up gloves, dish gloves, cleaning gloves',
       icon: 'hand',
@@ -137,6 +153,7 @@ export const CLEANING: CatalogSection = {
       usageBasis: 'household',
     },
     {
+      key: 'trash-bags',
       name: 'Trash bags',
       aliases: 'bin bags, bin liners, garbage bags, rubbish bags, refuse sacks',
       icon: 'trash',

@@ -6,6 +6,7 @@ export const DAIRY: CatalogSection = {
   defaults: { icon: 'milk', buyEvery: 1, keepsReserve: false },
   entries: [
     {
+      key: 'milk',
       name: 'Milk',
       aliases:
         'whole milk, semi skimmed milk, skimmed milk, skim milk, full cream milk, low fat milk, 2% milk',
@@ -15,6 +16,7 @@ export const DAIRY: CatalogSection = {
       shelfLifeDays: 10,
     },
     {
+      key: 'long-life-milk',
       name: 'Long-life milk',
       aliases: 'uht milk, shelf stable milk',
       pack: [1, 'L'],
@@ -25,6 +27,7 @@ export const DAIRY: CatalogSection = {
       shelfLifeMonths: 12,
     },
     {
+      key: 'powdered-milk',
       name: 'Powdered milk',
       aliases: 'milk powder, dried milk, dry milk',
       pack: [400, 'g'],
@@ -35,6 +38,7 @@ export const DAIRY: CatalogSection = {
       shelfLifeMonths: 60,
     },
     {
+      key: 'plant-milk',
       name: 'Plant milk',
       aliases: 'oat milk, almond milk, soy milk, soya milk, oat drink',
       pack: [1, 'L'],
@@ -43,6 +47,7 @@ export const DAIRY: CatalogSection = {
       shelfLifeDays: 10,
     },
     {
+      key: 'eggs',
       name: 'Eggs',
       aliases: 'free range eggs, large eggs, brown eggs',
       icon: 'egg',
@@ -51,6 +56,7 @@ export const DAIRY: CatalogSection = {
       shelfLifeDays: 21,
     },
     {
+      key: 'butter',
       name: 'Butter',
       aliases: 'salted butter, unsalted butter',
       icon: 'cuboid',
@@ -61,6 +67,7 @@ export const DAIRY: CatalogSection = {
       shelfLifeMonths: 2,
     },
     {
+      key: 'margarine',
       name: 'Margarine',
       aliases: 'buttery spread, sunflower spread',
       icon: 'cuboid',
@@ -71,6 +78,7 @@ export const DAIRY: CatalogSection = {
       shelfLifeMonths: 6,
     },
     {
+      key: 'cheese',
       name: 'Cheese',
       aliases:
         'cheddar, mozzarella, parmesan, feta, gouda, brie, halloumi, provolone, monterey jack, colby, swiss cheese, grated cheese, shredded cheese',
@@ -81,6 +89,7 @@ export const DAIRY: CatalogSection = {
       shelfLifeDays: 28,
     },
     {
+      key: 'cream-cheese',
       name: 'Cream cheese',
       aliases: 'soft cheese',
       icon: 'cheese',
@@ -91,6 +100,7 @@ export const DAIRY: CatalogSection = {
       shelfLifeDays: 14,
     },
     {
+      key: 'cottage-cheese',
       name: 'Cottage cheese',
       icon: 'cheese',
       pack: [300, 'g'],
@@ -99,6 +109,7 @@ export const DAIRY: CatalogSection = {
       shelfLifeDays: 14,
     },
     {
+      key: 'yogurt',
       name: 'Yogurt',
       aliases:
         'yoghurt, yogourt, greek yogurt, greek yoghurt, natural yogurt, plain yogurt, skyr',
@@ -109,6 +120,7 @@ export const DAIRY: CatalogSection = {
       shelfLifeDays: 14,
     },
     {
+      key: 'cream',
       name: 'Cream',
       aliases:
         'double cream, single cream, heavy cream, whipping cream, thickened cream, half and half',
@@ -119,6 +131,7 @@ export const DAIRY: CatalogSection = {
       shelfLifeDays: 10,
     },
     {
+      key: 'sour-cream',
       name: 'Sour cream',
       aliases: 'soured cream, creme fraiche',
       icon: 'ice-cream-bowl',
@@ -129,6 +142,7 @@ export const DAIRY: CatalogSection = {
       shelfLifeDays: 14,
     },
     {
+      key: 'coffee-creamer',
       name: 'Coffee creamer',
       aliases: 'creamer',
       icon: 'coffee',

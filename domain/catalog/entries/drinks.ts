@@ -7,6 +7,7 @@ export const DRINKS: CatalogSection = {
   defaults: { icon: 'cup-soda', buyEvery: 4 },
   entries: [
     {
+      key: 'coffee',
       name: 'Coffee',
       aliases: 'ground coffee, filter coffee, espresso',
       icon: 'coffee',
@@ -18,6 +19,7 @@ export const DRINKS: CatalogSection = {
       shelfLifeMonths: 24,
     },
     {
+      key: 'coffee-beans',
       name: 'Coffee beans',
       aliases: 'whole bean coffee',
       icon: 'coffee',
@@ -28,6 +30,7 @@ export const DRINKS: CatalogSection = {
       shelfLifeMonths: 5,
     },
     {
+      key: 'instant-coffee',
       name: 'Instant coffee',
       aliases: 'coffee granules',
       icon: 'coffee',
@@ -38,6 +41,7 @@ export const DRINKS: CatalogSection = {
       shelfLifeMonths: 12,
     },
     {
+      key: 'coffee-pods',
       name: 'Coffee pods',
       aliases: 'coffee capsules, k cups',
       icon: 'coffee',
@@ -48,6 +52,7 @@ export const DRINKS: CatalogSection = {
       buyEvery: 2,
     },
     {
+      key: 'tea',
       name: 'Tea',
       aliases:
         'tea bags, teabags, black tea, breakfast tea, earl grey, green tea',
@@ -59,6 +64,7 @@ export const DRINKS: CatalogSection = {
       shelfLifeMonths: 36,
     },
     {
+      key: 'herbal-tea',
       name: 'Herbal tea',
       aliases: 'peppermint tea, chamomile tea, camomile tea, rooibos',
       icon: 'coffee',
@@ -68,6 +74,7 @@ export const DRINKS: CatalogSection = {
       shelfLifeMonths: 36,
     },
     {
+      key: 'hot-chocolate',
       name: 'Hot chocolate',
       aliases: 'drinking chocolate, hot cocoa, cocoa mix',
       icon: 'coffee',
@@ -76,6 +83,7 @@ export const DRINKS: CatalogSection = {
       weeklyUse: 25,
     },
     {
+      key: 'cordial',
       name: 'Cordial',
       aliases: 'fruit squash, orange squash, blackcurrant squash',
       pack: [1, 'L'],
@@ -83,6 +91,7 @@ export const DRINKS: CatalogSection = {
       weeklyUse: 0.1,
     },
     {
+      key: 'drink-mix',
       name: 'Drink mix',
       aliases: 'drink powder, lemonade mix',
       pack: [500, 'g'],
@@ -91,6 +100,7 @@ export const DRINKS: CatalogSection = {
       shelfLifeMonths: 24,
     },
     {
+      key: 'orange-juice',
       name: 'Orange juice',
       aliases: 'oj',
       icon: 'citrus',
@@ -102,6 +112,7 @@ export const DRINKS: CatalogSection = {
       shelfLifeDays: 21,
     },
     {
+      key: 'apple-juice',
       name: 'Apple juice',
       icon: 'apple',
       pack: [1, 'L'],
@@ -112,6 +123,7 @@ export const DRINKS: CatalogSection = {
       shelfLifeDays: 21,
     },
     {
+      key: 'bottled-water',
       name: 'Bottled water',
       aliases:
         'water, spring water, still water, mineral water, drinking water',
@@ -123,6 +135,7 @@ export const DRINKS: CatalogSection = {
       keepsReserve: false,
     },
     {
+      key: 'sparkling-water',
       name: 'Sparkling water',
       aliases: 'soda water, club soda, seltzer, fizzy water',
       icon: 'glass-water',
@@ -133,6 +146,7 @@ export const DRINKS: CatalogSection = {
       keepsReserve: false,
     },
     {
+      key: 'soft-drinks',
       name: 'Soft drinks',
       aliases:
         'fizzy drinks, soda pop, cola, coke, pepsi, lemonade, ginger ale',
@@ -143,6 +157,7 @@ export const DRINKS: CatalogSection = {
       keepsReserve: false,
     },
     {
+      key: 'beer',
       name: 'Beer',
       aliases: 'lager, ale, ipa, stout',
       icon: 'beer',
@@ -153,6 +168,7 @@ export const DRINKS: CatalogSection = {
       keepsReserve: false,
     },
     {
+      key: 'wine',
       name: 'Wine',
       aliases:
         'red wine, white wine, rose wine, merlot, chardonnay, sauvignon blanc',

@@ -7,6 +7,7 @@ export const FROZEN: CatalogSection = {
   defaults: { icon: 'snowflake', buyEvery: 2 },
   entries: [
     {
+      key: 'frozen-peas',
       name: 'Frozen peas',
       aliases: 'peas, garden peas, green peas, petits pois',
       pack: [1, 'kg'],
@@ -14,6 +15,7 @@ export const FROZEN: CatalogSection = {
       weeklyUse: 0.125,
     },
     {
+      key: 'frozen-vegetables',
       name: 'Frozen vegetables',
       aliases: 'mixed vegetables, frozen veg, mixed veg, stir fry vegetables',
       icon: 'broccoli',
@@ -22,6 +24,7 @@ export const FROZEN: CatalogSection = {
       weeklyUse: 0.15,
     },
     {
+      key: 'frozen-sweetcorn',
       name: 'Frozen sweetcorn',
       aliases: 'frozen corn',
       pack: [1, 'kg'],
@@ -30,6 +33,7 @@ export const FROZEN: CatalogSection = {
       buyEvery: 4,
     },
     {
+      key: 'frozen-spinach',
       name: 'Frozen spinach',
       icon: 'leafy-green',
       pack: [500, 'g'],
@@ -38,6 +42,7 @@ export const FROZEN: CatalogSection = {
       buyEvery: 4,
     },
     {
+      key: 'frozen-berries',
       name: 'Frozen berries',
       aliases:
         'frozen fruit, mixed berries, frozen blueberries, frozen strawberries',
@@ -47,6 +52,7 @@ export const FROZEN: CatalogSection = {
       weeklyUse: 75,
     },
     {
+      key: 'fish-fillets',
       name: 'Fish fillets',
       aliases: 'white fish, frozen fish, cod, haddock, pollock, tilapia, basa',
       icon: 'fish',
@@ -55,6 +61,7 @@ export const FROZEN: CatalogSection = {
       weeklyUse: 125,
     },
     {
+      key: 'fish-fingers',
       name: 'Fish fingers',
       aliases: 'fish sticks',
       icon: 'fish',
@@ -63,6 +70,7 @@ export const FROZEN: CatalogSection = {
       weeklyUse: 2,
     },
     {
+      key: 'prawns',
       name: 'Prawns',
       aliases: 'shrimp, king prawns',
       icon: 'shrimp',
@@ -72,6 +80,7 @@ export const FROZEN: CatalogSection = {
       buyEvery: 4,
     },
     {
+      key: 'chicken-nuggets',
       name: 'Chicken nuggets',
       aliases: 'nuggets, chicken goujons, chicken dippers',
       icon: 'drumstick',
@@ -80,6 +89,7 @@ export const FROZEN: CatalogSection = {
       weeklyUse: 75,
     },
     {
+      key: 'oven-chips',
       name: 'Oven chips',
       aliases: 'french fries, fries, frozen chips, potato wedges',
       pack: [1, 'kg'],
@@ -89,6 +99,7 @@ export const FROZEN: CatalogSection = {
       shelfLifeMonths: 12,
     },
     {
+      key: 'frozen-pizza',
       name: 'Frozen pizza',
       aliases: 'pizza, pepperoni pizza, cheese pizza',
       icon: 'pizza',
@@ -99,6 +110,7 @@ export const FROZEN: CatalogSection = {
       shelfLifeMonths: 12,
     },
     {
+      key: 'ready-meals',
       name: 'Ready meals',
       aliases: 'frozen meals, frozen dinners, microwave meals',
       icon: 'microwave',
@@ -109,6 +121,7 @@ export const FROZEN: CatalogSection = {
       shelfLifeMonths: 12,
     },
     {
+      key: 'ice-cream',
       name: 'Ice cream',
       aliases: 'icecream, gelato',
       icon: 'ice-cream-cone',

@@ -6,6 +6,7 @@ export const GRAINS: CatalogSection = {
   defaults: { icon: 'wheat', buyEvery: 4 },
   entries: [
     {
+      key: 'rice',
       name: 'Rice',
       aliases:
         'white rice, long grain rice, basmati, basmati rice, jasmine rice, arborio rice, risotto rice, sushi rice',
@@ -17,6 +18,7 @@ export const GRAINS: CatalogSection = {
       shelfLifeMonths: 24,
     },
     {
+      key: 'brown-rice',
       name: 'Brown rice',
       aliases: 'wholegrain rice, whole grain rice',
       icon: 'bowl-chopsticks',
@@ -26,6 +28,7 @@ export const GRAINS: CatalogSection = {
       shelfLifeMonths: 12,
     },
     {
+      key: 'pasta',
       name: 'Pasta',
       aliases:
         'spaghetti, penne, fusilli, macaroni, rigatoni, linguine, tagliatelle, fettuccine, farfalle, rotini, orzo, lasagne sheets, angel hair',
@@ -36,6 +39,7 @@ export const GRAINS: CatalogSection = {
       shelfLifeMonths: 24,
     },
     {
+      key: 'rolled-oats',
       name: 'Rolled oats',
       aliases:
         'oats, oatmeal, porridge, porridge oats, quick oats, old fashioned oats, steel cut oats',
@@ -46,6 +50,7 @@ export const GRAINS: CatalogSection = {
       shelfLifeMonths: 12,
     },
     {
+      key: 'breakfast-cereal',
       name: 'Breakfast cereal',
       aliases:
         'cereal, cornflakes, corn flakes, bran flakes, wheat biscuits, shredded wheat, cheerios, weetabix',
@@ -56,6 +61,7 @@ export const GRAINS: CatalogSection = {
       shelfLifeMonths: 12,
     },
     {
+      key: 'granola',
       name: 'Granola',
       aliases: 'granola clusters',
       icon: 'soup',
@@ -66,6 +72,7 @@ export const GRAINS: CatalogSection = {
       shelfLifeMonths: 9,
     },
     {
+      key: 'muesli',
       name: 'Muesli',
       aliases: 'bircher muesli',
       icon: 'soup',
@@ -76,6 +83,7 @@ export const GRAINS: CatalogSection = {
       shelfLifeMonths: 12,
     },
     {
+      key: 'egg-noodles',
       name: 'Egg noodles',
       aliases: 'noodles, chow mein noodles',
       icon: 'bowl-chopsticks',
@@ -85,6 +93,7 @@ export const GRAINS: CatalogSection = {
       shelfLifeMonths: 24,
     },
     {
+      key: 'rice-noodles',
       name: 'Rice noodles',
       aliases: 'rice vermicelli, pad thai noodles',
       icon: 'bowl-chopsticks',
@@ -93,6 +102,7 @@ export const GRAINS: CatalogSection = {
       weeklyUse: 40,
     },
     {
+      key: 'instant-noodles',
       name: 'Instant noodles',
       aliases: 'ramen, ramen noodles, cup noodles, two minute noodles',
       icon: 'bowl-chopsticks',
@@ -102,6 +112,7 @@ export const GRAINS: CatalogSection = {
       buyEvery: 2,
     },
     {
+      key: 'macaroni-cheese',
       name: 'Macaroni cheese',
       aliases: 'mac and cheese, macaroni and cheese, kraft dinner',
       icon: 'cooking-pot',
@@ -109,6 +120,7 @@ export const GRAINS: CatalogSection = {
       weeklyUse: 0.25,
     },
     {
+      key: 'couscous',
       name: 'Couscous',
       aliases: 'pearl couscous, cous cous',
       pack: [500, 'g'],
@@ -116,6 +128,7 @@ export const GRAINS: CatalogSection = {
       weeklyUse: 50,
     },
     {
+      key: 'quinoa',
       name: 'Quinoa',
       pack: [500, 'g'],
       usPack: [1, 'lb'],
@@ -123,6 +136,7 @@ export const GRAINS: CatalogSection = {
       shelfLifeMonths: 36,
     },
     {
+      key: 'bulgur-wheat',
       name: 'Bulgur wheat',
       aliases: 'bulgur, bulgar wheat, burghul',
       pack: [500, 'g'],
@@ -131,6 +145,7 @@ export const GRAINS: CatalogSection = {
       shelfLifeMonths: 12,
     },
     {
+      key: 'pearl-barley',
       name: 'Pearl barley',
       aliases: 'barley, pot barley',
       pack: [500, 'g'],
@@ -139,6 +154,7 @@ export const GRAINS: CatalogSection = {
       shelfLifeMonths: 6,
     },
     {
+      key: 'cornmeal',
       name: 'Cornmeal',
       aliases: 'polenta, maize meal, corn meal',
       pack: [500, 'g'],
@@ -147,6 +163,7 @@ export const GRAINS: CatalogSection = {
       shelfLifeMonths: 12,
     },
     {
+      key: 'wheat-berries',
       name: 'Wheat berries',
       aliases: 'whole wheat grain, hard red wheat, hard white wheat',
       pack: [5, 'kg'],
@@ -154,6 +171,7 @@ export const GRAINS: CatalogSection = {
       weeklyUse: 0.25,
     },
     {
+      key: 'instant-mashed-potato',
       name: 'Instant mashed potato',
       aliases: 'instant mash, instant potatoes, potato flakes',
       icon: 'cooking-pot',
@@ -163,6 +181,7 @@ export const GRAINS: CatalogSection = {
       shelfLifeMonths: 15,
     },
     {
+      key: 'stuffing-mix',
       name: 'Stuffing mix',
       aliases: 'stuffing',
       icon: 'cooking-pot',

@@ -6,6 +6,7 @@ export const HOUSEHOLD: CatalogSection = {
   defaults: { icon: 'house', buyEvery: 4, usageBasis: 'household' },
   entries: [
     {
+      key: 'aluminium-foil',
       name: 'Aluminium foil',
       aliases: 'aluminum foil, foil, tin foil, kitchen foil',
       icon: 'scroll',
@@ -13,6 +14,7 @@ export const HOUSEHOLD: CatalogSection = {
       weeklyUse: 0.1,
     },
     {
+      key: 'cling-film',
       name: 'Cling film',
       aliases: 'plastic wrap, cling wrap, saran wrap',
       icon: 'scroll',
@@ -20,6 +22,7 @@ export const HOUSEHOLD: CatalogSection = {
       weeklyUse: 0.08,
     },
     {
+      key: 'food-bags',
       name: 'Food bags',
       aliases: 'freezer bags, sandwich bags, zip bags, ziploc bags',
       icon: 'paper-bag',
@@ -27,6 +30,7 @@ export const HOUSEHOLD: CatalogSection = {
       weeklyUse: 5,
     },
     {
+      key: 'aa-batteries',
       name: 'AA batteries',
       aliases: 'batteries, double a batteries',
       icon: 'battery-full',
@@ -34,6 +38,7 @@ export const HOUSEHOLD: CatalogSection = {
       weeklyUse: 0.5,
     },
     {
+      key: 'aaa-batteries',
       name: 'AAA batteries',
       aliases: 'triple a batteries',
       icon: 'battery-full',
@@ -41,6 +46,7 @@ export const HOUSEHOLD: CatalogSection = {
       weeklyUse: 0.4,
     },
     {
+      key: 'light-bulbs',
       name: 'Light bulbs',
       aliases: 'lightbulbs, led bulbs, light globes',
       icon: 'lightbulb',
@@ -48,6 +54,7 @@ export const HOUSEHOLD: CatalogSection = {
       weeklyUse: 0.08,
     },
     {
+      key: 'candles',
       name: 'Candles',
       aliases: 'tea lights, tealights',
       icon: 'flame',
@@ -55,6 +62,7 @@ export const HOUSEHOLD: CatalogSection = {
       weeklyUse: 0.5,
     },
     {
+      key: 'matches',
       name: 'Matches',
       aliases: 'safety matches',
       icon: 'flame-kindling',
@@ -62,6 +70,7 @@ export const HOUSEHOLD: CatalogSection = {
       weeklyUse: 0.05,
     },
     {
+      key: 'water-filters',
       name: 'Water filters',
       aliases: 'water filter cartridges',
       icon: 'glass-water',
@@ -69,6 +78,7 @@ export const HOUSEHOLD: CatalogSection = {
       weeklyUse: 0.2,
     },
     {
+      key: 'insect-repellent',
       name: 'Insect repellent',
       aliases: 'bug spray, mosquito repellent',
       icon: 'spray-can',
@@ -76,6 +86,7 @@ export const HOUSEHOLD: CatalogSection = {
       weeklyUse: 0.04,
     },
     {
+      key: 'air-freshener',
       name: 'Air freshener',
       aliases: 'room spray',
       icon: 'spray-can',

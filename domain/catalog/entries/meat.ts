@@ -6,6 +6,7 @@ export const MEAT: CatalogSection = {
   defaults: { icon: 'beef', buyEvery: 1, keepsReserve: false },
   entries: [
     {
+      key: 'chicken-breast',
       name: 'Chicken breast',
       aliases:
         'chicken, chicken fillets, chicken breast fillets, chicken tenderloins',
@@ -16,6 +17,7 @@ export const MEAT: CatalogSection = {
       shelfLifeDays: 2,
     },
     {
+      key: 'chicken-thighs',
       name: 'Chicken thighs',
       aliases: 'thigh fillets',
       icon: 'drumstick',
@@ -25,6 +27,7 @@ export const MEAT: CatalogSection = {
       shelfLifeDays: 2,
     },
     {
+      key: 'chicken-drumsticks',
       name: 'Chicken drumsticks',
       aliases: 'drumsticks, chicken legs',
       icon: 'drumstick',
@@ -35,6 +38,7 @@ export const MEAT: CatalogSection = {
       shelfLifeDays: 2,
     },
     {
+      key: 'whole-chicken',
       name: 'Whole chicken',
       aliases: 'roast chicken, rotisserie chicken',
       icon: 'drumstick',
@@ -44,6 +48,7 @@ export const MEAT: CatalogSection = {
       shelfLifeDays: 2,
     },
     {
+      key: 'minced-beef',
       name: 'Minced beef',
       aliases: 'ground beef, beef mince, mince, ground chuck, hamburger meat',
       pack: [500, 'g'],
@@ -52,6 +57,7 @@ export const MEAT: CatalogSection = {
       shelfLifeDays: 2,
     },
     {
+      key: 'minced-turkey',
       name: 'Minced turkey',
       aliases: 'ground turkey, turkey mince',
       icon: 'drumstick',
@@ -62,6 +68,7 @@ export const MEAT: CatalogSection = {
       shelfLifeDays: 2,
     },
     {
+      key: 'steak',
       name: 'Steak',
       aliases: 'beef steak, sirloin, ribeye, rump steak',
       pack: [500, 'g'],
@@ -71,6 +78,7 @@ export const MEAT: CatalogSection = {
       shelfLifeDays: 5,
     },
     {
+      key: 'stewing-beef',
       name: 'Stewing beef',
       aliases: 'diced beef, stew meat, braising steak',
       pack: [500, 'g'],
@@ -80,6 +88,7 @@ export const MEAT: CatalogSection = {
       shelfLifeDays: 5,
     },
     {
+      key: 'burgers',
       name: 'Burgers',
       aliases: 'beef burgers, hamburgers, beef patties',
       icon: 'hamburger',
@@ -89,6 +98,7 @@ export const MEAT: CatalogSection = {
       shelfLifeDays: 2,
     },
     {
+      key: 'pork',
       name: 'Pork',
       aliases: 'pork chops, pork loin, pork shoulder, pork tenderloin',
       icon: 'ham',
@@ -98,6 +108,7 @@ export const MEAT: CatalogSection = {
       shelfLifeDays: 5,
     },
     {
+      key: 'lamb',
       name: 'Lamb',
       aliases: 'lamb chops, leg of lamb',
       pack: [500, 'g'],
@@ -107,6 +118,7 @@ export const MEAT: CatalogSection = {
       shelfLifeDays: 5,
     },
     {
+      key: 'sausages',
       name: 'Sausages',
       aliases: 'pork sausages, chipolatas, bratwurst, italian sausage',
       icon: 'utensils',
@@ -116,6 +128,7 @@ export const MEAT: CatalogSection = {
       shelfLifeDays: 2,
     },
     {
+      key: 'hot-dogs',
       name: 'Hot dogs',
       aliases: 'frankfurters, franks, wieners',
       icon: 'utensils',
@@ -125,6 +138,7 @@ export const MEAT: CatalogSection = {
       shelfLifeDays: 14,
     },
     {
+      key: 'bacon',
       name: 'Bacon',
       aliases: 'streaky bacon, back bacon, rashers',
       icon: 'bacon',
@@ -134,6 +148,7 @@ export const MEAT: CatalogSection = {
       shelfLifeDays: 7,
     },
     {
+      key: 'ham',
       name: 'Ham',
       aliases: 'sliced ham, deli ham, cooked ham',
       icon: 'ham',
@@ -143,6 +158,7 @@ export const MEAT: CatalogSection = {
       shelfLifeDays: 14,
     },
     {
+      key: 'sliced-turkey',
       name: 'Sliced turkey',
       aliases: 'deli turkey, turkey slices',
       icon: 'sandwich',
@@ -152,6 +168,7 @@ export const MEAT: CatalogSection = {
       shelfLifeDays: 14,
     },
     {
+      key: 'salami',
       name: 'Salami',
       aliases: 'pepperoni',
       icon: 'ham',
@@ -162,6 +179,7 @@ export const MEAT: CatalogSection = {
       shelfLifeDays: 14,
     },
     {
+      key: 'salmon',
       name: 'Salmon',
       aliases: 'salmon fillets, atlantic salmon',
       icon: 'fish',

@@ -7,6 +7,7 @@ export const MEDICINE: CatalogSection = {
   defaults: { icon: 'pill', buyEvery: 4 },
   entries: [
     {
+      key: 'paracetamol',
       name: 'Paracetamol',
       aliases: 'acetaminophen, tylenol, panadol',
       icon: 'tablets',
@@ -16,6 +17,7 @@ export const MEDICINE: CatalogSection = {
       usageBasis: 'adult',
     },
     {
+      key: 'ibuprofen',
       name: 'Ibuprofen',
       aliases: 'advil, nurofen, motrin',
       pack: [16, 'piece'],
@@ -24,6 +26,7 @@ export const MEDICINE: CatalogSection = {
       usageBasis: 'adult',
     },
     {
+      key: 'aspirin',
       name: 'Aspirin',
       icon: 'tablets',
       pack: [16, 'piece'],
@@ -32,6 +35,7 @@ export const MEDICINE: CatalogSection = {
       usageBasis: 'adult',
     },
     {
+      key: 'children-s-pain-relief',
       name: "Children's pain relief",
       aliases: "calpol, children's paracetamol, children's tylenol",
       icon: 'pipette',
@@ -40,12 +44,14 @@ export const MEDICINE: CatalogSection = {
       usageBasis: 'household',
     },
     {
+      key: 'antihistamines',
       name: 'Antihistamines',
       aliases: 'allergy tablets, hay fever tablets, cetirizine, loratadine',
       pack: [30, 'piece'],
       weeklyUse: 0.5,
     },
     {
+      key: 'antacids',
       name: 'Antacids',
       aliases: 'indigestion tablets, heartburn tablets, tums, rennie',
       icon: 'tablets',
@@ -55,6 +61,7 @@ export const MEDICINE: CatalogSection = {
       usageBasis: 'adult',
     },
     {
+      key: 'cold-and-flu-tablets',
       name: 'Cold and flu tablets',
       aliases: 'cold medicine, cold and flu',
       icon: 'thermometer',
@@ -64,6 +71,7 @@ export const MEDICINE: CatalogSection = {
       usageBasis: 'adult',
     },
     {
+      key: 'cough-syrup',
       name: 'Cough syrup',
       aliases: 'cough medicine, cough mixture',
       icon: 'pill-bottle',
@@ -72,6 +80,7 @@ export const MEDICINE: CatalogSection = {
       usageBasis: 'household',
     },
     {
+      key: 'throat-lozenges',
       name: 'Throat lozenges',
       aliases: 'cough drops, lozenges, throat sweets',
       icon: 'candy',
@@ -80,6 +89,7 @@ export const MEDICINE: CatalogSection = {
       weeklyUse: 0.5,
     },
     {
+      key: 'diarrhoea-relief',
       name: 'Diarrhoea relief',
       aliases: 'loperamide, imodium, diarrhea relief',
       pack: [12, 'piece'],
@@ -87,6 +97,7 @@ export const MEDICINE: CatalogSection = {
       usageBasis: 'household',
     },
     {
+      key: 'rehydration-sachets',
       name: 'Rehydration sachets',
       aliases: 'oral rehydration salts, electrolyte powder',
       icon: 'glass-water',
@@ -95,6 +106,7 @@ export const MEDICINE: CatalogSection = {
       usageBasis: 'household',
     },
     {
+      key: 'multivitamins',
       name: 'Multivitamins',
       aliases: 'vitamins, multi vitamins',
       icon: 'pill-bottle',
@@ -104,6 +116,7 @@ export const MEDICINE: CatalogSection = {
       usageBasis: 'adult',
     },
     {
+      key: 'plasters',
       name: 'Plasters',
       aliases: 'band aids, bandaids, adhesive bandages',
       icon: 'bandage',
@@ -111,6 +124,7 @@ export const MEDICINE: CatalogSection = {
       weeklyUse: 0.5,
     },
     {
+      key: 'antiseptic-cream',
       name: 'Antiseptic cream',
       aliases: 'first aid cream, antiseptic ointment',
       icon: 'tube-lotion',
@@ -119,6 +133,7 @@ export const MEDICINE: CatalogSection = {
       usageBasis: 'household',
     },
     {
+      key: 'disposable-gloves',
       name: 'Disposable gloves',
       aliases: 'nitrile gloves, latex gloves',
       icon: 'hand',

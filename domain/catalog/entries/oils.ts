@@ -6,6 +6,7 @@ export const OILS: CatalogSection = {
   defaults: { icon: 'droplet', buyEvery: 4 },
   entries: [
     {
+      key: 'vegetable-oil',
       name: 'Vegetable oil',
       aliases: 'cooking oil, canola oil, rapeseed oil, sunflower oil, corn oil',
       pack: [1, 'L'],
@@ -14,6 +15,7 @@ export const OILS: CatalogSection = {
       shelfLifeMonths: 12,
     },
     {
+      key: 'olive-oil',
       name: 'Olive oil',
       aliases: 'extra virgin olive oil, evoo',
       pack: [1, 'L'],
@@ -22,6 +24,7 @@ export const OILS: CatalogSection = {
       shelfLifeMonths: 12,
     },
     {
+      key: 'coconut-oil',
       name: 'Coconut oil',
       pack: [500, 'ml'],
       usPack: [14, 'fl oz'],
@@ -29,6 +32,7 @@ export const OILS: CatalogSection = {
       shelfLifeMonths: 36,
     },
     {
+      key: 'sesame-oil',
       name: 'Sesame oil',
       aliases: 'toasted sesame oil',
       pack: [250, 'ml'],
@@ -37,6 +41,7 @@ export const OILS: CatalogSection = {
       shelfLifeMonths: 24,
     },
     {
+      key: 'cooking-spray',
       name: 'Cooking spray',
       aliases: 'oil spray, spray oil',
       icon: 'spray-can',
@@ -46,6 +51,7 @@ export const OILS: CatalogSection = {
       shelfLifeMonths: 24,
     },
     {
+      key: 'ghee',
       name: 'Ghee',
       aliases: 'clarified butter',
       pack: [500, 'g'],
@@ -54,6 +60,7 @@ export const OILS: CatalogSection = {
       shelfLifeMonths: 8,
     },
     {
+      key: 'shortening',
       name: 'Shortening',
       aliases: 'vegetable shortening, vegetable fat',
       icon: 'cuboid',

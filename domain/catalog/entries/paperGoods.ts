@@ -6,6 +6,7 @@ export const PAPER_GOODS: CatalogSection = {
   defaults: { icon: 'material-roll', buyEvery: 4 },
   entries: [
     {
+      key: 'toilet-paper',
       name: 'Toilet paper',
       aliases:
         'toilet roll, toilet tissue, loo roll, bath tissue, bathroom tissue',
@@ -13,6 +14,7 @@ export const PAPER_GOODS: CatalogSection = {
       weeklyUse: 1.5,
     },
     {
+      key: 'paper-towels',
       name: 'Paper towels',
       aliases: 'kitchen roll, kitchen towel, kitchen paper',
       pack: [4, 'roll'],
@@ -20,6 +22,7 @@ export const PAPER_GOODS: CatalogSection = {
       weeklyUse: 0.35,
     },
     {
+      key: 'tissues',
       name: 'Tissues',
       aliases: 'facial tissues, kleenex',
       icon: 'package-open',
@@ -27,6 +30,7 @@ export const PAPER_GOODS: CatalogSection = {
       weeklyUse: 0.125,
     },
     {
+      key: 'napkins',
       name: 'Napkins',
       aliases: 'serviettes, paper napkins',
       icon: 'layers',
@@ -35,6 +39,7 @@ export const PAPER_GOODS: CatalogSection = {
       weeklyUse: 5,
     },
     {
+      key: 'paper-plates',
       name: 'Paper plates',
       aliases: 'disposable plates',
       icon: 'utensils',
@@ -42,6 +47,7 @@ export const PAPER_GOODS: CatalogSection = {
       weeklyUse: 1,
     },
     {
+      key: 'coffee-filters',
       name: 'Coffee filters',
       aliases: 'filter papers',
       icon: 'coffee',
@@ -50,6 +56,7 @@ export const PAPER_GOODS: CatalogSection = {
       usageBasis: 'household',
     },
     {
+      key: 'baking-paper',
       name: 'Baking paper',
       aliases: 'parchment paper, baking parchment, greaseproof paper',
       icon: 'scroll',

@@ -6,6 +6,7 @@ export const PERSONAL_CARE: CatalogSection = {
   defaults: { icon: 'tube-lotion', buyEvery: 4 },
   entries: [
     {
+      key: 'shampoo',
       name: 'Shampoo',
       aliases: 'dandruff shampoo',
       icon: 'shower-head',
@@ -13,6 +14,7 @@ export const PERSONAL_CARE: CatalogSection = {
       weeklyUse: 0.08,
     },
     {
+      key: 'conditioner',
       name: 'Conditioner',
       aliases: 'hair conditioner',
       icon: 'shower-head',
@@ -20,6 +22,7 @@ export const PERSONAL_CARE: CatalogSection = {
       weeklyUse: 0.06,
     },
     {
+      key: 'toothpaste',
       name: 'Toothpaste',
       aliases: 'tooth paste, colgate',
       icon: 'toothbrush-sparkles',
@@ -27,6 +30,7 @@ export const PERSONAL_CARE: CatalogSection = {
       weeklyUse: 0.08,
     },
     {
+      key: 'toothbrushes',
       name: 'Toothbrushes',
       aliases: 'toothbrush heads',
       icon: 'toothbrush',
@@ -34,6 +38,7 @@ export const PERSONAL_CARE: CatalogSection = {
       weeklyUse: 0.08,
     },
     {
+      key: 'dental-floss',
       name: 'Dental floss',
       aliases: 'floss, floss picks, flossers',
       icon: 'toothbrush',
@@ -41,6 +46,7 @@ export const PERSONAL_CARE: CatalogSection = {
       weeklyUse: 0.06,
     },
     {
+      key: 'mouthwash',
       name: 'Mouthwash',
       aliases: 'mouth wash, mouth rinse',
       icon: 'glass-water',
@@ -50,6 +56,7 @@ export const PERSONAL_CARE: CatalogSection = {
       usageBasis: 'adult',
     },
     {
+      key: 'deodorant',
       name: 'Deodorant',
       aliases: 'antiperspirant, anti perspirant',
       icon: 'spray-can',
@@ -58,6 +65,7 @@ export const PERSONAL_CARE: CatalogSection = {
       usageBasis: 'adult',
     },
     {
+      key: 'razors',
       name: 'Razors',
       aliases: 'razor blades, disposable razors, razor cartridges',
       icon: 'scissors',
@@ -66,6 +74,7 @@ export const PERSONAL_CARE: CatalogSection = {
       usageBasis: 'adult',
     },
     {
+      key: 'shaving-cream',
       name: 'Shaving cream',
       aliases: 'shaving foam, shaving gel, shave gel',
       icon: 'spray-can',
@@ -74,12 +83,14 @@ export const PERSONAL_CARE: CatalogSection = {
       usageBasis: 'household',
     },
     {
+      key: 'moisturiser',
       name: 'Moisturiser',
       aliases: 'moisturizer, lotion, body lotion, hand cream',
       pack: [1, 'bottle'],
       weeklyUse: 0.04,
     },
     {
+      key: 'sunscreen',
       name: 'Sunscreen',
       aliases: 'sun cream, suncream, sun lotion, sunblock',
       icon: 'sun',
@@ -87,12 +98,14 @@ export const PERSONAL_CARE: CatalogSection = {
       weeklyUse: 0.03,
     },
     {
+      key: 'lip-balm',
       name: 'Lip balm',
       aliases: 'chapstick, lip salve',
       pack: [1, 'piece'],
       weeklyUse: 0.05,
     },
     {
+      key: 'period-pads',
       name: 'Period pads',
       aliases: 'sanitary pads, sanitary towels, maxi pads, menstrual pads',
       icon: 'venus',
@@ -102,6 +115,7 @@ export const PERSONAL_CARE: CatalogSection = {
       usageBasis: 'household',
     },
     {
+      key: 'tampons',
       name: 'Tampons',
       icon: 'venus',
       pack: [20, 'piece'],
@@ -110,6 +124,7 @@ export const PERSONAL_CARE: CatalogSection = {
       usageBasis: 'household',
     },
     {
+      key: 'cotton-buds',
       name: 'Cotton buds',
       aliases: 'cotton swabs, q tips, cotton tips',
       icon: 'ear',
@@ -118,6 +133,7 @@ export const PERSONAL_CARE: CatalogSection = {
       weeklyUse: 4,
     },
     {
+      key: 'cotton-pads',
       name: 'Cotton pads',
       aliases: 'cotton wool, cotton balls, cotton rounds',
       icon: 'layers',
@@ -126,6 +142,7 @@ export const PERSONAL_CARE: CatalogSection = {
       usageBasis: 'household',
     },
     {
+      key: 'contact-lens-solution',
       name: 'Contact lens solution',
       aliases: 'contact solution, lens solution',
       icon: 'eye',

@@ -6,6 +6,7 @@ export const PET: CatalogSection = {
   defaults: { icon: 'paw-print', buyEvery: 4, usageBasis: 'pet' },
   entries: [
     {
+      key: 'dog-food',
       name: 'Dog food',
       aliases: 'dry dog food, dog kibble',
       icon: 'dog',
@@ -14,6 +15,7 @@ export const PET: CatalogSection = {
       weeklyUse: 2,
     },
     {
+      key: 'wet-dog-food',
       name: 'Wet dog food',
       aliases: 'canned dog food, tinned dog food',
       icon: 'dog',
@@ -22,6 +24,7 @@ export const PET: CatalogSection = {
       buyEvery: 2,
     },
     {
+      key: 'dog-treats',
       name: 'Dog treats',
       aliases: 'dog biscuits, dog chews',
       icon: 'bone',
@@ -29,6 +32,7 @@ export const PET: CatalogSection = {
       weeklyUse: 0.3,
     },
     {
+      key: 'dog-waste-bags',
       name: 'Dog waste bags',
       aliases: 'poo bags, poop bags',
       icon: 'trash',
@@ -36,6 +40,7 @@ export const PET: CatalogSection = {
       weeklyUse: 14,
     },
     {
+      key: 'cat-food',
       name: 'Cat food',
       aliases: 'dry cat food, cat kibble, cat biscuits',
       icon: 'cat',
@@ -44,6 +49,7 @@ export const PET: CatalogSection = {
       weeklyUse: 0.4,
     },
     {
+      key: 'wet-cat-food',
       name: 'Wet cat food',
       aliases: 'cat food pouches, canned cat food',
       icon: 'cat',
@@ -52,12 +58,14 @@ export const PET: CatalogSection = {
       buyEvery: 2,
     },
     {
+      key: 'cat-treats',
       name: 'Cat treats',
       icon: 'fish',
       pack: [1, 'bag'],
       weeklyUse: 0.5,
     },
     {
+      key: 'cat-litter',
       name: 'Cat litter',
       aliases: 'kitty litter, clumping litter',
       pack: [10, 'kg'],
@@ -65,6 +73,7 @@ export const PET: CatalogSection = {
       weeklyUse: 2,
     },
     {
+      key: 'bird-seed',
       name: 'Bird seed',
       aliases: 'birdseed, bird food',
       icon: 'bird',
@@ -73,6 +82,7 @@ export const PET: CatalogSection = {
       weeklyUse: 0.1,
     },
     {
+      key: 'flea-treatment',
       name: 'Flea treatment',
       aliases: 'flea and tick treatment, flea drops',
       icon: 'pipette',

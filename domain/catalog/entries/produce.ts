@@ -6,6 +6,7 @@ export const PRODUCE: CatalogSection = {
   defaults: { icon: 'leafy-green', buyEvery: 1, keepsReserve: false },
   entries: [
     {
+      key: 'apples',
       name: 'Apples',
       aliases:
         'gala apples, granny smith, pink lady, braeburn, honeycrisp, fuji apples',
@@ -16,6 +17,7 @@ export const PRODUCE: CatalogSection = {
       shelfLifeDays: 21,
     },
     {
+      key: 'bananas',
       name: 'Bananas',
       icon: 'banana',
       pack: [6, 'piece'],
@@ -23,6 +25,7 @@ export const PRODUCE: CatalogSection = {
       shelfLifeDays: 3,
     },
     {
+      key: 'oranges',
       name: 'Oranges',
       aliases:
         'navel oranges, mandarins, clementines, satsumas, tangerines, easy peelers',
@@ -33,6 +36,7 @@ export const PRODUCE: CatalogSection = {
       shelfLifeDays: 21,
     },
     {
+      key: 'lemons',
       name: 'Lemons',
       icon: 'citrus',
       pack: [1, 'piece'],
@@ -40,6 +44,7 @@ export const PRODUCE: CatalogSection = {
       shelfLifeDays: 21,
     },
     {
+      key: 'limes',
       name: 'Limes',
       icon: 'citrus',
       pack: [1, 'piece'],
@@ -47,6 +52,7 @@ export const PRODUCE: CatalogSection = {
       shelfLifeDays: 21,
     },
     {
+      key: 'grapes',
       name: 'Grapes',
       aliases: 'red grapes, green grapes, seedless grapes',
       icon: 'grape',
@@ -56,6 +62,7 @@ export const PRODUCE: CatalogSection = {
       shelfLifeDays: 7,
     },
     {
+      key: 'strawberries',
       name: 'Strawberries',
       icon: 'cherry',
       pack: [400, 'g'],
@@ -64,6 +71,7 @@ export const PRODUCE: CatalogSection = {
       shelfLifeDays: 3,
     },
     {
+      key: 'blueberries',
       name: 'Blueberries',
       icon: 'grape',
       pack: [200, 'g'],
@@ -72,6 +80,7 @@ export const PRODUCE: CatalogSection = {
       shelfLifeDays: 14,
     },
     {
+      key: 'raspberries',
       name: 'Raspberries',
       icon: 'grape',
       pack: [150, 'g'],
@@ -80,6 +89,7 @@ export const PRODUCE: CatalogSection = {
       shelfLifeDays: 3,
     },
     {
+      key: 'pears',
       name: 'Pears',
       aliases: 'conference pears, bartlett pears',
       icon: 'apple',
@@ -88,6 +98,7 @@ export const PRODUCE: CatalogSection = {
       shelfLifeDays: 5,
     },
     {
+      key: 'peaches',
       name: 'Peaches',
       aliases: 'nectarines',
       icon: 'apple',
@@ -96,6 +107,7 @@ export const PRODUCE: CatalogSection = {
       shelfLifeDays: 5,
     },
     {
+      key: 'melon',
       name: 'Melon',
       aliases: 'watermelon, cantaloupe, honeydew, rockmelon',
       icon: 'citrus',
@@ -104,6 +116,7 @@ export const PRODUCE: CatalogSection = {
       shelfLifeDays: 14,
     },
     {
+      key: 'pineapple',
       name: 'Pineapple',
       icon: 'citrus',
       pack: [1, 'piece'],
@@ -112,6 +125,7 @@ export const PRODUCE: CatalogSection = {
       shelfLifeDays: 7,
     },
     {
+      key: 'mangoes',
       name: 'Mangoes',
       icon: 'apple',
       pack: [1, 'piece'],
@@ -119,6 +133,7 @@ export const PRODUCE: CatalogSection = {
       shelfLifeDays: 7,
     },
     {
+      key: 'avocados',
       name: 'Avocados',
       aliases: 'hass avocados',
       icon: 'avocado',
@@ -127,6 +142,7 @@ export const PRODUCE: CatalogSection = {
       shelfLifeDays: 4,
     },
     {
+      key: 'potatoes',
       name: 'Potatoes',
       aliases:
         'russet potatoes, baking potatoes, new potatoes, baby potatoes, maris piper, yukon gold, spuds',
@@ -137,6 +153,7 @@ export const PRODUCE: CatalogSection = {
       shelfLifeMonths: 2,
     },
     {
+      key: 'sweet-potatoes',
       name: 'Sweet potatoes',
       aliases: 'yams, kumara',
       icon: 'carrot',
@@ -147,6 +164,7 @@ export const PRODUCE: CatalogSection = {
       shelfLifeDays: 21,
     },
     {
+      key: 'onions',
       name: 'Onions',
       aliases: 'brown onions, yellow onions, red onions, white onions',
       icon: 'sprout',
@@ -156,6 +174,7 @@ export const PRODUCE: CatalogSection = {
       shelfLifeMonths: 1,
     },
     {
+      key: 'spring-onions',
       name: 'Spring onions',
       aliases: 'green onions, scallions, salad onions',
       icon: 'sprout',
@@ -164,6 +183,7 @@ export const PRODUCE: CatalogSection = {
       shelfLifeDays: 7,
     },
     {
+      key: 'garlic',
       name: 'Garlic',
       aliases: 'garlic bulbs',
       icon: 'sprout',
@@ -173,6 +193,7 @@ export const PRODUCE: CatalogSection = {
       shelfLifeMonths: 1,
     },
     {
+      key: 'ginger',
       name: 'Ginger',
       aliases: 'root ginger, ginger root',
       icon: 'sprout',
@@ -183,6 +204,7 @@ export const PRODUCE: CatalogSection = {
       shelfLifeDays: 21,
     },
     {
+      key: 'carrots',
       name: 'Carrots',
       aliases: 'baby carrots',
       icon: 'carrot',
@@ -192,6 +214,7 @@ export const PRODUCE: CatalogSection = {
       shelfLifeDays: 21,
     },
     {
+      key: 'tomatoes',
       name: 'Tomatoes',
       aliases: 'cherry tomatoes, vine tomatoes, roma tomatoes, grape tomatoes',
       icon: 'cherry',
@@ -201,6 +224,7 @@ export const PRODUCE: CatalogSection = {
       shelfLifeDays: 7,
     },
     {
+      key: 'cucumber',
       name: 'Cucumber',
       aliases: 'english cucumber',
       icon: 'salad',
@@ -209,6 +233,7 @@ export const PRODUCE: CatalogSection = {
       shelfLifeDays: 6,
     },
     {
+      key: 'bell-peppers',
       name: 'Bell peppers',
       aliases:
         'sweet peppers, capsicum, red peppers, green peppers, yellow peppers',
@@ -218,6 +243,7 @@ export const PRODUCE: CatalogSection = {
       shelfLifeDays: 14,
     },
     {
+      key: 'chillies',
       name: 'Chillies',
       aliases: 'chilli peppers, chili peppers, jalapenos',
       icon: 'flame',
@@ -228,6 +254,7 @@ export const PRODUCE: CatalogSection = {
       shelfLifeDays: 7,
     },
     {
+      key: 'lettuce',
       name: 'Lettuce',
       aliases: 'iceberg, romaine, cos lettuce, little gem',
       pack: [1, 'piece'],
@@ -235,6 +262,7 @@ export const PRODUCE: CatalogSection = {
       shelfLifeDays: 14,
     },
     {
+      key: 'salad-leaves',
       name: 'Salad leaves',
       aliases: 'salad mix, mixed salad, spring mix, rocket, arugula',
       icon: 'salad',
@@ -243,6 +271,7 @@ export const PRODUCE: CatalogSection = {
       shelfLifeDays: 5,
     },
     {
+      key: 'spinach',
       name: 'Spinach',
       aliases: 'baby spinach',
       pack: [250, 'g'],
@@ -251,6 +280,7 @@ export const PRODUCE: CatalogSection = {
       shelfLifeDays: 7,
     },
     {
+      key: 'kale',
       name: 'Kale',
       aliases: 'curly kale, cavolo nero',
       pack: [200, 'g'],
@@ -259,6 +289,7 @@ export const PRODUCE: CatalogSection = {
       shelfLifeDays: 5,
     },
     {
+      key: 'cabbage',
       name: 'Cabbage',
       aliases: 'red cabbage, green cabbage, savoy cabbage',
       pack: [1, 'piece'],
@@ -267,6 +298,7 @@ export const PRODUCE: CatalogSection = {
       shelfLifeDays: 14,
     },
     {
+      key: 'broccoli',
       name: 'Broccoli',
       aliases: 'broccoli crowns, broccolini',
       icon: 'broccoli',
@@ -275,6 +307,7 @@ export const PRODUCE: CatalogSection = {
       shelfLifeDays: 5,
     },
     {
+      key: 'cauliflower',
       name: 'Cauliflower',
       icon: 'broccoli',
       pack: [1, 'piece'],
@@ -282,6 +315,7 @@ export const PRODUCE: CatalogSection = {
       shelfLifeDays: 5,
     },
     {
+      key: 'green-beans',
       name: 'Green beans',
       aliases: 'french beans, string beans, fine beans',
       icon: 'sprout',
@@ -291,6 +325,7 @@ export const PRODUCE: CatalogSection = {
       shelfLifeDays: 5,
     },
     {
+      key: 'courgettes',
       name: 'Courgettes',
       aliases: 'zucchini',
       icon: 'salad',
@@ -300,6 +335,7 @@ export const PRODUCE: CatalogSection = {
       shelfLifeDays: 5,
     },
     {
+      key: 'aubergine',
       name: 'Aubergine',
       aliases: 'eggplant',
       icon: 'salad',
@@ -308,6 +344,7 @@ export const PRODUCE: CatalogSection = {
       shelfLifeDays: 7,
     },
     {
+      key: 'butternut-squash',
       name: 'Butternut squash',
       aliases: 'butternut pumpkin',
       icon: 'carrot',
@@ -317,6 +354,7 @@ export const PRODUCE: CatalogSection = {
       shelfLifeDays: 42,
     },
     {
+      key: 'celery',
       name: 'Celery',
       aliases: 'celery sticks, celery hearts',
       pack: [1, 'pack'],
@@ -325,6 +363,7 @@ export const PRODUCE: CatalogSection = {
       shelfLifeDays: 14,
     },
     {
+      key: 'mushrooms',
       name: 'Mushrooms',
       aliases: 'button mushrooms, chestnut mushrooms, cremini, portobello',
       icon: 'sprout',
@@ -334,6 +373,7 @@ export const PRODUCE: CatalogSection = {
       shelfLifeDays: 7,
     },
     {
+      key: 'fresh-herbs',
       name: 'Fresh herbs',
       aliases: 'fresh coriander, cilantro, parsley, fresh basil, fresh mint',
       icon: 'leaf',

@@ -6,6 +6,7 @@ export const PULSES: CatalogSection = {
   defaults: { icon: 'bean', buyEvery: 4 },
   entries: [
     {
+      key: 'lentils',
       name: 'Lentils',
       aliases:
         'red lentils, green lentils, brown lentils, puy lentils, dried lentils, dal, dhal',
@@ -16,6 +17,7 @@ export const PULSES: CatalogSection = {
       shelfLifeMonths: 12,
     },
     {
+      key: 'dried-beans',
       name: 'Dried beans',
       aliases:
         'dry beans, dried black beans, dried pinto beans, dried kidney beans, dried white beans',
@@ -25,6 +27,7 @@ export const PULSES: CatalogSection = {
       shelfLifeMonths: 24,
     },
     {
+      key: 'dried-chickpeas',
       name: 'Dried chickpeas',
       aliases: 'dried garbanzo beans, chana',
       pack: [500, 'g'],
@@ -33,6 +36,7 @@ export const PULSES: CatalogSection = {
       shelfLifeMonths: 24,
     },
     {
+      key: 'split-peas',
       name: 'Split peas',
       aliases: 'yellow split peas, green split peas, dried peas',
       pack: [500, 'g'],
@@ -41,6 +45,7 @@ export const PULSES: CatalogSection = {
       shelfLifeMonths: 12,
     },
     {
+      key: 'mung-beans',
       name: 'Mung beans',
       aliases: 'moong, green gram',
       pack: [500, 'g'],
@@ -49,6 +54,7 @@ export const PULSES: CatalogSection = {
       shelfLifeMonths: 12,
     },
     {
+      key: 'soya-mince',
       name: 'Soya mince',
       aliases: 'textured vegetable protein, textured soy protein, tvp',
       pack: [300, 'g'],
@@ -57,6 +63,7 @@ export const PULSES: CatalogSection = {
       shelfLifeMonths: 24,
     },
     {
+      key: 'tofu',
       name: 'Tofu',
       aliases: 'bean curd, firm tofu, silken tofu',
       icon: 'cuboid',

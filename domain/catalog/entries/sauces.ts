@@ -6,6 +6,7 @@ export const SAUCES: CatalogSection = {
   defaults: { icon: 'bottle-wine', buyEvery: 4 },
   entries: [
     {
+      key: 'pasta-sauce',
       name: 'Pasta sauce',
       aliases: 'spaghetti sauce, marinara, marinara sauce, bolognese sauce',
       icon: 'cooking-pot',
@@ -15,6 +16,7 @@ export const SAUCES: CatalogSection = {
       shelfLifeMonths: 18,
     },
     {
+      key: 'passata',
       name: 'Passata',
       aliases: 'strained tomatoes, sieved tomatoes, canned tomato sauce',
       icon: 'cooking-pot',
@@ -24,6 +26,7 @@ export const SAUCES: CatalogSection = {
       buyEvery: 2,
     },
     {
+      key: 'pesto',
       name: 'Pesto',
       aliases: 'basil pesto, green pesto, red pesto',
       icon: 'leaf',
@@ -31,6 +34,7 @@ export const SAUCES: CatalogSection = {
       weeklyUse: 0.1,
     },
     {
+      key: 'ketchup',
       name: 'Ketchup',
       aliases: 'tomato ketchup, catsup',
       pack: [1, 'bottle'],
@@ -38,6 +42,7 @@ export const SAUCES: CatalogSection = {
       shelfLifeMonths: 12,
     },
     {
+      key: 'mayonnaise',
       name: 'Mayonnaise',
       aliases: 'mayo',
       icon: 'egg',
@@ -46,6 +51,7 @@ export const SAUCES: CatalogSection = {
       shelfLifeMonths: 6,
     },
     {
+      key: 'mustard',
       name: 'Mustard',
       aliases: 'dijon, dijon mustard, yellow mustard, wholegrain mustard',
       pack: [1, 'jar'],
@@ -53,6 +59,7 @@ export const SAUCES: CatalogSection = {
       shelfLifeMonths: 24,
     },
     {
+      key: 'soy-sauce',
       name: 'Soy sauce',
       aliases: 'soya sauce, tamari, shoyu',
       pack: [250, 'ml'],
@@ -61,6 +68,7 @@ export const SAUCES: CatalogSection = {
       shelfLifeMonths: 36,
     },
     {
+      key: 'barbecue-sauce',
       name: 'Barbecue sauce',
       aliases: 'bbq sauce',
       pack: [1, 'bottle'],
@@ -68,6 +76,7 @@ export const SAUCES: CatalogSection = {
       shelfLifeMonths: 12,
     },
     {
+      key: 'hot-sauce',
       name: 'Hot sauce',
       aliases: 'chilli sauce, sriracha, tabasco',
       icon: 'flame',
@@ -76,6 +85,7 @@ export const SAUCES: CatalogSection = {
       shelfLifeMonths: 6,
     },
     {
+      key: 'worcestershire-sauce',
       name: 'Worcestershire sauce',
       aliases: 'worcester sauce',
       pack: [1, 'bottle'],
@@ -83,6 +93,7 @@ export const SAUCES: CatalogSection = {
       shelfLifeMonths: 12,
     },
     {
+      key: 'salsa',
       name: 'Salsa',
       aliases: 'picante sauce, taco sauce',
       icon: 'flame',
@@ -91,6 +102,7 @@ export const SAUCES: CatalogSection = {
       shelfLifeMonths: 12,
     },
     {
+      key: 'curry-paste',
       name: 'Curry paste',
       aliases: 'red curry paste, green curry paste',
       icon: 'cooking-pot',
@@ -99,6 +111,7 @@ export const SAUCES: CatalogSection = {
       shelfLifeMonths: 24,
     },
     {
+      key: 'curry-sauce',
       name: 'Curry sauce',
       aliases: 'tikka masala sauce, korma sauce, butter chicken sauce',
       icon: 'cooking-pot',
@@ -106,6 +119,7 @@ export const SAUCES: CatalogSection = {
       weeklyUse: 0.2,
     },
     {
+      key: 'salad-dressing',
       name: 'Salad dressing',
       aliases: 'dressing, vinaigrette, ranch, ranch dressing, caesar dressing',
       icon: 'salad',
@@ -114,6 +128,7 @@ export const SAUCES: CatalogSection = {
       shelfLifeMonths: 12,
     },
     {
+      key: 'vinegar',
       name: 'Vinegar',
       aliases:
         'white vinegar, malt vinegar, cider vinegar, wine vinegar, balsamic vinegar, rice vinegar',
@@ -123,6 +138,7 @@ export const SAUCES: CatalogSection = {
       shelfLifeMonths: 24,
     },
     {
+      key: 'gravy-mix',
       name: 'Gravy mix',
       aliases: 'gravy, gravy granules, gravy powder',
       icon: 'soup',
@@ -132,6 +148,7 @@ export const SAUCES: CatalogSection = {
       shelfLifeMonths: 24,
     },
     {
+      key: 'lemon-juice',
       name: 'Lemon juice',
       icon: 'citrus',
       pack: [250, 'ml'],

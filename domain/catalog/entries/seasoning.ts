@@ -6,6 +6,7 @@ export const SEASONING: CatalogSection = {
   defaults: { icon: 'leaf', buyEvery: 4 },
   entries: [
     {
+      key: 'salt',
       name: 'Salt',
       aliases:
         'table salt, sea salt, kosher salt, cooking salt, iodised salt, iodized salt',
@@ -15,6 +16,7 @@ export const SEASONING: CatalogSection = {
       weeklyUse: 10,
     },
     {
+      key: 'black-pepper',
       name: 'Black pepper',
       aliases: 'ground pepper, ground black pepper, peppercorns',
       icon: 'grip',
@@ -24,6 +26,7 @@ export const SEASONING: CatalogSection = {
       shelfLifeMonths: 24,
     },
     {
+      key: 'stock-cubes',
       name: 'Stock cubes',
       aliases: 'bouillon, bouillon cubes, stock powder',
       icon: 'cuboid',
@@ -33,6 +36,7 @@ export const SEASONING: CatalogSection = {
       shelfLifeMonths: 12,
     },
     {
+      key: 'mixed-herbs',
       name: 'Mixed herbs',
       aliases: 'dried herbs, italian seasoning, herbes de provence',
       pack: [1, 'jar'],
@@ -41,6 +45,7 @@ export const SEASONING: CatalogSection = {
       shelfLifeMonths: 24,
     },
     {
+      key: 'oregano',
       name: 'Oregano',
       aliases: 'dried oregano',
       pack: [1, 'jar'],
@@ -49,6 +54,7 @@ export const SEASONING: CatalogSection = {
       shelfLifeMonths: 24,
     },
     {
+      key: 'bay-leaves',
       name: 'Bay leaves',
       pack: [1, 'jar'],
       weeklyUse: 0.04,
@@ -56,6 +62,7 @@ export const SEASONING: CatalogSection = {
       shelfLifeMonths: 24,
     },
     {
+      key: 'garlic-powder',
       name: 'Garlic powder',
       aliases: 'garlic granules, granulated garlic',
       icon: 'grip',
@@ -65,6 +72,7 @@ export const SEASONING: CatalogSection = {
       shelfLifeMonths: 48,
     },
     {
+      key: 'onion-powder',
       name: 'Onion powder',
       aliases: 'onion granules',
       icon: 'grip',
@@ -74,6 +82,7 @@ export const SEASONING: CatalogSection = {
       shelfLifeMonths: 48,
     },
     {
+      key: 'paprika',
       name: 'Paprika',
       aliases: 'smoked paprika, sweet paprika',
       icon: 'flame',
@@ -83,6 +92,7 @@ export const SEASONING: CatalogSection = {
       shelfLifeMonths: 36,
     },
     {
+      key: 'chilli-powder',
       name: 'Chilli powder',
       aliases: 'chili powder, cayenne, cayenne pepper',
       icon: 'flame',
@@ -92,6 +102,7 @@ export const SEASONING: CatalogSection = {
       shelfLifeMonths: 24,
     },
     {
+      key: 'cumin',
       name: 'Cumin',
       aliases: 'ground cumin, jeera',
       icon: 'grip',
@@ -101,6 +112,7 @@ export const SEASONING: CatalogSection = {
       shelfLifeMonths: 48,
     },
     {
+      key: 'cinnamon',
       name: 'Cinnamon',
       aliases: 'ground cinnamon',
       icon: 'grip',
@@ -110,6 +122,7 @@ export const SEASONING: CatalogSection = {
       shelfLifeMonths: 48,
     },
     {
+      key: 'turmeric',
       name: 'Turmeric',
       aliases: 'ground turmeric, haldi',
       icon: 'grip',
@@ -119,6 +132,7 @@ export const SEASONING: CatalogSection = {
       shelfLifeMonths: 36,
     },
     {
+      key: 'curry-powder',
       name: 'Curry powder',
       aliases: 'madras powder',
       icon: 'flame',
@@ -128,6 +142,7 @@ export const SEASONING: CatalogSection = {
       shelfLifeMonths: 24,
     },
     {
+      key: 'taco-seasoning',
       name: 'Taco seasoning',
       aliases: 'fajita seasoning, taco spice mix',
       icon: 'flame',

@@ -6,6 +6,7 @@ export const SNACKS: CatalogSection = {
   defaults: { icon: 'cookie', buyEvery: 2 },
   entries: [
     {
+      key: 'crackers',
       name: 'Crackers',
       aliases: 'saltines, cream crackers, water biscuits, crispbread',
       pack: [1, 'box'],
@@ -13,6 +14,7 @@ export const SNACKS: CatalogSection = {
       shelfLifeMonths: 8,
     },
     {
+      key: 'cookies',
       name: 'Cookies',
       aliases:
         'biscuits, digestives, shortbread, chocolate chip cookies, oreos',
@@ -21,6 +23,7 @@ export const SNACKS: CatalogSection = {
       shelfLifeMonths: 6,
     },
     {
+      key: 'cereal-bars',
       name: 'Cereal bars',
       aliases: 'granola bars, muesli bars, oat bars, snack bars',
       icon: 'chocolate-bar',
@@ -29,6 +32,7 @@ export const SNACKS: CatalogSection = {
       shelfLifeMonths: 12,
     },
     {
+      key: 'potato-crisps',
       name: 'Potato crisps',
       aliases: 'crisps, potato chips',
       icon: 'paper-bag',
@@ -39,6 +43,7 @@ export const SNACKS: CatalogSection = {
       shelfLifeMonths: 2,
     },
     {
+      key: 'tortilla-chips',
       name: 'Tortilla chips',
       aliases: 'corn chips, nacho chips, doritos',
       icon: 'paper-bag',
@@ -48,6 +53,7 @@ export const SNACKS: CatalogSection = {
       shelfLifeMonths: 2,
     },
     {
+      key: 'pretzels',
       name: 'Pretzels',
       pack: [1, 'bag'],
       weeklyUse: 0.1,
@@ -55,6 +61,7 @@ export const SNACKS: CatalogSection = {
       shelfLifeMonths: 9,
     },
     {
+      key: 'popcorn-kernels',
       name: 'Popcorn kernels',
       aliases: 'popcorn, popping corn',
       icon: 'popcorn',
@@ -65,12 +72,14 @@ export const SNACKS: CatalogSection = {
       shelfLifeMonths: 24,
     },
     {
+      key: 'rice-cakes',
       name: 'Rice cakes',
       pack: [1, 'pack'],
       weeklyUse: 0.15,
       buyEvery: 4,
     },
     {
+      key: 'raisins',
       name: 'Raisins',
       aliases: 'sultanas, currants',
       icon: 'grape',
@@ -81,6 +90,7 @@ export const SNACKS: CatalogSection = {
       shelfLifeMonths: 6,
     },
     {
+      key: 'dried-fruit',
       name: 'Dried fruit',
       aliases: 'dried apricots, dried cranberries, dried mango, prunes',
       icon: 'cherry',
@@ -91,6 +101,7 @@ export const SNACKS: CatalogSection = {
       shelfLifeMonths: 6,
     },
     {
+      key: 'mixed-nuts',
       name: 'Mixed nuts',
       aliases: 'nuts, nut mix',
       icon: 'nut',
@@ -101,6 +112,7 @@ export const SNACKS: CatalogSection = {
       shelfLifeMonths: 12,
     },
     {
+      key: 'peanuts',
       name: 'Peanuts',
       aliases: 'salted peanuts, roasted peanuts',
       icon: 'nut',
@@ -111,6 +123,7 @@ export const SNACKS: CatalogSection = {
       shelfLifeMonths: 12,
     },
     {
+      key: 'almonds',
       name: 'Almonds',
       aliases: 'flaked almonds, sliced almonds',
       icon: 'nut',
@@ -121,6 +134,7 @@ export const SNACKS: CatalogSection = {
       shelfLifeMonths: 4,
     },
     {
+      key: 'sunflower-seeds',
       name: 'Sunflower seeds',
       aliases: 'sunflower kernels',
       icon: 'sprout',
@@ -131,6 +145,7 @@ export const SNACKS: CatalogSection = {
       shelfLifeMonths: 12,
     },
     {
+      key: 'chia-seeds',
       name: 'Chia seeds',
       aliases: 'chia',
       icon: 'sprout',
@@ -141,6 +156,7 @@ export const SNACKS: CatalogSection = {
       shelfLifeMonths: 18,
     },
     {
+      key: 'chocolate',
       name: 'Chocolate',
       aliases: 'chocolate bar, dark chocolate, milk chocolate',
       icon: 'chocolate-bar',
@@ -149,6 +165,7 @@ export const SNACKS: CatalogSection = {
       shelfLifeMonths: 24,
     },
     {
+      key: 'sweets',
       name: 'Sweets',
       aliases: 'candy, lollies, gummies, gummy bears',
       icon: 'candy',
@@ -158,6 +175,7 @@ export const SNACKS: CatalogSection = {
       shelfLifeMonths: 9,
     },
     {
+      key: 'jerky',
       name: 'Jerky',
       aliases: 'beef jerky, biltong',
       icon: 'beef',

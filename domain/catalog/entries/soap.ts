@@ -6,12 +6,14 @@ export const SOAP: CatalogSection = {
   defaults: { icon: 'bubbles', buyEvery: 4 },
   entries: [
     {
+      key: 'bar-soap',
       name: 'Bar soap',
       aliases: 'soap, soap bars, bath soap',
       pack: [4, 'bar'],
       weeklyUse: 0.25,
     },
     {
+      key: 'hand-soap',
       name: 'Hand soap',
       aliases: 'hand wash, handwash, liquid soap',
       icon: 'soap-dispenser-droplet',
@@ -20,6 +22,7 @@ export const SOAP: CatalogSection = {
       weeklyUse: 30,
     },
     {
+      key: 'body-wash',
       name: 'Body wash',
       aliases: 'shower gel, bodywash',
       icon: 'shower-head',
@@ -28,6 +31,7 @@ export const SOAP: CatalogSection = {
       weeklyUse: 50,
     },
     {
+      key: 'face-wash',
       name: 'Face wash',
       aliases: 'facial cleanser, facial wash',
       icon: 'tube-lotion',
@@ -36,6 +40,7 @@ export const SOAP: CatalogSection = {
       usageBasis: 'adult',
     },
     {
+      key: 'hand-sanitiser',
       name: 'Hand sanitiser',
       aliases: 'hand sanitizer, hand gel',
       icon: 'hand',
@@ -44,6 +49,7 @@ export const SOAP: CatalogSection = {
       weeklyUse: 8,
     },
     {
+      key: 'bubble-bath',
       name: 'Bubble bath',
       aliases: 'bath foam, bath soak',
       icon: 'bath',

@@ -6,6 +6,7 @@ export const SPREADS: CatalogSection = {
   defaults: { icon: 'sandwich', buyEvery: 4 },
   entries: [
     {
+      key: 'peanut-butter',
       name: 'Peanut butter',
       aliases:
         'crunchy peanut butter, smooth peanut butter, creamy peanut butter',
@@ -16,6 +17,7 @@ export const SPREADS: CatalogSection = {
       shelfLifeMonths: 24,
     },
     {
+      key: 'almond-butter',
       name: 'Almond butter',
       icon: 'nut',
       pack: [1, 'jar'],
@@ -23,6 +25,7 @@ export const SPREADS: CatalogSection = {
       shelfLifeMonths: 12,
     },
     {
+      key: 'jam',
       name: 'Jam',
       aliases:
         'preserves, fruit spread, strawberry jam, raspberry jam, grape jelly',
@@ -32,6 +35,7 @@ export const SPREADS: CatalogSection = {
       shelfLifeMonths: 18,
     },
     {
+      key: 'marmalade',
       name: 'Marmalade',
       aliases: 'orange marmalade',
       icon: 'citrus',
@@ -40,6 +44,7 @@ export const SPREADS: CatalogSection = {
       shelfLifeMonths: 18,
     },
     {
+      key: 'honey',
       name: 'Honey',
       aliases: 'runny honey, clear honey, raw honey',
       icon: 'hexagon',
@@ -48,6 +53,7 @@ export const SPREADS: CatalogSection = {
       shelfLifeMonths: 24,
     },
     {
+      key: 'maple-syrup',
       name: 'Maple syrup',
       icon: 'droplet',
       pack: [250, 'ml'],
@@ -56,6 +62,7 @@ export const SPREADS: CatalogSection = {
       shelfLifeMonths: 24,
     },
     {
+      key: 'golden-syrup',
       name: 'Golden syrup',
       aliases: 'light treacle',
       icon: 'droplet',
@@ -64,6 +71,7 @@ export const SPREADS: CatalogSection = {
       shelfLifeMonths: 12,
     },
     {
+      key: 'chocolate-spread',
       name: 'Chocolate spread',
       aliases: 'hazelnut spread, nutella',
       icon: 'chocolate-bar',
@@ -71,12 +79,14 @@ export const SPREADS: CatalogSection = {
       weeklyUse: 0.06,
     },
     {
+      key: 'yeast-extract',
       name: 'Yeast extract',
       aliases: 'marmite, vegemite',
       pack: [1, 'jar'],
       weeklyUse: 0.02,
     },
     {
+      key: 'tahini',
       name: 'Tahini',
       aliases: 'sesame paste',
       pack: [1, 'jar'],
@@ -84,6 +94,7 @@ export const SPREADS: CatalogSection = {
       shelfLifeMonths: 12,
     },
     {
+      key: 'hummus',
       name: 'Hummus',
       aliases: 'houmous, hommus',
       icon: 'bean',

@@ -1,0 +1,109 @@
+import { normalizeText } from '../common/text';
+import { locationSchema, type StorageLocation } from '../household/household';
+import type { Item } from '../items/item';
+import { MAX_LOCATION_COUNT } from '../limits';
+import {
+  type OperationContext,
+  patchHousehold,
+  type Records,
+  replaceItems,
+} from '../records';
+import { RuleError } from '../RuleError';
+import type { Batch } from './batch';
+import { setLocation } from './batches';
+import { setStock } from './stock';
+
+export function findLocationByName(
+  locations: readonly StorageLocation[],
+  name: string,
+): StorageLocation | undefined {
+  const normalizedName = normalizeText(name);
+  return locations.find(
+    location => normalizeText(location.name) === normalizedName,
+  );
+}
+
+/** Accepts null and undefined, which mean no location. */
+export function assertLocationExists(
+  { household }: Records,
+  locationId?: string | null,
+): void {
+  if (!locationId || household.locations.some(({ id }) => id === locationId)) {
+    return;
+  }
+  throw new RuleError('notFound', `no location has id ${locationId}`);
+}
+
+function parseLocation({ household }: Records, input: StorageLocation) {
+  const location = locationSchema.parse(input);
+  const sameName = findLocationByName(household.locations, location.name);
+  if (sameName && sameName.id !== location.id) {
+    const message = `name "${location.name}" belongs to location ${sameName.id}`;
+    throw new RuleError('duplicateLocation', message, sameName.name);
+  }
+  return location;
+}
+
+export function addLocation(
+  records: Records,
+  context: OperationContext,
+  name: string,
+): Records {
+  const { locations } = records.household;
+  if (locations.length >= MAX_LOCATION_COUNT) {
+    const message = `location count exceeds ${MAX_LOCATION_COUNT}`;
+    throw new RuleError('locationLimit', message);
+  }
+  const location = parseLocation(records, { id: context.createId(), name });
+  return patchHousehold(records, { locations: [...locations, location] });
+}
+
+export function renameLocation(
+  records: Records,
+  _context: OperationContext,
+  id: string,
+  name: string,
+): Records {
+  assertLocationExists(records, id);
+  const renamed = parseLocation(records, { id, name });
+  const locations = records.household.locations.map(location =>
+    location.id === id ? renamed : location,
+  );
+  return patchHousehold(records, { locations });
+}
+
+export function hasStockIn(item: Item, locationId: string): boolean {
+  const isInLocation = (batch: Batch) => batch.locationId === locationId;
+  return (
+    item.reserveBatches.some(isInLocation) ||
+    item.pantryBatches.some(isInLocation)
+  );
+}
+
+/** The stock in the location stays, with no location. */
+export function removeLocation(
+  records: Records,
+  context: OperationContext,
+  id: string,
+): Records {
+  assertLocationExists(records, id);
+  const clearLocation = (batch: Batch) =>
+    batch.locationId === id ? setLocation(batch, null) : batch;
+  const changedItems = records.items
+    .filter(item => item.lastLocationId === id || hasStockIn(item, id))
+    .map(item => {
+      const stock = {
+        pantryBatches: item.pantryBatches.map(clearLocation),
+        reserveBatches: item.reserveBatches.map(clearLocation),
+      };
+      const lastLocationId =
+        item.lastLocationId === id ? null : item.lastLocationId;
+      // No quantity changes, so the open list stays up to date.
+      const { revision } = item;
+      return { ...setStock(item, stock, context), lastLocationId, revision };
+    });
+  const locations = records.household.locations.filter(
+    location => location.id !== id,
+  );
+  return patchHousehold(replaceItems(records, changedItems), { locations });
+}

@@ -1,0 +1,121 @@
+import { z } from 'zod';
+import { findSuggestion } from '../../domain/catalog/suggestions';
+import { toCalendarDate } from '../../domain/common/dates';
+import { subtractDecimals } from '../../domain/common/decimal';
+import {
+  amountSchema,
+  countSchema,
+  idSchema,
+  recordInstantSchema,
+} from '../../domain/common/fieldSchemas';
+import { batchSchema, sumBatches } from '../../domain/stock/batch';
+import { diffBatches, type StockDelta } from '../../domain/stock/stockDelta';
+import { parseData } from './DataError';
+import type { RawSnapshot } from './migrations';
+
+const itemSchema = z.looseObject({
+  id: idSchema,
+  name: z.string(),
+  unit: z.string(),
+  packSize: amountSchema,
+  pantryQty: amountSchema,
+  reserveBatches: z.array(batchSchema).default([]),
+  updatedAt: recordInstantSchema,
+  revision: countSchema.default(0),
+});
+
+/** An item's values before an action, and its revision after it. `reserveBatches` is present when it changed. */
+const priorStockSchema = z.object({
+  itemId: idSchema,
+  pantryQty: amountSchema,
+  reserveBatches: z.array(batchSchema).optional(),
+  revision: countSchema,
+  expectedRevision: countSchema,
+});
+
+const undoSchema = z
+  .looseObject({ priorStocks: z.array(priorStockSchema) })
+  .nullable();
+
+/** The fields of version 1 that the migration reads. The others pass through. */
+const snapshotSchema = z.looseObject({
+  items: z.array(itemSchema),
+  confirmUndo: undoSchema,
+  closeUndo: undoSchema,
+});
+
+type Item = z.infer<typeof itemSchema>;
+type PriorStock = z.infer<typeof priorStockSchema>;
+type Undo = z.infer<typeof undoSchema>;
+
+/** Version 1 has no pantry dates. The item's last change is the latest day on which that stock can have arrived. */
+function createPantryBatches({ updatedAt }: Item, quantity: number) {
+  const storedOn = toCalendarDate(new Date(updatedAt));
+  return quantity === 0 ? [] : [{ quantity, storedOn, bestBefore: null }];
+}
+
+function migrateItem(item: Item) {
+  const suggestion = findSuggestion(item.name);
+  return {
+    ...item,
+    pantryBatches: createPantryBatches(item, item.pantryQty),
+    catalogKey: suggestion?.name === item.name ? suggestion.key : null,
+  };
+}
+
+function restoreItem(item: Item, prior: PriorStock): Item {
+  const { pantryQty, revision, reserveBatches = item.reserveBatches } = prior;
+  return { ...item, pantryQty, revision, reserveBatches };
+}
+
+function createStockDelta(before: Item, after: Item): StockDelta {
+  const pantryChange = subtractDecimals(after.pantryQty, before.pantryQty);
+  return {
+    itemId: after.id,
+    pantry: createPantryBatches(after, pantryChange),
+    reserve: diffBatches(before.reserveBatches, after.reserveBatches),
+    unit: after.unit,
+    packSize: after.packSize,
+    pantryQty: after.pantryQty,
+    reserveQty: sumBatches(after.reserveBatches),
+    revisionCount: after.revision - before.revision,
+  };
+}
+
+/**
+ * Returns null for an action that version 1 could no longer undo either: an
+ * item has changed since, other than by `otherUndo`'s action.
+ */
+function migrateUndo(undo: Undo, otherUndo: Undo, items: readonly Item[]) {
+  if (!undo) return null;
+  const { priorStocks, ...fields } = undo;
+  const itemsById = new Map(items.map(item => [item.id, item]));
+  const otherPriorsById = new Map(
+    otherUndo?.priorStocks.map(prior => [prior.itemId, prior]),
+  );
+  const stockDeltas: StockDelta[] = [];
+  for (const prior of priorStocks) {
+    const item = itemsById.get(prior.itemId);
+    if (!item) continue;
+    const otherPrior = otherPriorsById.get(item.id);
+    const after =
+      otherPrior?.expectedRevision === item.revision
+        ? restoreItem(item, otherPrior)
+        : item;
+    if (after.revision !== prior.expectedRevision) return null;
+    stockDeltas.push(createStockDelta(restoreItem(after, prior), after));
+  }
+  return { ...fields, stockDeltas };
+}
+
+/** Turns version 1 into version 2. Fields that only need a default get it from their schema. */
+export function migrateVersion1(rawSnapshot: RawSnapshot): RawSnapshot {
+  const snapshot = parseData(snapshotSchema, rawSnapshot, 'records');
+  const { items, confirmUndo, closeUndo } = snapshot;
+  return {
+    ...snapshot,
+    items: items.map(migrateItem),
+    confirmUndo: migrateUndo(confirmUndo, closeUndo, items),
+    closeUndo: migrateUndo(closeUndo, confirmUndo, items),
+  };
+}
