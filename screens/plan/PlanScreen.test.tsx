@@ -52,6 +52,13 @@ test('trying a budget moves the date and saves nothing', async () => {
   expect((await readRecords()).household.weeklyExtraBudget).toBe(2);
 });
 
+test('a second date that needs the same budget can be adopted', async () => {
+  await openPlan();
+  await pickDate('2027-04-05');
+  await pickDate('2027-04-06');
+  expect(screen.getByRole('button', { name: 'Use $4 a week' })).toBeEnabled();
+});
+
 test('one press adopts the budget that a date needs', async () => {
   const { readRecords } = await openPlan();
   await pickDate('2027-04-05');
