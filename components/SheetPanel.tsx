@@ -10,6 +10,10 @@ import { Backdrop } from './Backdrop';
 import { IconButton } from './IconButton';
 import { SheetScrollView } from './SheetScrollView';
 import { Text } from './Text';
+import {
+  useBlockTouchesOnUnmount,
+  useDismissToastOnMount,
+} from './toast/panelEffects';
 import { useToastInset } from './toast/useToastInset';
 import { useEntranceProgress } from './useEntranceProgress';
 
@@ -43,6 +47,8 @@ export function SheetPanel({
   const bottomInset = useBottomInset();
   const [footerHeight, setFooterHeight] = useState(0);
   useToastInset(bottomInset + footerHeight);
+  useDismissToastOnMount();
+  useBlockTouchesOnUnmount();
 
   const progress = useEntranceProgress();
   const slideStyle = useAnimatedStyle(() => ({

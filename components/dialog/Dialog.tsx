@@ -6,6 +6,7 @@ import { SHADOWS } from '../../theme/shadows';
 import { Backdrop } from '../Backdrop';
 import { Button, type ButtonProps } from '../Button';
 import { Text } from '../Text';
+import { useBlockTouchesOnUnmount } from '../toast/panelEffects';
 import { TransparentModal } from '../TransparentModal';
 import { useAnnouncement } from '../useAnnouncement';
 
@@ -19,6 +20,7 @@ type DialogProps = {
 export function Dialog({ title, message, buttons, onDismiss }: DialogProps) {
   const { top, bottom } = useSafeAreaInsets();
   useAnnouncement(title);
+  useBlockTouchesOnUnmount();
 
   const content = (
     <View

@@ -1,29 +1,42 @@
-import { useEffect, useId } from 'react';
+import { Fragment, useId, useLayoutEffect } from 'react';
 import { Platform } from 'react-native';
 import { FullWindowOverlay } from 'react-native-screens';
 import { useStore } from 'zustand';
 import { Toast } from './Toast';
 import { useToastStore } from './toastStore';
+import { TouchBlocker } from './TouchBlocker';
 
-/** Returns the current toast when the host with `modalHostId` is topmost. The root host has no id. */
-function useHostedToast(modalHostId?: string) {
-  return useStore(useToastStore(), ({ toast, modalHostIds }) =>
-    modalHostIds.at(-1) === modalHostId ? toast : null,
+/** Returns what the host with `modalHostId` renders, which is null unless it is topmost. The root host has no id. */
+function useHostedContent(modalHostId?: string) {
+  const store = useToastStore();
+  const isTopmost = useStore(
+    store,
+    ({ modalHostIds }) => modalHostIds.at(-1) === modalHostId,
+  );
+  const toast = useStore(store, state => state.toast);
+  const isTouchBlocked = useStore(store, state => state.isTouchBlocked);
+  if (!isTopmost || (!toast && !isTouchBlocked)) return null;
+
+  // The blocker comes last, so that it also covers the toast's action.
+  return (
+    <Fragment key={toast?.id}>
+      {toast && <Toast toast={toast} />}
+      {isTouchBlocked && <TouchBlocker />}
+    </Fragment>
   );
 }
 
 export function RootToastHost() {
-  const toast = useHostedToast();
-  if (!toast) return null;
-  if (Platform.OS !== 'ios') return <Toast key={toast.id} toast={toast} />;
+  const content = useHostedContent();
+  if (!content || Platform.OS !== 'ios') return content;
 
   // iOS presents modal routes above the root view. The overlay attaches to the window when it mounts.
   return (
     <FullWindowOverlay
-      key={toast.id}
+      key={content.key}
       unstable_accessibilityContainerViewIsModal={false}
     >
-      <Toast toast={toast} />
+      {content}
     </FullWindowOverlay>
   );
 }
@@ -32,9 +45,9 @@ export function RootToastHost() {
 export function ModalToastHost() {
   const store = useToastStore();
   const hostId = useId();
-  const toast = useHostedToast(hostId);
+  const content = useHostedContent(hostId);
 
-  useEffect(() => {
+  useLayoutEffect(() => {
     store.setState(({ modalHostIds }) => ({
       modalHostIds: [...modalHostIds, hostId],
     }));
@@ -44,5 +57,5 @@ export function ModalToastHost() {
       }));
   }, [store, hostId]);
 
-  return toast && <Toast key={toast.id} toast={toast} />;
+  return content;
 }

@@ -16,6 +16,8 @@ type ToastState = {
   insets: ReadonlyMap<string, number>;
   /** The ids of the mounted `ModalToastHost`s; the last one is topmost. */
   modalHostIds: readonly string[];
+  /** True while the topmost host renders a `TouchBlocker`. */
+  isTouchBlocked: boolean;
 };
 
 export function createToastStore() {
@@ -23,6 +25,7 @@ export function createToastStore() {
     toast: null,
     insets: new Map(),
     modalHostIds: [],
+    isTouchBlocked: false,
   }));
 }
 
