@@ -1,11 +1,8 @@
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
-import {
-  Camera,
-  type CameraOutput,
-  useCameraDevice,
-} from 'react-native-vision-camera';
+import { Camera, type CameraOutput } from 'react-native-vision-camera';
 import type { CameraViewProps } from './CameraService';
+import { useBackDevice } from './useBackDevice';
 
 /** CameraX rejects a torch or focus request that a newer request or a stop supersedes. */
 const CANCELLED_OPERATION_PATTERN = /OperationCanceledException/;
@@ -16,7 +13,7 @@ export function BackCamera({
   onError,
   output,
 }: CameraViewProps & { output: CameraOutput }) {
-  const device = useCameraDevice('back');
+  const { device, zoom } = useBackDevice();
   const [isRunning, setIsRunning] = useState(false);
   if (!device) return null;
 
@@ -32,6 +29,7 @@ export function BackCamera({
     <Camera
       style={StyleSheet.absoluteFill}
       device={device}
+      zoom={zoom}
       outputs={[output]}
       isActive={isActive}
       torchMode={canSetTorch ? torchMode : undefined}

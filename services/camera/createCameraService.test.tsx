@@ -49,7 +49,7 @@ function emitCodes(codes) {
 
 beforeEach(() => {
   jest.clearAllMocks();
-  useCameraDevice.mockReturnValue({ hasTorch: true });
+  useCameraDevice.mockReturnValue({ hasTorch: true, physicalDevices: [] });
 });
 
 it.each([
@@ -89,6 +89,33 @@ it('renders nothing without a back camera', () => {
   expect(screen.toJSON()).toBeNull();
 });
 
+function renderWithLenses(lensTypes) {
+  useCameraDevice.mockImplementation((_position, filter) =>
+    filter
+      ? {
+          id: 'multiLens',
+          physicalDevices: lensTypes.map(type => ({ type })),
+          zoomLensSwitchFactors: [2],
+        }
+      : { id: 'default' },
+  );
+  render(createScanner());
+  const { device, zoom } = getCameraProps();
+  return { id: device.id, zoom };
+}
+
+it('opens the multi-lens device at its wide lens, on iOS only', () => {
+  expect(renderWithLenses(['ultra-wide-angle', 'wide-angle'])).toEqual(
+    Platform.OS === 'ios' ? { id: 'multiLens', zoom: 2 } : { id: 'default' },
+  );
+});
+
+it('opens the default device on a phone with no ultra-wide lens', () => {
+  expect(renderWithLenses(['wide-angle', 'telephoto'])).toEqual({
+    id: 'default',
+  });
+});
+
 it('reports the first readable product code in a frame', () => {
   render(createScanner());
   emitCodes([
@@ -113,7 +140,7 @@ it('sets the torch only while the session runs', () => {
 });
 
 it('does not set the torch on a camera that has none', () => {
-  useCameraDevice.mockReturnValue({ hasTorch: false });
+  useCameraDevice.mockReturnValue({ hasTorch: false, physicalDevices: [] });
   render(createScanner());
   act(() => getCameraProps().onStarted());
   expect(getCameraProps().torchMode).toBeUndefined();
