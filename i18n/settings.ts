@@ -10,15 +10,14 @@ export function formatMembers({ adults, children, pets }: Household): string {
     .join(', ');
 }
 
-/** Returns the reminder's time on a fixed date, which has no daylight-saving transition. */
-export function toTimeOfDay({ hour, minute }: Reminder): Date {
-  return new Date(2001, 0, 1, hour, minute);
-}
-
 /** "9:00 AM" or "09:00", by the device locale. */
-export function formatReminderTime(reminder: Reminder): string {
-  return toTimeOfDay(reminder).toLocaleTimeString(undefined, {
-    hour: 'numeric',
-    minute: '2-digit',
-  });
+export function formatReminderTime({ hour, minute }: Reminder): string {
+  return new Date(Date.UTC(1970, 0, 1, hour, minute)).toLocaleTimeString(
+    undefined,
+    {
+      timeZone: 'UTC',
+      hour: 'numeric',
+      minute: '2-digit',
+    },
+  );
 }

@@ -1,10 +1,13 @@
 import Clock from 'lucide-react-native/icons/clock';
 import { useState } from 'react';
 import { PickerField } from '../../components/PickerField';
-import { formatReminderTime, toTimeOfDay } from '../../i18n/settings';
+import { formatReminderTime } from '../../i18n/settings';
 import type { Reminder } from '../../domain/weeks/reminder';
+import { useAppSelector } from '../../hooks/useAppSelector';
 import { useServices } from '../../hooks/useServices';
+import { selectToday } from '../../store/selectors/records';
 import { WeekDayField } from '../common/household/WeekDayField';
+import { createPickerDate } from './reminderPickerDate';
 
 type ReminderFieldsProps = {
   reminder: Reminder;
@@ -13,6 +16,7 @@ type ReminderFieldsProps = {
 
 export function ReminderFields({ reminder, onChange }: ReminderFieldsProps) {
   const { Picker } = useServices().datePicker;
+  const today = useAppSelector(selectToday);
   const [isPickerOpen, setIsPickerOpen] = useState(false);
 
   return (
@@ -32,7 +36,7 @@ export function ReminderFields({ reminder, onChange }: ReminderFieldsProps) {
         <Picker
           mode="time"
           title="Reminder time"
-          value={toTimeOfDay(reminder)}
+          value={createPickerDate(reminder, today)}
           onCancel={() => setIsPickerOpen(false)}
           onConfirm={time => {
             setIsPickerOpen(false);
