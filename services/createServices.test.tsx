@@ -22,6 +22,7 @@ jest.mock('@react-native-documents/picker', () => ({ types: {} }));
 jest.mock('react-native-bootsplash', () => ({ hide: jest.fn() }));
 jest.mock('react-native-fs', () => ({
   exists: async () => true,
+  mkdir: async () => {},
   unlink: jest.fn(),
 }));
 jest.mock('react-native-localize', () =>

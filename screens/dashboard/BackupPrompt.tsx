@@ -14,7 +14,7 @@ export function BackupPrompt() {
       tone="neutral"
       icon={Archive}
       title={lastExportAt ? 'Time for a fresh backup' : 'No backup yet'}
-      text="Your records live only on this phone."
+      text="Keep a copy of your records somewhere safe."
       action={{
         label: 'Back up',
         onPress: () => navigation.navigate('Settings'),

@@ -58,8 +58,7 @@ export function EraseDataScreen({ navigation }: ScreenProps<'EraseData'>) {
         text="Your household, items, lists, history and reminder will be removed from this phone."
       />
       <Text color="textSecondary">
-        Putby keeps no other copy, so export one first if you might want it
-        back.
+        Putby can’t bring it back, so export a copy first if you might want it.
       </Text>
       <RowGroup>
         <DataExportRow />

@@ -25,7 +25,7 @@ export function SettingsScreen({ navigation }: ScreenProps<'Settings'>) {
       <HouseholdGroup />
       <SettingsGroup
         title="Backup"
-        note="This phone holds the only copy of your data. Keep a backup somewhere else, such as your cloud drive."
+        note="Your phone’s own backup can include Putby, but it may be off or full. Keep a backup file too, such as on your cloud drive."
       >
         <DataExportRow />
         <BackupShareRow />

@@ -14,7 +14,8 @@ const PLATFORM_TEXT =
   Platform.OS === 'ios'
     ? {
         company: 'Apple',
-        cloudBackup: 'iCloud backup',
+        systemBackup:
+          'If you back up your iPhone to iCloud or a computer, or transfer it to a new iPhone, your records go with it. Apple’s terms cover that copy, and you can leave Putby out in your iCloud backup settings.',
         recognition:
           'Barcodes and receipts are read by your iPhone’s own software. No picture or receipt text leaves the phone.',
         storeTerms:
@@ -22,7 +23,8 @@ const PLATFORM_TEXT =
       }
     : {
         company: 'Google',
-        cloudBackup: 'Google backup',
+        systemBackup:
+          'On Android 9 or later, your records go with you when you transfer to a new phone. They are in your phone’s Google backup only when it is end-to-end encrypted, which needs a screen lock, and only up to Google’s limit of 25 MB.',
         recognition:
           'Barcodes and receipts are read by Google’s ML Kit, on the phone. No picture or receipt text leaves it. ML Kit is built to send Google usage metrics: details of the phone and the app, an identifier for this installation, timings and error codes. Google offers no way to turn these off. Putby removes the part that sends them, but can’t promise that none reach Google.',
         storeTerms: 'the Google Play Terms of Service',
@@ -42,8 +44,9 @@ const PRIVACY: LegalDocument = {
     {
       heading: 'What Putby keeps',
       paragraphs: [
-        'Your household, items, shopping lists, history, emergency food and settings are saved on this phone only.',
-        `They are left out of your phone’s ${PLATFORM_TEXT.cloudBackup}. To keep a copy, or to move to a new phone, export a backup from Settings.`,
+        'Your household, items, shopping lists, history, emergency food and settings are saved on this phone. Putby sends them nowhere.',
+        PLATFORM_TEXT.systemBackup,
+        'To keep a copy of your own, or to move to a different kind of phone, export a backup from Settings.',
       ],
     },
     {
@@ -75,14 +78,14 @@ const PRIVACY: LegalDocument = {
     {
       heading: 'Exporting and importing',
       paragraphs: [
-        'A backup, spreadsheet or shopping list goes only where you choose to send it. Exported files aren’t encrypted, so keep them somewhere you trust. A copy stays in Putby’s temporary files until a later export or your phone clears it.',
+        'A backup, spreadsheet or shopping list goes only where you choose to send it. Exported files aren’t encrypted, so keep them somewhere you trust. When you share a file, a copy stays in Putby’s temporary files until a later export or your phone clears it.',
         'A file you import is read on the phone and isn’t uploaded.',
       ],
     },
     {
       heading: 'Deleting your data',
       paragraphs: [
-        'Erase all data, in Settings, removes your records. Putby then remembers only your subscription status and the dates it needs to check it, such as when you first set it up. Deleting the app removes those too.',
+        'Erase all data, in Settings, removes your records. Putby then remembers only your subscription status and the dates it needs to check it, such as when you first set it up. Deleting the app removes those too. An earlier backup of your phone keeps its copy until that backup is replaced or deleted.',
       ],
     },
     CONTACT_SECTION,
@@ -117,7 +120,7 @@ const TERMS: LegalDocument = {
     {
       heading: 'Your records',
       paragraphs: [
-        'Your records are yours, and this phone holds the only copy. We can’t recover them if it is lost or the app is deleted, so export a backup from time to time.',
+        'Your records are yours, and we hold no copy. We can’t recover them if the phone is lost or the app is deleted, and your phone’s own backup may not have them, so export a backup from time to time.',
       ],
     },
     {

@@ -1,4 +1,5 @@
 // Checks the native projects without a platform SDK. Requires git, python3 and ktlint on PATH.
+import { checkBackupRules } from './checkBackupRules.mjs';
 import {
   checkAutolinking,
   checkVersions,
@@ -19,6 +20,7 @@ const CHECKS = {
   'Property lists and XML parse': checkMarkupSyntax,
   'The Xcode target has every source and resource': checkXcodeTarget,
   'Native dependencies are autolinked': checkAutolinking,
+  'System backups include the database': checkBackupRules,
   'Every version equals the one in app.json': checkVersions,
 };
 
