@@ -151,6 +151,9 @@ export class FakeBilling implements BillingService {
       trial: subscription === 'trial',
       expiresAt: this.getExpiry()?.toISOString() ?? null,
       checkedAt: this.clock.getNow().toISOString(),
+      ...(subscription === 'trial' && {
+        trialEndsAt: this.getTrialEnd().toISOString(),
+      }),
     };
   }
 }

@@ -5,23 +5,33 @@ import { instantSchema } from '../common/fieldSchemas';
 
 export const FREE_PERIOD_DAYS = 7;
 
-/** Belongs to the device: it is in no backup, and erasing keeps it. */
+/** The App Store reports no declined Ask to Buy request, and drops an unanswered one after a day. */
+const PENDING_PURCHASE_TIMEOUT_MS = MILLISECONDS_PER_DAY;
+
+/** Belongs to the device: it is in no backup file, and erasing keeps it. */
 export const accessRecordSchema = z.object({
   /** The latest store answer. Null until a trial or subscription has been seen. */
   entitlement: entitlementSchema.nullable(),
   firstSetupAt: instantSchema.nullable(),
   latestSeenAt: instantSchema.nullable(),
+  /** A purchase that awaited approval at `seenAt`. `isListed` is true when a store answer included it. */
+  pendingPurchase: z
+    .object({ seenAt: instantSchema, isListed: z.boolean() })
+    .nullable()
+    .default(null),
 });
 
 export type AccessRecord = z.infer<typeof accessRecordSchema>;
 
+/** `unverified` means that an active entitlement expired with no newer store answer. */
 export type AccessStatus =
-  'free' | 'trial' | 'subscribed' | 'freePeriodEnded' | 'lapsed';
+  'free' | 'trial' | 'subscribed' | 'freePeriodEnded' | 'lapsed' | 'unverified';
 
 export const INITIAL_ACCESS_RECORD: AccessRecord = {
   entitlement: null,
   firstSetupAt: null,
   latestSeenAt: null,
+  pendingPurchase: null,
 };
 
 export function getFreePeriodEnd(record: AccessRecord): Date | null {
@@ -30,7 +40,7 @@ export function getFreePeriodEnd(record: AccessRecord): Date | null {
   return new Date(Date.parse(record.firstSetupAt) + duration);
 }
 
-/** Returns the status at `record.latestSeenAt`, so setting the clock back gains nothing. */
+/** Returns the status at `record.latestSeenAt`, so setting the clock back gains nothing while offline. */
 export function getAccessStatus(record: AccessRecord): AccessStatus {
   const { entitlement, latestSeenAt } = record;
   const hasPassed = (deadline: Date | string | null) =>
@@ -41,7 +51,8 @@ export function getAccessStatus(record: AccessRecord): AccessStatus {
   if (!entitlement) {
     return hasPassed(getFreePeriodEnd(record)) ? 'freePeriodEnded' : 'free';
   }
-  if (!entitlement.active || hasPassed(entitlement.expiresAt)) return 'lapsed';
+  if (!entitlement.active) return 'lapsed';
+  if (hasPassed(entitlement.expiresAt)) return 'unverified';
   return entitlement.trial ? 'trial' : 'subscribed';
 }
 
@@ -51,7 +62,24 @@ export function isSubscribed(status: AccessStatus): boolean {
 
 export function isReadOnly(record: AccessRecord): boolean {
   const status = getAccessStatus(record);
-  return status === 'lapsed' || status === 'freePeriodEnded';
+  return status !== 'free' && !isSubscribed(status);
+}
+
+export function isPurchasePending({
+  pendingPurchase,
+  latestSeenAt,
+}: AccessRecord): boolean {
+  if (!pendingPurchase || latestSeenAt === null) return false;
+  const ageMs = Date.parse(latestSeenAt) - Date.parse(pendingPurchase.seenAt);
+  return ageMs < PENDING_PURCHASE_TIMEOUT_MS;
+}
+
+export function recordPendingPurchase(
+  record: AccessRecord,
+  now: Date,
+): AccessRecord {
+  const pendingPurchase = { seenAt: now.toISOString(), isListed: false };
+  return { ...recordTime(record, now), pendingPurchase };
 }
 
 export function recordTime(record: AccessRecord, now: Date): AccessRecord {
@@ -60,10 +88,20 @@ export function recordTime(record: AccessRecord, now: Date): AccessRecord {
   return isLatest ? { ...record, latestSeenAt: now.toISOString() } : record;
 }
 
+function getNextPendingPurchase(
+  { pendingPurchase }: AccessRecord,
+  { active, pending }: Entitlement,
+  now: Date,
+): AccessRecord['pendingPurchase'] {
+  if (active) return null;
+  if (pending) return { seenAt: now.toISOString(), isListed: true };
+  return pendingPurchase?.isListed ? null : pendingPurchase;
+}
+
 /**
- * Once a trial or subscription has been seen, a store answer also resets the
- * latest time seen, which repairs a clock that was set ahead. An answer before
- * then says nothing about the free period, and changes nothing.
+ * Also resets the latest time seen, which repairs a clock that was set ahead.
+ * Until a trial or subscription has been seen, `entitlement` is not kept, so
+ * the free period continues.
  */
 export function recordStoreAnswer(
   record: AccessRecord,
@@ -74,8 +112,12 @@ export function recordStoreAnswer(
     record.entitlement !== null ||
     entitlement.active ||
     entitlement.expiresAt !== null;
-  if (!hasBeenSeen) return record;
-  return { ...record, entitlement, latestSeenAt: now.toISOString() };
+  return {
+    ...record,
+    entitlement: hasBeenSeen ? entitlement : null,
+    latestSeenAt: now.toISOString(),
+    pendingPurchase: getNextPendingPurchase(record, entitlement, now),
+  };
 }
 
 /** Counts from `record.latestSeenAt`. A part of a day counts as one day. */

@@ -7,6 +7,10 @@ export const entitlementSchema = z.object({
   /** When a cached entitlement stops granting access. Android estimates it, so it is not a renewal date. */
   expiresAt: instantSchema.nullable(),
   checkedAt: instantSchema,
+  /** Present during a trial. */
+  trialEndsAt: instantSchema.optional(),
+  /** True when the store lists a purchase that awaits approval. Only Google Play lists them. */
+  pending: z.boolean().optional(),
 });
 
 export type Entitlement = z.infer<typeof entitlementSchema>;

@@ -39,6 +39,11 @@ function describeAccess(access: AccessRecord) {
       return { title: 'Your free days have ended', caption: READ_ONLY_CAPTION };
     case 'lapsed':
       return { title: 'Your plan has ended', caption: READ_ONLY_CAPTION };
+    case 'unverified':
+      return {
+        title: 'We couldn’t check your plan',
+        caption: 'Read-only until we can',
+      };
   }
 }
 
@@ -54,6 +59,8 @@ export function SubscriptionGroup() {
   const [restoreSubscription, isRestoring] = useBusyAction(async () => {
     const outcome = await actions.restoreSubscription();
     if (outcome === 'restored') showSuccess('Your subscription is restored');
+    else if (outcome === 'pending')
+      showSuccess('Your purchase is still waiting for approval');
     else if (outcome === 'failed') showError(STORE_UNREACHABLE_MESSAGE);
     else showError(`No active plan was found in ${STORE_NAME}.`);
   });

@@ -2,6 +2,7 @@ import { View } from 'react-native';
 import { Button } from '../../components/Button';
 import { LoadingState } from '../../components/LoadingState';
 import { Text } from '../../components/Text';
+import type { AccessStatus } from '../../domain/access/access';
 import { formatCount } from '../../i18n/numbers';
 import type { SubscriptionOffer } from '../../services/billing/BillingService';
 import { CheckoutNotice } from './CheckoutNotice';
@@ -9,12 +10,27 @@ import { PaywallLink, PaywallLinks } from './PaywallLinks';
 import { STORE_NAME } from '../common/subscription/storeName';
 import type { Checkout } from './useCheckout';
 
+function describeFirstPayment(
+  trialDayCount: number | null,
+  isPending: boolean,
+) {
+  if (trialDayCount !== null)
+    return `after ${formatCount(trialDayCount, 'day')} free.`;
+  return isPending ? 'Billed once approved.' : 'Billed today.';
+}
+
+function getPurchaseLabel(trialDayCount: number | null, isPending: boolean) {
+  if (isPending) return 'Ask again';
+  return trialDayCount === null ? 'Subscribe' : 'Start trial';
+}
+
 /** Both stores require the billed price to be more prominent than the trial. */
-function OfferPrice({ displayPrice, trialDayCount }: SubscriptionOffer) {
-  const firstPaymentText =
-    trialDayCount === null
-      ? 'Billed today.'
-      : `after ${formatCount(trialDayCount, 'day')} free.`;
+function OfferPrice({
+  displayPrice,
+  trialDayCount,
+  isPending,
+}: SubscriptionOffer & { isPending: boolean }) {
+  const firstPaymentText = describeFirstPayment(trialDayCount, isPending);
   return (
     <View accessible className="gap-0.5 pb-1">
       <Text variant="overline" color="primary" className="text-center">
@@ -31,22 +47,31 @@ function OfferPrice({ displayPrice, trialDayCount }: SubscriptionOffer) {
   );
 }
 
-export function CheckoutPanel({ checkout }: { checkout: Checkout }) {
-  const { offer, outcome, isPurchasing, isRestoring } = checkout;
+export function CheckoutPanel({
+  checkout,
+  status,
+}: {
+  checkout: Checkout;
+  status: AccessStatus;
+}) {
+  const { offer, outcome, isPending, isPurchasing, isRestoring } = checkout;
+  // An unverified plan may still be running, so no second one is offered.
+  const canPurchase = status !== 'unverified' && offer.status === 'loaded';
   return (
     <View className="gap-2">
       <CheckoutNotice offer={offer} outcome={outcome} />
       {offer.status === 'loading' && (
         <LoadingState label={`Checking with ${STORE_NAME}…`} />
       )}
-      {offer.status === 'unreachable' && (
+      {offer.status !== 'loading' && !canPurchase && (
         <Button label="Try again" onPress={checkout.retryOffer} />
       )}
-      {offer.status === 'loaded' && (
+      {canPurchase && (
         <>
-          <OfferPrice {...offer} />
+          <OfferPrice {...offer} isPending={isPending} />
           <Button
-            label={offer.trialDayCount === null ? 'Subscribe' : 'Start trial'}
+            label={getPurchaseLabel(offer.trialDayCount, isPending)}
+            variant={isPending ? 'secondary' : 'primary'}
             busy={isPurchasing}
             disabled={isRestoring}
             onPress={checkout.purchaseSubscription}

@@ -10,6 +10,7 @@ import {
 } from '../../test/renderApp';
 
 const BANNER_TITLE = 'Read-only for now';
+const UNVERIFIED_TITLE = 'We couldn’t check your plan';
 const LAPSED_TITLE = 'Pick up where you left off';
 
 const queryPaywall = () => screen.queryByRole('button', { name: 'Terms' });
@@ -142,6 +143,41 @@ describe('purchasing', () => {
     expect(screen.getByLabelText('Name')).toBeVisible();
   });
 
+  test('a purchase that is refused after Close shows a message', async () => {
+    const { billing } = await openLapsedPaywall();
+    let refusePurchase;
+    billing.purchaseMonthly = () =>
+      new Promise((_, reject) => (refusePurchase = reject));
+    await press('Subscribe');
+    await press('Close');
+    refusePurchase(new Error('Declined'));
+    await flushUpdates();
+    expect(
+      screen.getByText('The purchase didn’t go through'),
+    ).toBeOnTheScreen();
+  });
+
+  test('a pending purchase is still shown after reopening and after Restore', async () => {
+    await openLapsedPaywall('pending');
+    await press('Subscribe');
+    await press('Close');
+    await press('Details');
+    expect(screen.getByText('Waiting for approval')).toBeVisible();
+    expect(screen.queryByText(/^Billed today/)).toBeNull();
+    await press('Restore');
+    expect(screen.getByText('Waiting for approval')).toBeVisible();
+  });
+
+  test('a running trial shows its end date', async () => {
+    const { services, setAppState } = await completeSetup();
+    await press('Start trial');
+    services.clock.advanceDays(2);
+    await setAppState('active');
+    await press('Settings');
+    await press(/^Free trial/);
+    expect(screen.getByText('18 January')).toBeVisible();
+  });
+
   test('Try again loads the offer once the store is reachable', async () => {
     const { billing } = await openLapsedPaywall('unreachable');
     expect(screen.getByText(/^Can’t reach/)).toBeVisible();
@@ -249,10 +285,33 @@ describe('read-only', () => {
     services.billing.behavior = 'unreachable';
     services.clock.advanceDays(30);
     await setAppState('active');
-    expect(screen.queryByText(BANNER_TITLE)).toBeNull();
+    expect(screen.queryByText(UNVERIFIED_TITLE)).toBeNull();
     services.clock.advanceDays(1);
     await setAppState('active');
-    expect(screen.getByText(BANNER_TITLE)).toBeVisible();
+    expect(screen.getByText(UNVERIFIED_TITLE)).toBeVisible();
+  });
+
+  test('Try again restores an unverified plan once the store answers', async () => {
+    const { services, setAppState } = await renderApp();
+    services.billing.behavior = 'unreachable';
+    services.clock.advanceDays(40);
+    await setAppState('active');
+    await press('Try again');
+    expect(screen.getByText(/^Can’t reach/)).toBeOnTheScreen();
+    services.billing.behavior = 'normal';
+    await press('Try again');
+    expect(screen.queryByText(UNVERIFIED_TITLE)).toBeNull();
+  });
+
+  test('an unverified plan is not sold again', async () => {
+    const { services, setAppState } = await renderApp();
+    services.billing.getEntitlement = () =>
+      Promise.reject(new Error('Timeout'));
+    services.clock.advanceDays(40);
+    await setAppState('active');
+    await openEditor();
+    expect(queryPaywall()).toBeVisible();
+    expect(screen.queryByRole('button', { name: 'Subscribe' })).toBeNull();
   });
 
   test('setting the clock back does not restore access', async () => {
@@ -262,7 +321,7 @@ describe('read-only', () => {
     await setAppState('active');
     services.clock.advanceDays(-40);
     await relaunch();
-    expect(screen.getByText(BANNER_TITLE)).toBeVisible();
+    expect(screen.getByText(UNVERIFIED_TITLE)).toBeVisible();
   });
 });
 

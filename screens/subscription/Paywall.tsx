@@ -54,7 +54,7 @@ export function Paywall({ onSubscribed }: PaywallProps) {
       <PaywallLinks />
     </View>
   ) : (
-    <CheckoutPanel checkout={checkout} />
+    <CheckoutPanel checkout={checkout} status={status} />
   );
 
   return (

@@ -18,6 +18,10 @@ const HEADINGS: Record<AccessStatus, { title: string; text: string }> = {
     title: 'Pick up where you left off',
     text: 'Your plan has ended, so Putby is read-only. Nothing has been deleted.',
   },
+  unverified: {
+    title: 'We couldn’t check your plan',
+    text: `Putby is read-only until ${STORE_NAME} confirms it. Nothing has been deleted.`,
+  },
   trial: {
     title: 'Your free trial is running',
     text: `It becomes a monthly plan unless you cancel in ${STORE_NAME} at least a day before it ends.`,

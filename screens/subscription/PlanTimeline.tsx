@@ -5,17 +5,22 @@ import { View } from 'react-native';
 import { Card } from '../../components/Card';
 import { IconTile } from '../../components/IconTile';
 import { Text } from '../../components/Text';
-import { addCalendarDays, type CalendarDate } from '../../domain/common/dates';
+import {
+  addCalendarDays,
+  type CalendarDate,
+  toCalendarDate,
+} from '../../domain/common/dates';
 import { formatLongDate } from '../../i18n/dates';
 import { useAppSelector } from '../../hooks/useAppSelector';
-import { selectToday } from '../../store/selectors/records';
+import type { AppState } from '../../store/AppState';
+import { selectAccessStatus, selectToday } from '../../store/selectors/records';
 
-function createSteps(trialDayCount: number | null, today: CalendarDate) {
+function createSteps(trialEndDate: CalendarDate | null, today: CalendarDate) {
   const billingStep =
-    trialDayCount === null
+    trialEndDate === null
       ? { title: 'Every month', text: 'Your plan renews. Cancel any time' }
       : {
-          title: formatLongDate(addCalendarDays(today, trialDayCount), today),
+          title: formatLongDate(trialEndDate, today),
           // The App Store charges up to 24 hours before a trial ends.
           text: 'Your plan starts. Cancel by the day before',
         };
@@ -34,12 +39,25 @@ function createSteps(trialDayCount: number | null, today: CalendarDate) {
   ];
 }
 
+/** Returns the end of the running trial, or null when there is none. */
+function selectTrialEndDate(state: AppState): CalendarDate | null {
+  const trialEndsAt = state.access.entitlement?.trialEndsAt;
+  return trialEndsAt && selectAccessStatus(state) === 'trial'
+    ? toCalendarDate(new Date(trialEndsAt))
+    : null;
+}
+
+/** `trialDayCount` is the length of the trial on offer. */
 export function PlanTimeline({
   trialDayCount,
 }: {
   trialDayCount: number | null;
 }) {
-  const steps = createSteps(trialDayCount, useAppSelector(selectToday));
+  const today = useAppSelector(selectToday);
+  const runningTrialEndDate = useAppSelector(selectTrialEndDate);
+  const offeredTrialEndDate =
+    trialDayCount === null ? null : addCalendarDays(today, trialDayCount);
+  const steps = createSteps(runningTrialEndDate ?? offeredTrialEndDate, today);
   return (
     <Card>
       {steps.map(({ icon, title, text }, index) => {

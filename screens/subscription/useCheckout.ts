@@ -1,24 +1,48 @@
-import { useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import { useToast } from '../../components/toast/useToast';
 import { useActions } from '../../hooks/useActions';
+import { useAppSelector } from '../../hooks/useAppSelector';
 import { useBusyAction } from '../../hooks/useBusyAction';
+import { selectIsPurchasePending } from '../common/subscription/selectors';
+import { CHECKOUT_NOTICES, type CheckoutOutcome } from './checkoutNotices';
 import { getTrialDayCount, useSubscriptionOffer } from './useSubscriptionOffer';
 
-/** The result of a purchase or a restore that granted no access. */
-export type CheckoutOutcome =
-  'pending' | 'cancelled' | 'failed' | 'nothingToRestore' | 'restoreFailed';
-
 export type Checkout = ReturnType<typeof useCheckout>;
+
+/** Holds the outcome for the Paywall's notice. One that arrives after the Paywall has closed becomes a toast. */
+function useCheckoutOutcome() {
+  const { showError, showSuccess } = useToast();
+  const [outcome, setOutcome] = useState<CheckoutOutcome | null>(null);
+  const isMounted = useRef(false);
+  useEffect(() => {
+    isMounted.current = true;
+    return () => {
+      isMounted.current = false;
+    };
+  }, []);
+
+  function reportOutcome(nextOutcome: CheckoutOutcome) {
+    const { title } = CHECKOUT_NOTICES[nextOutcome];
+    if (isMounted.current) {
+      // The access record holds a pending purchase, and knows when it ends.
+      setOutcome(nextOutcome === 'pending' ? null : nextOutcome);
+    } else if (nextOutcome === 'pending') showSuccess(title);
+    else showError(title);
+  }
+
+  return { outcome, reportOutcome, clearOutcome: () => setOutcome(null) };
+}
 
 /** Success is a toast, because the Paywall unmounts as soon as access is granted. */
 export function useCheckout() {
   const actions = useActions();
   const { showSuccess } = useToast();
   const { offer, reloadOffer } = useSubscriptionOffer();
-  const [outcome, setOutcome] = useState<CheckoutOutcome | null>(null);
+  const { outcome, reportOutcome, clearOutcome } = useCheckoutOutcome();
+  const isPending = useAppSelector(selectIsPurchasePending);
 
   const [purchaseSubscription, isPurchasing] = useBusyAction(async () => {
-    setOutcome(null);
+    clearOutcome();
     const plan = getTrialDayCount(offer) === null ? 'monthly' : 'trial';
     const result = await actions.purchaseSubscription(plan);
     if (result === 'purchased') {
@@ -27,26 +51,27 @@ export function useCheckout() {
       );
       return;
     }
-    setOutcome(result);
+    reportOutcome(result);
     // The store may have withdrawn the offer, and repeating it would fail again.
     if (result === 'failed') reloadOffer();
   });
 
   const [restoreSubscription, isRestoring] = useBusyAction(async () => {
-    setOutcome(null);
+    clearOutcome();
     const result = await actions.restoreSubscription();
     if (result === 'restored') showSuccess('Your subscription is restored');
-    else setOutcome(result === 'failed' ? 'restoreFailed' : result);
+    else reportOutcome(result === 'failed' ? 'restoreFailed' : result);
   });
 
   function retryOffer() {
-    setOutcome(null);
+    clearOutcome();
     reloadOffer();
   }
 
   return {
     offer,
-    outcome,
+    outcome: outcome ?? (isPending ? ('pending' as const) : null),
+    isPending,
     isPurchasing,
     isRestoring,
     purchaseSubscription,

@@ -65,9 +65,7 @@ export function createBillingService({
     const purchases = purchase ? [purchase] : await queryPurchases();
     const entitlement = await createEntitlement(purchases);
     if (entitlement.active) return { status: 'purchased', entitlement };
-    if (purchases.some(({ state }) => state === 'pending')) {
-      return { status: 'pending' };
-    }
+    if (entitlement.pending) return { status: 'pending' };
     throw new Error(`A purchase with status ${status} granted no entitlement.`);
   }
 

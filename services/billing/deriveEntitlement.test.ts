@@ -49,7 +49,10 @@ describe('App Store', () => {
   test('an introductory offer is a trial', () => {
     expect(
       deriveFromPurchase('current', 7, { isIntroductoryOffer: true }),
-    ).toEqual(createExpected(true, true, 10));
+    ).toEqual({
+      ...createExpected(true, true, 10),
+      trialEndsAt: getInstant(7),
+    });
   });
 
   test('a grace period after a trial is active but not a trial', () => {
@@ -124,16 +127,18 @@ describe('Google Play', () => {
   });
 
   test('a renewing trial is cached until 3 days after its end', () => {
-    expect(deriveEntitlement([CURRENT], getTimeMs(4), NOW)).toEqual(
-      createExpected(true, true, 7),
-    );
+    expect(deriveEntitlement([CURRENT], getTimeMs(4), NOW)).toEqual({
+      ...createExpected(true, true, 7),
+      trialEndsAt: getInstant(4),
+    });
   });
 
   test('a cancelled trial is cached until its end', () => {
     const purchase = { ...CURRENT, willAutoRenew: false };
-    expect(deriveEntitlement([purchase], getTimeMs(4), NOW)).toEqual(
-      createExpected(true, true, 4),
-    );
+    expect(deriveEntitlement([purchase], getTimeMs(4), NOW)).toEqual({
+      ...createExpected(true, true, 4),
+      trialEndsAt: getInstant(4),
+    });
   });
 
   test('a subscription that outlasts its trial is paid', () => {
@@ -149,9 +154,10 @@ describe('Google Play', () => {
   });
 
   test('a pending purchase grants nothing', () => {
-    expect(deriveEntitlement([PENDING], getTimeMs(7), NOW)).toEqual(
-      createExpected(false, false, null),
-    );
+    expect(deriveEntitlement([PENDING], getTimeMs(7), NOW)).toEqual({
+      ...createExpected(false, false, null),
+      pending: true,
+    });
   });
 
   test('a pending purchase does not hide a current one', () => {

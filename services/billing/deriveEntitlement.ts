@@ -8,6 +8,7 @@ const RENEWAL_MARGIN_MS = 3 * millisecondsInDay;
 
 type Access = Pick<Entitlement, 'active' | 'trial'> & {
   expiresAtMs: number | null;
+  trialEndsAtMs?: number;
 };
 
 const NO_ACCESS: Access = { active: false, trial: false, expiresAtMs: null };
@@ -29,9 +30,12 @@ function deriveAppStoreAccess(
   );
 
   if (purchase.state === 'current') {
+    const trial =
+      purchase.isIntroductoryOffer === true && nowMs < periodEndsAtMs;
     return {
       active: true,
-      trial: purchase.isIntroductoryOffer === true && nowMs < periodEndsAtMs,
+      trial,
+      trialEndsAtMs: trial ? periodEndsAtMs : undefined,
       // The store's answer overrides a past deadline, which a fast device clock or an unreported grace period causes.
       expiresAtMs: deadlineMs > nowMs ? deadlineMs : nowMs + RENEWAL_MARGIN_MS,
     };
@@ -68,6 +72,7 @@ function derivePlayAccess(
   return {
     active: true,
     trial: true,
+    trialEndsAtMs,
     expiresAtMs: Math.min(trialDeadlineMs, monthLaterMs),
   };
 }
@@ -87,13 +92,20 @@ export function deriveEntitlement(
       ? derivePlayAccess(purchase, trialEndsAtMs, nowMs)
       : deriveAppStoreAccess(purchase, purchase.periodEndsAtMs, nowMs),
   );
-  const { active, trial, expiresAtMs } =
-    accesses.find(access => access.active) ?? accesses[0] ?? NO_ACCESS;
+  const access =
+    accesses.find(({ active }) => active) ?? accesses[0] ?? NO_ACCESS;
+  const { active, trial, expiresAtMs } = access;
   return {
     active,
     trial,
     expiresAt:
       expiresAtMs === null ? null : new Date(expiresAtMs).toISOString(),
     checkedAt: now.toISOString(),
+    ...(access.trialEndsAtMs !== undefined && {
+      trialEndsAt: new Date(access.trialEndsAtMs).toISOString(),
+    }),
+    ...(purchases.some(({ state }) => state === 'pending') && {
+      pending: true,
+    }),
   };
 }

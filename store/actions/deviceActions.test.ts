@@ -1,5 +1,9 @@
 import { SampleSession } from '../../dev/samples/SampleSession';
 import { FakeStorage } from '../../dev/standIns/FakeStorage';
+import {
+  countFreeDaysLeft,
+  isPurchasePending,
+} from '../../domain/access/access';
 import { buildHousehold, NOW } from '../../test/factories';
 import { selectAccessStatus } from '../selectors/records';
 
@@ -57,7 +61,7 @@ test('once a subscription has been seen, the free period no longer applies', asy
 
 test.each([
   [6, 'trial'],
-  [7, 'lapsed'],
+  [7, 'unverified'],
 ])(
   'after %p days with the store unreachable, a cached trial has status %s',
   async (dayCount, expected) => {
@@ -76,14 +80,71 @@ test('setting the clock back and relaunching gains nothing', async () => {
   const session = await startTrialThenGoOffline();
   await session.advanceDays(8);
   await session.actions.saveTime();
-  expect(getStatus(await relaunchOffline(session, NOW))).toBe('lapsed');
+  expect(getStatus(await relaunchOffline(session, NOW))).toBe('unverified');
 });
 
-test('setting the clock back while online does not renew the free period', async () => {
-  const session = await setUpWithoutSubscription();
+test('setting the clock back while offline does not renew the free period', async () => {
+  const session = await setUpWithoutSubscription('unreachable');
   await session.advanceDays(8);
   await session.advanceDays(-8);
   expect(getStatus(session)).toBe('freePeriodEnded');
+});
+
+test('the free period continues when a clock set a month ahead is corrected online', async () => {
+  const session = await setUpWithoutSubscription();
+  await session.advanceDays(1);
+  await session.advanceDays(30);
+  await session.advanceDays(-30);
+  expect(getStatus(session)).toBe('free');
+  expect(countFreeDaysLeft(session.store.getState().access)).toBe(6);
+});
+
+describe('a pending purchase', () => {
+  const isPending = ({ store }) => isPurchasePending(store.getState().access);
+
+  async function requestApproval() {
+    const session = await setUpWithoutSubscription('pending');
+    await session.actions.purchaseSubscription('monthly');
+    return session;
+  }
+
+  test('survives a relaunch', async () => {
+    expect(isPending(await relaunchOffline(await requestApproval(), NOW))).toBe(
+      true,
+    );
+  });
+
+  test('is the outcome of Restore', async () => {
+    const { actions } = await requestApproval();
+    expect(await actions.restoreSubscription()).toBe('pending');
+  });
+
+  test('ends when it is approved', async () => {
+    const session = await requestApproval();
+    session.billing.approvePendingPurchase();
+    await session.actions.refreshEntitlement();
+    expect(isPending(session)).toBe(false);
+  });
+
+  test('ends after a day when the store does not list it', async () => {
+    const session = await requestApproval();
+    await session.advanceDays(1);
+    expect(isPending(session)).toBe(false);
+  });
+
+  test('lasts for as long as the store lists it', async () => {
+    const session = await requestApproval();
+    const entitlement = await session.billing.getEntitlement();
+    session.billing.getEntitlement = async () => ({
+      ...entitlement,
+      pending: true,
+    });
+    await session.advanceDays(2);
+    expect(isPending(session)).toBe(true);
+    session.billing.getEntitlement = async () => entitlement;
+    await session.actions.refreshEntitlement();
+    expect(isPending(session)).toBe(false);
+  });
 });
 
 test('a store answer repairs a clock that was set ahead', async () => {

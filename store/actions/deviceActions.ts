@@ -1,4 +1,8 @@
-import { recordStoreAnswer } from '../../domain/access/access';
+import {
+  isPurchasePending,
+  recordPendingPurchase,
+  recordStoreAnswer,
+} from '../../domain/access/access';
 import type { Entitlement } from '../../domain/access/entitlement';
 import type { Services } from '../../services/Services';
 import type { Preferences } from '../preferences';
@@ -6,7 +10,8 @@ import { selectIsReady } from '../selectors/records';
 import type { StoreCore } from '../StoreCore';
 
 export type PurchaseOutcome = 'purchased' | 'pending' | 'cancelled' | 'failed';
-export type RestoreOutcome = 'restored' | 'nothingToRestore' | 'failed';
+export type RestoreOutcome =
+  'restored' | 'pending' | 'nothingToRestore' | 'failed';
 
 /** Actions on the subscription and the preferences, which belong to the device and not to the household. */
 export function createDeviceActions(
@@ -68,6 +73,11 @@ export function createDeviceActions(
       );
       if (result.status === 'purchased') {
         await applyStoreAnswer(result.entitlement);
+      } else if (result.status === 'pending') {
+        state.setState(({ access }) => ({
+          access: recordPendingPurchase(access, clock.getNow()),
+        }));
+        await saveAccess();
       }
       return result.status;
     },
@@ -76,7 +86,10 @@ export function createDeviceActions(
       const entitlement = await billing.restore().catch(() => null);
       if (!entitlement) return 'failed';
       await applyStoreAnswer(entitlement);
-      return entitlement.active ? 'restored' : 'nothingToRestore';
+      if (entitlement.active) return 'restored';
+      return isPurchasePending(state.getState().access)
+        ? 'pending'
+        : 'nothingToRestore';
     },
 
     updatePreferences(changes: Partial<Preferences>): Promise<boolean> {

@@ -51,6 +51,39 @@ export const FLOWS = [
     },
   },
   {
+    name: 'pending',
+    query: { scenario: 'lapsed', store: 'pending' },
+    async run({ capture, press }) {
+      await press('Subscribe');
+      await press('Subscribe');
+      await press('Close');
+      await capture('banner');
+      await press('Details');
+      await capture('reopened');
+    },
+  },
+  {
+    name: 'trial',
+    query: {},
+    async run(driver) {
+      const { capture, page, press, relaunchOn, scroll } = driver;
+      await capture('welcome');
+      await completeSetup(driver);
+      await press('Start trial');
+      await press('Settings');
+      await scroll(300);
+      await capture('settings');
+      await press(/^Free trial/);
+      await capture('running');
+      await page.goto(`${page.url()}&store=unreachable`);
+      await relaunchOn('2027-03-01');
+      await capture('unverified-banner');
+      await press('Settings');
+      await press(/^We couldn’t check/);
+      await capture('unverified');
+    },
+  },
+  {
     name: 'subscribed',
     query: { scenario: 'empty' },
     async run({ capture, press }) {
