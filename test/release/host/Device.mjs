@@ -61,7 +61,7 @@ export class Device {
   notifications = new NotifeeStub(this);
   share = new ShareStub(this);
   splash = new BootSplashStub();
-  storage = new AsyncStorageStub();
+  storage = new AsyncStorageStub(this);
   system = new ReactNativeStub(this);
 
   /** A change of `locale` or `currencyCode` applies from the next launch. */

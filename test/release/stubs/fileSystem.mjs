@@ -3,6 +3,7 @@ import { NativeError } from '../host/NativeError.mjs';
 import { EVENT_EMITTER_METHODS } from './eventEmitter.mjs';
 
 export const CACHES_DIRECTORY = '/app/caches';
+export const LIBRARY_DIRECTORY = '/app/Library';
 export const TEMPORARY_DIRECTORY = '/app/tmp';
 
 const FILE_TYPE = 0;
@@ -18,6 +19,8 @@ export const convertPathToUri = path =>
 export class FileSystemStub {
   /** Maps each absolute path to a Buffer. */
   files = new Map();
+  /** The iOS directories on which `NSURLIsExcludedFromBackupKey` is set. */
+  backupExclusions = new Set();
   #directories = new Set([CACHES_DIRECTORY, TEMPORARY_DIRECTORY]);
 
   readFile(path) {
@@ -39,12 +42,17 @@ export class FileSystemStub {
     runtime.registerModule('RNFSManager', {
       ...EVENT_EMITTER_METHODS,
       RNFSCachesDirectoryPath: CACHES_DIRECTORY,
+      RNFSLibraryDirectoryPath: LIBRARY_DIRECTORY,
       RNFSTemporaryDirectoryPath: TEMPORARY_DIRECTORY,
       RNFSFileTypeRegular: FILE_TYPE,
       RNFSFileTypeDirectory: DIRECTORY_TYPE,
       exists: async path => this.#listPaths().includes(path),
       stat: async path => this.#getStatus(path),
-      mkdir: async path => this.#createDirectory(path),
+      mkdir: async (path, { NSURLIsExcludedFromBackupKey: isExcluded }) => {
+        this.#createDirectory(path);
+        if (isExcluded === true) this.backupExclusions.add(path);
+        if (isExcluded === false) this.backupExclusions.delete(path);
+      },
       readDir: async directory => {
         this.#requirePath(directory);
         return this.#listPaths()

@@ -11,6 +11,7 @@ const createCameraDevice = (id, ...lensTypes) => ({
   position: 'back',
   hasTorch: true,
   physicalDevices: lensTypes.map(type => ({ type })),
+  zoomLensSwitchFactors: [2, 6].slice(0, lensTypes.length - 1),
 });
 
 /** The back cameras of a phone with three lenses. The first is the system's default. */
