@@ -76,7 +76,7 @@ export function WelcomeScreen({ navigation }: ScreenProps<'Welcome'>) {
           ))}
         </RowGroup>
         <Text variant="caption" color="textSecondary" className="text-center">
-          No account. Your data stays on your phone and in its own backups.
+          No account. Your data stays with your phone.
         </Text>
       </View>
     </StackScreen>
