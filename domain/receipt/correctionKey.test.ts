@@ -1,5 +1,5 @@
 import { getCorrectionKey } from './correctionKey';
-import { parseRow } from './parseRow';
+import { parseRow } from './parsing/parseRow';
 
 const getLineKey = line => getCorrectionKey(parseRow(line));
 

@@ -1,4 +1,4 @@
-import type { ParsedRow } from './parseRow';
+import type { ParsedRow } from './parsing/parseRow';
 
 /** ASCII white space and punctuation, except the percent sign. */
 const SEPARATOR_PATTERN = /[\s!-$&-/:-@[-`{-~]+/;

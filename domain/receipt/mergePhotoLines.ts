@@ -1,5 +1,5 @@
 import { distance } from 'fastest-levenshtein';
-import { parseRow } from './parseRow';
+import { parseRow } from './parsing/parseRow';
 import { normalizeReceiptText } from './tokenizeText';
 
 type Line = { rawLine: string; text: string; amount: number | null };

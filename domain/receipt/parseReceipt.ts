@@ -1,11 +1,8 @@
-import { addDecimals, multiplyDecimal, toHundredths } from '../common/decimal';
-import {
-  parseRow,
-  REDUCED_PRICE_PATTERN,
-  type ParsedRow,
-  type Quantity,
-  type Weight,
-} from './parseRow';
+import { checkSum, type SumCheck } from './parsing/checkSum';
+import type { AmountFormat } from './parsing/markAmounts';
+import type { Weight } from './parsing/matchQuantity';
+import { type ParsedRow, parseRow } from './parsing/parseRow';
+import { resolveRows } from './parsing/resolveRows';
 
 /** A row with the price and quantity that its adjacent rows contribute. */
 export type ReceiptRow = Pick<ParsedRow, 'description'> & {
@@ -14,167 +11,118 @@ export type ReceiptRow = Pick<ParsedRow, 'description'> & {
   price: number | null;
   /** Null for goods sold by weight and for rows that are not products. */
   packCount: number | null;
-  /** The printed weight of goods sold by weight. */
+  /** The weight of goods sold by weight. */
   weight?: Weight;
+  /** `packCount` may be the number of pieces in one pack: "EGGS x12". */
+  isCountPossibleSize?: boolean;
+  /** The order marks this row or an earlier one as unavailable, and its total does not prove delivery. */
+  isPossiblyUndelivered?: boolean;
 };
 
-const LEADING_COUNT_PATTERN = /^\s*([1-9]\d?) (?=[a-z*^#])/;
-const MIN_COUNT_COLUMN_ROW_COUNT = 3;
-const MIN_COUNT_COLUMN_SHARE = 0.7;
+export type ParsedReceipt = {
+  rows: ReceiptRow[];
+  /** Null when the receipt shows no subtotal or total. */
+  sumCheck: SumCheck | null;
+};
 
-function calculateTotal(quantity: Quantity | null): number | null {
-  return quantity?.count && quantity.unitPrice !== null
-    ? multiplyDecimal(quantity.unitPrice, quantity.count)
-    : null;
+type KnownProductPredicate = (row: ParsedRow) => boolean;
+type Reading = { rows: ParsedRow[]; sumCheck: SumCheck | null };
+
+const DECIMAL_PATTERN = /\d ?[.,] ?\d\d(?![\d.,]| ?(?:%|kg|lb|l\b))/i;
+const SPACE_GROUP_PATTERN = /\d\s\d{3}\b/;
+
+export function addsUp(sumCheck: SumCheck | null): boolean {
+  return sumCheck?.unaccountedAmount === 0;
 }
 
-/** Allows a rounding error of one hundredth a pack, as in "3 @ 3/$1.00". */
-function explainsAmount(detail: ParsedRow, product: ParsedRow): boolean {
-  const total = calculateTotal(detail.quantity);
-  if (total === null || product.amount === null) return false;
-  const difference = toHundredths(total) - toHundredths(product.amount);
-  return Math.abs(difference) < (detail.quantity?.count ?? 1);
+/** Returns the formats that `lines` may have, the most usual first. */
+function listAmountFormats(lines: readonly string[]): AmountFormat[] {
+  const hasDecimals = lines.some(line => DECIMAL_PATTERN.test(line));
+  const hasSpaceGroups = lines.some(line => SPACE_GROUP_PATTERN.test(line));
+  return (hasDecimals ? [true] : [true, false]).flatMap(withDecimals =>
+    (hasSpaceGroups ? [true, false] : [true]).map(hasSpaceGrouping => ({
+      hasDecimals: withDecimals,
+      hasSpaceGrouping,
+    })),
+  );
+}
+
+/** Returns the first reading that adds up, or else the first that finds a total, or else the first. */
+function findBestReading(
+  lines: readonly string[],
+  isKnownProduct: KnownProductPredicate,
+): Reading {
+  const readings: Reading[] = [];
+  for (const format of listAmountFormats(lines)) {
+    const parsedRows = lines.map(line => parseRow(line, format));
+    for (const row of parsedRows) {
+      const isCandidate = row.kind !== 'product' && (row.amount ?? 0) >= 0;
+      if (isCandidate && isKnownProduct(row)) row.kind = 'product';
+    }
+    for (const showsUnitPrices of [false, true]) {
+      const rows = resolveRows(parsedRows, showsUnitPrices);
+      const reading = { rows, sumCheck: checkSum(rows) };
+      if (addsUp(reading.sumCheck)) return reading;
+      readings.push(reading);
+    }
+  }
+  return readings.reduce((best, reading) =>
+    !best.sumCheck && reading.sumCheck ? reading : best,
+  );
+}
+
+function toReceiptRow(row: ParsedRow, isProduct: boolean): ReceiptRow {
+  const { description, quantity, amount: price } = row;
+  if (!isProduct) {
+    return { description, isProduct, price: null, packCount: null };
+  }
+  const product = { description, isProduct, price };
+  if (quantity?.kind === 'weight') {
+    return { ...product, packCount: null, weight: quantity.weight ?? undefined };
+  }
+  return {
+    ...product,
+    packCount: quantity?.count ?? 1,
+    isCountPossibleSize: quantity?.isPossibleSize,
+  };
 }
 
 /**
- * Stores print a detail row below its product or above it. A missing price
- * or the arithmetic decides, and otherwise the order of `neighbours`.
+ * Returns one row for each of `lines`, in the same order, and how their sum
+ * compares with the total. `isKnownProduct` restores a product whose name
+ * reads as a total or a heading.
  */
-function findDetailOwner(
-  detail: ParsedRow,
-  neighbours: readonly (ParsedRow | undefined)[],
-): ParsedRow | undefined {
-  const products = neighbours.filter(
-    (row): row is ParsedRow =>
-      row?.kind === 'product' && (row.quantity === null || row.amount === null),
-  );
-  const isWeight = detail.quantity?.count === null;
-  return (
-    products.find(row => row.amount === null && detail.amount !== null) ??
-    products.find(row => explainsAmount(detail, row)) ??
-    products.find(row => row.amount === null) ??
-    products.find(
-      row => detail.quantity && detail.quantity.unitPrice === row.amount,
-    ) ??
-    (isWeight || detail.quantity?.unitPrice === null ? products[0] : undefined)
-  );
-}
-
-/** True when the arithmetic of the detail rows more often fits the row below than the row above. */
-function printsDetailsFirst(rows: readonly ParsedRow[]): boolean {
-  let balance = 0;
-  rows.forEach((row, index) => {
-    if (row.kind !== 'detail' || !row.quantity) return;
-    const fitsRow = (other: ParsedRow | undefined) =>
-      other?.kind === 'product' && explainsAmount(row, other);
-    balance +=
-      Number(fitsRow(rows[index + 1])) - Number(fitsRow(rows[index - 1]));
-  });
-  return balance > 0;
-}
-
-/** An offer splits one product over two rows: "2 @ 2/$5.00 5.00", then "1 @ $2.99 2.99". */
-function addPriceTier(product: ParsedRow, detail: ParsedRow): void {
-  const count = detail.quantity?.count;
-  if (count && product.quantity?.count) {
-    product.quantity = {
-      count: product.quantity.count + count,
-      unitPrice: null,
-    };
-    product.amount = addDecimals(product.amount ?? 0, detail.amount ?? 0);
-  } else if (REDUCED_PRICE_PATTERN.test(detail.description)) {
-    product.amount = detail.amount;
-  } else {
-    product.amount ??= detail.amount;
-  }
-}
-
-function attachDetailRows(rows: ParsedRow[]): void {
-  const isDetailFirst = printsDetailsFirst(rows);
-  let previousOwner: ParsedRow | undefined;
-  rows.forEach((detail, index) => {
-    if (detail.kind !== 'detail') {
-      previousOwner = undefined;
-      return;
-    }
-    if (previousOwner && detail.amount !== null) {
-      addPriceTier(previousOwner, detail);
-      return;
-    }
-    const neighbours = [rows[index - 1], rows[index + 1]];
-    const owner = findDetailOwner(
-      detail,
-      isDetailFirst ? neighbours.reverse() : neighbours,
-    );
-    if (!owner) return;
-    const total = explainsAmount(detail, owner)
-      ? null
-      : calculateTotal(detail.quantity);
-    owner.quantity = detail.quantity ?? owner.quantity;
-    owner.amount = detail.amount ?? total ?? owner.amount;
-    previousOwner = owner;
-  });
-}
-
-/** Reads "2 MILK 3.10" as two packs, but only when most rows start with a count: a lone "2 MILK" may be 2% milk. */
-function attachCountColumn(rows: readonly ParsedRow[]): void {
-  const products = rows.filter(
+export function readReceipt(
+  lines: readonly string[],
+  isKnownProduct: KnownProductPredicate = () => false,
+): ParsedReceipt {
+  const { rows, sumCheck } = findBestReading(lines, isKnownProduct);
+  const isProven = sumCheck !== null && addsUp(sumCheck);
+  const firstPriceIndex = rows.findIndex(
     row => row.kind === 'product' && row.amount !== null,
   );
-  const countedRows = products.filter(row =>
-    LEADING_COUNT_PATTERN.test(row.description),
-  );
-  const minRowCount = Math.max(
-    MIN_COUNT_COLUMN_ROW_COUNT,
-    products.length * MIN_COUNT_COLUMN_SHARE,
-  );
-  if (countedRows.length < minRowCount) return;
-  for (const row of countedRows) {
-    row.quantity ??= { count: parseInt(row.description, 10), unitPrice: null };
-  }
+  // What follows a total that adds up is payment and advertising.
+  const endIndex =
+    isProven && sumCheck.rowIndex > firstPriceIndex
+      ? sumCheck.rowIndex
+      : rows.length;
+  // The mark is a heading above the products, or a label below one of them.
+  const markIndex = rows.findIndex(row => row.kind === 'unavailable');
+  const isUndelivered = (row: ParsedRow, index: number) =>
+    markIndex >= 0 && index >= markIndex - 1 && !(isProven && row.amount);
+  return {
+    rows: rows.map((row, index) => ({
+      ...toReceiptRow(row, row.kind === 'product' && index < endIndex),
+      ...(isUndelivered(row, index) && { isPossiblyUndelivered: true }),
+    })),
+    sumCheck,
+  };
 }
 
-/** A row that repeats a product's name with its price negated cancels that purchase. */
-function cancelVoidedRows(rows: readonly ParsedRow[]): void {
-  const getKey = (row: ParsedRow) =>
-    `${row.words.filter(word => !word.startsWith('void')).join(' ')} ${Math.abs(row.amount ?? 0)}`;
-  const purchases = new Map<string, ParsedRow[]>();
-  for (const row of rows) {
-    const key = getKey(row);
-    if (row.kind === 'product') {
-      purchases.set(key, [...(purchases.get(key) ?? []), row]);
-    } else if (row.amount !== null && row.amount < 0) {
-      const voidedRow = purchases.get(key)?.pop();
-      if (voidedRow) voidedRow.kind = 'other';
-    }
-  }
-}
-
-function toReceiptRow(row: ParsedRow): ReceiptRow {
-  const { description, quantity } = row;
-  const isProduct = row.kind === 'product';
-  const price = isProduct ? (row.amount ?? calculateTotal(quantity)) : null;
-  const statedCount = quantity ? quantity.count : 1;
-  const packCount = isProduct ? statedCount : null;
-  const weight = quantity?.weight;
-  return { description, isProduct, price, packCount, weight };
-}
-
-/**
- * Returns one row for each of `lines`, in the same order. `isKnownProduct`
- * restores a product whose name reads as a total or a heading.
- */
+/** Returns the rows of `readReceipt`. */
 export function parseReceipt(
   lines: readonly string[],
-  isKnownProduct: (row: ParsedRow) => boolean = () => false,
+  isKnownProduct?: KnownProductPredicate,
 ): ReceiptRow[] {
-  const rows = lines.map(parseRow);
-  for (const row of rows) {
-    const isCandidate = row.kind === 'other' && (row.amount ?? 0) >= 0;
-    if (isCandidate && isKnownProduct(row)) row.kind = 'product';
-  }
-  attachDetailRows(rows.filter(row => row.kind !== 'note'));
-  attachCountColumn(rows);
-  cancelVoidedRows(rows);
-  return rows.map(toReceiptRow);
+  return readReceipt(lines, isKnownProduct).rows;
 }

@@ -2,7 +2,7 @@ import { distance } from 'fastest-levenshtein';
 import type { AppliedReceipt } from '../shopping/shoppingLine';
 import { getCorrectionKey } from './correctionKey';
 import { parseReceipt } from './parseReceipt';
-import { parseRow } from './parseRow';
+import { parseRow } from './parsing/parseRow';
 
 /** The parts of a receipt that identify it. They hold no card or loyalty number. */
 export type ReceiptSignature = Pick<AppliedReceipt, 'lines' | 'totals'>;

@@ -8,7 +8,7 @@ import {
   type ReceiptCorrections,
   type ReceiptMatch,
 } from './matchReceiptLines';
-import { parseRow } from './parseRow';
+import { parseRow } from './parsing/parseRow';
 import { type ReceiptPurchase, sumPurchases } from './sumPurchases';
 
 export type ReviewSection = 'matched' | 'uncertain' | 'untracked' | 'other';
@@ -31,7 +31,7 @@ export type ReviewLine = Pick<
 
 export type PriceChange = { item: Item; price: number };
 
-const LETTER_PATTERN = new RegExp(String.raw`\p{L}`, 'u');
+const LETTER_PATTERN = /\p{L}/u;
 
 function getSection(match: ReceiptMatch): ReviewSection {
   if (!match.isProduct) return 'other';

@@ -1,0 +1,92 @@
+import { multiplyDecimal } from '../../common/decimal';
+import { attachDetails, calculateTotal } from './attachDetails';
+import { findExactCount } from './matchQuantity';
+import type { ParsedRow } from './parseRow';
+
+/** A count before the name or after it: "2 MILK", "MILK 2". */
+const LEADING_COUNT_PATTERN = /^\s*([1-9]\d?) (?=[\p{L}*^#])/u;
+const TRAILING_COUNT_PATTERN = / ([1-9]\d?)\s*$/;
+const MIN_COUNT_COLUMN_ROW_COUNT = 3;
+const MIN_COUNT_COLUMN_SHARE = 0.7;
+
+/** Reads "2 MILK 3.10" as two packs, but only when most rows have a count there: a lone "2 MILK" may be 2% milk. */
+function attachCountColumn(
+  rows: readonly ParsedRow[],
+  pattern: RegExp,
+  isForced: boolean,
+): void {
+  const products = rows.filter(
+    row => row.kind === 'product' && row.amount !== null && !row.quantity,
+  );
+  const countedRows = products.filter(row => pattern.test(row.description));
+  const minRowCount = Math.max(
+    MIN_COUNT_COLUMN_ROW_COUNT,
+    products.length * MIN_COUNT_COLUMN_SHARE,
+  );
+  if (!isForced && countedRows.length < minRowCount) return;
+  for (const row of countedRows) {
+    const count = Number(pattern.exec(row.description)?.[1]);
+    row.quantity = { kind: 'count', count, unitPrice: null };
+    row.description = row.description.replace(pattern, ' ');
+  }
+}
+
+/** Derives the missing one of a row's count, unit price and amount. */
+function completeQuantity(row: ParsedRow): void {
+  const { quantity, amount } = row;
+  if (quantity?.kind === 'count' && quantity.unitPrice) {
+    const exactCount = amount && findExactCount(amount, quantity.unitPrice);
+    // "20 $0.10" beside 0.20 is a misread "2 @ $0.10".
+    const isMisread = String(quantity.count).startsWith(String(exactCount));
+    const count =
+      quantity.count === null || isMisread ? exactCount : quantity.count;
+    row.quantity = { ...quantity, count: count || 1 };
+  }
+  if (quantity?.kind === 'weight' && !quantity.weight && quantity.rate) {
+    const { price, unit } = quantity.rate;
+    const weight = amount ? { amount: amount / price, unit } : null;
+    row.quantity = { ...quantity, weight };
+  }
+  row.amount ??= calculateTotal(row.quantity);
+}
+
+/** A row that repeats a product's name with its price negated cancels that purchase. */
+function cancelVoidedRows(rows: readonly ParsedRow[]): void {
+  const purchases = new Map<string, ParsedRow[]>();
+  for (const row of rows) {
+    const name = row.words.filter(word => !word.startsWith('void')).join(' ');
+    const key = `${name} ${Math.abs(row.amount ?? 0)}`;
+    if (row.kind === 'product') {
+      const equalRows = purchases.get(key);
+      if (equalRows) equalRows.push(row);
+      else purchases.set(key, [row]);
+    } else if (row.amount !== null && row.amount < 0) {
+      const voidedRow = purchases.get(key)?.pop();
+      if (voidedRow) voidedRow.kind = row.kind = 'other';
+    }
+  }
+}
+
+/**
+ * Returns copies of `parsedRows` with what their neighbours contribute.
+ * `showsUnitPrices` reads "2 x MILK 1.50" as 1.50 a pack, not 1.50 in all.
+ */
+export function resolveRows(
+  parsedRows: readonly ParsedRow[],
+  showsUnitPrices: boolean,
+): ParsedRow[] {
+  const rows = parsedRows.map(row => ({ ...row }));
+  attachDetails(rows);
+  attachCountColumn(rows, LEADING_COUNT_PATTERN, showsUnitPrices);
+  attachCountColumn(rows, TRAILING_COUNT_PATTERN, showsUnitPrices);
+  for (const row of rows) {
+    const { quantity, amount } = row;
+    const isBareCount = quantity?.kind === 'count' && !quantity.unitPrice;
+    if (showsUnitPrices && isBareCount && amount !== null) {
+      row.amount = multiplyDecimal(amount, quantity.count ?? 1);
+    }
+    completeQuantity(row);
+  }
+  cancelVoidedRows(rows);
+  return rows;
+}
