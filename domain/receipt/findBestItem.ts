@@ -27,6 +27,8 @@ const PRESERVED_FORM_WORDS = splitWords(PRESERVED_FORMS).map(stemWord);
 
 const GENERALISATION_FACTOR = 0.95;
 const CATALOG_GROUP_SCORE = 0.8;
+/** The open list says which variety a general name means. */
+const LISTED_VARIETY_SCORE = 0.75;
 const OTHER_VARIETY_SCORE = 0.4;
 const MISSING_DESCRIPTOR_FACTOR = 0.92;
 /** Naming the line's own product outweighs one shared word, but not two. */
@@ -54,7 +56,8 @@ function scoreProduct(line: Identification, item: IndexedItem): number {
     return CATALOG_GROUP_SCORE;
   // "CHEESE" may be the tracked Cheddar, whereas "MOZZARELLA" is not.
   const isLineMoreGeneral = getAncestorDistance(item.product, line.product);
-  return isLineMoreGeneral ? MAJOR_PENALTY : OTHER_VARIETY_SCORE;
+  if (!isLineMoreGeneral) return OTHER_VARIETY_SCORE;
+  return item.isListed ? LISTED_VARIETY_SCORE : MAJOR_PENALTY;
 }
 
 /** Penalises the item's qualifiers that the line lacks. For unknown words, the score is the token overlap. */
@@ -105,6 +108,7 @@ function rankItem(lexicon: Lexicon, line: Identification, item: IndexedItem) {
   const distance = getAncestorDistance(line.product, item.product);
   return {
     itemId: item.id,
+    isListed: item.isListed,
     score,
     // Of several items that fit, the narrowest wins: Cheddar before Cheese.
     specificity:
@@ -130,13 +134,15 @@ export function findBestItem(
   const [best, runnerUp] = ranking.sort(
     (left, right) =>
       (isFit(left) && isFit(right) && right.specificity - left.specificity) ||
-      right.score - left.score,
+      right.score - left.score ||
+      Number(right.isListed) - Number(left.isListed),
   );
   if (!best) return null;
 
   // "CHICKEN" is an alias of Chicken breast, but fits the tracked Chicken thighs too.
   const isTie =
     runnerUp !== undefined &&
+    (runnerUp.isListed || !best.isListed) &&
     (isFit(best)
       ? runnerUp.score === best.score &&
         runnerUp.specificity === best.specificity

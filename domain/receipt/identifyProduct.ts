@@ -68,11 +68,11 @@ function rateOtherProduct(
       head.product.isBrand &&
       other.product.precedence >= PRECEDENCE.processed;
     if (isBrandOfOtherProduct) return MAJOR_PENALTY;
-    // A singular noun directly before a made product may only describe it: "PRETZEL BUNS".
+    // A singular noun before a made product may only describe it: "PRETZEL BUNS".
     const isCompoundModifier =
       !isPlural &&
       head.words.length === 1 &&
-      head.endIndex + 1 === other.startIndex &&
+      head.endIndex < other.startIndex &&
       other.product.precedence >= PRECEDENCE.processed &&
       !other.product.isBrand;
     if (isCompoundModifier) return MAJOR_PENALTY;

@@ -17,7 +17,7 @@ import { tokenizeText } from './tokenizeText';
 import { PRECEDENCE } from './vocabulary/productTables';
 
 export type MatchableItem = Pick<Item, 'id' | 'name'> &
-  Partial<Pick<Item, 'archived'>>;
+  Partial<Pick<Item, 'archived' | 'packPrice'>>;
 
 export type IndexedItem = {
   id: string;
@@ -26,6 +26,8 @@ export type IndexedItem = {
   words: string[];
   /** The words that narrow the product: "apricot" in "Apricot jam". */
   qualifiers: string[];
+  /** The item is on the open list. */
+  isListed: boolean;
 };
 
 /** Items by product family. */
@@ -77,6 +79,7 @@ function identifyItem(lexicon: Lexicon, id: string, words: string[]) {
 export function indexItems(
   lexicon: Lexicon,
   items: readonly MatchableItem[],
+  listedItemIds: ReadonlySet<string> = new Set(),
 ): ItemIndex {
   const names = items.map(({ id, name }) => {
     const words = getNameStems(name);
@@ -87,11 +90,14 @@ export function indexItems(
   const itemIndex: ItemIndex = new Map();
   for (const { id, words, knownItem } of names) {
     for (const word of words) addWord(lexicon, word);
-    const item = knownItem ?? {
-      id,
-      words,
-      product: addOwnProduct(lexicon, words),
-      qualifiers: [],
+    const item = {
+      ...(knownItem ?? {
+        id,
+        words,
+        product: addOwnProduct(lexicon, words),
+        qualifiers: [],
+      }),
+      isListed: listedItemIds.has(id),
     };
     const family = getFamily(item.product);
     const familyItems = itemIndex.get(family);

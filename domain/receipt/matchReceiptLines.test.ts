@@ -51,6 +51,11 @@ describe('pre-selects', () => {
       'Salmon',
     ],
     ['white eggs as eggs', 'LARGE WHITE EGGS 3.00', 'Eggs'],
+    ['a name cut to one letter', 'CREAMY PEANUT B 3.10', 'Peanut butter'],
+    ['words without spaces', 'SmoothPeanutButter500g 2.10', 'Peanut butter'],
+    ['a product after a possessive', 'BERRYS WHOLE MILK 2.10', 'Milk'],
+    ['a cut of poultry', 'WHOLE LEG QTRS 6.20', 'Chicken'],
+    ['a spelling by ear', 'BANNANES 1.20', 'Bananas'],
     ['a name in another script', 'ГРЕЧКА 1.40', 'Гречка'],
   ])('%s', (_, line, name) => {
     expect(getPreselectedId(line, [name])).toBe(name);
@@ -113,6 +118,9 @@ describe('does not pre-select', () => {
     ['CRISP APPLE 1.00', 'Potato chips'],
     ['PROTEIN POT 1.50', 'Potatoes'],
     ['ICE POPS 2.00', 'Soda'],
+    ['CANDIED LEMONS 3.00', 'Lemons'],
+    ['CRACKER THIN PIZZA 4.00', 'Crackers'],
+    ['CHK TKA 4.00', 'Chicken'],
     ['FRI 12 MARCH', 'French fries'],
   ])('%s as %s', (line, name) => {
     expect(getPreselectedId(line, [name])).toBeNull();
@@ -183,6 +191,37 @@ test('returns every line unchanged and in order, with a confidence from 0 to 1',
     }),
     { seed: 1, numRuns: 50 },
   );
+});
+
+describe('the open list', () => {
+  const matchListed = (line, items, listedId) =>
+    matchReceiptLines([line], items, {}, new Set([listedId]))
+      .filter(isPreselected)
+      .map(match => match.itemId);
+
+  test.each(['Basmati', 'Jasmine rice'])('settles a tie for %s', listedId => {
+    const items = createItems(['Basmati', 'Jasmine rice']);
+    expect(matchListed('RICE 2.00', items, listedId)).toEqual([listedId]);
+  });
+
+  test('confirms a doubtful name only at the known price', () => {
+    const items = [{ id: 'Limes', name: 'Limes', packPrice: 1.5 }];
+    expect(matchListed('NORVIK LIME 1.50', items, 'Limes')).toEqual(['Limes']);
+    expect(matchListed('NORVIK LIME 2.75', items, 'Limes')).toEqual([]);
+  });
+
+  test('does not outweigh a name that says otherwise', () => {
+    const items = createItems(['Brown rice', 'White rice']);
+    expect(matchListed('BROWN RICE 2.00', items, 'White rice')).toEqual([
+      'Brown rice',
+    ]);
+  });
+});
+
+test('does not pre-select the products under an "Unavailable" heading', () => {
+  const lines = ['Jam $2.00', 'Qty 1', 'Unavailable', 'Rice $3.00'];
+  const matches = matchReceiptLines(lines, createItems(['Jam', 'Rice']));
+  expect(matches.filter(isPreselected)).toMatchObject([{ itemId: 'Jam' }]);
 });
 
 describe('corrections', () => {

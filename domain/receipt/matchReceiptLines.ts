@@ -1,7 +1,8 @@
-import { roundDecimal } from '../common/decimal';
+import { multiplyDecimal, roundDecimal } from '../common/decimal';
 import { SUGGESTION_CATALOG } from '../catalog/suggestions';
 import { getCatalogLexicon } from './catalogLexicon';
 import { getCorrectionKey } from './correctionKey';
+import { extractNameWords, findTaxFlags } from './extractNameWords';
 import { findBestItem } from './findBestItem';
 import { identifyProduct } from './identifyProduct';
 import { indexItems, type MatchableItem } from './itemIndex';
@@ -12,15 +13,19 @@ import {
   type Lexicon,
   type Product,
 } from './lexicon';
-import { parseReceipt, type ReceiptRow } from './parseReceipt';
+import {
+  addsUp,
+  type ParsedReceipt,
+  readReceipt,
+  type ReceiptRow,
+} from './parseReceipt';
 import { MAJOR_PENALTY } from './penalties';
 import { createExactToken, resolveTokens } from './resolveTokens';
-import { extractWordsAndInitials } from './tokenizeText';
 
 /** From a line's `correctionKey` to an item id, or to null for a product that the household does not track. */
 export type ReceiptCorrections = Record<string, string | null>;
 
-export type ReceiptMatch = Omit<ReceiptRow, 'description'> & {
+export type ReceiptMatch = ReceiptRow & {
   rawLine: string;
   /** The best guess, which may be too uncertain to pre-select. */
   itemId: string | null;
@@ -33,6 +38,8 @@ export type ReceiptMatch = Omit<ReceiptRow, 'description'> & {
 };
 
 const PRESELECT_CONFIDENCE = 0.6;
+const MIN_CONFIRMABLE_CONFIDENCE = 0.45;
+const CONFIRMED_CONFIDENCE = 0.8;
 const MIN_GUESS_CONFIDENCE = 0.3;
 /** On a receipt whose products have prices, a row without one is often a heading. */
 const MISSING_PRICE_FACTOR = 0.75;
@@ -51,7 +58,9 @@ const NON_PRODUCT = {
 };
 
 export function isPreselected(match: ReceiptMatch): boolean {
-  return match.confidence >= PRESELECT_CONFIDENCE;
+  return (
+    match.confidence >= PRESELECT_CONFIDENCE && !match.isPossiblyUndelivered
+  );
 }
 
 /** Produce with a volume is a drink or canned ("PEACH 500ML"), and milk with a mass is chocolate or powder. */
@@ -65,10 +74,14 @@ function hasUnlikelySize(
   return isMilk && GRAMS_PATTERN.test(description);
 }
 
-function identifyRow(lexicon: Lexicon, row: ReceiptRow) {
+function identifyRow(
+  lexicon: Lexicon,
+  row: ReceiptRow,
+  taxFlags: ReadonlySet<string>,
+) {
   const tokens = resolveTokens(
     lexicon,
-    extractWordsAndInitials(row.description),
+    extractNameWords(row.description, taxFlags),
   );
   const line = identifyProduct(lexicon, tokens, row.packCount === null);
   if (!line && MILK_FAT_PATTERN.test(row.description)) {
@@ -79,12 +92,57 @@ function identifyRow(lexicon: Lexicon, row: ReceiptRow) {
     : line;
 }
 
-/** Returns one match for each of `lines`, in the same order. */
-export function matchReceiptLines(
+/** The open list and the price are evidence together: a listed item at its known price confirms a doubtful name. */
+function confirmByPrice(confidence: number, row: ReceiptRow, price = 0) {
+  const hasKnownPrice =
+    price > 0 && row.price === multiplyDecimal(price, row.packCount ?? 0);
+  return hasKnownPrice && confidence >= MIN_CONFIRMABLE_CONFIDENCE
+    ? Math.max(confidence, CONFIRMED_CONFIDENCE)
+    : confidence;
+}
+
+function createItemGuesser(
+  { rows, sumCheck }: ParsedReceipt,
+  items: readonly MatchableItem[],
+  listedItemIds: ReadonlySet<string>,
+) {
+  const lexicon = copyLexicon(getCatalogLexicon(SUGGESTION_CATALOG));
+  const itemIndex = indexItems(lexicon, items, listedItemIds);
+  const listedPrices = new Map(
+    items
+      .filter(item => listedItemIds.has(item.id))
+      .map(item => [item.id, item.packPrice]),
+  );
+  const taxFlags = findTaxFlags(rows);
+  const hasPrices = rows.some(row => row.price !== null);
+  // The priced rows of a receipt that adds up are all of its products.
+  const unpricedFactor = addsUp(sumCheck)
+    ? MAJOR_PENALTY
+    : MISSING_PRICE_FACTOR;
+
+  return (row: ReceiptRow) => {
+    const line = identifyRow(lexicon, row, taxFlags);
+    const guess = line && findBestItem(lexicon, itemIndex, line);
+    if (!guess) return NO_MATCH;
+    const factor = hasPrices && row.price === null ? unpricedFactor : 1;
+    const confidence = confirmByPrice(
+      roundDecimal(guess.confidence * factor),
+      row,
+      listedPrices.get(guess.itemId),
+    );
+    return confidence < MIN_GUESS_CONFIDENCE
+      ? NO_MATCH
+      : { itemId: guess.itemId, confidence };
+  };
+}
+
+/** Returns one match for each of `lines`, in the same order, and how their sum compares with the total. */
+export function matchReceipt(
   lines: readonly string[],
   items: readonly MatchableItem[],
   corrections: ReceiptCorrections = {},
-): ReceiptMatch[] {
+  listedItemIds: ReadonlySet<string> = new Set(),
+): { matches: ReceiptMatch[]; receipt: ParsedReceipt } {
   const activeItems = items.filter(item => !item.archived);
   const activeIds = new Set(activeItems.map(item => item.id));
   const correctedIds = new Map(
@@ -92,41 +150,25 @@ export function matchReceiptLines(
       ([, itemId]) => itemId === null || activeIds.has(itemId),
     ),
   );
-  const lexicon = copyLexicon(getCatalogLexicon(SUGGESTION_CATALOG));
-  const itemIndex = indexItems(lexicon, activeItems);
-  const rows = parseReceipt(lines, row =>
+  const receipt = readReceipt(lines, row =>
     Boolean(correctedIds.get(getCorrectionKey(row))),
   );
-  const pricedRows = rows.map(row => row.price !== null);
+  const guessItem = createItemGuesser(receipt, activeItems, listedItemIds);
+  const pricedRows = receipt.rows.map(row => row.price !== null);
   const firstPricedIndex = pricedRows.indexOf(true);
   const lastPricedIndex = pricedRows.lastIndexOf(true);
-  const hasPrices = firstPricedIndex >= 0;
 
-  const guessItem = (row: ReceiptRow) => {
-    const line = identifyRow(lexicon, row);
-    const guess = line && findBestItem(lexicon, itemIndex, line);
-    if (!guess) return NO_MATCH;
-    const factor = hasPrices && row.price === null ? MISSING_PRICE_FACTOR : 1;
-    const confidence = roundDecimal(guess.confidence * factor);
-    return confidence < MIN_GUESS_CONFIDENCE
-      ? NO_MATCH
-      : { itemId: guess.itemId, confidence };
-  };
-
-  return rows.map((row, index): ReceiptMatch => {
+  const matches = receipt.rows.map((row, index): ReceiptMatch => {
     const rawLine = lines[index] ?? '';
-    if (!row.isProduct) return { rawLine, ...NON_PRODUCT };
-
-    const { price, packCount, weight } = row;
-    const correctionKey = getCorrectionKey(row);
-    const product = {
+    const nonProduct = {
       rawLine,
-      isProduct: true,
-      price,
-      packCount,
-      weight,
-      correctionKey,
+      description: row.description,
+      ...NON_PRODUCT,
     };
+    if (!row.isProduct) return nonProduct;
+
+    const correctionKey = getCorrectionKey(row);
+    const product = { ...row, rawLine, correctionKey };
     const itemId = correctedIds.get(correctionKey);
     if (itemId !== undefined) {
       const confidence = itemId === null ? 0 : 1;
@@ -134,9 +176,18 @@ export function matchReceiptLines(
     }
     const guess = guessItem(row);
     const isHeaderOrFooter =
-      hasPrices && (index < firstPricedIndex || index > lastPricedIndex);
+      firstPricedIndex >= 0 &&
+      (index < firstPricedIndex || index > lastPricedIndex);
     return guess.itemId === null && isHeaderOrFooter
-      ? { rawLine, ...NON_PRODUCT }
+      ? nonProduct
       : { ...product, ...guess, isCorrected: false };
   });
+  return { matches, receipt };
+}
+
+/** Returns the matches of `matchReceipt`. */
+export function matchReceiptLines(
+  ...parameters: Parameters<typeof matchReceipt>
+): ReceiptMatch[] {
+  return matchReceipt(...parameters).matches;
 }

@@ -110,3 +110,33 @@ test('restores a receipt from any two overlapping parts', () => {
     { seed: 1 },
   );
 });
+
+describe('the total settles the overlap', () => {
+  const repeatJam = count => Array(count).fill(JAM);
+
+  test.each([5, 8, 10])('of %i equal lines across two photos', count => {
+    const total = `TOTAL ${(count * 2.5).toFixed(2)}`;
+    expect(mergePhotoLines([repeatJam(5), [...repeatJam(5), total]])).toEqual([
+      ...repeatJam(count),
+      total,
+    ]);
+  });
+
+  test('at two joins', () => {
+    const photos = [
+      [TEA, JAM],
+      [JAM, OATS, EGGS],
+      [EGGS, 'TOTAL 15.59'],
+    ];
+    expect(mergePhotoLines(photos)).toEqual(photos.flat());
+  });
+
+  test('of a line that the photos read differently', () => {
+    expect(
+      mergePhotoLines([
+        [TEA, OATS],
+        ['~~RR~~GF ~AT 1.99', 'TOTAL 4.99'],
+      ]),
+    ).toEqual([TEA, OATS, 'TOTAL 4.99']);
+  });
+});

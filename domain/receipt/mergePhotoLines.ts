@@ -1,125 +1,97 @@
-import { distance } from 'fastest-levenshtein';
-import { parseRow } from './parsing/parseRow';
-import { normalizeReceiptText } from './tokenizeText';
+import { toHundredths } from '../common/decimal';
+import {
+  appendPhoto,
+  type Line,
+  MAX_OVERLAP_LINE_COUNT,
+  toLine,
+} from './alignPhotos';
+import { addsUp, readReceipt } from './parseReceipt';
 
-type Line = { rawLine: string; text: string; amount: number | null };
+/** Bounds the combinations of overlaps that are tried. */
+const MAX_CHOICE_COUNT = 2000;
 
-/** A partial alignment of the two photos, as a linked list from its last line. */
-type Alignment = { score: number; line?: Line; previous?: Alignment };
-
-const MIN_SAME_LINE_SIMILARITY = 0.75;
-const SAME_LINE_SCORE = 2;
-/** The same name with another price is a misread only between lines that agree. */
-const OTHER_PRICE_SCORE = -0.5;
-
-function toLine(rawLine: string): Line {
-  const text = normalizeReceiptText(rawLine).replace(/\s/g, '');
-  return { rawLine, text, amount: parseRow(rawLine).amount };
+function sumPurchaseAmounts(lines: readonly Line[]): number {
+  return lines.reduce((sum, line) => sum + line.purchaseHundredths, 0);
 }
 
-function scoreLinePair(first: Line, second: Line): number {
-  // Rules out most pairs before the edit distance is calculated.
-  if (first.amount !== second.amount && first.text[0] !== second.text[0])
-    return -Infinity;
-  const shortLength = Math.min(first.text.length, second.text.length);
-  const longLength = Math.max(first.text.length, second.text.length);
-  const hasBothAmounts = first.amount !== null && second.amount !== null;
-  // The edge of a photo can cut off a row's price.
-  const length =
-    hasBothAmounts || first.amount === second.amount ? longLength : shortLength;
-  const editCount = distance(
-    first.text.slice(0, length),
-    second.text.slice(0, length),
+/** Returns each line count for which the end of `earlier` and the start of `later` have the same amounts. */
+function listOverlapCounts(earlier: readonly Line[], later: readonly Line[]) {
+  const maxCount = Math.min(
+    earlier.length,
+    later.length,
+    MAX_OVERLAP_LINE_COUNT,
   );
-  if (editCount > length * (1 - MIN_SAME_LINE_SIMILARITY)) return -Infinity;
-  if (hasBothAmounts && first.amount !== second.amount)
-    return OTHER_PRICE_SCORE;
-  // Inexact text alone is no evidence of overlap: "RED APPLES 1.99", "RED GRAPES 1.99".
-  return editCount <= 1 ? SAME_LINE_SCORE : 0;
+  return Array.from({ length: maxCount + 1 }, (_, count) => count).filter(
+    count =>
+      later
+        .slice(0, count)
+        .every(
+          (line, index) => line.amount === earlier.at(index - count)?.amount,
+        ),
+  );
 }
 
-/** Extends `previous` with a line that only one photo shows. A row cut by the photo's edge rarely has a price. */
-function skipLine(previous: Alignment, line: Line): Alignment {
-  const penalty = line.amount === null ? 0.75 : SAME_LINE_SCORE;
-  return { score: previous.score - penalty, line, previous };
-}
-
-function pairLines(previous: Alignment, first: Line, second: Line): Alignment {
-  const line = first.amount === null && second.amount !== null ? second : first;
-  return {
-    score: previous.score + scoreLinePair(first, second),
-    line,
-    previous,
-  };
-}
-
-function selectBest(first: Alignment, second: Alignment): Alignment {
-  return second.score > first.score ? second : first;
-}
-
-function listLines(alignment: Alignment): Line[] {
-  const lines: Line[] = [];
-  for (
-    let node: Alignment | undefined = alignment;
-    node;
-    node = node.previous
-  ) {
-    if (node.line) lines.push(node.line);
-  }
-  return lines.reverse();
-}
-
-/** Overlap alignment: the start of `earlier` and the end of either photo are free of penalties. */
-function appendPhoto(earlier: readonly Line[], later: readonly Line[]): Line[] {
-  let prefix: Alignment = { score: 0 };
-  // `cells[count]` aligns the lines of `earlier` so far with `count` lines of `later`.
-  let cells = [prefix];
-  for (const line of later) cells.push(skipLine(cells.at(-1) ?? prefix, line));
-
-  let best = { alignment: prefix, remainingLines: [...earlier, ...later] };
-  earlier.forEach((earlierLine, earlierIndex) => {
-    prefix = { score: 0, line: earlierLine, previous: prefix };
-    let cell = prefix;
-    const nextCells = [cell];
-    later.forEach((laterLine, index) => {
-      const [diagonal = prefix, above = prefix] = [
-        cells[index],
-        cells[index + 1],
-      ];
-      cell = selectBest(
-        pairLines(diagonal, earlierLine, laterLine),
-        selectBest(skipLine(above, earlierLine), skipLine(cell, laterLine)),
-      );
-      nextCells.push(cell);
-      const isAtEnd =
-        earlierIndex === earlier.length - 1 || index === later.length - 1;
-      // A photo inside the earlier ones must agree on more than one line.
-      const minScore =
-        earlierIndex === earlier.length - 1 ? 0 : SAME_LINE_SCORE;
-      if (isAtEnd && cell.score > Math.max(minScore, best.alignment.score)) {
-        best = {
-          alignment: cell,
-          remainingLines: [
-            ...earlier.slice(earlierIndex + 1),
-            ...later.slice(index + 1),
-          ],
-        };
+/**
+ * Equal lines fit at several overlaps. Returns the overlap of each join, by
+ * photo index, that changes the sum of the aligned lines by `hundredths`.
+ * Null keeps the alignment.
+ */
+function findOverlapCounts(photos: readonly Line[][], hundredths: number) {
+  let choicesByChange = new Map<number, (number | null)[]>([[0, []]]);
+  let lines: Line[] = [];
+  for (const photo of photos) {
+    const alignedLines = appendPhoto(lines, photo);
+    const addedSum =
+      sumPurchaseAmounts(alignedLines) - sumPurchaseAmounts(lines);
+    const nextChoices = new Map<number, (number | null)[]>();
+    for (const count of [null, ...listOverlapCounts(lines, photo)]) {
+      const change =
+        count === null ? 0 : sumPurchaseAmounts(photo.slice(count)) - addedSum;
+      for (const [earlierChange, choices] of choicesByChange) {
+        const key = earlierChange + change;
+        if (!nextChoices.has(key) && nextChoices.size < MAX_CHOICE_COUNT) {
+          nextChoices.set(key, [...choices, count]);
+        }
       }
-    });
-    cells = nextCells;
-  });
-  return [...listLines(best.alignment), ...best.remainingLines];
+    }
+    choicesByChange = nextChoices;
+    lines = alignedLines;
+  }
+  return choicesByChange.get(hundredths);
+}
+
+function joinPhotos(
+  photos: readonly Line[][],
+  overlapCounts: readonly (number | null)[] = [],
+): string[] {
+  return photos
+    .reduce<Line[]>((lines, photo, index) => {
+      const count = overlapCounts[index] ?? null;
+      return count === null
+        ? appendPhoto(lines, photo)
+        : [...lines, ...photo.slice(count)];
+    }, [])
+    .map(line => line.rawLine);
 }
 
 /**
  * Joins the lines of photos taken top to bottom along one receipt. Lines that
- * the end of one photo shares with the start of the next are kept once.
+ * the end of one photo shares with the start of the next are kept once. The
+ * total decides between overlaps that fit equally.
  */
 export function mergePhotoLines(
-  photos: readonly (readonly string[])[],
+  rawPhotos: readonly (readonly string[])[],
 ): string[] {
-  return photos
-    .map(lines => lines.map(toLine))
-    .reduce(appendPhoto, [])
-    .map(line => line.rawLine);
+  const photos = rawPhotos.map(lines => lines.map(toLine));
+  const lines = joinPhotos(photos);
+  const sumCheck = photos.length > 1 ? readReceipt(lines).sumCheck : null;
+  if (!sumCheck || addsUp(sumCheck)) return lines;
+  const overlapCounts = findOverlapCounts(
+    photos,
+    toHundredths(sumCheck.unaccountedAmount),
+  );
+  const settledLines = overlapCounts && joinPhotos(photos, overlapCounts);
+  return settledLines && addsUp(readReceipt(settledLines).sumCheck)
+    ? settledLines
+    : lines;
 }

@@ -1,4 +1,4 @@
-import { parseReceipt } from './parseReceipt';
+import { parseReceipt, readReceipt } from './parseReceipt';
 
 /** Returns `[packCount, price]` for each product. */
 const parseProducts = lines =>
@@ -15,7 +15,18 @@ test.each([
   ['OATS 012345678901 2.49N', 2.49],
   ['OATS 1,249.00', 1249],
   ['OATS 1.249,00', 1249],
-  ['OATS ¥2,480', null],
+  ['OATS ¥2,380', 2380],
+  ['お米 2,380円', 2380],
+  ['OATS Rp 12.500', 12500],
+  ['OATS 1 234,50', 1234.5],
+  ['OATS 1\u202f234,50 €', 1234.5],
+  ["OATS 1'234.50", 1234.5],
+  ['OATS £2', 2],
+  ['OATS 85p', 0.85],
+  ['LIMES 4048 .50 F', 0.5],
+  ['BUTTER $4 29 C', 4.29],
+  ['V8 2.49', 2.49],
+  ['M&M 1.99', 1.99],
   ['COLA 1.25L 2.49', 2.49],
   ['COLA 1.25L', null],
   ['MILK 3.25%', null],
@@ -105,4 +116,120 @@ test('cancels one purchase for a voided row', () => {
 
 test('keeps a purchase that has a discount row', () => {
   expect(parseProducts(['OATS 2.49', 'OATS -0.50'])).toEqual([[1, 2.49]]);
+});
+
+test.each([
+  [['BLACK BEANS 6 0.95 5.70'], 6, 5.7],
+  [['SWEETCORN x3 2.55'], 3, 2.55],
+  [['Chopped Tomatoes6 x £0.45 2.70 A'], 6, 2.7],
+  [['4 Chopped Tomatoes 400g 4.36', '1.09 each'], 4, 4.36],
+  [['Milk 1,09 x 2 2,18 A'], 2, 2.18],
+  [['2 LECHE ENTERA 0,97 1,94'], 2, 1.94],
+  [['MILCH 2,18 B', '2 Stk x 1,09'], 2, 2.18],
+  [['OATS 3.00 1.50 4.50'], 3, 4.5],
+  [['Rolled oats 1kg', '$3.98', 'Qty 2'], 2, 3.98],
+  [['2 x Rolled oats 1kg (£1.99/kg) £3.98'], 2, 3.98],
+  [['OATS 3.98', '20$1.99'], 2, 3.98],
+  [['EGGS x12 2.50'], 1, 2.5],
+  [['OATS 5.49 4.99 S'], 1, 4.99],
+])('reads %j as %i packs for %d', (lines, packCount, price) => {
+  expect(parseProducts(lines)).toEqual([[packCount, price]]);
+});
+
+describe('weights', () => {
+  const parseWeights = lines =>
+    parseReceipt(lines)
+      .filter(row => row.isProduct)
+      .map(row => row.weight);
+
+  test('a weight row belongs to the product whose price it explains', () => {
+    expect(
+      parseWeights([
+        '1.50 lb @ 2.00 /lb',
+        'WT RED GRAPES 3.00 F',
+        '2.00 lb @ 0.80 /lb',
+        'WT ONIONS 1.60 F',
+      ]),
+    ).toEqual([
+      { amount: 1.5, unit: 'lb' },
+      { amount: 2, unit: 'lb' },
+    ]);
+  });
+
+  test.each([
+    ['1.25 lb @ 2.20 /lb TARE = .02', 'lb'],
+    ["1'250 kg @ $2.20/kg", 'kg'],
+    ['1. 250 kg @ $2 . 20/kg', 'kg'],
+    ['1.250 kg ~ $2.20 I kg', 'kg'],
+    ['~~ @ $2.20/kg', 'kg'],
+  ])('reads 1.25 from "%s"', (weightRow, unit) => {
+    const [row] = parseReceipt(['PEARS 2.75', weightRow]);
+    expect(row).toMatchObject({
+      price: 2.75,
+      packCount: null,
+      weight: { amount: 1.25, unit },
+    });
+  });
+});
+
+test.each([
+  'SODA CRF 0.12',
+  '** Yogurt any 3 for £2 **',
+  'YOGURT 2 for $5.00 mix & match',
+  'PFAND 0,25 A',
+  'Rolled oats Unavailable $2.49',
+])('"%s" is not a product', line => {
+  expect(parseProducts(['JAM 2.50', line])).toEqual([[1, 2.5]]);
+});
+
+describe('the sum check', () => {
+  const PRODUCTS = ['OATS 10.00', 'JAM 7.78'];
+  const getUnaccountedAmount = lines =>
+    readReceipt(lines).sumCheck?.unaccountedAmount;
+
+  test.each([
+    [[...PRODUCTS, '*** TAX .42 BAL 18.20']],
+    [[...PRODUCTS, 'TEA 0.42', 'Total (inc VAT) 18.20', 'Total savings 1.50']],
+    [[...PRODUCTS, 'TOTAL TAX 0.42', 'TOT AL $18 . 20']],
+    [[...PRODUCTS, 'DEPOSIT 0.42', 'Balance to pay', '$18.20']],
+    [[...PRODUCTS, 'TEA 0.92', 'TEA -0.50', 'YOU SAVED 0.50', 'TOTAL 18.20']],
+    [[...PRODUCTS, 'TEA 0.92', 'COUPON 0.50', 'TOTAL 18.20']],
+    [[...PRODUCTS, 'SUBTOTAL 17.78', 'TEA 0.42', 'SUBTOTAL 18.20']],
+    [['Order total £18.20', ...PRODUCTS, 'Delivery £0.42']],
+  ])('%j adds up to 18.20', lines => {
+    expect(readReceipt(lines).sumCheck).toMatchObject({
+      total: 18.2,
+      unaccountedAmount: 0,
+    });
+  });
+
+  test('reports a missed line and a doubled line', () => {
+    expect(getUnaccountedAmount([...PRODUCTS, 'TOTAL 20.00'])).toBe(2.22);
+    expect(getUnaccountedAmount([...PRODUCTS, 'TOTAL 10.00'])).toBe(-7.78);
+  });
+
+  test('is null without a total', () => {
+    expect(readReceipt(PRODUCTS).sumCheck).toBeNull();
+  });
+
+  test.each([
+    [['2 x OATS 1.50', 'TOTAL 1.50'], [[2, 1.5]]],
+    [['2 x OATS 1.50', 'TOTAL 3.00'], [[2, 3]]],
+    [['OATS 2 450,00', 'TOTAL 2 450,00'], [[1, 2450]]],
+    [['OATS 2 450,00', 'TOTAL 900,00'], [[2, 900]]],
+    [['RICE 2,380', 'TOTAL 2,380'], [[1, 2380]]],
+    [['お米 2 x 1,190 2,380', '合計 2,380'], [[2, 2380]]],
+  ])('settles the layout of %j', (lines, expectedProducts) => {
+    expect(parseProducts(lines)).toEqual(expectedProducts);
+  });
+
+  test('sets aside what follows a total that adds up', () => {
+    expect(
+      parseProducts(['OATS 2.00', 'TOTAL 2.00', 'WIN FREE COFFEE 5.00']),
+    ).toEqual([[1, 2]]);
+  });
+});
+
+test('a row longer than any receipt prints is not a product', () => {
+  expect(parseProducts([`OATS ${'1'.repeat(1000)} 2.00`])).toEqual([]);
 });

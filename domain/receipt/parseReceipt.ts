@@ -78,7 +78,11 @@ function toReceiptRow(row: ParsedRow, isProduct: boolean): ReceiptRow {
   }
   const product = { description, isProduct, price };
   if (quantity?.kind === 'weight') {
-    return { ...product, packCount: null, weight: quantity.weight ?? undefined };
+    return {
+      ...product,
+      packCount: null,
+      weight: quantity.weight ?? undefined,
+    };
   }
   return {
     ...product,

@@ -87,6 +87,18 @@ function isPossibleHead(lexicon: Lexicon, token: Token, head: Head): boolean {
     );
 }
 
+/** An abbreviated ingredient before a short unknown word is often an abbreviated dish: "CHK TKA". */
+function isPossibleDishWord(token: Token, tokenIndex: number, head: Head) {
+  return (
+    head.product.precedence <= PRECEDENCE.staple &&
+    head.similarity < 1 &&
+    !isCertainHead(head) &&
+    tokenIndex > head.endIndex &&
+    token.text.length === MIN_HEAD_ABBREVIATION_LENGTH &&
+    getLikelyWord(token) === null
+  );
+}
+
 /** Returns the product of the penalties for the `tokens` outside `mentionedIndexes`. */
 export function rateExtraTokens(
   lexicon: Lexicon,
@@ -98,7 +110,10 @@ export function rateExtraTokens(
   tokens.forEach((token, tokenIndex) => {
     if (mentionedIndexes.has(tokenIndex)) return;
     const isLastToken = tokenIndex === tokens.length - 1;
-    if (isLastToken && !head.isPlural && isPossibleHead(lexicon, token, head)) {
+    if (
+      (isLastToken && !head.isPlural && isPossibleHead(lexicon, token, head)) ||
+      isPossibleDishWord(token, tokenIndex, head)
+    ) {
       factor *= MAJOR_PENALTY;
     } else if (!isNeutralToken(token)) {
       factor *= rateUnknownWord(head, tokenIndex);

@@ -19,6 +19,9 @@ const ABBREVIATION_SIMILARITY = 0.92;
 /** A spelling guess counts in full only when it leads the next one by this much. */
 const MIN_SIMILARITY_LEAD = 0.04;
 const MIN_COMPOUND_PART_LENGTH = 3;
+const MAX_COMPOUND_PART_LENGTH = 14;
+/** "BERRYS" is more often a possessive than a misspelt plural, so any other product outweighs it. */
+const POSSESSIVE_SIMILARITY = 0.75;
 
 /** These introduce or follow something that the product merely contains or lacks. */
 export const GRAMMAR_WORDS = new Set(['in', 'with', 'no', 'flavour']);
@@ -44,7 +47,12 @@ function resolveKnownWord(lexicon: Lexicon, text: string): Token[] | null {
   const words = EXPANSIONS.get(text) ?? EXPANSIONS.get(stem);
   if (!words) {
     const isKnown = lexicon.words.has(stem) || GRAMMAR_WORDS.has(stem);
-    return isKnown ? [{ ...createExactToken(stem), text }] : null;
+    const isPossessive =
+      /[^aeiou]ys$/.test(text) && lexicon.productsByName.get(stem)?.isProduce;
+    const similarity = isPossessive ? POSSESSIVE_SIMILARITY : 1;
+    return isKnown
+      ? [{ text, candidates: [{ word: stem, similarity }] }]
+      : null;
   }
   // A listed abbreviation can still complete another phrase: "COND MILK".
   const alternatives =
@@ -88,20 +96,32 @@ function guessSpelling(lexicon: Lexicon, text: string): Token {
   return { text, candidates: best ? [best, ...others] : others };
 }
 
-/** Splits two known words that were printed without a space: "VEGOIL". A brand is no such part: "SMITHFIELD". */
+/**
+ * Splits known words that were printed without spaces into the fewest parts:
+ * "VEGOIL", "SmoothPeanutButter". A brand is no such part: "SMITHFIELD".
+ */
 function splitCompound(lexicon: Lexicon, text: string): Token[] | null {
   const isKnown = (part: string) =>
     EXPANSIONS.has(part) ||
     (lexicon.words.has(stemWord(part)) &&
       !lexicon.productsByName.get(stemWord(part))?.isBrand);
-  const lastIndex = text.length - MIN_COMPOUND_PART_LENGTH;
-  for (let index = lastIndex; index >= MIN_COMPOUND_PART_LENGTH; index--) {
-    const parts = [text.slice(0, index), text.slice(index)];
-    if (parts.every(isKnown)) {
-      return parts.flatMap(part => resolveKnownWord(lexicon, part) ?? []);
+  // `splits[length]` holds the parts of the first `length` letters.
+  const splits: (string[] | undefined)[] = [[]];
+  for (let start = 0; start < text.length; start++) {
+    const parts = splits[start];
+    if (!parts) continue;
+    const maxEnd = Math.min(text.length, start + MAX_COMPOUND_PART_LENGTH);
+    for (let end = start + MIN_COMPOUND_PART_LENGTH; end <= maxEnd; end++) {
+      const part = text.slice(start, end);
+      const isShorter = parts.length < (splits[end]?.length ?? Infinity);
+      if (isShorter && isKnown(part)) splits[end] = [...parts, part];
     }
   }
-  return null;
+  return (
+    splits[text.length]?.flatMap(
+      part => resolveKnownWord(lexicon, part) ?? [],
+    ) ?? null
+  );
 }
 
 function resolveWord(lexicon: Lexicon, text: string): Token[] {

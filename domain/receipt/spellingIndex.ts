@@ -86,7 +86,17 @@ function scoreAbbreviation(token: string, word: string): number {
 
 /** Maps letters that OCR confuses to one representative. */
 function foldConfusableLetters(word: string): string {
-  return word.replace(/rn/g, 'm').replace(/l/g, 'i').replace(/[dq]/g, 'o');
+  return word
+    .replace(/rn/g, 'm')
+    .replace(/l/g, 'i')
+    .replace(/[dq]/g, 'o')
+    .replace(/h/g, 'm');
+}
+
+/** Maps the spellings that sound alike to one: doubled letters, and vowels after the first syllable. */
+function foldUnstressedLetters(word: string): string {
+  const letters = word.replace(/(.)\1/g, '$1');
+  return letters.slice(0, 3) + letters.slice(3).replace(/[aeiou]/g, 'a');
 }
 
 function scoreMisspelling(token: string, word: string): number {
@@ -94,6 +104,10 @@ function scoreMisspelling(token: string, word: string): number {
   const editCount = distance(token, word);
   if (editCount > 2) return 0;
   if (foldConfusableLetters(token) === foldConfusableLetters(word)) return 0.88;
+  const soundsAlike =
+    word.length > MIN_MISSPELLING_LENGTH &&
+    foldUnstressedLetters(token) === foldUnstressedLetters(word);
+  if (soundsAlike) return 0.82;
   if (editCount > 1 || word.length < MIN_MISSPELLING_LENGTH) return 0;
   // One edit often turns a short word into another real word: batter, butter.
   return word.length >= 7 ? 0.82 : WEAK_SIMILARITY;

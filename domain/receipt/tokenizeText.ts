@@ -11,7 +11,8 @@ const UNIT_WORDS = new Set(
 /** Letters of any script. */
 const WORD_PATTERN = /[a-z\u00df-\u00f6\u00f8-\u1fff\u3040-\ud7af]{2,}/g;
 /** Also matches an initial before a slash: the "i" of "I/CREAM". */
-const WORD_OR_INITIAL_PATTERN = /[a-z\u00df-\u00f6\u00f8-\u1fff\u3040-\ud7af]{2,}|\b[a-z](?=\/[a-z]{3})/g;
+const WORD_OR_INITIAL_PATTERN =
+  /[a-z\u00df-\u00f6\u00f8-\u1fff\u3040-\ud7af]{2,}|\b[a-z](?=\/[a-z]{3})/g;
 const MISREAD_DIGIT_PATTERN =
   /[a-z][0158]{1,2}[a-z]|[a-z]{2}0\b|\b0[a-z]{3}|\b5(?!pack|pint|lit|gal)[a-z]{4}/;
 const CODE_OR_MULTIPACK_PATTERN = /\d{3}|\dx\d/;

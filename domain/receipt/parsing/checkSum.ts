@@ -43,7 +43,8 @@ function calculateDifference(row: ParsedRow, sums: Sums): number {
   const { purchases, signedDiscounts, unsignedDiscounts } = sums;
   const taxes = sums.taxes + toHundredths(row.previousAmount ?? 0);
   const untaxed = toHundredths(row.amount ?? 0) - purchases + signedDiscounts;
-  const differences = row.kind === 'total' ? [untaxed, untaxed - taxes] : [untaxed];
+  const differences =
+    row.kind === 'total' ? [untaxed, untaxed - taxes] : [untaxed];
   const addsUp = differences.some(difference =>
     [0, signedDiscounts, -unsignedDiscounts].includes(difference),
   );

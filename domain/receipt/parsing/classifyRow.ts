@@ -25,9 +25,12 @@ const OFFER_PATTERN = /(?:^| )\d{1,2} ?(?:\/|for) ¤[\d.]+[^¤]*$/;
 /** The price of the row above: "was ¤2.19 now ¤1.49". */
 export const REDUCED_PRICE_PATTERN = /^ ?was\b.* now /;
 const WEIGHT_UNIT_PATTERN = /\d ?(?:k[g9q]|[l1i]bs?|oz|g)\b/;
+/** A gross or tare weight, whatever its label reads as: "-0.010 kg lare". */
+const SCALE_READING_PATTERN = /^-?\d{1,2}\.\d{3} ?kg/;
 /** A name without a word of three letters: "V8", "M&M", "7UP", or one in Chinese, Japanese or Korean. */
 const SHORT_NAME_PATTERN =
   /^ ?(?:\d{4,14} )?(?:[a-z]\d\b|[a-z] ?& ?[a-z]|\dup\b)|[\u3040-\ud7af]/;
+const TIME_PATTERN = /\d:\d\d/;
 const MAX_FLAG_LENGTH = 2;
 /** A label tolerates one misread letter in this many. */
 const LETTERS_PER_EDIT = 5;
@@ -118,14 +121,17 @@ export function classifyRow(
   if (amount !== null && amount < 0) {
     return words.includes('total') ? 'other' : 'discount';
   }
+  if (!hasName && TIME_PATTERN.test(text)) return 'other';
   if (quantity && !hasName) return 'detail';
   const isWeightNote =
     !hasName &&
     (hasWordOf(words, DETAIL_WORDS) ||
       (amount === null && WEIGHT_UNIT_PATTERN.test(text)));
   const isPriceNote = PRICE_NOTE_PATTERN.test(text) || OFFER_PATTERN.test(text);
-  if (!quantity && (isWeightNote || isPriceNote)) return 'note';
+  const isScaleNote = amount === null && SCALE_READING_PATTERN.test(text);
+  if (!quantity && (isWeightNote || isPriceNote || isScaleNote)) return 'note';
   if (REDUCED_PRICE_PATTERN.test(text)) return 'detail';
-  if (!hasName && words.length === 0) return amount === null ? 'note' : 'detail';
+  if (!hasName && words.length === 0)
+    return amount === null ? 'note' : 'detail';
   return classifyNamedRow(text, row);
 }

@@ -22,7 +22,7 @@ const MISREAD_POINT_PATTERN = /(\d) ?['’`](?=\d{3} ?(?:kg|lb)|\d\d$)/gi;
 /** Misreadings and their repairs, in order. Every quantifier is bounded, so each takes linear time. */
 const REPAIRS: [RegExp, string][] = [
   // "S3.17" for "$3.17".
-  [/\bs(?=\d{1,3} ?\. ?\d\d)/g, '$'],
+  [/\bs(?=\d{1,3} ?\. ?\d\d)/g, '$$'],
   // "3. 99" and "0 .990 kg", but not a product code before ".50".
   [
     /(?<![\d.,])(\d{1,3})(?: [.,] ?|[.,] )(\d\d(?=-?$|-? ?[a-z]{1,2}$| ?\/| ea| l.t| \$?\d{1,3} ?[.,])|\d{2,3}(?= ?(?:k[g9q]|[l1i]b)))/g,

@@ -29,7 +29,7 @@ const EACH_WORDS = createWordSet('each');
 
 /** "1.035 kg @ ¤1.52 /kg" or "2.1 lb @ 1 lb / ¤0.58". */
 const WEIGHT_AT_RATE_PATTERN =
-  /(?<![\d.,])(?<amount>\d{0,3}[.,]?\d{1,4}) ?(?<unit>k[a-z9]|[l1i]bs?|oz|g)\b\.?(?: net| gross)? ?(?:@|at|[x×*]) (?:1 ?[a-z1]{2} ?\/ )?¤(?<price>[\d.]+)(?: (?:eur|gbp)? ?(?:\/|per) ?(?<rateUnit>k[a-z9]|[l1i][bh]s?|oz|100 ?g)\b)?/;
+  /(?<![\d.,])(?<amount>\d{0,3}[.,]?\d{1,4}) ?(?<unit>k[a-z9]|[l1i]bs?|oz|g)\b\.?(?: [a-z]et| gross)? ?(?:@|at|[x×*]) (?:1 ?[a-z1]{2} ?\/ )?¤(?<price>[\d.]+)(?: (?:eur|gbp)? ?(?:\/|per) ?(?<rateUnit>k[a-z9]|[l1i][bh]s?|oz|100 ?g)\b)?/;
 /** "¤1.52 /kg", after a weight whose "@" was misread or after none. */
 const RATE_PATTERN =
   /(?:(?<![\d.,])(?<amount>\d{0,3}[.,]\d{1,3}) ?(?<unit>k[a-z9]|[l1i]bs?|oz)\b[^¤]{0,8})?¤(?<price>[\d.]+) (?:eur|gbp)? ?(?:\/|per|i ) ?(?<rateUnit>k[g9q]|[l1i][bh]s?|oz|100 ?g)\b/;
@@ -47,6 +47,8 @@ const PRICED_COUNT_PATTERNS = [
   /¤(?<price>[\d.]+) (?:ea )?[x×*] ?(?<count>[1-9]\d{0,2})(?= |$)/,
   // A misread "@": "4 g ¤1.79".
   /^(?<count>[1-9]\d?) ?(?<![a-z])(?:[^\s\d¤]{1,2}|(?<= )\d) (?:(?<bundleSize>\d{1,2}) ?\/ )?¤(?<price>[\d.]+)(?: ea\b)?(?=$| ¤| l.t)/,
+  // An "@" misread as a digit: "20 ¤1.79".
+  /^(?<count>[1-9]\d?)[08] ¤(?<price>[\d.]+)(?=$| ¤)/,
 ];
 /** "2 x MILK", "(2) MILK", "MILK QTY 2", "2 QTY MILK" or "2@ MILK", but not the multipack "4 x 400g". */
 const BARE_COUNT_PATTERNS = [

@@ -34,13 +34,9 @@ function attachCountColumn(
 /** Derives the missing one of a row's count, unit price and amount. */
 function completeQuantity(row: ParsedRow): void {
   const { quantity, amount } = row;
-  if (quantity?.kind === 'count' && quantity.unitPrice) {
-    const exactCount = amount && findExactCount(amount, quantity.unitPrice);
-    // "20 $0.10" beside 0.20 is a misread "2 @ $0.10".
-    const isMisread = String(quantity.count).startsWith(String(exactCount));
-    const count =
-      quantity.count === null || isMisread ? exactCount : quantity.count;
-    row.quantity = { ...quantity, count: count || 1 };
+  if (quantity?.kind === 'count' && quantity.count === null) {
+    const count = findExactCount(amount ?? 0, quantity.unitPrice ?? 0) ?? 1;
+    row.quantity = { ...quantity, count };
   }
   if (quantity?.kind === 'weight' && !quantity.weight && quantity.rate) {
     const { price, unit } = quantity.rate;

@@ -27,5 +27,10 @@ crkr=cracker crck=cracker ckie=cookie cky=cookie bisc=biscuit bis=biscuit crsps=
 jce=juice jc=juice wtr=water wat=water spk=sparkling sprk=sparkling spark=sparkling cof=coffee bev=beverage drnk=drink mtn=mountain
 twl=towel tiss=tissue tis=tissue tlt=toilet det=detergent lndry=laundry liq=liquid dw=dishwasher tab=tablet
 shmp=shampoo sham=shampoo cond=conditioner tpaste=toothpaste vit=vitamin ibu=ibuprofen batt=battery alum=aluminum fd=food
+qtr=quarters rd=red sdl=seedless sdlss=seedless sless=seedless rst=roast wg=wholegrain
+grp=grape wmelon=watermelon pto=potato crt=carrot carrt=carrot nvl=navel russ=russet scal=scallions blues=blueberry
+ket=ketchup bnz=beanz hnz=heinz bgr=burger brgr=burger grv=gravy dmp=dumpling dump=dumpling sld=salad psta=pasta mnce=mince
+chd=cheddar chedd=cheddar mzrl=mozzarella yg=yogurt nod=noodle cad=cadbury mcv=mcvities kell=kellogg hug=huggies
+drum=drumstick rotis=rotisserie pnb=peanut+butter hom=homo crmy=creamy
 flav=flavour flvr=flavour flavor=flavour flavored=flavour flavoured=flavour
 `;

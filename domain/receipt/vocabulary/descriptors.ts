@@ -27,6 +27,8 @@ shepard conference packham desiree charlotte idaho oakleaf butterhead curly meye
 parboiled rindless rind unpasteurized pasteurised creamed omega cultured churned rigate farmhouse bakery wholesome fibre fiber
 medley gulf headless deveined steam steamable artisan
 sunny morning added source fortified homogenised microfiltered standard savers imperfect wonky odd
+bicolor bicolour tender side split rotisserie tray jug gable tetra shelled shell unpeeled ripened ripen vacuum
+stewing frying roasting slicing pickling sauteing lunchbox kids individual resealable recycled eco
 crisp salty smart moisture links bunched breaded unwaxed uncured milkfat joint fully length tips
 `;
 
@@ -34,6 +36,8 @@ crisp salty smart moisture links bunched breaded unwaxed uncured milkfat joint f
 export const GENERAL_BRANDS = `
 kirkland kroger tesco sainsbury asda morrisons waitrose aldi lidl coles woolworths safeway publix wegmans meijer walmart target
 compliments selection macro gather truth lucerne heinz kraft nestle campbell kellogg quaker dole chiquita goya hunts
+essentials duchy marketside signature private kro pco organics earthbound nellies foster oscar mayer hormel hillshire
+johnsonville smithfield schneiders pillsbury betty crocker mccormick smuckers bushs libbys aylmer unico mutti napolina
 del monte birds eye mccain tyson perdue dove nivea clorox glad hefty kerrygold tillamook sargento driscoll
 `;
 

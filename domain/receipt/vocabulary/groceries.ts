@@ -68,17 +68,17 @@ buttermilk
 kefir
 sour cream/soured cream/creme fraiche
 whipped cream/whipped topping/cool whip
-cream cheese/soft cheese | | philadelphia
+cream cheese/soft cheese/cream cheese spread | | philadelphia
 cottage cheese
 coffee creamer/creamer/coffee cream/coffee whitener/half half | | coffee mate, coffeemate, international delight
-bread/loaf/loaves/sandwich bread/sandwich loaf/toast bread | sourdough, baguette, ciabatta, bloomer, boule, batard, rye bread, pumpernickel | hovis, warburtons, kingsmill, helgas, dempsters, tip top
+bread/loaf/loaves/sandwich bread/sandwich loaf/toast bread | sourdough, baguette, ciabatta, bloomer, boule, batard, rye bread, pumpernickel | hovis, warburtons, kingsmill, helgas, dempsters, tip top, wonder bread, natures own, daves killer
 garlic bread
 brioche
 flatbread/flat bread | naan/naan bread, pita/pitta/pita bread/pitta bread, roti, focaccia
-buns/bread rolls/white rolls/crusty rolls/seeded rolls/potato rolls/sandwich rolls/dinner rolls/hamburger buns/burger buns/hot dog buns/hot dog rolls/baps/kaiser
+buns/bread rolls/white rolls/crusty rolls/seeded rolls/potato rolls/sandwich rolls/dinner rolls/hamburger buns/sausage buns/finger rolls/bakery rolls/floury rolls/turkish rolls/burger buns/hot dog buns/hot dog rolls/baps/kaiser
 tortillas/flour tortillas/corn tortillas/tortilla wraps/wraps
 taco shells
-noodles | ramen, udon, soba, vermicelli | indomie, maruchan
+noodles/rice sticks | ramen, udon, soba, vermicelli | indomie, maruchan
 sausages/bangers | bratwurst/brats, chipolatas, kielbasa, chorizo
 hot dogs/hotdogs/bun length franks/wieners/franks/frankfurters/frankfurts
 salami
@@ -87,7 +87,7 @@ bologna
 pastrami
 corned beef
 luncheon meat/lunch meat/spam
-juice/nectar | orange juice/oj, apple juice, grape juice, cranberry juice, pineapple juice, tomato juice, grapefruit juice, mango juice
+juice/nectar | orange juice/oj, apple juice, grape juice, cranberry juice, pineapple juice, tomato juice, grapefruit juice, mango juice | tropicana, minute maid, copella
 orange juice | | simply orange, tropicana orange, minute maid orange
 lemon juice
 lime juice
@@ -119,7 +119,7 @@ tuna/albacore/skipjack | | starkist, rio mare, sirena
 sardines
 anchovies
 mackerel
-yogurt/yoghurt/yogourt | skyr | chobani, yoplait, activia, oikos, fage, danone, dannon, iogo, liberte, astro, vaalia, jalna, muller, siggis
+yogurt/yoghurt/yogourt | skyr | chobani, yoplait, activia, oikos, fage, danone, dannon, iogo, liberte, astro, vaalia, jalna, muller, siggis, danino, danactive, actimel, yeo valley, onken, stonyfield, noosa, gogurt, gippsland
 salad dressing/dressing/vinaigrette/salad cream
 dip/tzatziki
 salad | coleslaw/slaw
@@ -166,7 +166,7 @@ pizza rolls
 pizza | | goodfellas, digiorno, delissio
 burgers/patties/hamburgers/cheeseburgers/sliders
 meatballs/meatloaf
-meat substitute/meatless/meat free/seitan | | quorn
+meat substitute/vege chicken/veggie chicken/vegan chicken/meatless/meat free/seitan | | quorn
 nuggets/goujons/dippers/schnitzel/kiev/kyiv/popcorn chicken
 fish fingers/fish sticks/fish cakes/fishcakes
 french fries/fries/oven chips/frozen chips/crinkle cut chips/straight cut chips/potato wedges/crinkle cut fries
@@ -177,14 +177,14 @@ burritos/enchiladas/quesadilla/taquitos/tamales
 sushi
 falafel/bhajis/croquettes/fritters/kebabs/skewers
 stuffing
-croutons
+croutons/crispy onions/fried onions
 ready meal/dinner/entree/meal/platter/bites/bowl/kit
 tea/tea bags/teabags | green tea, black tea, earl grey, english breakfast, chai, herbal tea/rooibos/chamomile | tetley, twinings, pg tips, dilmah
 iced tea/ice tea/sweet tea
 iced coffee/cold brew/latte/frappuccino/cappuccino
 hot chocolate/drinking chocolate/hot cocoa
 sparkling water/seltzer/soda water/club soda/carbonated water/sparkling mineral water | | perrier, pellegrino, la croix, lacroix, bubly, topo chico, spindrift, waterloo
-soda/soft drink/pop/fizzy drink/soda pop | cola, ginger ale/gingerale, root beer, ginger beer, cream soda | coke/coca cola, pepsi, sprite, fanta, dr pepper, mountain dew, canada dry, crush, fresca, sunkist, mug root beer, barqs, irn bru
+soda/soft drink/pop/fizzy drink/soda pop | cola, ginger ale/gingerale, root beer, ginger beer, cream soda | coke/coca cola/coca cola drink/cola drink, schweppes, pepsi, sprite, fanta, dr pepper, mountain dew, canada dry, crush, fresca, sunkist, mug root beer, barqs, irn bru
 tonic/tonic water
 lemonade
 limeade
@@ -202,7 +202,7 @@ spirits/liqueur | vodka, gin, rum, whisky/whiskey, tequila
 `;
 
 export const SNACKS = `
-cereal/breakfast cereal | corn flakes/cornflakes, bran flakes, raisin bran, shredded wheat, wheat biscuits, toasted oats/crispy oats, crisp rice/crispy rice | cheerios, weetabix/weet bix/weetbix, rice krispies/rice bubbles, frosted flakes/frosties, froot loops, coco pops, shreddies, chex, mini wheats, lucky charms, toast crunch, honey bunches, nutri grain, grape nuts, cocoa puffs, apple jacks
+cereal/breakfast cereal | corn flakes/cornflakes, bran flakes, raisin bran, shredded wheat, wheat biscuits, toasted oats/crispy oats, crisp rice/crispy rice | cheerios, corn pops, crunchy nut, capn crunch, fruity pebbles, weetabix/weet bix/weetbix, rice krispies/rice bubbles, frosted flakes/frosties, froot loops, coco pops, shreddies, chex, mini wheats, lucky charms, toast crunch, honey bunches, nutri grain, grape nuts, cocoa puffs, apple jacks
 granola/granola cereal
 muesli
 granola bars/cereal bars/muesli bars/oat bars/chewy bars/snack bars/nut bars/flapjacks | | nature valley, quaker chewy
@@ -211,19 +211,19 @@ bars
 crackers | saltines, crispbread, water biscuits | jacobs, carrs, tuc, ritz, premium plus, breton, vita weat, sakata, arnotts shapes, triscuit, wheat thins, cheez, goldfish, ryvita, mini cheddars, jatz, salada
 rice cakes/rice thins/corn thins/corn cakes
 breadsticks/bread sticks
-cookies/biscuits | sandwich cremes, shortbread, digestives, hobnobs, wafers, biscotti, custard creams | jaffa cakes, tunnocks, bahlsen, oreo, mcvities, belvita, bear paws, scotch finger, chips ahoy, tim tam
+cookies/biscuits | sandwich cremes, shortbread, malted milk, bourbon creams, digestives, hobnobs, wafers, biscotti, custard creams | jaffa cakes, tunnocks, bahlsen, oreo, mcvities, belvita, bear paws, scotch finger, chips ahoy, tim tam
 chips | potato chips/crisps/potato crisps/kettle chips, tortilla chips/corn chips/nacho chips/nachos
 potato chips | | lays, pringles, ruffles, walkers, miss vickies, old dutch, cape cod, salt vinegar, sour cream onion, smiths, mccoys, seabrook, tyrrells
 tortilla chips | | doritos, tostitos
 fruit crisps/vegetable crisps/oat crisps/rice crisps
 snacks/puffs/curls/twists | | hula hoops, wotsits, cheetos, twisties
-popcorn/popping corn/pop corn/kettle corn/caramel corn | | orville, skinnypop
+popcorn/microwave pop/micro pop/popping corn/pop corn/kettle corn/caramel corn | | orville, skinnypop
 pretzels/pretzel crisps
 trail mix
 jerky
 seaweed/nori
-candy/sweets/lollies/gummies/gummy/gummi/bears/licorice/liquorice/jelly beans/toffee/fudge/lollipops | | haribo, skittles, twizzlers
-chocolate | truffles, peanut butter cups, easter eggs | galaxy, mars, wispa, tonys, after eight, cadbury, lindt, lindor, hersheys, toblerone, kitkat/kit kat, snickers, twix, maltesers, reeses, kinder, terrys, whittakers, ghirardelli, milka, milkybar, ferrero
+candy/candied/crystallised/crystallized/glace/sweets/lollies/gummies/gummy/gummi/bears/licorice/liquorice/jelly beans/toffee/fudge/lollipops | | haribo, skittles, twizzlers
+chocolate/bittersweet/semisweet | truffles, peanut butter cups, easter eggs | galaxy, mars, wispa, tonys, after eight, cadbury, lindt, lindor, hersheys, toblerone, kitkat/kit kat, snickers, twix, maltesers, reeses, kinder, terrys, whittakers, ghirardelli, milka, milkybar, ferrero
 marshmallows
 gum
 ice cream/icecream/gelato | | viennetta, nuii, haagen dazs, ben jerrys, breyers, chapmans, blue bell, magnum

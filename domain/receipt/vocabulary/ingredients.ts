@@ -21,7 +21,7 @@ maple
 `;
 
 export const PRODUCE = `
-apples | gala/gala apples/royal gala, fuji/fuji apples, honeycrisp/honey crisp, granny smith, pink lady, braeburn, mcintosh, ambrosia, red delicious, golden delicious, cosmic crisp
+apples | gala/gala apples/royal gala, fuji/fuji apples, honeycrisp/honey crisp, granny smith, pink lady, braeburn, mcintosh, ambrosia, red delicious/red del, golden delicious/golden del, cosmic crisp
 bananas
 lemons
 limes/key limes
@@ -53,7 +53,7 @@ tomatoes | cherry tomatoes, grape tomatoes, roma tomatoes/roma/plum tomatoes, vi
 potatoes/spuds/baking potatoes/baby potatoes/white potatoes/red potatoes | dutch cream, russet/russet potatoes, yukon gold, maris piper/piper potatoes, king edward
 sweet potatoes/yams/kumara
 onions | red onions, yellow onions/brown onions, white onions, sweet onions/vidalia
-green onions/spring onions/scallions/salad onions
+green onions/spring onions/scallions/salad onions/onion scallions
 shallots
 leeks
 carrots
@@ -69,7 +69,7 @@ greens/spring mix/salad leaves
 arugula/rocket
 bok choy/pak choi/bok choi/choy
 cucumbers/cukes
-bell peppers/peppers/bell pepper/capsicum/sweet peppers/sweet pepper/red pepper/green pepper/yellow pepper/orange pepper/orange peppers/red bell/green bell/red bell pepper/green bell pepper/yellow bell pepper/orange bell pepper/romano peppers
+bell peppers/peppers/bell pepper/capsicum/sweet peppers/sweet pepper/red pepper/green pepper/yellow pepper/orange pepper/orange peppers/red bell/green bell/red bell pepper/green bell pepper/yellow bell pepper/orange bell pepper/romano peppers/mixed pepper/mini pepper/red sweet pep/green sweet pep/yellow sweet pep
 mushrooms | cremini, portobello/portabella, shiitake, enoki, baby bella, oyster mushrooms, chestnut mushrooms
 green beans/string beans/french beans/runner beans/fine beans/round beans/haricots verts
 snap peas/snow peas/mangetout/sugar snap/sugar snap peas
@@ -91,9 +91,9 @@ sprouts | brussels sprouts, bean sprouts
 
 export const INGREDIENTS = `
 milk | whole milk/full cream milk/homo milk/homogenized, skim milk/skimmed milk/skimmed, semi skimmed milk/semi skimmed, long life milk/uht milk | lactaid, natrel, neilson, beatrice, dairyland, sealtest, fairlife, cravendale
-butter/sweet cream butter | | lurpak, western star
+butter/sweet cream butter/salted but/unsalted but/salted butt/unsalted butt | | lurpak, western star
 cream | heavy cream/whipping cream/double cream/thickened cream/thick cream/heavy whipping, single cream/light cream/table cream
-eggs/white eggs | | egglands
+eggs/white eggs/grade brown/grade large/free run large/free range large | | egglands
 egg whites/liquid eggs
 chocolate/chocolate bar/chocolate block | milk chocolate/milk chocolate bar, dark chocolate, white chocolate
 cocoa/cocoa powder/cacao
@@ -108,7 +108,7 @@ peas/frozen peas/petits pois/garden peas/green peas/sweet peas
 mixed vegetables/vegetables/veggies
 fruit
 ice/ice cubes
-water/bottled water/spring water/drinking water/still water/mineral water/purified water | | dasani, aquafina, evian, volvic, poland spring, smartwater, pure life
+water/bottled water/spring water/drinking water/still water/mineral water/purified water | | dasani, aquafina, evian, volvic, poland spring, smartwater, pure life, fiji, buxton, highland spring, deer park, ozarka, arrowhead, zephyrhills, crystal geyser
 `;
 
 export const STAPLES = `
@@ -128,10 +128,10 @@ black eyed peas/blackeye peas
 edamame
 tofu/bean curd
 tempeh
-cheese/string cheese/cheese sticks/american singles/milk cheese | cheddar/mature cheddar/sharp cheddar, roquefort, mozzarella, parmesan/parmigiano/reggiano, feta/fetta, gouda, brie, camembert, provolone, havarti, edam, emmental, gruyere, halloumi/haloumi, colby, monterey jack, pepper jack, muenster, asiago, pecorino, manchego, stilton, gorgonzola, red leicester, grana padano, paneer, bocconcini, queso, cotija, oaxaca, romano, fontina, burrata, chevre, jarlsberg, wensleydale, double gloucester | babybel, leerdammer, boursin, cathedral city, kraft singles, cheestrings
+cheese/string cheese/cheese sticks/american singles/sliced swiss/milk cheese | cheddar/mature cheddar/sharp cheddar, roquefort, mozzarella, parmesan/parmigiano/reggiano, feta/fetta, gouda, brie, camembert, provolone, havarti, edam, emmental, gruyere, halloumi/haloumi, colby, monterey jack, pepper jack, muenster, asiago, pecorino, manchego, stilton, gorgonzola, red leicester, grana padano, paneer, bocconcini, queso, cotija, oaxaca, romano, fontina, burrata, chevre, jarlsberg, wensleydale, double gloucester | babybel, leerdammer, boursin, cathedral city, kraft singles, cheestrings
 ricotta/ricotta cheese
 mascarpone
-chicken/chicken steaks | chicken breast/chicken tenders/boneless breast, chicken thighs/boneless thighs, chicken wings, chicken drumsticks/drumsticks/chicken legs, ground chicken/chicken mince
+chicken/chicken steaks | chicken breast/chicken tenders/boneless breast, chicken thighs/boneless thighs, chicken wings/split wings/party wings, chicken drumsticks/drumsticks/chicken legs, chicken leg quarters/leg quarters, ground chicken/chicken mince
 turkey
 ground turkey/turkey mince/minced turkey
 duck
@@ -139,7 +139,7 @@ lamb/lamb chops/lamb mince/ground lamb/lamb steaks
 veal
 beef | ground beef/beef mince/minced beef/mince/steak mince/ground chuck/ground sirloin/hamburger meat, steak/beef steak, brisket, chuck roast
 steak | sirloin, ribeye/rib eye, striploin, porterhouse, scotch fillet, rump, flank, filet mignon
-pork/pork chops/pork loin/pork steaks/pork sirloin/pork mince/ground pork/back ribs/spare ribs
+pork/pork chops/pork loin/pork steaks/pork sirloin/pork mince/ground pork/back ribs/spare ribs/side ribs/al pastor
 bacon/rashers/turkey bacon | pancetta, lardons
 ham/gammon/ham steak | prosciutto
 fish | salmon/salmon steaks/sockeye, sole, cod, haddock, tilapia, trout, halibut, pollock, basa, hake, barramundi, sea bass, catfish, plaice

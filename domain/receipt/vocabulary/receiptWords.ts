@@ -42,7 +42,7 @@ export const RECEIPT_WORDS: Record<string, Partial<ReceiptWords>> = {
     tax: 'tax taxes vat gst hst pst qst',
     taxIncluded: 'inc incl including includes with after',
     taxExcluded: 'ex excl excluding before',
-    charge: `deposit dep crv crf ehc recycling recycle ecology enviro levy fee surcharge donation charity rounding
+    charge: `deposit dep crv crf ehc recycling recycle ecology enviro levy fee surcharge donation charity rounding rounded ecofee
       delivery shipping gratuity`,
     discount: `coupon coupons cpn voucher discount disc saved save saving savings rebate promo promotion offer multibuy
       markdown clubcard`,
@@ -53,8 +53,9 @@ export const RECEIPT_WORDS: Record<string, Partial<ReceiptWords>> = {
       sale sales item items sold number count of to in the your you net grand order transaction price regular reg was now each qty
       includes included grocery groceries produce dairy bakery meat meats seafood deli frozen chilled fresh food foods household
       home health beauty pharmacy refrigerated baked goods general merchandise liquor natural bulk commercial and description`,
-    leading: 'total tax taxes vat gst hst pst qst balance change cash was price',
-    header: `street st road rd avenue ave blvd boulevard drive lane highway hwy plaza mall store welcome visit manager`,
+    leading:
+      'total tax taxes vat gst hst pst qst balance change cash was price',
+    header: `street st road rd avenue ave blvd boulevard drive lane highway hwy plaza mall store welcome visit manager time`,
     detail: 'net gross tare weight manual for per lmt lnt limit spec',
     count: 'qty quantity',
     each: 'ea each',

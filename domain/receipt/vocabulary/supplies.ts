@@ -11,7 +11,7 @@ carrier bag/reusable bag/shopping bag/paper bag/carry bag/tote
 aluminum foil/foil/aluminium foil/tin foil/alfoil | | reynolds wrap
 plastic wrap/cling film/cling wrap/clingfilm/saran/glad wrap
 baking paper/parchment/greaseproof/wax paper
-dish soap/washing liquid/dishwashing liquid/dish liquid/dish detergent | | dawn, sunlight dish, palmolive dish, morning fresh
+dish soap/washing liquid/dishwashing liquid/dish liquid/dish detergent | | dawn, sunlight dish, palmolive dish, fairy liquid, hand dish, morning fresh
 dishwasher tablets/dishwasher detergent/dishwasher pods/dishwasher/dishwashing tablets/dish tabs | | cascade, finish
 rinse aid/dishwasher salt/dishwasher cleaner
 laundry detergent/detergent/laundry/washing powder/laundry liquid/laundry powder/laundry soap | laundry pods/laundry capsules/detergent pods | tide, persil, ariel, gain, omo, cold power, surf, purex, radiant
