@@ -45,7 +45,7 @@ function parseAsProduct(rawLine: string) {
   return {
     correctionKey: getCorrectionKey(row),
     price: row.amount !== null && row.amount > 0 ? row.amount : null,
-    packCount: row.quantity?.count ?? 1,
+    packCount: (row.quantity?.kind === 'count' && row.quantity.count) || 1,
   };
 }
 
