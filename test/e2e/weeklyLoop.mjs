@@ -66,3 +66,20 @@ test('a new installation keeps its household and its trial across a reload', asy
   await waitForText('Free trial');
   assert.deepEqual(problems, []);
 });
+
+test('the second tap of a double tap on a sheet reaches nothing beneath it', async () => {
+  const { page } = await preview.openPage({ scenario: 'family' });
+  const { findByRole, openTab, press } = createDriver(page);
+  await openTab('Emergency');
+  await press(/water/i);
+  // The button lies over the tab bar.
+  const saveButton = findByRole('button', 'Save');
+  await saveButton.click({ trial: true });
+  const { x, y, width, height } = await saveButton.boundingBox();
+  await page.mouse.click(x + width / 2, y + height / 2);
+  await saveButton.waitFor({ state: 'detached' });
+  await page.mouse.click(x + width / 2, y + height / 2);
+
+  const tab = findByRole('tab', 'Emergency');
+  assert.equal(await tab.getAttribute('aria-selected'), 'true');
+});
