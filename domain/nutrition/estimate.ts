@@ -1,0 +1,91 @@
+import { memoizeByValue } from '../common/memoize';
+import { normalizeText } from '../common/text';
+import { toUnitIdentifier } from '../units/unitNames';
+import { getConversionFactor } from '../units/units';
+import { identifyFood } from './identifyFood';
+import { NO_NUTRIENTS, type Nutrients, scaleNutrients } from './nutrients';
+import { NUMBER_TEN_CAN, parsePackaging } from './parseFoodName';
+import { selectForm } from './selectForm';
+import { getUnitWeight, isSizedUnit } from './unitWeight';
+
+export type EstimableItem = {
+  name: string;
+  unit: string;
+  packSize?: number;
+  category?: string;
+};
+
+export type Estimate = {
+  usdaNumber: string;
+  /** The edible weight of one unit. 0 for a food without calories. */
+  gramsPerUnit: number;
+  perUnit: Nutrients;
+};
+
+/** The net weights of the standard can, from 14 to 15.5 oz. Dry beans are sold from 1 lb. */
+const STANDARD_CAN_GRAMS = { min: 390, max: 445 };
+
+function isStandardCanSize(amount: number, unit: string): boolean {
+  const grams = amount * (getConversionFactor(unit, 'g') ?? 0);
+  return grams >= STANDARD_CAN_GRAMS.min && grams <= STANDARD_CAN_GRAMS.max;
+}
+
+/** Reads a unit such as "kg", "Cans" or "25 lb bag". A piece is whatever container the name gives. */
+function resolveUnit(unitText: string, namedContainer: string | null) {
+  const { container, size } = parsePackaging(normalizeText(unitText));
+  const unit = container ?? (size ? 'container' : toUnitIdentifier(unitText));
+  const isReplaced =
+    unit === 'piece' || (unit === 'can' && namedContainer === NUMBER_TEN_CAN);
+  return {
+    unit: isReplaced ? (namedContainer ?? unit) : unit,
+    size,
+    isSized: isSizedUnit(unit, container),
+  };
+}
+
+const estimateByValue = memoizeByValue(
+  (name: string, unitText: string, isProbablyCanned: boolean) => {
+    const identified = identifyFood(name);
+    if (!identified) return null;
+    const { food, container } = identified;
+    const resolved = resolveUnit(unitText, container);
+    const { unit } = resolved;
+    const size = resolved.size ?? (resolved.isSized ? identified.size : null);
+    const hasCanSize =
+      identified.size !== null &&
+      isStandardCanSize(identified.size.amount, identified.size.unit);
+    const isCanned =
+      food.group === 'dry' &&
+      (isProbablyCanned || hasCanSize) &&
+      unit !== 'bag';
+    const form = selectForm(identified, [
+      unit,
+      container,
+      isCanned ? 'can' : null,
+    ]);
+    if (!form) return null;
+
+    const { usdaNumber, per100Grams } = form;
+    if (per100Grams.kcal === 0) {
+      return { usdaNumber, gramsPerUnit: 0, perUnit: NO_NUTRIENTS };
+    }
+    const isDryFood = food.group === 'dry' || identified.form !== null;
+    const gramsPerUnit = getUnitWeight(form, unit, size, isDryFood);
+    if (!gramsPerUnit) return null;
+    const perUnit = scaleNutrients(per100Grams, gramsPerUnit / 100);
+    return { usdaNumber, gramsPerUnit, perUnit };
+  },
+);
+
+/** Returns what one `item.unit` holds, or null when the name and unit give no sound estimate. */
+export function estimateNutrients(item: EstimableItem): Estimate | null {
+  const isProbablyCanned =
+    item.category === 'Canned' ||
+    isStandardCanSize(item.packSize ?? 0, item.unit);
+  return estimateByValue(item.name, item.unit, isProbablyCanned);
+}
+
+/** Returns the kcal in one `item.unit`, or null when the name and unit give no sound estimate. */
+export function estimateCaloriesPerUnit(item: EstimableItem): number | null {
+  return estimateNutrients(item)?.perUnit.kcal ?? null;
+}

@@ -1,0 +1,49 @@
+import { memoizeByValue } from '../common/memoize';
+import { createProductRecognizer } from '../receipt/createProductRecognizer';
+import { type FoodName, parseFoodName } from './parseFoodName';
+import { type Food, parseFoodTable } from './table/foodTable';
+
+export type IdentifiedFood = FoodName & { food: Food };
+
+const POWDER_PATTERN = /\b(powder(ed|s)?|pwdr?|flakes|granules|crystals)\b/g;
+
+const getFoodTable = memoizeByValue(parseFoodTable);
+const getRecognizer = memoizeByValue(() =>
+  createProductRecognizer(getFoodTable()),
+);
+
+/** An exact name does not need the recognizer, which is slow to build. */
+function recognizeFood(text: string): Food | undefined {
+  return getFoodTable().get(text) ?? getRecognizer()(text);
+}
+
+/** Reads "Flour, bread" as "bread flour", and ignores a note that names no food: "Barley (from Ann)". */
+function findFood(text: string): Food | undefined {
+  const [head = '', ...notes] = text
+    .split(/[,()]| - /)
+    .map(part => part.trim())
+    .filter(Boolean);
+  const food = recognizeFood([...notes, head].join(' '));
+  if (food || notes.length === 0) return food;
+  return notes.some(recognizeFood) ? undefined : recognizeFood(head);
+}
+
+function isPowder({ group, otherForms }: Food): boolean {
+  return (group === 'dry' || group === 'packaged') && !otherForms.has('dried');
+}
+
+/** Returns the food of the table that `name` refers to, with what else the name says. */
+export const identifyFood = memoizeByValue(
+  (name: string): IdentifiedFood | null => {
+    const foodName = parseFoodName(name);
+    const { productText } = foodName;
+    const food = findFood(productText);
+    const baseText = productText.replace(POWDER_PATTERN, ' ');
+    // "Baking powder" is a food of the table, and "egg powder" is a form of one.
+    if (baseText === productText || (food && isPowder(food))) {
+      return food ? { ...foodName, food } : null;
+    }
+    const baseFood = findFood(baseText);
+    return baseFood ? { ...foodName, food: baseFood, form: 'dried' } : null;
+  },
+);

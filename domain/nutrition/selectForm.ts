@@ -1,0 +1,71 @@
+import type { IdentifiedFood } from './identifyFood';
+import { type FormName, NUMBER_TEN_CAN } from './parseFoodName';
+import { type Food, type FoodForm, GROUP_FORMS } from './table/foodTable';
+
+/** A food with this energy per 100 g holds little water, so drying hardly changes it. */
+const MIN_DRY_KCAL = 200;
+/** Light versions of foods in this range of fat per 100 g have an unknown part of it. Oil has no light version. */
+const REDUCIBLE_FAT_GRAMS = { min: 15, max: 90 };
+const CANNING_UNITS = ['can', 'jar', 'quart', 'pint'];
+
+function findForm(food: Food, formName: FormName): FoodForm | undefined {
+  return food.otherForms.get(formName) ?? GROUP_FORMS[food.group]?.[formName];
+}
+
+function findNamedForm(food: Food, formName: FormName): FoodForm | undefined {
+  const { defaultForm, group } = food;
+  const isDry = defaultForm.per100Grams.kcal >= MIN_DRY_KCAL;
+  const form = findForm(food, formName);
+  if (form) return form;
+  switch (formName) {
+    case 'dehydrated':
+      return findNamedForm(food, group === 'fruit' ? 'freezeDried' : 'dried');
+    case 'freezeDried':
+      return findNamedForm(food, 'dried');
+    case 'dried':
+      return isDry ? defaultForm : undefined;
+    case 'cooked':
+    case 'canned':
+      return group === 'dry' ? findForm(food, 'canned') : defaultForm;
+  }
+}
+
+/** These cans hold dry food, except for the fruit and vegetables that are commonly canned. */
+function findNumberTenForm(food: Food): FoodForm | undefined {
+  switch (food.group) {
+    case 'dry':
+    case 'packaged':
+      return food.defaultForm;
+    case 'dairy':
+    case 'meat':
+      return findNamedForm(food, 'dried');
+    case 'fruit':
+    case 'vegetable':
+      return food.otherForms.get('canned') ?? findNamedForm(food, 'dehydrated');
+  }
+}
+
+function findImpliedForm(food: Food, units: readonly (string | null)[]) {
+  if (units.includes(NUMBER_TEN_CAN)) return findNumberTenForm(food);
+  const isCanned = CANNING_UNITS.some(unit => units.includes(unit));
+  return (isCanned && findForm(food, 'canned')) || food.defaultForm;
+}
+
+/** Returns the form that the name states or else that `units` imply, or undefined when the table has no sound figures for it. */
+export function selectForm(
+  identified: IdentifiedFood,
+  units: readonly (string | null)[],
+): FoodForm | undefined {
+  const { food, form: formName, isLowFat, isSugarFree, isTrimmed } = identified;
+  if (food.defaultForm.per100Grams.kcal === 0) return food.defaultForm;
+  const form = formName
+    ? findNamedForm(food, formName)
+    : findImpliedForm(food, units);
+  if (!form || isSugarFree) return undefined;
+  const { fatGrams } = form.per100Grams;
+  const isReducible =
+    fatGrams > REDUCIBLE_FAT_GRAMS.min && fatGrams < REDUCIBLE_FAT_GRAMS.max;
+  if (isLowFat && isReducible) return undefined;
+  const isTrimmable = form === food.defaultForm && food.group !== 'packaged';
+  return isTrimmed && isTrimmable ? { ...form, edibleShare: 1 } : form;
+}

@@ -1,0 +1,102 @@
+// `foodTable.ts` describes the format and credits the source.
+
+export const GRAINS = `
+rice/white rice/long grain/basmati/jasmine rice/parboiled rice/converted rice | 20044 365 7.1 0.7 | cup=185
++ cooked | 20045 130 2.7 0.3 | pack=250 pouch=250 cup=158
+brown rice/wholegrain rice/whole grain rice | 20036 367 7.5 3.2 | cup=185
++ cooked | 20037 123 2.7 1 | pack=250 pouch=250 cup=202
+instant rice/minute rice | 20048 380 7.8 0.9 | box=397 cup=95
+wild rice | 20088 357 14.7 1.1 | cup=160
+rice mix/rice roni/rice pilaf/spanish rice/rice sides | 32002 359 10.4 1.4 | box=170 pouch=155 cup=204
+wheat/grains/wheat berries/wheat kernels/wheat grain/red wheat/hard wheat/winter wheat/spring wheat/whole wheat/cracked wheat | 20072 327 12.6 1.5 | cup=192
+white wheat/soft wheat | 20074 342 11.3 1.7 | cup=192
+spelt/farro/einkorn/emmer | 20140 338 14.6 2.4 | cup=174
+kamut/khorasan | 20138 337 14.5 2.1 | cup=186
+rye/rye berries | 20062 338 10.3 1.6 | cup=169
+triticale | 20069 336 13.1 2.1 | cup=192
+millet/millet groats | 20031 378 11 4.2 | cup=200
+sorghum/milo grain | 20067 329 10.6 3.5 | cup=192
+amaranth | 20001 371 13.6 7 | cup=193
+teff | 20142 367 13.3 2.4 | cup=193
+buckwheat/kasha/buckwheat groats | 20008 343 13.2 3.4 | cup=170
+quinoa | 20035 368 14.1 6.1 | cup=170
++ cooked | 20137 120 4.4 1.9 | pack=250 cup=185
+barley/pearl barley/pearled barley/hulled barley | 20005 352 9.9 1.2 | cup=200
+bulgur/bulgur wheat/bulgar/freekeh | 20012 342 12.3 1.3 | cup=140
+couscous | 20028 376 12.8 0.6 | box=283 cup=173
+dent corn/field corn/corn grain/maize/grain corn | 20014 365 9.4 4.7 | cup=166
+cornmeal/corn meal/polenta | 20022 370 7.1 1.8 | box=680 cup=157
+grits/corn grits/hominy grits | 08090 370 7.7 1.8 | box=680 cup=156
+masa/masa harina/maseca | 20017 363 8.5 3.7 | cup=114
+semolina/farina/cream wheat/germade/wheat cereal/malt meal | 08102 370 10.5 1.5 | box=510 cup=173
+grain cereal/grain mix/multigrain cereal/hot cereal | 08144 342 11.2 2 | cup=94
+wheat germ | 20078 360 23.1 9.7 | jar=340 cup=115
+wheat bran/bran | 20077 216 15.6 4.2 | cup=58
+oat bran | 20033 246 17.3 7 | cup=94
+rolled oats/oats/oatmeal/quick oats/regular oats | 08120 379 13.2 6.5 | box=340 canister=510 cup=81
+instant oats/instant oatmeal | 08120 379 13.2 6.5 | pack=28 box=280 cup=81
+steel cut oats/oat groats/groats/whole oats | 20038 389 16.9 6.9 | cup=156
+pasta/spaghetti/macaroni/spaghetti bites/spaghetti noodles/pasta noodles/macaroni noodles/shells | 20120 371 13 1.5 | cup=100 box=454 pack=454 bag=454
++ canned | 22914 70 2.2 0.4 | can=425 cup=238
++ cooked | 20121 158 5.8 0.9 | cup=124
+egg noodles/noodles | 20109 384 14.2 4.4 | pack=250 bag=340 cup=38
+rice noodles/vermicelli/glass noodles | 20133 364 6 0.6 | pack=200
+instant noodles/ramen/ramen noodles/top ramen/cup noodles | 06583 440 10.2 17.6 | pack=85 box=85 cup=64
+macaroni cheese/mac cheese/kraft dinner | 32004 334 12.7 10.7 | box=206
+hamburger helper/pasta sides/pasta roni | 32009 354 12.3 1.8 | box=160
+instant mashed potato/potato flakes/instant potatoes/potato pearls/potato granules/potato buds/instant mash/idahoan | 11378 354 8.3 0.4 | box=390 pouch=113 cup=60
+scalloped potatoes/au gratin potatoes | 11386 358 7.8 4.6 | box=133
+stuffing mix/stuffing/stove top | 18081 386 11 3.4 | box=170
+breakfast cereal/cereal | 08506 357 5.9 0.9 | box=340 bag=340 cup=28
+granola | 08054 421 10.6 11.6 | bag=340 box=340 cup=96
+muesli | 08220 388 8.4 5.5 | bag=500 box=500 cup=83
+popcorn kernels/popcorn | 20014 365 9.4 4.7 | cup=190
+flour/all purpose flour/white flour/cake flour/pastry flour | 20081 364 10.3 1 | cup=125
+bread flour | 20083 361 12 1.7 | cup=137
+wholemeal flour/whole wheat flour/spelt flour/rye flour/oat flour | 20080 340 13.2 2.5 | cup=120
+rice flour/gluten free flour | 20061 366 6 1.4 | cup=158
+almond flour | 12061 579 21.1 49.9 | cup=100
+coconut flour/chickpea flour/gram flour/soy flour | 16157 387 22.4 6.7 | cup=92
+wheat gluten/vital wheat gluten/vital gluten | 48052 370 75.2 1.9 | cup=120
+cornflour/cornstarch/arrowroot/potato starch | 20027 381 0.3 0.1 | box=454 cup=128
+tapioca/tapioca pearls | 20068 358 0.2 0 | box=227 cup=152
+breadcrumbs/panko | 18079 395 13.3 5.3 | cup=60 box=227 can=280 bag=200
+pancake mix/waffle mix/krusteaz | 18289 368 9.8 3.1 | cup=125 box=900
+baking mix/biscuit mix/bisquick/bread mix/roll mix/scone mix | 18010 428 8 15.4 | cup=120 box=450
+cake mix | 18097 391 4.6 8.1 | cup=120 box=432
+brownie mix/cookie mix | 18152 434 4 14.9 | cup=120 box=500
+muffin mix/cornbread mix/corn bread mix | 18022 418 7 12.2 | cup=120 box=200
+soup mix/soup base | 06128 377 15.4 6.5 | cup=100 pack=56 box=56
+sugar/white sugar/granulated sugar | 19335 387 0 0 | cup=200
+brown sugar/coconut sugar | 19334 380 0.1 0 | cup=220
+icing sugar/powdered sugar/confectioners sugar | 19336 389 0 0 | cup=120
+`;
+
+export const LEGUMES = `
+beans/legumes/pulses/bean mix/bean soup mix/soup beans/mixed beans/pink beans/anasazi beans | 16042 347 21.4 1.2 | cup=193
++ canned | 16044 82 4.6 0.6 | can=425 cup=240
+pinto beans/pintos | 16042 347 21.4 1.2 | cup=193
++ canned | 16044 82 4.6 0.6 | can=425 cup=240
+black beans | 16014 341 21.6 1.4 | cup=194
++ canned | 16018 91 6 0.3 | can=425 cup=240
+kidney beans/red beans/chili beans | 16027 333 23.6 0.8 | cup=184
++ canned | 16029 84 5.2 0.6 | can=425 cup=256
+white beans/navy beans/great northern beans/northern beans/cannellini | 16049 333 23.4 0.8 | cup=202
++ canned | 16026 114 7.4 0.4 | can=425 cup=262
+lima beans/butter beans/limas | 16071 338 21.5 0.7 | cup=178
++ canned | 16073 79 4.9 0.2 | can=425 cup=241
+broad beans/fava beans | 16052 341 26.1 1.5 | cup=150
++ canned | 16054 71 5.5 0.2 | can=425 cup=256
+mung beans/mung dal | 16080 347 23.9 1.1 | cup=207
+adzuki beans/azuki beans | 16001 329 19.9 0.5 | cup=197
+soybeans/soy beans/soya beans | 16108 446 36.5 19.9 | cup=186
++ canned | 16018 91 6 0.3 | can=425 cup=240
+chickpeas | 16056 378 20.5 6 | cup=200
++ canned | 16360 88 4.9 1.9 | can=425 cup=240
+lentils | 16069 352 24.6 1.1 | cup=192
++ canned | 16044 82 4.6 0.6 | can=400 cup=240
+split peas/yellow peas | 16085 352 23.8 1.2 | cup=197
+black eyed peas/blackeyed peas/black eyed beans/cowpeas | 16062 336 23.5 1.3 | cup=167
++ canned | 16064 77 4.7 0.6 | can=425 cup=240
+soya mince/tvp/textured vegetable protein/vegetable protein/soy curls/taco tvp/beef tvp/chicken tvp/bacon tvp/ham tvp/sausage tvp/meat substitute | 16117 327 51.5 1.2 | cup=90
+`;

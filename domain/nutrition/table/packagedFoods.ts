@@ -1,0 +1,201 @@
+// `foodTable.ts` describes the format and credits the source.
+
+export const CANNED_FOODS = `
+baked beans/pork beans | 16009 106 5.2 1.6 | can=415 cup=253
+refried beans/refried black beans/refried pinto beans | 16103 90 5 2 | can=440 cup=238
++ dried | 16042 347 21.4 1.2 | cup=80
+hominy | 20030 72 1.5 0.9 | can=425 cup=165
+tomato paste | 11546 82 4.3 0.5 | can=156 tube=130 cup=264
+passata/tomato sauce/pizza sauce | 11549 24 1.2 0.3 | can=227 jar=500 bottle=500 carton=500 cup=245
+tuna/tuna fish | 15121 86 19.4 1 20 | can=113 pouch=70
+sardines/kippers/herring/kipper snacks | 15088 208 24.6 11.4 20 | can=88 cup=149
+anchovies | 15002 210 28.9 9.7 20 | can=40 jar=40
+mackerel | 15048 156 23.2 6.3 25 | can=110 cup=190
+clams/oysters/mussels | 15170 68 7.1 2.5 | can=100 cup=248
+crab/crab meat | 15141 83 17.9 0.7 25 | can=120 cup=135
+meat/luncheon meat/spam/treet | 07908 315 13.4 26.6 | can=340
++ dried | 19002 410 33.2 25.6 | cup=40
+corned beef | 13348 250 27.1 14.9 | can=340
+corned beef hash/hash | 22908 164 8.7 10.2 | can=400 cup=236
+vienna sausages | 07083 230 10.5 19.4 | can=130
+potted meat/deviled ham | 07031 216 8.7 15.5 | can=85
+soup/vegetable soup | 06067 39 1.1 0.4 | can=400 carton=500 cup=231
++ dried | 06128 377 15.4 6.5 | cup=100 pack=56
+chicken soup/chicken noodle soup/noodle soup | 06019 48 2.4 1.6 | can=298 cup=248
++ dried | 06128 377 15.4 6.5 | cup=100 pack=56
+tomato soup | 06159 66 1.5 0.4 | can=305 cup=148
+mushroom soup/cream mushroom/cream celery/cream soup | 06043 79 1.4 5.3 | can=298 cup=252
+cream chicken/cream chicken soup | 06016 90 2.4 5.8 | can=298 cup=252
+chowder/clam chowder | 27042 79 2.6 3.9 | can=425 cup=254
+chilli/chili/chilli beef/chili con carne/con carne/beef chili/chili with beans/chili no beans | 22904 107 5.8 3.5 | can=425 cup=242
++ dried | 16042 347 21.4 1.2 | cup=60
+stew/beef stew | 22905 99 4.4 5.5 | can=425 cup=196
++ dried | 32009 354 12.3 1.8 | cup=45 pouch=110
+ravioli/spaghettios/chef boyardee/spaghetti hoops/beefaroni | 22914 70 2.2 0.4 | can=425 cup=238
+curry | 22905 99 4.4 5.5 | can=400 cup=196
+broth/stock | 06194 6 0.6 0.2 | can=411 carton=907 box=907 cup=249
++ dried | 06076 170 17.3 4 | piece=4 jar=100 cup=150
+coconut milk/coconut cream | 12118 197 2 21.3 | can=385 cup=226
+evaporated milk | 01096 134 6.8 7.6 | can=354 cup=252
+condensed milk | 01095 321 7.9 8.7 | can=397 cup=306
+fruit cocktail/fruit cups/fruit salad | 09097 46 0.5 0 | can=425 cup=113
+apple sauce | 09019 42 0.2 0.1 | jar=650 can=425 pouch=90 cup=244
+pie filling | 19312 100 0.1 0.1 | can=595
+cranberry sauce | 09081 159 0.9 0.1 | can=397 cup=277
+olives/capers | 09193 115 0.8 10.7 45 | jar=150 can=170
+pickles | 11937 12 0.5 0.3 | jar=450
+sauerkraut/kimchi | 11439 19 0.9 0.1 | jar=450 can=411 cup=142
+water chestnuts/bamboo shoots | 11590 50 0.9 0.1 | can=227 cup=140
+tofu | 16427 76 8.1 4.8 | pack=350 cup=248
+`;
+
+export const FATS = `
+vegetable oil/oil/cooking oil/salad oil | 04044 884 0 100 | bottle=680 cup=218
+olive oil | 04053 884 0 100 | bottle=456 cup=216
+coconut oil | 04047 892 0 99.1 | jar=380 cup=218
+sesame oil | 04058 884 0 100 | bottle=140 cup=218
+avocado oil/peanut oil | 04581 884 0 100 | bottle=456 cup=218
+cooking spray | 04679 792 0.3 78.7 | can=140 cup=218
+ghee | 01003 876 0.3 99.5 | jar=350 cup=205
+shortening/crisco | 04031 884 0 100 | can=454 tub=454 cup=205
++ dried | 01069 529 2.5 32.9 | cup=100
+lard/tallow/dripping/beef tallow/beef dripping/bacon grease | 04002 902 0 100 | tub=454 cup=205
+butter | 01001 717 0.8 81.1 | pack=227 stick=113 box=454 can=340 cup=227
++ dried | 01069 529 2.5 32.9 | cup=100
+margarine | 04610 717 0.2 80.7 | tub=425 stick=113 cup=227
++ dried | 01069 529 2.5 32.9 | cup=100
+mayonnaise | 04025 680 1 74.8 | jar=440 bottle=330 cup=220
+miracle whip/salad cream | 04018 250 0.7 21.6 | jar=440 cup=235
+salad dressing/dressing/vinaigrette | 04114 240 0.4 21.1 | bottle=450 cup=235
+ranch/ranch dressing/caesar dressing | 04639 430 1.3 44.5 | bottle=450 cup=240
+peanut butter | 16098 598 22.2 51.4 | jar=454 cup=258
++ dried | 16100 428 33.8 21.9 | cup=96
+almond butter/nut butter | 12195 614 21 55.5 | jar=340 cup=250
+tahini | 12166 595 17 53.8 | jar=300 cup=240
+chocolate spread | 19125 541 5.4 29.7 | jar=370 cup=296
+`;
+
+export const CONDIMENTS = `
+pasta sauce | 06931 50 1.4 1.6 | jar=600 can=600
+pesto | 06626 418 9.8 37.6 | jar=180 cup=252
+ketchup | 11935 101 1 0.1 | bottle=567
+mustard | 02046 60 3.7 3.3 | jar=200 bottle=227 cup=249
+relish/chutney | 11945 130 0.4 0.5 | jar=280
+soy sauce/fish sauce | 16123 53 8.1 0.6 | bottle=290
+teriyaki sauce/oyster sauce/stir fry sauce | 06112 89 5.9 0 | bottle=290
+barbecue sauce | 06150 172 0.8 0.6 | bottle=500 cup=286
+hot sauce | 06168 11 0.5 0.4 | bottle=148 cup=230
+worcestershire sauce/steak sauce | 06971 78 0 0 | bottle=280 cup=275
+salsa/enchilada sauce | 06164 29 1.5 0.2 | jar=425 can=283 cup=260
+curry paste | 11546 82 4.3 0.5 | jar=115 cup=264
+curry sauce | 06931 50 1.4 1.6 | jar=425
+vinegar | 02053 18 0 0 | bottle=473 cup=238
+gravy mix/gravy granules | 06118 367 10.7 9.6 | cup=100 pack=25
+gravy | 06116 53 3.8 2.4 | jar=340 can=298 cup=233
++ dried | 06118 367 10.7 9.6 | cup=100 pack=25
+stock cubes/bouillon/bullion/stock powder | 06076 170 17.3 4 | piece=4 jar=100 cup=150
+lemon juice/lime juice | 09153 17 0.5 0.1 | bottle=250
+yeast extract | 43406 185 23.9 0.9 | jar=125 cup=288
+hummus | 16158 166 7.9 9.6 | tub=200 cup=246
+jam/jelly | 19297 278 0.4 0.1 | jar=340 cup=320
+marmalade | 19303 246 0.3 0 | jar=340
+apple butter | 19294 173 0.4 0.3 | jar=480
+honey | 19296 304 0.3 0 | jar=340 bottle=340 cup=339
++ dried | 19336 389 0 0 | cup=120
+maple syrup | 19353 260 0 0.1 | bottle=315 cup=315
+syrup/pancake syrup/chocolate syrup | 19129 234 0 0 | bottle=680 cup=314
+golden syrup/corn syrup/karo/agave | 19350 283 0 0.2 | bottle=454 can=454 cup=341
+molasses | 19304 290 0 0.1 | jar=475 bottle=475 cup=337
+`;
+
+export const BAKING = `
+baking powder | 18369 53 0 0 | can=200 cup=220
+yeast | 18375 325 40.4 7.6 | pack=7 jar=113 cup=192
+cocoa powder/cocoa | 19165 228 19.6 13.7 | can=227 box=227 cup=86
+chocolate chips/baking chocolate | 19080 480 4.2 30 | bag=283 cup=168
+desiccated coconut/coconut | 12109 456 3.1 28 | bag=200 cup=85
+gelatin/jello/jelly crystals | 19172 381 7.8 0 | box=85 cup=170
+pudding/rice pudding/custard | 19201 130 1.4 3.8 | can=400 cup=110
++ dried | 19202 377 0 0.6 | box=96 cup=150
+pudding mix/custard powder/instant pudding | 19202 377 0 0.6 | box=96 cup=150
+frosting | 19230 418 0 16.2 | can=454 tub=454 cup=260
+marshmallows | 19116 318 1.8 0.2 | bag=283 piece=7 cup=50
+protein powder/whey/whey protein | 14058 359 58.1 1.2 | cup=90
+infant formula/baby formula | 03867 503 12.5 25.6 | can=350 cup=110
+`;
+
+export const SNACKS = `
+crackers | 18228 418 9.5 8.6 | box=250 pack=200 sleeve=100 piece=3
+graham crackers | 18173 430 6.7 10.6 | box=408 piece=14
+pilot bread/hardtack/pilot crackers/matzo | 18217 395 10 1.4 | piece=25
+cookies | 18159 492 5.1 24.7 | pack=250 box=250 bag=250 piece=10
+cereal bars/bars | 19015 471 10.1 19.8 | bar=24 piece=24 box=144
+protein bars/energy bars | 25017 363 14.2 3.1 | bar=50 piece=50
+toaster pastries/pop tarts/poptarts | 18362 388 4.2 9.9 | box=384 piece=48
+potato crisps/chips | 19411 532 6.4 34 | bag=150 can=149
+tortilla chips | 19056 472 7.1 20.7 | bag=250
+pretzels | 19047 384 10 2.9 | bag=340
+rice cakes | 19051 387 8.2 2.8 | pack=126 piece=9
+taco shells | 18360 476 6.4 21.8 | box=130 piece=11
+croutons | 18242 407 11.9 6.6 | bag=140 cup=30
+raisins | 09298 299 3.1 0.5 | box=340 bag=340 cup=145
+prunes | 09291 240 2.2 0.4 | bag=250 cup=174
+dates | 09087 282 2.5 0.4 | pack=227 piece=7 cup=147
+craisins | 09079 308 0.2 1.1 | bag=170 cup=160
+banana chips | 19400 519 2.3 33.6 | bag=170 cup=60
+apple chips | 09009 346 1.3 0.6 | cup=30
+fruit snacks/fruit leather | 19014 371 0.1 3 | pouch=22
+trail mix | 19059 462 13.8 29.4 | bag=280 cup=150
+mixed nuts/nuts | 12135 607 19.5 53.5 | bag=227 can=250 jar=250 cup=131
+peanuts | 16390 587 24.4 49.7 | jar=454 bag=340 can=340 cup=146
+almonds | 12061 579 21.1 49.9 | bag=200 cup=143
+walnuts | 12155 654 15.2 65.2 | bag=200 cup=100
+pecans | 12142 691 9.2 72 | bag=170 cup=100
+pistachios/hazelnuts | 12151 560 20.2 45.3 | bag=200 cup=123
+cashews | 12087 553 18.2 43.9 | bag=200 can=227 cup=130
+sunflower seeds/pumpkin seeds | 12036 584 20.8 51.5 | bag=200 cup=135
+chia seeds/chia | 12006 486 16.5 30.7 | bag=250 cup=165
+flaxseed/flax/flax seeds/hemp seeds | 12220 534 18.3 42.2 | cup=150
+sesame seeds | 12023 573 17.7 49.7 | cup=144
+chocolate | 19120 535 7.7 29.7 | bar=43 piece=10
+sweets/candy/hard candy | 19107 394 0 0.2 | bag=150 piece=5
+jerky | 19002 410 33.2 25.6 | bag=80 piece=15
+`;
+
+export const DRINKS = `
+hot chocolate/cocoa mix/hot cocoa mix/chocolate drink mix/nesquik/ovaltine | 14192 398 6.7 4 | pack=28 box=224 can=500 cup=130
+drink mix/drink powder/juice mix/cider mix/lemonade mix/tang/gatorade powder/breakfast drink | 14407 386 0 0 | can=538 cup=190
+cordial/fruit drink | 14242 54 0 0.1 | bottle=1000 cup=250
++ dried | 14407 386 0 0 | can=538 cup=190
+coconut water | 12119 19 0.7 0.2 | can=330 cup=240
+orange juice/juice | 09207 47 0.7 0.1 | bottle=1000 carton=1000 can=340 box=200 cup=249
++ dried | 14407 386 0 0 | can=538 cup=190
+grape juice/cranberry juice/pineapple juice | 09273 53 0.4 0.1 | bottle=1000 can=340 cup=250
+apple juice | 09016 46 0.1 0.1 | bottle=1000 carton=1000 can=340 box=200 cup=248
+tomato juice/vegetable juice | 11540 17 0.8 0.3 | can=340 bottle=1000 cup=243
+soft drinks/soda/lemonade | 14148 42 0 0.2 | can=345 bottle=520 cup=246
+sports drink | 14460 26 0 0 | bottle=600 cup=244
+beer | 14003 43 0.5 0 | can=335 bottle=335 cup=237
+wine | 14084 83 0.1 0 | bottle=745 cup=236
+`;
+
+export const NON_CALORIC = `
+salt/pickling salt/canning salt | 02047 0 0 0
+baking soda | 18372 0 0 0
+black pepper | 02030 0 0 0
+spices/seasoning/taco seasoning/cloves/cream tartar/ground ginger/ginger powder/mustard powder/pepper flakes/chili flakes/coriander seeds/cumin seeds/mustard seeds/fennel seeds/celery seeds/caraway/anise/allspice berries/ancho/pumpkin pie spice | 02009 0 0 0
+mixed herbs/fresh herbs/herbs/oregano/bay leaves | 02027 0 0 0
+garlic powder/garlic granules | 02020 0 0 0
+onion powder | 02026 0 0 0
+paprika | 02028 0 0 0
+chilli powder/chili powder | 02009 0 0 0
+cumin | 02014 0 0 0
+cinnamon | 02010 0 0 0
+turmeric | 02043 0 0 0
+curry powder | 02015 0 0 0
+vanilla extract/vanilla/extract | 02050 0 0 0
+coffee/coffee beans/instant coffee/coffee pods | 14209 0 0 0
+tea/herbal tea | 14355 0 0 0
+bottled water/water/sparkling water | 14555 0 0 0
+diet soda/diet coke/diet pepsi/coke zero/sweetener | 14146 0 0 0
+`;

@@ -1,0 +1,72 @@
+import { getConversionFactor } from '../units/units';
+import { NUMBER_TEN_CAN, type Packaging } from './parseFoodName';
+import { type FoodForm, WATER_GRAMS_PER_CUP } from './table/foodTable';
+
+const CUPS_BY_UNIT = new Map([
+  ['tsp', 1 / 48],
+  ['tbsp', 1 / 16],
+  ['pint', 2],
+  ['quart', 4],
+  [NUMBER_TEN_CAN, 12.5],
+]);
+/** Five US gallons. */
+const CUPS_PER_BUCKET = 80;
+const MULTIPACK_UNITS = ['case', 'pack', 'box'];
+/** Units that say nothing about the container, so the food's usual one applies. */
+const GENERIC_UNITS = ['piece', 'pack', 'container'];
+/** Units that are one part of what a stated size describes. */
+const PORTION_UNITS = ['piece', 'bar', 'slice', 'stick', 'loaf'];
+
+/** Returns the edible grams in one `unit` of mass or volume. */
+function getMeasureWeight(form: FoodForm, unit: string): number | undefined {
+  const grams = getConversionFactor(unit, 'g');
+  if (grams !== null) return grams * form.edibleShare;
+  const milliliters = getConversionFactor(unit, 'ml');
+  const cupCount =
+    milliliters === null
+      ? CUPS_BY_UNIT.get(unit)
+      : milliliters / WATER_GRAMS_PER_CUP;
+  const gramsPerCup = form.gramsByUnit.get('cup');
+  return cupCount && gramsPerCup && cupCount * gramsPerCup;
+}
+
+function getUsualWeight(form: FoodForm, unit: string): number | undefined {
+  const { gramsByUnit } = form;
+  const weight = gramsByUnit.get(unit) ?? getMeasureWeight(form, unit);
+  if (weight) return weight;
+  if (unit === 'jar') return gramsByUnit.get('can');
+  if (!GENERIC_UNITS.includes(unit)) return undefined;
+  const [firstWeight] = [...gramsByUnit].filter(
+    ([name]) => name !== 'cup' && !PORTION_UNITS.includes(name),
+  );
+  return firstWeight?.[1];
+}
+
+/** Returns the edible grams in one `unit`, which holds `size` where that is stated. */
+export function getUnitWeight(
+  form: FoodForm,
+  unit: string,
+  size: Packaging['size'],
+  isDryFood: boolean,
+): number | undefined {
+  if (!size) {
+    if (unit !== 'bucket') return getUsualWeight(form, unit);
+    const gramsPerCup = form.gramsByUnit.get('cup');
+    return isDryFood && gramsPerCup ? gramsPerCup * CUPS_PER_BUCKET : undefined;
+  }
+  const measureWeight = getMeasureWeight(form, size.unit);
+  if (!measureWeight) return undefined;
+  const partCount = MULTIPACK_UNITS.includes(unit) ? size.multiplier : 1;
+  const portionWeight = PORTION_UNITS.includes(unit)
+    ? form.gramsByUnit.get(unit)
+    : undefined;
+  return Math.min(
+    partCount * size.amount * measureWeight,
+    portionWeight ?? Infinity,
+  );
+}
+
+/** True for a unit of which a size in the name can describe one: a bag, but not a cup or a serving. */
+export function isSizedUnit(unit: string, container: string | null): boolean {
+  return container !== null || PORTION_UNITS.includes(unit) || unit === 'tube';
+}
