@@ -1,10 +1,10 @@
 import { memoizeByValue } from '../common/memoize';
 import { normalizeText } from '../common/text';
-import { toUnitIdentifier } from '../units/unitNames';
+import { findKnownUnit, toUnitIdentifier } from '../units/unitNames';
 import { getConversionFactor } from '../units/units';
 import { identifyFood } from './identifyFood';
 import { NO_NUTRIENTS, type Nutrients, scaleNutrients } from './nutrients';
-import { NUMBER_TEN_CAN, parsePackaging } from './parseFoodName';
+import { type FoodName, NUMBER_TEN_CAN, parsePackaging } from './parseFoodName';
 import { selectForm } from './selectForm';
 import { getUnitWeight, isSizedUnit } from './unitWeight';
 
@@ -30,10 +30,20 @@ function isStandardCanSize(amount: number, unit: string): boolean {
   return grams >= STANDARD_CAN_GRAMS.min && grams <= STANDARD_CAN_GRAMS.max;
 }
 
+/** Bananas that are counted in "bananas" are counted in pieces. */
+function readUnit(unitText: string, { productText }: FoodName): string {
+  const unit = toUnitIdentifier(unitText);
+  const lastWord = productText.trim().split(' ').at(-1) ?? '';
+  const isFoodName =
+    !findKnownUnit(unit) && toUnitIdentifier(lastWord) === unit;
+  return isFoodName ? 'piece' : unit;
+}
+
 /** Reads a unit such as "kg", "Cans" or "25 lb bag". A piece is whatever container the name gives. */
-function resolveUnit(unitText: string, namedContainer: string | null) {
+function resolveUnit(unitText: string, foodName: FoodName) {
   const { container, size } = parsePackaging(normalizeText(unitText));
-  const unit = container ?? (size ? 'container' : toUnitIdentifier(unitText));
+  const namedContainer = foodName.container;
+  const unit = container ?? (size ? 'container' : readUnit(unitText, foodName));
   const isReplaced =
     unit === 'piece' || (unit === 'can' && namedContainer === NUMBER_TEN_CAN);
   return {
@@ -48,7 +58,7 @@ const estimateByValue = memoizeByValue(
     const identified = identifyFood(name);
     if (!identified) return null;
     const { food, container } = identified;
-    const resolved = resolveUnit(unitText, container);
+    const resolved = resolveUnit(unitText, identified);
     const { unit } = resolved;
     const size = resolved.size ?? (resolved.isSized ? identified.size : null);
     const hasCanSize =

@@ -17,13 +17,21 @@ function recognizeFood(text: string): Food | undefined {
   return getFoodTable().get(text) ?? getRecognizer()(text);
 }
 
+/** Of alternatives, as in "sugar or honey", returns the one with the least energy. */
+function recognizeAlternatives(text: string): Food | undefined {
+  const foods = text.split(' or ').map(recognizeFood);
+  if (!foods.every(food => food !== undefined)) return recognizeFood(text);
+  const getKcal = (food: Food) => food.defaultForm.per100Grams.kcal;
+  return foods.sort((left, right) => getKcal(left) - getKcal(right))[0];
+}
+
 /** Reads "Flour, bread" as "bread flour", and ignores a note that names no food: "Barley (from Ann)". */
 function findFood(text: string): Food | undefined {
   const [head = '', ...notes] = text
     .split(/[,()]| - /)
     .map(part => part.trim())
     .filter(Boolean);
-  const food = recognizeFood([...notes, head].join(' '));
+  const food = recognizeAlternatives([...notes, head].join(' '));
   if (food || notes.length === 0) return food;
   return notes.some(recognizeFood) ? undefined : recognizeFood(head);
 }

@@ -33,7 +33,7 @@ function getMeasureWeight(form: FoodForm, unit: string): number | undefined {
 function getUsualWeight(form: FoodForm, unit: string): number | undefined {
   const { gramsByUnit } = form;
   const weight = gramsByUnit.get(unit) ?? getMeasureWeight(form, unit);
-  if (weight) return weight;
+  if (weight !== undefined) return weight;
   if (unit === 'jar') return gramsByUnit.get('can');
   if (!GENERIC_UNITS.includes(unit)) return undefined;
   const [firstWeight] = [...gramsByUnit].filter(

@@ -2,6 +2,7 @@
 
 export const GRAINS = `
 rice/white rice/long grain/basmati/jasmine rice/parboiled rice/converted rice | 20044 365 7.1 0.7 | cup=185
++ canned | 20045 130 2.7 0.3 | cup=158
 + cooked | 20045 130 2.7 0.3 | pack=250 pouch=250 cup=158
 brown rice/wholegrain rice/whole grain rice | 20036 367 7.5 3.2 | cup=185
 + cooked | 20037 123 2.7 1 | pack=250 pouch=250 cup=202
@@ -33,7 +34,7 @@ grain cereal/grain mix/multigrain cereal/hot cereal | 08144 342 11.2 2 | cup=94
 wheat germ | 20078 360 23.1 9.7 | jar=340 cup=115
 wheat bran/bran | 20077 216 15.6 4.2 | cup=58
 oat bran | 20033 246 17.3 7 | cup=94
-rolled oats/oats/oatmeal/quick oats/regular oats | 08120 379 13.2 6.5 | box=340 canister=510 cup=81
+rolled oats/oats/oatmeal/quick oats/regular oats | 08120 379 13.2 6.5 | box=340 canister=510 pack=0 cup=81
 instant oats/instant oatmeal | 08120 379 13.2 6.5 | pack=28 box=280 cup=81
 steel cut oats/oat groats/groats/whole oats | 20038 389 16.9 6.9 | cup=156
 pasta/spaghetti/macaroni/spaghetti bites/spaghetti noodles/pasta noodles/macaroni noodles/shells | 20120 371 13 1.5 | cup=100 box=454 pack=454 bag=454
@@ -43,6 +44,7 @@ egg noodles/noodles | 20109 384 14.2 4.4 | pack=250 bag=340 cup=38
 rice noodles/vermicelli/glass noodles | 20133 364 6 0.6 | pack=200
 instant noodles/ramen/ramen noodles/top ramen/cup noodles | 06583 440 10.2 17.6 | pack=85 box=85 cup=64
 macaroni cheese/mac cheese/kraft dinner | 32004 334 12.7 10.7 | box=206
++ canned | 22247 82 3.4 2.5 | can=425
 hamburger helper/pasta sides/pasta roni | 32009 354 12.3 1.8 | box=160
 instant mashed potato/potato flakes/instant potatoes/potato pearls/potato granules/potato buds/instant mash/idahoan | 11378 354 8.3 0.4 | box=390 pouch=113 cup=60
 scalloped potatoes/au gratin potatoes | 11386 358 7.8 4.6 | box=133

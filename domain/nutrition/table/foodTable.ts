@@ -7,6 +7,7 @@
  * separated by slashes, the USDA number, the figures per 100 g, the percentage
  * of the sold weight that is not eaten, and the edible weight of each unit. A
  * row named `+ canned`, `+ dried` or `+ cooked` is a form of the food above it.
+ * A weight of 0 marks a unit whose size varies too much to estimate.
  */
 import type { Nutrients } from '../nutrients';
 import { GRAINS, LEGUMES } from './dryFoods';

@@ -167,7 +167,7 @@ sliced turkey | 07081 106 14.8 3.8 | pack=200
 minced beef/ground beef/beef | 23567 215 18.6 15
 + canned | 13348 250 27.1 14.9 | can=340
 steak/stewing beef/roast beef/beef dices/beef chunks | 23093 128 21.8 4.5
-+ canned | 05284 169 23.7 6.9 | can=340
++ canned | 07043 115 18.6 3.7 | can=340
 burgers | 13317 295 23.1 21.8 | piece=110
 meatballs | 07972 286 14.4 22.2 | piece=18
 pork | 10020 198 19.7 12.6 22

@@ -6,8 +6,10 @@ refried beans/refried black beans/refried pinto beans | 16103 90 5 2 | can=440 c
 + dried | 16042 347 21.4 1.2 | cup=80
 hominy | 20030 72 1.5 0.9 | can=425 cup=165
 tomato paste | 11546 82 4.3 0.5 | can=156 tube=130 cup=264
-passata/tomato sauce/pizza sauce | 11549 24 1.2 0.3 | can=227 jar=500 bottle=500 carton=500 cup=245
+sloppy joe sauce/manwich/pizza sauce | 06152 54 2.2 1.1 | can=425 jar=396 cup=252
+passata/tomato sauce | 11549 24 1.2 0.3 | can=227 jar=500 bottle=500 carton=500 cup=245
 tuna/tuna fish | 15121 86 19.4 1 20 | can=113 pouch=70
+tuna in oil/tuna in olive oil/tuna in sunflower oil | 15119 198 29.1 8.2 20 | can=113 cup=146
 sardines/kippers/herring/kipper snacks | 15088 208 24.6 11.4 20 | can=88 cup=149
 anchovies | 15002 210 28.9 9.7 20 | can=40 jar=40
 mackerel | 15048 156 23.2 6.3 25 | can=110 cup=190
@@ -16,13 +18,14 @@ crab/crab meat | 15141 83 17.9 0.7 25 | can=120 cup=135
 meat/luncheon meat/spam/treet | 07908 315 13.4 26.6 | can=340
 + dried | 19002 410 33.2 25.6 | cup=40
 corned beef | 13348 250 27.1 14.9 | can=340
-corned beef hash/hash | 22908 164 8.7 10.2 | can=400 cup=236
-vienna sausages | 07083 230 10.5 19.4 | can=130
+corned beef hash/hash/beef hash/roast beef hash | 22908 164 8.7 10.2 | can=400 cup=236
+vienna sausages | 07083 230 10.5 19.4 15 | can=130
 potted meat/deviled ham | 07031 216 8.7 15.5 | can=85
 soup/vegetable soup | 06067 39 1.1 0.4 | can=400 carton=500 cup=231
 + dried | 06128 377 15.4 6.5 | cup=100 pack=56
 chicken soup/chicken noodle soup/noodle soup | 06019 48 2.4 1.6 | can=298 cup=248
 + dried | 06128 377 15.4 6.5 | cup=100 pack=56
+chunky soup | 06070 66 4 1.1 | can=520 cup=245
 tomato soup | 06159 66 1.5 0.4 | can=305 cup=148
 mushroom soup/cream mushroom/cream celery/cream soup | 06043 79 1.4 5.3 | can=298 cup=252
 cream chicken/cream chicken soup | 06016 90 2.4 5.8 | can=298 cup=252
@@ -31,7 +34,8 @@ chilli/chili/chilli beef/chili con carne/con carne/beef chili/chili with beans/c
 + dried | 16042 347 21.4 1.2 | cup=60
 stew/beef stew | 22905 99 4.4 5.5 | can=425 cup=196
 + dried | 32009 354 12.3 1.8 | cup=45 pouch=110
-ravioli/spaghettios/chef boyardee/spaghetti hoops/beefaroni | 22914 70 2.2 0.4 | can=425 cup=238
+ravioli | 22900 97 3.2 3.4 | can=425 cup=262
+spaghettios/chef boyardee/spaghetti hoops/beefaroni | 22914 70 2.2 0.4 | can=425 cup=238
 curry | 22905 99 4.4 5.5 | can=400 cup=196
 broth/stock | 06194 6 0.6 0.2 | can=411 carton=907 box=907 cup=249
 + dried | 06076 170 17.3 4 | piece=4 jar=100 cup=150
@@ -103,7 +107,7 @@ apple butter | 19294 173 0.4 0.3 | jar=480
 honey | 19296 304 0.3 0 | jar=340 bottle=340 cup=339
 + dried | 19336 389 0 0 | cup=120
 maple syrup | 19353 260 0 0.1 | bottle=315 cup=315
-syrup/pancake syrup/chocolate syrup | 19129 234 0 0 | bottle=680 cup=314
+syrup/pancake syrup/chocolate syrup/cocoa syrup/hersheys syrup/hersheys cocoa syrup | 19129 234 0 0 | bottle=680 cup=314
 golden syrup/corn syrup/karo/agave | 19350 283 0 0.2 | bottle=454 can=454 cup=341
 molasses | 19304 290 0 0.1 | jar=475 bottle=475 cup=337
 `;
@@ -111,7 +115,7 @@ molasses | 19304 290 0 0.1 | jar=475 bottle=475 cup=337
 export const BAKING = `
 baking powder | 18369 53 0 0 | can=200 cup=220
 yeast | 18375 325 40.4 7.6 | pack=7 jar=113 cup=192
-cocoa powder/cocoa | 19165 228 19.6 13.7 | can=227 box=227 cup=86
+cocoa powder/cocoa/hersheys cocoa/hersheys cocoa powder | 19165 228 19.6 13.7 | can=227 box=227 cup=86
 chocolate chips/baking chocolate | 19080 480 4.2 30 | bag=283 cup=168
 desiccated coconut/coconut | 12109 456 3.1 28 | bag=200 cup=85
 gelatin/jello/jelly crystals | 19172 381 7.8 0 | box=85 cup=170

@@ -1,0 +1,107 @@
+import { SUGGESTION_CATALOG } from '../catalog/suggestions';
+import { estimateCaloriesPerUnit, estimateNutrients } from './estimate';
+import { parseFoodTable } from './table/foodTable';
+
+test('every catalogue food has an estimate with a USDA number, in both of its units', () => {
+  const foodsWithoutEstimate = SUGGESTION_CATALOG.filter(
+    ({ kind, name, unit, usUnit }) =>
+      kind === 'food' &&
+      [unit, usUnit].some(
+        unit => !/^\d{5}$/.test(estimateNutrients({ name, unit })?.usdaNumber),
+      ),
+  );
+  expect(foodsWithoutEstimate.map(food => food.name)).toEqual([]);
+});
+
+test('no row of the table has more energy in its protein and fat than in all', () => {
+  const names = [...parseFoodTable()]
+    .filter(([, food]) =>
+      [food.defaultForm, ...food.otherForms.values()].some(
+        ({ per100Grams: { kcal, proteinGrams, fatGrams } }) =>
+          !(4 * proteinGrams + 9 * fatGrams <= 1.1 * kcal),
+      ),
+    )
+    .map(([name]) => name);
+  expect(names).toEqual([]);
+});
+
+describe.each([
+  [
+    'the unit decides the form',
+    [
+      ['Black beans', 'lb', 1547],
+      ['Black beans', 'can', 387],
+      ['Black beans', '#10 can', 8269],
+      ['Green beans', 'quart', 144],
+      ['Olive oil', 'L', 8070],
+      ['Bananas', 'kg', 570],
+      ['Bananas', 'bananas', 105],
+      ['Hard red wheat', 'bucket', 50227],
+    ],
+  ],
+  [
+    'the name decides the form',
+    [
+      ['Canned chickpeas', 'kg', 880],
+      ['Milk, non-fat dry', 'kg', 3580],
+      ['Egg powder', 'kg', 5920],
+      ['Baking powder', 'kg', 530],
+      ['Freeze-dried strawberries', '#10 can', 1081],
+      ['Cooked rice', 'kg', 1300],
+      ['Frozen broccoli', 'kg', 340],
+      ['Sugar or honey', 'kg', 3040],
+    ],
+  ],
+  [
+    'a stated size replaces the usual one',
+    [
+      ['Jif Creamy Peanut Butter 40 oz', 'jar', 6781],
+      ['Augason Farms Hard Red Wheat 26 lb pail', 'piece', 38564],
+      ['Rice', '25 lb bag', 41390],
+      ['Rice 2x5kg', 'pack', 36500],
+      ['Rice 25 lb', 'lb', 1656],
+      ['Pinto beans #10', 'can', 8371],
+      ['Black beans 15 oz', 'piece', 387],
+      ['Granola bars 8.9 oz', 'bar', 113],
+    ],
+  ],
+  [
+    'coffee, tea and spices count as 0',
+    [
+      ['Coffee', 'g', 0],
+      ['Tea bags', 'box', 0],
+      ['Garlic powder', 'kg', 0],
+      ['Iodized salt', 'bucket', 0],
+    ],
+  ],
+])('%s', (_title, cases) => {
+  test.each(cases)('%s per %s', (name, unit, expectedKcal) => {
+    expect(Math.round(estimateCaloriesPerUnit({ name, unit }) ?? NaN)).toBe(
+      expectedKcal,
+    );
+  });
+});
+
+test.each([
+  [{ unit: 'g', packSize: 400 }],
+  [{ unit: 'g', category: 'Canned' }],
+])('beans by weight are cooked when the item is %j', item => {
+  expect(estimateCaloriesPerUnit({ name: 'Black beans', ...item })).toBeCloseTo(
+    0.91,
+  );
+});
+
+test.each([
+  ['Rice', 'bag'],
+  ['Rice', 'can'],
+  ['Porridge', 'pack'],
+  ['Tuna', 'case'],
+  ['Light mayonnaise', 'jar'],
+  ['Sugar free syrup', 'bottle'],
+  ['Cauliflower rice', 'kg'],
+  ['Dog food', 'kg'],
+  ['Gran’s special', 'jar'],
+  ['', 'kg'],
+])('%s per %s has no sound estimate', (name, unit) => {
+  expect(estimateCaloriesPerUnit({ name, unit })).toBeNull();
+});
