@@ -1,5 +1,6 @@
 import type { ItemInput } from './item';
 import { MAX_NAME_LENGTH } from '../limits';
+import type { LabelledNutrients } from '../nutrition/calorieLabel';
 import { parsePackQuantity } from '../units/packQuantity';
 import { findProductClass } from './productCategories';
 
@@ -11,6 +12,8 @@ export type ProductLookup = {
   quantityText: string;
   /** An Open Food Facts category tag without its language prefix, such as "cereals". */
   category: string;
+  /** Per 100 g, or 100 ml of a liquid, as sold. Absent when the record has no energy. */
+  nutrients?: LabelledNutrients;
 };
 
 /** Cuts at a word boundary where there is one, and never inside a surrogate pair. */

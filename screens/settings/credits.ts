@@ -16,6 +16,12 @@ export const CREDITS = [
     url: 'https://www.foodsafety.gov/keep-food-safe/foodkeeper-app',
   },
   {
+    title: 'USDA National Nutrient Database',
+    caption:
+      'Calories, protein and fat. Public domain. Putby’s figures are estimates, not dietary advice.',
+    url: 'https://fdc.nal.usda.gov',
+  },
+  {
     title: 'Ready.gov',
     caption: 'Advice on how much water to store.',
     url: 'https://www.ready.gov/water',

@@ -65,6 +65,30 @@ it('maps a found product', async () => {
   });
 });
 
+it.each([
+  [
+    { 'energy-kcal_100g': 372, proteins_100g: 13.5, fat_100g: 7 },
+    { kcal: 372, proteinGrams: 13.5, fatGrams: 7 },
+  ],
+  [
+    { energy_100g: '1556', fat_100g: '7' },
+    { kcal: 372, proteinGrams: null, fatGrams: 7 },
+  ],
+  // Kilojoules typed into the kcal field.
+  [
+    { 'energy-kcal_100g': 335, 'energy-kj_100g': 335 },
+    { kcal: 80, proteinGrams: null, fatGrams: null },
+  ],
+  [{ 'energy-kcal_100g': 1556 }, undefined],
+  [{ 'energy-kcal_100g': '' }, undefined],
+  [{ 'energy-kcal_prepared_100g': 60 }, undefined],
+  [[], undefined],
+])('maps the nutriments %j', async (nutriments, expectedNutrients) => {
+  const { product } = await lookUpWithProduct({ ...OATS, nutriments });
+  expect(product.name).toBe('Rolled oats');
+  expect(product.nutrients).toEqual(expectedNutrients);
+});
+
 it('requests the used fields of any product type, with a User-Agent', async () => {
   const { service, requests, baseUrl } = await startServerWithReply(404, {});
   await service.lookUpProduct(barcode);
@@ -73,7 +97,7 @@ it('requests the used fields of any product type, with a User-Agent', async () =
   expect(url.pathname).toBe(`/api/v2/product/${barcode}.json`);
   expect(Object.fromEntries(url.searchParams)).toEqual({
     fields:
-      'product_name,product_name_en,generic_name,quantity,categories_tags,product_type',
+      'product_name,product_name_en,generic_name,quantity,categories_tags,product_type,nutriments',
     product_type: 'all',
   });
   expect(requests[0].headers['user-agent']).toBe('Putby/1.0.0');

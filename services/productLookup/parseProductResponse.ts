@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { selectCategoryTag } from '../../domain/items/productCategories';
+import { nutrimentsSchema } from './nutrimentsSchema';
 import type { LookupResult } from './ProductLookupService';
 
 // Contributors fill these fields, so a missing or mistyped one must not discard the others.
@@ -12,6 +13,7 @@ const productSchema = z.object({
   quantity: textSchema,
   categories_tags: z.array(z.string()).catch([]),
   product_type: textSchema,
+  nutriments: nutrimentsSchema,
 });
 
 const bodySchema = z.discriminatedUnion('status', [
@@ -50,8 +52,15 @@ export function parseProductResponse(
   );
   // A record can exist with nothing but a photo.
   if (!name && !quantityText && !category) return { status: 'notFound' };
+  const nutrients = product.nutriments;
   return {
     status: 'found',
-    product: { barcode, name, quantityText, category },
+    product: {
+      barcode,
+      name,
+      quantityText,
+      category,
+      ...(nutrients && { nutrients }),
+    },
   };
 }
