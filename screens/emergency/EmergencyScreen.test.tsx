@@ -26,11 +26,17 @@ describe('the total', () => {
     ).toBeOnTheScreen();
   });
 
-  test('says when it next drops, and flags the entry that expires soon', async () => {
+  test('says when it next drops', async () => {
     await openEmergency({
       emergencyItems: [{}, { ...MEALS, expires: '2027-03-01' }],
     });
     expect(screen.getByText('Drops to 40 days on 2 March')).toBeOnTheScreen();
+  });
+
+  test('flags an entry that expires soon', async () => {
+    await openEmergency({
+      emergencyItems: [{ ...MEALS, expires: '2027-03-01' }],
+    });
     expect(screen.getByText('Expires 1 Mar')).toBeOnTheScreen();
   });
 
@@ -80,6 +86,31 @@ describe('Used one', () => {
     expect(screen.getByText('Read-only for now')).toBeOnTheScreen();
     await press(/^Meals/);
     await press('Used one');
+    expect((await app.readRecords()).emergencyItems).toMatchObject([MEALS]);
+  });
+});
+
+describe('an expired entry', () => {
+  async function openExpiredEntry() {
+    const app = await openEmergency({
+      emergencyItems: [{ ...MEALS, expires: '2027-01-10' }],
+    });
+    await press(/^Meals/);
+    return app;
+  }
+
+  test('is replaced in the editor, and cannot be used', async () => {
+    await openExpiredEntry();
+    expect(screen.queryByText('Used one')).toBeNull();
+    await press('Replace');
+    expect(screen.getByLabelText('Name')).toHaveDisplayValue('Meals');
+  });
+
+  test('is discarded whole, which can be undone', async () => {
+    const app = await openExpiredEntry();
+    await press('Discard');
+    expect((await app.readRecords()).emergencyItems).toEqual([]);
+    await press('Undo');
     expect((await app.readRecords()).emergencyItems).toMatchObject([MEALS]);
   });
 });

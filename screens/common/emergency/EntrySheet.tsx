@@ -1,4 +1,6 @@
 import Pencil from 'lucide-react-native/icons/pencil';
+import RefreshCw from 'lucide-react-native/icons/refresh-cw';
+import Trash from 'lucide-react-native/icons/trash';
 import Utensils from 'lucide-react-native/icons/utensils';
 import { Button } from '../../../components/Button';
 import { ButtonRow } from '../../../components/ButtonRow';
@@ -8,6 +10,8 @@ import { SheetModal } from '../../../components/SheetModal';
 import type { EntrySummary } from '../../../domain/emergency/emergencyBreakdown';
 import { formatFullDate } from '../../../i18n/dates';
 import { formatNumber } from '../../../i18n/numbers';
+import { useToast } from '../../../components/toast/useToast';
+import { useActions } from '../../../hooks/useActions';
 import { useAppNavigation } from '../../../hooks/useAppNavigation';
 import { useBusyAction } from '../../../hooks/useBusyAction';
 import { formatEntryDays, formatServings, TYPE_LABELS } from './labels';
@@ -24,10 +28,21 @@ type EntrySheetProps = { summary: EntrySummary; onClose: () => void };
 export function EntrySheet({ summary, onClose }: EntrySheetProps) {
   const { entry, days, status } = summary;
   const navigation = useAppNavigation();
+  const actions = useActions();
+  const toast = useToast();
   const consumeUnit = useConsumeUnit();
   const [consumeAndClose] = useBusyAction(() => {
     onClose();
     return consumeUnit(entry);
+  });
+
+  const [discardAndClose] = useBusyAction(async () => {
+    onClose();
+    if (!(await actions.deleteEmergencyItem(entry.id))) return;
+    toast.showSuccess(`${entry.name} discarded`, {
+      label: 'Undo',
+      onPress: () => void actions.addEmergencyItem(entry),
+    });
   });
 
   function openEditor() {
@@ -52,15 +67,27 @@ export function EntrySheet({ summary, onClose }: EntrySheetProps) {
           value={entry.expires ? formatFullDate(entry.expires) : 'No date'}
         />
       </RowGroup>
-      <ButtonRow>
-        <Button
-          label="Edit"
-          variant="secondary"
-          icon={Pencil}
-          onPress={openEditor}
-        />
-        <Button label="Used one" icon={Utensils} onPress={consumeAndClose} />
-      </ButtonRow>
+      {status === 'expired' ? (
+        <ButtonRow>
+          <Button
+            label="Discard"
+            variant="secondary"
+            icon={Trash}
+            onPress={discardAndClose}
+          />
+          <Button label="Replace" icon={RefreshCw} onPress={openEditor} />
+        </ButtonRow>
+      ) : (
+        <ButtonRow>
+          <Button
+            label="Edit"
+            variant="secondary"
+            icon={Pencil}
+            onPress={openEditor}
+          />
+          <Button label="Used one" icon={Utensils} onPress={consumeAndClose} />
+        </ButtonRow>
+      )}
     </SheetModal>
   );
 }
