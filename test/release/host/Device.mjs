@@ -20,7 +20,7 @@ import { ShareStub } from '../stubs/share.mjs';
 import { textRecognitionStub } from '../stubs/textRecognition.mjs';
 import { VisionCameraStub } from '../stubs/visionCamera.mjs';
 import { workletsStub } from '../stubs/worklets.mjs';
-import { symbolicateText } from './bundle.mjs';
+import { formatProblems } from './bundle.mjs';
 import { Runtime } from './Runtime.mjs';
 import { VirtualClock } from './VirtualClock.mjs';
 
@@ -51,6 +51,7 @@ export class Device {
   /** The app's current process. */
   runtime = null;
   clock = new VirtualClock();
+  #allowedWarningPatterns = [];
 
   billing = new BillingStub(this);
   camera = new VisionCameraStub(this);
@@ -96,11 +97,19 @@ export class Device {
     this.runtime.start([...STATELESS_STUBS, ...statefulStubs]);
   }
 
+  /** For a journey that injects a fault which the app logs by design. */
+  allowWarning(pattern) {
+    this.#allowedWarningPatterns.push(pattern);
+  }
+
   /** Runs the app for `durationMs` of virtual time, and throws if it reported a problem. */
   async settle(durationMs = SETTLE_MS) {
     await this.clock.advance(durationMs);
-    const problems = [...new Set(this.problems.splice(0))];
+    const problems = [...new Set(this.problems.splice(0))].filter(
+      problem =>
+        !this.#allowedWarningPatterns.some(pattern => pattern.test(problem)),
+    );
     if (problems.length === 0) return;
-    assert.fail(symbolicateText(problems.join('\n\n'), this.bundlePath));
+    assert.fail(formatProblems(problems, this.bundlePath));
   }
 }

@@ -3,6 +3,9 @@ import { SourceMap } from 'node:module';
 import { relative } from 'node:path';
 import { Script } from 'node:vm';
 
+const MAX_LINE_COUNT = 10;
+const MAX_LINE_LENGTH = 400;
+
 const scriptsByPath = new Map();
 
 /** Compiles the bundle once per process, so that a relaunch reuses its bytecode. */
@@ -15,7 +18,7 @@ export function compileBundle(bundlePath) {
 }
 
 /** Replaces each position in the minified bundle with its source position. */
-export function symbolicateText(text, bundlePath) {
+function symbolicateText(text, bundlePath) {
   const sourceMap = new SourceMap(
     JSON.parse(readFileSync(`${bundlePath}.map`, 'utf8')),
   );
@@ -28,4 +31,17 @@ export function symbolicateText(text, bundlePath) {
       return `${relative('.', origin.fileName)}:${origin.lineNumber}`;
     },
   );
+}
+
+const truncateProblem = problem =>
+  problem
+    .split('\n')
+    .slice(0, MAX_LINE_COUNT)
+    .map(line => line.slice(0, MAX_LINE_LENGTH))
+    .join('\n');
+
+/** Returns the start of each problem's message and stack, with source positions. */
+export function formatProblems(problems, bundlePath) {
+  const text = problems.map(truncateProblem).join('\n\n');
+  return symbolicateText(text, bundlePath);
 }

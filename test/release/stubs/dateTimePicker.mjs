@@ -40,6 +40,9 @@ export class DateTimePickerStub {
     });
     runtime.registerModule('RNCDatePicker', createModule('dateSetAction'));
     runtime.registerModule('RNCTimePicker', createModule('timeSetAction'));
+    // The library requires these at import, and the app never opens them.
+    runtime.registerModule('RNCMaterialDatePicker', {});
+    runtime.registerModule('RNCMaterialTimePicker', {});
   }
 
   #closeDialog(result = { action: 'dismissedAction' }) {

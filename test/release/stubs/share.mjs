@@ -21,7 +21,9 @@ export class ShareStub {
     });
   }
 
-  #openSheet({ url, message }) {
+  #openSheet({ message, ...options }) {
+    // The iOS module reads only `urls`.
+    const url = this.#device.isIos ? options.urls?.[0] : options.url;
     if (!this.isCancelled && message) this.sharedMessages.push(message);
     if (!this.isCancelled && url) {
       const path = convertUriToPath(url);
