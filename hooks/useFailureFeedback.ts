@@ -26,6 +26,8 @@ const MESSAGES: Record<ShownFailureCode, (itemName?: string) => string> = {
   locationLimit: () =>
     `Putby holds up to ${formatNumber(MAX_LOCATION_COUNT)} locations. Remove one to add another.`,
   notFound: () => 'That’s no longer there, so nothing was changed.',
+  outOfRange: () =>
+    'That wasn’t saved, because an amount or a date would be too large. Check the amount and your phone’s date.',
   readFailed: () =>
     'Your history couldn’t be read, so nothing was changed. Try again.',
   saveFailed: () =>

@@ -28,7 +28,7 @@ const PAYWALL_OVER_DASHBOARD = {
 
 function selectPhase({ loadFailure, records }: AppState) {
   if (loadFailure) return 'recovery';
-  return records ? 'main' : 'setup';
+  return records && !records.household.needsSetup ? 'main' : 'setup';
 }
 
 function useNavigationTheme() {

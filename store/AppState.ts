@@ -2,16 +2,18 @@ import type { AccessRecord } from '../domain/access/access';
 import type { CalendarDate } from '../domain/common/dates';
 import type { Records } from '../domain/records';
 import type { RuleErrorCode } from '../domain/RuleError';
+import type { DamageReport } from './damageReport';
 import type { Preferences } from './preferences';
 
 export type LoadFailure = {
-  cause: 'corrupt' | 'newerVersion' | 'readFailed';
-  /** The technical message, which names the record. */
+  cause: 'newerVersion' | 'readFailed';
+  /** The technical message. */
   detail: string;
 };
 
 export type ActionFailure = {
-  code: RuleErrorCode | 'invalidInput' | 'readFailed' | 'saveFailed';
+  code:
+    RuleErrorCode | 'invalidInput' | 'outOfRange' | 'readFailed' | 'saveFailed';
   itemName?: string;
 };
 
@@ -23,6 +25,7 @@ export type AppState = {
   records: Records | null;
   access: AccessRecord;
   preferences: Preferences;
+  damageReport: DamageReport;
   today: CalendarDate;
   /** The latest refused or failed action. Each failure is a new object. */
   failure: ActionFailure | null;

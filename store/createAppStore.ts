@@ -1,4 +1,5 @@
 import type { Services } from '../services/Services';
+import { createDamageActions } from './actions/damageActions';
 import { createDeviceActions } from './actions/deviceActions';
 import { createExportActions } from './actions/exportActions';
 import { createHistoryActions } from './actions/historyActions';
@@ -22,6 +23,7 @@ export function createAppStore(services: StoreServices) {
       ...createLifecycleActions(core),
       ...createRecordActions(core),
       ...createHistoryActions(core),
+      ...createDamageActions(core),
       ...createExportActions(
         core,
         services.files,

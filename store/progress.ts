@@ -20,7 +20,7 @@ function yieldToEventLoop(): Promise<void> {
 export async function forEachBatch<Value>(
   values: readonly Value[],
   batchSize: number,
-  processBatch: (batch: Value[], startIndex: number) => Promise<void>,
+  processBatch: (batch: Value[], startIndex: number) => Promise<void> | void,
   onProgress?: ProgressListener,
 ): Promise<void> {
   for (let index = 0; index < values.length; index += batchSize) {
@@ -46,4 +46,13 @@ export async function mapInBatches<Value, Result>(
   };
   await forEachBatch(values, batchSize, collectBatch, onProgress);
   return results;
+}
+
+/** Returns the non-negative integers in `[startIndex, endIndex)`. */
+export function createRange(startIndex: number, endIndex: number): number[] {
+  const firstIndex = Math.max(0, startIndex);
+  return Array.from(
+    { length: endIndex - firstIndex },
+    (_, offset) => firstIndex + offset,
+  );
 }

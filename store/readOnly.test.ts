@@ -4,6 +4,7 @@ import { selectIsReadOnly } from './selectors/records';
 
 /** Every other action, including any added later, must be refused while read-only. */
 const ALLOWED_ACTIONS = [
+  'acknowledgeDamage',
   'eraseRecords',
   'exportBackup',
   'exportRawData',
@@ -13,6 +14,7 @@ const ALLOWED_ACTIONS = [
   'readWeekCloses',
   'refreshEntitlement',
   'refreshTime',
+  'removeDamagedRecords',
   'restoreSubscription',
   'saveTime',
   'setUpHousehold',

@@ -85,3 +85,10 @@ export async function relaunchSession({ storage, clock }) {
   await session.launch();
   return session;
 }
+
+/** Exports a backup and returns the file's text. */
+export async function exportBackupText({ actions, files }) {
+  const outcome = await actions.exportBackup();
+  if (outcome !== 'saved') throw new Error(`exportBackup resolved ${outcome}`);
+  return files.sharedFiles.at(-1).text;
+}

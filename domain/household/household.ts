@@ -78,6 +78,8 @@ export const householdSchema = householdInputSchema.extend({
     .default(null),
   storedWaterLitres: amountSchema.default(0),
   locations: z.array(locationSchema).max(MAX_LOCATION_COUNT).default([]),
+  /** True for the placeholder of a damaged household, until the user repeats the setup. */
+  needsSetup: z.boolean().default(false),
 });
 
 export type HouseholdInput = z.infer<typeof householdInputSchema>;

@@ -85,3 +85,14 @@ export function setStoredWater(
   const storedWaterLitres = amountSchema.parse(litres);
   return patchHousehold(records, { storedWaterLitres });
 }
+
+/** Replaces the entered fields of a placeholder household. Items and history stay. */
+export function repeatSetup(
+  records: Records,
+  context: OperationContext,
+  input: HouseholdInput,
+): Records {
+  return patchHousehold(updateHousehold(records, context, input), {
+    needsSetup: false,
+  });
+}

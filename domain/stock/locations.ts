@@ -1,3 +1,4 @@
+import type { Timestamp } from '../common/dates';
 import { normalizeText } from '../common/text';
 import { locationSchema, type StorageLocation } from '../household/household';
 import type { Item } from '../items/item';
@@ -80,30 +81,46 @@ export function hasStockIn(item: Item, locationId: string): boolean {
   );
 }
 
-/** The stock in the location stays, with no location. */
+/** Stock in a location that the household does not have stays, with no location. */
+export function clearUnknownLocations(
+  records: Records,
+  now: Timestamp,
+): Records {
+  const knownIds = new Set(records.household.locations.map(({ id }) => id));
+  const isUnknown = (id?: string | null) => !!id && !knownIds.has(id);
+  const clearLocation = (batch: Batch) =>
+    isUnknown(batch.locationId) ? setLocation(batch, null) : batch;
+  const changedItems = records.items
+    .filter(
+      item =>
+        isUnknown(item.lastLocationId) ||
+        [...item.pantryBatches, ...item.reserveBatches].some(batch =>
+          isUnknown(batch.locationId),
+        ),
+    )
+    .map(item => {
+      const stock = {
+        pantryBatches: item.pantryBatches.map(clearLocation),
+        reserveBatches: item.reserveBatches.map(clearLocation),
+      };
+      const lastLocationId = isUnknown(item.lastLocationId)
+        ? null
+        : item.lastLocationId;
+      // No quantity changes, so the open list stays up to date.
+      const { revision } = item;
+      return { ...setStock(item, stock, now), lastLocationId, revision };
+    });
+  return replaceItems(records, changedItems);
+}
+
 export function removeLocation(
   records: Records,
   context: OperationContext,
   id: string,
 ): Records {
   assertLocationExists(records, id);
-  const clearLocation = (batch: Batch) =>
-    batch.locationId === id ? setLocation(batch, null) : batch;
-  const changedItems = records.items
-    .filter(item => item.lastLocationId === id || hasStockIn(item, id))
-    .map(item => {
-      const stock = {
-        pantryBatches: item.pantryBatches.map(clearLocation),
-        reserveBatches: item.reserveBatches.map(clearLocation),
-      };
-      const lastLocationId =
-        item.lastLocationId === id ? null : item.lastLocationId;
-      // No quantity changes, so the open list stays up to date.
-      const { revision } = item;
-      return { ...setStock(item, stock, context), lastLocationId, revision };
-    });
   const locations = records.household.locations.filter(
     location => location.id !== id,
   );
-  return patchHousehold(replaceItems(records, changedItems), { locations });
+  return clearUnknownLocations(patchHousehold(records, { locations }), context);
 }

@@ -1,6 +1,5 @@
 import { act, screen } from '@testing-library/react-native';
-import { serializeBackup } from '../../store/format/backupFile';
-import { createSession, TIMESTAMP } from '../../test/factories';
+import { createSession, exportBackupText } from '../../test/factories';
 import { readStoredRecords } from '../../test/readStoredRecords';
 import {
   flushUpdates,
@@ -13,12 +12,11 @@ let backupRecords;
 let backupText;
 
 beforeAll(async () => {
-  const { storage } = await createSession({
+  const session = await createSession({
     items: [{ name: 'Oats' }, { name: 'Lentils' }],
   });
-  backupRecords = await readStoredRecords(storage);
-  const backup = { exportedAt: TIMESTAMP.instant, records: backupRecords };
-  backupText = [...serializeBackup(backup)].join('');
+  backupRecords = await readStoredRecords(session.storage);
+  backupText = await exportBackupText(session);
 });
 
 const createPickResult = text => ({ status: 'picked', name: 'a.json', text });

@@ -24,10 +24,6 @@ export const IMPORT_FAILURE_MESSAGES: Record<
     title: 'That isn’t a Putby backup',
     text: 'Look for a file whose name starts with “putby-backup”.',
   },
-  rawExport: {
-    title: 'That’s raw data, not a backup',
-    text: 'Raw data is kept for repairs and can’t be imported. Look for a file whose name starts with “putby-backup”.',
-  },
   truncated: {
     title: 'That backup is incomplete',
     text: 'Part of the file is missing, or it has been edited. Download or copy it again, or choose an earlier backup.',

@@ -14,10 +14,6 @@ import { TechnicalDetail } from './TechnicalDetail';
 
 const MESSAGES: Record<LoadFailure['cause'], { title: string; text: string }> =
   {
-    corrupt: {
-      title: 'Some of your data can’t be read',
-      text: 'Nothing has been changed. Export the raw data to keep a copy, then import your latest backup.',
-    },
     newerVersion: {
       title: 'Putby needs an update',
       text: 'Your data was saved by a newer version. Nothing has been changed. Update Putby to open it.',

@@ -3,12 +3,11 @@ import type {
   ExportResult,
   FileService,
 } from '../../services/files/FileService';
-import { serializeBackup, serializeRawExport } from '../format/backupFile';
 import { DataError } from '../format/DataError';
+import { serializeBackup, serializeRawExport } from '../format/serializeBackup';
 import type { Preferences } from '../preferences';
-import { type ProgressListener, scaleProgress } from '../progress';
+import type { ProgressListener } from '../progress';
 import type { StoreCore } from '../StoreCore';
-import { toLoadFailure } from './lifecycleActions';
 
 export type ExportOutcome = ExportResult | 'tooLarge' | 'failed';
 
@@ -27,17 +26,23 @@ export function createExportActions(
     method: ExportMethod,
   ) {
     const { instant: exportedAt, today } = core.createContext();
-    const records = await queue.enqueue(() =>
-      repository.readCompleteRecords(scaleProgress(onProgress, 0, 0.7)),
+    const chunks = await core.readWithRepair(() =>
+      serializeBackup(
+        {
+          exportedAt,
+          omittedRecords: core.state.getState().damageReport.records,
+          records: core.getSavedRecords(),
+          readLogTexts: (name, indexes) =>
+            repository.readLogTexts(name, indexes),
+        },
+        onProgress,
+      ),
     );
     const result = await files.exportFile(
       {
         fileName: `putby-backup-${today}.json`,
         mimeType: JSON_MIME_TYPE,
-        chunks: serializeBackup(
-          { exportedAt, records },
-          scaleProgress(onProgress, 0.7, 1),
-        ),
+        chunks,
       },
       method,
     );
@@ -48,7 +53,7 @@ export function createExportActions(
   }
 
   return {
-    /** A corrupt history record opens the recovery screen, where the raw data can still be exported. */
+    /** A damaged history entry is set aside first. The file lists every record in the damage report. */
     async exportBackup(
       onProgress?: ProgressListener,
       method: ExportMethod = 'save',
@@ -56,21 +61,21 @@ export function createExportActions(
       try {
         return await writeBackup(onProgress, method);
       } catch (error) {
-        if (!(error instanceof DataError)) return 'failed';
-        if (error.code === 'tooLarge') return 'tooLarge';
-        core.resetRecords(null, { loadFailure: toLoadFailure(error) });
-        return 'failed';
+        const isTooLarge =
+          error instanceof DataError && error.code === 'tooLarge';
+        return isTooLarge ? 'tooLarge' : 'failed';
       }
     },
 
     async exportRawData(): Promise<ExportOutcome> {
       try {
+        const { instant, today } = core.createContext();
         const entries = await queue.enqueue(() => repository.readRawEntries());
         return await files.exportFile(
           {
-            fileName: `putby-raw-data-${core.createContext().today}.json`,
+            fileName: `putby-raw-data-${today}.json`,
             mimeType: JSON_MIME_TYPE,
-            chunks: serializeRawExport(entries),
+            chunks: serializeRawExport(entries, instant),
           },
           'save',
         );

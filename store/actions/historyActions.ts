@@ -1,56 +1,62 @@
 import type { Log } from '../../domain/common/log';
 import { undoClose } from '../../domain/weeks/closeOperations';
 import { undoConfirm } from '../../domain/shopping/confirmOperations';
+import type { Operation, Records } from '../../domain/records';
 import {
-  type Operation,
-  RECENT_CLOSE_COUNT,
-  RECENT_LIST_COUNT,
-  type Records,
-} from '../../domain/records';
-import type { ShoppingList } from '../../domain/shopping/shoppingLine';
-import type { WeekClose } from '../../domain/weeks/weekClose';
-import { LOG_SCHEMAS } from '../format/snapshot';
+  type LogEntry,
+  type LogName,
+  RECORD_KINDS,
+} from '../format/recordKinds';
 import type { StoreCore } from '../StoreCore';
 
-/** Resolves the entries in `[startIndex, endIndex)`, oldest first. Rejects when one cannot be read. */
+/** Resolves the entries in `[startIndex, endIndex)`, oldest first. Rejects when storage cannot be read. */
 type LogReader<Entry> = (
   startIndex: number,
   endIndex: number,
 ) => Promise<Entry[]>;
 
 export function createHistoryActions(core: StoreCore) {
-  const { queue, repository } = core;
+  /** Setting a damaged entry aside shortens its log, so the range is limited to the stored entries. */
+  function createLogReader<Name extends LogName>(
+    name: Name,
+  ): LogReader<LogEntry<Name>> {
+    return (startIndex, endIndex) =>
+      core.readWithRepair(() => {
+        const { count } = core.getSavedRecords()[name];
+        return core.repository.readLogEntries(
+          name,
+          startIndex,
+          Math.min(endIndex, count),
+        );
+      });
+  }
 
-  const readConfirmedLists: LogReader<ShoppingList> = (...range) =>
-    queue.enqueue(() =>
-      repository.readLogEntries(
-        'confirmedLists',
-        LOG_SCHEMAS.confirmedLists,
-        ...range,
-      ),
-    );
-  const readWeekCloses: LogReader<WeekClose> = (...range) =>
-    queue.enqueue(() =>
-      repository.readLogEntries('weekCloses', LOG_SCHEMAS.weekCloses, ...range),
-    );
+  const readConfirmedLists = createLogReader('confirmedLists');
+  const readWeekCloses = createLogReader('weekCloses');
 
   /** Undoing shortens a log, so the entries that become its newest are read first. */
-  async function runUndo<Entry>(undo: {
-    operation: Operation<[Log<Entry>]>;
+  async function runUndo<Name extends LogName>(undo: {
+    name: Name;
+    operation: Operation<[Log<LogEntry<Name>>]>;
     getPriorCount(records: Records): number;
-    readEntries: LogReader<Entry>;
-    recentCount: number;
   }): Promise<boolean> {
     if (!core.checkWriteAccess()) return false;
-    const { records } = core.state.getState();
-    const count = records ? undo.getPriorCount(records) : 0;
-    let recent: Entry[];
+    let priorLog: Log<LogEntry<Name>>;
     try {
-      recent = await undo.readEntries(count - undo.recentCount, count);
+      priorLog = await core.readWithRepair(async () => {
+        const count = Math.max(0, undo.getPriorCount(core.getSavedRecords()));
+        const { recentCount } = RECORD_KINDS[undo.name as LogName];
+        const recent = await core.repository.readLogEntries(
+          undo.name,
+          count - recentCount,
+          count,
+        );
+        return { count, recent };
+      });
     } catch {
       return core.reportFailure({ code: 'readFailed' });
     }
-    return core.runOperation(undo.operation, { count, recent });
+    return core.runOperation(undo.operation, priorLog);
   }
 
   return {
@@ -58,17 +64,15 @@ export function createHistoryActions(core: StoreCore) {
     readWeekCloses,
     undoConfirm: () =>
       runUndo({
+        name: 'confirmedLists',
         operation: undoConfirm,
         getPriorCount: records => records.confirmedLists.count - 1,
-        readEntries: readConfirmedLists,
-        recentCount: RECENT_LIST_COUNT,
       }),
     undoClose: () =>
       runUndo({
+        name: 'weekCloses',
         operation: undoClose,
         getPriorCount: records => records.closeUndo?.priorCloseCount ?? 0,
-        readEntries: readWeekCloses,
-        recentCount: RECENT_CLOSE_COUNT,
       }),
   };
 }

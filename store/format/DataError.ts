@@ -1,12 +1,7 @@
 import type { z } from 'zod';
 
 export type DataErrorCode =
-  | 'corrupt'
-  | 'newerVersion'
-  | 'notBackup'
-  | 'rawExport'
-  | 'tooLarge'
-  | 'truncated';
+  'corrupt' | 'newerVersion' | 'notBackup' | 'tooLarge' | 'truncated';
 
 /** Stored data or a backup file that cannot be used. */
 export class DataError extends Error {
@@ -32,10 +27,6 @@ export function parseData<Value>(
   throw new DataError('corrupt', `${fieldPath}: ${issue?.message}`);
 }
 
-export function parseJson(text: string, path: string): unknown {
-  try {
-    return JSON.parse(text);
-  } catch (error) {
-    throw new DataError('corrupt', `${path}: ${String(error)}`);
-  }
+export function isCorruptDataError(error: unknown): boolean {
+  return error instanceof DataError && error.code === 'corrupt';
 }

@@ -6,15 +6,11 @@ import {
   runSteps,
   stepsArbitrary,
 } from '../../test/arbitraries';
-import { createSession, NOW } from '../../test/factories';
+import { createSession, exportBackupText, NOW } from '../../test/factories';
 import { readStoredRecords } from '../../test/readStoredRecords';
-import { parseBackup, serializeBackup } from './backupFile';
+import { parseBackup } from './backupFile';
 import { MIGRATIONS } from './migrations';
-
-async function exportText(session) {
-  await session.actions.exportBackup();
-  return session.files.sharedFiles.at(-1).text;
-}
+import { serializeBackup } from './serializeBackup';
 
 let text;
 let backup;
@@ -24,7 +20,7 @@ beforeAll(async () => {
     emergencyItems: [{}],
   });
   await session.simulateWeeks(25);
-  text = await exportText(session);
+  text = await exportBackupText(session);
   backup = await parseBackup(text);
 });
 
@@ -48,7 +44,7 @@ test('export, erase and import give identical records', async () => {
         });
         await runSteps(session, steps);
         const before = await readStoredRecords(session.storage);
-        const exportedText = await exportText(session);
+        const exportedText = await exportBackupText(session);
         await session.actions.eraseRecords();
         await session.actions.importBackup(await parseBackup(exportedText));
         expect(await readStoredRecords(session.storage)).toEqual(before);
@@ -88,8 +84,8 @@ test.each([
   ['a spreadsheet', 'notBackup', () => 'Name,Amount\nRice,1'],
   ['other JSON', 'notBackup', () => '[1, 2]'],
   [
-    'a raw export',
-    'rawExport',
+    'a raw export without records',
+    'corrupt',
     () => '{"format":"putby-raw-data","entries":[]}',
   ],
   ['half a backup', 'truncated', () => text.slice(0, text.length / 2)],
@@ -174,12 +170,54 @@ test('an older backup is migrated', async () => {
   expect(records.household.pets).toBe(4);
 });
 
-test('export stops at the size that import refuses', () => {
-  const serialize = maxBytes =>
-    [...serializeBackup(backup, undefined, maxBytes)].join('');
-  const byteCount = Buffer.byteLength(text);
-  expect(serialize(byteCount)).toHaveLength(byteCount);
-  expect(() => serialize(byteCount - 1)).toThrow('backup size exceeds');
+describe('export', () => {
+  const serialize = (maxBytes, getText = JSON.stringify) =>
+    serializeBackup(
+      {
+        ...backup,
+        readLogTexts: async (name, indexes) =>
+          indexes.map(index => getText(backup.records[name].recent[index])),
+      },
+      undefined,
+      maxBytes,
+    );
+
+  test('stops at the size that import refuses', async () => {
+    const byteCount = Buffer.byteLength((await serialize(Infinity)).join(''));
+    await expect(serialize(byteCount)).resolves.toBeDefined();
+    await expect(serialize(byteCount - 1)).rejects.toMatchObject({
+      code: 'tooLarge',
+    });
+  });
+
+  test('refuses a large history before it validates any entry', async () => {
+    await expect(
+      serialize(text.length, () => 'x'.repeat(2000)),
+    ).rejects.toMatchObject({ code: 'tooLarge' });
+  });
+});
+
+describe('a history too long to keep in memory', () => {
+  let longBackup;
+  beforeAll(async () => {
+    const padding = ' '.repeat(600_000);
+    longBackup = await parseBackup(
+      text.replaceAll('"closedAt"', `${padding}"closedAt"`),
+    );
+  });
+
+  test('is read with only its newest entries', () => {
+    expect(longBackup.records.weekCloses).toEqual({
+      count: 25,
+      recent: backup.records.weekCloses.recent.slice(-6),
+    });
+  });
+
+  test('imports whole', async () => {
+    const session = await createSession();
+    await session.actions.importBackup(longBackup);
+    expect(await readStoredRecords(session.storage)).toEqual(backup.records);
+  });
 });
 
 test('progress rises to 1 while a backup is read', async () => {

@@ -1,126 +1,215 @@
+/** Reads backup files and raw exports. `serializeBackup.ts` writes them. */
+
 import { z } from 'zod';
+import { removeDanglingReferences } from '../../domain/backup/repairRecords';
+import { createTimestamp } from '../../domain/common/dates';
 import { instantSchema } from '../../domain/common/fieldSchemas';
-import { MAX_BACKUP_BYTES } from '../../domain/limits';
+import {
+  MAX_ACTIVE_ITEM_COUNT,
+  MAX_EMERGENCY_ITEM_COUNT,
+} from '../../domain/limits';
 import type { Records } from '../../domain/records';
+import { type DamagedRecord, damagedRecordSchema } from '../damageReport';
 import type { ProgressListener } from '../progress';
+import { readDeviceRecords } from '../storage/deviceRecords';
+import { salvageStorage } from '../storage/salvageStorage';
+import type { ReadableStorage } from '../storage/storageAccess';
 import { DataError, parseData } from './DataError';
+import { parseRecordText, throwInvalid } from './decodeRecords';
 import {
   assertKnownVersion,
-  getLatestVersion,
-  migrateSnapshot,
+  type Migration,
   MIGRATIONS,
+  type RawSnapshot,
 } from './migrations';
-import { HISTORY_BATCH_SIZE, parseSnapshot } from './snapshot';
+import { type LazyJson, parseJsonLazily } from './parseJsonLazily';
+import {
+  readRecordSet,
+  type RecordSet,
+  type RecordSource,
+} from './readRecordSet';
+import {
+  COLLECTION_NAMES,
+  existsInVersion,
+  type KindName,
+  LOG_NAMES,
+  SINGLE_NAMES,
+} from './recordKinds';
+import { BACKUP_FORMAT, RAW_EXPORT_FORMAT } from './serializeBackup';
 
-const BACKUP_FORMAT = 'putby-backup';
-const RAW_EXPORT_FORMAT = 'putby-raw-data';
-const NON_ASCII_CHARACTERS = /[\u0080-\uffff]/g;
+const DEFERRED_PATHS = ['entries', ...LOG_NAMES.map(name => `records.${name}`)];
 
 const formatSchema = z.object({ format: z.string() });
 const versionSchema = z.object({ version: z.int().positive() });
 const backupSchema = z.object({
   exportedAt: instantSchema,
+  omittedRecords: z.array(damagedRecordSchema).default([]),
   records: z.record(z.string(), z.unknown()),
 });
+const rawExportSchema = z.object({
+  /** Absent in format 1. */
+  exportedAt: instantSchema.optional(),
+  entries: z.array(z.unknown()),
+});
+const rawEntrySchema = z.tuple([z.string(), z.string().nullable()]);
 
-/** `records` holds the complete history. */
-export type Backup = { exportedAt: string; records: Records };
+export type Backup = RecordSet & {
+  exportedAt: string;
+  /** The damaged records that the file does not restore. */
+  omittedRecords?: DamagedRecord[];
+};
 
-/** Escapes non-ASCII characters, so that length equals size in bytes and no re-encoding can damage a name. */
-function toAsciiJson(value: unknown): string {
-  return JSON.stringify(value).replace(
-    NON_ASCII_CHARACTERS,
-    character => `\\u${character.charCodeAt(0).toString(16).padStart(4, '0')}`,
-  );
-}
-
-function* serializeArrayItems(values: readonly unknown[]) {
-  for (let index = 0; index < values.length; index += HISTORY_BATCH_SIZE) {
-    const batch = values.slice(index, index + HISTORY_BATCH_SIZE);
-    yield `${index > 0 ? ',' : ''}\n${batch.map(toAsciiJson).join(',\n')}`;
-  }
-}
-
-function* serializeParts({ exportedAt, records }: Backup) {
-  const { confirmedLists, weekCloses, ...currentRecords } = records;
-  const header = { format: BACKUP_FORMAT, version: getLatestVersion() };
-  const head = toAsciiJson({ ...header, exportedAt, records: currentRecords });
-  // Reopen the two innermost objects, to append the history to `records`.
-  yield `${head.slice(0, -'}}'.length)},\n"confirmedLists":[`;
-  yield* serializeArrayItems(confirmedLists.recent);
-  yield '],\n"weekCloses":[';
-  yield* serializeArrayItems(weekCloses.recent);
-  yield ']}}\n';
-}
-
-/** Yields the file's text in parts. Throws instead of completing a file that import would refuse. */
-export function* serializeBackup(
-  backup: Backup,
-  onProgress?: ProgressListener,
-  maxBytes = MAX_BACKUP_BYTES,
-): Generator<string> {
-  const { confirmedLists, weekCloses } = backup.records;
-  const historyLength = confirmedLists.count + weekCloses.count;
-  const partCount = historyLength / HISTORY_BATCH_SIZE + 3;
-  let writtenPartCount = 0;
-  let byteCount = 0;
-  for (const part of serializeParts(backup)) {
-    byteCount += part.length;
-    if (byteCount > maxBytes) {
-      throw new DataError('tooLarge', `backup size exceeds ${maxBytes} bytes`);
-    }
-    yield part;
-    onProgress?.(Math.min(1, ++writtenPartCount / partCount));
-  }
-}
-
-/** Yields every stored key and value as it is, for data that cannot be read. */
-export function* serializeRawExport(
-  entries: readonly [string, string | null][],
-) {
-  yield `{"format":"${RAW_EXPORT_FORMAT}","entries":[`;
-  yield* serializeArrayItems(entries);
-  yield ']}\n';
-}
-
-function parseBackupJson(text: string): unknown {
+function parseFileJson(text: string): LazyJson {
   try {
-    // trim also removes a byte-order mark.
-    return JSON.parse(text.trim());
+    return parseJsonLazily(text, DEFERRED_PATHS);
   } catch (error) {
-    const code = text.includes(`"${BACKUP_FORMAT}"`)
-      ? 'truncated'
-      : 'notBackup';
+    const isOwnFormat = [BACKUP_FORMAT, RAW_EXPORT_FORMAT].some(format =>
+      text.includes(`"${format}"`),
+    );
+    const code = isOwnFormat ? 'truncated' : 'notBackup';
     throw new DataError(code, `backup is not valid JSON: ${String(error)}`);
   }
 }
 
-/** A file from which closes were removed by hand still imports, with nothing to undo. */
-function dropUnmatchedCloseUndo(records: Records): Records {
-  const { closeUndo, weekCloses } = records;
-  return closeUndo && closeUndo.priorCloseCount >= weekCloses.count
-    ? { ...records, closeUndo: null }
-    : records;
+function createBackupSource(
+  json: LazyJson,
+  snapshot: RawSnapshot,
+  version: number,
+): RecordSource {
+  const getArray = (name: KindName) =>
+    existsInVersion(name, version)
+      ? parseData(z.array(z.unknown()), snapshot[name], `records.${name}`)
+      : [];
+  const placeholders = new Map(LOG_NAMES.map(name => [name, getArray(name)]));
+  return {
+    currentRecords: [
+      ...SINGLE_NAMES.filter(kind => existsInVersion(kind, version)).map(
+        kind => ({
+          kind,
+          value: snapshot[kind],
+        }),
+      ),
+      ...COLLECTION_NAMES.flatMap(kind =>
+        getArray(kind).map((value, id) => ({ kind, id, value })),
+      ),
+    ],
+    getLogCount: name => placeholders.get(name)?.length ?? 0,
+    readLogTexts: (name, indexes) =>
+      Promise.resolve(
+        indexes.map(index => json.getText(placeholders.get(name)?.[index])),
+      ),
+  };
 }
 
-/** Validates a whole backup file and migrates it. Throws a `DataError` that names the cause. */
+function assertCollectionLimits(records: Records): void {
+  function refuse(name: KindName, message: string): never {
+    throw new DataError('corrupt', `records.${name}: ${message}`);
+  }
+  for (const name of COLLECTION_NAMES) {
+    const ids = new Set(records[name].map(record => record.id));
+    if (ids.size < records[name].length) refuse(name, 'ids must be unique');
+  }
+  const countActive = (collection: readonly { archived: boolean }[]) =>
+    collection.filter(record => !record.archived).length;
+  if (countActive(records.items) > MAX_ACTIVE_ITEM_COUNT) {
+    refuse('items', `active item count exceeds ${MAX_ACTIVE_ITEM_COUNT}`);
+  }
+  if (records.emergencyItems.length > MAX_EMERGENCY_ITEM_COUNT) {
+    refuse('emergencyItems', `count exceeds ${MAX_EMERGENCY_ITEM_COUNT}`);
+  }
+}
+
+async function readBackup(
+  json: LazyJson,
+  migrations: readonly Migration[],
+  onProgress?: ProgressListener,
+): Promise<Backup> {
+  const { version } = parseData(versionSchema, json.value, 'backup');
+  assertKnownVersion(version, migrations);
+  const { records: snapshot, ...header } = parseData(
+    backupSchema,
+    json.value,
+    'backup',
+  );
+  const recordSet = await readRecordSet(
+    createBackupSource(json, snapshot, version),
+    { version, migrations, onInvalid: throwInvalid },
+    onProgress,
+  );
+  assertCollectionLimits(recordSet.records);
+  return {
+    ...header,
+    ...recordSet,
+    records: removeDanglingReferences(recordSet.records),
+  };
+}
+
+/** Presents the entries of a raw export as storage. Each is parsed when it is read. */
+function createRawStorage(
+  json: LazyJson,
+  placeholders: readonly unknown[],
+): ReadableStorage {
+  const parseEntry = (placeholder: unknown) =>
+    parseData(
+      rawEntrySchema,
+      parseRecordText(json.getText(placeholder)),
+      'entries',
+    );
+  const placeholdersByKey = new Map(
+    placeholders.map(placeholder => [parseEntry(placeholder)[0], placeholder]),
+  );
+  const getText = (key: string) =>
+    placeholdersByKey.has(key)
+      ? parseEntry(placeholdersByKey.get(key))[1]
+      : null;
+  return {
+    getAllKeys: () => Promise.resolve([...placeholdersByKey.keys()]),
+    getMany: keys =>
+      Promise.resolve(Object.fromEntries(keys.map(key => [key, getText(key)]))),
+  };
+}
+
+/** Reads the intact records of a raw export, as launch reads damaged storage. */
+async function readRawExport(
+  json: LazyJson,
+  migrations: readonly Migration[],
+  onProgress?: ProgressListener,
+): Promise<Backup> {
+  const { entries, exportedAt = new Date().toISOString() } = parseData(
+    rawExportSchema,
+    json.value,
+    'rawExport',
+  );
+  const storage = createRawStorage(json, entries);
+  const now = createTimestamp(new Date(exportedAt));
+  const { recordSet, damagedRecords } = await salvageStorage(
+    storage,
+    { migrations, now },
+    onProgress,
+  );
+  if (!recordSet)
+    throw new DataError('corrupt', 'entries: no generation is stored');
+  const { damageReport } = (await readDeviceRecords(storage)).deviceRecords;
+  return {
+    ...recordSet,
+    exportedAt,
+    omittedRecords: [...damageReport.records, ...damagedRecords],
+  };
+}
+
+/** Validates and migrates a whole backup file or raw export. Throws a `DataError` that names the cause. */
 export async function parseBackup(
   text: string,
   onProgress?: ProgressListener,
   migrations = MIGRATIONS,
 ): Promise<Backup> {
-  const json = parseBackupJson(text);
-  const format = formatSchema.safeParse(json).data?.format;
-  if (format !== BACKUP_FORMAT) {
-    const code = format === RAW_EXPORT_FORMAT ? 'rawExport' : 'notBackup';
-    throw new DataError(code, `format is ${format}, expected ${BACKUP_FORMAT}`);
-  }
-  const { version } = parseData(versionSchema, json, 'backup');
-  assertKnownVersion(version, migrations);
-  const { exportedAt, records } = parseData(backupSchema, json, 'backup');
-  const snapshot = migrateSnapshot(records, version, migrations);
-  return {
-    exportedAt,
-    records: dropUnmatchedCloseUndo(await parseSnapshot(snapshot, onProgress)),
-  };
+  const json = parseFileJson(text);
+  const format = formatSchema.safeParse(json.value).data?.format;
+  if (format === BACKUP_FORMAT) return readBackup(json, migrations, onProgress);
+  if (format === RAW_EXPORT_FORMAT)
+    return readRawExport(json, migrations, onProgress);
+  throw new DataError(
+    'notBackup',
+    `format is ${format}, expected ${BACKUP_FORMAT}`,
+  );
 }

@@ -1,11 +1,12 @@
-import type { StorageService } from '../../services/storage/StorageService';
-import { DataError, parseJson } from '../format/DataError';
-import { mapInBatches, type ProgressListener } from '../progress';
+import { createRange } from '../progress';
+import {
+  type Entries,
+  MAX_KEYS_PER_CALL,
+  type ReadableStorage,
+  readTexts,
+} from './storageAccess';
 
 export const DATA_KEY_PREFIX = 'data/';
-
-/** SQLite on older Android versions accepts 999 parameters in a statement. */
-export const MAX_KEYS_PER_CALL = 500;
 
 /** A UTF-16 code unit takes at most 3 bytes, so no stored value reaches Android's 1 MB limit. */
 const MAX_VALUE_LENGTH = 250_000;
@@ -13,6 +14,7 @@ const MAX_VALUE_LENGTH = 250_000;
 /** Starts the stored value of a split record, before the number of chunks. JSON cannot start with it. */
 const CHUNK_COUNT_MARKER = '#';
 
+const CHUNK_KEY_PREFIX = /^chunks\/\d+\//;
 const ENDS_WITH_HIGH_SURROGATE = /[\ud800-\udbff]$/;
 
 function splitText(text: string): string[] {
@@ -26,26 +28,37 @@ function splitText(text: string): string[] {
   return chunks;
 }
 
+function getChunkKey(key: string, index: number): string {
+  return `chunks/${index}/${key}`;
+}
+
+/** Returns no keys when `storedText` is not a valid chunk count. */
+function getChunkKeys(key: string, storedText: string | null): string[] {
+  if (!storedText?.startsWith(CHUNK_COUNT_MARKER)) return [];
+  const chunkCount = Number(storedText.slice(CHUNK_COUNT_MARKER.length));
+  if (!(chunkCount <= MAX_KEYS_PER_CALL)) return [];
+  return createRange(0, chunkCount).map(index => getChunkKey(key, index));
+}
+
 /**
  * One complete set of records, stored as JSON under a common key prefix.
- * Import and erase replace the current generation as a whole.
+ * Import, erase, migration and repair replace the current generation as a whole.
  */
 export class Generation {
   readonly id: string;
   readonly keyPrefix: string;
-  private readonly storage: StorageService;
+  private readonly storage: ReadableStorage;
 
-  constructor(storage: StorageService, id: string) {
+  constructor(storage: ReadableStorage, id: string) {
     this.storage = storage;
     this.id = id;
     this.keyPrefix = `${DATA_KEY_PREFIX}${id}/`;
   }
 
-  /** Writes every value in one transaction. */
-  async writeValues(values: Iterable<[string, unknown]>): Promise<void> {
-    const entries: Record<string, string> = {};
-    for (const [key, value] of values) {
-      const text = JSON.stringify(value);
+  /** Returns the storage entries that hold each text under its key. */
+  createEntries(texts: Iterable<[key: string, text: string]>): Entries {
+    const entries: Entries = {};
+    for (const [key, text] of texts) {
       if (text.length <= MAX_VALUE_LENGTH) {
         entries[this.keyPrefix + key] = text;
         continue;
@@ -56,54 +69,40 @@ export class Generation {
         entries[this.keyPrefix + getChunkKey(key, index)] = chunk;
       });
     }
-    await this.storage.setMany(entries);
+    return entries;
   }
 
-  /** Returns the unvalidated values in the order of `keys`. A missing key is a `DataError`. */
-  readValues(
-    keys: readonly string[],
-    batchSize = MAX_KEYS_PER_CALL,
-    onProgress?: ProgressListener,
-  ): Promise<unknown[]> {
-    const readBatch = async (batchKeys: string[]) => {
-      const values: unknown[] = [];
-      for (const [key, text] of await this.readTexts(batchKeys)) {
-        const isSplit = text.startsWith(CHUNK_COUNT_MARKER);
-        values.push(
-          parseJson(isSplit ? await this.joinChunks(key, text) : text, key),
-        );
-      }
-      return values;
-    };
-    return mapInBatches(keys, batchSize, readBatch, onProgress);
-  }
-
-  private async joinChunks(key: string, marker: string): Promise<string> {
-    const chunkCount = Number(marker.slice(CHUNK_COUNT_MARKER.length));
-    if (!(chunkCount <= MAX_KEYS_PER_CALL)) {
-      throw new DataError('corrupt', `${key}: invalid chunk count ${marker}`);
+  /** Resolves the text of each key in order, or null when the key or one of its chunks is missing. */
+  async readTexts(keys: readonly string[]): Promise<(string | null)[]> {
+    const texts = await this.readStoredTexts(keys);
+    for (const [index, key] of keys.entries()) {
+      const chunkKeys = getChunkKeys(key, texts[index] ?? null);
+      if (chunkKeys.length === 0) continue;
+      const chunks = await this.readStoredTexts(chunkKeys);
+      texts[index] = chunks.includes(null) ? null : chunks.join('');
     }
-    const chunkKeys = Array.from({ length: chunkCount }, (_, index) =>
-      getChunkKey(key, index),
-    );
-    const chunks = await this.readTexts(chunkKeys);
-    return chunks.map(([, chunk]) => chunk).join('');
+    return texts;
   }
 
-  private async readTexts(keys: string[]): Promise<[string, string][]> {
-    const texts = await this.storage.getMany(
+  /** Returns the storage keys of `keys` and of their chunks, among `storageKeys`. */
+  findStorageKeys(
+    storageKeys: readonly string[],
+    keys: readonly string[],
+  ): string[] {
+    const keySet = new Set(keys);
+    return storageKeys.filter(
+      storageKey =>
+        storageKey.startsWith(this.keyPrefix) &&
+        keySet.has(
+          storageKey.slice(this.keyPrefix.length).replace(CHUNK_KEY_PREFIX, ''),
+        ),
+    );
+  }
+
+  private readStoredTexts(keys: readonly string[]) {
+    return readTexts(
+      this.storage,
       keys.map(key => this.keyPrefix + key),
     );
-    return keys.map(key => {
-      const text = texts[this.keyPrefix + key];
-      if (typeof text !== 'string') {
-        throw new DataError('corrupt', `${key}: the record is missing`);
-      }
-      return [key, text];
-    });
   }
-}
-
-function getChunkKey(key: string, index: number): string {
-  return `chunks/${index}/${key}`;
 }

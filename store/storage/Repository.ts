@@ -1,141 +1,176 @@
-import { nanoid } from 'nanoid/non-secure';
-import type { z } from 'zod';
+import { createTimestamp } from '../../domain/common/dates';
 import type { Records } from '../../domain/records';
 import type { StorageService } from '../../services/storage/StorageService';
-import { DataError } from '../format/DataError';
+import { addToDamageReport } from '../damageReport';
+import { isCorruptDataError } from '../format/DataError';
+import { diffRecords } from '../format/diffRecords';
 import {
-  assertKnownVersion,
   getLatestVersion,
-  migrateSnapshot,
   type Migration,
   MIGRATIONS,
 } from '../format/migrations';
+import type { RecordSet } from '../format/readRecordSet';
+import type { LogName } from '../format/recordKinds';
+import { mapInBatches, type ProgressListener } from '../progress';
 import {
-  type LogName,
-  parseLogEntries,
-  parseSnapshot,
-} from '../format/snapshot';
-import {
-  forEachBatch,
-  mapInBatches,
-  type ProgressListener,
-  scaleProgress,
-} from '../progress';
-import {
+  createDeviceEntries,
+  DAMAGED_KEY_PREFIX,
   DEVICE_KEY_PREFIX,
+  DEVICE_RECORD_KINDS,
   type DeviceRecords,
   readDeviceRecords,
-  readRoot,
-  type Root,
-  writeDeviceRecords,
 } from './deviceRecords';
-import { diffRecords } from './diffRecords';
-import { DATA_KEY_PREFIX, Generation, MAX_KEYS_PER_CALL } from './Generation';
-import { getLogKeys } from './layout';
-import { readCompleteSnapshot, readCurrentRecords } from './readRecords';
-
-const GENERATION_ID_LENGTH = 8;
-const RECORDS_PER_BULK_CALL = 50;
+import { Generation } from './Generation';
+import { createIndex, hasSameIndex, INDEX_KEY } from './layout';
+import {
+  readCurrentRecords,
+  readLogEntries,
+  readLogTexts,
+} from './readGeneration';
+import {
+  createGenerationId,
+  createSetAsideEntries,
+  discardPendingGeneration,
+  RECORDS_PER_BULK_CALL,
+  removeStaleKeys,
+  serializeRecord,
+  writePendingGeneration,
+} from './replaceGeneration';
+import { readRootState } from './root';
+import { salvageStorage } from './salvageStorage';
+import {
+  type Entries,
+  hasEntries,
+  removeKeys,
+  writeEntries,
+} from './storageAccess';
 
 /** Reads and writes the app's storage. Callers must not overlap calls; see `TaskQueue`. */
 export class Repository {
   private readonly storage: StorageService;
   private readonly migrations: readonly Migration[];
+  private readonly version: number;
   private generation: Generation | null = null;
+  /** The latest write of records that failed, until storage has been read again. */
+  private failedEntries: Entries | null = null;
 
   constructor(storage: StorageService, migrations = MIGRATIONS) {
     this.storage = storage;
     this.migrations = migrations;
+    this.version = getLatestVersion(migrations);
   }
 
-  /**
-   * Returns the current records, or null before setup. `onDeviceRecords` is
-   * called first, so that it also runs when the household's data is unreadable.
-   */
-  async open(
-    onDeviceRecords: (deviceRecords: DeviceRecords) => void,
-  ): Promise<Records | null> {
-    const storedRoot = await readRoot(this.storage, version =>
-      assertKnownVersion(version, this.migrations),
+  /** Writes nothing, so it also works when the household's data cannot be opened. */
+  async readDeviceRecords(): Promise<DeviceRecords> {
+    return (await readDeviceRecords(this.storage)).deviceRecords;
+  }
+
+  /** Resolves the current records, or null before setup. Older data is migrated and damage is set aside. */
+  async open(now: Date): Promise<Records | null> {
+    const { root, hasStaleKeys } = await readRootState(
+      this.storage,
+      this.migrations,
     );
-    onDeviceRecords(await readDeviceRecords(this.storage));
-    const root = storedRoot ?? (await this.initializeRoot());
-    this.generation =
+    await this.repairDeviceRecords();
+    if (root?.schemaVersion !== this.version) return this.rebuild(now);
+
+    const generation =
       root.generationId === null
         ? null
         : new Generation(this.storage, root.generationId);
-
-    if (this.generation && root.schemaVersion < this.getVersion()) {
-      await this.migrate(root.schemaVersion);
-      return readCurrentRecords(this.getGeneration());
+    let records: Records | null;
+    try {
+      records =
+        generation && (await readCurrentRecords(generation, this.version));
+    } catch (error) {
+      if (isCorruptDataError(error)) return this.rebuild(now);
+      throw error;
     }
-    const records =
-      this.generation && (await readCurrentRecords(this.generation));
-    if (root.hasStaleKeys) await this.removeStaleKeys();
+    this.generation = generation;
+    this.failedEntries = null;
+    if (hasStaleKeys) await removeStaleKeys(this.storage, generation);
     return records;
   }
 
-  /** Writes the difference in one transaction. */
-  async saveChanges(saved: Records | null, next: Records): Promise<void> {
-    const changes = diffRecords(saved, next);
-    if (changes.length > 0) await this.getGeneration().writeValues(changes);
-  }
-
-  saveDeviceRecords(deviceRecords: Partial<DeviceRecords>): Promise<void> {
-    return writeDeviceRecords(this.storage, deviceRecords);
-  }
-
-  /**
-   * Replaces all records with `records`, which must hold its complete history.
-   * They are written to a new generation, and one write switches to it.
-   */
-  async replaceRecords(
-    records: Records | null,
-    deviceRecords: Partial<DeviceRecords>,
-    onProgress?: ProgressListener,
-  ): Promise<void> {
-    const generation = new Generation(
+  /** Writes every intact record to a new generation of the latest version, and sets the others aside. */
+  async rebuild(now: Date): Promise<Records | null> {
+    const { recordSet, damagedRecords, damagedKeys } = await salvageStorage(
       this.storage,
-      nanoid(GENERATION_ID_LENGTH),
+      {
+        migrations: this.migrations,
+        now: createTimestamp(now),
+      },
     );
+    const { damageReport } = await this.readDeviceRecords();
+    const deviceRecords =
+      damagedRecords.length > 0
+        ? { damageReport: addToDamageReport(damageReport, damagedRecords) }
+        : {};
+    await this.replaceRecords(recordSet, deviceRecords, { damagedKeys });
+    return this.generation && readCurrentRecords(this.generation, this.version);
+  }
+
+  /** Writes the difference in one transaction. Rejects when storage may not hold `saved`. */
+  async saveChanges(saved: Records, next: Records): Promise<void> {
+    if (
+      this.failedEntries &&
+      (await hasEntries(this.storage, this.failedEntries))
+    ) {
+      throw new Error('a write that reported failure has committed');
+    }
+    const texts = diffRecords(saved, next).map(serializeRecord);
+    if (!hasSameIndex(saved, next)) {
+      texts.push([INDEX_KEY, JSON.stringify(createIndex(next, this.version))]);
+    }
+    if (texts.length > 0)
+      await this.commit(this.getGeneration().createEntries(texts));
+  }
+
+  async saveDeviceRecords(
+    deviceRecords: Partial<DeviceRecords>,
+  ): Promise<void> {
+    await writeEntries(this.storage, createDeviceEntries(deviceRecords));
+  }
+
+  /** Replaces all records. They are written to a new generation, and one write switches to it. */
+  async replaceRecords(
+    recordSet: RecordSet | null,
+    deviceRecords: Partial<DeviceRecords>,
+    {
+      damagedKeys = [],
+      onProgress,
+    }: { damagedKeys?: string[]; onProgress?: ProgressListener } = {},
+  ): Promise<void> {
     try {
-      await forEachBatch(
-        records ? diffRecords(null, records) : [],
-        RECORDS_PER_BULK_CALL,
-        changes => generation.writeValues(changes),
+      const { generation, switchEntries } = await writePendingGeneration(
+        this.storage,
+        { recordSet, schemaVersion: this.version, damagedKeys },
         onProgress,
       );
+      await this.commit(switchEntries, createDeviceEntries(deviceRecords));
+      this.generation = generation;
     } catch (error) {
       // The usual cause is a full disk, so free what was written.
-      await this.removeKeys(key => key.startsWith(generation.keyPrefix));
+      await Promise.allSettled([discardPendingGeneration(this.storage)]);
       throw error;
     }
-    const root = this.createRoot(records && generation, true);
-    await writeDeviceRecords(this.storage, { ...deviceRecords, root });
-    this.generation = records && generation;
-    await this.removeStaleKeys();
+    await removeStaleKeys(this.storage, this.generation);
   }
 
-  async readLogEntries<Entry>(
-    name: LogName,
-    schema: z.ZodType<Entry>,
+  /** Rejects with a `DataError` for a damaged entry; see `rebuild`. */
+  readLogEntries<Name extends LogName>(
+    name: Name,
     startIndex: number,
     endIndex: number,
-  ): Promise<Entry[]> {
-    const keys = getLogKeys(name, Math.max(0, startIndex), endIndex);
-    const values = await this.getGeneration().readValues(keys);
-    return parseLogEntries(schema, values, name);
+  ) {
+    return readLogEntries(this.getGeneration(), name, startIndex, endIndex);
   }
 
-  async readCompleteRecords(onProgress?: ProgressListener): Promise<Records> {
-    const snapshot = await readCompleteSnapshot(
-      this.getGeneration(),
-      scaleProgress(onProgress, 0, 0.5),
-    );
-    return parseSnapshot(snapshot, scaleProgress(onProgress, 0.5, 1));
+  readLogTexts(name: LogName, indexes: readonly number[]) {
+    return readLogTexts(this.getGeneration(), name, indexes);
   }
 
-  /** Reads the stored text of every generation without interpreting it. */
+  /** Reads the stored text of every generation and damaged record without interpreting it. */
   async readRawEntries(): Promise<[string, string | null][]> {
     const keys = await this.storage.getAllKeys();
     return mapInBatches(
@@ -145,8 +180,9 @@ export class Repository {
     );
   }
 
-  private getVersion(): number {
-    return getLatestVersion(this.migrations);
+  /** Removes the damage report and the text that was set aside. */
+  removeDamagedRecords(): Promise<void> {
+    return removeKeys(this.storage, key => key.startsWith(DAMAGED_KEY_PREFIX));
   }
 
   private getGeneration(): Generation {
@@ -154,49 +190,33 @@ export class Repository {
     return this.generation;
   }
 
-  private createRoot(
-    generation: Generation | null,
-    hasStaleKeys: boolean,
-  ): Root {
-    const generationId = generation?.id ?? null;
-    return { schemaVersion: this.getVersion(), generationId, hasStaleKeys };
+  private async commit(
+    entries: Entries,
+    deviceEntries: Entries = {},
+  ): Promise<void> {
+    this.failedEntries = entries;
+    await writeEntries(this.storage, { ...entries, ...deviceEntries });
+    this.failedEntries = null;
   }
 
-  private async initializeRoot(): Promise<Root> {
-    const keys = await this.storage.getAllKeys();
-    if (keys.some(key => key.startsWith(DATA_KEY_PREFIX))) {
-      throw new DataError('corrupt', 'root: missing while records exist');
-    }
-    const root = this.createRoot(null, false);
-    await writeDeviceRecords(this.storage, { root });
-    return root;
-  }
-
-  private async migrate(version: number): Promise<void> {
-    const snapshot = await readCompleteSnapshot(this.getGeneration());
-    const migrated = migrateSnapshot(snapshot, version, this.migrations);
-    await this.replaceRecords(await parseSnapshot(migrated), {});
-  }
-
-  /** A failure leaves `hasStaleKeys` set, and the next launch tries again. */
-  private async removeStaleKeys(): Promise<void> {
-    const { generation } = this;
-    const isStale = (key: string) =>
-      key.startsWith(DATA_KEY_PREFIX) &&
-      !(generation && key.startsWith(generation.keyPrefix));
-    try {
-      await this.removeKeys(isStale);
-      const root = this.createRoot(generation, false);
-      await writeDeviceRecords(this.storage, { root });
-    } catch (error) {
-      console.warn('Removing stale storage keys failed', error);
-    }
-  }
-
-  private async removeKeys(predicate: (key: string) => boolean): Promise<void> {
-    const keys = await this.storage.getAllKeys();
-    await forEachBatch(keys.filter(predicate), MAX_KEYS_PER_CALL, batch =>
-      this.storage.removeMany(batch),
+  /** Sets each damaged device record aside and stores its fallback, in one write. */
+  private async repairDeviceRecords(): Promise<void> {
+    const { deviceRecords, damagedNames } = await readDeviceRecords(
+      this.storage,
     );
+    if (damagedNames.length === 0) return;
+    const damagedKeys = damagedNames.map(name => DEVICE_RECORD_KINDS[name].key);
+    const damageReport = addToDamageReport(
+      deviceRecords.damageReport,
+      damagedNames.includes('preferences') ? [{ kind: 'preferences' }] : [],
+    );
+    await writeEntries(this.storage, {
+      ...(await createSetAsideEntries(
+        this.storage,
+        damagedKeys,
+        createGenerationId(),
+      )),
+      ...createDeviceEntries({ ...deviceRecords, damageReport }),
+    });
   }
 }

@@ -1,78 +1,92 @@
 /** The records outside any generation. */
 
-import { z } from 'zod';
+import type { z } from 'zod';
 import {
   type AccessRecord,
   accessRecordSchema,
   INITIAL_ACCESS_RECORD,
 } from '../../domain/access/access';
-import type { StorageService } from '../../services/storage/StorageService';
-import { parseData, parseJson } from '../format/DataError';
+import {
+  type DamageReport,
+  damageReportSchema,
+  EMPTY_DAMAGE_REPORT,
+} from '../damageReport';
+import { parseData } from '../format/DataError';
+import { parseRecordText } from '../format/decodeRecords';
 import {
   DEFAULT_PREFERENCES,
   type Preferences,
   preferencesSchema,
 } from '../preferences';
+import { type Entries, type ReadableStorage, readTexts } from './storageAccess';
 
 export const DEVICE_KEY_PREFIX = 'device/';
-const ACCESS_KEY = `${DEVICE_KEY_PREFIX}access`;
-const PREFERENCES_KEY = `${DEVICE_KEY_PREFIX}preferences`;
-const ROOT_KEY = 'root';
 
-const versionSchema = z.object({ schemaVersion: z.int().positive() });
+/** Starts the keys of the damage report and of the text that was set aside. */
+export const DAMAGED_KEY_PREFIX = 'damaged/';
 
-const rootSchema = versionSchema.extend({
-  /** Null before setup and after an erase. */
-  generationId: z.string().nullable(),
-  /** True until the keys of replaced generations have been removed. */
-  hasStaleKeys: z.boolean(),
-});
+export type DeviceRecords = {
+  access: AccessRecord;
+  preferences: Preferences;
+  damageReport: DamageReport;
+};
 
-export type Root = z.infer<typeof rootSchema>;
-export type DeviceRecords = { access: AccessRecord; preferences: Preferences };
+type DeviceRecordName = keyof DeviceRecords;
 
-function parseStored<Value>(
-  texts: Record<string, string | null>,
-  key: string,
-  schema: z.ZodType<Value>,
-): Value | null {
-  const text = texts[key] ?? null;
-  return text === null ? null : parseData(schema, parseJson(text, key), key);
-}
+export const DEVICE_RECORD_KINDS: {
+  [Name in DeviceRecordName]: {
+    key: string;
+    schema: z.ZodType<DeviceRecords[Name]>;
+    fallback: DeviceRecords[Name];
+  };
+} = {
+  access: {
+    key: `${DEVICE_KEY_PREFIX}access`,
+    schema: accessRecordSchema,
+    fallback: INITIAL_ACCESS_RECORD,
+  },
+  preferences: {
+    key: `${DEVICE_KEY_PREFIX}preferences`,
+    schema: preferencesSchema,
+    fallback: DEFAULT_PREFERENCES,
+  },
+  damageReport: {
+    key: `${DAMAGED_KEY_PREFIX}report`,
+    schema: damageReportSchema,
+    fallback: EMPTY_DAMAGE_REPORT,
+  },
+};
 
-/** Returns null on a new installation. A newer version is reported before its other fields are read. */
-export async function readRoot(
-  storage: StorageService,
-  assertVersion: (version: number) => void,
-): Promise<Root | null> {
-  const texts = await storage.getMany([ROOT_KEY]);
-  const version = parseStored(texts, ROOT_KEY, versionSchema);
-  if (version) assertVersion(version.schemaVersion);
-  return parseStored(texts, ROOT_KEY, rootSchema);
-}
+const NAMES = Object.keys(DEVICE_RECORD_KINDS) as DeviceRecordName[];
 
-export async function readDeviceRecords(
-  storage: StorageService,
-): Promise<DeviceRecords> {
-  const texts = await storage.getMany([ACCESS_KEY, PREFERENCES_KEY]);
+/** A missing or damaged record has its fallback. `damagedNames` lists the damaged ones. */
+export async function readDeviceRecords(storage: ReadableStorage) {
+  const texts = await readTexts(
+    storage,
+    NAMES.map(name => DEVICE_RECORD_KINDS[name].key),
+  );
+  const damagedNames: DeviceRecordName[] = [];
+  const entries = NAMES.map((name, index) => {
+    const { schema, fallback } = DEVICE_RECORD_KINDS[name];
+    const { data } = schema.safeParse(parseRecordText(texts[index]));
+    if (!data && texts[index] !== null) damagedNames.push(name);
+    return [name, data ?? fallback];
+  });
   return {
-    access:
-      parseStored(texts, ACCESS_KEY, accessRecordSchema) ??
-      INITIAL_ACCESS_RECORD,
-    preferences:
-      parseStored(texts, PREFERENCES_KEY, preferencesSchema) ??
-      DEFAULT_PREFERENCES,
+    deviceRecords: Object.fromEntries(entries) as DeviceRecords,
+    damagedNames,
   };
 }
 
-/** Writes the given records in one transaction. */
-export function writeDeviceRecords(
-  storage: StorageService,
-  { root, access, preferences }: Partial<DeviceRecords & { root: Root }>,
-): Promise<void> {
-  return storage.setMany({
-    ...(root && { [ROOT_KEY]: JSON.stringify(root) }),
-    ...(access && { [ACCESS_KEY]: JSON.stringify(access) }),
-    ...(preferences && { [PREFERENCES_KEY]: JSON.stringify(preferences) }),
-  });
+/** Throws a `DataError` for a record that launch would refuse. */
+export function createDeviceEntries(records: Partial<DeviceRecords>): Entries {
+  const entries: Entries = {};
+  for (const name of NAMES) {
+    if (!records[name]) continue;
+    const { key, schema } = DEVICE_RECORD_KINDS[name];
+    entries[key] = JSON.stringify(
+      parseData<unknown>(schema, records[name], key),
+    );
+  }
+  return entries;
 }

@@ -1,6 +1,7 @@
 import { FakeStorage } from '../../dev/standIns/FakeStorage';
 import { createSession, relaunchSession } from '../../test/factories';
 import { readStoredRecords } from '../../test/readStoredRecords';
+import { DAMAGED_TEXT, damageKey } from '../../test/storageKeys';
 
 async function createBaseline() {
   const session = await createSession({
@@ -30,10 +31,23 @@ const ACTIONS = {
   erase: session => session.actions.eraseRecords(),
 };
 
+/** Each makes the storage call at `faultIndex` go wrong. */
 const FAULTS = {
-  fails: (callIndex, faultIndex) => callIndex === faultIndex,
-  'is the last before a kill': (callIndex, faultIndex) =>
-    callIndex >= faultIndex,
+  fails(storage, faultIndex) {
+    storage.shouldFail = (_, callIndex) => callIndex === faultIndex;
+  },
+  'is the last before a kill'(storage, faultIndex) {
+    storage.shouldFail = (_, callIndex) => callIndex >= faultIndex;
+  },
+  'commits but reports failure'(storage, faultIndex) {
+    const setMany = storage.setMany.bind(storage);
+    storage.setMany = async entries => {
+      const callIndex = storage.calls.length;
+      await setMany(entries);
+      if (callIndex === faultIndex)
+        throw new Error('Simulated failure after commit');
+    };
+  },
 };
 
 /** The id of a new close differs between runs. */
@@ -59,8 +73,7 @@ describe.each(Object.keys(ACTIONS))('during %s', actionName => {
           clock: baseline.clock,
         });
         storage.calls = [];
-        storage.shouldFail = (_, callIndex) =>
-          FAULTS[faultName](callIndex, faultIndex);
+        FAULTS[faultName](storage, faultIndex);
         const isSaved = await ACTIONS[actionName](session, backup);
         return {
           isSaved,
@@ -91,4 +104,46 @@ test('the launch after an interrupted erase removes the old records', async () =
     'device/preferences',
     'root',
   ]);
+});
+
+/** Runs `act` once for each of its storage calls, killed at that call, and passes the storage left to `check`. */
+async function killAtEachCall({ storage: baseline, clock }, act, check) {
+  for (let faultIndex = 0; ; faultIndex++) {
+    const storage = new FakeStorage(baseline.entries);
+    FAULTS['is the last before a kill'](storage, faultIndex);
+    await act({ storage, clock });
+    if (storage.calls.length <= faultIndex) return;
+    storage.shouldFail = () => false;
+    await relaunchSession({ storage, clock });
+    await check(storage);
+  }
+}
+
+const listKeyGroups = ({ entries }) =>
+  new Set([...entries.keys()].map(key => key.split('/', 2).join('/')));
+
+test('the launch after an import that was killed at any call leaves no extra keys', async () => {
+  const baseline = await createBaseline();
+  const backup = await createBackup();
+  await killAtEachCall(
+    baseline,
+    async device =>
+      (await relaunchSession(device)).actions.importBackup(backup),
+    storage =>
+      expect(listKeyGroups(storage).size).toBe(
+        listKeyGroups(baseline.storage).size,
+      ),
+  );
+});
+
+test('a repair that was killed at any call is completed by the next launch', async () => {
+  const baseline = await createBaseline();
+  damageKey(baseline.storage, /items\//);
+  const expected = await readComparableRecords(baseline.storage);
+  await killAtEachCall(baseline, relaunchSession, async storage => {
+    expect(await readComparableRecords(storage)).toEqual(expected);
+    expect(
+      [...storage.entries.values()].filter(text => text === DAMAGED_TEXT),
+    ).toHaveLength(1);
+  });
 });

@@ -10,7 +10,6 @@ const FAILURE_MESSAGES = {
   failed:
     'Your data couldn’t be exported. Check that your phone has free space, then try again.',
   tooLarge: `Your backup would be over ${BACKUP_SIZE_LIMIT_TEXT}, too large to restore. Export a spreadsheet to keep your items.`,
-  corrupt: 'Part of your data couldn’t be read, so no backup was made.',
 };
 
 /** Exports a backup, or the raw data while no records are loaded, and shows the outcome. */
@@ -28,8 +27,7 @@ export function useDataExport(method: ExportMethod = 'save') {
     if (outcome === 'saved' || outcome === 'shared') {
       showSuccess(isBackup ? 'Backup exported' : 'Raw data exported');
     } else if (outcome !== 'dismissed') {
-      const hasFoundCorruptData = isBackup && getState().loadFailure !== null;
-      showError(FAILURE_MESSAGES[hasFoundCorruptData ? 'corrupt' : outcome]);
+      showError(FAILURE_MESSAGES[outcome]);
     }
   });
 

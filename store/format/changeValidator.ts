@@ -1,0 +1,93 @@
+import { z } from 'zod';
+
+/** Returns true only when `next` is valid, given that `previous` is valid or undefined. A field that needs its default gives false. */
+type ChangeValidator = (next: unknown, previous: unknown) => boolean;
+
+type Fields = Record<string, unknown>;
+
+/** Ids, dates and quantities repeat, so each field remembers this many valid values. */
+const MAX_CACHED_VALUE_COUNT = 5000;
+
+const isObject = (value: unknown): value is Fields =>
+  typeof value === 'object' && value !== null;
+
+function createLeafValidator(schema: z.core.$ZodType): ChangeValidator {
+  const validValues = new Set<unknown>();
+  return next => {
+    if (validValues.has(next)) return true;
+    if (!z.safeParse(schema, next).success) return false;
+    if (validValues.size >= MAX_CACHED_VALUE_COUNT) validValues.clear();
+    if (!isObject(next)) validValues.add(next);
+    return true;
+  };
+}
+
+function createObjectValidator(shape: z.core.$ZodShape): ChangeValidator {
+  const fields = Object.entries(shape).map(([key, schema]) => ({
+    key,
+    isValid: createChangeValidator(schema),
+  }));
+  return (next, previous) => {
+    if (!isObject(next)) return false;
+    const previousFields = isObject(previous) ? previous : null;
+    return fields.every(({ key, isValid }) => {
+      const value = next[key];
+      const previousValue = previousFields?.[key];
+      return (
+        (previousFields !== null && value === previousValue) ||
+        isValid(value, previousValue)
+      );
+    });
+  };
+}
+
+function createArrayValidator(elementSchema: z.core.$ZodType): ChangeValidator {
+  const isValid = createChangeValidator(elementSchema);
+  return (next, previous) => {
+    const previousElements: unknown[] = Array.isArray(previous) ? previous : [];
+    return (
+      Array.isArray(next) &&
+      next.every(
+        (element, index) =>
+          (element !== undefined && element === previousElements[index]) ||
+          isValid(element, previousElements[index]),
+      )
+    );
+  };
+}
+
+/** Returns a validator that descends into `schema` without its own refinements, or null for a leaf. */
+function createPartsValidator(schema: z.core.$ZodType): ChangeValidator | null {
+  if (schema instanceof z.ZodObject) return createObjectValidator(schema.shape);
+  if (schema instanceof z.ZodArray) return createArrayValidator(schema.element);
+  if (schema instanceof z.ZodPipe && schema.out instanceof z.ZodTransform) {
+    // A stored record is the output of its transform, and must be valid input again.
+    return createChangeValidator(schema.in);
+  }
+  if (schema instanceof z.ZodDefault)
+    return createChangeValidator(schema.unwrap());
+  if (schema instanceof z.ZodNullable || schema instanceof z.ZodOptional) {
+    const emptyValue = schema instanceof z.ZodNullable ? null : undefined;
+    const isValid = createChangeValidator(schema.unwrap());
+    return (next, previous) => next === emptyValue || isValid(next, previous);
+  }
+  return null;
+}
+
+/**
+ * Returns a validator for `schema` that skips each part of `next` that is
+ * identical in `previous`, so that its cost follows the size of the change.
+ */
+export function createChangeValidator(
+  schema: z.core.$ZodType,
+): ChangeValidator {
+  const arePartsValid = createPartsValidator(schema);
+  if (!arePartsValid) return createLeafValidator(schema);
+  const { checks = [] } = (schema as z.ZodType).def;
+  if (checks.length === 0) return arePartsValid;
+  const refinements = z
+    .unknown()
+    .check(...(checks as z.core.$ZodCheck<unknown>[]));
+  return (next, previous) =>
+    arePartsValid(next, previous) && refinements.safeParse(next).success;
+}
