@@ -1,11 +1,15 @@
 import pluralize from 'pluralize';
 import { memoizeByValue } from '../domain/common/memoize';
 import { roundDuration, toPercent } from '../domain/reserve/rounding';
+import { getDisplayUnit } from '../domain/units/displayUnit';
+import { convertQuantity } from '../domain/units/units';
 import { inflectUnit } from './labels';
 
 export { inflectUnit };
 
 const NO_VALUE = '—';
+const DAYS_PER_MONTH = 30;
+const MAX_SHELF_LIFE_IN_MONTHS = 24;
 
 const decimalFormat = new Intl.NumberFormat(undefined, {
   maximumFractionDigits: 2,
@@ -50,9 +54,48 @@ export function formatCount(count: number, noun: string): string {
   return `${formatNumber(count)} ${inflectNoun(count, noun)}`;
 }
 
-/** "1 can", "2 kg", "3 loaves". */
-export function formatWithUnit(quantity: number, unit: string): string {
+/** "10,000 g": in `unit` itself, for text beside a field that takes that unit. */
+export function formatExactQuantity(quantity: number, unit: string): string {
   return `${formatNumber(quantity)} ${inflectUnit(quantity, unit)}`;
+}
+
+/** "1 can", "3 loaves", and "10 kg" for 10,000 g. */
+export function formatWithUnit(quantity: number, unit: string): string {
+  const displayUnit = getDisplayUnit(quantity, unit);
+  const displayed = convertQuantity(quantity, unit, displayUnit) ?? quantity;
+  return formatExactQuantity(displayed, displayUnit);
+}
+
+/** Formats two quantities that are read together. The first omits a unit that they share: "8" and "26 kg". */
+export function formatQuantityPair(
+  first: number,
+  second: number,
+  unit: string,
+): [string, string] {
+  const displayUnit = getDisplayUnit(second, unit);
+  const isUnitShared =
+    first === 0 || getDisplayUnit(first, unit) === displayUnit;
+  return [
+    isUnitShared
+      ? formatNumber(convertQuantity(first, unit, displayUnit) ?? first)
+      : formatWithUnit(first, unit),
+    formatWithUnit(second, unit),
+  ];
+}
+
+/** "5 days", "18 months", "30 years". */
+export function formatShelfLife(monthCount: number): string {
+  if (monthCount < 1) {
+    return formatCount(
+      Math.max(1, Math.round(monthCount * DAYS_PER_MONTH)),
+      'day',
+    );
+  }
+  const isWholeYears =
+    monthCount > MAX_SHELF_LIFE_IN_MONTHS && monthCount % 12 === 0;
+  return isWholeYears
+    ? formatCount(monthCount / 12, 'year')
+    : formatCount(monthCount, 'month');
 }
 
 /** Uses the currency's own decimals: "$2.00", "¥500". */

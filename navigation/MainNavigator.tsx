@@ -10,6 +10,9 @@ import { AdjustStockScreen } from '../screens/item/AdjustStockScreen';
 import { BatchEditorScreen } from '../screens/item/BatchEditorScreen';
 import { ItemDetailScreen } from '../screens/item/ItemDetailScreen';
 import { MoveStockScreen } from '../screens/item/MoveStockScreen';
+import { RiskRemovalScreen } from '../screens/item/RiskRemovalScreen';
+import { LocationEditorScreen } from '../screens/locations/LocationEditorScreen';
+import { LocationsScreen } from '../screens/locations/LocationsScreen';
 import { ItemEditorScreen } from '../screens/itemEditor/ItemEditorScreen';
 import { PlanScreen } from '../screens/plan/PlanScreen';
 import { BarcodeCameraScreen } from '../screens/scanning/BarcodeCameraScreen';
@@ -48,6 +51,7 @@ export function MainNavigator() {
       <Stack.Screen name="HistoryWeek" component={HistoryWeekScreen} />
       <Stack.Screen name="UseSoon" component={UseSoonScreen} />
       <Stack.Screen name="ItemDetail" component={ItemDetailScreen} />
+      <Stack.Screen name="Locations" component={LocationsScreen} />
       <Stack.Screen name="Settings" component={SettingsScreen} />
       <Stack.Screen
         name="ReminderSettings"
@@ -100,6 +104,8 @@ export function MainNavigator() {
         <Stack.Screen name="MoveStock" component={MoveStockScreen} />
         <Stack.Screen name="AdjustStock" component={AdjustStockScreen} />
         <Stack.Screen name="BatchEditor" component={BatchEditorScreen} />
+        <Stack.Screen name="RiskRemoval" component={RiskRemovalScreen} />
+        <Stack.Screen name="LocationEditor" component={LocationEditorScreen} />
         <Stack.Screen name="WaterEditor" component={WaterEditorScreen} />
       </Stack.Group>
     </Stack.Navigator>

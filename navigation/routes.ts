@@ -3,6 +3,8 @@ import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 import type { ItemKind } from '../domain/items/categories';
 import type { ItemInput } from '../domain/items/item';
 import type { StockArea } from '../domain/stock/batch';
+import type { LocationFilter } from '../domain/stock/locations';
+import type { RiskStatus } from '../domain/stock/risk';
 import type { LookupResult } from '../services/productLookup/ProductLookupService';
 
 export type BottomTabRoutes = {
@@ -34,10 +36,17 @@ export type StackParamList = {
   AddItemMenu: { kind: ItemKind };
   ItemDetail: { itemId: string };
   ItemEditor: { itemId: string } | NewItemParams;
-  MoveStock: { itemId: string; source?: StockArea };
+  MoveStock: { itemId: string; source?: StockArea; quantity?: number };
   AdjustStock: { itemId: string; reason: 'used' | 'bought' };
-  BatchEditor: { itemId: string; batchIndex: number };
-  StockCount: { kind: ItemKind };
+  BatchEditor: { itemId: string; area: StockArea; batchIndex: number };
+  RiskRemoval: {
+    itemId: string;
+    status: RiskStatus;
+    reason: 'used' | 'discarded';
+  };
+  StockCount: { kind: ItemKind; location?: LocationFilter };
+  Locations: undefined;
+  LocationEditor: { locationId?: string };
   Suggestions: { kind: ItemKind };
   SuggestionDetails: { suggestionKeys: string[] };
   BarcodeCamera: { kind: ItemKind };

@@ -2,6 +2,8 @@ import { subWeeks } from 'date-fns/subWeeks';
 import { addCalendarDays, toCalendarDate } from '../../domain/common/dates';
 import { getReserveGoal } from '../../domain/reserve/goal';
 import type { ItemInput } from '../../domain/items/item';
+import { createBlankItem } from '../../domain/items/itemEditing';
+import type { BatchDetails } from '../../domain/stock/stockOperations';
 import { MAX_ACTIVE_ITEM_COUNT } from '../../domain/limits';
 import type { StorageService } from '../../services/storage/StorageService';
 import {
@@ -78,6 +80,42 @@ async function populateFamily(session: SampleSession) {
   );
 }
 
+/** The family with three locations, long-term wheat in two pack sizes and some past-date pasta. */
+async function populateStoreroom(session: SampleSession) {
+  await populateFamily(session);
+  const { actions } = session;
+  for (const name of ['Basement', 'Garage', 'Freezer'])
+    await actions.addLocation(name);
+  const [basement, garage] = session.records.household.locations;
+  await actions.addItems([
+    {
+      ...createBlankItem('food', 'metric'),
+      name: 'Wheat',
+      category: 'Grains',
+      packSize: 15,
+      packPrice: 38,
+      otherPacks: [{ size: 2.5, barcode: null, price: 9.5 }],
+      shelfLifeMonths: 360,
+      isLongTerm: true,
+      longTermGoal: 180,
+    },
+  ]);
+  const storeInReserve = (
+    name: string,
+    quantity: number,
+    details: BatchDetails,
+  ) => actions.addStock(session.getItem(name).id, quantity, 'reserve', details);
+  const bestBefore = addCalendarDays(
+    toCalendarDate(session.clock.getNow()),
+    -9,
+  );
+  await storeInReserve('Wheat', 7.5, { locationId: garage?.id });
+  await storeInReserve('Wheat', 45, { locationId: basement?.id });
+  await storeInReserve('Rice', 10, { locationId: basement?.id });
+  await storeInReserve('Tuna', 6, { locationId: basement?.id });
+  await storeInReserve('Pasta', 1500, { locationId: basement?.id, bestBefore });
+}
+
 async function populateExtreme(session: SampleSession) {
   const [template] = FAMILY_ITEMS;
   if (!template) return;
@@ -142,6 +180,7 @@ export const SCENARIOS = {
   family: { ageInWeeks: FAMILY_AGE_IN_WEEKS, populate: populateFamily },
   /** The family's records. The entry point pairs them with a lapsed subscription. */
   lapsed: { ageInWeeks: FAMILY_AGE_IN_WEEKS, populate: populateFamily },
+  storeroom: { ageInWeeks: FAMILY_AGE_IN_WEEKS, populate: populateStoreroom },
   small: createSizedScenario(20),
   medium: createSizedScenario(200),
   large: createSizedScenario(MAX_ACTIVE_ITEM_COUNT),

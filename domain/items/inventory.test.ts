@@ -1,5 +1,6 @@
 import { buildHousehold, buildItem } from '../../test/factories';
-import { filterInventory, getViewQuantity, sortInventory } from './inventory';
+import { filterInventory, sortInventory } from './inventory';
+import { getQuantityAt } from '../stock/locations';
 
 const ITEMS = [
   { name: 'Rice', reserveQty: 13 },
@@ -54,5 +55,5 @@ test.each([
   ['combined', 0.3],
 ])('the %s view shows %d', (view, expectedQuantity) => {
   const item = buildItem({ pantryQty: 0.1, reserveQty: 0.2 });
-  expect(getViewQuantity(item, view)).toBe(expectedQuantity);
+  expect(getQuantityAt(item, view, undefined)).toBe(expectedQuantity);
 });

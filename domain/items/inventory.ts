@@ -6,14 +6,11 @@ import {
   type Item,
   sortByCategory,
 } from './item';
-import { getTotalQuantity } from '../reserve/reserve';
-import { getQuantityIn } from '../stock/stock';
-import type { StockArea } from '../stock/batch';
+import { hasStockIn, type LocationFilter } from '../stock/locations';
 import { createSearchPredicate } from '../common/text';
 
 export const ITEM_ORDERS = ['category', 'name', 'coverage'] as const;
 export type ItemOrder = (typeof ITEM_ORDERS)[number];
-export type StockView = StockArea | 'combined';
 
 export type ItemEntry = {
   type: 'item';
@@ -85,8 +82,12 @@ export function filterInventory(
   return entries;
 }
 
-export function getViewQuantity(item: Item, view: StockView): number {
-  return view === 'combined'
-    ? getTotalQuantity(item)
-    : getQuantityIn(item, view);
+/** With a location, keeps the entries that have stock there. */
+export function filterByLocation(
+  entries: readonly ItemEntry[],
+  location: LocationFilter,
+): readonly ItemEntry[] {
+  return location === undefined
+    ? entries
+    : entries.filter(entry => hasStockIn(entry.item, location));
 }

@@ -10,6 +10,8 @@ import {
 export const STOCK_AREAS = ['pantry', 'reserve'] as const;
 export type StockArea = (typeof STOCK_AREAS)[number];
 
+export type StockView = StockArea | 'combined';
+
 export const batchSchema = z.object({
   quantity: amountSchema.positive(),
   /** The day on which the household got this stock. No later action changes it. */

@@ -26,17 +26,6 @@ test('items come earliest date first, without safe or deleted ones', () => {
   expect(names).toEqual(['Oats', 'Beans']);
 });
 
-test('a date from the shelf life is an estimate, and one from a pack is not', () => {
-  const items = [
-    buildDatedItem('Beans', '2027-02-01'),
-    buildDatedItem('Oats', null, { shelfLifeMonths: 1 }),
-  ];
-  const estimates = findExpiringItems(items, TODAY).map(
-    stock => stock.isEstimate,
-  );
-  expect(estimates).toEqual([false, true]);
-});
-
 test('emergency food is listed from 60 days before its date, earliest first', () => {
   const entries = ['2027-03-13', '2027-03-12', null, '2027-01-10'].map(
     expires => buildEmergencyItem({ expires }),

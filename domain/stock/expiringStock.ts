@@ -1,28 +1,28 @@
 import type { CalendarDate } from '../common/dates';
 import type { EntrySummary } from '../emergency/emergencyBreakdown';
 import { compareByName, type Item } from '../items/item';
-import { assessStockRisk, type StockRisk } from './rotation';
+import { type BatchRisk, findBatchRisks, findEarliestRisk } from './risk';
 import { compareStrings } from '../common/text';
 
-export type ExpiringItem = StockRisk & {
+export type ExpiringItem = {
   item: Item;
-  /** True when `bestBefore` comes from the shelf life and not from a pack. */
-  isEstimate: boolean;
+  risks: BatchRisk[];
+  /** The earliest date in `risks`. */
+  bestBefore: CalendarDate;
 };
 
-/** Returns the items with reserve stock past its date or at risk, earliest date first. */
+/** Returns the items with stock past its date or at risk, earliest date first. */
 export function findExpiringItems(
   items: readonly Item[],
   today: CalendarDate,
+  eatingStartsOn: CalendarDate = today,
 ): ExpiringItem[] {
   return items
     .flatMap(item => {
-      const risk = item.archived ? null : assessStockRisk(item, today);
-      if (!risk) return [];
-      const isEstimate = !item.reserveBatches.some(
-        batch => batch.bestBefore === risk.bestBefore,
-      );
-      return { ...risk, item, isEstimate };
+      if (item.archived) return [];
+      const risks = findBatchRisks(item, today, eatingStartsOn);
+      const bestBefore = findEarliestRisk(risks)?.bestBefore;
+      return bestBefore ? { item, risks, bestBefore } : [];
     })
     .sort(
       (left, right) =>

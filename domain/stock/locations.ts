@@ -10,9 +10,48 @@ import {
   replaceItems,
 } from '../records';
 import { RuleError } from '../RuleError';
-import type { Batch } from './batch';
+import { type Batch, type StockView, sumBatches } from './batch';
 import { setLocation } from './batches';
-import { setStock } from './stock';
+import { getBatches, setStock } from './stock';
+
+/** A location's id, null for the stock with no location, or undefined for all stock. */
+export type LocationFilter = string | null | undefined;
+
+export function isInLocation(batch: Batch, location: LocationFilter): boolean {
+  return location === undefined || (batch.locationId ?? null) === location;
+}
+
+function getViewBatches(item: Item, view: StockView): readonly Batch[] {
+  return view === 'combined'
+    ? [...item.pantryBatches, ...item.reserveBatches]
+    : getBatches(item, view);
+}
+
+export function getQuantityAt(
+  item: Item,
+  view: StockView,
+  location: LocationFilter,
+): number {
+  return sumBatches(
+    getViewBatches(item, view).filter(batch => isInLocation(batch, location)),
+  );
+}
+
+export function hasStockIn(item: Item, location: LocationFilter): boolean {
+  return getQuantityAt(item, 'combined', location) > 0;
+}
+
+/** Returns how many of `items` have stock in each location, by its id. */
+export function countItemsByLocation(items: readonly Item[]) {
+  const counts = new Map<string | undefined, number>();
+  for (const item of items) {
+    const batches = getViewBatches(item, 'combined');
+    for (const id of new Set(batches.map(batch => batch.locationId))) {
+      counts.set(id, (counts.get(id) ?? 0) + 1);
+    }
+  }
+  return counts;
+}
 
 export function findLocationByName(
   locations: readonly StorageLocation[],
@@ -71,14 +110,6 @@ export function renameLocation(
     location.id === id ? renamed : location,
   );
   return patchHousehold(records, { locations });
-}
-
-export function hasStockIn(item: Item, locationId: string): boolean {
-  const isInLocation = (batch: Batch) => batch.locationId === locationId;
-  return (
-    item.reserveBatches.some(isInLocation) ||
-    item.pantryBatches.some(isInLocation)
-  );
 }
 
 /** Stock in a location that the household does not have stays, with no location. */

@@ -1,7 +1,6 @@
 import type { CalendarDate } from '../common/dates';
 import { subtractDecimals } from '../common/decimal';
-import { amountSchema, dateSchema } from '../common/fieldSchemas';
-import type { Item } from '../items/item';
+import { amountSchema } from '../common/fieldSchemas';
 import {
   getActiveItem,
   type OperationContext,
@@ -18,13 +17,11 @@ import {
   changeStock,
   getBatches,
   getDefaultLocationId,
-  setQuantities,
+  rememberLocation,
   setStock,
   transferStock,
 } from './stock';
 import { calculateConsumption } from '../weeks/weekClose';
-
-export type StockCount = Pick<Item, 'id' | 'pantryQty' | 'reserveQty'>;
 
 /** The stock keeps its location when `locationId` is undefined. */
 export function moveStock(
@@ -85,22 +82,6 @@ export function consumeStock(
   return replaceItems(records, [changeStock(item, change, context)]);
 }
 
-export function saveStockCounts(
-  records: Records,
-  context: OperationContext,
-  counts: readonly StockCount[],
-): Records {
-  const changedItems = counts.flatMap(count => {
-    const item = getActiveItem(records, count.id);
-    const pantryQty = amountSchema.parse(count.pantryQty);
-    const reserveQty = amountSchema.parse(count.reserveQty);
-    return pantryQty === item.pantryQty && reserveQty === item.reserveQty
-      ? []
-      : setQuantities(item, { pantryQty, reserveQty }, context);
-  });
-  return replaceItems(records, changedItems);
-}
-
 /**
  * Splits `part` off one batch and replaces it with the result of
  * `replacePart`. The rest of the batch is unchanged.
@@ -138,15 +119,35 @@ export type BatchPart = {
 };
 
 /** A `bestBefore` of null returns the stock to the estimate from the shelf life. */
+export function updateBatch(
+  records: Records,
+  context: OperationContext,
+  part: BatchPart,
+  details: BatchDetails,
+): Records {
+  assertLocationExists(records, details.locationId);
+  const updated = splitBatch(records, context, part, batch => {
+    const { bestBefore = batch.bestBefore, locationId = batch.locationId } =
+      details;
+    return [
+      setLocation(
+        batchSchema.parse({ ...batch, bestBefore }),
+        locationId ?? null,
+      ),
+    ];
+  });
+  if (part.area === 'pantry') return updated;
+  const item = getActiveItem(updated, part.itemId);
+  return replaceItems(updated, [rememberLocation(item, details.locationId)]);
+}
+
 export function setBatchDate(
   records: Records,
   context: OperationContext,
   part: BatchPart,
   bestBefore: CalendarDate | null,
 ): Records {
-  return splitBatch(records, context, part, batch => [
-    { ...batch, bestBefore: dateSchema.nullable().parse(bestBefore) },
-  ]);
+  return updateBatch(records, context, part, { bestBefore });
 }
 
 export function discardBatch(

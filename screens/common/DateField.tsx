@@ -17,6 +17,7 @@ type DateFieldProps = {
   onChange: (date: CalendarDate | null) => void;
   placeholder?: string;
   hint?: string;
+  error?: string;
   /** Where the picker opens while `value` is null. Defaults to today. */
   initialDate?: CalendarDate;
 };

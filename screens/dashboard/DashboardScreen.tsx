@@ -22,6 +22,7 @@ import { CorrectionCard } from './CorrectionCard';
 import { FullReserveCard } from './FullReserveCard';
 import { GoalHero } from './GoalHero';
 import { HistoryCard } from './HistoryCard';
+import { LongTermCard } from './LongTermCard';
 import { RunsOutFirst } from './RunsOutFirst';
 import { selectHasFood, selectHasSupplies } from './selectors';
 import { SuppliesCard } from './SuppliesCard';
@@ -87,6 +88,7 @@ export function DashboardScreen() {
       {(hasItems || hasCloses) && <HistoryCard />}
       <UseSoonCard />
       <RunsOutFirst />
+      <LongTermCard />
       {hasSupplies && <SuppliesCard />}
       <CorrectionCard />
       {!hasFood && <NoFoodState />}

@@ -4,9 +4,11 @@ import { Button } from '../../components/Button';
 import { SearchField } from '../../components/SearchField';
 import { SegmentedControl } from '../../components/SegmentedControl';
 import type { ItemKind } from '../../domain/items/categories';
-import type { StockView } from '../../domain/items/inventory';
+import type { StockView } from '../../domain/stock/batch';
+import type { LocationFilter } from '../../domain/stock/locations';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useIsLargeText } from '../../theme/layout';
+import { LocationPills } from '../common/locations/LocationPills';
 import { KIND_TEXT } from './kindText';
 
 const VIEW_OPTIONS = [
@@ -21,6 +23,8 @@ type InventoryControlsProps = {
   onChangeQuery: (query: string) => void;
   view: StockView;
   onChangeView: (view: StockView) => void;
+  location: LocationFilter;
+  onChangeLocation: (location: LocationFilter) => void;
 };
 
 export function InventoryControls({
@@ -29,34 +33,41 @@ export function InventoryControls({
   onChangeQuery,
   view,
   onChangeView,
+  location,
+  onChangeLocation,
 }: InventoryControlsProps) {
   const navigation = useAppNavigation();
   const isLargeText = useIsLargeText();
   return (
-    <View className="gap-2.5 px-gutter py-1">
-      <View className={isLargeText ? 'gap-2.5' : 'flex-row gap-2'}>
-        <View className={isLargeText ? undefined : 'flex-1'}>
-          <SearchField
-            label={KIND_TEXT[kind].searchLabel}
-            value={query}
-            onChangeText={onChangeQuery}
+    <>
+      <View className="gap-2.5 px-gutter py-1">
+        <View className={isLargeText ? 'gap-2.5' : 'flex-row gap-2'}>
+          <View className={isLargeText ? undefined : 'flex-1'}>
+            <SearchField
+              label={KIND_TEXT[kind].searchLabel}
+              value={query}
+              onChangeText={onChangeQuery}
+            />
+          </View>
+          <Button
+            label="Count"
+            aria-label="Count stock"
+            icon={ClipboardCheck}
+            variant="secondary"
+            size="compact"
+            onPress={() =>
+              navigation.navigate('StockCount', { kind, location })
+            }
           />
         </View>
-        <Button
-          label="Count"
-          aria-label="Count stock"
-          icon={ClipboardCheck}
-          variant="secondary"
-          size="compact"
-          onPress={() => navigation.navigate('StockCount', { kind })}
+        <SegmentedControl
+          label="Quantity shown"
+          options={VIEW_OPTIONS}
+          value={view}
+          onChange={onChangeView}
         />
       </View>
-      <SegmentedControl
-        label="Quantity shown"
-        options={VIEW_OPTIONS}
-        value={view}
-        onChange={onChangeView}
-      />
-    </View>
+      <LocationPills value={location} onChange={onChangeLocation} />
+    </>
   );
 }

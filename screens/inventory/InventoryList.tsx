@@ -6,14 +6,19 @@ import { ListHeading } from '../../components/ListHeading';
 import { ScreenList } from '../../components/ScreenList';
 import type { ItemKind } from '../../domain/items/categories';
 import {
+  filterByLocation,
   filterInventory,
   type InventoryEntry,
   type ItemEntry,
   type ItemOrder,
-  type StockView,
 } from '../../domain/items/inventory';
+import type { StockView } from '../../domain/stock/batch';
+import type { LocationFilter } from '../../domain/stock/locations';
+import { useAppSelector } from '../../hooks/useAppSelector';
+import { selectLocations } from '../../store/selectors/locations';
 import { useIsLargeText } from '../../theme/layout';
 import { ReadOnlyBanner } from '../common/subscription/ReadOnlyBanner';
+import { EmptyLocation } from './EmptyLocation';
 import { InventoryControls } from './InventoryControls';
 import { InventoryRow } from './InventoryRow';
 import { NoSearchResults } from '../common/items/NoSearchResults';
@@ -27,6 +32,16 @@ type InventoryListProps = {
   order: ItemOrder;
 };
 
+/** Returns to all stock when the chosen location, or the last one, is removed. */
+function useLocationFilter() {
+  const locations = useAppSelector(selectLocations);
+  const [chosen, setChosen] = useState<LocationFilter>();
+  const isOffered = locations.some(
+    ({ id }) => chosen === null || id === chosen,
+  );
+  return [isOffered ? chosen : undefined, setChosen] as const;
+}
+
 export function InventoryList({
   kind,
   sortedEntries,
@@ -34,15 +49,17 @@ export function InventoryList({
 }: InventoryListProps) {
   const [query, setQuery] = useState('');
   const [view, setView] = useState<StockView>('combined');
+  const [location, setLocation] = useLocationFilter();
   const entries = useMemo(
-    () => filterInventory(sortedEntries, query, order),
-    [sortedEntries, query, order],
+    () =>
+      filterInventory(filterByLocation(sortedEntries, location), query, order),
+    [sortedEntries, location, query, order],
   );
 
   const listRef = useRef<FlashListRef<InventoryEntry>>(null);
   useEffect(() => {
     listRef.current?.scrollToOffset({ offset: 0, animated: false });
-  }, [query, order]);
+  }, [query, order, location]);
 
   const renderEntry: ListRenderItem<InventoryEntry> = useCallback(
     ({ item: entry }) =>
@@ -51,9 +68,14 @@ export function InventoryList({
           <ListHeading title={formatCategory(entry.category)} />
         </View>
       ) : (
-        <InventoryRow item={entry.item} coverage={entry.coverage} view={view} />
+        <InventoryRow
+          item={entry.item}
+          coverage={entry.coverage}
+          view={view}
+          location={location}
+        />
       ),
-    [view],
+    [view, location],
   );
 
   // At large text sizes, pinned controls would leave no room for the rows.
@@ -65,6 +87,8 @@ export function InventoryList({
       onChangeQuery={setQuery}
       view={view}
       onChangeView={setView}
+      location={location}
+      onChangeLocation={setLocation}
     />
   );
 
@@ -84,7 +108,16 @@ export function InventoryList({
             <ReadOnlyBanner className="mx-gutter mt-2" />
           </>
         }
-        ListEmptyComponent={<NoSearchResults kind={kind} query={query} />}
+        ListEmptyComponent={
+          location === undefined ? (
+            <NoSearchResults kind={kind} query={query} />
+          ) : (
+            <EmptyLocation
+              isSearching={query.trim() !== ''}
+              onShowAll={() => setLocation(undefined)}
+            />
+          )
+        }
       />
     </>
   );

@@ -2,31 +2,31 @@ import { memo } from 'react';
 import { Badge } from '../../components/Badge';
 import { ItemIcon } from '../../components/ItemIcon';
 import { ProgressBar } from '../../components/ProgressBar';
-import type { CalendarDate } from '../../domain/common/dates';
 import { formatPercent, formatWithUnit } from '../../i18n/numbers';
-import { getViewQuantity, type StockView } from '../../domain/items/inventory';
 import type { Item } from '../../domain/items/item';
-import { assessStockRisk } from '../../domain/stock/rotation';
+import type { StockView } from '../../domain/stock/batch';
+import {
+  getQuantityAt,
+  isInLocation,
+  type LocationFilter,
+} from '../../domain/stock/locations';
+import { findEarliestRisk } from '../../domain/stock/risk';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useAppSelector } from '../../hooks/useAppSelector';
 import { selectToday } from '../../store/selectors/records';
-import { RISK_BADGES } from '../common/items/riskBadges';
+import { getRiskBadge } from '../common/items/riskBadges';
+import { useBatchRisks } from '../common/items/useBatchRisks';
 import { MovableRow } from './MovableRow';
 
 type InventoryRowProps = {
   item: Item;
   coverage: number | null;
   view: StockView;
+  location: LocationFilter;
 };
 
-function getBadge(item: Item, coverage: number | null, today: CalendarDate) {
-  const risk = assessStockRisk(item, today);
-  if (risk) {
-    return risk.pastDateQuantity > 0
-      ? RISK_BADGES.pastDate
-      : RISK_BADGES.atRisk;
-  }
-  if (item.weeklyUse === 0) {
+function getBadge(item: Item, coverage: number | null) {
+  if (item.weeklyUse === 0 && !item.isLongTerm) {
     return { label: 'Set weekly use', tone: 'neutral' } as const;
   }
   return coverage === 1
@@ -34,9 +34,16 @@ function getBadge(item: Item, coverage: number | null, today: CalendarDate) {
     : null;
 }
 
+function describeUse(item: Item) {
+  if (item.isLongTerm) return 'Long-term storage';
+  return item.weeklyUse > 0
+    ? `${formatWithUnit(item.weeklyUse, item.unit)} a week`
+    : undefined;
+}
+
 function describeCoverage(item: Item, coverage: number | null) {
-  if (item.weeklyUse === 0) return undefined;
   if (coverage !== null) return `${formatPercent(coverage)} of goal`;
+  if (item.weeklyUse === 0) return undefined;
   return item.keepsReserve ? 'No goal' : 'No reserve';
 }
 
@@ -44,16 +51,20 @@ export const InventoryRow = memo(function InventoryRow({
   item,
   coverage,
   view,
+  location,
 }: InventoryRowProps) {
   const navigation = useAppNavigation();
   const today = useAppSelector(selectToday);
-  const badge = getBadge(item, coverage, today);
-  const quantityText = formatWithUnit(getViewQuantity(item, view), item.unit);
+  const risk = findEarliestRisk(
+    useBatchRisks(item).filter(({ batch }) => isInLocation(batch, location)),
+  );
+  const badge = risk ? getRiskBadge(risk, today) : getBadge(item, coverage);
+  const quantityText = formatWithUnit(
+    getQuantityAt(item, view, location),
+    item.unit,
+  );
   const coverageText = describeCoverage(item, coverage);
-  const weeklyUseText =
-    item.weeklyUse > 0
-      ? `${formatWithUnit(item.weeklyUse, item.unit)} a week`
-      : undefined;
+  const weeklyUseText = describeUse(item);
 
   const openMoveSheet = () =>
     navigation.navigate('MoveStock', {

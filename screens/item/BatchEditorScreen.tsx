@@ -1,103 +1,123 @@
 import { useState } from 'react';
 import { Button } from '../../components/Button';
-import { useDialog } from '../../components/dialog/useDialog';
 import { SheetPanel } from '../../components/SheetPanel';
-import { useToast } from '../../components/toast/useToast';
 import { getBestBefore } from '../../domain/stock/batches';
-import { formatLongDate, formatLongMonth } from '../../i18n/dates';
-import { formatWithUnit } from '../../i18n/numbers';
+import { getBatches } from '../../domain/stock/stock';
 import { useActions } from '../../hooks/useActions';
 import { useAppSelector } from '../../hooks/useAppSelector';
 import { useBusyAction } from '../../hooks/useBusyAction';
 import { useDiscardGuard } from '../../hooks/useDiscardGuard';
+import { formatLongDate } from '../../i18n/dates';
+import { formatExactQuantity, formatWithUnit } from '../../i18n/numbers';
 import type { ScreenProps } from '../../navigation/routes';
+import { selectLocations } from '../../store/selectors/locations';
 import { selectToday } from '../../store/selectors/records';
 import { DateField } from '../common/DateField';
-import { QuantityField } from './QuantityField';
 import { useInitialItem } from '../common/items/useInitialItem';
+import { useStockUndo } from '../common/items/useStockUndo';
+import { LocationField } from '../common/locations/LocationField';
+import { findLocationName } from '../common/locations/locationLabels';
+import { describeEstimate } from './BatchRow';
+import { QuantityField } from './QuantityField';
 import { useQuantityInput } from './useQuantityInput';
+
+const DATE_TEXT = {
+  submitLabel: 'Save date',
+  hint: 'How much of it to date or discard.',
+  prompt: 'Choose a date for this amount, or tap Discard stock',
+};
+
+const DATE_AND_LOCATION_TEXT = {
+  submitLabel: 'Save',
+  hint: 'How much of it to date, move or discard.',
+  prompt: 'Choose a date or a location for this amount, or tap Discard stock',
+};
 
 export function BatchEditorScreen({
   navigation,
   route,
 }: ScreenProps<'BatchEditor'>) {
-  const { itemId, batchIndex } = route.params;
+  const { itemId, area, batchIndex } = route.params;
   const item = useInitialItem(itemId);
-  const batch = item.reserveBatches[batchIndex];
-  if (!batch) throw new Error(`item ${itemId} has no batch ${batchIndex}`);
+  const batch = getBatches(item, area)[batchIndex];
+  if (!batch) {
+    throw new Error(`item ${itemId} has no ${area} batch ${batchIndex}`);
+  }
 
-  const { setBatchDate, discardBatch } = useActions();
-  const dialog = useDialog();
-  const toast = useToast();
+  const { updateBatch, discardBatch } = useActions();
+  const runWithUndo = useStockUndo();
   const today = useAppSelector(selectToday);
+  const locations = useAppSelector(selectLocations);
+  const text = locations.length > 0 ? DATE_AND_LOCATION_TEXT : DATE_TEXT;
   const [bestBefore, setBestBefore] = useState(batch.bestBefore);
+  const [locationId, setLocationId] = useState(batch.locationId ?? null);
+  const [isSubmitted, setIsSubmitted] = useState(false);
   const isDateChanged = bestBefore !== batch.bestBefore;
+  const isChanged = isDateChanged || locationId !== (batch.locationId ?? null);
   const estimate = getBestBefore({ ...batch, bestBefore: null }, item);
-  const batchQuantityText = formatWithUnit(batch.quantity, item.unit);
   const input = useQuantityInput({
     defaultQuantity: batch.quantity,
     limit: {
       quantity: batch.quantity,
-      message: `This batch only has ${batchQuantityText}`,
+      message: `This batch only has ${formatExactQuantity(batch.quantity, item.unit)}`,
     },
   });
-  const leaveScreen = useDiscardGuard(isDateChanged || input.isTyped);
+  const leaveScreen = useDiscardGuard(isChanged || input.isTyped);
 
-  const [saveDate, isSaving] = useBusyAction(async () => {
+  function describeChange(quantity: number): string {
+    if (isDateChanged) return bestBefore ? 'Date saved' : 'Date cleared';
+    const name = findLocationName(locations, locationId);
+    return name
+      ? `Moved ${formatWithUnit(quantity, item.unit)} to ${name}`
+      : 'Location cleared';
+  }
+
+  const [saveBatch, isSaving] = useBusyAction(async () => {
     const quantity = input.submitQuantity();
     if (quantity === null) return;
-    if (!isDateChanged) return leaveScreen();
-    if (
-      await setBatchDate(
-        { itemId, area: 'reserve', batchIndex, quantity },
-        bestBefore,
-      )
-    ) {
-      leaveScreen();
-      toast.showSuccess(bestBefore === null ? 'Date cleared' : 'Date saved');
+    if (!isChanged) {
+      const isComplete = bestBefore !== null && quantity === batch.quantity;
+      return isComplete ? leaveScreen() : setIsSubmitted(true);
     }
+    const isSaved = await runWithUndo(
+      () =>
+        updateBatch({ ...route.params, quantity }, { bestBefore, locationId }),
+      describeChange(quantity),
+    );
+    if (isSaved) leaveScreen();
   });
 
   const [discardStock] = useBusyAction(async () => {
     const quantity = input.submitQuantity();
     if (quantity === null) return;
-    const quantityText = formatWithUnit(quantity, item.unit);
-    const isConfirmed = await dialog.confirm({
-      title: `Discard ${quantityText}?`,
-      message: `It comes out of your ${item.name} reserve.`,
-      confirmLabel: 'Discard',
-      destructive: true,
-    });
-    if (
-      isConfirmed &&
-      (await discardBatch({ itemId, area: 'reserve', batchIndex, quantity }))
-    ) {
-      leaveScreen();
-      toast.showSuccess(`Discarded ${quantityText}`);
-    }
+    const isSaved = await runWithUndo(
+      () => discardBatch({ ...route.params, quantity }),
+      `Discarded ${formatWithUnit(quantity, item.unit)}`,
+    );
+    if (isSaved) leaveScreen();
   });
 
   return (
     <SheetPanel
-      title={`Batch of ${batchQuantityText}`}
+      title={`Batch of ${formatWithUnit(batch.quantity, item.unit)}`}
       caption={`${item.name} · stored ${formatLongDate(batch.storedOn, today)}`}
       onClose={navigation.goBack}
-      footer={<Button label="Save date" busy={isSaving} onPress={saveDate} />}
+      footer={
+        <Button label={text.submitLabel} busy={isSaving} onPress={saveBatch} />
+      }
     >
-      <QuantityField
-        item={item}
-        input={input}
-        hint="How much of it to date or discard."
-      />
+      <QuantityField item={item} input={input} hint={text.hint} />
       <DateField
         label="Best before"
         value={bestBefore}
         onChange={setBestBefore}
         placeholder={
-          estimate ? `${formatLongMonth(estimate)} (estimate)` : 'No date'
+          estimate ? describeEstimate(item, estimate, today) : 'No date'
         }
+        error={isSubmitted && !isChanged ? text.prompt : undefined}
         initialDate={estimate ?? undefined}
       />
+      <LocationField value={locationId} onChange={setLocationId} />
       <Button
         label="Discard stock"
         variant="dangerText"

@@ -5,13 +5,25 @@ import { SectionTitle } from '../../components/SectionTitle';
 import { Text } from '../../components/Text';
 import { formatNumber } from '../../i18n/numbers';
 import type { Item } from '../../domain/items/item';
+import type { StockArea } from '../../domain/stock/batch';
+import { getBatches } from '../../domain/stock/stock';
+import { useAppNavigation } from '../../hooks/useAppNavigation';
+import { useBatchRisks } from '../common/items/useBatchRisks';
 import { BatchRow } from './BatchRow';
 
 const COLLAPSED_ROW_COUNT = 4;
 
-export function BatchList({ item }: { item: Item }) {
+const TITLES = { pantry: 'Pantry dates', reserve: 'Reserve dates' };
+
+type BatchListProps = { item: Item; area: StockArea };
+
+/** Renders nothing for an empty area. */
+export function BatchList({ item, area }: BatchListProps) {
+  const navigation = useAppNavigation();
+  const risks = useBatchRisks(item);
   const [isExpanded, setIsExpanded] = useState(false);
-  const batches = item.reserveBatches;
+  const batches = getBatches(item, area);
+  if (batches.length === 0) return null;
   // A button that hides one row would save no space.
   const isCollapsible = batches.length > COLLAPSED_ROW_COUNT + 1;
   const visibleBatches =
@@ -21,7 +33,7 @@ export function BatchList({ item }: { item: Item }) {
 
   return (
     <View className="pt-2">
-      <SectionTitle title="Reserve dates" />
+      <SectionTitle title={TITLES[area]} />
       <Text variant="caption" color="textSecondary">
         Use from the top. Tap to set a date or discard.
       </Text>
@@ -30,7 +42,14 @@ export function BatchList({ item }: { item: Item }) {
           key={batchIndex}
           item={item}
           batch={batch}
-          batchIndex={batchIndex}
+          risk={risks.find(risk => risk.area === area && risk.batch === batch)}
+          onPress={() =>
+            navigation.navigate('BatchEditor', {
+              itemId: item.id,
+              area,
+              batchIndex,
+            })
+          }
         />
       ))}
       {isCollapsible && (

@@ -14,6 +14,7 @@ import { selectItemsById } from '../../store/selectors/records';
 import { BatchList } from './BatchList';
 import { GoalCard } from '../common/items/GoalCard';
 import { ItemFacts } from './ItemFacts';
+import { LocationSummary } from './LocationSummary';
 import { RiskNotices } from './RiskNotices';
 import { StockCards } from './StockCards';
 
@@ -64,7 +65,7 @@ export function ItemDetailScreen({
       }
     >
       <GoalCard item={item} />
-      {item.weeklyUse === 0 && (
+      {item.weeklyUse === 0 && !item.isLongTerm && (
         <Notice
           tone="neutral"
           text="Not on your shopping list yet"
@@ -89,8 +90,10 @@ export function ItemDetailScreen({
           onPress={() => openAdjustSheet('bought')}
         />
       </ButtonRow>
+      <LocationSummary item={item} />
       <ItemFacts item={item} />
-      {item.reserveBatches.length > 0 && <BatchList item={item} />}
+      <BatchList item={item} area="pantry" />
+      <BatchList item={item} area="reserve" />
     </StackScreen>
   );
 }

@@ -1,32 +1,50 @@
 import { ListRow } from '../../components/ListRow';
 import { RowGroup } from '../../components/RowGroup';
-import { formatCount, formatMoney, formatWithUnit } from '../../i18n/numbers';
-import { hasPrice, type Item } from '../../domain/items/item';
+import type { Item } from '../../domain/items/item';
+import { getPacks } from '../../domain/items/packs';
 import { useAppSelector } from '../../hooks/useAppSelector';
+import {
+  formatMoney,
+  formatShelfLife,
+  formatWithUnit,
+} from '../../i18n/numbers';
+import { formatUnitPrice } from '../../i18n/packs';
 import { selectCurrency } from '../../store/selectors/records';
 import { BUY_INTERVAL_LABELS } from '../common/items/buyIntervalLabels';
 
 export function ItemFacts({ item }: { item: Item }) {
   const currency = useAppSelector(selectCurrency);
-  const { unit, weeklyUse, shelfLifeMonths } = item;
+  const { unit, weeklyUse, shelfLifeMonths, isLongTerm } = item;
+  const packs = getPacks(item);
+  const hasSeveralPacks = packs.length > 1;
   return (
     <RowGroup>
-      <ListRow
-        title="Weekly use"
-        value={weeklyUse > 0 ? formatWithUnit(weeklyUse, unit) : 'Not set'}
-      />
-      <ListRow
-        title={`Pack of ${formatWithUnit(item.packSize, unit)}`}
-        value={
-          hasPrice(item) ? formatMoney(item.packPrice, currency) : 'No price'
-        }
-      />
-      <ListRow title="Bought" value={BUY_INTERVAL_LABELS[item.buyEvery]} />
-      {item.keepsReserve && shelfLifeMonths !== null && (
+      {isLongTerm ? (
+        <ListRow title="Kept as" value="Long-term storage" />
+      ) : (
         <ListRow
-          title="Shelf life"
-          value={formatCount(shelfLifeMonths, 'month')}
+          title="Weekly use"
+          value={weeklyUse > 0 ? formatWithUnit(weeklyUse, unit) : 'Not set'}
         />
+      )}
+      {packs.map((pack, index) => (
+        <ListRow
+          key={index}
+          title={`Pack of ${formatWithUnit(pack.size, unit)}`}
+          caption={hasSeveralPacks && index === 0 ? 'Usual pack' : undefined}
+          value={
+            pack.price > 0 ? formatMoney(pack.price, currency) : 'No price'
+          }
+          valueCaption={
+            hasSeveralPacks ? formatUnitPrice(pack, unit, currency) : undefined
+          }
+        />
+      ))}
+      {!isLongTerm && (
+        <ListRow title="Bought" value={BUY_INTERVAL_LABELS[item.buyEvery]} />
+      )}
+      {shelfLifeMonths !== null && (
+        <ListRow title="Shelf life" value={formatShelfLife(shelfLifeMonths)} />
       )}
     </RowGroup>
   );

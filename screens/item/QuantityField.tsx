@@ -17,15 +17,21 @@ function createQuickOptions(packSize: number, maxQuantity: number) {
     : [...packOptions, { value: maxQuantity, label: 'All' }];
 }
 
-type QuantityFieldProps = { item: Item; input: QuantityInput; hint?: string };
+type QuantityFieldProps = {
+  item: Item;
+  input: QuantityInput;
+  packSize?: number;
+  hint?: string;
+};
 
 /** A quantity of `item`, typed or chosen in packs. */
 export function QuantityField({
   item,
   input: { inputRef, text, setText, quantity, setQuantity, maxQuantity, error },
+  packSize = item.packSize,
   hint,
 }: QuantityFieldProps) {
-  const quickOptions = createQuickOptions(item.packSize, maxQuantity);
+  const quickOptions = createQuickOptions(packSize, maxQuantity);
   return (
     <>
       <TextField

@@ -1,31 +1,39 @@
 import Clock from 'lucide-react-native/icons/clock';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { Notice } from '../../components/Notice';
-import { formatWithUnit } from '../../i18n/numbers';
 import type { Item } from '../../domain/items/item';
-import { assessStockRisk } from '../../domain/stock/rotation';
-import { useAppSelector } from '../../hooks/useAppSelector';
-import { selectToday } from '../../store/selectors/records';
+import { sumRisks } from '../../domain/stock/risk';
+import { useAppNavigation } from '../../hooks/useAppNavigation';
+import { formatWithUnit } from '../../i18n/numbers';
+import { useBatchRisks } from '../common/items/useBatchRisks';
 
 export function RiskNotices({ item }: { item: Item }) {
-  const risk = assessStockRisk(item, useAppSelector(selectToday));
-  if (!risk) return null;
+  const risks = useBatchRisks(item);
+  const navigation = useAppNavigation();
+  const pastDateQuantity = sumRisks(risks, 'pastDate');
+  const atRiskQuantity = sumRisks(risks, 'atRisk');
+  const action = {
+    label: 'Review',
+    onPress: () => navigation.navigate('UseSoon', undefined, { pop: true }),
+  };
   return (
     <>
-      {risk.pastDateQuantity > 0 && (
+      {pastDateQuantity > 0 && (
         <Notice
           tone="danger"
           icon={TriangleAlert}
-          title={`${formatWithUnit(risk.pastDateQuantity, item.unit)} past the best-before date`}
+          title={`${formatWithUnit(pastDateQuantity, item.unit)} past the best-before date`}
           text="It still counts until you use or discard it."
+          action={action}
         />
       )}
-      {risk.atRiskQuantity > 0 && (
+      {atRiskQuantity > 0 && (
         <Notice
           tone="warning"
           icon={Clock}
-          title={`Use ${formatWithUnit(risk.atRiskQuantity, item.unit)} soon`}
+          title={`Use ${formatWithUnit(atRiskQuantity, item.unit)} soon`}
           text="It’s more than you’d use by its date."
+          action={pastDateQuantity > 0 ? undefined : action}
         />
       )}
     </>

@@ -2,6 +2,8 @@ import { StatCard, StatRow } from '../../components/StatCard';
 import { divideDecimals } from '../../domain/common/decimal';
 import { formatDuration, formatNumber, inflectUnit } from '../../i18n/numbers';
 import type { Item } from '../../domain/items/item';
+import { getDisplayUnit } from '../../domain/units/displayUnit';
+import { convertQuantity } from '../../domain/units/units';
 
 /** The characters that fit a half-width card at 320 pt. */
 const MAX_HALF_WIDTH_FIGURE_LENGTH = 7;
@@ -15,11 +17,15 @@ function describeDuration(quantity: number, weeklyUse: number) {
 }
 
 export function StockCards({ item }: { item: Item }) {
-  const describeStock = (quantity: number) => ({
-    value: formatNumber(quantity),
-    unit: inflectUnit(quantity, item.unit),
-    caption: describeDuration(quantity, item.weeklyUse),
-  });
+  const describeStock = (quantity: number) => {
+    const unit = getDisplayUnit(quantity, item.unit);
+    const value = convertQuantity(quantity, item.unit, unit) ?? quantity;
+    return {
+      value: formatNumber(value),
+      unit: inflectUnit(value, unit),
+      caption: describeDuration(quantity, item.weeklyUse),
+    };
+  };
   const pantry = describeStock(item.pantryQty);
   const reserve = describeStock(item.reserveQty);
   const pantryCard = (

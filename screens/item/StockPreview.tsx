@@ -2,13 +2,13 @@ import { View } from 'react-native';
 import { Card } from '../../components/Card';
 import { Text } from '../../components/Text';
 import { addDecimals } from '../../domain/common/decimal';
-import { formatNumber, formatWithUnit } from '../../i18n/numbers';
+import { formatQuantityPair } from '../../i18n/numbers';
 import type { Item } from '../../domain/items/item';
 import { getQuantityIn, type StockChange } from '../../domain/stock/stock';
 
-const PREVIEW_LOCATIONS = [
-  { location: 'pantry', label: 'Pantry', color: 'accent' },
-  { location: 'reserve', label: 'Reserve', color: 'primary' },
+const PREVIEW_AREAS = [
+  { area: 'pantry', label: 'Pantry', color: 'accent' },
+  { area: 'reserve', label: 'Reserve', color: 'primary' },
 ] as const;
 
 type StockPreviewProps = { item: Item; change: StockChange };
@@ -17,15 +17,18 @@ type StockPreviewProps = { item: Item; change: StockChange };
 export function StockPreview({ item, change }: StockPreviewProps) {
   return (
     <Card className="gap-2.5">
-      {PREVIEW_LOCATIONS.map(({ location, label, color }) => {
-        const before = getQuantityIn(item, location);
-        const after = addDecimals(before, change[location] ?? 0);
-        const beforeText = formatNumber(before);
-        const afterText = formatWithUnit(after, item.unit);
+      {PREVIEW_AREAS.map(({ area, label, color }) => {
+        const before = getQuantityIn(item, area);
+        const after = addDecimals(before, change[area] ?? 0);
+        const [beforeText, afterText] = formatQuantityPair(
+          before,
+          after,
+          item.unit,
+        );
         const isChanged = after !== before;
         return (
           <View
-            key={location}
+            key={area}
             accessible
             role="group"
             aria-label={

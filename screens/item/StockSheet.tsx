@@ -1,13 +1,13 @@
-import type { PropsWithChildren } from 'react';
+import type { PropsWithChildren, ReactNode } from 'react';
 import { Button } from '../../components/Button';
 import { SheetPanel } from '../../components/SheetPanel';
-import { useToast } from '../../components/toast/useToast';
 import { formatWithUnit } from '../../i18n/numbers';
 import type { Item } from '../../domain/items/item';
 import type { StockChange } from '../../domain/stock/stock';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useBusyAction } from '../../hooks/useBusyAction';
 import { useDiscardGuard } from '../../hooks/useDiscardGuard';
+import { useStockUndo } from '../common/items/useStockUndo';
 import { QuantityField } from './QuantityField';
 import { StockPreview } from './StockPreview';
 import type { QuantityInput } from './useQuantityInput';
@@ -17,7 +17,12 @@ type StockSheetProps = PropsWithChildren<{
   submitLabel: string;
   item: Item;
   input: QuantityInput;
+  /** The size of the quick amounts. Defaults to the usual pack's. */
+  packSize?: number;
   hint?: string;
+  /** Fields that follow the quantity. */
+  detailFields?: ReactNode;
+  hasOtherEdits?: boolean;
   getChange: (quantity: number) => StockChange;
   saveChange: (quantity: number) => Promise<boolean>;
   describeResult: (quantityText: string) => string;
@@ -29,20 +34,26 @@ export function StockSheet({
   submitLabel,
   item,
   input,
+  packSize,
   hint,
+  detailFields,
+  hasOtherEdits = false,
   getChange,
   saveChange,
   describeResult,
   children,
 }: StockSheetProps) {
   const navigation = useAppNavigation();
-  const toast = useToast();
-  const leaveScreen = useDiscardGuard(input.isTyped);
+  const runWithUndo = useStockUndo();
+  const leaveScreen = useDiscardGuard(input.isTyped || hasOtherEdits);
   const [submitChange, isSaving] = useBusyAction(async () => {
     const quantity = input.submitQuantity();
-    if (quantity === null || !(await saveChange(quantity))) return;
-    leaveScreen();
-    toast.showSuccess(describeResult(formatWithUnit(quantity, item.unit)));
+    if (quantity === null) return;
+    const isSaved = await runWithUndo(
+      () => saveChange(quantity),
+      describeResult(formatWithUnit(quantity, item.unit)),
+    );
+    if (isSaved) leaveScreen();
   });
 
   return (
@@ -55,7 +66,13 @@ export function StockSheet({
       }
     >
       {children}
-      <QuantityField item={item} input={input} hint={hint} />
+      <QuantityField
+        item={item}
+        input={input}
+        packSize={packSize}
+        hint={hint}
+      />
+      {detailFields}
       <StockPreview item={item} change={getChange(input.quantity ?? 0)} />
     </SheetPanel>
   );

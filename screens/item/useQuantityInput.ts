@@ -47,6 +47,7 @@ export function useQuantityInput({
     error: isOverLimit ? limit?.message : textError,
     setQuantity: (chosenQuantity: number) =>
       setEntry({ text: formatInput(chosenQuantity), isTyped: false }),
+    resetQuantity: () => setEntry(undefined),
     /** Returns the quantity, or null after focusing the field and showing its error. */
     submitQuantity(): number | null {
       setIsSubmitted(true);

@@ -1,11 +1,12 @@
 import Bell from 'lucide-react-native/icons/bell';
 import BellOff from 'lucide-react-native/icons/bell-off';
 import Coins from 'lucide-react-native/icons/coins';
+import MapPin from 'lucide-react-native/icons/map-pin';
 import Users from 'lucide-react-native/icons/users';
 import { RowGroup } from '../../components/RowGroup';
 import { getCurrency } from '../../domain/household/currencyList';
 import { WEEK_DAY_NAMES } from '../../i18n/dates';
-import { formatBudget } from '../../i18n/numbers';
+import { formatBudget, formatCount } from '../../i18n/numbers';
 import { formatMembers, formatReminderTime } from '../../i18n/settings';
 import type { Reminder } from '../../domain/weeks/reminder';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
@@ -38,6 +39,17 @@ export function HouseholdGroup() {
         caption={`${formatMembers(household)}\n${targetMonths}-month goal, ${formatBudget(weeklyExtraBudget, currency)} a week`}
         chevron
         onPress={() => navigation.navigate('HouseholdEditor')}
+      />
+      <SettingsRow
+        icon={MapPin}
+        title="Locations"
+        caption={
+          household.locations.length > 0
+            ? formatCount(household.locations.length, 'location')
+            : 'Name where you keep things'
+        }
+        chevron
+        onPress={() => navigation.navigate('Locations')}
       />
       <SettingsRow
         icon={Coins}

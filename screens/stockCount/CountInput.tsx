@@ -4,31 +4,32 @@ import { View } from 'react-native';
 import { getFieldBoxClassName } from '../../components/Field';
 import { Text } from '../../components/Text';
 import { TextInput } from '../../components/TextInput';
-import { formatNumber, inflectUnit } from '../../i18n/numbers';
-import type { Item } from '../../domain/items/item';
+import { formatNumber } from '../../i18n/numbers';
 import { useThemeColors } from '../../theme/colors';
 import { TONE_COLORS } from '../../theme/tones';
 import type { CountColumn } from './columns';
-import type { GridControl, RecordEdits } from '../common/numberGrid/types';
+import type { CountEdits, CountRecord } from './countRecords';
+import { describeMeasure } from './CountTitle';
+import type { GridControl } from '../common/numberGrid/types';
 import { useGridCell } from '../common/numberGrid/useGridCell';
 import { isCellChanged } from '../common/numberGrid/useNumberGrid';
 
-export type CountRowProps = {
-  item: Item;
-  edits: RecordEdits<CountColumn['name']> | undefined;
+export type CountCellProps = {
+  record: CountRecord;
+  edits: CountEdits;
   control: GridControl<CountColumn['name']>;
 };
 
 export function CountInput({
-  item,
+  record,
   edits,
   control,
   column,
-}: CountRowProps & { column: CountColumn }) {
+}: CountCellProps & { column: CountColumn }) {
   const colors = useThemeColors();
   const [isFocused, setIsFocused] = useState(false);
-  const { inputProps, error } = useGridCell(control, item, column, edits);
-  const savedQuantity = item[column.name];
+  const { inputProps, error } = useGridCell(control, record, column, edits);
+  const savedQuantity = record[column.name];
   const isChanged = isCellChanged(savedQuantity, edits?.[column.name]);
   const { foreground, background } = TONE_COLORS[column.tone];
 
@@ -40,8 +41,8 @@ export function CountInput({
       >
         <TextInput
           {...inputProps}
-          aria-label={`${column.label}, ${item.name}`}
-          accessibilityHint={error ?? inflectUnit(0, item.unit)}
+          aria-label={`${column.label}, ${record.item.name}`}
+          accessibilityHint={error ?? describeMeasure(record)}
           placeholder="0"
           onFocus={() => setIsFocused(true)}
           onBlur={() => setIsFocused(false)}

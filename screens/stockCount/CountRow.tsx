@@ -4,14 +4,21 @@ import { memo } from 'react';
 import { View } from 'react-native';
 import { ItemIcon } from '../../components/ItemIcon';
 import { Notice } from '../../components/Notice';
-import { Text } from '../../components/Text';
-import { inflectUnit } from '../../i18n/numbers';
 import { ColumnLayout } from './ColumnLayout';
 import { COLUMNS, useIsStacked } from './columns';
-import { CountInput, type CountRowProps } from './CountInput';
+import { type CountCellProps, CountInput } from './CountInput';
+import type { CountEdits, CountRecord } from './countRecords';
+import { CountTitle } from './CountTitle';
 
-export const CountRow = memo(function CountRow(rowProps: CountRowProps) {
-  const { item, edits, control } = rowProps;
+type CountRowProps = CountCellProps & {
+  onToggleMeasure: (record: CountRecord, edits: CountEdits) => void;
+};
+
+export const CountRow = memo(function CountRow({
+  onToggleMeasure,
+  ...cellProps
+}: CountRowProps) {
+  const { record, edits, control } = cellProps;
   const isStacked = useIsStacked();
   const invalidColumns = control.showsErrors
     ? COLUMNS.filter(({ name }) => edits?.[name]?.error)
@@ -26,17 +33,15 @@ export const CountRow = memo(function CountRow(rowProps: CountRowProps) {
             !isStacked && 'flex-1',
           )}
         >
-          <ItemIcon item={item} size={38} />
-          <View className="flex-1">
-            <Text variant="bodyStrong">{item.name}</Text>
-            <Text variant="caption" color="textSecondary">
-              in {inflectUnit(0, item.unit)}
-            </Text>
-          </View>
+          <ItemIcon item={record.item} size={38} />
+          <CountTitle
+            record={record}
+            onToggleMeasure={() => onToggleMeasure(record, edits)}
+          />
         </View>
         <ColumnLayout>
           {COLUMNS.map(column => (
-            <CountInput key={column.name} column={column} {...rowProps} />
+            <CountInput key={column.name} column={column} {...cellProps} />
           ))}
         </ColumnLayout>
       </View>

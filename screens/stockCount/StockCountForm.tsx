@@ -1,63 +1,83 @@
-import { type ReactNode, useMemo, useState } from 'react';
+import { type ReactNode, useState } from 'react';
 import { View } from 'react-native';
 import { Button } from '../../components/Button';
-import { EmptyView } from '../../components/EmptyView';
-import { formatCategory } from '../../i18n/labels';
+import { useDialog } from '../../components/dialog/useDialog';
 import { ListHeading } from '../../components/ListHeading';
 import { StackScreen } from '../../components/Screen';
 import { ScreenList } from '../../components/ScreenList';
 import { SearchField } from '../../components/SearchField';
 import { Text } from '../../components/Text';
-import { useToast } from '../../components/toast/useToast';
-import { formatCount } from '../../i18n/numbers';
-import { filterInventory, type ItemEntry } from '../../domain/items/inventory';
-import type { Item } from '../../domain/items/item';
+import type { ItemEntry } from '../../domain/items/inventory';
+import type { LocationFilter } from '../../domain/stock/locations';
 import { useActions } from '../../hooks/useActions';
 import { useBusyAction } from '../../hooks/useBusyAction';
 import { useDiscardGuard } from '../../hooks/useDiscardGuard';
+import { formatCategory } from '../../i18n/labels';
+import { formatCount } from '../../i18n/numbers';
+import { useStockUndo } from '../common/items/useStockUndo';
+import { LocationPills } from '../common/locations/LocationPills';
+import { InvalidRowsNotice } from '../common/numberGrid/InvalidRowsNotice';
 import { ColumnLayout } from './ColumnLayout';
 import { COLUMNS } from './columns';
+import type { CountRecord } from './countRecords';
 import { CountRow } from './CountRow';
-import { InvalidRowsNotice } from '../common/numberGrid/InvalidRowsNotice';
-import { useNumberGrid } from '../common/numberGrid/useNumberGrid';
+import { EmptyCount } from './EmptyCount';
+import { useCountGrid } from './useCountGrid';
 
-const getRowKey = (row: Item | string) =>
+const getRowKey = (row: CountRecord | string) =>
   typeof row === 'string' ? `category/${row}` : row.id;
-const getRowType = (row: Item | string) => typeof row;
+const getRowType = (row: CountRecord | string) => typeof row;
 
 type StockCountFormProps = {
-  /** In category order. */
+  /** In category order. Read once, so that the change marks stay while the save is pending. */
   entries: readonly ItemEntry[];
+  location: LocationFilter;
+  onChangeLocation: (location: LocationFilter) => void;
   header: ReactNode;
 };
 
-export function StockCountForm({ entries, header }: StockCountFormProps) {
-  const actions = useActions();
-  const toast = useToast();
+export function StockCountForm({
+  entries: initialEntries,
+  location,
+  onChangeLocation,
+  header,
+}: StockCountFormProps) {
+  const { saveStockCounts } = useActions();
+  const dialog = useDialog();
+  const runWithUndo = useStockUndo();
+  const [entries] = useState(initialEntries);
   const [query, setQuery] = useState('');
-  const items = useMemo(() => entries.map(({ item }) => item), [entries]);
-  const rows = useMemo(
-    () =>
-      filterInventory(entries, query, 'category').map(entry =>
-        entry.type === 'heading' ? entry.category : entry.item,
-      ),
-    [entries, query],
+  const { listRef, changeCount, ...grid } = useCountGrid(
+    entries,
+    location,
+    query,
   );
-  const { listRef, ...grid } = useNumberGrid(COLUMNS, items, rows);
-  const changeCount = grid.changedRecords.length;
   const leaveScreen = useDiscardGuard(changeCount > 0);
 
-  const [saveCounts, isSaving] = useBusyAction(async () => {
-    if (changeCount === 0) return leaveScreen();
+  const [saveCounts, isSaving] = useBusyAction(async (onSaved: () => void) => {
+    if (changeCount === 0) return onSaved();
     // The invalid rows replace the search results.
     if (!grid.validateCells()) return setQuery('');
-    if (
-      await actions.saveStockCounts(grid.changedRecords.map(grid.applyEdits))
-    ) {
-      toast.showSuccess(`Updated ${formatCount(changeCount, 'item')}`);
-      leaveScreen();
-    }
+    const counts = grid.getCounts();
+    const isSaved = await runWithUndo(
+      () => saveStockCounts(counts, location),
+      `Updated ${formatCount(counts.length, 'item')}`,
+    );
+    if (isSaved) onSaved();
   });
+
+  async function changeLocation(nextLocation: LocationFilter) {
+    if (nextLocation === location) return;
+    const canContinue =
+      changeCount === 0 ||
+      (await dialog.confirm({
+        title: 'Save these counts first?',
+        message: 'Each location is counted on its own.',
+        confirmLabel: 'Save and continue',
+        cancelLabel: 'Keep counting',
+      }));
+    if (canContinue) saveCounts(() => onChangeLocation(nextLocation));
+  }
 
   function changeQuery(text: string) {
     setQuery(text);
@@ -77,17 +97,23 @@ export function StockCountForm({ entries, header }: StockCountFormProps) {
               : 'Done'
           }
           busy={isSaving}
-          onPress={saveCounts}
+          onPress={() => saveCounts(leaveScreen)}
         />
       }
     >
-      <View className="gap-3 px-gutter pb-1.5 pt-1">
+      <View className="px-gutter py-1">
         <SearchField
           label="Find an item"
           value={query}
           onChangeText={changeQuery}
         />
-        {rows.length > 0 && (
+      </View>
+      <LocationPills
+        value={location}
+        onChange={nextLocation => void changeLocation(nextLocation)}
+      />
+      {grid.visibleRows.length > 0 && (
+        <View className="px-gutter pb-1.5 pt-2">
           <ColumnLayout>
             {COLUMNS.map(({ name, label, tone }) => (
               <Text
@@ -100,8 +126,8 @@ export function StockCountForm({ entries, header }: StockCountFormProps) {
               </Text>
             ))}
           </ColumnLayout>
-        )}
-      </View>
+        </View>
+      )}
       <ScreenList
         key={grid.listKey}
         ref={listRef}
@@ -113,9 +139,10 @@ export function StockCountForm({ entries, header }: StockCountFormProps) {
             <ListHeading title={formatCategory(row)} />
           ) : (
             <CountRow
-              item={row}
+              record={row}
               edits={grid.edits.get(row.id)}
               control={grid.control}
+              onToggleMeasure={grid.toggleMeasure}
             />
           )
         }
@@ -125,17 +152,7 @@ export function StockCountForm({ entries, header }: StockCountFormProps) {
           ) : null
         }
         ListEmptyComponent={
-          <EmptyView
-            illustration={null}
-            title="Nothing by that name"
-            text="Try a shorter word. Your counts so far are kept."
-          >
-            <Button
-              label="Show everything"
-              variant="secondary"
-              onPress={() => changeQuery('')}
-            />
-          </EmptyView>
+          <EmptyCount query={query} onClearQuery={() => changeQuery('')} />
         }
       />
     </StackScreen>

@@ -52,6 +52,47 @@ test('saves every changed quantity in one write', async () => {
   expect(screen.queryByText('Count your food')).toBeNull();
 });
 
+test('counts each changed quantity on its button, and can be undone', async () => {
+  const app = await openStockCount();
+  await fillField('Pantry, Rice', '2');
+  await fillField('Reserve, Rice', '3');
+  await press('Save 2 changes');
+  await press('Undo');
+  expect(await app.readItem('Rice')).toMatchObject({
+    pantryQty: 1,
+    reserveQty: 13,
+  });
+});
+
+describe('an item in 500 g packs', () => {
+  const PASTA = {
+    name: 'Pasta',
+    unit: 'g',
+    packSize: 500,
+    pantryQty: 333,
+    reserveQty: 10000,
+  };
+
+  test('is counted in packs, and an uncounted quantity stays exact', async () => {
+    const app = await openStockCount([PASTA]);
+    expect(screen.getByLabelText('Reserve, Pasta')).toHaveDisplayValue('20');
+    await fillField('Reserve, Pasta', '18');
+    await press('Save 1 change');
+    expect(await app.readItem('Pasta')).toMatchObject({
+      pantryQty: 333,
+      reserveQty: 9000,
+    });
+  });
+
+  test('can switch to grams, which converts what was typed', async () => {
+    await openStockCount([PASTA]);
+    await fillField('Reserve, Pasta', '18');
+    await press('Pasta, packs of 500 g');
+    expect(screen.getByLabelText('Pantry, Pasta')).toHaveDisplayValue('333');
+    expect(screen.getByLabelText('Reserve, Pasta')).toHaveDisplayValue('9000');
+  });
+});
+
 test('marks a quantity only while it differs from the saved one', async () => {
   await openStockCount();
   await fillField('Reserve, Rice', '12');

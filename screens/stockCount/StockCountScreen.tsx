@@ -21,20 +21,26 @@ export function StockCountScreen({
   const { kind } = route.params;
   const activeItems = useAppSelector(selectActiveItems);
   const household = useAppSelector(selectHousehold);
-  // Read once, so that the change marks stay while the save is pending.
-  const [entries] = useState(() =>
-    sortInventory(
-      activeItems.filter(item => item.kind === kind),
-      household,
-      'category',
-    ),
+  const [location, setLocation] = useState(route.params.location);
+  const entries = sortInventory(
+    activeItems.filter(item => item.kind === kind),
+    household,
+    'category',
   );
   const header = (
     <StackHeader title={TITLES[kind]} onBack={navigation.goBack} />
   );
 
   if (entries.length > 0) {
-    return <StockCountForm entries={entries} header={header} />;
+    return (
+      <StockCountForm
+        key={String(location)}
+        entries={entries}
+        location={location}
+        onChangeLocation={setLocation}
+        header={header}
+      />
+    );
   }
   return (
     <StackScreen header={header}>

@@ -1,17 +1,15 @@
 import { screen } from '@testing-library/react-native';
-import { fillField, press, renderApp } from '../../test/renderApp';
+import { press, renderApp } from '../../test/renderApp';
 
 const getButton = name => screen.getByRole('button', { name });
 
-/** 20 cans of tuna, eaten at 1 a week. */
-async function openWithTuna(bestBefore) {
+/** 20 cans of tuna in the reserve, eaten at 1 a week. */
+async function openWithTuna(bestBefore, pantryQty = 0) {
+  const reserveBatches = [{ quantity: 20, storedOn: '2026-06-01', bestBefore }];
   const app = await renderApp({
-    items: [{ name: 'Tuna', unit: 'can', reserveQty: 20 }],
-    prepare: session =>
-      session.actions.setBatchDate(
-        { itemId: session.getItem('Tuna').id, batchIndex: 0, quantity: 20 },
-        bestBefore,
-      ),
+    items: [
+      { name: 'Tuna', unit: 'can', pantryQty, reserveQty: 20, reserveBatches },
+    ],
   });
   await press('Use soon, Tuna');
   return app;
@@ -19,7 +17,9 @@ async function openWithTuna(bestBefore) {
 
 test('20 cans with 12 weeks left show 8 at risk', async () => {
   await openWithTuna('2027-04-05');
-  expect(getButton('Tuna, Best before 5 Apr, 8 cans at risk')).toBeVisible();
+  expect(
+    getButton('Tuna, Best before 5 Apr, Reserve, 8 cans at risk'),
+  ).toBeVisible();
 });
 
 test('stock past its date has its own section', async () => {
@@ -28,12 +28,20 @@ test('stock past its date has its own section', async () => {
   expect(screen.getByText('20 cans past the date')).toBeVisible();
 });
 
-test('moving the stock to the pantry empties the list', async () => {
-  const { readItem } = await openWithTuna('2027-01-10');
-  await press('Move Tuna to the pantry');
-  await fillField(/^Quantity/, '20');
+test('Used opens with the amount at risk, and clears the warning', async () => {
+  const { readItem } = await openWithTuna('2027-04-05');
+  expect(screen.queryByText('Bring forward')).toBeNull();
+  await press('Used Tuna');
+  await press('Take from stock');
+  expect((await readItem('Tuna')).reserveQty).toBe(12);
+  expect(screen.getByText('Nothing to use up')).toBeVisible();
+});
+
+test('Bring forward moves what would wait behind newer stock', async () => {
+  const { readItem } = await openWithTuna('2027-05-31', 5);
+  await press('Bring forward Tuna');
   await press('Move');
-  expect((await readItem('Tuna')).pantryQty).toBe(20);
+  expect((await readItem('Tuna')).pantryQty).toBe(25);
   expect(screen.getByText('Nothing to use up')).toBeVisible();
 });
 

@@ -8,6 +8,8 @@ import { ScreenList } from '../../components/ScreenList';
 import { SectionTitle } from '../../components/SectionTitle';
 import { StackHeader } from '../../components/StackHeader';
 import { Text } from '../../components/Text';
+import { createSection } from '../../domain/common/sections';
+import type { RiskStatus } from '../../domain/stock/risk';
 import type { EntrySummary } from '../../domain/emergency/emergencyBreakdown';
 import type { ExpiringItem } from '../../domain/stock/expiringStock';
 import { useAppSelector } from '../../hooks/useAppSelector';
@@ -23,20 +25,27 @@ import {
 
 type Row = { key: string } & (
   | { type: 'heading'; title: string; advice: string }
-  | { type: 'item'; stock: ExpiringItem }
+  | { type: 'item'; stock: ExpiringItem; status: RiskStatus }
   | { type: 'emergency'; summary: EntrySummary }
 );
 
-function createSection(title: string, advice: string, rows: Row[]): Row[] {
-  if (rows.length === 0) return [];
-  return [{ type: 'heading', key: title, title, advice }, ...rows];
-}
-
-const toItemRow = (stock: ExpiringItem): Row => ({
-  type: 'item',
-  key: stock.item.id,
-  stock,
+const createHeading = (title: string, advice: string): Row => ({
+  type: 'heading',
+  key: title,
+  title,
+  advice,
 });
+
+function createItemRows(items: readonly ExpiringItem[], status: RiskStatus) {
+  return items
+    .filter(({ risks }) => risks.some(risk => risk.status === status))
+    .map((stock): Row => ({
+      type: 'item',
+      key: `${status}/${stock.item.id}`,
+      stock,
+      status,
+    }));
+}
 
 const toEmergencyRow = (summary: EntrySummary): Row => ({
   type: 'emergency',
@@ -48,25 +57,33 @@ const selectRows = createSelector(
   [selectExpiringItems, selectExpiringEntries],
   (items, summaries) => [
     ...createSection(
-      'Past its date',
-      'It still counts as stock. Check it, then move it to the pantry, or open it to fix the date or discard it.',
-      items.filter(stock => stock.pastDateQuantity > 0).map(toItemRow),
+      createHeading(
+        'Past its date',
+        'It still counts as stock. Check it, then use it or discard it. Open it to fix a date.',
+      ),
+      createItemRows(items, 'pastDate'),
     ),
     ...createSection(
-      'Use these first',
-      'At your usual pace, some won’t be used in time. Move it to the pantry, or open it to check the date.',
-      items.filter(stock => stock.pastDateQuantity === 0).map(toItemRow),
+      createHeading(
+        'Use these first',
+        'At your usual pace, this much won’t be used in time.',
+      ),
+      createItemRows(items, 'atRisk'),
     ),
     ...createSection(
-      'Emergency food',
-      'Eat it before it expires, then replace it.',
+      createHeading(
+        'Emergency food',
+        'Eat it before it expires, then replace it.',
+      ),
       summaries
         .filter(({ status }) => status !== 'expired')
         .map(toEmergencyRow),
     ),
     ...createSection(
-      'Expired emergency food',
-      'It no longer counts. Replace it, then update or delete the entry.',
+      createHeading(
+        'Expired emergency food',
+        'It no longer counts. Replace it, then update or delete the entry.',
+      ),
       summaries
         .filter(({ status }) => status === 'expired')
         .map(toEmergencyRow),
@@ -80,7 +97,9 @@ export function UseSoonScreen({ navigation }: ScreenProps<'UseSoon'>) {
   const [openSummary, setOpenSummary] = useState<EntrySummary | null>(null);
 
   function renderRow({ item: row, index }: { item: Row; index: number }) {
-    if (row.type === 'item') return <ExpiringItemRow stock={row.stock} />;
+    if (row.type === 'item') {
+      return <ExpiringItemRow stock={row.stock} status={row.status} />;
+    }
     if (row.type === 'emergency') {
       return (
         <EntryRow

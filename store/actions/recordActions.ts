@@ -36,9 +36,11 @@ import {
   consumeStock,
   discardBatch,
   moveStock,
-  saveStockCounts,
   setBatchDate,
+  updateBatch,
 } from '../../domain/stock/stockOperations';
+import { removeRiskStock } from '../../domain/stock/riskOperations';
+import { saveStockCounts } from '../../domain/stock/stockCount';
 import {
   addLocation,
   removeLocation,
@@ -69,6 +71,8 @@ export function createRecordActions(core: StoreCore) {
     consumeStock: bind(consumeStock),
     saveStockCounts: bind(saveStockCounts),
     setBatchDate: bind(setBatchDate),
+    updateBatch: bind(updateBatch),
+    removeRiskStock: bind(removeRiskStock),
     discardBatch: bind(discardBatch),
     reverseStock: bind(reverseStock),
 

@@ -3,11 +3,17 @@ import {
   findExpiringEntries,
   findExpiringItems,
 } from '../../domain/stock/expiringStock';
-import { selectItems, selectToday } from './records';
+import { getEatingStart } from '../../domain/stock/riskOperations';
+import { selectItems, selectRecords, selectToday } from './records';
 import { selectEmergencyBreakdown } from './emergency';
 
+export const selectEatingStart = createSelector(
+  [selectRecords, selectToday],
+  getEatingStart,
+);
+
 export const selectExpiringItems = createSelector(
-  [selectItems, selectToday],
+  [selectItems, selectToday, selectEatingStart],
   findExpiringItems,
 );
 

@@ -9,7 +9,7 @@ import {
   formatBudget,
   formatNumber,
   formatPercent,
-  formatWithUnit,
+  formatQuantityPair,
   inflectNoun,
 } from '../../../i18n/numbers';
 import {
@@ -35,9 +35,20 @@ function describeRemainder(item: ItemInput, household: Household): string {
 function describeGoal(item: ItemInput, household: Household) {
   const goal = getReserveGoal(item, household);
   if (goal > 0) {
+    const [reserveText, goalText] = formatQuantityPair(
+      item.reserveQty,
+      goal,
+      item.unit,
+    );
     return {
-      title: `${formatNumber(item.reserveQty)} of ${formatWithUnit(goal, item.unit)} in reserve`,
+      title: `${reserveText} of ${goalText} in reserve`,
       caption: describeRemainder(item, household),
+    };
+  }
+  if (item.isLongTerm) {
+    return {
+      title: 'Long-term storage',
+      caption: 'Set a goal to build it up with your extra budget',
     };
   }
   if (!item.keepsReserve) {

@@ -27,12 +27,10 @@ export const FLOWS = [
       await press('Close');
       await scroll(2000);
       await capture('batches');
-      await press(/stored .*Use soon/);
+      await press(/stored .*days left/);
       await capture('batch-editor');
       await press('Discard stock');
       await capture('discard');
-      await press('Cancel');
-      await press('Close');
       await press('Back');
       await openFood(driver, 'Milk');
       await capture('fresh');

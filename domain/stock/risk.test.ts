@@ -1,6 +1,6 @@
 import { buildItem, TODAY } from '../../test/factories';
 import { addCalendarDays } from '../common/dates';
-import { assessStockRisk } from './rotation';
+import { assessStockRisk, findBatchRisks } from './risk';
 
 /** Each batch is a pair of a quantity and the days until its date. */
 function buildCans(batches, overrides = {}) {
@@ -59,6 +59,54 @@ test('a batch without a date is assessed by the shelf life', () => {
   const item = buildItem({ reserveQty: 20, shelfLifeMonths: 3 });
   expect(assessStockRisk(item, TODAY).bestBefore).toBe('2027-04-11');
 });
+
+test('the pantry is eaten first, and can be at risk itself', () => {
+  const item = buildItem({
+    unit: 'can',
+    shelfLifeMonths: 3,
+    pantryQty: 20,
+    reserveQty: 12,
+  });
+  expect(findBatchRisks(item, TODAY)).toMatchObject([
+    { area: 'pantry', quantity: 8 },
+    { area: 'reserve', quantity: 12 },
+  ]);
+});
+
+test('a batch does not inherit the risk of an earlier one', () => {
+  const cans = buildCans([
+    [4, 7],
+    [4, 70],
+  ]);
+  expect(findBatchRisks(cans, TODAY)).toMatchObject([{ quantity: 3 }]);
+});
+
+test('a batch is past its date from the day after it', () => {
+  const risks = findBatchRisks(
+    buildCans([
+      [4, -1],
+      [4, 0],
+    ]),
+    TODAY,
+  );
+  expect(risks.map(risk => risk.status)).toEqual(['pastDate', 'atRisk']);
+});
+
+test.each([
+  [null, undefined],
+  ['2027-01-05', 2],
+])(
+  'fresh food with the date %p has %p past its date',
+  (bestBefore, expected) => {
+    const milk = buildItem({
+      keepsReserve: false,
+      shelfLifeMonths: 0.25,
+      pantryQty: 2,
+      pantryBatches: [{ quantity: 2, storedOn: '2026-12-01', bestBefore }],
+    });
+    expect(assessStockRisk(milk, TODAY)?.pastDateQuantity).toBe(expected);
+  },
+);
 
 test('stock with no date and no shelf life is never at risk', () => {
   expect(assessStockRisk(buildItem({ reserveQty: 999 }), TODAY)).toBeNull();

@@ -1,0 +1,33 @@
+import { useToast } from '../../../components/toast/useToast';
+import { diffStock } from '../../../domain/stock/stockDelta';
+import { useAppEnvironment } from '../../../hooks/AppContext';
+import { selectItems } from '../../../store/selectors/records';
+
+/**
+ * Returns a function that runs one store action and, once it is saved, shows
+ * `successText` with an Undo that reverses the stock that it changed.
+ */
+export function useStockUndo() {
+  const { store } = useAppEnvironment();
+  const toast = useToast();
+
+  return async function runWithUndo(
+    runAction: () => Promise<boolean>,
+    successText: string,
+  ): Promise<boolean> {
+    const itemsBefore = selectItems(store.getState());
+    const saving = runAction();
+    // An action changes memory before its write, so no later action is in this difference.
+    const deltas = diffStock(itemsBefore, selectItems(store.getState()));
+    if (!(await saving)) return false;
+
+    async function undoAction() {
+      if (await store.actions.reverseStock(deltas)) toast.showSuccess('Undone');
+    }
+    toast.showSuccess(successText, {
+      label: 'Undo',
+      onPress: () => void undoAction(),
+    });
+    return true;
+  };
+}

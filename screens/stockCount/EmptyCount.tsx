@@ -1,0 +1,30 @@
+import { Button } from '../../components/Button';
+import { EmptyView } from '../../components/EmptyView';
+
+type EmptyCountProps = { query: string; onClearQuery: () => void };
+
+/** Shown for a search with no match, or for a location with no stock. */
+export function EmptyCount({ query, onClearQuery }: EmptyCountProps) {
+  if (query.trim() === '') {
+    return (
+      <EmptyView
+        illustration={null}
+        title="Nothing is kept here yet"
+        text="Find an item above, then enter how much of it is here."
+      />
+    );
+  }
+  return (
+    <EmptyView
+      illustration={null}
+      title="Nothing by that name"
+      text="Try a shorter word. Your counts so far are kept."
+    >
+      <Button
+        label="Show everything"
+        variant="secondary"
+        onPress={onClearQuery}
+      />
+    </EmptyView>
+  );
+}

@@ -1,0 +1,59 @@
+import { Button } from '../../components/Button';
+import { ButtonRow } from '../../components/ButtonRow';
+import type { Item } from '../../domain/items/item';
+import type { RiskStatus } from '../../domain/stock/risk';
+import { calculateBringForwardQuantity } from '../../domain/stock/riskOperations';
+import { useAppNavigation } from '../../hooks/useAppNavigation';
+import { useAppSelector } from '../../hooks/useAppSelector';
+import { selectEatingStart } from '../../store/selectors/expiring';
+import { selectToday } from '../../store/selectors/records';
+
+type RiskActionsProps = { item: Item; status: RiskStatus };
+
+/** The actions that clear one warning of `item`. Each opens with its amount filled in. */
+export function RiskActions({ item, status }: RiskActionsProps) {
+  const navigation = useAppNavigation();
+  const today = useAppSelector(selectToday);
+  const eatingStartsOn = useAppSelector(selectEatingStart);
+  const { id: itemId, name } = item;
+  const bringForwardQuantity =
+    status === 'atRisk'
+      ? calculateBringForwardQuantity(item, today, eatingStartsOn)
+      : 0;
+  const openRemoval = (reason: 'used' | 'discarded') =>
+    navigation.navigate('RiskRemoval', { itemId, status, reason });
+
+  return (
+    <ButtonRow>
+      <Button
+        label="Used"
+        aria-label={`Used ${name}`}
+        variant="secondary"
+        size="compact"
+        onPress={() => openRemoval('used')}
+      />
+      <Button
+        label="Discard"
+        aria-label={`Discard ${name}`}
+        variant="secondary"
+        size="compact"
+        onPress={() => openRemoval('discarded')}
+      />
+      {bringForwardQuantity > 0 && (
+        <Button
+          label="Bring forward"
+          aria-label={`Bring forward ${name}`}
+          variant="secondary"
+          size="compact"
+          onPress={() =>
+            navigation.navigate('MoveStock', {
+              itemId,
+              source: 'reserve',
+              quantity: bringForwardQuantity,
+            })
+          }
+        />
+      )}
+    </ButtonRow>
+  );
+}
