@@ -26,6 +26,7 @@ import { ReminderSettingsScreen } from '../screens/settings/ReminderSettingsScre
 import { SettingsScreen } from '../screens/settings/SettingsScreen';
 import { AddListLineScreen } from '../screens/shopping/AddListLineScreen';
 import { PutAwayScreen } from '../screens/shopping/PutAwayScreen';
+import { ShopDateScreen } from '../screens/shopping/ShopDateScreen';
 import { SpreadsheetImportScreen } from '../screens/spreadsheet/SpreadsheetImportScreen';
 import { StockCountScreen } from '../screens/stockCount/StockCountScreen';
 import { LegalDocumentScreen } from '../screens/subscription/LegalDocumentScreen';
@@ -106,6 +107,7 @@ export function MainNavigator() {
         <Stack.Screen name="BatchEditor" component={BatchEditorScreen} />
         <Stack.Screen name="RiskRemoval" component={RiskRemovalScreen} />
         <Stack.Screen name="LocationEditor" component={LocationEditorScreen} />
+        <Stack.Screen name="ShopDate" component={ShopDateScreen} />
         <Stack.Screen name="WaterEditor" component={WaterEditorScreen} />
       </Stack.Group>
     </Stack.Navigator>

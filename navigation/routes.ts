@@ -55,7 +55,9 @@ export type StackParamList = {
   ReceiptCamera: undefined;
   ReceiptMatches: { lines: string[] };
   PutAway: undefined;
-  CloseWeek: undefined;
+  ShopDate: undefined;
+  /** `next` is the step that follows the close. */
+  CloseWeek: { next?: 'generateList' | 'putAway' } | undefined;
 
   EmergencyEditor: { emergencyItemId: string } | undefined;
   WaterEditor: undefined;

@@ -7,6 +7,7 @@ import {
   decimalSchema,
   idSchema,
   nameSchema,
+  recordDateSchema,
   recordInstantSchema,
 } from '../common/fieldSchemas';
 import {
@@ -67,6 +68,8 @@ export const itemInputSchema = z.object({
 const itemFieldsSchema = itemInputSchema.extend({
   id: idSchema,
   archived: z.boolean(),
+  /** Weeks that ended before this date do not consume the item. Null in items of format 1. */
+  addedOn: recordDateSchema.nullable().default(null),
   updatedAt: recordInstantSchema,
   /** Incremented by every change, so that the open list can detect one. */
   revision: countSchema.default(0),

@@ -73,6 +73,7 @@ function createItem(newItem: NewItem, context: OperationContext): Item {
     ...input,
     id: context.createId(),
     archived: false,
+    addedOn: context.today,
     updatedAt: context.instant,
     revision: 0,
     pantryBatches: [],

@@ -1,75 +1,29 @@
-import { DAYS_PER_WEEK } from '../common/dates';
-import { addDecimals, subtractToZero } from '../common/decimal';
-import { getRemainingBudget } from '../household/household';
-import type { Item } from '../items/item';
-import { getPurchasedLines, sumLineCosts } from './listTotals';
+import { type CalendarDate, DAYS_PER_WEEK } from '../common/dates';
+import { recordDateSchema } from '../common/fieldSchemas';
+import { appendToLog, getLatestEntry, type Log } from '../common/log';
+import { convertLine } from '../items/unitChange';
 import {
-  appendToLog,
-  getLatestEntry,
-  type Log,
-  replaceLatestEntry,
-} from '../common/log';
-import {
-  getActiveItem,
   indexItemsById,
   type OperationContext,
-  patchHousehold,
   RECENT_LIST_COUNT,
   type Records,
-  replaceItems,
 } from '../records';
 import { calculateReserveSummary } from '../reserve/reserve';
-import { applySwap, proposeSwaps } from '../stock/rotation';
 import { RuleError } from '../RuleError';
-import { carrySavedBudget, findSavingsTarget } from './savings';
-import {
-  getLineQuantity,
-  type ShoppingLine,
-  type ShoppingList,
-} from './shoppingLine';
-import { changeStock } from '../stock/stock';
 import { diffStock, reverseStock } from '../stock/stockDelta';
-import { convertLine } from '../items/unitChange';
-import { addExtraSpending } from './listOperations';
+import { getWeekIndex, getWeekStart } from '../weeks/calendar';
+import { getShopWeekIndexes, getWeekStatus } from '../weeks/weekStatus';
+import {
+  captureBudgetChange,
+  chargeShop,
+  revertBudgetChange,
+} from './budgetOperations';
+import { getCarriedPurchases, getPendingPurchases } from './pendingPurchases';
+import { addPurchases } from './purchases';
+import type { ShoppingList } from './shoppingLine';
 
-/** Regular packs go to the pantry and extra packs to the reserve. */
-function addPurchases(
-  records: Records,
-  context: OperationContext,
-  lines: readonly ShoppingLine[],
-): Records {
-  const changedItems = new Map<string, Item>();
-  for (const line of lines) {
-    const item =
-      changedItems.get(line.itemId) ?? getActiveItem(records, line.itemId);
-    const quantity = getLineQuantity(line, item);
-    const change =
-      line.group === 'regular' ? { pantry: quantity } : { reserve: quantity };
-    changedItems.set(item.id, changeStock(item, change, context));
-  }
-  return replaceItems(records, [...changedItems.values()]);
-}
-
-/** Charges the extras to the list's week, and saves what is left while a pack needs saving for. */
-function settleBudget(records: Records, list: ShoppingList): Records {
-  const { household, items } = records;
-  const costs = sumLineCosts(getPurchasedLines(list), household.savedBudget);
-  const unspentBudget = subtractToZero(
-    getRemainingBudget(household, list.weekIndex),
-    costs.usedBudget,
-  );
-  const target = findSavingsTarget(items, household);
-  const savedBudget = carrySavedBudget({
-    savedBudget: household.savedBudget,
-    spentSavings: costs.usedSavings,
-    unspentBudget,
-    target,
-  });
-  const spending = addDecimals(costs.usedBudget, target ? unspentBudget : 0);
-  return patchHousehold(addExtraSpending(records, list.weekIndex, spending), {
-    savedBudget,
-  });
-}
+/** The length of `earlierShopWeekIndexes`: how many unclosed weeks with a shop a catch-up can tell apart. */
+const MAX_SHOP_WEEK_COUNT = 13;
 
 function measureOutcome(
   records: Records,
@@ -90,70 +44,109 @@ function measureOutcome(
   };
 }
 
-/** Adds the ticked lines to stock. Does nothing unless `listId` is the open list, so a second tap is harmless. */
-export function confirmList(
+/** Returns the week of `boughtOn`, or the first later week that is unclosed and keeps the lists in week order. */
+function getShopWeekIndex(
+  records: Records,
+  boughtOn: CalendarDate,
+  today: CalendarDate,
+): number {
+  return Math.max(
+    getWeekIndex(records.household, boughtOn),
+    getWeekStatus(records, today).oldestUnclosedWeekIndex,
+    getLatestEntry(records.confirmedLists)?.weekIndex ?? 0,
+  );
+}
+
+/** Adds the purchases of `list` to stock, charges them to the week of `boughtOn` and appends it to the history. */
+export function recordShop(
   records: Records,
   context: OperationContext,
-  listId: string,
+  list: ShoppingList,
+  boughtOn: CalendarDate,
 ): Records {
-  const { openList, household } = records;
-  if (openList?.id !== listId) return records;
-
-  const purchased = addPurchases(records, context, getPurchasedLines(openList));
-  const confirmedList: ShoppingList = {
-    ...openList,
+  const { household, confirmedLists } = records;
+  const { today } = context;
+  const confirmedOn = recordDateSchema
+    .refine(date => date <= today, `boughtOn must not be after ${today}`)
+    .parse(boughtOn);
+  const weekIndex = getShopWeekIndex(records, confirmedOn, today);
+  const datedList: ShoppingList = {
+    ...list,
     status: 'confirmed',
+    weekIndex,
+    weekStart: getWeekStart(household, weekIndex),
+    confirmedOn,
+    earlierShopWeekIndexes:
+      getShopWeekIndexes(records).slice(-MAX_SHOP_WEEK_COUNT),
+    earlierPurchases: getCarriedPurchases(records, today),
+    isPutAway: false,
+  };
+
+  const purchased = addPurchases(records, context, datedList);
+  const charged = chargeShop(purchased, datedList);
+  const confirmedList = {
+    ...datedList,
     outcome: measureOutcome(records, purchased),
-    confirmedOn: context.today,
+    isPutAway: getPendingPurchases(datedList).length === 0,
   };
   return {
-    ...settleBudget(purchased, openList),
-    openList: null,
+    ...charged,
     confirmedLists: appendToLog(
-      records.confirmedLists,
+      confirmedLists,
       [confirmedList],
       RECENT_LIST_COUNT,
     ),
     confirmUndo: {
       stockDeltas: diffStock(records.items, purchased.items),
-      savedBudget: household.savedBudget,
-      extraSpending: household.extraSpending,
+      budgetChange: captureBudgetChange(household, charged.household),
+      openWeekIndex: list.weekIndex,
     },
   };
 }
 
-/** Applies the latest confirmed list's swaps, except those for `declinedItemIds`, at most once. */
-export function putAway(
+/** Records the open list's checked lines. Does nothing unless `listId` is the open list, so a second tap is harmless. */
+export function confirmList(
   records: Records,
   context: OperationContext,
-  declinedItemIds: ReadonlySet<string> = new Set(),
+  listId: string,
+  boughtOn: CalendarDate = context.today,
 ): Records {
-  const list = getLatestEntry(records.confirmedLists);
-  if (!list || list.isPutAway) return records;
-
-  const itemsById = indexItemsById(records.items);
-  const swappedItems = proposeSwaps(list, itemsById, context.today)
-    .filter(swap => !declinedItemIds.has(swap.item.id))
-    .map(swap => applySwap(swap, context));
-  const swapped = replaceItems(records, swappedItems);
-  const { confirmUndo } = records;
+  const { openList } = records;
+  if (openList?.id !== listId) return records;
   return {
-    ...swapped,
-    confirmedLists: replaceLatestEntry(records.confirmedLists, {
-      ...list,
-      isPutAway: true,
-    }),
-    confirmUndo: confirmUndo && {
-      ...confirmUndo,
-      stockDeltas: [
-        ...confirmUndo.stockDeltas,
-        ...diffStock(records.items, swapped.items),
-      ],
-    },
+    ...recordShop(records, context, openList, boughtOn),
+    openList: null,
   };
 }
 
-/** Reopens the latest confirmed list and undoes its swaps. `priorLists` is the log without that list. */
+function reopenList(
+  records: Records,
+  list: ShoppingList,
+  weekIndex = list.weekIndex,
+): ShoppingList {
+  const itemsById = indexItemsById(records.items);
+  const lines = list.lines.flatMap(line => {
+    const item = itemsById.get(line.itemId);
+    return item?.archived === false ? convertLine(line, line, item) : [];
+  });
+  return {
+    ...list,
+    weekIndex,
+    weekStart: getWeekStart(records.household, weekIndex),
+    lines,
+    status: 'open',
+    outcome: null,
+    confirmedOn: null,
+    earlierShopWeekIndexes: [],
+    earlierPurchases: [],
+    isPutAway: false,
+  };
+}
+
+/**
+ * Undoes the latest confirmed list with its swaps, and reopens it unless it is
+ * a purchase off the list. `priorLists` is the log without that list.
+ */
 export function undoConfirm(
   records: Records,
   context: OperationContext,
@@ -164,27 +157,15 @@ export function undoConfirm(
   if (!confirmUndo || !list || priorLists.count !== confirmedLists.count - 1) {
     throw new RuleError('notFound', 'confirmUndo matches no confirmed list');
   }
-  if (openList) {
+  if (openList && !list.isOffList) {
     throw new RuleError('undoListOpen', `list ${openList.id} is still open`);
   }
-  const { stockDeltas, savedBudget, extraSpending } = confirmUndo;
-  const { items } = reverseStock(records, context, stockDeltas);
-  const itemsById = indexItemsById(items);
-  const lines = list.lines.flatMap(line => {
-    const item = itemsById.get(line.itemId);
-    return item?.archived === false ? convertLine(line, line, item) : [];
-  });
+  const reversed = reverseStock(records, context, confirmUndo.stockDeltas);
   return {
-    ...patchHousehold(records, { savedBudget, extraSpending }),
-    items,
-    openList: {
-      ...list,
-      lines,
-      status: 'open',
-      outcome: null,
-      confirmedOn: null,
-      isPutAway: false,
-    },
+    ...revertBudgetChange(reversed, confirmUndo.budgetChange),
+    openList: list.isOffList
+      ? openList
+      : reopenList(reversed, list, confirmUndo.openWeekIndex),
     confirmedLists: priorLists,
     confirmUndo: null,
   };

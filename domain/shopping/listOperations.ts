@@ -58,6 +58,7 @@ function buildOpenList(
     confirmedOn: null,
     isOffList: false,
     earlierShopWeekIndexes: [],
+    earlierPurchases: [],
     isPutAway: false,
   };
   return { ...records, openList };

@@ -29,6 +29,16 @@ const shoppingLineSchema = z.object({
   source: z.enum(['manual', 'savings']).optional(),
 });
 
+const pendingPurchaseSchema = shoppingLineSchema
+  .pick({
+    itemId: true,
+    group: true,
+    unit: true,
+    packSize: true,
+    boughtPacks: true,
+  })
+  .extend({ boughtOn: recordDateSchema });
+
 /** A receipt that was applied to a list. `lines` and `totals` identify a second scan of it. */
 export const appliedReceiptSchema = z.object({
   lines: z.array(
@@ -60,18 +70,21 @@ export const shoppingListSchema = z.object({
       addedReserveDays: z.number(),
     })
     .nullable(),
-  /** Null while the list is open. */
+  /** The date of the shop. Null while the list is open. */
   confirmedOn: recordDateSchema.nullable().default(null),
   /** True for a purchase off the list, which is not the week's shop. */
   isOffList: z.boolean().default(false),
   /** The latest weeks with a shop before this list, whose lists are not in memory. */
   earlierShopWeekIndexes: z.array(weekIndexSchema).default([]),
+  /** Purchases of earlier lists that wait to be put away with this one. */
+  earlierPurchases: z.array(pendingPurchaseSchema).default([]),
   isPutAway: z.boolean(),
   receipts: z.array(appliedReceiptSchema).default([]),
 });
 
 export type ShoppingLine = z.infer<typeof shoppingLineSchema>;
 export type ShoppingList = z.infer<typeof shoppingListSchema>;
+export type PendingPurchase = z.infer<typeof pendingPurchaseSchema>;
 export type AppliedReceipt = z.infer<typeof appliedReceiptSchema>;
 export type LineGroup = ShoppingLine['group'];
 

@@ -16,7 +16,7 @@ import {
  * A due item is filled for its whole interval. An item that is not due and has
  * less than one week in the pantry is topped up to last until it is due.
  */
-function countRegularPacks(item: Item, weekIndex: number): number {
+export function countRegularPacks(item: Item, weekIndex: number): number {
   const elapsedWeeks = weekIndex % item.buyEvery;
   if (elapsedWeeks > 0 && item.pantryQty >= item.weeklyUse) return 0;
   const needed = multiplyDecimal(item.weeklyUse, item.buyEvery - elapsedWeeks);

@@ -37,6 +37,15 @@ export function getBestBefore(
   return estimateBestBefore(batch.storedOn, shelfLifeMonths);
 }
 
+/** Stock counts through its best-before date. */
+export function isPastDate(
+  batch: Batch,
+  item: ShelfLifeFields,
+  today: CalendarDate,
+): boolean {
+  return (getBestBefore(batch, item) ?? today) < today;
+}
+
 /** Orders batches as they leave: by best-before date, undated last, then by age. */
 export function compareBatches(
   left: Batch,

@@ -1,16 +1,21 @@
 import { z } from 'zod';
-import { countSchema } from '../common/fieldSchemas';
-import { householdSchema } from '../household/household';
+import { countSchema, weekIndexSchema } from '../common/fieldSchemas';
+import { budgetChangeSchema } from '../shopping/budgetOperations';
 import { stockDeltaSchema } from './stockDelta';
 
-export const confirmUndoSchema = householdSchema
-  .pick({ savedBudget: true, extraSpending: true })
-  .extend({ stockDeltas: z.array(stockDeltaSchema) });
+const undoSchema = z.object({
+  stockDeltas: z.array(stockDeltaSchema),
+  budgetChange: budgetChangeSchema,
+});
 
-export const closeUndoSchema = z.object({
+export const confirmUndoSchema = undoSchema.extend({
+  /** The list's week while it was open, which the date of its shop may have changed. */
+  openWeekIndex: weekIndexSchema.optional(),
+});
+
+export const closeUndoSchema = undoSchema.extend({
   /** The number of closes before the action, which may have added several. */
   priorCloseCount: countSchema,
-  stockDeltas: z.array(stockDeltaSchema),
 });
 
 export type ConfirmUndo = z.infer<typeof confirmUndoSchema>;

@@ -1,3 +1,4 @@
+import { getLatestEntry } from '../common/log';
 import type { Item } from '../items/item';
 import type { Records } from '../records';
 import { findIrreversibleItem, type StockDelta } from './stockDelta';
@@ -29,7 +30,10 @@ function findStockBlocker(
 export function findConfirmUndoBlocker(records: Records): UndoBlocker | null {
   const { items, confirmUndo, closeUndo, openList } = records;
   const stockBlocker = findStockBlocker(items, confirmUndo, closeUndo);
-  return stockBlocker ?? (openList && { cause: 'openList' });
+  const reopensList = !getLatestEntry(records.confirmedLists)?.isOffList;
+  return (
+    stockBlocker ?? (openList && reopensList ? { cause: 'openList' } : null)
+  );
 }
 
 export function findCloseUndoBlocker(records: Records): UndoBlocker | null {

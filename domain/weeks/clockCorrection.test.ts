@@ -38,6 +38,13 @@ test('the week before a correction still has seven days', async () => {
   ]);
 });
 
+test('stock stored with the clock a year ahead gets its true date', async () => {
+  const session = await setUpOneYearAhead();
+  expect(session.getItem('Rice').reserveBatches).toMatchObject([
+    { storedOn: '2026-01-12' },
+  ]);
+});
+
 test('a correction survives a relaunch', async () => {
   const relaunched = await relaunchSession(await setUpOneYearAhead());
   expect(getWeekStart(relaunched.records.household, 0)).toBe('2026-01-12');

@@ -68,16 +68,17 @@ test('a second close consumes again under the current week', async () => {
 });
 
 test.each([
-  [false, 11],
-  [true, 13],
+  ['stock', 11],
+  ['usual', 13],
+  ['away', 13],
 ])(
-  'catching up 3 weeks with wasAway %p leaves a reserve of %p',
-  async (wasAway, expected) => {
+  'catching up 3 weeks with method %s leaves a reserve of %p',
+  async (method, expected) => {
     const session = await createSessionAfterWeeks(3);
     await session.actions.closeWeeks({
       expectedCloseCount: 0,
       weekCount: 3,
-      wasAway,
+      method,
     });
     expect(getWeekStarts(session)).toEqual([TODAY, '2027-01-18', '2027-01-25']);
     expect(session.getItem('Rice').reserveQty).toBe(expected);
@@ -99,4 +100,16 @@ test('a close can be undone only once', async () => {
   await session.closeWeek();
   await session.actions.undoClose();
   expect(await session.actions.undoClose()).toBe(false);
+});
+
+test('five weeks can be undone after a price is corrected', async () => {
+  const session = await createSessionAfterWeeks(5);
+  await session.actions.closeWeeks({ expectedCloseCount: 0, weekCount: 5 });
+  await session.actions.setItemPrice(session.getItem('Rice').id, 3);
+  await session.actions.undoClose();
+  expect(session.getItem('Rice')).toMatchObject({
+    pantryQty: 1,
+    reserveQty: 13,
+    packPrice: 3,
+  });
 });

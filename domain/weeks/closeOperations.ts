@@ -1,87 +1,74 @@
 import { getWeekStart } from './calendar';
+import { type CloseOptions, planClose } from './closePlan';
 import { appendToLog, type Log } from '../common/log';
-import type { Item } from '../items/item';
+import { captureGoal } from './goalSnapshot';
 import {
   type OperationContext,
   RECENT_CLOSE_COUNT,
   type Records,
 } from '../records';
-import { calculateReserveSummary } from '../reserve/reserve';
 import { RuleError } from '../RuleError';
-import { changeStock } from '../stock/stock';
-import { diffStock, reverseStock } from '../stock/stockDelta';
 import {
-  calculateConsumption,
-  type ConsumptionEntry,
-  isConsumedWeekly,
-  type WeekClose,
-} from './weekClose';
+  captureBudgetChange,
+  revertBudgetChange,
+  settleWeekBudget,
+} from '../shopping/budgetOperations';
+import { diffStock, reverseStock } from '../stock/stockDelta';
+import type { WeekClose } from './weekClose';
 import { getWeekStatus } from './weekStatus';
 
-export type CloseRequest = {
+export type CloseRequest = CloseOptions & {
   /** `weekCloses.count` when the preview was shown. Any other count closes nothing, so a second tap is harmless. */
   expectedCloseCount: number;
-  /** Consecutive weeks from the oldest unclosed one. Weeks after the current one are never closed. */
-  weekCount?: number;
-  /** Closes the weeks with no consumption. */
-  wasAway?: boolean;
 };
 
-function consumeWeek(items: readonly Item[], context: OperationContext) {
-  const entries: ConsumptionEntry[] = [];
-  const remainingItems = items.map(item => {
-    if (!isConsumedWeekly(item)) return item;
-    const { fromPantry, fromReserve, shortfall } = calculateConsumption(item);
-    const { id: itemId, unit } = item;
-    entries.push({ itemId, unit, fromPantry, fromReserve, shortfall });
-    if (fromPantry === 0 && fromReserve === 0) return item;
-    const change = { pantry: -fromPantry, reserve: -fromReserve };
-    return changeStock(item, change, context);
-  });
-  return { items: remainingItems, entries };
-}
-
+/** Records the result of `planClose`, and settles the budget of each week at its first close. */
 export function closeWeeks(
   records: Records,
   context: OperationContext,
-  { expectedCloseCount, weekCount = 1, wasAway = false }: CloseRequest,
+  request: CloseRequest,
 ): Records {
   const { household, weekCloses } = records;
-  if (expectedCloseCount !== weekCloses.count) return records;
-  const { closingWeekIndex, overdueWeekCount } = getWeekStatus(
-    records,
-    context.today,
-  );
-  const lastWeekIndex =
-    closingWeekIndex + Math.min(weekCount - 1, overdueWeekCount);
+  if (request.expectedCloseCount !== weekCloses.count) return records;
+  const { isCalendarWeekClosed } = getWeekStatus(records, context.today);
+  const { items, weeks, pastDateFoods } = planClose(records, context, request);
+  const goal = captureGoal(items, household);
+  const discards = pastDateFoods
+    .filter(food => !food.isKept)
+    .map(({ item: { id, unit }, quantity }) => ({
+      itemId: id,
+      unit,
+      quantity,
+    }));
 
-  let { items } = records;
+  let closed: Records = { ...records, items };
   const closes: WeekClose[] = [];
-  for (
-    let weekIndex = closingWeekIndex;
-    weekIndex <= lastWeekIndex;
-    weekIndex++
-  ) {
-    const week = wasAway ? { items, entries: [] } : consumeWeek(items, context);
-    items = week.items;
+  for (const week of weeks) {
+    const { method, ...figures } = week;
+    const settlement = isCalendarWeekClosed
+      ? { records: closed, savedAmount: 0 }
+      : settleWeekBudget(closed, week.weekIndex);
+    closed = settlement.records;
     closes.push({
+      ...figures,
       id: context.createId(),
-      weekIndex,
-      weekStart: getWeekStart(household, weekIndex),
+      weekStart: getWeekStart(household, week.weekIndex),
       closedAt: context.instant,
-      wasAway,
-      ...calculateReserveSummary(items, household),
-      entries: week.entries,
+      wasAway: method === 'away',
+      wasAssumed: method === 'usual',
+      goal,
+      savedAmount: settlement.savedAmount,
+      discards: week === weeks.at(-1) ? discards : [],
     });
   }
 
   return {
-    ...records,
-    items,
+    ...closed,
     weekCloses: appendToLog(weekCloses, closes, RECENT_CLOSE_COUNT),
     closeUndo: {
       priorCloseCount: weekCloses.count,
       stockDeltas: diffStock(records.items, items),
+      budgetChange: captureBudgetChange(household, closed.household),
     },
   };
 }
@@ -97,8 +84,9 @@ export function undoClose(
     const message = `closeUndo does not restore ${priorCloses.count} closes`;
     throw new RuleError('notFound', message);
   }
+  const reversed = reverseStock(records, context, closeUndo.stockDeltas);
   return {
-    ...reverseStock(records, context, closeUndo.stockDeltas),
+    ...revertBudgetChange(reversed, closeUndo.budgetChange),
     weekCloses: priorCloses,
     closeUndo: null,
   };

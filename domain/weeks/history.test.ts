@@ -1,5 +1,10 @@
 import { createSession } from '../../test/factories';
-import { getFinalCloses, groupByWeek, summarizeWeek } from './history';
+import {
+  findGoalChanges,
+  getFinalCloses,
+  groupByWeek,
+  summarizeWeek,
+} from './history';
 
 async function summarizeFirstWeek(item, prepare) {
   const session = await createSession({ items: [item] });
@@ -48,7 +53,7 @@ test('two closes of one week add up', async () => {
 
 test('an away week has no consumption', async () => {
   const summary = await summarizeFirstWeek({}, ({ actions }) =>
-    actions.closeWeeks({ expectedCloseCount: 0, wasAway: true }),
+    actions.closeWeeks({ expectedCloseCount: 0, method: 'away' }),
   );
   expect(summary).toMatchObject({ wasAway: true, consumption: [] });
 });
@@ -56,4 +61,13 @@ test('an away week has no consumption', async () => {
 test('a week closed twice is charted by its last close', () => {
   const closes = [0, 1, 1].map((weekIndex, id) => ({ weekIndex, id }));
   expect(getFinalCloses(closes).map(close => close.id)).toEqual([0, 2]);
+});
+
+test('the first week after a change of target is marked', async () => {
+  const session = await createSession({ items: [{}] });
+  await session.simulateWeeks(1);
+  await session.actions.updateHousehold({ targetMonths: 3 });
+  await session.simulateWeeks(2);
+  const weeks = groupByWeek([], session.records.weekCloses.recent);
+  expect([...findGoalChanges(weeks)]).toEqual([[1, 'target']]);
 });

@@ -1,7 +1,17 @@
-import { addDecimals } from '../common/decimal';
+import { sumDecimals } from '../common/decimal';
+import {
+  findGoalChange,
+  type GoalChange,
+  type GoalSnapshot,
+} from './goalSnapshot';
 import { getPurchasedLines, sumLineCosts } from '../shopping/listTotals';
 import type { ShoppingLine, ShoppingList } from '../shopping/shoppingLine';
-import type { ConsumptionEntry, WeekClose } from './weekClose';
+import {
+  type ConsumptionEntry,
+  type Discard,
+  sumConsumption,
+  type WeekClose,
+} from './weekClose';
 
 /** What one week recorded, oldest first. Either array may be empty. */
 export type HistoryWeek = {
@@ -11,14 +21,23 @@ export type HistoryWeek = {
 };
 
 export type WeekSummary = {
+  /** Purchases off the list are not shops. */
+  shopCount: number;
   purchases: ShoppingLine[];
   regularCost: number;
   extraCost: number;
+  offListPurchases: ShoppingLine[];
+  offListCost: number;
+  /** The extra budget that went to savings. */
+  savedAmount: number;
+  discards: Discard[];
   /** One entry for each item and unit, summed over the week's closes. */
   consumption: ConsumptionEntry[];
   shortfalls: ConsumptionEntry[];
   /** True when the week is closed and every close of it was without consumption. */
   wasAway: boolean;
+  /** True when the usual shop was assumed. */
+  wasAssumed: boolean;
   /** The food reserve after the last close or, without one, after the last shop. */
   progress: number | null;
 };
@@ -45,37 +64,27 @@ export function groupByWeek(
   );
 }
 
-function sumConsumption(closes: readonly WeekClose[]): ConsumptionEntry[] {
-  const totalsByKey = new Map<string, ConsumptionEntry>();
-  for (const entry of closes.flatMap(close => close.entries)) {
-    const key = `${entry.itemId}:${entry.unit}`;
-    const total = totalsByKey.get(key);
-    totalsByKey.set(
-      key,
-      total
-        ? {
-            ...total,
-            fromPantry: addDecimals(total.fromPantry, entry.fromPantry),
-            fromReserve: addDecimals(total.fromReserve, entry.fromReserve),
-            shortfall: addDecimals(total.shortfall, entry.shortfall),
-          }
-        : entry,
-    );
-  }
-  return [...totalsByKey.values()];
-}
-
 export function summarizeWeek({ lists, closes }: HistoryWeek): WeekSummary {
-  const purchases = lists.flatMap(getPurchasedLines);
+  const shops = lists.filter(list => !list.isOffList);
+  const purchases = shops.flatMap(getPurchasedLines);
+  const offListPurchases = lists
+    .filter(list => list.isOffList)
+    .flatMap(getPurchasedLines);
   const { regularCost, extraCost } = sumLineCosts(purchases, 0);
   const consumption = sumConsumption(closes);
   return {
+    shopCount: shops.length,
     purchases,
     regularCost,
     extraCost,
+    offListPurchases,
+    offListCost: sumLineCosts(offListPurchases, 0).totalCost,
+    savedAmount: sumDecimals(closes.map(close => close.savedAmount)),
+    discards: closes.flatMap(close => close.discards),
     consumption,
     shortfalls: consumption.filter(entry => entry.shortfall > 0),
     wasAway: closes.length > 0 && closes.every(close => close.wasAway),
+    wasAssumed: closes.some(close => close.wasAssumed),
     progress:
       closes.at(-1)?.progress ?? lists.at(-1)?.outcome?.progressAfter ?? null,
   };
@@ -86,4 +95,19 @@ export function getFinalCloses(closes: readonly WeekClose[]): WeekClose[] {
   return closes.filter(
     (close, index) => close.weekIndex !== closes[index + 1]?.weekIndex,
   );
+}
+
+/** Returns the change of goal since the previous close, by week index. `weeks` are newest first. */
+export function findGoalChanges(
+  weeks: readonly HistoryWeek[],
+): Map<number, GoalChange> {
+  const changesByWeekIndex = new Map<number, GoalChange>();
+  let previousGoal: GoalSnapshot | null = null;
+  for (const { weekIndex, closes } of [...weeks].reverse()) {
+    const goal = closes.at(-1)?.goal;
+    const change = findGoalChange(previousGoal, goal);
+    if (change) changesByWeekIndex.set(weekIndex, change);
+    previousGoal = goal ?? previousGoal;
+  }
+  return changesByWeekIndex;
 }

@@ -28,9 +28,12 @@ test('last week’s shop does not count for this week', async () => {
 });
 
 test('a shop with swaps that were not accepted is still to be put away', async () => {
-  const step = await getStepAfter({}, async session => {
-    await session.simulateWeeks(1);
-    await session.buyList();
-  });
+  const step = await getStepAfter(
+    { reserveQty: 3, shelfLifeMonths: 1 },
+    async session => {
+      await session.simulateWeeks(1);
+      await session.buyList();
+    },
+  );
   expect(step).toBe('putAway');
 });

@@ -1,7 +1,6 @@
 import type { CalendarDate } from '../common/dates';
-import { getLatestEntry } from '../common/log';
-import { indexItemsById, type Records } from '../records';
-import { proposeSwaps } from '../stock/rotation';
+import type { Records } from '../records';
+import { planPutAway } from '../shopping/putAwayOperations';
 import { isConsumedWeekly } from './weekClose';
 import { getWeekStatus } from './weekStatus';
 
@@ -16,17 +15,13 @@ export type NextStep =
 
 /** Returns the one step of the weekly routine that the Dashboard suggests. */
 export function getNextStep(records: Records, today: CalendarDate): NextStep {
-  const { items, confirmedLists } = records;
   const week = getWeekStatus(records, today);
-  if (!items.some(isConsumedWeekly)) return 'setWeeklyUse';
+  if (!records.items.some(isConsumedWeekly)) return 'setWeeklyUse';
   if (week.overdueWeekCount > 0) return 'closeOverdueWeeks';
   if (records.openList) return 'finishList';
-  if (week.isCalendarWeekClosed) return 'waitForNextWeek';
-
-  const list = getLatestEntry(confirmedLists);
-  if (!list || !week.hasShop) return 'startList';
-  const hasPendingSwaps =
-    !list.isPutAway &&
-    proposeSwaps(list, indexItemsById(items), today).length > 0;
-  return hasPendingSwaps ? 'putAway' : 'closeWeek';
+  if (!week.hasShop) {
+    return week.isCalendarWeekClosed ? 'waitForNextWeek' : 'startList';
+  }
+  if (planPutAway(records, today).swaps.length > 0) return 'putAway';
+  return week.isCalendarWeekClosed ? 'waitForNextWeek' : 'closeWeek';
 }

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { subtractDecimals, sumDecimals } from '../common/decimal';
+import { addDecimals, subtractDecimals, sumDecimals } from '../common/decimal';
 import {
   decimalSchema,
   idSchema,
@@ -7,6 +7,7 @@ import {
   recordDateSchema,
   weekIndexSchema,
 } from '../common/fieldSchemas';
+import { goalSnapshotSchema } from './goalSnapshot';
 import type { Item } from '../items/item';
 
 /** Closes in a row that must fall short or draw on the reserve before a correction is offered. */
@@ -21,6 +22,10 @@ const consumptionEntrySchema = z.object({
   shortfall: decimalSchema,
 });
 
+const discardSchema = consumptionEntrySchema
+  .pick({ itemId: true, unit: true })
+  .extend({ quantity: decimalSchema });
+
 export const weekCloseSchema = z.object({
   id: idSchema,
   weekIndex: weekIndexSchema,
@@ -28,13 +33,22 @@ export const weekCloseSchema = z.object({
   closedAt: instantSchema,
   /** True when the week was closed with no consumption. */
   wasAway: z.boolean(),
+  /** True when the week had no recorded shop, and the usual one was assumed. */
+  wasAssumed: z.boolean().default(false),
   /** The food reserve after this close, for the history chart. */
   progress: z.number().min(0).max(1).nullable(),
   everydayWeeks: z.number().nonnegative(),
+  /** The goal that `progress` is measured against. Null in closes of format 1. */
+  goal: goalSnapshotSchema.nullable().default(null),
+  /** The part of the week's extra budget that went to savings. */
+  savedAmount: decimalSchema.default(0),
   entries: z.array(consumptionEntrySchema),
+  /** Fresh food that left the pantry because it was past its date. */
+  discards: z.array(discardSchema).default([]),
 });
 
 export type ConsumptionEntry = z.infer<typeof consumptionEntrySchema>;
+export type Discard = z.infer<typeof discardSchema>;
 export type WeekClose = z.infer<typeof weekCloseSchema>;
 export type Consumption = Omit<ConsumptionEntry, 'itemId' | 'unit'>;
 
@@ -51,6 +65,29 @@ export function calculateConsumption(
     fromReserve,
     shortfall: subtractDecimals(remainder, fromReserve),
   };
+}
+
+/** Returns one entry for each item and unit. */
+export function sumConsumption(
+  closes: readonly Pick<WeekClose, 'entries'>[],
+): ConsumptionEntry[] {
+  const totalsByKey = new Map<string, ConsumptionEntry>();
+  for (const entry of closes.flatMap(close => close.entries)) {
+    const key = `${entry.itemId}:${entry.unit}`;
+    const total = totalsByKey.get(key);
+    totalsByKey.set(
+      key,
+      total
+        ? {
+            ...total,
+            fromPantry: addDecimals(total.fromPantry, entry.fromPantry),
+            fromReserve: addDecimals(total.fromReserve, entry.fromReserve),
+            shortfall: addDecimals(total.shortfall, entry.shortfall),
+          }
+        : entry,
+    );
+  }
+  return [...totalsByKey.values()];
 }
 
 export function isConsumedWeekly(item: Item): boolean {
@@ -70,7 +107,7 @@ export function findItemsToCorrect(
   recentCloses: readonly WeekClose[],
 ): Item[] {
   const closes = recentCloses
-    .filter(close => !close.wasAway)
+    .filter(close => !close.wasAway && !close.wasAssumed)
     .slice(-CORRECTION_CLOSE_COUNT);
   if (closes.length < CORRECTION_CLOSE_COUNT) return [];
 

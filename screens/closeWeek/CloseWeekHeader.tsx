@@ -1,78 +1,82 @@
 import ShoppingBasket from 'lucide-react-native/icons/shopping-basket';
+import Sprout from 'lucide-react-native/icons/sprout';
+import TrendingDown from 'lucide-react-native/icons/trending-down';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { View } from 'react-native';
 import { Button } from '../../components/Button';
-import { ButtonRow } from '../../components/ButtonRow';
-import { Card } from '../../components/Card';
 import { Notice } from '../../components/Notice';
 import { StatCard, StatRow } from '../../components/StatCard';
 import { Text } from '../../components/Text';
 import { formatDateRange } from '../../i18n/dates';
-import { formatNumber, inflectNoun } from '../../i18n/numbers';
-import { useIsCompactLayout } from '../../theme/layout';
 import {
-  AWAY_LABEL,
-  describeOverdueWeeks,
-  formatCloseLabel,
-} from '../common/weeks/catchUpText';
+  formatCount,
+  formatNumber,
+  formatPercent,
+  inflectNoun,
+} from '../../i18n/numbers';
+import { useIsCompactLayout } from '../../theme/layout';
 import { CONSUMPTION_COLUMNS } from './ConsumptionTable';
-import { type CloseSummary, hasOpenListWithin } from './selectors';
+import { MethodPicker } from './MethodPicker';
+import type { CloseDraft } from './useCloseDraft';
 
-export type CloseOptions = { weekCount: number; wasAway: boolean };
+type DraftProps = { draft: CloseDraft };
 
-type CatchUpCardProps = {
-  weekCount: number;
-  onCatchUp: (options: CloseOptions) => void;
-};
-
-function CatchUpCard({ weekCount, onCatchUp }: CatchUpCardProps) {
-  const hasSeveralWeeks = weekCount > 1;
-  return (
-    <Card className="gap-3">
-      <View>
-        <Text variant="bodyStrong">{describeOverdueWeeks(weekCount)}</Text>
-        <Text variant="caption" color="textSecondary">
-          {hasSeveralWeeks
-            ? 'Close the oldest below, or all of them at once.'
-            : 'Close it below.'}{' '}
-          If you were away, your stock stays as it is.
-        </Text>
-      </View>
-      <ButtonRow>
-        {hasSeveralWeeks && (
-          <Button
-            variant="secondary"
-            size="compact"
-            label={formatCloseLabel(weekCount)}
-            onPress={() => onCatchUp({ weekCount, wasAway: false })}
-          />
-        )}
-        <Button
-          variant="secondary"
-          size="compact"
-          label={AWAY_LABEL}
-          onPress={() => onCatchUp({ weekCount, wasAway: true })}
-        />
-      </ButtonRow>
-    </Card>
+function ReserveOutcome({ draft }: DraftProps) {
+  if (draft.progressBefore === null) return null;
+  const before = formatPercent(draft.progressBefore);
+  const after = formatPercent(draft.progressAfter);
+  return before === after ? (
+    <Notice
+      tone="primary"
+      icon={Sprout}
+      title={`Your reserve stays at ${after}`}
+    />
+  ) : (
+    <Notice
+      tone="warning"
+      icon={TrendingDown}
+      title={`Your reserve goes from ${before} to ${after}`}
+    />
   );
 }
 
-type CloseWeekHeaderProps = Pick<CatchUpCardProps, 'onCatchUp'> & {
-  summary: CloseSummary;
-  onOpenList: () => void;
-};
+function ItemCounts({ draft: { itemCounts } }: DraftProps) {
+  const isCompact = useIsCompactLayout();
+  return (
+    <StatRow>
+      {CONSUMPTION_COLUMNS.map(({ field, heading, label, color }) => (
+        <StatCard
+          key={field}
+          label={isCompact ? heading : label}
+          labelColor={itemCounts[field] > 0 ? color : 'textSecondary'}
+          value={formatNumber(itemCounts[field])}
+          caption={inflectNoun(itemCounts[field], 'item')}
+        />
+      ))}
+    </StatRow>
+  );
+}
+
+function getHeadline({ period, request }: CloseDraft): string {
+  if (period.missedWeekCount === 0 && request.method === 'stock') {
+    return 'What your family used';
+  }
+  return period.weekCount === 1
+    ? 'How did last week go?'
+    : `How did these ${formatCount(period.weekCount, 'week')} go?`;
+}
 
 export function CloseWeekHeader({
-  summary,
-  onCatchUp,
+  draft,
   onOpenList,
-}: CloseWeekHeaderProps) {
-  const isCompact = useIsCompactLayout();
-  const { itemCounts, overdueWeekCount } = summary;
+}: DraftProps & { onOpenList: () => void }) {
+  const { period, changeMethod } = draft;
+  const { method } = draft.request;
+  const isCatchUp = period.missedWeekCount > 0;
+  const hasPicker = isCatchUp || method === 'away';
   return (
     <View className="gap-3 pt-1">
-      {summary.isCalendarWeekClosed && (
+      {period.isSecondClose && (
         <Notice
           tone="warning"
           icon={TriangleAlert}
@@ -80,7 +84,7 @@ export function CloseWeekHeader({
           text="Closing it again takes a second week’s use off your stock."
         />
       )}
-      {hasOpenListWithin(summary, 1) && (
+      {period.hasOpenList && (
         <Notice
           tone="warning"
           icon={ShoppingBasket}
@@ -89,26 +93,37 @@ export function CloseWeekHeader({
           action={{ label: 'Go to list', onPress: onOpenList }}
         />
       )}
-      {overdueWeekCount > 0 && (
-        <CatchUpCard weekCount={overdueWeekCount} onCatchUp={onCatchUp} />
-      )}
       <View>
         <Text variant="caption" color="textSecondary">
-          {formatDateRange(summary.weekStart, summary.weekEnd)}
+          {formatDateRange(period.start, period.end)}
         </Text>
-        <Text variant="headline">What your family used</Text>
+        <Text variant="headline">{getHeadline(draft)}</Text>
+        {isCatchUp && period.missedWeekCount < period.weekCount && (
+          <Text variant="caption" color="textSecondary">
+            A week with a confirmed shop closes as normal. Your answer is for
+            the rest.
+          </Text>
+        )}
       </View>
-      <StatRow>
-        {CONSUMPTION_COLUMNS.map(({ field, heading, label, color }) => (
-          <StatCard
-            key={field}
-            label={isCompact ? heading : label}
-            labelColor={color}
-            value={formatNumber(itemCounts[field])}
-            caption={inflectNoun(itemCounts[field], 'item')}
+      {hasPicker && (
+        <>
+          <MethodPicker
+            methods={period.methods}
+            value={method}
+            onChange={changeMethod}
           />
-        ))}
-      </StatRow>
+          <ReserveOutcome draft={draft} />
+        </>
+      )}
+      {method === 'stock' && <ItemCounts draft={draft} />}
+      {!hasPicker && period.methods.includes('away') && (
+        <Button
+          variant="text"
+          size="compact"
+          label="We were away"
+          onPress={() => changeMethod('away')}
+        />
+      )}
     </View>
   );
 }

@@ -1,82 +1,84 @@
 import { useState } from 'react';
 import { View } from 'react-native';
 import { Button } from '../../components/Button';
-import { useDialog } from '../../components/dialog/useDialog';
 import { EmptyView } from '../../components/EmptyView';
+import { ListRow } from '../../components/ListRow';
 import { StackScreen } from '../../components/Screen';
 import { ScreenList } from '../../components/ScreenList';
 import { StackHeader } from '../../components/StackHeader';
+import type { Records } from '../../domain/records';
+import { getWeekUse } from '../../domain/weeks/weekUse';
 import { useAppSelector } from '../../hooks/useAppSelector';
 import { useBusyAction } from '../../hooks/useBusyAction';
+import { formatCount, formatWithUnit } from '../../i18n/numbers';
 import type { ScreenProps } from '../../navigation/routes';
-import { type CloseOptions, CloseWeekHeader } from './CloseWeekHeader';
-import { ConsumptionHeading, ConsumptionRow } from './ConsumptionTable';
-import {
-  type CloseSummary,
-  hasOpenListWithin,
-  type PreviewRow,
-  selectCloseSummary,
-} from './selectors';
-import { useCloseWeeks } from '../common/weeks/useCloseWeeks';
+import { selectRecords, selectToday } from '../../store/selectors/records';
+import { CloseWeekHeader } from './CloseWeekHeader';
+import { ConsumptionRow, PreviewHeading } from './ConsumptionTable';
+import { PastDateRow } from './PastDateRow';
+import type { PreviewRow } from './rows';
+import { useCloseDraft } from './useCloseDraft';
+import { useSubmitClose } from './useSubmitClose';
 
-const renderRow = ({ item: row }: { item: PreviewRow }) =>
-  row.type === 'section' ? (
-    <ConsumptionHeading title={row.title} />
-  ) : (
-    <ConsumptionRow entry={row.entry} />
-  );
-
-export function CloseWeekScreen({ navigation }: ScreenProps<'CloseWeek'>) {
-  const dialog = useDialog();
-  const closeWeeks = useCloseWeeks();
-  const currentSummary = useAppSelector(selectCloseSummary);
+export function CloseWeekScreen(props: ScreenProps<'CloseWeek'>) {
+  const { navigation } = props;
+  const currentRecords = useAppSelector(selectRecords);
   // Shown from the close until the screen has gone, in place of the next week's preview.
-  const [closedSummary, setClosedSummary] = useState<CloseSummary | null>(null);
-  const summary = closedSummary ?? currentSummary;
+  const [priorRecords, setPriorRecords] = useState<Records | null>(null);
+  const records = priorRecords ?? currentRecords;
+  const draft = useCloseDraft(records, useAppSelector(selectToday));
+  const { period, request } = draft;
+  const { confirmClose, saveClose, openShopping } = useSubmitClose(props);
 
-  const openShopping = () => navigation.popTo('Tabs', { screen: 'Shopping' });
+  const [submitClose, isBusy] = useBusyAction(async () => {
+    if (!(await confirmClose(period, request))) return;
+    setPriorRecords(records);
+    if (!(await saveClose(period, request))) setPriorRecords(null);
+  });
 
-  async function confirmClosingWithOpenList(): Promise<boolean> {
-    const choice = await dialog.choose({
-      title: 'Your shopping list is still open',
-      message:
-        'What you bought isn’t in your pantry until you confirm it, so closing now may take it from your reserve.',
-      actions: [
-        { value: 'list', label: 'Confirm the list first' },
-        { value: 'close', label: 'Close anyway' },
-      ],
-    });
-    if (choice === 'list') openShopping();
-    return choice === 'close';
+  function renderRow({ item: row }: { item: PreviewRow }) {
+    switch (row.type) {
+      case 'heading':
+        return (
+          <PreviewHeading
+            title={row.title}
+            text={row.text}
+            hasColumns={row.hasColumns}
+          />
+        );
+      case 'exceeding':
+      case 'covered':
+        return (
+          <ConsumptionRow
+            entry={row.entry}
+            hasColumns={row.type === 'exceeding'}
+            isUnused={request.unusedItemIds.has(row.entry.item.id)}
+            onChangeUnused={draft.setUnused}
+          />
+        );
+      case 'pastDate':
+        return <PastDateRow food={row.food} onChangeKept={draft.setKept} />;
+      case 'leftover':
+        return (
+          <ListRow
+            accessible
+            title={row.item.name}
+            value={formatWithUnit(row.item.pantryQty, row.item.unit)}
+            valueColor="textSecondary"
+          />
+        );
+    }
   }
 
-  const confirmSecondClose = () =>
-    dialog.confirm({
-      title: 'Close this week a second time?',
-      message: 'Another full week’s use will come off your stock.',
-      confirmLabel: 'Close again',
-      destructive: true,
-    });
-
-  const [requestClose, isBusy] = useBusyAction(
-    async ({ weekCount, wasAway }: CloseOptions) => {
-      if (summary.isCalendarWeekClosed && !(await confirmSecondClose())) return;
-      const isListAffected = !wasAway && hasOpenListWithin(summary, weekCount);
-      if (isListAffected && !(await confirmClosingWithOpenList())) return;
-
-      setClosedSummary(summary);
-      const expectedCloseCount = summary.closeCount;
-      if (await closeWeeks({ expectedCloseCount, weekCount, wasAway })) {
-        navigation.goBack();
-      } else {
-        setClosedSummary(null);
-      }
-    },
+  const header = (
+    <StackHeader
+      title={period.missedWeekCount > 0 ? 'Catch up' : 'Close week'}
+      onBack={navigation.goBack}
+    />
   );
 
-  const header = <StackHeader title="Close week" onBack={navigation.goBack} />;
-
-  if (summary.rows.length === 0) {
+  const isOverdue = period.methods.length > 1 || period.weekCount > 1;
+  if (!isOverdue && getWeekUse(records).size === 0) {
     return (
       <StackScreen header={header}>
         <View className="grow justify-center">
@@ -100,23 +102,23 @@ export function CloseWeekScreen({ navigation }: ScreenProps<'CloseWeek'>) {
       header={header}
       footer={
         <Button
-          label="Close week"
-          busy={isBusy && closedSummary !== null}
-          onPress={() => requestClose({ weekCount: 1, wasAway: false })}
+          label={
+            period.weekCount === 1
+              ? 'Close week'
+              : `Close ${formatCount(period.weekCount, 'week')}`
+          }
+          busy={isBusy && priorRecords !== null}
+          onPress={submitClose}
         />
       }
     >
       <ScreenList
-        data={summary.rows}
+        data={draft.rows}
         renderItem={renderRow}
         keyExtractor={row => row.key}
         getItemType={row => row.type}
         ListHeaderComponent={
-          <CloseWeekHeader
-            summary={summary}
-            onCatchUp={requestClose}
-            onOpenList={openShopping}
-          />
+          <CloseWeekHeader draft={draft} onOpenList={openShopping} />
         }
       />
     </StackScreen>

@@ -1,6 +1,7 @@
 import { clsx } from 'clsx';
 import { memo } from 'react';
 import { View } from 'react-native';
+import { Checkbox } from '../../components/Checkbox';
 import { SectionTitle } from '../../components/SectionTitle';
 import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
@@ -9,105 +10,164 @@ import { formatWithUnit } from '../../i18n/numbers';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useIsCompactLayout } from '../../theme/layout';
 
+/** Use from the pantry is the normal case, so it has no status colour. */
 export const CONSUMPTION_COLUMNS = [
   {
     field: 'fromPantry',
     heading: 'Pantry',
     label: 'From pantry',
-    suffix: 'from pantry',
-    color: 'accent',
+    describe: (quantity: string) => `${quantity} from pantry`,
+    color: 'textSecondary',
   },
   {
     field: 'fromReserve',
     heading: 'Reserve',
     label: 'From reserve',
-    suffix: 'from reserve',
+    describe: (quantity: string) => `${quantity} from reserve`,
     color: 'primary',
   },
   {
     field: 'shortfall',
     heading: 'Short',
     label: 'Ran short',
-    suffix: 'short',
+    describe: (quantity: string) => `${quantity} short`,
     color: 'danger',
   },
 ] as const;
 
-const CELL_CLASS_NAME = 'min-w-[70px] max-w-[88px] pl-1 text-right';
+const CELL_CLASS_NAME = 'w-[66px] pl-1 text-right';
 
-export function ConsumptionHeading({ title }: { title: string }) {
+type HeadingProps = { title: string; text?: string; hasColumns?: boolean };
+
+export function PreviewHeading({ title, text, hasColumns }: HeadingProps) {
   const isCompact = useIsCompactLayout();
   return (
-    <View className="flex-row items-baseline pt-5">
-      <SectionTitle title={title} className="flex-1" />
-      {!isCompact && (
-        <View aria-hidden className="flex-row">
-          {CONSUMPTION_COLUMNS.map(({ heading }) => (
-            <Text
-              key={heading}
-              variant="small"
-              color="textSecondary"
-              className={CELL_CLASS_NAME}
-            >
-              {heading}
-            </Text>
-          ))}
-        </View>
+    <View className="gap-1 pt-5">
+      <View className="flex-row items-baseline">
+        <SectionTitle title={title} className="flex-1" />
+        {hasColumns && !isCompact && (
+          <View aria-hidden className="flex-row">
+            {CONSUMPTION_COLUMNS.map(({ heading }) => (
+              <Text
+                key={heading}
+                variant="small"
+                color="textSecondary"
+                className={CELL_CLASS_NAME}
+              >
+                {heading}
+              </Text>
+            ))}
+          </View>
+        )}
+      </View>
+      {!!text && (
+        <Text variant="caption" color="textSecondary">
+          {text}
+        </Text>
       )}
     </View>
   );
 }
 
+function getCells(entry: PreviewEntry) {
+  return CONSUMPTION_COLUMNS.map(({ field, describe, color }) => {
+    const text = formatWithUnit(entry[field], entry.item.unit);
+    const description = describe(text);
+    return { field, color, text, description, isEmpty: entry[field] === 0 };
+  });
+}
+
+function ColumnCells({ entry }: { entry: PreviewEntry }) {
+  return getCells(entry).map(({ field, color, text, description, isEmpty }) => (
+    <Text
+      key={field}
+      aria-hidden={isEmpty}
+      aria-label={description}
+      variant="label"
+      color={isEmpty ? 'textSecondary' : color}
+      className={CELL_CLASS_NAME}
+    >
+      {isEmpty ? '–' : text}
+    </Text>
+  ));
+}
+
+function FilledCells({
+  entry,
+  hasLabels,
+}: {
+  entry: PreviewEntry;
+  hasLabels: boolean;
+}) {
+  const cells = getCells(entry).filter(cell => !cell.isEmpty);
+  return (
+    <View className="flex-row flex-wrap gap-x-3">
+      {cells.map(({ field, color, text, description }) => (
+        <Text
+          key={field}
+          aria-label={description}
+          variant="label"
+          color={color}
+          className="shrink"
+        >
+          {hasLabels ? description : text}
+        </Text>
+      ))}
+    </View>
+  );
+}
+
+type ConsumptionRowProps = {
+  entry: PreviewEntry;
+  hasColumns: boolean;
+  isUnused: boolean;
+  onChangeUnused: (itemId: string, isUnused: boolean) => void;
+};
+
 /** A table row, or in a compact layout the name above its labelled quantities. */
 export const ConsumptionRow = memo(function ConsumptionRow({
   entry,
-}: {
-  entry: PreviewEntry;
-}) {
+  hasColumns,
+  isUnused,
+  onChangeUnused,
+}: ConsumptionRowProps) {
   const isCompact = useIsCompactLayout();
   const navigation = useAppNavigation();
-  const { id, name, unit } = entry.item;
-  const cells = CONSUMPTION_COLUMNS.map(({ field, suffix, color }) => {
-    const text = formatWithUnit(entry[field], unit);
-    const description = `${text} ${suffix}`;
-    return { field, color, text, description, isEmpty: entry[field] === 0 };
-  });
-  const filledCells = cells.filter(cell => !cell.isEmpty);
+  const { id, name } = entry.item;
+
+  function renderQuantities() {
+    if (isUnused) {
+      return (
+        <Text variant="label" color="textSecondary">
+          Not used
+        </Text>
+      );
+    }
+    if (hasColumns && !isCompact) return <ColumnCells entry={entry} />;
+    return <FilledCells entry={entry} hasLabels={hasColumns} />;
+  }
 
   return (
-    <Touchable
-      accessibilityHint="Opens the item, to correct its stock or weekly use"
-      onPress={() => navigation.navigate('ItemDetail', { itemId: id })}
-      className={clsx(
-        'border-b border-border py-3',
-        !isCompact && 'flex-row items-center',
-      )}
-    >
-      <Text variant="bodyStrong" className={clsx(!isCompact && 'flex-1')}>
-        {name}
-      </Text>
-      {isCompact ? (
-        <View className="flex-row flex-wrap gap-x-3">
-          {filledCells.map(({ field, color, description }) => (
-            <Text key={field} variant="label" color={color} className="shrink">
-              {description}
-            </Text>
-          ))}
-        </View>
-      ) : (
-        cells.map(({ field, color, text, description, isEmpty }) => (
-          <Text
-            key={field}
-            aria-hidden={isEmpty}
-            aria-label={description}
-            variant="label"
-            color={isEmpty ? 'textSecondary' : color}
-            className={CELL_CLASS_NAME}
-          >
-            {isEmpty ? '–' : text}
-          </Text>
-        ))
-      )}
-    </Touchable>
+    <View className="flex-row items-center border-b border-border">
+      <Checkbox
+        label={`Used ${name}`}
+        checked={!isUnused}
+        onChange={checked => onChangeUnused(id, !checked)}
+      />
+      <Touchable
+        accessibilityHint="Opens the item, to correct its stock or weekly use"
+        onPress={() => navigation.navigate('ItemDetail', { itemId: id })}
+        className={clsx('flex-1 py-3', !isCompact && 'flex-row items-center')}
+      >
+        <Text
+          variant="bodyStrong"
+          color={isUnused ? 'textSecondary' : undefined}
+          className={clsx(!isCompact && 'flex-1 pr-1')}
+        >
+          {name}
+        </Text>
+        {renderQuantities()}
+      </Touchable>
+    </View>
   );
 });

@@ -1,6 +1,7 @@
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { View } from 'react-native';
+import { createSelector } from 'reselect';
 import { Badge } from '../../components/Badge';
 import { Card } from '../../components/Card';
 import { Icon } from '../../components/Icon';
@@ -12,20 +13,32 @@ import { Text } from '../../components/Text';
 import { formatShortDate } from '../../i18n/dates';
 import { toPercent } from '../../domain/reserve/rounding';
 import { formatCount } from '../../i18n/numbers';
+import {
+  captureGoal,
+  findGoalChange,
+  getComparablePoints,
+  type GoalChange,
+  type GoalSnapshot,
+} from '../../domain/weeks/goalSnapshot';
 import { getFinalCloses } from '../../domain/weeks/history';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useAppSelector } from '../../hooks/useAppSelector';
 import {
+  selectHousehold,
+  selectItems,
   selectReserveSummary,
   selectWeekCloses,
 } from '../../store/selectors/records';
 import type { Tone } from '../../theme/tones';
 import { useFocusedSelector } from '../../hooks/useFocusedSelector';
+import { GOAL_CHANGE_LABELS } from '../common/weeks/goalChangeLabels';
 import { type Bar, BAR_COUNT, WeekBars } from './WeekBars';
 
-/** Compares the first bar with the last. Returns null when they are equal. */
-function describeChange(bars: Bar[]): { label: string; tone: Tone } | null {
-  const percents = bars.flatMap(bar =>
+type GoalBar = Bar & { goal: GoalSnapshot | null };
+
+/** Compares the last bar with the first that has the same goal. Returns null when they are equal. */
+function describeChange(bars: GoalBar[]): { label: string; tone: Tone } | null {
+  const percents = getComparablePoints(bars).flatMap(bar =>
     bar.progress === null ? [] : toPercent(bar.progress),
   );
   const pointCount = (percents.at(-1) ?? 0) - (percents[0] ?? 0);
@@ -36,10 +49,20 @@ function describeChange(bars: Bar[]): { label: string; tone: Tone } | null {
     : { label: `−${points}`, tone: 'neutral' };
 }
 
+const GOAL_CHANGE_CAPTIONS: Record<GoalChange, string> = {
+  target: 'Your goal changed at the line, so the bars before it don’t compare.',
+  household:
+    'Your household changed at the line, so the bars before it don’t compare.',
+  items: 'Your foods changed at the line, so the bars before it don’t compare.',
+};
+
+const selectGoal = createSelector([selectItems, selectHousehold], captureGoal);
+
 /** The chart of recent closes. Without a food goal there is nothing to chart, so it only opens History. */
 export function HistoryCard() {
   const navigation = useAppNavigation();
   const { progress } = useFocusedSelector(selectReserveSummary);
+  const goal = useFocusedSelector(selectGoal);
   const { recent } = useAppSelector(selectWeekCloses);
   const openHistory = () => navigation.navigate('History');
 
@@ -62,9 +85,21 @@ export function HistoryCard() {
     .map(close => ({
       label: formatShortDate(close.weekStart),
       progress: close.progress,
+      goal: close.goal,
     }));
-  const bars = [...closeBars, { label: 'Now', progress }];
+  const points = [...closeBars, { label: 'Now', progress, goal }];
+  const goalChanges = points.map((point, index) =>
+    findGoalChange(points[index - 1]?.goal, point.goal),
+  );
+  const bars = points.map((point, index) => {
+    const goalChange = goalChanges[index];
+    return {
+      ...point,
+      mark: goalChange ? GOAL_CHANGE_LABELS[goalChange] : undefined,
+    };
+  });
   const change = describeChange(bars);
+  const latestGoalChange = goalChanges.findLast(Boolean);
 
   return (
     <Card
@@ -81,6 +116,11 @@ export function HistoryCard() {
         <Icon icon={ChevronRight} color="textSecondary" size={18} />
       </View>
       <WeekBars bars={bars} />
+      {latestGoalChange && (
+        <Text variant="caption" color="textSecondary">
+          {GOAL_CHANGE_CAPTIONS[latestGoalChange]}
+        </Text>
+      )}
       {closeBars.length === 0 && (
         <Text variant="caption" color="textSecondary">
           Each week you close adds a bar.

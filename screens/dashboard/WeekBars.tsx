@@ -12,11 +12,17 @@ const MIN_BAR_HEIGHT = 6;
 /** The top of the scale is at least this, so that a small reserve does not look full. */
 const MIN_SCALE_PROGRESS = 0.25;
 
-export type Bar = { label: string; progress: number | null };
+export type Bar = {
+  label: string;
+  progress: number | null;
+  /** Names what changed since the previous bar. A line is drawn between the two. */
+  mark?: string;
+};
 
 function BarRows({ bars }: { bars: Bar[] }) {
-  return bars.map(({ label, progress }, index) => (
+  return bars.map(({ label, progress, mark }, index) => (
     <View key={index} className="gap-1">
+      {!!mark && <View className="my-1 h-0.5 bg-warning" />}
       <View className="flex-row justify-between">
         <Text variant="small" color="textSecondary">
           {label}
@@ -49,6 +55,9 @@ function BarColumns({ bars }: { bars: Bar[] }) {
         const isLast = index === bars.length - 1;
         return (
           <View key={index} className="flex-1 gap-1">
+            {!!bar?.mark && (
+              <View className="absolute -left-px bottom-0 top-0 w-0.5 rounded-full bg-warning" />
+            )}
             <View
               className="justify-end gap-1"
               style={{ height: MAX_BAR_HEIGHT + 24 }}
@@ -91,9 +100,10 @@ function BarColumns({ bars }: { bars: Bar[] }) {
 
 export function WeekBars({ bars }: { bars: Bar[] }) {
   const Bars = useIsLargeText() ? BarRows : BarColumns;
-  const barTexts = bars.map(
-    bar => `${bar.label} ${formatPercent(bar.progress)}`,
-  );
+  const barTexts = bars.flatMap(bar => [
+    ...(bar.mark ? [bar.mark] : []),
+    `${bar.label} ${formatPercent(bar.progress)}`,
+  ]);
   return (
     <View role="img" aria-label={barTexts.join(', ')} className="gap-2">
       <Bars bars={bars} />

@@ -6,20 +6,23 @@ import { IconTile } from '../../components/IconTile';
 import { Text } from '../../components/Text';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useAppSelector } from '../../hooks/useAppSelector';
+import { selectWeekStatus } from '../../store/selectors/records';
 import { selectNextStep } from './selectors';
 import { useStepContent } from './useStepContent';
 
-/** The suggested step. "Close week" is always present, and is the main action when it is that step. */
+/** The suggested step. Closing is always offered: as the main action when it is that step, and quietly once the week is closed. */
 export function WeekCard() {
   const navigation = useAppNavigation();
   const step = useAppSelector(selectNextStep);
   const { icon, tone, title, caption, action } = useStepContent(step);
   const isClosingDue = step === 'closeWeek' || step === 'closeOverdueWeeks';
+  const { isCalendarWeekClosed } = useAppSelector(selectWeekStatus);
+  const openWeekVariant = isClosingDue ? 'primary' : 'secondary';
   const closeButton = (
     <Button
-      label="Close week"
+      label={isCalendarWeekClosed ? 'Close again' : 'Close week'}
       size="compact"
-      variant={isClosingDue ? 'primary' : 'secondary'}
+      variant={isCalendarWeekClosed ? 'text' : openWeekVariant}
       className="grow"
       onPress={() => navigation.navigate('CloseWeek')}
     />

@@ -11,12 +11,12 @@ async function openHistory(prepare, items = [{}]) {
   return app;
 }
 
-async function closeThreeWeeks(session, wasAway = false) {
+async function closeThreeWeeks(session, method = 'stock') {
   await session.advanceDays(21);
   await session.actions.closeWeeks({
     expectedCloseCount: 0,
     weekCount: 3,
-    wasAway,
+    method,
   });
 }
 
@@ -30,7 +30,7 @@ describe('weeks', () => {
     ['$20.00 extra, 38% of goal', simulateOneWeek],
     ['$20.00 extra, 38% of goal, Not closed', session => session.buyList()],
     ['No shop, 0% of goal, 1 item ran short', session => session.closeWeek()],
-    ['No shop, 0% of goal, Away', session => closeThreeWeeks(session, true)],
+    ['No shop, 0% of goal, Away', session => closeThreeWeeks(session, 'away')],
   ])('a row reads "%s"', async (text, prepare) => {
     await openHistory(prepare);
     expect(getButton(`11 – 17 January, ${text}`)).toBeVisible();

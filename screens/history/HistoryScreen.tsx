@@ -7,7 +7,7 @@ import { StackScreen } from '../../components/Screen';
 import { ScreenList } from '../../components/ScreenList';
 import { SectionTitle } from '../../components/SectionTitle';
 import { StackHeader } from '../../components/StackHeader';
-import type { HistoryWeek } from '../../domain/weeks/history';
+import { findGoalChanges, type HistoryWeek } from '../../domain/weeks/history';
 import type { ScreenProps } from '../../navigation/routes';
 import { ReadFailureNotice } from './ReadFailureNotice';
 import { createHistoryPager } from './readHistory';
@@ -20,8 +20,6 @@ import { WeekRow } from './WeekRow';
 const INITIAL_WEEK_COUNT = 5;
 const WEEKS_PER_PAGE = 24;
 
-const renderWeek = ({ item }: { item: HistoryWeek }) => <WeekRow week={item} />;
-
 export function HistoryScreen({ navigation }: ScreenProps<'History'>) {
   const source = useHistorySource();
   const [minWeekCount, setMinWeekCount] = useState(INITIAL_WEEK_COUNT);
@@ -33,6 +31,12 @@ export function HistoryScreen({ navigation }: ScreenProps<'History'>) {
     retry,
   } = useLoadedValue(
     useCallback(() => readPage(minWeekCount), [minWeekCount, readPage]),
+  );
+
+  const goalChanges = useMemo(() => findGoalChanges(page?.weeks ?? []), [page]);
+
+  const renderWeek = ({ item: week }: { item: HistoryWeek }) => (
+    <WeekRow week={week} goalChange={goalChanges.get(week.weekIndex)} />
   );
 
   function renderFooter() {

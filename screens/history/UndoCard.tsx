@@ -22,7 +22,7 @@ import { selectRecords } from '../../store/selectors/records';
 
 type UndoRowProps = {
   icon: LucideIcon;
-  noun: 'shop' | 'close';
+  noun: 'shop' | 'purchase' | 'close';
   caption: string;
   /** What the undo does, shown before it is confirmed. */
   consequence: string;
@@ -31,6 +31,19 @@ type UndoRowProps = {
   undo: () => Promise<boolean>;
 };
 
+const SHOP_TEXTS = {
+  noun: 'shop',
+  consequence:
+    'What you bought comes out of stock, any swaps are reversed, and the list opens again.',
+  successText: 'Shop undone. Your list is open again.',
+} as const;
+
+const OFF_LIST_TEXTS = {
+  noun: 'purchase',
+  consequence: 'What you bought off the list comes out of stock.',
+  successText: 'Purchase undone',
+} as const;
+
 function describeBlocker(blocker: UndoBlocker, noun: UndoRowProps['noun']) {
   switch (blocker.cause) {
     case 'stockGone':
@@ -38,7 +51,7 @@ function describeBlocker(blocker: UndoBlocker, noun: UndoRowProps['noun']) {
     case 'openList':
       return 'To undo it, discard your open list first';
     case 'laterAction':
-      return `To undo it, undo the last ${noun === 'shop' ? 'close' : 'shop'} first`;
+      return `To undo it, undo the last ${noun === 'close' ? 'shop' : 'close'} first`;
   }
 }
 
@@ -118,10 +131,8 @@ export function UndoCard() {
       {list && (
         <UndoRow
           icon={ShoppingBasket}
-          noun="shop"
           caption={`Week of ${formatShortDate(list.weekStart)}`}
-          consequence="What you bought comes out of stock, any swaps are reversed, and the list opens again."
-          successText="Shop undone. Your list is open again."
+          {...(list.isOffList ? OFF_LIST_TEXTS : SHOP_TEXTS)}
           blocker={findConfirmUndoBlocker(records)}
           undo={undoConfirm}
         />

@@ -13,6 +13,8 @@ function describeCloses({ week, summary }: WeekOverviewProps): string | null {
   if (week.closes.length === 0)
     return 'This week isn’t closed yet, so nothing has been used.';
   if (summary.wasAway) return 'You were away, so nothing was used.';
+  if (summary.wasAssumed)
+    return 'You shopped as usual without Putby, so no amounts were recorded.';
   if (week.closes.length === 1) return null;
   return `You closed this week ${formatCount(week.closes.length, 'time')}. The amounts below add them up.`;
 }
@@ -23,8 +25,11 @@ export function WeekOverview({ week, summary }: WeekOverviewProps) {
   return (
     <View className="gap-3 pt-1">
       <RowGroup>
-        {week.lists.length === 0 ? (
-          <ListRow title="Shopping" value="No shop" />
+        {summary.shopCount === 0 ? (
+          <ListRow
+            title="Shopping"
+            value={summary.wasAssumed ? 'As usual' : 'No shop'}
+          />
         ) : (
           <>
             <ListRow
@@ -38,6 +43,19 @@ export function WeekOverview({ week, summary }: WeekOverviewProps) {
               valueColor="primary"
             />
           </>
+        )}
+        {summary.offListCost > 0 && (
+          <ListRow
+            title="Off the list"
+            value={formatMoney(summary.offListCost, currency)}
+          />
+        )}
+        {summary.savedAmount > 0 && (
+          <ListRow
+            title="Budget saved"
+            value={formatMoney(summary.savedAmount, currency)}
+            valueColor="primary"
+          />
         )}
         <ListRow
           title="Reserve progress"

@@ -4,6 +4,7 @@ import { Badge } from '../../components/Badge';
 import { ListRow } from '../../components/ListRow';
 import { ProgressBar } from '../../components/ProgressBar';
 import { formatCount, formatMoney, formatPercent } from '../../i18n/numbers';
+import type { GoalChange } from '../../domain/weeks/goalSnapshot';
 import {
   type HistoryWeek,
   summarizeWeek,
@@ -13,12 +14,15 @@ import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useAppSelector } from '../../hooks/useAppSelector';
 import { selectCurrency } from '../../store/selectors/records';
 import type { Tone } from '../../theme/tones';
+import { GOAL_CHANGE_LABELS } from '../common/weeks/goalChangeLabels';
 import { useWeekRange } from './useWeekRange';
 
-function getBadgeProps(
+type BadgeProps = { label: string; tone: Tone };
+
+function getCloseBadge(
   week: HistoryWeek,
   { wasAway, shortfalls }: WeekSummary,
-): { label: string; tone: Tone } | null {
+): BadgeProps | null {
   if (week.closes.length === 0) return { label: 'Not closed', tone: 'neutral' };
   if (wasAway) return { label: 'Away', tone: 'neutral' };
   if (shortfalls.length === 0) return null;
@@ -28,20 +32,51 @@ function getBadgeProps(
   };
 }
 
-export const WeekRow = memo(function WeekRow({ week }: { week: HistoryWeek }) {
+function describeShops(summary: WeekSummary, currency: string): string | null {
+  const { shopCount, extraCost, savedAmount, offListPurchases } = summary;
+  if (summary.wasAssumed) return 'Shopped as usual';
+  if (shopCount === 0) return offListPurchases.length > 0 ? null : 'No shop';
+  if (extraCost === 0 && savedAmount > 0) return null;
+  const cost = formatMoney(extraCost, currency);
+  return shopCount > 1
+    ? `${cost} extra in ${formatCount(shopCount, 'shop')}`
+    : `${cost} extra`;
+}
+
+function describeSpending(summary: WeekSummary, currency: string): string {
+  const { offListPurchases, offListCost, savedAmount } = summary;
+  const offListText =
+    offListCost > 0
+      ? `${formatMoney(offListCost, currency)} off the list`
+      : 'Bought off the list';
+  return [
+    describeShops(summary, currency),
+    offListPurchases.length > 0 && offListText,
+    savedAmount > 0 && `${formatMoney(savedAmount, currency)} saved`,
+  ]
+    .filter(Boolean)
+    .join(' · ');
+}
+
+type WeekRowProps = { week: HistoryWeek; goalChange: GoalChange | undefined };
+
+export const WeekRow = memo(function WeekRow({
+  week,
+  goalChange,
+}: WeekRowProps) {
   const navigation = useAppNavigation();
   const currency = useAppSelector(selectCurrency);
-  const { weekIndex, lists } = week;
+  const { weekIndex } = week;
   const title = useWeekRange(weekIndex);
   const summary = summarizeWeek(week);
-  const { extraCost, progress } = summary;
-  const badgeProps = getBadgeProps(week, summary);
-  const shopCountText =
-    lists.length > 1 ? ` in ${formatCount(lists.length, 'shop')}` : '';
-  const caption =
-    lists.length === 0
-      ? 'No shop'
-      : `${formatMoney(extraCost, currency)} extra${shopCountText}`;
+  const { progress } = summary;
+  const goalBadge: BadgeProps | null = goalChange
+    ? { label: GOAL_CHANGE_LABELS[goalChange], tone: 'warning' }
+    : null;
+  const badges = [getCloseBadge(week, summary), goalBadge].filter(
+    badge => badge !== null,
+  );
+  const caption = describeSpending(summary, currency);
   const percent = progress === null ? undefined : formatPercent(progress);
 
   return (
@@ -50,7 +85,7 @@ export const WeekRow = memo(function WeekRow({ week }: { week: HistoryWeek }) {
         title,
         caption,
         percent && `${percent} of goal`,
-        badgeProps?.label,
+        ...badges.map(badge => badge.label),
       ]
         .filter(Boolean)
         .join(', ')}
@@ -63,9 +98,11 @@ export const WeekRow = memo(function WeekRow({ week }: { week: HistoryWeek }) {
       onPress={() => navigation.navigate('HistoryWeek', { weekIndex })}
     >
       {progress !== null && <ProgressBar progress={progress} />}
-      {badgeProps && (
-        <View className="items-start pt-0.5">
-          <Badge {...badgeProps} />
+      {badges.length > 0 && (
+        <View className="flex-row flex-wrap gap-1.5 pt-0.5">
+          {badges.map(badge => (
+            <Badge key={badge.label} {...badge} />
+          ))}
         </View>
       )}
     </ListRow>

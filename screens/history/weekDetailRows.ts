@@ -9,9 +9,11 @@ import {
 import {
   getLineCost,
   type LineGroup,
+  type ShoppingLine,
 } from '../../domain/shopping/shoppingLine';
+import { createSection } from '../../domain/common/sections';
 import { compareStrings } from '../../domain/common/text';
-import type { ConsumptionEntry } from '../../domain/weeks/weekClose';
+import type { ConsumptionEntry, Discard } from '../../domain/weeks/weekClose';
 import type { ColorToken } from '../../theme/colors';
 
 export type Detail = {
@@ -26,31 +28,36 @@ export type WeekDetailRow = { key: string } & (
   { type: 'heading'; title: string } | { type: 'detail'; detail: Detail }
 );
 
-function createSection(title: string, details: Detail[]): WeekDetailRow[] {
-  if (details.length === 0) return [];
+function createDetailSection(title: string, details: Detail[]) {
   const sortedDetails = details.sort((left, right) =>
     compareStrings(
       getNormalizedName(left.title),
       getNormalizedName(right.title),
     ),
   );
-  return [
+  return createSection<WeekDetailRow>(
     { type: 'heading', key: title, title },
-    ...sortedDetails.map((detail, index): WeekDetailRow => ({
+    sortedDetails.map((detail, index): WeekDetailRow => ({
       type: 'detail',
       key: `${title}/${index}`,
       detail,
     })),
-  ];
+  );
 }
 
 /** `itemsById` includes archived items, so a deleted item keeps its name. */
 export function buildWeekDetailRows(
-  { purchases, consumption, shortfalls }: WeekSummary,
+  {
+    purchases,
+    offListPurchases,
+    consumption,
+    shortfalls,
+    discards,
+  }: WeekSummary,
   itemsById: ReadonlyMap<string, Item>,
   currency: string,
 ): WeekDetailRow[] {
-  const getName = ({ itemId }: ConsumptionEntry) =>
+  const getName = ({ itemId }: { itemId: string }) =>
     itemsById.get(itemId)?.name ?? 'Deleted item';
 
   const describeShortfall = (entry: ConsumptionEntry): Detail => ({
@@ -59,20 +66,24 @@ export function buildWeekDetailRows(
     value: `${formatWithUnit(entry.shortfall, entry.unit)} short`,
     valueColor: 'danger',
   });
-  const describePurchases = (group: LineGroup): Detail[] =>
-    purchases
-      .filter(line => line.group === group)
-      .map(line => ({
-        itemId: line.itemId,
-        title: line.name,
-        caption: formatWithUnit(
-          multiplyDecimal(line.packSize, line.boughtPacks),
-          line.unit,
-        ),
-        value: hasPrice(line)
-          ? formatMoney(getLineCost(line), currency)
-          : 'No price',
-      }));
+  const describePurchase = (line: ShoppingLine): Detail => ({
+    itemId: line.itemId,
+    title: line.name,
+    caption: formatWithUnit(
+      multiplyDecimal(line.packSize, line.boughtPacks),
+      line.unit,
+    ),
+    value: hasPrice(line)
+      ? formatMoney(getLineCost(line), currency)
+      : 'No price',
+  });
+  const describePurchases = (group: LineGroup) =>
+    purchases.filter(line => line.group === group).map(describePurchase);
+  const describeDiscard = (discard: Discard): Detail => ({
+    itemId: discard.itemId,
+    title: getName(discard),
+    value: formatWithUnit(discard.quantity, discard.unit),
+  });
   const describeUse = (entry: ConsumptionEntry): Detail[] => {
     const { fromPantry, fromReserve, unit } = entry;
     const quantity = addDecimals(fromPantry, fromReserve);
@@ -92,9 +103,20 @@ export function buildWeekDetailRows(
   };
 
   return [
-    ...createSection('Ran short', shortfalls.map(describeShortfall)),
-    ...createSection('Bought for the reserve', describePurchases('extra')),
-    ...createSection('Bought for the pantry', describePurchases('regular')),
-    ...createSection('Used', consumption.flatMap(describeUse)),
+    ...createDetailSection('Ran short', shortfalls.map(describeShortfall)),
+    ...createDetailSection(
+      'Bought for the reserve',
+      describePurchases('extra'),
+    ),
+    ...createDetailSection(
+      'Bought off the list',
+      offListPurchases.map(describePurchase),
+    ),
+    ...createDetailSection(
+      'Bought for the pantry',
+      describePurchases('regular'),
+    ),
+    ...createDetailSection('Past its date', discards.map(describeDiscard)),
+    ...createDetailSection('Used', consumption.flatMap(describeUse)),
   ];
 }

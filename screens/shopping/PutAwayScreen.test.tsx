@@ -3,6 +3,12 @@ import { openTab, press, renderApp } from '../../test/renderApp';
 
 const SWAP_LABEL = 'Rice · swap 1 kg';
 
+const createDatedRice = bestBefore => ({
+  reserveQty: 13,
+  reserveBatches: [{ quantity: 13, storedOn: '2026-01-01', bestBefore }],
+});
+const AGEING_RICE = createDatedRice('2027-05-01');
+
 /** Stores the items on 11 January and confirms a list on 13 January. */
 async function openPutAway(item, weeklyExtraBudget = 4) {
   const app = await renderApp({
@@ -29,23 +35,23 @@ test('shows what the shop added to the reserve', async () => {
   expectText('2 kg');
 });
 
-test('Done applies the swaps, which start ticked', async () => {
-  const app = await openPutAway({ reserveQty: 13 });
+test('Done applies the swaps, which start checked', async () => {
+  const app = await openPutAway(AGEING_RICE);
   expect(screen.getByRole('checkbox', { name: SWAP_LABEL })).toBeChecked();
   await press('Done');
   expect((await readOldestBatch(app)).quantity).toBe(12);
   expect(screen.queryByText('Put away')).toBeNull();
 });
 
-test('Done skips an unticked swap', async () => {
-  const app = await openPutAway({ reserveQty: 13 });
+test('Done skips an unchecked swap', async () => {
+  const app = await openPutAway(AGEING_RICE);
   await press(SWAP_LABEL, 'checkbox');
   await press('Done');
   expect((await readOldestBatch(app)).quantity).toBe(13);
 });
 
-test('a failed save keeps the screen and its ticks', async () => {
-  const { services } = await openPutAway({ reserveQty: 13 });
+test('a failed save keeps the screen and its checks', async () => {
+  const { services } = await openPutAway(AGEING_RICE);
   await press(SWAP_LABEL, 'checkbox');
   services.storage.shouldFail = method => method === 'setMany';
   await press('Done');
@@ -62,4 +68,11 @@ test('without extras, says that the reserve is unchanged', async () => {
   await openPutAway({ reserveQty: 13 }, 0);
   expectText('Your reserve stays at 50% of its goal');
   expect(screen.queryByText('Add to the reserve')).toBeNull();
+});
+
+test('past-date stock can be discarded', async () => {
+  const app = await openPutAway(createDatedRice('2027-01-12'), 0);
+  await press('Discard 13 kg of Rice');
+  await press('Discard');
+  expect((await app.readItem('Rice')).reserveQty).toBe(0);
 });

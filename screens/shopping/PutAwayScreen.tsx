@@ -1,9 +1,10 @@
-import { useCallback, useState } from 'react';
+import CalendarClock from 'lucide-react-native/icons/calendar-clock';
+import { useState } from 'react';
 import { View } from 'react-native';
 import { Button } from '../../components/Button';
 import { EmptyView } from '../../components/EmptyView';
 import { JarShelf } from '../../components/JarShelf';
-import { ListRow } from '../../components/ListRow';
+import { Notice } from '../../components/Notice';
 import { StackScreen } from '../../components/Screen';
 import { ScreenList } from '../../components/ScreenList';
 import { SectionTitle } from '../../components/SectionTitle';
@@ -13,32 +14,33 @@ import { useActions } from '../../hooks/useActions';
 import { useAppSelector } from '../../hooks/useAppSelector';
 import { useBusyAction } from '../../hooks/useBusyAction';
 import type { ScreenProps } from '../../navigation/routes';
+import { selectWeekStatus } from '../../store/selectors/records';
+import { useIdSet } from '../common/useIdSet';
+import { describeOverdueWeeks } from '../common/weeks/catchUpText';
 import { OutcomeNotice } from './putAway/OutcomeNotice';
+import { PastDateCard } from './putAway/PastDateCard';
+import { PurchaseRow } from './putAway/PurchaseRow';
 import { type PutAwayRow, selectPutAwayContent } from './putAway/rows';
 import { SwapCard } from './putAway/SwapCard';
 
 export function PutAwayScreen({ navigation }: ScreenProps<'PutAway'>) {
   const { putAway } = useActions();
-  // Kept from the first render, because Done empties the selector's result before the screen closes.
-  const [content] = useState(useAppSelector(selectPutAwayContent));
-  const [declinedItemIds, setDeclinedItemIds] = useState(new Set<string>());
-
-  const setSwapChecked = useCallback((itemId: string, checked: boolean) => {
-    setDeclinedItemIds(previousIds => {
-      const itemIds = new Set(previousIds);
-      if (checked) itemIds.delete(itemId);
-      else itemIds.add(itemId);
-      return itemIds;
-    });
-  }, []);
+  const { overdueWeekCount } = useAppSelector(selectWeekStatus);
+  const currentContent = useAppSelector(selectPutAwayContent);
+  // Shown from Done until the screen has gone, because Done empties the selector's result.
+  const [priorContent, setPriorContent] = useState<typeof currentContent>(null);
+  const content = priorContent ?? currentContent;
+  const [declinedItemIds, setDeclined] = useIdSet();
 
   const [finishPutAway, isSaving] = useBusyAction(async () => {
+    setPriorContent(content);
     if (await putAway(declinedItemIds)) navigation.goBack();
+    else setPriorContent(null);
   });
 
   function renderRow({ item: row }: { item: PutAwayRow }) {
     switch (row.type) {
-      case 'section':
+      case 'heading':
         return (
           <View className="gap-1 pt-5">
             <SectionTitle title={row.title} />
@@ -49,21 +51,22 @@ export function PutAwayScreen({ navigation }: ScreenProps<'PutAway'>) {
             )}
           </View>
         );
+      case 'pastDate':
+        return <PastDateCard item={row.item} batchIndex={row.batchIndex} />;
       case 'swap':
         return (
           <SwapCard
             swap={row.swap}
-            checked={!declinedItemIds.has(row.swap.item.id)}
-            onChange={setSwapChecked}
+            isDeclined={declinedItemIds.has(row.swap.item.id)}
+            onChangeDeclined={setDeclined}
           />
         );
       case 'purchase':
         return (
-          <ListRow
-            accessible
-            title={row.name}
-            value={row.quantityText}
-            valueColor="textSecondary"
+          <PurchaseRow
+            item={row.item}
+            quantity={row.quantity}
+            isForReserve={row.isForReserve}
           />
         );
     }
@@ -82,10 +85,29 @@ export function PutAwayScreen({ navigation }: ScreenProps<'PutAway'>) {
         getItemType={row => row.type}
         ListHeaderComponent={
           content && (
-            <OutcomeNotice
-              outcome={content.outcome}
-              hasExtras={content.hasExtras}
-            />
+            <View className="gap-3">
+              <OutcomeNotice
+                outcome={content.outcome}
+                hasExtras={content.hasExtras}
+              />
+              {content.hasEarlierShop && (
+                <Text variant="caption" color="textSecondary">
+                  This includes earlier shopping that you haven’t put away yet.
+                </Text>
+              )}
+              {overdueWeekCount > 0 && (
+                <Notice
+                  tone="warning"
+                  icon={CalendarClock}
+                  title={describeOverdueWeeks(overdueWeekCount)}
+                  text="Catch up first, to see which old packs to swap."
+                  action={{
+                    label: 'Catch up',
+                    onPress: () => navigation.navigate('CloseWeek'),
+                  }}
+                />
+              )}
+            </View>
           )
         }
         ListEmptyComponent={

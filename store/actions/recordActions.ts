@@ -1,5 +1,6 @@
 import { closeWeeks } from '../../domain/weeks/closeOperations';
-import { confirmList, putAway } from '../../domain/shopping/confirmOperations';
+import { confirmList } from '../../domain/shopping/confirmOperations';
+import { putAway } from '../../domain/shopping/putAwayOperations';
 import {
   addEmergencyItem,
   consumeEmergencyUnit,

@@ -28,13 +28,16 @@ test.each(VERSIONS)(
 test('a backup of version 1 opens with every value that it holds', async () => {
   const text = readFixture('backup-v1.json');
   const { records } = await parseBackup(text);
-  const omitPriorStocks = (key, value) =>
-    key === 'priorStocks' ? undefined : value;
+  const omitMigratedValues = (key, value) =>
+    key === 'priorStocks' || (key === 'shelfLifeMonths' && value === null)
+      ? undefined
+      : value;
   expect({
     ...records,
+    confirmUndo: records.confirmUndo.budgetChange,
     confirmedLists: records.confirmedLists.recent,
     weekCloses: records.weekCloses.recent,
-  }).toMatchObject(JSON.parse(text, omitPriorStocks).records);
+  }).toMatchObject(JSON.parse(text, omitMigratedValues).records);
 });
 
 async function openVersion1() {
@@ -55,6 +58,18 @@ test('a pantry quantity of version 1 becomes a batch', async () => {
 test('an item of version 1 with a catalogue name gets its key', async () => {
   const session = await openVersion1();
   expect(session.getItem('Rice').catalogKey).toBe('rice');
+});
+
+test('only a fresh food of version 1 gains the catalogue’s shelf life', async () => {
+  const { items } = (await openVersion1()).records;
+  const { records } = JSON.parse(readFixture('backup-v1.json'));
+  const changedItems = items.filter(
+    (item, index) =>
+      item.shelfLifeMonths !== records.items[index].shelfLifeMonths,
+  );
+  expect(changedItems).toMatchObject([
+    { keepsReserve: false, shelfLifeMonths: 0.46 },
+  ]);
 });
 
 test('a close and a confirm made by version 1 can still be undone', async () => {

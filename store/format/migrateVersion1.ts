@@ -56,8 +56,13 @@ function createPantryBatches({ updatedAt }: Item, quantity: number) {
 
 function migrateItem(item: Item) {
   const suggestion = findSuggestion(item.name);
+  const isFresh =
+    item.keepsReserve === false && suggestion?.keepsReserve === false;
   return {
     ...item,
+    // Version 1 hides the shelf life of fresh food, so null is not the user's choice.
+    shelfLifeMonths:
+      item.shelfLifeMonths ?? (isFresh ? suggestion.shelfLifeMonths : null),
     pantryBatches: createPantryBatches(item, item.pantryQty),
     catalogKey: suggestion?.name === item.name ? suggestion.key : null,
   };
@@ -88,7 +93,7 @@ function createStockDelta(before: Item, after: Item): StockDelta {
  */
 function migrateUndo(undo: Undo, otherUndo: Undo, items: readonly Item[]) {
   if (!undo) return null;
-  const { priorStocks, ...fields } = undo;
+  const { priorStocks, priorCloseCount, ...budget } = undo;
   const itemsById = new Map(items.map(item => [item.id, item]));
   const otherPriorsById = new Map(
     otherUndo?.priorStocks.map(prior => [prior.itemId, prior]),
@@ -105,7 +110,9 @@ function migrateUndo(undo: Undo, otherUndo: Undo, items: readonly Item[]) {
     if (after.revision !== prior.expectedRevision) return null;
     stockDeltas.push(createStockDelta(restoreItem(after, prior), after));
   }
-  return { ...fields, stockDeltas };
+  return priorCloseCount === undefined
+    ? { stockDeltas, budgetChange: budget }
+    : { stockDeltas, priorCloseCount };
 }
 
 /** Turns version 1 into version 2. Fields that only need a default get it from their schema. */

@@ -6,6 +6,7 @@ import { useAppEnvironment } from '../../../hooks/AppContext';
 import { useAppNavigation } from '../../../hooks/useAppNavigation';
 import { useBusyAction } from '../../../hooks/useBusyAction';
 import { selectRecords } from '../../../store/selectors/records';
+import { selectIsListFromEarlierWeek } from '../../../store/selectors/shopping';
 
 const CHECK_ALL_ACTION = {
   value: 'all',
@@ -34,12 +35,12 @@ function buildQuestion(purchasedCount: number, uncheckedCount: number) {
   } as const;
 }
 
-/** Returns a press handler that asks about unticked lines, confirms the open list and opens Put away. */
+/** Returns a press handler that asks about unchecked lines and a late shop's date, confirms the open list and opens Put away. */
 export function useConfirmList() {
   const { store } = useAppEnvironment();
   const navigation = useAppNavigation();
   const dialog = useDialog();
-  const { confirmList, putAway, setAllLinesChecked } = store.actions;
+  const { confirmList, setAllLinesChecked } = store.actions;
 
   const [runConfirmList] = useBusyAction(async () => {
     // Read on press, because a subscription would render the caller on every tick.
@@ -58,11 +59,12 @@ export function useConfirmList() {
           });
     if (scope === null) return;
     if (scope === 'all' && !(await setAllLinesChecked(true))) return;
-    if (!(await confirmList(list.id))) return;
-
-    const hasPurchases = scope === 'all' || purchasedCount > 0;
-    if (hasPurchases) navigation.navigate('PutAway');
-    else await putAway();
+    if (selectIsListFromEarlierWeek(store.getState())) {
+      navigation.navigate('ShopDate');
+    } else if (await confirmList(list.id)) {
+      const hasPurchases = scope === 'all' || purchasedCount > 0;
+      if (hasPurchases) navigation.navigate('PutAway');
+    }
   });
   return runConfirmList;
 }

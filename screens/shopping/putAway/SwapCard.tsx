@@ -2,28 +2,44 @@ import { memo } from 'react';
 import { CheckRow } from '../../../components/CheckRow';
 import { ItemIcon } from '../../../components/ItemIcon';
 import { RowGroup } from '../../../components/RowGroup';
+import type { CalendarDate } from '../../../domain/common/dates';
+import type { Batch } from '../../../domain/stock/batch';
+import type { Swap } from '../../../domain/stock/swaps';
+import { useAppSelector } from '../../../hooks/useAppSelector';
 import { formatLongDate, formatLongMonth } from '../../../i18n/dates';
 import { formatWithUnit } from '../../../i18n/numbers';
-import type { Swap } from '../../../domain/stock/rotation';
-import { useAppSelector } from '../../../hooks/useAppSelector';
 import { selectToday } from '../../../store/selectors/records';
+import { useLocationNames } from './useLocationNames';
 
 type SwapCardProps = {
   swap: Swap;
-  checked: boolean;
-  onChange: (itemId: string, checked: boolean) => void;
+  isDeclined: boolean;
+  onChangeDeclined: (itemId: string, isDeclined: boolean) => void;
 };
 
+function describeOldestBatch(batch: Batch, today: CalendarDate): string {
+  return batch.bestBefore
+    ? `Oldest is best before ${formatLongDate(batch.bestBefore, today)}`
+    : `Oldest stored in ${formatLongMonth(batch.storedOn)}`;
+}
+
 export const SwapCard = memo(function SwapCard({
-  swap: { item, quantity, oldestBatch },
-  checked,
-  onChange,
+  swap: { item, quantity, oldBatches },
+  isDeclined,
+  onChangeDeclined,
 }: SwapCardProps) {
   const today = useAppSelector(selectToday);
+  const locationNames = useLocationNames(
+    oldBatches.map(batch => batch.locationId),
+  );
+  const [oldestBatch] = oldBatches;
   const title = `${item.name} · swap ${formatWithUnit(quantity, item.unit)}`;
-  const caption = oldestBatch.bestBefore
-    ? `Oldest is best before ${formatLongDate(oldestBatch.bestBefore, today)}`
-    : `Oldest stored in ${formatLongMonth(oldestBatch.storedOn)}`;
+  const caption = [
+    locationNames,
+    oldestBatch && describeOldestBatch(oldestBatch, today),
+  ]
+    .filter(Boolean)
+    .join(' · ');
   return (
     <RowGroup className="mt-2">
       <CheckRow
@@ -32,8 +48,8 @@ export const SwapCard = memo(function SwapCard({
         caption={caption}
         aria-label={title}
         accessibilityHint={caption}
-        checked={checked}
-        onChange={isChecked => onChange(item.id, isChecked)}
+        checked={!isDeclined}
+        onChange={checked => onChangeDeclined(item.id, !checked)}
       />
     </RowGroup>
   );

@@ -1,69 +1,83 @@
 import { createSelector } from 'reselect';
-import { formatWithUnit } from '../../../i18n/numbers';
-import { getPurchasedLines } from '../../../domain/shopping/listTotals';
-import { proposeSwaps, type Swap } from '../../../domain/stock/rotation';
+import { createSection } from '../../../domain/common/sections';
+import type { Item } from '../../../domain/items/item';
+import { getPendingPurchases } from '../../../domain/shopping/pendingPurchases';
 import {
-  getLineKey,
-  getLineQuantity,
-  type ShoppingLine,
-} from '../../../domain/shopping/shoppingLine';
+  type ItemQuantity,
+  planPutAway,
+} from '../../../domain/shopping/putAwayOperations';
+import type { Swap } from '../../../domain/stock/swaps';
 import {
-  selectItemsById,
   selectLatestConfirmedList,
+  selectRecords,
   selectToday,
 } from '../../../store/selectors/records';
 
-export type PutAwayRow =
-  | { type: 'section'; key: string; title: string; text?: string }
-  | { type: 'swap'; key: string; swap: Swap }
-  | { type: 'purchase'; key: string; name: string; quantityText: string };
+export type PutAwayRow = { key: string } & (
+  | { type: 'heading'; title: string; text?: string }
+  | { type: 'pastDate'; item: Item; batchIndex: number }
+  | { type: 'swap'; swap: Swap }
+  | ({ type: 'purchase'; isForReserve: boolean } & ItemQuantity)
+);
 
-function buildSection(
-  heading: { title: string; text?: string },
-  rows: PutAwayRow[],
-): PutAwayRow[] {
-  if (rows.length === 0) return [];
-  return [{ type: 'section', key: heading.title, ...heading }, ...rows];
+function createHeading(title: string, text?: string): PutAwayRow {
+  return { type: 'heading', key: title, title, text };
+}
+
+function createPurchaseRows(purchases: ItemQuantity[], isForReserve: boolean) {
+  return purchases.map((purchase): PutAwayRow => ({
+    type: 'purchase',
+    key: `${isForReserve ? 'reserve' : 'pantry'}/${purchase.item.id}`,
+    isForReserve,
+    ...purchase,
+  }));
 }
 
 /** Null when no confirmed list is waiting to be put away. */
 export const selectPutAwayContent = createSelector(
-  [selectLatestConfirmedList, selectItemsById, selectToday],
-  (list, itemsById, today) => {
+  [selectRecords, selectLatestConfirmedList, selectToday],
+  (records, list, today) => {
     if (!list?.outcome || list.isPutAway) return null;
-    const lines = getPurchasedLines(list);
-    const swaps = proposeSwaps(list, itemsById, today);
-    const swappedItemIds = new Set(swaps.map(swap => swap.item.id));
-
-    const buildPurchaseRow = (line: ShoppingLine): PutAwayRow[] => {
-      const item = itemsById.get(line.itemId);
-      if (!item || item.archived) return [];
-      const { name, unit } = item;
-      const quantityText = formatWithUnit(getLineQuantity(line, item), unit);
-      return [{ type: 'purchase', key: getLineKey(line), name, quantityText }];
-    };
-    const extraLines = lines.filter(line => line.group === 'extra');
-    const pantryLines = lines.filter(
-      line => line.group === 'regular' && !swappedItemIds.has(line.itemId),
-    );
-
+    const plan = planPutAway(records, today);
     const rows = [
-      ...buildSection(
-        {
-          title: 'Swap old for new',
-          text: 'New packs go to the back of the reserve. The oldest come forward to use this week.',
-        },
-        swaps.map(swap => ({ type: 'swap', key: swap.item.id, swap })),
+      ...createSection(
+        createHeading(
+          'Past its date',
+          'These are still in your reserve. Check them before you use them.',
+        ),
+        plan.pastDateBatches.map(({ item, batchIndex }): PutAwayRow => ({
+          type: 'pastDate',
+          key: `pastDate/${item.id}/${batchIndex}`,
+          item,
+          batchIndex,
+        })),
       ),
-      ...buildSection(
-        { title: 'Add to the reserve' },
-        extraLines.flatMap(buildPurchaseRow),
+      ...createSection(
+        createHeading(
+          'Swap old for new',
+          'New packs go to the back of the reserve. The oldest come forward, so they’re eaten in time.',
+        ),
+        plan.swaps.map((swap): PutAwayRow => ({
+          type: 'swap',
+          key: swap.item.id,
+          swap,
+        })),
       ),
-      ...buildSection(
-        { title: 'Straight to the pantry' },
-        pantryLines.flatMap(buildPurchaseRow),
+      ...createSection(
+        createHeading('Add to the reserve'),
+        createPurchaseRows(plan.toReserve, true),
+      ),
+      ...createSection(
+        createHeading('Straight to the pantry'),
+        createPurchaseRows(plan.toPantry, false),
       ),
     ];
-    return { outcome: list.outcome, hasExtras: extraLines.length > 0, rows };
+    // `outcome` covers only the latest list, so the extras of earlier lists do not count here.
+    const hasExtras = getPendingPurchases({
+      ...list,
+      earlierPurchases: [],
+    }).some(purchase => purchase.group === 'extra');
+    const hasEarlierShop = list.earlierPurchases.length > 0;
+    return { outcome: list.outcome, hasExtras, hasEarlierShop, rows };
   },
 );

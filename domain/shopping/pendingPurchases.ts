@@ -1,0 +1,39 @@
+import { type CalendarDate, countDaysBetween } from '../common/dates';
+import { getLatestEntry } from '../common/log';
+import type { Records } from '../records';
+import { getPurchasedLines } from './listTotals';
+import type { PendingPurchase, ShoppingList } from './shoppingLine';
+
+/** The longest buying interval. An older purchase has been used up, so it is not carried to the next list. */
+const MAX_PENDING_DAY_COUNT = 28;
+
+/** Returns the purchases that wait to be put away, those of earlier lists first. */
+export function getPendingPurchases(
+  list: ShoppingList | null,
+): PendingPurchase[] {
+  if (!list?.confirmedOn || list.isPutAway) return [];
+  const boughtOn = list.confirmedOn;
+  const lines = list.isOffList ? [] : getPurchasedLines(list);
+  return [
+    ...list.earlierPurchases,
+    ...lines.map(({ itemId, group, unit, packSize, boughtPacks }) => ({
+      itemId,
+      group,
+      unit,
+      packSize,
+      boughtPacks,
+      boughtOn,
+    })),
+  ];
+}
+
+/** Returns the pending purchases that a list confirmed `today` takes over. */
+export function getCarriedPurchases(
+  records: Records,
+  today: CalendarDate,
+): PendingPurchase[] {
+  return getPendingPurchases(getLatestEntry(records.confirmedLists)).filter(
+    ({ boughtOn }) =>
+      countDaysBetween(boughtOn, today) <= MAX_PENDING_DAY_COUNT,
+  );
+}

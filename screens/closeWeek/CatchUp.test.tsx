@@ -1,0 +1,80 @@
+import { screen } from '@testing-library/react-native';
+import { openTab, press, renderApp } from '../../test/renderApp';
+
+const expectText = text => expect(screen.getByText(text)).toBeOnTheScreen();
+
+function renderAfterThreeWeeks(prepare = () => undefined) {
+  return renderApp({
+    household: { weeklyExtraBudget: 0 },
+    items: [{ pantryQty: 1, reserveQty: 13 }],
+    async prepare(session) {
+      await prepare(session);
+      await session.advanceDays(21);
+    },
+  });
+}
+
+async function readStock(app) {
+  const { pantryQty, reserveQty } = await app.readItem('Rice');
+  return [pantryQty, reserveQty];
+}
+
+test('defaults to "We shopped as usual", which keeps the reserve', async () => {
+  const app = await renderAfterThreeWeeks();
+  await press('Close week');
+  expectText('11 – 31 January');
+  expectText('Your reserve stays at 50%');
+  await press('Close 3 weeks');
+  expect(await readStock(app)).toEqual([0, 13]);
+});
+
+test('"We were away" consumes nothing', async () => {
+  const app = await renderAfterThreeWeeks();
+  await press('Close week');
+  await press('We were away', 'radio');
+  await press('Close 3 weeks');
+  expect(await readStock(app)).toEqual([1, 13]);
+});
+
+describe('"We lived on our stock"', () => {
+  async function chooseStock() {
+    await renderAfterThreeWeeks();
+    await press('Close week');
+    await press('We lived on our stock', 'radio');
+  }
+
+  test('previews the whole period', async () => {
+    await chooseStock();
+    expectText('Your reserve goes from 50% to 42%');
+    expect(screen.getByLabelText('2 kg from reserve')).toBeOnTheScreen();
+  });
+
+  test('offers a stock count afterwards', async () => {
+    await chooseStock();
+    await press('Close 3 weeks');
+    await press('Count now');
+    expect(screen.getByLabelText(/Rice.*reserve/i)).toBeOnTheScreen();
+  });
+});
+
+test('Generate list catches up first, then opens the list', async () => {
+  await renderAfterThreeWeeks();
+  await openTab('Shopping');
+  await press('Generate list');
+  await press('Close 3 weeks');
+  expectText('Confirm purchases');
+});
+
+test('an old list asks for its date, then catches up and is put away', async () => {
+  const app = await renderAfterThreeWeeks(async session => {
+    await session.actions.consumeStock(session.getItem('Rice').id, 1);
+    await session.actions.generateList();
+  });
+  await openTab('Shopping');
+  await press('Tick all');
+  await press('Confirm purchases');
+  await press('We shopped today');
+  await press('Close 3 weeks');
+  expectText('Straight to the pantry');
+  expect(await readStock(app)).toEqual([1, 13]);
+});

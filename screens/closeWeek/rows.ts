@@ -1,0 +1,75 @@
+import { createSection } from '../../domain/common/sections';
+import { compareByName, type Item } from '../../domain/items/item';
+import type {
+  CloseMethod,
+  ClosePlan,
+  PastDateFood,
+} from '../../domain/weeks/closePlan';
+import {
+  type ClosePreview,
+  findPantryLeftovers,
+  type PreviewEntry,
+} from '../../domain/weeks/closePreview';
+
+export type PreviewRow = { key: string } & (
+  | { type: 'heading'; title: string; text?: string; hasColumns?: boolean }
+  | { type: 'exceeding' | 'covered'; entry: PreviewEntry }
+  | { type: 'pastDate'; food: PastDateFood }
+  | { type: 'leftover'; item: Item }
+);
+
+function createHeading(title: string, text?: string) {
+  return { type: 'heading', key: title, title, text } as const;
+}
+
+function createEntryRows(
+  type: 'exceeding' | 'covered',
+  entries: readonly PreviewEntry[],
+): PreviewRow[] {
+  return entries.map(entry => ({ type, key: entry.item.id, entry }));
+}
+
+/** `preview` has every item as used, so that a row stays in position when it is unchecked. */
+export function buildPreviewRows(
+  preview: ClosePreview,
+  plan: ClosePlan,
+  method: CloseMethod,
+): PreviewRow[] {
+  const coveredEntries = method === 'stock' ? preview.coveredEntries : [];
+  const leftovers = method === 'usual' ? findPantryLeftovers(plan) : [];
+  const pastDateFoods = [...plan.pastDateFoods].sort((left, right) =>
+    compareByName(left.item, right.item),
+  );
+  return [
+    ...createSection<PreviewRow>(
+      { ...createHeading('Worth a look'), hasColumns: true },
+      createEntryRows('exceeding', preview.exceedingEntries),
+    ),
+    ...createSection<PreviewRow>(
+      createHeading(
+        'Past its date',
+        'These leftovers come off your pantry, so your next list buys fresh.',
+      ),
+      pastDateFoods.map(food => ({
+        type: 'pastDate',
+        key: `pastDate/${food.item.id}`,
+        food,
+      })),
+    ),
+    ...createSection<PreviewRow>(
+      createHeading('As usual', 'Untick anything that you didn’t use.'),
+      createEntryRows('covered', coveredEntries),
+    ),
+    ...createSection<PreviewRow>(
+      createHeading(
+        'Left in your pantry',
+        'What your usual shops would leave.',
+      ),
+      leftovers.map(item => ({
+        type: 'leftover',
+        key: `leftover/${item.id}`,
+        item,
+      })),
+    ),
+  ];
+}

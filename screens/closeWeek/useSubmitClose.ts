@@ -1,0 +1,93 @@
+import { useDialog } from '../../components/dialog/useDialog';
+import { useToast } from '../../components/toast/useToast';
+import type { CloseRequest } from '../../domain/weeks/closeOperations';
+import type { ClosePeriod } from '../../domain/weeks/closePeriod';
+import { useActions } from '../../hooks/useActions';
+import { formatCount } from '../../i18n/numbers';
+import type { ScreenProps } from '../../navigation/routes';
+
+function describeClose({ weekCount = 1, method }: CloseRequest): string {
+  const weeks = formatCount(weekCount, 'week');
+  if (method === 'away') {
+    return weekCount === 1
+      ? 'Week closed with nothing used'
+      : `${weeks} closed with nothing used`;
+  }
+  return weekCount === 1 ? 'Week closed' : `${weeks} closed`;
+}
+
+/** Returns the steps of a close: the questions before it, and saving it with whatever follows. */
+export function useSubmitClose({
+  navigation,
+  route,
+}: ScreenProps<'CloseWeek'>) {
+  const { closeWeeks, generateList, undoClose } = useActions();
+  const dialog = useDialog();
+  const toast = useToast();
+
+  const openShopping = () => navigation.popTo('Tabs', { screen: 'Shopping' });
+
+  async function confirmClosingWithOpenList(): Promise<boolean> {
+    const choice = await dialog.choose({
+      title: 'Your shopping list is still open',
+      message:
+        'What you bought isn’t in your stock until you confirm it, so closing now leaves it out.',
+      actions: [
+        { value: 'list', label: 'Confirm the list first' },
+        { value: 'close', label: 'Close anyway' },
+      ],
+    });
+    if (choice === 'list') openShopping();
+    return choice === 'close';
+  }
+
+  async function confirmClose(period: ClosePeriod, request: CloseRequest) {
+    const isAccepted =
+      !period.isSecondClose ||
+      (await dialog.confirm({
+        title: 'Close this week a second time?',
+        message: 'Another full week’s use will come off your stock.',
+        confirmLabel: 'Close again',
+        destructive: true,
+      }));
+    const isListAffected = period.hasOpenList && request.method !== 'away';
+    return isAccepted && (!isListAffected || confirmClosingWithOpenList());
+  }
+
+  async function reopenWeeks() {
+    if (await undoClose()) {
+      toast.showSuccess('Close undone. Your stock is back as it was.');
+    }
+  }
+
+  const offerStockCount = () =>
+    dialog.confirm({
+      title: 'Count your stock?',
+      message:
+        'Putby took off your usual amounts. A quick count corrects anything that went differently.',
+      confirmLabel: 'Count now',
+      cancelLabel: 'Not now',
+    });
+
+  /** Resolves false when the close was not saved, and the screen stays. */
+  async function saveClose(period: ClosePeriod, request: CloseRequest) {
+    if (!(await closeWeeks(request))) return false;
+    const next = route.params?.next;
+    const isEstimate = period.missedWeekCount > 0 && request.method === 'stock';
+    if (isEstimate && (await offerStockCount())) {
+      navigation.replace('StockCount', { kind: 'food' });
+    } else if (next === 'putAway') {
+      navigation.replace('PutAway');
+    } else {
+      if (next === 'generateList') await generateList();
+      navigation.goBack();
+    }
+    toast.showSuccess(describeClose(request), {
+      label: 'Undo',
+      onPress: () => void reopenWeeks(),
+    });
+    return true;
+  }
+
+  return { confirmClose, saveClose, openShopping };
+}

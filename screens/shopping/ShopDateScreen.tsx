@@ -1,0 +1,78 @@
+import { useState } from 'react';
+import { Button } from '../../components/Button';
+import { SheetPanel } from '../../components/SheetPanel';
+import { useAppEnvironment } from '../../hooks/AppContext';
+import { useAppSelector } from '../../hooks/useAppSelector';
+import { useBusyAction } from '../../hooks/useBusyAction';
+import { formatLongDate } from '../../i18n/dates';
+import type { ScreenProps } from '../../navigation/routes';
+import {
+  selectOpenList,
+  selectToday,
+  selectWeekStatus,
+} from '../../store/selectors/records';
+import { selectIsPutAwayPending } from '../../store/selectors/shopping';
+import { DateField } from '../common/DateField';
+import { findShopDateError } from '../../domain/shopping/shopDate';
+
+const ERROR_MESSAGES = {
+  inFuture: 'Choose today or an earlier day.',
+  beforeList: 'That’s before you made this list. Choose a later day.',
+};
+
+/** Confirms a list from an earlier week, with the date of its shop. */
+export function ShopDateScreen({ navigation }: ScreenProps<'ShopDate'>) {
+  const { store } = useAppEnvironment();
+  const today = useAppSelector(selectToday);
+  // Kept from the first render, because confirming removes the open list before the sheet closes.
+  const [list] = useState(useAppSelector(selectOpenList));
+  const [chosenDate, setChosenDate] = useState<string | null>(null);
+  const boughtOn = chosenDate ?? today;
+  const error = list && findShopDateError(list, boughtOn, today);
+
+  const [confirmShop, isSaving] = useBusyAction(async () => {
+    if (!list || !(await store.actions.confirmList(list.id, boughtOn))) return;
+    const state = store.getState();
+    const next = selectIsPutAwayPending(state) ? 'putAway' : undefined;
+    if (selectWeekStatus(state).overdueWeekCount > 0) {
+      navigation.replace('CloseWeek', { next });
+    } else if (next) {
+      navigation.replace('PutAway');
+    } else {
+      navigation.goBack();
+    }
+  });
+
+  return (
+    <SheetPanel
+      title="When did you shop?"
+      caption={
+        list
+          ? `This list is from the week of ${formatLongDate(list.weekStart, today)}.`
+          : undefined
+      }
+      onClose={navigation.goBack}
+      footer={
+        <Button
+          label={
+            boughtOn === today
+              ? 'We shopped today'
+              : `We shopped on ${formatLongDate(boughtOn, today)}`
+          }
+          busy={isSaving}
+          disabled={!!error}
+          onPress={confirmShop}
+        />
+      }
+    >
+      <DateField
+        label="Day of the shop"
+        placeholder="Today"
+        hint="The shop counts for that day’s week."
+        error={error ? ERROR_MESSAGES[error] : undefined}
+        value={chosenDate}
+        onChange={setChosenDate}
+      />
+    </SheetPanel>
+  );
+}
