@@ -2,6 +2,7 @@ import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 import type { ItemKind } from '../domain/items/categories';
 import type { ItemInput } from '../domain/items/item';
+import type { LineGroup } from '../domain/shopping/shoppingLine';
 import type { StockArea } from '../domain/stock/batch';
 import type { LocationFilter } from '../domain/stock/locations';
 import type { RiskStatus } from '../domain/stock/risk';
@@ -18,6 +19,8 @@ export type BottomTabRoutes = {
 export type NewItemParams = {
   kind: ItemKind;
   prefill?: Partial<ItemInput>;
+  /** Also adds the item to this group of the open list. */
+  listGroup?: LineGroup;
   /** Set after a barcode scan, for the editor's notice or credit. */
   lookupStatus?: LookupResult['status'];
 };

@@ -1,6 +1,7 @@
 import { countSchema } from '../common/fieldSchemas';
 import { isBelowGoal } from '../reserve/goal';
 import { hasPrice, itemInputSchema, reviseItem } from '../items/item';
+import { addItems, type NewItem } from '../items/itemOperations';
 import {
   getActiveItem,
   type OperationContext,
@@ -9,6 +10,7 @@ import {
 } from '../records';
 import { findSavingsTarget } from './savings';
 import {
+  chooseGroup,
   createLine,
   getLineKey,
   type LineGroup,
@@ -63,14 +65,16 @@ export function setBoughtPacks(
   return patchLine(records, lineKey, { boughtPacks });
 }
 
-/** Adds one pack of a tracked item to the open list. An existing line gains one pack. */
+/** Adds one pack of a tracked item to the open list, in `preferredGroup` when it can join that. An existing line gains one pack. */
 export function addLine(
   records: Records,
   _context: OperationContext,
   itemId: string,
-  group: LineGroup,
+  preferredGroup: LineGroup,
 ): Records {
   const list = getOpenList(records);
+  const item = getActiveItem(records, itemId);
+  const group = chooseGroup(item, preferredGroup);
   const lineKey = getLineKey({ group, itemId });
   const existingLine = list.lines.find(line => getLineKey(line) === lineKey);
   if (existingLine) {
@@ -78,7 +82,6 @@ export function addLine(
     return patchLine(records, lineKey, { boughtPacks });
   }
   const { household, items } = records;
-  const item = getActiveItem(records, itemId);
   const isPaidFromSavings =
     group === 'extra' &&
     item.packPrice <= household.savedBudget &&
@@ -90,6 +93,18 @@ export function addLine(
   const lines = sortLines([...list.lines, line], items);
   const removedLineKeys = list.removedLineKeys.filter(key => key !== lineKey);
   return { ...records, openList: { ...list, lines, removedLineKeys } };
+}
+
+/** Starts tracking `newItem` and adds one pack of it to the open list. */
+export function addItemToList(
+  records: Records,
+  context: OperationContext,
+  newItem: NewItem,
+  preferredGroup: LineGroup,
+): Records {
+  const added = addItems(records, context, [newItem]);
+  const itemId = added.items.at(-1)?.id ?? '';
+  return addLine(added, context, itemId, preferredGroup);
 }
 
 export function removeLine(

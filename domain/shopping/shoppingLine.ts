@@ -93,6 +93,17 @@ export function getLineKey(line: Pick<ShoppingLine, 'group' | 'itemId'>) {
   return `${line.group}:${line.itemId}`;
 }
 
+/** Fresh food has no reserve to add to, and long-term storage is never on the regular list. */
+export function canJoinGroup(item: Item, group: LineGroup): boolean {
+  return group === 'extra' ? item.keepsReserve : !item.isLongTerm;
+}
+
+/** Returns `preferredGroup`, or the other group when `item` cannot join it. */
+export function chooseGroup(item: Item, preferredGroup: LineGroup): LineGroup {
+  if (canJoinGroup(item, preferredGroup)) return preferredGroup;
+  return preferredGroup === 'extra' ? 'regular' : 'extra';
+}
+
 export function createLine(
   item: Item,
   group: LineGroup,

@@ -14,8 +14,13 @@ import { ItemEditor } from './ItemEditor';
 import { LookupNotice } from './LookupNotice';
 import { useItemForm } from './useItemForm';
 
-function NewItemEditor({ kind, prefill = {}, lookupStatus }: NewItemParams) {
-  const { addItems } = useActions();
+function NewItemEditor({
+  kind,
+  prefill = {},
+  listGroup,
+  lookupStatus,
+}: NewItemParams) {
+  const { addItems, addItemToList } = useActions();
   const toast = useToast();
   const unitSystem = getUnitSystem(useServices().locale.getRegionCode());
   const blankItem = createBlankItem(prefill.kind ?? kind, unitSystem);
@@ -23,7 +28,9 @@ function NewItemEditor({ kind, prefill = {}, lookupStatus }: NewItemParams) {
   const chosenKind = useWatch({ control: itemForm.form.control, name: 'kind' });
 
   async function saveItem(input: ItemInput) {
-    const isSaved = await addItems([input]);
+    const isSaved = await (listGroup
+      ? addItemToList(input, listGroup)
+      : addItems([input]));
     if (isSaved) toast.showSuccess(`${input.name} added`);
     return isSaved;
   }

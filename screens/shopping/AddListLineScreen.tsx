@@ -51,7 +51,11 @@ export function AddListLineScreen({ navigation }: ScreenProps<'AddListLine'>) {
 
   const name = query.trim();
   const openItemEditor = () =>
-    navigation.navigate('ItemEditor', { kind: 'food', prefill: { name } });
+    navigation.navigate('ItemEditor', {
+      kind: 'food',
+      prefill: { name },
+      listGroup: group,
+    });
 
   return (
     <StackScreen

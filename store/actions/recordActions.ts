@@ -18,6 +18,7 @@ import {
   updateItem,
 } from '../../domain/items/itemOperations';
 import {
+  addItemToList,
   addLine,
   removeLine,
   setAllLinesChecked,
@@ -89,6 +90,7 @@ export function createRecordActions(core: StoreCore) {
     setAllLinesChecked: bind(setAllLinesChecked),
     setBoughtPacks: bind(setBoughtPacks),
     addLine: bind(addLine),
+    addItemToList: bind(addItemToList),
     removeLine: bind(removeLine),
     setItemPrice: bind(setItemPrice),
     applyReceipt: bind(applyReceipt),
