@@ -1,35 +1,8 @@
-import fc from 'fast-check';
 import { addDecimals } from '../domain/common/decimal';
 import { sumBatches } from '../domain/stock/batch';
 import { getTotalQuantity } from '../domain/reserve/reserve';
-import {
-  householdArbitrary,
-  hundredths,
-  itemsArbitrary,
-  PROPERTY_OPTIONS,
-  runSteps,
-  stepsArbitrary,
-} from '../test/arbitraries';
-import { createSession } from '../test/factories';
+import { assertForAnySession } from '../test/arbitraries';
 import { readStoredRecords } from '../test/readStoredRecords';
-
-/** Runs `check` on households that have taken a random sequence of actions. */
-function assertForAnySession(check) {
-  return fc.assert(
-    fc.asyncProperty(
-      householdArbitrary,
-      itemsArbitrary(6),
-      stepsArbitrary,
-      hundredths(1, 300),
-      async (household, items, steps, quantity) => {
-        const session = await createSession({ household, items });
-        await runSteps(session, steps);
-        await check(session, quantity);
-      },
-    ),
-    { ...PROPERTY_OPTIONS, numRuns: 50 },
-  );
-}
 
 function ignoreUpdateTimes(records) {
   const updatedAt = expect.any(String);

@@ -1,5 +1,5 @@
 import fc from 'fast-check';
-import { buildHousehold, buildItem } from './factories';
+import { buildHousehold, buildItem, createSession } from './factories';
 
 export const PROPERTY_OPTIONS = { seed: 20270111, numRuns: 100 };
 
@@ -107,4 +107,22 @@ export async function runSteps(session, steps) {
   for (const { name, index, quantity } of steps) {
     await STEPS[name](session, index, quantity);
   }
+}
+
+/** Runs `check` on households that have taken a random sequence of actions. */
+export function assertForAnySession(check) {
+  return fc.assert(
+    fc.asyncProperty(
+      householdArbitrary,
+      itemsArbitrary(6),
+      stepsArbitrary,
+      hundredths(1, 300),
+      async (household, items, steps, quantity) => {
+        const session = await createSession({ household, items });
+        await runSteps(session, steps);
+        await check(session, quantity);
+      },
+    ),
+    { ...PROPERTY_OPTIONS, numRuns: 50 },
+  );
 }

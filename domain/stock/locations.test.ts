@@ -77,9 +77,15 @@ test('a lower count of one location leaves the other stock', async () => {
   expect(getQuantities()).toEqual([1, 0, 4]);
 });
 
-test('stock that a count finds is stored in the counted location', async () => {
-  const { actions, itemId, garageId, getQuantities } =
-    await createBasementSession();
-  await actions.saveStockCounts([{ id: itemId, reserveQty: 3 }], garageId);
-  expect(getQuantities()).toEqual([6, 3, 4]);
-});
+test.each([
+  [3, [6, 3, 1]],
+  [7, [6, 7, 0]],
+])(
+  '%p kg found in a location is first the stock that had none',
+  async (reserveQty, expected) => {
+    const { actions, itemId, garageId, getQuantities } =
+      await createBasementSession();
+    await actions.saveStockCounts([{ id: itemId, reserveQty }], garageId);
+    expect(getQuantities()).toEqual(expected);
+  },
+);

@@ -108,6 +108,11 @@ test.each([
   },
 );
 
+test('unclosed weeks from before an item was added do not count as eating time', () => {
+  const cans = buildCans([[20, 84]], { addedOn: TODAY });
+  expect(assessStockRisk(cans, TODAY, '2026-12-28').atRiskQuantity).toBe(8);
+});
+
 test('stock with no date and no shelf life is never at risk', () => {
   expect(assessStockRisk(buildItem({ reserveQty: 999 }), TODAY)).toBeNull();
 });

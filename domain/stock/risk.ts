@@ -1,4 +1,5 @@
 import {
+  addCalendarDays,
   type CalendarDate,
   countDaysBetween,
   DAYS_PER_WEEK,
@@ -45,6 +46,13 @@ function getWarningDate(batch: Batch, item: Item): CalendarDate | null {
   return item.keepsReserve ? getBestBefore(batch, item) : batch.bestBefore;
 }
 
+/** A week that ended before the item was added takes nothing from it. */
+function skipWeeksBeforeItem({ addedOn }: Item, weekStart: CalendarDate) {
+  if (addedOn === null || addedOn <= weekStart) return weekStart;
+  const dayCount = countDaysBetween(weekStart, addedOn);
+  return addCalendarDays(weekStart, dayCount - (dayCount % DAYS_PER_WEEK));
+}
+
 /** Returns what is left of `batch` after `dayCount` days of eating, of which earlier batches supply `eatenQuantity`. */
 function calculateLeftover(
   item: Item,
@@ -71,6 +79,7 @@ export function findBatchRisks(
   eatingStartsOn: CalendarDate = today,
 ): BatchRisk[] {
   const risks: BatchRisk[] = [];
+  const startDate = skipWeeksBeforeItem(item, eatingStartsOn);
   let eatenQuantity = 0;
   for (const area of STOCK_AREAS) {
     for (const batch of getBatches(item, area)) {
@@ -83,7 +92,7 @@ export function findBatchRisks(
         eatenQuantity = addDecimals(eatenQuantity, batch.quantity);
         continue;
       }
-      const dayCount = countDaysBetween(eatingStartsOn, bestBefore);
+      const dayCount = countDaysBetween(startDate, bestBefore);
       const leftover = calculateLeftover(item, batch, dayCount, eatenQuantity);
       const eatenFromBatch = subtractDecimals(batch.quantity, leftover);
       eatenQuantity = addDecimals(eatenQuantity, eatenFromBatch);

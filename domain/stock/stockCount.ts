@@ -1,3 +1,4 @@
+import type { CalendarDate } from '../common/dates';
 import {
   divideDecimals,
   multiplyDecimal,
@@ -13,8 +14,8 @@ import {
   replaceItems,
 } from '../records';
 import { isMeasuredUnit } from '../units/units';
-import { type StockArea, sumBatches } from './batch';
-import { createBatch, splitBatches } from './batches';
+import { type Batch, type StockArea, sumBatches } from './batch';
+import { createBatch, setLocation, splitBatches } from './batches';
 import {
   assertLocationExists,
   getQuantityAt,
@@ -45,7 +46,31 @@ export function fromPackCount(packCount: number, packSize: number): number {
   return multiplyDecimal(packSize, packCount);
 }
 
-/** Returns undefined when the count agrees. Missing stock leaves earliest date first, and found stock is stored today. */
+/**
+ * Stock found in a location is first the stock that had none, so that naming
+ * locations and counting them does not double it. Only the rest is new.
+ */
+function locateFoundStock(
+  batches: readonly Batch[],
+  quantity: number,
+  locationId: string,
+  today: CalendarDate,
+): Batch[] {
+  const isUnlocated = (batch: Batch) => isInLocation(batch, null);
+  const { taken, remaining } = splitBatches(
+    batches.filter(isUnlocated),
+    quantity,
+  );
+  const newQuantity = subtractDecimals(quantity, sumBatches(taken));
+  return [
+    ...batches.filter(batch => !isUnlocated(batch)),
+    ...remaining,
+    ...taken.map(batch => setLocation(batch, locationId)),
+    createBatch(newQuantity, today, locationId),
+  ];
+}
+
+/** Returns undefined when the count agrees. Missing stock leaves earliest date first, and new stock is stored today. */
 function countBatches(
   item: Item,
   area: StockArea,
@@ -60,6 +85,9 @@ function countBatches(
   );
   if (difference === 0) return undefined;
   const batches = getBatches(item, area);
+  if (difference > 0 && location) {
+    return locateFoundStock(batches, difference, location, context.today);
+  }
   if (difference > 0) {
     const locationId =
       location === undefined ? getDefaultLocationId(item, area) : location;
@@ -97,7 +125,8 @@ export function saveStockCounts(
       context,
     );
     if (!pantryBatches && !reserveBatches) return [];
-    const hasFoundReserve = sumBatches(reserveBatches ?? []) > item.reserveQty;
+    const hasFoundReserve =
+      (reserveQty ?? 0) > getQuantityAt(item, 'reserve', location);
     return setStock(
       hasFoundReserve ? rememberLocation(item, location) : item,
       { pantryBatches, reserveBatches },

@@ -12,6 +12,9 @@ import { formatUnitPrice } from '../../i18n/packs';
 import { selectCurrency } from '../../store/selectors/records';
 import { BUY_INTERVAL_LABELS } from '../common/items/buyIntervalLabels';
 
+const describePack = (index: number) =>
+  index === 0 ? 'Usual pack' : 'Other pack';
+
 export function ItemFacts({ item }: { item: Item }) {
   const currency = useAppSelector(selectCurrency);
   const { unit, weeklyUse, shelfLifeMonths, isLongTerm } = item;
@@ -20,7 +23,7 @@ export function ItemFacts({ item }: { item: Item }) {
   return (
     <RowGroup>
       {isLongTerm ? (
-        <ListRow title="Kept as" value="Long-term storage" />
+        <ListRow title="Storage" value="Long-term" />
       ) : (
         <ListRow
           title="Weekly use"
@@ -31,7 +34,7 @@ export function ItemFacts({ item }: { item: Item }) {
         <ListRow
           key={index}
           title={`Pack of ${formatWithUnit(pack.size, unit)}`}
-          caption={hasSeveralPacks && index === 0 ? 'Usual pack' : undefined}
+          caption={hasSeveralPacks ? describePack(index) : undefined}
           value={
             pack.price > 0 ? formatMoney(pack.price, currency) : 'No price'
           }

@@ -45,7 +45,7 @@ export function QuantityField({
         keyboardType="decimal-pad"
         selectTextOnFocus
       />
-      {maxQuantity > 0 && (
+      {quickOptions.length > 1 && (
         <ChoiceChips
           label="Quick amounts"
           options={quickOptions}

@@ -58,8 +58,8 @@ export function LocationsScreen({ navigation }: ScreenProps<'Locations'>) {
             })}
           </RowGroup>
           <Text variant="caption" color="textSecondary">
-            To put stock in a location, open its item and tap a batch. New
-            reserve stock goes where you last put that item.
+            To put stock in a location, count that location, or open an item and
+            tap a batch. New reserve stock goes where you last put that item.
           </Text>
         </>
       )}

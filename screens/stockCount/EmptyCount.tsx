@@ -10,7 +10,7 @@ export function EmptyCount({ query, onClearQuery }: EmptyCountProps) {
       <EmptyView
         illustration={null}
         title="Nothing is kept here yet"
-        text="Find an item above, then enter how much of it is here."
+        text="Find an item above, then enter how much of it is here. Stock with no location moves here first."
       />
     );
   }

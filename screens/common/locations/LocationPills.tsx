@@ -1,5 +1,6 @@
 import { clsx } from 'clsx';
-import { ScrollView, View } from 'react-native';
+import { useRef } from 'react';
+import { type LayoutChangeEvent, ScrollView, View } from 'react-native';
 import { RadioOption } from '../../../components/RadioOption';
 import { Text } from '../../../components/Text';
 import type { LocationFilter } from '../../../domain/stock/locations';
@@ -7,6 +8,9 @@ import { useAppSelector } from '../../../hooks/useAppSelector';
 import { selectLocations } from '../../../store/selectors/locations';
 import { GUTTER } from '../../../theme/layout';
 import { NO_LOCATION_LABEL } from './locationLabels';
+
+/** What stays in view before the chosen pill. */
+const PRECEDING_WIDTH = 140;
 
 type LocationPillsProps = {
   value: LocationFilter;
@@ -16,6 +20,7 @@ type LocationPillsProps = {
 /** A full-bleed row that filters stock by location. Renders nothing for a household that has named none. */
 export function LocationPills({ value, onChange }: LocationPillsProps) {
   const locations = useAppSelector(selectLocations);
+  const scrollRef = useRef<ScrollView>(null);
   if (locations.length === 0) return null;
   const pills = [
     { id: undefined, name: 'Everywhere' },
@@ -23,38 +28,49 @@ export function LocationPills({ value, onChange }: LocationPillsProps) {
     { id: null, name: NO_LOCATION_LABEL },
   ];
 
+  // A screen can open on a location whose pill is past the edge.
+  function revealPill({ nativeEvent: { layout } }: LayoutChangeEvent) {
+    const x = Math.max(0, layout.x - PRECEDING_WIDTH);
+    scrollRef.current?.scrollTo({ x, animated: false });
+  }
+
   return (
     <View role="radiogroup" aria-label="Location">
       <ScrollView
+        ref={scrollRef}
         horizontal
         showsHorizontalScrollIndicator={false}
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={{ gap: 6, paddingHorizontal: GUTTER }}
       >
         {pills.map(({ id, name }, index) => (
-          <RadioOption
+          <View
             key={id ?? index}
-            option={{ value: index, label: name }}
-            checked={id === value}
-            onSelect={() => onChange(id)}
-            className="justify-center"
+            onLayout={id === value ? revealPill : undefined}
           >
-            <View
-              className={clsx(
-                'rounded-full border px-3.5 py-1.5',
-                id === value
-                  ? 'border-primary bg-primary'
-                  : 'border-border bg-surface',
-              )}
+            <RadioOption
+              option={{ value: index, label: name }}
+              checked={id === value}
+              onSelect={() => onChange(id)}
+              className="justify-center"
             >
-              <Text
-                variant="smallStrong"
-                color={id === value ? 'onPrimary' : 'textPrimary'}
+              <View
+                className={clsx(
+                  'rounded-full border px-3.5 py-1.5',
+                  id === value
+                    ? 'border-primary bg-primary'
+                    : 'border-border bg-surface',
+                )}
               >
-                {name}
-              </Text>
-            </View>
-          </RadioOption>
+                <Text
+                  variant="smallStrong"
+                  color={id === value ? 'onPrimary' : 'textPrimary'}
+                >
+                  {name}
+                </Text>
+              </View>
+            </RadioOption>
+          </View>
         ))}
       </ScrollView>
     </View>
