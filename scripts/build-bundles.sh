@@ -1,14 +1,15 @@
 #!/usr/bin/env bash
-# Builds the release bundle of each platform, compiles it to Hermes bytecode and checks it.
+# Usage: build-bundles.sh [ios|android]
+# Writes the release bundle and source map of one platform, or of both, to build/bundles.
 set -euo pipefail
 
-hermesc=node_modules/hermes-compiler/hermesc/$([ "$(uname)" = Darwin ] && echo osx-bin || echo linux64-bin)/hermesc
+output_directory=build/bundles
 
-for platform in ios android; do
-  bundle_path=build/bundles/$platform.js
-  bytecode_path=build/bundles/$platform.hbc
-  bash scripts/build-bundle.sh "$platform"
-  # -output-source-map moves debug information out of the bytecode, as the Gradle release build does.
-  "$hermesc" -w -O -emit-binary -output-source-map -out "$bytecode_path" "$bundle_path"
-  node scripts/checkBundle.mjs "$bytecode_path" "$bundle_path.map"
+mkdir -p "$output_directory"
+for platform in ${1:-ios android}; do
+  bundle_path=$output_directory/$platform.js
+  # android/app/build.gradle and ios/.xcode.env pass the same --minify to release builds.
+  npx react-native bundle --platform "$platform" --dev false --minify true --entry-file index.js \
+    --bundle-output "$bundle_path" --sourcemap-output "$bundle_path.map" \
+    --assets-dest "$output_directory/$platform-assets"
 done

@@ -9,5 +9,5 @@ fi
 
 platform=$1
 shift
-bash scripts/build-bundle.sh "$platform"
+bash scripts/build-bundles.sh "$platform"
 PLATFORM=$platform node --test --test-reporter=spec "$@"
