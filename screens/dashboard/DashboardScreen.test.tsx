@@ -95,12 +95,17 @@ test('the suggested step of a new week opens Shopping', async () => {
 test.each([
   ['7 days left this week', session => session.buyList()],
   ['Your list is ready', session => session.actions.generateList()],
-  ['Next starts 18 Jan', session => session.closeWeek()],
   ['3 weeks still open', session => session.advanceDays(21)],
 ])('Close week is offered beside "%s"', async (text, prepare) => {
   await renderApp({ items: [RICE], prepare });
   expect(screen.getByText(text)).toBeVisible();
   expect(getButton('Close week')).toBeEnabled();
+});
+
+test('a closed week says so, and offers to close again', async () => {
+  await renderApp({ items: [RICE], prepare: session => session.closeWeek() });
+  expect(screen.getByText('Next starts 18 Jan')).toBeVisible();
+  expect(getButton('Close again')).toBeEnabled();
 });
 
 test('a list left open from a closed week is not called ready', async () => {
@@ -145,6 +150,20 @@ test('the chart has a text equivalent of five closes and now', async () => {
     ),
   ).toBeVisible();
   expect(screen.getByText('+15 points')).toBeVisible();
+});
+
+test('a change from 6 to 3 months is marked, and claims no progress', async () => {
+  await renderApp({
+    items: [{ pantryQty: 1, reserveQty: 6.5 }],
+    async prepare(session) {
+      await session.closeWeek();
+      await session.actions.updateHousehold({ targetMonths: 3 });
+    },
+  });
+  expect(
+    screen.getByLabelText('11 Jan 25%, Goal changed, Now 50%'),
+  ).toBeVisible();
+  expect(screen.queryByText(/points/)).toBeNull();
 });
 
 test('the three foods that run out first are listed, shortest first', async () => {

@@ -1,5 +1,4 @@
 import { Button } from '../../../components/Button';
-import { useDialog } from '../../../components/dialog/useDialog';
 import { ItemIcon } from '../../../components/ItemIcon';
 import { ListRow } from '../../../components/ListRow';
 import { RowGroup } from '../../../components/RowGroup';
@@ -10,34 +9,32 @@ import { useBusyAction } from '../../../hooks/useBusyAction';
 import { formatLongDate, formatLongMonth } from '../../../i18n/dates';
 import { formatWithUnit } from '../../../i18n/numbers';
 import { selectToday } from '../../../store/selectors/records';
+import { useStockUndo } from '../../common/items/useStockUndo';
 import { useLocationNames } from './useLocationNames';
 
 type PastDateCardProps = { item: Item; batchIndex: number };
 
 export function PastDateCard({ item, batchIndex }: PastDateCardProps) {
   const { discardBatch } = useActions();
-  const dialog = useDialog();
+  const runWithUndo = useStockUndo();
   const today = useAppSelector(selectToday);
   const batch = item.reserveBatches[batchIndex];
   const locationName = useLocationNames([batch?.locationId]);
   const quantity = batch?.quantity ?? 0;
   const quantityText = formatWithUnit(quantity, item.unit);
 
-  const [discardStock] = useBusyAction(async () => {
-    const isConfirmed = await dialog.confirm({
-      title: `Discard ${quantityText} of ${item.name}?`,
-      message: 'This takes it out of your reserve.',
-      confirmLabel: 'Discard',
-      destructive: true,
-    });
-    if (!isConfirmed) return;
-    await discardBatch({
-      itemId: item.id,
-      area: 'reserve',
-      batchIndex,
-      quantity,
-    });
-  });
+  const [discardStock] = useBusyAction(() =>
+    runWithUndo(
+      () =>
+        discardBatch({
+          itemId: item.id,
+          area: 'reserve',
+          batchIndex,
+          quantity,
+        }),
+      `Discarded ${quantityText} of ${item.name}`,
+    ),
+  );
 
   if (!batch) return null;
   const dateText = batch.bestBefore

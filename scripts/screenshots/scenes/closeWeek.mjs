@@ -17,15 +17,55 @@ export const FLOWS = [
       await openTab('Dashboard');
       await press('Close week');
       await capture('usual');
+      await press('Keep Chicken breast');
+      await press('Used Baking powder', 'checkbox');
+      await capture('exceptions');
       await press('Close week');
       await capture('closed');
-      await press('Close week');
+      await press('Close again');
       await capture('second-close');
+    },
+  },
+  {
+    name: 'catch-up',
+    query: { scenario: 'family', date: '2027-01-13' },
+    async run({ capture, openTab, press, relaunchOn, scroll }) {
+      await openTab('Shopping');
+      await press('Generate list');
+      await press('Tick all');
       await relaunchOn('2027-02-10');
-      await press('Close week');
+      await openTab('Shopping');
+      await press('Confirm purchases');
+      await capture('shop-date');
+      await press('We shopped today');
       await capture('catch-up');
-      await scroll(700);
+      await press('We were away', 'radio');
+      await capture('catch-up-away');
+      await press('We lived on our stock', 'radio');
+      await capture('catch-up-stock');
+      await scroll(450);
       await capture('rows');
+      await press('Close 4 weeks');
+      await capture('count-offer');
+      await press('Not now');
+      await capture('put-away-past-date');
+    },
+  },
+  {
+    name: 'last-week',
+    query: { scenario: 'family', date: '2027-01-13' },
+    async run({ capture, openTab, press, relaunchOn }) {
+      await openTab('Shopping');
+      await press('Generate list');
+      await press('Tick all');
+      await press('Confirm purchases');
+      await capture('put-away-swaps');
+      await relaunchOn('2027-01-18');
+      await openTab('Shopping');
+      await press('Put away');
+      await capture('put-away-overdue');
+      await press('Catch up');
+      await capture('last-week');
     },
   },
   {

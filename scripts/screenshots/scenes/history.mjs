@@ -13,6 +13,23 @@ export const FLOWS = [
     },
   },
   {
+    name: 'goal-change',
+    query: { scenario: 'family', date: '2027-01-13' },
+    async run({ capture, findByRole, press, relaunchOn }) {
+      await press('Settings');
+      await press(/^Household/);
+      await press('3 months', 'radio');
+      await press(/^Save/);
+      await relaunchOn('2027-01-27');
+      await press('Close week');
+      await press('Close 2 weeks');
+      await findByRole('button', /^Last 6 weeks/).scrollIntoViewIfNeeded();
+      await capture('goal-change-chart');
+      await press(/^Last 6 weeks/);
+      await capture('goal-change');
+    },
+  },
+  {
     name: 'extreme',
     query: { scenario: 'extreme' },
     async run({ capture, press }) {
