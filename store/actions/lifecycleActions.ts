@@ -60,15 +60,12 @@ export function createLifecycleActions(core: StoreCore) {
       current.access.firstSetupAt ??
       (recordSet && core.createContext().instant);
     const hasDamage = current.damageReport.records.length > 0;
-    await repository.replaceRecords(
-      recordSet,
-      {
-        access: { ...current.access, firstSetupAt },
-        preferences,
-        ...(hasDamage && { damageReport: EMPTY_DAMAGE_REPORT }),
-      },
-      { onProgress },
-    );
+    const deviceRecords = {
+      access: { ...current.access, firstSetupAt },
+      preferences,
+      ...(hasDamage && { damageReport: EMPTY_DAMAGE_REPORT }),
+    };
+    await repository.replaceRecords({ recordSet, deviceRecords }, onProgress);
     core.resetRecords(recordSet?.records ?? null, {
       loadFailure: null,
       // A store answer may have arrived during the write.

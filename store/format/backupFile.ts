@@ -189,7 +189,7 @@ async function readRawExport(
   );
   if (!recordSet)
     throw new DataError('corrupt', 'entries: no generation is stored');
-  const { damageReport } = (await readDeviceRecords(storage)).deviceRecords;
+  const { damageReport } = await readDeviceRecords(storage);
   return {
     ...recordSet,
     exportedAt,

@@ -8,13 +8,13 @@ import {
   scaleProgress,
 } from '../progress';
 import { DataError } from './DataError';
-import { throwInvalid, validateRecords } from './decodeRecords';
-import { getLatestVersion } from './migrations';
 import {
-  HISTORY_BATCH_SIZE,
-  parseLogTexts,
-  type RecordSource,
-} from './readRecordSet';
+  parseRecordText,
+  throwInvalid,
+  validateRecords,
+} from './decodeRecords';
+import { getLatestVersion } from './migrations';
+import { HISTORY_BATCH_SIZE, type RecordSource } from './readRecordSet';
 import {
   COLLECTION_NAMES,
   LOG_NAMES,
@@ -35,7 +35,7 @@ export type BackupContent = Pick<RecordSource, 'readLogTexts'> & {
   records: Records;
 };
 
-type LogBatch = { name: LogName; indexes: number[]; texts: string[] };
+type LogText = { kind: LogName; id: number; text: string };
 
 /** Escapes non-ASCII characters, so that length equals size in bytes and no re-encoding can damage a name. */
 function escapeNonAscii(json: string): string {
@@ -95,7 +95,7 @@ export async function serializeBackup(
     parts.push(part);
   }
 
-  const batches: LogBatch[] = [];
+  const logTexts: LogText[] = [];
   addPart(serializeHead(content));
   for (const name of LOG_NAMES) {
     addPart(`,\n"${name}":[`);
@@ -106,7 +106,9 @@ export async function serializeBackup(
         const storedTexts = await content.readLogTexts(name, indexes);
         const texts = storedTexts.map(text => escapeNonAscii(text ?? ''));
         addPart(concatenateElements(texts, startIndex === 0));
-        batches.push({ name, indexes, texts });
+        texts.forEach((text, offset) =>
+          logTexts.push({ kind: name, id: startIndex + offset, text }),
+        );
       },
     );
     addPart(']');
@@ -114,14 +116,15 @@ export async function serializeBackup(
   addPart('}}\n');
 
   await forEachBatch(
-    batches,
-    1,
-    ([batch]) => {
-      if (!batch) return;
-      validateRecords(
-        parseLogTexts(batch.name, batch.indexes, batch.texts),
-        throwInvalid,
-      );
+    logTexts,
+    HISTORY_BATCH_SIZE,
+    batch => {
+      const entries = batch.map(({ kind, id, text }) => ({
+        kind,
+        id,
+        value: parseRecordText(text),
+      }));
+      validateRecords(entries, throwInvalid);
     },
     scaleProgress(onProgress, MEASURING_SHARE, 1),
   );

@@ -11,25 +11,21 @@ import {
 } from '../format/migrations';
 import type { RecordSet } from '../format/readRecordSet';
 import type { LogName } from '../format/recordKinds';
-import { mapInBatches, type ProgressListener } from '../progress';
+import { createRange, mapInBatches, type ProgressListener } from '../progress';
 import {
   createDeviceEntries,
-  DAMAGED_KEY_PREFIX,
   DEVICE_KEY_PREFIX,
-  DEVICE_RECORD_KINDS,
   type DeviceRecords,
   readDeviceRecords,
 } from './deviceRecords';
 import { Generation } from './Generation';
 import { createIndex, hasSameIndex, INDEX_KEY } from './layout';
 import {
+  parseLogEntries,
   readCurrentRecords,
-  readLogEntries,
   readLogTexts,
 } from './readGeneration';
 import {
-  createGenerationId,
-  createSetAsideEntries,
   discardPendingGeneration,
   RECORDS_PER_BULK_CALL,
   removeStaleKeys,
@@ -38,12 +34,21 @@ import {
 } from './replaceGeneration';
 import { readRootState } from './root';
 import { salvageStorage } from './salvageStorage';
+import { DAMAGED_KEY_PREFIX } from './setAside';
 import {
   type Entries,
   hasEntries,
   removeKeys,
   writeEntries,
 } from './storageAccess';
+
+type Replacement = {
+  /** Null erases the household. */
+  recordSet: RecordSet | null;
+  deviceRecords: Partial<DeviceRecords>;
+  /** The keys whose text is set aside. */
+  damagedKeys?: readonly string[];
+};
 
 /** Reads and writes the app's storage. Callers must not overlap calls; see `TaskQueue`. */
 export class Repository {
@@ -53,6 +58,8 @@ export class Repository {
   private generation: Generation | null = null;
   /** The latest write of records that failed, until storage has been read again. */
   private failedEntries: Entries | null = null;
+  /** A rebuild that could not be written, as on a full disk. It is read from memory, and written before the next change. */
+  private unsavedRebuild: Replacement | null = null;
 
   constructor(storage: StorageService, migrations = MIGRATIONS) {
     this.storage = storage;
@@ -62,7 +69,10 @@ export class Repository {
 
   /** Writes nothing, so it also works when the household's data cannot be opened. */
   async readDeviceRecords(): Promise<DeviceRecords> {
-    return (await readDeviceRecords(this.storage)).deviceRecords;
+    return {
+      ...(await readDeviceRecords(this.storage)),
+      ...this.unsavedRebuild?.deviceRecords,
+    };
   }
 
   /** Resolves the current records, or null before setup. Older data is migrated and damage is set aside. */
@@ -71,7 +81,8 @@ export class Repository {
       this.storage,
       this.migrations,
     );
-    await this.repairDeviceRecords();
+    // Sets damaged device records aside. After a failure, their next write does.
+    await Promise.allSettled([this.saveDeviceRecords({})]);
     if (root?.schemaVersion !== this.version) return this.rebuild(now);
 
     const generation =
@@ -88,6 +99,7 @@ export class Repository {
     }
     this.generation = generation;
     this.failedEntries = null;
+    this.unsavedRebuild = null;
     if (hasStaleKeys) await removeStaleKeys(this.storage, generation);
     return records;
   }
@@ -101,45 +113,39 @@ export class Repository {
         now: createTimestamp(now),
       },
     );
-    const { damageReport } = await this.readDeviceRecords();
+    const { damageReport } = await readDeviceRecords(this.storage);
     const deviceRecords =
       damagedRecords.length > 0
         ? { damageReport: addToDamageReport(damageReport, damagedRecords) }
         : {};
-    await this.replaceRecords(recordSet, deviceRecords, { damagedKeys });
-    return this.generation && readCurrentRecords(this.generation, this.version);
+    this.failedEntries = null;
+    this.unsavedRebuild = { recordSet, deviceRecords, damagedKeys };
+    await Promise.allSettled([this.finishWrites()]);
+    return recordSet?.records ?? null;
   }
 
-  /** Writes the difference in one transaction. Rejects when storage may not hold `saved`. */
+  /** Writes the difference in one transaction. */
   async saveChanges(saved: Records, next: Records): Promise<void> {
-    if (
-      this.failedEntries &&
-      (await hasEntries(this.storage, this.failedEntries))
-    ) {
-      throw new Error('a write that reported failure has committed');
-    }
+    await this.finishWrites();
     const texts = diffRecords(saved, next).map(serializeRecord);
     if (!hasSameIndex(saved, next)) {
       texts.push([INDEX_KEY, JSON.stringify(createIndex(next, this.version))]);
     }
-    if (texts.length > 0)
-      await this.commit(this.getGeneration().createEntries(texts));
+    if (texts.length === 0) return;
+    await this.commit(this.getGeneration().createEntries(texts));
   }
 
-  async saveDeviceRecords(
-    deviceRecords: Partial<DeviceRecords>,
-  ): Promise<void> {
-    await writeEntries(this.storage, createDeviceEntries(deviceRecords));
+  async saveDeviceRecords(changes: Partial<DeviceRecords>): Promise<void> {
+    if (changes.damageReport) await this.finishWrites();
+    const entries = await createDeviceEntries(this.storage, changes);
+    if (Object.keys(entries).length > 0)
+      await writeEntries(this.storage, entries);
   }
 
   /** Replaces all records. They are written to a new generation, and one write switches to it. */
   async replaceRecords(
-    recordSet: RecordSet | null,
-    deviceRecords: Partial<DeviceRecords>,
-    {
-      damagedKeys = [],
-      onProgress,
-    }: { damagedKeys?: string[]; onProgress?: ProgressListener } = {},
+    { recordSet, deviceRecords, damagedKeys = [] }: Replacement,
+    onProgress?: ProgressListener,
   ): Promise<void> {
     try {
       const { generation, switchEntries } = await writePendingGeneration(
@@ -147,8 +153,12 @@ export class Repository {
         { recordSet, schemaVersion: this.version, damagedKeys },
         onProgress,
       );
-      await this.commit(switchEntries, createDeviceEntries(deviceRecords));
+      await this.commit(
+        switchEntries,
+        await createDeviceEntries(this.storage, deviceRecords),
+      );
       this.generation = generation;
+      this.unsavedRebuild = null;
     } catch (error) {
       // The usual cause is a full disk, so free what was written.
       await Promise.allSettled([discardPendingGeneration(this.storage)]);
@@ -158,15 +168,27 @@ export class Repository {
   }
 
   /** Rejects with a `DataError` for a damaged entry; see `rebuild`. */
-  readLogEntries<Name extends LogName>(
+  async readLogEntries<Name extends LogName>(
     name: Name,
     startIndex: number,
     endIndex: number,
   ) {
-    return readLogEntries(this.getGeneration(), name, startIndex, endIndex);
+    const indexes = createRange(startIndex, endIndex);
+    return parseLogEntries(
+      name,
+      indexes,
+      await this.readLogTexts(name, indexes),
+    );
   }
 
-  readLogTexts(name: LogName, indexes: readonly number[]) {
+  async readLogTexts(name: LogName, indexes: readonly number[]) {
+    const recordSet = this.unsavedRebuild?.recordSet;
+    if (recordSet && !recordSet.streamHistory) {
+      return indexes.map(index =>
+        JSON.stringify(recordSet.records[name].recent[index]),
+      );
+    }
+    if (recordSet) await this.finishWrites();
     return readLogTexts(this.getGeneration(), name, indexes);
   }
 
@@ -181,8 +203,9 @@ export class Repository {
   }
 
   /** Removes the damage report and the text that was set aside. */
-  removeDamagedRecords(): Promise<void> {
-    return removeKeys(this.storage, key => key.startsWith(DAMAGED_KEY_PREFIX));
+  async removeDamagedRecords(): Promise<void> {
+    await this.finishWrites();
+    await removeKeys(this.storage, key => key.startsWith(DAMAGED_KEY_PREFIX));
   }
 
   private getGeneration(): Generation {
@@ -199,24 +222,12 @@ export class Repository {
     this.failedEntries = null;
   }
 
-  /** Sets each damaged device record aside and stores its fallback, in one write. */
-  private async repairDeviceRecords(): Promise<void> {
-    const { deviceRecords, damagedNames } = await readDeviceRecords(
-      this.storage,
-    );
-    if (damagedNames.length === 0) return;
-    const damagedKeys = damagedNames.map(name => DEVICE_RECORD_KINDS[name].key);
-    const damageReport = addToDamageReport(
-      deviceRecords.damageReport,
-      damagedNames.includes('preferences') ? [{ kind: 'preferences' }] : [],
-    );
-    await writeEntries(this.storage, {
-      ...(await createSetAsideEntries(
-        this.storage,
-        damagedKeys,
-        createGenerationId(),
-      )),
-      ...createDeviceEntries({ ...deviceRecords, damageReport }),
-    });
+  /** Rejects unless storage then holds the records that the caller was last given or told were saved. */
+  private async finishWrites(): Promise<void> {
+    const { failedEntries, storage } = this;
+    if (failedEntries && (await hasEntries(storage, failedEntries))) {
+      throw new Error('a write that reported failure has committed');
+    }
+    if (this.unsavedRebuild) await this.replaceRecords(this.unsavedRebuild);
   }
 }

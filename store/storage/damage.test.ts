@@ -352,3 +352,37 @@ test('a raw export imports its intact records, and names the others', async () =
     weekCloses: { count: WEEK_COUNT },
   });
 });
+
+describe('on a full disk', () => {
+  async function launchOnFullDisk() {
+    jest.spyOn(console, 'warn').mockImplementation();
+    const stored = await createStoredHousehold();
+    damageKey(stored.storage, /items\//);
+    damageKey(stored.storage, /preferences$/);
+    stored.storage.shouldFail = method => method === 'setMany';
+    return relaunchSession(stored);
+  }
+  afterEach(() => jest.restoreAllMocks());
+
+  test('the intact records still open and export', async () => {
+    const backup = await parseBackup(
+      await exportBackupText(await launchOnFullDisk()),
+    );
+    expect(backup.records).toMatchObject({
+      items: [{ name: 'Oats' }],
+      weekCloses: { count: WEEK_COUNT },
+    });
+  });
+
+  test('the next change with free space completes the repair', async () => {
+    const session = await launchOnFullDisk();
+    session.storage.shouldFail = () => false;
+    await session.actions.setStoredWater(5);
+    const { records, store } = await relaunchSession(session);
+    expect(records.household.storedWaterLitres).toBe(5);
+    expect(store.getState().damageReport.records).toEqual([
+      { kind: 'preferences' },
+      { kind: 'items', name: 'Rice' },
+    ]);
+  });
+});

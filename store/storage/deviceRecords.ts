@@ -7,6 +7,7 @@ import {
   INITIAL_ACCESS_RECORD,
 } from '../../domain/access/access';
 import {
+  addToDamageReport,
   type DamageReport,
   damageReportSchema,
   EMPTY_DAMAGE_REPORT,
@@ -18,12 +19,15 @@ import {
   type Preferences,
   preferencesSchema,
 } from '../preferences';
-import { type Entries, type ReadableStorage, readTexts } from './storageAccess';
+import { createSetAsideEntries, DAMAGED_KEY_PREFIX } from './setAside';
+import {
+  createStorageId,
+  type Entries,
+  type ReadableStorage,
+  readTexts,
+} from './storageAccess';
 
 export const DEVICE_KEY_PREFIX = 'device/';
-
-/** Starts the keys of the damage report and of the text that was set aside. */
-export const DAMAGED_KEY_PREFIX = 'damaged/';
 
 export type DeviceRecords = {
   access: AccessRecord;
@@ -59,8 +63,7 @@ export const DEVICE_RECORD_KINDS: {
 
 const NAMES = Object.keys(DEVICE_RECORD_KINDS) as DeviceRecordName[];
 
-/** A missing or damaged record has its fallback. `damagedNames` lists the damaged ones. */
-export async function readDeviceRecords(storage: ReadableStorage) {
+async function inspectDeviceRecords(storage: ReadableStorage) {
   const texts = await readTexts(
     storage,
     NAMES.map(name => DEVICE_RECORD_KINDS[name].key),
@@ -72,20 +75,43 @@ export async function readDeviceRecords(storage: ReadableStorage) {
     if (!data && texts[index] !== null) damagedNames.push(name);
     return [name, data ?? fallback];
   });
-  return {
-    deviceRecords: Object.fromEntries(entries) as DeviceRecords,
-    damagedNames,
-  };
+  const records = Object.fromEntries(entries) as DeviceRecords;
+  const damageReport = addToDamageReport(
+    records.damageReport,
+    damagedNames.includes('preferences') ? [{ kind: 'preferences' }] : [],
+  );
+  return { records: { ...records, damageReport }, damagedNames };
 }
 
-/** Throws a `DataError` for a record that launch would refuse. */
-export function createDeviceEntries(records: Partial<DeviceRecords>): Entries {
-  const entries: Entries = {};
+/** A missing or damaged record has its fallback. */
+export async function readDeviceRecords(
+  storage: ReadableStorage,
+): Promise<DeviceRecords> {
+  return (await inspectDeviceRecords(storage)).records;
+}
+
+/**
+ * Returns the entries that store `changes` and set each damaged device record
+ * aside. Throws a `DataError` for a change that launch would refuse.
+ */
+export async function createDeviceEntries(
+  storage: ReadableStorage,
+  changes: Partial<DeviceRecords>,
+): Promise<Entries> {
+  const { records, damagedNames } = await inspectDeviceRecords(storage);
+  const damagedKeys = damagedNames.map(name => DEVICE_RECORD_KINDS[name].key);
+  const entries = await createSetAsideEntries(
+    storage,
+    damagedKeys,
+    createStorageId(),
+  );
+  const nextRecords =
+    damagedKeys.length > 0 ? { ...records, ...changes } : changes;
   for (const name of NAMES) {
-    if (!records[name]) continue;
+    if (!nextRecords[name]) continue;
     const { key, schema } = DEVICE_RECORD_KINDS[name];
     entries[key] = JSON.stringify(
-      parseData<unknown>(schema, records[name], key),
+      parseData<unknown>(schema, nextRecords[name], key),
     );
   }
   return entries;

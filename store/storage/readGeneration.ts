@@ -86,7 +86,7 @@ export function parseLogEntries<Name extends LogName>(
   );
 }
 
-export async function readLogEntries<Name extends LogName>(
+async function readLogEntries<Name extends LogName>(
   generation: Generation,
   name: Name,
   startIndex: number,

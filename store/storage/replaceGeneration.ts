@@ -1,6 +1,5 @@
 /** Replaces the current generation, so that an interruption leaves either the old records or the new. */
 
-import { nanoid } from 'nanoid/non-secure';
 import type { StorageService } from '../../services/storage/StorageService';
 import { diffRecords } from '../format/diffRecords';
 import type { RecordSet } from '../format/readRecordSet';
@@ -10,7 +9,6 @@ import {
   type ProgressListener,
   scaleProgress,
 } from '../progress';
-import { DAMAGED_KEY_PREFIX } from './deviceRecords';
 import { DATA_KEY_PREFIX, Generation } from './Generation';
 import { createIndex, getRecordKey, INDEX_KEY, TOMBSTONE } from './layout';
 import {
@@ -20,17 +18,16 @@ import {
   type Root,
   ROOT_KEY,
 } from './root';
+import { createSetAsideEntries, DAMAGED_KEY_PREFIX } from './setAside';
 import {
+  createStorageId,
   type Entries,
   readTexts,
   removeKeys,
   writeEntries,
 } from './storageAccess';
 
-const GENERATION_ID_LENGTH = 8;
 export const RECORDS_PER_BULK_CALL = 50;
-
-export const createGenerationId = () => nanoid(GENERATION_ID_LENGTH);
 
 export function serializeRecord(
   record: RecordEntry,
@@ -38,21 +35,6 @@ export function serializeRecord(
   const text =
     record.value === undefined ? TOMBSTONE : JSON.stringify(record.value);
   return [getRecordKey(record), text];
-}
-
-/** Returns entries that hold the text of `keys`, unchanged, under `damaged/<repairId>/`. */
-export async function createSetAsideEntries(
-  storage: StorageService,
-  keys: readonly string[],
-  repairId: string,
-): Promise<Entries> {
-  const texts = await readTexts(storage, keys);
-  return Object.fromEntries(
-    keys.map((key, index) => [
-      `${DAMAGED_KEY_PREFIX}${repairId}/${key}`,
-      texts[index] ?? '',
-    ]),
-  );
 }
 
 /** Removes what an interrupted or failed replacement wrote. */
@@ -79,7 +61,7 @@ export async function writePendingGeneration(
   onProgress?: ProgressListener,
 ) {
   const { recordSet, schemaVersion, damagedKeys } = content;
-  const generation = new Generation(storage, createGenerationId());
+  const generation = new Generation(storage, createStorageId());
   await discardPendingGeneration(storage);
   const replacedIndexKeys = (await storage.getAllKeys()).filter(
     key => key.startsWith(DATA_KEY_PREFIX) && key.split('/')[2] === INDEX_KEY,

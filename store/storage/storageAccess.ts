@@ -1,8 +1,14 @@
+import { nanoid } from 'nanoid/non-secure';
 import type { StorageService } from '../../services/storage/StorageService';
 import { forEachBatch, mapInBatches } from '../progress';
 
 /** SQLite on older Android versions accepts 999 parameters in a statement. */
 export const MAX_KEYS_PER_CALL = 500;
+
+const STORAGE_ID_LENGTH = 8;
+
+/** Returns an id for a key prefix. */
+export const createStorageId = () => nanoid(STORAGE_ID_LENGTH);
 
 export type Entries = Record<string, string>;
 export type ReadableStorage = Pick<StorageService, 'getMany' | 'getAllKeys'>;
