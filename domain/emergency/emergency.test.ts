@@ -6,7 +6,7 @@ import {
 import { toCalendarDate } from '../common/dates';
 import {
   calculateEmergencyDays,
-  findNextDrop,
+  findNextExpiryDecrease,
   isExpiringSoon,
 } from './emergency';
 
@@ -48,13 +48,13 @@ test('the total drops on the day after the next expiry', () => {
       expires: '2027-03-01',
     }),
   ];
-  expect(findNextDrop(entries, household, TODAY)).toEqual({
+  expect(findNextExpiryDecrease(entries, household, TODAY)).toEqual({
     date: '2027-03-02',
     days: 40,
   });
 });
 
-test('an expiry that leaves the whole days unchanged is not a drop', () => {
+test('an expiry that leaves the whole days unchanged is not a decrease', () => {
   const bar = buildEmergencyItem({
     name: 'Bar',
     peoplePerUnit: 1,
@@ -62,6 +62,16 @@ test('an expiry that leaves the whole days unchanged is not a drop', () => {
     expires: '2027-03-01',
   });
   expect(
-    findNextDrop([buildEmergencyItem(), bar], household, TODAY),
+    findNextExpiryDecrease([buildEmergencyItem(), bar], household, TODAY),
   ).toBeNull();
+});
+
+test('entries that expire on one date leave the total together', () => {
+  const entries = ['2027-03-01', '2027-03-01', '2027-04-01'].map(expires =>
+    buildEmergencyItem({ expires }),
+  );
+  expect(findNextExpiryDecrease(entries, household, TODAY)).toEqual({
+    date: '2027-03-02',
+    days: 40,
+  });
 });

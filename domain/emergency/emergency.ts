@@ -4,7 +4,13 @@ import {
   type CalendarDate,
   countDaysBetween,
 } from '../common/dates';
-import { floorRatio, multiplyDecimal, sumDecimals } from '../common/decimal';
+import {
+  addDecimals,
+  floorRatio,
+  multiplyDecimal,
+  subtractToZero,
+  sumDecimals,
+} from '../common/decimal';
 import {
   dateSchema,
   decimalSchema,
@@ -12,7 +18,6 @@ import {
   nameSchema,
 } from '../common/fieldSchemas';
 import { countPeople, type Household } from '../household/household';
-import { compareStrings } from '../common/text';
 
 export const EMERGENCY_TYPES = ['freeze-dried', 'MRE', 'kit', 'other'] as const;
 export const MAX_EMERGENCY_VALUE = 9999;
@@ -71,23 +76,35 @@ export function calculateEmergencyDays(
 }
 
 /** Returns the first date on which expiry lowers the total in whole days, and the total from then. */
-export function findNextDrop(
+export function findNextExpiryDecrease(
   emergencyItems: readonly EmergencyItem[],
   household: Household,
   today: CalendarDate,
 ): { date: CalendarDate; days: number } | null {
-  const calculateDays = (date: CalendarDate) =>
-    calculateEmergencyDays(emergencyItems, household, date);
-  const currentDays = calculateDays(today);
-  const expiryDates = emergencyItems
-    .flatMap(entry => entry.expires ?? [])
-    .filter(expires => expires >= today)
-    .sort(compareStrings);
+  const peopleCount = countPeople(household);
+  const personDaysByExpiry = new Map<CalendarDate, number>();
+  let personDays = 0;
+  for (const entry of emergencyItems) {
+    if (isExpired(entry, today)) continue;
+    const entryPersonDays = getPersonDays(entry);
+    personDays = addDecimals(personDays, entryPersonDays);
+    if (entry.expires === null) continue;
+    const expiring = personDaysByExpiry.get(entry.expires) ?? 0;
+    personDaysByExpiry.set(
+      entry.expires,
+      addDecimals(expiring, entryPersonDays),
+    );
+  }
 
-  for (const expires of new Set(expiryDates)) {
-    const date = addCalendarDays(expires, 1);
-    const days = calculateDays(date);
-    if (floorRatio(days) < floorRatio(currentDays)) return { date, days };
+  const currentWholeDays = floorRatio(personDays / peopleCount);
+  for (const expires of [...personDaysByExpiry.keys()].sort()) {
+    personDays = subtractToZero(
+      personDays,
+      personDaysByExpiry.get(expires) ?? 0,
+    );
+    const days = personDays / peopleCount;
+    if (floorRatio(days) < currentWholeDays)
+      return { date: addCalendarDays(expires, 1), days };
   }
   return null;
 }

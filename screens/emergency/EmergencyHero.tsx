@@ -16,7 +16,7 @@ import { useIsLargeText } from '../../theme/layout';
 import { formatDays, formatEntryDays } from '../common/emergency/labels';
 import {
   selectEmergencyBreakdown,
-  selectNextDrop,
+  selectNextExpiryDecrease,
 } from '../../store/selectors/emergency';
 
 /** A longer total does not fit one line of the hero figure at 320 pt. */
@@ -62,12 +62,12 @@ export function EmergencyHero() {
   const today = useAppSelector(selectToday);
   const totalText = formatDays(useAppSelector(selectEmergencyDays));
   const { segments } = useAppSelector(selectEmergencyBreakdown);
-  const nextDrop = useAppSelector(selectNextDrop);
+  const nextDecrease = useAppSelector(selectNextExpiryDecrease);
 
   function describeOutlook() {
     if (segments.length === 0) return 'Everything here has expired';
-    if (!nextDrop) return 'Not due to drop';
-    return `Drops to ${formatDays(nextDrop.days)} on ${formatLongDate(nextDrop.date, today)}`;
+    if (!nextDecrease) return 'Not due to drop';
+    return `Drops to ${formatDays(nextDecrease.days)} on ${formatLongDate(nextDecrease.date, today)}`;
   }
 
   return (

@@ -1,5 +1,5 @@
 import { createSelector } from 'reselect';
-import { findNextDrop } from '../../domain/emergency/emergency';
+import { findNextExpiryDecrease } from '../../domain/emergency/emergency';
 import { calculateEmergencyBreakdown } from '../../domain/emergency/emergencyBreakdown';
 import { selectEmergencyItems, selectHousehold, selectToday } from './records';
 
@@ -8,7 +8,7 @@ export const selectEmergencyBreakdown = createSelector(
   calculateEmergencyBreakdown,
 );
 
-export const selectNextDrop = createSelector(
+export const selectNextExpiryDecrease = createSelector(
   [selectEmergencyItems, selectHousehold, selectToday],
-  findNextDrop,
+  findNextExpiryDecrease,
 );
