@@ -15,11 +15,13 @@ import { LocationEditorScreen } from '../screens/locations/LocationEditorScreen'
 import { LocationsScreen } from '../screens/locations/LocationsScreen';
 import { ItemEditorScreen } from '../screens/itemEditor/ItemEditorScreen';
 import { PlanScreen } from '../screens/plan/PlanScreen';
+import { DamagedRecordsScreen } from '../screens/recovery/DamagedRecordsScreen';
 import { BarcodeCameraScreen } from '../screens/scanning/BarcodeCameraScreen';
 import { ReceiptMatchesScreen } from '../screens/scanning/ReceiptMatchesScreen';
 import { ReceiptCameraScreen } from '../screens/scanning/ReceiptCameraScreen';
 import { AboutScreen } from '../screens/settings/AboutScreen';
 import { CurrencyPickerScreen } from '../screens/settings/CurrencyPickerScreen';
+import { DeletedItemsScreen } from '../screens/settings/DeletedItemsScreen';
 import { EraseDataScreen } from '../screens/settings/EraseDataScreen';
 import { HouseholdEditorScreen } from '../screens/settings/HouseholdEditorScreen';
 import { ReminderSettingsScreen } from '../screens/settings/ReminderSettingsScreen';
@@ -59,6 +61,8 @@ export function MainNavigator() {
         component={ReminderSettingsScreen}
       />
       <Stack.Screen name="BackupImport" component={BackupImportScreen} />
+      <Stack.Screen name="DeletedItems" component={DeletedItemsScreen} />
+      <Stack.Screen name="DamagedRecords" component={DamagedRecordsScreen} />
       <Stack.Screen name="EraseData" component={EraseDataScreen} />
       <Stack.Screen name="About" component={AboutScreen} />
       <Stack.Screen name="LegalDocument" component={LegalDocumentScreen} />

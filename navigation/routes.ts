@@ -71,6 +71,8 @@ export type StackParamList = {
   ReminderSettings: undefined;
   BackupImport: undefined;
   SpreadsheetImport: undefined;
+  DeletedItems: undefined;
+  DamagedRecords: undefined;
   EraseData: undefined;
   About: undefined;
 

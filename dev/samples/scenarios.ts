@@ -176,6 +176,35 @@ function createSizedScenario(itemCount: number): Scenario {
   };
 }
 
+/** Overwrites the first key that matches each of `keyPatterns`. */
+function createDamagedScenario(
+  keyPatterns: RegExp[],
+  text = '{"name":',
+): Scenario {
+  return {
+    ageInWeeks: 3,
+    async populate(session) {
+      const { actions, storage } = session;
+      await actions.addItems(FAMILY_ITEMS);
+      await actions.addEmergencyItem({
+        name: 'Family kit',
+        type: 'kit',
+        units: 1,
+        peoplePerUnit: 4,
+        daysPerUnit: 30,
+        expires: null,
+      });
+      await session.simulateWeeks(3);
+      const keys = await storage.getAllKeys();
+      for (const pattern of keyPatterns) {
+        await storage.setMany({
+          [keys.find(key => pattern.test(key)) ?? '']: text,
+        });
+      }
+    },
+  };
+}
+
 export const SCENARIOS = {
   family: { ageInWeeks: FAMILY_AGE_IN_WEEKS, populate: populateFamily },
   /** The family's records. The entry point pairs them with a lapsed subscription. */
@@ -194,16 +223,16 @@ export const SCENARIOS = {
   },
   /** Long names, five-digit quantities, and items without a price or a weekly use. */
   extreme: { ageInWeeks: 1, populate: populateExtreme },
-  /** An item record that cannot be read, which opens the recovery screen. */
-  corrupt: {
-    ageInWeeks: 0,
-    async populate({ actions, storage }) {
-      await actions.addItems(FAMILY_ITEMS);
-      const keys = await storage.getAllKeys();
-      const itemKey = keys.find(key => key.includes('/items/')) ?? '';
-      await storage.setMany({ [itemKey]: '{"name":' });
-    },
-  },
+  /** An item, an emergency entry and two closes that cannot be read. */
+  corrupt: createDamagedScenario([
+    /\/items\//,
+    /\/emergencyItems\//,
+    /\/weekCloses\/0$/,
+    /\/weekCloses\/1$/,
+  ]),
+  corruptHousehold: createDamagedScenario([/\/household$/]),
+  /** Opens the recovery screen. */
+  newerVersion: createDamagedScenario([/^root$/], '{"schemaVersion":99}'),
 } satisfies Record<string, Scenario>;
 
 export type ScenarioName = keyof typeof SCENARIOS;

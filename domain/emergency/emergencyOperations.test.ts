@@ -1,4 +1,4 @@
-import { createSession } from '../../test/factories';
+import { createSession, relaunchSession } from '../../test/factories';
 
 test.each([
   [2, [1]],
@@ -11,4 +11,15 @@ test.each([
   expect(session.records.emergencyItems.map(entry => entry.units)).toEqual(
     expected,
   );
+});
+
+test('restoring a deleted entry twice brings it back once', async () => {
+  const session = await createSession({ emergencyItems: [{}] });
+  const [entry] = session.records.emergencyItems;
+  await session.actions.deleteEmergencyItem(entry.id);
+  await session.actions.restoreEmergencyItem(entry);
+  await session.actions.restoreEmergencyItem(entry);
+  expect((await relaunchSession(session)).records.emergencyItems).toEqual([
+    entry,
+  ]);
 });

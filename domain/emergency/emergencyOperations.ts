@@ -13,17 +13,33 @@ function getEmergencyItem(records: Records, id: string): EmergencyItem {
   return entry;
 }
 
+function appendEntry(records: Records, entry: EmergencyItem): Records {
+  if (records.emergencyItems.length >= MAX_EMERGENCY_ITEM_COUNT) {
+    const message = `emergency item count exceeds ${MAX_EMERGENCY_ITEM_COUNT}`;
+    throw new RuleError('emergencyItemLimit', message);
+  }
+  return { ...records, emergencyItems: [...records.emergencyItems, entry] };
+}
+
 export function addEmergencyItem(
   records: Records,
   context: OperationContext,
   input: EmergencyItemInput,
 ): Records {
-  if (records.emergencyItems.length >= MAX_EMERGENCY_ITEM_COUNT) {
-    const message = `emergency item count exceeds ${MAX_EMERGENCY_ITEM_COUNT}`;
-    throw new RuleError('emergencyItemLimit', message);
-  }
-  const entry = emergencyItemSchema.parse({ ...input, id: context.createId() });
-  return { ...records, emergencyItems: [...records.emergencyItems, entry] };
+  return appendEntry(
+    records,
+    emergencyItemSchema.parse({ ...input, id: context.createId() }),
+  );
+}
+
+/** Undoes a deletion. Does nothing while the entry exists, so a second tap is harmless. */
+export function restoreEmergencyItem(
+  records: Records,
+  _context: OperationContext,
+  entry: EmergencyItem,
+): Records {
+  const exists = records.emergencyItems.some(({ id }) => id === entry.id);
+  return exists ? records : appendEntry(records, entry);
 }
 
 export function updateEmergencyItem(

@@ -40,7 +40,10 @@ export function findItemByBarcode(items: readonly Item[], barcode: string) {
 }
 
 /** Throws when an item in `newItems` shares its name or barcode with another active item. */
-function assertUnique(otherItems: readonly Item[], newItems: readonly Item[]) {
+export function assertUnique(
+  otherItems: readonly Item[],
+  newItems: readonly Item[],
+) {
   const itemsByName = new Map<string, Item>();
   const itemsByBarcode = new Map<string, Item>();
   const register = (item: Item) => {
@@ -89,18 +92,22 @@ function createItem(newItem: NewItem, context: OperationContext): Item {
   );
 }
 
+export function assertItemLimit(records: Records, addedCount: number): void {
+  const activeCount =
+    records.items.filter(item => !item.archived).length + addedCount;
+  if (activeCount > MAX_ACTIVE_ITEM_COUNT) {
+    const message = `active item count ${activeCount} exceeds ${MAX_ACTIVE_ITEM_COUNT}`;
+    throw new RuleError('itemLimit', message);
+  }
+}
+
 export function addItems(
   records: Records,
   context: OperationContext,
   inputs: readonly NewItem[],
 ): Records {
   if (inputs.length === 0) return records;
-  const activeCount =
-    records.items.filter(item => !item.archived).length + inputs.length;
-  if (activeCount > MAX_ACTIVE_ITEM_COUNT) {
-    const message = `active item count ${activeCount} exceeds ${MAX_ACTIVE_ITEM_COUNT}`;
-    throw new RuleError('itemLimit', message);
-  }
+  assertItemLimit(records, inputs.length);
   const newItems = inputs.map(input => createItem(input, context));
   assertUnique(records.items, newItems);
 

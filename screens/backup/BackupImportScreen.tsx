@@ -11,6 +11,7 @@ import { StackHeader } from '../../components/StackHeader';
 import { useToast } from '../../components/toast/useToast';
 import { useAppSelector } from '../../hooks/useAppSelector';
 import type { ScreenProps } from '../../navigation/routes';
+import { selectNeedsSetup } from '../../store/selectors/damage';
 import { BackupPreview } from './BackupPreview';
 import { IMPORT_FAILURE_MESSAGES, type ImportFailure } from './importFailures';
 import { ImportProgress } from './ImportProgress';
@@ -37,15 +38,19 @@ export function BackupImportScreen({
   const replacesData = useAppSelector(
     state => state.records !== null || state.loadFailure !== null,
   );
+  const needsSetup = useAppSelector(selectNeedsSetup);
   const isWriting = step.name === 'import' || step.name === 'done';
 
   usePreventRemove(step.name === 'import', () =>
     showError('Your backup is still being restored.'),
   );
-  // After an import during setup or recovery, the navigator is replaced and this screen is already unmounted.
+  // After an import during setup or recovery, the navigator is replaced and this screen is
+  // already unmounted, unless the file's household is damaged too.
   useEffect(() => {
-    if (step.name === 'done') navigation.popTo('Tabs', { screen: 'Dashboard' });
-  }, [navigation, step.name]);
+    if (step.name !== 'done') return;
+    if (needsSetup) navigation.popToTop();
+    else navigation.popTo('Tabs', { screen: 'Dashboard' });
+  }, [navigation, needsSetup, step.name]);
 
   const header = (
     <StackHeader

@@ -1,4 +1,5 @@
 import FileCheck from 'lucide-react-native/icons/file-check';
+import Info from 'lucide-react-native/icons/info';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { IconTile } from '../../components/IconTile';
 import { ListRow } from '../../components/ListRow';
@@ -11,6 +12,7 @@ import { formatMembers } from '../../i18n/settings';
 import { countRecords } from '../../domain/backup/recordCounts';
 import { useAppSelector } from '../../hooks/useAppSelector';
 import type { Backup } from '../../store/format/backupFile';
+import { summarizeDamage } from '../common/backup/backupText';
 import { DataExportRow } from '../common/backup/DataExportRow';
 
 const COUNT_ROWS = [
@@ -43,6 +45,14 @@ export function BackupPreview({ backup, replacesData }: BackupPreviewProps) {
             <DataExportRow />
           </RowGroup>
         </>
+      )}
+      {!!backup.omittedRecords?.length && (
+        <Notice
+          tone="neutral"
+          icon={Info}
+          title="This file leaves something out"
+          text={`Couldn’t be read: ${summarizeDamage(backup.omittedRecords)}`}
+        />
       )}
       <RowGroup>
         <ListRow

@@ -1,11 +1,9 @@
-import { MAX_BACKUP_BYTES } from '../../domain/limits';
 import type { PickFileFailure } from '../../services/files/FileService';
 import type { DataErrorCode } from '../../store/format/DataError';
+import { BACKUP_SIZE_LIMIT_TEXT } from '../common/backup/backupText';
 import { UNREADABLE_FILE_MESSAGE } from '../common/unreadableFileMessage';
 
 export type ImportFailure = PickFileFailure | DataErrorCode;
-
-export const BACKUP_SIZE_LIMIT_TEXT = `${MAX_BACKUP_BYTES / 1024 ** 2} MB`;
 
 export const IMPORT_FAILURE_MESSAGES: Record<
   ImportFailure,

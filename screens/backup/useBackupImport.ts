@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { useToast } from '../../components/toast/useToast';
 import { MAX_BACKUP_BYTES } from '../../domain/limits';
-import { useActions } from '../../hooks/useActions';
+import { useAppEnvironment } from '../../hooks/AppContext';
 import { useBusyAction } from '../../hooks/useBusyAction';
 import { useServices } from '../../hooks/useServices';
 import { type Backup, parseBackup } from '../../store/format/backupFile';
@@ -15,7 +15,7 @@ type ImportStep =
 
 /** The steps of an import. Only the `import` step changes stored data. */
 export function useBackupImport() {
-  const actions = useActions();
+  const { actions, getState } = useAppEnvironment().store;
   const { files } = useServices();
   const { showSuccess } = useToast();
   const [step, setStep] = useState<ImportStep>({ name: 'pick' });
@@ -52,7 +52,11 @@ export function useBackupImport() {
   const [importBackup] = useBusyAction(async () => {
     if (step.name !== 'preview') return;
     if (await actions.importBackup(step.backup, startProgress('import'))) {
-      showSuccess('Backup restored');
+      showSuccess(
+        getState().preferences.reminder
+          ? 'Backup restored'
+          : 'Backup restored. It doesn’t include your weekly reminder, so set that in Settings.',
+      );
       setStep({ name: 'done', progress: 1 });
     } else {
       setStep(step);

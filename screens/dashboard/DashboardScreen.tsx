@@ -16,6 +16,7 @@ import {
   selectWeekStatus,
 } from '../../store/selectors/records';
 import { useIsShortWindow } from '../../theme/layout';
+import { DamageNotice } from '../common/backup/DamageNotice';
 import { ReadOnlyBanner } from '../common/subscription/ReadOnlyBanner';
 import { BackupPrompt } from './BackupPrompt';
 import { CorrectionCard } from './CorrectionCard';
@@ -81,6 +82,7 @@ export function DashboardScreen() {
       }
     >
       <ReadOnlyBanner />
+      <DamageNotice />
       <GoalHero hasItems={hasItems} />
       {(hasFood || hasEmergencyFood) && <SupplyFigures />}
       {hasItems && <WeekCard />}

@@ -71,7 +71,8 @@ export function EmergencyEditorScreen({
   }
   const [submitForm, isSaving] = useBusyAction(() => handleSubmit(saveEntry)());
 
-  const [deleteEntry] = useBusyAction(async ({ id, name }: EmergencyItem) => {
+  const [deleteEntry] = useBusyAction(async (deletedEntry: EmergencyItem) => {
+    const { id, name } = deletedEntry;
     const isConfirmed = await dialog.confirm({
       title: `Delete ${name}?`,
       message: 'It will be removed from your emergency food.',
@@ -79,7 +80,10 @@ export function EmergencyEditorScreen({
       destructive: true,
     });
     if (!isConfirmed || !(await actions.deleteEmergencyItem(id))) return;
-    toast.showSuccess(`${name} deleted`);
+    toast.showSuccess(`${name} deleted`, {
+      label: 'Undo',
+      onPress: () => void actions.restoreEmergencyItem(deletedEntry),
+    });
     leaveScreen();
   });
 

@@ -208,6 +208,16 @@ describe('the editor', () => {
     ]);
   });
 
+  test('undoes a deletion from the toast', async () => {
+    const app = await openEmergency({ emergencyItems: [MEALS] });
+    await press(/^Meals/);
+    await press('Edit');
+    await press('Delete Meals');
+    await press('Delete');
+    await press('Undo');
+    expect((await app.readRecords()).emergencyItems).toMatchObject([MEALS]);
+  });
+
   test('deletes an entry only after confirmation', async () => {
     const app = await openEmergency({ emergencyItems: [MEALS] });
     await press(/^Meals/);

@@ -5,7 +5,9 @@ import { useToast } from '../../components/toast/useToast';
 import type { Item } from '../../domain/items/item';
 import { useActions } from '../../hooks/useActions';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
+import { useAppSelector } from '../../hooks/useAppSelector';
 import { useBusyAction } from '../../hooks/useBusyAction';
+import { selectOpenList } from '../../store/selectors/records';
 
 type DeleteItemButtonProps = {
   item: Item;
@@ -16,7 +18,8 @@ export function DeleteItemButton({ item, leaveScreen }: DeleteItemButtonProps) {
   const navigation = useAppNavigation();
   const dialog = useDialog();
   const toast = useToast();
-  const { deleteItem } = useActions();
+  const { deleteItem, restoreItem } = useActions();
+  const openList = useAppSelector(selectOpenList);
 
   function popItemScreens() {
     const { routes, index } = navigation.getState();
@@ -27,13 +30,16 @@ export function DeleteItemButton({ item, leaveScreen }: DeleteItemButtonProps) {
     const isConfirmed = await dialog.confirm({
       title: `Delete ${item.name}?`,
       message:
-        'Its stock leaves your totals and your shopping list. Past weeks keep its name.',
+        'Its stock leaves your totals and your shopping list. You can restore it from Settings.',
       confirmLabel: 'Delete',
       destructive: true,
     });
     if (!isConfirmed || !(await deleteItem(item.id))) return;
     leaveScreen(popItemScreens);
-    toast.showSuccess(`${item.name} deleted`);
+    toast.showSuccess(`${item.name} deleted`, {
+      label: 'Undo',
+      onPress: () => void restoreItem(item.id, openList),
+    });
   });
 
   return (

@@ -7,6 +7,7 @@ import { StackScreen } from '../../components/Screen';
 import { Text } from '../../components/Text';
 import { getDefaultBudget } from '../../domain/household/budget';
 import { useActions } from '../../hooks/useActions';
+import { useAppSelector } from '../../hooks/useAppSelector';
 import { useBusyAction } from '../../hooks/useBusyAction';
 import { useDiscardGuard } from '../../hooks/useDiscardGuard';
 import { useServices } from '../../hooks/useServices';
@@ -36,13 +37,17 @@ export function HouseholdSetupScreen({
 }: ScreenProps<'HouseholdSetup'>) {
   const { setUpHousehold } = useActions();
   const currency = useServices().locale.getCurrencyCode();
+  // After damage to the household, the history still shows the day on which weeks start.
+  const weekStartDay = useAppSelector(
+    state => state.records?.household.weekStartDay ?? 1,
+  );
   const { control, formState, handleSubmit } = useHouseholdForm({
     adults: 2,
     children: 0,
     pets: 0,
     targetMonths: 6,
     weeklyExtraBudget: getDefaultBudget(currency),
-    weekStartDay: 1,
+    weekStartDay,
     currency,
   });
   useDiscardGuard(formState.isDirty);

@@ -11,6 +11,7 @@ import { DataExportRow } from '../common/backup/DataExportRow';
 import { useSpreadsheetExport } from '../common/backup/useSpreadsheetExport';
 import { EraseDataRow } from '../common/backup/EraseDataRow';
 import { HouseholdGroup } from './HouseholdGroup';
+import { RecoveryGroup } from './RecoveryGroup';
 import { SettingsGroup } from './SettingsGroup';
 import { SettingsRow } from '../../components/SettingsRow';
 import { SubscriptionGroup } from './SubscriptionGroup';
@@ -47,6 +48,7 @@ export function SettingsScreen({ navigation }: ScreenProps<'Settings'>) {
           onPress={() => navigation.navigate('SpreadsheetImport')}
         />
       </SettingsGroup>
+      <RecoveryGroup />
       <SubscriptionGroup />
       <RowGroup className="mt-2">
         <SettingsRow

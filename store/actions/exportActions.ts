@@ -7,6 +7,7 @@ import { DataError } from '../format/DataError';
 import { serializeBackup, serializeRawExport } from '../format/serializeBackup';
 import type { Preferences } from '../preferences';
 import type { ProgressListener } from '../progress';
+import { selectOmittedRecords } from '../selectors/damage';
 import type { StoreCore } from '../StoreCore';
 
 export type ExportOutcome = ExportResult | 'tooLarge' | 'failed';
@@ -30,7 +31,7 @@ export function createExportActions(
       serializeBackup(
         {
           exportedAt,
-          omittedRecords: core.state.getState().damageReport.records,
+          omittedRecords: selectOmittedRecords(core.state.getState()),
           records: core.getSavedRecords(),
           readLogTexts: (name, indexes) =>
             repository.readLogTexts(name, indexes),

@@ -5,6 +5,7 @@ import {
   addEmergencyItem,
   consumeEmergencyUnit,
   deleteEmergencyItem,
+  restoreEmergencyItem,
   updateEmergencyItem,
 } from '../../domain/emergency/emergencyOperations';
 import {
@@ -17,6 +18,7 @@ import {
   importItems,
   updateItem,
 } from '../../domain/items/itemOperations';
+import { restoreItem } from '../../domain/items/restoreItem';
 import {
   addItemToList,
   addLine,
@@ -66,6 +68,7 @@ export function createRecordActions(core: StoreCore) {
     addItems: bind(addItems),
     updateItem: bind(updateItem),
     deleteItem: bind(deleteItem),
+    restoreItem: bind(restoreItem),
     importItems: bind(importItems),
 
     moveStock: bind(moveStock),
@@ -102,6 +105,7 @@ export function createRecordActions(core: StoreCore) {
     addEmergencyItem: bind(addEmergencyItem),
     updateEmergencyItem: bind(updateEmergencyItem),
     deleteEmergencyItem: bind(deleteEmergencyItem),
+    restoreEmergencyItem: bind(restoreEmergencyItem),
     consumeEmergencyUnit: bind(consumeEmergencyUnit),
   };
 }

@@ -4,7 +4,8 @@ import { useAppEnvironment } from '../../../hooks/AppContext';
 import { useAppSelector } from '../../../hooks/useAppSelector';
 import { useBusyAction } from '../../../hooks/useBusyAction';
 import type { ExportMethod } from '../../../services/files/FileService';
-import { BACKUP_SIZE_LIMIT_TEXT } from '../../backup/importFailures';
+import { selectOmittedRecords } from '../../../store/selectors/damage';
+import { BACKUP_SIZE_LIMIT_TEXT, summarizeDamage } from './backupText';
 
 const FAILURE_MESSAGES = {
   failed:
@@ -12,12 +13,22 @@ const FAILURE_MESSAGES = {
   tooLarge: `Your backup would be over ${BACKUP_SIZE_LIMIT_TEXT}, too large to restore. Export a spreadsheet to keep your items.`,
 };
 
-/** Exports a backup, or the raw data while no records are loaded, and shows the outcome. */
-export function useDataExport(method: ExportMethod = 'save') {
+/** Exports a backup, or the raw data with `isRaw` or while no records are loaded, and shows the outcome. */
+export function useDataExport(
+  method: ExportMethod = 'save',
+  { isRaw = false } = {},
+) {
   const { actions, getState } = useAppEnvironment().store;
   const { showError, showSuccess } = useToast();
-  const isBackup = useAppSelector(state => state.records !== null);
+  const isBackup = useAppSelector(state => state.records !== null) && !isRaw;
   const [progress, setProgress] = useState(0);
+
+  function describeBackup() {
+    const omittedRecords = selectOmittedRecords(getState());
+    return omittedRecords.length === 0
+      ? 'Backup exported'
+      : `Backup exported, without what couldn’t be read: ${summarizeDamage(omittedRecords)}`;
+  }
 
   const [exportData, isExporting] = useBusyAction(async () => {
     setProgress(0);
@@ -25,7 +36,7 @@ export function useDataExport(method: ExportMethod = 'save') {
       ? actions.exportBackup(setProgress, method)
       : actions.exportRawData());
     if (outcome === 'saved' || outcome === 'shared') {
-      showSuccess(isBackup ? 'Backup exported' : 'Raw data exported');
+      showSuccess(isBackup ? describeBackup() : 'Raw data exported');
     } else if (outcome !== 'dismissed') {
       showError(FAILURE_MESSAGES[outcome]);
     }

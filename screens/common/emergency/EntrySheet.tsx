@@ -41,7 +41,7 @@ export function EntrySheet({ summary, onClose }: EntrySheetProps) {
     if (!(await actions.deleteEmergencyItem(entry.id))) return;
     toast.showSuccess(`${entry.name} discarded`, {
       label: 'Undo',
-      onPress: () => void actions.addEmergencyItem(entry),
+      onPress: () => void actions.restoreEmergencyItem(entry),
     });
   });
 

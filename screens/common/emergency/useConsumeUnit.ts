@@ -14,7 +14,7 @@ export function useConsumeUnit() {
     const isDeleted = units === 1;
     const restoreUnit = () =>
       isDeleted
-        ? actions.addEmergencyItem(entry)
+        ? actions.restoreEmergencyItem(entry)
         : actions.updateEmergencyItem(id, { units });
     toast.showSuccess(
       isDeleted

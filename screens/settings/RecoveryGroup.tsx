@@ -1,0 +1,42 @@
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
+import Undo2 from 'lucide-react-native/icons/undo-2';
+import { SettingsRow } from '../../components/SettingsRow';
+import { useAppNavigation } from '../../hooks/useAppNavigation';
+import { useAppSelector } from '../../hooks/useAppSelector';
+import { formatCount } from '../../i18n/numbers';
+import { selectDamagedRecords } from '../../store/selectors/damage';
+import { summarizeDamage } from '../common/backup/backupText';
+import { selectDeletedItems } from './selectors';
+import { SettingsGroup } from './SettingsGroup';
+
+/** Renders nothing until an item has been deleted or a record set aside. */
+export function RecoveryGroup() {
+  const navigation = useAppNavigation();
+  const deletedItemCount = useAppSelector(selectDeletedItems).length;
+  const damagedRecords = useAppSelector(selectDamagedRecords);
+  if (deletedItemCount === 0 && damagedRecords.length === 0) return null;
+
+  return (
+    <SettingsGroup title="Not in your totals">
+      {deletedItemCount > 0 && (
+        <SettingsRow
+          icon={Undo2}
+          title="Deleted items"
+          caption={formatCount(deletedItemCount, 'item')}
+          chevron
+          onPress={() => navigation.navigate('DeletedItems')}
+        />
+      )}
+      {damagedRecords.length > 0 && (
+        <SettingsRow
+          icon={TriangleAlert}
+          tone="warning"
+          title="Set aside"
+          caption={`Couldn’t be read: ${summarizeDamage(damagedRecords)}`}
+          chevron
+          onPress={() => navigation.navigate('DamagedRecords')}
+        />
+      )}
+    </SettingsGroup>
+  );
+}
