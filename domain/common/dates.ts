@@ -1,4 +1,3 @@
-import { addDays } from 'date-fns/addDays';
 import { addMonths } from 'date-fns/addMonths';
 import { lightFormat } from 'date-fns/lightFormat';
 import { parseISO } from 'date-fns/parseISO';
@@ -26,8 +25,10 @@ export function createTimestamp(now: Date): Timestamp {
   return { instant: now.toISOString(), today: toCalendarDate(now) };
 }
 
+/** Calculates in UTC, as `countDaysBetween` does. */
 export function addCalendarDays(date: CalendarDate, dayCount: number) {
-  return toCalendarDate(addDays(parseCalendarDate(date), dayCount));
+  const time = Date.parse(date) + dayCount * MILLISECONDS_PER_DAY;
+  return new Date(time).toISOString().slice(0, date.length);
 }
 
 export function addCalendarMonths(date: CalendarDate, monthCount: number) {

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { fromHundredths, toHundredths } from '../common/decimal';
+import { fromHundredths } from '../common/decimal';
 import {
   amountSchema,
   dateSchema,
@@ -24,10 +24,13 @@ export const batchSchema = z.object({
 
 export type Batch = z.infer<typeof batchSchema>;
 
+/** Runs for every batch of every changed item. Without a JIT, an indexed loop with no calls is several times faster. */
 export function sumBatches(batches: readonly Batch[]): number {
-  let total = 0;
-  for (const batch of batches) total += toHundredths(batch.quantity);
-  return fromHundredths(total);
+  let hundredths = 0;
+  for (let index = 0; index < batches.length; index++) {
+    hundredths += (batches[index]?.quantity ?? 0) * 100;
+  }
+  return fromHundredths(Math.round(hundredths));
 }
 
 export function getOtherArea(area: StockArea): StockArea {

@@ -64,17 +64,16 @@ export function diffBatches(
   after: readonly Batch[],
 ): Batch[] {
   if (before === after) return [];
-  const deltas: Batch[] = [];
-  for (const batch of after) {
-    if (!before.includes(batch)) deltas.push({ ...batch });
-  }
-  for (const batch of before) {
-    if (after.includes(batch)) continue;
-    const delta = deltas.find(other => hasSameFacts(other, batch));
-    if (delta)
-      delta.quantity = subtractDecimals(delta.quantity, batch.quantity);
-    else deltas.push({ ...batch, quantity: -batch.quantity });
-  }
+  const deltas = after.filter(batch => !before.includes(batch));
+  before.forEach(batch => {
+    if (after.includes(batch)) return;
+    const index = deltas.findIndex(other => hasSameFacts(other, batch));
+    const quantity = subtractDecimals(
+      deltas[index]?.quantity ?? 0,
+      batch.quantity,
+    );
+    deltas[index < 0 ? deltas.length : index] = { ...batch, quantity };
+  });
   return deltas.filter(delta => delta.quantity !== 0);
 }
 

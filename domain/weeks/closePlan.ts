@@ -55,6 +55,7 @@ function isAfterWeek(date: CalendarDate, week: Week, now: Timestamp): boolean {
 
 /** Splits `batches` into those that the household had by the end of `week`, and the later ones. */
 function splitAtWeekEnd(batches: readonly Batch[], week: Week, now: Timestamp) {
+  if (week.end >= now.today) return { held: batches, later: [] };
   const isLater = (batch: Batch) => isAfterWeek(batch.storedOn, week, now);
   return {
     held: batches.filter(batch => !isLater(batch)),
@@ -78,7 +79,7 @@ function consumeItem(item: Item, quantity: number, week: Week, now: Timestamp) {
   const reserve = splitAtWeekEnd(item.reserveBatches, week, now);
   const consumption = calculateConsumption(
     {
-      ...item,
+      weeklyUse: item.weeklyUse,
       pantryQty: sumBatches(pantry.held),
       reserveQty: sumBatches(reserve.held),
     },

@@ -54,7 +54,7 @@ export type Consumption = Omit<ConsumptionEntry, 'itemId' | 'unit'>;
 
 /** Takes `quantity` from the pantry first, then from the reserve. The rest is the shortfall. */
 export function calculateConsumption(
-  item: Item,
+  item: Pick<Item, 'pantryQty' | 'reserveQty' | 'weeklyUse'>,
   quantity = item.weeklyUse,
 ): Consumption {
   const fromPantry = Math.min(item.pantryQty, quantity);

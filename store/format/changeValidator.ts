@@ -23,21 +23,20 @@ function createLeafValidator(schema: z.core.$ZodType): ChangeValidator {
 }
 
 function createObjectValidator(shape: z.core.$ZodShape): ChangeValidator {
-  const fields = Object.entries(shape).map(([key, schema]) => ({
-    key,
-    isValid: createChangeValidator(schema),
-  }));
+  const keys = Object.keys(shape);
+  const validators = Object.values(shape).map(createChangeValidator);
   return (next, previous) => {
     if (!isObject(next)) return false;
     const previousFields = isObject(previous) ? previous : null;
-    return fields.every(({ key, isValid }) => {
+    // An indexed loop, because a callback for each field dominates a close without a JIT.
+    for (let index = 0; index < keys.length; index++) {
+      const key = keys[index] ?? '';
       const value = next[key];
       const previousValue = previousFields?.[key];
-      return (
-        (previousFields !== null && value === previousValue) ||
-        isValid(value, previousValue)
-      );
-    });
+      if (previousFields !== null && value === previousValue) continue;
+      if (!validators[index]?.(value, previousValue)) return false;
+    }
+    return true;
   };
 }
 
