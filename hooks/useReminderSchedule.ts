@@ -2,9 +2,14 @@ import { useEffect } from 'react';
 import { AppState } from 'react-native';
 import { useToast } from '../components/toast/useToast';
 import { getNextReminderDate } from '../domain/weeks/reminder';
+import type { AppState as StoreState } from '../store/AppState';
 import { selectIsReady } from '../store/selectors/records';
 import { useAppSelector } from './useAppSelector';
 import { useServices } from './useServices';
+
+/** A household that lives on its reserve has no weekly shop to be reminded of. */
+const selectActiveReminder = ({ records, preferences }: StoreState) =>
+  records?.household.isLivingOnReserve ? null : preferences.reminder;
 
 /**
  * Keeps the system's reminder equal to the preference. Rescheduling at launch and in
@@ -14,7 +19,7 @@ export function useReminderSchedule(): void {
   const { clock, reminders } = useServices();
   const { showError } = useToast();
   const isReady = useAppSelector(selectIsReady);
-  const reminder = useAppSelector(state => state.preferences.reminder);
+  const reminder = useAppSelector(selectActiveReminder);
 
   useEffect(() => {
     if (!isReady) return;

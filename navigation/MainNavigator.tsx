@@ -1,5 +1,8 @@
 import type { ReactNode } from 'react';
 import { BackupImportScreen } from '../screens/backup/BackupImportScreen';
+import { CaloriesScreen } from '../screens/calories/CaloriesScreen';
+import { CloseGapScreen } from '../screens/calories/CloseGapScreen';
+import { DailyNeedScreen } from '../screens/calories/DailyNeedScreen';
 import { CloseWeekScreen } from '../screens/closeWeek/CloseWeekScreen';
 import { EmergencyEditorScreen } from '../screens/emergency/EmergencyEditorScreen';
 import { WaterEditorScreen } from '../screens/emergency/WaterEditorScreen';
@@ -50,6 +53,7 @@ export function MainNavigator() {
     <Stack.Navigator screenOptions={STACK_OPTIONS}>
       <Stack.Screen name="Tabs" component={BottomTabs} />
       <Stack.Screen name="Plan" component={PlanScreen} />
+      <Stack.Screen name="Calories" component={CaloriesScreen} />
       <Stack.Screen name="History" component={HistoryScreen} />
       <Stack.Screen name="HistoryWeek" component={HistoryWeekScreen} />
       <Stack.Screen name="UseSoon" component={UseSoonScreen} />
@@ -74,6 +78,7 @@ export function MainNavigator() {
 
       <Stack.Group screenLayout={renderWriteAccessGate}>
         <Stack.Screen name="ItemEditor" component={ItemEditorScreen} />
+        <Stack.Screen name="CloseGap" component={CloseGapScreen} />
         <Stack.Screen name="StockCount" component={StockCountScreen} />
         <Stack.Screen name="Suggestions" component={SuggestionsScreen} />
         <Stack.Screen
@@ -112,6 +117,7 @@ export function MainNavigator() {
         <Stack.Screen name="RiskRemoval" component={RiskRemovalScreen} />
         <Stack.Screen name="LocationEditor" component={LocationEditorScreen} />
         <Stack.Screen name="ShopDate" component={ShopDateScreen} />
+        <Stack.Screen name="DailyNeed" component={DailyNeedScreen} />
         <Stack.Screen name="WaterEditor" component={WaterEditorScreen} />
       </Stack.Group>
     </Stack.Navigator>

@@ -32,6 +32,9 @@ export type StackParamList = {
 
   Tabs: NavigatorScreenParams<BottomTabRoutes> | undefined;
   Plan: undefined;
+  Calories: undefined;
+  CloseGap: undefined;
+  DailyNeed: undefined;
   History: undefined;
   HistoryWeek: { weekIndex: number };
   UseSoon: undefined;

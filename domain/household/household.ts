@@ -20,6 +20,10 @@ export const WEEK_DAYS = [0, 1, 2, 3, 4, 5, 6] as const;
 
 const TARGET_WEEK_COUNTS = { 3: 13, 6: 26, 12: 52 } as const;
 
+/** One person's daily need: the defaults and the limits. */
+export const DAILY_KCAL = { adult: 2200, child: 1600, min: 500, max: 6000 };
+const dailyKcalSchema = z.int().min(DAILY_KCAL.min).max(DAILY_KCAL.max);
+
 /** The fields that the user enters. */
 export const householdInputSchema = z.object({
   adults: z.int().min(1).max(MAX_MEMBER_COUNT),
@@ -77,6 +81,9 @@ export const householdSchema = householdInputSchema.extend({
     .nullable()
     .default(null),
   storedWaterLitres: amountSchema.default(0),
+  adultKcal: dailyKcalSchema.default(DAILY_KCAL.adult),
+  childKcal: dailyKcalSchema.default(DAILY_KCAL.child),
+  isLivingOnReserve: z.boolean().default(false),
   locations: z.array(locationSchema).max(MAX_LOCATION_COUNT).default([]),
   /** True for the placeholder of a damaged household, until the user repeats the setup. */
   needsSetup: z.boolean().default(false),
@@ -102,6 +109,7 @@ export function getSpentBudget(household: Household, weekIndex: number) {
 }
 
 export function getRemainingBudget(household: Household, weekIndex: number) {
+  if (household.isLivingOnReserve) return 0;
   return subtractToZero(
     household.weeklyExtraBudget,
     getSpentBudget(household, weekIndex),

@@ -18,6 +18,7 @@ import {
   MAX_SHELF_LIFE_MONTHS,
   MAX_UNIT_LENGTH,
 } from '../limits';
+import { calorieLabelSchema } from '../nutrition/calorieLabel';
 import { memoizeByValue } from '../common/memoize';
 import { compareStrings, normalizeText } from '../common/text';
 import { type Batch, batchSchema, sumBatches } from '../stock/batch';
@@ -63,6 +64,8 @@ export const itemInputSchema = z.object({
   longTermGoal: amountSchema.positive().nullable().default(null),
   /** The key of the catalogue entry that the item was made from. */
   catalogKey: idSchema.nullable().default(null),
+  /** Without one, a food's calories are estimated. */
+  calorieLabel: calorieLabelSchema.nullish(),
 });
 
 const itemFieldsSchema = itemInputSchema.extend({

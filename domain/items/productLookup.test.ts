@@ -38,3 +38,26 @@ it('does not split a surrogate pair when truncating', () => {
     `a${'🌾'.repeat(39)}`,
   );
 });
+
+test.each([
+  ['1 kg', 'g'],
+  ['1 L', 'ml'],
+])(
+  'the nutrients of a %s pack become a label per 100 %s',
+  (quantityText, unit) => {
+    const nutrients = { kcal: 372, proteinGrams: 13, fatGrams: null };
+    const product = {
+      barcode: '1',
+      name: '',
+      category: '',
+      quantityText,
+      nutrients,
+    };
+    expect(createItemPrefill(product).calorieLabel).toEqual({
+      ...nutrients,
+      source: 'barcode',
+      quantity: 100,
+      unit,
+    });
+  },
+);

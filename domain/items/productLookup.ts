@@ -1,6 +1,7 @@
 import type { ItemInput } from './item';
 import { MAX_NAME_LENGTH } from '../limits';
 import type { LabelledNutrients } from '../nutrition/calorieLabel';
+import { getLabelMeasure } from '../nutrition/labelEntry';
 import { parsePackQuantity } from '../units/packQuantity';
 import { findProductClass } from './productCategories';
 
@@ -27,10 +28,18 @@ function truncateName(name: string): string {
 /** Returns the editor fields that `product` determines. The other keys are absent. */
 export function createItemPrefill(product: ProductLookup): Partial<ItemInput> {
   const name = truncateName(product.name.replace(/\s+/g, ' ').trim());
+  const pack = parsePackQuantity(product.quantityText);
+  const calorieLabel = product.nutrients && {
+    ...product.nutrients,
+    source: 'barcode' as const,
+    quantity: 100,
+    unit: getLabelMeasure(pack?.unit ?? 'g') ?? 'g',
+  };
   return {
     barcode: product.barcode,
     ...(name !== '' && { name }),
     ...findProductClass(product.category),
-    ...parsePackQuantity(product.quantityText),
+    ...pack,
+    ...(calorieLabel && { calorieLabel }),
   };
 }

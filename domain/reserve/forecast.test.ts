@@ -54,6 +54,17 @@ test('2.6 billion packs at 0.01 take 3 shops at the highest budget', () => {
   expect(forecastGoal([item], highestBudget).weekCount).toBe(3);
 });
 
+test('a main food without a price leaves no date', () => {
+  const items = [
+    buildItem({ weeklyUse: 5, packPrice: 0 }),
+    buildItem({ name: 'Salt', weeklyUse: 0.1 }),
+  ];
+  expect(forecastGoal(items, buildHousehold())).toMatchObject({
+    status: 'noPrices',
+    weekCount: null,
+  });
+});
+
 test('unpriced items are left out and counted', () => {
   const items = [buildItem(), buildItem({ name: 'Oats', packPrice: 0 })];
   expect(forecastGoal(items, household)).toMatchObject({

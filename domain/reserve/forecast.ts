@@ -22,13 +22,15 @@ import { findUnpricedItems } from '../shopping/shoppingList';
 import { runToCompletion, type Task } from '../common/task';
 
 const MAX_FORECAST_WEEK_COUNT = 520;
+/** A forecast has a date only when the priced items alone bring progress this far. */
+const MIN_DATED_PROGRESS = 0.5;
 const PREFERRED_GROUPS = ['food', 'longTerm'] as const;
 
 export type ForecastStatus =
   | 'onTrack'
   | 'goalReached'
   | 'noGoal'
-  /** Every item that is still below its goal lacks a price. */
+  /** Items without a price make up all that is left to buy, or too much of the goal for a date to mean anything. */
   | 'noPrices'
   | 'noBudget'
   | 'beyondLimit';
@@ -153,6 +155,10 @@ export function* calculateForecast(
   if (weekCount === null) {
     const hasBudget = weeklyExtraBudget > 0;
     return createForecast(hasBudget ? 'beyondLimit' : 'noBudget', null);
+  }
+  const finalProgress = projection.at(-1)?.progress ?? 1;
+  if (weekCount > 0 && finalProgress < MIN_DATED_PROGRESS) {
+    return createForecast('noPrices', null);
   }
   if (weekCount > 0) return createForecast('onTrack', weekCount);
   if (unpricedItemCount === 0) return createForecast('goalReached', 0);

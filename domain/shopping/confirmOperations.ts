@@ -1,4 +1,4 @@
-import { type CalendarDate, DAYS_PER_WEEK } from '../common/dates';
+import { type CalendarDate } from '../common/dates';
 import { recordDateSchema } from '../common/fieldSchemas';
 import { appendToLog, getLatestEntry, type Log } from '../common/log';
 import { convertLine } from '../items/unitChange';
@@ -8,6 +8,7 @@ import {
   RECENT_LIST_COUNT,
   type Records,
 } from '../records';
+import { calculateAddedDays } from '../nutrition/calorieDays';
 import { calculateReserveSummary } from '../reserve/reserve';
 import { RuleError } from '../RuleError';
 import { diffStock, reverseStock } from '../stock/stockDelta';
@@ -39,8 +40,11 @@ function measureOutcome(
   return {
     progressBefore: before.progress,
     progressAfter: after.progress,
-    addedReserveDays:
-      (after.everydayWeeks - before.everydayWeeks) * DAYS_PER_WEEK,
+    addedReserveDays: calculateAddedDays(
+      records.items,
+      purchased.items,
+      household,
+    ),
   };
 }
 

@@ -33,7 +33,11 @@ export function getClosePeriod(
   const missedWeekCount = Math.max(0, overdueWeekCount - shopWeekCount);
 
   function getMethods(): ClosePeriod['methods'] {
-    if (missedWeekCount > 0) return ['usual', 'stock', 'away'];
+    if (missedWeekCount > 0) {
+      return household.isLivingOnReserve
+        ? ['stock', 'away']
+        : ['usual', 'stock', 'away'];
+    }
     return overdueWeekCount === 1 ? ['stock', 'away'] : ['stock'];
   }
   return {

@@ -10,15 +10,21 @@ export type NextStep =
   | 'finishList'
   | 'waitForNextWeek'
   | 'startList'
+  | 'eatRation'
   | 'putAway'
   | 'closeWeek';
 
 /** Returns the one step of the weekly routine that the Dashboard suggests. */
 export function getNextStep(records: Records, today: CalendarDate): NextStep {
   const week = getWeekStatus(records, today);
-  if (!records.items.some(isConsumedWeekly)) return 'setWeeklyUse';
+  const { isLivingOnReserve } = records.household;
+  if (!isLivingOnReserve && !records.items.some(isConsumedWeekly))
+    return 'setWeeklyUse';
   if (week.overdueWeekCount > 0) return 'closeOverdueWeeks';
   if (records.openList) return 'finishList';
+  if (isLivingOnReserve) {
+    return week.isCalendarWeekClosed ? 'waitForNextWeek' : 'eatRation';
+  }
   if (!week.hasShop) {
     return week.isCalendarWeekClosed ? 'waitForNextWeek' : 'startList';
   }

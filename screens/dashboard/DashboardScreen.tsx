@@ -9,6 +9,7 @@ import { getWeekStart } from '../../domain/weeks/calendar';
 import { formatLongDate } from '../../i18n/dates';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useAppSelector } from '../../hooks/useAppSelector';
+import { useFocusedSelector } from '../../hooks/useFocusedSelector';
 import {
   selectEmergencyItems,
   selectHousehold,
@@ -17,19 +18,27 @@ import {
 } from '../../store/selectors/records';
 import { useIsShortWindow } from '../../theme/layout';
 import { DamageNotice } from '../common/backup/DamageNotice';
+import { LivingSwitch } from '../common/calories/LivingSwitch';
 import { ReadOnlyBanner } from '../common/subscription/ReadOnlyBanner';
 import { BackupPrompt } from './BackupPrompt';
 import { CorrectionCard } from './CorrectionCard';
+import { DaysLeftHero } from './DaysLeftHero';
 import { FullReserveCard } from './FullReserveCard';
+import { GapOffer } from './GapOffer';
 import { GoalHero } from './GoalHero';
 import { HistoryCard } from './HistoryCard';
 import { LongTermCard } from './LongTermCard';
 import { RunsOutFirst } from './RunsOutFirst';
-import { selectHasFood, selectHasSupplies } from './selectors';
+import {
+  selectHasFood,
+  selectHasSupplies,
+  selectIsUseUrgent,
+} from './selectors';
 import { SuppliesCard } from './SuppliesCard';
 import { SupplyFigures } from './SupplyFigures';
 import { UseSoonCard } from './UseSoonCard';
 import { WeekCard } from './WeekCard';
+import { WeekFood } from './WeekFood';
 
 function NoFoodState() {
   const navigation = useAppNavigation();
@@ -54,16 +63,50 @@ function NoFoodState() {
   );
 }
 
-export function DashboardScreen() {
-  const navigation = useAppNavigation();
-  const household = useAppSelector(selectHousehold);
-  const { currentWeekIndex } = useAppSelector(selectWeekStatus);
+function BuildingCards() {
   const hasFood = useAppSelector(selectHasFood);
   const hasSupplies = useAppSelector(selectHasSupplies);
   const hasEmergencyFood = useAppSelector(selectEmergencyItems).length > 0;
   const hasCloses = useAppSelector(selectWeekCloses).count > 0;
   const hasItems = hasFood || hasSupplies;
   const hasRecords = hasItems || hasEmergencyFood;
+  const isUseUrgent = useFocusedSelector(selectIsUseUrgent);
+
+  return (
+    <>
+      <GoalHero hasItems={hasItems} />
+      {(hasFood || hasEmergencyFood) && <SupplyFigures />}
+      {hasItems && <WeekCard />}
+      {isUseUrgent && <UseSoonCard />}
+      {hasFood && <GapOffer />}
+      <FullReserveCard />
+      {(hasItems || hasCloses) && <HistoryCard />}
+      {!isUseUrgent && <UseSoonCard />}
+      <RunsOutFirst />
+      <LongTermCard />
+      {hasSupplies && <SuppliesCard />}
+      <CorrectionCard />
+      {!hasFood && <NoFoodState />}
+      {hasRecords && <BackupPrompt />}
+    </>
+  );
+}
+
+function LivingCards() {
+  return (
+    <>
+      <DaysLeftHero />
+      <WeekCard />
+      <WeekFood />
+      <LivingSwitch />
+    </>
+  );
+}
+
+export function DashboardScreen() {
+  const navigation = useAppNavigation();
+  const household = useAppSelector(selectHousehold);
+  const { currentWeekIndex } = useAppSelector(selectWeekStatus);
 
   return (
     <TabScreen
@@ -83,18 +126,7 @@ export function DashboardScreen() {
     >
       <ReadOnlyBanner />
       <DamageNotice />
-      <GoalHero hasItems={hasItems} />
-      {(hasFood || hasEmergencyFood) && <SupplyFigures />}
-      {hasItems && <WeekCard />}
-      <FullReserveCard />
-      {(hasItems || hasCloses) && <HistoryCard />}
-      <UseSoonCard />
-      <RunsOutFirst />
-      <LongTermCard />
-      {hasSupplies && <SuppliesCard />}
-      <CorrectionCard />
-      {!hasFood && <NoFoodState />}
-      {hasRecords && <BackupPrompt />}
+      {household.isLivingOnReserve ? <LivingCards /> : <BuildingCards />}
     </TabScreen>
   );
 }

@@ -1,12 +1,15 @@
 import { Card } from '../../components/Card';
 import { EmptyView } from '../../components/EmptyView';
 import { JarShelf } from '../../components/JarShelf';
+import { selectCompletion } from '../../store/selectors/calories';
 import { selectReserveSummary } from '../../store/selectors/records';
 import { useFocusedSelector } from '../../hooks/useFocusedSelector';
 
-/** Renders nothing until every food is at its goal. */
+/** Renders nothing until every food is at its goal and the food would feed the household for its target. */
 export function FullReserveCard() {
-  if (useFocusedSelector(selectReserveSummary).progress !== 1) return null;
+  const { progress } = useFocusedSelector(selectReserveSummary);
+  const completion = useFocusedSelector(selectCompletion);
+  if ((progress ?? 1) < 1 || completion !== 'complete') return null;
   return (
     <Card padded={false} className="px-4">
       <EmptyView

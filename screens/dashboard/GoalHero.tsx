@@ -5,6 +5,8 @@ import { HeroCard } from '../../components/HeroCard';
 import { Icon } from '../../components/Icon';
 import { ProgressRing } from '../../components/ProgressRing';
 import { Text } from '../../components/Text';
+import { Touchable } from '../../components/Touchable';
+import type { Completion } from '../../domain/nutrition/calorieDays';
 import type { CalendarDate } from '../../domain/common/dates';
 import type { Forecast } from '../../domain/reserve/forecast';
 import { formatLongMonth } from '../../i18n/dates';
@@ -15,6 +17,7 @@ import {
   selectHousehold,
   selectReserveSummary,
 } from '../../store/selectors/records';
+import { selectCompletion } from '../../store/selectors/calories';
 import { useIsLargeText } from '../../theme/layout';
 import {
   describeUnpricedItems,
@@ -23,6 +26,9 @@ import {
 import { useForecast } from '../common/forecast/useForecast';
 import { useShopDate } from '../common/forecast/useShopDate';
 import { useFocusedSelector } from '../../hooks/useFocusedSelector';
+import { COMPLETION_HEADLINES } from '../common/calories/calorieText';
+import { CalorieStrip } from './CalorieStrip';
+import { selectHasFood, selectIsStapleLeftToBuy } from './selectors';
 import { useIsNarrow } from './useIsNarrow';
 
 const RING_SIZE = 110;
@@ -31,12 +37,18 @@ const COMPACT_RING_SIZE = 92;
 /** The ring measures food, so the headline names supplies when only they are left to buy. */
 function getHeadline(
   forecast: Forecast,
+  completion: Completion,
+  isStapleLeftToBuy: boolean,
   getShopDate: (shopNumber: number) => CalendarDate,
 ): string {
+  if (forecast.status === 'goalReached')
+    return COMPLETION_HEADLINES[completion];
   if (forecast.status !== 'onTrack') return UNDATED_HEADLINES[forecast.status];
   const month = formatLongMonth(getShopDate(forecast.weekCount ?? 0));
   const isFoodLeftToBuy =
-    forecast.projectedKind === 'food' && forecast.projection[0]?.progress !== 1;
+    isStapleLeftToBuy ||
+    (forecast.projectedKind === 'food' &&
+      forecast.projection[0]?.progress !== 1);
   return isFoodLeftToBuy ? `On track for\n${month}` : `Supplies by\n${month}`;
 }
 
@@ -47,6 +59,9 @@ export function GoalHero({ hasItems }: { hasItems: boolean }) {
   const { targetMonths, weeklyExtraBudget, currency } =
     useAppSelector(selectHousehold);
   const { progress } = useFocusedSelector(selectReserveSummary);
+  const completion = useFocusedSelector(selectCompletion);
+  const isStapleLeftToBuy = useFocusedSelector(selectIsStapleLeftToBuy);
+  const hasFood = useAppSelector(selectHasFood);
   const forecast = useForecast();
   const getShopDate = useShopDate();
 
@@ -56,7 +71,7 @@ export function GoalHero({ hasItems }: { hasItems: boolean }) {
     ? 'Working out\nyour date…'
     : UNDATED_HEADLINES.noGoal;
   const headline = forecast
-    ? getHeadline(forecast, getShopDate)
+    ? getHeadline(forecast, completion, isStapleLeftToBuy, getShopDate)
     : pendingHeadline;
   const caption =
     forecast?.status === 'goalReached'
@@ -79,41 +94,44 @@ export function GoalHero({ hasItems }: { hasItems: boolean }) {
     onPress: () => navigation.navigate('Plan'),
   };
 
+  const Target = hasItems ? Touchable : View;
+
   return (
-    <HeroCard className="gap-3" {...buttonProps}>
-      <View
-        className={clsx(!isLargeText && 'flex-row items-center', 'gap-3.5')}
-      >
-        <ProgressRing
-          label="Reserve progress"
-          progress={progress}
-          valueText={percent}
-          size={isNarrow && !isLargeText ? COMPACT_RING_SIZE : RING_SIZE}
-        />
-        <View className={clsx('gap-1', !isLargeText && 'flex-1')}>
-          <Text variant="overline" color="heroAccent">
-            {goal}
-          </Text>
-          <Text variant={isNarrow ? 'section' : 'subtitle'} color="onHero">
-            {headline}
-          </Text>
-          <View className="flex-row items-center gap-1">
-            <Text variant="caption" color="onHeroMuted" className="shrink">
-              {caption}
+    <HeroCard className="gap-4">
+      <Target className="gap-3" {...buttonProps}>
+        <View
+          className={clsx(!isLargeText && 'flex-row items-center', 'gap-3.5')}
+        >
+          <ProgressRing
+            label="Reserve progress"
+            progress={progress}
+            valueText={percent}
+            size={isNarrow && !isLargeText ? COMPACT_RING_SIZE : RING_SIZE}
+          />
+          <View className={clsx('gap-1', !isLargeText && 'flex-1')}>
+            <Text variant="overline" color="heroAccent">
+              {goal}
             </Text>
-            {hasItems && (
-              <Icon icon={ChevronRight} color="onHeroMuted" size={15} />
-            )}
+            <Text variant={isNarrow ? 'section' : 'subtitle'} color="onHero">
+              {headline}
+            </Text>
+            <View className="flex-row items-center gap-1">
+              <Text variant="caption" color="onHeroMuted" className="shrink">
+                {caption}
+              </Text>
+              {hasItems && (
+                <Icon icon={ChevronRight} color="onHeroMuted" size={15} />
+              )}
+            </View>
           </View>
         </View>
-      </View>
-      {unpricedText && (
-        <View className="-mb-1.5 border-t border-hero-track pt-2.5">
+        {unpricedText && (
           <Text variant="caption" color="onHeroMuted">
             {unpricedText}
           </Text>
-        </View>
-      )}
+        )}
+      </Target>
+      {hasFood && <CalorieStrip />}
     </HeroCard>
   );
 }

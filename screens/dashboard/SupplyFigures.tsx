@@ -2,7 +2,7 @@ import { View } from 'react-native';
 import { Card } from '../../components/Card';
 import { StatCard, StatRow } from '../../components/StatCard';
 import { Text } from '../../components/Text';
-import { floorRatio } from '../../domain/common/decimal';
+import { floorRatio, roundDecimal } from '../../domain/common/decimal';
 import { roundDuration } from '../../domain/reserve/rounding';
 import { formatCount, formatNumber, inflectNoun } from '../../i18n/numbers';
 import { countPeople } from '../../domain/household/household';
@@ -19,16 +19,27 @@ import { useIsNarrow } from './useIsNarrow';
 
 const TOTAL_LABEL = 'Total supply';
 
+/** Part of a week or a day is not rounded to nothing. */
+function getFigureProps(count: number, exactCount: number, noun: string) {
+  return count === 0 && exactCount > 0
+    ? { value: 'under 1', unit: noun }
+    : { value: formatNumber(count), unit: inflectNoun(count, noun) };
+}
+
+/** Months are rounded to the nearest half, so their weeks are rounded to the nearest too. */
+function formatNearestWeeks(weekCount: number): string {
+  const nearestWeeks = formatCount(Math.round(weekCount), 'week');
+  return Number.isInteger(roundDecimal(weekCount))
+    ? nearestWeeks
+    : `about ${nearestWeeks}`;
+}
+
 /** A duration in months has its weeks beneath. One in weeks has `weekCaption` there. */
 function getDurationProps(weekCount: number, weekCaption: string) {
   const { count, noun } = roundDuration(weekCount);
   return {
-    value: formatNumber(count),
-    unit: inflectNoun(count, noun),
-    caption:
-      noun === 'month'
-        ? formatCount(floorRatio(weekCount), 'week')
-        : weekCaption,
+    ...getFigureProps(count, weekCount, noun),
+    caption: noun === 'month' ? formatNearestWeeks(weekCount) : weekCaption,
   };
 }
 
@@ -69,7 +80,7 @@ export function SupplyFigures() {
   const wholeDays = floorRatio(emergencyDays);
   const totalWeeks = calculateTotalSupplyWeeks(everydayWeeks, emergencyDays);
 
-  const total = getDurationProps(totalWeeks, 'all your food');
+  const total = getDurationProps(totalWeeks, 'both together');
 
   return (
     <View className="gap-2">
@@ -77,20 +88,23 @@ export function SupplyFigures() {
         <StatCard
           label="Everyday food"
           labelColor="primary"
-          {...getDurationProps(everydayWeeks, 'on hand')}
+          {...getDurationProps(everydayWeeks, 'in rotation')}
           onPress={() => navigation.navigate('Tabs', { screen: 'Food' })}
         />
         <StatCard
           label="Emergency"
           labelColor="info"
-          value={formatNumber(wholeDays)}
-          unit={inflectNoun(wholeDays, 'day')}
+          {...getFigureProps(wholeDays, emergencyDays, 'day')}
           caption={`for ${formatCount(peopleCount, 'person')}`}
           onPress={() => navigation.navigate('Tabs', { screen: 'Emergency' })}
         />
         {!isNarrow && <StatCard label={TOTAL_LABEL} {...total} />}
       </StatRow>
       {isNarrow && <TotalRow {...total} />}
+      <Text variant="small" color="textSecondary" className="px-1">
+        Everyday food is how long your listed foods last at their usual rate,
+        without fresh or long-term food.
+      </Text>
     </View>
   );
 }

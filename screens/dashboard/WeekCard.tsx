@@ -15,7 +15,9 @@ export function WeekCard() {
   const navigation = useAppNavigation();
   const step = useAppSelector(selectNextStep);
   const { icon, tone, title, caption, action } = useStepContent(step);
-  const isClosingDue = step === 'closeWeek' || step === 'closeOverdueWeeks';
+  const isClosingDue = ['closeWeek', 'closeOverdueWeeks', 'eatRation'].includes(
+    step,
+  );
   const { isCalendarWeekClosed } = useAppSelector(selectWeekStatus);
   const openWeekVariant = isClosingDue ? 'primary' : 'secondary';
   const closeButton = (

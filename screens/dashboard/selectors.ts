@@ -1,5 +1,7 @@
 import { createSelector } from 'reselect';
 import { isBackupOverdue } from '../../domain/backup/backupPrompt';
+import { countDaysBetween } from '../../domain/common/dates';
+import { isBelowGoal } from '../../domain/reserve/goal';
 import { getNextStep } from '../../domain/weeks/nextStep';
 import {
   calculateReserveSummary,
@@ -7,6 +9,10 @@ import {
 } from '../../domain/reserve/reserve';
 import { findItemsToCorrect } from '../../domain/weeks/weekClose';
 import type { AppState } from '../../store/AppState';
+import {
+  selectExpiringEntries,
+  selectExpiringItems,
+} from '../../store/selectors/expiring';
 import {
   selectActiveItems,
   selectHousehold,
@@ -38,6 +44,26 @@ export const selectRankedFoods = createSelector(
 export const selectSuppliesSummary = createSelector(
   [selectItems, selectHousehold],
   (items, household) => calculateReserveSummary(items, household, 'supply'),
+);
+
+export const selectIsStapleLeftToBuy = createSelector(
+  [selectActiveItems, selectHousehold],
+  (items, household) =>
+    items.some(
+      item =>
+        item.kind === 'food' && item.isLongTerm && isBelowGoal(item, household),
+    ),
+);
+
+const URGENT_DAY_COUNT = 14;
+
+/** Both lists are sorted by date, earliest first. */
+export const selectIsUseUrgent = createSelector(
+  [selectExpiringItems, selectExpiringEntries, selectToday],
+  ([firstItem], [firstEntry], today) =>
+    [firstItem?.bestBefore, firstEntry?.entry.expires].some(
+      date => date && countDaysBetween(today, date) <= URGENT_DAY_COUNT,
+    ),
 );
 
 export const selectItemsToCorrect = createSelector(

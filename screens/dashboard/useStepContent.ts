@@ -100,6 +100,13 @@ export function useStepContent(step: NextStep): StepContent {
           onPress: () => navigation.navigate('PutAway'),
         },
       };
+    case 'eatRation':
+      return {
+        icon: CalendarCheck,
+        tone: 'accent',
+        title: 'Eating from your reserve',
+        caption: daysLeft,
+      };
     case 'closeWeek':
       return {
         icon: CalendarCheck,

@@ -6,6 +6,8 @@ import { SegmentedControl } from '../../components/SegmentedControl';
 import { SwitchRow } from '../../components/SwitchRow';
 import { parseDecimal } from '../../domain/common/decimal';
 import { inflectNoun } from '../../i18n/numbers';
+import { CaloriesField } from '../common/calories/CaloriesField';
+import { toDraftItem } from './itemFormSchema';
 import type { ItemFormProps } from './useItemForm';
 
 const KIND_FIELD_LABEL = 'Listed under';
@@ -14,8 +16,18 @@ const KIND_OPTIONS = [
   { value: 'supply', label: 'Supplies' },
 ] as const;
 
+function DraftCaloriesField({ form: { control }, controller }: ItemFormProps) {
+  return (
+    <CaloriesField
+      item={useWatch({ control, compute: toDraftItem })}
+      onChange={calorieLabel => controller.setValues({ calorieLabel })}
+    />
+  );
+}
+
 /** The reserve settings, the barcode and the kind. */
-export function DetailFields({ form: { control }, controller }: ItemFormProps) {
+export function DetailFields({ form, controller }: ItemFormProps) {
+  const { control } = form;
   const [kind, keepsReserve, shelfLifeText] = useWatch({
     control,
     name: ['kind', 'keepsReserve', 'shelfLifeMonths'],
@@ -44,6 +56,9 @@ export function DetailFields({ form: { control }, controller }: ItemFormProps) {
           suffix={inflectNoun(parseDecimal(shelfLifeText) ?? 0, 'month')}
           hint="Keeps the goal to what you’ll use in time."
         />
+      )}
+      {kind === 'food' && (
+        <DraftCaloriesField form={form} controller={controller} />
       )}
       <FormTextField
         control={control}

@@ -62,6 +62,7 @@ export function createItemFormSchema(initialItem: ItemInput) {
       isLongTerm: z.boolean(),
       longTermGoal: z.number().nullable(),
       catalogKey: z.string().nullable(),
+      calorieLabel: z.custom<ItemInput['calorieLabel']>().optional(),
       shelfLifeMonths: shelfLifeTextSchema,
       barcode: createBarcodeTextSchema(initialItem.barcode),
     })
@@ -105,6 +106,7 @@ export function toFormValues(
     isLongTerm: item.isLongTerm,
     longTermGoal: item.longTermGoal,
     catalogKey: item.catalogKey,
+    calorieLabel: item.calorieLabel,
   };
 }
 

@@ -16,6 +16,7 @@ import { BudgetCard } from './BudgetCard';
 import { GoalDateFields } from './GoalDateFields';
 import { Milestones } from './Milestones';
 import { PlanHero } from './PlanHero';
+import { PlannedDaysRow } from './PlannedDaysRow';
 import { PlanLayout } from './PlanLayout';
 import { useForecast } from '../common/forecast/useForecast';
 import { useRequiredBudget } from './useRequiredBudget';
@@ -88,6 +89,7 @@ export function BudgetPlanner({ current }: { current: Forecast }) {
         />
       )}
       <Milestones forecast={trial} />
+      <PlannedDaysRow />
     </PlanLayout>
   );
 }

@@ -53,13 +53,13 @@ export function Milestones({ forecast }: { forecast: Forecast }) {
       {milestones.map(({ monthCount, shopNumber }) => (
         <MilestoneRow
           key={monthCount}
-          title={`${formatCount(monthCount, 'month')} of food`}
+          title={`${formatCount(monthCount, 'month')} of your listed foods`}
           shopNumber={shopNumber}
         />
       ))}
       {foodGoalShopNumber !== null && (
         <MilestoneRow
-          title="All food at its goal"
+          title="Listed foods at their goals"
           shopNumber={foodGoalShopNumber}
         />
       )}
@@ -67,8 +67,8 @@ export function Milestones({ forecast }: { forecast: Forecast }) {
         <MilestoneRow
           title={
             foodGoalShopNumber === null
-              ? `${household.targetMonths}-month goal`
-              : 'All supplies too'
+              ? 'Everything at its goal'
+              : 'Everything else too'
           }
           shopNumber={forecast.weekCount}
         />

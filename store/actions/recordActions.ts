@@ -20,6 +20,11 @@ import {
 } from '../../domain/items/itemOperations';
 import { restoreItem } from '../../domain/items/restoreItem';
 import {
+  adoptStaples,
+  setDailyNeeds,
+  setLivingOnReserve,
+} from '../../domain/nutrition/nutritionOperations';
+import {
   addItemToList,
   addLine,
   removeLine,
@@ -64,6 +69,9 @@ export function createRecordActions(core: StoreCore) {
   return {
     updateHousehold: bind(updateHousehold),
     setStoredWater: bind(setStoredWater),
+    setDailyNeeds: bind(setDailyNeeds),
+    setLivingOnReserve: bind(setLivingOnReserve),
+    adoptStaples: bind(adoptStaples),
 
     addItems: bind(addItems),
     updateItem: bind(updateItem),

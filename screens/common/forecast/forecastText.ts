@@ -1,12 +1,11 @@
 import type { ForecastStatus } from '../../../domain/reserve/forecast';
 import { formatCount } from '../../../i18n/numbers';
 
-/** The headline of each forecast that has no date. */
+/** The headline of each forecast that has no date and is not finished. */
 export const UNDATED_HEADLINES: Record<
-  Exclude<ForecastStatus, 'onTrack'>,
+  Exclude<ForecastStatus, 'onTrack' | 'goalReached'>,
   string
 > = {
-  goalReached: 'Goal reached',
   noGoal: 'A little extra, every week',
   noPrices: 'Add prices to see your date',
   noBudget: 'Set a budget to see your date',

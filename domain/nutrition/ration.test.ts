@@ -1,0 +1,136 @@
+import { FAMILY_HOUSEHOLD, FAMILY_ITEMS } from '../../dev/samples/family';
+import { createSession } from '../../test/factories';
+import { floorRatio } from '../common/decimal';
+import { getClosePeriod } from '../weeks/closePeriod';
+import { summarizeCalories } from './calorieDays';
+import { getItemNutrients } from './itemNutrients';
+import {
+  addNutrients,
+  getFatShare,
+  getProteinShare,
+  NO_NUTRIENTS,
+} from './nutrients';
+import { planWeekRation } from './ration';
+
+const STOCKED_FAMILY = {
+  household: FAMILY_HOUSEHOLD,
+  items: FAMILY_ITEMS.map(item => ({
+    ...item,
+    pantryQty: 0,
+    reserveQty: item.keepsReserve ? 20 * item.weeklyUse : 0,
+  })),
+};
+
+async function startLiving(seed) {
+  const session = await createSession(seed);
+  await session.actions.setLivingOnReserve(true);
+  return session;
+}
+
+const countDays = ({ records }) =>
+  floorRatio(summarizeCalories(records.items, records.household).days);
+
+const getQuantities = ({ records }) =>
+  Object.fromEntries(
+    planWeekRation(records).map(line => [line.item.name, line.quantity]),
+  );
+
+test.each([
+  ['the sample family’s reserve', STOCKED_FAMILY],
+  ['only cans', { items: [{ name: 'Spam', unit: 'can', reserveQty: 170 }] }],
+  [
+    'exactly 21 days',
+    {
+      items: [
+        {
+          isLongTerm: true,
+          reserveQty: 35,
+          calorieLabel: { source: 'user', kcal: 360, quantity: 100, unit: 'g' },
+        },
+      ],
+    },
+  ],
+])(
+  'on %s, the days left fall by seven at each close, to zero',
+  async (_title, seed) => {
+    const session = await startLiving(seed);
+    expect(countDays(session)).toBeGreaterThanOrEqual(21);
+    for (let days = countDays(session); days >= 0; days -= 7) {
+      await session.closeWeek();
+      await session.advanceDays(7);
+      expect(countDays(session)).toBe(Math.max(0, days - 7));
+    }
+    expect(planWeekRation(session.records)).toEqual([]);
+  },
+);
+
+test('a week has about the protein and fat of the whole stock', async () => {
+  const { records } = await startLiving(STOCKED_FAMILY);
+  const { stock } = summarizeCalories(records.items, records.household);
+  const week = planWeekRation(records).reduce(
+    (total, { item, quantity }) =>
+      addNutrients(total, getItemNutrients(item).perUnit, quantity),
+    NO_NUTRIENTS,
+  );
+  expect(getProteinShare(week)).toBeCloseTo(getProteinShare(stock), 1);
+  expect(getFatShare(week)).toBeCloseTo(getFatShare(stock), 1);
+});
+
+test('fresh food is eaten first', async () => {
+  const session = await startLiving({
+    items: [
+      { reserveQty: 200 },
+      { name: 'Bread', unit: 'loaf', keepsReserve: false, pantryQty: 3 },
+    ],
+  });
+  expect(getQuantities(session).Bread).toBe(3);
+});
+
+test('of similar foods, the one with the latest date waits', async () => {
+  const session = await startLiving({
+    items: ['Rice', 'Pasta', 'Flour', 'Barley'].map((name, index) => ({
+      name,
+      reserveQty: 50,
+      shelfLifeMonths: 48 - 12 * index,
+    })),
+  });
+  expect(Object.keys(getQuantities(session))).toEqual([
+    'Barley',
+    'Flour',
+    'Pasta',
+  ]);
+});
+
+test('a close still uses supplies and salt at their usual rate', async () => {
+  const session = await startLiving({
+    items: [
+      { name: 'Soap', kind: 'supply', reserveQty: 5 },
+      { name: 'Salt', reserveQty: 5 },
+    ],
+  });
+  await session.closeWeek();
+  expect(session.records.items.map(item => item.reserveQty)).toEqual([4, 4]);
+});
+
+test('missed weeks cannot be caught up as usual shops', async () => {
+  const session = await startLiving({ items: [{ reserveQty: 100 }] });
+  expect(getClosePeriod(session.records, '2027-02-01').methods).toEqual([
+    'stock',
+    'away',
+  ]);
+});
+
+test('a list has no extras', async () => {
+  const session = await startLiving({ items: [{}] });
+  await session.actions.generateList();
+  expect(session.records.openList.lines.map(line => line.group)).toEqual([
+    'regular',
+  ]);
+});
+
+test('a close puts nothing into savings', async () => {
+  const session = await startLiving({ items: [{ packPrice: 50 }] });
+  await session.buyList();
+  await session.closeWeek();
+  expect(session.records.household.savedBudget).toBe(0);
+});

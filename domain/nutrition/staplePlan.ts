@@ -1,0 +1,155 @@
+import { STAPLE_SUGGESTIONS } from '../catalog/staples';
+import { createItemInput } from '../catalog/suggestions';
+import { WEEKS_PER_MONTH } from '../common/dates';
+import { addDecimals, multiplyDecimal, sumDecimals } from '../common/decimal';
+import type { Household } from '../household/household';
+import { hasPrice, type Item, itemSchema } from '../items/item';
+import { getReserveGoal } from '../reserve/goal';
+import type { UnitSystem } from '../units/units';
+import { getDailyKcal, isActiveFood, summarizeCalories } from './calorieDays';
+import { estimateNutrients } from './estimate';
+import { proposePacks } from './gapProposal';
+import { getItemNutrients } from './itemNutrients';
+import { NO_NUTRIENTS, type Nutrients, scaleNutrients } from './nutrients';
+
+/** `item` is the household's long-term item of this staple, or else an unsaved one. */
+export type Staple = { key: string; item: Item };
+
+/** `item` has the proposed goal. */
+export type StapleLine = Staple & { packCount: number };
+
+export type StaplePlan = {
+  /** The staples of which at least one pack is proposed. */
+  lines: StapleLine[];
+  total: Nutrients;
+  days: number;
+};
+
+/** Parts of the added energy. The other staples are added only for protein or fat. */
+const MIX_WEIGHTS = new Map([
+  ['long-term-rice', 32],
+  ['long-term-oats', 25],
+  ['long-term-pasta', 18],
+  ['long-term-wheat', 25],
+  ['long-term-beans', 17],
+  ['long-term-milk', 3],
+  ['long-term-sugar', 5],
+]);
+
+/** It needs a mill, which few households have. */
+const OPT_IN_KEYS = ['long-term-wheat'];
+/** Allows for the time that the staples themselves add to the plan. */
+const SHELF_LIFE_MARGIN_WEEKS = 104;
+/** A longer or undated plan counts as this long, so that dry foods are always proposed. */
+const MAX_ASSUMED_WEEK_COUNT = 260;
+
+/** Returns what a pack of `staple` costs at the price that the household pays for the same food, or 0. */
+function inferPackPrice(staple: Item, items: readonly Item[]): number {
+  const stapleEstimate = estimateNutrients(staple);
+  for (const item of items) {
+    if (!isActiveFood(item) || !hasPrice(item)) continue;
+    const estimate = estimateNutrients(item);
+    if (!estimate || estimate.usdaNumber !== stapleEstimate?.usdaNumber)
+      continue;
+    const sizeRatio =
+      (staple.packSize * stapleEstimate.gramsPerUnit) /
+      (item.packSize * estimate.gramsPerUnit);
+    return multiplyDecimal(item.packPrice, sizeRatio);
+  }
+  return 0;
+}
+
+export function findStapleItem(items: readonly Item[], key: string | null) {
+  return items.find(
+    item => isActiveFood(item) && item.isLongTerm && item.catalogKey === key,
+  );
+}
+
+export function listStaples(
+  items: readonly Item[],
+  household: Household,
+  unitSystem: UnitSystem,
+): Staple[] {
+  return STAPLE_SUGGESTIONS.map(suggestion => {
+    const { key } = suggestion;
+    const storedItem = findStapleItem(items, key);
+    if (storedItem) return { key, item: storedItem };
+    const item = itemSchema.parse({
+      ...createItemInput(suggestion, household, unitSystem),
+      isLongTerm: true,
+      id: key,
+      archived: false,
+      updatedAt: household.createdAt,
+    });
+    return { key, item: { ...item, packPrice: inferPackPrice(item, items) } };
+  });
+}
+
+/** True when a pack bought today would pass its date within `weekCount` weeks. */
+export function isOutlasted({ shelfLifeMonths }: Item, weekCount: number) {
+  return (
+    shelfLifeMonths !== null && shelfLifeMonths * WEEKS_PER_MONTH < weekCount
+  );
+}
+
+/** Leaves out what would pass its date before the plan ends. `planWeekCount` is null when that is unknown. */
+export function getDefaultStapleKeys(
+  staples: readonly Staple[],
+  planWeekCount: number | null,
+): string[] {
+  const weekCount = Math.min(planWeekCount ?? Infinity, MAX_ASSUMED_WEEK_COUNT);
+  return staples
+    .filter(
+      ({ key, item }) =>
+        !OPT_IN_KEYS.includes(key) &&
+        !isOutlasted(item, weekCount + SHELF_LIFE_MARGIN_WEEKS),
+    )
+    .map(({ key }) => key);
+}
+
+/** Proposes goals for `staples` that bring the planned calorie days to the target. */
+export function planStaples(
+  items: readonly Item[],
+  household: Household,
+  staples: readonly Staple[],
+): StaplePlan {
+  const { plan, targetDays } = summarizeCalories(items, household);
+  const dailyKcal = getDailyKcal(household);
+  const { packCounts, total } = proposePacks(
+    plan,
+    targetDays * dailyKcal,
+    staples.map(({ key, item }) => ({
+      perPack: scaleNutrients(
+        getItemNutrients(item)?.perUnit ?? NO_NUTRIENTS,
+        item.packSize,
+      ),
+      mixWeight: MIX_WEIGHTS.get(key) ?? 0,
+    })),
+  );
+  const lines = staples.flatMap(({ key, item }, index) => {
+    const packCount = packCounts[index] ?? 0;
+    if (packCount === 0) return [];
+    const longTermGoal = addDecimals(
+      Math.max(item.reserveQty, getReserveGoal(item, household)),
+      multiplyDecimal(item.packSize, packCount),
+    );
+    return { key, item: { ...item, longTermGoal }, packCount };
+  });
+  return { lines, total, days: total.kcal / dailyKcal };
+}
+
+export function sumStapleCosts(lines: readonly StapleLine[]): number {
+  return sumDecimals(
+    lines.map(line => multiplyDecimal(line.item.packPrice, line.packCount)),
+  );
+}
+
+/** Returns `items` as they would be with `lines` adopted, for a forecast. */
+export function previewStaples(
+  items: readonly Item[],
+  lines: readonly StapleLine[],
+): Item[] {
+  const stapleItems = lines.map(line => line.item);
+  const stapleIds = new Set(stapleItems.map(item => item.id));
+  return [...items.filter(item => !stapleIds.has(item.id)), ...stapleItems];
+}

@@ -1,0 +1,57 @@
+import Bean from 'lucide-react-native/icons/bean';
+import Droplet from 'lucide-react-native/icons/droplet';
+import { IconTile } from '../../components/IconTile';
+import { ListRow } from '../../components/ListRow';
+import { RowGroup } from '../../components/RowGroup';
+import {
+  getFatShare,
+  getProteinShare,
+  MIN_FAT_SHARE,
+  MIN_PROTEIN_SHARE,
+  type Nutrients,
+} from '../../domain/nutrition/nutrients';
+import { formatPercent } from '../../i18n/numbers';
+
+const ROWS = [
+  {
+    icon: Bean,
+    getShare: getProteinShare,
+    minShare: MIN_PROTEIN_SHARE,
+    enoughTitle: 'Enough protein',
+    lowTitle: 'Low on protein',
+    advice: 'Beans, lentils and canned fish add it.',
+  },
+  {
+    icon: Droplet,
+    getShare: getFatShare,
+    minShare: MIN_FAT_SHARE,
+    enoughTitle: 'Enough fat',
+    lowTitle: 'Low on fat',
+    advice: 'Oil, peanut butter and soybeans add it.',
+  },
+];
+
+export function BalanceRows({ nutrients }: { nutrients: Nutrients }) {
+  return (
+    <RowGroup>
+      {ROWS.map(
+        ({ icon, getShare, minShare, enoughTitle, lowTitle, advice }) => {
+          const share = getShare(nutrients);
+          const isEnough = share >= minShare;
+          const figures = `${formatPercent(share)} of the calories. Aim for ${formatPercent(minShare)} or more.`;
+          return (
+            <ListRow
+              key={enoughTitle}
+              accessible
+              leading={
+                <IconTile icon={icon} tone={isEnough ? 'primary' : 'warning'} />
+              }
+              title={isEnough ? enoughTitle : lowTitle}
+              caption={isEnough ? figures : `${figures} ${advice}`}
+            />
+          );
+        },
+      )}
+    </RowGroup>
+  );
+}

@@ -1,0 +1,110 @@
+import Hourglass from 'lucide-react-native/icons/hourglass';
+import Wheat from 'lucide-react-native/icons/wheat';
+import { useState } from 'react';
+import { View } from 'react-native';
+import { Button } from '../../components/Button';
+import { LoadingState } from '../../components/LoadingState';
+import { Notice } from '../../components/Notice';
+import { StackScreen } from '../../components/Screen';
+import { SectionTitle } from '../../components/SectionTitle';
+import { StackHeader } from '../../components/StackHeader';
+import { useToast } from '../../components/toast/useToast';
+import { isOutlasted } from '../../domain/nutrition/staplePlan';
+import { useActions } from '../../hooks/useActions';
+import { useAppNavigation } from '../../hooks/useAppNavigation';
+import { useAppSelector } from '../../hooks/useAppSelector';
+import { useBusyAction } from '../../hooks/useBusyAction';
+import { useDiscardGuard } from '../../hooks/useDiscardGuard';
+import { selectCalorieSummary } from '../../store/selectors/calories';
+import { useForecast } from '../common/forecast/useForecast';
+import { BalanceRows } from './BalanceRows';
+import { GapHero } from './GapHero';
+import { GapOutcome } from './GapOutcome';
+import { StapleRow } from './StapleRow';
+import { useStapleChoices } from './useStapleChoices';
+
+function GapHeader() {
+  const navigation = useAppNavigation();
+  return <StackHeader title="Close the gap" onBack={navigation.goBack} />;
+}
+
+function GapProposal({ planWeekCount }: { planWeekCount: number | null }) {
+  const actions = useActions();
+  const toast = useToast();
+  const [summary] = useState(useAppSelector(selectCalorieSummary));
+  const choices = useStapleChoices(planWeekCount);
+  const { plan, rows, forecast, unpricedCount } = choices;
+  const leaveScreen = useDiscardGuard(choices.hasTypedPrices);
+  const [isPriceRequired, setIsPriceRequired] = useState(false);
+
+  const [adoptPlan, isSaving] = useBusyAction(async () => {
+    setIsPriceRequired(true);
+    if (unpricedCount > 0) return;
+    if (!(await actions.adoptStaples(plan.lines.map(line => line.item))))
+      return;
+    toast.showSuccess('Added. Your weekly lists will buy them');
+    leaveScreen();
+  });
+
+  const outlastedLine = plan.lines.find(line =>
+    isOutlasted(line.item, forecast?.weekCount ?? 0),
+  );
+
+  return (
+    <StackScreen
+      header={<GapHeader />}
+      footer={
+        <>
+          <GapOutcome choices={choices} />
+          <Button
+            label="Add to my plan"
+            busy={isSaving}
+            disabled={plan.lines.length === 0}
+            onPress={adoptPlan}
+          />
+        </>
+      }
+    >
+      <GapHero summary={summary} plan={plan} />
+      {plan.days < summary.targetDays && (
+        <Notice
+          tone="warning"
+          icon={Wheat}
+          text="Choose a grain or beans as well, to reach your goal."
+        />
+      )}
+      {outlastedLine && (
+        <Notice
+          tone="warning"
+          icon={Hourglass}
+          text={`${outlastedLine.item.name} would pass its date before your plan is complete. Leave it out, or plan to replace it.`}
+        />
+      )}
+      <View>
+        <SectionTitle title="Untick what you wouldn’t eat" className="pt-1" />
+        {rows.map(row => (
+          <StapleRow
+            key={row.key}
+            row={row}
+            isPriceRequired={isPriceRequired}
+          />
+        ))}
+      </View>
+      {plan.lines.length > 0 && <BalanceRows nutrients={plan.total} />}
+    </StackScreen>
+  );
+}
+
+/** Waits for the forecast, because the length of the plan decides which staples keep long enough. */
+export function CloseGapScreen() {
+  const forecast = useForecast();
+  if (!forecast) {
+    return (
+      <StackScreen header={<GapHeader />}>
+        <LoadingState label="Working out what you need" />
+      </StackScreen>
+    );
+  }
+  const weekCount = forecast.status === 'noGoal' ? 0 : forecast.weekCount;
+  return <GapProposal planWeekCount={weekCount} />;
+}
