@@ -4,6 +4,7 @@ import type { EmergencyItem } from './emergency/emergency';
 import type { Household } from './household/household';
 import type { Item } from './items/item';
 import type { Log } from './common/log';
+import type { Receipt } from './receipt/receipt';
 import { RuleError } from './RuleError';
 import type { ShoppingList } from './shopping/shoppingLine';
 import type { CloseUndo, ConfirmUndo } from './stock/undo';
@@ -22,6 +23,8 @@ export type Records = {
   readonly openList: ShoppingList | null;
   readonly confirmedLists: Log<ShoppingList>;
   readonly weekCloses: Log<WeekClose>;
+  /** The receipts applied in the last eight weeks. */
+  readonly receipts: readonly Receipt[];
   /** From a receipt line's key to an item id, or to null for a line that is not tracked. */
   readonly receiptCorrections: Readonly<Record<string, string | null>>;
   readonly confirmUndo: ConfirmUndo | null;

@@ -20,6 +20,7 @@ import { ItemEditorScreen } from '../screens/itemEditor/ItemEditorScreen';
 import { PlanScreen } from '../screens/plan/PlanScreen';
 import { DamagedRecordsScreen } from '../screens/recovery/DamagedRecordsScreen';
 import { BarcodeCameraScreen } from '../screens/scanning/BarcodeCameraScreen';
+import { PasteReceiptScreen } from '../screens/scanning/PasteReceiptScreen';
 import { ReceiptMatchesScreen } from '../screens/scanning/ReceiptMatchesScreen';
 import { ReceiptCameraScreen } from '../screens/scanning/ReceiptCameraScreen';
 import { AboutScreen } from '../screens/settings/AboutScreen';
@@ -88,6 +89,7 @@ export function MainNavigator() {
         <Stack.Screen name="BarcodeCamera" component={BarcodeCameraScreen} />
         <Stack.Screen name="AddListLine" component={AddListLineScreen} />
         <Stack.Screen name="ReceiptCamera" component={ReceiptCameraScreen} />
+        <Stack.Screen name="PasteReceipt" component={PasteReceiptScreen} />
         <Stack.Screen name="ReceiptMatches" component={ReceiptMatchesScreen} />
         <Stack.Screen name="PutAway" component={PutAwayScreen} />
         <Stack.Screen name="CloseWeek" component={CloseWeekScreen} />

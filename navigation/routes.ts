@@ -59,7 +59,8 @@ export type StackParamList = {
 
   AddListLine: undefined;
   ReceiptCamera: undefined;
-  ReceiptMatches: { lines: string[] };
+  PasteReceipt: undefined;
+  ReceiptMatches: { lines: string[] } | { receiptId: string };
   PutAway: undefined;
   ShopDate: undefined;
   /** `next` is the step that follows the close. */

@@ -25,6 +25,7 @@ jest.mock('react-native-fs', () => ({
   mkdir: async () => {},
   unlink: jest.fn(),
 }));
+jest.mock('react-native-image-picker', () => ({}));
 jest.mock('react-native-localize', () =>
   jest.requireActual('react-native-localize/mock'),
 );

@@ -28,6 +28,14 @@ export class FakeOcr implements ReceiptOcr {
   /** When set, recognition rejects with this error. */
   failure: Error | null = null;
 
+  /** How many photos the user chooses from the library. 0 cancels. */
+  pickedPhotoCount = 1;
+
+  async pickPhotos(maxCount: number): Promise<string[]> {
+    const length = Math.min(this.pickedPhotoCount, maxCount);
+    return Array.from({ length }, (_, index) => `/photos/${index}.png`);
+  }
+
   async recognizeLines(): Promise<string[]> {
     if (this.failure) throw this.failure;
     return [...this.lines];

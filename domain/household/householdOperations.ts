@@ -35,6 +35,7 @@ export function createRecords(
     openList: null,
     confirmedLists: { count: 0, recent: [] },
     weekCloses: { count: 0, recent: [] },
+    receipts: [],
     receiptCorrections: {},
     confirmUndo: null,
     closeUndo: null,

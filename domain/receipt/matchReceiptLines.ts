@@ -14,12 +14,12 @@ import {
   type Product,
 } from './lexicon';
 import {
-  addsUp,
   type ParsedReceipt,
   readReceipt,
   type ReceiptRow,
 } from './parseReceipt';
 import { MAJOR_PENALTY } from './penalties';
+import { addsUp } from './receipt';
 import { createExactToken, resolveTokens } from './resolveTokens';
 
 /** From a line's `correctionKey` to an item id, or to null for a product that the household does not track. */

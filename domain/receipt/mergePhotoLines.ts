@@ -5,7 +5,8 @@ import {
   MAX_OVERLAP_LINE_COUNT,
   toLine,
 } from './alignPhotos';
-import { addsUp, readReceipt } from './parseReceipt';
+import { readReceipt } from './parseReceipt';
+import { addsUp } from './receipt';
 
 /** Bounds the combinations of overlaps that are tried. */
 const MAX_CHOICE_COUNT = 2000;

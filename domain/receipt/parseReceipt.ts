@@ -3,6 +3,7 @@ import type { AmountFormat } from './parsing/markAmounts';
 import type { Weight } from './parsing/matchQuantity';
 import { type ParsedRow, parseRow } from './parsing/parseRow';
 import { resolveRows } from './parsing/resolveRows';
+import { addsUp } from './receipt';
 
 /** A row with the price and quantity that its adjacent rows contribute. */
 export type ReceiptRow = Pick<ParsedRow, 'description'> & {
@@ -23,17 +24,16 @@ export type ParsedReceipt = {
   rows: ReceiptRow[];
   /** Null when the receipt shows no subtotal or total. */
   sumCheck: SumCheck | null;
+  /** The last few subtotals and totals. */
+  totals: number[];
 };
 
 type KnownProductPredicate = (row: ParsedRow) => boolean;
 type Reading = { rows: ParsedRow[]; sumCheck: SumCheck | null };
 
+const MAX_TOTAL_COUNT = 6;
 const DECIMAL_PATTERN = /\d ?[.,] ?\d\d(?![\d.,]| ?(?:%|kg|lb|l\b))/i;
 const SPACE_GROUP_PATTERN = /\d\s\d{3}\b/;
-
-export function addsUp(sumCheck: SumCheck | null): boolean {
-  return sumCheck?.unaccountedAmount === 0;
-}
 
 /** Returns the formats that `lines` may have, the most usual first. */
 function listAmountFormats(lines: readonly string[]): AmountFormat[] {
@@ -114,12 +114,16 @@ export function readReceipt(
   const markIndex = rows.findIndex(row => row.kind === 'unavailable');
   const isUndelivered = (row: ParsedRow, index: number) =>
     markIndex >= 0 && index >= markIndex - 1 && !(isProven && row.amount);
+  const totals = rows.flatMap(({ kind, amount }) =>
+    amount && (kind === 'subtotal' || kind === 'total') ? amount : [],
+  );
   return {
     rows: rows.map((row, index) => ({
       ...toReceiptRow(row, row.kind === 'product' && index < endIndex),
       ...(isUndelivered(row, index) && { isPossiblyUndelivered: true }),
     })),
     sumCheck,
+    totals: [...new Set(totals)].slice(-MAX_TOTAL_COUNT),
   };
 }
 

@@ -1,90 +1,82 @@
-import type { Item } from '../items/item';
-import {
-  countPacks,
-  findRepeatedItemIds,
-  getEffectiveReceipts,
-} from './countedPacks';
-import type { ReceiptCorrections } from './matchReceiptLines';
-import type { ReceiptSignature } from './receiptSignature';
+import { groupBy } from '../common/sections';
 import { getActiveItem, type OperationContext, type Records } from '../records';
-import {
-  type AppliedReceipt,
-  appliedReceiptSchema,
-  createLine,
-  getLineKey,
-  type ShoppingLine,
-} from '../shopping/shoppingLine';
-import { sortLines } from '../shopping/shoppingList';
-import { correctPrices } from '../shopping/lineOperations';
+import { RuleError } from '../RuleError';
+import { correctPrices, setLines } from '../shopping/lineOperations';
 import { getOpenList } from '../shopping/listOperations';
+import { getLineKey } from '../shopping/shoppingLine';
+import { sortLines } from '../shopping/shoppingList';
+import { checkQuantity } from './counting/checkQuantity';
+import { getCurrentReceipts, isOnOpenList } from './counting/countedLines';
+import { isRetained } from './counting/findEarlierScans';
+import { getCheckedQuantityAfter, planChecks } from './counting/planChecks';
+import type { ReceiptCorrections } from './matchReceiptLines';
+import { type ReceiptLine, receiptSchema } from './receipt';
+import {
+  getProductLines,
+  getReviewBaseVersion,
+  type Review,
+} from './review/createReview';
+import {
+  collectCorrections,
+  getAcceptedLines,
+  getPackPrice,
+  type ReviewLine,
+} from './review/reviewLines';
 
 export const MAX_CORRECTION_COUNT = 2000;
 
-export type ReviewedReceipt = {
-  signature: ReceiptSignature;
-  /** At most one for each item. */
-  purchases: AppliedReceipt['purchases'];
+export type ReviewChoices = {
   /** The accepted pack prices, by item id. */
-  prices: ReadonlyMap<string, number>;
-  corrections: ReceiptCorrections;
-  /** The user states that this is not the earlier receipt that it resembles. */
-  isSeparate: boolean;
+  prices?: ReadonlyMap<string, number>;
+  /** The receipt is from another shop than the packs that were checked by hand, so it adds to them. */
+  addsToManualChecks?: boolean;
 };
 
-function setPurchasedPacks(line: ShoppingLine, packCount: number) {
-  return packCount > 0
-    ? { ...line, checked: true, boughtPacks: packCount }
-    : { ...line, checked: false };
-}
+/** Returns `records` with the review's changes checked on the open list, and the items whose line the receipt has added. */
+function checkPurchases(
+  records: Records,
+  review: Review,
+  addsToManualChecks: boolean,
+) {
+  const addedItemIds = new Set(
+    review.earlierScans.flatMap(receipt => receipt.addedItemIds),
+  );
+  const changes = planChecks(records, review);
+  if (changes.length === 0) return { records, addedItemIds };
 
-/** Returns the lines of `item` with `packCount` packs ticked. Regular fills first, and the last line takes any surplus. */
-function distributePacks(
-  linesByKey: ReadonlyMap<string, ShoppingLine>,
-  item: Item,
-  packCount: number,
-): ShoppingLine[] {
-  const itemId = item.id;
-  const regular = linesByKey.get(getLineKey({ group: 'regular', itemId }));
-  const extra = linesByKey.get(getLineKey({ group: 'extra', itemId }));
-  if (regular && extra) {
-    const capacity = Math.max(regular.packs, regular.boughtPacks);
-    const regularPacks = Math.min(packCount, capacity);
-    return [
-      setPurchasedPacks(regular, regularPacks),
-      setPurchasedPacks(extra, packCount - regularPacks),
-    ];
-  }
-  const line: ShoppingLine = regular ??
-    extra ?? { ...createLine(item, 'regular', packCount), source: 'manual' };
-  return [setPurchasedPacks(line, packCount)];
-}
-
-/** The packs of `receipt` add to those of earlier receipts, and replace those ticked by hand. */
-function recordPurchases(records: Records, receipt: AppliedReceipt): Records {
-  if (receipt.purchases.length === 0) return records;
   const list = getOpenList(records);
-  const { checkedPacks, receiptPacks } = countPacks(list);
+  const listLinesByItemId = groupBy(list.lines, line => line.itemId);
+  const boughtLinesByItemId = groupBy(
+    getAcceptedLines(review.lines),
+    line => line.itemId,
+  );
   const linesByKey = new Map(list.lines.map(line => [getLineKey(line), line]));
-
-  for (const { itemId, packCount } of receipt.purchases) {
-    const item = getActiveItem(records, itemId);
-    const totalPacks = (receiptPacks.get(itemId) ?? 0) + packCount;
-    // Ticks that agree with the receipt keep the user's split between the groups.
-    if (totalPacks === checkedPacks.get(itemId)) continue;
-    for (const line of distributePacks(linesByKey, item, totalPacks)) {
-      linesByKey.set(getLineKey(line), line);
+  for (const change of changes) {
+    const item = getActiveItem(records, change.itemId);
+    const quantity = getCheckedQuantityAfter(change, addsToManualChecks);
+    // Checks that agree with the receipt keep the user's split between the groups.
+    if (quantity === change.checkedQuantity) continue;
+    const itemLines = listLinesByItemId.get(item.id) ?? [];
+    if (itemLines.length === 0) addedItemIds.add(item.id);
+    const sizes = (boughtLinesByItemId.get(item.id) ?? []).flatMap(line =>
+      line.packs ? { size: line.packs.size, price: getPackPrice(line) } : [],
+    );
+    const isWithdrawn = quantity === 0 && addedItemIds.delete(item.id);
+    for (const line of checkQuantity(itemLines, item, quantity, sizes)) {
+      if (isWithdrawn && line.source === 'manual') {
+        linesByKey.delete(getLineKey(line));
+      } else linesByKey.set(getLineKey(line), line);
     }
   }
-  const lines = [...linesByKey.values()];
-  const hasNewLines = lines.length > list.lines.length;
-  return {
-    ...records,
-    openList: {
-      ...list,
-      lines: hasNewLines ? sortLines(lines, records.items) : lines,
-      receipts: [...getEffectiveReceipts(list), receipt],
-    },
-  };
+  const lines = sortLines([...linesByKey.values()], records.items);
+  return { records: setLines(records, lines), addedItemIds };
+}
+
+function toReceiptLine(line: ReviewLine, records: Records): ReceiptLine {
+  if (line.isConfirmed) return line;
+  return line.isAccepted
+    ? { ...line, listId: getOpenList(records).id }
+    : { ...line, packs: null, listId: null };
 }
 
 /** Keys are in order of last use, so the limit evicts the least recently used. */
@@ -102,19 +94,41 @@ function rememberCorrections(
   return { ...records, receiptCorrections: Object.fromEntries(entries) };
 }
 
-/** Ticks the open list from a receipt. An item that an earlier scan of the same receipt counted is left unchanged. */
+/** Checks the review's lines on the open list, less what earlier scans of the receipt counted, and stores the receipt in their place. */
 export function applyReceipt(
   records: Records,
   context: OperationContext,
-  { signature, purchases, prices, corrections, isSeparate }: ReviewedReceipt,
+  review: Review,
+  { prices = new Map(), addsToManualChecks = false }: ReviewChoices = {},
 ): Records {
-  const repeatedIds = findRepeatedItemIds(records, signature);
-  const receipt = appliedReceiptSchema.parse({
-    ...signature,
-    purchases: purchases.filter(
-      ({ itemId }) => isSeparate || !repeatedIds.has(itemId),
+  if (review.baseVersion !== getReviewBaseVersion(records)) {
+    throw new RuleError('notFound', 'review.baseVersion is out of date');
+  }
+  const checked = checkPurchases(
+    correctPrices(records, context, prices),
+    review,
+    addsToManualChecks,
+  );
+  const receipt = receiptSchema.parse({
+    ...review,
+    id: context.createId(),
+    scannedOn: context.today,
+    lines: getProductLines(review.lines).map(line =>
+      toReceiptLine(line, records),
     ),
+    addedItemIds: [...checked.addedItemIds],
   });
-  const repriced = correctPrices(records, context, prices);
-  return rememberCorrections(recordPurchases(repriced, receipt), corrections);
+  const replacedIds = new Set(review.earlierScans.map(({ id }) => id));
+  const receipts = [
+    ...getCurrentReceipts(records).filter(
+      other =>
+        !replacedIds.has(other.id) &&
+        (isRetained(other, context.today) || other.lines.some(isOnOpenList)),
+    ),
+    ...(receipt.lines.some(line => line.listId !== null) ? [receipt] : []),
+  ];
+  return rememberCorrections(
+    { ...checked.records, receipts },
+    collectCorrections(review.lines),
+  );
 }

@@ -3,6 +3,10 @@ import { recordDateSchema } from '../common/fieldSchemas';
 import { appendToLog, getLatestEntry, type Log } from '../common/log';
 import { convertLine } from '../items/unitChange';
 import {
+  confirmReceipts,
+  reopenReceipts,
+} from '../receipt/counting/countedLines';
+import {
   indexItemsById,
   type OperationContext,
   RECENT_LIST_COUNT,
@@ -118,7 +122,7 @@ export function confirmList(
   const { openList } = records;
   if (openList?.id !== listId) return records;
   return {
-    ...recordShop(records, context, openList, boughtOn),
+    ...recordShop(confirmReceipts(records), context, openList, boughtOn),
     openList: null,
   };
 }
@@ -166,7 +170,10 @@ export function undoConfirm(
   }
   const reversed = reverseStock(records, context, confirmUndo.stockDeltas);
   return {
-    ...revertBudgetChange(reversed, confirmUndo.budgetChange),
+    ...revertBudgetChange(
+      reopenReceipts(reversed, list.id),
+      confirmUndo.budgetChange,
+    ),
     openList: list.isOffList
       ? openList
       : reopenList(reversed, list, confirmUndo.openWeekIndex),

@@ -32,7 +32,7 @@ export function isListOutdated({ openList, items, household }: Records) {
 
 function buildOpenList(
   records: Records,
-  list: Pick<ShoppingList, 'id' | 'weekIndex' | 'receipts' | 'removedLineKeys'>,
+  list: Pick<ShoppingList, 'id' | 'weekIndex' | 'removedLineKeys'>,
   keptLines: readonly ShoppingLine[],
 ): Records {
   const { items, household } = records;
@@ -75,7 +75,6 @@ export function generateList(
   const list = {
     id: context.createId(),
     weekIndex: getWeekStatus(records, context.today).currentWeekIndex,
-    receipts: [],
     removedLineKeys: [],
   };
   return buildOpenList(records, list, []);

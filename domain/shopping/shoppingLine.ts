@@ -39,15 +39,6 @@ const pendingPurchaseSchema = shoppingLineSchema
   })
   .extend({ boughtOn: recordDateSchema });
 
-/** A receipt that was applied to a list. `lines` and `totals` identify a second scan of it. */
-export const appliedReceiptSchema = z.object({
-  lines: z.array(
-    z.object({ key: z.string(), price: decimalSchema.nullable() }),
-  ),
-  totals: z.array(decimalSchema),
-  purchases: z.array(z.object({ itemId: idSchema, packCount: countSchema })),
-});
-
 export const shoppingListSchema = z.object({
   id: idSchema,
   weekIndex: weekIndexSchema,
@@ -79,13 +70,11 @@ export const shoppingListSchema = z.object({
   /** Purchases of earlier lists that wait to be put away with this one. */
   earlierPurchases: z.array(pendingPurchaseSchema).default([]),
   isPutAway: z.boolean(),
-  receipts: z.array(appliedReceiptSchema).default([]),
 });
 
 export type ShoppingLine = z.infer<typeof shoppingLineSchema>;
 export type ShoppingList = z.infer<typeof shoppingListSchema>;
 export type PendingPurchase = z.infer<typeof pendingPurchaseSchema>;
-export type AppliedReceipt = z.infer<typeof appliedReceiptSchema>;
 export type LineGroup = ShoppingLine['group'];
 
 /** A list has at most one line for each item in each group. */

@@ -1,5 +1,5 @@
 import { act, screen } from '@testing-library/react-native';
-import { openTab, press, renderApp } from '../../test/renderApp';
+import { fillField, openTab, press, renderApp } from '../../test/renderApp';
 import { MAX_PHOTO_COUNT } from './useReceiptPhotos';
 
 async function openScanner(configure) {
@@ -19,9 +19,9 @@ async function openScanner(configure) {
 
 const queryLine = name => screen.queryByRole('checkbox', { name });
 
-test('says that photos stay on the phone', async () => {
+test('says that receipts are read on the phone', async () => {
   await openScanner();
-  expect(screen.getByText(/stay on your phone/)).toBeOnTheScreen();
+  expect(screen.getByText(/read on your phone/)).toBeOnTheScreen();
 });
 
 test('lines that two photos share are reviewed once', async () => {
@@ -114,4 +114,25 @@ test('without permission, the list can be ticked by hand', async () => {
   expect(
     screen.getByRole('button', { name: 'Scan receipt' }),
   ).toBeOnTheScreen();
+});
+
+test('chosen photos join the scan', async () => {
+  const { receiptOcr } = await openScanner();
+  receiptOcr.pickedPhotoCount = 2;
+  await press('Photos');
+  expect(screen.getByText('Photo 2 read')).toBeOnTheScreen();
+});
+
+test('a pasted order is reviewed, and empty text is refused', async () => {
+  await openScanner();
+  await press('Paste');
+  await press('Read order');
+  expect(screen.getByText(/Paste the text of your order/)).toBeOnTheScreen();
+  await fillField(
+    'Order text',
+    'Basmati rice\r\n\r\nQty\u00a02\u200b\r\n$4.00\r\nTotal\t$4.00',
+  );
+  await press('Read order');
+  expect(screen.getByText('Rice × 2')).toBeOnTheScreen();
+  expect(screen.getByText('Adds up')).toBeOnTheScreen();
 });

@@ -22,13 +22,17 @@ const FAILURE_INSTRUCTIONS: Record<PhotoFailure, Instructions> = {
     title: 'The photo wasn’t taken',
     text: 'Check that your phone has free space, then try again.',
   },
+  library: {
+    title: 'Your photos couldn’t be opened',
+    text: 'Try again, or take a photo of the receipt.',
+  },
   recognition: {
     title: 'That photo couldn’t be read',
-    text: 'Take it again, or go back and tick your list by hand.',
+    text: 'Try another, or go back and tick your list by hand.',
   },
   noText: {
     title: 'No text found',
-    text: 'Flatten the receipt, move closer or turn on the torch, then try again.',
+    text: 'Try a sharper photo: flatten the receipt, move closer or turn on the torch.',
   },
 };
 
@@ -59,7 +63,7 @@ function getInstructions({
   }
   return {
     title: 'Start at the top of your receipt',
-    text: 'A long one can take several photos. They stay on your phone and are deleted once read.',
+    text: 'Shopped online? Choose a screenshot or paste the text. Everything is read on your phone.',
   };
 }
 
@@ -69,7 +73,7 @@ export function ReceiptCameraScreen({
   const { camera } = useServices();
   const cameraRef = useRef<PhotoCameraHandle>(null);
   const receiptPhotos = useReceiptPhotos(cameraRef);
-  const { photos, isRecognizing, isFull, takePhoto } = receiptPhotos;
+  const { photos, isRecognizing, isFull, addPhotos } = receiptPhotos;
   const hasPhotos = photos.length > 0;
   const leaveScreen = useDiscardGuard(hasPhotos);
 
@@ -82,6 +86,14 @@ export function ReceiptCameraScreen({
         }),
       ),
   };
+  const libraryAction = {
+    label: 'Choose a photo',
+    onPress: () => addPhotos('library'),
+  };
+  const pasteAction = {
+    label: 'Paste an order',
+    onPress: () => navigation.replace('PasteReceipt'),
+  };
   const listAction = {
     label: 'Tick the list by hand',
     onPress: navigation.goBack,
@@ -93,7 +105,11 @@ export function ReceiptCameraScreen({
       shape="receipt"
       progressLabel={isRecognizing ? 'Reading your receipt…' : undefined}
       instructions={getInstructions(receiptPhotos)}
-      manualActions={hasPhotos ? [reviewAction, listAction] : [listAction]}
+      manualActions={
+        hasPhotos
+          ? [reviewAction, listAction]
+          : [libraryAction, pasteAction, listAction]
+      }
       renderCamera={cameraProps => (
         <camera.PhotoCameraView {...cameraProps} ref={cameraRef} />
       )}
@@ -101,22 +117,34 @@ export function ReceiptCameraScreen({
         <>
           {hasPhotos && <ReceiptPhotoStrip {...receiptPhotos} />}
           <View className="flex-row items-center gap-3">
-            <View className="flex-1" />
+            <View className="flex-1">
+              <ScannerButton
+                label="Photos"
+                disabled={isRecognizing || isFull}
+                onPress={libraryAction.onPress}
+              />
+            </View>
             <Touchable
               aria-label="Take photo"
               disabled={isRecognizing || isFull}
-              onPress={() => takePhoto()}
+              onPress={() => addPhotos('camera')}
               className="rounded-full border-[3px] border-on-hero p-1"
             >
               <View className="h-14 w-14 rounded-full bg-on-hero" />
             </Touchable>
             <View className="flex-1">
-              {hasPhotos && (
+              {hasPhotos ? (
                 <ScannerButton
                   label="Done"
                   isPrimary
                   disabled={isRecognizing}
                   onPress={reviewAction.onPress}
+                />
+              ) : (
+                <ScannerButton
+                  label="Paste"
+                  disabled={isRecognizing}
+                  onPress={pasteAction.onPress}
                 />
               )}
             </View>

@@ -9,6 +9,7 @@ import { useBusyAction } from '../../hooks/useBusyAction';
 import { useDiscardGuard } from '../../hooks/useDiscardGuard';
 import type { ScreenProps } from '../../navigation/routes';
 import { LineSheet } from './review/LineSheet';
+import { ManualChecksSheet } from './review/ManualChecksSheet';
 import { PriceChangesSheet } from './review/PriceChangesSheet';
 import { ReviewFooter } from './review/ReviewFooter';
 import { ReviewList } from './review/ReviewList';
@@ -21,33 +22,34 @@ const TITLE = 'Check your receipt';
 
 type ReceiptReviewScreenProps = ScreenProps<'ReceiptMatches'>;
 
-function describeResult({ purchases, isAlreadyCounted }: ReceiptReview) {
-  if (purchases.length === 0) return 'Saved for your next receipt';
-  const itemCount = purchases.filter(
-    ({ itemId }) => !isAlreadyCounted(itemId),
-  ).length;
-  return itemCount > 0
-    ? `Ticked ${formatCount(itemCount, 'item')} on your list`
-    : 'That receipt was already counted';
+function describeResult({ checkChanges, review }: ReceiptReview) {
+  if (checkChanges.length === 0) return 'Your choices are saved';
+  const itemCount = formatCount(checkChanges.length, 'item');
+  return review.earlierScans.length > 0
+    ? `Updated ${itemCount} on your list`
+    : `Ticked ${itemCount} on your list`;
 }
 
 function ReviewContent({ navigation, route }: ReceiptReviewScreenProps) {
   const actions = useActions();
   const { showSuccess } = useToast();
-  const review = useReceiptReview(route.params.lines);
+  const review = useReceiptReview(route.params);
   const [openLineIndex, setOpenLineIndex] = useState<number | null>(null);
   const [isPricesOpen, setIsPricesOpen] = useState(false);
   const openLine = openLineIndex !== null && review.lines[openLineIndex];
-  const leaveScreen = useDiscardGuard(
-    review.acceptedLineCount > 0 || review.hasAssignments,
-  );
+  const [isQuestionOpen, setIsQuestionOpen] = useState(false);
+  const leaveScreen = useDiscardGuard(review.hasChanges);
 
-  const [applyReceipt, isApplying] = useBusyAction(async () => {
-    if (!navigation.isFocused()) return;
-    if (!(await actions.applyReceipt(review.createReviewedReceipt()))) return;
-    showSuccess(describeResult(review));
-    leaveScreen();
-  });
+  const [applyReceipt, isApplying] = useBusyAction(
+    async (addsToManualChecks: boolean) => {
+      if (!navigation.isFocused()) return;
+      setIsQuestionOpen(false);
+      const choices = { prices: review.prices, addsToManualChecks };
+      if (!(await actions.applyReceipt(review.review, choices))) return;
+      showSuccess(describeResult(review));
+      leaveScreen();
+    },
+  );
 
   return (
     <StackScreen
@@ -57,7 +59,12 @@ function ReviewContent({ navigation, route }: ReceiptReviewScreenProps) {
         <ReviewFooter
           review={review}
           isApplying={isApplying}
-          onApply={applyReceipt}
+          onApply={() =>
+            review.manualChanges.length > 0
+              ? setIsQuestionOpen(true)
+              : applyReceipt(false)
+          }
+          onClose={navigation.goBack}
           onOpenPrices={() => setIsPricesOpen(true)}
           onRescan={() => navigation.replace('ReceiptCamera')}
         />
@@ -69,6 +76,13 @@ function ReviewContent({ navigation, route }: ReceiptReviewScreenProps) {
           line={openLine}
           review={review}
           onClose={() => setOpenLineIndex(null)}
+        />
+      )}
+      {isQuestionOpen && (
+        <ManualChecksSheet
+          review={review}
+          onChoose={applyReceipt}
+          onClose={() => setIsQuestionOpen(false)}
         />
       )}
       {isPricesOpen && (

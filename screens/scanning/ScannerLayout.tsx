@@ -97,6 +97,9 @@ export function ScannerLayout({
           )}
         </View>
       </View>
+      {!isGranted && instructions.isError && (
+        <ScannerInstructions {...instructions} />
+      )}
       {renderBody()}
       {isGranted && (
         <View

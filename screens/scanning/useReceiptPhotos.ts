@@ -5,7 +5,7 @@ import type { PhotoCameraHandle } from '../../services/camera/CameraService';
 
 export const MAX_PHOTO_COUNT = 10;
 
-export type PhotoFailure = 'capture' | 'recognition' | 'noText';
+export type PhotoFailure = 'capture' | 'library' | 'recognition' | 'noText';
 
 /** Holds the recognised lines of each photo, top to bottom. The photos themselves are deleted by recognition. */
 export function useReceiptPhotos(
@@ -16,20 +16,44 @@ export function useReceiptPhotos(
   const [retakeIndex, setRetakeIndex] = useState<number | null>(null);
   const [failure, setFailure] = useState<PhotoFailure | null>(null);
 
-  const [takePhoto, isRecognizing] = useBusyAction(async () => {
-    setFailure(null);
-    const photoPath = await cameraRef.current?.takePhoto().catch(() => null);
-    if (!photoPath) return setFailure('capture');
-    const lines = await receiptOcr.recognizeLines(photoPath).catch(() => null);
-    if (!lines) return setFailure('recognition');
-    if (lines.length === 0) return setFailure('noText');
+  /** Keeps the photos that were read, and reports the last that was not. */
+  async function readPhotos(photoPaths: readonly string[]) {
+    const readLines: string[][] = [];
+    for (const photoPath of photoPaths) {
+      const lines = await receiptOcr
+        .recognizeLines(photoPath)
+        .catch(() => null);
+      if (lines?.length) readLines.push(lines);
+      else setFailure(lines ? 'noText' : 'recognition');
+    }
+    if (readLines.length === 0) return;
     setPhotos(
       retakeIndex === null
-        ? [...photos, lines]
-        : photos.map((photo, index) => (index === retakeIndex ? lines : photo)),
+        ? [...photos, ...readLines]
+        : photos.flatMap((photo, index) =>
+            index === retakeIndex ? readLines : [photo],
+          ),
     );
     setRetakeIndex(null);
-  });
+  }
+
+  const [addPhotos, isRecognizing] = useBusyAction(
+    async (source: 'camera' | 'library') => {
+      setFailure(null);
+      if (source === 'camera') {
+        const photoPath = await cameraRef.current
+          ?.takePhoto()
+          .catch(() => null);
+        return photoPath ? readPhotos([photoPath]) : setFailure('capture');
+      }
+      const maxCount =
+        retakeIndex === null ? MAX_PHOTO_COUNT - photos.length : 1;
+      const photoPaths = await receiptOcr
+        .pickPhotos(maxCount)
+        .catch(() => null);
+      return photoPaths ? readPhotos(photoPaths) : setFailure('library');
+    },
+  );
 
   /** The photo at `index` stays until its replacement has been read. Null cancels the retake. */
   function selectRetake(index: number | null) {
@@ -48,7 +72,7 @@ export function useReceiptPhotos(
     failure,
     isRecognizing,
     isFull: photos.length >= MAX_PHOTO_COUNT && retakeIndex === null,
-    takePhoto,
+    addPhotos,
     selectRetake,
     removePhoto,
   };

@@ -59,7 +59,7 @@ const PRIVACY: LegalDocument = {
     {
       heading: 'Camera and receipts',
       paragraphs: [
-        'The camera is used only while a scanner is open. A receipt photo is deleted as soon as it has been read, and never goes into your photo library. Putby keeps the prices and quantities you apply, and remembers the lines you correct so that it can match them next time.',
+        'The camera is used only while a scanner is open. A receipt photo is deleted as soon as it has been read, and never goes into your photo library. If you choose a photo, Putby sees only that one and leaves it where it is. Putby keeps a receipt’s product lines, date and total so that it isn’t counted twice, and remembers the lines you correct so that it can match them next time.',
         PLATFORM_TEXT.recognition,
       ],
     },

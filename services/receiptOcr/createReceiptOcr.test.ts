@@ -1,9 +1,14 @@
+import { launchImageLibrary } from 'react-native-image-picker';
 import NativeTextRecognition from '../../specs/NativeTextRecognition';
 import { createReceiptOcr } from './createReceiptOcr';
 
 jest.mock('../../specs/NativeTextRecognition', () => ({
   __esModule: true,
   default: { recognizeText: jest.fn() },
+}));
+
+jest.mock('react-native-image-picker', () => ({
+  launchImageLibrary: jest.fn(),
 }));
 
 const PHOTO_PATH = '/cache/receipt.jpg';
@@ -55,4 +60,26 @@ test('returns the rows and logs a warning when deletion fails', async () => {
   await expect(recognizePhoto()).resolves.toEqual(['OATS 1.99']);
   expect(warn).toHaveBeenCalledTimes(1);
   warn.mockRestore();
+});
+
+describe('pickPhotos', () => {
+  function pickPhotos(response) {
+    jest.mocked(launchImageLibrary).mockResolvedValue(response);
+    return createReceiptOcr(deleteFile).pickPhotos(3);
+  }
+
+  test('returns the paths of the copies', async () => {
+    const assets = [{ uri: 'file:///tmp/my%20order.png' }];
+    await expect(pickPhotos({ assets })).resolves.toEqual([
+      '/tmp/my order.png',
+    ]);
+  });
+
+  test('returns none when the user cancels', async () => {
+    await expect(pickPhotos({ didCancel: true })).resolves.toEqual([]);
+  });
+
+  test('rejects with the error code', async () => {
+    await expect(pickPhotos({ errorCode: 'others' })).rejects.toThrow('others');
+  });
 });

@@ -1,3 +1,4 @@
+import { launchImageLibrary } from 'react-native-image-picker';
 import { groupTextRows } from '../../domain/receipt/groupTextRows';
 import NativeTextRecognition from '../../specs/NativeTextRecognition';
 import type { ReceiptOcr } from './ReceiptOcr';
@@ -6,6 +7,26 @@ export function createReceiptOcr(
   deleteFile: (path: string) => Promise<void>,
 ): ReceiptOcr {
   return {
+    async pickPhotos(maxCount) {
+      // The system pickers need no permission.
+      const {
+        assets = [],
+        errorCode,
+        errorMessage,
+      } = await launchImageLibrary({
+        mediaType: 'photo',
+        selectionLimit: maxCount,
+      });
+      if (errorCode) {
+        throw new Error(
+          `launchImageLibrary failed with ${errorCode}: ${errorMessage}`,
+        );
+      }
+      return assets.flatMap(({ uri }) =>
+        uri ? decodeURIComponent(uri.replace(/^file:\/\//, '')) : [],
+      );
+    },
+
     async recognizeLines(photoPath) {
       try {
         return groupTextRows(

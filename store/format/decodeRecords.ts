@@ -75,7 +75,7 @@ function migrateTogether(
     }
     return (value as unknown[]).map((element, index) => ({
       kind,
-      id: originals[index]?.id,
+      id: isNewKind ? (element as { id?: string }).id : originals[index]?.id,
       value: element,
     }));
   });

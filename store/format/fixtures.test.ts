@@ -2,6 +2,7 @@ import { readFileSync } from 'node:fs';
 import path from 'node:path';
 import { SampleSession } from '../../dev/samples/SampleSession';
 import { FakeStorage } from '../../dev/standIns/FakeStorage';
+import { addReceiptHelpers } from '../../test/receiptSession';
 import { readStoredRecords } from '../../test/readStoredRecords';
 import { parseBackup } from './backupFile';
 import { getLatestVersion } from './migrations';
@@ -29,7 +30,9 @@ test('a backup of version 1 opens with every value that it holds', async () => {
   const text = readFixture('backup-v1.json');
   const { records } = await parseBackup(text);
   const omitMigratedValues = (key, value) =>
-    key === 'priorStocks' || (key === 'shelfLifeMonths' && value === null)
+    key === 'priorStocks' ||
+    key === 'receipts' ||
+    (key === 'shelfLifeMonths' && value === null)
       ? undefined
       : value;
   expect({
@@ -84,4 +87,18 @@ test('a close and a confirm made by version 1 can still be undone', async () => 
       { quantity: 4, storedOn: '2027-01-11', bestBefore: null },
     ],
   });
+});
+
+test('a receipt that version 1 applied is not counted again', async () => {
+  const { session, applyReceipt } = addReceiptHelpers(await openVersion1());
+  const { openList } = session.records;
+  expect(session.records.receipts).toHaveLength(1);
+  await applyReceipt([
+    'RICE 2.00',
+    'RICE 2.00',
+    'BIRTHDAY CARD 3.50',
+    'TOTAL 7.50',
+  ]);
+  expect(session.records.openList).toEqual(openList);
+  expect(session.records.receipts).toMatchObject([{ totals: [7.5] }]);
 });

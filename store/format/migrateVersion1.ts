@@ -11,6 +11,7 @@ import {
 import { batchSchema, sumBatches } from '../../domain/stock/batch';
 import { diffBatches, type StockDelta } from '../../domain/stock/stockDelta';
 import { parseData } from './DataError';
+import { migrateReceipts } from './migrateReceipts';
 import type { RawSnapshot } from './migrations';
 
 const itemSchema = z.looseObject({
@@ -122,6 +123,13 @@ export function migrateVersion1(rawSnapshot: RawSnapshot): RawSnapshot {
   return {
     ...snapshot,
     items: items.map(migrateItem),
+    receipts: migrateReceipts(
+      rawSnapshot,
+      items
+        .map(item => item.updatedAt)
+        .sort()
+        .at(-1),
+    ),
     confirmUndo: migrateUndo(confirmUndo, closeUndo, items),
     closeUndo: migrateUndo(closeUndo, confirmUndo, items),
   };

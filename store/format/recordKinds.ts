@@ -10,6 +10,7 @@ import { emergencyItemSchema } from '../../domain/emergency/emergency';
 import { householdSchema } from '../../domain/household/household';
 import { PLACEHOLDER_HOUSEHOLD } from '../../domain/household/placeholderHousehold';
 import { itemSchema } from '../../domain/items/item';
+import { receiptSchema } from '../../domain/receipt/receipt';
 import {
   RECENT_CLOSE_COUNT,
   RECENT_LIST_COUNT,
@@ -73,6 +74,7 @@ export const RECORD_KINDS: { [Name in keyof Records]: KindOf<Records[Name]> } =
       schema: createListSchema('open').nullable(),
       fallback: null,
     },
+    receipts: { layout: 'collection', schema: receiptSchema, sinceVersion: 2 },
     receiptCorrections: {
       layout: 'single',
       schema: z.record(z.string(), idSchema.nullable()),

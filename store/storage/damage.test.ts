@@ -9,6 +9,7 @@ import {
   exportBackupText,
   relaunchSession,
 } from '../../test/factories';
+import { addReceiptHelpers } from '../../test/receiptSession';
 import { readStoredRecords } from '../../test/readStoredRecords';
 import { DAMAGED_TEXT, damageKey, findKey } from '../../test/storageKeys';
 import { parseBackup } from '../format/backupFile';
@@ -27,6 +28,7 @@ async function createStoredHousehold() {
   });
   await session.simulateWeeks(WEEK_COUNT);
   await session.actions.generateList();
+  await addReceiptHelpers(session).applyReceipt(['RICE 2.00']);
   await session.actions.updatePreferences({ itemOrder: 'name' });
   return session;
 }
@@ -52,9 +54,10 @@ const DAMAGES = {
   'is missing': null,
 };
 
-/** The records that change with the loss of each kind. Format 1's undo records are migrated from the items and each other. */
+/** The records that change with the loss of each kind. Format 1's undo records are migrated from the items and each other, and its receipts from the lists. */
 const DEPENDENT_KINDS = {
-  items: ['openList', 'confirmUndo', 'closeUndo'],
+  items: ['openList', 'confirmUndo', 'closeUndo', 'receipts'],
+  openList: ['receipts'],
   confirmUndo: ['closeUndo'],
   closeUndo: ['confirmUndo'],
   confirmedLists: ['confirmUndo'],

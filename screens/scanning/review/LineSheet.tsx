@@ -7,18 +7,20 @@ import { OptionSheet } from '../../../components/OptionSheet';
 import { RowGroup } from '../../../components/RowGroup';
 import { SelectField } from '../../../components/SelectField';
 import { SheetModal } from '../../../components/SheetModal';
+import { Text } from '../../../components/Text';
 import { formatWithUnit } from '../../../i18n/numbers';
 import { compareByName, type Item } from '../../../domain/items/item';
-import { MAX_PACK_COUNT } from '../../../domain/limits';
-import {
-  getLinePurchase,
-  type ReviewLine,
-} from '../../../domain/receipt/reviewLines';
+import { MAX_PACK_COUNT, MAX_QUANTITY } from '../../../domain/limits';
+import type { Packs } from '../../../domain/receipt/receipt';
+import { isEstimated } from '../../../domain/receipt/review/measurePacks';
+import type { ReviewLine } from '../../../domain/receipt/review/reviewLines';
 import { useAppSelector } from '../../../hooks/useAppSelector';
 import { selectActiveItems } from '../../../store/selectors/records';
 import { getPrintedName } from './describeLine';
 import { PriceChangeRow } from './PriceChangeRow';
 import type { ReceiptReview } from './useReceiptReview';
+
+const MIN_PACK_SIZE = 0.01;
 
 const selectItemOptions = createSelector([selectActiveItems], items =>
   [...items].sort(compareByName).map(item => ({
@@ -30,31 +32,45 @@ const selectItemOptions = createSelector([selectActiveItems], items =>
 
 type LineProps = { line: ReviewLine; review: ReceiptReview };
 
-function PackCountRow({ line, item, review }: LineProps & { item: Item }) {
-  if (review.isAlreadyCounted(item.id)) {
-    return (
-      <ListRow
-        title="Already counted"
-        caption="An earlier scan of this receipt counted these packs."
-      />
-    );
-  }
-  const packSize = `${formatWithUnit(item.packSize, item.unit)} each`;
-  const isEstimate = line.packCount === null;
+function PackRows({ line, item, review }: LineProps & { item: Item }) {
+  const { packs } = line;
+  if (!packs) return null;
+  const updatePacks = (changes: Partial<Packs>) =>
+    review.updateLine(line.index, {
+      packs: { ...packs, ...changes },
+      hasEditedPacks: true,
+    });
+  const isEstimate = isEstimated(line, item) && !line.hasEditedPacks;
   return (
-    <ListRow
-      title="Packs"
-      caption={isEstimate ? `${packSize}, our estimate` : packSize}
-      control={
-        <NumberStepper
-          label="Packs"
-          min={1}
-          max={MAX_PACK_COUNT}
-          value={getLinePurchase(line, item).packCount}
-          onChange={packCount => review.updateLine(line.index, { packCount })}
-        />
-      }
-    />
+    <>
+      <ListRow
+        title="Packs"
+        caption={isEstimate ? 'Our estimate from the price' : undefined}
+        control={
+          <NumberStepper
+            label="Packs"
+            min={1}
+            max={MAX_PACK_COUNT}
+            value={packs.count}
+            onChange={count => updatePacks({ count })}
+          />
+        }
+      />
+      <ListRow
+        title="Pack size"
+        caption={`${formatWithUnit(packs.size, item.unit)} each`}
+        control={
+          <NumberStepper
+            label="Pack size"
+            decimal
+            min={MIN_PACK_SIZE}
+            max={MAX_QUANTITY}
+            value={packs.size}
+            onChange={size => updatePacks({ size })}
+          />
+        }
+      />
+    </>
   );
 }
 
@@ -77,6 +93,22 @@ export function LineSheet({
       }}
     />
   );
+
+  if (line.isConfirmed) {
+    return (
+      <SheetModal
+        title="Already in your stock"
+        onClose={onClose}
+        footer={<Button label="Done" onPress={onClose} />}
+      >
+        <Text color="textSecondary">
+          You confirmed this line with an earlier list, so it isn’t counted
+          again. To change it, undo that shop or correct the stock on the item’s
+          page.
+        </Text>
+      </SheetModal>
+    );
+  }
 
   if (!item) {
     return (
@@ -115,13 +147,13 @@ export function LineSheet({
     >
       <SelectField
         label="Item"
-        hint={`On the receipt: ${line.rawLine}`}
+        hint={`On the receipt: ${line.text}`}
         options={options}
         value={item.id}
         onChange={assignItem}
       />
       <RowGroup>
-        <PackCountRow line={line} item={item} review={review} />
+        <PackRows line={line} item={item} review={review} />
         {priceChange && line.isAccepted && (
           <PriceChangeRow
             title="Use the new price"

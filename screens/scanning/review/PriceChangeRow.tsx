@@ -1,7 +1,8 @@
+import { Badge } from '../../../components/Badge';
 import { SwitchRow } from '../../../components/SwitchRow';
 import { formatMoney } from '../../../i18n/numbers';
 import { hasPrice } from '../../../domain/items/item';
-import type { PriceChange } from '../../../domain/receipt/reviewLines';
+import type { PriceChange } from '../../../domain/receipt/review/reviewLines';
 import { useAppSelector } from '../../../hooks/useAppSelector';
 import { selectCurrency } from '../../../store/selectors/records';
 import type { ReceiptReview } from './useReceiptReview';
@@ -15,14 +16,17 @@ type PriceChangeRowProps = {
 export function PriceChangeRow({ title, change, review }: PriceChangeRowProps) {
   const currency = useAppSelector(selectCurrency);
   const { item, price } = change;
-  const newPrice = `${formatMoney(price, currency)} a pack`;
+  const newPrice = formatMoney(price, currency);
   const caption = hasPrice(item)
-    ? `${newPrice}, was ${formatMoney(item.packPrice, currency)}`
-    : `${newPrice}, had no price`;
+    ? `${newPrice} a pack, was ${formatMoney(item.packPrice, currency)}`
+    : `${newPrice} a pack, had no price`;
   return (
     <SwitchRow
       title={title}
       caption={caption}
+      badge={
+        change.isUnusual && <Badge label="Far from usual" tone="warning" />
+      }
       checked={review.isPriceAccepted(change)}
       onChange={isAccepted => review.setPricesAccepted([change], isAccepted)}
     />

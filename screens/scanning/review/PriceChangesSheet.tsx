@@ -10,7 +10,10 @@ type PriceChangesSheetProps = { review: ReceiptReview; onClose: () => void };
 
 export function PriceChangesSheet({ review, onClose }: PriceChangesSheetProps) {
   const { priceChanges, isPriceAccepted, setPricesAccepted } = review;
-  const areAllAccepted = priceChanges.every(isPriceAccepted);
+  const usualChanges = priceChanges.filter(change => !change.isUnusual);
+  const areAllAccepted = usualChanges.every(isPriceAccepted);
+  const acceptLabel =
+    usualChanges.length === priceChanges.length ? 'Use all' : 'Use the rest';
   return (
     <SheetModal
       title="New prices"
@@ -19,8 +22,13 @@ export function PriceChangesSheet({ review, onClose }: PriceChangesSheetProps) {
         <ButtonRow>
           <Button
             variant="secondary"
-            label={areAllAccepted ? 'Use none' : 'Use all'}
-            onPress={() => setPricesAccepted(priceChanges, !areAllAccepted)}
+            label={areAllAccepted ? 'Use none' : acceptLabel}
+            onPress={() =>
+              setPricesAccepted(
+                areAllAccepted ? priceChanges : usualChanges,
+                !areAllAccepted,
+              )
+            }
           />
           <Button label="Done" onPress={onClose} />
         </ButtonRow>

@@ -7,6 +7,7 @@ type ReviewFooterProps = {
   review: ReceiptReview;
   isApplying: boolean;
   onApply: () => void;
+  onClose: () => void;
   onOpenPrices: () => void;
   onRescan: () => void;
 };
@@ -20,15 +21,27 @@ function getPricesLabel({ priceChanges, isPriceAccepted }: ReceiptReview) {
     : `Using ${formatNumber(acceptedCount)} of ${prices}`;
 }
 
+function getApplyLabel(
+  { acceptedLineCount }: ReceiptReview,
+  isCounted: boolean,
+) {
+  if (isCounted) return 'Apply changes';
+  return acceptedLineCount > 0
+    ? `Apply ${formatCount(acceptedLineCount, 'match')}`
+    : 'Save my choices';
+}
+
 export function ReviewFooter({
   review,
   isApplying,
   onApply,
+  onClose,
   onOpenPrices,
   onRescan,
 }: ReviewFooterProps) {
-  const { acceptedLineCount, hasAssignments, priceChanges } = review;
-  if (acceptedLineCount === 0 && !hasAssignments) {
+  const { hasChanges, priceChanges } = review;
+  const isCounted = review.lines.some(line => line.listId !== null);
+  if (!hasChanges && !isCounted) {
     return review.lines.some(line => line.itemId !== null) ? (
       <Button label="Tick lines to apply" disabled onPress={onApply} />
     ) : (
@@ -47,15 +60,15 @@ export function ReviewFooter({
           onPress={onOpenPrices}
         />
       )}
-      <Button
-        label={
-          acceptedLineCount > 0
-            ? `Apply ${formatCount(acceptedLineCount, 'match')}`
-            : 'Save my choices'
-        }
-        busy={isApplying}
-        onPress={onApply}
-      />
+      {hasChanges ? (
+        <Button
+          label={getApplyLabel(review, isCounted)}
+          busy={isApplying}
+          onPress={onApply}
+        />
+      ) : (
+        <Button label="Done" onPress={onClose} />
+      )}
     </>
   );
 }

@@ -5,7 +5,7 @@ import { Badge } from '../../../components/Badge';
 import { Checkbox } from '../../../components/Checkbox';
 import { ListRow } from '../../../components/ListRow';
 import { formatMoney } from '../../../i18n/numbers';
-import type { ReviewLine } from '../../../domain/receipt/reviewLines';
+import type { ReviewLine } from '../../../domain/receipt/review/reviewLines';
 import { getPrintedName, type LineBadge } from './describeLine';
 import type { ReceiptReview } from './useReceiptReview';
 
@@ -32,7 +32,7 @@ export const ReviewLineRow = memo(
     onChange,
     onOpen,
   }: ReviewLineRowProps) {
-    const { index, rawLine, price, itemId, isAccepted } = line;
+    const { index, text, price, itemId, isAccepted } = line;
     const priceText = price === null ? undefined : formatMoney(price, currency);
     return (
       <ListRow
@@ -49,10 +49,10 @@ export const ReviewLineRow = memo(
         onPress={() => onOpen(index)}
         leadingControl={
           <Checkbox
-            label={rawLine}
+            label={text}
             checked={isAccepted}
             onChange={checked =>
-              itemId === null
+              itemId === null || line.isConfirmed
                 ? onOpen(index)
                 : onChange(index, { isAccepted: checked })
             }

@@ -2,11 +2,12 @@ import { useState } from 'react';
 import { Button } from '../../../components/Button';
 import { ListHeading } from '../../../components/ListHeading';
 import { ScreenList } from '../../../components/ScreenList';
+import { createSection } from '../../../domain/common/sections';
 import { formatCount } from '../../../i18n/numbers';
 import type {
   ReviewLine,
   ReviewSection,
-} from '../../../domain/receipt/reviewLines';
+} from '../../../domain/receipt/review/reviewLines';
 import { useAppSelector } from '../../../hooks/useAppSelector';
 import { selectCurrency } from '../../../store/selectors/records';
 import { describeLine } from './describeLine';
@@ -15,18 +16,22 @@ import { ReviewSummary } from './ReviewSummary';
 import type { ReceiptReview } from './useReceiptReview';
 
 const SECTIONS: { section: ReviewSection; heading: string }[] = [
+  { section: 'unusual', heading: 'Check the amount' },
   { section: 'matched', heading: 'Matched' },
   { section: 'uncertain', heading: 'Not sure' },
   { section: 'untracked', heading: 'Not tracked' },
+  { section: 'confirmed', heading: 'Already in your stock' },
   { section: 'other', heading: 'Other lines' },
 ];
 
 /** Returns each non-empty section's heading, followed by its lines. */
 function buildEntries(lines: readonly ReviewLine[]): (string | ReviewLine)[] {
-  return SECTIONS.flatMap(({ section, heading }) => {
-    const sectionLines = lines.filter(line => line.section === section);
-    return sectionLines.length > 0 ? [heading, ...sectionLines] : [];
-  });
+  return SECTIONS.flatMap(({ section, heading }) =>
+    createSection<string | ReviewLine>(
+      heading,
+      lines.filter(line => line.section === section),
+    ),
+  );
 }
 
 type ReviewListProps = {

@@ -4,13 +4,17 @@ import { IconTile } from '../../../components/IconTile';
 import { ListRow } from '../../../components/ListRow';
 import { RowGroup } from '../../../components/RowGroup';
 import { SwitchRow } from '../../../components/SwitchRow';
+import { formatShortDate } from '../../../i18n/dates';
 import { formatCount, formatNumber } from '../../../i18n/numbers';
+import { SumCheckRow } from './SumCheckRow';
 import type { ReceiptReview } from './useReceiptReview';
 
 export function ReviewSummary({ review }: { review: ReceiptReview }) {
   const productLineCount = review.lines.filter(
     line => line.section !== 'other' || line.isAccepted,
   ).length;
+  const matchedLineCount = review.lines.filter(line => line.isAccepted).length;
+  const [earlierScan] = review.review.earlierScans;
   const hasProducts = productLineCount > 0;
   return (
     <View className="pt-1">
@@ -24,7 +28,7 @@ export function ReviewSummary({ review }: { review: ReceiptReview }) {
           }
           title={
             hasProducts
-              ? `${formatNumber(review.acceptedLineCount)} of ${formatCount(productLineCount, 'line')} matched`
+              ? `${formatNumber(matchedLineCount)} of ${formatCount(productLineCount, 'line')} matched`
               : 'No products found'
           }
           caption={
@@ -33,12 +37,17 @@ export function ReviewSummary({ review }: { review: ReceiptReview }) {
               : 'Scan again with the names and prices in the frame.'
           }
         />
+        {hasProducts && <SumCheckRow sumCheck={review.review.sumCheck} />}
         {review.resemblesEarlierReceipt && (
           <SwitchRow
             title="Count as a new receipt"
-            caption="This looks like one you’ve already applied, so we won’t count it twice."
+            caption={
+              earlierScan
+                ? `This looks like the one you applied on ${formatShortDate(earlierScan.scannedOn)}, so we won’t count it twice.`
+                : 'Every ticked line will be added.'
+            }
             checked={review.isSeparate}
-            onChange={review.setIsSeparate}
+            onChange={review.toggleSeparate}
           />
         )}
       </RowGroup>

@@ -1,16 +1,21 @@
+import { multiplyDecimal } from '../../../domain/common/decimal';
+import { hasPrice, type Item } from '../../../domain/items/item';
+import type { Packs } from '../../../domain/receipt/receipt';
 import {
-  formatCount,
+  estimatePackPrice,
+  isEstimated,
+  isUnusualAmount,
+} from '../../../domain/receipt/review/measurePacks';
+import {
+  findPriceChange,
+  type ReviewLine,
+} from '../../../domain/receipt/review/reviewLines';
+import {
   formatMoney,
   formatNumber,
   formatPercent,
+  formatWithUnit,
 } from '../../../i18n/numbers';
-import { hasPrice, type Item } from '../../../domain/items/item';
-import {
-  findPriceChange,
-  getLinePurchase,
-  type ReviewLine,
-} from '../../../domain/receipt/reviewLines';
-import type { ReceiptPurchase } from '../../../domain/receipt/sumPurchases';
 import type { Tone } from '../../../theme/tones';
 import type { ReceiptReview } from './useReceiptReview';
 
@@ -18,60 +23,84 @@ export type LineBadge = { label: string; tone: Tone };
 
 const TRAILING_PRICE_PATTERN = /([^@\s])\s+[$£€]?(\d+)[.,](\d{2})$/;
 
-/** Returns the raw line without a trailing amount that the row shows as its price. */
-export function getPrintedName({ rawLine, price }: ReviewLine): string {
-  return rawLine.replace(
+/** Returns the printed line without a trailing amount that the row shows as its price. */
+export function getPrintedName({ text, price }: ReviewLine): string {
+  return text.replace(
     TRAILING_PRICE_PATTERN,
-    (text, prefix: string, whole: string, decimals: string) =>
-      Number(`${whole}.${decimals}`) === price ? prefix : text,
+    (match, prefix: string, whole: string, decimals: string) =>
+      Number(`${whole}.${decimals}`) === price ? prefix : match,
   );
 }
 
 function getUnassignedTitle({ source, section }: ReviewLine): string {
-  if (source !== 'matcher') return 'Ignored';
+  if (source === 'user' || source === 'correction') return 'Ignored';
   return section === 'other' ? 'Not a product' : 'Choose an item';
 }
 
-function getConfidenceBadge(line: ReviewLine): LineBadge {
-  if (line.source === 'user') return { label: 'Your choice', tone: 'primary' };
-  if (line.source === 'correction') {
-    return { label: 'Remembered', tone: 'primary' };
-  }
-  const tone = line.section === 'matched' ? 'primary' : 'warning';
-  return { label: formatPercent(line.confidence), tone };
+/** Names the size only when it is not the usual one. */
+function formatTitle(item: Item, { count, size }: Packs): string {
+  const name =
+    size === item.packSize
+      ? item.name
+      : `${item.name}, ${formatWithUnit(size, item.unit)}`;
+  return count > 1 ? `${name} × ${formatNumber(count)}` : name;
 }
 
-/** Names the packs of the item that the list already counts, when they affect the result. */
-function getCountBadge(
-  { itemId, packCount }: ReceiptPurchase,
-  { isAlreadyCounted, countedPacks }: ReceiptReview,
-): LineBadge | undefined {
-  if (isAlreadyCounted(itemId)) {
-    return { label: 'Already counted', tone: 'neutral' };
+function getSourceBadge(line: ReviewLine): LineBadge | undefined {
+  switch (line.source) {
+    case 'user':
+      return { label: 'Your choice', tone: 'primary' };
+    case 'correction':
+      return { label: 'Remembered', tone: 'primary' };
+    case 'earlierReview':
+      return line.listId === null
+        ? undefined
+        : { label: 'Already counted', tone: 'neutral' };
+    case 'matcher':
+      return {
+        label: formatPercent(line.confidence),
+        tone: line.section === 'uncertain' ? 'warning' : 'primary',
+      };
   }
-  const checkedPacks = countedPacks?.checkedPacks.get(itemId) ?? 0;
-  const receiptPacks = countedPacks?.receiptPacks.get(itemId) ?? 0;
-  if (checkedPacks > receiptPacks + packCount) {
-    const label = `You ticked ${formatNumber(checkedPacks)}`;
+}
+
+function getAmountBadge(
+  line: ReviewLine,
+  packs: Packs,
+  item: Item,
+  currency: string,
+): LineBadge | undefined {
+  if (isUnusualAmount(line.price, packs, item)) {
+    const packPrice = estimatePackPrice(packs.size, item);
+    const label =
+      line.price && packPrice > 0
+        ? `Usually ${formatMoney(multiplyDecimal(packPrice, packs.count), currency)}`
+        : `Usually ${formatWithUnit(item.packSize, item.unit)}`;
     return { label, tone: 'warning' };
   }
-  if (receiptPacks === 0) return undefined;
-  const label = `Adds to ${formatCount(receiptPacks, 'pack')}`;
-  return { label, tone: 'neutral' };
+  return isEstimated(line, item) && !line.hasEditedPacks
+    ? { label: 'Estimated amount', tone: 'warning' }
+    : undefined;
 }
 
 function getPriceBadge(
-  purchase: ReceiptPurchase,
+  line: ReviewLine,
   item: Item,
   review: ReceiptReview,
   currency: string,
 ): LineBadge | undefined {
-  const change = findPriceChange(purchase, item);
+  // An unchecked line keeps its badges, so that the row keeps its height.
+  const ownChange = findPriceChange([line], item);
+  const change =
+    ownChange && line.isAccepted
+      ? review.priceChanges.find(other => other.item === item)
+      : ownChange;
   if (!change) return undefined;
   if (review.isPriceAccepted(change)) {
     const label = `Now ${formatMoney(change.price, currency)}`;
     return { label, tone: 'primary' };
   }
+  if (change.isUnusual) return undefined;
   const label = hasPrice(item)
     ? `Was ${formatMoney(item.packPrice, currency)}`
     : 'First price';
@@ -84,27 +113,23 @@ export function describeLine(
   review: ReceiptReview,
   currency: string,
 ): { title: string; badges: LineBadge[] } {
-  const item = line.itemId !== null && review.itemsById.get(line.itemId);
-  if (!item) return { title: getUnassignedTitle(line), badges: [] };
-  const linePurchase = getLinePurchase(line, item);
-  const { packCount } = linePurchase;
-  const title =
-    packCount > 1 ? `${item.name} × ${formatNumber(packCount)}` : item.name;
-  const isGuess = line.section === 'uncertain' && line.source === 'matcher';
-  if (isGuess && !line.isAccepted) {
-    return { title: `${title}?`, badges: [getConfidenceBadge(line)] };
-  }
-  // An unticked line keeps its badges, so that the row keeps its height.
-  const purchase =
-    review.purchases.find(
-      ({ itemId }) => line.isAccepted && itemId === item.id,
-    ) ?? linePurchase;
+  const { packs } = line;
+  const item = review.itemsById.get(line.itemId ?? '');
+  if (!item || !packs) return { title: getUnassignedTitle(line), badges: [] };
+  const title = formatTitle(item, packs);
+  const isGuess =
+    line.section === 'uncertain' && line.source !== 'user' && !line.isAccepted;
+  const amountBadges =
+    isGuess || line.isConfirmed
+      ? []
+      : [
+          getPriceBadge(line, item, review, currency) ??
+            getAmountBadge(line, packs, item, currency),
+        ];
   return {
-    title,
-    badges: [
-      getConfidenceBadge(line),
-      getPriceBadge(purchase, item, review, currency),
-      getCountBadge(purchase, review),
-    ].filter(badge => badge !== undefined),
+    title: isGuess ? `${title}?` : title,
+    badges: [getSourceBadge(line), ...amountBadges].filter(
+      badge => badge !== undefined,
+    ),
   };
 }

@@ -1,68 +1,88 @@
 import { useCallback, useMemo, useState } from 'react';
-import type { ReviewedReceipt } from '../../../domain/receipt/receiptOperations';
 import {
-  countPacks,
-  findRepeatedItemIds,
-} from '../../../domain/receipt/countedPacks';
-import { matchReceiptLines } from '../../../domain/receipt/matchReceiptLines';
-import { createReceiptSignature } from '../../../domain/receipt/receiptSignature';
+  meetsManualCheck,
+  planChecks,
+} from '../../../domain/receipt/counting/planChecks';
+import {
+  createReview,
+  createSeparateReview,
+  reopenReview,
+} from '../../../domain/receipt/review/createReview';
 import {
   assignItem,
-  collectCorrections,
-  createReviewLine,
-  findPriceChange,
+  getAcceptedLines,
+  listPriceChanges,
   type PriceChange,
   type ReviewLine,
-  sumAcceptedLines,
-} from '../../../domain/receipt/reviewLines';
+} from '../../../domain/receipt/review/reviewLines';
+import { scanReceipt } from '../../../domain/receipt/review/scanReceipt';
 import { indexItemsById, type Records } from '../../../domain/records';
 import { useAppSelector } from '../../../hooks/useAppSelector';
-import { selectRecords } from '../../../store/selectors/records';
+import type { ScreenProps } from '../../../navigation/routes';
+import { selectRecords, selectToday } from '../../../store/selectors/records';
 
-function analyzeReceipt(rawLines: readonly string[], records: Records) {
-  const { items, receiptCorrections, openList } = records;
-  const signature = createReceiptSignature(rawLines);
-  return {
-    signature,
-    itemsById: indexItemsById(items),
-    initialLines: matchReceiptLines(rawLines, items, receiptCorrections).map(
-      createReviewLine,
-    ),
-    repeatedItemIds: findRepeatedItemIds(records, signature),
-    countedPacks: openList && countPacks(openList),
-  };
+type ReviewSource = ScreenProps<'ReceiptMatches'>['route']['params'];
+
+/** `separateReview` is present when a new scan resembles an earlier one. */
+function createReviews(source: ReviewSource, records: Records, today: string) {
+  if ('receiptId' in source) {
+    return { records, review: reopenReview(source.receiptId, records) };
+  }
+  const scan = scanReceipt(source.lines, records);
+  const review = createReview(scan, records, today);
+  return review.earlierScans.length > 0
+    ? { records, review, separateReview: createSeparateReview(scan, records) }
+    : { records, review };
 }
 
 /** Holds the user's edits to a receipt. It reads the records once, so applying does not change the rows on screen. */
-export function useReceiptReview(rawLines: readonly string[]) {
-  const records = useAppSelector(selectRecords);
-  const [analysis] = useState(() => analyzeReceipt(rawLines, records));
-  const { signature, itemsById, initialLines, repeatedItemIds } = analysis;
-  const [lines, setLines] = useState(initialLines);
-  const [isSeparate, setIsSeparate] = useState(false);
+export function useReceiptReview(source: ReviewSource) {
+  const currentRecords = useAppSelector(selectRecords);
+  const today = useAppSelector(selectToday);
+  const [initial] = useState(() =>
+    createReviews(source, currentRecords, today),
+  );
+  const { records, separateReview } = initial;
+  const itemsById = indexItemsById(records.items);
+  // Each reading keeps its own edits, so that switching between them loses none.
+  const [reviews, setReviews] = useState({
+    shown: initial.review,
+    hidden: separateReview,
+  });
+  const review = reviews.shown;
+  const { lines } = review;
   // An acceptance holds for one amount, so it lapses when an edit changes the pack price.
   const [acceptedPrices, setAcceptedPrices] = useState<
     ReadonlyMap<string, number | null>
   >(new Map());
 
-  const purchases = useMemo(
-    () => sumAcceptedLines(lines, itemsById),
+  const priceChanges = useMemo(
+    () => listPriceChanges(lines, itemsById),
     [lines, itemsById],
   );
-  const priceChanges = purchases.flatMap(
-    purchase => findPriceChange(purchase, itemsById.get(purchase.itemId)) ?? [],
+  const checkChanges = useMemo(
+    () => planChecks(records, review),
+    [records, review],
   );
   const isPriceAccepted = ({ item, price }: PriceChange) =>
     acceptedPrices.get(item.id) === price;
 
+  const updateLines = useCallback(
+    (update: (previousLines: readonly ReviewLine[]) => ReviewLine[]) =>
+      setReviews(({ shown, hidden }) => ({
+        shown: { ...shown, lines: update(shown.lines) },
+        hidden,
+      })),
+    [],
+  );
   const updateLine = useCallback(
     (index: number, changes: Partial<ReviewLine>) =>
-      setLines(previousLines =>
+      updateLines(previousLines =>
         previousLines.map(line =>
           line.index === index ? { ...line, ...changes } : line,
         ),
       ),
-    [],
+    [updateLines],
   );
 
   function setPricesAccepted(changes: PriceChange[], isAccepted: boolean) {
@@ -73,35 +93,37 @@ export function useReceiptReview(rawLines: readonly string[]) {
     setAcceptedPrices(prices);
   }
 
-  function createReviewedReceipt(): ReviewedReceipt {
-    const prices = new Map(
-      priceChanges
-        .filter(isPriceAccepted)
-        .map(({ item, price }) => [item.id, price]),
-    );
-    const corrections = collectCorrections(lines);
-    return { signature, purchases, prices, corrections, isSeparate };
-  }
-
+  const prices = new Map(
+    priceChanges
+      .filter(isPriceAccepted)
+      .map(({ item, price }) => [item.id, price]),
+  );
+  const hasAssignments = lines.some(line => line.source === 'user');
   return {
+    review,
     lines,
     itemsById,
-    purchases,
     priceChanges,
-    countedPacks: analysis.countedPacks,
-    acceptedLineCount: lines.filter(line => line.isAccepted).length,
-    hasAssignments: lines.some(line => line.source === 'user'),
-    resemblesEarlierReceipt: repeatedItemIds.size > 0,
-    isSeparate,
-    setIsSeparate,
-    isAlreadyCounted: (itemId: string) =>
-      !isSeparate && repeatedItemIds.has(itemId),
+    prices,
+    checkChanges,
+    manualChanges: checkChanges.filter(meetsManualCheck),
+    acceptedLineCount: getAcceptedLines(lines).length,
+    hasChanges: checkChanges.length > 0 || hasAssignments || prices.size > 0,
+    resemblesEarlierReceipt: separateReview !== undefined,
+    isSeparate:
+      separateReview !== undefined && review.earlierScans.length === 0,
+    toggleSeparate: () =>
+      setReviews(({ shown, hidden = shown }) => ({
+        shown: hidden,
+        hidden: shown,
+      })),
     isPriceAccepted,
     setPricesAccepted,
     updateLine,
     assignLine: (line: ReviewLine, itemId: string | null) =>
-      setLines(assignItem(lines, line, itemId)),
-    createReviewedReceipt,
+      updateLines(previousLines =>
+        assignItem(previousLines, line, itemsById.get(itemId ?? '') ?? null),
+      ),
   };
 }
 

@@ -15,6 +15,7 @@ import {
 } from '../../../store/selectors/records';
 import { useIsLargeText } from '../../../theme/layout';
 import { ReadOnlyBanner } from '../../common/subscription/ReadOnlyBanner';
+import { AppliedReceipts } from '../AppliedReceipts';
 import { ExtraStatusNotice } from '../ExtraStatusNotice';
 import {
   selectExtraStatus,
@@ -82,6 +83,7 @@ export function LineListHeader() {
         />
       )}
       {hasBudgetFigures ? <BudgetCard /> : <ExtraStatusNotice />}
+      <AppliedReceipts />
       {!hasLines && <NothingToBuy />}
       {hasLines && isLargeText && <ListTotal />}
     </View>

@@ -7,6 +7,7 @@ import { DateTimePickerStub } from '../stubs/dateTimePicker.mjs';
 import { DocumentPickerStub } from '../stubs/documentPicker.mjs';
 import { FileSystemStub } from '../stubs/fileSystem.mjs';
 import { gestureHandlerStub } from '../stubs/gestureHandler.mjs';
+import { ImagePickerStub } from '../stubs/imagePicker.mjs';
 import { keyboardControllerStub } from '../stubs/keyboardController.mjs';
 import { localizeStub } from '../stubs/localize.mjs';
 import { nativeAnimatedStub } from '../stubs/nativeAnimated.mjs';
@@ -58,6 +59,7 @@ export class Device {
   datePicker = new DateTimePickerStub(this);
   documentPicker = new DocumentPickerStub(this);
   fileSystem = new FileSystemStub();
+  imagePicker = new ImagePickerStub(this);
   network = new NetworkingStub(this);
   notifications = new NotifeeStub(this);
   share = new ShareStub(this);
