@@ -52,7 +52,7 @@ export const FLOWS = [
       await capture('undo');
       await page.getByRole('tab', { name: 'Dashboard' }).click();
       await press('Settings');
-      await page.getByText('Couldn’t be read').scrollIntoViewIfNeeded();
+      await page.getByText(/^Couldn’t be read/).scrollIntoViewIfNeeded();
       await capture('settings');
       await press(/^Deleted items/);
       await capture('list');
