@@ -22,7 +22,6 @@ import { createSetAsideEntries, DAMAGED_KEY_PREFIX } from './setAside';
 import {
   createStorageId,
   type Entries,
-  readTexts,
   removeKeys,
   writeEntries,
 } from './storageAccess';

@@ -73,12 +73,12 @@ export function createDamageRows(
   return [...rowsByKey.values()];
 }
 
-/** Returns a short list of titles, such as "Rice, A past shop ×2". */
+/** Returns a short list of titles, such as "Rice · A past shop ×2". */
 export function summarizeDamage(records: readonly DamagedRecord[]): string {
   const titles = createDamageRows(records).map(({ title, count }) =>
     count > 1 ? `${title} ×${formatNumber(count)}` : title,
   );
-  const listedTitles = titles.slice(0, MAX_SUMMARY_TITLE_COUNT).join(', ');
+  const listedTitles = titles.slice(0, MAX_SUMMARY_TITLE_COUNT).join(' · ');
   const remainingCount = titles.length - MAX_SUMMARY_TITLE_COUNT;
   return remainingCount > 0
     ? `${listedTitles} and ${formatNumber(remainingCount)} more`
