@@ -69,14 +69,14 @@ const STEPS = {
       reserveQty,
     }),
   setDate: (session, index, quantity) =>
-    session.actions.setBatchDate(
+    session.actions.updateBatch(
       {
         itemId: pickItem(session, index).id,
         area: 'reserve',
         batchIndex: 0,
         quantity,
       },
-      '2027-06-01',
+      { bestBefore: '2027-06-01' },
     ),
   discard: (session, index, quantity) =>
     session.actions.discardBatch({

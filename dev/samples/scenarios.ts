@@ -74,9 +74,9 @@ async function populateFamily(session: SampleSession) {
 
   const tuna = session.getItem('Tuna');
   const quantity = tuna.reserveBatches[0]?.quantity ?? 0;
-  await session.actions.setBatchDate(
+  await session.actions.updateBatch(
     { itemId: tuna.id, area: 'reserve', batchIndex: 0, quantity },
-    addCalendarDays(toCalendarDate(session.clock.getNow()), 5),
+    { bestBefore: addCalendarDays(toCalendarDate(session.clock.getNow()), 5) },
   );
 }
 

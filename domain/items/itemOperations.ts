@@ -19,7 +19,8 @@ import {
 } from '../records';
 import { RuleError } from '../RuleError';
 import { setQuantities, setStock, type Stock } from '../stock/stock';
-import { findPackByBarcode, getBarcodes } from './packs';
+import { assertUnique } from './duplicates';
+import { findPackByBarcode } from './packs';
 import { convertItem, convertLine } from './unitChange';
 
 /** An area without batches gets one for its quantity, stored today. */
@@ -37,37 +38,6 @@ export function findItemByName(items: readonly Item[], name: string) {
 /** `barcode` must be normalised. */
 export function findItemByBarcode(items: readonly Item[], barcode: string) {
   return items.find(item => !item.archived && findPackByBarcode(item, barcode));
-}
-
-/** Throws when an item in `newItems` shares its name or barcode with another active item. */
-export function assertUnique(
-  otherItems: readonly Item[],
-  newItems: readonly Item[],
-) {
-  const itemsByName = new Map<string, Item>();
-  const itemsByBarcode = new Map<string, Item>();
-  const register = (item: Item) => {
-    itemsByName.set(getNormalizedName(item.name), item);
-    for (const barcode of getBarcodes(item)) itemsByBarcode.set(barcode, item);
-  };
-  otherItems.filter(item => !item.archived).forEach(register);
-
-  for (const item of newItems) {
-    const sameName = itemsByName.get(getNormalizedName(item.name));
-    if (sameName) {
-      const message = `name "${item.name}" belongs to item ${sameName.id}`;
-      throw new RuleError('duplicateName', message, sameName.name);
-    }
-    for (const barcode of getBarcodes(item)) {
-      const sameBarcode = itemsByBarcode.get(barcode);
-      if (sameBarcode) {
-        const message = `barcode ${barcode} belongs to item ${sameBarcode.id}`;
-        throw new RuleError('duplicateBarcode', message, sameBarcode.name);
-      }
-      itemsByBarcode.set(barcode, item);
-    }
-    register(item);
-  }
 }
 
 function createItem(newItem: NewItem, context: OperationContext): Item {

@@ -7,7 +7,8 @@ import {
 import { RuleError } from '../RuleError';
 import type { ShoppingList } from '../shopping/shoppingLine';
 import { reviseItem } from './item';
-import { assertItemLimit, assertUnique } from './itemOperations';
+import { assertUnique } from './duplicates';
+import { assertItemLimit } from './itemOperations';
 
 function restoreLines(
   openList: ShoppingList,

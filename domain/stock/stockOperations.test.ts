@@ -67,9 +67,9 @@ test('stock leaves the reserve earliest date first', async () => {
   });
   await session.advanceDays(7);
   await actions.addStock(itemId, 3, 'reserve');
-  await actions.setBatchDate(
+  await actions.updateBatch(
     { itemId, area: 'reserve', batchIndex: 1, quantity: 3 },
-    '2027-03-01',
+    { bestBefore: '2027-03-01' },
   );
   await actions.moveStock(itemId, 3, 'pantry');
   expect(getRice().reserveBatches).toEqual([
@@ -81,9 +81,9 @@ test('dating part of a batch splits it', async () => {
   const { actions, itemId, getRice } = await createRiceSession({
     reserveQty: 5,
   });
-  await actions.setBatchDate(
+  await actions.updateBatch(
     { itemId, area: 'reserve', batchIndex: 0, quantity: 2 },
-    '2027-03-01',
+    { bestBefore: '2027-03-01' },
   );
   expect(getRice().reserveBatches).toEqual([
     { quantity: 2, storedOn: TODAY, bestBefore: '2027-03-01' },

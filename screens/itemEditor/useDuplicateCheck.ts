@@ -1,17 +1,12 @@
 import { useDialog } from '../../components/dialog/useDialog';
 import { useToast } from '../../components/toast/useToast';
-import type { Item, ItemInput } from '../../domain/items/item';
-import {
-  findItemByBarcode,
-  findItemByName,
-} from '../../domain/items/itemOperations';
+import type { ItemInput } from '../../domain/items/item';
+import { type Duplicate, findDuplicate } from '../../domain/items/duplicates';
 import { useActions } from '../../hooks/useActions';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useAppSelector } from '../../hooks/useAppSelector';
 import { selectActiveItems } from '../../store/selectors/records';
 import type { ItemForm } from './itemFormSchema';
-
-type Duplicate = { item: Item; field: 'name' | 'barcode'; message: string };
 
 type DuplicateCheckOptions = {
   form: ItemForm;
@@ -20,19 +15,10 @@ type DuplicateCheckOptions = {
   leaveScreen: (navigate: () => void) => void;
 };
 
-function findDuplicate(
-  items: readonly Item[],
-  { name, barcode }: ItemInput,
-): Duplicate | null {
-  const sameBarcode = barcode && findItemByBarcode(items, barcode);
-  if (sameBarcode) {
-    const message = `That barcode belongs to ${sameBarcode.name}`;
-    return { item: sameBarcode, field: 'barcode', message };
-  }
-  const sameName = findItemByName(items, name);
-  if (!sameName) return null;
-  const message = `You already have ${sameName.name}`;
-  return { item: sameName, field: 'name', message };
+function describeDuplicate({ field, item }: Duplicate): string {
+  return field === 'barcode'
+    ? `That barcode belongs to ${item.name}`
+    : `You already have ${item.name}`;
 }
 
 /** Returns a function that returns true when `input` is unique, and otherwise offers the existing item. */
@@ -48,12 +34,12 @@ export function useDuplicateCheck({
   const items = useAppSelector(selectActiveItems);
 
   async function offerDuplicate(
-    { item, field, message }: Duplicate,
+    { item, field }: Duplicate,
     barcode: string | null,
   ) {
     const canAddBarcode = !itemId && barcode !== null && item.barcode === null;
     const choice = await dialog.choose({
-      title: message,
+      title: describeDuplicate({ item, field }),
       message: `Change the ${field} here, or go to that item without saving this one.`,
       cancelLabel: 'Keep editing',
       actions: [
@@ -76,7 +62,7 @@ export function useDuplicateCheck({
     const otherItems = items.filter(item => item.id !== itemId);
     const duplicate = findDuplicate(otherItems, input);
     if (!duplicate) return true;
-    form.setError(duplicate.field, { message: duplicate.message });
+    form.setError(duplicate.field, { message: describeDuplicate(duplicate) });
     void offerDuplicate(duplicate, input.barcode);
     return false;
   };
