@@ -13,6 +13,12 @@ test.each([
   [',25', 0.25],
   ['3.', 3],
   ['0', 0],
+  ['١٫٥', 1.5],
+  ['۱۲٫۰۹', 12.09],
+  ['२.५', 2.5],
+  ['๑๐', 10],
+  ['１．５', 1.5],
+  ['𝟗𝟘', 90],
 ])('parseDecimal reads %p as %p', (text, expected) => {
   expect(parseDecimal(text)).toBe(expected);
 });
@@ -29,6 +35,9 @@ test.each([
   '+1',
   '1e3',
   '2kg',
+  '١٬٠٠٠',
+  '1²',
+  '1½',
   '9'.repeat(20),
 ])('parseDecimal refuses %p', text => {
   expect(parseDecimal(text)).toBeNull();

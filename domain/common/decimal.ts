@@ -3,6 +3,8 @@
  * and all arithmetic on them runs in integer hundredths.
  */
 
+import { normalizeDigits } from './digits';
+
 const DECIMAL_PATTERN = /^(\d+([.,]\d{0,2})?|[.,]\d{1,2})$/;
 
 export function toHundredths(value: number): number {
@@ -52,10 +54,11 @@ export function floorRatio(ratio: number): number {
 
 /**
  * Parses a typed, non-negative number with a comma or a period and up to two
- * decimals. Returns null for any other text, including grouping separators.
+ * decimals, in the digits of any script. Returns null for any other text,
+ * including grouping separators.
  */
 export function parseDecimal(text: string): number | null {
-  const trimmedText = text.trim();
+  const trimmedText = normalizeDigits(text.trim());
   if (!DECIMAL_PATTERN.test(trimmedText)) return null;
   const value = Number(trimmedText.replace(',', '.'));
   return Number.isSafeInteger(toHundredths(value)) ? value : null;

@@ -1,4 +1,7 @@
+import pluralize from 'pluralize';
+
 const COMBINING_MARKS = /[\u0300-\u036f]/g;
+const INFLECTABLE_WORD = /^[a-z]{3,}$/;
 
 /** Returns the form in which names are searched and compared: no case, accents or extra spaces. */
 export function normalizeText(text: string): string {
@@ -17,9 +20,17 @@ export function compareStrings(left: string, right: string): number {
   return left < right ? -1 : 1;
 }
 
-/** Returns a predicate that accepts normalised text containing every word of `query`. */
+/** The other grammatical number must end a word, so that "peas" does not find "peanuts". */
+function createWordPredicate(word: string): (text: string) => boolean {
+  if (!INFLECTABLE_WORD.test(word)) return text => text.includes(word);
+  const forms = [pluralize.singular(word), pluralize.plural(word)];
+  const pattern = new RegExp(`${word}|(${forms.join('|')})\\b`);
+  return text => pattern.test(text);
+}
+
+/** Returns a predicate that accepts normalised text containing every word of `query`, in the singular or plural. */
 export function createSearchPredicate(query: string) {
-  const words = normalizeText(query).split(' ');
+  const predicates = normalizeText(query).split(' ').map(createWordPredicate);
   return (normalizedText: string) =>
-    words.every(word => normalizedText.includes(word));
+    predicates.every(matchesWord => matchesWord(normalizedText));
 }

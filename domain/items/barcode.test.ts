@@ -68,3 +68,7 @@ describe('parseTypedBarcode', () => {
     },
   );
 });
+
+test('parseTypedBarcode reads the digits of any script', () => {
+  expect(parseTypedBarcode('٥٠١٢٣٤٥٦٧٨٩٠٠')).toBe('5012345678900');
+});

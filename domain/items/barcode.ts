@@ -1,3 +1,5 @@
+import { normalizeDigits } from '../common/digits';
+
 export type BarcodeFormat = 'ean-13' | 'ean-8' | 'upc-a' | 'upc-e';
 
 const SHORT_CODE_LENGTH = 8;
@@ -62,7 +64,7 @@ export function normalizeBarcode(code: string, format: BarcodeFormat): string {
  * are read as UPC-E, because GS1 reserves those EAN-8 codes for in-store use.
  */
 export function parseTypedBarcode(text: string): string | null {
-  const digits = text.replace(/[\s-]/g, '');
+  const digits = normalizeDigits(text).replace(/[\s-]/g, '');
   if (!TYPED_CODE_PATTERN.test(digits)) return null;
   const isValidUncompressed = hasValidCheckDigit(digits);
   const isUpcE =

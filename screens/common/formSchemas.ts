@@ -2,6 +2,7 @@
 
 import { z } from 'zod';
 import { parseDecimal } from '../../domain/common/decimal';
+import { normalizeDigits } from '../../domain/common/digits';
 import { formatNumber } from '../../i18n/numbers';
 import { MAX_NAME_LENGTH, MAX_PRICE, MAX_QUANTITY } from '../../domain/limits';
 
@@ -17,7 +18,7 @@ type NumberRules = {
 function describeInvalidText(text: string, { integer }: NumberRules): string {
   if (/^\s*[-−]/.test(text)) return 'Can’t be less than 0';
   if (integer) return 'Enter a whole number, such as 2';
-  if (/^\s*\d*[.,]\d{3,}\s*$/.test(text)) {
+  if (/^\s*\d*[.,]\d{3,}\s*$/.test(normalizeDigits(text))) {
     return 'Use up to 2 decimals, and no thousands separator';
   }
   return 'Enter a number, such as 2 or 1.5';

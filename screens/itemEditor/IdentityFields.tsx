@@ -49,7 +49,7 @@ export function IdentityFields({
   }
 
   function changeUnit(nextUnit: string) {
-    if (nextUnit !== unit) setUnitChange(controller.changeUnit(nextUnit));
+    setUnitChange(controller.changeUnit(nextUnit));
   }
 
   return (

@@ -5,44 +5,57 @@ import { OptionSheet } from '../../components/OptionSheet';
 import { PickerField } from '../../components/PickerField';
 import { TextField } from '../../components/TextField';
 import { MAX_UNIT_LENGTH } from '../../domain/limits';
-import { toUnitIdentifier } from '../../domain/units/unitNames';
+import { parseTypedUnit } from '../../domain/units/typedUnit';
 import { COUNTED_UNITS, MEASURED_UNITS } from '../../domain/units/units';
+import { inflectUnit } from '../../i18n/labels';
 
-const UNIT_OPTIONS = [...MEASURED_UNITS, ...COUNTED_UNITS].map(unit => ({
-  value: unit,
-  label: unit,
-}));
+const OFFERED_UNITS = [...MEASURED_UNITS, ...COUNTED_UNITS];
 
 type UnitFieldProps = { value: string; onChange: (unit: string) => void };
 
-function CustomUnitInput({ value, onChange }: UnitFieldProps) {
-  const isBuiltIn = UNIT_OPTIONS.some(option => option.value === value);
-  const [text, setText] = useState(isBuiltIn ? '' : value);
-  const [error, setError] = useState<string>();
+function UnitSheet({
+  value,
+  onChange,
+  onClose,
+}: UnitFieldProps & { onClose: () => void }) {
+  const [initialText] = useState(OFFERED_UNITS.includes(value) ? '' : value);
+  const [text, setText] = useState(initialText);
 
-  function submitUnit() {
-    const unit = text.trim() === value ? value : toUnitIdentifier(text.trim());
-    if (unit === '') setError('Enter a unit, such as tub');
-    else if (unit.length > MAX_UNIT_LENGTH) {
-      setError(`Use up to ${MAX_UNIT_LENGTH} characters`);
-    } else onChange(unit);
+  /** A selected option is applied after this, and replaces the typed unit. */
+  function closeWithTypedUnit() {
+    onClose();
+    const unit = parseTypedUnit(text);
+    if (text !== initialText && unit !== '') onChange(unit);
   }
 
   return (
-    <TextField
-      label="Or your own unit"
-      placeholder="tub, sachet…"
-      value={text}
-      error={error}
-      autoCapitalize="none"
-      onChangeText={setText}
-      onSubmitEditing={submitUnit}
-      action={
-        <IconButton
-          icon={Check}
-          label="Use this unit"
-          variant="plain"
-          onPress={submitUnit}
+    <OptionSheet
+      title="Unit"
+      options={OFFERED_UNITS.map(unit => ({
+        value: unit,
+        label: inflectUnit(1, unit),
+      }))}
+      value={value}
+      onSelect={onChange}
+      onClose={closeWithTypedUnit}
+      footer={
+        <TextField
+          label="Or your own unit"
+          placeholder="bucket, tub, sachet…"
+          value={text}
+          maxLength={MAX_UNIT_LENGTH}
+          autoCapitalize="none"
+          autoCorrect={false}
+          onChangeText={setText}
+          onSubmitEditing={closeWithTypedUnit}
+          action={
+            <IconButton
+              icon={Check}
+              label="Use this unit"
+              variant="plain"
+              onPress={closeWithTypedUnit}
+            />
+          }
         />
       }
     />
@@ -55,25 +68,14 @@ export function UnitField({ value, onChange }: UnitFieldProps) {
     <>
       <PickerField
         label="Unit"
-        valueText={value}
+        valueText={inflectUnit(1, value)}
         onPress={() => setIsOpen(true)}
       />
       {isOpen && (
-        <OptionSheet
-          title="Unit"
-          options={UNIT_OPTIONS}
+        <UnitSheet
           value={value}
-          onSelect={onChange}
+          onChange={onChange}
           onClose={() => setIsOpen(false)}
-          footer={
-            <CustomUnitInput
-              value={value}
-              onChange={unit => {
-                setIsOpen(false);
-                onChange(unit);
-              }}
-            />
-          }
         />
       )}
     </>
