@@ -61,10 +61,7 @@ export function buildPreviewRows(
       createEntryRows('covered', coveredEntries),
     ),
     ...createSection<PreviewRow>(
-      createHeading(
-        'Left in your pantry',
-        'What your usual shops would leave.',
-      ),
+      createHeading('Left in your pantry', 'After your usual shops and meals.'),
       leftovers.map(item => ({
         type: 'leftover',
         key: `leftover/${item.id}`,

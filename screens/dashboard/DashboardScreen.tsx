@@ -106,14 +106,22 @@ function LivingCards() {
 export function DashboardScreen() {
   const navigation = useAppNavigation();
   const household = useAppSelector(selectHousehold);
-  const { currentWeekIndex } = useAppSelector(selectWeekStatus);
+  const { currentWeekIndex, isCalendarWeekClosed } =
+    useAppSelector(selectWeekStatus);
+  const weekStartText = formatLongDate(
+    getWeekStart(household, currentWeekIndex),
+  );
 
   return (
     <TabScreen
       header={
         <TabHeader
           title="Your reserve"
-          caption={`Week of ${formatLongDate(getWeekStart(household, currentWeekIndex))}`}
+          caption={
+            isCalendarWeekClosed
+              ? `Next week, from ${weekStartText}`
+              : `Week of ${weekStartText}`
+          }
           actions={
             <IconButton
               icon={Settings}

@@ -48,7 +48,7 @@ export const FLOWS = [
       await press('Close 4 weeks');
       await capture('count-offer');
       await press('Not now');
-      await capture('put-away-past-date');
+      await press('Done');
     },
   },
   {
@@ -60,12 +60,14 @@ export const FLOWS = [
       await press('Tick all');
       await press('Confirm purchases');
       await capture('put-away-swaps');
-      await relaunchOn('2027-01-18');
+      await relaunchOn('2027-01-19');
       await openTab('Shopping');
       await press('Put away');
       await capture('put-away-overdue');
       await press('Catch up');
       await capture('last-week');
+      await press('Close week');
+      await capture('put-away-past-date');
     },
   },
   {
