@@ -26,6 +26,10 @@ const KIND_TEXTS: Record<string, KindText> = {
     title: 'An open shopping list',
     caption: 'Make a new one on the Shopping tab.',
   },
+  receipts: {
+    title: 'A scanned receipt',
+    caption: 'Your lists and stock are unchanged.',
+  },
   receiptCorrections: {
     title: 'Remembered receipt matches',
     caption: 'Putby learns them again as you scan.',
