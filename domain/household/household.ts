@@ -1,6 +1,5 @@
 import { z } from 'zod';
 import { HIGH_BUDGET_LIMIT } from './currency';
-import { subtractToZero } from '../common/decimal';
 import {
   amountSchema,
   decimalSchema,
@@ -14,6 +13,8 @@ import {
   MAX_LOCATION_NAME_LENGTH,
   MAX_MEMBER_COUNT,
 } from '../limits';
+import { oneOffLineSchema } from '../shopping/oneOffLine';
+import { weekBudgetSchema } from '../shopping/weekBudget';
 
 export const TARGET_MONTHS = [3, 6, 12] as const;
 export const WEEK_DAYS = [0, 1, 2, 3, 4, 5, 6] as const;
@@ -73,13 +74,14 @@ export const householdSchema = householdInputSchema.extend({
     .default([]),
   /** The week in which the first item was added. Earlier weeks are never closed. */
   firstItemWeekIndex: weekIndexSchema.nullable().default(null),
-  /** Extra budget kept for a pack that costs more than `weeklyExtraBudget`. */
+  /** Extra budget that earlier weeks did not spend. */
   savedBudget: amountSchema.default(0),
-  /** Extra budget spent or saved in the latest week that used any. */
-  extraSpending: z
-    .object({ weekIndex: weekIndexSchema, amount: decimalSchema })
-    .nullable()
-    .default(null),
+  /** In week order. */
+  weekBudgets: z.array(weekBudgetSchema).default([]),
+  /** The categories that the user has ordered for the shopping list. */
+  categoryOrder: z.array(z.string()).default([]),
+  /** The unchecked one-off lines that wait for the next list. Empty while a list is open. */
+  carriedOneOffLines: z.array(oneOffLineSchema).default([]),
   storedWaterLitres: amountSchema.default(0),
   adultKcal: dailyKcalSchema.default(DAILY_KCAL.adult),
   childKcal: dailyKcalSchema.default(DAILY_KCAL.child),
@@ -101,17 +103,4 @@ export function countPeople(household: { adults: number; children: number }) {
 
 export function getTargetWeekCount(household: Pick<Household, 'targetMonths'>) {
   return TARGET_WEEK_COUNTS[household.targetMonths];
-}
-
-export function getSpentBudget(household: Household, weekIndex: number) {
-  const { extraSpending } = household;
-  return extraSpending?.weekIndex === weekIndex ? extraSpending.amount : 0;
-}
-
-export function getRemainingBudget(household: Household, weekIndex: number) {
-  if (household.isLivingOnReserve) return 0;
-  return subtractToZero(
-    household.weeklyExtraBudget,
-    getSpentBudget(household, weekIndex),
-  );
 }

@@ -83,9 +83,12 @@ export class ExtraAllocator {
         left.price - right.price || compareByName(left.item, right.item),
     );
     this.coverages = new MinimumTree(this.candidates.map(getCandidateCoverage));
-    this.savingsStartIndex = this.countAffordable(
-      toHundredths(household.weeklyExtraBudget),
-    );
+    const weeklyBudget = toHundredths(household.weeklyExtraBudget);
+    // Every pack exceeds a zero budget, which can never save for one.
+    this.savingsStartIndex =
+      weeklyBudget > 0
+        ? this.countAffordable(weeklyBudget)
+        : this.candidates.length;
   }
 
   isFinished(): boolean {

@@ -17,7 +17,12 @@ import {
   summarizeSums,
   sumReserve,
 } from './reserve';
-import { carrySavedBudget } from '../shopping/savings';
+import {
+  calculateBudget,
+  chargeBudget,
+  projectNextShop,
+  settleBudget,
+} from '../shopping/budget';
 import { findUnpricedItems } from '../shopping/shoppingList';
 import { runToCompletion, type Task } from '../common/task';
 
@@ -56,21 +61,28 @@ function* simulateShops(
   onShop?: (packCounts: PackCounts) => void,
 ): Task<number | null> {
   const allocator = new ExtraAllocator(items, household);
-  let { savedBudget } = household;
+  const firstShop = projectNextShop(household);
+  let projected = firstShop.household;
   let weekCount = 0;
   for (; !allocator.isFinished(); weekCount++) {
     if (weekCount === maxWeekCount) return null;
     yield;
-    const { packCounts, savingsPack, unspentBudget } = allocator.allocateWeek(
-      household.weeklyExtraBudget,
-      savedBudget,
+    const weekIndex = firstShop.weekIndex + weekCount;
+    const budget = calculateBudget(
+      projected,
+      weekIndex,
+      allocator.getSavingsTarget(),
     );
-    savedBudget = carrySavedBudget({
-      savedBudget,
-      spentSavings: savingsPack?.item.packPrice ?? 0,
-      unspentBudget,
-      target: allocator.getSavingsTarget(),
-    });
+    const { packCounts, savingsPack, unspentBudget } = allocator.allocateWeek(
+      budget.available,
+      budget.targetSavings,
+    );
+    const use = {
+      usedBudget: subtractToZero(budget.available, unspentBudget),
+      usedSavings: savingsPack?.item.packPrice ?? 0,
+    };
+    const charged = chargeBudget(projected, budget, use, 1);
+    projected = settleBudget(charged, weekIndex).household;
     onShop?.(packCounts);
   }
   return weekCount;
@@ -190,7 +202,7 @@ export function* findBudgetForWeekCount(
   const maxWeekCount = Math.min(weekCount, MAX_FORECAST_WEEK_COUNT);
   const unfundedCost = subtractToZero(
     calculateRemainingCost(items, household),
-    household.savedBudget,
+    projectNextShop(household).household.savedBudget,
   );
   const averageCost = unfundedCost / maxWeekCount;
   const budgetLimit = getBudgetLimit(household.currency);

@@ -1,61 +1,76 @@
-import type { z } from 'zod';
-import { addDecimals, subtractToZero } from '../common/decimal';
-import {
-  getRemainingBudget,
-  type Household,
-  householdSchema,
-} from '../household/household';
+import { z } from 'zod';
+import type { CalendarDate } from '../common/dates';
+import { subtractDecimals, subtractToZero } from '../common/decimal';
+import type { Household } from '../household/household';
 import { patchHousehold, type Records } from '../records';
-import { addExtraSpending } from './listOperations';
-import { getPurchasedLines, sumLineCosts } from './listTotals';
-import { carrySavedBudget, findSavingsTarget } from './savings';
+import { getWeekStatus } from '../weeks/weekStatus';
+import { chargeBudget, getBudget, settleBudget } from './budget';
+import { calculateBudgetUse, getPurchasedLines } from './listTotals';
 import type { ShoppingList } from './shoppingLine';
+import {
+  addWeekBudgets,
+  createWeekBudget,
+  signedAmountSchema,
+  weekBudgetSchema,
+} from './weekBudget';
 
-/** What an undo needs to reverse an action's effect on the budget. Null when it had none. */
-export const budgetChangeSchema = householdSchema
-  .pick({ savedBudget: true, extraSpending: true })
+/** An action's effect on the budget, as differences, so that actions can be undone in any order. Null when it had none. */
+export const budgetChangeSchema = z
+  .object({
+    savedBudget: signedAmountSchema,
+    weekBudgets: z.array(weekBudgetSchema).default([]),
+  })
   .nullable()
   .default(null);
 
 export type BudgetChange = z.infer<typeof budgetChangeSchema>;
 
+type BudgetFields = Pick<Household, 'savedBudget' | 'weekBudgets'>;
+
 export function captureBudgetChange(
-  before: Household,
-  after: Household,
+  before: BudgetFields,
+  after: BudgetFields,
 ): BudgetChange {
-  const { savedBudget, extraSpending } = before;
-  return before === after ? null : { savedBudget, extraSpending };
+  const savedBudget = subtractDecimals(after.savedBudget, before.savedBudget);
+  const weekBudgets = addWeekBudgets(after.weekBudgets, before.weekBudgets, -1);
+  return savedBudget === 0 && weekBudgets.length === 0
+    ? null
+    : { savedBudget, weekBudgets };
 }
 
+/** Savings that have been spent since are charged to the oldest unclosed week of `records`. */
 export function revertBudgetChange(
   records: Records,
   change: BudgetChange,
+  today: CalendarDate,
 ): Records {
-  return change ? patchHousehold(records, change) : records;
+  if (!change) return records;
+  const { savedBudget, weekBudgets } = records.household;
+  const weekIndex = getWeekStatus(records, today).oldestUnclosedWeekIndex;
+  const spent = subtractToZero(change.savedBudget, savedBudget);
+  return patchHousehold(records, {
+    savedBudget: subtractToZero(savedBudget, change.savedBudget),
+    weekBudgets: addWeekBudgets(
+      addWeekBudgets(weekBudgets, change.weekBudgets, -1),
+      [createWeekBudget(weekIndex, { spent })],
+    ),
+  });
 }
 
-/** Charges the extras to the list's week, and saves what is left while a pack needs saving for. */
+/** Charges the extras to the list's week. `records` is from before the purchases, which can end the saving for a pack. */
 export function chargeShop(records: Records, list: ShoppingList): Records {
-  const { household, items } = records;
-  const costs = sumLineCosts(getPurchasedLines(list), household.savedBudget);
-  const unspentBudget = subtractToZero(
-    getRemainingBudget(household, list.weekIndex),
-    costs.usedBudget,
-  );
-  const target = findSavingsTarget(items, household);
-  const savedBudget = carrySavedBudget({
-    savedBudget: household.savedBudget,
-    spentSavings: costs.usedSavings,
-    unspentBudget,
-    target,
-  });
-  const spending = addDecimals(costs.usedBudget, target ? unspentBudget : 0);
-  return patchHousehold(addExtraSpending(records, list.weekIndex, spending), {
-    savedBudget,
-  });
+  const { items, household } = records;
+  const budget = getBudget(items, household, list.weekIndex);
+  const use = calculateBudgetUse(getPurchasedLines(list), budget);
+  const shopCount = list.isOffList ? 0 : 1;
+  return {
+    ...records,
+    household: chargeBudget(household, budget, use, shopCount),
+  };
 }
 
 /** Runs at the first close of a week. `savedAmount` is what that week put into savings. */
-export function settleWeekBudget(records: Records, _weekIndex: number) {
-  return { records, savedAmount: 0 };
+export function settleWeekBudget(records: Records, weekIndex: number) {
+  const { household, savedAmount } = settleBudget(records.household, weekIndex);
+  return { records: { ...records, household }, savedAmount };
 }

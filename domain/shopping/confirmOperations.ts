@@ -9,6 +9,7 @@ import {
 import {
   indexItemsById,
   type OperationContext,
+  patchHousehold,
   RECENT_LIST_COUNT,
   type Records,
 } from '../records';
@@ -37,7 +38,8 @@ function measureOutcome(
   const { household } = records;
   const itemsWithNewReserve = records.items.map((item, index) => {
     const reserveQty = purchased.items[index]?.reserveQty ?? item.reserveQty;
-    return reserveQty === item.reserveQty ? item : { ...item, reserveQty };
+    // Stock that was taken from the reserve is still on hand.
+    return reserveQty > item.reserveQty ? { ...item, reserveQty } : item;
   });
   const before = calculateReserveSummary(records.items, household);
   const after = calculateReserveSummary(itemsWithNewReserve, household);
@@ -90,15 +92,15 @@ export function recordShop(
     isPutAway: false,
   };
 
-  const purchased = addPurchases(records, context, datedList);
-  const charged = chargeShop(purchased, datedList);
+  const charged = chargeShop(records, datedList);
+  const purchased = addPurchases(charged, context, datedList);
   const confirmedList = {
     ...datedList,
     outcome: measureOutcome(records, purchased),
     isPutAway: getPendingPurchases(datedList).length === 0,
   };
   return {
-    ...charged,
+    ...purchased,
     confirmedLists: appendToLog(
       confirmedLists,
       [confirmedList],
@@ -121,27 +123,35 @@ export function confirmList(
 ): Records {
   const { openList } = records;
   if (openList?.id !== listId) return records;
-  return {
-    ...recordShop(confirmReceipts(records), context, openList, boughtOn),
-    openList: null,
-  };
+  const oneOffLines = openList.oneOffLines.filter(line => line.checked);
+  const carriedOneOffLines = openList.oneOffLines.filter(line => !line.checked);
+  return recordShop(
+    {
+      ...patchHousehold(confirmReceipts(records), { carriedOneOffLines }),
+      openList: null,
+    },
+    context,
+    { ...openList, oneOffLines },
+    boughtOn,
+  );
 }
 
 function reopenList(
   records: Records,
   list: ShoppingList,
   weekIndex = list.weekIndex,
-): ShoppingList {
+): Records {
   const itemsById = indexItemsById(records.items);
   const lines = list.lines.flatMap(line => {
     const item = itemsById.get(line.itemId);
     return item?.archived === false ? convertLine(line, line, item) : [];
   });
-  return {
+  const openList: ShoppingList = {
     ...list,
     weekIndex,
     weekStart: getWeekStart(records.household, weekIndex),
     lines,
+    oneOffLines: [...list.oneOffLines, ...records.household.carriedOneOffLines],
     status: 'open',
     outcome: null,
     confirmedOn: null,
@@ -149,6 +159,7 @@ function reopenList(
     earlierPurchases: [],
     isPutAway: false,
   };
+  return { ...patchHousehold(records, { carriedOneOffLines: [] }), openList };
 }
 
 /**
@@ -169,14 +180,15 @@ export function undoConfirm(
     throw new RuleError('undoListOpen', `list ${openList.id} is still open`);
   }
   const reversed = reverseStock(records, context, confirmUndo.stockDeltas);
+  const refunded = revertBudgetChange(
+    reopenReceipts(reversed, list.id),
+    confirmUndo.budgetChange,
+    context.today,
+  );
   return {
-    ...revertBudgetChange(
-      reopenReceipts(reversed, list.id),
-      confirmUndo.budgetChange,
-    ),
-    openList: list.isOffList
-      ? openList
-      : reopenList(reversed, list, confirmUndo.openWeekIndex),
+    ...(list.isOffList
+      ? refunded
+      : reopenList(refunded, list, confirmUndo.openWeekIndex)),
     confirmedLists: priorLists,
     confirmUndo: null,
   };

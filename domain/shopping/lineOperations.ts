@@ -1,36 +1,69 @@
 import { countSchema } from '../common/fieldSchemas';
 import { isBelowGoal } from '../reserve/goal';
-import { hasPrice, itemInputSchema, reviseItem } from '../items/item';
+import {
+  hasPrice,
+  type Item,
+  itemInputSchema,
+  reviseItem,
+} from '../items/item';
 import { addItems, type NewItem } from '../items/itemOperations';
 import {
   getActiveItem,
+  indexItemsById,
   type OperationContext,
   type Records,
   replaceItems,
 } from '../records';
-import { findSavingsTarget } from './savings';
+import { findPackBySize } from '../items/packs';
+import { RuleError } from '../RuleError';
 import {
   chooseGroup,
   createLine,
   getLineKey,
   type LineGroup,
   refreshLine,
+  reviseLine,
   type ShoppingLine,
 } from './shoppingLine';
-import { getListInputVersion, sortLines } from './shoppingList';
-import { getOpenList, isListOutdated, updateList } from './listOperations';
+import {
+  canTakeFromReserve,
+  getListInputVersion,
+  sortLines,
+} from './shoppingList';
+import {
+  getOpenList,
+  isListOutdated,
+  patchOpenList,
+  updateList,
+} from './listOperations';
+
+/** One `getLineKey`, or those of an item's two lines, which "In the shop" shows as one. */
+type LineKeys = string | readonly string[];
+
+const boughtPackSchema = itemInputSchema.pick({
+  packSize: true,
+  packPrice: true,
+});
 
 export function setLines(records: Records, lines: ShoppingLine[]): Records {
-  return { ...records, openList: { ...getOpenList(records), lines } };
+  return patchOpenList(records, { lines });
 }
 
-function patchLine(
+function findLine(records: Records, lineKey: string): ShoppingLine {
+  const { lines } = getOpenList(records);
+  const line = lines.find(other => getLineKey(other) === lineKey);
+  if (!line) throw new RuleError('notFound', `no line has key ${lineKey}`);
+  return line;
+}
+
+function patchLines(
   records: Records,
-  lineKey: string,
+  lineKeys: LineKeys,
   changes: Partial<ShoppingLine>,
 ): Records {
+  const keys = [lineKeys].flat();
   const lines = getOpenList(records).lines.map(line =>
-    getLineKey(line) === lineKey ? { ...line, ...changes } : line,
+    keys.includes(getLineKey(line)) ? reviseLine(line, changes) : line,
   );
   return setLines(records, lines);
 }
@@ -38,10 +71,10 @@ function patchLine(
 export function setLineChecked(
   records: Records,
   _context: OperationContext,
-  lineKey: string,
+  lineKeys: LineKeys,
   checked: boolean,
 ): Records {
-  return patchLine(records, lineKey, { checked });
+  return patchLines(records, lineKeys, { checked });
 }
 
 export function setAllLinesChecked(
@@ -49,10 +82,36 @@ export function setAllLinesChecked(
   _context: OperationContext,
   checked: boolean,
 ): Records {
-  const lines = getOpenList(records).lines.map(line =>
-    line.checked === checked ? line : { ...line, checked },
-  );
-  return setLines(records, lines);
+  const { lines, oneOffLines } = getOpenList(records);
+  const setChecked = <Line extends { checked: boolean }>(line: Line) =>
+    line.checked === checked ? line : { ...line, checked };
+  return patchOpenList(records, {
+    lines: lines.map(setChecked),
+    oneOffLines: oneOffLines.map(setChecked),
+  });
+}
+
+/** Turns a "Take from reserve" line into a purchase, which an update of the list keeps. */
+export function buyInstead(
+  records: Records,
+  _context: OperationContext,
+  lineKey: string,
+): Records {
+  return patchLines(records, lineKey, { source: 'manual', checked: false });
+}
+
+export function takeFromReserve(
+  records: Records,
+  context: OperationContext,
+  lineKey: string,
+): Records {
+  const line = findLine(records, lineKey);
+  const item = getActiveItem(records, line.itemId);
+  if (!canTakeFromReserve(line, item, records.household, context.today)) {
+    const message = `reserve of item ${item.id} has no surplus for line ${lineKey}`;
+    throw new RuleError('insufficientStock', message, item.name);
+  }
+  return patchLines(records, lineKey, { source: 'reserve', checked: false });
 }
 
 export function setBoughtPacks(
@@ -62,7 +121,7 @@ export function setBoughtPacks(
   packCount: number,
 ): Records {
   const boughtPacks = countSchema.parse(packCount);
-  return patchLine(records, lineKey, { boughtPacks });
+  return patchLines(records, lineKey, { boughtPacks });
 }
 
 /** Adds one pack of a tracked item to the open list, in `preferredGroup` when it can join that. An existing line gains one pack. */
@@ -79,18 +138,13 @@ export function addLine(
   const existingLine = list.lines.find(line => getLineKey(line) === lineKey);
   if (existingLine) {
     const boughtPacks = existingLine.boughtPacks + 1;
-    return patchLine(records, lineKey, { boughtPacks });
+    return patchLines(records, lineKey, { boughtPacks, source: 'manual' });
   }
-  const { household, items } = records;
-  const isPaidFromSavings =
-    group === 'extra' &&
-    item.packPrice <= household.savedBudget &&
-    item === findSavingsTarget(items, household);
   const line: ShoppingLine = {
     ...createLine(item, group, 1),
-    source: isPaidFromSavings ? 'savings' : 'manual',
+    source: 'manual',
   };
-  const lines = sortLines([...list.lines, line], items);
+  const lines = sortLines([...list.lines, line], records.items);
   const removedLineKeys = list.removedLineKeys.filter(key => key !== lineKey);
   return { ...records, openList: { ...list, lines, removedLineKeys } };
 }
@@ -110,15 +164,34 @@ export function addItemToList(
 export function removeLine(
   records: Records,
   _context: OperationContext,
-  lineKey: string,
+  lineKeys: LineKeys,
 ): Records {
   const list = getOpenList(records);
-  const lines = list.lines.filter(line => getLineKey(line) !== lineKey);
-  const removedLineKeys = [...list.removedLineKeys, lineKey];
-  return { ...records, openList: { ...list, lines, removedLineKeys } };
+  const keys = [lineKeys].flat();
+  return patchOpenList(records, {
+    lines: list.lines.filter(line => !keys.includes(getLineKey(line))),
+    removedLineKeys: [...list.removedLineKeys, ...keys],
+  });
 }
 
-/** Sets prices on the items and on their lines. No line is added, removed or moved. */
+/** Stores items whose prices alone have changed, and refreshes their lines. No line is added, removed or moved. */
+function replaceRepricedItems(records: Records, items: Item[]): Records {
+  const repriced = replaceItems(records, items);
+  const { openList } = records;
+  if (!openList) return repriced;
+
+  const itemsById = indexItemsById(items);
+  const lines = openList.lines.map(line => {
+    const item = itemsById.get(line.itemId);
+    return item ? refreshLine(line, item) : line;
+  });
+  const inputVersion = isListOutdated(records)
+    ? openList.inputVersion
+    : getListInputVersion(repriced.items, repriced.household);
+  return patchOpenList(repriced, { lines, inputVersion });
+}
+
+/** Sets the prices of the items' usual packs. */
 export function correctPrices(
   records: Records,
   context: OperationContext,
@@ -129,19 +202,7 @@ export function correctPrices(
     const item = getActiveItem(records, itemId);
     return reviseItem(item, { packPrice }, context.instant);
   });
-  const repriced = replaceItems(records, repricedItems);
-  const { openList } = records;
-  if (!openList) return repriced;
-
-  const lines = openList.lines.map(line =>
-    pricesByItemId.has(line.itemId)
-      ? refreshLine(line, getActiveItem(repriced, line.itemId))
-      : line,
-  );
-  const inputVersion = isListOutdated(records)
-    ? openList.inputVersion
-    : getListInputVersion(repriced.items, repriced.household);
-  return { ...repriced, openList: { ...openList, lines, inputVersion } };
+  return replaceRepricedItems(records, repricedItems);
 }
 
 /** Corrects one price. The first price of an item below its goal also updates the open list, which skipped it. */
@@ -155,5 +216,42 @@ export function setItemPrice(
   const wasSkipped = !hasPrice(item) && isBelowGoal(item, records.household);
   const prices = new Map([[itemId, packPrice]]);
   const repriced = correctPrices(records, context, prices);
-  return wasSkipped && repriced.openList ? updateList(repriced) : repriced;
+  return wasSkipped && repriced.openList
+    ? updateList(repriced, context)
+    : repriced;
+}
+
+/**
+ * Sets the size, in the first line's unit, and the price of the packs that were
+ * bought. The item's pack of that size, if it has one, takes the price too.
+ */
+export function setLinePack(
+  records: Records,
+  context: OperationContext,
+  lineKeys: LineKeys,
+  boughtPack: Pick<ShoppingLine, 'packSize' | 'packPrice'>,
+): Records {
+  const { packSize, packPrice } = boughtPackSchema.parse(boughtPack);
+  const [firstKey = ''] = [lineKeys].flat();
+  const line = findLine(records, firstKey);
+  const { itemId, unit } = line;
+  const changed = patchLines(records, lineKeys, {
+    unit,
+    packSize,
+    packPrice,
+    ...(packSize !== line.packSize && { source: 'manual' }),
+  });
+
+  const item = getActiveItem(records, itemId);
+  const pack = findPackBySize(item, packSize, unit);
+  if (!pack || pack.price === packPrice) return changed;
+  if (pack.size === item.packSize) {
+    return setItemPrice(changed, context, itemId, packPrice);
+  }
+  const otherPacks = item.otherPacks.map(other =>
+    other === pack ? { ...pack, price: packPrice } : other,
+  );
+  return replaceRepricedItems(changed, [
+    reviseItem(item, { otherPacks }, context.instant),
+  ]);
 }

@@ -1,7 +1,8 @@
 import { getWeekStart } from '../weeks/calendar';
-import { addDecimals, subtractToZero } from '../common/decimal';
-import { getRemainingBudget, getSpentBudget } from '../household/household';
-import { sumLineCosts } from './listTotals';
+import type { CalendarDate } from '../common/dates';
+import { subtractToZero } from '../common/decimal';
+import { adjustBudget, type Budget, getBudget } from './budget';
+import { calculateBudgetUse, getPurchasedLines } from './listTotals';
 import {
   getActiveItem,
   type OperationContext,
@@ -15,11 +16,28 @@ import {
   type ShoppingList,
 } from './shoppingLine';
 import { buildShoppingLines, getListInputVersion } from './shoppingList';
+import { createWeekBudget } from './weekBudget';
 import { getWeekStatus } from '../weeks/weekStatus';
 
 export function getOpenList(records: Records): ShoppingList {
   if (!records.openList) throw new RuleError('notFound', 'openList is null');
   return records.openList;
+}
+
+export function patchOpenList(
+  records: Records,
+  changes: Partial<ShoppingList>,
+): Records {
+  return { ...records, openList: { ...getOpenList(records), ...changes } };
+}
+
+/** A list from an earlier week also spends the current week's budget, because it is filed where it is confirmed. */
+export function getCurrentBudget(
+  records: Records,
+  today: CalendarDate,
+): Budget {
+  const { currentWeekIndex } = getWeekStatus(records, today);
+  return getBudget(records.items, records.household, currentWeekIndex);
 }
 
 /** True when an item, the target or the budget has changed since the lines were built. */
@@ -32,7 +50,11 @@ export function isListOutdated({ openList, items, household }: Records) {
 
 function buildOpenList(
   records: Records,
-  list: Pick<ShoppingList, 'id' | 'weekIndex' | 'removedLineKeys'>,
+  { today }: OperationContext,
+  list: Pick<
+    ShoppingList,
+    'id' | 'weekIndex' | 'oneOffLines' | 'removedLineKeys'
+  >,
   keptLines: readonly ShoppingLine[],
 ): Records {
   const { items, household } = records;
@@ -40,19 +62,19 @@ function buildOpenList(
   const refreshedLines = keptLines.map(line =>
     refreshLine(line, getActiveItem(records, line.itemId)),
   );
+  const budget = getCurrentBudget(records, today);
   const openList: ShoppingList = {
     ...list,
     weekStart: getWeekStart(household, weekIndex),
     status: 'open',
-    budget: getRemainingBudget(household, weekIndex),
+    budget: budget.available,
     savedBudget: household.savedBudget,
-    lines: buildShoppingLines(
-      items,
-      household,
-      weekIndex,
-      refreshedLines,
+    lines: buildShoppingLines(items, household, weekIndex, {
+      keptLines: refreshedLines,
       removedLineKeys,
-    ),
+      budget,
+      today,
+    }),
     inputVersion: getListInputVersion(items, household),
     outcome: null,
     confirmedOn: null,
@@ -76,8 +98,12 @@ export function generateList(
     id: context.createId(),
     weekIndex: getWeekStatus(records, context.today).currentWeekIndex,
     removedLineKeys: [],
+    oneOffLines: records.household.carriedOneOffLines,
   };
-  return buildOpenList(records, list, []);
+  const generated = buildOpenList(records, context, list, []);
+  return list.oneOffLines.length === 0
+    ? generated
+    : patchHousehold(generated, { carriedOneOffLines: [] });
 }
 
 function isEditedByUser(line: ShoppingLine): boolean {
@@ -86,48 +112,59 @@ function isEditedByUser(line: ShoppingLine): boolean {
   );
 }
 
-/** Rebuilds the open list around the lines that the user ticked, edited, added or removed. */
-export function updateList(records: Records): Records {
-  const list = getOpenList(records);
-  return buildOpenList(records, list, list.lines.filter(isEditedByUser));
-}
-
-export function discardList(records: Records): Records {
-  return { ...records, openList: null };
-}
-
-export function addExtraSpending(
+/** Rebuilds the open list around the lines that the user checked, edited, added or removed. */
+export function updateList(
   records: Records,
-  weekIndex: number,
-  amount: number,
+  context: OperationContext,
 ): Records {
-  const spentBudget = getSpentBudget(records.household, weekIndex);
-  const extraSpending = { weekIndex, amount: addDecimals(spentBudget, amount) };
-  return patchHousehold(records, { extraSpending });
-}
-
-/** Returns the amount that `saveUp` sets aside: the week's budget less the ticked extras. */
-export function getSaveUpAmount({ household, openList }: Records): number {
-  if (!openList) return 0;
-  const checkedLines = openList.lines.filter(line => line.checked);
-  return subtractToZero(
-    getRemainingBudget(household, openList.weekIndex),
-    sumLineCosts(checkedLines, household.savedBudget).usedBudget,
-  );
-}
-
-/** Moves the week's extra budget to `savedBudget`, and drops the unticked extras that it paid for. */
-export function saveUp(records: Records): Records {
   const list = getOpenList(records);
-  const amount = getSaveUpAmount(records);
-  const savedBudget = addDecimals(records.household.savedBudget, amount);
-  const saved = patchHousehold(
-    addExtraSpending(records, list.weekIndex, amount),
-    { savedBudget },
+  return buildOpenList(
+    records,
+    context,
+    list,
+    list.lines.filter(isEditedByUser),
   );
+}
+
+/** The one-off lines cannot be built again, so they carry to the next list. */
+export function discardList(records: Records): Records {
+  if (!records.openList) return records;
+  const carriedOneOffLines = records.openList.oneOffLines.map(line => ({
+    ...line,
+    checked: false,
+  }));
+  return { ...patchHousehold(records, { carriedOneOffLines }), openList: null };
+}
+
+/** Returns the amount that `saveUp` sets aside: the week's unspent budget less the checked extras. */
+export function getSaveUpAmount(list: ShoppingList, budget: Budget): number {
+  const { usedBudget } = calculateBudgetUse(getPurchasedLines(list), budget);
+  return subtractToZero(budget.unspent, usedBudget);
+}
+
+/** Moves the week's extra budget to `savedBudget`, and drops the unchecked extras that it paid for. */
+export function saveUp(records: Records, context: OperationContext): Records {
+  const list = getOpenList(records);
+  const budget = getCurrentBudget(records, context.today);
+  const saved = getSaveUpAmount(list, budget);
+  const household = adjustBudget(records.household, saved, [
+    createWeekBudget(budget.weekIndex, { saved }),
+  ]);
   const keptLines = list.lines.filter(line =>
     line.group === 'extra' ? line.checked : isEditedByUser(line),
   );
-  // Undoing the previous confirm would restore an older savedBudget and lose this amount.
-  return buildOpenList({ ...saved, confirmUndo: null }, list, keptLines);
+  return buildOpenList({ ...records, household }, context, list, keptLines);
+}
+
+/** Stops charging earlier overspend to this and later weeks. An open list gets the budget that this frees. */
+export function clearOverspend(
+  records: Records,
+  context: OperationContext,
+): Records {
+  const { weekIndex, overspend } = getCurrentBudget(records, context.today);
+  const household = adjustBudget(records.household, 0, [
+    createWeekBudget(weekIndex, { cleared: overspend }),
+  ]);
+  const cleared = { ...records, household };
+  return cleared.openList ? updateList(cleared, context) : cleared;
 }

@@ -1,3 +1,4 @@
+import type { Timestamp } from '../common/dates';
 import type { Item } from '../items/item';
 import {
   getActiveItem,
@@ -5,11 +6,34 @@ import {
   type Records,
   replaceItems,
 } from '../records';
-import { changeStock } from '../stock/stock';
-import { getPurchasedLines } from './listTotals';
-import { getLineQuantity, type ShoppingList } from './shoppingLine';
+import { createBatch } from '../stock/batches';
+import { addBatch, getDefaultLocationId, transferStock } from '../stock/stock';
+import { getCheckedLines } from './listTotals';
+import {
+  getLineQuantity,
+  isFromReserve,
+  type ShoppingLine,
+  type ShoppingList,
+} from './shoppingLine';
 
-/** Regular packs go to the pantry and extra packs to the reserve, stored on `list.confirmedOn`. */
+function applyLine(item: Item, line: ShoppingLine, shopTime: Timestamp): Item {
+  const quantity = getLineQuantity(line, item);
+  if (isFromReserve(line)) {
+    // The reserve can have shrunk since the list was built.
+    const taken = Math.min(quantity, item.reserveQty);
+    return transferStock(item, taken, 'pantry', shopTime, null);
+  }
+  const area = line.group === 'regular' ? 'pantry' : 'reserve';
+  const { bestBefore = null, locationId = getDefaultLocationId(item, area) } =
+    line;
+  const batch = createBatch(quantity, shopTime.today, locationId);
+  return addBatch(item, area, { ...batch, bestBefore }, shopTime);
+}
+
+/**
+ * Regular packs go to the pantry and extra packs to the reserve, stored on
+ * `list.confirmedOn`. "Take from reserve" moves the stock with the earliest dates.
+ */
 export function addPurchases(
   records: Records,
   context: OperationContext,
@@ -17,13 +41,10 @@ export function addPurchases(
 ): Records {
   const shopTime = { ...context, today: list.confirmedOn ?? context.today };
   const changedItems = new Map<string, Item>();
-  for (const line of getPurchasedLines(list)) {
+  for (const line of getCheckedLines(list)) {
     const item =
       changedItems.get(line.itemId) ?? getActiveItem(records, line.itemId);
-    const quantity = getLineQuantity(line, item);
-    const change =
-      line.group === 'regular' ? { pantry: quantity } : { reserve: quantity };
-    changedItems.set(item.id, changeStock(item, change, shopTime));
+    changedItems.set(item.id, applyLine(item, line, shopTime));
   }
   return replaceItems(records, [...changedItems.values()]);
 }

@@ -2,6 +2,7 @@ import { z } from 'zod';
 import { multiplyDecimal } from '../common/decimal';
 import {
   countSchema,
+  dateSchema,
   decimalSchema,
   idSchema,
   recordDateSchema,
@@ -9,6 +10,7 @@ import {
 } from '../common/fieldSchemas';
 import type { Item } from '../items/item';
 import { findPackBySize, getUnitFactor } from '../items/packs';
+import { oneOffLineSchema } from './oneOffLine';
 
 export const LINE_GROUPS = ['regular', 'extra'] as const;
 
@@ -25,8 +27,12 @@ const shoppingLineSchema = z.object({
   unit: z.string(),
   packSize: decimalSchema,
   packPrice: decimalSchema,
-  /** Set when the user added the line, or when it is paid from `savedBudget`. */
-  source: z.enum(['manual', 'savings']).optional(),
+  /** `manual` when the user added the line or chose its pack. `reserve` when its packs are taken from the reserve, at no cost. */
+  source: z.enum(['manual', 'reserve']).optional(),
+  /** The date on the packs that were bought. */
+  bestBefore: dateSchema.optional(),
+  /** Where the packs go. Undefined is the item's default, and null is no location. */
+  locationId: idSchema.nullable().optional(),
 });
 
 const pendingPurchaseSchema = shoppingLineSchema
@@ -44,11 +50,13 @@ export const shoppingListSchema = z.object({
   weekIndex: weekIndexSchema,
   weekStart: recordDateSchema,
   status: z.enum(['open', 'confirmed']),
-  /** The part of the week's extra budget that this list may spend. */
+  /** The extra budget that was available when the lines were built. */
   budget: decimalSchema,
-  /** The household's `savedBudget` when the list was built. */
+  /** The household's `savedBudget` when the lines were built. */
   savedBudget: decimalSchema,
   lines: z.array(shoppingLineSchema),
+  /** A confirmed list keeps only the checked ones. */
+  oneOffLines: z.array(oneOffLineSchema).default([]),
   /** The `getLineKey` of each line that the user removed, which an update must not bring back. */
   removedLineKeys: z.array(z.string()).default([]),
   /** The `getListInputVersion` that the lines were built from. */
@@ -112,15 +120,29 @@ export function createLine(
   };
 }
 
+export function isFromReserve(line: ShoppingLine): boolean {
+  return line.source === 'reserve';
+}
+
+/** Returns `line` with `changes`, and the `cost` that follows from them. */
+export function reviseLine(
+  line: ShoppingLine,
+  changes: Partial<ShoppingLine>,
+): ShoppingLine {
+  const revised = { ...line, ...changes };
+  const cost = getLineCost({ ...revised, boughtPacks: revised.packs });
+  return { ...revised, cost };
+}
+
 /** Takes the name from `item`, and the price of its pack of the line's size. The line's quantity never changes. */
 export function refreshLine(line: ShoppingLine, item: Item): ShoppingLine {
   const pack = findPackBySize(item, line.packSize, line.unit);
   const packPrice = pack?.price ?? line.packPrice;
-  const cost = multiplyDecimal(packPrice, line.packs);
-  return { ...line, name: item.name, packPrice, cost };
+  return reviseLine(line, { name: item.name, packPrice });
 }
 
 export function getLineCost(line: ShoppingLine): number {
+  if (isFromReserve(line)) return 0;
   return multiplyDecimal(line.packPrice, line.boughtPacks);
 }
 
@@ -130,7 +152,7 @@ export function getLineQuantity(line: ShoppingLine, item: Item): number {
   return multiplyDecimal(line.packSize, line.boughtPacks * factor);
 }
 
-/** Returns the quantity that confirming adds: 0 for an unticked line. */
+/** Returns the quantity that confirming buys: 0 for an unchecked line or one from the reserve. */
 export function getBoughtQuantity(line: ShoppingLine, item: Item): number {
-  return line.checked ? getLineQuantity(line, item) : 0;
+  return line.checked && !isFromReserve(line) ? getLineQuantity(line, item) : 0;
 }

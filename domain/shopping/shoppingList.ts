@@ -1,16 +1,32 @@
+import type { CalendarDate } from '../common/dates';
 import { multiplyDecimal, subtractToZero } from '../common/decimal';
 import { ExtraAllocator } from '../reserve/ExtraAllocator';
-import { countPacksNeeded, isBelowGoal } from '../reserve/goal';
-import { getRemainingBudget, type Household } from '../household/household';
+import { countPacksNeeded, getReserveGoal, isBelowGoal } from '../reserve/goal';
+import type { Household } from '../household/household';
 import { hasPrice, type Item, sortByCategory } from '../items/item';
-import { sumLineCosts } from './listTotals';
+import { isPastDate } from '../stock/batches';
+import { type Budget, getBudget } from './budget';
+import { calculateBudgetUse } from './listTotals';
 import {
   createLine,
   getLineKey,
+  getLineQuantity,
   LINE_GROUPS,
   type LineGroup,
+  reviseLine,
   type ShoppingLine,
 } from './shoppingLine';
+
+type BuildOptions = {
+  /** Returned unchanged. Each stands in for its item in its group, and the extra ones are paid for first. */
+  keptLines?: readonly ShoppingLine[];
+  /** No line is built for these keys. */
+  removedLineKeys?: readonly string[];
+  /** Defaults to the budget of the list's week. */
+  budget?: Budget;
+  /** Without it, dates are not checked. */
+  today?: CalendarDate;
+};
 
 /**
  * A due item is filled for its whole interval. An item that is not due and has
@@ -23,30 +39,55 @@ export function countRegularPacks(item: Item, weekIndex: number): number {
   return countPacksNeeded(item.pantryQty, needed, item.packSize);
 }
 
-function buildRegularLines(items: readonly Item[], weekIndex: number) {
-  const lines: ShoppingLine[] = [];
-  for (const item of items) {
+/** The earliest dates leave first, so past-date stock in the reserve would be what is taken. */
+export function canTakeFromReserve(
+  line: ShoppingLine,
+  item: Item,
+  household: Household,
+  today?: CalendarDate,
+): boolean {
+  if (line.group !== 'regular' || line.boughtPacks === 0) return false;
+  const goal = getReserveGoal(item, household);
+  const surplus = subtractToZero(item.reserveQty, goal);
+  return (
+    surplus >= getLineQuantity(line, item) &&
+    !item.reserveBatches.some(batch => today && isPastDate(batch, item, today))
+  );
+}
+
+function buildRegularLines(
+  items: readonly Item[],
+  household: Household,
+  weekIndex: number,
+  today?: CalendarDate,
+): ShoppingLine[] {
+  return items.flatMap(item => {
     const packs = countRegularPacks(item, weekIndex);
-    if (packs > 0) lines.push(createLine(item, 'regular', packs));
-  }
-  return lines;
+    if (packs === 0) return [];
+    const line = createLine(item, 'regular', packs);
+    return canTakeFromReserve(line, item, household, today)
+      ? reviseLine(line, { source: 'reserve' })
+      : line;
+  });
 }
 
 function buildExtraLines(
   items: readonly Item[],
   household: Household,
-  budget: number,
-  savedBudget: number,
+  budget: Budget,
+  keptLines: readonly ShoppingLine[],
 ): ShoppingLine[] {
   const allocator = new ExtraAllocator(items, household);
-  const week = allocator.allocateWeek(budget, savedBudget);
-  const lines: ShoppingLine[] = [];
-  week.packCounts.forEach((packCount, candidate) => {
-    const line = createLine(candidate.item, 'extra', packCount);
-    const isPaidFromSavings = candidate === week.savingsPack;
-    lines.push(isPaidFromSavings ? { ...line, source: 'savings' } : line);
-  });
-  return lines;
+  const { usedBudget } = calculateBudgetUse(keptLines, budget);
+  const isTargetUnlisted =
+    allocator.getSavingsTarget() === budget.savingsTarget;
+  const { packCounts } = allocator.allocateWeek(
+    subtractToZero(budget.available, usedBudget),
+    isTargetUnlisted ? budget.targetSavings : 0,
+  );
+  return [...packCounts].map(([{ item }, packCount]) =>
+    createLine(item, 'extra', packCount),
+  );
 }
 
 /** Orders lines by group, then by their item's category and name. */
@@ -67,19 +108,18 @@ export function sortLines(
   });
 }
 
-/**
- * Builds the week's lines. `keptLines` are returned unchanged: each stands in
- * for its item in its group, and the extra ones are paid for first. No line
- * is built for a key in `removedLineKeys`.
- */
 export function buildShoppingLines(
   items: readonly Item[],
   household: Household,
   weekIndex: number,
-  keptLines: readonly ShoppingLine[] = [],
-  removedLineKeys: readonly string[] = [],
+  {
+    keptLines = [],
+    removedLineKeys = [],
+    budget = getBudget(items, household, weekIndex),
+    today,
+  }: BuildOptions = {},
 ): ShoppingLine[] {
-  const settledKeys = new Set([
+  const excludedLineKeys = new Set([
     ...keptLines.map(getLineKey),
     ...removedLineKeys,
   ]);
@@ -87,23 +127,20 @@ export function buildShoppingLines(
     items.filter(
       item =>
         !item.archived &&
-        !settledKeys.has(getLineKey({ group, itemId: item.id })),
+        !excludedLineKeys.has(getLineKey({ group, itemId: item.id })),
     );
-  const keptCosts = sumLineCosts(keptLines, household.savedBudget);
-  const isSavingsPackKept = keptLines.some(line => line.source === 'savings');
 
   const regularLines = buildRegularLines(
     getUnlistedItems('regular'),
+    household,
     weekIndex,
+    today,
   );
   const extraLines = buildExtraLines(
     getUnlistedItems('extra'),
     household,
-    subtractToZero(
-      getRemainingBudget(household, weekIndex),
-      keptCosts.usedBudget,
-    ),
-    isSavingsPackKept ? 0 : household.savedBudget,
+    budget,
+    keptLines,
   );
   return sortLines([...keptLines, ...regularLines, ...extraLines], items);
 }

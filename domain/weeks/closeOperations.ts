@@ -85,9 +85,6 @@ export function undoClose(
     throw new RuleError('notFound', message);
   }
   const reversed = reverseStock(records, context, closeUndo.stockDeltas);
-  return {
-    ...revertBudgetChange(reversed, closeUndo.budgetChange),
-    weekCloses: priorCloses,
-    closeUndo: null,
-  };
+  const reopened = { ...reversed, weekCloses: priorCloses, closeUndo: null };
+  return revertBudgetChange(reopened, closeUndo.budgetChange, context.today);
 }

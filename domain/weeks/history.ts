@@ -70,7 +70,7 @@ export function summarizeWeek({ lists, closes }: HistoryWeek): WeekSummary {
   const offListPurchases = lists
     .filter(list => list.isOffList)
     .flatMap(getPurchasedLines);
-  const { regularCost, extraCost } = sumLineCosts(purchases, 0);
+  const { regularCost, extraCost } = sumLineCosts(purchases);
   const consumption = sumConsumption(closes);
   return {
     shopCount: shops.length,
@@ -78,7 +78,7 @@ export function summarizeWeek({ lists, closes }: HistoryWeek): WeekSummary {
     regularCost,
     extraCost,
     offListPurchases,
-    offListCost: sumLineCosts(offListPurchases, 0).totalCost,
+    offListCost: sumLineCosts(offListPurchases).totalCost,
     savedAmount: sumDecimals(closes.map(close => close.savedAmount)),
     discards: closes.flatMap(close => close.discards),
     consumption,

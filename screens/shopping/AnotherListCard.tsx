@@ -10,14 +10,14 @@ import { selectCurrency } from '../../store/selectors/records';
 import { ScanReceiptRow } from './ScanReceiptRow';
 import {
   selectExtraStatus,
-  selectListBudget,
+  selectAvailableBudget,
 } from '../../store/selectors/shopping';
 import { useGenerateList } from './useGenerateList';
 
 export function AnotherListCard() {
   const dialog = useDialog();
   const currency = useAppSelector(selectCurrency);
-  const budget = useAppSelector(selectListBudget);
+  const budget = useAppSelector(selectAvailableBudget);
   const extraStatus = useAppSelector(selectExtraStatus);
   const generateList = useGenerateList();
   const [runGenerateList] = useBusyAction(generateList);

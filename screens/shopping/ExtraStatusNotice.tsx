@@ -31,6 +31,15 @@ export function ExtraStatusNotice() {
           text="An item gets one when it has a weekly use and keeps a reserve."
         />
       );
+    case 'paused':
+      return (
+        <Notice
+          tone="neutral"
+          icon={Info}
+          title="Extras are paused"
+          text="They start again when you stop living on your reserve."
+        />
+      );
     case 'zeroBudget':
       return (
         <Notice

@@ -22,7 +22,7 @@ import { ScanReceiptRow } from './ScanReceiptRow';
 import {
   selectExtraStatus,
   selectIsPutAwayPending,
-  selectListBudget,
+  selectAvailableBudget,
 } from '../../store/selectors/shopping';
 import { ShoppingHeader } from './ShoppingHeader';
 import { useGenerateList } from './useGenerateList';
@@ -32,7 +32,7 @@ export function NoListView() {
   const isLargeText = useIsLargeText();
   const isShortWindow = useIsShortWindow();
   const currency = useAppSelector(selectCurrency);
-  const budget = useAppSelector(selectListBudget);
+  const budget = useAppSelector(selectAvailableBudget);
   const extraStatus = useAppSelector(selectExtraStatus);
   const isPutAwayPending = useAppSelector(selectIsPutAwayPending);
   const { overdueWeekCount } = useAppSelector(selectWeekStatus);

@@ -27,18 +27,29 @@ import {
 import {
   addItemToList,
   addLine,
+  buyInstead,
   removeLine,
   setAllLinesChecked,
   setBoughtPacks,
   setItemPrice,
   setLineChecked,
+  setLinePack,
+  takeFromReserve,
 } from '../../domain/shopping/lineOperations';
 import {
+  clearOverspend,
   discardList,
   generateList,
   saveUp,
   updateList,
 } from '../../domain/shopping/listOperations';
+import { setCategoryOrder } from '../../domain/shopping/aisles';
+import { recordPurchase } from '../../domain/shopping/offListOperations';
+import {
+  addOneOffLine,
+  removeOneOffLine,
+  updateOneOffLine,
+} from '../../domain/shopping/oneOffOperations';
 import { applyReceipt } from '../../domain/receipt/receiptOperations';
 import {
   addStock,
@@ -104,6 +115,15 @@ export function createRecordActions(core: StoreCore) {
     addItemToList: bind(addItemToList),
     removeLine: bind(removeLine),
     setItemPrice: bind(setItemPrice),
+    setLinePack: bind(setLinePack),
+    buyInstead: bind(buyInstead),
+    takeFromReserve: bind(takeFromReserve),
+    addOneOffLine: bind(addOneOffLine),
+    updateOneOffLine: bind(updateOneOffLine),
+    removeOneOffLine: bind(removeOneOffLine),
+    setCategoryOrder: bind(setCategoryOrder),
+    clearOverspend: bind(clearOverspend),
+    recordPurchase: bind(recordPurchase),
     applyReceipt: bind(applyReceipt),
 
     confirmList: bind(confirmList),

@@ -30,6 +30,8 @@ test('a backup of version 1 opens with every value that it holds', async () => {
   const text = readFixture('backup-v1.json');
   const { records } = await parseBackup(text);
   const omitMigratedValues = (key, value) =>
+    key === 'confirmUndo' ||
+    key === 'extraSpending' ||
     key === 'priorStocks' ||
     key === 'receipts' ||
     (key === 'shelfLifeMonths' && value === null)
@@ -37,7 +39,6 @@ test('a backup of version 1 opens with every value that it holds', async () => {
       : value;
   expect({
     ...records,
-    confirmUndo: records.confirmUndo.budgetChange,
     confirmedLists: records.confirmedLists.recent,
     weekCloses: records.weekCloses.recent,
   }).toMatchObject(JSON.parse(text, omitMigratedValues).records);
@@ -101,4 +102,18 @@ test('a receipt that version 1 applied is not counted again', async () => {
   ]);
   expect(session.records.openList).toEqual(openList);
   expect(session.records.receipts).toMatchObject([{ totals: [7.5] }]);
+});
+
+test('the week’s spending of version 1 stays charged until its confirm is undone', async () => {
+  const session = await openVersion1();
+  expect(session.records.household.weekBudgets).toMatchObject([
+    { weekIndex: 1, spent: 20 },
+  ]);
+  await session.actions.discardList();
+  await session.actions.undoClose();
+  await session.actions.undoConfirm();
+  expect(session.records.household).toMatchObject({
+    savedBudget: 1,
+    weekBudgets: [],
+  });
 });

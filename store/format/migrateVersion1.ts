@@ -12,6 +12,14 @@ import { batchSchema, sumBatches } from '../../domain/stock/batch';
 import { diffBatches, type StockDelta } from '../../domain/stock/stockDelta';
 import { parseData } from './DataError';
 import { migrateReceipts } from './migrateReceipts';
+import {
+  budgetSchema,
+  householdSchema,
+  listSchema,
+  migrateBudgetChange,
+  migrateHousehold,
+  migrateList,
+} from './migrateVersion1Budget';
 import type { RawSnapshot } from './migrations';
 
 const itemSchema = z.looseObject({
@@ -34,18 +42,22 @@ const priorStockSchema = z.object({
   expectedRevision: countSchema,
 });
 
-const undoSchema = z
-  .looseObject({ priorStocks: z.array(priorStockSchema) })
+const undoSchema = budgetSchema
+  .extend({ priorStocks: z.array(priorStockSchema) })
   .nullable();
 
 /** The fields of version 1 that the migration reads. The others pass through. */
 const snapshotSchema = z.looseObject({
+  household: householdSchema,
   items: z.array(itemSchema),
+  openList: listSchema.nullable(),
+  confirmedLists: z.array(listSchema),
   confirmUndo: undoSchema,
   closeUndo: undoSchema,
 });
 
 type Item = z.infer<typeof itemSchema>;
+type Snapshot = z.infer<typeof snapshotSchema>;
 type PriorStock = z.infer<typeof priorStockSchema>;
 type Undo = z.infer<typeof undoSchema>;
 
@@ -92,9 +104,13 @@ function createStockDelta(before: Item, after: Item): StockDelta {
  * Returns null for an action that version 1 could no longer undo either: an
  * item has changed since, other than by `otherUndo`'s action.
  */
-function migrateUndo(undo: Undo, otherUndo: Undo, items: readonly Item[]) {
+function migrateUndo(
+  undo: Undo,
+  otherUndo: Undo,
+  { items, household }: Snapshot,
+) {
   if (!undo) return null;
-  const { priorStocks, priorCloseCount, ...budget } = undo;
+  const { priorStocks, priorCloseCount } = undo;
   const itemsById = new Map(items.map(item => [item.id, item]));
   const otherPriorsById = new Map(
     otherUndo?.priorStocks.map(prior => [prior.itemId, prior]),
@@ -112,16 +128,18 @@ function migrateUndo(undo: Undo, otherUndo: Undo, items: readonly Item[]) {
     stockDeltas.push(createStockDelta(restoreItem(after, prior), after));
   }
   return priorCloseCount === undefined
-    ? { stockDeltas, budgetChange: budget }
+    ? { stockDeltas, budgetChange: migrateBudgetChange(undo, household) }
     : { stockDeltas, priorCloseCount };
 }
 
 /** Turns version 1 into version 2. Fields that only need a default get it from their schema. */
 export function migrateVersion1(rawSnapshot: RawSnapshot): RawSnapshot {
   const snapshot = parseData(snapshotSchema, rawSnapshot, 'records');
-  const { items, confirmUndo, closeUndo } = snapshot;
+  const { household, items, openList, confirmedLists, confirmUndo, closeUndo } =
+    snapshot;
   return {
     ...snapshot,
+    household: migrateHousehold(household),
     items: items.map(migrateItem),
     receipts: migrateReceipts(
       rawSnapshot,
@@ -130,7 +148,9 @@ export function migrateVersion1(rawSnapshot: RawSnapshot): RawSnapshot {
         .sort()
         .at(-1),
     ),
-    confirmUndo: migrateUndo(confirmUndo, closeUndo, items),
-    closeUndo: migrateUndo(closeUndo, confirmUndo, items),
+    openList: openList && migrateList(openList),
+    confirmedLists: confirmedLists.map(migrateList),
+    confirmUndo: migrateUndo(confirmUndo, closeUndo, snapshot),
+    closeUndo: migrateUndo(closeUndo, confirmUndo, snapshot),
   };
 }

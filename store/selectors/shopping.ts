@@ -1,9 +1,14 @@
 import { createSelector, lruMemoize } from 'reselect';
 import { shallow } from 'zustand/shallow';
 import { getExtraStatus } from '../../domain/shopping/extraStatus';
-import { getRemainingBudget } from '../../domain/household/household';
-import { calculateListTotals } from '../../domain/shopping/listTotals';
-import { findSavingsTarget } from '../../domain/shopping/savings';
+import {
+  calculateBudgetUse,
+  calculateListTotals,
+} from '../../domain/shopping/listTotals';
+import {
+  calculateBudget,
+  findSavingsTarget,
+} from '../../domain/shopping/budget';
 import {
   getLineKey,
   type LineGroup,
@@ -25,8 +30,6 @@ const NO_LINES: readonly ShoppingLine[] = [];
 const selectLines = (state: AppState) =>
   selectOpenList(state)?.lines ?? NO_LINES;
 
-export const selectLineCount = (state: AppState) => selectLines(state).length;
-
 export const selectLinesByKey = createSelector(
   [selectLines],
   lines => new Map(lines.map(line => [getLineKey(line), line])),
@@ -46,20 +49,34 @@ export const selectListTotals = createSelector(
   list => list && calculateListTotals(list),
 );
 
-/** The budget that a new or updated list would get. */
-const selectRemainingBudget = (state: AppState) =>
-  getRemainingBudget(
-    selectHousehold(state),
-    selectOpenList(state)?.weekIndex ??
-      selectWeekStatus(state).currentWeekIndex,
-  );
+/** Includes the one-off lines. */
+export const selectLineCount = (state: AppState) =>
+  selectListTotals(state)?.lineCount ?? 0;
 
-/** The open list's budget, or what a new list would get. */
-export const selectListBudget = (state: AppState) =>
-  selectOpenList(state)?.budget ?? selectRemainingBudget(state);
+/** The current week's budget, which the open list spends when it is confirmed. */
+export const selectBudget = createSelector(
+  [
+    selectItems,
+    selectHousehold,
+    (state: AppState) => selectWeekStatus(state).currentWeekIndex,
+  ],
+  getBudget,
+);
+
+export const selectSavingsTarget = (state: AppState) =>
+  selectBudget(state).savingsTarget;
+
+export const selectAvailableBudget = (state: AppState) =>
+  selectBudget(state).available;
+
+export const selectBudgetUse = createSelector(
+  [selectLines, selectBudget],
+  calculateBudgetUse,
+  { memoize: lruMemoize, memoizeOptions: { resultEqualityCheck: shallow } },
+);
 
 export const selectExtraStatus = createSelector(
-  [selectActiveItems, selectHousehold, selectRemainingBudget],
+  [selectActiveItems, selectHousehold, selectAvailableBudget],
   getExtraStatus,
 );
 
@@ -68,19 +85,11 @@ export const selectUnpricedItems = createSelector(
   findUnpricedItems,
 );
 
-/** Null with a zero budget, where every pack exceeds the budget and nothing can be saved. */
-export const selectSavingsTarget = createSelector(
-  [selectItems, selectHousehold],
-  (items, household) =>
-    household.weeklyExtraBudget > 0
-      ? findSavingsTarget(items, household)
-      : null,
-);
-
+/** The latest shop or purchase off the list, once the current week has a shop. */
 export function selectCurrentConfirmedList(state: AppState) {
-  const list = selectLatestConfirmedList(state);
-  const { currentWeekIndex } = selectWeekStatus(state);
-  return list?.weekIndex === currentWeekIndex ? list : null;
+  return selectWeekStatus(state).hasShop
+    ? selectLatestConfirmedList(state)
+    : null;
 }
 
 export const selectIsPutAwayPending = (state: AppState) =>

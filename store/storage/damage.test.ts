@@ -54,8 +54,9 @@ const DAMAGES = {
   'is missing': null,
 };
 
-/** The records that change with the loss of each kind. Format 1's undo records are migrated from the items and each other, and its receipts from the lists. */
+/** The records that change with the loss of each kind. Format 1's undo records are migrated from the household, the items and each other, and its receipts from the lists. */
 const DEPENDENT_KINDS = {
+  household: ['confirmUndo'],
   items: ['openList', 'confirmUndo', 'closeUndo', 'receipts'],
   openList: ['receipts'],
   confirmUndo: ['closeUndo'],

@@ -7,6 +7,8 @@ import type { Item } from '../../items/item';
 import {
   createLine,
   getLineQuantity,
+  isFromReserve,
+  reviseLine,
   type ShoppingLine,
 } from '../../shopping/shoppingLine';
 import { estimatePackPrice } from '../review/measurePacks';
@@ -20,7 +22,12 @@ function setPacks(
   boughtPacks: number,
   { size, price }: BoughtSize,
 ): ShoppingLine {
-  const checkedLine = { ...line, checked: true, boughtPacks };
+  // A receipt shows that the packs were bought, not taken from the reserve.
+  const checkedLine = reviseLine(line, {
+    checked: true,
+    boughtPacks,
+    ...(isFromReserve(line) && { source: 'manual' }),
+  });
   if (line.unit === item.unit && line.packSize === size) return checkedLine;
   const isUsualPack = size === item.packSize;
   const packPrice =

@@ -16,8 +16,14 @@ const tasksByItems = new WeakMap<
 >();
 
 function getForecastTask(items: readonly Item[], household: Household) {
-  const { targetMonths, weeklyExtraBudget, savedBudget } = household;
-  const key = [targetMonths, weeklyExtraBudget, savedBudget].join('/');
+  const { targetMonths, weeklyExtraBudget, savedBudget, weekBudgets } =
+    household;
+  const key = JSON.stringify([
+    targetMonths,
+    weeklyExtraBudget,
+    savedBudget,
+    weekBudgets,
+  ]);
   const tasks =
     tasksByItems.get(items) ?? new Map<string, SlicedTask<Forecast>>();
   const task =

@@ -3,54 +3,63 @@ import { Badge } from '../../../components/Badge';
 import { Card } from '../../../components/Card';
 import { ProgressBar } from '../../../components/ProgressBar';
 import { Text } from '../../../components/Text';
+import { subtractDecimals } from '../../../domain/common/decimal';
 import { formatBudget, formatMoney } from '../../../i18n/numbers';
 import { useAppSelector } from '../../../hooks/useAppSelector';
 import { selectCurrency } from '../../../store/selectors/records';
 import {
-  selectListBudget,
-  selectListTotals,
+  selectBudget,
+  selectBudgetUse,
 } from '../../../store/selectors/shopping';
+import { OverspendNotice } from '../OverspendNotice';
 
 export function BudgetCard() {
   const currency = useAppSelector(selectCurrency);
-  const budget = useAppSelector(selectListBudget);
-  const totals = useAppSelector(selectListTotals);
-  if (!totals) return null;
+  const { available, returnedSavings } = useAppSelector(selectBudget);
+  const { usedBudget, usedSavings } = useAppSelector(selectBudgetUse);
 
-  const { usedBudget, usedSavings, remainingBudget } = totals;
+  const remainingBudget = subtractDecimals(available, usedBudget);
   const isOver = remainingBudget < 0;
   const tone = isOver ? 'danger' : 'primary';
   const difference = formatMoney(Math.abs(remainingBudget), currency);
 
   return (
-    <Card accessible className="gap-2.5">
-      <View className="flex-row flex-wrap items-center justify-between gap-x-3 gap-y-1">
-        <View className="shrink">
-          <Text variant="caption" color="textSecondary">
-            Extra budget used
-          </Text>
-          <View className="flex-row flex-wrap items-baseline gap-x-1.5">
-            <Text variant="figure">{formatMoney(usedBudget, currency)}</Text>
+    <Card className="gap-2.5">
+      <View accessible className="gap-2.5">
+        <View className="flex-row flex-wrap items-center justify-between gap-x-3 gap-y-1">
+          <View className="shrink">
             <Text variant="caption" color="textSecondary">
-              {`of ${formatBudget(budget, currency)}`}
+              Extra budget used
             </Text>
+            <View className="flex-row flex-wrap items-baseline gap-x-1.5">
+              <Text variant="figure">{formatMoney(usedBudget, currency)}</Text>
+              <Text variant="caption" color="textSecondary">
+                {`of ${formatBudget(available, currency)}`}
+              </Text>
+            </View>
           </View>
+          <Badge
+            tone={tone}
+            label={isOver ? `${difference} over` : `${difference} left`}
+          />
         </View>
-        <Badge
-          tone={tone}
-          label={`${difference} ${isOver ? 'over' : 'left'}`}
+        <ProgressBar
+          progress={isOver ? 1 : usedBudget / available}
+          color={tone}
+          animationKey="budget"
         />
+        {usedSavings > 0 && (
+          <Text variant="caption" color="textSecondary">
+            {`Plus ${formatMoney(usedSavings, currency)} from your savings`}
+          </Text>
+        )}
+        {returnedSavings > 0 && (
+          <Text variant="caption" color="textSecondary">
+            {`Includes ${formatMoney(returnedSavings, currency)} that you haven’t spent yet`}
+          </Text>
+        )}
       </View>
-      <ProgressBar
-        progress={isOver ? 1 : usedBudget / budget}
-        color={tone}
-        animationKey="budget"
-      />
-      {usedSavings > 0 && (
-        <Text variant="caption" color="textSecondary">
-          {`Plus ${formatMoney(usedSavings, currency)} from your savings`}
-        </Text>
-      )}
+      <OverspendNotice />
     </Card>
   );
 }

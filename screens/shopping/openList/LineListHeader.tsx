@@ -21,8 +21,8 @@ import {
   selectExtraStatus,
   selectIsListFromEarlierWeek,
   selectLineCount,
-  selectListBudget,
-  selectListTotals,
+  selectAvailableBudget,
+  selectBudgetUse,
   selectSavingsTarget,
 } from '../../../store/selectors/shopping';
 import { BudgetCard } from './BudgetCard';
@@ -30,12 +30,13 @@ import { ListTotal } from './ListTotal';
 import { useDiscardList } from './useDiscardList';
 
 const selectHasBudgetFigures = (state: AppState) =>
-  (selectExtraStatus(state) === 'available' && selectListBudget(state) > 0) ||
-  !!selectListTotals(state)?.usedBudget;
+  (selectExtraStatus(state) === 'available' &&
+    selectAvailableBudget(state) > 0) ||
+  selectBudgetUse(state).usedBudget > 0;
 
 function NothingToBuy() {
   const currency = useAppSelector(selectCurrency);
-  const budget = useAppSelector(selectListBudget);
+  const budget = useAppSelector(selectAvailableBudget);
   const savingsTarget = useAppSelector(selectSavingsTarget);
   return (
     <EmptyView
@@ -43,7 +44,7 @@ function NothingToBuy() {
       title="Nothing to buy"
       text={
         savingsTarget && budget > 0
-          ? `Confirm the list to put this week’s ${formatBudget(budget, currency)} aside for ${savingsTarget.name}.`
+          ? `Whatever is left of this week’s ${formatBudget(budget, currency)} is put aside for ${savingsTarget.name} when you close the week.`
           : 'Tap + to add something, or confirm the list and you’re done for now.'
       }
     />

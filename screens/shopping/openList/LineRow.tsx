@@ -18,7 +18,12 @@ import {
   selectItemsById,
 } from '../../../store/selectors/records';
 import { getLineLabel, PackStepper } from '../PackStepper';
-import { selectLinesByKey } from '../../../store/selectors/shopping';
+import type { Budget } from '../../../domain/shopping/budget';
+import { isPaidFromSavings } from '../../../domain/shopping/listTotals';
+import {
+  selectBudget,
+  selectLinesByKey,
+} from '../../../store/selectors/shopping';
 
 /** "15% → 21% of goal". Null for a regular line and for an item without a goal. */
 function describeCoverageGain(
@@ -32,9 +37,9 @@ function describeCoverageGain(
   return `${formatPercent(before)} → ${formatPercent(after)} of goal`;
 }
 
-function getBadgeLabel(line: ShoppingLine): string | null {
+function getBadgeLabel(line: ShoppingLine, budget: Budget): string | null {
   if (!hasPrice(line)) return 'Add price';
-  return line.source === 'savings' ? 'From savings' : null;
+  return isPaidFromSavings(line, budget) ? 'From savings' : null;
 }
 
 type LineRowProps = {
@@ -48,6 +53,7 @@ export const LineRow = memo(function LineRow({
 }: LineRowProps) {
   const { setBoughtPacks, setLineChecked } = useActions();
   const household = useAppSelector(selectHousehold);
+  const budget = useAppSelector(selectBudget);
   const line = useAppSelector(state => selectLinesByKey(state).get(lineKey));
   const item = useAppSelector(
     state => line && selectItemsById(state).get(line.itemId),
@@ -59,7 +65,7 @@ export const LineRow = memo(function LineRow({
   // A removed line's row renders once more before the list drops it.
   if (!line || !item) return null;
 
-  const badgeLabel = getBadgeLabel(line);
+  const badgeLabel = getBadgeLabel(line, budget);
   const caption = [
     `${formatBoughtPacks(line)} · ${formatLineCost(line, household.currency)}`,
     describeCoverageGain(line, item, household),

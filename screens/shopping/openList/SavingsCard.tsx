@@ -10,15 +10,19 @@ import { useAppSelector } from '../../../hooks/useAppSelector';
 import { useBusyAction } from '../../../hooks/useBusyAction';
 import {
   selectHousehold,
-  selectRecords,
+  selectOpenList,
 } from '../../../store/selectors/records';
+import { selectBudget } from '../../../store/selectors/shopping';
 
 export function SavingsCard({ target }: { target: Item }) {
   const { saveUp } = useActions();
   const dialog = useDialog();
   const toast = useToast();
   const { currency, savedBudget } = useAppSelector(selectHousehold);
-  const amount = useAppSelector(state => getSaveUpAmount(selectRecords(state)));
+  const amount = useAppSelector(state => {
+    const list = selectOpenList(state);
+    return list ? getSaveUpAmount(list, selectBudget(state)) : 0;
+  });
 
   const [requestSaveUp] = useBusyAction(async () => {
     const amountText = formatMoney(amount, currency);
