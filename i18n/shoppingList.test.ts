@@ -11,7 +11,7 @@ const formatLines = (lines, currency = 'USD') =>
       weekStart: '2027-01-11',
       status: 'open',
       budget: 20,
-      savedBudget: 0,
+      oneOffLines: [],
       lines,
     },
     currency,
