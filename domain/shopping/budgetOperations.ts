@@ -72,5 +72,10 @@ export function chargeShop(records: Records, list: ShoppingList): Records {
 /** Runs at the first close of a week. `savedAmount` is what that week put into savings. */
 export function settleWeekBudget(records: Records, weekIndex: number) {
   const { household, savedAmount } = settleBudget(records.household, weekIndex);
-  return { records: { ...records, household }, savedAmount };
+  if (!household.isLivingOnReserve) {
+    return { records: { ...records, household }, savedAmount };
+  }
+  // Extras are paused, so the week has no unspent budget to save.
+  const { weekBudgets } = household;
+  return { records: patchHousehold(records, { weekBudgets }), savedAmount: 0 };
 }

@@ -38,8 +38,7 @@ function measureOutcome(
   const { household } = records;
   const itemsWithNewReserve = records.items.map((item, index) => {
     const reserveQty = purchased.items[index]?.reserveQty ?? item.reserveQty;
-    // Stock that was taken from the reserve is still on hand.
-    return reserveQty > item.reserveQty ? { ...item, reserveQty } : item;
+    return reserveQty === item.reserveQty ? item : { ...item, reserveQty };
   });
   const before = calculateReserveSummary(records.items, household);
   const after = calculateReserveSummary(itemsWithNewReserve, household);

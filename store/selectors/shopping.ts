@@ -5,10 +5,7 @@ import {
   calculateBudgetUse,
   calculateListTotals,
 } from '../../domain/shopping/listTotals';
-import {
-  calculateBudget,
-  findSavingsTarget,
-} from '../../domain/shopping/budget';
+import { getBudget } from '../../domain/shopping/budget';
 import {
   getLineKey,
   type LineGroup,
