@@ -7,7 +7,7 @@ import { MAX_ACTIVE_ITEM_COUNT } from '../limits';
 import { normalizeText } from '../common/text';
 import { exportSpreadsheet } from './exportSpreadsheet';
 import { parseSpreadsheet } from './parseSpreadsheet';
-import { planImport } from './planImport';
+import { planImport } from './planning/planImport';
 
 const SETTINGS = { destination: 'pantry', today: '2027-01-10' };
 const HOSTILE_FRAGMENTS = [

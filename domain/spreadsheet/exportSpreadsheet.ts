@@ -3,9 +3,9 @@ import type { CalendarDate } from '../common/dates';
 import { addDecimals, subtractDecimals, sumDecimals } from '../common/decimal';
 import { hasPrice, type Item, sortByCategory } from '../items/item';
 import { exceedsSizeLimit } from './fileErrors';
-import { isBlankCell } from './blankCells';
-import { parseCategoryCell, parseUnitCell } from './textCells';
-import { addTextMarker, escapeText } from './textMarker';
+import { isBlankCell } from './cells/blankCells';
+import { parseCategoryCell, parseUnitCell } from './cells/textCells';
+import { addTextMarker, escapeText } from './cells/textMarker';
 import type { CellResult, DecimalSeparator } from './types';
 
 const HEADINGS = [

@@ -1,12 +1,12 @@
-import { classifyRecord } from './classifyRecord';
-import { detectDateOrder } from './dateCells';
+import { classifyRecord } from './parsing/classifyRecord';
+import { detectDateOrder } from './cells/dateCells';
 import { findFileError } from './fileErrors';
-import type { SpreadsheetField } from './headings';
-import { countUsedCells, detectLayout, type Layout } from './layout';
-import { detectDecimalSeparator } from './numberCells';
-import { parseRow } from './parseRow';
-import { readRecords, type CsvRecord } from './records';
-import { getCell, indexColumns, type SheetFormat } from './rowReader';
+import type { SpreadsheetField } from './parsing/headings';
+import { countUsedCells, detectLayout, type Layout } from './parsing/layout';
+import { detectDecimalSeparator } from './cells/numberCells';
+import { parseRow } from './parsing/parseRow';
+import { readRecords, type CsvRecord } from './files/csv';
+import { getCell, indexColumns, type SheetFormat } from './parsing/rowReader';
 import type {
   FileErrorCode,
   IgnoredLine,

@@ -1,7 +1,6 @@
 import type { CalendarDate } from '../common/dates';
-import type { ItemInput } from '../items/item';
-import type { Batch } from '../stock/batch';
-import type { SpreadsheetField } from './headings';
+import type { ItemInput, ReserveBatch } from '../items/item';
+import type { SpreadsheetField } from './parsing/headings';
 
 export type DecimalSeparator = '.' | ',';
 export type DateOrder = 'day-first' | 'month-first';

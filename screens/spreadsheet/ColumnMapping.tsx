@@ -3,11 +3,11 @@ import { ListRow } from '../../components/ListRow';
 import { OptionSheet } from '../../components/OptionSheet';
 import { SwitchRow } from '../../components/SwitchRow';
 import { formatCount } from '../../i18n/numbers';
-import { assignField } from '../../domain/spreadsheet/columnMapping';
+import { assignField } from '../../domain/spreadsheet/parsing/columnMapping';
 import {
   SPREADSHEET_FIELDS,
   type SpreadsheetField,
-} from '../../domain/spreadsheet/headings';
+} from '../../domain/spreadsheet/parsing/headings';
 import type {
   ParsedSpreadsheet,
   SpreadsheetColumn,

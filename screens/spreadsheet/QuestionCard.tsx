@@ -9,7 +9,7 @@ import { formatFullDate } from '../../i18n/dates';
 import {
   listDateInterpretations,
   listNumberInterpretations,
-} from '../../domain/spreadsheet/interpretations';
+} from '../../domain/spreadsheet/cells/interpretations';
 import type {
   SpreadsheetOptions,
   SpreadsheetQuestion,

@@ -14,7 +14,7 @@ import { StackHeader } from '../../components/StackHeader';
 import { Text } from '../../components/Text';
 import { formatCount } from '../../i18n/numbers';
 import type { Item } from '../../domain/items/item';
-import type { ImportReview } from '../../domain/spreadsheet/reviewImport';
+import type { ImportReview } from '../../domain/spreadsheet/planning/reviewImport';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useAppSelector } from '../../hooks/useAppSelector';
 import { selectActiveItems } from '../../store/selectors/records';

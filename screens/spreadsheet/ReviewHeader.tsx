@@ -9,7 +9,7 @@ import { Notice } from '../../components/Notice';
 import { RowGroup } from '../../components/RowGroup';
 import { SegmentedControl } from '../../components/SegmentedControl';
 import { formatCount } from '../../i18n/numbers';
-import type { ImportReview } from '../../domain/spreadsheet/reviewImport';
+import type { ImportReview } from '../../domain/spreadsheet/planning/reviewImport';
 import { ColumnMapping } from './ColumnMapping';
 import { QuestionCard } from './QuestionCard';
 import type { ImportDraft } from './useImportDraft';

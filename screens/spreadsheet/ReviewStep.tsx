@@ -6,7 +6,7 @@ import { StackHeader } from '../../components/StackHeader';
 import { Text } from '../../components/Text';
 import { formatCount, inflectNoun } from '../../i18n/numbers';
 import type { Item } from '../../domain/items/item';
-import type { ImportReview } from '../../domain/spreadsheet/reviewImport';
+import type { ImportReview } from '../../domain/spreadsheet/planning/reviewImport';
 import { useActions } from '../../hooks/useActions';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useAppSelector } from '../../hooks/useAppSelector';

@@ -1,7 +1,7 @@
 import { useDeferredValue, useMemo, useState } from 'react';
 import { MAX_SPREADSHEET_BYTES } from '../../domain/limits';
 import { parseSpreadsheet } from '../../domain/spreadsheet/parseSpreadsheet';
-import type { ImportReview } from '../../domain/spreadsheet/reviewImport';
+import type { ImportReview } from '../../domain/spreadsheet/planning/reviewImport';
 import { useBusyAction } from '../../hooks/useBusyAction';
 import { useServices } from '../../hooks/useServices';
 import type { PickFileResult } from '../../services/files/FileService';

@@ -1,4 +1,4 @@
-import type { SpreadsheetField } from '../../domain/spreadsheet/headings';
+import type { SpreadsheetField } from '../../domain/spreadsheet/parsing/headings';
 
 export const FIELD_LABELS: Record<SpreadsheetField, string> = {
   name: 'Name',

@@ -1,6 +1,6 @@
 import { formatCount } from '../../i18n/numbers';
 import type { Item } from '../../domain/items/item';
-import type { ImportReview } from '../../domain/spreadsheet/reviewImport';
+import type { ImportReview } from '../../domain/spreadsheet/planning/reviewImport';
 import type {
   IgnoredLine,
   ImportedItem,

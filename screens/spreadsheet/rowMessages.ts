@@ -3,7 +3,7 @@ import { MAX_ACTIVE_ITEM_COUNT } from '../../domain/limits';
 import type {
   ImportReview,
   NoteGroup,
-} from '../../domain/spreadsheet/reviewImport';
+} from '../../domain/spreadsheet/planning/reviewImport';
 import type {
   AdjustmentCode,
   CellErrorCode,

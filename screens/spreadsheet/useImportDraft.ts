@@ -1,8 +1,8 @@
 import { useDeferredValue, useMemo, useState } from 'react';
 import type { Item } from '../../domain/items/item';
 import { parseSpreadsheet } from '../../domain/spreadsheet/parseSpreadsheet';
-import type { ImportSettings } from '../../domain/spreadsheet/planImport';
-import { reviewImport } from '../../domain/spreadsheet/reviewImport';
+import type { ImportSettings } from '../../domain/spreadsheet/planning/planImport';
+import { reviewImport } from '../../domain/spreadsheet/planning/reviewImport';
 import type {
   ParsedSpreadsheet,
   SpreadsheetOptions,

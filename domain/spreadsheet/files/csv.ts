@@ -1,6 +1,6 @@
 import Papa from 'papaparse';
-import { countHeadingFields } from './headings';
-import type { SourceLine } from './types';
+import { countHeadingFields } from '../parsing/headings';
+import type { SourceLine } from '../types';
 
 export type CsvRecord = SourceLine & {
   cells: string[];

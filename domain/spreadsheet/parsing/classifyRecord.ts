@@ -1,10 +1,10 @@
-import { normalizeKeyword } from '../common/keywords';
-import { isBlankCell } from './blankCells';
+import { normalizeKeyword } from '../../common/keywords';
+import { isBlankCell } from '../cells/blankCells';
 import type { Layout } from './layout';
-import type { CsvRecord } from './records';
+import type { CsvRecord } from '../files/csv';
 import { getCell, type ColumnIndex } from './rowReader';
-import { findBuiltInCategory } from './textCells';
-import type { IgnoredLine } from './types';
+import { findBuiltInCategory } from '../cells/textCells';
+import type { IgnoredLine } from '../types';
 
 /** A row that has one of these is an item, even when its name is "Total". */
 const ITEM_ONLY_FIELDS = ['kind', 'category', 'barcode', 'bestBefore'] as const;

@@ -1,6 +1,6 @@
-import type { CalendarDate } from '../common/dates';
-import { addDecimals, subtractDecimals } from '../common/decimal';
-import type { Batch } from '../stock/batch';
+import type { CalendarDate } from '../../common/dates';
+import { addDecimals, subtractDecimals } from '../../common/decimal';
+import type { ReserveBatch } from '../../items/item';
 
 export type SheetBatch = {
   quantity: number;

@@ -1,18 +1,18 @@
-import { parseDateCell } from './dateCells';
+import { parseDateCell } from '../cells/dateCells';
 import {
   isTotalHeading,
   matchHeading,
   type HeadingMatch,
   type SpreadsheetField,
 } from './headings';
-import { parseAmountCell, parsePriceCell } from './numberCells';
+import { parseAmountCell, parsePriceCell } from '../cells/numberCells';
 import {
   findBuiltInCategory,
   parseBarcodeCell,
   parseKindCell,
   parseLocationCell,
-} from './textCells';
-import { findKnownUnit } from '../units/unitNames';
+} from '../cells/textCells';
+import { findKnownUnit } from '../../units/unitNames';
 
 const LETTER_PATTERN = new RegExp(String.raw`\p{L}`, 'u');
 

@@ -1,9 +1,8 @@
-import type { CalendarDate } from '../common/dates';
-import { addDecimals } from '../common/decimal';
-import type { Item } from '../items/item';
-import { sumBatches, type Batch } from '../stock/batch';
-import type { StockArea } from '../stock/batch';
-import { isMeasuredUnit } from '../units/units';
+import type { CalendarDate } from '../../common/dates';
+import { addDecimals } from '../../common/decimal';
+import { sumBatches, type Item, type ReserveBatch } from '../../items/item';
+import type { StockLocation } from '../../stock/stock';
+import { isMeasuredUnit } from '../../units/units';
 import { groupRows } from './groupRows';
 import { DETAIL_FIELDS, mergeRows, type MergedRows } from './mergeRows';
 import { createNewItem, selectUnit } from './newItem';
@@ -13,7 +12,7 @@ import type {
   RowNote,
   SpreadsheetRow,
   UnreadableRow,
-} from './types';
+} from '../types';
 
 export type ImportSettings = {
   /** Receives each quantity for which the sheet states no location. */

@@ -1,5 +1,5 @@
-import { buildItem, TODAY } from '../../test/factories';
-import { parseSpreadsheet } from './parseSpreadsheet';
+import { buildItem, TODAY } from '../../../test/factories';
+import { parseSpreadsheet } from '../parseSpreadsheet';
 import { reviewImport } from './reviewImport';
 
 function reviewLines(lines, items = []) {

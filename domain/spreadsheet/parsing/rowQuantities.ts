@@ -1,10 +1,10 @@
-import { multiplyDecimal } from '../common/decimal';
-import { MAX_QUANTITY } from '../limits';
-import { convertQuantity } from '../units/units';
+import { multiplyDecimal } from '../../common/decimal';
+import { MAX_QUANTITY } from '../../limits';
+import { convertQuantity } from '../../units/units';
 import type { SpreadsheetField } from './headings';
-import { parseAmountCell, type Amount } from './numberCells';
+import { parseAmountCell, type Amount } from '../cells/numberCells';
 import type { RowReader } from './rowReader';
-import { parseUnitCell } from './textCells';
+import { parseUnitCell } from '../cells/textCells';
 
 function readAmount(
   { format, readCell }: RowReader,

@@ -1,5 +1,5 @@
-import type { Item } from '../items/item';
-import type { SpreadsheetField } from './headings';
+import type { Item } from '../../items/item';
+import type { SpreadsheetField } from '../parsing/headings';
 import {
   compareByLineNumber,
   type ImportPlan,
@@ -11,7 +11,7 @@ import type {
   ParsedSpreadsheet,
   RowNote,
   UnreadableRow,
-} from './types';
+} from '../types';
 
 export type NoteGroup = {
   code: RowNote['code'];

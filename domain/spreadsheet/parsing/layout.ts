@@ -1,8 +1,8 @@
 import { detectFields, isAmount, matchesMajority } from './columnMapping';
 import { countHeadingFields, matchHeading } from './headings';
-import { isBlankCell } from './blankCells';
-import { findModalCellCount, type CsvRecord } from './records';
-import type { SpreadsheetColumn, SpreadsheetOptions } from './types';
+import { isBlankCell } from '../cells/blankCells';
+import { findModalCellCount, type CsvRecord } from '../files/csv';
+import type { SpreadsheetColumn, SpreadsheetOptions } from '../types';
 
 export type Layout = {
   titleRecords: CsvRecord[];

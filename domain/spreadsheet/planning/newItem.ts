@@ -3,14 +3,18 @@ import {
   DEFAULT_CATEGORY,
   ITEM_KINDS,
   type ItemKind,
-} from '../items/categories';
-import type { CalendarDate } from '../common/dates';
-import { findSuggestion, type Suggestion } from '../catalog/suggestions';
-import { convertQuantity, COUNTED_UNITS, isMeasuredUnit } from '../units/units';
+} from '../../items/categories';
+import type { CalendarDate } from '../../common/dates';
+import { findSuggestion, type Suggestion } from '../../catalog/suggestions';
+import {
+  convertQuantity,
+  COUNTED_UNITS,
+  isMeasuredUnit,
+} from '../../units/units';
 import type { RowGroup } from './groupRows';
 import type { MergedRows } from './mergeRows';
 import { planBatches } from './planBatches';
-import type { ImportedItem } from './types';
+import type { ImportedItem } from '../types';
 
 const US_UNITS = ['oz', 'lb', 'fl oz', 'gal'];
 const PRESERVING_UNITS = ['can', 'jar'];

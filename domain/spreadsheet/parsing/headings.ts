@@ -1,5 +1,5 @@
-import { createKeywordMap, normalizeKeyword } from '../common/keywords';
-import { findKnownUnit } from '../units/unitNames';
+import { createKeywordMap, normalizeKeyword } from '../../common/keywords';
+import { findKnownUnit } from '../../units/unitNames';
 
 export const SPREADSHEET_FIELDS = [
   'name',

@@ -1,17 +1,17 @@
-import { parseTypedBarcode } from '../items/barcode';
-import { CATEGORIES, type ItemKind } from '../items/categories';
-import type { ItemInput } from '../items/item';
+import { parseTypedBarcode } from '../../items/barcode';
+import { CATEGORIES, type ItemKind } from '../../items/categories';
+import type { ItemInput } from '../../items/item';
 import {
   MAX_BARCODE_LENGTH,
   MAX_CATEGORY_LENGTH,
   MAX_NAME_LENGTH,
   MAX_UNIT_LENGTH,
-} from '../limits';
-import type { StockArea } from '../stock/batch';
-import { createKeywordMap, normalizeKeyword } from '../common/keywords';
+} from '../../limits';
+import type { StockLocation } from '../../stock/stock';
+import { createKeywordMap, normalizeKeyword } from '../../common/keywords';
 import { getMarkedText, unescapeText } from './textMarker';
-import type { CellResult } from './types';
-import { toUnitIdentifier } from '../units/unitNames';
+import type { CellResult } from '../types';
+import { toUnitIdentifier } from '../../units/unitNames';
 
 const REPLACEMENT_CHARACTER = '\uFFFD';
 /** Excel saves a long number as `5.01E+12`, and reloads that as `5010000000000`. */

@@ -1,14 +1,14 @@
-import { addDecimals, multiplyDecimal } from '../common/decimal';
-import { MAX_QUANTITY } from '../limits';
-import type { StockArea } from '../stock/batch';
-import { getConversionFactor } from '../units/units';
+import { addDecimals, multiplyDecimal } from '../../common/decimal';
+import { MAX_QUANTITY } from '../../limits';
+import type { StockLocation } from '../../stock/stock';
+import { getConversionFactor } from '../../units/units';
 import type { SheetBatch } from './planBatches';
 import type {
   ItemDetails,
   RowNote,
   SpreadsheetRow,
   UnreadableRow,
-} from './types';
+} from '../types';
 
 export type MergedRows = {
   lineNumbers: number[];

@@ -1,11 +1,11 @@
-import { DAYS_PER_WEEK, WEEKS_PER_MONTH } from '../common/dates';
-import { addDecimals, roundDecimal, sumDecimals } from '../common/decimal';
-import { MAX_SHELF_LIFE_MONTHS } from '../limits';
-import { parseDateCell } from './dateCells';
+import { DAYS_PER_WEEK, WEEKS_PER_MONTH } from '../../common/dates';
+import { addDecimals, roundDecimal, sumDecimals } from '../../common/decimal';
+import { MAX_SHELF_LIFE_MONTHS } from '../../limits';
+import { parseDateCell } from '../cells/dateCells';
 import type { SpreadsheetField } from './headings';
-import { createKeywordMap, normalizeKeyword } from '../common/keywords';
-import { parseAmountCell, parsePriceCell } from './numberCells';
-import type { CsvRecord } from './records';
+import { createKeywordMap, normalizeKeyword } from '../../common/keywords';
+import { parseAmountCell, parsePriceCell } from '../cells/numberCells';
+import type { CsvRecord } from '../files/csv';
 import { readQuantities } from './rowQuantities';
 import { createRowReader, type RowReader, type SheetFormat } from './rowReader';
 import {
@@ -16,13 +16,13 @@ import {
   parseKindCell,
   parseLocationCell,
   parseNameCell,
-} from './textCells';
+} from '../cells/textCells';
 import type {
   CellResult,
   RowNote,
   SpreadsheetRow,
   UnreadableRow,
-} from './types';
+} from '../types';
 
 /** An error in one of these fields rejects the row. An error in any other omits that value. */
 const REQUIRED_FIELDS: readonly SpreadsheetField[] = [

@@ -1,6 +1,6 @@
 import { matchHeading, type SpreadsheetField } from './headings';
-import { isBlankCell } from './blankCells';
-import type { CsvRecord } from './records';
+import { isBlankCell } from '../cells/blankCells';
+import type { CsvRecord } from '../files/csv';
 import type {
   AdjustmentCode,
   CellErrorCode,
@@ -8,7 +8,7 @@ import type {
   DateOrder,
   DecimalSeparator,
   SpreadsheetColumn,
-} from './types';
+} from '../types';
 
 export type ColumnIndex = ReadonlyMap<
   SpreadsheetField,

@@ -1,7 +1,7 @@
-import type { CalendarDate } from '../common/dates';
+import type { CalendarDate } from '../../common/dates';
 import { parseDateCell } from './dateCells';
 import { parseAmountCell } from './numberCells';
-import type { DateOrder, DecimalSeparator } from './types';
+import type { DateOrder, DecimalSeparator } from '../types';
 
 const DATE_ORDERS: readonly DateOrder[] = ['day-first', 'month-first'];
 const DECIMAL_SEPARATORS: readonly DecimalSeparator[] = ['.', ','];

@@ -1,7 +1,7 @@
-import { buildItem } from '../../test/factories';
-import { MAX_ACTIVE_ITEM_COUNT } from '../limits';
-import { findSuggestion } from '../catalog/suggestions';
-import { parseSpreadsheet } from './parseSpreadsheet';
+import { buildItem } from '../../../test/factories';
+import { MAX_ACTIVE_ITEM_COUNT } from '../../limits';
+import { findSuggestion } from '../../catalog/suggestions';
+import { parseSpreadsheet } from '../parseSpreadsheet';
 import { planImport } from './planImport';
 
 const TODAY = '2027-01-10';

@@ -1,7 +1,7 @@
-import { roundDecimal } from '../common/decimal';
-import { MAX_PRICE, MAX_QUANTITY, MAX_UNIT_LENGTH } from '../limits';
-import type { CellResult, DecimalSeparator } from './types';
-import { findKnownUnit, toUnitIdentifier } from '../units/unitNames';
+import { roundDecimal } from '../../common/decimal';
+import { MAX_PRICE, MAX_QUANTITY, MAX_UNIT_LENGTH } from '../../limits';
+import type { CellResult, DecimalSeparator } from '../types';
+import { findKnownUnit, toUnitIdentifier } from '../../units/unitNames';
 
 export type Amount = { quantity: number; unit?: string };
 

@@ -1,5 +1,5 @@
-import { addCalendarDays, type CalendarDate } from '../common/dates';
-import type { CellResult, DateOrder } from './types';
+import { addCalendarDays, type CalendarDate } from '../../common/dates';
+import type { CellResult, DateOrder } from '../types';
 
 const MONTH_NAMES = [
   'january',

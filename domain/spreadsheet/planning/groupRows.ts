@@ -1,7 +1,7 @@
-import type { Item } from '../items/item';
-import { MAX_ACTIVE_ITEM_COUNT } from '../limits';
-import { normalizeText } from '../common/text';
-import type { SpreadsheetRow, UnreadableRow } from './types';
+import type { Item } from '../../items/item';
+import { MAX_ACTIVE_ITEM_COUNT } from '../../limits';
+import { normalizeText } from '../../common/text';
+import type { SpreadsheetRow, UnreadableRow } from '../types';
 
 /** The rows that describe one item. `item` is undefined for a new one. */
 export type RowGroup = { name: string; item?: Item; rows: SpreadsheetRow[] };
