@@ -20,4 +20,8 @@ export const MAX_STORED_AMOUNT = 1e12;
 export const MAX_WEEK_INDEX = 100_000;
 
 export const MAX_BACKUP_BYTES = 200 * 1024 * 1024;
-export const MAX_SPREADSHEET_BYTES = 2 * 1024 * 1024;
+export const MAX_SPREADSHEET_BYTES = 5 * 1024 * 1024;
+export const MAX_UNPACKED_WORKBOOK_BYTES = 20 * 1024 * 1024;
+/** Over all the sheets of a file. */
+export const MAX_SPREADSHEET_ROW_COUNT = 20_000;
+export const MAX_SPREADSHEET_COLUMN_COUNT = 256;

@@ -43,6 +43,7 @@ export class StoreCore {
       preferences: DEFAULT_PREFERENCES,
       damageReport: EMPTY_DAMAGE_REPORT,
       today: toCalendarDate(clock.getNow()),
+      importUndo: null,
       failure: null,
     }));
   }
@@ -100,7 +101,7 @@ export class StoreCore {
   resetRecords(records: Records | null, changes: Partial<AppState> = {}): void {
     this.epoch += 1;
     this.savedRecords = records;
-    this.state.setState({ ...changes, records });
+    this.state.setState({ ...changes, records, importUndo: null });
   }
 
   /** Returns the records that storage holds. Within a queued task, no write is under way. */

@@ -5,6 +5,7 @@ import { createExportActions } from './actions/exportActions';
 import { createHistoryActions } from './actions/historyActions';
 import { createLifecycleActions } from './actions/lifecycleActions';
 import { createRecordActions } from './actions/recordActions';
+import { createSpreadsheetActions } from './actions/spreadsheetActions';
 import { Repository } from './storage/Repository';
 import { StoreCore } from './StoreCore';
 
@@ -22,6 +23,7 @@ export function createAppStore(services: StoreServices) {
       ...deviceActions,
       ...createLifecycleActions(core),
       ...createRecordActions(core),
+      ...createSpreadsheetActions(core),
       ...createHistoryActions(core),
       ...createDamageActions(core),
       ...createExportActions(

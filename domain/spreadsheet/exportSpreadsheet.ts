@@ -1,140 +1,100 @@
-import Papa from 'papaparse';
-import type { CalendarDate } from '../common/dates';
-import { addDecimals, subtractDecimals, sumDecimals } from '../common/decimal';
-import { hasPrice, type Item, sortByCategory } from '../items/item';
-import { exceedsSizeLimit } from './fileErrors';
-import { isBlankCell } from './cells/blankCells';
-import { parseCategoryCell, parseUnitCell } from './cells/textCells';
-import { addTextMarker, escapeText } from './cells/textMarker';
-import type { CellResult, DecimalSeparator } from './types';
+import { groupBy } from '../common/sections';
+import type { StorageLocation } from '../household/household';
+import { type Item, sortByCategory } from '../items/item';
+import { type Batch, sumBatches } from '../stock/batch';
+import { formatLabel, formatLocation, parseUnitCell } from './cells/textCells';
+import { formatCellText } from './cells/textMarker';
+import {
+  DETAIL_FIELDS,
+  getColumn,
+  getDetailColumn,
+  SPREADSHEET_FIELDS,
+  type SpreadsheetField,
+} from './columns';
+import { writeCsv } from './files/csv';
+import { writeWorkbook } from './files/workbook';
+import { getLotKey, type Lot } from './lots';
+import { encodeReference } from './reference';
+import type { DecimalSeparator, OutputCell } from './types';
 
-const HEADINGS = [
-  'Name',
-  'Pantry',
-  'Reserve',
-  'Unit',
-  'Best before',
-  'Barcode',
-  'Category',
-  'Kind',
-  'Pack size',
-  'Price per pack',
-  'Weekly use',
-  'Buy frequency',
-  'Keeps reserve',
-  'Shelf life (months)',
-];
+type RowCells = Partial<Record<SpreadsheetField, OutputCell>>;
 
-export const BUY_INTERVAL_LABELS = {
-  1: 'Weekly',
-  2: 'Every 2 weeks',
-  4: 'Monthly',
-};
-const BYTE_ORDER_MARK = '\uFEFF';
+const EXPORTED_COLUMNS = SPREADSHEET_FIELDS.flatMap(field => {
+  const { heading } = getColumn(field);
+  return heading ? { field, heading } : [];
+});
+const HEADINGS = EXPORTED_COLUMNS.map(({ heading }) => heading);
 
-type Cell = string | number;
-
-/** Marks `label` as text when a spreadsheet would evaluate it or the import would normalise it. */
-function escapeLabel(
-  label: string,
-  parseCell: (cell: string) => CellResult<string>,
-): string {
-  const result = parseCell(label);
-  const isStable =
-    'value' in result &&
-    result.value === label &&
-    escapeText(label) === label &&
-    !isBlankCell(label);
-  return isStable ? label : addTextMarker(label);
+function listLots(item: Item): (Lot & { pantry: number; reserve: number })[] {
+  const pantryLots = groupBy(item.pantryBatches, getLotKey);
+  const reserveLots = groupBy(item.reserveBatches, getLotKey);
+  const lots = new Map<string, Batch[]>([...pantryLots, ...reserveLots]);
+  if (lots.size === 0) return [{ bestBefore: null, pantry: 0, reserve: 0 }];
+  return [...lots].map(([key, [batch]]) => ({
+    bestBefore: batch?.bestBefore ?? null,
+    locationId: batch?.locationId,
+    pantry: sumBatches(pantryLots.get(key) ?? []),
+    reserve: sumBatches(reserveLots.get(key) ?? []),
+  }));
 }
 
-function sumByBestBefore(item: Item): [CalendarDate, number][] {
-  const quantities = new Map<CalendarDate, number>();
-  for (const { bestBefore, quantity } of item.reserveBatches) {
-    if (bestBefore === null) continue;
-    const previous = quantities.get(bestBefore) ?? 0;
-    quantities.set(bestBefore, addDecimals(previous, quantity));
+function formatDetails(item: Item): RowCells {
+  const cells: RowCells = {};
+  for (const field of DETAIL_FIELDS) {
+    cells[field] = getDetailColumn(field).format(item[field]);
   }
-  return [...quantities];
+  return cells;
 }
 
-/** Returns one row for the item, and a shorter row for each further best-before date. */
-function createItemRows(item: Item, includesDates: boolean): Cell[][] {
-  const dated = includesDates ? sumByBestBefore(item) : [];
-  const undatedQuantity = subtractDecimals(
-    item.reserveQty,
-    sumDecimals(dated.map(([, quantity]) => quantity)),
-  );
-  const [[bestBefore, reserveQty] = ['', 0], ...otherDates] =
-    undatedQuantity > 0 ? [['', undatedQuantity] as const, ...dated] : dated;
-  const name = escapeText(item.name);
-  const unit = escapeLabel(item.unit, parseUnitCell);
-  const barcode = item.barcode === null ? '' : addTextMarker(item.barcode);
-  return [
-    [
-      name,
-      item.pantryQty,
-      reserveQty,
-      unit,
-      bestBefore,
-      barcode,
-      escapeLabel(item.category, parseCategoryCell),
-      item.kind === 'food' ? 'Food' : 'Supply',
-      item.packSize,
-      hasPrice(item) ? item.packPrice : '',
-      item.weeklyUse,
-      BUY_INTERVAL_LABELS[item.buyEvery],
-      item.keepsReserve ? 'Yes' : 'No',
-      // A blank cell would let the catalogue supply a shelf life.
-      item.shelfLifeMonths ?? 'None',
-    ],
-    ...otherDates.map(([date, quantity]) => [
-      name,
-      '',
-      quantity,
-      unit,
-      date,
-      barcode,
-    ]),
-  ];
+function createReference(itemId: string, lot: Lot, rowCells: RowCells) {
+  const cells: Record<string, string> = {};
+  for (const [field, cell] of Object.entries(rowCells)) {
+    if (cell !== null) cells[field] = formatCellText(cell);
+  }
+  return encodeReference({ itemId, locationId: lot.locationId, cells });
 }
 
-function formatCsv(rows: Cell[][], decimalSeparator: DecimalSeparator) {
-  const data = rows.map(row =>
-    row.map(cell =>
-      typeof cell === 'number'
-        ? String(cell).replace('.', decimalSeparator)
-        : cell,
-    ),
+/** Returns a row for each lot of each active item. An item's details are on its first row. */
+function createRows(
+  items: readonly Item[],
+  locations: readonly StorageLocation[],
+): OutputCell[][] {
+  const locationCells = new Map(
+    locations.map(({ id, name }) => [id, formatLocation(name)]),
   );
-  const csv = Papa.unparse(
-    { fields: HEADINGS, data },
-    {
-      delimiter: decimalSeparator === ',' ? ';' : ',',
-      quotes: (cell: string) => /[,;\t|]/.test(cell),
-    },
+  return sortByCategory(items.filter(item => !item.archived)).flatMap(item =>
+    listLots(item).map((lot, index) => {
+      const cells: RowCells = {
+        name: item.name,
+        pantryQty: lot.pantry,
+        reserveQty: lot.reserve,
+        unit: formatLabel(item.unit, parseUnitCell),
+        location: locationCells.get(lot.locationId ?? '') ?? null,
+        bestBefore: lot.bestBefore === null ? null : { date: lot.bestBefore },
+        ...(index === 0 && formatDetails(item)),
+      };
+      cells.reference = createReference(item.id, lot, cells);
+      return EXPORTED_COLUMNS.map(({ field }) => cells[field] ?? null);
+    }),
   );
-  return `${BYTE_ORDER_MARK}${csv}\r\n`;
 }
 
-/**
- * Writes the active items as CSV. Pass the device's `decimalSeparator`: Excel
- * expects semicolons between cells in regions that write a decimal comma.
- *
- * `includesDates` is false when the best-before rows were omitted to keep the
- * file within `MAX_SPREADSHEET_BYTES`, so that it can be imported.
- */
+/** Writes the active items as CSV. `rowCount` includes the heading row. */
 export function exportSpreadsheet(
   items: readonly Item[],
   decimalSeparator: DecimalSeparator = '.',
-): { text: string; includesDates: boolean } {
-  const activeItems = sortByCategory(items.filter(item => !item.archived));
-  const createFile = (includesDates: boolean) => {
-    const rows = activeItems.flatMap(item =>
-      createItemRows(item, includesDates),
-    );
-    return { text: formatCsv(rows, decimalSeparator), includesDates };
-  };
-  const file = createFile(true);
-  return exceedsSizeLimit(file.text) ? createFile(false) : file;
+  locations: readonly StorageLocation[] = [],
+): { text: string; rowCount: number } {
+  const rows = [HEADINGS, ...createRows(items, locations)];
+  return { text: writeCsv(rows, decimalSeparator), rowCount: rows.length };
+}
+
+/** Writes the active items as an .xlsx file. `rowCount` includes the heading row. */
+export async function exportWorkbook(
+  items: readonly Item[],
+  locations: readonly StorageLocation[] = [],
+): Promise<{ bytes: Uint8Array; rowCount: number }> {
+  const rows = createRows(items, locations);
+  const bytes = await writeWorkbook(HEADINGS, rows);
+  return { bytes, rowCount: rows.length + 1 };
 }

@@ -1,153 +1,123 @@
-import { classifyRecord } from './parsing/classifyRecord';
-import { detectDateOrder } from './cells/dateCells';
-import { findFileError } from './fileErrors';
-import type { SpreadsheetField } from './parsing/headings';
-import { countUsedCells, detectLayout, type Layout } from './parsing/layout';
-import { detectDecimalSeparator } from './cells/numberCells';
+import { findLabelKind } from './cells/labels';
+import { readCsv } from './files/csv';
+import { createRecordClassifier } from './parsing/classifyRecord';
+import { detectLayout } from './parsing/layout';
 import { parseRow } from './parsing/parseRow';
-import { readRecords, type CsvRecord } from './files/csv';
-import { getCell, indexColumns, type SheetFormat } from './parsing/rowReader';
+import { detectFormat } from './parsing/sheetFormat';
 import type {
   FileErrorCode,
   IgnoredLine,
+  ParsedRows,
   ParsedSpreadsheet,
+  SourceRecord,
+  SourceSheet,
   SpreadsheetOptions,
   SpreadsheetQuestion,
-  UnreadableRow,
 } from './types';
 
-const MAX_COLUMN_COUNT = 256;
-const DATE_FIELDS = ['bestBefore', 'storedOn'] as const;
-const NUMBER_FIELDS = [
-  'quantity',
-  'pantryQty',
-  'reserveQty',
-  'packSize',
-  'packPrice',
-  'weeklyUse',
-  'shelfLifeMonths',
-] as const;
 const QUESTION_IDS = [
   ['ambiguous-date', 'dateOrder'],
   ['ambiguous-number', 'decimalSeparator'],
+  ['ambiguous-calories', 'calorieBasis'],
 ] as const;
 
 function createEmptyResult(error: FileErrorCode | null): ParsedSpreadsheet {
-  return {
-    error,
-    hasHeadingRow: false,
-    columns: [],
-    rows: [],
-    unreadableRows: [],
-    ignoredLines: [],
-    notes: [],
-    questions: [],
-  };
-}
-
-function detectFormat(
-  { columns, dataRecords }: Layout,
-  options: SpreadsheetOptions,
-): SheetFormat {
-  const columnIndex = indexColumns(columns);
-
-  /** Returns undefined when no cell settles the convention, or when cells disagree. */
-  function detectConvention<Convention>(
-    fields: readonly SpreadsheetField[],
-    detectInCell: (cell: string) => Convention | undefined,
-  ) {
-    const cells = new Set(
-      fields
-        .filter(field => columnIndex.has(field))
-        .flatMap(field =>
-          dataRecords.map(record => getCell(record, columnIndex, field)),
-        ),
-    );
-    const conventions = new Set([...cells].map(detectInCell));
-    conventions.delete(undefined);
-    return conventions.size === 1 ? [...conventions][0] : undefined;
-  }
-
-  return {
-    columnIndex,
-    dateOrder:
-      options.dateOrder ?? detectConvention(DATE_FIELDS, detectDateOrder),
-    decimalSeparator:
-      options.decimalSeparator ??
-      detectConvention(NUMBER_FIELDS, detectDecimalSeparator),
-  };
-}
-
-function findStructureError(
-  record: CsvRecord,
-  columnCount: number,
-): UnreadableRow | null {
-  const { lineNumber, text, cells, hasQuoteError } = record;
-  const source = { lineNumber, text, field: null };
-  if (hasQuoteError) return { ...source, code: 'unclosed-quote', value: text };
-  const value = cells.slice(columnCount).find(Boolean);
-  return value ? { ...source, code: 'extra-cells', value } : null;
+  return { error, hasHeadingRow: false, columns: [], ...combineSheets([]) };
 }
 
 function findQuestions({
   unreadableRows,
   notes,
-}: ParsedSpreadsheet): SpreadsheetQuestion[] {
+}: Omit<ParsedRows, 'questions'>): SpreadsheetQuestion[] {
   const issues = [...unreadableRows, ...notes];
   return QUESTION_IDS.flatMap(([code, id]) => {
     const issue = issues.find(candidate => candidate.code === code);
-    return issue
-      ? { id, lineNumber: issue.lineNumber, value: issue.value }
-      : [];
+    if (!issue) return [];
+    const { lineNumber, sheetName, value } = issue;
+    return { id, lineNumber, sheetName, value };
   });
 }
 
-/**
- * Reads CSV or TSV text. Every non-empty record other than the heading row is
- * in exactly one of `rows`, `unreadableRows` and `ignoredLines`.
- */
-export function parseSpreadsheet(
-  text: string,
-  options: SpreadsheetOptions = {},
-): ParsedSpreadsheet {
-  const fileError = findFileError(text);
-  if (fileError) return createEmptyResult(fileError);
-  const records = readRecords(text);
-  if (records.length === 0) return createEmptyResult('empty');
-  if (records.some(record => countUsedCells(record) > MAX_COLUMN_COUNT)) {
-    return createEmptyResult('too-many-columns');
-  }
+/** Joins the rows of several sheets, asking each question once. */
+export function combineSheets(sheets: readonly ParsedRows[]): ParsedRows {
+  const combined = {
+    rows: sheets.flatMap(sheet => sheet.rows),
+    unreadableRows: sheets.flatMap(sheet => sheet.unreadableRows),
+    ignoredLines: sheets.flatMap(sheet => sheet.ignoredLines),
+    notes: sheets.flatMap(sheet => sheet.notes),
+  };
+  return { ...combined, questions: findQuestions(combined) };
+}
 
+/**
+ * Returns a parser that takes the sheet's `dataRecords` in order, in as many
+ * calls as the caller needs to keep the screen responsive.
+ */
+export function createSheetParser(
+  { name, records }: SourceSheet,
+  options: SpreadsheetOptions,
+) {
   const layout = detectLayout(records, options);
-  const format = detectFormat(layout, options);
+  const format = {
+    ...detectFormat(layout, options),
+    defaultLocation: options.usesNameAsLocation ? name : undefined,
+  };
+  const classifyRecord = createRecordClassifier(layout, format.columnIndex);
   const result: ParsedSpreadsheet = {
     ...createEmptyResult(null),
     hasHeadingRow: layout.headingRecord !== undefined,
     columns: layout.columns,
   };
-  const ignoreRecord = (record: CsvRecord, code: IgnoredLine['code']) =>
-    result.ignoredLines.push({
-      lineNumber: record.lineNumber,
-      text: record.text,
-      code,
-    });
+  const sheetKind = findLabelKind(name ?? '');
+  let sectionKind = sheetKind;
 
-  for (const record of layout.titleRecords) ignoreRecord(record, 'title');
-  for (const record of layout.dataRecords) {
-    const ignoredCode = classifyRecord(record, layout, format.columnIndex);
-    if (ignoredCode) {
-      ignoreRecord(record, ignoredCode);
-      continue;
+  function ignoreRecord(record: SourceRecord, code: IgnoredLine['code']) {
+    const { lineNumber, sheetName, text } = record;
+    result.ignoredLines.push({ lineNumber, sheetName, text, code });
+    if (code === 'section') {
+      sectionKind =
+        findLabelKind(record.cells.find(Boolean) ?? '') ?? sheetKind;
     }
-    const outcome =
-      findStructureError(record, layout.columns.length) ??
-      parseRow(record, format);
+  }
+
+  function parseRecord(record: SourceRecord) {
+    const ignoredCode = classifyRecord(record);
+    if (ignoredCode) return ignoreRecord(record, ignoredCode);
+    const outcome = parseRow(record, format, layout.columns.length);
     if ('row' in outcome) {
+      outcome.row.sectionKind = sectionKind;
       result.rows.push(outcome.row);
       result.notes.push(...outcome.notes);
     } else {
       result.unreadableRows.push(outcome);
     }
   }
-  return { ...result, questions: findQuestions(result) };
+
+  for (const record of layout.titleRecords) ignoreRecord(record, 'title');
+  return {
+    dataRecords: layout.dataRecords,
+    parseRecord,
+    getResult: () => ({ ...result, questions: findQuestions(result) }),
+  };
+}
+
+/** Every record other than the heading row ends in exactly one of `rows`, `unreadableRows` and `ignoredLines`. */
+export function parseSheet(
+  sheet: SourceSheet,
+  options: SpreadsheetOptions = {},
+): ParsedSpreadsheet {
+  const parser = createSheetParser(sheet, options);
+  parser.dataRecords.forEach(parser.parseRecord);
+  return parser.getResult();
+}
+
+/** Reads CSV or TSV text. */
+export function parseSpreadsheet(
+  text: string,
+  options: SpreadsheetOptions = {},
+): ParsedSpreadsheet {
+  const result = readCsv(text);
+  if ('error' in result) return createEmptyResult(result.error);
+  const [sheet = { records: [] }] = result.sheets;
+  return parseSheet(sheet, options);
 }

@@ -1,21 +1,22 @@
 import type { CalendarDate } from '../common/dates';
-import type { ItemInput, ReserveBatch } from '../items/item';
-import type { SpreadsheetField } from './parsing/headings';
+import type { ItemInput } from '../items/item';
+import type { Batch } from '../stock/batch';
+import type { DetailField, SpreadsheetField } from './columns';
 
 export type DecimalSeparator = '.' | ',';
 export type DateOrder = 'day-first' | 'month-first';
 
+/** What a calorie figure is for, other than a weight or a named unit. */
+export type CalorieBasis = 'unit' | 'container' | 'pack' | 'serving' | 'total';
+
 export type FileErrorCode =
+  /** The file, or a workbook's unpacked content, is over its limit. */
   | 'too-large'
+  | 'too-many-rows'
   | 'too-many-columns'
   | 'empty'
-  /** An Excel, Numbers or OpenDocument file, or another ZIP archive. */
-  | 'workbook'
-  | 'json'
-  /** HTML, XML or RTF. */
-  | 'markup'
-  | 'utf-16'
-  | 'binary';
+  | 'not-utf-8'
+  | 'invalid-workbook';
 
 export type CellErrorCode =
   | 'invalid-number'
@@ -23,11 +24,15 @@ export type CellErrorCode =
   | 'out-of-range'
   | 'invalid-date'
   | 'ambiguous-date'
+  /** Neither the cell nor its heading says what amount of food the figure is for. */
+  | 'ambiguous-calories'
   | 'too-long'
-  /** The file was saved in another encoding, so a character is unreadable. */
-  | 'not-utf-8'
+  /** The cell holds U+FFFD, left by an earlier conversion between encodings. */
+  | 'damaged-text'
   | 'unknown-value'
   | 'unit-mismatch'
+  /** A size such as `15.5` for a can does not say what it measures. */
+  | 'missing-unit'
   /** The spreadsheet replaced digits of the barcode with an exponent or zeros. */
   | 'truncated-barcode';
 
@@ -39,6 +44,10 @@ export type RowErrorCode =
   | 'extra-cells'
   /** The name matches one item and the barcode another. */
   | 'ambiguous-item'
+  /** An exported item was renamed to the name of another. */
+  | 'duplicate-name'
+  | 'damaged-reference'
+  | 'item-deleted'
   | 'item-limit';
 
 export type AdjustmentCode =
@@ -53,26 +62,46 @@ export type AdjustmentCode =
   | 'pack-size-assumed'
   /** An earlier row of the same item has another value, which is kept. */
   | 'conflicting-value'
-  /** Only reserve stock records dates. */
-  | 'pantry-date-ignored';
+  /** The stock is not lowered, because another row of the item is blank or unreadable. */
+  | 'incomplete-count'
+  /** The edited stock is no longer stored under its exported date and location. */
+  | 'stock-changed'
+  /** A long-term item has no weekly use and always keeps a reserve. */
+  | 'long-term-conflict'
+  | 'location-limit';
 
 export type CellResult<Value> =
   { value: Value; adjustment?: AdjustmentCode } | { error: CellErrorCode };
 
-/** `lineNumber` is the 1-based line of the file on which `text` starts. */
-export type SourceLine = { lineNumber: number; text: string };
+/** `lineNumber` is 1-based: a workbook's row, or the line on which a CSV record starts. */
+export type RowPosition = { lineNumber: number; sheetName?: string };
+export type SourceLine = RowPosition & { text: string };
+
+/** One non-empty row of a file, with trimmed cells. */
+export type SourceRecord = SourceLine & {
+  cells: string[];
+  hasQuoteError?: boolean;
+  /** The cells that a workbook stores as numbers. Their decimal separator is a period. */
+  numberIndexes?: readonly number[];
+};
+
+/** A workbook's sheet, or a whole CSV file, which has no name. */
+export type SourceSheet = { name?: string; records: SourceRecord[] };
+
+export type ReadResult = { sheets: SourceSheet[] } | { error: FileErrorCode };
 
 export type UnreadableRow = SourceLine & {
   code: RowErrorCode;
   field: SpreadsheetField | null;
   value: string;
+  /** The row's name cell, which tells whose stock the sheet counts only in part. */
+  name?: string;
   /** The item's unit, when the row's unit does not convert to it. */
   expectedUnit?: string;
 };
 
 /** A remark on an imported row. A `CellErrorCode` means that `value` was left out. */
-export type RowNote = {
-  lineNumber: number;
+export type RowNote = RowPosition & {
   name: string;
   code: AdjustmentCode | CellErrorCode;
   field: SpreadsheetField;
@@ -84,21 +113,53 @@ export type IgnoredLine = SourceLine & {
 };
 
 /** A property is undefined when the sheet does not state it. */
-export type ItemDetails = Partial<
-  Omit<ItemInput, 'name' | 'unit' | 'pantryQty' | 'reserveQty'>
->;
+export type ItemDetails = Partial<Pick<ItemInput, DetailField>>;
 
-export type SpreadsheetRow = SourceLine & {
+/** What one counted unit holds, such as 400 g for a can. */
+export type UnitSize = { quantity: number; unit: string };
+
+/** `factor` of `toUnit` make one `fromUnit`, which is undefined for a row that states no unit. */
+export type Conversion = { factor: number; fromUnit?: string; toUnit: string };
+
+export type RowValues = {
   name: string;
+  /** Tells rows of one name apart: `Black` and `Pinto` for Beans. */
+  variety?: string;
   /** The sum of `stock`, or 0 when every quantity cell is blank. */
   quantity: number;
   unit?: string;
-  /** `unassigned` is the quantity for which the sheet states no location. */
+  unitSize?: UnitSize;
+  /** `unassigned` is the quantity for which the sheet states no area. */
   stock: { pantry?: number; reserve?: number; unassigned?: number };
+  /** True when a blank cell may hide stock: every quantity, or the reserve's. */
+  hasBlankQuantity: boolean;
+  location?: string;
+  /** True when the location or the heading of the quantity says long-term storage. */
+  isStoredLongTerm: boolean;
   bestBefore?: CalendarDate;
   storedOn?: CalendarDate;
   details: ItemDetails;
 };
+
+/** What a row of an export held when it was written. */
+export type RowOrigin = {
+  itemId: string;
+  locationId: string | null;
+  /** The text of the reference cell. A copied row shares it with its original. */
+  reference: string;
+  exported: RowValues;
+  /** False when every cell is as exported. */
+  isEdited: boolean;
+  /** The fields whose cell had a value and is now blank. */
+  clearedFields: SpreadsheetField[];
+};
+
+export type SpreadsheetRow = SourceLine &
+  RowValues & {
+    /** The kind that the row's section label or sheet name implies. */
+    sectionKind?: ItemInput['kind'];
+    origin?: RowOrigin;
+  };
 
 export type SpreadsheetColumn = {
   heading: string | null;
@@ -107,9 +168,8 @@ export type SpreadsheetColumn = {
 };
 
 /** `id` is the option that answers the question, and `value` the first ambiguous cell. */
-export type SpreadsheetQuestion = {
-  id: 'dateOrder' | 'decimalSeparator';
-  lineNumber: number;
+export type SpreadsheetQuestion = RowPosition & {
+  id: 'dateOrder' | 'decimalSeparator' | 'calorieBasis';
   value: string;
 };
 
@@ -119,13 +179,12 @@ export type SpreadsheetOptions = {
   columnFields?: readonly (SpreadsheetField | null)[];
   dateOrder?: DateOrder;
   decimalSeparator?: DecimalSeparator;
+  calorieBasis?: CalorieBasis | '100 g';
+  /** Makes the sheet's name the location of each row that states none. */
+  usesNameAsLocation?: boolean;
 };
 
-export type ParsedSpreadsheet = {
-  /** When not null, the file was refused and every array is empty. */
-  error: FileErrorCode | null;
-  hasHeadingRow: boolean;
-  columns: SpreadsheetColumn[];
+export type ParsedRows = {
   rows: SpreadsheetRow[];
   unreadableRows: UnreadableRow[];
   ignoredLines: IgnoredLine[];
@@ -133,4 +192,22 @@ export type ParsedSpreadsheet = {
   questions: SpreadsheetQuestion[];
 };
 
-export type ImportedItem = ItemInput & { reserveBatches: Batch[] };
+export type ParsedSpreadsheet = ParsedRows & {
+  /** When not null, the file was refused and every array is empty. */
+  error: FileErrorCode | null;
+  hasHeadingRow: boolean;
+  columns: SpreadsheetColumn[];
+};
+
+export type ImportedItem = ItemInput & {
+  pantryBatches: Batch[];
+  reserveBatches: Batch[];
+};
+
+/** A cell of an export. A text with `isExact` must not be normalised by an import. */
+export type OutputCell =
+  | string
+  | number
+  | null
+  | { date: CalendarDate }
+  | { text: string; isExact: true };

@@ -56,6 +56,7 @@ describe('export', () => {
     const { services } = await openSettings(withSubscription('lapsed'));
     await press('Export backup');
     await press('Export spreadsheet');
+    await press('CSV file');
     expect(services.files.sharedFiles.map(file => file.mimeType)).toEqual([
       'application/json',
       'text/csv',

@@ -36,14 +36,14 @@ export function SettingsScreen({ navigation }: ScreenProps<'Settings'>) {
         <SettingsRow
           icon={FileOutput}
           title="Export spreadsheet"
-          caption="Your items, as a CSV file"
+          caption="Your items, for Excel or as CSV"
           busy={isExporting}
           onPress={exportSpreadsheet}
         />
         <SettingsRow
           icon={FileInput}
           title="Import spreadsheet"
-          caption="Add items from a CSV file"
+          caption="Add items from Excel or CSV"
           chevron
           onPress={() => navigation.navigate('SpreadsheetImport')}
         />

@@ -7,7 +7,8 @@ import { assignField } from '../../domain/spreadsheet/parsing/columnMapping';
 import {
   SPREADSHEET_FIELDS,
   type SpreadsheetField,
-} from '../../domain/spreadsheet/parsing/headings';
+} from '../../domain/spreadsheet/columns';
+import { hasNameAndStock } from '../../domain/spreadsheet/parsing/sheetSelection';
 import type {
   ParsedSpreadsheet,
   SpreadsheetColumn,
@@ -23,11 +24,6 @@ const FIELD_OPTIONS = [
   { value: UNUSED, label: UNUSED_LABEL } as const,
   ...SPREADSHEET_FIELDS.map(value => ({ value, label: FIELD_LABELS[value] })),
 ];
-const STOCK_FIELDS: readonly (SpreadsheetField | null)[] = [
-  'quantity',
-  'pantryQty',
-  'reserveQty',
-];
 
 type ColumnMappingProps = {
   sheet: ParsedSpreadsheet;
@@ -40,6 +36,8 @@ function getColumnTitle(column: SpreadsheetColumn | undefined, index: number) {
 }
 
 function summarizeFields(fields: readonly (SpreadsheetField | null)[]) {
+  if (fields.includes('reference') && !fields.includes(null))
+    return 'As Putby exported them';
   const labels = fields.flatMap(field => (field ? FIELD_LABELS[field] : []));
   const unusedCount = fields.length - labels.length;
   return [
@@ -58,10 +56,7 @@ export function ColumnMapping({
 }: ColumnMappingProps) {
   const { columns } = sheet;
   const fields = columns.map(column => column.field);
-  const isCertain =
-    sheet.hasHeadingRow &&
-    fields.includes('name') &&
-    fields.some(field => STOCK_FIELDS.includes(field));
+  const isCertain = sheet.hasHeadingRow && hasNameAndStock(columns);
   const [isExpanded, setIsExpanded] = useState(!isCertain);
   const [editedIndex, setEditedIndex] = useState<number | null>(null);
 

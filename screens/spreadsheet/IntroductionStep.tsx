@@ -2,11 +2,11 @@ import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import Columns3 from 'lucide-react-native/icons/columns-3';
 import Eye from 'lucide-react-native/icons/eye';
 import FileSpreadsheet from 'lucide-react-native/icons/file-spreadsheet';
+import Undo2 from 'lucide-react-native/icons/undo-2';
 import { View } from 'react-native';
 import { Button } from '../../components/Button';
 import { IconTile } from '../../components/IconTile';
 import { ListRow } from '../../components/ListRow';
-import { LoadingState } from '../../components/LoadingState';
 import { Notice } from '../../components/Notice';
 import { RowGroup } from '../../components/RowGroup';
 import { StackScreen } from '../../components/Screen';
@@ -14,58 +14,50 @@ import { StackHeader } from '../../components/StackHeader';
 import { Text } from '../../components/Text';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useIsLargeText } from '../../theme/layout';
-import { FILE_PROBLEM_MESSAGES, type FileProblem } from './fileProblems';
+import { describeFileProblem, type FileProblem } from './fileProblems';
+import { useUndoImport } from './useUndoImport';
 
 const POINTS = [
   {
     icon: FileSpreadsheet,
-    title: 'Save it as CSV',
+    title: 'Excel or CSV',
     caption:
-      'From Excel, Numbers or Google Sheets. Choose “CSV UTF-8” if it’s offered. TSV works too.',
+      'Use your workbook as it is. From Numbers or Google Sheets, export it for Excel (.xlsx).',
   },
   {
     icon: Columns3,
     title: 'Keep your own columns',
     caption:
-      'Names are enough. Putby also reads quantities like “2 cans”, dates, prices and weekly use.',
+      'Names are enough. Putby also reads quantities, sizes, locations, dates, prices and calories.',
   },
   {
     icon: Eye,
     title: 'Check it first',
-    caption: 'You’ll see every item before anything changes.',
+    caption: 'You can change or leave out any item before it’s saved.',
   },
 ];
 
 type IntroductionStepProps = {
-  problem: FileProblem | null;
+  problem?: FileProblem;
   isPicking: boolean;
-  isReading: boolean;
   onPickFile: () => void;
 };
 
 export function IntroductionStep({
   problem,
   isPicking,
-  isReading,
   onPickFile,
 }: IntroductionStepProps) {
   const navigation = useAppNavigation();
   const isLargeText = useIsLargeText();
-  const header = (
-    <StackHeader title="Import spreadsheet" onBack={navigation.goBack} />
-  );
-  if (isReading) {
-    return (
-      <StackScreen header={header}>
-        <LoadingState label="Reading your sheet…" />
-      </StackScreen>
-    );
-  }
+  const undoImport = useUndoImport();
   return (
     <StackScreen
       // Remounting scrolls to the top, where the problem is shown.
       key={problem}
-      header={header}
+      header={
+        <StackHeader title="Import spreadsheet" onBack={navigation.goBack} />
+      }
       footer={
         <Button
           label={problem ? 'Choose another file' : 'Choose a file'}
@@ -79,7 +71,7 @@ export function IntroductionStep({
           announced
           tone="danger"
           icon={CircleAlert}
-          {...FILE_PROBLEM_MESSAGES[problem]}
+          {...describeFileProblem(problem)}
         />
       )}
       <View className="gap-1.5 py-1">
@@ -98,6 +90,14 @@ export function IntroductionStep({
           />
         ))}
       </RowGroup>
+      {undoImport && (
+        <Button
+          label="Undo the last import"
+          variant="text"
+          icon={Undo2}
+          onPress={undoImport}
+        />
+      )}
     </StackScreen>
   );
 }

@@ -15,6 +15,7 @@ import type {
   SpreadsheetQuestion,
 } from '../../domain/spreadsheet/types';
 import { useDecimalInputFormat } from '../../hooks/useDecimalInputFormat';
+import { formatPosition } from './rowMessages';
 
 type QuestionCardProps = {
   question: SpreadsheetQuestion;
@@ -24,9 +25,44 @@ type QuestionCardProps = {
 
 type Choice = { title: string; caption: string; answer: SpreadsheetOptions };
 
+const CALORIE_CHOICES: Choice[] = [
+  {
+    title: 'One can, bag or other unit',
+    caption: 'The unit that the row counts',
+    answer: { calorieBasis: 'unit' },
+  },
+  {
+    title: '100 g',
+    caption: 'As on most labels outside the US',
+    answer: { calorieBasis: '100 g' },
+  },
+  {
+    title: 'One serving',
+    caption: 'Used only with a Servings column',
+    answer: { calorieBasis: 'serving' },
+  },
+  {
+    title: 'The whole row',
+    caption: 'All of that stock together',
+    answer: { calorieBasis: 'total' },
+  },
+];
+
+function formatQuestion({ id, value }: SpreadsheetQuestion): string {
+  switch (id) {
+    case 'dateOrder':
+      return `Which date is “${value}”?`;
+    case 'decimalSeparator':
+      return `Which number is “${value}”?`;
+    case 'calorieBasis':
+      return `What are the calories “${value}” for?`;
+  }
+}
+
 function useChoices({ id, value }: SpreadsheetQuestion): Choice[] {
   // A grouped number would look like the ambiguous cell.
   const formatUngrouped = useDecimalInputFormat();
+  if (id === 'calorieBasis') return CALORIE_CHOICES;
   if (id === 'dateOrder') {
     return listDateInterpretations(value).map(({ dateOrder, date }) => ({
       title: formatFullDate(date),
@@ -48,16 +84,15 @@ export function QuestionCard({
   options,
   onAnswer,
 }: QuestionCardProps) {
-  const { id, lineNumber, value } = question;
+  const { id } = question;
   const choices = useChoices(question);
-  const noun = id === 'dateOrder' ? 'date' : 'number';
-  const title = `Which ${noun} is “${value}”?`;
+  const title = formatQuestion(question);
   return (
     <RowGroup>
       <View className="pt-3">
         <Text variant="section">{title}</Text>
         <Text variant="caption" color="textSecondary">
-          On line {lineNumber}. Others like it are read the same way.
+          {formatPosition(question)} · Others like it are read the same way.
         </Text>
       </View>
       <View role="radiogroup" aria-label={title}>

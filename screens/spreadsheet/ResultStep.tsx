@@ -1,62 +1,121 @@
 import CircleCheck from 'lucide-react-native/icons/circle-check';
-import { memo, useMemo } from 'react';
+import { useState } from 'react';
 import { View } from 'react-native';
 import { Button } from '../../components/Button';
+import { ButtonRow } from '../../components/ButtonRow';
 import { EmptyView } from '../../components/EmptyView';
-import { ItemIcon } from '../../components/ItemIcon';
 import { JarShelf } from '../../components/JarShelf';
-import { ListRow } from '../../components/ListRow';
 import { Notice } from '../../components/Notice';
 import { StackScreen } from '../../components/Screen';
 import { ScreenList } from '../../components/ScreenList';
 import { SectionTitle } from '../../components/SectionTitle';
 import { StackHeader } from '../../components/StackHeader';
 import { Text } from '../../components/Text';
-import { formatCount } from '../../i18n/numbers';
-import type { Item } from '../../domain/items/item';
+import { useToast } from '../../components/toast/useToast';
+import { listIncompleteItems } from '../../domain/spreadsheet/incompleteItems';
 import type { ImportReview } from '../../domain/spreadsheet/planning/reviewImport';
+import { useActions } from '../../hooks/useActions';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useAppSelector } from '../../hooks/useAppSelector';
-import { selectActiveItems } from '../../store/selectors/records';
+import { useBusyAction } from '../../hooks/useBusyAction';
+import { useDiscardGuard } from '../../hooks/useDiscardGuard';
+import { formatCount } from '../../i18n/numbers';
+import {
+  selectActiveItems,
+  selectHousehold,
+} from '../../store/selectors/records';
+import { PRICE_RULES, QUANTITY_RULES } from '../common/formSchemas';
+import { UseAndPriceRow } from '../common/items/UseAndPriceRow';
+import { InvalidRowsNotice } from '../common/numberGrid/InvalidRowsNotice';
+import { useNumberGrid } from '../common/numberGrid/useNumberGrid';
 import { summarizeImport } from './rowMessages';
+import { useUndoImport } from './useUndoImport';
 
-const WeeklyUseRow = memo(function WeeklyUseRow({ item }: { item: Item }) {
-  const navigation = useAppNavigation();
+const COLUMNS = [
+  { name: 'weeklyUse', rules: QUANTITY_RULES },
+  { name: 'packPrice', rules: PRICE_RULES },
+] as const;
+
+type ResultStepProps = { review: ImportReview; onUndone: () => void };
+
+function GridHeading({ hasEstimates }: { hasEstimates: boolean }) {
   return (
-    <ListRow
-      aria-label={`Set weekly use for ${item.name}`}
-      leading={<ItemIcon item={item} />}
-      title={item.name}
-      chevron
-      onPress={() => navigation.navigate('ItemEditor', { itemId: item.id })}
-    />
-  );
-});
-
-export function ResultStep({ review }: { review: ImportReview }) {
-  const navigation = useAppNavigation();
-  const items = useAppSelector(selectActiveItems);
-  const importedItems = useMemo(
-    () => [...review.newItems, ...review.updates.map(({ item }) => item)],
-    [review],
-  );
-  const itemsWithoutUse = useMemo(() => {
-    const names = new Set(importedItems.map(item => item.name));
-    return items.filter(item => item.weeklyUse === 0 && names.has(item.name));
-  }, [importedItems, items]);
-
-  const hasFood = importedItems.some(item => item.kind === 'food');
-  const tab = hasFood ? 'Food' : 'Supplies';
-  const title = `${formatCount(importedItems.length, 'item')} imported`;
-
-  const nextStep = (
     <View className="gap-1.5 py-1">
-      <SectionTitle title="Next, set weekly use" className="pt-3" />
+      <SectionTitle title="Weekly use and prices" className="pt-3" />
       <Text color="textSecondary">
-        An item gets a goal and joins your shopping list once Putby knows how
-        much you use. Start with a few staples; the rest can wait.
+        {hasEstimates
+          ? 'An item with a weekly use gets a goal and joins your shopping list. The estimates are for your household: change or clear any. Rough prices are fine.'
+          : 'An item with a weekly use gets a goal and joins your shopping list. Fill in what you know; the rest can wait.'}
       </Text>
     </View>
+  );
+}
+
+export function ResultStep({ review, onUndone }: ResultStepProps) {
+  const navigation = useAppNavigation();
+  const actions = useActions();
+  const { showSuccess } = useToast();
+  const household = useAppSelector(selectHousehold);
+  const activeItems = useAppSelector(selectActiveItems);
+  const [items] = useState(() =>
+    listIncompleteItems(review, activeItems, household),
+  );
+  const { listRef, ...grid } = useNumberGrid(COLUMNS, items, items);
+  const leaveScreen = useDiscardGuard(grid.changedRecords.length > 0);
+  const undoImport = useUndoImport(onUndone);
+
+  const importedItems = [
+    ...review.newItems,
+    ...review.updates.map(({ item }) => item),
+  ];
+  const tab = importedItems.some(item => item.kind === 'food')
+    ? 'Food'
+    : 'Supplies';
+  const openTab = () => navigation.popTo('Tabs', { screen: tab });
+
+  const [saveGrid, isSaving] = useBusyAction(async () => {
+    if (!grid.validateCells()) return;
+    const updates = items
+      .filter(item => item.hasEstimatedUse || grid.edits.has(item.id))
+      .map(grid.applyEdits)
+      .map(({ id, weeklyUse, packPrice }) => ({
+        itemId: id,
+        changes: { weeklyUse, packPrice },
+      }));
+    if (await actions.importItems([], updates)) {
+      if (updates.length > 0) showSuccess('Weekly use and prices saved');
+      leaveScreen(openTab);
+    }
+  });
+
+  const footer =
+    items.length > 0 ? (
+      <ButtonRow>
+        <Button label="Not now" variant="secondary" onPress={openTab} />
+        <Button label="Save" busy={isSaving} onPress={saveGrid} />
+      </ButtonRow>
+    ) : (
+      <Button
+        label={tab === 'Food' ? 'Go to Food' : 'Go to Supplies'}
+        onPress={openTab}
+      />
+    );
+  const header = (
+    <>
+      <Notice
+        announced
+        prominent
+        tone="primary"
+        icon={CircleCheck}
+        title={`${formatCount(importedItems.length, 'item')} imported`}
+        text={summarizeImport(review)}
+        action={undoImport && { label: 'Undo', onPress: undoImport }}
+        className="mt-1"
+      />
+      {items.length > 0 && (
+        <GridHeading hasEstimates={items.some(item => item.hasEstimatedUse)} />
+      )}
+    </>
   );
 
   return (
@@ -64,31 +123,30 @@ export function ResultStep({ review }: { review: ImportReview }) {
       header={
         <StackHeader title="Import spreadsheet" onClose={navigation.goBack} />
       }
-      footer={
-        <Button
-          label={`Go to ${tab}`}
-          onPress={() => navigation.popTo('Tabs', { screen: tab })}
-        />
-      }
+      footer={footer}
       scrollable={false}
     >
       <ScreenList
-        data={itemsWithoutUse}
-        keyExtractor={item => item.id}
-        renderItem={({ item }) => <WeeklyUseRow item={item} />}
+        key={grid.listKey}
+        ref={listRef}
+        data={grid.visibleRows}
+        keyExtractor={({ id }) => id}
+        renderItem={({ item }) => (
+          <UseAndPriceRow
+            item={item}
+            columns={COLUMNS}
+            currency={household.currency}
+            isEstimated={item.hasEstimatedUse}
+            edits={grid.edits.get(item.id)}
+            control={grid.control}
+          />
+        )}
         ListHeaderComponent={
-          <>
-            <Notice
-              announced
-              prominent
-              tone="primary"
-              icon={CircleCheck}
-              title={title}
-              text={summarizeImport(review)}
-              className="mt-1"
-            />
-            {itemsWithoutUse.length > 0 && nextStep}
-          </>
+          grid.isNarrowedToErrors ? (
+            <InvalidRowsNotice onShowAll={grid.showAllRows} />
+          ) : (
+            header
+          )
         }
         ListEmptyComponent={
           <EmptyView

@@ -9,10 +9,9 @@ import { Notice } from '../../components/Notice';
 import { RowGroup } from '../../components/RowGroup';
 import { SegmentedControl } from '../../components/SegmentedControl';
 import { formatCount } from '../../i18n/numbers';
-import type { ImportReview } from '../../domain/spreadsheet/planning/reviewImport';
-import { ColumnMapping } from './ColumnMapping';
 import { QuestionCard } from './QuestionCard';
-import type { ImportDraft } from './useImportDraft';
+import { SheetGroup, SheetSettings } from './SheetGroup';
+import type { ImportDraft, SheetState } from './useImportDraft';
 
 const DESTINATION_LABEL = 'Where is this stock?';
 const DESTINATION_OPTIONS = [
@@ -32,15 +31,23 @@ type ReviewHeaderProps = {
   onPickFile: () => void;
 };
 
-function explainEmptyImport({ unchangedItems, skippedRows }: ImportReview) {
-  if (unchangedItems.length > 0) return 'Your items already match this sheet.';
-  return skippedRows.length > 0
+function explainEmptyImport({ review, sheets }: ImportDraft) {
+  if (!sheets.some(sheet => sheet.isIncluded))
+    return 'Switch on a sheet to import it.';
+  if (review.excludedItems.length > 0)
+    return 'Everything that would change is left out.';
+  if (review.unchangedItems.length > 0) {
+    return review.isRoundTrip
+      ? 'Nothing that Putby can use was edited since this sheet was exported.'
+      : 'Your items already match this sheet.';
+  }
+  return review.skippedRows.length > 0
     ? 'None of the rows can be imported. Check the columns above, and the reasons below.'
     : 'This sheet has no items in it.';
 }
 
-function EmptyImportNotice({ draft }: { draft: ImportDraft }) {
-  if (!draft.hasNameColumn) {
+function StatusNotice({ draft }: { draft: ImportDraft }) {
+  if (draft.lacksNameColumn) {
     return (
       <Notice
         announced
@@ -51,14 +58,26 @@ function EmptyImportNotice({ draft }: { draft: ImportDraft }) {
       />
     );
   }
-  if (draft.changeCount > 0 || draft.sheet.questions.length > 0) return null;
+  if (draft.openQuestionCount > 0) return null;
+  if (draft.changeCount > 0) {
+    return (
+      draft.review.isRoundTrip && (
+        <Notice
+          tone="neutral"
+          icon={Info}
+          title="Only your edits are applied"
+          text="Whatever else has changed in Putby since the export stays."
+        />
+      )
+    );
+  }
   return (
     <Notice
       announced
       tone="neutral"
       icon={Info}
       title="Nothing to import"
-      text={explainEmptyImport(draft.review)}
+      text={explainEmptyImport(draft)}
     />
   );
 }
@@ -68,13 +87,14 @@ export function ReviewHeader({
   draft,
   onPickFile,
 }: ReviewHeaderProps) {
-  const { sheet, review, options, settings, changeSettings } = draft;
-  const rowCountText = formatCount(
-    sheet.rows.length + sheet.unreadableRows.length,
-    'row',
-  );
-  const hasExistingItems =
-    review.updates.length + review.unchangedItems.length > 0;
+  const { review, answers, settings, changeSettings } = draft;
+  const sheetProps = draft.sheets.map((state, index) => ({
+    state,
+    parsed: draft.parsedSheets[index],
+    onChange: (changes: Partial<SheetState>) =>
+      draft.changeSheet(index, changes),
+  }));
+  const onlySheet = sheetProps.length === 1 ? sheetProps[0] : undefined;
 
   return (
     <View className="gap-3 pb-1 pt-1">
@@ -82,7 +102,7 @@ export function ReviewHeader({
         <QuestionCard
           key={question.id}
           question={question}
-          options={options}
+          options={answers}
           onAnswer={answer => draft.answerQuestion(question, answer)}
         />
       ))}
@@ -90,11 +110,7 @@ export function ReviewHeader({
         <ListRow
           leading={<IconTile icon={FileSpreadsheet} tone="primary" />}
           title={fileName}
-          caption={
-            review.hasMergedRows
-              ? `${rowCountText}, with repeats added up`
-              : rowCountText
-          }
+          caption={formatCount(draft.rowCount, 'row')}
           control={
             <Button
               label="Change"
@@ -106,19 +122,17 @@ export function ReviewHeader({
             />
           }
         />
-        <ColumnMapping
-          sheet={sheet}
-          options={options}
-          onChange={draft.changeOptions}
-        />
+        {onlySheet && <SheetSettings {...onlySheet} />}
       </RowGroup>
+      {!onlySheet &&
+        sheetProps.map((props, index) => <SheetGroup key={index} {...props} />)}
       {review.hasUnassignedStock && (
         <Field
           label={DESTINATION_LABEL}
           hint={
             review.hasAssignedStock
-              ? 'For the rows that don’t say pantry or reserve.'
-              : undefined
+              ? 'For the rows that don’t say which. Fresh food goes to the pantry.'
+              : 'Fresh food always goes to the pantry.'
           }
         >
           <SegmentedControl
@@ -129,7 +143,7 @@ export function ReviewHeader({
           />
         </Field>
       )}
-      {hasExistingItems && (
+      {review.hasCountedItems && (
         <Field label={MODE_LABEL}>
           <SegmentedControl
             label={MODE_LABEL}
@@ -139,7 +153,7 @@ export function ReviewHeader({
           />
         </Field>
       )}
-      <EmptyImportNotice draft={draft} />
+      <StatusNotice draft={draft} />
     </View>
   );
 }

@@ -1,22 +1,25 @@
 import { memo } from 'react';
 import { View } from 'react-native';
 import { Badge } from '../../components/Badge';
+import { Button } from '../../components/Button';
 import { ItemIcon } from '../../components/ItemIcon';
 import { ListHeading } from '../../components/ListHeading';
 import { ListRow } from '../../components/ListRow';
 import { Text } from '../../components/Text';
 import { addDecimals } from '../../domain/common/decimal';
 import { formatWithUnit } from '../../i18n/numbers';
+import type { StorageLocation } from '../../domain/household/household';
 import type { ItemInput } from '../../domain/items/item';
+import type { ItemOverride } from '../../domain/spreadsheet/planning/types';
 import { useAppSelector } from '../../hooks/useAppSelector';
 import { selectCurrency, selectToday } from '../../store/selectors/records';
 import { DisclosureRow } from './DisclosureRow';
 import {
   describeChanges,
   describeNewItem,
-  describeStockLocation,
+  describeStockArea,
 } from './itemDescriptions';
-import type { ReviewEntry } from './reviewEntries';
+import type { ItemEntry, ReviewEntry } from './reviewEntries';
 import {
   describeIgnoredLine,
   describeNote,
@@ -26,7 +29,10 @@ import {
 
 type ReviewRowProps = {
   entry: ReviewEntry;
+  locations: readonly StorageLocation[];
   onToggleGroup: (key: string) => void;
+  onEditItem: (entry: ItemEntry) => void;
+  onOverrideItem: (key: string, override: ItemOverride) => void;
 };
 
 function formatTotalQuantity({ pantryQty, reserveQty, unit }: ItemInput) {
@@ -46,10 +52,14 @@ function GroupMemberRow({ title, caption }: RowText) {
 
 export const ReviewRow = memo(function ReviewRow({
   entry,
+  locations,
   onToggleGroup,
+  onEditItem,
+  onOverrideItem,
 }: ReviewRowProps) {
   const currency = useAppSelector(selectCurrency);
   const today = useAppSelector(selectToday);
+  const context = { currency, today, locations };
 
   switch (entry.type) {
     case 'heading':
@@ -78,29 +88,47 @@ export const ReviewRow = memo(function ReviewRow({
           caption={formatTotalQuantity(entry.item)}
         />
       );
-    case 'update': {
-      const { item } = entry.update;
-      const changes = describeChanges(entry.update, currency, today);
+    case 'excludedItem':
       return (
         <ListRow
-          accessible
-          role="group"
+          title={entry.name}
+          titleColor="textSecondary"
+          control={
+            <Button
+              label="Put back"
+              aria-label={`Put ${entry.name} back`}
+              variant="text"
+              size="compact"
+              className="-mr-4"
+              onPress={() => onOverrideItem(entry.key, { isExcluded: false })}
+            />
+          }
+        />
+      );
+    case 'update': {
+      const { item, priorItem } = entry;
+      const changes = describeChanges(priorItem, item, context);
+      return (
+        <ListRow
           aria-label={[item.name, ...changes].join('. ').replace(/→/g, 'to')}
           leading={<ItemIcon item={item} />}
           title={item.name}
           caption={changes.join('\n')}
+          chevron
+          onPress={() => onEditItem(entry)}
         />
       );
     }
     case 'newItem':
       return (
         <ListRow
-          accessible
           leading={<ItemIcon item={entry.item} />}
           title={entry.item.name}
-          caption={describeNewItem(entry.item, currency, today)}
+          caption={describeNewItem(entry.item, context)}
           value={formatTotalQuantity(entry.item)}
-          valueCaption={describeStockLocation(entry.item)}
+          valueCaption={describeStockArea(entry.item)}
+          chevron
+          onPress={() => onEditItem(entry)}
         />
       );
   }

@@ -5,19 +5,24 @@ import { ScreenList } from '../../components/ScreenList';
 import { StackHeader } from '../../components/StackHeader';
 import { Text } from '../../components/Text';
 import { formatCount, inflectNoun } from '../../i18n/numbers';
-import type { Item } from '../../domain/items/item';
 import type { ImportReview } from '../../domain/spreadsheet/planning/reviewImport';
 import { useActions } from '../../hooks/useActions';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useAppSelector } from '../../hooks/useAppSelector';
 import { useBusyAction } from '../../hooks/useBusyAction';
 import { useDiscardGuard } from '../../hooks/useDiscardGuard';
-import { selectItems } from '../../store/selectors/records';
-import { createReviewEntries, type ReviewEntry } from './reviewEntries';
+import { selectHousehold, selectItems } from '../../store/selectors/records';
+import { ItemOverrideSheet } from './ItemOverrideSheet';
+import type { SpreadsheetFile } from './loadSpreadsheet';
+import {
+  createReviewEntries,
+  type ItemEntry,
+  type ReviewEntry,
+} from './reviewEntries';
 import { ReviewHeader } from './ReviewHeader';
 import { ReviewRow } from './ReviewRow';
 import { summarizeImport } from './rowMessages';
-import { type SpreadsheetFile, useImportDraft } from './useImportDraft';
+import { type ImportTarget, useImportDraft } from './useImportDraft';
 
 type ReviewStepProps = {
   file: SpreadsheetFile;
@@ -45,28 +50,30 @@ function useToggledKeys() {
 export function ReviewStep({ file, onPickFile, onImported }: ReviewStepProps) {
   const navigation = useAppNavigation();
   const actions = useActions();
-  const currentItems = useAppSelector(selectItems);
+  const items = useAppSelector(selectItems);
+  const { locations } = useAppSelector(selectHousehold);
   // The store changes before the write completes, and the review must not be planned against its own result.
-  const [itemsBeforeSave, setItemsBeforeSave] = useState<readonly Item[]>();
-  const draft = useImportDraft(file, itemsBeforeSave ?? currentItems);
-  const { review, changeCount, hasNameColumn } = draft;
-  const questionCount = draft.sheet.questions.length;
-  useDiscardGuard(draft.options.columnFields !== undefined);
+  const [targetBeforeSave, setTargetBeforeSave] = useState<ImportTarget>();
+  const draft = useImportDraft(file, targetBeforeSave ?? { items, locations });
+  const {
+    review,
+    changeCount,
+    openQuestionCount: questionCount,
+    overrideItem,
+  } = draft;
+  useDiscardGuard(draft.hasManualChanges);
 
   const [toggledKeys, toggleKey] = useToggledKeys();
+  const [editedEntry, setEditedEntry] = useState<ItemEntry | null>(null);
   const entries = useMemo(
-    () => (hasNameColumn ? createReviewEntries(review, toggledKeys) : []),
-    [hasNameColumn, review, toggledKeys],
+    () => createReviewEntries(review, toggledKeys),
+    [review, toggledKeys],
   );
 
   const [importItems, isImporting] = useBusyAction(async () => {
-    setItemsBeforeSave(currentItems);
-    const isSaved = await actions.importItems(
-      review.newItems,
-      review.updates.map(({ item, changes }) => ({ itemId: item.id, changes })),
-    );
-    if (isSaved) onImported(review);
-    else setItemsBeforeSave(undefined);
+    setTargetBeforeSave({ items, locations });
+    if (await actions.importSpreadsheet(review)) onImported(review);
+    else setTargetBeforeSave(undefined);
   });
 
   const footerCaption =
@@ -113,7 +120,13 @@ export function ReviewStep({ file, onPickFile, onImported }: ReviewStepProps) {
         keyExtractor={getEntryKey}
         getItemType={getEntryType}
         renderItem={({ item }) => (
-          <ReviewRow entry={item} onToggleGroup={toggleKey} />
+          <ReviewRow
+            entry={item}
+            locations={draft.locations}
+            onToggleGroup={toggleKey}
+            onEditItem={setEditedEntry}
+            onOverrideItem={overrideItem}
+          />
         )}
         ListHeaderComponent={
           <ReviewHeader
@@ -123,6 +136,14 @@ export function ReviewStep({ file, onPickFile, onImported }: ReviewStepProps) {
           />
         }
       />
+      {editedEntry && (
+        <ItemOverrideSheet
+          item={editedEntry.item}
+          locations={draft.locations}
+          onChange={override => overrideItem(editedEntry.key, override)}
+          onClose={() => setEditedEntry(null)}
+        />
+      )}
     </StackScreen>
   );
 }

@@ -1,64 +1,69 @@
-import { useDeferredValue, useMemo, useState } from 'react';
+import { useState } from 'react';
 import { MAX_SPREADSHEET_BYTES } from '../../domain/limits';
-import { parseSpreadsheet } from '../../domain/spreadsheet/parseSpreadsheet';
 import type { ImportReview } from '../../domain/spreadsheet/planning/reviewImport';
 import { useBusyAction } from '../../hooks/useBusyAction';
 import { useServices } from '../../hooks/useServices';
-import type { PickFileResult } from '../../services/files/FileService';
+import type { FileProblem } from './fileProblems';
 import { IntroductionStep } from './IntroductionStep';
+import { loadSpreadsheet, type SpreadsheetFile } from './loadSpreadsheet';
+import { ReadingStep } from './ReadingStep';
 import { ResultStep } from './ResultStep';
 import { ReviewStep } from './ReviewStep';
 
-type Selection = Exclude<PickFileResult, { status: 'cancelled' }>;
-
-function readSelection(selection: Selection | null) {
-  if (selection?.status !== 'picked') {
-    return { file: null, problem: selection?.status ?? null };
-  }
-  const { name, text } = selection;
-  const detectedSheet = parseSpreadsheet(text);
-  return detectedSheet.error
-    ? { file: null, problem: detectedSheet.error }
-    : { file: { name, text, detectedSheet }, problem: null };
-}
+type Step =
+  | { name: 'introduction'; problem?: FileProblem }
+  | { name: 'reading'; progress: number }
+  | { name: 'review'; file: SpreadsheetFile }
+  | { name: 'result'; file: SpreadsheetFile; review: ImportReview };
 
 export function SpreadsheetImportScreen() {
   const { files } = useServices();
-  const [selection, setSelection] = useState<Selection | null>(null);
-  const [savedReview, setSavedReview] = useState<ImportReview | null>(null);
-
-  // Deferred, so that the reading state is drawn before a large file is parsed.
-  const deferredSelection = useDeferredValue(selection);
-  const isReading = selection !== deferredSelection;
-  const { file, problem } = useMemo(
-    () => readSelection(deferredSelection),
-    [deferredSelection],
-  );
+  const [step, setStep] = useState<Step>({ name: 'introduction' });
 
   const [pickFile, isPicking] = useBusyAction(async () => {
-    const result = await files.pickTextFile({
+    const picked = await files.pickBinaryFile({
       kind: 'spreadsheet',
       maxBytes: MAX_SPREADSHEET_BYTES,
     });
-    if (result.status !== 'cancelled') setSelection(result);
+    if (picked.status === 'cancelled') return;
+    if (picked.status !== 'picked') {
+      return setStep({ name: 'introduction', problem: picked.status });
+    }
+    const result = await loadSpreadsheet(picked.name, picked.bytes, progress =>
+      setStep({ name: 'reading', progress }),
+    );
+    setStep(
+      'error' in result
+        ? { name: 'introduction', problem: result.error }
+        : { name: 'review', file: result },
+    );
   });
 
-  if (savedReview) return <ResultStep review={savedReview} />;
-  if (file && !isReading) {
-    return (
-      <ReviewStep
-        file={file}
-        onPickFile={pickFile}
-        onImported={setSavedReview}
-      />
-    );
+  switch (step.name) {
+    case 'introduction':
+      return (
+        <IntroductionStep
+          problem={step.problem}
+          isPicking={isPicking}
+          onPickFile={pickFile}
+        />
+      );
+    case 'reading':
+      return <ReadingStep progress={step.progress} />;
+    case 'review':
+      return (
+        <ReviewStep
+          file={step.file}
+          onPickFile={pickFile}
+          onImported={review => setStep({ ...step, name: 'result', review })}
+        />
+      );
+    case 'result':
+      return (
+        <ResultStep
+          review={step.review}
+          onUndone={() => setStep({ name: 'review', file: step.file })}
+        />
+      );
   }
-  return (
-    <IntroductionStep
-      problem={problem}
-      isPicking={isPicking}
-      isReading={isReading}
-      onPickFile={pickFile}
-    />
-  );
 }

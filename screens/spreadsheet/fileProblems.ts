@@ -1,51 +1,58 @@
-import { MAX_SPREADSHEET_BYTES } from '../../domain/limits';
+import {
+  MAX_SPREADSHEET_BYTES,
+  MAX_SPREADSHEET_COLUMN_COUNT,
+  MAX_SPREADSHEET_ROW_COUNT,
+  MAX_UNPACKED_WORKBOOK_BYTES,
+} from '../../domain/limits';
 import type { FileErrorCode } from '../../domain/spreadsheet/types';
-import type { PickFileFailure } from '../../services/files/FileService';
+import { formatNumber } from '../../i18n/numbers';
 import { UNREADABLE_FILE_MESSAGE } from '../common/unreadableFileMessage';
 
-export type FileProblem = FileErrorCode | PickFileFailure;
+export type FileProblem = FileErrorCode | 'tooLarge' | 'unreadable';
 
-const MAX_MEGABYTES = MAX_SPREADSHEET_BYTES / 1024 ** 2;
-const SAVE_AS_CSV =
-  'Open it in your spreadsheet app, save it as “CSV UTF-8”, and choose that file.';
+const MEGABYTE = 1024 ** 2;
 
-const TOO_LARGE = {
-  title: 'That file is too large',
-  text: `Putby reads files up to ${MAX_MEGABYTES} MB. Save just the sheet with your items as CSV, or split it in two.`,
-};
-
-export const FILE_PROBLEM_MESSAGES: Record<
-  FileProblem,
-  { title: string; text: string }
-> = {
-  tooLarge: TOO_LARGE,
-  'too-large': TOO_LARGE,
-  // The picker also reports a workbook this way, because it is not text.
-  notUtf8: {
-    title: 'That isn’t a CSV UTF-8 file',
-    text: `It may be a workbook, or text saved in an older format. ${SAVE_AS_CSV}`,
-  },
-  unreadable: UNREADABLE_FILE_MESSAGE,
-  'too-many-columns': {
-    title: 'That sheet has too many columns',
-    text: 'Put each item on its own row, remove the columns you don’t need, and save it again.',
-  },
-  empty: {
-    title: 'That file is empty',
-    text: 'CSV holds one sheet. Open the sheet with your items before you save it.',
-  },
-  workbook: { title: 'That’s a workbook, not a CSV file', text: SAVE_AS_CSV },
-  json: {
-    title: 'That’s a JSON file, not a spreadsheet',
-    text: 'If it’s a Putby backup, import it as a backup from Settings.',
-  },
-  markup: {
-    title: 'That’s a web page or a formatted document',
-    text: SAVE_AS_CSV,
-  },
-  'utf-16': { title: 'That file is saved as UTF-16 text', text: SAVE_AS_CSV },
-  binary: {
-    title: 'That’s a PDF or a picture',
-    text: 'Save the original spreadsheet as “CSV UTF-8”, and choose that file.',
-  },
-};
+export function describeFileProblem(problem: FileProblem): {
+  title: string;
+  text: string;
+} {
+  switch (problem) {
+    case 'tooLarge':
+      return {
+        title: 'That file is too large',
+        text: `Putby reads files up to ${MAX_SPREADSHEET_BYTES / MEGABYTE} MB. Copy just your items into a new workbook, without pictures.`,
+      };
+    case 'too-large':
+      return {
+        title: 'That workbook holds too much',
+        text: `Putby reads up to ${MAX_UNPACKED_WORKBOOK_BYTES / MEGABYTE} MB of cells once unpacked. Copy just your items into a new workbook.`,
+      };
+    case 'too-many-rows':
+      return {
+        title: 'That file has too many rows',
+        text: `Putby reads up to ${formatNumber(MAX_SPREADSHEET_ROW_COUNT)} rows. Delete anything far below your items, or split the file in two.`,
+      };
+    case 'too-many-columns':
+      return {
+        title: 'That sheet has too many columns',
+        text: `Putby reads up to ${MAX_SPREADSHEET_COLUMN_COUNT} columns. Put each item on its own row, and delete the columns you don’t need.`,
+      };
+    case 'empty':
+      return {
+        title: 'That file is empty',
+        text: 'Choose a file that has your items in it, one on each row.',
+      };
+    case 'not-utf-8':
+      return {
+        title: 'That file isn’t UTF-8 text',
+        text: 'Open it in your spreadsheet app, save it as an Excel workbook (.xlsx), and choose that file.',
+      };
+    case 'invalid-workbook':
+      return {
+        title: 'That workbook can’t be opened',
+        text: 'It may be damaged or have a password. Save it again as an Excel workbook (.xlsx), with no password.',
+      };
+    case 'unreadable':
+      return UNREADABLE_FILE_MESSAGE;
+  }
+}

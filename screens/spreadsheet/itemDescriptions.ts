@@ -1,104 +1,141 @@
 import type { CalendarDate } from '../../domain/common/dates';
-import { formatShortDate } from '../../i18n/dates';
-import { formatCount, formatMoney, formatWithUnit } from '../../i18n/numbers';
-import { hasPrice, type ItemInput } from '../../domain/items/item';
-import { BUY_INTERVAL_LABELS } from '../../domain/spreadsheet/exportSpreadsheet';
-import type { ImportPlan } from '../../domain/spreadsheet/planning/planImport';
-import { DETAIL_FIELDS } from '../../domain/spreadsheet/planning/mergeRows';
-import type { ImportedItem } from '../../domain/spreadsheet/types';
 import { compareStrings } from '../../domain/common/text';
-import { FIELD_LABELS } from './fieldLabels';
+import type { StorageLocation } from '../../domain/household/household';
+import {
+  getStorageMode,
+  hasPrice,
+  type ItemInput,
+} from '../../domain/items/item';
+import { formatCalories } from '../../domain/spreadsheet/cells/calorieCells';
+import { formatCellText } from '../../domain/spreadsheet/cells/textMarker';
+import {
+  DETAIL_FIELDS,
+  type DetailField,
+  getDetailColumn,
+} from '../../domain/spreadsheet/columns';
+import type { ImportedItem } from '../../domain/spreadsheet/types';
+import type { Item } from '../../domain/items/item';
+import { formatShortDate } from '../../i18n/dates';
+import { formatCategory, inflectUnit } from '../../i18n/labels';
+import { formatCount, formatMoney, formatWithUnit } from '../../i18n/numbers';
+import { FIELD_LABELS, KIND_LABELS, STORAGE_MODE_LABELS } from './fieldLabels';
 
-const UPDATED_FIELDS = ['pantryQty', 'reserveQty', ...DETAIL_FIELDS] as const;
+export type DescriptionContext = {
+  currency: string;
+  today: CalendarDate;
+  locations: readonly StorageLocation[];
+};
 
-function formatField(
-  item: ItemInput,
-  field: (typeof UPDATED_FIELDS)[number],
-  currency: string,
-): string {
-  switch (field) {
-    case 'pantryQty':
-    case 'reserveQty':
-    case 'packSize':
-    case 'weeklyUse':
-      return formatWithUnit(item[field], item.unit);
-    case 'packPrice':
-      return hasPrice(item) ? formatMoney(item.packPrice, currency) : 'none';
-    case 'buyEvery':
-      return BUY_INTERVAL_LABELS[item.buyEvery];
-    case 'keepsReserve':
-      return item.keepsReserve ? 'yes' : 'no';
-    case 'shelfLifeMonths':
-      return item.shelfLifeMonths
-        ? formatCount(item.shelfLifeMonths, 'month')
-        : 'none';
-    default:
-      return item[field] ?? 'none';
-  }
+type DescribedField =
+  | DetailField
+  | ('name' | 'unit' | 'pantryQty' | 'reserveQty' | 'location' | 'bestBefore');
+
+const DESCRIBED_FIELDS: readonly DescribedField[] = [
+  ...(['name', 'unit', 'pantryQty', 'reserveQty'] as const),
+  ...(['location', 'bestBefore', ...DETAIL_FIELDS] as const),
+];
+const NONE = 'none';
+
+function listBatches(item: ImportedItem) {
+  return [...item.pantryBatches, ...item.reserveBatches];
 }
 
-function formatEarliestDate(
+export function listLocationNames(
   item: ImportedItem,
-  today: CalendarDate,
-): string | undefined {
-  const [date] = item.reserveBatches
+  locations: readonly StorageLocation[],
+): string[] {
+  const ids = new Set(listBatches(item).map(batch => batch.locationId));
+  return locations.filter(({ id }) => ids.has(id)).map(({ name }) => name);
+}
+
+function formatEarliestDate(item: ImportedItem, today: CalendarDate) {
+  const [date] = listBatches(item)
     .flatMap(batch => batch.bestBefore ?? [])
     .sort(compareStrings);
   return date && formatShortDate(date, today);
 }
 
-function describeDateChange(
+/** A field with no case here is shown as the export writes it. */
+function formatField(
   item: ImportedItem,
-  updatedItem: ImportedItem,
-  today: CalendarDate,
-): string[] {
-  const before = formatEarliestDate(item, today) ?? 'none';
-  const after = formatEarliestDate(updatedItem, today) ?? 'none';
-  if (before !== after) return [`Best before: ${before} → ${after}`];
-  const hasOnlyNewDates =
-    item.reserveBatches !== updatedItem.reserveBatches &&
-    item.reserveQty === updatedItem.reserveQty;
-  return hasOnlyNewDates ? ['Some reserve dates change'] : [];
+  field: DescribedField,
+  { currency, today, locations }: DescriptionContext,
+): string {
+  switch (field) {
+    case 'name':
+    case 'barcode':
+      return item[field] ?? NONE;
+    case 'unit':
+      return inflectUnit(1, item.unit);
+    case 'location':
+      return listLocationNames(item, locations).join(', ') || NONE;
+    case 'bestBefore':
+      return formatEarliestDate(item, today) ?? NONE;
+    case 'category':
+      return formatCategory(item.category);
+    case 'pantryQty':
+    case 'reserveQty':
+    case 'packSize':
+    case 'weeklyUse':
+    case 'longTermGoal':
+      return item[field] === null
+        ? NONE
+        : formatWithUnit(item[field], item.unit);
+    case 'packPrice':
+      return hasPrice(item) ? formatMoney(item.packPrice, currency) : NONE;
+    case 'shelfLifeMonths':
+      return item.shelfLifeMonths
+        ? formatCount(item.shelfLifeMonths, 'month')
+        : NONE;
+    default:
+      return formatCellText(getDetailColumn(field).format(item[field])) || NONE;
+  }
 }
 
-/** Returns one line for each property that the import changes. */
+/** Returns one line for each property that differs between `item` and `updatedItem`. */
 export function describeChanges(
-  { item, changes }: ImportPlan['updates'][number],
-  currency: string,
-  today: CalendarDate,
+  item: Item,
+  updatedItem: ImportedItem,
+  context: DescriptionContext,
 ): string[] {
-  const updatedItem = { ...item, ...changes };
-  const fieldChanges = UPDATED_FIELDS.filter(
-    field => item[field] !== updatedItem[field],
-  ).map(field => {
-    const before = formatField(item, field, currency);
-    const after = formatField(updatedItem, field, currency);
-    return `${FIELD_LABELS[field]}: ${before} → ${after}`;
+  const lines = DESCRIBED_FIELDS.flatMap(field => {
+    const before = formatField(item, field, context);
+    const after = formatField(updatedItem, field, context);
+    return before === after
+      ? []
+      : `${FIELD_LABELS[field]}: ${before} → ${after}`;
   });
-  return [...fieldChanges, ...describeDateChange(item, updatedItem, today)];
+  return lines.length > 0 ? lines : ['Some dates or locations change'];
 }
 
-export function describeStockLocation(item: ItemInput): string {
+export function describeStockArea(item: ItemInput): string {
   if (item.pantryQty === 0) return item.reserveQty > 0 ? 'reserve' : 'no stock';
   return item.reserveQty > 0 ? 'in total' : 'pantry';
 }
 
+/** The first line says what the item is, and the second gives its other figures. */
 export function describeNewItem(
   item: ImportedItem,
-  currency: string,
-  today: CalendarDate,
+  { currency, today, locations }: DescriptionContext,
 ): string {
-  const { pantryQty, reserveQty, weeklyUse, unit } = item;
+  const { kind, pantryQty, reserveQty, weeklyUse, packSize, unit } = item;
   const earliestDate = formatEarliestDate(item, today);
-  return [
-    item.category,
-    pantryQty > 0 &&
-      reserveQty > 0 &&
-      `${formatWithUnit(reserveQty, unit)} in reserve`,
-    earliestDate && `best before ${earliestDate}`,
-    weeklyUse > 0 && `${formatWithUnit(weeklyUse, unit)} a week`,
-    hasPrice(item) && formatMoney(item.packPrice, currency),
-  ]
-    .filter(Boolean)
-    .join(' · ');
+  const lines = [
+    [
+      KIND_LABELS[kind],
+      STORAGE_MODE_LABELS[kind][getStorageMode(item)],
+      ...listLocationNames(item, locations),
+    ],
+    [
+      `Pack of ${formatWithUnit(packSize, unit)}`,
+      hasPrice(item) && formatMoney(item.packPrice, currency),
+      weeklyUse > 0 && `${formatWithUnit(weeklyUse, unit)} a week`,
+      pantryQty > 0 &&
+        reserveQty > 0 &&
+        `${formatWithUnit(reserveQty, unit)} in reserve`,
+      formatCellText(formatCalories(item.calorieLabel)),
+      earliestDate && `best before ${earliestDate}`,
+    ],
+  ];
+  return lines.map(parts => parts.filter(Boolean).join(' · ')).join('\n');
 }

@@ -1,5 +1,8 @@
 import { formatCount } from '../../i18n/numbers';
+import { createSection } from '../../domain/common/sections';
 import type { Item } from '../../domain/items/item';
+import { convertItem } from '../../domain/items/unitChange';
+import { getOverrideKey } from '../../domain/spreadsheet/planning/matchKey';
 import type { ImportReview } from '../../domain/spreadsheet/planning/reviewImport';
 import type {
   IgnoredLine,
@@ -21,6 +24,11 @@ type GroupOptions = RowText & {
   startsExpanded?: boolean;
 };
 
+/** `key` is the item's override key, and `item` is what the import would save. */
+export type ItemEntry = { key: string; item: ImportedItem } & (
+  { type: 'newItem' } | { type: 'update'; priorItem: Item }
+);
+
 export type ReviewEntry = { key: string } & (
   | { type: 'heading'; title: string }
   | (RowText & {
@@ -33,13 +41,12 @@ export type ReviewEntry = { key: string } & (
   | { type: 'note'; note: RowNote }
   | { type: 'ignoredLine'; line: IgnoredLine }
   | { type: 'unchangedItem'; item: Item }
-  | { type: 'update'; update: ImportReview['updates'][number] }
-  | { type: 'newItem'; item: ImportedItem }
+  | { type: 'excludedItem'; name: string }
+  | ItemEntry
 );
 
-function createSection(title: string, entries: ReviewEntry[]): ReviewEntry[] {
-  if (entries.length === 0) return [];
-  return [{ type: 'heading', key: title, title }, ...entries];
+function createHeading(title: string): ReviewEntry {
+  return { type: 'heading', key: title, title };
 }
 
 /** Flattens `review` into list entries. `toggledKeys` names the groups that the user switched from their default state. */
@@ -101,8 +108,10 @@ export function createReviewEntries(
   const unchangedEntries = createGroup(
     {
       key: 'unchanged',
-      title: 'Already up to date',
-      caption: 'Putby matches your sheet.',
+      title: 'Unchanged',
+      caption: review.isRoundTrip
+        ? 'These have no edits to apply.'
+        : 'Putby matches your sheet.',
       noun: 'item',
     },
     unchangedItems,
@@ -110,27 +119,32 @@ export function createReviewEntries(
   );
 
   return [
-    ...createSection('Skipped', skippedEntries),
-    ...createSection('Good to know', [
+    ...createSection(createHeading('Skipped'), skippedEntries),
+    ...createSection(createHeading('Good to know'), [
       ...noteEntries,
       ...ignoredEntries,
       ...unchangedEntries,
     ]),
     ...createSection(
-      'Updated items',
-      review.updates.map(update => ({
+      createHeading('Updated items'),
+      review.updates.map(({ item, changes }) => ({
         type: 'update',
-        key: `update ${update.item.id}`,
-        update,
+        key: getOverrideKey(item),
+        item: { ...convertItem(item, changes), ...changes },
+        priorItem: item,
       })),
     ),
     ...createSection(
-      'New items',
+      createHeading('New items'),
       review.newItems.map(item => ({
         type: 'newItem',
-        key: `new ${item.name}`,
+        key: getOverrideKey(item),
         item,
       })),
+    ),
+    ...createSection(
+      createHeading('Left out'),
+      review.excludedItems.map(item => ({ type: 'excludedItem', ...item })),
     ),
   ];
 }

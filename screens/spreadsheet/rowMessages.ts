@@ -1,5 +1,5 @@
 import { formatCount, formatNumber } from '../../i18n/numbers';
-import { MAX_ACTIVE_ITEM_COUNT } from '../../domain/limits';
+import { MAX_ACTIVE_ITEM_COUNT, MAX_LOCATION_COUNT } from '../../domain/limits';
 import type {
   ImportReview,
   NoteGroup,
@@ -9,6 +9,7 @@ import type {
   CellErrorCode,
   IgnoredLine,
   RowNote,
+  RowPosition,
   SourceLine,
   UnreadableRow,
 } from '../../domain/spreadsheet/types';
@@ -25,8 +26,10 @@ const CELL_ERROR_PREDICATES: Record<CellErrorCode, string> = {
   'out-of-range': 'is too small or too large',
   'invalid-date': 'isn’t a date',
   'ambiguous-date': 'could be two different dates',
+  'ambiguous-calories': 'doesn’t say how much food it’s for',
   'too-long': 'is too long',
-  'not-utf-8': 'has a damaged letter. Save the sheet as “CSV UTF-8”',
+  'damaged-text': 'has a damaged letter. Type it again',
+  'missing-unit': 'doesn’t say what it measures',
   'unknown-value': 'isn’t one that Putby recognises',
   'unit-mismatch': 'doesn’t convert to the row’s unit',
   'truncated-barcode':
@@ -57,7 +60,7 @@ const ADJUSTMENT_TEXTS: Record<AdjustmentCode, RowText> = {
   },
   'unit-converted': {
     title: 'converted',
-    caption: 'Each item is counted in one unit.',
+    caption: 'Each item is counted in one unit and one size.',
   },
   'pack-size-assumed': {
     title: 'filled in',
@@ -67,9 +70,23 @@ const ADJUSTMENT_TEXTS: Record<AdjustmentCode, RowText> = {
     title: 'differs between rows',
     caption: 'The item’s first row is used.',
   },
-  'pantry-date-ignored': {
+  'incomplete-count': {
+    title: 'not lowered',
+    caption:
+      'One of the item’s rows is blank or unreadable, so its stock stays. Type 0 for none.',
+  },
+  'stock-changed': {
+    title: 'not applied',
+    caption:
+      'This stock has been used, moved or redated since the export. Change it in Putby.',
+  },
+  'long-term-conflict': {
     title: 'left out',
-    caption: 'Putby keeps dates for reserve stock only.',
+    caption: 'Long-term food always keeps a reserve and has no weekly use.',
+  },
+  'location-limit': {
+    title: 'left out',
+    caption: `Putby holds up to ${MAX_LOCATION_COUNT} locations.`,
   },
 };
 
@@ -88,9 +105,15 @@ export function createExcerpt(text: string): string {
   return excerpt.replace(/\s+/g, ' ') + ellipsis;
 }
 
-function formatSourceLine({ lineNumber, text }: SourceLine): string {
-  const excerpt = createExcerpt(text).replace(/[\s,;|]+$/, '');
-  return excerpt ? `Line ${lineNumber} · ${excerpt}` : `Line ${lineNumber}`;
+export function formatPosition({ lineNumber, sheetName }: RowPosition): string {
+  return sheetName === undefined
+    ? `Line ${lineNumber}`
+    : `${sheetName}, row ${lineNumber}`;
+}
+
+function formatSourceLine(line: SourceLine): string {
+  const excerpt = createExcerpt(line.text).replace(/[\s,;|]+$/, '');
+  return [formatPosition(line), excerpt].filter(Boolean).join(' · ');
 }
 
 function formatSkipReason({
@@ -101,7 +124,7 @@ function formatSkipReason({
 }: UnreadableRow): string {
   const quotedValue = `“${createExcerpt(value)}”`;
   if (expectedUnit) {
-    return `This item is counted in “${expectedUnit}”, and ${quotedValue} doesn’t convert`;
+    return `This item is counted in “${expectedUnit}”, and ${quotedValue} doesn’t convert without a size`;
   }
   switch (code) {
     case 'missing-name':
@@ -112,6 +135,12 @@ function formatSkipReason({
       return `${quotedValue} is past the last column. Look for a stray comma`;
     case 'ambiguous-item':
       return `${quotedValue} has the barcode of a different item`;
+    case 'duplicate-name':
+      return `Another item is already called ${quotedValue}`;
+    case 'damaged-reference':
+      return 'This row’s Putby reference was changed. Export again, and repeat the edit there';
+    case 'item-deleted':
+      return `${quotedValue} was deleted after the export. Clear its Putby reference to add it again`;
     case 'item-limit':
       return `No room for ${quotedValue}. Putby holds up to ${formatNumber(MAX_ACTIVE_ITEM_COUNT)} items`;
     default:
@@ -130,10 +159,10 @@ export function describeIgnoredLine(line: IgnoredLine): RowText {
   };
 }
 
-export function describeNote({ name, lineNumber, value }: RowNote): RowText {
+export function describeNote(note: RowNote): RowText {
   return {
-    title: name,
-    caption: formatSourceLine({ lineNumber, text: value }),
+    title: note.name,
+    caption: formatSourceLine({ ...note, text: note.value }),
   };
 }
 
@@ -146,12 +175,6 @@ export function describeNoteGroup({ code, field }: NoteGroup): RowText {
   if (isAdjustmentCode(code)) {
     const { title, caption } = ADJUSTMENT_TEXTS[code];
     return { title: `${label} ${title}`, caption };
-  }
-  if (field === 'location') {
-    return {
-      title: 'Location isn’t pantry or reserve',
-      caption: 'These are imported like rows with no location.',
-    };
   }
   return {
     title: `${label} left out`,

@@ -1,82 +1,161 @@
-import { useDeferredValue, useMemo, useState } from 'react';
+import { useCallback, useDeferredValue, useMemo, useState } from 'react';
+import { weakMapMemoize } from 'reselect';
+import { compareStrings } from '../../domain/common/text';
+import type { StorageLocation } from '../../domain/household/household';
 import type { Item } from '../../domain/items/item';
-import { parseSpreadsheet } from '../../domain/spreadsheet/parseSpreadsheet';
-import type { ImportSettings } from '../../domain/spreadsheet/planning/planImport';
+import {
+  combineSheets,
+  parseSheet,
+} from '../../domain/spreadsheet/parseSpreadsheet';
 import { reviewImport } from '../../domain/spreadsheet/planning/reviewImport';
 import type {
-  ParsedSpreadsheet,
+  ImportSettings,
+  ItemOverride,
+} from '../../domain/spreadsheet/planning/types';
+import type {
   SpreadsheetOptions,
   SpreadsheetQuestion,
 } from '../../domain/spreadsheet/types';
-import { compareStrings } from '../../domain/common/text';
 import { useAppSelector } from '../../hooks/useAppSelector';
 import { selectToday } from '../../store/selectors/records';
+import type { LoadedSheet, SpreadsheetFile } from './loadSpreadsheet';
 
-export type SpreadsheetFile = {
-  name: string;
-  text: string;
-  /** The result of parsing `text` with no options. */
-  detectedSheet: ParsedSpreadsheet;
+export type ImportTarget = {
+  items: readonly Item[];
+  locations: readonly StorageLocation[];
 };
 
-type StockSettings = Required<Omit<ImportSettings, 'today'>>;
+export type SheetState = {
+  sheet: LoadedSheet;
+  isIncluded: boolean;
+  options: SpreadsheetOptions;
+};
+
+type Choices = {
+  sheets: readonly SheetState[];
+  /** The answers to the questions, which hold for every sheet. */
+  answers: SpreadsheetOptions;
+  settings: Required<
+    Pick<ImportSettings, 'destination' | 'mode' | 'overrides'>
+  >;
+};
 
 export type ImportDraft = ReturnType<typeof useImportDraft>;
 
-const NO_OPTIONS: SpreadsheetOptions = {};
-const DEFAULT_SETTINGS: StockSettings = {
-  destination: 'reserve',
-  mode: 'replace',
-};
+const NO_ANSWERS: SpreadsheetOptions = {};
 
-/** Holds the user's choices and the review that follows from them. The review is deferred, so a control responds before a large sheet is parsed again. */
-export function useImportDraft(file: SpreadsheetFile, items: readonly Item[]) {
+/** Memoised, so that a choice about one sheet does not parse the others again. */
+const getParsedSheet = weakMapMemoize(
+  (
+    sheet: LoadedSheet,
+    options: SpreadsheetOptions,
+    answers: SpreadsheetOptions,
+  ) =>
+    sheet.parsed && options === sheet.options && answers === NO_ANSWERS
+      ? sheet.parsed
+      : parseSheet(sheet.source, { ...options, ...answers }),
+);
+
+function createChoices(file: SpreadsheetFile): Choices {
+  return {
+    sheets: file.sheets.map(sheet => ({
+      sheet,
+      isIncluded: sheet.parsed !== undefined,
+      options: sheet.options,
+    })),
+    answers: NO_ANSWERS,
+    settings: { destination: 'reserve', mode: 'replace', overrides: new Map() },
+  };
+}
+
+/** Holds the user's choices and the review that follows from them. The review is deferred, so a control responds before a large sheet is planned again. */
+export function useImportDraft(file: SpreadsheetFile, target: ImportTarget) {
   const today = useAppSelector(selectToday);
-  const [options, setOptions] = useState(NO_OPTIONS);
-  const [settings, setSettings] = useState(DEFAULT_SETTINGS);
-  const deferredOptions = useDeferredValue(options);
-  const deferredSettings = useDeferredValue(settings);
+  const [choices, setChoices] = useState(() => createChoices(file));
+  const deferredChoices = useDeferredValue(choices);
+  const { sheets, answers, settings } = deferredChoices;
+  const { items, locations } = target;
 
-  const sheet = useMemo(
+  /** By sheet index, and undefined for an excluded sheet. */
+  const parsedSheets = useMemo(
     () =>
-      deferredOptions === NO_OPTIONS
-        ? file.detectedSheet
-        : parseSpreadsheet(file.text, deferredOptions),
-    [deferredOptions, file],
+      sheets.map(({ sheet, isIncluded, options }) =>
+        isIncluded ? getParsedSheet(sheet, options, answers) : undefined,
+      ),
+    [answers, sheets],
   );
+  const namedSheets = useMemo(
+    () =>
+      parsedSheets.flatMap(parsed =>
+        parsed?.columns.some(({ field }) => field === 'name') ? parsed : [],
+      ),
+    [parsedSheets],
+  );
+  const rows = useMemo(() => combineSheets(namedSheets), [namedSheets]);
   const review = useMemo(
-    () => reviewImport(sheet, items, { ...deferredSettings, today }),
-    [deferredSettings, items, sheet, today],
+    () => reviewImport(rows, items, { ...settings, locations, today }),
+    [items, locations, rows, settings, today],
   );
 
-  // The sheet drops a question once it is answered, but the answer must stay editable.
+  // A sheet drops a question once it is answered, but the answer must stay editable.
   const [answeredQuestions, setAnsweredQuestions] = useState<
     Partial<Record<SpreadsheetQuestion['id'], SpreadsheetQuestion>>
   >({});
   const questions = [
     ...Object.values(answeredQuestions),
-    ...sheet.questions.filter(({ id }) => !answeredQuestions[id]),
+    ...rows.questions.filter(({ id }) => !answeredQuestions[id]),
   ].sort((left, right) => compareStrings(left.id, right.id));
 
-  const changeOptions = (changes: SpreadsheetOptions) =>
-    setOptions(current => ({ ...current, ...changes }));
+  const changeSettings = (changes: Partial<Choices['settings']>) =>
+    setChoices(current => ({
+      ...current,
+      settings: { ...current.settings, ...changes },
+    }));
+
+  const overrideItem = useCallback(
+    (key: string, changes: ItemOverride) =>
+      setChoices(current => {
+        const overrides = new Map(current.settings.overrides);
+        overrides.set(key, { ...overrides.get(key), ...changes });
+        return { ...current, settings: { ...current.settings, overrides } };
+      }),
+    [],
+  );
 
   return {
-    options,
-    settings,
-    sheet,
+    ...choices,
+    parsedSheets,
     review,
     questions,
-    hasNameColumn: sheet.columns.some(column => column.field === 'name'),
+    locations: useMemo(
+      () => [...locations, ...review.newLocations],
+      [locations, review],
+    ),
+    openQuestionCount: rows.questions.length,
+    rowCount: rows.rows.length + rows.unreadableRows.length,
+    lacksNameColumn: parsedSheets.filter(Boolean).length > namedSheets.length,
     changeCount: review.newItems.length + review.updates.length,
+    hasManualChanges:
+      choices.settings.overrides.size > 0 ||
+      choices.sheets.some(({ options }) => options.columnFields),
     /** True while `review` does not yet reflect the latest choice. */
-    isStale: options !== deferredOptions || settings !== deferredSettings,
-    changeOptions,
-    changeSettings: (changes: Partial<StockSettings>) =>
-      setSettings(current => ({ ...current, ...changes })),
+    isStale: choices !== deferredChoices,
+    changeSettings,
+    changeSheet(index: number, changes: Partial<SheetState>) {
+      setChoices(current => ({
+        ...current,
+        sheets: current.sheets.map((state, sheetIndex) =>
+          sheetIndex === index ? { ...state, ...changes } : state,
+        ),
+      }));
+    },
+    overrideItem,
     answerQuestion(question: SpreadsheetQuestion, answer: SpreadsheetOptions) {
       setAnsweredQuestions({ ...answeredQuestions, [question.id]: question });
-      changeOptions(answer);
+      setChoices(current => ({
+        ...current,
+        answers: { ...current.answers, ...answer },
+      }));
     },
   };
 }

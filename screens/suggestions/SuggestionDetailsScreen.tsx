@@ -22,7 +22,13 @@ import type { ScreenProps } from '../../navigation/routes';
 import { selectHousehold } from '../../store/selectors/records';
 import { InvalidRowsNotice } from '../common/numberGrid/InvalidRowsNotice';
 import { useNumberGrid } from '../common/numberGrid/useNumberGrid';
-import { DETAILS_COLUMNS, DetailsRow } from './DetailsRow';
+import { PRICE_RULES } from '../common/formSchemas';
+import { UseAndPriceRow } from '../common/items/UseAndPriceRow';
+
+const COLUMNS = [
+  { name: 'weeklyUse', rules: {} },
+  { name: 'packPrice', rules: PRICE_RULES },
+] as const;
 
 export function SuggestionDetailsScreen({
   navigation,
@@ -42,7 +48,7 @@ export function SuggestionDetailsScreen({
       }),
     );
   });
-  const { listRef, ...grid } = useNumberGrid(DETAILS_COLUMNS, items, items);
+  const { listRef, ...grid } = useNumberGrid(COLUMNS, items, items);
   const leaveScreen = useDiscardGuard(grid.changedRecords.length > 0);
   const itemCountText = formatCount(items.length, 'item');
 
@@ -74,8 +80,9 @@ export function SuggestionDetailsScreen({
         data={grid.visibleRows}
         keyExtractor={({ id }) => id}
         renderItem={({ item }) => (
-          <DetailsRow
+          <UseAndPriceRow
             item={item}
+            columns={COLUMNS}
             currency={household.currency}
             edits={grid.edits.get(item.id)}
             control={grid.control}

@@ -29,6 +29,7 @@ test.each([
   ['June 2027', '2027-06-30'],
   ['Mar-27', '2027-03-31'],
   ["Mar '27", '2027-03-31'],
+  ['12/27', '2027-12-31'],
   ['6/45', '2045-06-30'],
   ['2045', '2045-12-31'],
 ])('reads the period %s as its last day', (cell, value) => {
@@ -39,12 +40,17 @@ test.each(['never', '2999-12-31 Never'])('reads %s as no date', cell => {
   expect(parseDateCell(cell)).toEqual({ value: undefined });
 });
 
-test.each(['soon', '2027-02-30', '13/13/2027', '25 March', '3/27', '12'])(
-  'rejects %s',
-  cell => {
-    expect(parseDateCell(cell)).toEqual({ error: 'invalid-date' });
-  },
-);
+test.each([
+  'soon',
+  '2027-02-30',
+  '13/13/2027',
+  '25 March',
+  '3/4',
+  '12/05',
+  '12',
+])('rejects %s', cell => {
+  expect(parseDateCell(cell)).toEqual({ error: 'invalid-date' });
+});
 
 test('needs no order when the day equals the month', () => {
   expect(parseDateCell('04/04/2027')).toEqual({ value: '2027-04-04' });

@@ -27,7 +27,9 @@ const NO_DATE_PATTERN = /^(never|none|indefinite(ly)?|2999-12-31.*)$/;
 /** A time of day, or Grocy's relative date: `in 2 months`, `3 days ago`, `today`. */
 const SUFFIX_PATTERN =
   /(,? |t)\d{1,2}:\d{2}.*$| (in .*|(an? |a few |\d+ )\w+ ago|today)$/;
-const SHORT_YEAR_PATTERN = /^[a-z]{3}-\d{2}$|^[a-z]+\.? ?['’]\d{2}$/i;
+/** `Mar-27`, `Mar '27`, and `12/27` as packs print it. */
+const SHORT_YEAR_PATTERN =
+  /^[a-z]{3}-\d{2}$|^[a-z]+\.? ?['’]\d{2}$|^\d{1,2}[-/.][23]\d$/i;
 const WEEKDAY_PATTERN = /^(mon|tue|wed|thu|fri|sat|sun)[a-z]*,? /;
 
 function splitDate(cell: string): string[] {
@@ -77,7 +79,7 @@ function createDate(
     : { value };
 }
 
-/** Parses `2030`, `2027-03`, `03/2027`, `6/45`, `March 2027`, `Mar '27` and Excel's `Mar-27`. */
+/** Parses `2030`, `2027-03`, `03/2027`, `12/27`, `March 2027`, `Mar '27` and Excel's `Mar-27`. */
 function parsePeriod(cell: string, parts: string[]): CellResult<CalendarDate> {
   const [first = '', second = '12'] = parts;
   if (first.length === 4 && !isMonthName(first)) {

@@ -34,10 +34,7 @@ test.each([
 test.each([
   ['0.6667', 0.67, 'rounded'],
   ['1/3', 0.33, 'rounded'],
-  ['2 cans (400 g)', 2, 'text-ignored'],
-  ['2 500 g packs', 1000, 'text-ignored'],
-  ['2 5-gal buckets', 10, 'text-ignored'],
-  ['6 (15 oz) cans', 90, 'text-ignored'],
+  ['2 cans (dented)', 2, 'text-ignored'],
   ['2 cans of beans', 2, 'text-ignored'],
   ['3 Packs 1 opened', 3, 'text-ignored'],
 ])('reads %s as %d with the adjustment %s', (cell, quantity, adjustment) => {
@@ -46,6 +43,22 @@ test.each([
     adjustment,
   });
 });
+
+test.each([
+  ['2 cans (400 g)', 2, 'can', 400, 'g'],
+  ['2 500 g packs', 2, 'pack', 500, 'g'],
+  ['2 5-gal buckets', 2, 'bucket', 5, 'gal'],
+  ['6 (15 oz) cans', 6, 'can', 15, 'oz'],
+  ['4 buckets @ 25 lb each', 4, 'bucket', 25, 'lb'],
+  ['2 cases of 12 cans', 2, 'case', 12, 'can'],
+])(
+  'reads %s as containers of a size',
+  (cell, quantity, unit, size, sizeUnit) => {
+    expect(parseAmountCell(cell)).toEqual({
+      value: { quantity, unit, unitSize: { quantity: size, unit: sizeUnit } },
+    });
+  },
+);
 
 test.each([
   ['large tub', 'invalid-number'],

@@ -1,33 +1,33 @@
 import { roundDecimal } from '../../common/decimal';
 import { MAX_PRICE, MAX_QUANTITY, MAX_UNIT_LENGTH } from '../../limits';
-import type { CellResult, DecimalSeparator } from '../types';
+import type { CellResult, DecimalSeparator, UnitSize } from '../types';
+import { CONTAINER_UNITS } from '../vocabulary';
 import { findKnownUnit, toUnitIdentifier } from '../../units/unitNames';
 
-export type Amount = { quantity: number; unit?: string };
+export type Amount = { quantity: number; unit?: string; unitSize?: UnitSize };
 
 const MAX_CELL_LENGTH = 80;
 const FRACTION_PATTERN = /^(?:(\d+)[ -])?(\d+)\/(\d+)/;
 const DIGITS_PATTERN = /^([\d.,]+(?:[ '’]\d{3}\b[\d.,]*)*)(e[+-]?\d+)?/i;
 const MULTIPLIER_PATTERN = /^(\d+) ?[x×] ?(?=\d)/i;
-/** "2 25 lb bags", "2 5-gal buckets" or "6 (15 oz) cans". */
-const SIZED_CONTAINERS_PATTERN =
-  /^(\d+) \(?(\d[\d.,]*)[ -]?([a-z]+)\)? ((?:bag|bottle|box|bucket|can|carton|jar|jug|pack|packet|pail|pouch|sack|tin|tub)(?:e?s)?)$/i;
+const SIZED_CONTAINER_PATTERNS = [
+  // "2 25 lb bags", "2 x 5-gal buckets" and "6 (15 oz) cans".
+  /^(\d+) (?:[x×] ?)?\(?(\d[\d.,]*[ -]?[a-z]+(?: oz)?)\)? ([a-z]+)$/i,
+  // "4 buckets of 25 lb", "4 buckets @ 25 lb each" and "2 cans (400 g)".
+  /^(\d[\d.,]*) ?([a-z]+),? (?:of |[x×@] ?|\()?(\d[\d.,]*[ -]?[a-z]+(?: oz)?)(?: each)?\)?$/i,
+] as const;
 const TRAILING_MULTIPLIER_PATTERN = /^(\d[\d.,]* ?[a-z]+) [x×] ?(\d+)$/i;
 const AMBIGUOUS_PATTERN = /^[1-9]\d{0,2}[.,]\d{3}$/;
 const NUMBER_PATTERNS = {
   '.': /^(\d*|[1-9]\d{0,2}(,\d{2,3})*,\d{3})(\.\d*)?$/,
   ',': /^(\d*|[1-9]\d{0,2}(\.\d{3})+)(,\d*)?$/,
 };
-const UNIT_START_PATTERN = new RegExp(String.raw`^[\p{L}#]`, 'u');
-const UNIT_PATTERN = new RegExp(String.raw`^\p{L}[\p{L}\p{M} .]*$`, 'u');
+const UNIT_START_PATTERN = /^[\p{L}#]/u;
+const UNIT_PATTERN = /^\p{L}[\p{L}\p{M} .]*$/u;
 /** A remark in brackets, or Grocy's count of opened packs and its total of sub-products. */
 const REMARK_PATTERN = / ?\((?!e?s\)).*\)$| [\d.,]+ opened.*$/i;
-const CURRENCY =
-  '(?:[A-Z]{0,2}\\p{Sc}|[A-Z]{3}|R|RM|Rp|Rs\\.?|kr\\.?|zł|Kč|Ft)';
-const CURRENCY_PATTERN = new RegExp(
-  `^${CURRENCY} ?| ?(?:${CURRENCY}|[.,]-|each|ea\\.?)$`,
-  'gu',
-);
+const CURRENCY_PATTERN =
+  /^(?:[A-Z]{0,2}\p{Sc}|[A-Z]{3}|R[Mp]|Rs\.?|R|kr\.?|zł|Kč|Ft) ?| ?(?:[A-Z]{0,2}\p{Sc}|[A-Z]{3}|R[Mp]?|Rs\.?|kr\.?|zł|Kč|Ft|[.,]-|each|ea\.?)$/gu;
 
 function normalizeNumberText(text: string): string {
   // Without the space, NFKC would turn `1½` into `11⁄2`.
@@ -101,15 +101,49 @@ function parseUnitSuffix(suffix: string): CellResult<string | undefined> {
     : { value: unit };
 }
 
-/** Parses a number with an optional unit: `1,5`, `1 1/2 cups`, `2 cans`, `3 x 400 g`. */
+function splitSizedContainers(text: string) {
+  const [sizeFirst, sizeLast] = SIZED_CONTAINER_PATTERNS;
+  const match = sizeFirst.exec(text);
+  if (match) return { count: match[1], size: match[2], container: match[3] };
+  const [, count, container, size] = sizeLast.exec(text) ?? [];
+  return { count, size, container };
+}
+
+/** Returns undefined unless `text` counts containers of a stated size. */
+function parseSizedContainers(
+  text: string,
+  sheetSeparator?: DecimalSeparator,
+): CellResult<Amount> | undefined {
+  const { count, size, container } = splitSizedContainers(text);
+  if (!count || !size || !container) return undefined;
+  const unit = toUnitIdentifier(container);
+  if (!CONTAINER_UNITS.includes(unit)) return undefined;
+  const counted = parseAmountCell(count, sheetSeparator);
+  if ('error' in counted) return counted;
+  const content = parseAmountCell(size.replace('-', ' '), sheetSeparator);
+  if ('error' in content) return content;
+  const { quantity, unit: contentUnit } = content.value;
+  if (!contentUnit || !findKnownUnit(contentUnit) || !quantity)
+    return undefined;
+  const unitSize = { quantity, unit: contentUnit };
+  return { ...counted, value: { ...counted.value, unit, unitSize } };
+}
+
+/** Parses a number with an optional unit: `1,5`, `1 1/2 cups`, `2 cans`, `3 x 400 g`, `4 buckets of 25 lb`. */
 export function parseAmountCell(
   cell: string,
   sheetSeparator?: DecimalSeparator,
 ): CellResult<Amount> {
+  if (/^\d{1,6}$/.test(cell)) return { value: { quantity: Number(cell) } };
   if (cell.length > MAX_CELL_LENGTH) return { error: 'invalid-number' };
-  const fullText = normalizeNumberText(cell)
-    .replace(SIZED_CONTAINERS_PATTERN, '$1 x $2 $3 $4')
-    .replace(TRAILING_MULTIPLIER_PATTERN, '$2 x $1');
+  const normalizedText = normalizeNumberText(cell);
+  const containers = parseSizedContainers(normalizedText, sheetSeparator);
+  if (containers) return containers;
+
+  const fullText = normalizedText.replace(
+    TRAILING_MULTIPLIER_PATTERN,
+    '$2 x $1',
+  );
   const text = fullText.replace(REMARK_PATTERN, '') || fullText;
   const [multiplierText = '', multiplier = 1] =
     MULTIPLIER_PATTERN.exec(text) ?? [];

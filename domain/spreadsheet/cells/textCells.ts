@@ -1,41 +1,45 @@
 import { parseTypedBarcode } from '../../items/barcode';
-import { CATEGORIES, type ItemKind } from '../../items/categories';
-import type { ItemInput } from '../../items/item';
 import {
   MAX_BARCODE_LENGTH,
   MAX_CATEGORY_LENGTH,
+  MAX_LOCATION_NAME_LENGTH,
   MAX_NAME_LENGTH,
   MAX_UNIT_LENGTH,
 } from '../../limits';
-import type { StockLocation } from '../../stock/stock';
-import { createKeywordMap, normalizeKeyword } from '../../common/keywords';
-import { getMarkedText, unescapeText } from './textMarker';
-import type { CellResult } from '../types';
+import { memoizeByValue } from '../../common/memoize';
+import type { StockArea } from '../../stock/batch';
 import { toUnitIdentifier } from '../../units/unitNames';
+import type { CellResult, OutputCell } from '../types';
+import {
+  AREA_KEYWORDS,
+  BOOLEAN_KEYWORDS,
+  BUY_INTERVAL_KEYWORDS,
+  KIND_KEYWORDS,
+  LONG_TERM_KEYWORDS,
+  PANTRY_LOCATION_KEYWORDS,
+  ROTATING_KEYWORDS,
+} from '../vocabulary';
+import { isBlankCell } from './blankCells';
+import { findBuiltInCategory, toKeyword } from './labels';
+import { escapeText, getMarkedText, unescapeText } from './textMarker';
+
+export type LocationCell = {
+  /** The user's own name for the location. */
+  name?: string;
+  area?: StockArea;
+  isLongTerm?: boolean;
+};
 
 const REPLACEMENT_CHARACTER = '\uFFFD';
 /** Excel saves a long number as `5.01E+12`, and reloads that as `5010000000000`. */
 const TRUNCATED_BARCODE_PATTERN = /^\d([.,]\d+)?e\+?\d+$|^\d{1,6}0{7,}$/i;
 
-const CATEGORIES_BY_KEYWORD = createKeywordMap<string>([
-  ...[...CATEGORIES.food, ...CATEGORIES.supply].map(
-    category => [category, category] as const,
-  ),
-  ['Grains', 'grain'],
-  ['Pulses', 'legumes'],
-  ['Canned', 'canned goods, canned food, tinned, tinned food, tins, cans'],
-  ['Seasoning', 'seasonings'],
-  ['Drinks', 'beverages'],
-]);
+const getUnitIdentifier = memoizeByValue(toUnitIdentifier);
 
 function parseText(text: string, maxLength: number): CellResult<string> {
-  if (text.includes(REPLACEMENT_CHARACTER)) return { error: 'not-utf-8' };
+  if (text.includes(REPLACEMENT_CHARACTER)) return { error: 'damaged-text' };
   if (text.length > maxLength) return { error: 'too-long' };
   return text === '' ? { error: 'unknown-value' } : { value: text };
-}
-
-export function findBuiltInCategory(text: string): string | undefined {
-  return CATEGORIES_BY_KEYWORD.get(normalizeKeyword(text));
 }
 
 export function parseNameCell(cell: string): CellResult<string> {
@@ -44,7 +48,7 @@ export function parseNameCell(cell: string): CellResult<string> {
 
 export function parseUnitCell(cell: string): CellResult<string> {
   if (cell.length > 2 * MAX_UNIT_LENGTH) return { error: 'too-long' };
-  const unit = getMarkedText(cell) ?? toUnitIdentifier(cell);
+  const unit = getMarkedText(cell) ?? getUnitIdentifier(cell);
   return parseText(unit.trim(), MAX_UNIT_LENGTH);
 }
 
@@ -77,34 +81,58 @@ export function parseBarcodeCell(cell: string): CellResult<string> {
   return barcode ? { value: barcode } : { error: 'unknown-value' };
 }
 
-function createKeywordParser<Value>(entries: [Value, string][]) {
-  const values = createKeywordMap(entries);
+function createKeywordParser<Value>(keywords: ReadonlyMap<string, Value>) {
   return (cell: string): CellResult<Value> => {
-    const value = values.get(normalizeKeyword(cell.replace(/[.,]0+$/, '')));
+    const value = keywords.get(toKeyword(cell.replace(/[.,]0+$/, '')));
     return value === undefined ? { error: 'unknown-value' } : { value };
   };
 }
 
-export const parseKindCell = createKeywordParser<ItemKind>([
-  ['food', 'food, foods'],
-  ['supply', 'supply, supplies, non-food, nonfood, household'],
-]);
+export const parseKindCell = createKeywordParser(KIND_KEYWORDS);
+export const parseBooleanCell = createKeywordParser(BOOLEAN_KEYWORDS);
+export const parseBuyIntervalCell = createKeywordParser(BUY_INTERVAL_KEYWORDS);
 
-export const parseLocationCell = createKeywordParser<StockArea>([
-  ['pantry', 'pantry, kitchen, cupboard, fridge, refrigerator, in use'],
-  ['reserve', 'reserve, stockpile, storage, food storage, long term'],
-  ['reserve', 'long term storage, deep pantry'],
-]);
+export function parseLongTermCell(cell: string): CellResult<boolean> {
+  const keyword = toKeyword(cell);
+  if (LONG_TERM_KEYWORDS.has(keyword)) return { value: true };
+  if (ROTATING_KEYWORDS.has(keyword)) return { value: false };
+  return parseBooleanCell(cell);
+}
 
-export const parseBooleanCell = createKeywordParser<boolean>([
-  [true, 'yes, y, true, 1, x, ✓, ✔'],
-  [false, 'no, n, false, 0'],
-]);
+export function parseLocationCell(cell: string): CellResult<LocationCell> {
+  const markedText = getMarkedText(cell);
+  const keyword = markedText === undefined ? toKeyword(cell) : '';
+  if (LONG_TERM_KEYWORDS.has(keyword)) {
+    return { value: { area: 'reserve', isLongTerm: true } };
+  }
+  const area = AREA_KEYWORDS.get(keyword);
+  if (area) return { value: { area } };
 
-export const parseBuyIntervalCell = createKeywordParser<ItemInput['buyEvery']>([
-  [1, '1, weekly, week, 1 week, every week, once a week'],
-  [2, '2, fortnightly, fortnight, biweekly, bi-weekly, 2 weeks'],
-  [2, 'every 2 weeks, every two weeks, every other week'],
-  [4, '4, monthly, month, 1 month, every month, once a month'],
-  [4, '4 weeks, every 4 weeks'],
-]);
+  const name = parseText(markedText?.trim() ?? cell, MAX_LOCATION_NAME_LENGTH);
+  if ('error' in name) return name;
+  const isInPantry = PANTRY_LOCATION_KEYWORDS.has(keyword);
+  return {
+    value: { name: name.value, area: isInPantry ? 'pantry' : undefined },
+  };
+}
+
+/** Marks `label` as exact when a spreadsheet would evaluate it or `parseCell` would change it. */
+export function formatLabel(
+  label: string,
+  parseCell: (cell: string) => CellResult<string | undefined>,
+): OutputCell {
+  const result = parseCell(label);
+  const isStable =
+    'value' in result &&
+    result.value === label &&
+    escapeText(label) === label &&
+    !isBlankCell(label);
+  return isStable ? label : { text: label, isExact: true };
+}
+
+export function formatLocation(name: string): OutputCell {
+  return formatLabel(name, cell => {
+    const result = parseLocationCell(cell);
+    return 'value' in result ? { value: result.value.name } : result;
+  });
+}

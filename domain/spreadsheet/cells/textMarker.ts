@@ -1,3 +1,5 @@
+import type { DecimalSeparator, OutputCell } from '../types';
+
 /**
  * A leading apostrophe marks a cell as text, so that a spreadsheet application
  * does not evaluate it as a formula or convert it to a number or a date.
@@ -7,7 +9,7 @@ const TEXT_MARKER = "'";
 /** A formula, or digits and punctuation alone, after any number of apostrophes. */
 const CONVERTIBLE_PATTERN = /^'*([=+\-@\t\r]|\d[\d\s.,:/%eE+-]*$)/;
 
-export function addTextMarker(text: string): string {
+function addTextMarker(text: string): string {
   return TEXT_MARKER + text;
 }
 
@@ -23,4 +25,17 @@ export function escapeText(text: string): string {
 /** The inverse of `escapeText`. It keeps the apostrophe of a name such as `'Nduja`. */
 export function unescapeText(cell: string): string {
   return CONVERTIBLE_PATTERN.test(cell) ? (getMarkedText(cell) ?? cell) : cell;
+}
+
+/** Returns the cell as CSV holds it. */
+export function formatCellText(
+  cell: OutputCell,
+  decimalSeparator: DecimalSeparator = '.',
+): string {
+  if (cell === null) return '';
+  if (typeof cell === 'string') return escapeText(cell);
+  if (typeof cell === 'number') {
+    return String(cell).replace('.', decimalSeparator);
+  }
+  return 'date' in cell ? cell.date : addTextMarker(cell.text);
 }

@@ -1,25 +1,23 @@
 import Papa from 'papaparse';
+import { MAX_SPREADSHEET_ROW_COUNT } from '../../limits';
+import { cleanText } from '../cells/cleanText';
+import { formatCellText } from '../cells/textMarker';
 import { countHeadingFields } from '../parsing/headings';
-import type { SourceLine } from '../types';
-
-export type CsvRecord = SourceLine & {
-  cells: string[];
-  hasQuoteError: boolean;
-};
+import type {
+  DecimalSeparator,
+  OutputCell,
+  ReadResult,
+  SourceRecord,
+} from '../types';
+import { createReadResult, findModalCellCount } from './sourceSheets';
 
 /** In order of preference. The comma is last because it is also a decimal separator. */
 const DELIMITERS = ['\t', ';', '|', ','];
 const DELIMITER_SAMPLE_LENGTH = 8192;
 const SEPARATOR_LINE_PATTERN = /^"?sep=([\t;|,])"?[\t;|, ]*$/im;
 const CODE_FENCE_PATTERN = /^```\w*(?=\n)|\n```\n*$/g;
-
-function cleanText(text: string): string {
-  return text
-    .normalize('NFC')
-    .replace(/\r\n?/g, '\n')
-    .replace(/[^\P{Cc}\t\n]|[\uFEFF\u200B]/gu, '')
-    .replace(/[\u00A0\u202F]/g, ' ');
-}
+const CONTENT_PATTERN = /[^\s,;|"]/;
+const BYTE_ORDER_MARK = '\uFEFF';
 
 /** papaparse recognises an opening quote only directly after the delimiter. */
 function removeSpacesBeforeQuotes(text: string, delimiter: string): string {
@@ -34,8 +32,8 @@ function parseRecords(
   text: string,
   delimiter: string,
   firstLineNumber: number,
-): CsvRecord[] {
-  const records: CsvRecord[] = [];
+): SourceRecord[] {
+  const records: SourceRecord[] = [];
   let lineNumber = firstLineNumber;
   let startIndex = 0;
   Papa.parse<string[]>(text, {
@@ -59,7 +57,7 @@ function parseRecords(
   return records;
 }
 
-function splitRecords(text: string, delimiter: string): CsvRecord[] {
+function splitRecords(text: string, delimiter: string): SourceRecord[] {
   const input = removeSpacesBeforeQuotes(text, delimiter);
   // An unclosed quote absorbs the following lines, so those are parsed again one at a time.
   return parseRecords(input, delimiter, 1).flatMap(record =>
@@ -71,19 +69,6 @@ function splitRecords(text: string, delimiter: string): CsvRecord[] {
           )
       : record,
   );
-}
-
-/** Returns the most frequent cell count, preferring the larger on a tie, and its frequency. */
-export function findModalCellCount(records: readonly CsvRecord[]) {
-  const frequencies = new Map<number, number>();
-  for (const { cells } of records) {
-    frequencies.set(cells.length, (frequencies.get(cells.length) ?? 0) + 1);
-  }
-  const [cellCount = 0, frequency = 0] =
-    [...frequencies].sort(
-      (left, right) => right[1] - left[1] || right[0] - left[0],
-    )[0] ?? [];
-  return { cellCount, frequency };
 }
 
 /** papaparse's own detection is misled by title rows and by decimal commas. */
@@ -107,11 +92,46 @@ function detectDelimiter(text: string): string {
   ).delimiter;
 }
 
-/** Splits CSV or TSV text into its non-empty records, with trimmed cells. */
-export function readRecords(fileText: string): CsvRecord[] {
-  const text = cleanText(fileText).replace(CODE_FENCE_PATTERN, '');
+/** Returns the index at which the text passes the row limit, or its length. */
+function findRowLimitIndex(text: string): number {
+  const lineEndPattern = /\r\n?|\n/g;
+  for (let count = 0; count < MAX_SPREADSHEET_ROW_COUNT; count += 1) {
+    if (!lineEndPattern.test(text)) return text.length;
+  }
+  return lineEndPattern.lastIndex;
+}
+
+/** Splits CSV or TSV text into one sheet of non-empty records. */
+export function readCsv(fileText: string): ReadResult {
+  if (!CONTENT_PATTERN.test(fileText)) return { error: 'empty' };
+  // Excel may write empty rows to the end of its grid, which do not count.
+  const limitIndex = findRowLimitIndex(fileText);
+  if (CONTENT_PATTERN.test(fileText.slice(limitIndex))) {
+    return { error: 'too-many-rows' };
+  }
+  const text = cleanText(fileText.slice(0, limitIndex)).replace(
+    CODE_FENCE_PATTERN,
+    '',
+  );
   const declaration = SEPARATOR_LINE_PATTERN.exec(text);
-  return declaration?.index === 0 && declaration[1]
-    ? splitRecords(text.slice(declaration[0].length), declaration[1])
-    : splitRecords(text, detectDelimiter(text));
+  const records =
+    declaration?.index === 0 && declaration[1]
+      ? splitRecords(text.slice(declaration[0].length), declaration[1])
+      : splitRecords(text, detectDelimiter(text));
+  return createReadResult([{ records }]);
+}
+
+/** Pass the device's `decimalSeparator`: Excel expects semicolons between cells where decimals follow a comma. */
+export function writeCsv(
+  rows: readonly OutputCell[][],
+  decimalSeparator: DecimalSeparator,
+): string {
+  const data = rows.map(row =>
+    row.map(cell => formatCellText(cell, decimalSeparator)),
+  );
+  const csv = Papa.unparse(data, {
+    delimiter: decimalSeparator === ',' ? ';' : ',',
+    quotes: (cell: string) => /[,;\t|]/.test(cell),
+  });
+  return `${BYTE_ORDER_MARK}${csv}\r\n`;
 }

@@ -1,74 +1,103 @@
-import { normalizeKeyword } from '../../common/keywords';
 import { isBlankCell } from '../cells/blankCells';
+import { isGroupLabel, isLocationLabel, toKeyword } from '../cells/labels';
+import type { IgnoredLine, SourceRecord } from '../types';
+import { TOTAL_KEYWORDS, TOTAL_SUBJECT_KEYWORDS } from '../vocabulary';
 import type { Layout } from './layout';
-import type { CsvRecord } from '../files/csv';
-import { getCell, type ColumnIndex } from './rowReader';
-import { findBuiltInCategory } from '../cells/textCells';
-import type { IgnoredLine } from '../types';
+import { type ColumnIndex, getCell } from './rowReader';
 
 /** A row that has one of these is an item, even when its name is "Total". */
-const ITEM_ONLY_FIELDS = ['kind', 'category', 'barcode', 'bestBefore'] as const;
-const TOTAL_PATTERN =
-  /^((grand |sub ?)?totals?( (items|value|cost|weight|quantity|stock))?|sum|summe|gesamt|totale)$/;
-const GROUP_TOTAL_PATTERN = /^(sub ?)?total | (sub ?)?total$/;
-/** Groups of goods that are not built-in categories and are not items either. */
-const GROUP_NAME_PATTERN =
-  /^(fruits|vegetables|veggies|meats|proteins?|fats|sugars|sweeteners|spices|condiments|staples|toiletries|hygiene|first aid|misc|miscellaneous)$/;
+const ITEM_ONLY_FIELDS = ['kind', 'barcode', 'bestBefore'] as const;
+const TOTAL_WORD_PATTERN = /total|sum|gesamt/i;
 
-/** True for `Grains`, `Vegetables` and `Beans & Legumes`, but not for `Mac & cheese`. */
-function isGroupLabel(label: string): boolean {
-  return label
-    .split(/[&/]| and /i)
-    .some(
-      part =>
-        findBuiltInCategory(part) !== undefined ||
-        GROUP_NAME_PATTERN.test(normalizeKeyword(part)),
-    );
+/** Returns the words after `Total` in `Total beans`, or before it in `Beans total`. */
+function findTotalSubject(keyword: string) {
+  for (const word of TOTAL_KEYWORDS.keys()) {
+    if (keyword.startsWith(`${word} `)) {
+      return { subject: keyword.slice(word.length + 1), isLeading: true };
+    }
+    if (keyword.endsWith(` ${word}`)) {
+      return { subject: keyword.slice(0, -word.length - 1), isLeading: false };
+    }
+  }
+  return undefined;
 }
 
-/** True for `Total` and `Grains total`, but not for `Colgate Total`. */
-function isTotalLabel(label: string): boolean {
-  const keyword = normalizeKeyword(label);
-  return (
-    TOTAL_PATTERN.test(keyword) ||
-    (GROUP_TOTAL_PATTERN.test(keyword) &&
-      isGroupLabel(keyword.replace(GROUP_TOTAL_PATTERN, '')))
-  );
-}
-
-/** Identifies a record that belongs to the sheet's structure and is not an item. */
-export function classifyRecord(
-  record: CsvRecord,
-  { headingRecord }: Layout,
+/** Returns a function that identifies the records that belong to the sheet's structure and are not items. */
+export function createRecordClassifier(
+  { headingRecord, dataRecords }: Layout,
   columnIndex: ColumnIndex,
-): IgnoredLine['code'] | null {
-  const values = record.cells.filter(cell => !isBlankCell(cell));
-  const label = values[0];
-  if (label === undefined) return 'section';
+) {
+  const columnIndexes = [...columnIndex.values()].map(({ index }) => index);
+  let sheetLabels: { whole: Set<string>; words: Set<string> } | undefined;
 
-  const isRepeatedHeading =
-    headingRecord !== undefined &&
-    values.length >= Math.min(2, columnIndex.size) &&
-    [...columnIndex.values()].every(
-      ({ index }) =>
-        record.cells[index]?.toLowerCase() ===
-        headingRecord.cells[index]?.toLowerCase(),
+  /** Indexes the names and categories that a total may sum, on first use. */
+  function getSheetLabels() {
+    if (sheetLabels) return sheetLabels;
+    const labels = dataRecords
+      .flatMap(record => [
+        getCell(record, columnIndex, 'name'),
+        getCell(record, columnIndex, 'category'),
+        getCell(record, columnIndex, 'location'),
+      ])
+      .map(toKeyword)
+      .filter(label => !findTotalSubject(label));
+    const words = new Set(labels.flatMap(label => label.split(' ')));
+    sheetLabels = { whole: new Set(labels), words };
+    return sheetLabels;
+  }
+
+  /** True for `Total`, `Grains total` and `Total beans` below beans, but not for `Colgate Total`. */
+  function isTotalLabel(label: string): boolean {
+    if (!TOTAL_WORD_PATTERN.test(label)) return false;
+    const keyword = toKeyword(label);
+    if (TOTAL_KEYWORDS.has(keyword)) return true;
+    const match = findTotalSubject(keyword);
+    if (!match) return false;
+    const { subject, isLeading } = match;
+    const { whole, words } = getSheetLabels();
+    return (
+      TOTAL_SUBJECT_KEYWORDS.has(subject) ||
+      isGroupLabel(subject) ||
+      whole.has(subject) ||
+      (isLeading && words.has(subject))
     );
-  if (isRepeatedHeading) return 'repeated-heading';
+  }
 
-  const name = getCell(record, columnIndex, 'name');
-  const isTotal =
-    isTotalLabel(name || label) &&
-    ITEM_ONLY_FIELDS.every(field =>
-      ['', label].includes(getCell(record, columnIndex, field)),
+  function isRepeatedHeading(record: SourceRecord, valueCount: number) {
+    return (
+      headingRecord !== undefined &&
+      valueCount >= Math.min(2, columnIndex.size) &&
+      columnIndexes.every(
+        index =>
+          record.cells[index]?.toLowerCase() ===
+          headingRecord.cells[index]?.toLowerCase(),
+      )
     );
-  if (isTotal) return 'total';
+  }
 
-  const isSection =
-    values.length === 1 &&
-    columnIndex.size > 1 &&
-    (label.endsWith(':') ||
-      isGroupLabel(label) ||
-      label === getCell(record, columnIndex, 'category'));
-  return isSection ? 'section' : null;
+  return (record: SourceRecord): IgnoredLine['code'] | null => {
+    const values = record.cells.filter(cell => !isBlankCell(cell));
+    const label = values[0];
+    if (label === undefined) return 'section';
+    if (isRepeatedHeading(record, values.length)) return 'repeated-heading';
+    if (getCell(record, columnIndex, 'reference')) return null;
+
+    const name = getCell(record, columnIndex, 'name');
+    const isTotal =
+      isTotalLabel(name || label) &&
+      ITEM_ONLY_FIELDS.every(field =>
+        ['', label].includes(getCell(record, columnIndex, field)),
+      );
+    if (isTotal) return 'total';
+
+    const isSection =
+      values.length === 1 &&
+      columnIndex.size > 1 &&
+      (label.endsWith(':') ||
+        isGroupLabel(label) ||
+        isLocationLabel(label) ||
+        label === getCell(record, columnIndex, 'category') ||
+        label === getCell(record, columnIndex, 'location'));
+    return isSection ? 'section' : null;
+  };
 }

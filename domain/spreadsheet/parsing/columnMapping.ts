@@ -1,20 +1,29 @@
+import { findKnownUnit } from '../../units/unitNames';
 import { parseDateCell } from '../cells/dateCells';
 import {
-  isTotalHeading,
-  matchHeading,
-  type HeadingMatch,
-  type SpreadsheetField,
-} from './headings';
+  findBuiltInCategory,
+  findLabelKind,
+  isGroupLabel,
+  isLocationLabel,
+  toKeyword,
+} from '../cells/labels';
 import { parseAmountCell, parsePriceCell } from '../cells/numberCells';
 import {
-  findBuiltInCategory,
   parseBarcodeCell,
+  parseBooleanCell,
   parseKindCell,
   parseLocationCell,
+  parseLongTermCell,
 } from '../cells/textCells';
-import { findKnownUnit } from '../../units/unitNames';
+import type { SpreadsheetField } from '../columns';
+import { isReference } from '../reference';
+import { LONG_TERM_KEYWORDS } from '../vocabulary';
+import { type HeadingMatch, isTotalHeading, matchHeading } from './headings';
 
-const LETTER_PATTERN = new RegExp(String.raw`\p{L}`, 'u');
+/** Headings that hold a category in some sheets and a variety in others. */
+const TYPE_HEADINGS = ['type', 'kind'];
+const BARE_WEIGHT_PATTERN = /^weight\b(?! each)/i;
+const LAST_RANK = Number.MAX_SAFE_INTEGER;
 
 type Fields = (SpreadsheetField | null)[];
 type CellPredicate = (cell: string) => boolean;
@@ -25,21 +34,29 @@ const isBareNumber: CellPredicate = cell => /^\d[\d.,]*$/.test(cell);
 const isKind: CellPredicate = cell => 'value' in parseKindCell(cell);
 const isKindOnly: CellPredicate = cell =>
   isKind(cell) && !findBuiltInCategory(cell);
-const isText: CellPredicate = cell =>
-  LETTER_PATTERN.test(cell) && !isAmount(cell);
+const isText: CellPredicate = cell => /\p{L}/u.test(cell) && !isAmount(cell);
 const isDate: CellPredicate = cell =>
   !isAmount(cell) && 'value' in parseDateCell(cell, 'day-first');
 const isYear: CellPredicate = cell => /^20[2-9]\d$/.test(cell);
 const isPrice: CellPredicate = cell =>
   /\p{Sc}/u.test(cell) && 'value' in parsePriceCell(cell, '.');
+const isYesOrNo: CellPredicate = cell =>
+  !isBareNumber(cell) && 'value' in parseBooleanCell(cell);
+const isCategory: CellPredicate = cell =>
+  isGroupLabel(cell) || findLabelKind(cell) !== undefined;
+const isLocation: CellPredicate = cell => {
+  const result = parseLocationCell(cell);
+  return ('value' in result && !!result.value.area) || isLocationLabel(cell);
+};
 
 /** From the most distinctive kind of value to the least. */
 const VALUE_PREDICATES: readonly [SpreadsheetField, CellPredicate][] = [
+  ['reference', isReference],
   ['barcode', cell => 'value' in parseBarcodeCell(cell)],
   ['bestBefore', cell => isDate(cell) || isYear(cell)],
   ['packPrice', isPrice],
   ['unit', cell => findKnownUnit(cell) !== undefined],
-  ['location', cell => 'value' in parseLocationCell(cell)],
+  ['location', isLocation],
   ['name', isText],
   ['quantity', isAmount],
 ];
@@ -52,23 +69,34 @@ export function matchesMajority(
 }
 
 /** Resolves the headings that mean different things in different sheets. */
-function refineMatch(match: HeadingMatch, values: string[]): HeadingMatch {
+function refineMatch(
+  match: HeadingMatch,
+  heading: string,
+  values: string[],
+): HeadingMatch {
   const { field } = match;
   if (values.length === 0) return match;
-  if (field === 'kind' && !values.some(isKind)) {
-    return { ...match, field: 'category' };
-  }
+  const keyword = toKeyword(heading);
+  if (field === 'kind' && values.some(isKind)) return match;
   if (field === 'category' && values.every(isKindOnly)) {
-    return { field: 'kind', rank: Number.MAX_SAFE_INTEGER };
+    return { field: 'kind', rank: LAST_RANK };
+  }
+  if (TYPE_HEADINGS.includes(keyword)) {
+    const isGrouping = matchesMajority(values, isCategory);
+    return { field: isGrouping ? 'category' : 'variety', rank: LAST_RANK };
+  }
+  if (field === 'reserveQty' && matchesMajority(values, isYesOrNo)) {
+    const isLongTerm = LONG_TERM_KEYWORDS.has(keyword);
+    return { ...match, field: isLongTerm ? 'isLongTerm' : 'keepsReserve' };
   }
   if (
-    field === 'reserveQty' &&
-    matchesMajority(values, cell => /^(y|yes|n|no|true|false|x)$/i.test(cell))
+    field === 'isLongTerm' &&
+    !values.some(cell => 'value' in parseLongTermCell(cell))
   ) {
-    return { ...match, field: 'keepsReserve' };
+    return { field: 'location', rank: LAST_RANK };
   }
   if (field === 'unit' && matchesMajority(values, isBareNumber)) {
-    return { field: 'quantity', rank: Number.MAX_SAFE_INTEGER };
+    return { field: 'quantity', rank: LAST_RANK };
   }
   return match;
 }
@@ -88,12 +116,20 @@ function findSizeAmountIndex(headings: readonly string[]): number {
 
 function mapHeadings(headings: readonly string[], columnValues: string[][]) {
   const fields: Fields = columnValues.map(() => null);
+  const isExport = columnValues.some(values => values.some(isReference));
   const sizeAmountIndex = findSizeAmountIndex(headings);
   const matches = columnValues.flatMap((values, index) => {
-    const match = matchHeading(
-      index === sizeAmountIndex ? 'Size' : (headings[index] ?? ''),
-    );
-    return match ? { ...refineMatch(match, values), index } : [];
+    if (values.some(isReference)) {
+      return { field: 'reference' as const, rank: 0, index };
+    }
+    const heading =
+      index === sizeAmountIndex ? 'Size' : (headings[index] ?? '');
+    const match = matchHeading(heading);
+    if (!match) return [];
+    return {
+      ...(isExport ? match : refineMatch(match, heading, values)),
+      index,
+    };
   });
   matches.sort((left, right) => left.rank - right.rank);
   for (const { field, index } of matches) {
@@ -101,12 +137,17 @@ function mapHeadings(headings: readonly string[], columnValues: string[][]) {
   }
 
   const quantityIndex = fields.indexOf('quantity');
-  const sizeIndex = fields.indexOf('packSize');
+  const sizeIndex = fields.indexOf(
+    fields.includes('size') ? 'size' : 'packSize',
+  );
   const hasPantry = fields.includes('pantryQty');
   const hasReserve = fields.includes('reserveQty');
   const includesOtherColumns = isTotalHeading(headings[quantityIndex] ?? '')
     ? hasPantry || hasReserve
     : hasPantry && hasReserve;
+  const hasCountedUnit =
+    fields.includes('unit') ||
+    !!matchHeading(headings[quantityIndex] ?? '')?.unit;
   if (quantityIndex >= 0 && includesOtherColumns) {
     // Counting a total beside its parts would count that stock twice.
     fields[quantityIndex] = null;
@@ -117,8 +158,14 @@ function mapHeadings(headings: readonly string[], columnValues: string[][]) {
       fields[sizeIndex + 1] === 'unit' &&
       !fields.includes('packUnit')
     ) {
-      // In `Qty, Size, Unit`, the unit belongs to the size.
+      // In `Qty, Size, Unit`, the unit may belong to the size.
       fields[sizeIndex + 1] = 'packUnit';
+    } else if (
+      hasCountedUnit &&
+      BARE_WEIGHT_PATTERN.test(headings[sizeIndex] ?? '')
+    ) {
+      // Beside `6 buckets`, a weight may be that of one or of all.
+      fields[sizeIndex] = null;
     }
   }
   return fields;

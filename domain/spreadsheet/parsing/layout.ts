@@ -1,13 +1,17 @@
 import { detectFields, isAmount, matchesMajority } from './columnMapping';
 import { countHeadingFields, matchHeading } from './headings';
 import { isBlankCell } from '../cells/blankCells';
-import { findModalCellCount, type CsvRecord } from '../files/csv';
-import type { SpreadsheetColumn, SpreadsheetOptions } from '../types';
+import { countUsedCells, findModalCellCount } from '../files/sourceSheets';
+import type {
+  SourceRecord,
+  SpreadsheetColumn,
+  SpreadsheetOptions,
+} from '../types';
 
 export type Layout = {
-  titleRecords: CsvRecord[];
-  headingRecord: CsvRecord | undefined;
-  dataRecords: CsvRecord[];
+  titleRecords: SourceRecord[];
+  headingRecord: SourceRecord | undefined;
+  dataRecords: SourceRecord[];
   columns: SpreadsheetColumn[];
 };
 
@@ -16,12 +20,12 @@ const INFERENCE_SAMPLE_COUNT = 50;
 const PREVIEW_SAMPLE_COUNT = 3;
 
 /** A year may be a heading, but any other number marks a data row. */
-function hasAmount({ cells }: CsvRecord): boolean {
+function hasAmount({ cells }: SourceRecord): boolean {
   return cells.some(cell => isAmount(cell) && !/^20\d\d$/.test(cell));
 }
 
 /** Returns -1 when the sheet has no heading row. */
-function findHeadingIndex(records: readonly CsvRecord[]): number {
+function findHeadingIndex(records: readonly SourceRecord[]): number {
   const candidates = records.slice(0, HEADING_SEARCH_COUNT);
   const widths = candidates.map(({ cells }) => cells.filter(Boolean).length);
   const minimumWidth = Math.min(2, Math.max(...widths));
@@ -51,7 +55,10 @@ function findHeadingIndex(records: readonly CsvRecord[]): number {
   return isUnknownHeading ? firstIndex : -1;
 }
 
-function getColumnValues(records: readonly CsvRecord[], columnIndex: number) {
+function getColumnValues(
+  records: readonly SourceRecord[],
+  columnIndex: number,
+) {
   const values: string[] = [];
   for (const { cells } of records) {
     const cell = cells[columnIndex] ?? '';
@@ -61,15 +68,11 @@ function getColumnValues(records: readonly CsvRecord[], columnIndex: number) {
   return values;
 }
 
-/** Returns the number of cells up to the last one that has a value. */
-export function countUsedCells({ cells }: CsvRecord): number {
-  let cellCount = cells.length;
-  while (cells[cellCount - 1] === '') cellCount -= 1;
-  return cellCount;
-}
-
 /** Without headings, a title is a leading single value with no delimiter or with an empty line after it. */
-function countTitleRecords(records: readonly CsvRecord[], cellCount: number) {
+function countTitleRecords(
+  records: readonly SourceRecord[],
+  cellCount: number,
+) {
   if (cellCount === 1) return 0;
   return records.findIndex(({ cells, lineNumber }, index) => {
     const nextLineNumber = records[index + 1]?.lineNumber ?? 0;
@@ -80,7 +83,7 @@ function countTitleRecords(records: readonly CsvRecord[], cellCount: number) {
 
 /** Finds the heading row and assigns a field to each column. */
 export function detectLayout(
-  records: readonly CsvRecord[],
+  records: readonly SourceRecord[],
   { hasHeadingRow, columnFields }: SpreadsheetOptions,
 ): Layout {
   const headingIndex =

@@ -1,76 +1,114 @@
-import { multiplyDecimal } from '../../common/decimal';
+import { multiplyDecimal, sumDecimals } from '../../common/decimal';
 import { MAX_QUANTITY } from '../../limits';
-import { convertQuantity } from '../../units/units';
-import type { SpreadsheetField } from './headings';
-import { parseAmountCell, type Amount } from '../cells/numberCells';
-import type { RowReader } from './rowReader';
+import { convertQuantity, isMeasuredUnit } from '../../units/units';
+import { parseHeadedAmountCell, type RowMeasure } from '../cells/detailCells';
+import type { Amount } from '../cells/numberCells';
 import { parseUnitCell } from '../cells/textCells';
+import type { CellResult } from '../types';
+import { getSizedFactor } from '../unitSizes';
+import { CONTAINER_UNITS } from '../vocabulary';
+import type { RowReader } from './rowReader';
 
-function readAmount(
-  { format, readCell }: RowReader,
-  field: SpreadsheetField,
-): Amount | undefined {
-  const amount = readCell(field, cell =>
-    parseAmountCell(cell, format.decimalSeparator),
-  );
-  const headingUnit = format.columnIndex.get(field)?.headingUnit;
-  return amount && { ...amount, unit: amount.unit ?? headingUnit };
-}
+type SizeField = 'size' | 'packSize';
 
-function readPackSize(reader: RowReader): Amount | undefined {
-  const size = readAmount(reader, 'packSize');
+const STOCK_FIELDS = ['quantity', 'pantryQty', 'reserveQty'] as const;
+
+/** Reads the Size column, or Pack size in a sheet without one. */
+function readSize(reader: RowReader, field: SizeField) {
+  const size = reader.readCell(field, parseHeadedAmountCell);
   const packUnit = reader.readCell('packUnit', parseUnitCell);
-  if (size?.quantity === 0) {
-    reader.addError('packSize', 'out-of-range');
-    return undefined;
-  }
-  return size && { ...size, unit: size.unit ?? packUnit };
+  if (size?.quantity === 0) reader.addError(field, 'out-of-range');
+  if (!size?.quantity) return { countedUnit: packUnit };
+  if (!packUnit || size.unit === packUnit) return { size };
+
+  // In `Qty, Size, Unit`, the unit of `24, 400 g, cans` and of `12, 15.5, cans` is the quantity's.
+  const isCountedUnit = size.unit
+    ? !isMeasuredUnit(packUnit)
+    : field === 'size' && CONTAINER_UNITS.includes(packUnit);
+  return isCountedUnit
+    ? { size, countedUnit: packUnit }
+    : { size: { ...size, unit: size.unit ?? packUnit } };
 }
 
-/** Reads every quantity of a row, converted to the row's one unit. */
-export function readQuantities(reader: RowReader) {
-  const quantity = readAmount(reader, 'quantity');
-  const pantryQty = readAmount(reader, 'pantryQty');
-  const reserveQty = readAmount(reader, 'reserveQty');
-  const packSize = readPackSize(reader);
-  const statedUnit =
-    reader.readCell('unit', parseUnitCell) ??
-    quantity?.unit ??
-    pantryQty?.unit ??
-    reserveQty?.unit;
-  // A number without a unit counts packs when only the pack size has a unit: 3 of `2 kg`.
-  const countedPack = !statedUnit && packSize?.unit ? packSize : undefined;
-  const unit = statedUnit ?? countedPack?.unit;
-
-  function convertAmount(field: SpreadsheetField, amount: Amount | undefined) {
-    if (!amount) return undefined;
-    let value: number | null = amount.quantity;
-    if (amount.unit) {
-      value = unit ? convertQuantity(value, amount.unit, unit) : null;
-    } else if (countedPack) {
-      value = multiplyDecimal(value, countedPack.quantity);
-      reader.addAdjustment(field, 'multiplied-by-pack-size');
-    }
-    if (value === null) {
-      reader.addError(field, 'unit-mismatch');
-      return undefined;
-    }
-    if (value > MAX_QUANTITY || (value === 0 && amount.quantity > 0)) {
-      reader.addError(field, 'out-of-range');
-      return undefined;
-    }
-    if (amount.unit && amount.unit !== unit) {
-      reader.addAdjustment(field, 'unit-converted');
-    }
-    return value;
+/** Decides what `size` is to a row counted in `unit`: its pack, or the content of one unit. */
+function interpretSize(
+  size: Amount,
+  field: SizeField,
+  unit: string | undefined,
+): CellResult<RowMeasure> {
+  const { quantity, unit: sizeUnit } = size;
+  if (!sizeUnit) {
+    const isContent = !unit || CONTAINER_UNITS.includes(unit);
+    return field === 'size' && isContent
+      ? { error: 'missing-unit' }
+      : { value: { unit, packSize: quantity } };
   }
+  if (!unit) {
+    return { value: { unit: sizeUnit, packSize: quantity, countsPacks: true } };
+  }
+  const packSize = convertQuantity(quantity, sizeUnit, unit);
+  if (packSize) return { value: { unit, packSize } };
+  return isMeasuredUnit(unit)
+    ? { error: 'unit-mismatch' }
+    : { value: { unit, unitSize: { quantity, unit: sizeUnit } } };
+}
 
-  return {
+function convertAmount(
+  { quantity, unit: amountUnit, unitSize: amountSize }: Amount,
+  { unit, unitSize, packSize = 1, countsPacks }: RowMeasure,
+): CellResult<number> {
+  let factor: number | null = countsPacks ? packSize : 1;
+  if (amountUnit) {
+    const source = { unit: amountUnit, unitSize: amountSize };
+    factor = unit ? getSizedFactor(source, { unit, unitSize }) : null;
+  }
+  if (factor === null) return { error: 'unit-mismatch' };
+  const value = multiplyDecimal(quantity, factor);
+  if (value > MAX_QUANTITY || (value === 0 && quantity > 0)) {
+    return { error: 'out-of-range' };
+  }
+  if (amountUnit && amountUnit !== unit) {
+    return { value, adjustment: 'unit-converted' };
+  }
+  return !amountUnit && countsPacks
+    ? { value, adjustment: 'multiplied-by-pack-size' }
+    : { value };
+}
+
+/** Settles the row's one unit, and reads its stock in that unit. */
+export function readQuantities(reader: RowReader) {
+  const amounts = STOCK_FIELDS.map(field =>
+    reader.readCell(field, parseHeadedAmountCell),
+  );
+  const sizeField = reader.format.columnIndex.has('size') ? 'size' : 'packSize';
+  const { size, countedUnit } = readSize(reader, sizeField);
+  const amountWithUnit = amounts.find(amount => amount?.unit);
+  const unit =
+    reader.readCell('unit', parseUnitCell) ??
+    countedUnit ??
+    amountWithUnit?.unit;
+  const measure: RowMeasure = {
     unit,
-    quantity: convertAmount('quantity', quantity),
-    pantryQty: convertAmount('pantryQty', pantryQty),
-    reserveQty: convertAmount('reserveQty', reserveQty),
-    packSize: convertAmount('packSize', packSize),
-    weeklyUse: convertAmount('weeklyUse', readAmount(reader, 'weeklyUse')),
+    unitSize:
+      amountWithUnit?.unit === unit ? amountWithUnit?.unitSize : undefined,
+    ...(size &&
+      reader.takeValue(sizeField, interpretSize(size, sizeField, unit))),
+  };
+
+  const convertToRowUnit = (amount: Amount) => convertAmount(amount, measure);
+  const [quantity, pantryQty, reserveQty] = STOCK_FIELDS.map((field, index) => {
+    const amount = amounts[index];
+    return amount && reader.takeValue(field, convertToRowUnit(amount));
+  });
+  return {
+    measure,
+    sizeField,
+    quantity,
+    pantryQty,
+    reserveQty,
+    total: sumDecimals([quantity ?? 0, pantryQty ?? 0, reserveQty ?? 0]),
+    convertToRowUnit,
   };
 }
+
+export type RowQuantities = ReturnType<typeof readQuantities>;

@@ -1,40 +1,53 @@
-import { matchHeading, type SpreadsheetField } from './headings';
 import { isBlankCell } from '../cells/blankCells';
-import type { CsvRecord } from '../files/csv';
+import type { CellFormat } from '../cells/detailCells';
+import type { SpreadsheetField } from '../columns';
 import type {
   AdjustmentCode,
   CellErrorCode,
   CellResult,
   DateOrder,
   DecimalSeparator,
+  SourceRecord,
   SpreadsheetColumn,
+  SpreadsheetOptions,
 } from '../types';
+import { matchHeading } from './headings';
 
 export type ColumnIndex = ReadonlyMap<
   SpreadsheetField,
-  { index: number; headingUnit?: string }
+  { index: number; heading: string; headingUnit?: string }
 >;
 
 export type SheetFormat = {
   columnIndex: ColumnIndex;
   dateOrder?: DateOrder;
   decimalSeparator?: DecimalSeparator;
+  calorieBasis?: SpreadsheetOptions['calorieBasis'];
+  /** The location cell of a row that has none. */
+  defaultLocation?: string;
 };
+
+export type FieldCell = CellFormat & { text: string };
+
+/** Holds a cell for each field that has a column. */
+export type RowCells = Partial<Record<SpreadsheetField, FieldCell>>;
 
 type CellIssue<Code> = { code: Code; field: SpreadsheetField; value: string };
 
-export function indexColumns(columns: SpreadsheetColumn[]): ColumnIndex {
+export function indexColumns(
+  columns: readonly Pick<SpreadsheetColumn, 'field' | 'heading'>[],
+): ColumnIndex {
   return new Map(
-    columns.flatMap(({ field, heading }, index) =>
-      field
-        ? [[field, { index, headingUnit: matchHeading(heading ?? '')?.unit }]]
-        : [],
-    ),
+    columns.flatMap(({ field, heading }, index) => {
+      if (!field) return [];
+      const headingUnit = matchHeading(heading ?? '')?.unit;
+      return [[field, { index, heading: heading ?? '', headingUnit }]];
+    }),
   );
 }
 
 export function getCell(
-  record: CsvRecord,
+  record: SourceRecord,
   columnIndex: ColumnIndex,
   field: SpreadsheetField,
 ): string {
@@ -42,29 +55,40 @@ export function getCell(
   return (column && record.cells[column.index]) ?? '';
 }
 
-/** Reads the cells of one record by field, and collects their errors and adjustments. */
-export function createRowReader(record: CsvRecord, format: SheetFormat) {
+export function getRowCells(
+  record: SourceRecord,
+  format: SheetFormat,
+): RowCells {
+  const cells: RowCells = {};
+  format.columnIndex.forEach(({ index, headingUnit }, field) => {
+    const isNumber = record.numberIndexes?.includes(index);
+    cells[field] = {
+      text: record.cells[index] ?? '',
+      headingUnit,
+      decimalSeparator: isNumber ? '.' : format.decimalSeparator,
+    };
+  });
+  return cells;
+}
+
+/** Reads the cells of one row by field, and collects their errors and adjustments. */
+export function createRowReader(cells: RowCells, format: SheetFormat) {
   const errors: CellIssue<CellErrorCode>[] = [];
   const adjustments: CellIssue<AdjustmentCode>[] = [];
-  const getValue = (field: SpreadsheetField) =>
-    getCell(record, format.columnIndex, field);
 
   function addError(field: SpreadsheetField, code: CellErrorCode) {
-    errors.push({ code, field, value: getValue(field) });
+    errors.push({ code, field, value: cells[field]?.text ?? '' });
   }
 
   function addAdjustment(field: SpreadsheetField, code: AdjustmentCode) {
-    adjustments.push({ code, field, value: getValue(field) });
+    adjustments.push({ code, field, value: cells[field]?.text ?? '' });
   }
 
-  /** Returns undefined for a blank or invalid cell. */
-  function readCell<Value>(
+  /** Records the error or the adjustment of `result`, and returns its value. */
+  function takeValue<Value>(
     field: SpreadsheetField,
-    parseCell: (cell: string) => CellResult<Value>,
+    result: CellResult<Value>,
   ): Value | undefined {
-    const cell = getValue(field);
-    if (field === 'name' ? cell === '' : isBlankCell(cell)) return undefined;
-    const result = parseCell(cell);
     if ('error' in result) {
       addError(field, result.error);
       return undefined;
@@ -73,7 +97,26 @@ export function createRowReader(record: CsvRecord, format: SheetFormat) {
     return result.value;
   }
 
-  return { format, errors, adjustments, addError, addAdjustment, readCell };
+  /** Returns undefined for a blank or invalid cell. */
+  function readCell<Value>(
+    field: SpreadsheetField,
+    parseCell: (text: string, format: CellFormat) => CellResult<Value>,
+  ): Value | undefined {
+    const cell = cells[field];
+    if (!cell?.text) return undefined;
+    if (field !== 'name' && isBlankCell(cell.text)) return undefined;
+    return takeValue(field, parseCell(cell.text, cell));
+  }
+
+  return {
+    format,
+    errors,
+    adjustments,
+    addError,
+    addAdjustment,
+    takeValue,
+    readCell,
+  };
 }
 
 export type RowReader = ReturnType<typeof createRowReader>;

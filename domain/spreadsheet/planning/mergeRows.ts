@@ -1,127 +1,158 @@
-import { addDecimals, multiplyDecimal } from '../../common/decimal';
-import { MAX_QUANTITY } from '../../limits';
-import type { StockLocation } from '../../stock/stock';
-import { getConversionFactor } from '../../units/units';
-import type { SheetBatch } from './planBatches';
-import type {
-  ItemDetails,
-  RowNote,
-  SpreadsheetRow,
-  UnreadableRow,
-} from '../types';
+import { multiplyDecimal, roundDecimal } from '../../common/decimal';
+import type { Pack } from '../../items/item';
+import { MAX_OTHER_PACK_COUNT, MAX_QUANTITY } from '../../limits';
+import type { StockArea } from '../../stock/batch';
+import { isMeasuredUnit } from '../../units/units';
+import { formatCellText } from '../cells/textMarker';
+import {
+  DETAIL_FIELDS,
+  type DetailField,
+  getDetailColumn,
+  isSameDetail,
+} from '../columns';
+import type { ItemDetails, SpreadsheetRow } from '../types';
+import { getSizedFactor, type SizedUnit } from '../unitSizes';
+import type { RowIssues } from './rowIssues';
 
-export type MergedRows = {
-  lineNumbers: number[];
-  /** Undefined when no row has a quantity for that location. */
-  stock: { pantry?: number; reserve?: number };
-  batches: SheetBatch[];
-  /** Holds only the properties that a row states. */
-  details: ItemDetails;
-  notes: RowNote[];
-  rejectedRows: UnreadableRow[];
+/** A row with its stock in the item's unit. */
+export type ConvertedRow = {
+  row: SpreadsheetRow;
+  stock: SpreadsheetRow['stock'];
 };
 
-export const DETAIL_FIELDS = [
-  'kind',
-  'category',
+export type MergedRows = {
+  rows: ConvertedRow[];
+  /** Holds only the properties that a row states. */
+  details: ItemDetails;
+  /** The packs of the rows whose size differs from the first. */
+  otherPacks: Pack[];
+};
+
+const STOCK_KEYS = ['pantry', 'reserve', 'unassigned'] as const;
+const PACK_FIELDS: readonly DetailField[] = [
   'packSize',
   'packPrice',
-  'weeklyUse',
-  'buyEvery',
-  'keepsReserve',
-  'shelfLifeMonths',
   'barcode',
-] as const;
+];
 
-function scaleQuantity(quantity: number | undefined, factor: number) {
-  return quantity === undefined ? undefined : multiplyDecimal(quantity, factor);
+/** Returns undefined when the row has no quantity for `area`. */
+export function getAreaQuantity(
+  stock: SpreadsheetRow['stock'],
+  area: StockArea,
+  destination: StockArea,
+): number | undefined {
+  if (area !== destination || stock.unassigned === undefined)
+    return stock[area];
+  return roundDecimal((stock[area] ?? 0) + stock.unassigned);
 }
 
-function addQuantities(left: number | undefined, right: number | undefined) {
-  return right === undefined ? left : addDecimals(left ?? 0, right);
+function convertDetails(row: SpreadsheetRow, factor: number, unit: string) {
+  const conversion = { factor, fromUnit: row.unit, toUnit: unit };
+  const details: Record<string, unknown> = {};
+  for (const field of DETAIL_FIELDS) {
+    const value = row.details[field];
+    if (value === undefined) continue;
+    const column = getDetailColumn(field);
+    details[field] =
+      value !== null && column.convert
+        ? column.convert(value, conversion)
+        : value;
+  }
+  return details as ItemDetails;
 }
 
-function scaleDetails(details: ItemDetails, factor: number): ItemDetails {
-  return {
-    ...details,
-    packSize: scaleQuantity(details.packSize, factor) || undefined,
-    weeklyUse: scaleQuantity(details.weeklyUse, factor),
-  };
+/** A price or a barcode describes its own row's pack, so it must not join another row's size. */
+function isAnotherPack(details: ItemDetails, merged: ItemDetails): boolean {
+  return (
+    details.packSize !== undefined &&
+    details.packSize !== merged.packSize &&
+    PACK_FIELDS.some(field => merged[field])
+  );
 }
 
-/** Sums the rows of one item in `unit`. For every other field, the first row that states it wins. */
+function addOtherPack(
+  { otherPacks, details: usual }: MergedRows,
+  details: ItemDetails,
+) {
+  const { packSize: size = 1, packPrice: price = 0, barcode = null } = details;
+  const isKnown =
+    otherPacks.some(
+      pack => pack.size === size || (!!barcode && pack.barcode === barcode),
+    ) ||
+    (!!barcode && usual.barcode === barcode);
+  if (!isKnown && otherPacks.length < MAX_OTHER_PACK_COUNT) {
+    otherPacks.push({ size, price, barcode });
+  }
+}
+
+function mergeDetails(
+  merged: MergedRows,
+  row: SpreadsheetRow,
+  details: ItemDetails,
+  issues: RowIssues,
+) {
+  const hasOwnPack = isAnotherPack(details, merged.details);
+  if (hasOwnPack) addOtherPack(merged, details);
+  for (const field of DETAIL_FIELDS) {
+    const value = details[field];
+    if (value === undefined) continue;
+    if (hasOwnPack && PACK_FIELDS.includes(field)) continue;
+    const firstValue = merged.details[field];
+    if (firstValue === undefined) {
+      Object.assign(merged.details, { [field]: value });
+    } else if (!isSameDetail(field, value, firstValue)) {
+      const text = formatCellText(getDetailColumn(field).format(value));
+      issues.addNote(row, { code: 'conflicting-value', field, value: text });
+    }
+  }
+}
+
+/** Converts the rows of one item to `target`. For each detail, the first row that states it wins. */
 export function mergeRows(
   rows: readonly SpreadsheetRow[],
-  unit: string,
-  destination: StockArea,
+  target: SizedUnit,
+  issues: RowIssues,
 ): MergedRows {
-  const merged: MergedRows = {
-    lineNumbers: [],
-    stock: {},
-    batches: [],
-    details: {},
-    notes: [],
-    rejectedRows: [],
-  };
+  const merged: MergedRows = { rows: [], details: {}, otherPacks: [] };
+  const totals = { pantry: 0, reserve: 0, unassigned: 0 };
 
   for (const row of rows) {
-    const { lineNumber, text, name, bestBefore, storedOn } = row;
-    const rowUnit = row.unit ?? unit;
-    const addNote = (note: Pick<RowNote, 'code' | 'field' | 'value'>) =>
-      merged.notes.push({ lineNumber, name, ...note });
-    const rejectRow = (error: Omit<UnreadableRow, 'lineNumber' | 'text'>) =>
-      merged.rejectedRows.push({ lineNumber, text, ...error });
-
-    const factor = getConversionFactor(rowUnit, unit);
+    const { unit = target.unit, unitSize } = row;
+    const factor = getSizedFactor({ unit, unitSize }, target);
     if (factor === null) {
-      rejectRow({
+      const rejection = { field: 'unit', value: unit } as const;
+      const expectedUnit = target.unit;
+      issues.rejectRow(row, {
         code: 'unit-mismatch',
-        field: 'unit',
-        value: rowUnit,
-        expectedUnit: unit,
+        ...rejection,
+        expectedUnit,
       });
       continue;
     }
-    const getQuantity = (location: StockArea) =>
-      scaleQuantity(
-        addQuantities(
-          row.stock[location],
-          location === destination ? row.stock.unassigned : undefined,
-        ),
-        factor,
-      );
-    const reserveQuantity = getQuantity('reserve');
-    const pantry = addQuantities(merged.stock.pantry, getQuantity('pantry'));
-    const reserve = addQuantities(merged.stock.reserve, reserveQuantity);
-    if (Math.max(pantry ?? 0, reserve ?? 0) > MAX_QUANTITY) {
+    const stock = { ...row.stock };
+    for (const key of STOCK_KEYS) {
+      stock[key] &&= multiplyDecimal(stock[key], factor);
+    }
+    if (
+      STOCK_KEYS.some(key => totals[key] + (stock[key] ?? 0) > MAX_QUANTITY)
+    ) {
       const value = String(row.quantity);
-      rejectRow({ code: 'out-of-range', field: 'quantity', value });
+      issues.rejectRow(row, { code: 'out-of-range', field: 'quantity', value });
       continue;
     }
+    for (const key of STOCK_KEYS) totals[key] += stock[key] ?? 0;
+    merged.rows.push({ row, stock });
 
-    merged.lineNumbers.push(lineNumber);
-    merged.stock = { pantry, reserve };
-    if (row.unit !== unit) {
+    if (row.unit !== target.unit || factor !== 1) {
       const code = row.unit ? 'unit-converted' : 'unit-assumed';
-      addNote({ code, field: 'unit', value: rowUnit });
+      issues.addNote(row, { code, field: 'unit', value: unit });
     }
-    if (reserveQuantity) {
-      merged.batches.push({ quantity: reserveQuantity, bestBefore, storedOn });
-    } else if (bestBefore && row.quantity > 0) {
-      const code = 'pantry-date-ignored';
-      addNote({ code, field: 'bestBefore', value: bestBefore });
+    const details = convertDetails(row, factor, target.unit);
+    // A 25 lb bucket is a pack of 25 for an item that is counted in pounds.
+    if (unitSize && !isMeasuredUnit(unit)) {
+      details.packSize ??= roundDecimal(factor) || undefined;
     }
-
-    const details = scaleDetails(row.details, factor);
-    for (const field of DETAIL_FIELDS) {
-      const value = details[field];
-      if (value === undefined || value === merged.details[field]) continue;
-      if (field in merged.details) {
-        addNote({ code: 'conflicting-value', field, value: String(value) });
-      } else {
-        merged.details = { ...merged.details, [field]: value };
-      }
-    }
+    mergeDetails(merged, row, details, issues);
   }
   return merged;
 }

@@ -1,23 +1,32 @@
-import {
-  CATEGORIES,
-  DEFAULT_CATEGORY,
-  ITEM_KINDS,
-  type ItemKind,
-} from '../../items/categories';
-import type { CalendarDate } from '../../common/dates';
 import { findSuggestion, type Suggestion } from '../../catalog/suggestions';
+import { addCalendarMonths, type CalendarDate } from '../../common/dates';
+import { createBlankItem } from '../../items/itemEditing';
+import { sumBatches } from '../../stock/batch';
+import { normalizeBatches } from '../../stock/batches';
 import {
   convertQuantity,
   COUNTED_UNITS,
+  getConversionFactor,
   isMeasuredUnit,
 } from '../../units/units';
-import type { RowGroup } from './groupRows';
-import type { MergedRows } from './mergeRows';
-import { planBatches } from './planBatches';
-import type { ImportedItem } from '../types';
+import { findLabelKind, isFreezer } from '../cells/labels';
+import type { ImportedItem, SpreadsheetRow } from '../types';
+import { getSizedFactor, type SizedUnit } from '../unitSizes';
+import {
+  KEEPING_UNITS,
+  PRESERVED_PREFIXES,
+  PRESERVING_UNITS,
+} from '../vocabulary';
+import { applyCountedStock, getDestination } from './countedStock';
+import { applyItemRules, noteAssumedPackSize } from './itemRules';
+import { mergeRows } from './mergeRows';
+import { overrideDetails } from './overrides';
+import type { PlanContext } from './PlanContext';
+import type { ItemOverride } from './types';
 
 const US_UNITS = ['oz', 'lb', 'fl oz', 'gal'];
-const PRESERVING_UNITS = ['can', 'jar'];
+/** A best-before date this far ahead shows that a food is not fresh. */
+const MIN_PRESERVED_MONTH_COUNT = 6;
 
 /** A pack of 1 g would put hundreds of packs on the shopping list. */
 const DEFAULT_PACK_SIZES = new Map([
@@ -27,77 +36,151 @@ const DEFAULT_PACK_SIZES = new Map([
   ['fl oz', 16],
 ]);
 
-/** Prefers a built-in unit to one such as `tbsp`, so that the main stock is not the rejected row. */
-export function selectUnit({ name, item, rows }: RowGroup): string {
-  const units = rows.flatMap(row => row.unit ?? []);
-  const statedUnit =
-    item?.unit ??
-    units.find(unit => isMeasuredUnit(unit) || COUNTED_UNITS.includes(unit)) ??
-    units[0];
-  if (statedUnit) return statedUnit;
-  const catalogUnit = findSuggestion(name)?.unit ?? 'piece';
-  return isMeasuredUnit(catalogUnit) ? 'pack' : catalogUnit;
+/**
+ * Prefers the unit that the most rows convert to. Cans stay cans, because the
+ * unit tells cooked food from dry. Other containers of a stated size are
+ * measured, which keeps that size as the pack.
+ */
+function selectUnit(rows: readonly SpreadsheetRow[], entry?: Suggestion) {
+  const stated = rows.flatMap(({ unit, unitSize }) =>
+    unit ? { unit, unitSize } : [],
+  );
+  const isCounted = (unit: string) =>
+    PRESERVING_UNITS.includes(unit) || unit === entry?.unit;
+  const candidates = [
+    stated.find(({ unit, unitSize }) => unitSize && isCounted(unit)),
+    stated.find(({ unit }) => isMeasuredUnit(unit)),
+    stated.flatMap(({ unitSize }) =>
+      unitSize ? { unit: unitSize.unit } : [],
+    )[0],
+    stated.find(({ unit }) => COUNTED_UNITS.includes(unit)),
+    stated[0],
+  ].filter(candidate => candidate !== undefined);
+  const countConvertible = (target: SizedUnit) =>
+    stated.filter(source => getSizedFactor(source, target) !== null).length;
+  const [best] = candidates.sort(
+    (left, right) => countConvertible(right) - countConvertible(left),
+  );
+  const catalogUnit = entry?.unit ?? 'piece';
+  return best ?? { unit: isMeasuredUnit(catalogUnit) ? 'pack' : catalogUnit };
 }
 
-function findCategoryKind(category = DEFAULT_CATEGORY): ItemKind | undefined {
-  if (category === DEFAULT_CATEGORY) return undefined;
-  return ITEM_KINDS.find(kind =>
-    CATEGORIES[kind].some(name => name === category),
+/** Returns how the sheet says that the stock is preserved, if it does. */
+function findPreservation(
+  rows: readonly SpreadsheetRow[],
+  today: CalendarDate,
+) {
+  const isCanned = ({ unit = '', details }: SpreadsheetRow) =>
+    PRESERVING_UNITS.includes(unit) || details.category === 'Canned';
+  const isFrozen = ({ location = '', details }: SpreadsheetRow) =>
+    isFreezer(location) || details.category === 'Frozen';
+  const isKeeping = (row: SpreadsheetRow) =>
+    row.isStoredLongTerm ||
+    !!row.details.isLongTerm ||
+    !!row.stock.reserve ||
+    KEEPING_UNITS.includes(row.unit ?? '') ||
+    (!!row.bestBefore &&
+      row.bestBefore >= addCalendarMonths(today, MIN_PRESERVED_MONTH_COUNT));
+  if (rows.some(isCanned)) return 'canned';
+  if (rows.some(isFrozen)) return 'frozen';
+  return rows.some(isKeeping) ? 'other' : undefined;
+}
+
+/** For a fresh entry such as Tomatoes, preserved stock takes the canned or frozen entry, or none of its shelf life. */
+function findCatalogEntry(
+  firstRow: SpreadsheetRow,
+  rows: readonly SpreadsheetRow[],
+  today: CalendarDate,
+): Suggestion | undefined {
+  const { name, variety } = firstRow;
+  const entry =
+    (variety ? findSuggestion(`${variety} ${name}`) : undefined) ??
+    findSuggestion(name);
+  if (!entry || entry.keepsReserve) return entry;
+  const preservation = findPreservation(rows, today);
+  const isUsualContainer =
+    preservation === 'canned' && firstRow.unit === entry.unit;
+  if (!preservation || isUsualContainer) return entry;
+  if (preservation === 'other') return undefined;
+  return (
+    findSuggestion(`${PRESERVED_PREFIXES[preservation]} ${name}`) ??
+    (preservation === 'frozen'
+      ? { ...entry, keepsReserve: true, shelfLifeMonths: null }
+      : undefined)
   );
 }
 
-/** Rejects a fresh catalogue entry for preserved stock, such as Carrots for 6 cans of carrots. */
-function findCatalogEntry(name: string, unit: string): Suggestion | undefined {
-  const suggestion = findSuggestion(name);
-  const isPreserved = PRESERVING_UNITS.includes(unit);
-  const isMismatch =
-    isPreserved &&
-    suggestion?.keepsReserve === false &&
-    suggestion.unit !== unit;
-  return isMismatch ? undefined : suggestion;
-}
-
-function findCatalogPackSize(suggestion: Suggestion, unit: string) {
+function findCatalogPackSize(entry: Suggestion, unit: string) {
   return US_UNITS.includes(unit)
-    ? convertQuantity(suggestion.usPackSize, suggestion.usUnit, unit)
-    : convertQuantity(suggestion.packSize, suggestion.unit, unit);
+    ? convertQuantity(entry.usPackSize, entry.usUnit, unit)
+    : convertQuantity(entry.packSize, entry.unit, unit);
 }
 
-/** The sheet's values take precedence over the catalogue's. Price and weekly use come only from the sheet. */
-export function createNewItem(
+/**
+ * Returns undefined when every row is rejected. The sheet's values take
+ * precedence over the catalogue's. Price and weekly use come only from the sheet.
+ */
+export function planNewItem(
   name: string,
-  unit: string,
-  { stock, batches, details }: MergedRows,
-  today: CalendarDate,
-): ImportedItem {
-  const match = findCatalogEntry(name, unit);
+  rows: readonly SpreadsheetRow[],
+  override: ItemOverride,
+  context: PlanContext,
+): ImportedItem | undefined {
+  const [firstRow] = rows;
+  if (!firstRow) return undefined;
+  const match = findCatalogEntry(firstRow, rows, context.settings.today);
+  const target = selectUnit(rows, match);
+  const merged = mergeRows(rows, target, context.issues);
+  if (merged.rows.length === 0) return undefined;
+
+  const { unit } = target;
+  const details = overrideDetails(merged.details, override);
   const kind =
-    details.kind ?? findCategoryKind(details.category) ?? match?.kind ?? 'food';
-  const suggestion = match?.kind === kind ? match : undefined;
+    details.kind ??
+    findLabelKind(details.category ?? '') ??
+    match?.kind ??
+    firstRow.sectionKind ??
+    'food';
+  const entry = match?.kind === kind ? match : undefined;
   // The sheet's price does not describe the catalogue's pack.
   const catalogPackSize =
-    suggestion && details.packPrice === undefined
-      ? findCatalogPackSize(suggestion, unit)
-      : null;
-  return {
-    kind,
+    entry && !details.packPrice ? findCatalogPackSize(entry, unit) : null;
+  const isLongTerm =
+    details.isLongTerm ??
+    (!details.weeklyUse &&
+      rows.every(row => row.isStoredLongTerm && !row.stock.pantry));
+  const blankItem = createBlankItem(kind, 'metric');
+  const input = {
+    ...blankItem,
     name,
-    category: suggestion?.category ?? DEFAULT_CATEGORY,
     unit,
+    category: entry?.category ?? blankItem.category,
     packSize: catalogPackSize || (DEFAULT_PACK_SIZES.get(unit) ?? 1),
-    packPrice: 0,
-    weeklyUse: 0,
-    buyEvery: suggestion?.buyEvery ?? 1,
-    pantryQty: stock.pantry ?? 0,
-    reserveQty: stock.reserve ?? 0,
-    barcode: null,
-    keepsReserve: suggestion?.keepsReserve ?? true,
-    shelfLifeMonths: suggestion?.shelfLifeMonths ?? null,
-    otherPacks: [],
-    isLongTerm: false,
-    longTermGoal: null,
-    catalogKey: suggestion?.key ?? null,
+    buyEvery: entry?.buyEvery ?? 1,
+    keepsReserve: entry?.keepsReserve ?? true,
+    // The catalogue's shelf life is for the shop's pack, not for a sealed bucket.
+    shelfLifeMonths: isLongTerm ? null : (entry?.shelfLifeMonths ?? null),
+    catalogKey:
+      entry && getConversionFactor(entry.unit, unit) ? entry.key : null,
+    otherPacks: merged.otherPacks.filter(
+      pack => pack.barcode !== details.barcode || !pack.barcode,
+    ),
     ...details,
-    reserveBatches: planBatches(batches, [], today),
+    isLongTerm,
+  };
+  const item = applyItemRules(input, details, firstRow, context.issues);
+  const { pantry, reserve } = applyCountedStock(
+    merged.rows,
+    { pantry: [], reserve: [] },
+    getDestination(item.keepsReserve, context),
+    context,
+  );
+  noteAssumedPackSize(item, details, firstRow, context.issues);
+  return {
+    ...item,
+    pantryQty: sumBatches(pantry),
+    reserveQty: sumBatches(reserve),
+    pantryBatches: normalizeBatches(pantry, item),
+    reserveBatches: normalizeBatches(reserve, item),
   };
 }

@@ -1,4 +1,5 @@
 import { buildItem } from '../../../test/factories';
+import { reviewCsv } from '../../../test/spreadsheets';
 import { MAX_ACTIVE_ITEM_COUNT } from '../../limits';
 import { findSuggestion } from '../../catalog/suggestions';
 import { parseSpreadsheet } from '../parseSpreadsheet';
@@ -44,14 +45,18 @@ describe('new items', () => {
     ]);
   });
 
-  test('notes a date on pantry stock, which has no batches', () => {
-    const { newItems, notes } = planSheet(
+  test('keeps the date of pantry stock', () => {
+    const { newItems } = planSheet(
       'Name,Qty,Best before\nRice,2 kg,2028-01-31',
       [],
       { destination: 'pantry' },
     );
-    expect(newItems).toMatchObject([{ pantryQty: 2, reserveBatches: [] }]);
-    expect(notes).toMatchObject([{ code: 'pantry-date-ignored' }]);
+    expect(newItems).toMatchObject([
+      {
+        pantryBatches: [{ quantity: 2, bestBefore: '2028-01-31' }],
+        reserveBatches: [],
+      },
+    ]);
   });
 
   test.each(['Toilet paper', 'Bananas', 'Rice'])(
@@ -158,6 +163,7 @@ describe('existing items', () => {
   test('replaces only the location that the sheet counts', () => {
     expect(getChanges('rice,3000 g', { destination: 'pantry' })).toEqual({
       pantryQty: 3,
+      pantryBatches: expect.any(Array),
     });
   });
 
@@ -173,6 +179,52 @@ describe('existing items', () => {
       ...createItem().reserveBatches,
       { quantity: 2, storedOn: TODAY, bestBefore: null },
     ]);
+  });
+
+  test('a date for existing stock keeps its stored day', () => {
+    const text = 'Name,Qty,Expiry\nRice,2 kg,2027-06-01\nRice,3 kg,2029-01-01';
+    expect(getChanges(text).reserveBatches[1]).toEqual({
+      quantity: 3,
+      storedOn: '2026-09-01',
+      bestBefore: '2029-01-01',
+    });
+  });
+
+  test.each(['3?', '', '3 cans'])(
+    'a second row of %j does not lower the stock',
+    cell => {
+      const review = reviewCsv(`Name,Qty\nRice,2 kg\nRice,${cell}`, [
+        createItem(),
+      ]);
+      expect(review.updates).toEqual([]);
+      expect(review.noteGroups.map(({ code }) => code)).toContain(
+        'incomplete-count',
+      );
+    },
+  );
+
+  test('stock in a location that the sheet does not name stays', () => {
+    const inShed = {
+      quantity: 5,
+      storedOn: '2026-01-01',
+      bestBefore: null,
+      locationId: 'shed',
+    };
+    const plan = planSheet(
+      'Name,Qty,Where\nRice,2 kg,Loft',
+      [createItem({ reserveBatches: [inShed] })],
+      {
+        locations: [{ id: 'shed', name: 'Shed' }],
+      },
+    );
+    expect(plan.updates[0].changes.reserveQty).toBe(7);
+  });
+
+  test('ignores an invisible character in the stored name', () => {
+    expect(
+      planSheet('Rice,5 kg', [createItem({ name: 'Rice\u200B' })])
+        .unchangedItems,
+    ).toHaveLength(1);
   });
 
   test('adds to the stock in add mode', () => {

@@ -1,125 +1,68 @@
-import type { CalendarDate } from '../../common/dates';
-import { addDecimals } from '../../common/decimal';
-import { sumBatches, type Item, type ReserveBatch } from '../../items/item';
-import type { StockLocation } from '../../stock/stock';
-import { isMeasuredUnit } from '../../units/units';
+import type { Item } from '../../items/item';
+import { MAX_ACTIVE_ITEM_COUNT } from '../../limits';
+import type { SpreadsheetRow } from '../types';
 import { groupRows } from './groupRows';
-import { DETAIL_FIELDS, mergeRows, type MergedRows } from './mergeRows';
-import { createNewItem, selectUnit } from './newItem';
-import { planBatches } from './planBatches';
-import type {
-  ImportedItem,
-  RowNote,
-  SpreadsheetRow,
-  UnreadableRow,
-} from '../types';
+import { planItemChanges } from './itemChanges';
+import { getOverrideKey } from './matchKey';
+import { planNewItem } from './newItem';
+import { overrideLocation } from './overrides';
+import { createPlanContext } from './PlanContext';
+import type { ImportPlan, ImportSettings } from './types';
 
-export type ImportSettings = {
-  /** Receives each quantity for which the sheet states no location. */
-  destination: StockArea;
-  today: CalendarDate;
-  /** Whether a quantity replaces an existing item's stock (the default) or is added to it. */
-  mode?: 'replace' | 'add';
-};
-
-export type ImportPlan = {
-  newItems: ImportedItem[];
-  /** `changes` holds only the properties that differ from `item`. */
-  updates: { item: Item; changes: Partial<ImportedItem> }[];
-  unchangedItems: Item[];
-  rejectedRows: UnreadableRow[];
-  notes: RowNote[];
-};
-
-function hasEqualBatches(left: Batch[], right: Batch[]) {
-  return (
-    left.length === right.length &&
-    left.every(
-      (batch, index) =>
-        batch.quantity === right[index]?.quantity &&
-        batch.storedOn === right[index].storedOn &&
-        batch.bestBefore === right[index].bestBefore,
-    )
-  );
+/** In an ordinary sheet a price of 0 means that it is unknown, so it must not replace a known one. */
+function omitUnknownPrice(row: SpreadsheetRow): SpreadsheetRow {
+  return row.details.packPrice === 0 && !row.origin
+    ? { ...row, details: { ...row.details, packPrice: undefined } }
+    : row;
 }
 
-function findChanges(
-  item: Item,
-  { stock, batches, details }: MergedRows,
-  { today, mode }: ImportSettings,
-): Partial<ImportedItem> {
-  const changes: Partial<ImportedItem> = { ...details };
-  for (const field of DETAIL_FIELDS) {
-    if (changes[field] === item[field]) delete changes[field];
-  }
-  if (stock.pantry !== undefined) {
-    const baseQuantity = mode === 'add' ? item.pantryQty : 0;
-    const pantryQty = addDecimals(baseQuantity, stock.pantry);
-    if (pantryQty !== item.pantryQty) changes.pantryQty = pantryQty;
-  }
-  if (stock.reserve !== undefined) {
-    const reserveBatches =
-      mode === 'add'
-        ? [...item.reserveBatches, ...planBatches(batches, [], today)]
-        : planBatches(batches, item.reserveBatches, today);
-    if (!hasEqualBatches(reserveBatches, item.reserveBatches)) {
-      changes.reserveQty = sumBatches(reserveBatches);
-      changes.reserveBatches = reserveBatches;
-    }
-  }
-  return changes;
-}
-
-export function compareByLineNumber(
-  left: { lineNumber: number },
-  right: { lineNumber: number },
-) {
-  return left.lineNumber - right.lineNumber;
-}
-
-/** Returns what importing `rows` would save. A blank cell never changes an existing item. */
+/** Returns what importing `sheetRows` would save. */
 export function planImport(
-  rows: readonly SpreadsheetRow[],
+  sheetRows: readonly SpreadsheetRow[],
   items: readonly Item[],
   settings: ImportSettings,
 ): ImportPlan {
-  const { groups, rejectedRows } = groupRows(rows, items);
+  const context = createPlanContext(sheetRows, settings);
+  const { issues } = context;
   const plan: ImportPlan = {
     newItems: [],
     updates: [],
+    newLocations: context.locations.newLocations,
     unchangedItems: [],
-    rejectedRows,
-    notes: [],
+    excludedItems: [],
+    rejectedRows: issues.rejectedRows,
+    notes: issues.notes,
+    hasCountedItems: false,
   };
+  const maxNewItemCount =
+    MAX_ACTIVE_ITEM_COUNT - items.filter(item => !item.archived).length;
 
-  for (const group of groups) {
+  for (const group of groupRows(sheetRows, items, issues)) {
     const { name, item } = group;
-    const unit = selectUnit(group);
-    const merged = mergeRows(group.rows, unit, settings.destination);
-    for (const row of merged.rejectedRows) plan.rejectedRows.push(row);
-    for (const note of merged.notes) plan.notes.push(note);
-    const [lineNumber] = merged.lineNumbers;
-    if (lineNumber === undefined) continue;
+    const key = getOverrideKey(item ?? group);
+    const override = settings.overrides?.get(key) ?? {};
+    const rows = overrideLocation(group.rows.map(omitUnknownPrice), override);
 
-    const target = item ?? createNewItem(name, unit, merged, settings.today);
-    if (item) {
-      const changes = findChanges(item, merged, settings);
+    if (override.isExcluded) {
+      plan.excludedItems.push({ key, name });
+    } else if (item) {
+      const changes = planItemChanges(item, rows, override, context);
+      if (!changes) continue;
+      plan.hasCountedItems ||= rows.every(row => !row.origin);
       if (Object.keys(changes).length > 0) plan.updates.push({ item, changes });
       else plan.unchangedItems.push(item);
+    } else if (plan.newItems.length >= maxNewItemCount) {
+      for (const row of rows) {
+        issues.rejectRow(row, {
+          code: 'item-limit',
+          field: 'name',
+          value: name,
+        });
+      }
     } else {
-      plan.newItems.push(target);
-    }
-
-    const { packPrice, packSize } = merged.details;
-    const isOneUnitPerPack =
-      target.packSize === 1 && unit !== 'piece' && !isMeasuredUnit(unit);
-    if (packPrice && !packSize && !isOneUnitPerPack) {
-      const value = `${target.packSize} ${unit}`;
-      const code = 'pack-size-assumed';
-      plan.notes.push({ lineNumber, name, code, field: 'packSize', value });
+      const newItem = planNewItem(name, rows, override, context);
+      if (newItem) plan.newItems.push(newItem);
     }
   }
-  plan.rejectedRows.sort(compareByLineNumber);
-  plan.notes.sort(compareByLineNumber);
   return plan;
 }

@@ -1,17 +1,17 @@
+import { groupBy } from '../../common/sections';
+import { compareStrings } from '../../common/text';
 import type { Item } from '../../items/item';
-import type { SpreadsheetField } from '../parsing/headings';
-import {
-  compareByLineNumber,
-  type ImportPlan,
-  type ImportSettings,
-  planImport,
-} from './planImport';
+import { indexItemsById } from '../../records';
+import type { SpreadsheetField } from '../columns';
 import type {
   IgnoredLine,
-  ParsedSpreadsheet,
+  ParsedRows,
   RowNote,
+  RowPosition,
   UnreadableRow,
 } from '../types';
+import { planImport } from './planImport';
+import type { ImportPlan, ImportSettings } from './types';
 
 export type NoteGroup = {
   code: RowNote['code'];
@@ -24,62 +24,69 @@ export type ImportReview = Omit<ImportPlan, 'rejectedRows' | 'notes'> & {
   skippedRows: UnreadableRow[];
   noteGroups: NoteGroup[];
   ignoredLines: IgnoredLine[];
-  /** Whether any item is made of more than one row. */
-  hasMergedRows: boolean;
+  /** Whether any row comes from an export of these items, so that only its edits apply. */
+  isRoundTrip: boolean;
   /** Whether `settings.destination` applies to any row. */
   hasUnassignedStock: boolean;
-  /** Whether any row states its own location. */
+  /** Whether any row states its own area. */
   hasAssignedStock: boolean;
 };
 
 /** An ambiguous cell is reported once, as one of the sheet's questions. */
 function isAmbiguous({ code }: RowNote | UnreadableRow): boolean {
-  return code === 'ambiguous-date' || code === 'ambiguous-number';
+  return ['ambiguous-date', 'ambiguous-number', 'ambiguous-calories'].includes(
+    code,
+  );
+}
+
+function getPositionKey({ sheetName, lineNumber }: RowPosition): string {
+  return `${lineNumber} ${sheetName}`;
+}
+
+function comparePositions(left: RowPosition, right: RowPosition): number {
+  return (
+    compareStrings(left.sheetName ?? '', right.sheetName ?? '') ||
+    left.lineNumber - right.lineNumber
+  );
 }
 
 function groupNotes(notes: readonly RowNote[]): NoteGroup[] {
-  const groups = new Map<string, NoteGroup>();
-  for (const note of notes) {
-    const { code, field } = note;
-    const key = `${code} ${field}`;
-    const group = groups.get(key) ?? { code, field, notes: [] };
-    group.notes.push(note);
-    groups.set(key, group);
-  }
-  return [...groups.values()];
+  const groups = groupBy(notes, ({ code, field }) => `${code} ${field}`);
+  return [...groups.values()].flatMap(groupedNotes => {
+    const [first] = groupedNotes;
+    return first
+      ? { code: first.code, field: first.field, notes: groupedNotes }
+      : [];
+  });
 }
 
 /** Plans the import of `sheet`, and combines the problems found by parsing and by planning. */
 export function reviewImport(
-  sheet: ParsedSpreadsheet,
+  { rows, unreadableRows, ignoredLines, notes: parseNotes }: ParsedRows,
   items: readonly Item[],
   settings: ImportSettings,
 ): ImportReview {
-  const { rejectedRows, notes, ...changes } = planImport(
-    sheet.rows,
-    items,
-    settings,
+  const { rejectedRows, notes, ...changes } = planImport(rows, items, {
+    ...settings,
+    unreadableRows,
+  });
+  const rejectedPositions = new Set(rejectedRows.map(getPositionKey));
+  const importedRowNotes = [...parseNotes, ...notes].filter(
+    note => !isAmbiguous(note) && !rejectedPositions.has(getPositionKey(note)),
   );
-  const rejectedLineNumbers = new Set(rejectedRows.map(row => row.lineNumber));
-  const importedRowNotes = [...sheet.notes, ...notes].filter(
-    note => !isAmbiguous(note) && !rejectedLineNumbers.has(note.lineNumber),
-  );
-  const itemCount =
-    changes.newItems.length +
-    changes.updates.length +
-    changes.unchangedItems.length;
+  const itemsById = indexItemsById(items);
   return {
     ...changes,
-    skippedRows: [...sheet.unreadableRows, ...rejectedRows]
+    skippedRows: [...unreadableRows, ...rejectedRows]
       .filter(row => !isAmbiguous(row))
-      .sort(compareByLineNumber),
-    noteGroups: groupNotes(importedRowNotes.sort(compareByLineNumber)),
-    ignoredLines: sheet.ignoredLines,
-    hasMergedRows: sheet.rows.length - rejectedRows.length > itemCount,
-    hasUnassignedStock: sheet.rows.some(
-      row => row.stock.unassigned !== undefined,
+      .sort(comparePositions),
+    noteGroups: groupNotes(importedRowNotes.sort(comparePositions)),
+    ignoredLines,
+    isRoundTrip: rows.some(
+      ({ origin }) => origin && itemsById.has(origin.itemId),
     ),
-    hasAssignedStock: sheet.rows.some(
+    hasUnassignedStock: rows.some(row => row.stock.unassigned !== undefined),
+    hasAssignedStock: rows.some(
       ({ stock }) => (stock.pantry ?? stock.reserve) !== undefined,
     ),
   };

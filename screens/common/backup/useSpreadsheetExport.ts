@@ -1,6 +1,14 @@
+import { utf8fromStringLoose } from '@exodus/bytes/utf8.js';
 import { useDialog } from '../../../components/dialog/useDialog';
 import { useToast } from '../../../components/toast/useToast';
-import { exportSpreadsheet } from '../../../domain/spreadsheet/exportSpreadsheet';
+import {
+  MAX_SPREADSHEET_BYTES,
+  MAX_SPREADSHEET_ROW_COUNT,
+} from '../../../domain/limits';
+import {
+  exportSpreadsheet,
+  exportWorkbook,
+} from '../../../domain/spreadsheet/exportSpreadsheet';
 import { useAppSelector } from '../../../hooks/useAppSelector';
 import { useBusyAction } from '../../../hooks/useBusyAction';
 import { useServices } from '../../../hooks/useServices';
@@ -8,26 +16,52 @@ import type {
   ExportMethod,
   OutputFile,
 } from '../../../services/files/FileService';
+import { yieldToEventLoop } from '../../../store/progress';
 import {
   selectActiveItems,
+  selectHousehold,
   selectToday,
 } from '../../../store/selectors/records';
 
-/** Returns a press handler that saves the active items as CSV, and whether it is running. */
+const MIME_TYPES = {
+  xlsx: 'application/vnd.openxmlformats-officedocument.spreadsheetml.sheet',
+  csv: 'text/csv',
+};
+
+/** Returns a press handler that saves the active items as a workbook or as CSV, and whether it is running. */
 export function useSpreadsheetExport() {
   const { files, locale } = useServices();
   const dialog = useDialog();
   const { showError, showSuccess } = useToast();
   const items = useAppSelector(selectActiveItems);
+  const { locations } = useAppSelector(selectHousehold);
   const today = useAppSelector(selectToday);
 
-  const confirmOmittedDates = () =>
-    dialog.confirm({
-      title: 'Export without dates?',
+  const chooseFormat = () =>
+    dialog.choose({
+      title: 'Export your items',
       message:
-        'With every best-before date, this spreadsheet would be too large to import again. A backup keeps them all.',
-      confirmLabel: 'Export without dates',
+        'Edit the sheet and import it again whenever you like. Only your edits are applied.',
+      actions: [
+        { value: 'xlsx', label: 'Excel workbook' },
+        { value: 'csv', label: 'CSV file' },
+      ],
     });
+
+  const confirmLargeFile = () =>
+    dialog.confirm({
+      title: 'Export a very long sheet?',
+      message:
+        'It’s too long to import in one go. To bring edits back, delete the rows of the items that you didn’t edit.',
+      confirmLabel: 'Export',
+    });
+
+  async function createContent(format: keyof typeof MIME_TYPES) {
+    if (format === 'xlsx') return exportWorkbook(items, locations);
+    const separator = locale.getDecimalSeparator() === ',' ? ',' : '.';
+    const { text, rowCount } = exportSpreadsheet(items, separator, locations);
+    return { bytes: utf8fromStringLoose(text), rowCount };
+  }
 
   async function exportFile(file: OutputFile, method: ExportMethod) {
     try {
@@ -48,17 +82,18 @@ export function useSpreadsheetExport() {
       showError('There’s nothing to export yet. Add some items first.');
       return;
     }
-    const { text, includesDates } = exportSpreadsheet(
-      items,
-      locale.getDecimalSeparator() === ',' ? ',' : '.',
-    );
-    if (!includesDates && !(await confirmOmittedDates())) return;
+    const format = await chooseFormat();
+    if (!format) return;
+    // The dialog closes before a long export blocks the thread.
+    await yieldToEventLoop();
+    const { bytes, rowCount } = await createContent(format);
+    const isTooLarge =
+      rowCount > MAX_SPREADSHEET_ROW_COUNT ||
+      bytes.length > MAX_SPREADSHEET_BYTES;
+    if (isTooLarge && !(await confirmLargeFile())) return;
+    const fileName = `putby-items-${today}.${format}`;
     await exportFile(
-      {
-        fileName: `putby-items-${today}.csv`,
-        mimeType: 'text/csv',
-        chunks: [text],
-      },
+      { fileName, mimeType: MIME_TYPES[format], chunks: [bytes] },
       'save',
     );
   });

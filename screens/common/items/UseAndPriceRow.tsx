@@ -1,41 +1,40 @@
 import { memo } from 'react';
 import { View } from 'react-native';
-import { FieldRow } from '../../components/FieldRow';
-import { ItemIcon } from '../../components/ItemIcon';
-import { Text } from '../../components/Text';
-import { TextField } from '../../components/TextField';
+import { FieldRow } from '../../../components/FieldRow';
+import { ItemIcon } from '../../../components/ItemIcon';
+import { Text } from '../../../components/Text';
+import { TextField } from '../../../components/TextField';
 import {
   formatWithUnit,
   getCurrencySymbol,
   inflectUnit,
-} from '../../i18n/numbers';
-import type { ItemInput } from '../../domain/items/item';
-import { PRICE_RULES } from '../common/formSchemas';
-import type { GridControl, RecordEdits } from '../common/numberGrid/types';
-import { useGridCell } from '../common/numberGrid/useGridCell';
+} from '../../../i18n/numbers';
+import type { ItemInput } from '../../../domain/items/item';
+import type { GridColumn, GridControl, RecordEdits } from '../numberGrid/types';
+import { useGridCell } from '../numberGrid/useGridCell';
 
-const WEEKLY_USE_COLUMN = { name: 'weeklyUse', rules: {} } as const;
-const PRICE_COLUMN = { name: 'packPrice', rules: PRICE_RULES } as const;
-export const DETAILS_COLUMNS = [WEEKLY_USE_COLUMN, PRICE_COLUMN];
+type ColumnName = 'weeklyUse' | 'packPrice';
 
-type ColumnName = (typeof DETAILS_COLUMNS)[number]['name'];
-
-type DetailsRowProps = {
-  /** `id` is the suggestion's key. */
+type UseAndPriceRowProps = {
   item: ItemInput & { id: string };
+  columns: readonly [GridColumn<'weeklyUse'>, GridColumn<'packPrice'>];
   currency: string;
+  /** Labels the weekly use as an estimate until it is edited. */
+  isEstimated?: boolean;
   edits: RecordEdits<ColumnName> | undefined;
   control: GridControl<ColumnName>;
 };
 
-export const DetailsRow = memo(function DetailsRow({
+export const UseAndPriceRow = memo(function UseAndPriceRow({
   item,
+  columns: [weeklyUseColumn, priceColumn],
   currency,
+  isEstimated = false,
   edits,
   control,
-}: DetailsRowProps) {
-  const weeklyUse = useGridCell(control, item, WEEKLY_USE_COLUMN, edits);
-  const price = useGridCell(control, item, PRICE_COLUMN, edits);
+}: UseAndPriceRowProps) {
+  const weeklyUse = useGridCell(control, item, weeklyUseColumn, edits);
+  const price = useGridCell(control, item, priceColumn, edits);
   const priceLabel = `Price for ${formatWithUnit(item.packSize, item.unit)}`;
 
   return (
@@ -55,6 +54,7 @@ export const DetailsRow = memo(function DetailsRow({
             edits?.weeklyUse?.value ?? item.weeklyUse,
             item.unit,
           )}
+          hint={isEstimated && !edits?.weeklyUse ? 'Estimate' : undefined}
           error={weeklyUse.error}
         />
         <TextField

@@ -1,4 +1,4 @@
-import { parseSpreadsheet } from './parseSpreadsheet';
+import { parseSpreadsheet } from '../parseSpreadsheet';
 
 const getAmounts = text =>
   parseSpreadsheet(text).rows.map(row => [row.name, row.quantity, row.unit]);
@@ -22,6 +22,11 @@ test.each([
   ['Item,Qty\nBEANS & LEGUMES,', 'section'],
   ['Item,Qty\nFruits and vegetables,', 'section'],
   ['Category,Item,Qty\nUnder the stairs,,', 'section'],
+  ['Item,Qty\nBreakfast,', 'section'],
+  ['Item,Qty\nBathroom,', 'section'],
+  ['Item,Qty\nShelf 2,', 'section'],
+  ['Item,Qty\nBlack beans,10\nPinto beans,6\nTotal Beans,16', 'total'],
+  ['Item,Qty\nRice,10\nRice total,10', 'total'],
   ['Item,Qty\nGrains total,18', 'total'],
   ['Item,Qty\nSubtotal vegetables,18', 'total'],
 ])('ignores the last line of %j as a %s', (text, code) => {

@@ -1,0 +1,80 @@
+import { strFromU8, strToU8, type Unzipped, unzipSync, zipSync } from 'fflate';
+import {
+  MAX_SPREADSHEET_COLUMN_COUNT,
+  MAX_SPREADSHEET_ROW_COUNT,
+  MAX_UNPACKED_WORKBOOK_BYTES,
+} from '../../limits';
+import type { FileErrorCode } from '../types';
+
+const WORKBOOK_PATH = 'xl/workbook.xml';
+/** The parts that hold cells. Pictures, themes and pivot caches stay packed. */
+const CELL_PART_PATTERN =
+  /^xl\/([^/]+\.xml|_rels\/[^/]+|(work|chart)sheets\/[^/]+\.xml)$/;
+/** The address of a cell that has content, in row 1,000 or column AA and beyond. */
+const DISTANT_CELL_PATTERN =
+  /[<:]c [^<>]*?\br=["']([A-Z]{2,}\d+|[A-Z]\d{4,})["'][^<>/]*>/g;
+const DISTANT_ROW_PATTERN = /[<:]row [^<>]*?\br=["']\d{8}/;
+
+function getColumnNumber(letters: string): number {
+  return [...letters].reduce(
+    (number, letter) => number * 26 + letter.charCodeAt(0) - 64,
+    0,
+  );
+}
+
+/** The reader fills every position up to a sheet's last cell, so one stray cell could exhaust the memory. */
+function findExtentError(parts: Unzipped): FileErrorCode | null {
+  let rowCount = 0;
+  for (const [path, bytes] of Object.entries(parts)) {
+    if (!path.startsWith('xl/worksheets/')) continue;
+    const xml = strFromU8(bytes, true);
+    if (DISTANT_ROW_PATTERN.test(xml)) return 'too-many-rows';
+    let lastRowNumber = 0;
+    for (const [, address = ''] of xml.matchAll(DISTANT_CELL_PATTERN)) {
+      const digitIndex = address.search(/\d/);
+      const columnNumber = getColumnNumber(address.slice(0, digitIndex));
+      if (columnNumber > MAX_SPREADSHEET_COLUMN_COUNT)
+        return 'too-many-columns';
+      lastRowNumber = Number(address.slice(digitIndex));
+      if (rowCount + lastRowNumber > MAX_SPREADSHEET_ROW_COUNT) {
+        return 'too-many-rows';
+      }
+    }
+    rowCount += lastRowNumber;
+  }
+  return null;
+}
+
+/** The reader knows the 1904 date system only as `date1904="1"`, and LibreOffice writes `"true"`. */
+function normalizeDateSystem(workbookXml: Uint8Array) {
+  const xml = strFromU8(workbookXml, true);
+  return strToU8(xml.replace('date1904="true"', 'date1904="1"'), true);
+}
+
+/**
+ * Checks the limits and returns the workbook as an uncompressed archive: the
+ * reader inflates a part over 512 KB in a `Worker`, which React Native lacks.
+ * Throws when `bytes` is not a ZIP archive.
+ */
+export function unpackWorkbook(
+  bytes: Uint8Array,
+): { archive: Uint8Array } | { error: FileErrorCode } {
+  let unpackedSize = 0;
+  unzipSync(bytes, {
+    filter: ({ name, originalSize }) => {
+      if (CELL_PART_PATTERN.test(name)) unpackedSize += originalSize;
+      return false;
+    },
+  });
+  if (unpackedSize > MAX_UNPACKED_WORKBOOK_BYTES) return { error: 'too-large' };
+
+  const parts = unzipSync(bytes, {
+    filter: ({ name }) => CELL_PART_PATTERN.test(name),
+  });
+  const workbookXml = parts[WORKBOOK_PATH];
+  if (!workbookXml) return { error: 'invalid-workbook' };
+  const error = findExtentError(parts);
+  if (error) return { error };
+  parts[WORKBOOK_PATH] = normalizeDateSystem(workbookXml);
+  return { archive: zipSync(parts, { level: 0 }) };
+}

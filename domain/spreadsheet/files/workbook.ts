@@ -1,0 +1,98 @@
+import readXlsxFile, { type Sheet } from 'read-excel-file/universal';
+import writeXlsxFile, {
+  type Cell,
+} from 'write-excel-file/universal-single-thread';
+import { cleanCell } from '../cells/cleanText';
+import type {
+  OutputCell,
+  ReadResult,
+  SourceRecord,
+  SourceSheet,
+} from '../types';
+import { createReadResult } from './sourceSheets';
+import { unpackWorkbook } from './unpackWorkbook';
+
+const SHEET_NAME = 'Items';
+/** The built-in format that keeps a cell as text when the user edits it. */
+const TEXT_FORMAT = '@';
+const DATE_FORMAT = 'yyyy-mm-dd';
+const NAME_COLUMN_WIDTH = 32;
+const MIN_COLUMN_WIDTH = 12;
+/** Room for the filter button beside a heading, in characters. */
+const HEADING_PADDING = 4;
+
+/** A workbook's dates have no time zone, and both libraries map them to UTC. */
+function toCellText(value: unknown): string {
+  if (typeof value === 'string') return cleanCell(value);
+  if (value instanceof Date) return value.toJSON()?.slice(0, 10) ?? '#DATE!';
+  return typeof value === 'number' || typeof value === 'boolean'
+    ? String(value)
+    : '';
+}
+
+function toSourceSheet({ sheet, data }: Sheet): SourceSheet {
+  const sheetName = cleanCell(sheet);
+  const records: SourceRecord[] = [];
+  data.forEach((values, index) => {
+    const cells = values.map(toCellText);
+    if (!cells.some(Boolean)) return;
+    const numberIndexes: number[] = [];
+    values.forEach((value, columnIndex) => {
+      if (typeof value === 'number') numberIndexes.push(columnIndex);
+    });
+    const text = cells.filter(Boolean).join(', ');
+    const lineNumber = index + 1;
+    records.push({ sheetName, lineNumber, text, cells, numberIndexes });
+  });
+  return { name: sheetName, records };
+}
+
+/** Reads the values of an .xlsx file. A formula gives the result that was saved with it. */
+export async function readWorkbook(bytes: Uint8Array): Promise<ReadResult> {
+  let sheets: Sheet[];
+  try {
+    const unpacked = unpackWorkbook(bytes);
+    if ('error' in unpacked) return unpacked;
+    sheets = await readXlsxFile(unpacked.archive);
+  } catch {
+    return { error: 'invalid-workbook' };
+  }
+  return createReadResult(sheets.map(toSourceSheet));
+}
+
+function toWorkbookCell(cell: OutputCell): Cell {
+  if (cell === null || typeof cell === 'number') return cell;
+  if (typeof cell === 'string') return { value: cell, format: TEXT_FORMAT };
+  return 'date' in cell
+    ? { value: new Date(`${cell.date}T00:00:00Z`), format: DATE_FORMAT }
+    : { value: cell.text, format: TEXT_FORMAT };
+}
+
+/** Writes one sheet, with frozen headings and a filter on each column. */
+export async function writeWorkbook(
+  headings: readonly string[],
+  rows: readonly OutputCell[][],
+): Promise<Uint8Array> {
+  const data: Cell[][] = [
+    headings.map(value => ({ value, fontWeight: 'bold' })),
+    ...rows.map(row => row.map(toWorkbookCell)),
+  ];
+  const columns = headings.map((heading, index) => ({
+    width: Math.max(
+      index === 0 ? NAME_COLUMN_WIDTH : MIN_COLUMN_WIDTH,
+      heading.length + HEADING_PADDING,
+    ),
+  }));
+  // `toBlob` would pass an ArrayBuffer to React Native's Blob, which refuses one.
+  const buffer = await writeXlsxFile(data, {
+    sheet: SHEET_NAME,
+    columns,
+    stickyRowsCount: 1,
+    stickyColumnsCount: 1,
+    autoFilter: {
+      from: { row: 1, column: 1 },
+      to: { row: data.length, column: headings.length },
+    },
+  }).toArrayBuffer();
+  return new Uint8Array(buffer);
+}

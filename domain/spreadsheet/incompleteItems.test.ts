@@ -1,0 +1,43 @@
+import { createSession } from '../../test/factories';
+import { importCsv } from '../../test/spreadsheets';
+import { listIncompleteItems } from './incompleteItems';
+
+async function listAfterImport(row, items = []) {
+  const session = await createSession({ items });
+  const review = await importCsv(
+    session,
+    `Name,Qty,Weekly use,Price,Where\n${row}`,
+  );
+  const { records } = session;
+  return listIncompleteItems(review, records.items, records.household);
+}
+
+test('the estimate is in the item’s unit', async () => {
+  const [inKilograms] = await listAfterImport('Rice,5 kg');
+  const [inGrams] = await listAfterImport('Rice,5000 g');
+  expect(inKilograms.hasEstimatedUse).toBe(true);
+  expect(inGrams.weeklyUse).toBeCloseTo(inKilograms.weeklyUse * 1000);
+});
+
+test.each([
+  ['an unknown food', 'Zorbo,5 kg', 0],
+  ['a unit of unknown size', 'Rice,5 buckets', 0],
+  ['a stated weekly use', 'Rice,5 kg,3', 3],
+])('there is no estimate for %s', async (_description, row, weeklyUse) => {
+  expect(await listAfterImport(row)).toMatchObject([
+    { weeklyUse, hasEstimatedUse: false },
+  ]);
+});
+
+test('an existing item that is not used gets no estimate', async () => {
+  expect(await listAfterImport('Rice,5 kg', [{ weeklyUse: 0 }])).toMatchObject([
+    { weeklyUse: 0 },
+  ]);
+});
+
+test.each(['Rice,5 kg,1,2', 'Rice,5 kg,,,Long term'])(
+  '%s is complete',
+  async row => {
+    expect(await listAfterImport(row)).toEqual([]);
+  },
+);

@@ -1,0 +1,31 @@
+import { getConversionFactor } from '../units/units';
+import type { UnitSize } from './types';
+
+export type SizedUnit = { unit: string; unitSize?: UnitSize };
+
+/** A 400 g can and a 15 oz can count as the same can. */
+const SAME_SIZE_TOLERANCE = 0.07;
+
+function listMeasures({ unit, unitSize }: SizedUnit): UnitSize[] {
+  const itself = { quantity: 1, unit };
+  return unitSize ? [unitSize, itself] : [itself];
+}
+
+/** Returns how many of `target` make one `source`, through their sizes if necessary, or null. */
+export function getSizedFactor(
+  source: SizedUnit,
+  target: SizedUnit,
+): number | null {
+  for (const from of listMeasures(source)) {
+    for (const to of listMeasures(target)) {
+      const unitFactor = getConversionFactor(from.unit, to.unit);
+      if (unitFactor === null) continue;
+      const factor = (from.quantity * unitFactor) / to.quantity;
+      const isSameSize =
+        source.unit === target.unit &&
+        Math.abs(factor - 1) <= SAME_SIZE_TOLERANCE;
+      return isSameSize ? 1 : factor;
+    }
+  }
+  return null;
+}

@@ -1,0 +1,21 @@
+import { StackScreen } from '../../components/Screen';
+import { StackHeader } from '../../components/StackHeader';
+import { useAppNavigation } from '../../hooks/useAppNavigation';
+import { ProgressView } from '../common/ProgressView';
+
+export function ReadingStep({ progress }: { progress: number }) {
+  const navigation = useAppNavigation();
+  return (
+    <StackScreen
+      header={
+        <StackHeader title="Import spreadsheet" onBack={navigation.goBack} />
+      }
+    >
+      <ProgressView
+        title="Reading your sheet"
+        text="Nothing is changed yet."
+        progress={progress}
+      />
+    </StackScreen>
+  );
+}
