@@ -4,6 +4,9 @@ import { planPutAway } from '../domain/shopping/putAwayOperations';
 import { isPastDate } from '../domain/stock/batches';
 import { forecastGoal } from '../domain/reserve/forecast';
 import { isBelowGoal } from '../domain/reserve/goal';
+import { getLatestEntry } from '../domain/common/log';
+import { getShopDate } from '../domain/weeks/shopDates';
+import { getWeekStatus } from '../domain/weeks/weekStatus';
 import { hasPrice } from '../domain/items/item';
 import {
   householdArbitrary,
@@ -51,6 +54,46 @@ test('the forecast equals the weeks lived through the store', async () => {
     { ...PROPERTY_OPTIONS, numRuns: 40 },
   );
 });
+
+test.each([
+  ['a shop', session => session.buyList()],
+  [
+    'an early close',
+    async session => {
+      await session.buyList();
+      await session.closeWeek();
+    },
+  ],
+  [
+    'a catch-up',
+    async session => {
+      await session.advanceDays(21);
+      await session.actions.closeWeeks({
+        expectedCloseCount: 0,
+        weekCount: 3,
+        method: 'usual',
+      });
+    },
+  ],
+])(
+  'after %s, the forecast date is that of the last shop lived',
+  async (_, prepare) => {
+    const session = await createFamilySession(3);
+    await prepare(session);
+    const { items, household } = session.records;
+    const { today } = session.store.getState();
+    const week = getWeekStatus(session.records, today);
+    const { weekCount } = forecastGoal(items, household);
+    const expectedDate = getShopDate(household, week, today, weekCount);
+
+    if (week.hasShop) await session.closeWeek();
+    if (week.hasShop || week.isCalendarWeekClosed) await session.advanceDays(7);
+    await simulateUntilGoal(session);
+    expect(getLatestEntry(session.records.confirmedLists).confirmedOn).toBe(
+      expectedDate,
+    );
+  },
+);
 
 test('the sample family reaches its 6-month goal in 117 weeks', async () => {
   expect(await simulateUntilGoal(await createFamilySession(6))).toBe(117);

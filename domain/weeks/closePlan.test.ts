@@ -98,6 +98,14 @@ describe('events apply in date order', () => {
     expect(getStock(session)).toEqual([0, 1]);
   });
 
+  test('a catch-up leaves what a later shop took from the reserve', async () => {
+    const session = await createSession({ items: [{ reserveQty: 30 }] });
+    await session.advanceDays(14);
+    await session.buyList();
+    await closeWeeks(session, { weekCount: 2, method: 'usual' });
+    expect(getStock(session)).toEqual([1, 29]);
+  });
+
   test('a week does not consume an item that was added after it', async () => {
     const session = await createSession({ items: [{}] });
     await session.advanceDays(7);

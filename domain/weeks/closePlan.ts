@@ -1,19 +1,17 @@
 import { getWeekEnd, getWeekStart } from './calendar';
-import type { CalendarDate, Timestamp } from '../common/dates';
-import { multiplyDecimal } from '../common/decimal';
+import type { Timestamp } from '../common/dates';
+import { consumeWeek, isAfterWeek, type Week } from './consumeWeek';
 import { getStorageMode, type Item } from '../items/item';
 import type { Records } from '../records';
 import {
   calculateReserveSummary,
   type ReserveSummary,
 } from '../reserve/reserve';
-import { countRegularPacks } from '../shopping/shoppingList';
 import { type Batch, sumBatches } from '../stock/batch';
-import { createBatch, isPastDate, splitBatches } from '../stock/batches';
-import { addBatch, setStock } from '../stock/stock';
-import { calculateConsumption, type ConsumptionEntry } from './weekClose';
+import { isPastDate } from '../stock/batches';
+import { setStock } from '../stock/stock';
+import type { ConsumptionEntry } from './weekClose';
 import { getShopWeekIndexes, getWeekStatus } from './weekStatus';
-import { getWeekUse } from './weekUse';
 
 /** `usual` assumes the regular shop, `stock` consumes what the household has, and `away` consumes nothing. */
 export type CloseMethod = 'usual' | 'stock' | 'away';
@@ -45,84 +43,6 @@ export type ClosePlan = {
   /** `records.items` after the close, in the same order. */
   items: readonly Item[];
 };
-
-type Week = { weekIndex: number; start: CalendarDate; end: CalendarDate };
-
-/** A date after today comes from a wrong clock, and says nothing about the order of events. */
-function isAfterWeek(date: CalendarDate, week: Week, now: Timestamp): boolean {
-  return date > week.end && date <= now.today;
-}
-
-/** Splits `batches` into those that the household had by the end of `week`, and the later ones. */
-function splitAtWeekEnd(batches: readonly Batch[], week: Week, now: Timestamp) {
-  if (week.end >= now.today) return { held: batches, later: [] };
-  const isLater = (batch: Batch) => isAfterWeek(batch.storedOn, week, now);
-  return {
-    held: batches.filter(batch => !isLater(batch)),
-    later: batches.filter(isLater),
-  };
-}
-
-function addAssumedPurchase(item: Item, week: Week, now: Timestamp): Item {
-  const { held } = splitAtWeekEnd(item.pantryBatches, week, now);
-  const packCount = countRegularPacks(
-    { ...item, pantryQty: sumBatches(held) },
-    week.weekIndex,
-  );
-  if (packCount === 0) return item;
-  const quantity = multiplyDecimal(item.packSize, packCount);
-  return addBatch(item, 'pantry', createBatch(quantity, week.start), now);
-}
-
-function consumeItem(item: Item, quantity: number, week: Week, now: Timestamp) {
-  const pantry = splitAtWeekEnd(item.pantryBatches, week, now);
-  const reserve = splitAtWeekEnd(item.reserveBatches, week, now);
-  const consumption = calculateConsumption(
-    {
-      weeklyUse: item.weeklyUse,
-      pantryQty: sumBatches(pantry.held),
-      reserveQty: sumBatches(reserve.held),
-    },
-    quantity,
-  );
-  const takeQuantity = ({ held, later }: typeof pantry, taken: number) =>
-    taken === 0
-      ? undefined
-      : [...splitBatches(held, taken).remaining, ...later];
-  const pantryBatches = takeQuantity(pantry, consumption.fromPantry);
-  const reserveBatches = takeQuantity(reserve, consumption.fromReserve);
-  return {
-    item:
-      pantryBatches || reserveBatches
-        ? setStock(item, { pantryBatches, reserveBatches }, now)
-        : item,
-    entry: { itemId: item.id, unit: item.unit, ...consumption },
-  };
-}
-
-function applyWeek(
-  records: Records,
-  now: Timestamp,
-  week: Week,
-  { method, unusedItemIds }: CloseOptions,
-) {
-  const entries: ConsumptionEntry[] = [];
-  if (method === 'away') return { items: records.items, entries };
-  const quantitiesByItemId = getWeekUse(records);
-  const items = records.items.map(item => {
-    const quantity = quantitiesByItemId.get(item.id);
-    const isNewItem = !!item.addedOn && isAfterWeek(item.addedOn, week, now);
-    if (!quantity || isNewItem || unusedItemIds?.has(item.id)) return item;
-    if (method === 'usual') {
-      const stockedItem = addAssumedPurchase(item, week, now);
-      return consumeItem(stockedItem, quantity, week, now).item;
-    }
-    const consumed = consumeItem(item, quantity, week, now);
-    entries.push(consumed.entry);
-    return consumed.item;
-  });
-  return { items, entries };
-}
 
 /** A close stands for the whole of `week`, so an early one compares dates with the week's end. */
 function discardPastDateFoods(
@@ -180,12 +100,13 @@ export function planClose(
     const method = shopWeekIndexes.includes(weekIndex)
       ? 'stock'
       : (options.method ?? 'stock');
-    const { items, entries } = applyWeek(
-      { ...records, items: plan.items },
-      now,
-      week,
-      { ...options, method },
-    );
+    const { items, entries } =
+      method === 'away'
+        ? { items: plan.items, entries: [] }
+        : consumeWeek({ ...records, items: plan.items }, now, week, {
+            assumesShop: method === 'usual',
+            unusedItemIds: options.unusedItemIds,
+          });
     plan.items = items;
     if (offset === weekCount - 1) {
       Object.assign(plan, discardPastDateFoods(items, now, week, options));

@@ -9,9 +9,10 @@ import {
 async function summarizeFirstWeek(item, prepare) {
   const session = await createSession({ items: [item] });
   await prepare(session);
-  const { confirmedLists, weekCloses } = session.records;
+  const { confirmedLists, household, weekCloses } = session.records;
   return summarizeWeek(
     groupByWeek(confirmedLists.recent, weekCloses.recent)[0],
+    household.weekBudgets,
   );
 }
 
@@ -70,4 +71,33 @@ test('the first week after a change of target is marked', async () => {
   await session.simulateWeeks(2);
   const weeks = groupByWeek([], session.records.weekCloses.recent);
   expect([...findGoalChanges(weeks)]).toEqual([[1, 'target']]);
+});
+
+test('a purchase off the list is summed apart from the shops', async () => {
+  const summary = await summarizeFirstWeek({}, ({ actions, records }) =>
+    actions.recordPurchase({
+      itemId: records.items[0].id,
+      quantity: 12,
+      destination: 'reserve',
+      price: 15,
+    }),
+  );
+  expect(summary).toMatchObject({
+    shopCount: 0,
+    extraCost: 0,
+    offListCost: 15,
+  });
+});
+
+test.each([
+  ['before', () => undefined],
+  ['after', session => session.closeWeek()],
+])('a saved budget is reported %s the close', async (_, finishWeek) => {
+  const summary = await summarizeFirstWeek({ packPrice: 33 }, async session => {
+    await session.actions.generateList();
+    await session.actions.saveUp();
+    await session.buyList();
+    await finishWeek(session);
+  });
+  expect(summary.savedAmount).toBe(20);
 });

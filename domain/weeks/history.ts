@@ -4,8 +4,18 @@ import {
   type GoalChange,
   type GoalSnapshot,
 } from './goalSnapshot';
-import { getPurchasedLines, sumLineCosts } from '../shopping/listTotals';
-import type { ShoppingLine, ShoppingList } from '../shopping/shoppingLine';
+import {
+  getCheckedLines,
+  getPurchasedLines,
+  sumLineCosts,
+} from '../shopping/listTotals';
+import {
+  isFromReserve,
+  type ShoppingLine,
+  type ShoppingList,
+} from '../shopping/shoppingLine';
+import type { OneOffLine } from '../shopping/oneOffLine';
+import type { WeekBudget } from '../shopping/weekBudget';
 import {
   type ConsumptionEntry,
   type Discard,
@@ -26,6 +36,9 @@ export type WeekSummary = {
   purchases: ShoppingLine[];
   regularCost: number;
   extraCost: number;
+  /** The "Take from reserve" lines. */
+  transfers: ShoppingLine[];
+  oneOffPurchases: OneOffLine[];
   offListPurchases: ShoppingLine[];
   offListCost: number;
   /** The extra budget that went to savings. */
@@ -64,7 +77,11 @@ export function groupByWeek(
   );
 }
 
-export function summarizeWeek({ lists, closes }: HistoryWeek): WeekSummary {
+/** `weekBudgets` holds what a week has saved until it is closed. */
+export function summarizeWeek(
+  { weekIndex, lists, closes }: HistoryWeek,
+  weekBudgets: readonly WeekBudget[],
+): WeekSummary {
   const shops = lists.filter(list => !list.isOffList);
   const purchases = shops.flatMap(getPurchasedLines);
   const offListPurchases = lists
@@ -77,9 +94,16 @@ export function summarizeWeek({ lists, closes }: HistoryWeek): WeekSummary {
     purchases,
     regularCost,
     extraCost,
+    transfers: shops.flatMap(getCheckedLines).filter(isFromReserve),
+    oneOffPurchases: shops.flatMap(list =>
+      list.oneOffLines.filter(line => line.checked),
+    ),
     offListPurchases,
     offListCost: sumLineCosts(offListPurchases).totalCost,
-    savedAmount: sumDecimals(closes.map(close => close.savedAmount)),
+    savedAmount:
+      closes.length > 0
+        ? sumDecimals(closes.map(close => close.savedAmount))
+        : (weekBudgets.find(week => week.weekIndex === weekIndex)?.saved ?? 0),
     discards: closes.flatMap(close => close.discards),
     consumption,
     shortfalls: consumption.filter(entry => entry.shortfall > 0),

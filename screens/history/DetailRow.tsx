@@ -13,7 +13,7 @@ export const DetailRow = memo(function DetailRow({
   detail: Detail;
 }) {
   const navigation = useAppNavigation();
-  const { itemId, ...rowProps } = detail;
+  const { itemId = '', ...rowProps } = detail;
   const item = useAppSelector(selectItemsById).get(itemId);
   const openItem = () => navigation.navigate('ItemDetail', { itemId });
   return (

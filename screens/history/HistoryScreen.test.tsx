@@ -29,8 +29,14 @@ describe('weeks', () => {
   test.each([
     ['$20.00 extra, 38% of goal', simulateOneWeek],
     ['$20.00 extra, 38% of goal, Not closed', session => session.buyList()],
-    ['No shop, 0% of goal, 1 item ran short', session => session.closeWeek()],
-    ['No shop, 0% of goal, Away', session => closeThreeWeeks(session, 'away')],
+    [
+      'No shop · $20.00 saved, 0% of goal, 1 item ran short',
+      session => session.closeWeek(),
+    ],
+    [
+      'No shop · $20.00 saved, 0% of goal, Away',
+      session => closeThreeWeeks(session, 'away'),
+    ],
   ])('a row reads "%s"', async (text, prepare) => {
     await openHistory(prepare);
     expect(getButton(`11 – 17 January, ${text}`)).toBeVisible();
@@ -131,4 +137,9 @@ describe('undo', () => {
     ).toBeVisible();
     expect(queryButton('Undo last shop')).toBeNull();
   });
+});
+
+test('a week whose budget was saved shows the saving', async () => {
+  await openHistory(simulateOneWeek, [{ packPrice: 33 }]);
+  expect(screen.getByText('$20.00 saved')).toBeOnTheScreen();
 });

@@ -10,7 +10,6 @@ import { type HistoryWeek, summarizeWeek } from '../../domain/weeks/history';
 import { useAppSelector } from '../../hooks/useAppSelector';
 import type { ScreenProps } from '../../navigation/routes';
 import {
-  selectCurrency,
   selectHousehold,
   selectItemsById,
 } from '../../store/selectors/records';
@@ -32,8 +31,11 @@ function renderRow({ item: row }: { item: WeekDetailRow }) {
 
 function WeekDetails({ week }: { week: HistoryWeek }) {
   const itemsById = useAppSelector(selectItemsById);
-  const currency = useAppSelector(selectCurrency);
-  const summary = useMemo(() => summarizeWeek(week), [week]);
+  const { currency, weekBudgets } = useAppSelector(selectHousehold);
+  const summary = useMemo(
+    () => summarizeWeek(week, weekBudgets),
+    [week, weekBudgets],
+  );
   const rows = useMemo(
     () => buildWeekDetailRows(summary, itemsById, currency),
     [currency, itemsById, summary],

@@ -12,7 +12,7 @@ import {
 } from '../../domain/weeks/history';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useAppSelector } from '../../hooks/useAppSelector';
-import { selectCurrency } from '../../store/selectors/records';
+import { selectHousehold } from '../../store/selectors/records';
 import type { Tone } from '../../theme/tones';
 import { GOAL_CHANGE_LABELS } from '../common/weeks/goalChangeLabels';
 import { useWeekRange } from './useWeekRange';
@@ -65,10 +65,10 @@ export const WeekRow = memo(function WeekRow({
   goalChange,
 }: WeekRowProps) {
   const navigation = useAppNavigation();
-  const currency = useAppSelector(selectCurrency);
+  const { currency, weekBudgets } = useAppSelector(selectHousehold);
   const { weekIndex } = week;
   const title = useWeekRange(weekIndex);
-  const summary = summarizeWeek(week);
+  const summary = summarizeWeek(week, weekBudgets);
   const { progress } = summary;
   const goalBadge: BadgeProps | null = goalChange
     ? { label: GOAL_CHANGE_LABELS[goalChange], tone: 'warning' }

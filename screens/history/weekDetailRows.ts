@@ -11,13 +11,15 @@ import {
   type LineGroup,
   type ShoppingLine,
 } from '../../domain/shopping/shoppingLine';
+import type { OneOffLine } from '../../domain/shopping/oneOffLine';
 import { createSection } from '../../domain/common/sections';
 import { compareStrings } from '../../domain/common/text';
 import type { ConsumptionEntry, Discard } from '../../domain/weeks/weekClose';
 import type { ColorToken } from '../../theme/colors';
 
 export type Detail = {
-  itemId: string;
+  /** Absent for a one-off line. */
+  itemId?: string;
   title: string;
   value: string;
   caption?: string;
@@ -27,6 +29,10 @@ export type Detail = {
 export type WeekDetailRow = { key: string } & (
   { type: 'heading'; title: string } | { type: 'detail'; detail: Detail }
 );
+
+function formatLineQuantity({ packSize, boughtPacks, unit }: ShoppingLine) {
+  return formatWithUnit(multiplyDecimal(packSize, boughtPacks), unit);
+}
 
 function createDetailSection(title: string, details: Detail[]) {
   const sortedDetails = details.sort((left, right) =>
@@ -49,6 +55,8 @@ function createDetailSection(title: string, details: Detail[]) {
 export function buildWeekDetailRows(
   {
     purchases,
+    transfers,
+    oneOffPurchases,
     offListPurchases,
     consumption,
     shortfalls,
@@ -66,16 +74,22 @@ export function buildWeekDetailRows(
     value: `${formatWithUnit(entry.shortfall, entry.unit)} short`,
     valueColor: 'danger',
   });
+  const describeTransfer = (line: ShoppingLine): Detail => ({
+    itemId: line.itemId,
+    title: line.name,
+    value: formatLineQuantity(line),
+  });
   const describePurchase = (line: ShoppingLine): Detail => ({
     itemId: line.itemId,
     title: line.name,
-    caption: formatWithUnit(
-      multiplyDecimal(line.packSize, line.boughtPacks),
-      line.unit,
-    ),
+    caption: formatLineQuantity(line),
     value: hasPrice(line)
       ? formatMoney(getLineCost(line), currency)
       : 'No price',
+  });
+  const describeOneOff = ({ name, price }: OneOffLine): Detail => ({
+    title: name,
+    value: price > 0 ? formatMoney(price, currency) : 'No price',
   });
   const describePurchases = (group: LineGroup) =>
     purchases.filter(line => line.group === group).map(describePurchase);
@@ -115,6 +129,11 @@ export function buildWeekDetailRows(
     ...createDetailSection(
       'Bought for the pantry',
       describePurchases('regular'),
+    ),
+    ...createDetailSection('One-offs', oneOffPurchases.map(describeOneOff)),
+    ...createDetailSection(
+      'Taken from the reserve',
+      transfers.map(describeTransfer),
     ),
     ...createDetailSection('Past its date', discards.map(describeDiscard)),
     ...createDetailSection('Used', consumption.flatMap(describeUse)),

@@ -1,0 +1,137 @@
+import type { CalendarDate, Timestamp } from '../common/dates';
+import { multiplyDecimal } from '../common/decimal';
+import { getLatestEntry } from '../common/log';
+import type { Item } from '../items/item';
+import type { Records } from '../records';
+import { getCheckedLines } from '../shopping/listTotals';
+import {
+  getLineQuantity,
+  isFromReserve,
+  type ShoppingLine,
+} from '../shopping/shoppingLine';
+import { countRegularPacks } from '../shopping/shoppingList';
+import { type Batch, sumBatches } from '../stock/batch';
+import { createBatch, splitBatches } from '../stock/batches';
+import { addBatch, setStock } from '../stock/stock';
+import { calculateConsumption, type ConsumptionEntry } from './weekClose';
+import { getWeekUse } from './weekUse';
+
+export type Week = {
+  weekIndex: number;
+  start: CalendarDate;
+  end: CalendarDate;
+};
+
+/** A date after today comes from a wrong clock, and says nothing about the order of events. */
+export function isAfterWeek(
+  date: CalendarDate,
+  week: Week,
+  now: Timestamp,
+): boolean {
+  return date > week.end && date <= now.today;
+}
+
+/** Splits `batches` into those that the household had by the end of `week`, and the later ones. */
+function splitAtWeekEnd(batches: readonly Batch[], week: Week, now: Timestamp) {
+  if (week.end >= now.today) return { held: batches, later: [] };
+  const isLater = (batch: Batch) => isAfterWeek(batch.storedOn, week, now);
+  return {
+    held: batches.filter(batch => !isLater(batch)),
+    later: batches.filter(isLater),
+  };
+}
+
+function addAssumedPurchase(item: Item, week: Week, now: Timestamp): Item {
+  const { held } = splitAtWeekEnd(item.pantryBatches, week, now);
+  const packCount = countRegularPacks(
+    { ...item, pantryQty: sumBatches(held) },
+    week.weekIndex,
+  );
+  if (packCount === 0) return item;
+  const quantity = multiplyDecimal(item.packSize, packCount);
+  return addBatch(item, 'pantry', createBatch(quantity, week.start), now);
+}
+
+function consumeItem(item: Item, quantity: number, week: Week, now: Timestamp) {
+  const pantry = splitAtWeekEnd(item.pantryBatches, week, now);
+  const reserve = splitAtWeekEnd(item.reserveBatches, week, now);
+  const consumption = calculateConsumption(
+    {
+      weeklyUse: item.weeklyUse,
+      pantryQty: sumBatches(pantry.held),
+      reserveQty: sumBatches(reserve.held),
+    },
+    quantity,
+  );
+  const takeQuantity = ({ held, later }: typeof pantry, taken: number) =>
+    taken === 0
+      ? undefined
+      : [...splitBatches(held, taken).remaining, ...later];
+  const pantryBatches = takeQuantity(pantry, consumption.fromPantry);
+  const reserveBatches = takeQuantity(reserve, consumption.fromReserve);
+  return {
+    item:
+      pantryBatches || reserveBatches
+        ? setStock(item, { pantryBatches, reserveBatches }, now)
+        : item,
+    entry: { itemId: item.id, unit: item.unit, ...consumption },
+  };
+}
+
+/** Returns the "Take from reserve" lines of a shop after `week`, by item id. That stock keeps its old dates. */
+function findLaterTransfers(records: Records, week: Week) {
+  const list = getLatestEntry(records.confirmedLists);
+  const lines =
+    list && list.weekIndex > week.weekIndex ? getCheckedLines(list) : [];
+  return new Map<string, ShoppingLine>(
+    lines.filter(isFromReserve).map(line => [line.itemId, line]),
+  );
+}
+
+/** Runs `update` on the item without the first `quantity` of its pantry, then puts that back. */
+function updateWithoutQuantity(
+  item: Item,
+  quantity: number,
+  now: Timestamp,
+  update: (item: Item) => Item,
+): Item {
+  const { taken, remaining } = splitBatches(item.pantryBatches, quantity);
+  const updated = update(setStock(item, { pantryBatches: remaining }, now));
+  const pantryBatches = [...updated.pantryBatches, ...taken];
+  return setStock(updated, { pantryBatches }, now);
+}
+
+/** Takes one week's use from the stock held by its end. With `assumesShop`, its regular list is bought first and nothing is recorded. */
+export function consumeWeek(
+  records: Records,
+  now: Timestamp,
+  week: Week,
+  options: { assumesShop: boolean; unusedItemIds?: ReadonlySet<string> },
+) {
+  const quantitiesByItemId = getWeekUse(records);
+  const transfersByItemId = findLaterTransfers(records, week);
+  const entries: ConsumptionEntry[] = [];
+
+  function consumeUse(item: Item): Item {
+    const quantity = quantitiesByItemId.get(item.id) ?? 0;
+    if (options.assumesShop) {
+      const stockedItem = addAssumedPurchase(item, week, now);
+      return consumeItem(stockedItem, quantity, week, now).item;
+    }
+    const consumed = consumeItem(item, quantity, week, now);
+    entries.push(consumed.entry);
+    return consumed.item;
+  }
+
+  const items = records.items.map(item => {
+    const isUsed =
+      quantitiesByItemId.has(item.id) && !options.unusedItemIds?.has(item.id);
+    const isNewItem = !!item.addedOn && isAfterWeek(item.addedOn, week, now);
+    if (!isUsed || isNewItem) return item;
+    const transfer = transfersByItemId.get(item.id);
+    if (!transfer) return consumeUse(item);
+    const quantity = getLineQuantity(transfer, item);
+    return updateWithoutQuantity(item, quantity, now, consumeUse);
+  });
+  return { items, entries };
+}
