@@ -90,6 +90,7 @@ test('of similar foods, the one with the latest date waits', async () => {
   const session = await startLiving({
     items: ['Rice', 'Pasta', 'Flour', 'Barley'].map((name, index) => ({
       name,
+      weeklyUse: 0,
       reserveQty: 50,
       shelfLifeMonths: 48 - 12 * index,
     })),
@@ -99,6 +100,16 @@ test('of similar foods, the one with the latest date waits', async () => {
     'Flour',
     'Pasta',
   ]);
+});
+
+test('a condiment with an early date does not fill the week', async () => {
+  const session = await startLiving({
+    items: [
+      { name: 'Ketchup', weeklyUse: 0.1, reserveQty: 5, shelfLifeMonths: 6 },
+      { name: 'Sugar', isLongTerm: true, reserveQty: 200 },
+    ],
+  });
+  expect(getQuantities(session).Ketchup).toBe(0.3);
 });
 
 test('a close still uses supplies and salt at their usual rate', async () => {
