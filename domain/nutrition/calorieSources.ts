@@ -7,6 +7,8 @@ import { getItemNutrients } from './itemNutrients';
 export type CalorieSource = { category: string | null; share: number };
 
 const MAX_SOURCE_COUNT = 5;
+/** A smaller share rounds to 0%. */
+const MIN_SHARE = 0.005;
 
 /** Returns each category's share of the calories in stock, largest first. */
 export function rankCalorieSources(items: readonly Item[]): CalorieSource[] {
@@ -23,6 +25,7 @@ export function rankCalorieSources(items: readonly Item[]): CalorieSource[] {
   }
   const sources = [...kcalByCategory]
     .map(([category, kcal]) => ({ category, share: kcal / totalKcal }))
+    .filter(({ share }) => share >= MIN_SHARE)
     .sort((left, right) => right.share - left.share);
   if (sources.length <= MAX_SOURCE_COUNT) return sources;
   const largestSources = sources.slice(0, MAX_SOURCE_COUNT - 1);

@@ -9,6 +9,7 @@ import { StackScreen } from '../../components/Screen';
 import { SectionTitle } from '../../components/SectionTitle';
 import { StackHeader } from '../../components/StackHeader';
 import { useToast } from '../../components/toast/useToast';
+import { hasPrice } from '../../domain/items/item';
 import { isOutlasted } from '../../domain/nutrition/staplePlan';
 import { useActions } from '../../hooks/useActions';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
@@ -33,13 +34,17 @@ function GapProposal({ planWeekCount }: { planWeekCount: number | null }) {
   const toast = useToast();
   const [summary] = useState(useAppSelector(selectCalorieSummary));
   const choices = useStapleChoices(planWeekCount);
-  const { plan, rows, forecast, unpricedCount } = choices;
+  const { plan, rows, forecast } = choices;
   const leaveScreen = useDiscardGuard(choices.hasTypedPrices);
   const [isPriceRequired, setIsPriceRequired] = useState(false);
 
   const [adoptPlan, isSaving] = useBusyAction(async () => {
     setIsPriceRequired(true);
-    if (unpricedCount > 0) return;
+    const unpricedLine = plan.lines.find(line => !hasPrice(line.item));
+    if (unpricedLine) {
+      toast.showError(`${unpricedLine.item.name} needs a rough price`);
+      return;
+    }
     if (!(await actions.adoptStaples(plan.lines.map(line => line.item))))
       return;
     toast.showSuccess('Added. Your weekly lists will buy them');

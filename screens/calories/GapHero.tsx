@@ -17,7 +17,7 @@ export function GapHero({ summary, plan }: GapHeroProps) {
     <HeroCard className="gap-3">
       <View className="gap-0.5">
         <Text variant="overline" color="heroAccent">
-          Your finished plan would feed you
+          Your finished plan
         </Text>
         <Text
           variant="figureLarge"

@@ -7,7 +7,7 @@ import { hasCalorieGap } from '../../domain/nutrition/calorieDays';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useAppSelector } from '../../hooks/useAppSelector';
 import { useFocusedSelector } from '../../hooks/useFocusedSelector';
-import { formatNumber } from '../../i18n/numbers';
+import { formatCount, formatNumber } from '../../i18n/numbers';
 import { selectCalorieSummary } from '../../store/selectors/calories';
 import {
   selectReserveSummary,
@@ -22,7 +22,9 @@ export function GapOffer() {
   const isFirstWeek = useAppSelector(selectWeekCloses).count === 0;
   if (!hasCalorieGap(summary) || !(isFirstWeek || isStocked)) return null;
 
-  const caption = `Once complete, your plan covers about ${formatNumber(floorRatio(summary.plannedDays))} of ${formatNumber(summary.targetDays)} days. A few staples would cover the rest.`;
+  const caption = isStocked
+    ? `A few staples would take you to ${formatCount(summary.targetDays, 'day')}.`
+    : `Once complete, your plan covers about ${formatNumber(floorRatio(summary.plannedDays))} of ${formatNumber(summary.targetDays)} days. A few staples would cover the rest.`;
   return (
     <RowGroup>
       <ListRow

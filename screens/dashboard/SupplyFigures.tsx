@@ -102,8 +102,7 @@ export function SupplyFigures() {
       </StatRow>
       {isNarrow && <TotalRow {...total} />}
       <Text variant="small" color="textSecondary" className="px-1">
-        Everyday food is how long your listed foods last at their usual rate,
-        without fresh or long-term food.
+        Everyday food counts rotating foods, at their usual rate.
       </Text>
     </View>
   );

@@ -1,3 +1,5 @@
+import { openFood } from './item.mjs';
+
 export const FLOWS = [
   {
     name: 'gap',
@@ -34,14 +36,31 @@ export const FLOWS = [
   },
   {
     name: 'uncounted',
-    query: { scenario: 'extreme' },
-    async run({ capture, page, press, scroll }) {
+    query: { scenario: 'family', date: '2027-01-11' },
+    async run(driver) {
+      const { capture, fillField, findByRole, openTab, press, scroll } = driver;
+      await openFood(driver, 'Jam');
+      await press('Edit');
+      await findByRole('button', /^Calories, /).scrollIntoViewIfNeeded();
+      await capture('editor');
+      await fillField('Name', 'Gran’s special');
+      await press('Save');
+      await press('Back');
+      await openTab('Dashboard');
       await press(/^Calories, /);
+      await scroll(420);
       await capture('uncounted');
-      await scroll(2000);
-      await capture('uncounted-end');
-      await page.getByText('Add calories').first().click();
+      await press(/Add calories$/);
+      await press('Use this figure');
       await capture('label');
+    },
+  },
+  {
+    name: 'stocked',
+    query: { scenario: 'goalReached' },
+    async run({ capture, press }) {
+      await press(/^Your plan.*stocked/);
+      await capture('stocked');
     },
   },
 ];
