@@ -33,6 +33,8 @@ describe.each([
       ['Black beans', 'can', 387],
       ['Black beans', '#10 can', 8269],
       ['Green beans', 'quart', 144],
+      ['Milk', 'quart', 488],
+      ['Milk', 'can', 474],
       ['Olive oil', 'L', 8070],
       ['Bananas', 'kg', 570],
       ['Bananas', 'bananas', 105],

@@ -25,7 +25,7 @@ function recognizeAlternatives(text: string): Food | undefined {
   return foods.sort((left, right) => getKcal(left) - getKcal(right))[0];
 }
 
-/** Reads "Flour, bread" as "bread flour", and ignores a note that names no food: "Barley (from Ann)". */
+/** Reads "Flour, bread" as "bread flour", and ignores a note that names no food of another group: "Barley (from Ann)". */
 function findFood(text: string): Food | undefined {
   const [head = '', ...notes] = text
     .split(/[,()]| - /)
@@ -33,7 +33,12 @@ function findFood(text: string): Food | undefined {
     .filter(Boolean);
   const food = recognizeAlternatives([...notes, head].join(' '));
   if (food || notes.length === 0) return food;
-  return notes.some(recognizeFood) ? undefined : recognizeFood(head);
+  const headFood = recognizeFood(head);
+  const isContradicted = notes.some(note => {
+    const noteFood = recognizeFood(note);
+    return noteFood && noteFood.group !== headFood?.group;
+  });
+  return isContradicted ? undefined : headFood;
 }
 
 function isPowder({ group, otherForms }: Food): boolean {

@@ -38,7 +38,7 @@ function findNumberTenForm(food: Food): FoodForm | undefined {
       return food.defaultForm;
     case 'dairy':
     case 'meat':
-      return findNamedForm(food, 'dried');
+      return findNamedForm(food, 'freezeDried');
     case 'fruit':
     case 'vegetable':
       return food.otherForms.get('canned') ?? findNamedForm(food, 'dehydrated');
@@ -47,7 +47,8 @@ function findNumberTenForm(food: Food): FoodForm | undefined {
 
 function findImpliedForm(food: Food, units: readonly (string | null)[]) {
   if (units.includes(NUMBER_TEN_CAN)) return findNumberTenForm(food);
-  const isCanned = CANNING_UNITS.some(unit => units.includes(unit));
+  const canningUnits = food.group === 'dairy' ? ['can'] : CANNING_UNITS;
+  const isCanned = canningUnits.some(unit => units.includes(unit));
   return (isCanned && findForm(food, 'canned')) || food.defaultForm;
 }
 

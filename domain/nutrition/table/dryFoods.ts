@@ -98,7 +98,7 @@ chickpeas | 16056 378 20.5 6 | cup=200
 lentils | 16069 352 24.6 1.1 | cup=192
 + canned | 16044 82 4.6 0.6 | can=400 cup=240
 split peas/yellow peas | 16085 352 23.8 1.2 | cup=197
-black eyed peas/blackeyed peas/black eyed beans/cowpeas | 16062 336 23.5 1.3 | cup=167
+black eyed peas/blackeyed peas/black eye peas/blackeye peas/black eyed beans/cowpeas | 16062 336 23.5 1.3 | cup=167
 + canned | 16064 77 4.7 0.6 | can=425 cup=240
 soya mince/tvp/textured vegetable protein/vegetable protein/soy curls/taco tvp/beef tvp/chicken tvp/bacon tvp/ham tvp/sausage tvp/meat substitute | 16117 327 51.5 1.2 | cup=90
 `;

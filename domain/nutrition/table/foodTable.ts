@@ -93,7 +93,10 @@ export const GROUP_FORMS: Partial<
     dried: parseForm('11624 321 15.2 2.1', 'cup=40'),
     freezeDried: parseForm('11624 321 15.2 2.1', 'cup=25'),
   },
-  meat: { dried: parseForm('19002 410 33.2 25.6', 'cup=40') },
+  meat: {
+    dried: parseForm('19002 410 33.2 25.6', 'cup=40'),
+    freezeDried: parseForm('19002 410 33.2 25.6', 'cup=40'),
+  },
 };
 
 export function parseFoodTable(): Map<string, Food> {

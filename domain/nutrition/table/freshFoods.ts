@@ -2,6 +2,7 @@
 
 export const DAIRY = `
 milk/long life milk | 01079 50 3.3 2 | carton=1000 bottle=1000 cup=244
++ canned | 01096 134 6.8 7.6 | can=354 cup=252
 + dried | 01092 358 35.1 0.7 | cup=90 box=725
 whole milk | 01077 61 3.1 3.2 | carton=1000 bottle=1000 cup=244
 + dried | 01212 496 26.3 26.7 | cup=120 can=360
@@ -24,7 +25,7 @@ cheese/cheddar | 01009 404 22.9 33.3 | block=227 pack=200 bag=200 cup=113 slice=
 mozzarella/feta/brie/halloumi | 01026 300 22.2 22.4 | pack=200 bag=200 cup=112
 + dried | 01032 420 28.4 27.8 | cup=70
 parmesan | 01032 420 28.4 27.8 | can=227 jar=227 cup=100
-velveeta/processed cheese/cheese sauce | 01048 290 16.4 21.2 | box=454 cup=140
+velveeta/cheese spread/process cheese/processed cheese/cheese sauce | 01048 290 16.4 21.2 | box=454 cup=140
 cream cheese | 01017 350 6.2 34.4 | pack=200 tub=200 cup=232
 cottage cheese/ricotta | 01015 81 10.4 2.3 | tub=300 cup=226
 yogurt | 01117 63 5.2 1.6 | cup=150 tub=500 piece=125
@@ -144,6 +145,7 @@ aubergine | 11209 25 1 0.2 19 | piece=458 cup=82
 butternut squash/squash | 11485 45 1 0.1 16 | piece=750 cup=140
 pumpkin/pumpkin puree | 11422 26 1 0.1 30 | cup=116
 + canned | 11424 34 1.1 0.3 | can=425 cup=245
+pickled beets | 11609 65 0.8 0.1 | can=425 jar=454 cup=227
 beets | 11080 43 1.6 0.2 33 | piece=82 cup=136
 + canned | 11082 30 0.7 0.1 | can=425 cup=246
 turnips/swede/radishes | 11564 28 0.9 0.1 19 | cup=130
@@ -164,7 +166,10 @@ turkey | 05165 143 21.6 5.6 29
 + canned | 05284 169 23.7 6.9 | can=140
 minced turkey/ground chicken | 05305 148 19.7 7.7
 sliced turkey | 07081 106 14.8 3.8 | pack=200
-minced beef/ground beef/beef | 23567 215 18.6 15
+beef | 23567 215 18.6 15
++ canned | 07043 115 18.6 3.7 | can=340
++ dried | 13350 153 31.1 1.9 | cup=130
+minced beef/ground beef/hamburger | 23567 215 18.6 15
 + canned | 13348 250 27.1 14.9 | can=340
 steak/stewing beef/roast beef/beef dices/beef chunks | 23093 128 21.8 4.5
 + canned | 07043 115 18.6 3.7 | can=340
@@ -187,4 +192,5 @@ fish fillets/fish | 15015 82 17.8 0.7 | piece=110
 + canned | 15121 86 19.4 1 20 | can=113
 fish fingers | 15027 277 11 16.2 | piece=28
 prawns | 15270 85 20.1 0.5 13 | bag=340
++ canned | 15152 100 20.4 1.4 25 | can=113
 `;

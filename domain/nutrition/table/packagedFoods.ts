@@ -13,14 +13,15 @@ tuna in oil/tuna in olive oil/tuna in sunflower oil | 15119 198 29.1 8.2 20 | ca
 sardines/kippers/herring/kipper snacks | 15088 208 24.6 11.4 20 | can=88 cup=149
 anchovies | 15002 210 28.9 9.7 20 | can=40 jar=40
 mackerel | 15048 156 23.2 6.3 25 | can=110 cup=190
-clams/oysters/mussels | 15170 68 7.1 2.5 | can=100 cup=248
+oysters/mussels | 15170 68 7.1 2.5 | can=100 cup=248
+clams | 15160 142 24.2 1.6 50 | can=85 cup=160
 crab/crab meat | 15141 83 17.9 0.7 25 | can=120 cup=135
 meat/luncheon meat/spam/treet | 07908 315 13.4 26.6 | can=340
 + dried | 19002 410 33.2 25.6 | cup=40
 corned beef | 13348 250 27.1 14.9 | can=340
 corned beef hash/hash/beef hash/roast beef hash | 22908 164 8.7 10.2 | can=400 cup=236
 vienna sausages | 07083 230 10.5 19.4 15 | can=130
-potted meat/deviled ham | 07031 216 8.7 15.5 | can=85
+potted meat/meat spread/deviled ham | 07031 216 8.7 15.5 | can=85
 soup/vegetable soup | 06067 39 1.1 0.4 | can=400 carton=500 cup=231
 + dried | 06128 377 15.4 6.5 | cup=100 pack=56
 chicken soup/chicken noodle soup/noodle soup | 06019 48 2.4 1.6 | can=298 cup=248
@@ -167,16 +168,18 @@ jerky | 19002 410 33.2 25.6 | bag=80 piece=15
 `;
 
 export const DRINKS = `
-hot chocolate/cocoa mix/hot cocoa mix/chocolate drink mix/nesquik/ovaltine | 14192 398 6.7 4 | pack=28 box=224 can=500 cup=130
-drink mix/drink powder/juice mix/cider mix/lemonade mix/tang/gatorade powder/breakfast drink | 14407 386 0 0 | can=538 cup=190
+hot chocolate/cocoa mix/instant cocoa/hot cocoa mix/chocolate drink mix/nesquik/ovaltine | 14192 398 6.7 4 | pack=28 box=224 can=500 cup=130
+drink mix/drink powder/juice mix/kool aid/koolaid/fruit flavored mix/cider mix/lemonade mix/tang/gatorade powder/breakfast drink | 14407 386 0 0 | can=538 cup=190
 cordial/fruit drink | 14242 54 0 0.1 | bottle=1000 cup=250
 + dried | 14407 386 0 0 | can=538 cup=190
 coconut water | 12119 19 0.7 0.2 | can=330 cup=240
 orange juice/juice | 09207 47 0.7 0.1 | bottle=1000 carton=1000 can=340 box=200 cup=249
 + dried | 14407 386 0 0 | can=538 cup=190
-grape juice/cranberry juice/pineapple juice | 09273 53 0.4 0.1 | bottle=1000 can=340 cup=250
+grape juice/cranberry juice/pinejuice concentrate/concentrated juice/concentrated fruit juice | 09214 148 2.4 0.2 | can=355 cup=262
+apple juice | 09273 53 0.4 0.1 | bottle=1000 can=340 cup=250
 apple juice | 09016 46 0.1 0.1 | bottle=1000 carton=1000 can=340 box=200 cup=248
-tomato juice/vegetable juice | 11540 17 0.8 0.3 | can=340 bottle=1000 cup=243
+vegetable juice | 11578 22 0.9 0.3 | can=340 bottle=1000 cup=253
+tomato juice | 11540 17 0.8 0.3 | can=340 bottle=1000 cup=243
 soft drinks/soda/lemonade | 14148 42 0 0.2 | can=345 bottle=520 cup=246
 sports drink | 14460 26 0 0 | bottle=600 cup=244
 beer | 14003 43 0.5 0 | can=335 bottle=335 cup=237
