@@ -22,7 +22,7 @@ async function openImport(seed) {
 /** `press` would run the task's first timer outside `act`, where its updates are not rendered. */
 async function startTask(buttonName) {
   fireEvent.press(screen.getByRole('button', { name: buttonName }));
-  await flushUpdates();
+  await flushUpdates(1000);
 }
 
 async function pickFile(

@@ -19,6 +19,7 @@ type Step =
 export function SpreadsheetImportScreen() {
   const { files } = useServices();
   const [step, setStep] = useState<Step>({ name: 'introduction' });
+  const [fileCount, setFileCount] = useState(0);
 
   const [pickFile, isPicking] = useBusyAction(async () => {
     const picked = await files.pickBinaryFile({
@@ -32,6 +33,7 @@ export function SpreadsheetImportScreen() {
     const result = await loadSpreadsheet(picked.name, picked.bytes, progress =>
       setStep({ name: 'reading', progress }),
     );
+    setFileCount(count => count + 1);
     setStep(
       'error' in result
         ? { name: 'introduction', problem: result.error }
@@ -53,6 +55,7 @@ export function SpreadsheetImportScreen() {
     case 'review':
       return (
         <ReviewStep
+          key={fileCount}
           file={step.file}
           onPickFile={pickFile}
           onImported={review => setStep({ ...step, name: 'result', review })}
