@@ -75,3 +75,10 @@ test('past-date stock can be discarded', async () => {
   await press('Discard 13 kg of Rice');
   expect((await app.readItem('Rice')).reserveQty).toBe(0);
 });
+
+test('the shop’s progress is not shown once the reserve has changed', async () => {
+  await openPutAway(createDatedRice('2027-01-12'));
+  expectText('50% → 57%');
+  await press('Discard 13 kg of Rice');
+  expect(screen.queryByText('50% → 57%')).toBeNull();
+});

@@ -86,10 +86,12 @@ export function PutAwayScreen({ navigation }: ScreenProps<'PutAway'>) {
         ListHeaderComponent={
           content && (
             <View className="gap-3">
-              <OutcomeNotice
-                outcome={content.outcome}
-                hasExtras={content.hasExtras}
-              />
+              {content.outcome && (
+                <OutcomeNotice
+                  outcome={content.outcome}
+                  hasExtras={content.hasExtras}
+                />
+              )}
               {content.hasEarlierShop && (
                 <Text variant="caption" color="textSecondary">
                   This includes earlier shopping that you haven’t put away yet.

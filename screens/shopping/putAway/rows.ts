@@ -1,6 +1,7 @@
 import { createSelector } from 'reselect';
 import { createSection } from '../../../domain/common/sections';
 import type { Item } from '../../../domain/items/item';
+import { toPercent } from '../../../domain/reserve/rounding';
 import { getPendingPurchases } from '../../../domain/shopping/pendingPurchases';
 import {
   type ItemQuantity,
@@ -10,6 +11,7 @@ import type { Swap } from '../../../domain/stock/swaps';
 import {
   selectLatestConfirmedList,
   selectRecords,
+  selectReserveSummary,
   selectToday,
 } from '../../../store/selectors/records';
 
@@ -35,8 +37,8 @@ function createPurchaseRows(purchases: ItemQuantity[], isForReserve: boolean) {
 
 /** Null when no confirmed list is waiting to be put away. */
 export const selectPutAwayContent = createSelector(
-  [selectRecords, selectLatestConfirmedList, selectToday],
-  (records, list, today) => {
+  [selectRecords, selectLatestConfirmedList, selectReserveSummary, selectToday],
+  (records, list, { progress }, today) => {
     if (!list?.outcome || list.isPutAway) return null;
     const plan = planPutAway(records, today);
     const rows = [
@@ -78,6 +80,11 @@ export const selectPutAwayContent = createSelector(
       earlierPurchases: [],
     }).some(purchase => purchase.group === 'extra');
     const hasEarlierShop = list.earlierPurchases.length > 0;
-    return { outcome: list.outcome, hasExtras, hasEarlierShop, rows };
+    // A catch-up or a discard since the shop makes its figures out of date.
+    const isOutcomeCurrent =
+      toPercent(progress ?? 0) === toPercent(list.outcome.progressAfter ?? 0) &&
+      (hasExtras || plan.toReserve.length === 0);
+    const outcome = isOutcomeCurrent ? list.outcome : null;
+    return { outcome, hasExtras, hasEarlierShop, rows };
   },
 );
