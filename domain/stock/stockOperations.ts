@@ -141,15 +141,6 @@ export function updateBatch(
   return replaceItems(updated, [rememberLocation(item, details.locationId)]);
 }
 
-export function setBatchDate(
-  records: Records,
-  context: OperationContext,
-  part: BatchPart,
-  bestBefore: CalendarDate | null,
-): Records {
-  return updateBatch(records, context, part, { bestBefore });
-}
-
 export function discardBatch(
   records: Records,
   context: OperationContext,

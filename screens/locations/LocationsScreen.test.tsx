@@ -72,3 +72,14 @@ test('a count saves one location before it moves to the next', async () => {
     { quantity: 5 },
   ]);
 });
+
+test('an item counted in a search stays in that location’s list', async () => {
+  await renderWithBasement();
+  await openTab('Food');
+  await press('Basement', 'radio');
+  await press('Count stock');
+  await fillField('Find an item', 'tuna');
+  await fillField('Reserve, Tuna', '3');
+  await fillField('Find an item', '');
+  expect(screen.getByLabelText('Reserve, Tuna')).toHaveDisplayValue('3');
+});

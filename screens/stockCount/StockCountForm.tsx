@@ -46,11 +46,9 @@ export function StockCountForm({
   const dialog = useDialog();
   const runWithUndo = useStockUndo();
   const [entries] = useState(initialEntries);
-  const [query, setQuery] = useState('');
-  const { listRef, changeCount, ...grid } = useCountGrid(
+  const { listRef, changeCount, query, setQuery, ...grid } = useCountGrid(
     entries,
     location,
-    query,
   );
   const leaveScreen = useDiscardGuard(changeCount > 0);
 

@@ -1,10 +1,6 @@
 import { useCallback, useMemo, useState } from 'react';
-import {
-  filterByLocation,
-  filterInventory,
-  type ItemEntry,
-} from '../../domain/items/inventory';
-import type { LocationFilter } from '../../domain/stock/locations';
+import { filterInventory, type ItemEntry } from '../../domain/items/inventory';
+import { hasStockIn, type LocationFilter } from '../../domain/stock/locations';
 import { isCountedInPacks, toPackCount } from '../../domain/stock/stockCount';
 import { useDecimalInputFormat } from '../../hooks/useDecimalInputFormat';
 import {
@@ -23,9 +19,13 @@ import {
 export function useCountGrid(
   entries: readonly ItemEntry[],
   location: LocationFilter,
-  query: string,
 ) {
   const formatInput = useDecimalInputFormat();
+  // An item that was counted in a search stays listed after it.
+  const [{ query, countedIds }, setSearch] = useState({
+    query: '',
+    countedIds: new Set<string>(),
+  });
   const [recordsById, setRecordsById] = useState(
     () =>
       new Map(
@@ -37,16 +37,19 @@ export function useCountGrid(
   );
   const records = useMemo(() => [...recordsById.values()], [recordsById]);
   const rows = useMemo(() => {
-    const candidates = query.trim()
-      ? entries
-      : filterByLocation(entries, location);
+    const candidates =
+      query.trim() || location === undefined
+        ? entries
+        : entries.filter(
+            ({ item }) => countedIds.has(item.id) || hasStockIn(item, location),
+          );
     return filterInventory(candidates, query, 'category').flatMap(
       (entry): (CountRecord | string)[] | CountRecord =>
         entry.type === 'heading'
           ? [entry.category]
           : (recordsById.get(entry.key) ?? []),
     );
-  }, [entries, location, query, recordsById]);
+  }, [entries, location, query, countedIds, recordsById]);
   const grid = useNumberGrid(COLUMNS, records, rows);
   const { setText } = grid.control;
 
@@ -85,6 +88,9 @@ export function useCountGrid(
           typeof row === 'string' ? row : (recordsById.get(row.id) ?? row),
         )
       : grid.visibleRows,
+    query,
+    setQuery: (text: string) =>
+      setSearch({ query: text, countedIds: new Set(grid.edits.keys()) }),
     toggleMeasure,
     changeCount,
     getCounts: () =>

@@ -56,7 +56,6 @@ import {
   consumeStock,
   discardBatch,
   moveStock,
-  setBatchDate,
   updateBatch,
 } from '../../domain/stock/stockOperations';
 import { removeRiskStock } from '../../domain/stock/riskOperations';
@@ -94,7 +93,6 @@ export function createRecordActions(core: StoreCore) {
     addStock: bind(addStock),
     consumeStock: bind(consumeStock),
     saveStockCounts: bind(saveStockCounts),
-    setBatchDate: bind(setBatchDate),
     updateBatch: bind(updateBatch),
     removeRiskStock: bind(removeRiskStock),
     discardBatch: bind(discardBatch),

@@ -12,7 +12,7 @@ export const FLOWS = [
       await fillField('Reserve, Tuna', '1,2,3');
       await searchField.fill('marzipan');
       await capture('no-results');
-      await press('Save 1 change');
+      await press('Save 2 changes');
       await capture('error');
     },
   },
