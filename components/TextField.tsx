@@ -47,7 +47,13 @@ export function TextField({
             setIsFocused(false);
             onBlur?.(event);
           }}
-          className="min-h-[46px] min-w-11 flex-1 font-sans-semibold"
+          textAlignVertical={inputProps.multiline ? 'top' : undefined}
+          className={clsx(
+            'min-w-11 flex-1',
+            inputProps.multiline
+              ? 'h-56 py-3'
+              : 'min-h-[46px] font-sans-semibold',
+          )}
           {...inputProps}
         />
         {!!suffix && (

@@ -131,9 +131,20 @@ test.each([
   [['2 x Rolled oats 1kg (£1.99/kg) £3.98'], 2, 3.98],
   [['OATS 3.98', '20$1.99'], 2, 3.98],
   [['EGGS x12 2.50'], 1, 2.5],
+  [['EGGS X6 2.40'], 1, 2.4],
+  [['2 Baked Beans In Tomato £2.80', 'Sauce 415g', '£1.40 each'], 2, 2.8],
+  [['Whole Milk', '2 x $5.49', 'Final item price:', '$10.98'], 2, 10.98],
   [['OATS 5.49 4.99 S'], 1, 4.99],
 ])('reads %j as %i packs for %d', (lines, packCount, price) => {
   expect(parseProducts(lines)).toEqual([[packCount, price]]);
+});
+
+test('a price below a label belongs to the label, not to the next product', () => {
+  const lines = ['Milk', '2 x $5.49', 'Final item price:', '$10.98'];
+  expect(parseProducts([...lines, 'Onions', '1 x $3.29'])).toEqual([
+    [2, 10.98],
+    [1, 3.29],
+  ]);
 });
 
 describe('weights', () => {

@@ -21,7 +21,10 @@ export function calculateTotal(quantity: Quantity | null): number | null {
 }
 
 /** True when the arithmetic of `quantity` gives the amount of `row`. */
-function explainsAmount(quantity: Quantity | null, row: ParsedRow): boolean {
+export function explainsAmount(
+  quantity: Quantity | null,
+  row: ParsedRow,
+): boolean {
   if (!quantity || row.amount === null) return false;
   const amount = Math.abs(row.amount);
   if (quantity.kind === 'count' && quantity.count === null) {
@@ -40,12 +43,11 @@ function explainsAmount(quantity: Quantity | null, row: ParsedRow): boolean {
 function canOwnDetail(detail: ParsedRow, row: ParsedRow): boolean {
   if (!QUANTITY_OWNER_KINDS.includes(row.kind)) {
     const isSummary = ['subtotal', 'tax', 'total'].includes(row.kind);
-    return isSummary && row.amount === null && !detail.quantity;
+    const isLabel = isSummary || row.description.endsWith(':');
+    return isLabel && row.amount === null && !detail.quantity;
   }
-  // "(2) OATS" states a count that its detail row repeats.
-  const hasBareCount =
-    row.quantity?.kind === 'count' && row.quantity.unitPrice === null;
-  return row.quantity === null || row.amount === null || hasBareCount;
+  // "(2) OATS" and "PEARS PER KG" state a part of what their detail row does.
+  return row.amount === null || calculateTotal(row.quantity) === null;
 }
 
 /**
@@ -78,7 +80,8 @@ function printsDetailsFirst(rows: readonly ParsedRow[]): boolean {
   rows.forEach((detail, index) => {
     if (detail.kind !== 'detail') return;
     const fitsRow = (row: ParsedRow | undefined) =>
-      row?.kind === 'product' &&
+      row !== undefined &&
+      canOwnDetail(detail, row) &&
       (detail.amount === null
         ? explainsAmount(detail.quantity, row)
         : row.amount === null);

@@ -168,8 +168,11 @@ function translateQuantityWords(text: string): string {
   });
 }
 
-/** Finds the count or the weight in a row whose amounts are marked. */
-export function matchQuantity(markedText: string): {
+/** Finds the count or the weight in a row whose amounts are marked. `hasSizeSuffix` says that "x6" belongs to the name. */
+export function matchQuantity(
+  markedText: string,
+  hasSizeSuffix = false,
+): {
   quantity: Quantity | null;
   remainder: string;
 } {
@@ -183,6 +186,9 @@ export function matchQuantity(markedText: string): {
     matchUnitPrice(text) ??
     matchBareCount(text) ??
     matchCountColumns(text) ??
-    matchTrailingCount(text) ?? { quantity: null, remainder: text }
+    (hasSizeSuffix ? null : matchTrailingCount(text)) ?? {
+      quantity: null,
+      remainder: text,
+    }
   );
 }

@@ -41,6 +41,9 @@ export type ParsedRow = {
 /** No receipt prints a longer row. The limit bounds the work for one row. */
 export const MAX_ROW_LENGTH = 250;
 
+/** Tills print a count with a small "x", so a capital one is part of the name: "EGGS X6". */
+const SIZE_SUFFIX_PATTERN = /[A-Z] X\d/;
+
 export function parseRow(
   rawLine: string,
   format: AmountFormat = DEFAULT_AMOUNT_FORMAT,
@@ -48,6 +51,7 @@ export function parseRow(
   const line = rawLine.replace(/\s+/g, ' ');
   const { quantity, remainder: text } = matchQuantity(
     line.length > MAX_ROW_LENGTH ? '' : markAmounts(line, format),
+    SIZE_SUFFIX_PATTERN.test(line),
   );
   const [amount = null, previousAmount = null] = listAmounts(text).reverse();
 

@@ -1,5 +1,5 @@
 import { multiplyDecimal } from '../../common/decimal';
-import { attachDetails, calculateTotal } from './attachDetails';
+import { attachDetails, calculateTotal, explainsAmount } from './attachDetails';
 import { findExactCount } from './matchQuantity';
 import type { ParsedRow } from './parseRow';
 
@@ -9,26 +9,63 @@ const TRAILING_COUNT_PATTERN = / ([1-9]\d?)\s*$/;
 const MIN_COUNT_COLUMN_ROW_COUNT = 3;
 const MIN_COUNT_COLUMN_SHARE = 0.7;
 
+function isPricedProduct(row: ParsedRow): boolean {
+  return row.kind === 'product' && row.amount !== null;
+}
+
+function isColumn(
+  countedRows: readonly ParsedRow[],
+  products: readonly ParsedRow[],
+): boolean {
+  return (
+    countedRows.length >=
+    Math.max(
+      MIN_COUNT_COLUMN_ROW_COUNT,
+      products.length * MIN_COUNT_COLUMN_SHARE,
+    )
+  );
+}
+
 /** Reads "2 MILK 3.10" as two packs, but only when most rows have a count there: a lone "2 MILK" may be 2% milk. */
 function attachCountColumn(
   rows: readonly ParsedRow[],
   pattern: RegExp,
   isForced: boolean,
 ): void {
-  const products = rows.filter(
-    row => row.kind === 'product' && row.amount !== null && !row.quantity,
-  );
+  const products = rows.filter(row => isPricedProduct(row) && !row.quantity);
   const countedRows = products.filter(row => pattern.test(row.description));
-  const minRowCount = Math.max(
-    MIN_COUNT_COLUMN_ROW_COUNT,
-    products.length * MIN_COUNT_COLUMN_SHARE,
-  );
-  if (!isForced && countedRows.length < minRowCount) return;
+  if (!isForced && !isColumn(countedRows, products)) return;
   for (const row of countedRows) {
     const count = Number(pattern.exec(row.description)?.[1]);
     row.quantity = { kind: 'count', count, unitPrice: null };
     row.description = row.description.replace(pattern, ' ');
   }
+}
+
+/**
+ * Joins the second row of a long name to the priced row above it. The evidence
+ * is a count column that the row lacks, or a detail row below that explains the price.
+ */
+function joinWrappedNames(rows: readonly ParsedRow[]): void {
+  const startsWithCount = (row: ParsedRow) =>
+    LEADING_COUNT_PATTERN.test(row.description);
+  const products = rows.filter(isPricedProduct);
+  const hasCountColumn = isColumn(products.filter(startsWithCount), products);
+  rows.forEach((row, index) => {
+    const [above, below] = [rows[index - 1], rows[index + 1]];
+    const isText = row.amount === null && row.quantity === null;
+    const isName = row.kind === 'product' || row.kind === 'note';
+    if (!isText || !isName || !above || !isPricedProduct(above)) return;
+    const isExplainedBelow =
+      row.kind === 'product' &&
+      below?.kind === 'detail' &&
+      below.amount === null &&
+      explainsAmount(below.quantity, above);
+    if (isExplainedBelow || (hasCountColumn && !startsWithCount(row))) {
+      above.description = `${above.description} ${row.description}`;
+      row.kind = 'note';
+    }
+  });
 }
 
 /** Derives the missing one of a row's count, unit price and amount. */
@@ -72,6 +109,7 @@ export function resolveRows(
   showsUnitPrices: boolean,
 ): ParsedRow[] {
   const rows = parsedRows.map(row => ({ ...row }));
+  joinWrappedNames(rows);
   attachDetails(rows);
   attachCountColumn(rows, LEADING_COUNT_PATTERN, showsUnitPrices);
   attachCountColumn(rows, TRAILING_COUNT_PATTERN, showsUnitPrices);

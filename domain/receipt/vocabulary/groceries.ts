@@ -212,7 +212,7 @@ crackers | saltines, crispbread, water biscuits | jacobs, carrs, tuc, ritz, prem
 rice cakes/rice thins/corn thins/corn cakes
 breadsticks/bread sticks
 cookies/biscuits | sandwich cremes, shortbread, malted milk, bourbon creams, digestives, hobnobs, wafers, biscotti, custard creams | jaffa cakes, tunnocks, bahlsen, oreo, mcvities, belvita, bear paws, scotch finger, chips ahoy, tim tam
-chips | potato chips/crisps/potato crisps/kettle chips, tortilla chips/corn chips/nacho chips/nachos
+chips | potato chips/pot chips/crisps/potato crisps/kettle chips, tortilla chips/corn chips/nacho chips/nachos
 potato chips | | lays, pringles, ruffles, walkers, miss vickies, old dutch, cape cod, salt vinegar, sour cream onion, smiths, mccoys, seabrook, tyrrells
 tortilla chips | | doritos, tostitos
 fruit crisps/vegetable crisps/oat crisps/rice crisps

@@ -90,7 +90,7 @@ sprouts | brussels sprouts, bean sprouts
 `;
 
 export const INGREDIENTS = `
-milk | whole milk/full cream milk/homo milk/homogenized, skim milk/skimmed milk/skimmed, semi skimmed milk/semi skimmed, long life milk/uht milk | lactaid, natrel, neilson, beatrice, dairyland, sealtest, fairlife, cravendale
+milk | whole milk/vitamin milk/full cream milk/homo milk/homogenized, skim milk/skimmed milk/skimmed, semi skimmed milk/semi skimmed, long life milk/uht milk | lactaid, natrel, neilson, beatrice, dairyland, sealtest, fairlife, cravendale
 butter/sweet cream butter/salted but/unsalted but/salted butt/unsalted butt | | lurpak, western star
 cream | heavy cream/whipping cream/double cream/thickened cream/thick cream/heavy whipping, single cream/light cream/table cream
 eggs/white eggs/grade brown/grade large/free run large/free range large | | egglands

@@ -43,7 +43,7 @@ export const RECEIPT_WORDS: Record<string, Partial<ReceiptWords>> = {
     taxIncluded: 'inc incl including includes with after',
     taxExcluded: 'ex excl excluding before',
     charge: `deposit dep crv crf ehc recycling recycle ecology enviro levy fee surcharge donation charity rounding rounded ecofee
-      delivery shipping gratuity`,
+      delivery shipping gratuity driver redemp redemption`,
     discount: `coupon coupons cpn voucher discount disc saved save saving savings rebate promo promotion offer multibuy
       markdown clubcard`,
     nonProduct: `subtotal points pts rewards loyalty nectarcard flybuys redeemed earned spend refund refunded void voided cancelled
@@ -51,7 +51,7 @@ export const RECEIPT_WORDS: Record<string, Partial<ReceiptWords>> = {
       cashier receipt invoice survey thank thanks www tel phone`,
     administrative: `total sub tax taxes vat gst hst pst qst balance bal due change cash card credit tender auth amount purchase
       sale sales item items sold number count of to in the your you net grand order transaction price regular reg was now each qty
-      includes included grocery groceries produce dairy bakery meat meats seafood deli frozen chilled fresh food foods household
+      includes included original final unit grocery groceries produce dairy bakery meat meats seafood deli frozen chilled fresh food foods household
       home health beauty pharmacy refrigerated baked goods general merchandise liquor natural bulk commercial and description`,
     leading:
       'total tax taxes vat gst hst pst qst balance change cash was price',

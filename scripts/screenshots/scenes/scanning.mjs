@@ -1,4 +1,15 @@
 const LIST_END = 100_000;
+const ORDER_LINES = [
+  'Your order from Greenfield',
+  'Long grain rice 5kg $8.20',
+  'Free range eggs 18ct $5.10',
+  '2 x Penne rigate 500g $2.38',
+  'Chopped tomatoes 400g $6.54',
+  'Bananas $1.79',
+  '1.20 kg @ 1.49/kg',
+  'Delivery $3.00',
+  'Total $29.50',
+];
 
 async function openBarcodeScanner({ openTab, press }) {
   await openTab('Food');
@@ -15,6 +26,12 @@ async function readReceipt({ press, waitForText }) {
   await press('Take photo');
   await press('Done');
   await waitForText('lines matched');
+}
+
+async function pasteOrder({ fillField, press }, lines) {
+  await press('Scan receipt');
+  await press('Paste');
+  await fillField('Order text', lines.join('\n'));
 }
 
 function createCameraProblemFlow(camera, openScanner) {
@@ -90,6 +107,26 @@ export const FLOWS = [
       await press('Scan receipt');
       await readReceipt(driver);
       await capture('review-repeat');
+    },
+  },
+  {
+    name: 'order',
+    query: { scenario: 'family' },
+    async run(driver) {
+      const { capture, openTab, press } = driver;
+      await openTab('Shopping');
+      await press('Generate list');
+      await press('Tick all');
+      await pasteOrder(driver, ORDER_LINES);
+      await capture('paste');
+      await press('Read order');
+      await capture('order-review');
+      await press(/^Apply/);
+      await capture('order-question');
+      await press(/^It’s the same shopping/);
+      await capture('order-applied');
+      await press(/^Receipt of/);
+      await capture('order-reopened');
     },
   },
   {
