@@ -120,11 +120,12 @@ function createItemGuesser(
     ? MAJOR_PENALTY
     : MISSING_PRICE_FACTOR;
 
-  return (row: ReceiptRow) => {
+  return (row: ReceiptRow, isHeaderOrFooter: boolean) => {
     const line = identifyRow(lexicon, row, taxFlags);
     const guess = line && findBestItem(lexicon, itemIndex, line);
     if (!guess) return NO_MATCH;
-    const factor = hasPrices && row.price === null ? unpricedFactor : 1;
+    const priceFactor = hasPrices && row.price === null ? unpricedFactor : 1;
+    const factor = isHeaderOrFooter ? MAJOR_PENALTY : priceFactor;
     const confidence = confirmByPrice(
       roundDecimal(guess.confidence * factor),
       row,
@@ -174,10 +175,10 @@ export function matchReceipt(
       const confidence = itemId === null ? 0 : 1;
       return { ...product, itemId, confidence, isCorrected: true };
     }
-    const guess = guessItem(row);
     const isHeaderOrFooter =
       firstPricedIndex >= 0 &&
       (index < firstPricedIndex || index > lastPricedIndex);
+    const guess = guessItem(row, isHeaderOrFooter);
     return guess.itemId === null && isHeaderOrFooter
       ? nonProduct
       : { ...product, ...guess, isCorrected: false };

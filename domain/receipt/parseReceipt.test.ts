@@ -131,6 +131,7 @@ test.each([
   [['2 x Rolled oats 1kg (£1.99/kg) £3.98'], 2, 3.98],
   [['OATS 3.98', '20$1.99'], 2, 3.98],
   [['EGGS x12 2.50'], 1, 2.5],
+  [['OATS 6.98', '3.49'], 2, 6.98],
   [['EGGS X6 2.40'], 1, 2.4],
   [['2 Baked Beans In Tomato £2.80', 'Sauce 415g', '£1.40 each'], 2, 2.8],
   [['Whole Milk', '2 x $5.49', 'Final item price:', '$10.98'], 2, 10.98],
@@ -173,6 +174,8 @@ describe('weights', () => {
     ['1. 250 kg @ $2 . 20/kg', 'kg'],
     ['1.250 kg ~ $2.20 I kg', 'kg'],
     ['~~ @ $2.20/kg', 'kg'],
+    ['7.250 kg @ $2.20/kg', 'kg'],
+    ['1.250 kg @ 52.20/kg', 'kg'],
   ])('reads 1.25 from "%s"', (weightRow, unit) => {
     const [row] = parseReceipt(['PEARS 2.75', weightRow]);
     expect(row).toMatchObject({

@@ -25,6 +25,7 @@ type Head = Mention & {
 
 const MIN_UNKNOWN_WORD_LENGTH = 4;
 const MIN_HEAD_ABBREVIATION_LENGTH = 3;
+const MIN_DISH_TOKEN_COUNT = 3;
 const FLAVOUR_WORDS = new Set(splitWords(FLAVOURS).map(stemWord));
 
 /** True for a description, a short word, or a code without vowels that resembles no word. */
@@ -106,7 +107,15 @@ export function rateExtraTokens(
   mentionedIndexes: ReadonlySet<number>,
   head: Head,
 ): number {
-  let factor = 1;
+  const unknownTokenCount = tokens.filter(
+    (token, index) => !mentionedIndexes.has(index) && !getLikelyWord(token),
+  ).length;
+  // One ingredient among several unknown abbreviations is often part of a dish: "QCH CL HAM CH".
+  const isOutnumbered =
+    unknownTokenCount >= MIN_DISH_TOKEN_COUNT &&
+    head.product.precedence <= PRECEDENCE.staple &&
+    !isCertainHead(head);
+  let factor = isOutnumbered ? MAJOR_PENALTY : 1;
   tokens.forEach((token, tokenIndex) => {
     if (mentionedIndexes.has(tokenIndex)) return;
     const isLastToken = tokenIndex === tokens.length - 1;

@@ -2,7 +2,9 @@ import { normalizeText } from '../common/text';
 
 /** Plurals whose stem is another product or word. */
 const INVARIANT_PLURALS = new Set(
-  splitWords('peppers greens sweets shorts fries crisps pops thins nachos'),
+  splitWords(
+    'roses peppers greens sweets shorts fries crisps pops thins nachos',
+  ),
 );
 const UNIT_WORDS = new Set(
   splitWords('kg gm mg lb lbs fl oz floz ml lt ltr ct pk pc pcs ea'),

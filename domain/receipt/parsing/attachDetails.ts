@@ -5,8 +5,8 @@ import { findExactCount, type Quantity } from './matchQuantity';
 import type { ParsedRow, RowKind } from './parseRow';
 
 const QUANTITY_OWNER_KINDS: RowKind[] = ['product', 'charge', 'discount'];
-/** A scale prints a weight with fewer digits than it prices. */
-const WEIGHT_TOLERANCE = 0.01;
+/** In hundredths. Tills round a weighed price either way. */
+const WEIGHT_TOLERANCE = 2;
 
 /** Returns the price that `quantity` implies, or null when it lacks a factor. */
 export function calculateTotal(quantity: Quantity | null): number | null {
@@ -34,9 +34,7 @@ export function explainsAmount(
   if (total === null) return false;
   // A count allows one hundredth a pack, as in "3 @ 3/$1.00".
   const tolerance =
-    quantity.kind === 'count'
-      ? (quantity.count ?? 1) - 1
-      : 1 + toHundredths(total) * WEIGHT_TOLERANCE;
+    quantity.kind === 'count' ? (quantity.count ?? 1) - 1 : WEIGHT_TOLERANCE;
   return Math.abs(toHundredths(total) - toHundredths(amount)) <= tolerance;
 }
 
@@ -137,6 +135,14 @@ function attachDetail(owner: ParsedRow, detail: ParsedRow): void {
     owner.amount;
 }
 
+/** Reads a lone amount that divides the price above it as a unit price: "OATS 6.98", then "3.49". */
+function readAsUnitPrice(detail: ParsedRow, above: ParsedRow | undefined) {
+  const { amount: unitPrice } = detail;
+  if (detail.quantity || !unitPrice || above?.kind !== 'product') return;
+  const count = findExactCount(above.amount ?? 0, unitPrice) ?? 0;
+  if (count > 1) above.quantity ??= { kind: 'count', count, unitPrice };
+}
+
 /** Moves the quantity and the amount of each detail row to its owner, and makes that detail row a note. */
 export function attachDetails(allRows: readonly ParsedRow[]): void {
   const rows = allRows.filter(row => row.kind !== 'note');
@@ -157,7 +163,7 @@ export function attachDetails(allRows: readonly ParsedRow[]): void {
       detail,
       isDetailFirst ? neighbours.reverse() : neighbours,
     );
-    if (!previousOwner) return;
+    if (!previousOwner) return readAsUnitPrice(detail, rows[index - 1]);
     attachDetail(previousOwner, detail);
     detail.kind = 'note';
   });

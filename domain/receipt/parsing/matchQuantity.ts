@@ -32,7 +32,7 @@ const WEIGHT_AT_RATE_PATTERN =
   /(?<![\d.,])(?<amount>\d{0,3}[.,]?\d{1,4}) ?(?<unit>k[a-z9]|[l1i]bs?|oz|g)\b\.?(?: [a-z]et| gross)? ?(?:@|at|[x×*]) (?:1 ?[a-z1]{2} ?\/ )?¤(?<price>[\d.]+)(?: (?:eur|gbp)? ?(?:\/|per) ?(?<rateUnit>k[a-z9]|[l1i][bh]s?|oz|100 ?g)\b)?/;
 /** "¤1.52 /kg", after a weight whose "@" was misread or after none. */
 const RATE_PATTERN =
-  /(?:(?<![\d.,])(?<amount>\d{0,3}[.,]\d{1,3}) ?(?<unit>k[a-z9]|[l1i]bs?|oz)\b[^¤]{0,8})?¤(?<price>[\d.]+) (?:eur|gbp)? ?(?:\/|per|i ) ?(?<rateUnit>k[g9q]|[l1i][bh]s?|oz|100 ?g)\b/;
+  /(?:(?<![\d.,])(?<amount>\d{0,3}[.,]\d{1,3}) ?(?<unit>k[a-z9]|[l1i]bs?|oz)\b[^¤]{0,8})?¤(?<price>[\d.]+) (?:eur|gbp)? ?(?:\/|per|i ) ?(?<rateUnit>k[a-z9]|[l1i][bh]s?|oz|100 ?g)\b/;
 /** A weight at the start of a row whose rate is illegible. */
 const WEIGHT_ALONE_PATTERN =
   /^(?<amount>\d{0,3}[.,]\d{2,3}) ?(?<unit>k[g9q]|[l1i]bs?) ?(?:net ?)?@[^¤]{0,16}/;
@@ -42,11 +42,11 @@ const COMPARISON_PRICE_PATTERN = /\( ?¤[\d.]+ (?:\/|per)[^)]{1,10}\)/;
 
 const PRICED_COUNT_PATTERNS = [
   // "2 @ ¤1.99", "2 x ¤1.99" or "3 @ 2/ ¤5.00".
-  /(?<![\d.,¤])(?:qty:? ?)?(?<count>[1-9]\d{0,2}) ?(?:ea ?|qty ?)?(?:@|at\b|[x×*]) ?(?:(?<bundleSize>\d{1,2}) ?(?:\/|for) )?¤(?<price>[\d.]+)(?: \/? ?ea\b)?/,
+  /(?<![\d.,¤])(?:qty:? ?)?(?<count>[1-9]\d{0,2}) ?(?:ea ?|qty ?)?(?:@(?: ?[^\w\s¤]{1,3})?|at\b|[x×*]) ?(?:(?<bundleSize>\d{1,2}) ?(?:\/|for) )?¤(?<price>[\d.]+)(?: \/? ?ea\b)?/,
   // "¤1.09 x 2".
   /¤(?<price>[\d.]+) (?:ea )?[x×*] ?(?<count>[1-9]\d{0,2})(?= |$)/,
   // A misread "@": "4 g ¤1.79".
-  /^(?<count>[1-9]\d?) ?(?<![a-z])(?:[^\s\d¤]{1,2}|(?<= )\d) (?:(?<bundleSize>\d{1,2}) ?\/ )?¤(?<price>[\d.]+)(?: ea\b)?(?=$| ¤| l.t)/,
+  /^(?<count>[1-9]\d?) ?(?<![a-z])(?:[^\s\d¤]{1,2}|[il]{3}|(?<= )\d) (?:(?<bundleSize>\d{1,2}) ?\/ )?¤(?<price>[\d.]+)(?: ea\b)?(?=$| ¤| l.t)/,
   // An "@" misread as a digit: "20 ¤1.79".
   /^(?<count>[1-9]\d?)[08] ¤(?<price>[\d.]+)(?=$| ¤)/,
 ];

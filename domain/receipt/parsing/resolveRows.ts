@@ -1,3 +1,4 @@
+import { distance } from 'fastest-levenshtein';
 import { multiplyDecimal } from '../../common/decimal';
 import { attachDetails, calculateTotal, explainsAmount } from './attachDetails';
 import { findExactCount } from './matchQuantity';
@@ -68,6 +69,22 @@ function joinWrappedNames(rows: readonly ParsedRow[]): void {
   });
 }
 
+function differsByOneDigit(left: number, right: number): boolean {
+  return distance(left.toFixed(2), right.toFixed(2)) <= 1;
+}
+
+/** True when weight × rate is not `amount`, and only a misread weight explains it. */
+function isMisreadWeight(weight: number, rate: number, amount: number) {
+  const isOtherwiseExplained =
+    differsByOneDigit(weight * rate, amount) ||
+    differsByOneDigit(amount / weight, rate);
+  // A whole number is the last digit of a broken weight: "2.02(1 kg".
+  return (
+    !isOtherwiseExplained &&
+    (Number.isInteger(weight) || differsByOneDigit(amount / rate, weight))
+  );
+}
+
 /** Derives the missing one of a row's count, unit price and amount. */
 function completeQuantity(row: ParsedRow): void {
   const { quantity, amount } = row;
@@ -75,10 +92,17 @@ function completeQuantity(row: ParsedRow): void {
     const count = findExactCount(amount ?? 0, quantity.unitPrice ?? 0) ?? 1;
     row.quantity = { ...quantity, count };
   }
-  if (quantity?.kind === 'weight' && !quantity.weight && quantity.rate) {
-    const { price, unit } = quantity.rate;
-    const weight = amount ? { amount: amount / price, unit } : null;
-    row.quantity = { ...quantity, weight };
+  if (quantity?.kind === 'weight' && quantity.rate && amount) {
+    const { weight, rate } = quantity;
+    const isDerived =
+      !weight ||
+      (weight.unit === rate.unit &&
+        isMisreadWeight(weight.amount, rate.price, amount));
+    const derivedWeight = {
+      amount: Math.abs(amount) / rate.price,
+      unit: rate.unit,
+    };
+    if (isDerived) row.quantity = { ...quantity, weight: derivedWeight };
   }
   row.amount ??= calculateTotal(row.quantity);
 }

@@ -32,5 +32,7 @@ grp=grape wmelon=watermelon pto=potato crt=carrot carrt=carrot nvl=navel russ=ru
 ket=ketchup bnz=beanz hnz=heinz bgr=burger brgr=burger grv=gravy dmp=dumpling dump=dumpling sld=salad psta=pasta mnce=mince
 chd=cheddar chedd=cheddar mzrl=mozzarella yg=yogurt nod=noodle cad=cadbury mcv=mcvities kell=kellogg hug=huggies
 drum=drumstick rotis=rotisserie pnb=peanut+butter hom=homo crmy=creamy
+shp=shrimp shrmp=shrimp icm=ice+cream icecrm=ice+cream philly=philadelphia phila=philadelphia probio=probiotic qch=quiche bskt=basket
+wlk=walkers wlkr=walkers warb=warburtons hummas=hummus
 flav=flavour flvr=flavour flavor=flavour flavored=flavour flavoured=flavour
 `;

@@ -54,7 +54,7 @@ canned chilli/con carne
 coconut milk
 coconut cream
 coconut water
-almond milk/almond beverage/almondmilk | | almond breeze, silk almond, unsweetened almond
+almond milk/almond beverage/almond vanilla/almond original/almondmilk | | almond breeze, silk almond, unsweetened almond
 oat milk/oat beverage/oat drink/oatmilk | | oatly
 soy milk/soya milk/soy beverage/soya drink/soymilk
 rice milk
@@ -71,11 +71,11 @@ whipped cream/whipped topping/cool whip
 cream cheese/soft cheese/cream cheese spread | | philadelphia
 cottage cheese
 coffee creamer/creamer/coffee cream/coffee whitener/half half | | coffee mate, coffeemate, international delight
-bread/loaf/loaves/sandwich bread/sandwich loaf/toast bread | sourdough, baguette, ciabatta, bloomer, boule, batard, rye bread, pumpernickel | hovis, warburtons, kingsmill, helgas, dempsters, tip top, wonder bread, natures own, daves killer
+bread/loaf/loaves/sandwich bread/sandwich loaf/toast bread | sourdough, baguette, ciabatta, bloomer, boule, batard, rye bread/light rye/dark rye, pumpernickel | hovis, warburtons, kingsmill, helgas, dempsters, tip top, wonder bread, natures own, daves killer
 garlic bread
 brioche
 flatbread/flat bread | naan/naan bread, pita/pitta/pita bread/pitta bread, roti, focaccia
-buns/bread rolls/white rolls/crusty rolls/seeded rolls/potato rolls/sandwich rolls/dinner rolls/hamburger buns/sausage buns/finger rolls/bakery rolls/floury rolls/turkish rolls/burger buns/hot dog buns/hot dog rolls/baps/kaiser
+buns/bread rolls/white rolls/crusty rolls/seeded rolls/potato rolls/sandwich rolls/dinner rolls/hamburger buns/brioche rolls/brioche buns/wholemeal rolls/sausage buns/finger rolls/bakery rolls/floury rolls/turkish rolls/burger buns/hot dog buns/hot dog rolls/baps/kaiser
 tortillas/flour tortillas/corn tortillas/tortilla wraps/wraps
 taco shells
 noodles/rice sticks | ramen, udon, soba, vermicelli | indomie, maruchan
@@ -131,7 +131,7 @@ croissants
 hot cross buns
 cinnamon rolls/cinnamon buns
 scones
-pastry/turnover/cobbler/bakewell/macaroons/danish/strudel/eclairs
+pastry/choux/choux buns/turnover/cobbler/bakewell/macaroons/danish/strudel/eclairs
 dough/crust
 cookie dough
 pain au chocolat
@@ -147,15 +147,15 @@ baking mix/bread mix/cornbread/corn bread/cake mix/brownie mix/muffin mix/cookie
 frosting/icing
 cake/sponge cake/cheesecake/cupcakes/gateau
 brownies
-pie/tart/crumble/pasty/quiche
-pudding/rice pudding/muller rice/tiramisu/profiteroles/fool/parfait/compote/custard/mousse/trifle/dessert
+pie/tart/crumble/pasty/quiche/mince pies | | pukka, ginsters
+pudding/creme caramel/creme brulee/rice pudding/muller rice/tiramisu/profiteroles/fool/parfait/compote/custard/mousse/trifle/dessert
 soup/bisque/chowder | minestrone | progresso
 stew/casserole/hotpot/stroganoff/fajitas/tacos/satay/parmigiana/piccata/wellington/pate
 curry/korma/tikka/vindaloo/biryani/butter chicken
 fried rice/risotto/pilaf/paella
 stir fry/chow mein/pad thai
 mac cheese/macaroni cheese/shells cheese/shells cheddar/mac cheddar/macaroni cheddar/kraft dinner/kd
-lasagne/lasagna/pasta bake
+lasagne/lasagna/pasta bake/cannelloni/manicotti/carbonara
 ravioli/tortellini/gnocchi
 dumplings/gyoza/potstickers/wontons/pierogies/perogies/bao/dim sum
 spring rolls/egg rolls/samosas
@@ -211,7 +211,7 @@ bars
 crackers | saltines, crispbread, water biscuits | jacobs, carrs, tuc, ritz, premium plus, breton, vita weat, sakata, arnotts shapes, triscuit, wheat thins, cheez, goldfish, ryvita, mini cheddars, jatz, salada
 rice cakes/rice thins/corn thins/corn cakes
 breadsticks/bread sticks
-cookies/biscuits | sandwich cremes, shortbread, malted milk, bourbon creams, digestives, hobnobs, wafers, biscotti, custard creams | jaffa cakes, tunnocks, bahlsen, oreo, mcvities, belvita, bear paws, scotch finger, chips ahoy, tim tam
+cookies/biscuits | sandwich cremes, shortbread, fig rolls, malted milk, bourbon creams, digestives, hobnobs, wafers, biscotti, custard creams | jaffa cakes, tunnocks, bahlsen, oreo, mcvities, belvita, bear paws, scotch finger, chips ahoy, tim tam
 chips | potato chips/pot chips/crisps/potato crisps/kettle chips, tortilla chips/corn chips/nacho chips/nachos
 potato chips | | lays, pringles, ruffles, walkers, miss vickies, old dutch, cape cod, salt vinegar, sour cream onion, smiths, mccoys, seabrook, tyrrells
 tortilla chips | | doritos, tostitos
@@ -222,8 +222,8 @@ pretzels/pretzel crisps
 trail mix
 jerky
 seaweed/nori
-candy/candied/crystallised/crystallized/glace/sweets/lollies/gummies/gummy/gummi/bears/licorice/liquorice/jelly beans/toffee/fudge/lollipops | | haribo, skittles, twizzlers
-chocolate/bittersweet/semisweet | truffles, peanut butter cups, easter eggs | galaxy, mars, wispa, tonys, after eight, cadbury, lindt, lindor, hersheys, toblerone, kitkat/kit kat, snickers, twix, maltesers, reeses, kinder, terrys, whittakers, ghirardelli, milka, milkybar, ferrero
+candy/candied/crystallised/crystallized/glace/sweets/lollies/gummies/gummy/gummi/bears/licorice/liquorice/jelly beans/toffee/fudge/lollipops | | haribo, swizzels, maynards, rowntrees, starburst, skittles, twizzlers
+chocolate/bittersweet/semisweet | truffles, peanut butter cups, easter eggs | galaxy, mars, aero, twirl, rolo, revels, minstrels, wispa, tonys, after eight, cadbury, lindt, lindor, hersheys, toblerone, kitkat/kit kat, snickers, twix, maltesers, reeses, kinder, terrys, whittakers, ghirardelli, milka, milkybar, ferrero
 marshmallows
 gum
 ice cream/icecream/gelato | | viennetta, nuii, haagen dazs, ben jerrys, breyers, chapmans, blue bell, magnum

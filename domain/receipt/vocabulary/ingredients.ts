@@ -4,7 +4,7 @@ export const FLAVOURINGS = `
 salt | sea salt, table salt, kosher salt
 black pepper/pepper/peppercorns/ground pepper/cracked pepper/black peppercorns
 sugar | white sugar/granulated sugar, caster sugar, cane sugar, raw sugar | domino sugar, silver spoon, tate lyle, redpath
-brown sugar/demerara/muscovado/yellow sugar/demerara sugar
+brown sugar/demerara/muscovado/dark sugar/golden sugar/yellow sugar/demerara sugar
 icing sugar/powdered sugar/confectioners sugar
 honey
 cinnamon/cinnamon sticks
@@ -70,7 +70,7 @@ arugula/rocket
 bok choy/pak choi/bok choi/choy
 cucumbers/cukes
 bell peppers/peppers/bell pepper/capsicum/sweet peppers/sweet pepper/red pepper/green pepper/yellow pepper/orange pepper/orange peppers/red bell/green bell/red bell pepper/green bell pepper/yellow bell pepper/orange bell pepper/romano peppers/mixed pepper/mini pepper/red sweet pep/green sweet pep/yellow sweet pep
-mushrooms | cremini, portobello/portabella, shiitake, enoki, baby bella, oyster mushrooms, chestnut mushrooms
+mushrooms/closed cups | cremini/crimini, portobello/portabella, shiitake, enoki, baby bella, oyster mushrooms, chestnut mushrooms
 green beans/string beans/french beans/runner beans/fine beans/round beans/haricots verts
 snap peas/snow peas/mangetout/sugar snap/sugar snap peas
 zucchini/courgettes/zucchini squash
@@ -91,9 +91,9 @@ sprouts | brussels sprouts, bean sprouts
 
 export const INGREDIENTS = `
 milk | whole milk/vitamin milk/full cream milk/homo milk/homogenized, skim milk/skimmed milk/skimmed, semi skimmed milk/semi skimmed, long life milk/uht milk | lactaid, natrel, neilson, beatrice, dairyland, sealtest, fairlife, cravendale
-butter/sweet cream butter/salted but/unsalted but/salted butt/unsalted butt | | lurpak, western star
+butter/sweet cream butter/garlic butter/salted but/unsalted but/salted butt/unsalted butt | | lurpak, western star
 cream | heavy cream/whipping cream/double cream/thickened cream/thick cream/heavy whipping, single cream/light cream/table cream
-eggs/white eggs/grade brown/grade large/free run large/free range large | | egglands
+eggs/white eggs/grade brown/grade large/free run large/free range large | | egglands, happy hens, happy egg
 egg whites/liquid eggs
 chocolate/chocolate bar/chocolate block | milk chocolate/milk chocolate bar, dark chocolate, white chocolate
 cocoa/cocoa powder/cacao
@@ -113,7 +113,7 @@ water/bottled water/spring water/drinking water/still water/mineral water/purifi
 
 export const STAPLES = `
 rice | basmati, jasmine rice, arborio, sushi rice, risotto rice, long grain, calrose | sunrice, mahatma, tilda
-pasta | rice pasta, lentil pasta, egg pasta, lasagne pasta/lasagna pasta, spaghetti, penne, fusilli, macaroni/elbows, rigatoni, linguine, fettuccine, tagliatelle, farfalle, rotini, orzo, ziti, angel hair, conchiglie, pappardelle, bucatini, rotelle, orecchiette, tagliolini, cavatappi, gemelli, ditalini, capellini, manicotti, cannelloni, pasta shells, spaghettini, lasagne sheets/lasagna sheets/lasagna noodles | barilla, de cecco, catelli, san remo, ronzoni, creamette, muellers, garofalo
+pasta | rice pasta, lentil pasta, egg pasta, lasagne pasta/lasagna pasta, spaghetti, penne, fusilli, macaroni/elbows, rigatoni, linguine, fettuccine, tagliatelle, farfalle, rotini, orzo, ziti, angel hair, conchiglie, pappardelle, bucatini, rotelle, orecchiette, tagliolini, cavatappi, gemelli, ditalini, capellini, pasta twists, pasta shells, spaghettini, lasagne sheets/lasagna sheets/lasagna noodles | barilla, de cecco, catelli, san remo, ronzoni, creamette, muellers, garofalo
 oats/rolled oats/oatmeal/porridge/porridge oats/quick oats/steel cut oats
 quinoa
 couscous/cous cous
@@ -126,9 +126,9 @@ lentils/dal/dhal/masoor
 split peas/green split peas/yellow split peas
 black eyed peas/blackeye peas
 edamame
-tofu/bean curd
+tofu/bean curd/egg tofu
 tempeh
-cheese/string cheese/cheese sticks/american singles/sliced swiss/milk cheese | cheddar/mature cheddar/sharp cheddar, roquefort, mozzarella, parmesan/parmigiano/reggiano, feta/fetta, gouda, brie, camembert, provolone, havarti, edam, emmental, gruyere, halloumi/haloumi, colby, monterey jack, pepper jack, muenster, asiago, pecorino, manchego, stilton, gorgonzola, red leicester, grana padano, paneer, bocconcini, queso, cotija, oaxaca, romano, fontina, burrata, chevre, jarlsberg, wensleydale, double gloucester | babybel, leerdammer, boursin, cathedral city, kraft singles, cheestrings
+cheese/string cheese/cheese sticks/american singles/sliced swiss/milk cheese | cheddar/mature cheddar/sharp cheddar, roquefort, mozzarella, parmesan/parmigiano/reggiano, feta/fetta, gouda, brie, camembert, provolone, havarti, edam, emmental, gruyere, halloumi/haloumi, colby, monterey jack, pepper jack, muenster, asiago, pecorino/pecorino romano, manchego, stilton, gorgonzola, red leicester, grana padano, paneer, bocconcini, queso, cotija, oaxaca, romano, fontina, burrata, chevre, jarlsberg, wensleydale, double gloucester | babybel, leerdammer, boursin, cathedral city, kraft singles, cheestrings
 ricotta/ricotta cheese
 mascarpone
 chicken/chicken steaks | chicken breast/chicken tenders/boneless breast, chicken thighs/boneless thighs, chicken wings/split wings/party wings, chicken drumsticks/drumsticks/chicken legs, chicken leg quarters/leg quarters, ground chicken/chicken mince
@@ -139,7 +139,7 @@ lamb/lamb chops/lamb mince/ground lamb/lamb steaks
 veal
 beef | ground beef/beef mince/minced beef/mince/steak mince/ground chuck/ground sirloin/hamburger meat, steak/beef steak, brisket, chuck roast
 steak | sirloin, ribeye/rib eye, striploin, porterhouse, scotch fillet, rump, flank, filet mignon
-pork/pork chops/pork loin/pork steaks/pork sirloin/pork mince/ground pork/back ribs/spare ribs/side ribs/al pastor
+pork/pork chops/pork loin/pork steaks/pork sirloin/pork mince/ground pork/back ribs/spare ribs/side ribs/louis ribs/pork ribs/al pastor
 bacon/rashers/turkey bacon | pancetta, lardons
 ham/gammon/ham steak | prosciutto
 fish | salmon/salmon steaks/sockeye, sole, cod, haddock, tilapia, trout, halibut, pollock, basa, hake, barramundi, sea bass, catfish, plaice

@@ -61,7 +61,7 @@ cough medicine/cough syrup/cough
 throat lozenges/lozenges/cough drops
 antacid | | tums, gaviscon
 vitamins/multivitamins | | centrum
-supplements/fish oil/liver oil/protein powder/probiotics
+supplements/fish oil/liver oil/protein powder
 bandages/plasters/band aid/bandaid | | elastoplast
 ointment
 batteries | | duracell, energizer
@@ -86,6 +86,8 @@ greeting card/birthday card/gift card
 magazine/book/newspaper
 toy
 trash can/pedal bin
+basket/hamper/hanger/rack/mat
+leash/collar/dog spray/dog toy/cat toy/dog bowl/dog bed
 plates/cutlery/mug/pan/tray/container
 cooker/maker/grinder/peeler/opener/dispenser/holder/brush
 clothing/shirt/socks/shorts/pants/towel
