@@ -1,5 +1,6 @@
 import pluralize from 'pluralize';
 import { memoizeByValue } from '../domain/common/memoize';
+import { toShelfLife } from '../domain/items/shelfLife';
 import { roundDuration, toPercent } from '../domain/reserve/rounding';
 import { getDisplayUnit } from '../domain/units/displayUnit';
 import { convertQuantity } from '../domain/units/units';
@@ -8,8 +9,6 @@ import { inflectUnit } from './labels';
 export { inflectUnit };
 
 const NO_VALUE = '—';
-const DAYS_PER_MONTH = 30;
-const MAX_SHELF_LIFE_IN_MONTHS = 24;
 
 const decimalFormat = new Intl.NumberFormat(undefined, {
   maximumFractionDigits: 2,
@@ -85,17 +84,8 @@ export function formatQuantityPair(
 
 /** "5 days", "18 months", "30 years". */
 export function formatShelfLife(monthCount: number): string {
-  if (monthCount < 1) {
-    return formatCount(
-      Math.max(1, Math.round(monthCount * DAYS_PER_MONTH)),
-      'day',
-    );
-  }
-  const isWholeYears =
-    monthCount > MAX_SHELF_LIFE_IN_MONTHS && monthCount % 12 === 0;
-  return isWholeYears
-    ? formatCount(monthCount / 12, 'year')
-    : formatCount(monthCount, 'month');
+  const { count, unit } = toShelfLife(monthCount);
+  return formatCount(count, unit);
 }
 
 /** Uses the currency's own decimals: "$2.00", "¥500". */

@@ -1,8 +1,10 @@
+import { findContainer } from '../domain/catalog/containers';
+import type { ItemInput } from '../domain/items/item';
 import type { Pack } from '../domain/items/packs';
 import { getLargerUnit } from '../domain/units/displayUnit';
 import { getConversionFactor } from '../domain/units/units';
 import { inflectUnit } from './labels';
-import { formatMoney } from './numbers';
+import { formatMoney, formatWithUnit } from './numbers';
 
 /** "$3.98 per kg", "$0.45 per can". Returns undefined for a pack without a price. */
 export function formatUnitPrice(
@@ -15,4 +17,15 @@ export function formatUnitPrice(
   const unitPrice =
     (price / size) * (getConversionFactor(priceUnit, unit) ?? 1);
   return `${formatMoney(unitPrice, currency)} per ${inflectUnit(1, priceUnit)}`;
+}
+
+/** "Pack of 2 kg", and "Bucket of 37 lb" for a container of a long-term catalogue entry. */
+export function formatPackName(
+  item: Pick<ItemInput, 'catalogKey' | 'unit'>,
+  size: number,
+): string {
+  const amount = formatWithUnit(size, item.unit);
+  const container = findContainer(item, size);
+  if (container === 'bucket') return `Bucket of ${amount}`;
+  return container ? `#10 can of ${amount}` : `Pack of ${amount}`;
 }

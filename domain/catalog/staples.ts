@@ -7,11 +7,12 @@ type StapleEntry = Omit<CatalogEntry, 'weeklyUse'> &
 const BULK_PACKS = { pack: [5, 'kg'], usPack: [10, 'lb'] } as const;
 const SMALL_PACKS = { pack: [2, 'kg'], usPack: [4, 'lb'] } as const;
 
-/** The shelf lives of dry foods assume sealed, cool storage. */
+/** The shelf lives of dry foods assume sealed, cool storage. docs/rules.md gives the source of each figure. */
 const STAPLE_ENTRIES: readonly StapleEntry[] = [
   {
     key: 'long-term-rice',
     name: 'Long-term white rice',
+    containerPounds: { '#10 can': 5.3, bucket: 36 },
     category: 'Grains',
     ...BULK_PACKS,
     shelfLifeMonths: 360,
@@ -19,6 +20,8 @@ const STAPLE_ENTRIES: readonly StapleEntry[] = [
   {
     key: 'long-term-oats',
     name: 'Long-term oats',
+    aliases: 'rolled oats, oatmeal',
+    containerPounds: { '#10 can': 2.5, bucket: 20 },
     category: 'Grains',
     ...SMALL_PACKS,
     shelfLifeMonths: 360,
@@ -26,6 +29,8 @@ const STAPLE_ENTRIES: readonly StapleEntry[] = [
   {
     key: 'long-term-pasta',
     name: 'Long-term pasta',
+    aliases: 'macaroni',
+    containerPounds: { '#10 can': 3.1, bucket: 21 },
     category: 'Grains',
     ...SMALL_PACKS,
     shelfLifeMonths: 360,
@@ -33,6 +38,8 @@ const STAPLE_ENTRIES: readonly StapleEntry[] = [
   {
     key: 'long-term-wheat',
     name: 'Long-term wheat',
+    aliases: 'wheat berries, hard red wheat, hard white wheat',
+    containerPounds: { '#10 can': 5, bucket: 37 },
     category: 'Grains',
     ...BULK_PACKS,
     shelfLifeMonths: 360,
@@ -40,6 +47,8 @@ const STAPLE_ENTRIES: readonly StapleEntry[] = [
   {
     key: 'long-term-beans',
     name: 'Long-term dried beans',
+    aliases: 'dry beans, pinto beans',
+    containerPounds: { '#10 can': 5.6, bucket: 35 },
     category: 'Pulses',
     icon: 'bean',
     ...SMALL_PACKS,
@@ -48,6 +57,8 @@ const STAPLE_ENTRIES: readonly StapleEntry[] = [
   {
     key: 'long-term-soybeans',
     name: 'Long-term soybeans',
+    aliases: 'soya beans',
+    containerPounds: { '#10 can': 5, bucket: 33 },
     category: 'Pulses',
     icon: 'bean',
     ...SMALL_PACKS,
@@ -56,6 +67,8 @@ const STAPLE_ENTRIES: readonly StapleEntry[] = [
   {
     key: 'long-term-milk',
     name: 'Long-term powdered milk',
+    aliases: 'dry milk, milk powder, nonfat dry milk',
+    containerPounds: { '#10 can': 3, bucket: 29 },
     category: 'Dairy',
     icon: 'milk',
     pack: [1, 'kg'],
@@ -65,6 +78,7 @@ const STAPLE_ENTRIES: readonly StapleEntry[] = [
   {
     key: 'long-term-sugar',
     name: 'Long-term sugar',
+    containerPounds: { '#10 can': 5.7, bucket: 35 },
     category: 'Baking',
     icon: 'cuboid',
     ...SMALL_PACKS,
@@ -80,12 +94,13 @@ const STAPLE_ENTRIES: readonly StapleEntry[] = [
   },
 ];
 
-/** The foods that close a calorie gap. */
+/** The long-term entries of the catalogue. They are also the foods that close a calorie gap. */
 export const STAPLE_SUGGESTIONS: Suggestion[] = STAPLE_ENTRIES.flatMap(
   ({ category, ...entry }) =>
     createSuggestions({
       kind: 'food',
       category,
+      isLongTerm: true,
       defaults: { icon: 'wheat', buyEvery: 4 },
       entries: [{ ...entry, weeklyUse: 0 }],
     }),

@@ -16,7 +16,9 @@ export type Suggestion = {
   usPackSize: number;
   icon: ItemIconName;
   keepsReserve: boolean;
+  isLongTerm: boolean;
   shelfLifeMonths: number | null;
+  containerPounds: CatalogEntry['containerPounds'];
   /** In `unit`, per `usageBasis`. `createItemInput` scales it to a household. */
   weeklyUse: number;
   usageBasis: UsageBasis;
@@ -32,7 +34,7 @@ function getShelfLifeMonths(entry: CatalogEntry): number | null {
 
 /** Expands the entries of `section`, filling in omitted fields. */
 export function createSuggestions(section: CatalogSection): Suggestion[] {
-  const { kind, category, defaults } = section;
+  const { kind, category, defaults, isLongTerm = false } = section;
   return section.entries.map(entry => {
     const [packSize, unit] = entry.pack;
     const [usPackSize, usUnit] = entry.usPack ?? entry.pack;
@@ -47,7 +49,9 @@ export function createSuggestions(section: CatalogSection): Suggestion[] {
       usPackSize,
       icon: entry.icon ?? defaults.icon,
       keepsReserve: entry.keepsReserve ?? defaults.keepsReserve ?? true,
+      isLongTerm,
       shelfLifeMonths: getShelfLifeMonths(entry),
+      containerPounds: entry.containerPounds,
       weeklyUse: entry.weeklyUse,
       usageBasis: entry.usageBasis ?? defaults.usageBasis ?? 'person',
       buyEvery: entry.buyEvery ?? defaults.buyEvery,

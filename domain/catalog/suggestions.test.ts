@@ -161,6 +161,7 @@ describe('searchSuggestions', () => {
       'Rice noodles',
       'Rice cakes',
       'Brown rice',
+      'Long-term white rice',
       'Vinegar',
     ]);
   });
@@ -186,6 +187,10 @@ describe('searchSuggestions', () => {
     expect(searchSuggestions('cheddar feta')).toEqual([]);
   });
 
+  test('finds a singular name by its plural', () => {
+    expect(getNames(searchSuggestions('soaps'))).toContain('Bar soap');
+  });
+
   test('filters by kind', () => {
     expect(getNames(searchSuggestions('coffee', 'supply'))).toEqual([
       'Coffee filters',
@@ -193,7 +198,7 @@ describe('searchSuggestions', () => {
   });
 
   test('returns catalogue order for a blank query', () => {
-    expect(searchSuggestions(' ', 'food')).toEqual(filterByKind('food'));
+    expect(searchSuggestions(' ', 'supply')).toEqual(filterByKind('supply'));
   });
 });
 

@@ -1,6 +1,8 @@
 import pluralize from 'pluralize';
 import { weakMapMemoize } from 'reselect';
+import { listContainers } from './containers';
 import { CATALOG_SECTIONS } from './sections';
+import { STAPLE_SUGGESTIONS } from './staples';
 import { createSuggestions, type Suggestion } from './suggestion';
 import type { ItemKind } from '../items/categories';
 import { roundDecimal } from '../common/decimal';
@@ -16,6 +18,12 @@ type MemberCounts = { adults: number; children: number; pets: number };
 /** In category display order. */
 export const SUGGESTION_CATALOG: Suggestion[] =
   CATALOG_SECTIONS.flatMap(createSuggestions);
+
+/** What the user can browse: the everyday entries, then the long-term ones. */
+export const BROWSABLE_SUGGESTIONS = [
+  ...SUGGESTION_CATALOG,
+  ...STAPLE_SUGGESTIONS,
+];
 
 /** Staples that store well and that most households use. */
 export const STARTER_SUGGESTION_KEYS: Record<ItemKind, readonly string[]> = {
@@ -48,14 +56,17 @@ function normalizeTerm(text: string): string {
   return normalizeText(text.replace(/-/g, ' ').replace(/&/g, ' and '));
 }
 
-const SEARCH_ENTRIES = SUGGESTION_CATALOG.map(suggestion => {
+const SEARCH_ENTRIES = BROWSABLE_SUGGESTIONS.map(suggestion => {
   const name = normalizeTerm(suggestion.name);
   return { suggestion, name, terms: [name, ...suggestion.aliases] };
 });
 
+/** An alias never resolves to a long-term entry, whose shelf life holds only for sealed food. */
 const SUGGESTIONS_BY_TERM = new Map(
-  SEARCH_ENTRIES.flatMap(({ suggestion, terms }) =>
-    terms.map(term => [term, suggestion] as const),
+  SEARCH_ENTRIES.flatMap(({ suggestion, name, terms }) =>
+    (suggestion.isLongTerm ? [name] : terms).map(
+      term => [term, suggestion] as const,
+    ),
   ),
 );
 
@@ -161,17 +172,21 @@ export function createItemInput(
     unit,
     packSize: unitSystem === 'us' ? suggestion.usPackSize : suggestion.packSize,
     packPrice: 0,
-    weeklyUse: roundEstimate(
-      suggestion.weeklyUse * consumerCount * conversionFactor,
-    ),
+    weeklyUse: suggestion.isLongTerm
+      ? 0
+      : roundEstimate(suggestion.weeklyUse * consumerCount * conversionFactor),
     buyEvery: suggestion.buyEvery,
     pantryQty: 0,
     reserveQty: 0,
     barcode: null,
     keepsReserve: suggestion.keepsReserve,
     shelfLifeMonths: suggestion.shelfLifeMonths,
-    otherPacks: [],
-    isLongTerm: false,
+    otherPacks: listContainers(suggestion, unit).map(({ size }) => ({
+      size,
+      barcode: null,
+      price: 0,
+    })),
+    isLongTerm: suggestion.isLongTerm,
     longTermGoal: null,
     catalogKey: suggestion.key,
   };

@@ -16,6 +16,9 @@ type EntryDefaults = {
   usageBasis?: UsageBasis;
 };
 
+/** The containers of long-term storage: a #10 can and a 5-gallon bucket. Both are unit ids too. */
+export type Container = '#10 can' | 'bucket';
+
 export type CatalogEntry = Partial<EntryDefaults> & {
   /** Items store it as `catalogKey`, so it never changes. */
   key: string;
@@ -41,11 +44,14 @@ export type CatalogEntry = Partial<EntryDefaults> & {
   shelfLifeMonths?: number;
   /** Replaces `shelfLifeMonths` where FoodKeeper gives days or weeks. */
   shelfLifeDays?: number;
+  /** What each container holds. They become the item's other packs. */
+  containerPounds?: Record<Container, number>;
 };
 
 export type CatalogSection = {
   kind: ItemKind;
   category: Category;
   defaults: EntryDefaults;
+  isLongTerm?: boolean;
   entries: readonly CatalogEntry[];
 };

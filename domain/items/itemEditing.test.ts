@@ -5,7 +5,9 @@ import {
   createBlankItem,
   getCategoryForKind,
   getItemChanges,
+  getPackWeeks,
   invertPackRate,
+  isPackRateTooCoarse,
 } from './itemEditing';
 
 test.each([
@@ -49,3 +51,26 @@ test.each([
 ])('converts %d %s to %s', (quantity, unit, toUnit, expected) => {
   expect(convertMeasurement({ quantity, unit }, toUnit)).toEqual(expected);
 });
+
+test.each([
+  [1, 3],
+  [100, 26],
+  [450, 70],
+])('a pack of %d that lasts %d weeks reads back as typed', (size, weeks) => {
+  expect(getPackWeeks(size, invertPackRate(size, weeks))).toBe(weeks);
+});
+
+test.each([
+  [1, 70, true],
+  [0.1, 26, true],
+  [1, 52, false],
+  [450, 70, false],
+])(
+  'a pack of %d that lasts %d weeks needs a smaller unit: %p',
+  (packSize, packWeeks, expected) => {
+    const weeklyUse = invertPackRate(packSize, packWeeks);
+    expect(isPackRateTooCoarse({ packSize, weeklyUse, packWeeks })).toBe(
+      expected,
+    );
+  },
+);

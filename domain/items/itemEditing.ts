@@ -1,12 +1,14 @@
 import { CATEGORIES, DEFAULT_CATEGORY, type ItemKind } from './categories';
 import { divideDecimals, roundDecimal } from '../common/decimal';
-import type { ItemInput } from './item';
+import type { ItemInput, StorageMode } from './item';
 import { getConversionFactor, type UnitSystem } from '../units/units';
 
 export type Measurement = { quantity: number; unit: string };
 
 const MIN_QUANTITY = 0.01;
 const MAX_ROUNDING_ERROR = 0.05;
+const MAX_PACK_WEEKS_ERROR = 0.1;
+const WHOLE_WEEKS_TOLERANCE = 0.02;
 const DEFAULT_FOOD_UNITS = { metric: 'kg', us: 'lb' };
 
 export function createBlankItem(
@@ -32,6 +34,11 @@ export function createBlankItem(
     longTermGoal: null,
     catalogKey: null,
   };
+}
+
+/** The inverse of `getStorageMode`. */
+export function toStorageFields(mode: StorageMode) {
+  return { keepsReserve: mode !== 'fresh', isLongTerm: mode === 'longTerm' };
 }
 
 /** Returns the fields of `input` that differ from `item`. With a new unit, every quantity differs. */
@@ -62,6 +69,27 @@ export function getCategoryForKind(category: string, kind: ItemKind): string {
  */
 export function invertPackRate(packSize: number, rate: number): number {
   return rate === 0 ? 0 : roundDecimal(divideDecimals(packSize, rate));
+}
+
+/** Returns the weeks that one pack lasts, as a whole number where that gives the same weekly use: 3, not 3.03. */
+export function getPackWeeks(packSize: number, weeklyUse: number): number {
+  const weekCount = invertPackRate(packSize, weeklyUse);
+  const wholeCount = Math.round(weekCount);
+  const isWhole =
+    Math.abs(wholeCount - weekCount) <= weekCount * WHOLE_WEEKS_TOLERANCE &&
+    invertPackRate(packSize, wholeCount) === weeklyUse;
+  return isWhole ? wholeCount : weekCount;
+}
+
+/** True when `weeklyUse`, at two decimals, makes a pack last over 10% more or less than `packWeeks`. */
+export function isPackRateTooCoarse({
+  packSize,
+  weeklyUse,
+  packWeeks,
+}: Record<'packSize' | 'weeklyUse' | 'packWeeks', number>): boolean {
+  if (packSize === 0 || packWeeks === 0) return false;
+  const error = Math.abs(invertPackRate(packSize, weeklyUse) - packWeeks);
+  return error > packWeeks * MAX_PACK_WEEKS_ERROR;
 }
 
 /**

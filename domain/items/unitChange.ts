@@ -8,7 +8,7 @@ import { getUnitFactor, type UnitBasis } from './packs';
 const MIN_QUANTITY = 0.01;
 
 /** A positive quantity never becomes 0. */
-function scaleQuantity(quantity: number, factor: number): number {
+export function scaleQuantity(quantity: number, factor: number): number {
   if (quantity === 0) return 0;
   return Math.max(MIN_QUANTITY, multiplyDecimal(quantity, factor));
 }

@@ -9,13 +9,13 @@ import {
   subtractDecimals,
 } from '../common/decimal';
 import type { Item } from '../items/item';
+import { DAYS_PER_MONTH } from '../items/shelfLife';
 import { memoizeByValue } from '../common/memoize';
 import { compareStrings } from '../common/text';
 import { type Batch, sumBatches } from './batch';
 
 type ShelfLifeFields = Pick<Item, 'shelfLifeMonths'>;
 
-const DAYS_PER_MONTH = 30;
 const AFTER_EVERY_DATE = '9999-99-99';
 
 /** Memoised, because thousands of batches share a few dates and shelf lives. */

@@ -16,6 +16,10 @@ export function getLargerUnit(unit: string): string {
   return LARGER_UNITS.get(unit)?.unit ?? unit;
 }
 
+export function getSmallerUnit(unit: string): string | undefined {
+  return [...LARGER_UNITS].find(([, larger]) => larger.unit === unit)?.[0];
+}
+
 /** Returns the unit in which a person would say `quantity`: kg for 10,000 g, but g for 1,234 g. */
 export function getDisplayUnit(quantity: number, unit: string): string {
   const larger = LARGER_UNITS.get(unit);

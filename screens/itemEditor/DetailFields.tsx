@@ -1,13 +1,11 @@
 import { useWatch } from 'react-hook-form';
 import { Field } from '../../components/Field';
-import { FormDecimalField } from '../../components/FormDecimalField';
 import { FormTextField } from '../../components/FormTextField';
 import { SegmentedControl } from '../../components/SegmentedControl';
-import { SwitchRow } from '../../components/SwitchRow';
-import { parseDecimal } from '../../domain/common/decimal';
-import { inflectNoun } from '../../i18n/numbers';
 import { CaloriesField } from '../common/calories/CaloriesField';
-import { toDraftItem } from './itemFormSchema';
+import { toDraftItem } from './formValues';
+import { OtherPacksField } from './packs/OtherPacksField';
+import { ShelfLifeField } from './ShelfLifeField';
 import type { ItemFormProps } from './useItemForm';
 
 const KIND_FIELD_LABEL = 'Listed under';
@@ -25,38 +23,18 @@ function DraftCaloriesField({ form: { control }, controller }: ItemFormProps) {
   );
 }
 
-/** The reserve settings, the barcode and the kind. */
-export function DetailFields({ form, controller }: ItemFormProps) {
+/** The shelf life, the calories, the barcode, the other packs and the kind. `itemId` is absent for a new item. */
+export function DetailFields({
+  form,
+  controller,
+  itemId,
+}: ItemFormProps & { itemId?: string }) {
   const { control } = form;
-  const [kind, keepsReserve, shelfLifeText] = useWatch({
-    control,
-    name: ['kind', 'keepsReserve', 'shelfLifeMonths'],
-  });
-  const switchCaption =
-    kind === 'food'
-      ? 'Turn off for fresh food'
-      : 'Turn off to buy it only as you need it';
+  const kind = useWatch({ control, name: 'kind' });
 
   return (
     <>
-      <SwitchRow
-        aria-label="Keep a reserve"
-        accessibilityHint={switchCaption}
-        title="Keep a reserve"
-        caption={switchCaption}
-        checked={keepsReserve}
-        onChange={checked => controller.changeKeepsReserve(checked)}
-      />
-      {keepsReserve && (
-        <FormDecimalField
-          control={control}
-          name="shelfLifeMonths"
-          label="Shelf life"
-          placeholder="Optional"
-          suffix={inflectNoun(parseDecimal(shelfLifeText) ?? 0, 'month')}
-          hint="Keeps the goal to what you’ll use in time."
-        />
-      )}
+      <ShelfLifeField form={form} controller={controller} />
       {kind === 'food' && (
         <DraftCaloriesField form={form} controller={controller} />
       )}
@@ -67,6 +45,7 @@ export function DetailFields({ form, controller }: ItemFormProps) {
         placeholder="Optional"
         keyboardType="number-pad"
       />
+      <OtherPacksField form={form} controller={controller} itemId={itemId} />
       <Field label={KIND_FIELD_LABEL}>
         <SegmentedControl
           label={KIND_FIELD_LABEL}

@@ -1,4 +1,3 @@
-import { useState } from 'react';
 import { useWatch } from 'react-hook-form';
 import { FieldRow } from '../../components/FieldRow';
 import { SelectField } from '../../components/SelectField';
@@ -15,18 +14,22 @@ import {
   selectActiveItems,
   selectHousehold,
 } from '../../store/selectors/records';
-import type { UnitChangeResult } from './ItemFormController';
 import { NameField } from './NameField';
-import { UnitChangeNotice } from './UnitChangeNotice';
 import { UnitField } from './UnitField';
 import type { ItemFormProps } from './useItemForm';
+
+type IdentityFieldsProps = ItemFormProps & {
+  isNew: boolean;
+  onChangeUnit: (unit: string) => void;
+};
 
 /** The name, category and unit. */
 export function IdentityFields({
   form: { control },
   controller,
   isNew,
-}: ItemFormProps & { isNew: boolean }) {
+  onChangeUnit,
+}: IdentityFieldsProps) {
   const { locale } = useServices();
   const household = useAppSelector(selectHousehold);
   const items = useAppSelector(selectActiveItems);
@@ -34,7 +37,6 @@ export function IdentityFields({
     control,
     name: ['kind', 'category', 'unit'],
   });
-  const [unitChange, setUnitChange] = useState<UnitChangeResult | null>(null);
 
   const categories = new Set([
     ...CATEGORIES[kind],
@@ -44,12 +46,9 @@ export function IdentityFields({
 
   function applySuggestion(suggestion: Suggestion) {
     const unitSystem = getUnitSystem(locale.getRegionCode());
-    const suggested = createItemInput(suggestion, household, unitSystem);
-    setUnitChange(controller.applySuggestion(suggested));
-  }
-
-  function changeUnit(nextUnit: string) {
-    setUnitChange(controller.changeUnit(nextUnit));
+    controller.applySuggestion(
+      createItemInput(suggestion, household, unitSystem),
+    );
   }
 
   return (
@@ -68,9 +67,8 @@ export function IdentityFields({
           value={category}
           onChange={value => controller.setValues({ category: value })}
         />
-        <UnitField value={unit} onChange={changeUnit} />
+        <UnitField value={unit} onChange={onChangeUnit} />
       </FieldRow>
-      {unitChange && <UnitChangeNotice result={unitChange} unit={unit} />}
     </>
   );
 }

@@ -1,18 +1,23 @@
-import type { PropsWithChildren } from 'react';
+import { type PropsWithChildren, useState } from 'react';
 import { useWatch } from 'react-hook-form';
 import { Button } from '../../components/Button';
 import { StackScreen } from '../../components/Screen';
 import { StackHeader } from '../../components/StackHeader';
 import type { Item, ItemInput } from '../../domain/items/item';
+import type { UnitChangeResult } from '../../domain/items/QuantityEntries';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useBusyAction } from '../../hooks/useBusyAction';
 import { useDiscardGuard } from '../../hooks/useDiscardGuard';
 import { GoalCard } from '../common/items/GoalCard';
 import { DeleteItemButton } from './DeleteItemButton';
 import { DetailFields } from './DetailFields';
+import { toDraftItem } from './formValues';
 import { IdentityFields } from './IdentityFields';
-import { type ItemForm, toDraftItem } from './itemFormSchema';
+import type { ItemForm } from './itemFormSchema';
+import { JoinItemNotice } from './packs/JoinItemNotice';
 import { QuantityFields } from './QuantityFields';
+import { StorageModeField } from './StorageModeField';
+import { UnitChangeNotice } from './UnitChangeNotice';
 import { useDuplicateCheck } from './useDuplicateCheck';
 import type { ItemFormProps } from './useItemForm';
 
@@ -41,6 +46,7 @@ export function ItemEditor({
   const leaveScreen = useDiscardGuard(form.formState.isDirty);
   const checkUniqueness = useDuplicateCheck({
     form,
+    controller,
     itemId: storedItem?.id,
     leaveScreen,
   });
@@ -51,6 +57,19 @@ export function ItemEditor({
       }
     }),
   );
+
+  const [unitChange, setUnitChange] = useState<{
+    unit: string;
+    result: UnitChangeResult | null;
+  } | null>(null);
+  const unit = useWatch({ control: form.control, name: 'unit' });
+  const formProps = { form, controller };
+  const isScanned = !storedItem && !!form.formState.defaultValues?.barcode;
+
+  function changeUnit(nextUnit: string) {
+    if (nextUnit === form.getValues('unit')) return;
+    setUnitChange({ unit: nextUnit, result: controller.changeUnit(nextUnit) });
+  }
 
   return (
     <StackScreen
@@ -68,10 +87,19 @@ export function ItemEditor({
       footer={<Button label="Save" busy={isSaving} onPress={submitForm} />}
     >
       {children}
+      {isScanned && <JoinItemNotice {...formProps} leaveScreen={leaveScreen} />}
       <DraftGoalCard control={form.control} />
-      <IdentityFields form={form} controller={controller} isNew={!storedItem} />
-      <QuantityFields form={form} controller={controller} />
-      <DetailFields form={form} controller={controller} />
+      <IdentityFields
+        {...formProps}
+        isNew={!storedItem}
+        onChangeUnit={changeUnit}
+      />
+      {unitChange?.unit === unit && unitChange.result && (
+        <UnitChangeNotice result={unitChange.result} unit={unit} />
+      )}
+      <StorageModeField {...formProps} />
+      <QuantityFields {...formProps} onChangeUnit={changeUnit} />
+      <DetailFields {...formProps} itemId={storedItem?.id} />
     </StackScreen>
   );
 }

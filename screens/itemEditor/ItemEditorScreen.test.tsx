@@ -3,6 +3,7 @@ import { findSuggestion } from '../../domain/catalog/suggestions';
 import { fillField, openTab, press, renderApp } from '../../test/renderApp';
 
 const BARCODE = '5012345678900';
+const OTHER_BARCODE = '0042563008123';
 
 async function openAddMenu(options) {
   const app = await renderApp(options);
@@ -98,12 +99,13 @@ describe('a new item', () => {
     });
   });
 
-  test('a suggestion for fresh food turns the reserve off', async () => {
+  test('a suggestion for fresh food sets its shelf life in days', async () => {
     await openNewItem();
     await fillField('Name', 'milk');
     await press('Fill in Milk');
-    expect(screen.getByRole('switch')).not.toBeChecked();
-    expect(screen.queryByLabelText('Shelf life')).toBeNull();
+    expect(screen.getByRole('radio', { name: 'Fresh' })).toBeChecked();
+    expectValue('Shelf life', '10');
+    expect(screen.getByLabelText('Counted in, days')).toBeOnTheScreen();
   });
 
   test('a suggestion keeps a typed pack size', async () => {
@@ -112,6 +114,35 @@ describe('a new item', () => {
     await fillField('Name', 'ric');
     await press('Fill in Rice');
     expectValue('Pack size', '25');
+  });
+
+  test('a suggestion keeps the unit of a typed quantity', async () => {
+    const { readItem } = await openNewItem();
+    await fillField('In reserve', '10');
+    await fillField('Name', 'rolled');
+    await press('Fill in Rolled oats');
+    await press('Save');
+    expect(await readItem('Rolled oats')).toMatchObject({
+      unit: 'lb',
+      reserveQty: 10,
+    });
+  });
+
+  test('a long-term suggestion takes a goal, and has a bucket', async () => {
+    const { readItem } = await openNewItem();
+    await press('Long-term', 'radio');
+    await fillField('Name', 'wheat');
+    await press('Fill in Long-term wheat');
+    await fillField('Goal', '150');
+    expectText('0 of 150 lb in reserve');
+    expectText('Bucket of 37 lb');
+    await press('Save');
+    expect(await readItem('Long-term wheat')).toMatchObject({
+      isLongTerm: true,
+      longTermGoal: 150,
+      shelfLifeMonths: 360,
+      catalogKey: 'long-term-wheat',
+    });
   });
 
   test('numbers typed before choosing the unit are kept', async () => {
@@ -180,6 +211,24 @@ describe('a scanned item', () => {
       { barcode: BARCODE },
     ]);
   });
+
+  test('can join an item as a second brand, and then opens it', async () => {
+    const oats = {
+      name: 'Oats',
+      unit: 'g',
+      packSize: 500,
+      barcode: OTHER_BARCODE,
+    };
+    const app = await openScannedItem('found', [oats]);
+    expectText('Another brand of Oats?');
+    await press('Add to it');
+    await fillField('Price', '3');
+    await press('Add this pack');
+    expect((await app.readRecords()).items).toMatchObject([
+      { ...oats, otherPacks: [{ size: 1000, barcode: BARCODE, price: 3 }] },
+    ]);
+    expectText('Pack of 1 kg');
+  });
 });
 
 describe('a stored item', () => {
@@ -190,6 +239,8 @@ describe('a stored item', () => {
       weeklyUse: 0.33,
       reserveQty: 1_500_000,
       barcode: 'SHELF-7',
+      shelfLifeMonths: 0.69,
+      otherPacks: [{ size: 5, barcode: 'SHELF-8', price: 9 }],
     });
     const storedItem = await readItem('Rice');
     expect(await saveRice()).toEqual(storedItem);
@@ -224,11 +275,73 @@ describe('a stored item', () => {
     expect((await saveRice()).weeklyUse).toBe(0.5);
   });
 
-  test('refuses a pack duration that rounds the weekly use to 0', async () => {
+  test('offers a smaller unit when the weekly use rounds to 0', async () => {
     const { saveRice } = await editRice({ packSize: 0.1 });
-    await fillField('Or: one pack lasts', '52');
+    await fillField('Or: one pack lasts', '26');
     expect((await saveRice()).weeklyUse).toBe(1);
-    expectText(/under 0.01 a week/);
+    await press('Count in g');
+    expect(screen.queryByText('Needs a smaller unit')).toBeNull();
+    expect(await saveRice()).toMatchObject({ unit: 'g', weeklyUse: 3.85 });
+  });
+
+  test('offers a smaller unit for a jar that lasts 70 weeks', async () => {
+    const { saveRice } = await editRice({ unit: 'jar', reserveQty: 2 });
+    await fillField('Or: one pack lasts', '70');
+    expectText('A pack would seem to last 100 weeks.');
+    await press('Smaller unit');
+    await press('g', 'radio');
+    await fillField('Pack size', '450');
+    expect(await saveRice()).toMatchObject({
+      weeklyUse: 6.43,
+      reserveQty: 900,
+    });
+  });
+
+  test('keeps a pack size typed for the unit chosen next', async () => {
+    const { saveRice } = await editRice({ reserveQty: 13 });
+    await fillField('Pack size', '500');
+    await chooseUnit('g');
+    expect(await saveRice()).toMatchObject({
+      packSize: 500,
+      reserveQty: 13000,
+    });
+  });
+
+  test('keeps an own unit as typed when its sheet is closed', async () => {
+    const { saveRice } = await editRice();
+    await press(/^Unit,/);
+    await fillField('Or your own unit', 'Glas');
+    await press('Close');
+    expect((await saveRice()).unit).toBe('Glas');
+  });
+
+  test('can make a new pack the usual one', async () => {
+    const { saveRice } = await editRice({ packPrice: 2, barcode: BARCODE });
+    await press('Add another size or brand');
+    await fillField('Size', '5');
+    await fillField('Price', '8');
+    await press('Make it the usual pack', 'switch');
+    await press('Done');
+    expect(await saveRice()).toMatchObject({
+      packSize: 5,
+      packPrice: 8,
+      barcode: null,
+      weeklyUse: 1,
+      otherPacks: [{ size: 1, barcode: BARCODE, price: 2 }],
+    });
+  });
+
+  test('refuses one barcode on two packs, and can remove a pack', async () => {
+    const { saveRice } = await editRice({
+      barcode: BARCODE,
+      otherPacks: [{ size: 5, barcode: null, price: 0 }],
+    });
+    await press(/^Pack of 5 kg/);
+    await fillField('Its barcode', BARCODE);
+    await press('Done');
+    expectText('Another pack has that barcode');
+    await press('Remove pack');
+    expect((await saveRice()).otherPacks).toEqual([]);
   });
 
   test('converts its quantities with the unit', async () => {
@@ -267,13 +380,24 @@ describe('a stored item', () => {
     expect(await saveRice()).toMatchObject({ unit: 'tub', reserveQty: 13 });
   });
 
-  test('is not blocked by invalid text in the hidden shelf life', async () => {
-    const { saveRice } = await editRice({ shelfLifeMonths: 24 });
-    await fillField('Shelf life', 'soon');
-    await press('Keep a reserve', 'switch');
+  test('is not blocked by invalid text in a hidden field', async () => {
+    const { saveRice } = await editRice();
+    await fillField('Weekly use', 'some');
+    await press('Long-term', 'radio');
+    expect(await saveRice()).toMatchObject({
+      isLongTerm: true,
+      weeklyUse: 0,
+      longTermGoal: null,
+    });
+  });
+
+  test('takes a shelf life in days as fresh food', async () => {
+    const { saveRice } = await editRice();
+    await press('Fresh', 'radio');
+    await fillField('Shelf life', '6');
     expect(await saveRice()).toMatchObject({
       keepsReserve: false,
-      shelfLifeMonths: 24,
+      shelfLifeMonths: 0.2,
     });
   });
 

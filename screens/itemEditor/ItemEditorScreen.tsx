@@ -31,7 +31,15 @@ function NewItemEditor({
     const isSaved = await (listGroup
       ? addItemToList(input, listGroup)
       : addItems([input]));
-    if (isSaved) toast.showSuccess(`${input.name} added`);
+    const otherListText =
+      input.kind === 'food'
+        ? `${input.name} added to Food`
+        : `${input.name} added to Supplies`;
+    if (isSaved) {
+      toast.showSuccess(
+        input.kind === kind ? `${input.name} added` : otherListText,
+      );
+    }
     return isSaved;
   }
 
@@ -50,7 +58,7 @@ function StoredItemEditor({ itemId }: { itemId: string }) {
   const { updateItem } = useActions();
   const toast = useToast();
   const item = useInitialItem(itemId);
-  const itemForm = useItemForm(item, null);
+  const itemForm = useItemForm(item, item);
 
   async function saveItem(input: ItemInput) {
     const changes = getItemChanges(item, input);

@@ -1,64 +1,44 @@
 import type { ItemKind } from '../../domain/items/categories';
 import { parseDecimal } from '../../domain/common/decimal';
-import type { ItemInput } from '../../domain/items/item';
+import type { ItemInput, Pack, StorageMode } from '../../domain/items/item';
 import {
-  convertMeasurement,
   getCategoryForKind,
+  getPackWeeks,
   invertPackRate,
   type Measurement,
 } from '../../domain/items/itemEditing';
+import type { UnitBasis } from '../../domain/items/packs';
 import {
-  type ItemForm,
-  type ItemFormValues,
-  shelfLifeTextSchema,
-} from './itemFormSchema';
-
-const QUANTITY_FIELDS = [
-  'packSize',
-  'weeklyUse',
-  'pantryQty',
-  'reserveQty',
-] as const;
-
-export type QuantityFieldName = (typeof QUANTITY_FIELDS)[number];
-
-/** What a unit change did to the quantities, from the most to the least in need of a check. */
-const UNIT_CHANGE_RESULTS = ['unconverted', 'rounded', 'converted'] as const;
-export type UnitChangeResult = (typeof UNIT_CHANGE_RESULTS)[number];
+  QuantityEntries,
+  type QuantityField,
+  type UnitChangeResult,
+} from '../../domain/items/QuantityEntries';
+import {
+  DEFAULT_SHELF_LIFE_UNITS,
+  type FieldFormats,
+  toFormValues,
+} from './formValues';
+import type { ItemForm, ItemFormValues } from './itemFormSchema';
 
 type ControllerOptions = {
   form: ItemForm;
   /** The stored item, or the prefilled fields of a new one. */
   knownFields: Partial<ItemInput>;
-  isNew: boolean;
-  formatField: (value: number) => string;
+  formats: FieldFormats;
 };
 
 /** Applies the edits that affect more than one field of the item form. */
 export class ItemFormController {
   private readonly form: ItemForm;
-  private readonly isNew: boolean;
-  private readonly formatField: (value: number) => string;
-  /**
-   * Each entered quantity in the unit that it was entered in. Converting from
-   * these keeps rounding from accumulating over several unit changes. Null marks
-   * text that is never converted. A field at its default has no entry.
-   */
-  private readonly sources = new Map<QuantityFieldName, Measurement | null>();
+  private readonly formats: FieldFormats;
+  private readonly entries: QuantityEntries;
   /** The one of the two linked fields that was entered last. The other is derived from it. */
   private rateField: 'weeklyUse' | 'packWeeks' = 'weeklyUse';
-  private isPackSizeEntered: boolean;
 
-  constructor({ form, knownFields, isNew, formatField }: ControllerOptions) {
+  constructor({ form, knownFields, formats }: ControllerOptions) {
     this.form = form;
-    this.isNew = isNew;
-    this.formatField = formatField;
-    this.isPackSizeEntered = knownFields.packSize !== undefined;
-    const unit = form.getValues('unit');
-    for (const field of QUANTITY_FIELDS) {
-      const quantity = knownFields[field];
-      if (quantity) this.sources.set(field, { quantity, unit });
-    }
+    this.formats = formats;
+    this.entries = new QuantityEntries(knownFields, this.getBasis());
   }
 
   setValues(values: Partial<ItemFormValues>): void {
@@ -71,80 +51,109 @@ export class ItemFormController {
     }
   }
 
-  /** A number typed for a new item may be meant for a unit not yet chosen, so it is never converted. */
-  recordTypedQuantity(field: QuantityFieldName): void {
-    const { unit, [field]: text } = this.form.getValues();
-    const quantity = parseDecimal(text);
-    if (text.trim() === '' || quantity === 0) this.sources.delete(field);
-    else if (this.isNew || quantity === null) this.sources.set(field, null);
-    else this.sources.set(field, { quantity, unit });
+  /** Returns null while the pack size is only a default or a suggestion. */
+  getEnteredPackSize(): Measurement | null {
+    const { packSize: quantity, unit } = this.getBasis();
+    return this.entries.isEntered('packSize') ? { quantity, unit } : null;
+  }
 
-    if (field === 'packSize') this.isPackSizeEntered = true;
+  recordTypedQuantity(field: QuantityField): void {
+    const quantity = parseDecimal(this.form.getValues(field));
+    this.entries.setQuantity(field, quantity, this.getBasis(), 'typed');
     if (field === 'weeklyUse') this.rateField = field;
-    this.updateDerivedRate();
+    if (field === 'packSize' && quantity) this.restateQuantities();
+    else this.updateDerivedRate();
   }
 
   recordTypedPackWeeks(): void {
     this.rateField = 'packWeeks';
-    this.sources.delete('weeklyUse');
+    this.entries.setQuantity('weeklyUse', null, this.getBasis(), 'typed');
     this.updateDerivedRate();
   }
 
-  /** Returns null when the unit is the same or no quantity has been entered. */
+  /** Returns null when no quantity has been entered. */
   changeUnit(unit: string): UnitChangeResult | null {
-    if (unit === this.form.getValues('unit')) return null;
-    const results = new Set<UnitChangeResult>();
-    for (const [field, source] of this.sources) {
-      const converted = source && convertMeasurement(source, unit);
-      if (converted) {
-        this.setValues({ [field]: this.formatField(converted.quantity) });
-        results.add(converted.isApproximate ? 'rounded' : 'converted');
-      } else {
-        results.add('unconverted');
-      }
-    }
     this.setValues({ unit });
-    this.updateDerivedRate();
-    return UNIT_CHANGE_RESULTS.find(result => results.has(result)) ?? null;
+    return this.restateQuantities();
   }
 
+  /** Only food is kept in long-term storage. */
   changeKind(kind: ItemKind): void {
-    const category = getCategoryForKind(this.form.getValues('category'), kind);
-    this.setValues({ kind, category });
-  }
-
-  /** The shelf life is hidden without a reserve, where invalid text in it could not be corrected. */
-  changeKeepsReserve(keepsReserve: boolean): void {
-    const shelfLifeText = this.form.getValues('shelfLifeMonths');
-    if (!shelfLifeTextSchema.safeParse(shelfLifeText).success) {
-      this.form.resetField('shelfLifeMonths');
+    const { category, storageMode } = this.form.getValues();
+    this.setValues({ kind, category: getCategoryForKind(category, kind) });
+    if (kind === 'supply' && storageMode === 'longTerm') {
+      this.changeStorageMode('rotating');
     }
-    this.setValues({ keepsReserve });
   }
 
-  /** A typed or scanned pack size keeps its unit. Returns the result of the unit change. */
-  applySuggestion(suggested: ItemInput): UnitChangeResult | null {
-    const { name, category, keepsReserve, packSize, unit } = suggested;
-    const shelfLifeMonths = this.formatField(suggested.shelfLifeMonths ?? 0);
-    this.setValues({ name, category, keepsReserve, shelfLifeMonths });
-    if (this.isPackSizeEntered) return null;
+  changeStorageMode(storageMode: StorageMode): void {
+    this.setValues({ storageMode });
+    if (this.form.getValues('shelfLife').trim() === '') {
+      this.setValues({ shelfLifeUnit: DEFAULT_SHELF_LIFE_UNITS[storageMode] });
+    }
+  }
 
-    this.sources.delete('packSize');
-    const result = this.changeUnit(unit);
-    this.sources.set('packSize', { quantity: packSize, unit });
-    this.setValues({ packSize: this.formatField(packSize) });
+  setOtherPacks(otherPacks: Pack[]): void {
+    this.entries.setOtherPacks(otherPacks, this.getBasis());
+    this.setValues({ otherPacks });
+  }
+
+  setUsualPack({ size, price, barcode }: Pack): void {
+    this.setValues({
+      packSize: this.formats.formatQuantity(size),
+      packPrice: this.formats.formatPrice(price),
+      barcode: barcode ?? '',
+    });
+    this.entries.setQuantity('packSize', size, this.getBasis(), 'known');
+    this.updateDerivedRate();
+  }
+
+  applySuggestion(suggested: ItemInput): void {
+    const { name, category, catalogKey, storageMode, ...values } = toFormValues(
+      suggested,
+      this.formats,
+    );
+    this.setValues({
+      name,
+      category,
+      catalogKey,
+      storageMode,
+      shelfLife: values.shelfLife,
+      shelfLifeUnit: values.shelfLifeUnit,
+      unit: this.entries.applySuggestion(suggested, this.getBasis().unit),
+    });
+    this.restateQuantities();
+  }
+
+  private getBasis(): UnitBasis {
+    const { unit, packSize } = this.form.getValues();
+    return { unit, packSize: parseDecimal(packSize) || 1 };
+  }
+
+  private restateQuantities(): UnitChangeResult | null {
+    const { quantities, otherPacks, result } = this.entries.restateQuantities(
+      this.getBasis(),
+    );
+    for (const [field, quantity] of quantities) {
+      this.setValues({ [field]: this.formats.formatQuantity(quantity) });
+    }
+    this.setValues({ otherPacks });
     this.updateDerivedRate();
     return result;
   }
 
   private updateDerivedRate(): void {
     const values = this.form.getValues();
-    const derivedRate = invertPackRate(
-      parseDecimal(values.packSize) ?? 0,
-      parseDecimal(values[this.rateField]) ?? 0,
+    const { formatQuantity } = this.formats;
+    const packSize = parseDecimal(values.packSize) ?? 0;
+    const rate = parseDecimal(values[this.rateField]) ?? 0;
+    this.setValues(
+      this.rateField === 'weeklyUse'
+        ? { packWeeks: formatQuantity(getPackWeeks(packSize, rate)) }
+        : { weeklyUse: formatQuantity(invertPackRate(packSize, rate)) },
     );
-    const derivedField =
-      this.rateField === 'weeklyUse' ? 'packWeeks' : 'weeklyUse';
-    this.setValues({ [derivedField]: this.formatField(derivedRate) });
+    if (this.form.getFieldState('packWeeks').invalid) {
+      void this.form.trigger('packWeeks');
+    }
   }
 }

@@ -20,13 +20,21 @@ const MAX_SUGGESTION_COUNT = 3;
 type NameSuggestionsProps = {
   query: string;
   kind: ItemKind;
+  /** Offers only long-term entries. */
+  isLongTerm: boolean;
   onSelect: (suggestion: Suggestion) => void;
 };
 
-function NameSuggestions({ query, kind, onSelect }: NameSuggestionsProps) {
+function NameSuggestions({
+  query,
+  kind,
+  isLongTerm,
+  onSelect,
+}: NameSuggestionsProps) {
   const items = useAppSelector(selectActiveItems);
   if (query.trim().length < MIN_QUERY_LENGTH) return null;
   const suggestions = searchSuggestions(query, kind)
+    .filter(suggestion => !isLongTerm || suggestion.isLongTerm)
     .slice(0, MAX_SUGGESTION_COUNT)
     .filter(suggestion => !findItemByName(items, suggestion.name));
   if (suggestions.length === 0) return null;
@@ -66,7 +74,10 @@ type NameFieldProps = {
 };
 
 export function NameField({ control, onSelectSuggestion }: NameFieldProps) {
-  const [name, kind] = useWatch({ control, name: ['name', 'kind'] });
+  const [name, kind, storageMode] = useWatch({
+    control,
+    name: ['name', 'kind', 'storageMode'],
+  });
   const [selectedName, setSelectedName] = useState<string | null>(null);
   return (
     <View>
@@ -80,6 +91,7 @@ export function NameField({ control, onSelectSuggestion }: NameFieldProps) {
         <NameSuggestions
           query={name}
           kind={kind}
+          isLongTerm={storageMode === 'longTerm'}
           onSelect={suggestion => {
             setSelectedName(suggestion.name);
             onSelectSuggestion(suggestion);

@@ -10,10 +10,11 @@ import {
   inflectUnit,
 } from '../../i18n/numbers';
 import { BUY_INTERVALS } from '../../domain/items/item';
+import type { QuantityField } from '../../domain/items/QuantityEntries';
 import { useAppSelector } from '../../hooks/useAppSelector';
 import { selectCurrency } from '../../store/selectors/records';
 import { BUY_INTERVAL_LABELS } from '../common/items/buyIntervalLabels';
-import type { QuantityFieldName } from './ItemFormController';
+import { SmallerUnitNotice } from './SmallerUnitNotice';
 import type { ItemFormProps } from './useItemForm';
 
 const BUY_INTERVAL_FIELD_LABEL = 'How often you buy it';
@@ -22,13 +23,21 @@ const BUY_INTERVAL_OPTIONS = BUY_INTERVALS.map(value => ({
   label: BUY_INTERVAL_LABELS[value],
 }));
 
-/** The pack, the weekly use and the stock. */
-export function QuantityFields({ form, controller }: ItemFormProps) {
+type QuantityFieldsProps = ItemFormProps & {
+  onChangeUnit: (unit: string) => void;
+};
+
+/** The pack, the weekly use or the long-term goal, and the stock. */
+export function QuantityFields({
+  form,
+  controller,
+  onChangeUnit,
+}: QuantityFieldsProps) {
   const { control } = form;
   const currency = useAppSelector(selectCurrency);
   const values = useWatch({ control, compute: formValues => formValues });
 
-  const getQuantityProps = (name: QuantityFieldName) => ({
+  const getQuantityProps = (name: QuantityField) => ({
     control,
     name,
     suffix: inflectUnit(parseDecimal(values[name]) ?? 0, values.unit),
@@ -46,27 +55,39 @@ export function QuantityFields({ form, controller }: ItemFormProps) {
           prefix={getCurrencySymbol(currency)}
         />
       </FieldRow>
-      <FieldRow>
+      {values.storageMode === 'longTerm' ? (
         <FormDecimalField
-          label="Weekly use"
-          {...getQuantityProps('weeklyUse')}
+          label="Goal"
+          placeholder="Optional"
+          hint="Your extra budget builds it up to this amount."
+          {...getQuantityProps('longTermGoal')}
         />
-        <FormDecimalField
-          control={control}
-          name="packWeeks"
-          label="Or: one pack lasts"
-          suffix={inflectNoun(parseDecimal(values.packWeeks) ?? 0, 'week')}
-          onChangeText={() => controller.recordTypedPackWeeks()}
-        />
-      </FieldRow>
-      <Field label={BUY_INTERVAL_FIELD_LABEL}>
-        <SegmentedControl
-          label={BUY_INTERVAL_FIELD_LABEL}
-          options={BUY_INTERVAL_OPTIONS}
-          value={values.buyEvery}
-          onChange={buyEvery => controller.setValues({ buyEvery })}
-        />
-      </Field>
+      ) : (
+        <>
+          <FieldRow>
+            <FormDecimalField
+              label="Weekly use"
+              {...getQuantityProps('weeklyUse')}
+            />
+            <FormDecimalField
+              control={control}
+              name="packWeeks"
+              label="Or: one pack lasts"
+              suffix={inflectNoun(parseDecimal(values.packWeeks) ?? 0, 'week')}
+              onChangeText={() => controller.recordTypedPackWeeks()}
+            />
+          </FieldRow>
+          <SmallerUnitNotice values={values} onChangeUnit={onChangeUnit} />
+          <Field label={BUY_INTERVAL_FIELD_LABEL}>
+            <SegmentedControl
+              label={BUY_INTERVAL_FIELD_LABEL}
+              options={BUY_INTERVAL_OPTIONS}
+              value={values.buyEvery}
+              onChange={buyEvery => controller.setValues({ buyEvery })}
+            />
+          </Field>
+        </>
+      )}
       <FieldRow>
         <FormDecimalField
           label="In pantry"

@@ -1,7 +1,7 @@
 import Scale from 'lucide-react-native/icons/scale';
 import { Notice } from '../../components/Notice';
+import type { UnitChangeResult } from '../../domain/items/QuantityEntries';
 import { inflectUnit } from '../../i18n/numbers';
-import type { UnitChangeResult } from './ItemFormController';
 
 type UnitChangeNoticeProps = { result: UnitChangeResult; unit: string };
 
@@ -10,7 +10,8 @@ export function UnitChangeNotice({ result, unit }: UnitChangeNoticeProps) {
   const text = {
     converted: `The amounts were converted to ${pluralUnit}.`,
     rounded: `Some are very small in ${pluralUnit} and had to be rounded.`,
-    unconverted: `Pack size, weekly use and stock now count in ${pluralUnit}.`,
+    kept: `The numbers you typed now count in ${pluralUnit}.`,
+    unconverted: `Enter the pack size in ${pluralUnit}, and the other amounts will follow it.`,
   }[result];
   const needsCheck = result !== 'converted';
   return (

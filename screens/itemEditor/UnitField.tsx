@@ -13,7 +13,7 @@ const OFFERED_UNITS = [...MEASURED_UNITS, ...COUNTED_UNITS];
 
 type UnitFieldProps = { value: string; onChange: (unit: string) => void };
 
-function UnitSheet({
+export function UnitSheet({
   value,
   onChange,
   onClose,

@@ -1,35 +1,43 @@
 import type { UseFormReturn } from 'react-hook-form';
 import { z } from 'zod';
 import { parseTypedBarcode } from '../../domain/items/barcode';
-import { parseDecimal } from '../../domain/common/decimal';
 import {
   type ItemInput,
   itemInputSchema,
-  hasPrice,
+  type StorageMode,
 } from '../../domain/items/item';
-import { invertPackRate } from '../../domain/items/itemEditing';
+import {
+  isPackRateTooCoarse,
+  toStorageFields,
+} from '../../domain/items/itemEditing';
+import { getBarcodes } from '../../domain/items/packs';
+import {
+  type ShelfLifeUnit,
+  toMonthCount,
+  toShelfLife,
+} from '../../domain/items/shelfLife';
 import { MAX_QUANTITY, MAX_SHELF_LIFE_MONTHS } from '../../domain/limits';
+import { formatShelfLife } from '../../i18n/numbers';
 import {
   createNumberTextSchema,
   nameTextSchema,
   PRICE_RULES,
   QUANTITY_RULES,
+  readNumberText,
 } from '../common/formSchemas';
 
-export const shelfLifeTextSchema = createNumberTextSchema({
-  max: MAX_SHELF_LIFE_MONTHS,
-  positive: true,
-  blankValue: 0,
-}).transform(monthCount => monthCount || null);
+export const REPEATED_BARCODE_MESSAGE = 'Another pack has that barcode';
 
-function createBarcodeTextSchema(initialBarcode: string | null) {
+/** Accepts `storedBarcodes` as they are, because an import can store any text. */
+export function createBarcodeTextSchema(storedBarcodes: readonly string[]) {
   return z
     .string()
     .trim()
     .transform((text, context) => {
       if (text === '') return null;
-      if (text === initialBarcode?.trim()) return initialBarcode;
-      const barcode = parseTypedBarcode(text);
+      const barcode =
+        storedBarcodes.find(stored => stored.trim() === text) ??
+        parseTypedBarcode(text);
       if (barcode !== null) return barcode;
       context.addIssue('Check the 8, 12 or 13 digits under the bars');
       return z.NEVER;
@@ -37,14 +45,15 @@ function createBarcodeTextSchema(initialBarcode: string | null) {
 }
 
 /** Accepts the values of `initialItem` that could not be typed: stock past the limit, and any barcode. */
-export function createItemFormSchema(initialItem: ItemInput) {
-  const createStockSchema = (initialQuantity: number) =>
+function createFieldsSchema(initialItem: ItemInput) {
+  const createStockSchema = (initialQuantity: number | null) =>
     createNumberTextSchema({
       ...QUANTITY_RULES,
-      max: Math.max(MAX_QUANTITY, initialQuantity),
+      max: Math.max(MAX_QUANTITY, initialQuantity ?? 0),
     });
 
   return itemInputSchema
+    .omit({ keepsReserve: true, isLongTerm: true, shelfLifeMonths: true })
     .extend({
       name: nameTextSchema,
       packSize: createNumberTextSchema({ positive: true }),
@@ -57,68 +66,81 @@ export function createItemFormSchema(initialItem: ItemInput) {
       }),
       pantryQty: createStockSchema(initialItem.pantryQty),
       reserveQty: createStockSchema(initialItem.reserveQty),
-      keepsReserve: z.boolean(),
+      storageMode: z.custom<StorageMode>(),
+      longTermGoal: createStockSchema(initialItem.longTermGoal),
+      shelfLife: z.string(),
+      shelfLifeUnit: z.custom<ShelfLifeUnit>(),
+      barcode: createBarcodeTextSchema(getBarcodes(initialItem)),
       otherPacks: z.custom<ItemInput['otherPacks']>(),
-      isLongTerm: z.boolean(),
-      longTermGoal: z.number().nullable(),
       catalogKey: z.string().nullable(),
       calorieLabel: z.custom<ItemInput['calorieLabel']>().optional(),
-      shelfLifeMonths: shelfLifeTextSchema,
-      barcode: createBarcodeTextSchema(initialItem.barcode),
-    })
-    .transform(({ packWeeks, ...input }, context): ItemInput => {
-      if (packWeeks > 0 && input.weeklyUse === 0) {
-        context.addIssue({
-          code: 'custom',
-          path: ['packWeeks'],
-          message: 'That’s under 0.01 a week. Choose a smaller unit',
-        });
-      }
-      return input;
     });
 }
 
-export type ItemFormValues = z.input<ReturnType<typeof createItemFormSchema>>;
+export type ItemFormValues = z.input<ReturnType<typeof createFieldsSchema>>;
 export type ItemForm = UseFormReturn<ItemFormValues, unknown, ItemInput>;
 
-/** `formatField` must return a blank text for 0. */
-export function toFormValues(
-  item: ItemInput,
-  formatField: (value: number) => string,
-  formatPrice: (amount: number) => string,
-): ItemFormValues {
-  return {
-    kind: item.kind,
-    name: item.name,
-    category: item.category,
-    unit: item.unit,
-    packSize: formatField(item.packSize),
-    packPrice: hasPrice(item) ? formatPrice(item.packPrice) : '',
-    weeklyUse: formatField(item.weeklyUse),
-    packWeeks: formatField(invertPackRate(item.packSize, item.weeklyUse)),
-    buyEvery: item.buyEvery,
-    pantryQty: formatField(item.pantryQty),
-    reserveQty: formatField(item.reserveQty),
-    keepsReserve: item.keepsReserve,
-    shelfLifeMonths: formatField(item.shelfLifeMonths ?? 0),
-    barcode: item.barcode ?? '',
-    otherPacks: item.otherPacks,
-    isLongTerm: item.isLongTerm,
-    longTermGoal: item.longTermGoal,
-    catalogKey: item.catalogKey,
-    calorieLabel: item.calorieLabel,
-  };
+/** Text in a hidden field could not be corrected, so it is neither validated nor saved. */
+function clearHiddenFields(values: ItemFormValues): ItemFormValues {
+  return values.storageMode === 'longTerm'
+    ? { ...values, weeklyUse: '', packWeeks: '' }
+    : { ...values, longTermGoal: '' };
 }
 
-/** Reads a form that may be incomplete, for the live summary. Invalid text counts as not entered. */
-export function toDraftItem(values: ItemFormValues): ItemInput {
-  return {
-    ...values,
-    packSize: parseDecimal(values.packSize) || 1,
-    packPrice: parseDecimal(values.packPrice) ?? 0,
-    weeklyUse: parseDecimal(values.weeklyUse) ?? 0,
-    pantryQty: parseDecimal(values.pantryQty) ?? 0,
-    reserveQty: parseDecimal(values.reserveQty) ?? 0,
-    shelfLifeMonths: parseDecimal(values.shelfLifeMonths) || null,
-  };
+/** Returns `initialMonthCount` for the text that shows it, which may be rounded to whole days. */
+function readShelfLife(
+  text: string,
+  unit: ShelfLifeUnit,
+  initialMonthCount: number | null,
+): { monthCount: number | null; error?: string } {
+  const { value: count, error } = readNumberText(text, {
+    positive: true,
+    integer: unit === 'day',
+    blankValue: 0,
+  });
+  if (!count) return { monthCount: null, error };
+  const initial =
+    initialMonthCount === null ? null : toShelfLife(initialMonthCount);
+  if (initial?.count === count && initial.unit === unit) {
+    return { monthCount: initialMonthCount };
+  }
+  const monthCount = toMonthCount({ count, unit });
+  if (monthCount <= MAX_SHELF_LIFE_MONTHS) return { monthCount };
+  const limit = formatShelfLife(MAX_SHELF_LIFE_MONTHS);
+  return { monthCount: null, error: `Can’t be more than ${limit}` };
+}
+
+export function createItemFormSchema(initialItem: ItemInput) {
+  const fieldsSchema = createFieldsSchema(initialItem);
+  return z.custom<ItemFormValues>().transform((values, context): ItemInput => {
+    const addError = (field: PropertyKey, message: string) =>
+      context.addIssue({ code: 'custom', path: [field], message });
+    const { monthCount, error: shelfLifeError } = readShelfLife(
+      values.shelfLife,
+      values.shelfLifeUnit,
+      initialItem.shelfLifeMonths,
+    );
+    if (shelfLifeError) addError('shelfLife', shelfLifeError);
+
+    const { data, error } = fieldsSchema.safeParse(clearHiddenFields(values));
+    if (error) {
+      for (const issue of error.issues) context.addIssue({ ...issue });
+      return z.NEVER;
+    }
+    if (isPackRateTooCoarse(data))
+      addError('packWeeks', 'Needs a smaller unit');
+    if (
+      data.barcode &&
+      data.otherPacks.some(pack => pack.barcode === data.barcode)
+    ) {
+      addError('barcode', REPEATED_BARCODE_MESSAGE);
+    }
+    const { packWeeks, storageMode, shelfLife, shelfLifeUnit, ...input } = data;
+    return {
+      ...input,
+      ...toStorageFields(storageMode),
+      longTermGoal: input.longTermGoal || null,
+      shelfLifeMonths: monthCount,
+    };
+  });
 }

@@ -1,21 +1,20 @@
 import { useDialog } from '../../components/dialog/useDialog';
-import { useToast } from '../../components/toast/useToast';
 import type { ItemInput } from '../../domain/items/item';
 import { type Duplicate, findDuplicate } from '../../domain/items/duplicates';
-import { useActions } from '../../hooks/useActions';
+import { getProductSize } from '../../domain/items/packEditing';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useAppSelector } from '../../hooks/useAppSelector';
 import { selectActiveItems } from '../../store/selectors/records';
-import type { ItemForm } from './itemFormSchema';
+import { useItemJoin } from './packs/useItemJoin';
+import type { ItemFormProps } from './useItemForm';
 
-type DuplicateCheckOptions = {
-  form: ItemForm;
+type DuplicateCheckOptions = ItemFormProps & {
   /** Absent for a new item. */
   itemId: string | undefined;
   leaveScreen: (navigate: () => void) => void;
 };
 
-function describeDuplicate({ field, item }: Duplicate): string {
+export function describeDuplicate({ field, item }: Duplicate): string {
   return field === 'barcode'
     ? `That barcode belongs to ${item.name}`
     : `You already have ${item.name}`;
@@ -24,20 +23,20 @@ function describeDuplicate({ field, item }: Duplicate): string {
 /** Returns a function that returns true when `input` is unique, and otherwise offers the existing item. */
 export function useDuplicateCheck({
   form,
+  controller,
   itemId,
   leaveScreen,
 }: DuplicateCheckOptions) {
   const navigation = useAppNavigation();
   const dialog = useDialog();
-  const toast = useToast();
-  const { updateItem } = useActions();
+  const joinItem = useItemJoin(leaveScreen);
   const items = useAppSelector(selectActiveItems);
 
   async function offerDuplicate(
     { item, field }: Duplicate,
-    barcode: string | null,
+    { barcode, packPrice: price }: ItemInput,
   ) {
-    const canAddBarcode = !itemId && barcode !== null && item.barcode === null;
+    const canAddBarcode = !itemId && barcode !== null && field === 'name';
     const choice = await dialog.choose({
       title: describeDuplicate({ item, field }),
       message: `Change the ${field} here, or go to that item without saving this one.`,
@@ -51,9 +50,10 @@ export function useDuplicateCheck({
     });
 
     if (choice === null) return form.setFocus(field);
-    if (choice === 'addBarcode') {
-      if (!(await updateItem(item.id, { barcode }))) return;
-      toast.showSuccess('Barcode saved');
+    if (choice === 'addBarcode' && barcode !== null) {
+      const product = { barcode, price, size: controller.getEnteredPackSize() };
+      const size = getProductSize(product, item) ?? item.packSize;
+      return joinItem(item, { size, barcode, price });
     }
     leaveScreen(() => navigation.replace('ItemDetail', { itemId: item.id }));
   }
@@ -63,7 +63,7 @@ export function useDuplicateCheck({
     const duplicate = findDuplicate(otherItems, input);
     if (!duplicate) return true;
     form.setError(duplicate.field, { message: describeDuplicate(duplicate) });
-    void offerDuplicate(duplicate, input.barcode);
+    void offerDuplicate(duplicate, input);
     return false;
   };
 }

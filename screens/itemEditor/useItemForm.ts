@@ -2,38 +2,26 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { useState } from 'react';
 import { useForm } from 'react-hook-form';
 import type { ItemInput } from '../../domain/items/item';
-import { useDecimalInputFormat } from '../../hooks/useDecimalInputFormat';
-import { useMoneyInputFormat } from '../../hooks/useMoneyInputFormat';
+import { toFormValues } from './formValues';
 import { ItemFormController } from './ItemFormController';
-import {
-  createItemFormSchema,
-  type ItemForm,
-  toFormValues,
-} from './itemFormSchema';
+import { createItemFormSchema, type ItemForm } from './itemFormSchema';
+import { useFieldFormats } from './useFieldFormats';
 
 export type ItemFormProps = { form: ItemForm; controller: ItemFormController };
 
-/** `prefill` holds the fields of a new item that are not defaults. It is null for a stored item. */
+/** `knownFields` holds the fields of `initialItem` that are not defaults. */
 export function useItemForm(
   initialItem: ItemInput,
-  prefill: Partial<ItemInput> | null,
+  knownFields: Partial<ItemInput>,
 ): ItemFormProps {
-  const formatInput = useDecimalInputFormat();
-  const formatPrice = useMoneyInputFormat();
-  const formatField = (value: number) => (value ? formatInput(value) : '');
+  const formats = useFieldFormats();
   const [schema] = useState(() => createItemFormSchema(initialItem));
   const form = useForm({
     resolver: zodResolver(schema),
-    defaultValues: toFormValues(initialItem, formatField, formatPrice),
+    defaultValues: toFormValues(initialItem, formats),
   });
   const [controller] = useState(
-    () =>
-      new ItemFormController({
-        form,
-        knownFields: prefill ?? initialItem,
-        isNew: prefill !== null,
-        formatField,
-      }),
+    () => new ItemFormController({ form, knownFields, formats }),
   );
   return { form, controller };
 }
