@@ -1,11 +1,29 @@
+import type { CalendarDate } from '../common/dates';
 import { normalizeDigits } from '../common/digits';
+import { parseGs1Code } from './barcodeGs1';
 
-export type BarcodeFormat = 'ean-13' | 'ean-8' | 'upc-a' | 'upc-e';
+/** Formats that hold only the digits of a product code. */
+const DIGIT_FORMATS = ['ean-13', 'ean-8', 'upc-a', 'upc-e'] as const;
+/** Formats that can also hold a date. */
+const GS1_FORMATS = ['data-matrix', 'qr', 'code-128'] as const;
+export const BARCODE_FORMATS = [...GS1_FORMATS, ...DIGIT_FORMATS];
+
+export type BarcodeFormat = (typeof BARCODE_FORMATS)[number];
+
+/** `barcode` is the canonical code that identifies the product. */
+export type ScannedCode = { barcode: string; bestBefore: CalendarDate | null };
 
 const SHORT_CODE_LENGTH = 8;
 const LONG_CODE_LENGTH = 13;
 const UPC_E_PATTERN = /^[01]\d{7}$/;
 const TYPED_CODE_PATTERN = /^(\d{8}|\d{12,14})$/;
+const SCANNED_DIGITS_PATTERN = /^\d{6,14}$/;
+/** An ISO/IEC 15424 symbology identifier. ML Kit prefixes GS1-128 with `]C1`. */
+const SYMBOLOGY_PREFIX_PATTERN = /^\][A-Za-z]\d/;
+/** GS1 reserves the EAN-13 prefixes 02 and 20 to 29 for a shop's own codes. */
+const STORE_CODE_PATTERN = /^(02|2\d)\d{11}$/;
+/** The prefix and item number of a store code. The digits after them hold a price or a weight. */
+const STORE_ITEM_LENGTH = 7;
 
 /** Returns the GS1 modulo-10 check digit for `payload`, a code without its last digit. */
 function calculateCheckDigit(payload: string): number {
@@ -73,4 +91,37 @@ export function parseTypedBarcode(text: string): string | null {
     (digits.startsWith('0') || !isValidUncompressed);
   if (isUpcE) return normalizeBarcode(digits, 'upc-e');
   return isValidUncompressed ? padDigits(digits) : null;
+}
+
+/** True for a shop's own code, such as a scale label, which no product database knows. `barcode` must be normalised. */
+export function isStoreCode(barcode: string): boolean {
+  return STORE_CODE_PATTERN.test(barcode);
+}
+
+/** Returns `barcode` with the price or weight of a scale label set to zero. Any other code is unchanged. */
+export function getProductCode(barcode: string): string {
+  if (!isStoreCode(barcode)) return barcode;
+  const payload = barcode
+    .slice(0, STORE_ITEM_LENGTH)
+    .padEnd(LONG_CODE_LENGTH - 1, '0');
+  return payload + calculateCheckDigit(payload);
+}
+
+function isGs1Format(format: BarcodeFormat): boolean {
+  return GS1_FORMATS.some(gs1Format => gs1Format === format);
+}
+
+/** Returns null when `text` identifies no product or its check digit is wrong. It makes no request. */
+export function parseScannedCode(
+  text: string,
+  format: BarcodeFormat,
+): ScannedCode | null {
+  const data = text.trim().replace(SYMBOLOGY_PREFIX_PATTERN, '');
+  const fields = isGs1Format(format)
+    ? parseGs1Code(data)
+    : { gtin: data, bestBefore: null };
+  if (!fields || !SCANNED_DIGITS_PATTERN.test(fields.gtin)) return null;
+  const barcode = normalizeBarcode(fields.gtin, format);
+  if (!hasValidCheckDigit(barcode)) return null;
+  return { barcode: getProductCode(barcode), bestBefore: fields.bestBefore };
 }

@@ -1,4 +1,5 @@
 import { convertQuantity, getConversionFactor } from '../units/units';
+import { getProductCode } from './barcode';
 import type { ItemInput, Pack } from './item';
 
 export type { Pack };
@@ -21,9 +22,12 @@ export function getBarcodes(item: PackFields): string[] {
   return getPacks(item).flatMap(pack => pack.barcode ?? []);
 }
 
-/** `barcode` must be normalised. */
+/** `barcode` must be normalised. A scale label matches whatever its price. */
 export function findPackByBarcode(item: PackFields, barcode: string) {
-  return getPacks(item).find(pack => pack.barcode === barcode);
+  const productCode = getProductCode(barcode);
+  return getPacks(item).find(
+    pack => pack.barcode && getProductCode(pack.barcode) === productCode,
+  );
 }
 
 /** Returns the first pack that holds `size` in `unit`, which may differ from the item's unit. */

@@ -9,6 +9,7 @@ import {
 import { createBatch } from '../stock/batches';
 import { addBatch, getDefaultLocationId, transferStock } from '../stock/stock';
 import { getCheckedLines } from './listTotals';
+import { splitLineByDate } from './scannedPacks';
 import {
   getLineQuantity,
   isFromReserve,
@@ -24,10 +25,12 @@ function applyLine(item: Item, line: ShoppingLine, shopTime: Timestamp): Item {
     return transferStock(item, taken, 'pantry', shopTime, null);
   }
   const area = line.group === 'regular' ? 'pantry' : 'reserve';
-  const { bestBefore = null, locationId = getDefaultLocationId(item, area) } =
-    line;
+  const { locationId = getDefaultLocationId(item, area) } = line;
   const batch = createBatch(quantity, shopTime.today, locationId);
-  return addBatch(item, area, { ...batch, bestBefore }, shopTime);
+  return splitLineByDate(line, item).reduce(
+    (stocked, part) => addBatch(stocked, area, { ...batch, ...part }, shopTime),
+    item,
+  );
 }
 
 /**

@@ -14,6 +14,14 @@ import { oneOffLineSchema } from './oneOffLine';
 
 export const LINE_GROUPS = ['regular', 'extra'] as const;
 
+/** `packCount` equal packs. They keep their own unit, because the line's can change. */
+const scannedPacksSchema = z.object({
+  packCount: countSchema,
+  packSize: decimalSchema.positive(),
+  unit: z.string(),
+  bestBefore: dateSchema.nullable(),
+});
+
 const shoppingLineSchema = z.object({
   itemId: idSchema,
   group: z.enum(LINE_GROUPS),
@@ -31,6 +39,8 @@ const shoppingLineSchema = z.object({
   source: z.enum(['manual', 'reserve']).optional(),
   /** The date on the packs that were bought. */
   bestBefore: dateSchema.optional(),
+  /** In scan order. They date the line's quantity and never add to it. */
+  scannedPacks: z.array(scannedPacksSchema).optional(),
   /** Where the packs go. Undefined is the item's default, and null is no location. */
   locationId: idSchema.nullable().optional(),
 });
@@ -81,6 +91,7 @@ export const shoppingListSchema = z.object({
 });
 
 export type ShoppingLine = z.infer<typeof shoppingLineSchema>;
+export type ScannedPacks = z.infer<typeof scannedPacksSchema>;
 export type ShoppingList = z.infer<typeof shoppingListSchema>;
 export type PendingPurchase = z.infer<typeof pendingPurchaseSchema>;
 export type LineGroup = ShoppingLine['group'];

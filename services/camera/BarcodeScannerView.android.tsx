@@ -1,22 +1,26 @@
 import { useBarcodeScannerOutput } from 'react-native-vision-camera-barcode-scanner';
-import type { BarcodeFormat } from '../../domain/items/barcode';
+import { BARCODE_FORMATS } from '../../domain/items/barcode';
 import { BackCamera } from './BackCamera';
 import type { BarcodeScannerViewProps } from './CameraService';
+import { readFrameCodes } from './readFrameCodes';
 
-const FORMATS: BarcodeFormat[] = ['ean-13', 'ean-8', 'upc-a', 'upc-e'];
+const NATIVE_FORMATS = BARCODE_FORMATS.map(format =>
+  format === 'qr' ? 'qr-code' : format,
+);
 
 export function BarcodeScannerView({
   onScan,
   ...cameraProps
 }: BarcodeScannerViewProps) {
   const output = useBarcodeScannerOutput({
-    barcodeFormats: FORMATS,
+    barcodeFormats: NATIVE_FORMATS,
     onBarcodeScanned(barcodes) {
-      for (const barcode of barcodes) {
-        const format = FORMATS.find(candidate => candidate === barcode.format);
-        const code = barcode.rawValue;
-        if (format && code) return onScan({ code, format });
-      }
+      // `displayValue` can omit the separators between GS1 fields.
+      const codes = barcodes.map(({ rawValue, format }) => ({
+        code: rawValue,
+        format: format === 'qr-code' ? 'qr' : format,
+      }));
+      for (const scan of readFrameCodes(codes)) onScan(scan);
     },
     onError: cameraProps.onError,
   });

@@ -1,22 +1,23 @@
 import { isScannedCode, useObjectOutput } from 'react-native-vision-camera';
-import type { BarcodeFormat } from '../../domain/items/barcode';
+import { BARCODE_FORMATS } from '../../domain/items/barcode';
 import { BackCamera } from './BackCamera';
 import type { BarcodeScannerViewProps } from './CameraService';
+import { readFrameCodes } from './readFrameCodes';
 
 /** AVFoundation reports UPC-A as EAN-13 with a leading zero. */
-const FORMATS = ['ean-13', 'ean-8', 'upc-e'] satisfies BarcodeFormat[];
+const NATIVE_FORMATS = BARCODE_FORMATS.filter(format => format !== 'upc-a');
 
 export function BarcodeScannerView({
   onScan,
   ...cameraProps
 }: BarcodeScannerViewProps) {
   const output = useObjectOutput({
-    types: FORMATS,
+    types: NATIVE_FORMATS,
     onObjectsScanned(objects) {
-      for (const { type, value } of objects.filter(isScannedCode)) {
-        const format = FORMATS.find(candidate => candidate === type);
-        if (format && value) return onScan({ code: value, format });
-      }
+      const codes = objects
+        .filter(isScannedCode)
+        .map(({ value, type }) => ({ code: value, format: type }));
+      for (const scan of readFrameCodes(codes)) onScan(scan);
     },
   });
   return <BackCamera {...cameraProps} output={output} />;

@@ -15,7 +15,7 @@ export type CameraViewProps = {
 };
 
 export type BarcodeScannerViewProps = CameraViewProps & {
-  /** Called for every frame that shows a barcode, so the caller must ignore repeats. */
+  /** Called for each code in every frame, so the caller must ignore repeats. Codes that can hold a date come first. */
   onScan(scan: BarcodeScan): void;
 };
 

@@ -116,15 +116,27 @@ it('opens the default device on a phone with no ultra-wide lens', () => {
   });
 });
 
-it('reports the first readable product code in a frame', () => {
+it('reports each readable code in a frame, those that can hold a date first', () => {
   render(createScanner());
   emitCodes([
     ['ean-13', undefined],
     ['unknown', '123'],
     ['upc-e', '04252614'],
-    ['ean-8', '96385074'],
+    ['data-matrix', '0105012345678900'],
   ]);
-  expect(onScan.mock.calls).toEqual([[{ code: '04252614', format: 'upc-e' }]]);
+  expect(onScan.mock.calls).toEqual([
+    [{ code: '0105012345678900', format: 'data-matrix' }],
+    [{ code: '04252614', format: 'upc-e' }],
+  ]);
+});
+
+it('enables and reports QR codes under the name that the platform uses', () => {
+  const nativeFormat = Platform.OS === 'ios' ? 'qr' : 'qr-code';
+  render(createScanner());
+  const [{ types, barcodeFormats }] = getCameraProps().outputs;
+  emitCodes([[nativeFormat, 'text']]);
+  expect(types ?? barcodeFormats).toContain(nativeFormat);
+  expect(onScan.mock.calls).toEqual([[{ code: 'text', format: 'qr' }]]);
 });
 
 it('sets the torch only while the session runs', () => {

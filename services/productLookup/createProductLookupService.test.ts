@@ -66,6 +66,14 @@ it('maps a found product', async () => {
 });
 
 it.each([
+  ['Ben &amp; Jerry&#39;s &quot;Cr&egrave;me&quot;', 'Ben & Jerry\'s "Crème"'],
+  ['Salt&notes & M&M', 'Salt&notes & M&M'],
+])('decodes the name %s as %s', async (name, expected) => {
+  const { product } = await lookUpWithProduct({ product_name: name });
+  expect(product.name).toBe(expected);
+});
+
+it.each([
   [
     { 'energy-kcal_100g': 372, proteins_100g: 13.5, fat_100g: 7 },
     { kcal: 372, proteinGrams: 13.5, fatGrams: 7 },

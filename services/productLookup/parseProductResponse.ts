@@ -1,10 +1,16 @@
+import { decode } from 'html-entities';
 import { z } from 'zod';
 import { selectCategoryTag } from '../../domain/items/productCategories';
 import { nutrimentsSchema } from './nutrimentsSchema';
 import type { LookupResult } from './ProductLookupService';
 
 // Contributors fill these fields, so a missing or mistyped one must not discard the others.
-const textSchema = z.string().trim().catch('');
+// The strict scope decodes only entities that end in a semicolon, so "salt&pepper" is unchanged.
+const textSchema = z
+  .string()
+  .overwrite(text => decode(text, { scope: 'strict' }))
+  .trim()
+  .catch('');
 
 const productSchema = z.object({
   product_name: textSchema,

@@ -18,6 +18,7 @@ import {
   importItems,
   updateItem,
 } from '../../domain/items/itemOperations';
+import { addPack } from '../../domain/items/packOperations';
 import { restoreItem } from '../../domain/items/restoreItem';
 import {
   adoptStaples,
@@ -52,6 +53,14 @@ import {
 } from '../../domain/shopping/oneOffOperations';
 import { applyReceipt } from '../../domain/receipt/receiptOperations';
 import {
+  checkScannedPacks,
+  restoreItemLines,
+} from '../../domain/scanning/listScanOperations';
+import {
+  addScannedPack,
+  consumeScannedPack,
+} from '../../domain/scanning/stockScanOperations';
+import {
   addStock,
   consumeStock,
   discardBatch,
@@ -85,6 +94,7 @@ export function createRecordActions(core: StoreCore) {
 
     addItems: bind(addItems),
     updateItem: bind(updateItem),
+    addPack: bind(addPack),
     deleteItem: bind(deleteItem),
     restoreItem: bind(restoreItem),
     importItems: bind(importItems),
@@ -123,6 +133,11 @@ export function createRecordActions(core: StoreCore) {
     clearOverspend: bind(clearOverspend),
     recordPurchase: bind(recordPurchase),
     applyReceipt: bind(applyReceipt),
+
+    checkScannedPacks: bind(checkScannedPacks),
+    restoreItemLines: bind(restoreItemLines),
+    addScannedPack: bind(addScannedPack),
+    consumeScannedPack: bind(consumeScannedPack),
 
     confirmList: bind(confirmList),
     putAway: bind(putAway),

@@ -182,7 +182,10 @@ export class VisionCameraStub {
   #createBarcodeScannerFactory() {
     return {
       createBarcodeScannerOutput: ({ barcodeFormats, onBarcodeScanned }) => ({
-        reportBarcode(rawValue, format) {
+        /** ML Kit names QR differently, and prefixes GS1-128 with its symbology identifier. */
+        reportBarcode(code, codeFormat) {
+          const format = codeFormat === 'qr' ? 'qr-code' : codeFormat;
+          const rawValue = format === 'code-128' ? `]C1${code}` : code;
           const isEnabled = barcodeFormats.includes(format);
           onBarcodeScanned(isEnabled ? [{ format, rawValue }] : []);
         },
