@@ -18,7 +18,6 @@ import {
   importItems,
   updateItem,
 } from '../../domain/items/itemOperations';
-import { addPack } from '../../domain/items/packOperations';
 import { restoreItem } from '../../domain/items/restoreItem';
 import {
   adoptStaples,
@@ -94,7 +93,6 @@ export function createRecordActions(core: StoreCore) {
 
     addItems: bind(addItems),
     updateItem: bind(updateItem),
-    addPack: bind(addPack),
     deleteItem: bind(deleteItem),
     restoreItem: bind(restoreItem),
     importItems: bind(importItems),
