@@ -1,17 +1,26 @@
 import { hasPrice } from '../domain/items/item';
 import {
+  type Aisle,
+  filterAisles,
+  getAisleLines,
+  type ShopLayout,
+} from '../domain/shopping/aisles';
+import {
   calculateListTotals,
   type ListTotals,
+  sumLineCosts,
 } from '../domain/shopping/listTotals';
+import type { OneOffLine } from '../domain/shopping/oneOffLine';
 import {
-  getLineCost,
-  LINE_GROUPS,
+  hasSamePack,
+  isFromReserve,
   type LineGroup,
   type ShoppingLine,
   type ShoppingList,
 } from '../domain/shopping/shoppingLine';
 import { isMeasuredUnit } from '../domain/units/units';
 import { formatLongDate } from './dates';
+import { formatCategory } from './labels';
 import {
   formatCount,
   formatMoney,
@@ -21,9 +30,17 @@ import {
 
 type Pack = Pick<ShoppingLine, 'packSize' | 'unit'>;
 
-export const GROUP_TITLES: Record<LineGroup, string> = {
+export type ListSection = LineGroup | 'oneOff';
+
+export const GROUP_TITLES: Record<ListSection, string> = {
   regular: 'Regular',
   extra: 'Reserve extra',
+  oneOff: 'One-offs',
+};
+
+export const SHOP_SECTION_TITLES = {
+  oneOff: GROUP_TITLES.oneOff,
+  reserve: 'Take from reserve',
 };
 
 function isSingleUnit({ packSize, unit }: Pack): boolean {
@@ -46,8 +63,38 @@ export function formatBoughtPacks(line: ShoppingLine): string {
     : `${formatNumber(boughtPacks)} × ${formatWithUnit(packSize, unit)}`;
 }
 
+/** The packs of one item's lines: "5 × 1 kg", or "2 × 1 kg + 5 kg pack" for two sizes. */
+export function formatItemPacks(lines: readonly ShoppingLine[]): string {
+  const [line, otherLine] = lines;
+  if (!line || !otherLine || !hasSamePack(line, otherLine)) {
+    return lines.map(formatBoughtPacks).join(' + ');
+  }
+  const boughtPacks = line.boughtPacks + otherLine.boughtPacks;
+  return formatBoughtPacks({ ...line, boughtPacks });
+}
+
+/** Says how many of an item's packs are extras. Undefined when none are. */
+export function formatExtraShare(lines: readonly ShoppingLine[]) {
+  const extraLine = lines.find(line => line.group === 'extra');
+  if (!extraLine?.boughtPacks) return undefined;
+  return lines.length === 1
+    ? 'For the reserve'
+    : `${formatNumber(extraLine.boughtPacks)} for the reserve`;
+}
+
+function formatItemCost(lines: readonly ShoppingLine[], currency: string) {
+  if (lines.every(isFromReserve)) return SHOP_SECTION_TITLES.reserve;
+  return lines.every(hasPrice)
+    ? formatMoney(sumLineCosts(lines).totalCost, currency)
+    : 'No price';
+}
+
 export function formatLineCost(line: ShoppingLine, currency: string): string {
-  return hasPrice(line) ? formatMoney(getLineCost(line), currency) : 'No price';
+  return formatItemCost([line], currency);
+}
+
+export function formatOneOffPrice({ price }: OneOffLine, currency: string) {
+  return price > 0 ? formatMoney(price, currency) : 'No price';
 }
 
 /** "Total $35.49", or "Total at least $35.49" when a line has no price. */
@@ -63,27 +110,85 @@ export function formatUnpricedCount({ unpricedLineCount }: ListTotals) {
     : null;
 }
 
-function formatLineText(line: ShoppingLine, currency: string): string {
-  const mark = line.checked ? '[x]' : '[ ]';
-  return `${mark} ${line.name} · ${formatBoughtPacks(line)} · ${formatLineCost(line, currency)}`;
+const formatMark = (isChecked: boolean) => (isChecked ? '[x]' : '[ ]');
+const hasPacks = (line: ShoppingLine) => line.boughtPacks > 0;
+
+function formatItemText(lines: readonly ShoppingLine[], currency: string) {
+  const mark = formatMark(lines.every(line => line.checked));
+  return `${mark} ${lines[0]?.name} · ${formatItemPacks(lines)} · ${formatItemCost(lines, currency)}`;
 }
 
-/** Returns an open list as plain text, without empty groups or lines of 0 packs. */
-export function formatListText(list: ShoppingList, currency: string): string {
+function formatOneOffText(line: OneOffLine, currency: string): string {
+  return `${formatMark(line.checked)} ${line.name} · ${formatOneOffPrice(line, currency)}`;
+}
+
+/** Joins the list's title, the sections that have lines, and its total. */
+function joinSections(
+  list: ShoppingList,
+  sections: readonly { title: string; lineTexts: string[] }[],
+  currency: string,
+): string {
   const totals = calculateListTotals(list);
-  const groupBlocks = LINE_GROUPS.flatMap(group => {
-    const lineTexts = list.lines
-      .filter(line => line.group === group && line.boughtPacks > 0)
-      .map(line => formatLineText(line, currency));
-    if (lineTexts.length === 0) return [];
-    const cost = formatMoney(totals[`${group}Cost`], currency);
-    return [`${GROUP_TITLES[group]} · ${cost}`, ...lineTexts].join('\n');
-  });
   return [
     `Shopping list · week of ${formatLongDate(list.weekStart)}`,
-    ...groupBlocks,
+    ...sections
+      .filter(({ lineTexts }) => lineTexts.length > 0)
+      .map(({ title, lineTexts }) => [title, ...lineTexts].join('\n')),
     [formatTotal(totals, currency), formatUnpricedCount(totals)]
       .filter(Boolean)
       .join(' · '),
   ].join('\n\n');
+}
+
+/** Returns an open list as plain text in its groups, without lines of 0 packs. */
+export function formatListText(
+  list: ShoppingList,
+  aisles: readonly Aisle[],
+  currency: string,
+): string {
+  const totals = calculateListTotals(list);
+  const lines = getAisleLines(aisles).filter(hasPacks);
+  const createGroup = (group: LineGroup) => ({
+    title: `${GROUP_TITLES[group]} · ${formatMoney(totals[`${group}Cost`], currency)}`,
+    lineTexts: lines
+      .filter(line => line.group === group)
+      .map(line => formatItemText([line], currency)),
+  });
+  const oneOffSection = {
+    title: GROUP_TITLES.oneOff,
+    lineTexts: list.oneOffLines.map(line => formatOneOffText(line, currency)),
+  };
+  return joinSections(
+    list,
+    [createGroup('regular'), oneOffSection, createGroup('extra')],
+    currency,
+  );
+}
+
+/** Returns an open list as plain text in the layout of "In the shop", without lines of 0 packs. */
+export function formatShopText(
+  list: ShoppingList,
+  { aisles, oneOffLines, reserveLines }: ShopLayout,
+  currency: string,
+): string {
+  const sections = [
+    ...filterAisles(aisles, hasPacks).map(({ category, lineGroups }) => ({
+      title: formatCategory(category),
+      lineTexts: lineGroups.map(lines => formatItemText(lines, currency)),
+    })),
+    {
+      title: SHOP_SECTION_TITLES.oneOff,
+      lineTexts: oneOffLines.map(line => formatOneOffText(line, currency)),
+    },
+    {
+      title: SHOP_SECTION_TITLES.reserve,
+      lineTexts: reserveLines
+        .filter(hasPacks)
+        .map(
+          line =>
+            `${formatMark(line.checked)} ${line.name} · ${formatBoughtPacks(line)}`,
+        ),
+    },
+  ];
+  return joinSections(list, sections, currency);
 }

@@ -31,6 +31,8 @@ import { HouseholdEditorScreen } from '../screens/settings/HouseholdEditorScreen
 import { ReminderSettingsScreen } from '../screens/settings/ReminderSettingsScreen';
 import { SettingsScreen } from '../screens/settings/SettingsScreen';
 import { AddListLineScreen } from '../screens/shopping/AddListLineScreen';
+import { AisleOrderScreen } from '../screens/shopping/AisleOrderScreen';
+import { InShopScreen } from '../screens/shopping/InShopScreen';
 import { PutAwayScreen } from '../screens/shopping/PutAwayScreen';
 import { ShopDateScreen } from '../screens/shopping/ShopDateScreen';
 import { SpreadsheetImportScreen } from '../screens/spreadsheet/SpreadsheetImportScreen';
@@ -60,6 +62,7 @@ export function MainNavigator() {
       <Stack.Screen name="UseSoon" component={UseSoonScreen} />
       <Stack.Screen name="ItemDetail" component={ItemDetailScreen} />
       <Stack.Screen name="Locations" component={LocationsScreen} />
+      <Stack.Screen name="InShop" component={InShopScreen} />
       <Stack.Screen name="Settings" component={SettingsScreen} />
       <Stack.Screen
         name="ReminderSettings"
@@ -87,6 +90,7 @@ export function MainNavigator() {
           component={SuggestionDetailsScreen}
         />
         <Stack.Screen name="BarcodeCamera" component={BarcodeCameraScreen} />
+        <Stack.Screen name="AisleOrder" component={AisleOrderScreen} />
         <Stack.Screen name="AddListLine" component={AddListLineScreen} />
         <Stack.Screen name="ReceiptCamera" component={ReceiptCameraScreen} />
         <Stack.Screen name="PasteReceipt" component={PasteReceiptScreen} />

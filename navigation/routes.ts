@@ -57,6 +57,8 @@ export type StackParamList = {
   SuggestionDetails: { suggestionKeys: string[] };
   BarcodeCamera: { kind: ItemKind };
 
+  InShop: undefined;
+  AisleOrder: undefined;
   AddListLine: undefined;
   ReceiptCamera: undefined;
   PasteReceipt: undefined;

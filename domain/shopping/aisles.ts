@@ -9,10 +9,19 @@ import {
   patchHousehold,
   type Records,
 } from '../records';
-import type { ShoppingLine } from './shoppingLine';
+import type { OneOffLine } from './oneOffLine';
+import { isFromReserve, type ShoppingLine } from './shoppingLine';
 
 /** The lines of one category. Each element of `lineGroups` holds the lines of one item. */
 export type Aisle = { category: string; lineGroups: ShoppingLine[][] };
+
+/** The open list as "In the shop" shows it. */
+export type ShopLayout = {
+  aisles: Aisle[];
+  oneOffLines: readonly OneOffLine[];
+  /** Taken at home, so they are in no aisle. */
+  reserveLines: ShoppingLine[];
+};
 
 /** Categories in `categoryOrder` come first, and the others follow in their default order. */
 export function sortCategories(
@@ -50,6 +59,45 @@ export function groupByAisle(
     const lineGroups = [...groupBy(aisleLines, line => line.itemId).values()];
     return { category, lineGroups };
   });
+}
+
+export function getAisleLines(aisles: readonly Aisle[]): ShoppingLine[] {
+  return aisles.flatMap(aisle => aisle.lineGroups.flat());
+}
+
+/** Keeps the lines that pass `predicate`, and drops the items and aisles that this empties. */
+export function filterAisles(
+  aisles: readonly Aisle[],
+  predicate: (line: ShoppingLine, itemLines: ShoppingLine[]) => boolean,
+): Aisle[] {
+  return aisles
+    .map(({ category, lineGroups }) => ({
+      category,
+      lineGroups: lineGroups
+        .map(lines => lines.filter(line => predicate(line, lines)))
+        .filter(lines => lines.length > 0),
+    }))
+    .filter(aisle => aisle.lineGroups.length > 0);
+}
+
+/** An item is hidden only once all of its packs are checked. */
+export function arrangeForShop(
+  aisles: readonly Aisle[],
+  oneOffLines: readonly OneOffLine[],
+  hidesCheckedLines: boolean,
+): ShopLayout {
+  const isVisible = (line: { checked: boolean }) =>
+    !hidesCheckedLines || !line.checked;
+  return {
+    aisles: filterAisles(
+      filterAisles(aisles, line => !isFromReserve(line)),
+      (_line, itemLines) => itemLines.some(isVisible),
+    ),
+    oneOffLines: oneOffLines.filter(isVisible),
+    reserveLines: getAisleLines(aisles).filter(
+      line => isFromReserve(line) && isVisible(line),
+    ),
+  };
 }
 
 export function setCategoryOrder(

@@ -20,6 +20,7 @@ import {
   chooseGroup,
   createLine,
   getLineKey,
+  isFromReserve,
   type LineGroup,
   refreshLine,
   reviseLine,
@@ -124,10 +125,10 @@ export function setBoughtPacks(
   return patchLines(records, lineKey, { boughtPacks });
 }
 
-/** Adds one pack of a tracked item to the open list, in `preferredGroup` when it can join that. An existing line gains one pack. */
+/** Adds one pack of a tracked item to the open list, in `preferredGroup` when it can join that. An existing line gains one pack, or becomes a purchase if it was from the reserve. */
 export function addLine(
   records: Records,
-  _context: OperationContext,
+  context: OperationContext,
   itemId: string,
   preferredGroup: LineGroup,
 ): Records {
@@ -137,8 +138,10 @@ export function addLine(
   const lineKey = getLineKey({ group, itemId });
   const existingLine = list.lines.find(line => getLineKey(line) === lineKey);
   if (existingLine) {
+    if (isFromReserve(existingLine))
+      return buyInstead(records, context, lineKey);
     const boughtPacks = existingLine.boughtPacks + 1;
-    return patchLines(records, lineKey, { boughtPacks, source: 'manual' });
+    return patchLines(records, lineKey, { boughtPacks });
   }
   const line: ShoppingLine = {
     ...createLine(item, group, 1),

@@ -135,6 +135,10 @@ export function isFromReserve(line: ShoppingLine): boolean {
   return line.source === 'reserve';
 }
 
+export function hasSamePack(left: ShoppingLine, right: ShoppingLine): boolean {
+  return left.packSize === right.packSize && left.unit === right.unit;
+}
+
 /** Returns `line` with `changes`, and the `cost` that follows from them. */
 export function reviseLine(
   line: ShoppingLine,

@@ -1,19 +1,24 @@
-import { useState } from 'react';
+import { useRef, useState } from 'react';
 import { SegmentedControl } from '../../components/SegmentedControl';
 import { SelectField } from '../../components/SelectField';
+import { TextField } from '../../components/TextField';
 import type { CalendarDate } from '../../domain/common/dates';
 import type { Item } from '../../domain/items/item';
 import { getPacks } from '../../domain/items/packs';
 import type { StockArea } from '../../domain/stock/batch';
-import { useActions } from '../../hooks/useActions';
+import { useAppEnvironment } from '../../hooks/AppContext';
 import { useAppSelector } from '../../hooks/useAppSelector';
-import { formatWithUnit } from '../../i18n/numbers';
+import { formatWithUnit, getCurrencySymbol } from '../../i18n/numbers';
 import { formatUnitPrice } from '../../i18n/packs';
-import { selectCurrency } from '../../store/selectors/records';
+import {
+  selectCurrency,
+  selectLatestConfirmedList,
+} from '../../store/selectors/records';
 import { DateField } from '../common/DateField';
 import { LocationField } from '../common/locations/LocationField';
 import { StockSheet } from './StockSheet';
 import { useDestinationLocation } from './useDestinationLocation';
+import { usePurchaseInput } from './usePurchaseInput';
 import { useQuantityInput } from './useQuantityInput';
 
 const DESTINATION_OPTIONS = [
@@ -22,7 +27,9 @@ const DESTINATION_OPTIONS = [
 ] as const;
 
 export function BoughtStockSheet({ item }: { item: Item }) {
-  const { addStock } = useActions();
+  const { store } = useAppEnvironment();
+  const listId = useRef<string>(undefined);
+  const purchase = usePurchaseInput();
   const currency = useAppSelector(selectCurrency);
   const [destination, setDestination] = useState<StockArea>(
     item.isLongTerm ? 'reserve' : 'pantry',
@@ -48,6 +55,38 @@ export function BoughtStockSheet({ item }: { item: Item }) {
     input.resetQuantity();
   }
 
+  const getLatestListId = () => selectLatestConfirmedList(store.getState())?.id;
+
+  async function savePurchase(quantity: number) {
+    const isSaved = await store.actions.recordPurchase({
+      itemId: item.id,
+      quantity,
+      destination,
+      price: purchase.price,
+      boughtOn: purchase.boughtOn ?? undefined,
+      bestBefore,
+      locationId,
+    });
+    listId.current = getLatestListId();
+    return isSaved;
+  }
+
+  // The toast can outlast a later confirm, which it must not undo.
+  const undoPurchase = async () =>
+    listId.current === getLatestListId() && store.actions.undoConfirm();
+
+  const priceHint = [
+    input.quantity &&
+      formatUnitPrice(
+        { size: input.quantity, price: purchase.price },
+        item.unit,
+        currency,
+      ),
+    destination === 'reserve' && 'Counts against your extra budget',
+  ]
+    .filter(Boolean)
+    .join(' · ');
+
   return (
     <StockSheet
       title="Bought some"
@@ -56,11 +95,11 @@ export function BoughtStockSheet({ item }: { item: Item }) {
       input={input}
       packSize={packSize}
       hint="For anything that isn’t on your shopping list."
-      hasOtherEdits={bestBefore !== null}
+      hasOtherEdits={bestBefore !== null || purchase.isEdited}
+      hasOtherErrors={!!(purchase.priceError ?? purchase.dateError)}
       getChange={quantity => ({ [destination]: quantity })}
-      saveChange={quantity =>
-        addStock(item.id, quantity, destination, { bestBefore, locationId })
-      }
+      saveChange={savePurchase}
+      undoChange={undoPurchase}
       describeResult={amount =>
         destination === 'pantry'
           ? `Added ${amount} to the pantry`
@@ -68,6 +107,23 @@ export function BoughtStockSheet({ item }: { item: Item }) {
       }
       detailFields={
         <>
+          <TextField
+            label="Price paid in all"
+            placeholder="Optional"
+            prefix={getCurrencySymbol(currency)}
+            keyboardType="decimal-pad"
+            hint={priceHint}
+            error={purchase.priceError}
+            value={purchase.priceText}
+            onChangeText={purchase.setPriceText}
+          />
+          <DateField
+            label="Bought on"
+            placeholder="Today"
+            error={purchase.dateError}
+            value={purchase.boughtOn}
+            onChange={purchase.setBoughtOn}
+          />
           <DateField
             label="Best before"
             placeholder="Optional"

@@ -23,8 +23,12 @@ type StockSheetProps = PropsWithChildren<{
   /** Fields that follow the quantity. */
   detailFields?: ReactNode;
   hasOtherEdits?: boolean;
+  /** True while one of `detailFields` shows an error. */
+  hasOtherErrors?: boolean;
   getChange: (quantity: number) => StockChange;
   saveChange: (quantity: number) => Promise<boolean>;
+  /** Replaces the reversal of stock as the toast's Undo. */
+  undoChange?: () => Promise<boolean>;
   describeResult: (quantityText: string) => string;
 }>;
 
@@ -38,8 +42,10 @@ export function StockSheet({
   hint,
   detailFields,
   hasOtherEdits = false,
+  hasOtherErrors = false,
   getChange,
   saveChange,
+  undoChange,
   describeResult,
   children,
 }: StockSheetProps) {
@@ -52,6 +58,7 @@ export function StockSheet({
     const isSaved = await runWithUndo(
       () => saveChange(quantity),
       describeResult(formatWithUnit(quantity, item.unit)),
+      undoChange,
     );
     if (isSaved) leaveScreen();
   });
@@ -62,7 +69,12 @@ export function StockSheet({
       caption={item.name}
       onClose={navigation.goBack}
       footer={
-        <Button label={submitLabel} busy={isSaving} onPress={submitChange} />
+        <Button
+          label={submitLabel}
+          busy={isSaving}
+          disabled={hasOtherErrors}
+          onPress={submitChange}
+        />
       }
     >
       {children}

@@ -6,7 +6,11 @@ import { ListRow } from '../../components/ListRow';
 import { formatMoney } from '../../i18n/numbers';
 import { formatPack } from '../../i18n/shoppingList';
 import { hasPrice, type Item } from '../../domain/items/item';
-import { getLineKey, type LineGroup } from '../../domain/shopping/shoppingLine';
+import {
+  getLineKey,
+  isFromReserve,
+  type LineGroup,
+} from '../../domain/shopping/shoppingLine';
 import { useActions } from '../../hooks/useActions';
 import { useAppSelector } from '../../hooks/useAppSelector';
 import { selectCurrency } from '../../store/selectors/records';
@@ -41,7 +45,7 @@ export const AddListLineRow = memo(function AddListLineRow({
       title={item.name}
       caption={`${formatPack(item)} · ${price}`}
       control={
-        line ? (
+        line && !isFromReserve(line) ? (
           <PackStepper line={line} onChange={changePackCount} />
         ) : (
           <IconButton

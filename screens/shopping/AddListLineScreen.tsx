@@ -3,12 +3,12 @@ import { useMemo, useRef, useState } from 'react';
 import { View } from 'react-native';
 import { createSelector } from 'reselect';
 import { Button } from '../../components/Button';
-import { EmptyView } from '../../components/EmptyView';
 import { StackScreen } from '../../components/Screen';
 import { ScreenList } from '../../components/ScreenList';
 import { SearchField } from '../../components/SearchField';
 import { SegmentedControl } from '../../components/SegmentedControl';
 import { StackHeader } from '../../components/StackHeader';
+import { Text } from '../../components/Text';
 import { GROUP_TITLES } from '../../i18n/shoppingList';
 import {
   compareByName,
@@ -16,6 +16,7 @@ import {
   type Item,
 } from '../../domain/items/item';
 import {
+  canJoinGroup,
   LINE_GROUPS,
   type LineGroup,
 } from '../../domain/shopping/shoppingLine';
@@ -24,6 +25,7 @@ import { useAppSelector } from '../../hooks/useAppSelector';
 import type { ScreenProps } from '../../navigation/routes';
 import { selectActiveItems } from '../../store/selectors/records';
 import { AddListLineRow } from './AddListLineRow';
+import { NewLineOptions } from './NewLineOptions';
 
 const GROUP_OPTIONS = LINE_GROUPS.map(group => ({
   value: group,
@@ -41,8 +43,11 @@ export function AddListLineScreen({ navigation }: ScreenProps<'AddListLine'>) {
   const [query, setQuery] = useState('');
   const matchingItems = useMemo(() => {
     const matchesQuery = createSearchPredicate(query);
-    return items.filter(item => matchesQuery(getNormalizedName(item.name)));
-  }, [items, query]);
+    return items.filter(
+      item =>
+        canJoinGroup(item, group) && matchesQuery(getNormalizedName(item.name)),
+    );
+  }, [group, items, query]);
 
   function changeQuery(text: string) {
     setQuery(text);
@@ -50,12 +55,6 @@ export function AddListLineScreen({ navigation }: ScreenProps<'AddListLine'>) {
   }
 
   const name = query.trim();
-  const openItemEditor = () =>
-    navigation.navigate('ItemEditor', {
-      kind: 'food',
-      prefill: { name },
-      listGroup: group,
-    });
 
   return (
     <StackScreen
@@ -65,7 +64,7 @@ export function AddListLineScreen({ navigation }: ScreenProps<'AddListLine'>) {
           <StackHeader title="Add to list" onBack={navigation.goBack} />
           <View className="gap-2.5 px-gutter py-1">
             <SearchField
-              label="Search items"
+              label="Search or type anything"
               value={query}
               onChangeText={changeQuery}
             />
@@ -85,18 +84,21 @@ export function AddListLineScreen({ navigation }: ScreenProps<'AddListLine'>) {
         data={matchingItems}
         renderItem={({ item }) => <AddListLineRow item={item} group={group} />}
         keyExtractor={item => item.id}
-        ListEmptyComponent={
-          <EmptyView
-            illustration={null}
-            title={`No match for “${name}”`}
-            text="The list holds the food and supplies you track."
-          >
-            <Button
-              variant="secondary"
-              label="Add as a new item"
-              onPress={openItemEditor}
+        ListHeaderComponent={
+          group === 'extra' ? (
+            <Text variant="caption" color="textSecondary" className="py-1">
+              Fresh food keeps no reserve, so it’s under Regular.
+            </Text>
+          ) : null
+        }
+        ListFooterComponent={
+          name === '' ? null : (
+            <NewLineOptions
+              name={name}
+              group={group}
+              onOneOffAdded={() => changeQuery('')}
             />
-          </EmptyView>
+          )
         }
       />
     </StackScreen>

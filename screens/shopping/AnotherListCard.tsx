@@ -38,7 +38,7 @@ export function AnotherListCard() {
         <Text variant="bodyStrong">Shopping again this week?</Text>
         <Text variant="caption" color="textSecondary">
           {extraStatus === 'available'
-            ? `${formatMoney(budget, currency)} of this week’s extra budget is left.`
+            ? `${formatMoney(budget, currency)} of this week’s extra budget is left. Anything you don’t spend is saved.`
             : 'Another list covers whatever your pantry still needs.'}
         </Text>
       </View>

@@ -4,16 +4,21 @@ import { Button } from '../../components/Button';
 import { ListRow } from '../../components/ListRow';
 import { TabScreen } from '../../components/Screen';
 import { ScreenList } from '../../components/ScreenList';
-import { formatBoughtPacks, formatLineCost } from '../../i18n/shoppingList';
+import { createSection } from '../../domain/common/sections';
+import {
+  formatBoughtPacks,
+  formatLineCost,
+  formatOneOffPrice,
+  type ListSection,
+} from '../../i18n/shoppingList';
 import {
   calculateListTotals,
-  getPurchasedLines,
+  getCheckedLines,
 } from '../../domain/shopping/listTotals';
 import {
   getLineKey,
-  LINE_GROUPS,
+  isFromReserve,
   type LineGroup,
-  type ShoppingLine,
   type ShoppingList,
 } from '../../domain/shopping/shoppingLine';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
@@ -23,28 +28,52 @@ import { ReadOnlyBanner } from '../common/subscription/ReadOnlyBanner';
 import { AnotherListCard } from './AnotherListCard';
 import { ConfirmedSummary } from './ConfirmedSummary';
 import { GroupTitle } from './GroupTitle';
+import { OverspendNotice } from './OverspendNotice';
 import { ShoppingHeader } from './ShoppingHeader';
 
 type Row =
-  | { type: 'group'; key: LineGroup }
-  | { type: 'line'; key: string; line: ShoppingLine };
+  | { type: 'group'; key: ListSection }
+  | {
+      type: 'line';
+      key: string;
+      title: string;
+      caption?: string;
+      value: string;
+    };
 
-function buildRows(list: ShoppingList): Row[] {
-  const purchasedLines = getPurchasedLines(list);
-  return LINE_GROUPS.flatMap((group): Row[] => {
-    const lineRows = purchasedLines
-      .filter(line => line.group === group)
-      .map((line): Row => ({ type: 'line', key: getLineKey(line), line }));
-    return lineRows.length > 0
-      ? [{ type: 'group', key: group }, ...lineRows]
-      : [];
-  });
+function buildRows(list: ShoppingList, currency: string): Row[] {
+  const lines = getCheckedLines(list);
+  const createGroup = (group: LineGroup) =>
+    createSection<Row>(
+      { type: 'group', key: group },
+      lines
+        .filter(line => line.group === group)
+        .map(line => ({
+          type: 'line',
+          key: getLineKey(line),
+          title: line.name,
+          caption: formatBoughtPacks(line),
+          value: isFromReserve(line)
+            ? 'From reserve'
+            : formatLineCost(line, currency),
+        })),
+    );
+  const oneOffRows = createSection<Row>(
+    { type: 'group', key: 'oneOff' },
+    list.oneOffLines.map(line => ({
+      type: 'line',
+      key: line.id,
+      title: line.name,
+      value: formatOneOffPrice(line, currency),
+    })),
+  );
+  return [...createGroup('regular'), ...oneOffRows, ...createGroup('extra')];
 }
 
 export function ConfirmedListView({ list }: { list: ShoppingList }) {
   const navigation = useAppNavigation();
   const currency = useAppSelector(selectCurrency);
-  const rows = useMemo(() => buildRows(list), [list]);
+  const rows = useMemo(() => buildRows(list, currency), [currency, list]);
   const totals = useMemo(() => calculateListTotals(list), [list]);
 
   const renderRow = ({ item: row }: { item: Row }) =>
@@ -53,9 +82,9 @@ export function ConfirmedListView({ list }: { list: ShoppingList }) {
     ) : (
       <ListRow
         accessible
-        title={row.line.name}
-        caption={formatBoughtPacks(row.line)}
-        value={formatLineCost(row.line, currency)}
+        title={row.title}
+        caption={row.caption}
+        value={row.value}
       />
     );
 
@@ -80,7 +109,8 @@ export function ConfirmedListView({ list }: { list: ShoppingList }) {
         ListHeaderComponent={
           <View className="gap-3 pt-1">
             <ReadOnlyBanner />
-            <ConfirmedSummary totals={totals} />
+            <ConfirmedSummary totals={totals} isOffList={list.isOffList} />
+            <OverspendNotice />
             <AnotherListCard />
           </View>
         }

@@ -11,7 +11,9 @@ import { selectHousehold, selectRecords } from '../../store/selectors/records';
 import { useIsCompactLayout } from '../../theme/layout';
 import { selectSavingsTarget } from '../../store/selectors/shopping';
 
-export function ConfirmedSummary({ totals }: { totals: ListTotals }) {
+type ConfirmedSummaryProps = { totals: ListTotals; isOffList: boolean };
+
+export function ConfirmedSummary({ totals, isOffList }: ConfirmedSummaryProps) {
   const { undoConfirm } = useActions();
   const toast = useToast();
   const isCompact = useIsCompactLayout();
@@ -20,9 +22,13 @@ export function ConfirmedSummary({ totals }: { totals: ListTotals }) {
   const canUndo = useAppSelector(
     state => selectRecords(state).confirmUndo !== null,
   );
-  const [reopenList] = useBusyAction(async () => {
+  const [runUndo] = useBusyAction(async () => {
     if (await undoConfirm()) {
-      toast.showSuccess('List reopened. Your stock is back as it was.');
+      toast.showSuccess(
+        isOffList
+          ? 'Purchase undone. Your stock is back as it was.'
+          : 'List reopened. Your stock is back as it was.',
+      );
     }
   });
 
@@ -42,9 +48,9 @@ export function ConfirmedSummary({ totals }: { totals: ListTotals }) {
       prominent
       tone="primary"
       icon={isCompact ? undefined : CircleCheck}
-      title="List confirmed"
+      title={isOffList ? 'Bought off the list' : 'List confirmed'}
       text={textLines.join('\n')}
-      action={canUndo ? { label: 'Undo', onPress: reopenList } : undefined}
+      action={canUndo ? { label: 'Undo', onPress: runUndo } : undefined}
     />
   );
 }

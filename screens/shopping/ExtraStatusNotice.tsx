@@ -4,10 +4,13 @@ import Wallet from 'lucide-react-native/icons/wallet';
 import { Notice } from '../../components/Notice';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useAppSelector } from '../../hooks/useAppSelector';
-import { selectExtraStatus } from '../../store/selectors/shopping';
+import {
+  selectBudget,
+  selectExtraStatus,
+} from '../../store/selectors/shopping';
+import { OverspendNotice } from './OverspendNotice';
 
-/** Says why no budget goes to the reserve. Renders nothing while the budget is available. */
-export function ExtraStatusNotice() {
+function StatusNotice() {
   const navigation = useAppNavigation();
   const status = useAppSelector(selectExtraStatus);
   switch (status) {
@@ -63,4 +66,19 @@ export function ExtraStatusNotice() {
         />
       );
   }
+}
+
+/** Says why less than the whole budget goes to the reserve. Renders nothing while all of it is available. */
+export function ExtraStatusNotice() {
+  const isExplainedByOverspend = useAppSelector(
+    state =>
+      selectExtraStatus(state) === 'budgetSpent' &&
+      selectBudget(state).overspend > 0,
+  );
+  return (
+    <>
+      {!isExplainedByOverspend && <StatusNotice />}
+      <OverspendNotice />
+    </>
+  );
 }

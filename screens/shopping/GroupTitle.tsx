@@ -1,21 +1,21 @@
 import { SectionTitle } from '../../components/SectionTitle';
 import { Text } from '../../components/Text';
 import { formatMoney } from '../../i18n/numbers';
-import { GROUP_TITLES } from '../../i18n/shoppingList';
-import type { LineGroup } from '../../domain/shopping/shoppingLine';
+import { GROUP_TITLES, type ListSection } from '../../i18n/shoppingList';
 import { useAppSelector } from '../../hooks/useAppSelector';
 import { selectCurrency } from '../../store/selectors/records';
 
-const DESTINATIONS = {
-  regular: { name: 'pantry', color: 'accent' },
-  extra: { name: 'reserve', color: 'primary' },
+const COST_LABELS = {
+  regular: { describe: (cost: string) => `${cost} to pantry`, color: 'accent' },
+  extra: { describe: (cost: string) => `${cost} to reserve`, color: 'primary' },
+  oneOff: { describe: (cost: string) => cost, color: 'textSecondary' },
 } as const;
 
-type GroupTitleProps = { group: LineGroup; cost: number };
+type GroupTitleProps = { group: ListSection; cost: number };
 
 export function GroupTitle({ group, cost }: GroupTitleProps) {
   const currency = useAppSelector(selectCurrency);
-  const { name, color } = DESTINATIONS[group];
+  const { describe, color } = COST_LABELS[group];
   return (
     <SectionTitle
       title={GROUP_TITLES[group]}
@@ -23,7 +23,7 @@ export function GroupTitle({ group, cost }: GroupTitleProps) {
       trailing={
         cost > 0 && (
           <Text variant="control" color={color}>
-            {`${formatMoney(cost, currency)} to ${name}`}
+            {describe(formatMoney(cost, currency))}
           </Text>
         )
       }

@@ -5,10 +5,11 @@ import {
   calculateBudgetUse,
   calculateListTotals,
 } from '../../domain/shopping/listTotals';
+import { groupByAisle } from '../../domain/shopping/aisles';
+import type { OneOffLine } from '../../domain/shopping/oneOffLine';
 import { getBudget } from '../../domain/shopping/budget';
 import {
   getLineKey,
-  type LineGroup,
   type ShoppingLine,
 } from '../../domain/shopping/shoppingLine';
 import { findUnpricedItems } from '../../domain/shopping/shoppingList';
@@ -23,6 +24,7 @@ import {
 } from './records';
 
 const NO_LINES: readonly ShoppingLine[] = [];
+const NO_ONE_OFF_LINES: readonly OneOffLine[] = [];
 
 const selectLines = (state: AppState) =>
   selectOpenList(state)?.lines ?? NO_LINES;
@@ -32,14 +34,16 @@ export const selectLinesByKey = createSelector(
   lines => new Map(lines.map(line => [getLineKey(line), line])),
 );
 
-/** The selector keeps its result while lines are only ticked or edited, so the list does not render again. */
-export function createLineKeysSelector(group: LineGroup) {
-  return createSelector(
-    [selectLines],
-    lines => lines.filter(line => line.group === group).map(getLineKey),
-    { memoize: lruMemoize, memoizeOptions: { resultEqualityCheck: shallow } },
-  );
-}
+export const selectOneOffLines = (state: AppState) =>
+  selectOpenList(state)?.oneOffLines ?? NO_ONE_OFF_LINES;
+
+export const selectCategoryOrder = (state: AppState) =>
+  selectHousehold(state).categoryOrder;
+
+export const selectAisles = createSelector(
+  [selectLines, selectItems, selectCategoryOrder],
+  groupByAisle,
+);
 
 export const selectListTotals = createSelector(
   [selectOpenList],

@@ -5,7 +5,8 @@ import { selectItems } from '../../../store/selectors/records';
 
 /**
  * Returns a function that runs one store action and, once it is saved, shows
- * `successText` with an Undo that reverses the stock that it changed.
+ * `successText` with an Undo that reverses the stock that it changed. An action
+ * that changes more than stock passes its own `reverseAction`.
  */
 export function useStockUndo() {
   const { store } = useAppEnvironment();
@@ -14,6 +15,7 @@ export function useStockUndo() {
   return async function runWithUndo(
     runAction: () => Promise<boolean>,
     successText: string,
+    reverseAction?: () => Promise<boolean>,
   ): Promise<boolean> {
     const itemsBefore = selectItems(store.getState());
     const saving = runAction();
@@ -22,7 +24,9 @@ export function useStockUndo() {
     if (!(await saving)) return false;
 
     async function undoAction() {
-      if (await store.actions.reverseStock(deltas)) toast.showSuccess('Undone');
+      const isUndone = await (reverseAction?.() ??
+        store.actions.reverseStock(deltas));
+      if (isUndone) toast.showSuccess('Undone');
     }
     toast.showSuccess(successText, {
       label: 'Undo',

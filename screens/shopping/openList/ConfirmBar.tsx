@@ -2,6 +2,7 @@ import CheckCheck from 'lucide-react-native/icons/check-check';
 import { View } from 'react-native';
 import { Button } from '../../../components/Button';
 import { useActions } from '../../../hooks/useActions';
+import { useAppNavigation } from '../../../hooks/useAppNavigation';
 import { useAppSelector } from '../../../hooks/useAppSelector';
 import { useIsLargeText } from '../../../theme/layout';
 import { ScanReceiptRow } from '../ScanReceiptRow';
@@ -15,7 +16,10 @@ import { useConfirmList } from './useConfirmList';
 /** At large text sizes the total moves to the list's header and the label shortens, to leave room for the lines. */
 export function ConfirmBar() {
   const { setAllLinesChecked } = useActions();
-  const confirmList = useConfirmList();
+  const navigation = useAppNavigation();
+  const confirmList = useConfirmList(route => {
+    if (route) navigation.navigate(route);
+  });
   const isLargeText = useIsLargeText();
   const hasLines = useAppSelector(state => selectLineCount(state) > 0);
   const isAllChecked = useAppSelector(

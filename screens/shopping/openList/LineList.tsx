@@ -3,10 +3,9 @@ import { View } from 'react-native';
 import { Button } from '../../../components/Button';
 import { ScreenList } from '../../../components/ScreenList';
 import { Text } from '../../../components/Text';
-import type {
-  LineGroup,
-  ShoppingLine,
-} from '../../../domain/shopping/shoppingLine';
+import { ListHeading } from '../../../components/ListHeading';
+import type { ListSection } from '../../../i18n/shoppingList';
+import type { EditTarget } from '../lineEditor/LineEditor';
 import { useAppSelector } from '../../../hooks/useAppSelector';
 import { GroupTitle } from '../GroupTitle';
 import {
@@ -15,12 +14,13 @@ import {
 } from '../../../store/selectors/shopping';
 import { LineListHeader } from './LineListHeader';
 import { LineRow } from './LineRow';
+import { OneOffRow } from './OneOffRow';
 import { type OpenListRow, selectOpenListRows } from './rows';
 import { SavingsCard } from './SavingsCard';
 import { UnpricedHeading, UnpricedItemRow } from './UnpricedItemRow';
 import { useDiscardList } from './useDiscardList';
 
-function OpenGroupTitle({ group }: { group: LineGroup }) {
+function OpenGroupTitle({ group }: { group: ListSection }) {
   const cost = useAppSelector(
     state => selectListTotals(state)?.[`${group}Cost`] ?? 0,
   );
@@ -34,7 +34,7 @@ function LineListFooter() {
     <View className="items-center gap-1 pt-4">
       {hasLines && (
         <Text variant="caption" color="textSecondary" className="text-center">
-          Tap a name to change its price or remove it.
+          Tap a name to change its size or price, or remove it.
         </Text>
       )}
       <Button
@@ -47,9 +47,9 @@ function LineListFooter() {
   );
 }
 
-type LineListProps = { onEditLine: (line: ShoppingLine) => void };
+type LineListProps = { onEdit: (target: EditTarget) => void };
 
-export const LineList = memo(function LineList({ onEditLine }: LineListProps) {
+export const LineList = memo(function LineList({ onEdit }: LineListProps) {
   const rows = useAppSelector(selectOpenListRows);
   const [priceDrafts] = useState(() => new Map<string, string>());
 
@@ -58,7 +58,11 @@ export const LineList = memo(function LineList({ onEditLine }: LineListProps) {
       case 'group':
         return <OpenGroupTitle group={row.key} />;
       case 'line':
-        return <LineRow lineKey={row.key} onEdit={onEditLine} />;
+        return <LineRow lineKey={row.key} onEdit={onEdit} />;
+      case 'heading':
+        return <ListHeading title={row.title} />;
+      case 'oneOff':
+        return <OneOffRow lineId={row.key} onEdit={onEdit} />;
       case 'savings':
         return <SavingsCard target={row.target} />;
       case 'unpricedHeading':

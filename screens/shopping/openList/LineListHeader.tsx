@@ -1,12 +1,15 @@
 import CalendarClock from 'lucide-react-native/icons/calendar-clock';
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
+import ShoppingCart from 'lucide-react-native/icons/shopping-cart';
 import { View } from 'react-native';
+import { Button } from '../../../components/Button';
 import { EmptyView } from '../../../components/EmptyView';
 import { JarShelf } from '../../../components/JarShelf';
 import { Notice } from '../../../components/Notice';
 import { formatBudget } from '../../../i18n/numbers';
 import { isListOutdated } from '../../../domain/shopping/listOperations';
 import { useActions } from '../../../hooks/useActions';
+import { useAppNavigation } from '../../../hooks/useAppNavigation';
 import { useAppSelector } from '../../../hooks/useAppSelector';
 import type { AppState } from '../../../store/AppState';
 import {
@@ -53,6 +56,7 @@ function NothingToBuy() {
 
 export function LineListHeader() {
   const { updateList } = useActions();
+  const navigation = useAppNavigation();
   const discardList = useDiscardList();
   const isLargeText = useIsLargeText();
   const hasLines = useAppSelector(state => selectLineCount(state) > 0);
@@ -85,6 +89,15 @@ export function LineListHeader() {
       )}
       {hasBudgetFigures ? <BudgetCard /> : <ExtraStatusNotice />}
       <AppliedReceipts />
+      {hasLines && (
+        <Button
+          variant="secondary"
+          size="compact"
+          icon={ShoppingCart}
+          label="In the shop"
+          onPress={() => navigation.navigate('InShop')}
+        />
+      )}
       {!hasLines && <NothingToBuy />}
       {hasLines && isLargeText && <ListTotal />}
     </View>

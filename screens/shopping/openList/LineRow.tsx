@@ -8,7 +8,9 @@ import { getCoverage } from '../../../domain/reserve/goal';
 import type { Household } from '../../../domain/household/household';
 import { hasPrice, type Item } from '../../../domain/items/item';
 import {
+  getLineKey,
   getLineQuantity,
+  isFromReserve,
   type ShoppingLine,
 } from '../../../domain/shopping/shoppingLine';
 import { useActions } from '../../../hooks/useActions';
@@ -17,6 +19,9 @@ import {
   selectHousehold,
   selectItemsById,
 } from '../../../store/selectors/records';
+import { BuyInsteadButton } from '../BuyInsteadButton';
+import type { EditTarget } from '../lineEditor/LineEditor';
+import { useRemoveLines } from '../lineEditor/useRemoveLines';
 import { getLineLabel, PackStepper } from '../PackStepper';
 import type { Budget } from '../../../domain/shopping/budget';
 import { isPaidFromSavings } from '../../../domain/shopping/listTotals';
@@ -44,14 +49,41 @@ function getBadgeLabel(line: ShoppingLine, budget: Budget): string | null {
 
 type LineRowProps = {
   lineKey: string;
-  onEdit: (line: ShoppingLine) => void;
+  onEdit: (target: EditTarget) => void;
 };
+
+function LineCheckbox({ line }: { line: ShoppingLine }) {
+  const { setLineChecked } = useActions();
+  return (
+    <Checkbox
+      label={getLineLabel(line)}
+      checked={line.checked}
+      onChange={checked => void setLineChecked(getLineKey(line), checked)}
+    />
+  );
+}
+
+function ReserveLineRow({ line }: { line: ShoppingLine }) {
+  const requestRemoval = useRemoveLines();
+  return (
+    <ListRow
+      title={line.name}
+      struckThrough={line.checked}
+      badge={<Badge label="Take from reserve" />}
+      caption={`${formatBoughtPacks(line)} · You have spare`}
+      accessibilityHint="Remove from the list"
+      onPress={() => requestRemoval(line.name, [getLineKey(line)])}
+      leadingControl={<LineCheckbox line={line} />}
+      control={<BuyInsteadButton line={line} />}
+    />
+  );
+}
 
 export const LineRow = memo(function LineRow({
   lineKey,
   onEdit,
 }: LineRowProps) {
-  const { setBoughtPacks, setLineChecked } = useActions();
+  const { setBoughtPacks } = useActions();
   const household = useAppSelector(selectHousehold);
   const budget = useAppSelector(selectBudget);
   const line = useAppSelector(state => selectLinesByKey(state).get(lineKey));
@@ -64,6 +96,7 @@ export const LineRow = memo(function LineRow({
   );
   // A removed line's row renders once more before the list drops it.
   if (!line || !item) return null;
+  if (isFromReserve(line)) return <ReserveLineRow line={line} />;
 
   const badgeLabel = getBadgeLabel(line, budget);
   const caption = [
@@ -79,15 +112,9 @@ export const LineRow = memo(function LineRow({
       struckThrough={line.checked}
       badge={badgeLabel && <Badge tone="warning" label={badgeLabel} />}
       caption={caption}
-      accessibilityHint="Change the price, or remove from the list"
-      onPress={() => onEdit(line)}
-      leadingControl={
-        <Checkbox
-          label={getLineLabel(line)}
-          checked={line.checked}
-          onChange={checked => void setLineChecked(lineKey, checked)}
-        />
-      }
+      accessibilityHint="Change the size or price, or remove from the list"
+      onPress={() => onEdit({ lineKeys: [lineKey] })}
+      leadingControl={<LineCheckbox line={line} />}
       control={<PackStepper line={line} onChange={changePackCount} />}
     />
   );

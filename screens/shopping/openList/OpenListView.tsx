@@ -1,39 +1,41 @@
-import Plus from 'lucide-react-native/icons/plus';
 import { useState } from 'react';
-import { IconButton } from '../../../components/IconButton';
 import { TabScreen } from '../../../components/Screen';
-import type { ShoppingLine } from '../../../domain/shopping/shoppingLine';
-import { useAppNavigation } from '../../../hooks/useAppNavigation';
+import { getOpenList } from '../../../domain/shopping/listOperations';
+import { formatListText } from '../../../i18n/shoppingList';
+import type { AppState } from '../../../store/AppState';
+import {
+  selectCurrency,
+  selectRecords,
+} from '../../../store/selectors/records';
+import { selectAisles } from '../../../store/selectors/shopping';
+import { type EditTarget, LineEditor } from '../lineEditor/LineEditor';
 import { ShoppingHeader } from '../ShoppingHeader';
 import { ConfirmBar } from './ConfirmBar';
 import { LineList } from './LineList';
-import { LineSheet } from './LineSheet';
-import { ShareListButton } from './ShareListButton';
+import { ListActions } from './ListActions';
 
-export function OpenListView() {
-  const navigation = useAppNavigation();
-  const [editedLine, setEditedLine] = useState<ShoppingLine | null>(null);
-  const headerActions = (
-    <>
-      <ShareListButton />
-      <IconButton
-        icon={Plus}
-        variant="primary"
-        label="Add to list"
-        onPress={() => navigation.navigate('AddListLine')}
-      />
-    </>
+const selectSharedText = (state: AppState) =>
+  formatListText(
+    getOpenList(selectRecords(state)),
+    selectAisles(state),
+    selectCurrency(state),
   );
 
+export function OpenListView() {
+  const [editTarget, setEditTarget] = useState<EditTarget | null>(null);
   return (
     <TabScreen
       scrollable={false}
-      header={<ShoppingHeader actions={headerActions} />}
+      header={
+        <ShoppingHeader
+          actions={<ListActions selectSharedText={selectSharedText} />}
+        />
+      }
       footer={<ConfirmBar />}
     >
-      <LineList onEditLine={setEditedLine} />
-      {editedLine && (
-        <LineSheet line={editedLine} onClose={() => setEditedLine(null)} />
+      <LineList onEdit={setEditTarget} />
+      {editTarget && (
+        <LineEditor target={editTarget} onClose={() => setEditTarget(null)} />
       )}
     </TabScreen>
   );

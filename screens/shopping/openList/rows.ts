@@ -1,58 +1,84 @@
 import { createSelector } from 'reselect';
+import { createSection } from '../../../domain/common/sections';
 import { type Item, sortByCategory } from '../../../domain/items/item';
-import type { LineGroup } from '../../../domain/shopping/shoppingLine';
+import { filterAisles } from '../../../domain/shopping/aisles';
 import {
-  createLineKeysSelector,
+  selectAisles,
+  selectOneOffLines,
   selectSavingsTarget,
   selectUnpricedItems,
 } from '../../../store/selectors/shopping';
+import type { ListSection } from '../../../i18n/shoppingList';
+import {
+  createAisleRows,
+  createOneOffRow,
+  type LineListRow,
+  STABLE_ROW_OPTIONS,
+} from '../listRows';
 
-/** A line row holds only the line's key, so ticking a line leaves the rows unchanged. */
 export type OpenListRow =
-  | { type: 'group'; key: LineGroup }
-  | { type: 'line'; key: string }
+  | LineListRow
+  | { type: 'group'; key: ListSection }
   | { type: 'savings'; key: 'savings'; target: Item }
   | { type: 'unpricedHeading'; key: 'unpricedHeading'; itemCount: number }
   | { type: 'unpricedItem'; key: string; item: Item };
 
-function buildLineRows(lineKeys: readonly string[]): OpenListRow[] {
-  return lineKeys.map(key => ({ type: 'line', key }));
-}
+const selectRegularRows = createSelector(
+  [selectAisles],
+  aisles =>
+    createAisleRows(filterAisles(aisles, line => line.group === 'regular')),
+  STABLE_ROW_OPTIONS,
+);
 
-function buildGroupRows(group: LineGroup, rows: OpenListRow[]): OpenListRow[] {
-  return rows.length > 0 ? [{ type: 'group', key: group }, ...rows] : [];
-}
+/** The few extras would each have a heading of their own, so they have none. */
+const selectExtraRows = createSelector(
+  [selectAisles],
+  aisles =>
+    createAisleRows(
+      filterAisles(aisles, line => line.group === 'extra'),
+    ).filter(row => row.type === 'line'),
+  STABLE_ROW_OPTIONS,
+);
 
-const selectUnpricedRows = createSelector(
-  [selectUnpricedItems],
-  (items): OpenListRow[] => {
-    if (items.length === 0) return [];
-    const itemRows = sortByCategory(items).map((item): OpenListRow => ({
+const selectOneOffRows = createSelector(
+  [selectOneOffLines],
+  lines => lines.map(createOneOffRow),
+  STABLE_ROW_OPTIONS,
+);
+
+const selectUnpricedRows = createSelector([selectUnpricedItems], items =>
+  createSection<OpenListRow>(
+    {
+      type: 'unpricedHeading',
+      key: 'unpricedHeading',
+      itemCount: items.length,
+    },
+    sortByCategory(items).map(item => ({
       type: 'unpricedItem',
       key: `unpriced:${item.id}`,
       item,
-    }));
-    const itemCount = items.length;
-    return [
-      { type: 'unpricedHeading', key: 'unpricedHeading', itemCount },
-      ...itemRows,
-    ];
-  },
+    })),
+  ),
 );
 
 export const selectOpenListRows = createSelector(
   [
-    createLineKeysSelector('regular'),
-    createLineKeysSelector('extra'),
+    selectRegularRows,
+    selectOneOffRows,
+    selectExtraRows,
     selectSavingsTarget,
     selectUnpricedRows,
   ],
-  (regularKeys, extraKeys, target, unpricedRows): OpenListRow[] => {
-    const extraRows = buildLineRows(extraKeys);
-    if (target) extraRows.push({ type: 'savings', key: 'savings', target });
+  (regularRows, oneOffRows, extraRows, target, unpricedRows) => {
+    const savingsRows: OpenListRow[] = target
+      ? [{ type: 'savings', key: 'savings', target }]
+      : [];
+    const createGroup = (key: ListSection, rows: OpenListRow[]) =>
+      createSection<OpenListRow>({ type: 'group', key }, rows);
     return [
-      ...buildGroupRows('regular', buildLineRows(regularKeys)),
-      ...buildGroupRows('extra', [...extraRows, ...unpricedRows]),
+      ...createGroup('regular', regularRows),
+      ...createGroup('oneOff', oneOffRows),
+      ...createGroup('extra', [...extraRows, ...savingsRows, ...unpricedRows]),
     ];
   },
 );

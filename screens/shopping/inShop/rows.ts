@@ -1,0 +1,48 @@
+import { createSelector } from 'reselect';
+import { createSection } from '../../../domain/common/sections';
+import { arrangeForShop } from '../../../domain/shopping/aisles';
+import { SHOP_SECTION_TITLES } from '../../../i18n/shoppingList';
+import type { AppState } from '../../../store/AppState';
+import { selectPreferences } from '../../../store/selectors/records';
+import {
+  selectAisles,
+  selectOneOffLines,
+} from '../../../store/selectors/shopping';
+import {
+  createAisleRows,
+  createLineRow,
+  createOneOffRow,
+  type LineListRow,
+  STABLE_ROW_OPTIONS,
+} from '../listRows';
+
+export const selectHidesCheckedLines = (state: AppState) =>
+  selectPreferences(state).hidesCheckedLines;
+
+export const selectShopLayout = createSelector(
+  [selectAisles, selectOneOffLines, selectHidesCheckedLines],
+  arrangeForShop,
+);
+
+function createTitledSection(
+  key: keyof typeof SHOP_SECTION_TITLES,
+  rows: LineListRow[],
+) {
+  return createSection(
+    { type: 'heading', key, title: SHOP_SECTION_TITLES[key] },
+    rows,
+  );
+}
+
+export const selectInShopRows = createSelector(
+  [selectShopLayout],
+  ({ aisles, oneOffLines, reserveLines }): LineListRow[] => [
+    ...createAisleRows(aisles),
+    ...createTitledSection('oneOff', oneOffLines.map(createOneOffRow)),
+    ...createTitledSection(
+      'reserve',
+      reserveLines.map(line => createLineRow([line])),
+    ),
+  ],
+  STABLE_ROW_OPTIONS,
+);
