@@ -1,21 +1,25 @@
 import { buildItem } from '../test/factories';
 import { createLine } from '../domain/shopping/shoppingLine';
-import { formatBoughtPacks, formatListText } from './shoppingList';
+import { arrangeForShop, groupByAisle } from '../domain/shopping/aisles';
+import {
+  formatBoughtPacks,
+  formatItemPacks,
+  formatListText,
+  formatShopText,
+} from './shoppingList';
 
 const buildLine = (overrides, group = 'regular', packs = 1) =>
   createLine(buildItem(overrides), group, packs);
 
+const createList = (lines, oneOffLines = []) => ({
+  weekStart: '2027-01-11',
+  status: 'open',
+  lines,
+  oneOffLines,
+});
+
 const formatLines = (lines, currency = 'USD') =>
-  formatListText(
-    {
-      weekStart: '2027-01-11',
-      status: 'open',
-      budget: 20,
-      oneOffLines: [],
-      lines,
-    },
-    currency,
-  );
+  formatListText(createList(lines), groupByAisle(lines, [], []), currency);
 
 test.each([
   [1, 2, 'L', '2 L pack'],
@@ -29,7 +33,7 @@ test.each([
   expect(formatBoughtPacks(line)).toBe(expected);
 });
 
-test('the list text has both groups, the ticks and the total', () => {
+test('the list text has both groups, the checks and the total', () => {
   const milk = { name: 'Milk', unit: 'L', packSize: 2, packPrice: 2.19 };
   const lines = [
     { ...buildLine(milk, 'regular', 4), checked: true },
@@ -68,4 +72,36 @@ test('the list text omits a line of 0 packs and its empty group', () => {
 test('the list text uses the decimals of the currency', () => {
   const text = formatLines([buildLine({ packPrice: 500 })], 'JPY');
   expect(text).toMatch(/Total ¥500$/);
+});
+
+test('two sizes of one item are named apart', () => {
+  const lines = [
+    buildLine({}, 'regular', 2),
+    buildLine({ packSize: 5 }, 'extra'),
+  ];
+  expect(formatItemPacks(lines)).toBe('2 × 1 kg + 5 kg pack');
+});
+
+test('the shop text has each visible item once under its aisle, then the one-offs and what to take from the reserve', () => {
+  const lines = [
+    buildLine({}),
+    buildLine({}, 'extra', 3),
+    { ...buildLine({ name: 'Oats' }), checked: true },
+    { ...buildLine({ name: 'Pasta' }), source: 'reserve' },
+  ];
+  const oneOffLines = [{ id: 'cake', name: 'Cake', price: 12, checked: false }];
+  const layout = arrangeForShop(
+    groupByAisle(lines, [buildItem()], []),
+    oneOffLines,
+    true,
+  );
+  expect(
+    formatShopText(createList(lines, oneOffLines), layout, 'USD').split('\n\n'),
+  ).toEqual([
+    'Shopping list · week of 11 January',
+    'Grains\n[ ] Rice · 4 × 1 kg · $8.00',
+    'One-offs\n[ ] Cake · $12.00',
+    'Take from reserve\n[ ] Pasta · 1 kg pack',
+    'Total $22.00',
+  ]);
 });

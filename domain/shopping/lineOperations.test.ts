@@ -1,6 +1,7 @@
 import fc from 'fast-check';
 import { hundredths, PROPERTY_OPTIONS } from '../../test/arbitraries';
 import { buildItem, createSession } from '../../test/factories';
+import { addReceiptHelpers } from '../../test/receiptSession';
 import { convertQuantity } from '../units/units';
 import { calculateListTotals } from './listTotals';
 import { getLineKey } from './shoppingLine';
@@ -115,6 +116,13 @@ describe('Take from reserve', () => {
     await actions.updateList();
     await session.buyList();
     expect(getItem()).toMatchObject({ pantryQty: 2, reserveQty: 54 });
+  });
+
+  test('becomes a purchase when a receipt shows it', async () => {
+    const { session, getItem } = await createListSession(SURPLUS);
+    await addReceiptHelpers(session).applyReceipt(['RICE 2.00']);
+    await session.buyList();
+    expect(getItem()).toMatchObject({ pantryQty: 1, reserveQty: 54 });
   });
 
   test('can be chosen again after Buy instead', async () => {

@@ -178,6 +178,22 @@ describe('Used some and Bought some', () => {
     expect((await readRice()).pantryQty).toBe(10);
   });
 
+  test('Undo removes a priced purchase from the stock and the budget', async () => {
+    const { readRecords } = await openRice({});
+    await press('Bought some');
+    await press('To reserve', 'radio');
+    await fillField('Price paid in all', '15');
+    await press('Add to stock');
+    expect((await readRecords()).household.weekBudgets).toMatchObject([
+      { spent: 15 },
+    ]);
+    await press('Undo');
+    expect(await readRecords()).toMatchObject({
+      household: { weekBudgets: [] },
+      items: [{ reserveQty: 0 }],
+    });
+  });
+
   test('bought packs go to the chosen area', async () => {
     const { readRice } = await openRice({ packSize: 2 });
     await press('Bought some');

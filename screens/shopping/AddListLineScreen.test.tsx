@@ -5,7 +5,8 @@ const STOCKED = { pantryQty: 5, keepsReserve: false };
 
 async function openAddToList() {
   const app = await renderApp({
-    items: [STOCKED, { ...STOCKED, name: 'Crème fraîche' }],
+    household: { weeklyExtraBudget: 0 },
+    items: [{ pantryQty: 5 }, { ...STOCKED, name: 'Crème fraîche' }],
     prepare: session => session.actions.generateList(),
   });
   await openTab('Shopping');
@@ -41,14 +42,36 @@ test('removes an added item at 0 packs', async () => {
 
 test('search ignores case and accents', async () => {
   await openAddToList();
-  await fillField('Search items', 'CREME');
+  await fillField('Search or type anything', 'CREME');
   expect(screen.getByText('Crème fraîche')).toBeOnTheScreen();
   expect(screen.queryByText('Rice')).toBeNull();
 });
 
-test('offers to add a name that matches no item', async () => {
+test('food that keeps no reserve is not offered as an extra', async () => {
   await openAddToList();
-  await fillField('Search items', 'Birthday cake');
-  await press('Add as a new item');
-  expect(screen.getByLabelText('Name')).toHaveDisplayValue('Birthday cake');
+  await press('Reserve extra', 'radio');
+  expect(screen.queryByText('Crème fraîche')).toBeNull();
+});
+
+test('a typed name becomes a one-off line in one step', async () => {
+  const app = await openAddToList();
+  await fillField('Search or type anything', 'Birthday cake');
+  await press(/as a one-off/);
+  expect((await app.readRecords()).openList.oneOffLines).toMatchObject([
+    { name: 'Birthday cake' },
+  ]);
+});
+
+test('a new item has the chosen kind and a line in the chosen group', async () => {
+  const app = await openAddToList();
+  await press('Reserve extra', 'radio');
+  await fillField('Search or type anything', 'Lamp wicks');
+  await press(/^Add as a new item/);
+  await press('Household supply');
+  await fillField('Weekly use', '1');
+  await press('Save');
+  expect((await app.readItem('Lamp wicks')).kind).toBe('supply');
+  expect(await readLines(app)).toMatchObject([
+    { name: 'Lamp wicks', group: 'extra' },
+  ]);
 });

@@ -1,11 +1,11 @@
 import { useIsFocused } from '@react-navigation/native';
-import type { PropsWithChildren } from 'react';
+import type { ReactNode } from 'react';
 import { Button } from '../../../components/Button';
 import { useDialog } from '../../../components/dialog/useDialog';
 import { SheetModal } from '../../../components/SheetModal';
 import { useBusyAction } from '../../../hooks/useBusyAction';
 
-type EditorSheetProps = PropsWithChildren<{
+type EditorSheetProps = {
   title: string;
   caption: string;
   isDirty: boolean;
@@ -13,7 +13,8 @@ type EditorSheetProps = PropsWithChildren<{
   onSave: () => void;
   onRemove: () => void;
   onClose: () => void;
-}>;
+  children: ReactNode;
+};
 
 /** The frame of a sheet that edits or removes a line. Closing it asks about unsaved changes. */
 export function EditorSheet({

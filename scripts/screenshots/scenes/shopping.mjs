@@ -19,13 +19,13 @@ export const FLOWS = [
       await press(/% of goal/);
       await capture('line-sheet');
       await fillField('Price per pack', '1,2,3');
-      await press('Save price');
+      await press('Save');
       await capture('line-sheet-error');
       await page.keyboard.press('Escape');
       await press('Discard');
       await press('Add to list');
       await capture('add-line');
-      await page.getByLabel('Search items').fill('Birthday cake');
+      await page.getByLabel('Search or type anything').fill('Birthday cake');
       await capture('add-line-no-results');
       await press('Done');
       await press('Confirm purchases');
@@ -38,6 +38,65 @@ export const FLOWS = [
       await capture('confirmed');
       await press('Another list');
       await capture('nothing-to-buy');
+    },
+  },
+  {
+    name: 'aisle',
+    query: { scenario: 'family' },
+    async run({ capture, fillField, openTab, page, press, scroll }) {
+      await openTab('Shopping');
+      await press('Generate list');
+      await capture('groups');
+      await press('In the shop');
+      await press(/^Breakfast cereal/, 'checkbox');
+      await capture('in-shop');
+      await press('Change Breakfast cereal');
+      await fillField('Size bought', '750');
+      await capture('size-bought');
+      await press('Save');
+      await press('Aisle order');
+      await press('Move Dairy to the top');
+      await capture('aisle-order');
+      await press('Done');
+      await press('Add to list');
+      await page.getByLabel('Search or type anything').fill('Birthday cake');
+      await capture('new-line');
+      await press(/as a one-off/);
+      await press('Done');
+      await scroll(LIST_END);
+      await scroll(LIST_END);
+      await capture('in-shop-end');
+      await press('Change Birthday cake');
+      await capture('one-off');
+      await press('Save');
+      await press('Back');
+      await press('Tick all');
+      await press('In the shop');
+      await press('Hide ticked');
+      await capture('all-hidden');
+    },
+  },
+  {
+    name: 'case-lot',
+    query: { scenario: 'family' },
+    async run({ capture, fillField, openTab, press, scroll }) {
+      await openTab('Food');
+      await press(/^Breakfast cereal,/);
+      await press('Bought some');
+      await press('To reserve', 'radio');
+      await fillField('Quantity', '40000');
+      await fillField('Price paid in all', '95');
+      await capture('case-lot');
+      await press('Add to stock');
+      await press('Back');
+      await openTab('Shopping');
+      await capture('overspend');
+      await press('Generate list');
+      await capture('take-from-reserve');
+      await press('In the shop');
+      await scroll(LIST_END);
+      await scroll(LIST_END);
+      await capture('take-from-reserve-in-shop');
     },
   },
   {

@@ -1,0 +1,55 @@
+import assert from 'node:assert/strict';
+import {
+  launchApp,
+  readRecords,
+  seedHousehold,
+  testJourney,
+} from '../harness.mjs';
+
+testJourney(
+  'a shop by aisle carries its unchecked one-off line to the next list',
+  async device => {
+    await seedHousehold(device, { items: [{}] });
+    const app = await launchApp(device);
+    await app.openTab('Shopping');
+    await app.press('Generate list');
+    await app.press('In the shop');
+    await app.press('Add to list');
+    await app.fillField('Search or type anything', 'Birthday card');
+    await app.press(/as a one-off/);
+    await app.press('Done');
+    await app.press(/^Rice/, 'checkbox');
+    await app.press('Confirm purchases');
+    await app.press('Confirm 2 ticked items');
+    await app.press('Done');
+    await app.relaunch({ time: '2027-01-12T09:00' });
+    await app.openTab('Shopping');
+    await app.press('Another list');
+
+    app.assertText('Birthday card');
+    const [rice] = (await readRecords(device)).items;
+    assert.deepEqual([rice.pantryQty, rice.reserveQty], [1, 10]);
+  },
+);
+
+testJourney(
+  'a case lot carries its overspend until it is cleared',
+  async device => {
+    await seedHousehold(device, { items: [{}] });
+    const app = await launchApp(device);
+    await app.openTab('Food');
+    await app.press(/^Rice,/);
+    await app.press('Bought some');
+    await app.press('To reserve', 'radio');
+    await app.fillField('Quantity', '12');
+    await app.fillField('Price paid in all', '50');
+    await app.press('Add to stock');
+    await app.relaunch({ time: '2027-01-12T09:00' });
+    await app.openTab('Shopping');
+    app.assertText('$30.00 spent ahead');
+    await app.press('Clear');
+
+    const { household } = await readRecords(device);
+    assert.equal(household.weekBudgets[0].cleared, 30);
+  },
+);
