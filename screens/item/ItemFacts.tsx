@@ -8,7 +8,7 @@ import {
   formatShelfLife,
   formatWithUnit,
 } from '../../i18n/numbers';
-import { formatUnitPrice } from '../../i18n/packs';
+import { formatPackName, formatUnitPrice } from '../../i18n/packs';
 import { selectCurrency } from '../../store/selectors/records';
 import { BUY_INTERVAL_LABELS } from '../common/items/buyIntervalLabels';
 
@@ -33,7 +33,7 @@ export function ItemFacts({ item }: { item: Item }) {
       {packs.map((pack, index) => (
         <ListRow
           key={index}
-          title={`Pack of ${formatWithUnit(pack.size, unit)}`}
+          title={formatPackName(item, pack.size)}
           caption={hasSeveralPacks ? describePack(index) : undefined}
           value={
             pack.price > 0 ? formatMoney(pack.price, currency) : 'No price'

@@ -16,6 +16,12 @@ export const CREDITS = [
     url: 'https://www.foodsafety.gov/keep-food-safe/foodkeeper-app',
   },
   {
+    title: 'Brigham Young University',
+    caption:
+      'Long-term shelf lives, as reported by Church News. They are for emergency use of dry food, sealed without oxygen and kept cool.',
+    url: 'https://www.thechurchnews.com/2008/1/19/23232160/home-food-storage-lasts-30-years-or-more',
+  },
+  {
     title: 'USDA National Nutrient Database',
     caption:
       'Calories, protein and fat. Public domain. Putby’s figures are estimates, not dietary advice.',

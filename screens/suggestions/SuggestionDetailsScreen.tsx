@@ -9,9 +9,10 @@ import { useToast } from '../../components/toast/useToast';
 import { formatCount } from '../../i18n/numbers';
 import { countPeople } from '../../domain/household/household';
 import {
+  BROWSABLE_SUGGESTIONS,
   createItemInput,
-  SUGGESTION_CATALOG,
 } from '../../domain/catalog/suggestions';
+import type { ItemInput } from '../../domain/items/item';
 import { getUnitSystem } from '../../domain/units/units';
 import { useActions } from '../../hooks/useActions';
 import { useAppSelector } from '../../hooks/useAppSelector';
@@ -22,13 +23,34 @@ import type { ScreenProps } from '../../navigation/routes';
 import { selectHousehold } from '../../store/selectors/records';
 import { InvalidRowsNotice } from '../common/numberGrid/InvalidRowsNotice';
 import { useNumberGrid } from '../common/numberGrid/useNumberGrid';
-import { PRICE_RULES } from '../common/formSchemas';
+import { PRICE_RULES, QUANTITY_RULES } from '../common/formSchemas';
 import { UseAndPriceRow } from '../common/items/UseAndPriceRow';
 
 const COLUMNS = [
-  { name: 'weeklyUse', rules: {} },
+  { name: 'amount', rules: QUANTITY_RULES },
   { name: 'packPrice', rules: PRICE_RULES },
 ] as const;
+
+/** `amount` is the weekly use, or the goal of a long-term item. */
+function applyAmount({
+  amount,
+  ...item
+}: ItemInput & { amount: number }): ItemInput {
+  return item.isLongTerm
+    ? { ...item, longTermGoal: amount || null }
+    : { ...item, weeklyUse: amount };
+}
+
+/** Names the lists, because a supply can be chosen from Food's suggestions. */
+function describeAddition(items: readonly ItemInput[]): string {
+  const foodCount = items.filter(item => item.kind === 'food').length;
+  const supplyCount = items.length - foodCount;
+  const foodText = formatCount(foodCount, 'item');
+  const supplyText = formatCount(supplyCount, 'item');
+  if (supplyCount === 0) return `Added ${foodText} to Food`;
+  if (foodCount === 0) return `Added ${supplyText} to Supplies`;
+  return `Added ${foodText} to Food and ${supplyText} to Supplies`;
+}
 
 export function SuggestionDetailsScreen({
   navigation,
@@ -41,12 +63,12 @@ export function SuggestionDetailsScreen({
   const [items] = useState(() => {
     const keys = new Set(route.params.suggestionKeys);
     const unitSystem = getUnitSystem(locale.getRegionCode());
-    return SUGGESTION_CATALOG.filter(({ key }) => keys.has(key)).map(
-      suggestion => ({
+    return BROWSABLE_SUGGESTIONS.filter(({ key }) => keys.has(key))
+      .map(suggestion => ({
         ...createItemInput(suggestion, household, unitSystem),
         id: suggestion.key,
-      }),
-    );
+      }))
+      .map(item => ({ ...item, amount: item.weeklyUse }));
   });
   const { listRef, ...grid } = useNumberGrid(COLUMNS, items, items);
   const leaveScreen = useDiscardGuard(grid.changedRecords.length > 0);
@@ -55,9 +77,9 @@ export function SuggestionDetailsScreen({
   const [addItems, isSaving] = useBusyAction(async () => {
     if (
       grid.validateCells() &&
-      (await actions.addItems(items.map(grid.applyEdits)))
+      (await actions.addItems(items.map(grid.applyEdits).map(applyAmount)))
     ) {
-      toast.showSuccess(`Added ${itemCountText}`);
+      toast.showSuccess(describeAddition(items));
       leaveScreen(() => navigation.popTo('Tabs'));
     }
   });
@@ -95,7 +117,11 @@ export function SuggestionDetailsScreen({
             <Notice
               tone="primary"
               icon={Users}
-              title={`Estimated for ${formatCount(countPeople(household), 'person')}`}
+              title={
+                items.every(item => item.isLongTerm)
+                  ? undefined
+                  : `Estimated for ${formatCount(countPeople(household), 'person')}`
+              }
               text="Rough prices are fine. An item needs one before it can be bought for your reserve."
               className="mt-1"
             />

@@ -114,6 +114,29 @@ describe('use and prices', () => {
     expect(screen.getByRole('tab', { name: 'Food' })).toBeSelected();
   });
 
+  test('says that a supply chosen from Food went to Supplies', async () => {
+    await openSuggestions();
+    await fillField('Find an item', 'soaps');
+    await toggleCheckbox('Bar soap');
+    await press('Continue with 1 item');
+    await press('Add 1 item');
+    expect(screen.getByText('Added 1 item to Supplies')).toBeOnTheScreen();
+  });
+
+  test('asks for the goal of a long-term food', async () => {
+    const app = await openSuggestions();
+    await fillField('Find an item', 'wheat berries');
+    await toggleCheckbox('Long-term wheat');
+    await press('Continue with 1 item');
+    await fillField('Goal, Long-term wheat', '150');
+    await press('Add 1 item');
+    expect(await app.readItem('Long-term wheat')).toMatchObject({
+      isLongTerm: true,
+      longTermGoal: 150,
+      weeklyUse: 0,
+    });
+  });
+
   test('visits every field with Next, including rows not yet rendered', async () => {
     await openStarterDetails();
     const labels = ['Weekly use, Rice'];

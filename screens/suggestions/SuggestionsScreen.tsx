@@ -2,7 +2,6 @@ import type { FlashListRef } from '@shopify/flash-list';
 import { useEffect, useMemo, useRef, useState } from 'react';
 import { Keyboard, useWindowDimensions, View } from 'react-native';
 import { Button } from '../../components/Button';
-import { formatCategory } from '../../i18n/labels';
 import { ListHeading } from '../../components/ListHeading';
 import { StackScreen } from '../../components/Screen';
 import { ScreenList } from '../../components/ScreenList';
@@ -117,7 +116,7 @@ export function SuggestionsScreen({
         getItemType={getRowType}
         renderItem={({ item: row }) =>
           typeof row === 'string' ? (
-            <ListHeading title={formatCategory(row)} />
+            <ListHeading title={row} />
           ) : (
             <SuggestionTileRow
               suggestions={row}

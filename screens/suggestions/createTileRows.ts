@@ -1,20 +1,27 @@
 import type { Suggestion } from '../../domain/catalog/suggestions';
+import { createSection, groupBy } from '../../domain/common/sections';
+import { formatCategory } from '../../i18n/labels';
 
-/** A category's name, or one line of its tiles. */
+/** A heading, or one line of its tiles. */
 export type TileRow = string | Suggestion[];
 
-/** Groups by category in order of first appearance, so the best search match stays first. */
+function getHeading({ category, isLongTerm }: Suggestion): string {
+  return isLongTerm ? 'Long-term storage' : formatCategory(category);
+}
+
+function splitIntoLines(tiles: readonly Suggestion[], columnCount: number) {
+  return Array.from(
+    { length: Math.ceil(tiles.length / columnCount) },
+    (_, index) => tiles.slice(index * columnCount, (index + 1) * columnCount),
+  );
+}
+
+/** Groups by heading in order of first appearance, so the best search match stays first. */
 export function createTileRows(
   suggestions: readonly Suggestion[],
   columnCount: number,
 ): TileRow[] {
-  const rows: TileRow[] = [];
-  for (const category of new Set(suggestions.map(tile => tile.category))) {
-    const tiles = suggestions.filter(tile => tile.category === category);
-    rows.push(category);
-    for (let index = 0; index < tiles.length; index += columnCount) {
-      rows.push(tiles.slice(index, index + columnCount));
-    }
-  }
-  return rows;
+  return [...groupBy(suggestions, getHeading)].flatMap(([heading, tiles]) =>
+    createSection<TileRow>(heading, splitIntoLines(tiles, columnCount)),
+  );
 }

@@ -13,28 +13,29 @@ import type { ItemInput } from '../../../domain/items/item';
 import type { GridColumn, GridControl, RecordEdits } from '../numberGrid/types';
 import { useGridCell } from '../numberGrid/useGridCell';
 
-type ColumnName = 'weeklyUse' | 'packPrice';
-
-type UseAndPriceRowProps = {
-  item: ItemInput & { id: string };
-  columns: readonly [GridColumn<'weeklyUse'>, GridColumn<'packPrice'>];
+type UseAndPriceRowProps<Amount extends string> = {
+  item: ItemInput & { id: string } & Record<Amount | 'packPrice', number>;
+  /** The first column is the weekly use, or the goal of a long-term item. */
+  columns: readonly [GridColumn<Amount>, GridColumn<'packPrice'>];
   currency: string;
   /** Labels the weekly use as an estimate until it is edited. */
   isEstimated?: boolean;
-  edits: RecordEdits<ColumnName> | undefined;
-  control: GridControl<ColumnName>;
+  edits: RecordEdits<Amount | 'packPrice'> | undefined;
+  control: GridControl<Amount | 'packPrice'>;
 };
 
-export const UseAndPriceRow = memo(function UseAndPriceRow({
+function UnmemoizedRow<Amount extends string>({
   item,
-  columns: [weeklyUseColumn, priceColumn],
+  columns: [amountColumn, priceColumn],
   currency,
   isEstimated = false,
   edits,
   control,
-}: UseAndPriceRowProps) {
-  const weeklyUse = useGridCell(control, item, weeklyUseColumn, edits);
+}: UseAndPriceRowProps<Amount>) {
+  const amount = useGridCell(control, item, amountColumn, edits);
   const price = useGridCell(control, item, priceColumn, edits);
+  const amountEdit = edits?.[amountColumn.name];
+  const amountLabel = item.isLongTerm ? 'Goal' : 'Weekly use';
   const priceLabel = `Price for ${formatWithUnit(item.packSize, item.unit)}`;
 
   return (
@@ -47,15 +48,16 @@ export const UseAndPriceRow = memo(function UseAndPriceRow({
       </View>
       <FieldRow>
         <TextField
-          {...weeklyUse.inputProps}
-          label="Weekly use"
-          aria-label={`Weekly use, ${item.name}`}
+          {...amount.inputProps}
+          label={amountLabel}
+          aria-label={`${amountLabel}, ${item.name}`}
+          placeholder={item.isLongTerm ? 'Optional' : undefined}
           suffix={inflectUnit(
-            edits?.weeklyUse?.value ?? item.weeklyUse,
+            amountEdit?.value ?? item[amountColumn.name],
             item.unit,
           )}
-          hint={isEstimated && !edits?.weeklyUse ? 'Estimate' : undefined}
-          error={weeklyUse.error}
+          hint={isEstimated && !amountEdit ? 'Estimate' : undefined}
+          error={amount.error}
         />
         <TextField
           {...price.inputProps}
@@ -68,4 +70,7 @@ export const UseAndPriceRow = memo(function UseAndPriceRow({
       </FieldRow>
     </View>
   );
-});
+}
+
+// `memo` drops the type parameter.
+export const UseAndPriceRow = memo(UnmemoizedRow) as typeof UnmemoizedRow;

@@ -41,6 +41,53 @@ export const FLOWS = [
     },
   },
   {
+    name: 'long-term',
+    query: { scenario: 'empty' },
+    async run({ capture, fillField, openTab, press, scroll }) {
+      await openTab('Food');
+      await press('Add food');
+      await press(/^Manual/);
+      await fillField('Name', 'wheat');
+      await press('Fill in Long-term wheat');
+      await fillField('Goal', '150');
+      await capture('long-term');
+      await press(/^Bucket of/);
+      await fillField('Price', '42');
+      await capture('pack');
+      await press('Done');
+      await scroll(3000);
+      await capture('other-packs');
+    },
+  },
+  {
+    name: 'smaller-unit',
+    query: { scenario: 'family' },
+    async run(driver) {
+      await openFood(driver, 'Rice');
+      await driver.press('Edit');
+      await driver.fillField('Pack size', '0.1');
+      await driver.fillField('Or: one pack lasts', '26');
+      await driver.scroll(300);
+      await driver.capture('smaller-unit');
+    },
+  },
+  {
+    name: 'second-brand',
+    query: { scenario: 'family', lookup: 'found' },
+    async run({ capture, fillField, openTab, press, waitForText }) {
+      await openTab('Food');
+      await press('Add food');
+      await press(/^Scan barcode/);
+      await press('Type the barcode');
+      await fillField('Barcode number', '5012345678900');
+      await press('Look up');
+      await waitForText('New food');
+      await capture('second-brand');
+      await press('Add to it');
+      await capture('join');
+    },
+  },
+  {
     name: 'extreme',
     query: { scenario: 'extreme' },
     async run(driver) {

@@ -22,6 +22,19 @@ export const FLOWS = [
     },
   },
   {
+    name: 'long-term',
+    query: { scenario: 'empty' },
+    async run({ capture, openTab, press, page }) {
+      await openTab('Food');
+      await press(/^Browse suggestions/);
+      await page.getByLabel('Find an item').fill('long-term');
+      await press('Long-term wheat', 'checkbox');
+      await capture('long-term');
+      await press('Continue with 1 item');
+      await capture('long-term-details');
+    },
+  },
+  {
     name: 'tracked',
     query: { scenario: 'family' },
     async run({ capture, openTab, press }) {
