@@ -2,6 +2,7 @@ import { FAMILY_HOUSEHOLD, FAMILY_ITEMS } from '../../dev/samples/family';
 import { createSession } from '../../test/factories';
 import { floorRatio } from '../common/decimal';
 import { getClosePeriod } from '../weeks/closePeriod';
+import { findItemsToCorrect } from '../weeks/weekClose';
 import { summarizeCalories } from './calorieDays';
 import { getItemNutrients } from './itemNutrients';
 import {
@@ -129,6 +130,19 @@ test('missed weeks cannot be caught up as usual shops', async () => {
     'stock',
     'away',
   ]);
+});
+
+test('its closes lead to no corrections afterwards', async () => {
+  const session = await startLiving({
+    items: [{ name: 'Soap', kind: 'supply', reserveQty: 9 }],
+  });
+  for (let closeCount = 0; closeCount < 3; closeCount++) {
+    await session.closeWeek();
+    await session.advanceDays(7);
+  }
+  await session.actions.setLivingOnReserve(false);
+  const { items, weekCloses } = session.records;
+  expect(findItemsToCorrect(items, weekCloses.recent)).toEqual([]);
 });
 
 test('a list has no extras', async () => {

@@ -84,9 +84,14 @@ function sortByLargestStock(foods: Candidate[]): Candidate[] {
   return [...foods].sort((left, right) => getKcal(right) - getKcal(left));
 }
 
+function isSmallUnit({ unit }: Item): boolean {
+  return unit === 'g' || unit === 'ml';
+}
+
 /** Returns the amount that a person would measure out: a can, 10 g or 0.1 kg. */
-function getStepAmount({ unit }: Item): number {
-  if (unit === 'g' || unit === 'ml') return 1000;
+function getStepAmount(item: Item): number {
+  if (isSmallUnit(item)) return 1000;
+  const { unit } = item;
   return isMeasuredUnit(unit) && !unit.endsWith('oz') ? 10 : 100;
 }
 
@@ -112,7 +117,7 @@ function takeSteps(
   }
 }
 
-/** Takes the last `kcal` to a hundredth of a unit, from the largest weighed food. */
+/** Takes the last `kcal` to a gram, or a hundredth of a larger unit, from the largest weighed food. */
 function takeRemainder(foods: Candidate[], kcal: number, isRoundedUp: boolean) {
   const round = isRoundedUp ? Math.ceil : floorRatio;
   const getRank = ({ item }: Candidate) => (isMeasuredUnit(item.unit) ? 0 : 1);
@@ -121,7 +126,9 @@ function takeRemainder(foods: Candidate[], kcal: number, isRoundedUp: boolean) {
   );
   let remainingKcal = kcal;
   for (const food of orderedFoods) {
-    const needed = Math.max(0, round(remainingKcal / food.kcalPerHundredth));
+    const step = isSmallUnit(food.item) ? 100 : 1;
+    const needed =
+      step * Math.max(0, round(remainingKcal / food.kcalPerHundredth / step));
     const amount = Math.min(needed, food.stockAmount - food.takenAmount);
     food.takenAmount += amount;
     if (amount === needed) return;

@@ -56,6 +56,7 @@ export function closeWeeks(
       closedAt: context.instant,
       wasAway: method === 'away',
       wasAssumed: method === 'usual',
+      wasRationed: household.isLivingOnReserve,
       goal,
       savedAmount: settlement.savedAmount,
       discards: week === weeks.at(-1) ? discards : [],

@@ -35,6 +35,8 @@ export const weekCloseSchema = z.object({
   wasAway: z.boolean(),
   /** True when the week had no recorded shop, and the usual one was assumed. */
   wasAssumed: z.boolean().default(false),
+  /** True when the household lived on its reserve, which empties pantries on purpose. */
+  wasRationed: z.boolean().default(false),
   /** The food reserve after this close, for the history chart. */
   progress: z.number().min(0).max(1).nullable(),
   everydayWeeks: z.number().nonnegative(),
@@ -107,7 +109,7 @@ export function findItemsToCorrect(
   recentCloses: readonly WeekClose[],
 ): Item[] {
   const closes = recentCloses
-    .filter(close => !close.wasAway && !close.wasAssumed)
+    .filter(close => !close.wasAway && !close.wasAssumed && !close.wasRationed)
     .slice(-CORRECTION_CLOSE_COUNT);
   if (closes.length < CORRECTION_CLOSE_COUNT) return [];
 
