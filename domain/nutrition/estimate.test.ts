@@ -51,6 +51,7 @@ describe.each([
       ['Freeze-dried strawberries', '#10 can', 1081],
       ['Cooked rice', 'kg', 1300],
       ['Frozen broccoli', 'kg', 340],
+      ['Canned meat or beans', 'can', 349],
       ['Sugar or honey', 'kg', 3040],
     ],
   ],
@@ -102,6 +103,7 @@ test.each([
   ['Sugar free syrup', 'bottle'],
   ['Cauliflower rice', 'kg'],
   ['Dog food', 'kg'],
+  ['Diet drinks', 'can'],
   ['Gran’s special', 'jar'],
   ['', 'kg'],
 ])('%s per %s has no sound estimate', (name, unit) => {

@@ -21,7 +21,8 @@ function recognizeFood(text: string): Food | undefined {
 function recognizeAlternatives(text: string): Food | undefined {
   const foods = text.split(' or ').map(recognizeFood);
   if (!foods.every(food => food !== undefined)) return recognizeFood(text);
-  const getKcal = (food: Food) => food.defaultForm.per100Grams.kcal;
+  const getKcal = ({ defaultForm, otherForms }: Food) =>
+    (otherForms.get('canned') ?? defaultForm).per100Grams.kcal;
   return foods.sort((left, right) => getKcal(left) - getKcal(right))[0];
 }
 

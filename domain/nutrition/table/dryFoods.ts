@@ -47,7 +47,7 @@ macaroni cheese/mac cheese/kraft dinner | 32004 334 12.7 10.7 | box=206
 + canned | 22247 82 3.4 2.5 | can=425
 hamburger helper/pasta sides/pasta roni | 32009 354 12.3 1.8 | box=160
 instant mashed potato/potato flakes/instant potatoes/potato pearls/potato granules/potato buds/instant mash/idahoan | 11378 354 8.3 0.4 | box=390 pouch=113 cup=60
-scalloped potatoes/au gratin potatoes | 11386 358 7.8 4.6 | box=133
+scalloped potatoes/boxed potatoes/au gratin potatoes | 11386 358 7.8 4.6 | box=133
 stuffing mix/stuffing/stove top | 18081 386 11 3.4 | box=170
 breakfast cereal/cereal | 08506 357 5.9 0.9 | box=340 bag=340 cup=28
 granola | 08054 421 10.6 11.6 | bag=340 box=340 cup=96
@@ -89,7 +89,7 @@ lima beans/butter beans/limas | 16071 338 21.5 0.7 | cup=178
 + canned | 16073 79 4.9 0.2 | can=425 cup=241
 broad beans/fava beans | 16052 341 26.1 1.5 | cup=150
 + canned | 16054 71 5.5 0.2 | can=425 cup=256
-mung beans/mung dal | 16080 347 23.9 1.1 | cup=207
+mung beans/sprouting seeds/mung dal | 16080 347 23.9 1.1 | cup=207
 adzuki beans/azuki beans | 16001 329 19.9 0.5 | cup=197
 soybeans/soy beans/soya beans | 16108 446 36.5 19.9 | cup=186
 + canned | 16018 91 6 0.3 | can=425 cup=240

@@ -97,7 +97,7 @@ avocados | 09037 160 2 14.7 26 | piece=136 cup=150
 `;
 
 export const VEGETABLES = `
-frozen vegetables/mixed vegetables/vegetables/vegetable blend/stew blend | 11583 72 3.3 0.5 | bag=340
+frozen vegetables/mixed vegetables/peas carrots/vegetables/vegetable blend/stew blend | 11583 72 3.3 0.5 | bag=340
 + canned | 11579 36 1.4 0.2 | can=425 cup=245
 frozen peas/peas | 11312 77 5.2 0.4 | bag=340 cup=134
 + canned | 11306 58 3 0.5 | can=425 cup=248
@@ -135,7 +135,7 @@ cabbage | 11109 25 1.3 0.1 20 | piece=800 head=800 cup=89
 broccoli | 11090 34 2.8 0.4 39 | piece=300 head=300 bag=340 cup=91
 cauliflower | 11135 25 1.9 0.3 61 | piece=580 head=580 cup=107
 brussels sprouts | 11098 43 3.4 0.3 10 | bag=340 cup=88
-green beans/wax beans | 11052 31 1.8 0.2 12 | bag=340 cup=100
+green beans/dilly beans/pickled beans/wax beans | 11052 31 1.8 0.2 12 | bag=340 cup=100
 + canned | 11054 15 0.7 0.2 | can=411 cup=240
 asparagus | 11011 20 2.2 0.1 47 | bunch=240 cup=134
 + canned | 11013 15 1.8 0.2 | can=411 cup=244

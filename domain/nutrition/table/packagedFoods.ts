@@ -170,7 +170,7 @@ jerky | 19002 410 33.2 25.6 | bag=80 piece=15
 export const DRINKS = `
 hot chocolate/cocoa mix/instant cocoa/hot cocoa mix/chocolate drink mix/nesquik/ovaltine | 14192 398 6.7 4 | pack=28 box=224 can=500 cup=130
 drink mix/drink powder/juice mix/kool aid/koolaid/fruit flavored mix/cider mix/lemonade mix/tang/gatorade powder/breakfast drink | 14407 386 0 0 | can=538 cup=190
-cordial/fruit drink | 14242 54 0 0.1 | bottle=1000 cup=250
+cordial/fruit drink/drinks | 14242 54 0 0.1 | bottle=1000 cup=250
 + dried | 14407 386 0 0 | can=538 cup=190
 coconut water | 12119 19 0.7 0.2 | can=330 cup=240
 orange juice/juice | 09207 47 0.7 0.1 | bottle=1000 carton=1000 can=340 box=200 cup=249

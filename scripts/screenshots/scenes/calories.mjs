@@ -32,6 +32,8 @@ export const FLOWS = [
       await capture('living');
       await scroll(3000);
       await capture('living-end');
+      await press('Close week');
+      await capture('living-close');
     },
   },
   {

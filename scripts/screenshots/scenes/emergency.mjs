@@ -39,6 +39,8 @@ export const FLOWS = [
       await capture('editor-expired');
       await press('Save');
       await capture('all-expired');
+      await press(/Expired .*Not counted/);
+      await capture('expired-entry');
     },
   },
   {
