@@ -128,7 +128,7 @@ function convertOpenLines(
   return isChanged ? { ...records, openList: { ...openList, lines } } : records;
 }
 
-function updateItems(
+export function updateItems(
   records: Records,
   context: OperationContext,
   updates: readonly ItemUpdate[],
@@ -151,30 +151,30 @@ export function updateItem(
   return updateItems(records, context, [{ itemId, changes }]);
 }
 
-/** Saves a spreadsheet import as one action. */
-export function importItems(
+/** Archives the items and removes their lines from the open list. History keeps their names. */
+export function deleteItems(
   records: Records,
   context: OperationContext,
-  newItems: readonly NewItem[],
-  updates: readonly ItemUpdate[],
+  itemIds: readonly string[],
 ): Records {
-  return addItems(updateItems(records, context, updates), context, newItems);
+  const archivedItems = itemIds.map(id =>
+    reviseItem(getActiveItem(records, id), { archived: true }, context.instant),
+  );
+  const deletedIds = new Set(itemIds);
+  const { openList } = records;
+  return {
+    ...replaceItems(records, archivedItems),
+    openList: openList && {
+      ...openList,
+      lines: openList.lines.filter(line => !deletedIds.has(line.itemId)),
+    },
+  };
 }
 
-/** Archives the item and removes its lines from the open list. History keeps its name. */
 export function deleteItem(
   records: Records,
   context: OperationContext,
   itemId: string,
 ): Records {
-  const item = getActiveItem(records, itemId);
-  const archivedItem = reviseItem(item, { archived: true }, context.instant);
-  const { openList } = records;
-  return {
-    ...replaceItems(records, [archivedItem]),
-    openList: openList && {
-      ...openList,
-      lines: openList.lines.filter(line => line.itemId !== itemId),
-    },
-  };
+  return deleteItems(records, context, [itemId]);
 }

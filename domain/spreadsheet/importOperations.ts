@@ -1,5 +1,5 @@
 import { type Item, type ItemInput, itemInputSchema } from '../items/item';
-import { deleteItem, importItems } from '../items/itemOperations';
+import { addItems, deleteItems, updateItems } from '../items/itemOperations';
 import { convertItem } from '../items/unitChange';
 import {
   indexItemsById,
@@ -54,12 +54,8 @@ export function importSpreadsheet(
     itemId: item.id,
     changes: resolveBatches(changes),
   }));
-  return importItems(
-    result,
-    context,
-    newItems.map(resolveBatches),
-    itemUpdates,
-  );
+  result = updateItems(result, context, itemUpdates);
+  return addItems(result, context, newItems.map(resolveBatches));
 }
 
 function isSameValue(left: unknown, right: unknown): boolean {
@@ -124,7 +120,7 @@ function restoreFields(
     );
     return { itemId, changes: pickFields(before, fields) };
   });
-  return importItems(records, context, [], updates);
+  return updateItems(records, context, updates);
 }
 
 /**
@@ -142,7 +138,7 @@ export function undoImport(
     const item = itemsById.get(id);
     return item && !item.archived && item.pantryQty + item.reserveQty === 0;
   });
-  for (const id of emptyItemIds) result = deleteItem(result, context, id);
+  result = deleteItems(result, context, emptyItemIds);
   result = restoreFields(result, context, undo);
 
   for (const { id } of result.household.locations) {

@@ -135,6 +135,8 @@ describe('values', () => {
     ['Name,Qty,Unit\nRice,500 g,kg', 0.5, 'kg'],
     ['Name,Qty,Size\nRice,3,2 kg', 6, 'kg'],
     ['Name,Qty,Size,Unit\nRice,3,2,kg', 6, 'kg'],
+    ['Name,Qty,Size,Unit\nRice,3,2 kg,kg', 3, 'kg'],
+    ['Name,Qty,Size,Unit\nRice,3,,kg', 3, 'kg'],
     ['Name,Qty,Unit,Pack size\nRice,3,kg,2', 3, 'kg'],
     ['Name,Qty,Unit,Size\nBeans,3,cans,400 g', 3, 'can'],
   ])('reads %j as %d %s', (text, quantity, unit) => {
@@ -179,6 +181,7 @@ describe('values', () => {
     ['Rice,$2,kg', 'invalid-number', '$2'],
     ['Rice,-2,kg', 'out-of-range', '-2'],
     ['Rice,2 cans,kg', 'unit-mismatch', '2 cans'],
+    ['#REF!,2,kg', 'unknown-value', '#REF!'],
     [',2,kg', 'missing-name', ''],
     ['Rice,1,5,kg', 'extra-cells', 'kg'],
     ['Cr\uFFFDme,1,', 'damaged-text', 'Cr\uFFFDme'],

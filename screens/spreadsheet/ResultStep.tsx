@@ -82,7 +82,7 @@ export function ResultStep({ review, onUndone }: ResultStepProps) {
         itemId: id,
         changes: { weeklyUse, packPrice },
       }));
-    if (await actions.importItems([], updates)) {
+    if (await actions.updateItems(updates)) {
       if (updates.length > 0) showSuccess('Weekly use and prices saved');
       leaveScreen(openTab);
     }

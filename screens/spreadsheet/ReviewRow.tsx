@@ -96,7 +96,7 @@ export const ReviewRow = memo(function ReviewRow({
           control={
             <Button
               label="Put back"
-              aria-label={`Put ${entry.name} back`}
+              aria-label={`Put back ${entry.name}`}
               variant="text"
               size="compact"
               className="-mr-4"
@@ -110,7 +110,6 @@ export const ReviewRow = memo(function ReviewRow({
       const changes = describeChanges(priorItem, item, context);
       return (
         <ListRow
-          aria-label={[item.name, ...changes].join('. ').replace(/→/g, 'to')}
           leading={<ItemIcon item={item} />}
           title={item.name}
           caption={changes.join('\n')}

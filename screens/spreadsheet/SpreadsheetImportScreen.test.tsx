@@ -124,7 +124,7 @@ describe('the review', () => {
     await press(/^Rice/);
     await press('Leave it out');
     expect(screen.getByText('Import 1 item')).toBeVisible();
-    await press('Put Rice back');
+    await press('Put back Rice');
     expect(screen.getByText('Import 2 items')).toBeVisible();
   });
 

@@ -15,8 +15,8 @@ import {
 import {
   addItems,
   deleteItem,
-  importItems,
   updateItem,
+  updateItems,
 } from '../../domain/items/itemOperations';
 import { restoreItem } from '../../domain/items/restoreItem';
 import {
@@ -93,9 +93,9 @@ export function createRecordActions(core: StoreCore) {
 
     addItems: bind(addItems),
     updateItem: bind(updateItem),
+    updateItems: bind(updateItems),
     deleteItem: bind(deleteItem),
     restoreItem: bind(restoreItem),
-    importItems: bind(importItems),
 
     moveStock: bind(moveStock),
     addStock: bind(addStock),

@@ -30,6 +30,7 @@ export type LocationCell = {
   isLongTerm?: boolean;
 };
 
+const FORMULA_ERROR_PATTERN = /^#(N\/A|[A-Z/0]+[!?])$/;
 const REPLACEMENT_CHARACTER = '\uFFFD';
 /** Excel saves a long number as `5.01E+12`, and reloads that as `5010000000000`. */
 const TRUNCATED_BARCODE_PATTERN = /^\d([.,]\d+)?e\+?\d+$|^\d{1,6}0{7,}$/i;
@@ -38,6 +39,7 @@ const getUnitIdentifier = memoizeByValue(toUnitIdentifier);
 
 function parseText(text: string, maxLength: number): CellResult<string> {
   if (text.includes(REPLACEMENT_CHARACTER)) return { error: 'damaged-text' };
+  if (FORMULA_ERROR_PATTERN.test(text)) return { error: 'unknown-value' };
   if (text.length > maxLength) return { error: 'too-long' };
   return text === '' ? { error: 'unknown-value' } : { value: text };
 }

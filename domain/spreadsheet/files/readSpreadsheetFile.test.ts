@@ -192,3 +192,14 @@ test('a formatted empty cell far from the table does not count', async () => {
   );
   expect((await parseWorkbook(bytes)).rows).toMatchObject([{ name: 'Rice' }]);
 });
+
+test('a formula error is not read as a blank cell', async () => {
+  const bytes = await editSheetXml(xml =>
+    xml.replace(
+      /<c r="A2".*?<\/c>/,
+      '<c r="A2" t="e"><f>B9</f><v>#REF!</v></c>',
+    ),
+  );
+  const { sheets } = await readSpreadsheetFile('a.xlsx', bytes);
+  expect(sheets[0].records[1].cells).toEqual(['#REF!']);
+});

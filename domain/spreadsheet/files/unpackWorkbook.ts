@@ -15,6 +15,10 @@ const DISTANT_CELL_PATTERN =
   /[<:]c [^<>]*?\br=["']([A-Z]{2,}\d+|[A-Z]\d{4,})["'][^<>/]*>/g;
 const DISTANT_ROW_PATTERN = /[<:]row [^<>]*?\br=["']\d{8}/;
 
+function isWorksheet(path: string): boolean {
+  return path.startsWith('xl/worksheets/');
+}
+
 function getColumnNumber(letters: string): number {
   return [...letters].reduce(
     (number, letter) => number * 26 + letter.charCodeAt(0) - 64,
@@ -26,7 +30,7 @@ function getColumnNumber(letters: string): number {
 function findExtentError(parts: Unzipped): FileErrorCode | null {
   let rowCount = 0;
   for (const [path, bytes] of Object.entries(parts)) {
-    if (!path.startsWith('xl/worksheets/')) continue;
+    if (!isWorksheet(path)) continue;
     const xml = strFromU8(bytes, true);
     if (DISTANT_ROW_PATTERN.test(xml)) return 'too-many-rows';
     let lastRowNumber = 0;
@@ -45,10 +49,15 @@ function findExtentError(parts: Unzipped): FileErrorCode | null {
   return null;
 }
 
-/** The reader knows the 1904 date system only as `date1904="1"`, and LibreOffice writes `"true"`. */
-function normalizeDateSystem(workbookXml: Uint8Array) {
-  const xml = strFromU8(workbookXml, true);
-  return strToU8(xml.replace('date1904="true"', 'date1904="1"'), true);
+/** Rewrites what the reader would misread without an error. */
+function correctPart(bytes: Uint8Array<ArrayBuffer>) {
+  const xml = strFromU8(bytes, true);
+  const correctedXml = xml
+    // It knows the 1904 date system only as "1", and LibreOffice writes "true".
+    .replace(' date1904="true"', ' date1904="1"')
+    // It reads an error such as #REF! as a blank cell, which would clear a value.
+    .replace(/(<c [^<>]*\bt=)"e"/g, '$1"str"');
+  return correctedXml === xml ? bytes : strToU8(correctedXml, true);
 }
 
 /**
@@ -71,10 +80,12 @@ export function unpackWorkbook(
   const parts = unzipSync(bytes, {
     filter: ({ name }) => CELL_PART_PATTERN.test(name),
   });
-  const workbookXml = parts[WORKBOOK_PATH];
-  if (!workbookXml) return { error: 'invalid-workbook' };
+  if (!parts[WORKBOOK_PATH]) return { error: 'invalid-workbook' };
   const error = findExtentError(parts);
   if (error) return { error };
-  parts[WORKBOOK_PATH] = normalizeDateSystem(workbookXml);
+  for (const [path, part] of Object.entries(parts)) {
+    if (path === WORKBOOK_PATH || isWorksheet(path))
+      parts[path] = correctPart(part);
+  }
   return { archive: zipSync(parts, { level: 0 }) };
 }

@@ -19,15 +19,14 @@ function readSize(reader: RowReader, field: SizeField) {
   const packUnit = reader.readCell('packUnit', parseUnitCell);
   if (size?.quantity === 0) reader.addError(field, 'out-of-range');
   if (!size?.quantity) return { countedUnit: packUnit };
-  if (!packUnit || size.unit === packUnit) return { size };
+  if (!packUnit) return { size };
 
   // In `Qty, Size, Unit`, the unit of `24, 400 g, cans` and of `12, 15.5, cans` is the quantity's.
-  const isCountedUnit = size.unit
-    ? !isMeasuredUnit(packUnit)
-    : field === 'size' && CONTAINER_UNITS.includes(packUnit);
+  const isCountedUnit =
+    !!size.unit || (field === 'size' && CONTAINER_UNITS.includes(packUnit));
   return isCountedUnit
     ? { size, countedUnit: packUnit }
-    : { size: { ...size, unit: size.unit ?? packUnit } };
+    : { size: { ...size, unit: packUnit } };
 }
 
 /** Decides what `size` is to a row counted in `unit`: its pack, or the content of one unit. */
