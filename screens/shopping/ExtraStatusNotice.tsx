@@ -21,7 +21,7 @@ function StatusNotice() {
         <Notice
           tone="primary"
           icon={Sprout}
-          title="Your reserve is at its goal"
+          title="Everything you listed is stocked"
           text="No extras needed. Your usual shop keeps it fresh."
         />
       );

@@ -231,7 +231,7 @@ describe('an open list', () => {
 
   test('says when the goal is reached', async () => {
     await openList({ items: [{ reserveQty: 26 }] });
-    expectText('Your reserve is at its goal');
+    expectText('Everything you listed is stocked');
     expect(getCheckboxNames()).toEqual(['Rice, Regular']);
   });
 });
