@@ -1,6 +1,7 @@
 import { FAMILY_HOUSEHOLD, FAMILY_ITEMS } from '../../dev/samples/family';
 import { createSession } from '../../test/factories';
 import { floorRatio } from '../common/decimal';
+import { getListInputVersion } from '../shopping/shoppingList';
 import { getClosePeriod } from '../weeks/closePeriod';
 import { findItemsToCorrect } from '../weeks/weekClose';
 import { summarizeCalories } from './calorieDays';
@@ -143,6 +144,15 @@ test('its closes lead to no corrections afterwards', async () => {
   await session.actions.setLivingOnReserve(false);
   const { items, weekCloses } = session.records;
   expect(findItemsToCorrect(items, weekCloses.recent)).toEqual([]);
+});
+
+test('a list that was open before it started is out of date', async () => {
+  const session = await createSession({ items: [{}] });
+  const getVersion = () =>
+    getListInputVersion(session.records.items, session.records.household);
+  const versionBefore = getVersion();
+  await session.actions.setLivingOnReserve(true);
+  expect(getVersion()).not.toBe(versionBefore);
 });
 
 test('a list has no extras', async () => {

@@ -161,6 +161,7 @@ export function getListInputVersion(
   household: Household,
 ): string {
   const revisionSum = items.reduce((sum, item) => sum + item.revision, 0);
-  const { targetMonths, weeklyExtraBudget } = household;
-  return [items.length, revisionSum, targetMonths, weeklyExtraBudget].join('/');
+  const { targetMonths, weeklyExtraBudget, isLivingOnReserve } = household;
+  const budget = isLivingOnReserve ? 'paused' : weeklyExtraBudget;
+  return [items.length, revisionSum, targetMonths, budget].join('/');
 }

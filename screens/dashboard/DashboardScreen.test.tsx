@@ -83,7 +83,7 @@ test('a household with only supplies sees their progress and can close the week'
 });
 
 test.each([
-  ['On track for April 2027', [{}], 5],
+  ['On track for March 2027', [{}], 5],
   ['Supplies by February 2027', [{ reserveQty: 26 }, SOAP], 5],
   ['Your listed foods are stocked', [{ reserveQty: 26 }], 5],
   ['Goal reached', [{ reserveQty: 300 }], 5],
