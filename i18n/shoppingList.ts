@@ -73,6 +73,14 @@ export function formatItemPacks(lines: readonly ShoppingLine[]): string {
   return formatBoughtPacks({ ...line, boughtPacks });
 }
 
+/** As `formatItemPacks`, with one pack as its bare size, for a narrow column: "500 g". */
+export function formatShortItemPacks(lines: readonly ShoppingLine[]): string {
+  const [line, otherLine] = lines;
+  return line?.boughtPacks === 1 && !otherLine
+    ? formatWithUnit(line.packSize, line.unit)
+    : formatItemPacks(lines);
+}
+
 /** Says how many of an item's packs are extras. Undefined when none are. */
 export function formatExtraShare(lines: readonly ShoppingLine[]) {
   const extraLine = lines.find(line => line.group === 'extra');

@@ -100,6 +100,20 @@ export function arrangeForShop(
   };
 }
 
+/** Counts as "In the shop" shows the list: an item's two lines are one. */
+export function countShopRows(
+  aisles: readonly Aisle[],
+  oneOffLines: readonly OneOffLine[],
+) {
+  const layout = arrangeForShop(aisles, oneOffLines, false);
+  const rows = [
+    ...layout.aisles.flatMap(aisle => aisle.lineGroups),
+    ...[...layout.oneOffLines, ...layout.reserveLines].map(line => [line]),
+  ];
+  const checkedRows = rows.filter(lines => lines.every(line => line.checked));
+  return { lineCount: rows.length, checkedLineCount: checkedRows.length };
+}
+
 export function setCategoryOrder(
   records: Records,
   _context: OperationContext,

@@ -8,8 +8,8 @@ import { getPacks } from '../../domain/items/packs';
 import type { StockArea } from '../../domain/stock/batch';
 import { useAppEnvironment } from '../../hooks/AppContext';
 import { useAppSelector } from '../../hooks/useAppSelector';
-import { formatWithUnit, getCurrencySymbol } from '../../i18n/numbers';
-import { formatUnitPrice } from '../../i18n/packs';
+import { getCurrencySymbol } from '../../i18n/numbers';
+import { formatPackName, formatUnitPrice } from '../../i18n/packs';
 import {
   selectCurrency,
   selectLatestConfirmedList,
@@ -43,7 +43,7 @@ export function BoughtStockSheet({ item }: { item: Item }) {
   const packOptions = packs.map((pack, index) => ({
     value: index,
     label: [
-      formatWithUnit(pack.size, item.unit),
+      formatPackName(item, pack.size),
       formatUnitPrice(pack, item.unit, currency),
     ]
       .filter(Boolean)

@@ -171,8 +171,8 @@ describe('Used some and Bought some', () => {
       otherPacks: [{ size: 5, price: 7.5 }],
     });
     await press('Bought some');
-    await press('Size bought, 1 kg · $2.00 per kg');
-    await press('5 kg · $1.50 per kg', 'radio');
+    await press('Size bought, Pack of 1 kg · $2.00 per kg');
+    await press('Pack of 5 kg · $1.50 per kg', 'radio');
     await press('2 packs', 'radio');
     await press('Add to stock');
     expect((await readRice()).pantryQty).toBe(10);

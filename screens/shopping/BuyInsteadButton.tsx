@@ -12,7 +12,7 @@ export function BuyInsteadButton({ line }: { line: ShoppingLine }) {
       variant="text"
       size="compact"
       label="Buy instead"
-      aria-label={`Buy ${line.name} instead`}
+      aria-label={`Buy instead, ${line.name}`}
       className="-mr-3"
       onPress={() => void buyInstead(getLineKey(line))}
     />

@@ -2,6 +2,7 @@ import { memo, useState } from 'react';
 import { View } from 'react-native';
 import { Button } from '../../components/Button';
 import { EmptyView } from '../../components/EmptyView';
+import { JarShelf } from '../../components/JarShelf';
 import { ListHeading } from '../../components/ListHeading';
 import { StackScreen } from '../../components/Screen';
 import { ScreenList } from '../../components/ScreenList';
@@ -19,7 +20,11 @@ import {
 import { selectLineCount } from '../../store/selectors/shopping';
 import { InShopOneOffRow, InShopRow } from './inShop/InShopRow';
 import { InShopToolbar } from './inShop/InShopToolbar';
-import { selectInShopRows, selectShopLayout } from './inShop/rows';
+import {
+  selectInShopCounts,
+  selectInShopRows,
+  selectShopLayout,
+} from './inShop/rows';
 import { type EditTarget, LineEditor } from './lineEditor/LineEditor';
 import type { LineListRow } from './listRows';
 import { ListActions } from './openList/ListActions';
@@ -37,8 +42,9 @@ function NoRows() {
   const hasLines = useAppSelector(state => selectLineCount(state) > 0);
   return hasLines ? (
     <EmptyView
+      illustration={<JarShelf />}
       title="That’s everything"
-      text="Every line is ticked. Confirm when you’ve paid."
+      text="Confirm once you’ve paid."
     />
   ) : (
     <EmptyView title="Nothing to buy" text="Tap + to add something." />
@@ -97,7 +103,7 @@ export function InShopScreen({ navigation }: ScreenProps<'InShop'>) {
       }
       footer={
         <View className="flex-row items-center gap-3">
-          <ListTotal className="flex-1" />
+          <ListTotal className="flex-1" selectCounts={selectInShopCounts} />
           <Button
             size="compact"
             label="Confirm"

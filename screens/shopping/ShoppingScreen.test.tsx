@@ -133,7 +133,7 @@ describe('an open list', () => {
     await openList({ items: [{ reserveQty: 27 }] });
     expectText('Take from reserve');
     expectText('Total $0.00');
-    await press('Buy Rice instead');
+    await press('Buy instead, Rice');
     expectText('Total $2.00');
   });
 

@@ -6,7 +6,10 @@ import { isFromReserve } from '../../../domain/shopping/shoppingLine';
 import { useActions } from '../../../hooks/useActions';
 import { useAppSelector } from '../../../hooks/useAppSelector';
 import { formatMoney } from '../../../i18n/numbers';
-import { formatExtraShare, formatItemPacks } from '../../../i18n/shoppingList';
+import {
+  formatExtraShare,
+  formatShortItemPacks,
+} from '../../../i18n/shoppingList';
 import { selectCurrency } from '../../../store/selectors/records';
 import { BuyInsteadButton } from '../BuyInsteadButton';
 import type { EditTarget } from '../lineEditor/LineEditor';
@@ -36,7 +39,7 @@ export const InShopRow = memo(function InShopRow({
   if (!line) return null;
 
   const isChecked = lines.every(({ checked }) => checked);
-  const packsText = formatItemPacks(lines);
+  const packsText = formatShortItemPacks(lines);
   return (
     <CheckRow
       title={line.name}

@@ -1,6 +1,6 @@
 import { createSelector } from 'reselect';
 import { createSection } from '../../../domain/common/sections';
-import { arrangeForShop } from '../../../domain/shopping/aisles';
+import { arrangeForShop, countShopRows } from '../../../domain/shopping/aisles';
 import { SHOP_SECTION_TITLES } from '../../../i18n/shoppingList';
 import type { AppState } from '../../../store/AppState';
 import { selectPreferences } from '../../../store/selectors/records';
@@ -45,4 +45,9 @@ export const selectInShopRows = createSelector(
     ),
   ],
   STABLE_ROW_OPTIONS,
+);
+
+export const selectInShopCounts = createSelector(
+  [selectAisles, selectOneOffLines],
+  countShopRows,
 );

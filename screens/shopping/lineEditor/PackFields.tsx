@@ -11,12 +11,8 @@ import { convertQuantity } from '../../../domain/units/units';
 import { useAppSelector } from '../../../hooks/useAppSelector';
 import { useDecimalInputFormat } from '../../../hooks/useDecimalInputFormat';
 import { useMoneyInputFormat } from '../../../hooks/useMoneyInputFormat';
-import {
-  formatWithUnit,
-  getCurrencySymbol,
-  inflectUnit,
-} from '../../../i18n/numbers';
-import { formatUnitPrice } from '../../../i18n/packs';
+import { getCurrencySymbol, inflectUnit } from '../../../i18n/numbers';
+import { formatPackName, formatUnitPrice } from '../../../i18n/packs';
 import { selectCurrency } from '../../../store/selectors/records';
 import { createNumberTextSchema, PRICE_RULES } from '../../common/formSchemas';
 
@@ -52,7 +48,7 @@ export function PackFields({ form, item, unit, onSubmit }: PackFieldsProps) {
   const sizeOptions = [...new Set(getPacks(item).map(pack => pack.size))].map(
     packSize => ({
       value: convertQuantity(packSize, item.unit, unit) ?? packSize,
-      label: formatWithUnit(packSize, item.unit),
+      label: formatPackName(item, packSize),
     }),
   );
 

@@ -3,20 +3,30 @@ import { Text } from '../../../components/Text';
 import { formatNumber } from '../../../i18n/numbers';
 import { formatTotal, formatUnpricedCount } from '../../../i18n/shoppingList';
 import { useAppSelector } from '../../../hooks/useAppSelector';
+import type { ListTotals } from '../../../domain/shopping/listTotals';
+import type { AppState } from '../../../store/AppState';
 import { selectCurrency } from '../../../store/selectors/records';
-import {
-  selectLineCount,
-  selectListTotals,
-} from '../../../store/selectors/shopping';
+import { selectListTotals } from '../../../store/selectors/shopping';
 
-export function ListTotal({ className }: { className?: string }) {
+type ListTotalProps = {
+  className?: string;
+  /** Replaces the count of lines, for a view that joins some. */
+  selectCounts?: (
+    state: AppState,
+  ) => Pick<ListTotals, 'checkedLineCount' | 'lineCount'> | null;
+};
+
+export function ListTotal({
+  className,
+  selectCounts = selectListTotals,
+}: ListTotalProps) {
   const currency = useAppSelector(selectCurrency);
-  const lineCount = useAppSelector(selectLineCount);
+  const counts = useAppSelector(selectCounts);
   const totals = useAppSelector(selectListTotals);
-  if (!totals) return null;
+  if (!totals || !counts) return null;
 
   const captionParts = [
-    `${formatNumber(totals.checkedLineCount)} of ${formatNumber(lineCount)} ticked`,
+    `${formatNumber(counts.checkedLineCount)} of ${formatNumber(counts.lineCount)} ticked`,
     formatUnpricedCount(totals),
   ];
   return (

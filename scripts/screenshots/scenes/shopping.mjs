@@ -50,7 +50,7 @@ export const FLOWS = [
       await press('In the shop');
       await press(/^Breakfast cereal/, 'checkbox');
       await capture('in-shop');
-      await press('Change Breakfast cereal');
+      await press('Change Pasta');
       await fillField('Size bought', '750');
       await capture('size-bought');
       await press('Save');
@@ -84,7 +84,7 @@ export const FLOWS = [
       await press(/^Breakfast cereal,/);
       await press('Bought some');
       await press('To reserve', 'radio');
-      await fillField('Quantity', '40000');
+      await fillField('Quantity', '40');
       await fillField('Price paid in all', '95');
       await capture('case-lot');
       await press('Add to stock');
@@ -93,6 +93,12 @@ export const FLOWS = [
       await capture('overspend');
       await press('Generate list');
       await capture('take-from-reserve');
+      await press('Add to list');
+      await press('Reserve extra', 'radio');
+      await press('Add Black beans');
+      await capture('add-extra');
+      await press('Done');
+      await capture('over-budget');
       await press('In the shop');
       await scroll(LIST_END);
       await scroll(LIST_END);
