@@ -136,6 +136,12 @@ test('a workbook imports into an empty app with the same values', () =>
     { seed: 1, numRuns: 50 },
   ));
 
+test.each(['TRUE', 'Mar 1', '1/2'])('CSV marks the name %s as text', name => {
+  expect(exportSpreadsheet([createItem({ name })]).text).toContain(
+    `\n'${name},`,
+  );
+});
+
 describe('a workbook', () => {
   const reserveBatches = [
     { quantity: 2.5, storedOn: '2026-01-01', bestBefore: '2027-03-25' },

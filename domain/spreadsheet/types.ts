@@ -68,6 +68,8 @@ export type AdjustmentCode =
   | 'stock-changed'
   /** A long-term item has no weekly use and always keeps a reserve. */
   | 'long-term-conflict'
+  /** Only a long-term item has a goal of its own. */
+  | 'goal-unused'
   | 'location-limit';
 
 export type CellResult<Value> =

@@ -44,8 +44,8 @@ function GridHeading({ hasEstimates }: { hasEstimates: boolean }) {
       <SectionTitle title="Weekly use and prices" className="pt-3" />
       <Text color="textSecondary">
         {hasEstimates
-          ? 'An item with a weekly use gets a goal and joins your shopping list. The estimates are for your household: change or clear any. Rough prices are fine.'
-          : 'An item with a weekly use gets a goal and joins your shopping list. Fill in what you know; the rest can wait.'}
+          ? 'These set your goals and your shopping list. Change or clear any estimate.'
+          : 'These set your goals and your shopping list. Fill in what you know; the rest can wait.'}
       </Text>
     </View>
   );

@@ -118,17 +118,23 @@ export const ReviewRow = memo(function ReviewRow({
         />
       );
     }
-    case 'newItem':
+    case 'newItem': {
+      const { summary, figures } = describeNewItem(entry.item, context);
       return (
         <ListRow
           leading={<ItemIcon item={entry.item} />}
           title={entry.item.name}
-          caption={describeNewItem(entry.item, context)}
+          caption={summary}
           value={formatTotalQuantity(entry.item)}
           valueCaption={describeStockArea(entry.item)}
           chevron
           onPress={() => onEditItem(entry)}
-        />
+        >
+          <Text variant="caption" color="textSecondary">
+            {figures}
+          </Text>
+        </ListRow>
       );
+    }
   }
 });

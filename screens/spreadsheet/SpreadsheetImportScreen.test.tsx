@@ -101,9 +101,8 @@ describe('the review', () => {
 
   test('shows what a row becomes', async () => {
     await reviewSheet('Item,Qty,Unit,Size,Where\nRice,4,buckets,25 lb,Loft');
-    expect(
-      screen.getByText('Food · Rotating · Loft\nPack of 25 lb'),
-    ).toBeVisible();
+    expect(screen.getByText('Food · Rotating · Loft')).toBeVisible();
+    expect(screen.getByText('Pack of 25 lb')).toBeVisible();
   });
 
   test('an item can be changed before it is imported', async () => {

@@ -113,11 +113,11 @@ export function describeStockArea(item: ItemInput): string {
   return item.reserveQty > 0 ? 'in total' : 'pantry';
 }
 
-/** The first line says what the item is, and the second gives its other figures. */
+/** `summary` says what the item is, and `figures` gives its pack and other numbers. */
 export function describeNewItem(
   item: ImportedItem,
   { currency, today, locations }: DescriptionContext,
-): string {
+) {
   const { kind, pantryQty, reserveQty, weeklyUse, packSize, unit } = item;
   const earliestDate = formatEarliestDate(item, today);
   const lines = [
@@ -137,5 +137,8 @@ export function describeNewItem(
       earliestDate && `best before ${earliestDate}`,
     ],
   ];
-  return lines.map(parts => parts.filter(Boolean).join(' · ')).join('\n');
+  const [summary, figures] = lines.map(parts =>
+    parts.filter(Boolean).join(' · '),
+  );
+  return { summary, figures };
 }

@@ -84,6 +84,10 @@ const ADJUSTMENT_TEXTS: Record<AdjustmentCode, RowText> = {
     title: 'left out',
     caption: 'Long-term food always keeps a reserve and has no weekly use.',
   },
+  'goal-unused': {
+    title: 'not used yet',
+    caption: 'It applies to long-term food. Other goals follow the weekly use.',
+  },
   'location-limit': {
     title: 'left out',
     caption: `Putby holds up to ${MAX_LOCATION_COUNT} locations.`,

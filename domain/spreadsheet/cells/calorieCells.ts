@@ -109,9 +109,10 @@ export function formatCalories(
 /** Restates a label in a counted unit of its row. One by weight or volume holds for any unit. */
 export function convertCalories(
   label: CalorieLabel,
-  { factor, fromUnit = UNSTATED_UNIT, toUnit }: Conversion,
+  { factor, fromUnit, toUnit }: Conversion,
 ): CalorieLabel {
-  return label.unit === fromUnit && !isMeasuredUnit(fromUnit)
+  return [fromUnit, UNSTATED_UNIT].includes(label.unit) &&
+    !isMeasuredUnit(label.unit)
     ? { ...label, quantity: label.quantity * factor, unit: toUnit }
     : label;
 }

@@ -6,8 +6,9 @@ import type { DecimalSeparator, OutputCell } from '../types';
  */
 const TEXT_MARKER = "'";
 
-/** A formula, or digits and punctuation alone, after any number of apostrophes. */
-const CONVERTIBLE_PATTERN = /^'*([=+\-@\t\r]|\d[\d\s.,:/%eE+-]*$)/;
+/** A formula, digits and punctuation alone, a truth value or a date such as `Mar 1`, after any number of apostrophes. */
+const CONVERTIBLE_PATTERN =
+  /^'*([=+\-@\t\r]|\d[\d\s.,:/%e+-]*$|(true|false)$|(\d+[ -]?)?(jan|feb|mar|apr|may|jun|jul|aug|sep|oct|nov|dec)[a-z]*[ -]?\d+$)/i;
 
 function addTextMarker(text: string): string {
   return TEXT_MARKER + text;

@@ -203,3 +203,12 @@ test('a formula error is not read as a blank cell', async () => {
   const { sheets } = await readSpreadsheetFile('a.xlsx', bytes);
   expect(sheets[0].records[1].cells).toEqual(['#REF!']);
 });
+
+test('a character reference to an emoji is read whole', async () => {
+  const cell =
+    '<c r="A2" t="inlineStr"><is><t>&#127854; &#x1F35A;</t></is></c>';
+  const bytes = await editSheetXml(xml =>
+    xml.replace(/<c r="A2".*?<\/c>/, cell),
+  );
+  expect((await parseWorkbook(bytes)).rows).toMatchObject([{ name: '🍮 🍚' }]);
+});

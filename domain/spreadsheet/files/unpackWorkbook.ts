@@ -49,6 +49,14 @@ function findExtentError(parts: Unzipped): FileErrorCode | null {
   return null;
 }
 
+/** Returns a reference to each UTF-16 code unit of the character. */
+function splitCharacterReference(_reference: string, digits: string): string {
+  return String.fromCodePoint(Number(`0${digits}`))
+    .split('')
+    .map(codeUnit => `&#${codeUnit.charCodeAt(0)};`)
+    .join('');
+}
+
 /** Rewrites what the reader would misread without an error. */
 function correctPart(bytes: Uint8Array<ArrayBuffer>) {
   const xml = strFromU8(bytes, true);
@@ -56,7 +64,9 @@ function correctPart(bytes: Uint8Array<ArrayBuffer>) {
     // It knows the 1904 date system only as "1", and LibreOffice writes "true".
     .replace(' date1904="true"', ' date1904="1"')
     // It reads an error such as #REF! as a blank cell, which would clear a value.
-    .replace(/(<c [^<>]*\bt=)"e"/g, '$1"str"');
+    .replace(/(<c [^<>]*\bt=)"e"/g, '$1"str"')
+    // It truncates a character reference past U+FFFF, which is how openpyxl writes an emoji.
+    .replace(/&#(\d{5,7}|x[\da-f]{5,6});/gi, splitCharacterReference);
   return correctedXml === xml ? bytes : strToU8(correctedXml, true);
 }
 
@@ -84,8 +94,7 @@ export function unpackWorkbook(
   const error = findExtentError(parts);
   if (error) return { error };
   for (const [path, part] of Object.entries(parts)) {
-    if (path === WORKBOOK_PATH || isWorksheet(path))
-      parts[path] = correctPart(part);
+    parts[path] = correctPart(part);
   }
   return { archive: zipSync(parts, { level: 0 }) };
 }

@@ -4,6 +4,7 @@ import { getBarcodes } from '../../items/packs';
 import { MAX_NAME_LENGTH } from '../../limits';
 import { indexItemsById } from '../../records';
 import type { RowOrigin, SpreadsheetRow } from '../types';
+import { PRESERVED_PREFIXES } from '../vocabulary';
 import { getMatchKey } from './matchKey';
 import type { RowIssues } from './rowIssues';
 
@@ -110,13 +111,23 @@ export function groupRows(
   }
 
   const namesWithVarieties = findNamesWithVarieties(otherRows);
-  function selectName({ name, variety }: SpreadsheetRow): string {
+  function selectName(row: SpreadsheetRow): string {
+    const { name } = row;
+    const namesake = groupsByName.get(getMatchKey(name))?.item;
+    // Cans of tomatoes must not become the stock of the fresh ones.
+    const isCannedForm =
+      row.unit === 'can' &&
+      namesake?.keepsReserve === false &&
+      namesake.unit !== 'can';
+    const variety =
+      row.variety ?? (isCannedForm ? PRESERVED_PREFIXES.canned : undefined);
     if (!variety) return name;
     const qualifiedName = qualifyName(name, variety);
     const knownName = [qualifiedName, `${variety} ${name}`].find(candidate =>
       groupsByName.has(getMatchKey(candidate)),
     );
-    const needsVariety = namesWithVarieties.has(getMatchKey(name));
+    const needsVariety =
+      isCannedForm || namesWithVarieties.has(getMatchKey(name));
     return knownName ?? (needsVariety ? qualifiedName : name);
   }
 

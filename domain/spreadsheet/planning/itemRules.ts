@@ -22,7 +22,17 @@ export function applyItemRules<Input extends ItemInput>(
     result.category = DEFAULT_CATEGORY;
   }
   if (item.kind === 'supply') result.isLongTerm = false;
-  if (!result.isLongTerm) return result;
+  if (!result.isLongTerm) {
+    if (stated.longTermGoal) {
+      const value = String(stated.longTermGoal);
+      issues.addNote(row, {
+        code: 'goal-unused',
+        field: 'longTermGoal',
+        value,
+      });
+    }
+    return result;
+  }
 
   const code = 'long-term-conflict';
   if (stated.weeklyUse) {

@@ -88,6 +88,12 @@ describe('new items', () => {
     expect(newItems).toMatchObject([{ kind: 'supply', category: 'Cleaning' }]);
   });
 
+  test('notes a goal for food that is not kept long term', () => {
+    expect(planSheet('Name,Qty,Goal\nRice,2 kg,50').notes).toMatchObject([
+      { code: 'goal-unused' },
+    ]);
+  });
+
   test('notes an assumed unit', () => {
     expect(planSheet('Rice,2').notes).toMatchObject([
       { code: 'unit-assumed', value: 'pack' },
@@ -218,6 +224,21 @@ describe('existing items', () => {
       },
     );
     expect(plan.updates[0].changes.reserveQty).toBe(7);
+  });
+
+  test.each([
+    [[], 'Tomatoes (canned)'],
+    [
+      [{ id: 'canned', name: 'Canned tomatoes', unit: 'can' }],
+      'Canned tomatoes',
+    ],
+  ])('cans do not join the fresh item of their name', (otherItems, name) => {
+    const items = [{ name: 'Tomatoes', keepsReserve: false }, ...otherItems];
+    const plan = planSheet('Tomatoes,24 cans (400 g)', items.map(createItem));
+    expect([
+      ...plan.newItems,
+      ...plan.updates.map(({ item }) => item),
+    ]).toMatchObject([{ name }]);
   });
 
   test('ignores an invisible character in the stored name', () => {
