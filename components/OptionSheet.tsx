@@ -20,6 +20,7 @@ export type SheetOption<Value extends ChoiceValue> = ChoiceOption<Value> & {
 
 type OptionSheetProps<Value extends ChoiceValue> = {
   title: string;
+  caption?: string;
   options: readonly SheetOption<Value>[];
   value: Value | null;
   onSelect: (value: Value) => void;

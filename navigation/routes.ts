@@ -1,5 +1,6 @@
 import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
+import type { CalendarDate } from '../domain/common/dates';
 import type { ItemKind } from '../domain/items/categories';
 import type { ItemInput } from '../domain/items/item';
 import type { LineGroup } from '../domain/shopping/shoppingLine';
@@ -16,13 +17,18 @@ export type BottomTabRoutes = {
   Emergency: undefined;
 };
 
+/** A `storeCode` is not looked up. */
+export type LookupStatus = LookupResult['status'] | 'storeCode';
+
 export type NewItemParams = {
   kind: ItemKind;
   prefill?: Partial<ItemInput>;
   /** Also adds the item to this group of the open list. */
   listGroup?: LineGroup;
   /** Set after a barcode scan, for the editor's notice or credit. */
-  lookupStatus?: LookupResult['status'];
+  lookupStatus?: LookupStatus;
+  /** The scanned date of the stock that the item starts with. */
+  bestBefore?: CalendarDate | null;
 };
 
 export type StackParamList = {
@@ -55,7 +61,8 @@ export type StackParamList = {
   LocationEditor: { locationId?: string };
   Suggestions: { kind: ItemKind };
   SuggestionDetails: { suggestionKeys: string[] };
-  BarcodeCamera: { kind: ItemKind };
+  /** With `checksList`, each scan checks a pack on the open list. */
+  BarcodeCamera: { kind: ItemKind; checksList?: boolean };
 
   InShop: undefined;
   AisleOrder: undefined;

@@ -5,17 +5,12 @@ import { RuleError } from '../RuleError';
 
 export type ScannedProduct = { item: Item; pack: Pack };
 
-export function findScannedProduct(
+export function getScannedProduct(
   items: readonly Item[],
   barcode: string,
-): ScannedProduct | undefined {
+): ScannedProduct {
   const item = findItemByBarcode(items, barcode);
   const pack = item && findPackByBarcode(item, barcode);
-  return pack && { item, pack };
-}
-
-export function getScannedProduct(items: readonly Item[], barcode: string) {
-  const product = findScannedProduct(items, barcode);
-  if (product) return product;
+  if (pack) return { item, pack };
   throw new RuleError('notFound', `no active item has barcode ${barcode}`);
 }

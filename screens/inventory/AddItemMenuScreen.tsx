@@ -22,7 +22,7 @@ export function AddItemMenuScreen({
       <OptionCard
         icon={ScanBarcode}
         title="Scan barcode"
-        description="Fill in the details from the pack"
+        description="Add a new item, or add and use stock"
         onPress={() => navigation.replace('BarcodeCamera', { kind })}
       />
       <OptionCard

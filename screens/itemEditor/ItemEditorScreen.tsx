@@ -1,14 +1,20 @@
+import CalendarCheck from 'lucide-react-native/icons/calendar-check';
 import { useWatch } from 'react-hook-form';
+import { Notice } from '../../components/Notice';
 import { useToast } from '../../components/toast/useToast';
 import type { ItemInput } from '../../domain/items/item';
 import {
   createBlankItem,
   getItemChanges,
 } from '../../domain/items/itemEditing';
+import { addDatedBatches } from '../../domain/scanning/stockScanOperations';
 import { getUnitSystem } from '../../domain/units/units';
 import { useActions } from '../../hooks/useActions';
+import { useAppSelector } from '../../hooks/useAppSelector';
 import { useServices } from '../../hooks/useServices';
+import { formatFullDate } from '../../i18n/dates';
 import type { NewItemParams, ScreenProps } from '../../navigation/routes';
+import { selectToday } from '../../store/selectors/records';
 import { useInitialItem } from '../common/items/useInitialItem';
 import { ItemEditor } from './ItemEditor';
 import { LookupNotice } from './LookupNotice';
@@ -19,18 +25,23 @@ function NewItemEditor({
   prefill = {},
   listGroup,
   lookupStatus,
+  bestBefore,
 }: NewItemParams) {
   const { addItems, addItemToList } = useActions();
   const toast = useToast();
+  const today = useAppSelector(selectToday);
   const unitSystem = getUnitSystem(useServices().locale.getRegionCode());
   const blankItem = createBlankItem(prefill.kind ?? kind, unitSystem);
   const itemForm = useItemForm({ ...blankItem, ...prefill }, prefill);
   const chosenKind = useWatch({ control: itemForm.form.control, name: 'kind' });
 
   async function saveItem(input: ItemInput) {
+    const newItem = bestBefore
+      ? addDatedBatches(input, today, bestBefore)
+      : input;
     const isSaved = await (listGroup
-      ? addItemToList(input, listGroup)
-      : addItems([input]));
+      ? addItemToList(newItem, listGroup)
+      : addItems([newItem]));
     const otherListText =
       input.kind === 'food'
         ? `${input.name} added to Food`
@@ -50,6 +61,14 @@ function NewItemEditor({
       saveItem={saveItem}
     >
       {lookupStatus && <LookupNotice status={lookupStatus} />}
+      {bestBefore && (
+        <Notice
+          tone="neutral"
+          icon={CalendarCheck}
+          title={`Best before ${formatFullDate(bestBefore)}`}
+          text="The stock that you enter here gets this date."
+        />
+      )}
     </ItemEditor>
   );
 }

@@ -2,15 +2,14 @@ import ScanBarcode from 'lucide-react-native/icons/scan-barcode';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
 import { Notice } from '../../components/Notice';
 import { useOpenLink } from '../../hooks/useOpenLink';
-import type {
-  LookupFailure,
-  LookupResult,
-} from '../../services/productLookup/ProductLookupService';
+import type { LookupStatus } from '../../navigation/routes';
+import type { LookupFailure } from '../../services/productLookup/ProductLookupService';
 
 /** Names the source and links to its licences. */
 const CREDIT_URL = 'https://world.openfoodfacts.org/terms-of-use';
 
-const FAILURE_TITLES: Record<LookupFailure, string> = {
+const FAILURE_TITLES: Record<LookupFailure | 'storeCode', string> = {
+  storeCode: 'That’s a shop’s own label',
   notFound: 'We couldn’t find that product',
   timeout: 'The lookup took too long',
   offline: 'You’re offline',
@@ -19,7 +18,7 @@ const FAILURE_TITLES: Record<LookupFailure, string> = {
   serverError: 'The lookup service isn’t working',
 };
 
-export function LookupNotice({ status }: { status: LookupResult['status'] }) {
+export function LookupNotice({ status }: { status: LookupStatus }) {
   const openLink = useOpenLink();
 
   if (status !== 'found') {

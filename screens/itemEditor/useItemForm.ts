@@ -5,7 +5,7 @@ import type { ItemInput } from '../../domain/items/item';
 import { toFormValues } from './formValues';
 import { ItemFormController } from './ItemFormController';
 import { createItemFormSchema, type ItemForm } from './itemFormSchema';
-import { useFieldFormats } from './useFieldFormats';
+import { useFieldFormats } from '../common/packs/useFieldFormats';
 
 export type ItemFormProps = { form: ItemForm; controller: ItemFormController };
 

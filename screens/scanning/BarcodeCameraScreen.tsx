@@ -1,84 +1,117 @@
 import Keyboard from 'lucide-react-native/icons/keyboard';
 import { useState } from 'react';
-import { normalizeBarcode } from '../../domain/items/barcode';
-import { findItemByBarcode } from '../../domain/items/itemOperations';
-import { createItemPrefill } from '../../domain/items/productLookup';
+import { getProductCode, type ScannedCode } from '../../domain/items/barcode';
 import { useAppSelector } from '../../hooks/useAppSelector';
-import { useBusyAction } from '../../hooks/useBusyAction';
-import { useServices } from '../../hooks/useServices';
 import type { ScreenProps } from '../../navigation/routes';
-import { selectItems } from '../../store/selectors/records';
+import { selectOpenList } from '../../store/selectors/records';
+import { CodeReader } from './barcode/CodeReader';
+import {
+  describeScan,
+  getInstructions,
+  OTHER_CODE_INSTRUCTIONS,
+} from './barcode/describeScan';
+import { ScanTargetControl } from './barcode/ScanTargetControl';
+import { TallyControls } from './barcode/TallyControls';
+import { TallyStrip } from './barcode/TallyStrip';
+import { TypedBarcodeSheet } from './barcode/TypedBarcodeSheet';
+import { UnknownCodeSheet } from './barcode/UnknownCodeSheet';
+import { useCodeHandler } from './barcode/useCodeHandler';
+import { type ScanTarget, useScanTally } from './barcode/useScanTally';
 import { ScannerButton } from './ScannerButton';
 import { ScannerLayout } from './ScannerLayout';
-import { TypedBarcodeSheet } from './TypedBarcodeSheet';
 
-const INSTRUCTIONS = {
-  title: 'Hold the barcode inside the frame',
-  text: 'New products are looked up on Open Food Facts.',
-};
-
-export function BarcodeCameraScreen({
-  navigation,
-  route,
-}: ScreenProps<'BarcodeCamera'>) {
-  const { camera, productLookup } = useServices();
-  const items = useAppSelector(selectItems);
+export function BarcodeCameraScreen(props: ScreenProps<'BarcodeCamera'>) {
+  const list = useAppSelector(selectOpenList);
+  const [target, setTarget] = useState<ScanTarget | null>(
+    props.route.params.checksList ? 'list' : null,
+  );
   const [isTyping, setIsTyping] = useState(false);
+  const [isOtherCodeSeen, setIsOtherCodeSeen] = useState(false);
+  const tally = useScanTally();
+  const handler = useCodeHandler(props, target, tally.recordScan);
+  const { isLookingUp, unknownCode } = handler;
+  const latestEntry = tally.entries.at(-1);
 
-  // The camera reports a barcode on every frame, also while this screen closes.
-  const [openBarcode, isLookingUp] = useBusyAction(async (barcode: string) => {
-    if (!navigation.isFocused()) return;
+  function acceptCode(code: ScannedCode) {
     setIsTyping(false);
-    const item = findItemByBarcode(items, barcode);
-    if (item) return navigation.replace('ItemDetail', { itemId: item.id });
+    setIsOtherCodeSeen(false);
+    handler.handleCode(code);
+  }
 
-    const result = await productLookup.lookUpProduct(barcode);
-    if (!navigation.isFocused()) return;
-    const prefill = {
-      ...(result.status === 'found' && createItemPrefill(result.product)),
-      barcode,
-    };
-    navigation.replace('ItemEditor', {
-      kind: route.params.kind,
-      prefill,
-      lookupStatus: result.status,
-    });
-  });
+  function chooseInstructions() {
+    if (latestEntry?.target === target) return describeScan(latestEntry, list);
+    return isOtherCodeSeen ? OTHER_CODE_INSTRUCTIONS : getInstructions(target);
+  }
 
   const typeAction = {
     label: 'Type the barcode',
     onPress: () => setIsTyping(true),
   };
 
+  const controls = (
+    <>
+      {latestEntry && <TallyStrip entries={tally.entries} />}
+      {latestEntry ? (
+        <TallyControls
+          latestEntry={latestEntry}
+          typeAction={typeAction}
+          onUndo={() => void tally.undoLatestScan()}
+          onRepeat={packCount =>
+            void tally.recordScan(
+              latestEntry.code,
+              latestEntry.target,
+              packCount,
+            )
+          }
+        />
+      ) : (
+        <ScannerButton {...typeAction} icon={Keyboard} disabled={isLookingUp} />
+      )}
+    </>
+  );
+
   return (
     <>
       <ScannerLayout
-        title="Scan barcode"
+        title={target === 'list' ? 'Scan to tick' : 'Scan barcode'}
         shape="barcode"
-        isPaused={isTyping || isLookingUp}
+        isPaused={isTyping || isLookingUp || unknownCode !== null}
         progressLabel={isLookingUp ? 'Looking it up…' : undefined}
-        instructions={INSTRUCTIONS}
+        instructions={chooseInstructions()}
         manualActions={[typeAction]}
-        controls={
-          <ScannerButton
-            {...typeAction}
-            icon={Keyboard}
-            disabled={isLookingUp}
-          />
+        toolbar={
+          target !== 'list' && (
+            <ScanTargetControl target={target} onChange={setTarget} />
+          )
         }
+        controls={controls}
+        showsControlsWithoutCamera={!!latestEntry}
         renderCamera={cameraProps => (
-          <camera.BarcodeScannerView
+          <CodeReader
             {...cameraProps}
-            onScan={({ code, format }) =>
-              openBarcode(normalizeBarcode(code, format))
-            }
+            onPack={acceptCode}
+            onDate={tally.addDateToLatestScan}
+            onOtherCode={() => setIsOtherCodeSeen(true)}
           />
         )}
       />
       {isTyping && (
         <TypedBarcodeSheet
-          onSubmit={openBarcode}
+          onSubmit={barcode =>
+            acceptCode({ barcode: getProductCode(barcode), bestBefore: null })
+          }
           onClose={() => setIsTyping(false)}
+        />
+      )}
+      {unknownCode && (
+        <UnknownCodeSheet
+          unknownCode={unknownCode}
+          onJoined={() => {
+            handler.dismissUnknownCode();
+            acceptCode(unknownCode.code);
+          }}
+          onCreateItem={() => handler.createItem(unknownCode)}
+          onClose={handler.dismissUnknownCode}
         />
       )}
     </>

@@ -32,6 +32,10 @@ type ScannerLayoutProps = {
   instructions: Instructions;
   /** Pinned under `instructions`. */
   controls: ReactNode;
+  /** Keeps `instructions` and `controls` when the camera is not usable. */
+  showsControlsWithoutCamera?: boolean;
+  /** Under the title, while the camera is usable. */
+  toolbar?: ReactNode;
 };
 
 /** The dark screen that both scanners share. It owns the permission, the torch and when the camera runs. */
@@ -44,6 +48,8 @@ export function ScannerLayout({
   manualActions,
   instructions,
   controls,
+  showsControlsWithoutCamera = false,
+  toolbar,
 }: ScannerLayoutProps) {
   const navigation = useAppNavigation();
   const isFocused = useIsFocused();
@@ -97,11 +103,14 @@ export function ScannerLayout({
           )}
         </View>
       </View>
+      {isGranted && toolbar && (
+        <View className="gap-2 bg-scrim/70 px-gutter pb-3">{toolbar}</View>
+      )}
       {!isGranted && instructions.isError && (
         <ScannerInstructions {...instructions} />
       )}
       {renderBody()}
-      {isGranted && (
+      {(isGranted || showsControlsWithoutCamera) && (
         <View
           className="shrink gap-3 rounded-t-[28px] bg-scrim/90 pt-5"
           style={{ paddingBottom: bottomInset }}

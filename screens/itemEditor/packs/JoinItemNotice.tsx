@@ -9,7 +9,7 @@ import { findItemForProduct } from '../../../domain/items/packEditing';
 import { useAppSelector } from '../../../hooks/useAppSelector';
 import { selectActiveItems } from '../../../store/selectors/records';
 import type { ItemFormProps } from '../useItemForm';
-import { JoinItemSheet } from './JoinItemSheet';
+import { JoinItemSheet } from '../../common/packs/JoinItemSheet';
 import { useItemJoin } from './useItemJoin';
 
 type JoinItemNoticeProps = ItemFormProps & {

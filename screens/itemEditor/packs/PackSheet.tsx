@@ -4,8 +4,8 @@ import { FormTextField } from '../../../components/FormTextField';
 import { SheetModal } from '../../../components/SheetModal';
 import { SwitchRow } from '../../../components/SwitchRow';
 import type { Pack } from '../../../domain/items/item';
-import { PackSizeFields } from './PackSizeFields';
-import { usePackForm } from './usePackForm';
+import { PackSizeFields } from '../../common/packs/PackSizeFields';
+import { usePackForm } from '../../common/packs/usePackForm';
 
 const BLANK_PACK = { size: 0, barcode: null, price: 0 };
 const USUAL_CAPTION = 'Your lists will plan with this pack';

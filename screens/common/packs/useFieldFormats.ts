@@ -1,6 +1,6 @@
-import { useDecimalInputFormat } from '../../hooks/useDecimalInputFormat';
-import { useMoneyInputFormat } from '../../hooks/useMoneyInputFormat';
-import type { FieldFormats } from './formValues';
+import { useDecimalInputFormat } from '../../../hooks/useDecimalInputFormat';
+import { useMoneyInputFormat } from '../../../hooks/useMoneyInputFormat';
+import type { FieldFormats } from '../../itemEditor/formValues';
 
 export function useFieldFormats(): FieldFormats {
   const formatDecimal = useDecimalInputFormat();

@@ -2,9 +2,9 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { useForm } from 'react-hook-form';
 import { z } from 'zod';
 import type { Pack } from '../../../domain/items/item';
-import { createNumberTextSchema, PRICE_RULES } from '../../common/formSchemas';
-import { createBarcodeTextSchema } from '../itemFormSchema';
-import { useFieldFormats } from '../useFieldFormats';
+import { createNumberTextSchema, PRICE_RULES } from '../formSchemas';
+import { createBarcodeTextSchema } from '../../itemEditor/itemFormSchema';
+import { useFieldFormats } from './useFieldFormats';
 
 export type PackForm = ReturnType<typeof usePackForm>;
 

@@ -1,12 +1,12 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useForm } from 'react-hook-form';
 import { z } from 'zod';
-import { Button } from '../../components/Button';
-import { useDialog } from '../../components/dialog/useDialog';
-import { FormTextField } from '../../components/FormTextField';
-import { SheetModal } from '../../components/SheetModal';
-import { parseTypedBarcode } from '../../domain/items/barcode';
-import { useBusyAction } from '../../hooks/useBusyAction';
+import { Button } from '../../../components/Button';
+import { useDialog } from '../../../components/dialog/useDialog';
+import { FormTextField } from '../../../components/FormTextField';
+import { SheetModal } from '../../../components/SheetModal';
+import { parseTypedBarcode } from '../../../domain/items/barcode';
+import { useBusyAction } from '../../../hooks/useBusyAction';
 
 const formSchema = z.object({
   barcode: z.string().transform((text, context) => {
