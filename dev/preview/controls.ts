@@ -1,4 +1,5 @@
 import { toCalendarDate } from '../../domain/common/dates';
+import { SAMPLE_SCANS } from '../samples/sampleScans';
 import type { PreviewServices } from './createPreviewServices';
 
 /** A setting of a stand-in. The panel shows it, and the query parameter `name` sets it. */
@@ -80,6 +81,19 @@ export function createControls(services: PreviewServices): Control[] {
         Object.assign(camera, {
           isBackCameraPresent: value !== 'absent',
           permissionStatus: value === 'absent' ? 'granted' : value,
+        }),
+    },
+    {
+      name: 'code',
+      label: 'Code in view',
+      options: Object.keys(SAMPLE_SCANS),
+      getValue: () =>
+        Object.keys(SAMPLE_SCANS).find(
+          name => SAMPLE_SCANS[name]?.code === camera.defaultScan.code,
+        ) ?? '',
+      setValue: name =>
+        Object.assign(camera, {
+          defaultScan: SAMPLE_SCANS[name] ?? camera.defaultScan,
         }),
     },
     {

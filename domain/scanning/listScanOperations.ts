@@ -28,8 +28,8 @@ import { sortLines } from '../shopping/shoppingList';
 import { getScannedProduct } from './scannedProduct';
 
 /** Returns the item's Regular line, then its Reserve extra line. */
-export function getItemLines(list: ShoppingList, itemId: string) {
-  return list.lines.filter(line => line.itemId === itemId);
+export function getItemLines(list: ShoppingList | null, itemId: string) {
+  return list?.lines.filter(line => line.itemId === itemId) ?? [];
 }
 
 function sumScannedPacks(scannedPacks: readonly ScannedPacks[], item: Item) {

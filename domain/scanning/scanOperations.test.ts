@@ -115,6 +115,31 @@ describe('scanning on the open list', () => {
     expect(getLines(session)[0].boughtPacks).toBe(2);
   });
 
+  test('a size that was corrected by hand survives the next scan', async () => {
+    const session = await createListSession();
+    await session.actions.checkScannedPacks(createCode(DOZEN, MARCH), 2);
+    await session.actions.setLinePack(getLineKey(getLines(session)[0]), {
+      packSize: 10,
+      packPrice: 2,
+    });
+    await session.actions.checkScannedPacks(createCode(DOZEN, JUNE));
+    const { pantryBatches } = await confirmEggs(session);
+    expect(getDatedQuantities(pantryBatches)).toEqual([
+      [20, MARCH],
+      [12, JUNE],
+    ]);
+  });
+
+  test('a scan turns a line from the reserve into a purchase', async () => {
+    const session = await createListSession({ reserveQty: 2000 });
+    expect(getLines(session)[0].source).toBe('reserve');
+    await session.actions.checkScannedPacks(createCode(DOZEN));
+    expect(await confirmEggs(session)).toMatchObject({
+      pantryQty: 12,
+      reserveQty: 2000,
+    });
+  });
+
   test('a line that was unchecked starts again', async () => {
     const session = await createListSession();
     await session.actions.checkScannedPacks(createCode(DOZEN, MARCH), 2);

@@ -16,6 +16,7 @@ import {
 } from '../records';
 import { findPackBySize } from '../items/packs';
 import { RuleError } from '../RuleError';
+import { resizeScannedPacks } from './scannedPacks';
 import {
   chooseGroup,
   createLine,
@@ -64,7 +65,9 @@ function patchLines(
 ): Records {
   const keys = [lineKeys].flat();
   const lines = getOpenList(records).lines.map(line =>
-    keys.includes(getLineKey(line)) ? reviseLine(line, changes) : line,
+    keys.includes(getLineKey(line))
+      ? reviseLine(resizeScannedPacks(line, changes), changes)
+      : line,
   );
   return setLines(records, lines);
 }

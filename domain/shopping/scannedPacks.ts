@@ -37,3 +37,20 @@ export function splitLineByDate(
     part => part.quantity > 0,
   );
 }
+
+/** A corrected pack size also applies to the packs that were scanned, in proportion. */
+export function resizeScannedPacks(
+  line: ShoppingLine,
+  { packSize = line.packSize, unit = line.unit }: Partial<ShoppingLine>,
+): ShoppingLine {
+  if (!line.scannedPacks || packSize === line.packSize) return line;
+  const ratio =
+    packSize / (line.packSize * getUnitFactor(line, { packSize, unit }));
+  const scannedPacks = line.scannedPacks
+    .map(packs => ({
+      ...packs,
+      packSize: multiplyDecimal(packs.packSize, ratio),
+    }))
+    .filter(packs => packs.packSize > 0);
+  return { ...line, scannedPacks };
+}

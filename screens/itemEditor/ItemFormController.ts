@@ -13,11 +13,8 @@ import {
   type QuantityField,
   type UnitChangeResult,
 } from '../../domain/items/QuantityEntries';
-import {
-  DEFAULT_SHELF_LIFE_UNITS,
-  type FieldFormats,
-  toFormValues,
-} from './formValues';
+import type { FieldFormats } from '../common/packs/useFieldFormats';
+import { DEFAULT_SHELF_LIFE_UNITS, toFormValues } from './formValues';
 import type { ItemForm, ItemFormValues } from './itemFormSchema';
 
 type ControllerOptions = {

@@ -2,13 +2,8 @@ import { parseDecimal } from '../../domain/common/decimal';
 import { getStorageMode, type ItemInput } from '../../domain/items/item';
 import { getPackWeeks, toStorageFields } from '../../domain/items/itemEditing';
 import { toMonthCount, toShelfLife } from '../../domain/items/shelfLife';
+import type { FieldFormats } from '../common/packs/useFieldFormats';
 import type { ItemFormValues } from './itemFormSchema';
-
-/** Both return a blank text for 0. */
-export type FieldFormats = {
-  formatQuantity: (value: number) => string;
-  formatPrice: (amount: number) => string;
-};
 
 export const DEFAULT_SHELF_LIFE_UNITS = {
   fresh: 'day',

@@ -1,6 +1,5 @@
 import type { UseFormReturn } from 'react-hook-form';
 import { z } from 'zod';
-import { parseTypedBarcode } from '../../domain/items/barcode';
 import {
   type ItemInput,
   itemInputSchema,
@@ -25,24 +24,9 @@ import {
   QUANTITY_RULES,
   readNumberText,
 } from '../common/formSchemas';
+import { createBarcodeTextSchema } from '../common/packs/barcodeTextSchema';
 
 export const REPEATED_BARCODE_MESSAGE = 'Another pack has that barcode';
-
-/** Accepts `storedBarcodes` as they are, because an import can store any text. */
-export function createBarcodeTextSchema(storedBarcodes: readonly string[]) {
-  return z
-    .string()
-    .trim()
-    .transform((text, context) => {
-      if (text === '') return null;
-      const barcode =
-        storedBarcodes.find(stored => stored.trim() === text) ??
-        parseTypedBarcode(text);
-      if (barcode !== null) return barcode;
-      context.addIssue('Check the 8, 12 or 13 digits under the bars');
-      return z.NEVER;
-    });
-}
 
 /** Accepts the values of `initialItem` that could not be typed: stock past the limit, and any barcode. */
 function createFieldsSchema(initialItem: ItemInput) {

@@ -1,6 +1,11 @@
 import { useDecimalInputFormat } from '../../../hooks/useDecimalInputFormat';
 import { useMoneyInputFormat } from '../../../hooks/useMoneyInputFormat';
-import type { FieldFormats } from '../../itemEditor/formValues';
+
+/** Both return a blank text for 0. */
+export type FieldFormats = {
+  formatQuantity: (value: number) => string;
+  formatPrice: (amount: number) => string;
+};
 
 export function useFieldFormats(): FieldFormats {
   const formatDecimal = useDecimalInputFormat();

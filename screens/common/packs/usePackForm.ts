@@ -3,7 +3,7 @@ import { useForm } from 'react-hook-form';
 import { z } from 'zod';
 import type { Pack } from '../../../domain/items/item';
 import { createNumberTextSchema, PRICE_RULES } from '../formSchemas';
-import { createBarcodeTextSchema } from '../../itemEditor/itemFormSchema';
+import { createBarcodeTextSchema } from './barcodeTextSchema';
 import { useFieldFormats } from './useFieldFormats';
 
 export type PackForm = ReturnType<typeof usePackForm>;

@@ -24,7 +24,7 @@ type TallyControlsProps = {
 
 /** The repeat button adds one pack, or all that the list still needs of that item. */
 export function TallyControls({
-  latestEntry: { item, pack, target },
+  latestEntry: { item, pack, target, wasAlreadyChecked },
   typeAction,
   onUndo,
   onRepeat,
@@ -32,7 +32,7 @@ export function TallyControls({
   const navigation = useAppNavigation();
   const list = useAppSelector(selectOpenList);
   const isLargeText = useIsLargeText();
-  const lines = list && target === 'list' ? getItemLines(list, item.id) : [];
+  const lines = target === 'list' ? getItemLines(list, item.id) : [];
   const packCount = Math.max(1, countMissingPacks(lines, item, pack.size));
   const buttonClass = isLargeText ? 'w-full' : 'flex-1';
 
@@ -45,12 +45,14 @@ export function TallyControls({
         onPress={onUndo}
       />
       <IconButton icon={Keyboard} variant="overlay" {...typeAction} />
-      <View className={buttonClass}>
-        <ScannerButton
-          label={`${formatNumber(packCount)} more`}
-          onPress={() => onRepeat(packCount)}
-        />
-      </View>
+      {!wasAlreadyChecked && (
+        <View className={buttonClass}>
+          <ScannerButton
+            label={`${formatNumber(packCount)} more`}
+            onPress={() => onRepeat(packCount)}
+          />
+        </View>
+      )}
       <View className={buttonClass}>
         <ScannerButton label="Done" isPrimary onPress={navigation.goBack} />
       </View>

@@ -21,7 +21,7 @@ async function openScanner(items, modeLabel) {
   await openTab('Food');
   await press('Add food');
   await press(/^Scan barcode/);
-  await press(modeLabel);
+  await press(modeLabel, 'radio');
 
   /** Shows the codes together for three frames, and then takes them away. */
   async function showCodes(...scans) {
@@ -51,7 +51,7 @@ test('packs are added one after another, and undone latest first', async () => {
 
 test('a pack with two codes is stored once, with its date', async () => {
   const { showCodes, readItem } = await openScanner([OATS], 'Add stock');
-  await press('To reserve');
+  await press('To reserve', 'radio');
   await showCodes(OATS_SCAN, DATED_OATS_SCAN);
   expect((await readItem('Oats')).reserveBatches).toMatchObject([
     { quantity: 1, bestBefore: '2028-03-31' },
@@ -76,7 +76,7 @@ test('a scale label joins an item without a lookup, and then matches at any pric
     'Add stock',
   );
   await showCodes({ code: '2123456003505', format: 'ean-13' });
-  await press(/^Rice/);
+  await press(/^Rice/, 'radio');
   await act(() => jest.advanceTimersByTimeAsync(3000));
   await showCodes({ code: '2123456004120', format: 'ean-13' });
   expect((await readItem('Rice')).pantryQty).toBe(2);
@@ -90,7 +90,7 @@ test.each([
   const { showCodes, readItem } = await openScanner([RICE], 'Add stock');
   await showCodes(DATED_OATS_SCAN);
   await press('It’s a new item');
-  await fillField(/^In (the )?pantry/, pantryText);
+  await fillField('In pantry', pantryText);
   await press('Save');
   expect((await readItem('Rolled oats')).pantryBatches).toMatchObject([
     { quantity: expected, bestBefore: '2028-03-31' },

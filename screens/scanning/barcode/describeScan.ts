@@ -39,8 +39,11 @@ function describeResult(entry: TallyEntry, list: ShoppingList | null): string {
       ? `${amount} added to the pantry.`
       : `${amount} added to the reserve.`;
   }
-  const lines = list ? getItemLines(list, item.id) : [];
+  const lines = getItemLines(list, item.id);
   const { checked, planned } = getListProgress(lines, item);
+  if (entry.wasAlreadyChecked) {
+    return `Counted in the ${formatWithUnit(checked, item.unit)} already ticked.`;
+  }
   if (checked >= planned) {
     return `${formatWithUnit(checked, item.unit)} ticked.`;
   }

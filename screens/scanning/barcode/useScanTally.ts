@@ -1,12 +1,16 @@
 import { useRef, useState } from 'react';
 import { multiplyDecimal } from '../../../domain/common/decimal';
 import type { ScannedCode } from '../../../domain/items/barcode';
-import { getItemLines } from '../../../domain/scanning/listScanOperations';
+import {
+  getItemLines,
+  getListProgress,
+} from '../../../domain/scanning/listScanOperations';
 import {
   getScannedProduct,
   type ScannedProduct,
 } from '../../../domain/scanning/scannedProduct';
 import { getUsableQuantity } from '../../../domain/scanning/stockScanOperations';
+import type { Records } from '../../../domain/records';
 import type { StockArea } from '../../../domain/stock/batch';
 import { diffStock } from '../../../domain/stock/stockDelta';
 import { useAppEnvironment } from '../../../hooks/AppContext';
@@ -21,6 +25,8 @@ export type TallyEntry = ScannedProduct & {
   packCount: number;
   /** In the item's unit. */
   quantity: number;
+  /** True when the scan only dated a pack that the list already had checked. */
+  wasAlreadyChecked: boolean;
   undoScan: () => Promise<boolean>;
 };
 
@@ -59,7 +65,10 @@ export function useScanTally() {
 
     const { item, pack } = product;
     const deltas = diffStock(before.items, after.items);
-    const lines = before.openList ? getItemLines(before.openList, item.id) : [];
+    const getLines = ({ openList }: Records) => getItemLines(openList, item.id);
+    const sumChecked = (records: Records) =>
+      getListProgress(getLines(records), item).checked;
+    const lines = getLines(before);
     const entry: TallyEntry = {
       ...product,
       code,
@@ -69,6 +78,8 @@ export function useScanTally() {
         target === 'use'
           ? getUsableQuantity(product)
           : multiplyDecimal(pack.size, packCount),
+      wasAlreadyChecked:
+        target === 'list' && sumChecked(after) === sumChecked(before),
       undoScan: () =>
         target === 'list'
           ? actions.restoreItemLines(item.id, lines)

@@ -6,33 +6,39 @@ import { Button } from '../../../components/Button';
 import { useActions } from '../../../hooks/useActions';
 import { useAppNavigation } from '../../../hooks/useAppNavigation';
 import { useAppSelector } from '../../../hooks/useAppSelector';
+import { useIsCompactLayout } from '../../../theme/layout';
 import { ReadOnlyBanner } from '../../common/subscription/ReadOnlyBanner';
+import { ScanPacksButton } from '../ScanPacksButton';
 import { selectHidesCheckedLines } from './rows';
 
 export function InShopToolbar() {
   const navigation = useAppNavigation();
   const { updatePreferences } = useActions();
   const hidesCheckedLines = useAppSelector(selectHidesCheckedLines);
+  const isCompact = useIsCompactLayout();
   return (
     <>
       <ReadOnlyBanner />
-      <View className="-mx-4 flex-row flex-wrap justify-between">
-        <Button
-          variant="text"
-          size="compact"
-          icon={hidesCheckedLines ? Eye : EyeOff}
-          label={hidesCheckedLines ? 'Show ticked' : 'Hide ticked'}
-          onPress={() =>
-            void updatePreferences({ hidesCheckedLines: !hidesCheckedLines })
-          }
-        />
-        <Button
-          variant="text"
-          size="compact"
-          icon={ArrowUpDown}
-          label="Aisle order"
-          onPress={() => navigation.navigate('AisleOrder')}
-        />
+      <View className="flex-row items-center">
+        <View className="-ml-4 flex-1 flex-row flex-wrap">
+          <Button
+            variant="text"
+            size="compact"
+            icon={hidesCheckedLines ? Eye : EyeOff}
+            label={hidesCheckedLines ? 'Show ticked' : 'Hide ticked'}
+            onPress={() =>
+              void updatePreferences({ hidesCheckedLines: !hidesCheckedLines })
+            }
+          />
+          <Button
+            variant="text"
+            size="compact"
+            icon={isCompact ? undefined : ArrowUpDown}
+            label="Aisle order"
+            onPress={() => navigation.navigate('AisleOrder')}
+          />
+        </View>
+        <ScanPacksButton />
       </View>
     </>
   );

@@ -20,6 +20,7 @@ import { useIsLargeText } from '../../../theme/layout';
 import { ReadOnlyBanner } from '../../common/subscription/ReadOnlyBanner';
 import { AppliedReceipts } from '../AppliedReceipts';
 import { ExtraStatusNotice } from '../ExtraStatusNotice';
+import { ScanPacksButton } from '../ScanPacksButton';
 import {
   selectExtraStatus,
   selectIsListFromEarlierWeek,
@@ -90,13 +91,18 @@ export function LineListHeader() {
       {hasBudgetFigures ? <BudgetCard /> : <ExtraStatusNotice />}
       <AppliedReceipts />
       {hasLines && (
-        <Button
-          variant="secondary"
-          size="compact"
-          icon={ShoppingCart}
-          label="In the shop"
-          onPress={() => navigation.navigate('InShop')}
-        />
+        <View className="flex-row items-center gap-2">
+          <View className="flex-1">
+            <Button
+              variant="secondary"
+              size="compact"
+              icon={ShoppingCart}
+              label="In the shop"
+              onPress={() => navigation.navigate('InShop')}
+            />
+          </View>
+          <ScanPacksButton />
+        </View>
       )}
       {!hasLines && <NothingToBuy />}
       {hasLines && isLargeText && <ListTotal />}

@@ -1,5 +1,10 @@
 import assert from 'node:assert/strict';
-import { launchApp, seedHousehold, testJourney } from '../harness.mjs';
+import {
+  launchApp,
+  readRecords,
+  seedHousehold,
+  testJourney,
+} from '../harness.mjs';
 
 const EAN_13 = '5012345678900';
 const UPC_A = '036000291452';
@@ -66,3 +71,52 @@ testJourney(
     assert.deepEqual(device.system.openedUrls, ['app-settings:']);
   },
 );
+
+testJourney(
+  'the dates of GS1 codes scanned on the list are stored at a later confirm',
+  async device => {
+    await seedHousehold(device, {
+      items: [{ barcode: EAN_13, weeklyUse: 3 }],
+      prepare: session => session.actions.generateList(),
+    });
+    const app = await launchApp(device);
+    await app.openTab('Shopping');
+    await app.press('Scan to tick');
+    for (const [code, format] of [
+      [`\u001d010${EAN_13}15280331`, 'data-matrix'],
+      [`https://id.example/01/0${EAN_13}?15=280430`, 'qr'],
+      [`010${EAN_13}10A1\u001d17280500`, 'code-128'],
+    ]) {
+      await device.camera.scanBarcode(code, format);
+      await device.settle(2000);
+    }
+    await app.press('Done');
+    await app.relaunch({ time: '2027-01-12T09:00' });
+    await app.openTab('Shopping');
+    await app.press('Tick all');
+    await app.press('Confirm purchases');
+
+    const [rice] = (await readRecords(device)).items;
+    assert.deepEqual(
+      rice.pantryBatches.map(batch => [batch.quantity, batch.bestBefore]),
+      [
+        [1, '2028-03-31'],
+        [1, '2028-04-30'],
+        [1, '2028-05-31'],
+      ],
+    );
+    assert.deepEqual(device.network.requests, []);
+    assert.deepEqual(device.system.openedUrls, []);
+  },
+);
+
+testJourney('an unknown barcode joins an item in two taps', async device => {
+  const app = await openScanner(device, [{ barcode: `0${UPC_A}` }]);
+  await device.camera.scanBarcode(EAN_13);
+  await app.press('Add to it');
+  await app.press(/^Rice/);
+
+  const [rice] = (await readRecords(device)).items;
+  assert.deepEqual(rice.otherPacks, [{ size: 1, barcode: EAN_13, price: 0 }]);
+  app.assertText('In reserve');
+});

@@ -1,0 +1,16 @@
+import ScanBarcode from 'lucide-react-native/icons/scan-barcode';
+import { IconButton } from '../../components/IconButton';
+import { useAppNavigation } from '../../hooks/useAppNavigation';
+
+export function ScanPacksButton() {
+  const navigation = useAppNavigation();
+  return (
+    <IconButton
+      icon={ScanBarcode}
+      label="Scan to tick"
+      onPress={() =>
+        navigation.navigate('BarcodeCamera', { kind: 'food', checksList: true })
+      }
+    />
+  );
+}
