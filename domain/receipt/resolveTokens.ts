@@ -19,6 +19,8 @@ const ABBREVIATION_SIMILARITY = 0.92;
 /** A spelling guess counts in full only when it leads the next one by this much. */
 const MIN_SIMILARITY_LEAD = 0.04;
 const MIN_COMPOUND_PART_LENGTH = 3;
+/** Ordinary words split too ("ATTA", "CHED"), so a product that is spelt out outweighs a part. */
+const COMPOUND_PART_SIMILARITY = 0.79;
 const MAX_COMPOUND_PART_LENGTH = 14;
 /** "BERRYS" is more often a possessive than a misspelt plural, so any other product outweighs it. */
 const POSSESSIVE_SIMILARITY = 0.75;
@@ -96,6 +98,16 @@ function guessSpelling(lexicon: Lexicon, text: string): Token {
   return { text, candidates: best ? [best, ...others] : others };
 }
 
+function limitSimilarity({ text, candidates }: Token): Token {
+  return {
+    text,
+    candidates: candidates.map(({ word, similarity }) => ({
+      word,
+      similarity: Math.min(similarity, COMPOUND_PART_SIMILARITY),
+    })),
+  };
+}
+
 /**
  * Splits known words that were printed without spaces into the fewest parts:
  * "VEGOIL", "SmoothPeanutButter". A brand is no such part: "SMITHFIELD".
@@ -119,7 +131,7 @@ function splitCompound(lexicon: Lexicon, text: string): Token[] | null {
   }
   return (
     splits[text.length]?.flatMap(
-      part => resolveKnownWord(lexicon, part) ?? [],
+      part => resolveKnownWord(lexicon, part)?.map(limitSimilarity) ?? [],
     ) ?? null
   );
 }

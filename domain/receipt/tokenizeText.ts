@@ -3,7 +3,7 @@ import { normalizeText } from '../common/text';
 /** Plurals whose stem is another product or word. */
 const INVARIANT_PLURALS = new Set(
   splitWords(
-    'roses peppers greens sweets shorts fries crisps pops thins nachos',
+    'whites roses peppers greens sweets shorts fries crisps pops thins nachos',
   ),
 );
 const UNIT_WORDS = new Set(

@@ -5,6 +5,7 @@ import {
 } from '../../common/decimal';
 import type { Item } from '../../items/item';
 import {
+  chooseGroup,
   createLine,
   getLineQuantity,
   isFromReserve,
@@ -32,7 +33,11 @@ function setPacks(
   const isUsualPack = size === item.packSize;
   const packPrice =
     (isUsualPack ? null : price) ?? estimatePackPrice(size, item);
-  return { ...checkedLine, unit: item.unit, packSize: size, packPrice };
+  return reviseLine(checkedLine, {
+    unit: item.unit,
+    packSize: size,
+    packPrice,
+  });
 }
 
 /** Checks `quantity` as whole packs of the first of `sizes` that divides it, or else as one pack. 0 restores the planned line. */
@@ -43,7 +48,7 @@ function setQuantity(
   sizes: readonly BoughtSize[],
 ): ShoppingLine {
   if (quantity === 0) {
-    return line.checked
+    return line.checked && !isFromReserve(line)
       ? { ...line, ...createLine(item, line.group, line.packs) }
       : line;
   }
@@ -98,7 +103,7 @@ export function checkQuantity(
   }
   const line = regular ?? extra;
   if (line) return [setQuantity(line, item, quantity, sizes)];
-  const group = item.isLongTerm ? 'extra' : 'regular';
+  const group = chooseGroup(item, 'regular');
   const packCount = Math.max(1, Math.round(quantity / item.packSize));
   const addedLine: ShoppingLine = {
     ...createLine(item, group, packCount),

@@ -19,7 +19,7 @@ const HEADER_WORDS = createWordSet('header');
 const DETAIL_WORDS = createWordSet('detail', 'count', 'each');
 
 /** A price for reference: "¤2.99 ea or 2/ ¤5.00", "¤1.99 lmt 4". */
-const PRICE_NOTE_PATTERN = /^(?:@ )?¤[\d.]+ \/? ?(?:ea\b|l\S{1,3}t\b)/;
+const PRICE_NOTE_PATTERN = /^(?:@ )?¤[\d.]+ \/? ?(?:ea\b|[li1]\S{1,3}t\b)/;
 /** An offer with no price after it: "any 3 for ¤2.00". */
 const OFFER_PATTERN = /(?:^| )\d{1,2} ?(?:\/|for) ¤[\d.]+[^¤]*$/;
 /** The price of the row above: "was ¤2.19 now ¤1.49". */

@@ -35,7 +35,7 @@ const RATE_PATTERN =
   /(?:(?<![\d.,])(?<amount>\d{0,3}[.,]\d{1,3}) ?(?<unit>k[a-z9]|[l1i]bs?|oz)\b[^¤]{0,8})?¤(?<price>[\d.]+) (?:eur|gbp)? ?(?:\/|per|i ) ?(?<rateUnit>k[a-z9]|[l1i][bh]s?|oz|100 ?g)\b/;
 /** A weight at the start of a row whose rate is illegible. */
 const WEIGHT_ALONE_PATTERN =
-  /^(?<amount>\d{0,3}[.,]\d{2,3}) ?(?<unit>k[g9q]|[l1i]bs?) ?(?:net ?)?@[^¤]{0,16}/;
+  /^(?<amount>\d{0,3}[.,]\d{2,3}) ?(?<unit>k[g9q]|[l1i]bs?) ?(?:net ?)?(?:.{1,16}?(?:\/|i ) ?\S{1,3}(?= |$)|@[^¤]{0,16})/;
 const SOLD_BY_WEIGHT_PATTERN = /\bper ?(?:kg|lb)\b/;
 /** A price for comparison: "(¤1.20 /kg)". */
 const COMPARISON_PRICE_PATTERN = /\( ?¤[\d.]+ (?:\/|per)[^)]{1,10}\)/;
@@ -46,7 +46,7 @@ const PRICED_COUNT_PATTERNS = [
   // "¤1.09 x 2".
   /¤(?<price>[\d.]+) (?:ea )?[x×*] ?(?<count>[1-9]\d{0,2})(?= |$)/,
   // A misread "@": "4 g ¤1.79".
-  /^(?<count>[1-9]\d?) ?(?<![a-z])(?:[^\s\d¤]{1,2}|[il]{3}|(?<= )\d) (?:(?<bundleSize>\d{1,2}) ?\/ )?¤(?<price>[\d.]+)(?: ea\b)?(?=$| ¤| l.t)/,
+  /^(?<count>[1-9]\d?) ?(?<![a-z])(?:[^\s\d¤]{1,2}|[il]{3}|(?<= )\d) (?:(?<bundleSize>\d{1,2}) ?\/ )?¤(?<price>[\d.]+)(?: ea\b)?(?=$| ¤)/,
   // An "@" misread as a digit: "20 ¤1.79".
   /^(?<count>[1-9]\d?)[08] ¤(?<price>[\d.]+)(?=$| ¤)/,
 ];

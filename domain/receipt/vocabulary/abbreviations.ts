@@ -33,6 +33,6 @@ ket=ketchup bnz=beanz hnz=heinz bgr=burger brgr=burger grv=gravy dmp=dumpling du
 chd=cheddar chedd=cheddar mzrl=mozzarella yg=yogurt nod=noodle cad=cadbury mcv=mcvities kell=kellogg hug=huggies
 drum=drumstick rotis=rotisserie pnb=peanut+butter hom=homo crmy=creamy
 shp=shrimp shrmp=shrimp icm=ice+cream icecrm=ice+cream philly=philadelphia phila=philadelphia probio=probiotic qch=quiche bskt=basket
-wlk=walkers wlkr=walkers warb=warburtons hummas=hummus
+chocolat=chocolate wfr=wafer wlk=walkers wlkr=walkers warb=warburtons hummas=hummus
 flav=flavour flvr=flavour flavor=flavour flavored=flavour flavoured=flavour
 `;

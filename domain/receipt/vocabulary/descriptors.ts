@@ -29,7 +29,7 @@ medley gulf headless deveined steam steamable artisan
 sunny morning added source fortified homogenised microfiltered standard savers imperfect wonky odd
 bicolor bicolour tender side split rotisserie tray jug gable tetra shelled shell unpeeled ripened ripen vacuum
 stewing frying roasting slicing pickling sauteing lunchbox kids individual resealable recycled eco
-shopped weight adjusted substituted substitution probiotic tube rose sprouted crisp salty smart moisture links bunched breaded unwaxed uncured milkfat joint fully length tips
+shopped weight adjusted substituted substitution probiotic tube rose sprouted wholesale sale crisp salty smart moisture links bunched breaded unwaxed uncured milkfat joint fully length tips
 `;
 
 /** Store brands and brands that span many products, so they name no product. */

@@ -78,9 +78,9 @@ flatbread/flat bread | naan/naan bread, pita/pitta/pita bread/pitta bread, roti,
 buns/bread rolls/white rolls/crusty rolls/seeded rolls/potato rolls/sandwich rolls/dinner rolls/hamburger buns/brioche rolls/brioche buns/wholemeal rolls/sausage buns/finger rolls/bakery rolls/floury rolls/turkish rolls/burger buns/hot dog buns/hot dog rolls/baps/kaiser
 tortillas/flour tortillas/corn tortillas/tortilla wraps/wraps
 taco shells
-noodles/rice sticks | ramen, udon, soba, vermicelli | indomie, maruchan
+noodles/noodle bowl/rice sticks | ramen, udon, soba, vermicelli | indomie, maruchan
 sausages/bangers | bratwurst/brats, chipolatas, kielbasa, chorizo
-hot dogs/hotdogs/bun length franks/wieners/franks/frankfurters/frankfurts
+hot dogs/hotdogs/bun length franks/wieners/bar franks/franks/frankfurters/frankfurts
 salami
 pepperoni
 bologna

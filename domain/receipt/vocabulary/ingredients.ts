@@ -21,7 +21,7 @@ maple
 `;
 
 export const PRODUCE = `
-apples | gala/gala apples/royal gala, fuji/fuji apples, honeycrisp/honey crisp, granny smith, pink lady, braeburn, mcintosh, ambrosia, red delicious/red del, golden delicious/golden del, cosmic crisp
+apples | gala/gala apples/royal gala, fuji/fuji apples, honeycrisp/honey crisp, granny smith/granny, pink lady, braeburn, mcintosh, ambrosia, red delicious/red del, golden delicious/golden del, cosmic crisp
 bananas
 lemons
 limes/key limes
@@ -93,7 +93,7 @@ export const INGREDIENTS = `
 milk | whole milk/vitamin milk/full cream milk/homo milk/homogenized, skim milk/skimmed milk/skimmed, semi skimmed milk/semi skimmed, long life milk/uht milk | lactaid, natrel, neilson, beatrice, dairyland, sealtest, fairlife, cravendale
 butter/sweet cream butter/garlic butter/salted but/unsalted but/salted butt/unsalted butt | | lurpak, western star
 cream | heavy cream/whipping cream/double cream/thickened cream/thick cream/heavy whipping, single cream/light cream/table cream
-eggs/white eggs/grade brown/grade large/free run large/free range large | | egglands, happy hens, happy egg
+eggs/white eggs/grade brown/grade large/free run large/free range large | | egglands, naturegg, happy hens, happy egg
 egg whites/liquid eggs
 chocolate/chocolate bar/chocolate block | milk chocolate/milk chocolate bar, dark chocolate, white chocolate
 cocoa/cocoa powder/cacao
@@ -126,7 +126,7 @@ lentils/dal/dhal/masoor
 split peas/green split peas/yellow split peas
 black eyed peas/blackeye peas
 edamame
-tofu/bean curd/egg tofu
+tofu/tofu puffs/bean curd/egg tofu
 tempeh
 cheese/string cheese/cheese sticks/american singles/sliced swiss/milk cheese | cheddar/mature cheddar/sharp cheddar, roquefort, mozzarella, parmesan/parmigiano/reggiano, feta/fetta, gouda, brie, camembert, provolone, havarti, edam, emmental, gruyere, halloumi/haloumi, colby, monterey jack, pepper jack, muenster, asiago, pecorino/pecorino romano, manchego, stilton, gorgonzola, red leicester, grana padano, paneer, bocconcini, queso, cotija, oaxaca, romano, fontina, burrata, chevre, jarlsberg, wensleydale, double gloucester | babybel, leerdammer, boursin, cathedral city, kraft singles, cheestrings
 ricotta/ricotta cheese

@@ -36,7 +36,7 @@ export type ReceiptWords = {
 export const RECEIPT_WORDS: Record<string, Partial<ReceiptWords>> = {
   en: {
     total: 'total balance bal amountdue topay',
-    subtotal: 'subtotal subttl',
+    subtotal: 'subtotal subttl netsales',
     totalFiller: `due pay amount grand order your item items sale sales purchase for the net final estimated basket
       goods merchandise paid price cost usd cad aud nzd gbp eur chf`,
     tax: 'tax taxes vat gst hst pst qst',
@@ -50,7 +50,7 @@ export const RECEIPT_WORDS: Record<string, Partial<ReceiptWords>> = {
       visa mastercard amex debit eftpos interac contactless mcard payment pay paid approval terminal tend
       cashier receipt invoice survey thank thanks www tel phone`,
     administrative: `total sub tax taxes vat gst hst pst qst balance bal due change cash card credit tender auth amount purchase
-      sale sales item items sold number count of to in the your you net grand order transaction price regular reg was now each qty
+      sale sales item items sold number count of to in the your you net grand order transaction price regular reg regprice was now each qty
       includes included original final unit grocery groceries produce dairy bakery meat meats seafood deli frozen chilled fresh food foods household
       home health beauty pharmacy refrigerated baked goods general merchandise liquor natural bulk commercial and description`,
     leading:

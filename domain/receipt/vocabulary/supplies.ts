@@ -14,7 +14,7 @@ baking paper/parchment/greaseproof/wax paper
 dish soap/washing liquid/dishwashing liquid/dish liquid/dish detergent | | dawn, sunlight dish, palmolive dish, fairy liquid, hand dish, morning fresh
 dishwasher tablets/dishwasher detergent/dishwasher pods/dishwasher/dishwashing tablets/dish tabs | | cascade, finish
 rinse aid/dishwasher salt/dishwasher cleaner
-laundry detergent/detergent/laundry/washing powder/laundry liquid/laundry powder/laundry soap | laundry pods/laundry capsules/detergent pods | tide, persil, ariel, gain, omo, cold power, surf, purex, radiant
+laundry detergent/detergent/laundry/washing powder/laundry liquid/laundry powder/tide powder/laundry soap | laundry pods/laundry capsules/detergent pods | tide, persil, ariel, gain, omo, cold power, surf, purex, radiant
 fabric softener/softener/fabric conditioner | | downy, lenor
 dryer sheets
 scent booster/beads
