@@ -54,6 +54,11 @@ describe('pre-selects', () => {
     ['a name cut to one letter', 'CREAMY PEANUT B 3.10', 'Peanut butter'],
     ['words without spaces', 'SmoothPeanutButter500g 2.10', 'Peanut butter'],
     ['a product after a possessive', 'BERRYS WHOLE MILK 2.10', 'Milk'],
+    [
+      'a product beside a word that splits',
+      'CHICKEN LEGS ATTACHED 6.20',
+      'Chicken',
+    ],
     ['a cut of poultry', 'WHOLE LEG QTRS 6.20', 'Chicken'],
     ['a spelling by ear', 'BANNANES 1.20', 'Bananas'],
     ['a name in another script', 'ГРЕЧКА 1.40', 'Гречка'],

@@ -1,6 +1,7 @@
 import {
   DESCRIPTOR_WORDS,
   EXPANSIONS,
+  findProduct,
   getFamily,
   STOP_WORDS,
   type Lexicon,
@@ -19,7 +20,8 @@ const ABBREVIATION_SIMILARITY = 0.92;
 /** A spelling guess counts in full only when it leads the next one by this much. */
 const MIN_SIMILARITY_LEAD = 0.04;
 const MIN_COMPOUND_PART_LENGTH = 3;
-/** Ordinary words split too ("ATTA", "CHED"), so a product that is spelt out outweighs a part. */
+const MIN_CERTAIN_PART_LENGTH = 5;
+/** Ordinary words split into short parts too ("ATTA", "CHED"), so a product that is spelt out outweighs those. */
 const COMPOUND_PART_SIMILARITY = 0.79;
 const MAX_COMPOUND_PART_LENGTH = 14;
 /** "BERRYS" is more often a possessive than a misspelt plural, so any other product outweighs it. */
@@ -129,11 +131,13 @@ function splitCompound(lexicon: Lexicon, text: string): Token[] | null {
       if (isShorter && isKnown(part)) splits[end] = [...parts, part];
     }
   }
-  return (
-    splits[text.length]?.flatMap(
-      part => resolveKnownWord(lexicon, part)?.map(limitSimilarity) ?? [],
-    ) ?? null
-  );
+  const parts = splits[text.length];
+  if (!parts) return null;
+  const tokens = parts.flatMap(part => resolveKnownWord(lexicon, part) ?? []);
+  const isDoubtful =
+    text.length < parts.length * MIN_CERTAIN_PART_LENGTH &&
+    !findProduct(lexicon, parts.map(stemWord));
+  return isDoubtful ? tokens.map(limitSimilarity) : tokens;
 }
 
 function resolveWord(lexicon: Lexicon, text: string): Token[] {
