@@ -51,7 +51,7 @@ export function TextField({
           className={clsx(
             'min-w-11 flex-1',
             inputProps.multiline
-              ? 'h-56 py-3'
+              ? 'h-56 py-3 font-sans-medium'
               : 'min-h-[46px] font-sans-semibold',
           )}
           {...inputProps}

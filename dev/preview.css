@@ -41,7 +41,8 @@ html {
 }
 
 /* A field shows focus with its own border, as it does on a phone. */
-input:focus {
+input:focus,
+textarea:focus {
   outline: none;
 }
 
