@@ -16,7 +16,8 @@ const UNIT_OPTIONS = [
 const HINTS = {
   fresh: 'Estimates when leftovers are past their date.',
   rotating: 'Keeps the goal to what you’ll use in time.',
-  longTerm: 'Decades need dry food, sealed without oxygen and kept cool.',
+  longTerm:
+    'Only dry food that is sealed without oxygen and kept cool lasts for decades.',
 };
 
 export function ShelfLifeField({ form, controller }: ItemFormProps) {

@@ -119,12 +119,11 @@ export function createItemFormSchema(initialItem: ItemInput) {
     ) {
       addError('barcode', REPEATED_BARCODE_MESSAGE);
     }
-    const { packWeeks, storageMode, shelfLife, shelfLifeUnit, ...input } = data;
-    return {
-      ...input,
-      ...toStorageFields(storageMode),
-      longTermGoal: input.longTermGoal || null,
+    return itemInputSchema.parse({
+      ...data,
+      ...toStorageFields(data.storageMode),
+      longTermGoal: data.longTermGoal || null,
       shelfLifeMonths: monthCount,
-    };
+    });
   });
 }

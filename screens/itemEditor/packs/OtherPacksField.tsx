@@ -80,11 +80,12 @@ export function OtherPacksField({
                 key={index}
                 chevron
                 title={formatPackName({ unit, catalogKey }, pack.size)}
-                caption={pack.barcode ?? undefined}
+                caption={[formatUnitPrice(pack, unit, currency), pack.barcode]
+                  .filter(Boolean)
+                  .join(' · ')}
                 value={
                   pack.price > 0 ? formatMoney(pack.price, currency) : undefined
                 }
-                valueCaption={formatUnitPrice(pack, unit, currency)}
                 onPress={() => setEditedIndex(index)}
               />
             ))}

@@ -22,7 +22,7 @@ import {
 } from '../../../i18n/shoppingList';
 import { selectHousehold, selectToday } from '../../../store/selectors/records';
 import { PackStepper } from '../PackStepper';
-import { EditorSheet } from './EditorSheet';
+import { EditorSheet } from '../../common/EditorSheet';
 import { PackFields, packFormSchema } from './PackFields';
 import { useRemoveLines } from './useRemoveLines';
 
@@ -69,6 +69,7 @@ export function LineSheet({ item, lines, onClose }: LineSheetProps) {
       isDirty={isDirty}
       isSaving={isSaving}
       onSave={savePack}
+      removeLabel="Remove from list"
       onRemove={() => requestRemoval(line.name, lines.map(getLineKey))}
       onClose={onClose}
     >

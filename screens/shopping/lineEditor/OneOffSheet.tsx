@@ -16,7 +16,7 @@ import {
   nameTextSchema,
   PRICE_RULES,
 } from '../../common/formSchemas';
-import { EditorSheet } from './EditorSheet';
+import { EditorSheet } from '../../common/EditorSheet';
 
 const oneOffFormSchema = z.object({
   name: nameTextSchema,
@@ -59,6 +59,7 @@ export function OneOffSheet({ line, onClose }: OneOffSheetProps) {
       isDirty={formState.isDirty}
       isSaving={isSaving}
       onSave={saveLine}
+      removeLabel="Remove from list"
       onRemove={removeLine}
       onClose={onClose}
     >

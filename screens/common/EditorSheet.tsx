@@ -1,25 +1,30 @@
 import { useIsFocused } from '@react-navigation/native';
 import type { ReactNode } from 'react';
-import { Button } from '../../../components/Button';
-import { useDialog } from '../../../components/dialog/useDialog';
-import { SheetModal } from '../../../components/SheetModal';
-import { useBusyAction } from '../../../hooks/useBusyAction';
+import { Button } from '../../components/Button';
+import { useDialog } from '../../components/dialog/useDialog';
+import { SheetModal } from '../../components/SheetModal';
+import { useBusyAction } from '../../hooks/useBusyAction';
 
 type EditorSheetProps = {
   title: string;
   caption: string;
   isDirty: boolean;
-  isSaving: boolean;
+  isSaving?: boolean;
+  saveLabel?: string;
+  removeLabel: string;
   onSave: () => void;
-  onRemove: () => void;
+  /** Absent when there is nothing to remove yet. */
+  onRemove?: () => void;
   onClose: () => void;
   children: ReactNode;
 };
 
-/** The frame of a sheet that edits or removes a line. Closing it asks about unsaved changes. */
+/** The frame of a sheet that edits or removes an entry. Closing it asks about unsaved changes. */
 export function EditorSheet({
   isDirty,
   isSaving,
+  saveLabel = 'Save',
+  removeLabel,
   onSave,
   onRemove,
   onClose,
@@ -48,13 +53,15 @@ export function EditorSheet({
       onClose={requestClose}
       footer={
         <>
-          <Button label="Save" busy={isSaving} onPress={onSave} />
-          <Button
-            variant="dangerText"
-            size="compact"
-            label="Remove from list"
-            onPress={onRemove}
-          />
+          <Button label={saveLabel} busy={isSaving} onPress={onSave} />
+          {onRemove && (
+            <Button
+              variant="dangerText"
+              size="compact"
+              label={removeLabel}
+              onPress={onRemove}
+            />
+          )}
         </>
       }
     />
