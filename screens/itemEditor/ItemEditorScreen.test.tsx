@@ -320,6 +320,8 @@ describe('a stored item', () => {
     await press('Add another size or brand');
     await fillField('Size', '5');
     await fillField('Price', '8');
+    await press('Close');
+    await press('Keep editing');
     await press('Make it the usual pack', 'switch');
     await press('Done');
     expect(await saveRice()).toMatchObject({

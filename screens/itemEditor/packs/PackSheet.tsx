@@ -1,9 +1,8 @@
 import { useState } from 'react';
-import { Button } from '../../../components/Button';
 import { FormTextField } from '../../../components/FormTextField';
-import { SheetModal } from '../../../components/SheetModal';
 import { SwitchRow } from '../../../components/SwitchRow';
 import type { Pack } from '../../../domain/items/item';
+import { EditorSheet } from '../../common/EditorSheet';
 import { PackSizeFields } from '../../common/packs/PackSizeFields';
 import { usePackForm } from '../../common/packs/usePackForm';
 
@@ -29,7 +28,9 @@ export function PackSheet({
   onRemove,
   onClose,
 }: PackSheetProps) {
-  const { control, handleSubmit, setError } = usePackForm(pack ?? BLANK_PACK);
+  const { control, formState, handleSubmit, setError } = usePackForm(
+    pack ?? BLANK_PACK,
+  );
   const [isUsual, setIsUsual] = useState(false);
   const savePack = handleSubmit(values => {
     const message = values.barcode && findBarcodeError(values.barcode);
@@ -38,23 +39,15 @@ export function PackSheet({
   });
 
   return (
-    <SheetModal
+    <EditorSheet
       title={pack ? 'Other pack' : 'Add a pack'}
       caption="Another size or brand of this item"
+      isDirty={formState.isDirty || isUsual}
+      saveLabel="Done"
+      removeLabel="Remove pack"
+      onSave={() => void savePack()}
+      onRemove={pack && onRemove}
       onClose={onClose}
-      footer={
-        <>
-          <Button label="Done" onPress={() => void savePack()} />
-          {pack && (
-            <Button
-              label="Remove pack"
-              variant="dangerText"
-              size="compact"
-              onPress={onRemove}
-            />
-          )}
-        </>
-      }
     >
       <PackSizeFields control={control} unit={unit} />
       <FormTextField
@@ -72,6 +65,6 @@ export function PackSheet({
         checked={isUsual}
         onChange={setIsUsual}
       />
-    </SheetModal>
+    </EditorSheet>
   );
 }
