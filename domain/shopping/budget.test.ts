@@ -307,3 +307,17 @@ test('every unit of budget is spent, saved or still available', async () => {
     PROPERTY_OPTIONS,
   );
 });
+
+test('the forecast between a shop and its close equals the weeks that remain', async () => {
+  const session = await createSession({
+    items: [RICE, { ...DOG_FOOD, weeklyUse: 0.1 }],
+  });
+  const forecastWeeks = ({ records }) =>
+    forecastGoal(records.items, records.household).weekCount;
+  for (let weekCount = forecastWeeks(session); weekCount > 0; weekCount--) {
+    await session.buyList();
+    expect(forecastWeeks(session)).toBe(weekCount - 1);
+    await startNextWeek(session);
+  }
+  expect(session.getItem('Dog food').reserveQty).toBe(3);
+});
