@@ -18,6 +18,7 @@ import {
   selectRecords,
 } from '../../store/selectors/records';
 import { selectLineCount } from '../../store/selectors/shopping';
+import { useIsLargeText } from '../../theme/layout';
 import { InShopOneOffRow, InShopRow } from './inShop/InShopRow';
 import { InShopToolbar } from './inShop/InShopToolbar';
 import {
@@ -37,6 +38,17 @@ const selectSharedText = (state: AppState) =>
     selectShopLayout(state),
     selectCurrency(state),
   );
+
+/** At large text sizes the total moves here from the footer, to leave room for the lines. */
+function InShopListHeader() {
+  const isLargeText = useIsLargeText();
+  return (
+    <>
+      {isLargeText && <ListTotal selectCounts={selectInShopCounts} />}
+      <InShopToolbar />
+    </>
+  );
+}
 
 function NoRows() {
   const hasLines = useAppSelector(state => selectLineCount(state) > 0);
@@ -75,7 +87,7 @@ const InShopList = memo(function InShopList({
       renderItem={renderRow}
       keyExtractor={row => row.key}
       getItemType={row => row.type}
-      ListHeaderComponent={InShopToolbar}
+      ListHeaderComponent={InShopListHeader}
       ListEmptyComponent={NoRows}
     />
   );
@@ -84,6 +96,7 @@ const InShopList = memo(function InShopList({
 /** The open list by aisle, with each item once. */
 export function InShopScreen({ navigation }: ScreenProps<'InShop'>) {
   const [editTarget, setEditTarget] = useState<EditTarget | null>(null);
+  const isLargeText = useIsLargeText();
   const hasOpenList = useAppSelector(state => selectOpenList(state) !== null);
   const confirmList = useConfirmList(route =>
     route ? navigation.replace(route) : navigation.goBack(),
@@ -103,12 +116,14 @@ export function InShopScreen({ navigation }: ScreenProps<'InShop'>) {
       }
       footer={
         <View className="flex-row items-center gap-3">
-          <ListTotal className="flex-1" selectCounts={selectInShopCounts} />
+          {!isLargeText && (
+            <ListTotal className="flex-1" selectCounts={selectInShopCounts} />
+          )}
           <Button
             size="compact"
             label="Confirm"
             aria-label="Confirm purchases"
-            className="px-6"
+            className={isLargeText ? 'flex-1' : 'px-6'}
             disabled={!hasOpenList}
             onPress={confirmList}
           />
