@@ -1,5 +1,6 @@
 import { ScrollView, View } from 'react-native';
 import { Text } from '../../../components/Text';
+import { useAnnouncement } from '../../../components/useAnnouncement';
 import { groupBy } from '../../../domain/common/sections';
 import { formatNumber } from '../../../i18n/numbers';
 import type { TallyEntry } from './useScanTally';
@@ -16,6 +17,9 @@ export function TallyStrip({ entries }: { entries: readonly TallyEntry[] }) {
     [...entries].reverse(),
     ({ item, target }) => `${item.id}:${target === 'use'}`,
   );
+  // Equal packs have equal instructions, so only the total tells a screen reader of the next one.
+  const [latestGroup = []] = groups.values();
+  useAnnouncement(describeTotal(latestGroup));
   return (
     <ScrollView
       horizontal

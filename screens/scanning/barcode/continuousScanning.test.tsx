@@ -103,3 +103,24 @@ test('a code that is not a product is explained, and nothing is opened', async (
   expect(screen.getByText('That code isn’t for a product')).toBeOnTheScreen();
   expect(productLookup.callCount).toBe(0);
 });
+
+test('on the list, one tap checks the remaining packs, and undo reverses it', async () => {
+  const app = await renderApp({
+    household: { weeklyExtraBudget: 0 },
+    items: [{ ...RICE, weeklyUse: 6 }],
+  });
+  await openTab('Shopping');
+  await press('Generate list');
+  await press('Scan to tick');
+  await act(async () => app.services.camera.simulateScan(RICE_SCAN));
+  await press('5 more');
+  const readRegularLine = async () =>
+    (await app.readRecords()).openList.lines[0];
+  expect((await readRegularLine()).boughtPacks).toBe(6);
+  await press('Undo last scan');
+  await press('Undo last scan');
+  expect(await readRegularLine()).toMatchObject({
+    checked: false,
+    boughtPacks: 6,
+  });
+});

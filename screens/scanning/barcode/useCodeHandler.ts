@@ -29,12 +29,19 @@ export function useCodeHandler(
     bestBefore: code.bestBefore,
   });
 
+  function createItem(unknown: UnknownCode) {
+    editedCode.current = { code: unknown.code, itemCount: readItems().length };
+    setUnknownCode(null);
+    navigation.navigate('ItemEditor', getEditorParams(unknown));
+  }
+
   const [lookUpUnknownCode, isLookingUp] = useBusyAction(
     async (code: ScannedCode) => {
       const result = await lookUpCode(services.productLookup, code);
       if (!navigation.isFocused()) return;
-      if (target) setUnknownCode(result);
-      else navigation.replace('ItemEditor', getEditorParams(result));
+      if (!target) navigation.replace('ItemEditor', getEditorParams(result));
+      else if (readItems().every(item => item.archived)) createItem(result);
+      else setUnknownCode(result);
     },
   );
 
@@ -45,12 +52,6 @@ export function useCodeHandler(
     if (!item) lookUpUnknownCode(code);
     else if (target) void recordScan(code, target);
     else navigation.replace('ItemDetail', { itemId: item.id });
-  }
-
-  function createItem(unknown: UnknownCode) {
-    editedCode.current = { code: unknown.code, itemCount: readItems().length };
-    setUnknownCode(null);
-    navigation.navigate('ItemEditor', getEditorParams(unknown));
   }
 
   /** The stock typed for a new item already includes the scanned pack, or already excludes a used one. */

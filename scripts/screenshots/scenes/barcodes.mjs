@@ -36,6 +36,7 @@ export const FLOWS = [
     async run(driver) {
       const { capture, openTab, press, waitForText } = driver;
       await openTab('Shopping');
+      await press('Generate list');
       await capture('list-entry');
       await press('In the shop');
       await capture('list-in-shop');
