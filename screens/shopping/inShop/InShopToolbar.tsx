@@ -16,6 +16,7 @@ export function InShopToolbar() {
   const { updatePreferences } = useActions();
   const hidesCheckedLines = useAppSelector(selectHidesCheckedLines);
   const isCompact = useIsCompactLayout();
+  const visibilityIcon = hidesCheckedLines ? Eye : EyeOff;
   return (
     <>
       <ReadOnlyBanner />
@@ -24,7 +25,7 @@ export function InShopToolbar() {
           <Button
             variant="text"
             size="compact"
-            icon={hidesCheckedLines ? Eye : EyeOff}
+            icon={isCompact ? undefined : visibilityIcon}
             label={hidesCheckedLines ? 'Show ticked' : 'Hide ticked'}
             onPress={() =>
               void updatePreferences({ hidesCheckedLines: !hidesCheckedLines })
