@@ -13,7 +13,7 @@ const TITLE = 'Hold the barcode inside the frame';
 
 const TARGET_TEXTS: Record<ScanTarget, string> = {
   list: 'Each scan ticks one pack on your list.',
-  use: 'Each scan uses one pack.',
+  use: 'Each scan uses one extra pack. Close week already takes your usual amount.',
   pantry: 'Each scan adds one pack to the pantry.',
   reserve: 'Each scan adds one pack to the reserve.',
 };

@@ -114,7 +114,7 @@ testJourney('an unknown barcode joins an item in two taps', async device => {
   const app = await openScanner(device, [{ barcode: `0${UPC_A}` }]);
   await device.camera.scanBarcode(EAN_13);
   await app.press('Add to it');
-  await app.press(/^Rice/);
+  await app.press(/^Rice/, 'radio');
 
   const [rice] = (await readRecords(device)).items;
   assert.deepEqual(rice.otherPacks, [{ size: 1, barcode: EAN_13, price: 0 }]);
