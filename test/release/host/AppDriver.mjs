@@ -129,12 +129,17 @@ export class AppDriver {
     return this.press(name, 'tab');
   }
 
+  /** Sends a text input event of `type` to `field` without settling. */
+  dispatchText(field, type, text) {
+    const eventCount = ++this.#textEventCount;
+    this.#fabric.dispatchDiscreteEvent(field, type, { text, eventCount });
+  }
+
   /** Focuses the field, replaces its text and leaves it. */
   async fillField(label, text) {
     const field = this.findByRole('textbox', label);
-    const eventCount = ++this.#textEventCount;
     for (const type of ['topFocus', 'topChange', 'topEndEditing', 'topBlur']) {
-      this.#fabric.dispatchDiscreteEvent(field, type, { text, eventCount });
+      this.dispatchText(field, type, text);
       await this.#device.settle(0);
     }
     await this.#device.settle();

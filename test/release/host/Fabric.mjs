@@ -29,6 +29,7 @@ export class Fabric {
   #eventHandler;
   #eventPriority = EVENT_PRIORITY.default;
   #mountedTags = new Set();
+  #visitedNodes = new WeakSet();
   #mountListeners = [];
 
   constructor(runtime) {
@@ -66,11 +67,16 @@ export class Fabric {
     this.#eventPriority = EVENT_PRIORITY.default;
   }
 
-  #notifyMountListeners() {
-    for (const node of listNodes(this.rootNodes)) {
-      if (this.#mountedTags.has(node.tag)) continue;
-      this.#mountedTags.add(node.tag);
-      this.#mountListeners.forEach(listener => listener(node));
+  /** A commit clones each changed node and its ancestors, so a visited node has no new descendant. */
+  #notifyMountListeners(nodes) {
+    for (const node of nodes) {
+      if (this.#visitedNodes.has(node)) continue;
+      this.#visitedNodes.add(node);
+      if (!this.#mountedTags.has(node.tag)) {
+        this.#mountedTags.add(node.tag);
+        this.#mountListeners.forEach(listener => listener(node));
+      }
+      this.#notifyMountListeners(node.children);
     }
   }
 
@@ -94,7 +100,9 @@ export class Fabric {
       completeRoot: (_rootTag, childSet) => {
         this.rootNodes = childSet;
         this.commitCount++;
-        this.#runtime.scheduleTask(() => this.#notifyMountListeners());
+        this.#runtime.scheduleTask(() =>
+          this.#notifyMountListeners(this.rootNodes),
+        );
       },
       registerEventHandler: handler => {
         this.#eventHandler = handler;
