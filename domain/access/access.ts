@@ -4,6 +4,7 @@ import { type Entitlement, entitlementSchema } from './entitlement';
 import { instantSchema } from '../common/fieldSchemas';
 
 export const FREE_PERIOD_DAYS = 7;
+const FREE_PERIOD_MS = FREE_PERIOD_DAYS * MILLISECONDS_PER_DAY;
 
 /** The App Store reports no declined Ask to Buy request, and drops an unanswered one after a day. */
 const PENDING_PURCHASE_TIMEOUT_MS = MILLISECONDS_PER_DAY;
@@ -14,6 +15,14 @@ export const accessRecordSchema = z.object({
   entitlement: entitlementSchema.nullable(),
   firstSetupAt: instantSchema.nullable(),
   latestSeenAt: instantSchema.nullable(),
+  /** The free time left at the clock reading `countedAt`, and the highest reading counted. Absent until the first reading after setup. */
+  freeTime: z
+    .object({
+      remainingMs: z.number().min(0).max(FREE_PERIOD_MS),
+      countedAt: instantSchema,
+      maxCountedAt: instantSchema,
+    })
+    .optional(),
   /** A purchase that awaited approval at `seenAt`. `isListed` is true when a store answer included it. */
   pendingPurchase: z
     .object({ seenAt: instantSchema, isListed: z.boolean() })
@@ -34,13 +43,28 @@ export const INITIAL_ACCESS_RECORD: AccessRecord = {
   pendingPurchase: null,
 };
 
-export function getFreePeriodEnd(record: AccessRecord): Date | null {
-  if (record.firstSetupAt === null) return null;
-  const duration = FREE_PERIOD_DAYS * MILLISECONDS_PER_DAY;
-  return new Date(Date.parse(record.firstSetupAt) + duration);
+function getFreeTime({ freeTime, firstSetupAt }: AccessRecord) {
+  if (freeTime || firstSetupAt === null) return freeTime;
+  return {
+    remainingMs: FREE_PERIOD_MS,
+    countedAt: firstSetupAt,
+    maxCountedAt: firstSetupAt,
+  };
 }
 
-/** Returns the status at `record.latestSeenAt`, so setting the clock back gains nothing while offline. */
+/** A clock that has returned to `maxCountedAt` counts from there, so correcting a reset clock uses no free time. */
+export function getFreePeriodEnd(record: AccessRecord): Date | null {
+  const freeTime = getFreeTime(record);
+  if (!freeTime) return null;
+  const { remainingMs, countedAt, maxCountedAt } = freeTime;
+  const hasReturned =
+    Date.parse(record.latestSeenAt ?? countedAt) >= Date.parse(maxCountedAt);
+  return new Date(
+    Date.parse(hasReturned ? maxCountedAt : countedAt) + remainingMs,
+  );
+}
+
+/** Returns the status at `record.latestSeenAt`. */
 export function getAccessStatus(record: AccessRecord): AccessStatus {
   const { entitlement, latestSeenAt } = record;
   const hasPassed = (deadline: Date | string | null) =>
@@ -82,10 +106,41 @@ export function recordPendingPurchase(
   return { ...recordTime(record, now), pendingPurchase };
 }
 
+/**
+ * Sets `latestSeenAt` and counts the free time used, which never decreases.
+ * A reading past the end is not counted, because the clock may be ahead.
+ */
+function setTime(record: AccessRecord, now: Date): AccessRecord {
+  const countedAt = now.toISOString();
+  const timed = { ...record, latestSeenAt: countedAt };
+  const freeTime = getFreeTime(timed);
+  const end = getFreePeriodEnd(timed);
+  if (!freeTime || !end || getAccessStatus(timed) !== 'free') return timed;
+  return {
+    ...timed,
+    freeTime: {
+      remainingMs: Math.min(
+        freeTime.remainingMs,
+        end.getTime() - now.getTime(),
+      ),
+      countedAt,
+      maxCountedAt:
+        now > new Date(freeTime.maxCountedAt)
+          ? countedAt
+          : freeTime.maxCountedAt,
+    },
+  };
+}
+
+/** Outside the free period an earlier `now` is ignored, so that setting the clock back restores no expired access. */
 export function recordTime(record: AccessRecord, now: Date): AccessRecord {
-  const isLatest =
-    record.latestSeenAt === null || now > new Date(record.latestSeenAt);
-  return isLatest ? { ...record, latestSeenAt: now.toISOString() } : record;
+  const elapsedMs =
+    record.latestSeenAt === null
+      ? Infinity
+      : now.getTime() - Date.parse(record.latestSeenAt);
+  const isCounted =
+    elapsedMs > 0 || (elapsedMs < 0 && getAccessStatus(record) === 'free');
+  return isCounted ? setTime(record, now) : record;
 }
 
 function getNextPendingPurchase(
@@ -113,9 +168,8 @@ export function recordStoreAnswer(
     entitlement.active ||
     entitlement.expiresAt !== null;
   return {
-    ...record,
+    ...setTime(record, now),
     entitlement: hasBeenSeen ? entitlement : null,
-    latestSeenAt: now.toISOString(),
     pendingPurchase: getNextPendingPurchase(record, entitlement, now),
   };
 }

@@ -99,6 +99,35 @@ test('the free period continues when a clock set a month ahead is corrected onli
   expect(countFreeDaysLeft(session.store.getState().access)).toBe(6);
 });
 
+describe.each(['normal', 'unreachable'])(
+  'with a store that is %s',
+  behavior => {
+    async function countDaysLeftAfter(...dayOffsets) {
+      const session = await setUpWithoutSubscription(behavior);
+      for (const dayCount of dayOffsets) await session.advanceDays(dayCount);
+      return countFreeDaysLeft(session.store.getState().access);
+    }
+
+    test('setting the clock back returns no used free day', async () => {
+      expect(await countDaysLeftAfter(5, -5)).toBe(2);
+    });
+
+    test('free days keep passing after the clock is set back', async () => {
+      expect(await countDaysLeftAfter(5, -365, 2)).toBe(0);
+    });
+
+    test('a clock that is reset and then corrected costs no free day', async () => {
+      expect(await countDaysLeftAfter(1, -3650, 3651)).toBe(5);
+    });
+  },
+);
+
+test('setting the clock back online after the free period returns no used day', async () => {
+  const session = await setUpWithoutSubscription();
+  for (const dayCount of [6, 2, -8]) await session.advanceDays(dayCount);
+  expect(countFreeDaysLeft(session.store.getState().access)).toBe(1);
+});
+
 describe('a pending purchase', () => {
   const isPending = ({ store }) => isPurchasePending(store.getState().access);
 
