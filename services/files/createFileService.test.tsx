@@ -132,6 +132,12 @@ describe('picking a file', () => {
     expect(files.size).toBe(0);
   });
 
+  it('reports text with replacement characters as notUtf8', async () => {
+    stubPickedFile(Buffer.from('Crème', 'latin1'));
+    fetchFile.mockResolvedValueOnce({ text: async () => 'Cr\uFFFDme' });
+    expect(await pickFile()).toEqual({ status: 'notUtf8' });
+  });
+
   it('reports a failed copy as unreadable', async () => {
     stubPickedFile(Buffer.from('Rice'));
     keepLocalCopy.mockResolvedValue([{ status: 'error' }]);

@@ -55,8 +55,8 @@ async function readText({
 }: PickedFile): Promise<PickFileResult> {
   // fetch decodes natively. RNFS.readFile decodes in JavaScript, too slowly for a large backup.
   const text = fileUri ? await (await fetch(fileUri)).text() : '';
-  // iOS resolves undefined for invalid UTF-8.
-  return typeof text === 'string'
+  // For invalid UTF-8, iOS resolves undefined and Android substitutes U+FFFD.
+  return typeof text === 'string' && !text.includes('\uFFFD')
     ? { status: 'picked', name, text }
     : { status: 'notUtf8' };
 }

@@ -58,6 +58,21 @@ testJourney(
   },
 );
 
+testJourney('a backup that was saved as Latin-1 is refused', async device => {
+  const app = await openSettings(device);
+  await app.press(/^Export backup/);
+  const [{ name, content }] = device.documentPicker.savedFiles;
+  const unescapedJson = JSON.stringify(JSON.parse(content));
+  device.documentPicker.fileToPick = {
+    name,
+    content: Buffer.from(unescapedJson, 'latin1'),
+  };
+  await app.press(/^Import backup/);
+  await app.press(/^Choose/);
+
+  app.assertText('That file isn’t UTF-8 text');
+});
+
 testJourney(
   'a shared backup is complete when the share sheet opens',
   async device => {
