@@ -52,6 +52,16 @@ testJourney('a tap on the reminder opens Shopping', async device => {
   app.assertText('Generate list');
 });
 
+testJourney('a tap that launches the app opens Shopping', async device => {
+  const app = await enableReminder(device);
+  await device.notifications.launchFromNotification('weekly-reminder');
+
+  app.assertText('Generate list');
+  assert.ok(
+    app.findByRole('tab', /^Shopping/).props.accessibilityState.selected,
+  );
+});
+
 testJourney(
   'a refused permission schedules nothing and says why',
   async device => {

@@ -2,6 +2,8 @@ import { EVENT_EMITTER_METHODS } from './eventEmitter.mjs';
 
 const AUTHORIZATION_STATUS = { notDetermined: -1, denied: 0, authorized: 1 };
 const PRESS_EVENT_TYPE = 1;
+const IOS_EVENT_DELAY_MS = 1000;
+const EVENT_NAME = 'app.notifee.notification-event';
 
 /** @notifee/react-native */
 export class NotifeeStub {
@@ -10,6 +12,7 @@ export class NotifeeStub {
   /** Maps each notification id to its `{ notification, trigger }`. */
   scheduled = new Map();
   #hasPrompted = false;
+  #launchTap = null;
   #device;
 
   constructor(device) {
@@ -18,19 +21,28 @@ export class NotifeeStub {
 
   /** Taps a scheduled notification while the app is in the foreground. */
   async pressNotification(id) {
-    const { notification } = this.scheduled.get(id);
-    this.#device.runtime.emitDeviceEvent('app.notifee.notification-event', {
-      type: PRESS_EVENT_TYPE,
-      detail: { notification, pressAction: { id: 'default' } },
-    });
-    await this.#device.settle();
+    this.#emitTap(this.#createTap(id));
+    await this.#device.settle(2 * IOS_EVENT_DELAY_MS);
+  }
+
+  /** Kills the app, then starts it with a tap on a scheduled notification. */
+  async launchFromNotification(id) {
+    this.#launchTap = this.#createTap(id);
+    this.#device.startProcess();
+    await this.#device.settle(2 * IOS_EVENT_DELAY_MS);
   }
 
   install(runtime) {
+    const launchTap = this.#launchTap;
+    this.#launchTap = null;
+    const pendingTaps = launchTap ? [launchTap] : [];
     const cancelNotification = async id => void this.scheduled.delete(id);
     const iosMembers = {
       cancelNotification,
       cancelTriggerNotification: cancelNotification,
+      // iOS queues events until the first listener is added. Android may emit none.
+      addListener: () =>
+        pendingTaps.splice(0).forEach(tap => this.#emitTap(tap)),
     };
     const androidMembers = {
       ANDROID_API_LEVEL: 36,
@@ -44,7 +56,7 @@ export class NotifeeStub {
     runtime.registerModule('NotifeeApiModule', {
       ...EVENT_EMITTER_METHODS,
       ...(this.#device.isIos ? iosMembers : androidMembers),
-      getInitialNotification: async () => null,
+      getInitialNotification: async () => launchTap,
       getNotificationSettings: async () => this.#getSettings(),
       requestPermission: async () => {
         this.#hasPrompted = true;
@@ -54,6 +66,20 @@ export class NotifeeStub {
         this.scheduled.set(notification.id, { notification, trigger });
       },
     });
+  }
+
+  #createTap(id) {
+    const { notification } = this.scheduled.get(id);
+    return { notification, pressAction: { id: 'default' } };
+  }
+
+  #emitTap(detail) {
+    const { runtime, isIos } = this.#device;
+    runtime.scheduleTask(
+      () =>
+        runtime.emitDeviceEvent(EVENT_NAME, { type: PRESS_EVENT_TYPE, detail }),
+      isIos ? IOS_EVENT_DELAY_MS : 0,
+    );
   }
 
   /** Android 13 and later report `denied` before the first prompt. */
