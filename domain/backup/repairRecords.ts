@@ -2,7 +2,9 @@
 
 import type { Timestamp } from '../common/dates';
 import { getLatestEntry } from '../common/log';
+import { MAX_LOCATION_COUNT } from '../limits';
 import { indexItemsById, patchHousehold, type Records } from '../records';
+import { clearUnknownLocations } from '../stock/locations';
 import { getWeekIndex } from '../weeks/calendar';
 
 /** Removes references to items and closes that do not exist. Returns `records` itself when there are none. */
@@ -74,4 +76,20 @@ export function repairLostCloses(
     getWeekIndex(household, now.today) + 1,
   );
   return patchHousehold(repaired, { firstItemWeekIndex });
+}
+
+/** Recreates the locations that stock is in when the household has lost them. Their names are lost, so they are numbered. */
+export function repairLostLocations(records: Records, now: Timestamp): Records {
+  const { household, items } = records;
+  if (household.locations.length > 0)
+    return clearUnknownLocations(records, now);
+  const ids = new Set(
+    items
+      .flatMap(item => [...item.pantryBatches, ...item.reserveBatches])
+      .flatMap(batch => batch.locationId ?? []),
+  );
+  const locations = [...ids]
+    .slice(0, MAX_LOCATION_COUNT)
+    .map((id, index) => ({ id, name: `#${index + 1}` }));
+  return clearUnknownLocations(patchHousehold(records, { locations }), now);
 }

@@ -232,15 +232,12 @@ describe('a damaged household', () => {
     return relaunchSession(session);
   }
 
-  test('leaves the stock of a lost location with no location', async () => {
+  test('keeps stock in its location, under a numbered name', async () => {
     const session = await storeRiceInBasement(() => DAMAGED_TEXT);
-    expect(session.getItem('Rice')).toMatchObject({
-      reserveQty: 2,
-      lastLocationId: null,
-    });
-    expect(
-      session.getItem('Rice').reserveBatches[0].locationId,
-    ).toBeUndefined();
+    const [{ locationId }] = session.getItem('Rice').reserveBatches;
+    expect(session.records.household.locations).toEqual([
+      { id: locationId, name: '#1' },
+    ]);
   });
 
   test('keeps its valid fields', async () => {

@@ -3,13 +3,13 @@ import {
   removeDanglingReferences,
   repairLostCloses,
   repairLostLists,
+  repairLostLocations,
 } from '../../domain/backup/repairRecords';
 import type { Timestamp } from '../../domain/common/dates';
 import { nameSchema } from '../../domain/common/fieldSchemas';
 import { createPlaceholderHousehold } from '../../domain/household/placeholderHousehold';
 import type { Records } from '../../domain/records';
 import type { ShoppingList } from '../../domain/shopping/shoppingLine';
-import { clearUnknownLocations } from '../../domain/stock/locations';
 import type { DamagedRecord } from '../damageReport';
 import { parseRecordText } from '../format/decodeRecords';
 import {
@@ -52,7 +52,7 @@ function repairRecords(
       now,
       lostHousehold.value,
     );
-    records = clearUnknownLocations({ ...records, household }, now);
+    records = repairLostLocations({ ...records, household }, now);
   }
   records = repairLostLists(records, getLostIndexes('confirmedLists'));
   records = repairLostCloses(records, getLostIndexes('weekCloses'), now);

@@ -12,7 +12,7 @@ type KindText = { title: string; caption: string };
 const KIND_TEXTS: Record<string, KindText> = {
   household: {
     title: 'Household settings',
-    caption: 'Check your locations and stored water.',
+    caption: 'Check your savings, stored water and location names.',
   },
   items: {
     title: 'A food or supply',
