@@ -16,6 +16,7 @@ import {
   decimalSchema,
   idSchema,
   nameSchema,
+  recordDateSchema,
 } from '../common/fieldSchemas';
 import { countPeople, type Household } from '../household/household';
 
@@ -35,10 +36,16 @@ export const emergencyItemInputSchema = z.object({
 
 export const emergencyItemSchema = emergencyItemInputSchema.extend({
   id: idSchema,
+  /** Present on a deleted entry, which stays stored so that it can be restored. */
+  deletedOn: recordDateSchema.optional(),
 });
 
 export type EmergencyItemInput = z.infer<typeof emergencyItemInputSchema>;
 export type EmergencyItem = z.infer<typeof emergencyItemSchema>;
+
+export function getActiveEntries(entries: readonly EmergencyItem[]) {
+  return entries.filter(entry => !entry.deletedOn);
+}
 
 /** An entry counts through its expiry day. */
 export function isExpired(entry: EmergencyItemInput, today: CalendarDate) {

@@ -1,4 +1,5 @@
-import { createSession, relaunchSession } from '../../test/factories';
+import { selectEmergencyDays } from '../../store/selectors/records';
+import { createSession, relaunchSession, TODAY } from '../../test/factories';
 
 test.each([
   [2, [1]],
@@ -22,4 +23,32 @@ test('restoring a deleted entry twice brings it back once', async () => {
   expect((await relaunchSession(session)).records.emergencyItems).toEqual([
     entry,
   ]);
+});
+
+describe('a deleted entry', () => {
+  async function deleteKit() {
+    const session = await createSession({ emergencyItems: [{}] });
+    const [{ id }] = session.records.emergencyItems;
+    await session.actions.deleteEmergencyItem(id);
+    return { session: await relaunchSession(session), id };
+  }
+
+  test('stays stored with its deletion date', async () => {
+    const { session } = await deleteKit();
+    expect(session.records.emergencyItems).toMatchObject([
+      { deletedOn: TODAY },
+    ]);
+  });
+
+  test('adds no days', async () => {
+    const { session } = await deleteKit();
+    expect(selectEmergencyDays(session.store.getState())).toBe(0);
+  });
+
+  test('cannot be edited', async () => {
+    const { session, id } = await deleteKit();
+    expect(await session.actions.updateEmergencyItem(id, { units: 2 })).toBe(
+      false,
+    );
+  });
 });

@@ -2,6 +2,7 @@ import {
   type EmergencyItem,
   type EmergencyItemInput,
   emergencyItemSchema,
+  getActiveEntries,
 } from './emergency';
 import { MAX_EMERGENCY_ITEM_COUNT } from '../limits';
 import type { OperationContext, Records } from '../records';
@@ -9,12 +10,30 @@ import { RuleError } from '../RuleError';
 
 function getEmergencyItem(records: Records, id: string): EmergencyItem {
   const entry = records.emergencyItems.find(other => other.id === id);
-  if (!entry) throw new RuleError('notFound', `no emergency item has id ${id}`);
+  if (!entry || entry.deletedOn) {
+    throw new RuleError('notFound', `no active emergency item has id ${id}`);
+  }
   return entry;
 }
 
+function replaceEntry(records: Records, entry: EmergencyItem): Records {
+  const emergencyItems = records.emergencyItems.map(other =>
+    other.id === entry.id ? entry : other,
+  );
+  return { ...records, emergencyItems };
+}
+
+function removeEntry(records: Records, id: string): Records {
+  const emergencyItems = records.emergencyItems.filter(
+    entry => entry.id !== id,
+  );
+  return { ...records, emergencyItems };
+}
+
 function appendEntry(records: Records, entry: EmergencyItem): Records {
-  if (records.emergencyItems.length >= MAX_EMERGENCY_ITEM_COUNT) {
+  if (
+    getActiveEntries(records.emergencyItems).length >= MAX_EMERGENCY_ITEM_COUNT
+  ) {
     const message = `emergency item count exceeds ${MAX_EMERGENCY_ITEM_COUNT}`;
     throw new RuleError('emergencyItemLimit', message);
   }
@@ -32,14 +51,17 @@ export function addEmergencyItem(
   );
 }
 
-/** Undoes a deletion. Does nothing while the entry exists, so a second tap is harmless. */
+/** Undoes a deletion or the use of the last unit. Does nothing while the entry is active, so a second tap is harmless. */
 export function restoreEmergencyItem(
   records: Records,
   _context: OperationContext,
   entry: EmergencyItem,
 ): Records {
-  const exists = records.emergencyItems.some(({ id }) => id === entry.id);
-  return exists ? records : appendEntry(records, entry);
+  const stored = records.emergencyItems.find(({ id }) => id === entry.id);
+  if (stored && !stored.deletedOn) return records;
+  const restored = { ...(stored ?? entry) };
+  delete restored.deletedOn;
+  return appendEntry(removeEntry(records, entry.id), restored);
 }
 
 export function updateEmergencyItem(
@@ -49,26 +71,22 @@ export function updateEmergencyItem(
   changes: Partial<EmergencyItemInput>,
 ): Records {
   const entry = getEmergencyItem(records, id);
-  const updatedEntry = emergencyItemSchema.parse({ ...entry, ...changes });
-  const emergencyItems = records.emergencyItems.map(other =>
-    other === entry ? updatedEntry : other,
+  return replaceEntry(
+    records,
+    emergencyItemSchema.parse({ ...entry, ...changes }),
   );
-  return { ...records, emergencyItems };
 }
 
 export function deleteEmergencyItem(
   records: Records,
-  _context: OperationContext,
+  context: OperationContext,
   id: string,
 ): Records {
   const entry = getEmergencyItem(records, id);
-  const emergencyItems = records.emergencyItems.filter(
-    other => other !== entry,
-  );
-  return { ...records, emergencyItems };
+  return replaceEntry(records, { ...entry, deletedOn: context.today });
 }
 
-/** Using the last unit deletes the entry. */
+/** Using the last unit removes the entry. */
 export function consumeEmergencyUnit(
   records: Records,
   context: OperationContext,
@@ -77,5 +95,5 @@ export function consumeEmergencyUnit(
   const units = getEmergencyItem(records, id).units - 1;
   return units > 0
     ? updateEmergencyItem(records, context, id, { units })
-    : deleteEmergencyItem(records, context, id);
+    : removeEntry(records, id);
 }

@@ -107,11 +107,11 @@ describe('an expired entry', () => {
   });
 
   test('is discarded whole, which can be undone', async () => {
-    const app = await openExpiredEntry();
+    await openExpiredEntry();
     await press('Discard');
-    expect((await app.readRecords()).emergencyItems).toEqual([]);
+    expect(screen.queryByText('Meals')).toBeNull();
     await press('Undo');
-    expect((await app.readRecords()).emergencyItems).toMatchObject([MEALS]);
+    expect(screen.getByText('Meals')).toBeOnTheScreen();
   });
 });
 
@@ -209,13 +209,13 @@ describe('the editor', () => {
   });
 
   test('undoes a deletion from the toast', async () => {
-    const app = await openEmergency({ emergencyItems: [MEALS] });
+    await openEmergency({ emergencyItems: [MEALS] });
     await press(/^Meals/);
     await press('Edit');
     await press('Delete Meals');
     await press('Delete');
     await press('Undo');
-    expect((await app.readRecords()).emergencyItems).toMatchObject([MEALS]);
+    expect(screen.getByText('Meals')).toBeOnTheScreen();
   });
 
   test('deletes an entry only after confirmation', async () => {
@@ -223,7 +223,9 @@ describe('the editor', () => {
     await press(/^Meals/);
     await press('Edit');
     await press('Delete Meals');
-    expect((await app.readRecords()).emergencyItems).toHaveLength(1);
+    expect(
+      (await app.readRecords()).emergencyItems[0].deletedOn,
+    ).toBeUndefined();
     await press('Delete');
     expect(screen.getByText('No emergency food yet')).toBeOnTheScreen();
   });

@@ -15,3 +15,16 @@ test('a deleted item is restored with its stock', async () => {
     reserveQty: 3,
   });
 });
+
+test('a deleted emergency entry is restored', async () => {
+  const app = await renderApp({
+    emergencyItems: [{}],
+    prepare: ({ actions, records }) =>
+      actions.deleteEmergencyItem(records.emergencyItems[0].id),
+  });
+  await press('Settings');
+  await press('Deleted items');
+  await press('Restore Family kit');
+  const [entry] = (await app.readRecords()).emergencyItems;
+  expect([entry.name, entry.deletedOn]).toEqual(['Family kit', undefined]);
+});

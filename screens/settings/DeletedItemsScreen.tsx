@@ -1,6 +1,8 @@
+import Package from 'lucide-react-native/icons/package';
 import { View } from 'react-native';
 import { Button } from '../../components/Button';
 import { EmptyView } from '../../components/EmptyView';
+import { IconTile } from '../../components/IconTile';
 import { ItemIcon } from '../../components/ItemIcon';
 import { JarShelf } from '../../components/JarShelf';
 import { ListRow } from '../../components/ListRow';
@@ -9,8 +11,6 @@ import { ScreenList } from '../../components/ScreenList';
 import { StackHeader } from '../../components/StackHeader';
 import { Text } from '../../components/Text';
 import { useToast } from '../../components/toast/useToast';
-import { toCalendarDate } from '../../domain/common/dates';
-import type { Item } from '../../domain/items/item';
 import { getTotalQuantity } from '../../domain/reserve/reserve';
 import { useActions } from '../../hooks/useActions';
 import { useAppSelector } from '../../hooks/useAppSelector';
@@ -18,32 +18,40 @@ import { formatShortDate } from '../../i18n/dates';
 import { formatWithUnit } from '../../i18n/numbers';
 import type { ScreenProps } from '../../navigation/routes';
 import { selectToday } from '../../store/selectors/records';
-import { selectDeletedItems } from './selectors';
+import { type DeletedRecord, selectDeletedRecords } from './selectors';
 
-function DeletedItemRow({ item }: { item: Item }) {
-  const { restoreItem } = useActions();
+function DeletedRow({ kind, record, deletedOn }: DeletedRecord) {
+  const { restoreItem, restoreEmergencyItem } = useActions();
   const toast = useToast();
   const today = useAppSelector(selectToday);
-  const date = formatShortDate(toCalendarDate(new Date(item.updatedAt)), today);
-  const quantity = getTotalQuantity(item);
+  const { name } = record;
+  const date = formatShortDate(deletedOn, today);
+  const quantity = kind === 'item' ? getTotalQuantity(record) : 0;
+  const stock =
+    kind === 'item' && quantity > 0 && formatWithUnit(quantity, record.unit);
 
   async function restoreAndAnnounce() {
-    if (await restoreItem(item.id)) toast.showSuccess(`${item.name} restored`);
+    const isRestored = await (kind === 'item'
+      ? restoreItem(record.id)
+      : restoreEmergencyItem(record));
+    if (isRestored) toast.showSuccess(`${name} restored`);
   }
 
   return (
     <ListRow
-      leading={<ItemIcon item={item} />}
-      title={item.name}
-      caption={
-        quantity > 0
-          ? `Deleted ${date} with ${formatWithUnit(quantity, item.unit)}`
-          : `Deleted ${date}`
+      leading={
+        kind === 'item' ? (
+          <ItemIcon item={record} />
+        ) : (
+          <IconTile icon={Package} tone="info" />
+        )
       }
+      title={name}
+      caption={stock ? `Deleted ${date} with ${stock}` : `Deleted ${date}`}
       control={
         <Button
           label="Restore"
-          aria-label={`Restore ${item.name}`}
+          aria-label={`Restore ${name}`}
           variant="secondary"
           size="compact"
           onPress={() => void restoreAndAnnounce()}
@@ -56,7 +64,7 @@ function DeletedItemRow({ item }: { item: Item }) {
 export function DeletedItemsScreen({
   navigation,
 }: ScreenProps<'DeletedItems'>) {
-  const items = useAppSelector(selectDeletedItems);
+  const items = useAppSelector(selectDeletedRecords);
   return (
     <StackScreen
       header={<StackHeader title="Deleted items" onBack={navigation.goBack} />}
@@ -64,8 +72,8 @@ export function DeletedItemsScreen({
     >
       <ScreenList
         data={items}
-        keyExtractor={item => item.id}
-        renderItem={({ item }) => <DeletedItemRow item={item} />}
+        keyExtractor={({ record }) => record.id}
+        renderItem={({ item }) => <DeletedRow {...item} />}
         ListHeaderComponent={
           items.length > 0 ? (
             <View className="pb-2">
@@ -80,7 +88,7 @@ export function DeletedItemsScreen({
           <EmptyView
             illustration={<JarShelf />}
             title="No deleted items"
-            text="Any food or supply that you delete can be restored from here."
+            text="Any food, supply or emergency entry that you delete can be restored from here."
           />
         }
       />

@@ -6,13 +6,13 @@ import { useAppSelector } from '../../hooks/useAppSelector';
 import { formatCount } from '../../i18n/numbers';
 import { selectDamagedRecords } from '../../store/selectors/damage';
 import { summarizeDamage } from '../common/backup/backupText';
-import { selectDeletedItems } from './selectors';
+import { selectDeletedRecords } from './selectors';
 import { SettingsGroup } from './SettingsGroup';
 
 /** Renders nothing until an item has been deleted or a record set aside. */
 export function RecoveryGroup() {
   const navigation = useAppNavigation();
-  const deletedItemCount = useAppSelector(selectDeletedItems).length;
+  const deletedItemCount = useAppSelector(selectDeletedRecords).length;
   const damagedRecords = useAppSelector(selectDamagedRecords);
   if (deletedItemCount === 0 && damagedRecords.length === 0) return null;
 

@@ -4,6 +4,7 @@ import { z } from 'zod';
 import { removeDanglingReferences } from '../../domain/backup/repairRecords';
 import { createTimestamp } from '../../domain/common/dates';
 import { instantSchema } from '../../domain/common/fieldSchemas';
+import { getActiveEntries } from '../../domain/emergency/emergency';
 import {
   MAX_ACTIVE_ITEM_COUNT,
   MAX_EMERGENCY_ITEM_COUNT,
@@ -114,7 +115,9 @@ function assertCollectionLimits(records: Records): void {
   if (countActive(records.items) > MAX_ACTIVE_ITEM_COUNT) {
     refuse('items', `active item count exceeds ${MAX_ACTIVE_ITEM_COUNT}`);
   }
-  if (records.emergencyItems.length > MAX_EMERGENCY_ITEM_COUNT) {
+  if (
+    getActiveEntries(records.emergencyItems).length > MAX_EMERGENCY_ITEM_COUNT
+  ) {
     refuse('emergencyItems', `count exceeds ${MAX_EMERGENCY_ITEM_COUNT}`);
   }
 }

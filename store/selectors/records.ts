@@ -2,7 +2,10 @@
 
 import { createSelector } from 'reselect';
 import { getAccessStatus, isReadOnly } from '../../domain/access/access';
-import { calculateEmergencyDays } from '../../domain/emergency/emergency';
+import {
+  calculateEmergencyDays,
+  getActiveEntries,
+} from '../../domain/emergency/emergency';
 import { getLatestEntry } from '../../domain/common/log';
 import { indexItemsById, type Records } from '../../domain/records';
 import { calculateReserveSummary } from '../../domain/reserve/reserve';
@@ -36,8 +39,13 @@ export const selectActiveItems = createSelector([selectItems], items =>
   items.filter(item => !item.archived),
 );
 
-export const selectEmergencyItems = (state: AppState) =>
+/** Includes deleted entries. */
+export const selectStoredEmergencyItems = (state: AppState) =>
   selectRecords(state).emergencyItems;
+export const selectEmergencyItems = createSelector(
+  [selectStoredEmergencyItems],
+  getActiveEntries,
+);
 export const selectOpenList = (state: AppState) =>
   selectRecords(state).openList;
 export const selectLatestConfirmedList = (state: AppState) =>
