@@ -1,4 +1,4 @@
-/** The words that the import recognises in cells and sheet names. Headings are in `columns.ts`. */
+/** The words that the import recognises in cells and sheet names. Each field's own headings are in `columns.ts`. */
 
 import { createKeywordMap } from '../common/keywords';
 import { CATEGORIES, type ItemKind } from '../items/categories';
@@ -113,6 +113,24 @@ export const CALORIE_BASIS_KEYWORDS = createKeywordMap<CalorieBasis>([
   ['pack', 'pack, package'],
   ['serving', 'serving, serve, srv, portion'],
   ['total', 'total'],
+]);
+
+/** Headings whose meaning depends on the other columns, or on their values. */
+export const COUNT_HEADING_KEYWORDS = createKeywordSet([
+  'count, qty, quantity',
+]);
+export const AMOUNT_HEADING_KEYWORDS = createKeywordSet(['amount, amt']);
+export const WEIGHT_HEADING_KEYWORDS = createKeywordSet(['weight']);
+export const EACH_KEYWORDS = createKeywordSet(['each, net']);
+export const TYPE_HEADING_KEYWORDS = createKeywordSet(['type, kind']);
+
+/** Endings of a heading that mark the stock held, as opposed to a goal: `Amount I have`. */
+export const HELD_STOCK_KEYWORDS = createKeywordSet([
+  'i have, we have, have, on hand, in stock, stored',
+]);
+
+export const PERIOD_KEYWORDS = createKeywordSet([
+  'day, days, week, weeks, month, months, year, years',
 ]);
 
 export const TOTAL_KEYWORDS = createKeywordSet([

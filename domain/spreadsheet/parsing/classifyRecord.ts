@@ -7,7 +7,6 @@ import { type ColumnIndex, getCell } from './rowReader';
 
 /** A row that has one of these is an item, even when its name is "Total". */
 const ITEM_ONLY_FIELDS = ['kind', 'barcode', 'bestBefore'] as const;
-const TOTAL_WORD_PATTERN = /total|sum|gesamt/i;
 
 /** Returns the words after `Total` in `Total beans`, or before it in `Beans total`. */
 function findTotalSubject(keyword: string) {
@@ -48,7 +47,6 @@ export function createRecordClassifier(
 
   /** True for `Total`, `Grains total` and `Total beans` below beans, but not for `Colgate Total`. */
   function isTotalLabel(label: string): boolean {
-    if (!TOTAL_WORD_PATTERN.test(label)) return false;
     const keyword = toKeyword(label);
     if (TOTAL_KEYWORDS.has(keyword)) return true;
     const match = findTotalSubject(keyword);

@@ -2,6 +2,7 @@ import { findKnownUnit } from '../../units/unitNames';
 import { parseDateCell } from '../cells/dateCells';
 import {
   findBuiltInCategory,
+  findContainedKeyword,
   findLabelKind,
   isGroupLabel,
   isLocationLabel,
@@ -17,12 +18,16 @@ import {
 } from '../cells/textCells';
 import type { SpreadsheetField } from '../columns';
 import { isReference } from '../reference';
-import { LONG_TERM_KEYWORDS } from '../vocabulary';
+import {
+  AMOUNT_HEADING_KEYWORDS,
+  EACH_KEYWORDS,
+  COUNT_HEADING_KEYWORDS,
+  LONG_TERM_KEYWORDS,
+  TYPE_HEADING_KEYWORDS,
+  WEIGHT_HEADING_KEYWORDS,
+} from '../vocabulary';
 import { type HeadingMatch, isTotalHeading, matchHeading } from './headings';
 
-/** Headings that hold a category in some sheets and a variety in others. */
-const TYPE_HEADINGS = ['type', 'kind'];
-const BARE_WEIGHT_PATTERN = /^weight\b(?! each)/i;
 const LAST_RANK = Number.MAX_SAFE_INTEGER;
 
 type Fields = (SpreadsheetField | null)[];
@@ -81,7 +86,7 @@ function refineMatch(
   if (field === 'category' && values.every(isKindOnly)) {
     return { field: 'kind', rank: LAST_RANK };
   }
-  if (TYPE_HEADINGS.includes(keyword)) {
+  if (TYPE_HEADING_KEYWORDS.has(keyword)) {
     const isGrouping = matchesMajority(values, isCategory);
     return { field: isGrouping ? 'category' : 'variety', rank: LAST_RANK };
   }
@@ -104,12 +109,12 @@ function refineMatch(
 /** Returns the index of `Amount` in `Count, Amount, Unit`, where it is the size of one pack, or -1. */
 function findSizeAmountIndex(headings: readonly string[]): number {
   const hasCount = headings.some(heading =>
-    /^(count|qty\.?|quantity)$/i.test(heading),
+    COUNT_HEADING_KEYWORDS.has(toKeyword(heading)),
   );
   return headings.findIndex(
     (heading, index) =>
       hasCount &&
-      /^(amount|amt\.?)$/i.test(heading) &&
+      AMOUNT_HEADING_KEYWORDS.has(toKeyword(heading)) &&
       matchHeading(headings[index + 1] ?? '')?.field === 'unit',
   );
 }
@@ -140,6 +145,8 @@ function mapHeadings(headings: readonly string[], columnValues: string[][]) {
   const sizeIndex = fields.indexOf(
     fields.includes('size') ? 'size' : 'packSize',
   );
+  const sizeHeading = headings[sizeIndex] ?? '';
+  const isWeight = findContainedKeyword(sizeHeading, WEIGHT_HEADING_KEYWORDS);
   const hasPantry = fields.includes('pantryQty');
   const hasReserve = fields.includes('reserveQty');
   const includesOtherColumns = isTotalHeading(headings[quantityIndex] ?? '')
@@ -152,7 +159,7 @@ function mapHeadings(headings: readonly string[], columnValues: string[][]) {
     // Counting a total beside its parts would count that stock twice.
     fields[quantityIndex] = null;
   } else if (sizeIndex >= 0 && !hasPantry && !hasReserve) {
-    if (quantityIndex < 0 && /weight/i.test(headings[sizeIndex] ?? '')) {
+    if (quantityIndex < 0 && isWeight) {
       fields[sizeIndex] = 'quantity';
     } else if (
       fields[sizeIndex + 1] === 'unit' &&
@@ -162,7 +169,8 @@ function mapHeadings(headings: readonly string[], columnValues: string[][]) {
       fields[sizeIndex + 1] = 'packUnit';
     } else if (
       hasCountedUnit &&
-      BARE_WEIGHT_PATTERN.test(headings[sizeIndex] ?? '')
+      isWeight &&
+      !findContainedKeyword(sizeHeading, EACH_KEYWORDS)
     ) {
       // Beside `6 buckets`, a weight may be that of one or of all.
       fields[sizeIndex] = null;

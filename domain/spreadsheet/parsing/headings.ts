@@ -5,7 +5,12 @@ import {
   SPREADSHEET_FIELDS,
   type SpreadsheetField,
 } from '../columns';
-import { CALORIE_BASIS_KEYWORDS } from '../vocabulary';
+import {
+  CALORIE_BASIS_KEYWORDS,
+  HELD_STOCK_KEYWORDS,
+  PERIOD_KEYWORDS,
+  TOTAL_KEYWORDS,
+} from '../vocabulary';
 
 const FIELDS_BY_HEADING = createKeywordMap(
   SPREADSHEET_FIELDS.flatMap(field =>
@@ -18,10 +23,6 @@ const HEADING_RANKS = new Map(
 );
 
 const MAX_HEADING_LENGTH = 60;
-/** Marks the stock that is held, as opposed to a goal: `Amount I have`, `Pounds on hand`. */
-const HELD_STOCK_PATTERN = / (i have|we have|have|on hand|in stock|stored)$/;
-const TOTAL_PATTERN = /^total( |$)/;
-const PERIOD_PATTERN = /^(day|week|month|year)s?$/;
 
 export type HeadingMatch = {
   field: SpreadsheetField;
@@ -39,22 +40,33 @@ function findHeading(keyword: string, unit?: string): HeadingMatch | null {
 
 function findHeadingUnit(text: string): string | undefined {
   const keyword = normalizeKeyword(text).replace(/^in /, '');
-  if (PERIOD_PATTERN.test(keyword)) return keyword;
+  if (PERIOD_KEYWORDS.has(keyword)) return keyword;
   return findKnownUnit(text) ?? findKnownUnit(keyword);
 }
 
+/** Returns the words after `Total`, or undefined when `keyword` does not start with it. */
+function findTotalSubject(keyword: string): string | undefined {
+  const [firstWord = '', ...otherWords] = keyword.split(' ');
+  return TOTAL_KEYWORDS.has(firstWord) ? otherWords.join(' ') : undefined;
+}
+
+function findHeldSubject(keyword: string): string | undefined {
+  const ending = [...HELD_STOCK_KEYWORDS.keys()].find(words =>
+    keyword.endsWith(` ${words}`),
+  );
+  return ending && keyword.slice(0, -ending.length - 1);
+}
+
 export function isTotalHeading(heading: string): boolean {
-  return TOTAL_PATTERN.test(normalizeKeyword(heading));
+  return findTotalSubject(normalizeKeyword(heading)) !== undefined;
 }
 
 /** Matches `Amount I have` and `Total lbs`. A total takes the field only when no other column does. */
 function matchQualifiedQuantity(keyword: string): HeadingMatch | null {
-  const isTotal = TOTAL_PATTERN.test(keyword);
-  const subject = keyword.replace(
-    isTotal ? TOTAL_PATTERN : HELD_STOCK_PATTERN,
-    '',
-  );
-  if (subject === keyword) return null;
+  const totalSubject = findTotalSubject(keyword);
+  const isTotal = totalSubject !== undefined;
+  const subject = totalSubject ?? findHeldSubject(keyword);
+  if (subject === undefined) return null;
   const unit = findKnownUnit(subject);
   const isQuantity =
     subject === '' || unit || FIELDS_BY_HEADING.get(subject) === 'quantity';
@@ -106,7 +118,7 @@ export function matchHeading(heading: string): HeadingMatch | null {
   const unit = findHeadingUnit(lastWord);
   if (!unit) return null;
   const isUnitHeading = /^((number|no|qty) )?(of)?$/.test(prefix);
-  return isUnitHeading && !PERIOD_PATTERN.test(unit)
+  return isUnitHeading && !PERIOD_KEYWORDS.has(unit)
     ? { field: 'quantity', rank: HEADING_RANKS.size, unit }
     : findHeading(prefix, unit);
 }

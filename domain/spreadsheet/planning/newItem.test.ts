@@ -119,6 +119,23 @@ describe('how it is kept', () => {
     ]);
   });
 
+  test('dry beans do not take the catalogue’s canned entry', () => {
+    expect(getItem('Pinto beans,25 lb')).toMatchObject({
+      category: 'Other',
+      shelfLifeMonths: null,
+    });
+  });
+
+  test.each([
+    ['Long-term wheat,50 lb,Garage', 360],
+    ['Pasta,50 lb,Long term', null],
+  ])('%s is long-term with a shelf life of %s', (row, shelfLifeMonths) => {
+    expect(getItem(`Item,Qty,Where\n${row}`)).toMatchObject({
+      isLongTerm: true,
+      shelfLifeMonths,
+    });
+  });
+
   test('fresh food goes to the pantry', () => {
     expect(getItem('Bananas,6')).toMatchObject({ pantryQty: 6, reserveQty: 0 });
   });

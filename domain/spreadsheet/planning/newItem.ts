@@ -25,6 +25,7 @@ import type { PlanContext } from './PlanContext';
 import type { ItemOverride } from './types';
 
 const US_UNITS = ['oz', 'lb', 'fl oz', 'gal'];
+const BULK_UNITS = ['kg', 'lb', ...KEEPING_UNITS];
 /** A best-before date this far ahead shows that a food is not fresh. */
 const MIN_PRESERVED_MONTH_COUNT = 6;
 
@@ -96,6 +97,9 @@ function findCatalogEntry(
   const entry =
     (variety ? findSuggestion(`${variety} ${name}`) : undefined) ??
     findSuggestion(name);
+  // 25 lb of pinto beans are dry, not the catalogue's cans.
+  if (entry?.unit === 'can' && BULK_UNITS.includes(firstRow.unit ?? ''))
+    return undefined;
   if (!entry || entry.keepsReserve) return entry;
   const preservation = findPreservation(rows, today);
   const isUsualContainer =
@@ -148,7 +152,9 @@ export function planNewItem(
   const isLongTerm =
     details.isLongTerm ??
     (!details.weeklyUse &&
-      rows.every(row => row.isStoredLongTerm && !row.stock.pantry));
+      rows.every(
+        row => (row.isStoredLongTerm || entry?.isLongTerm) && !row.stock.pantry,
+      ));
   const blankItem = createBlankItem(kind, 'metric');
   const input = {
     ...blankItem,
@@ -158,8 +164,9 @@ export function planNewItem(
     packSize: catalogPackSize || (DEFAULT_PACK_SIZES.get(unit) ?? 1),
     buyEvery: entry?.buyEvery ?? 1,
     keepsReserve: entry?.keepsReserve ?? true,
-    // The catalogue's shelf life is for the shop's pack, not for a sealed bucket.
-    shelfLifeMonths: isLongTerm ? null : (entry?.shelfLifeMonths ?? null),
+    // A shop's pack and a sealed bucket have different shelf lives.
+    shelfLifeMonths:
+      entry?.isLongTerm === isLongTerm ? entry.shelfLifeMonths : null,
     catalogKey:
       entry && getConversionFactor(entry.unit, unit) ? entry.key : null,
     otherPacks: merged.otherPacks.filter(
