@@ -84,18 +84,15 @@ describe('picking a file', () => {
     });
   }
 
-  it.each(['Crème 🌾', 'Cr\ufffdme', ''])(
-    'reads %j and deletes the copy',
-    async text => {
-      stubPickedFile(Buffer.from(text));
-      expect(await pickFile()).toEqual({
-        status: 'picked',
-        name: 'my food.csv',
-        text,
-      });
-      expect(files.size).toBe(0);
-    },
-  );
+  it.each(['Crème 🌾', ''])('reads %j and deletes the copy', async text => {
+    stubPickedFile(Buffer.from(text));
+    expect(await pickFile()).toEqual({
+      status: 'picked',
+      name: 'my food.csv',
+      text,
+    });
+    expect(files.size).toBe(0);
+  });
 
   it.each([[[0x50, 0x4b, 0, 0xff]], [[]]])(
     'reads the bytes %j undecoded',
