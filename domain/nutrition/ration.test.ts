@@ -169,3 +169,21 @@ test('a close puts nothing into savings', async () => {
   await session.closeWeek();
   expect(session.records.household.savedBudget).toBe(0);
 });
+
+test('a late close takes a full week from the food that was held by then', async () => {
+  const session = await startLiving({
+    items: [
+      { reserveQty: 100 },
+      { name: 'Bread', unit: 'loaf', keepsReserve: false, pantryQty: 0 },
+    ],
+  });
+  await session.advanceDays(8);
+  await session.actions.recordPurchase({
+    itemId: session.getItem('Bread').id,
+    quantity: 10,
+    destination: 'pantry',
+    price: 0,
+  });
+  await session.closeWeek();
+  expect(session.getItem('Rice').reserveQty).toBeCloseTo(88.5, 1);
+});

@@ -41,6 +41,29 @@ function splitAtWeekEnd(batches: readonly Batch[], week: Week, now: Timestamp) {
   };
 }
 
+function isAddedAfterWeek(item: Item, week: Week, now: Timestamp): boolean {
+  return !!item.addedOn && isAfterWeek(item.addedOn, week, now);
+}
+
+/** Returns `item` with only the stock held by the end of `week`, or null when it was added later. */
+function getHeldItem(item: Item, week: Week, now: Timestamp): Item | null {
+  if (isAddedAfterWeek(item, week, now)) return null;
+  const pantry = splitAtWeekEnd(item.pantryBatches, week, now);
+  const reserve = splitAtWeekEnd(item.reserveBatches, week, now);
+  if (pantry.later.length + reserve.later.length === 0) return item;
+  const batches = { pantryBatches: pantry.held, reserveBatches: reserve.held };
+  return setStock(item, batches, now);
+}
+
+/** A ration is planned from stock, so it must not include food that arrived after `week`. */
+function getUseOfWeek(records: Records, week: Week, now: Timestamp) {
+  if (!records.household.isLivingOnReserve) return getWeekUse(records);
+  const items = records.items.flatMap(
+    item => getHeldItem(item, week, now) ?? [],
+  );
+  return getWeekUse({ ...records, items });
+}
+
 function addAssumedPurchase(item: Item, week: Week, now: Timestamp): Item {
   const { held } = splitAtWeekEnd(item.pantryBatches, week, now);
   const packCount = countRegularPacks(
@@ -108,7 +131,7 @@ export function consumeWeek(
   week: Week,
   options: { assumesShop: boolean; unusedItemIds?: ReadonlySet<string> },
 ) {
-  const quantitiesByItemId = getWeekUse(records);
+  const quantitiesByItemId = getUseOfWeek(records, week, now);
   const transfersByItemId = findLaterTransfers(records, week);
   const entries: ConsumptionEntry[] = [];
 
@@ -126,8 +149,7 @@ export function consumeWeek(
   const items = records.items.map(item => {
     const isUsed =
       quantitiesByItemId.has(item.id) && !options.unusedItemIds?.has(item.id);
-    const isNewItem = !!item.addedOn && isAfterWeek(item.addedOn, week, now);
-    if (!isUsed || isNewItem) return item;
+    if (!isUsed || isAddedAfterWeek(item, week, now)) return item;
     const transfer = transfersByItemId.get(item.id);
     if (!transfer) return consumeUse(item);
     const quantity = getLineQuantity(transfer, item);
