@@ -37,3 +37,9 @@ test('a shop with swaps that were not accepted is still to be put away', async (
   );
   expect(step).toBe('putAway');
 });
+
+test('a long-term goal alone starts the weekly routine', async () => {
+  expect(await getStepAfter({ isLongTerm: true, longTermGoal: 50 })).toBe(
+    'startList',
+  );
+});

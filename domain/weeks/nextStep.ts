@@ -1,5 +1,6 @@
 import type { CalendarDate } from '../common/dates';
 import type { Records } from '../records';
+import { isBelowGoal } from '../reserve/goal';
 import { planPutAway } from '../shopping/putAwayOperations';
 import { isConsumedWeekly } from './weekClose';
 import { getWeekStatus } from './weekStatus';
@@ -14,12 +15,23 @@ export type NextStep =
   | 'putAway'
   | 'closeWeek';
 
+/** False while a week would neither buy nor consume anything. */
+export function hasWeeklyRoutine({ items, household }: Records): boolean {
+  return (
+    household.isLivingOnReserve ||
+    items.some(
+      item =>
+        isConsumedWeekly(item) ||
+        (!item.archived && isBelowGoal(item, household)),
+    )
+  );
+}
+
 /** Returns the one step of the weekly routine that the Dashboard suggests. */
 export function getNextStep(records: Records, today: CalendarDate): NextStep {
   const week = getWeekStatus(records, today);
   const { isLivingOnReserve } = records.household;
-  if (!isLivingOnReserve && !records.items.some(isConsumedWeekly))
-    return 'setWeeklyUse';
+  if (!hasWeeklyRoutine(records)) return 'setWeeklyUse';
   if (week.overdueWeekCount > 0) return 'closeOverdueWeeks';
   if (records.openList) return 'finishList';
   if (isLivingOnReserve) {

@@ -7,7 +7,7 @@ import { StackScreen } from '../../components/Screen';
 import { ScreenList } from '../../components/ScreenList';
 import { StackHeader } from '../../components/StackHeader';
 import type { Records } from '../../domain/records';
-import { getWeekUse } from '../../domain/weeks/weekUse';
+import { hasWeeklyRoutine } from '../../domain/weeks/nextStep';
 import { useAppSelector } from '../../hooks/useAppSelector';
 import { useBusyAction } from '../../hooks/useBusyAction';
 import { formatCount, formatWithUnit } from '../../i18n/numbers';
@@ -78,7 +78,7 @@ export function CloseWeekScreen(props: ScreenProps<'CloseWeek'>) {
   );
 
   const isOverdue = period.methods.length > 1 || period.weekCount > 1;
-  if (!isOverdue && getWeekUse(records).size === 0) {
+  if (!isOverdue && !hasWeeklyRoutine(records)) {
     return (
       <StackScreen header={header}>
         <View className="grow justify-center">
