@@ -105,6 +105,15 @@ describe('living on the reserve', () => {
     expect(getButton('Rice, 11.5 kg')).toBeVisible();
   });
 
+  test('does not start while earlier weeks are open', async () => {
+    await openCalories({
+      items: [RICE],
+      prepare: session => session.advanceDays(21),
+    });
+    await press('Living on the reserve', 'switch');
+    expect(screen.getByText('Close your open weeks first')).toBeVisible();
+  });
+
   test('offers a stock count when it is switched off', async () => {
     await renderApp({ items: [RICE], prepare });
     await press('Living on the reserve', 'switch');

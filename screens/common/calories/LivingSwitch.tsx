@@ -6,6 +6,7 @@ import { useAppNavigation } from '../../../hooks/useAppNavigation';
 import { useAppSelector } from '../../../hooks/useAppSelector';
 import { useBusyAction } from '../../../hooks/useBusyAction';
 import { selectIsLivingOnReserve } from '../../../store/selectors/calories';
+import { selectWeekStatus } from '../../../store/selectors/records';
 
 const TITLE = 'Living on the reserve';
 
@@ -14,6 +15,20 @@ export function LivingSwitch() {
   const dialog = useDialog();
   const navigation = useAppNavigation();
   const isLiving = useAppSelector(selectIsLivingOnReserve);
+  const hasOverdueWeeks = useAppSelector(selectWeekStatus).overdueWeekCount > 0;
+
+  /** A close uses the mode that is on at the time, so overdue weeks must be closed before it changes. */
+  async function offerCatchUp() {
+    const isAccepted = await dialog.confirm({
+      title: 'Close your open weeks first',
+      message: isLiving
+        ? 'You lived on your reserve in those weeks, so their food comes off your stock before you switch this off.'
+        : 'Your days left must start from what is on your shelves today.',
+      confirmLabel: 'Catch up',
+      cancelLabel: 'Not now',
+    });
+    if (isAccepted) navigation.navigate('CloseWeek');
+  }
 
   async function startLiving() {
     const isConfirmed = await dialog.confirm({
@@ -39,7 +54,10 @@ export function LivingSwitch() {
     if (isCountAccepted) navigation.navigate('StockCount', { kind: 'food' });
   }
 
-  const [toggleLiving] = useBusyAction(isLiving ? stopLiving : startLiving);
+  const [toggleLiving] = useBusyAction(() => {
+    if (hasOverdueWeeks) return offerCatchUp();
+    return isLiving ? stopLiving() : startLiving();
+  });
   const caption = isLiving
     ? 'Switch off when you can shop as usual'
     : 'For when you need it: weekly food and days left';
