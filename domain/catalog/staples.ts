@@ -62,7 +62,7 @@ const STAPLE_ENTRIES: readonly StapleEntry[] = [
     category: 'Pulses',
     icon: 'bean',
     ...SMALL_PACKS,
-    shelfLifeMonths: 120,
+    shelfLifeMonths: 96,
   },
   {
     key: 'long-term-milk',

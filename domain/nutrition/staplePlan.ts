@@ -4,7 +4,7 @@ import { WEEKS_PER_MONTH } from '../common/dates';
 import { addDecimals, multiplyDecimal, sumDecimals } from '../common/decimal';
 import type { Household } from '../household/household';
 import { hasPrice, type Item, itemSchema } from '../items/item';
-import { getReserveGoal } from '../reserve/goal';
+import { getReserveGoal, isBoughtLast } from '../reserve/goal';
 import type { UnitSystem } from '../units/units';
 import { getDailyKcal, isActiveFood, summarizeCalories } from './calorieDays';
 import { estimateNutrients } from './estimate';
@@ -38,10 +38,6 @@ const MIX_WEIGHTS = new Map([
 
 /** It needs a mill, which few households have. */
 const OPT_IN_KEYS = ['long-term-wheat'];
-/** Allows for the time that the staples themselves add to the plan. */
-const SHELF_LIFE_MARGIN_WEEKS = 104;
-/** A longer or undated plan counts as this long, so that dry foods are always proposed. */
-const MAX_ASSUMED_WEEK_COUNT = 260;
 
 /** Returns what a pack of `staple` costs at the price that the household pays for the same food, or 0. */
 function inferPackPrice(staple: Item, items: readonly Item[]): number {
@@ -85,26 +81,17 @@ export function listStaples(
   });
 }
 
-/** True when a pack bought today would pass its date within `weekCount` weeks. */
-export function isOutlasted({ shelfLifeMonths }: Item, weekCount: number) {
-  return (
-    shelfLifeMonths !== null && shelfLifeMonths * WEEKS_PER_MONTH < weekCount
-  );
+/** True when the first pack of `item` would pass its date before a plan of `weekCount` weeks ends. */
+export function isOutlasted(item: Item, weekCount: number): boolean {
+  const { shelfLifeMonths } = item;
+  if (shelfLifeMonths === null || isBoughtLast(item)) return false;
+  return shelfLifeMonths * WEEKS_PER_MONTH < weekCount;
 }
 
-/** Leaves out what would pass its date before the plan ends. `planWeekCount` is null when that is unknown. */
-export function getDefaultStapleKeys(
-  staples: readonly Staple[],
-  planWeekCount: number | null,
-): string[] {
-  const weekCount = Math.min(planWeekCount ?? Infinity, MAX_ASSUMED_WEEK_COUNT);
+export function getDefaultStapleKeys(staples: readonly Staple[]): string[] {
   return staples
-    .filter(
-      ({ key, item }) =>
-        !OPT_IN_KEYS.includes(key) &&
-        !isOutlasted(item, weekCount + SHELF_LIFE_MARGIN_WEEKS),
-    )
-    .map(({ key }) => key);
+    .map(({ key }) => key)
+    .filter(key => !OPT_IN_KEYS.includes(key));
 }
 
 /** Proposes goals for `staples` that bring the planned calorie days to the target. */

@@ -1,5 +1,5 @@
 import { fromHundredths, toHundredths } from '../common/decimal';
-import { getReserveGoal } from './goal';
+import { getReserveGoal, isBoughtLast } from './goal';
 import type { Household } from '../household/household';
 import { compareByName, hasPrice, type Item } from '../items/item';
 import { MinimumTree } from '../common/MinimumTree';
@@ -11,6 +11,8 @@ type Candidate = {
   readonly packSize: number;
   readonly goal: number;
   reserve: number;
+  /** True while an item that is bought last waits for the others. */
+  isDeferred: boolean;
 };
 
 export type PackCounts = Map<Candidate, number>;
@@ -27,14 +29,15 @@ export type WeekAllocation = {
 const BULK_STEP_INTERVAL = 16;
 const BISECTION_COUNT = 50;
 
-function getCandidateCoverage({ reserve, goal }: Candidate): number {
-  return reserve < goal ? reserve / goal : Infinity;
+function getCandidateCoverage(candidate: Candidate): number {
+  const { reserve, goal, isDeferred } = candidate;
+  return reserve < goal && !isDeferred ? reserve / goal : Infinity;
 }
 
 /** Returns the unrounded packs that bring `candidate` up to `coverage`. */
 function countPacksToCoverage(candidate: Candidate, coverage: number): number {
-  const { goal, reserve, packSize } = candidate;
-  return Math.max(0, (coverage * goal - reserve) / packSize);
+  const { goal, reserve, packSize, isDeferred } = candidate;
+  return isDeferred ? 0 : Math.max(0, (coverage * goal - reserve) / packSize);
 }
 
 /** Returns the highest coverage that `amount` buys for all of `candidates`. */
@@ -76,13 +79,21 @@ export class ExtraAllocator {
       if (reserve >= goal) continue;
       const price = toHundredths(item.packPrice);
       const packSize = toHundredths(item.packSize);
-      this.candidates.push({ item, price, packSize, goal, reserve });
+      this.candidates.push({
+        item,
+        price,
+        packSize,
+        goal,
+        reserve,
+        isDeferred: isBoughtLast(item),
+      });
     }
     this.candidates.sort(
       (left, right) =>
         left.price - right.price || compareByName(left.item, right.item),
     );
     this.coverages = new MinimumTree(this.candidates.map(getCandidateCoverage));
+    this.releaseDeferredCandidates();
     const weeklyBudget = toHundredths(household.weeklyExtraBudget);
     // Every pack exceeds a zero budget, which can never save for one.
     this.savingsStartIndex =
@@ -126,6 +137,16 @@ export class ExtraAllocator {
     return { packCounts, unspentBudget, savingsPack };
   }
 
+  /** Has no effect until every other candidate is at its goal. */
+  private releaseDeferredCandidates() {
+    if (!this.isFinished()) return;
+    this.candidates.forEach((candidate, index) => {
+      if (!candidate.isDeferred) return;
+      candidate.isDeferred = false;
+      this.coverages.setValue(index, getCandidateCoverage(candidate));
+    });
+  }
+
   private findSavingsIndex(): number {
     return this.coverages.findLowestIndex(
       this.savingsStartIndex,
@@ -140,6 +161,7 @@ export class ExtraAllocator {
     candidate.reserve += packCount * candidate.packSize;
     this.coverages.setValue(index, getCandidateCoverage(candidate));
     packCounts.set(candidate, (packCounts.get(candidate) ?? 0) + packCount);
+    if (candidate.reserve >= candidate.goal) this.releaseDeferredCandidates();
     return packCount * candidate.price;
   }
 

@@ -78,3 +78,12 @@ export function countPacksToGoal(item: StockedItem, household: Target) {
 export function isBelowGoal(item: StockedItem, household: Target): boolean {
   return item.reserveQty < getReserveGoal(item, household);
 }
+
+const LONG_TERM_OIL_KEY = 'long-term-coconut-oil';
+
+/** The catalogue's long-term oil keeps three years, which many plans exceed, so it is bought after every other item. */
+export function isBoughtLast(
+  item: Pick<ItemInput, 'catalogKey' | 'isLongTerm'>,
+): boolean {
+  return item.isLongTerm && item.catalogKey === LONG_TERM_OIL_KEY;
+}

@@ -1,4 +1,5 @@
 import { buildHousehold, buildItem, createSession } from '../../test/factories';
+import { findSavingsTarget } from '../shopping/budget';
 import { buildShoppingLines } from '../shopping/shoppingList';
 import { forecastGoal } from './forecast';
 import { calculateReserveSummary } from './reserve';
@@ -51,4 +52,36 @@ test('a close does not consume a long-term item', async () => {
   const session = await createSession({ items: [WHEAT] });
   await session.closeWeek();
   expect(session.getItem('Wheat').reserveQty).toBe(30);
+});
+
+describe('the catalogue’s long-term oil', () => {
+  const oil = buildItem({
+    name: 'Oil',
+    catalogKey: 'long-term-coconut-oil',
+    isLongTerm: true,
+    longTermGoal: 5,
+    packPrice: 4,
+  });
+  const countPacks = items =>
+    Object.fromEntries(
+      buildShoppingLines(items, household, 0).map(line => [
+        items.find(item => item.id === line.itemId).name,
+        line.packs,
+      ]),
+    );
+
+  test('is not bought from leftover budget while another item is below its goal', () => {
+    const wheat = buildItem({ ...WHEAT, packPrice: 12 });
+    expect(countPacks([oil, wheat])).toEqual({ Wheat: 1 });
+  });
+
+  test('is bought in the shop that completes the other items', () => {
+    const wheat = buildItem({ ...WHEAT, packPrice: 12, reserveQty: 90 });
+    expect(countPacks([oil, wheat])).toEqual({ Wheat: 1, Oil: 2 });
+  });
+
+  test('is not saved for while another item is below its goal', () => {
+    const items = [{ ...oil, packPrice: 50 }, buildItem(WHEAT)];
+    expect(findSavingsTarget(items, household)).toBeNull();
+  });
 });

@@ -10,6 +10,7 @@ import {
 import type { Household } from '../household/household';
 import type { Item } from '../items/item';
 import { ExtraAllocator } from '../reserve/ExtraAllocator';
+import { isBoughtLast } from '../reserve/goal';
 import {
   addWeekBudgets,
   createWeekBudget,
@@ -49,7 +50,11 @@ export function findSavingsTarget(
   const expensiveItems = items.filter(
     item => item.packPrice > household.weeklyExtraBudget,
   );
-  return new ExtraAllocator(expensiveItems, household).getSavingsTarget();
+  // Only an item that is bought last depends on the cheaper items.
+  const relevantItems = expensiveItems.some(isBoughtLast)
+    ? items
+    : expensiveItems;
+  return new ExtraAllocator(relevantItems, household).getSavingsTarget();
 }
 
 function getWeekBudget({ weekBudgets }: Household, weekIndex: number) {

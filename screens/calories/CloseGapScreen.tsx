@@ -3,7 +3,6 @@ import Wheat from 'lucide-react-native/icons/wheat';
 import { useState } from 'react';
 import { View } from 'react-native';
 import { Button } from '../../components/Button';
-import { LoadingState } from '../../components/LoadingState';
 import { Notice } from '../../components/Notice';
 import { StackScreen } from '../../components/Screen';
 import { SectionTitle } from '../../components/SectionTitle';
@@ -12,28 +11,22 @@ import { useToast } from '../../components/toast/useToast';
 import { hasPrice } from '../../domain/items/item';
 import { isOutlasted } from '../../domain/nutrition/staplePlan';
 import { useActions } from '../../hooks/useActions';
-import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useAppSelector } from '../../hooks/useAppSelector';
 import { useBusyAction } from '../../hooks/useBusyAction';
 import { useDiscardGuard } from '../../hooks/useDiscardGuard';
+import type { ScreenProps } from '../../navigation/routes';
 import { selectCalorieSummary } from '../../store/selectors/calories';
-import { useForecast } from '../common/forecast/useForecast';
 import { BalanceRows } from './BalanceRows';
 import { GapHero } from './GapHero';
 import { GapOutcome } from './GapOutcome';
 import { StapleRow } from './StapleRow';
 import { useStapleChoices } from './useStapleChoices';
 
-function GapHeader() {
-  const navigation = useAppNavigation();
-  return <StackHeader title="Close the gap" onBack={navigation.goBack} />;
-}
-
-function GapProposal({ planWeekCount }: { planWeekCount: number | null }) {
+export function CloseGapScreen({ navigation }: ScreenProps<'CloseGap'>) {
   const actions = useActions();
   const toast = useToast();
   const [summary] = useState(useAppSelector(selectCalorieSummary));
-  const choices = useStapleChoices(planWeekCount);
+  const choices = useStapleChoices();
   const { plan, rows, forecast } = choices;
   const leaveScreen = useDiscardGuard(choices.hasTypedPrices);
   const [isPriceRequired, setIsPriceRequired] = useState(false);
@@ -57,7 +50,7 @@ function GapProposal({ planWeekCount }: { planWeekCount: number | null }) {
 
   return (
     <StackScreen
-      header={<GapHeader />}
+      header={<StackHeader title="Close the gap" onBack={navigation.goBack} />}
       footer={
         <>
           <GapOutcome choices={choices} />
@@ -98,18 +91,4 @@ function GapProposal({ planWeekCount }: { planWeekCount: number | null }) {
       {plan.lines.length > 0 && <BalanceRows nutrients={plan.total} />}
     </StackScreen>
   );
-}
-
-/** Waits for the forecast, because the length of the plan decides which staples keep long enough. */
-export function CloseGapScreen() {
-  const forecast = useForecast();
-  if (!forecast) {
-    return (
-      <StackScreen header={<GapHeader />}>
-        <LoadingState label="Working out what you need" />
-      </StackScreen>
-    );
-  }
-  const weekCount = forecast.status === 'noGoal' ? 0 : forecast.weekCount;
-  return <GapProposal planWeekCount={weekCount} />;
 }

@@ -3,6 +3,8 @@ import { CheckRow } from '../../components/CheckRow';
 import { TextField } from '../../components/TextField';
 import { floorRatio } from '../../domain/common/decimal';
 import { hasPrice, type Item } from '../../domain/items/item';
+import type { StapleLine } from '../../domain/nutrition/staplePlan';
+import { isBoughtLast } from '../../domain/reserve/goal';
 import { useAppSelector } from '../../hooks/useAppSelector';
 import {
   formatCount,
@@ -24,14 +26,19 @@ function describeShelfLife({ shelfLifeMonths }: Item): string {
     : `Left out · keeps about ${formatCount(floorRatio(shelfLifeMonths / 12), 'year')}`;
 }
 
+function describeLine({ item, packCount }: StapleLine): string {
+  const quantity = formatWithUnit(packCount * item.packSize, item.unit);
+  return isBoughtLast(item)
+    ? `${quantity} · bought last, to stay fresh`
+    : `${quantity} · ${formatCount(packCount, 'pack')}`;
+}
+
 export function StapleRow({ row, isPriceRequired }: StapleRowProps) {
   const { item, line, isChosen, priceText } = row;
   const currency = useAppSelector(selectCurrency);
   const pack = formatWithUnit(item.packSize, item.unit);
   const unusedCaption = isChosen ? 'None needed' : describeShelfLife(item);
-  const caption = line
-    ? `${formatWithUnit(line.packCount * item.packSize, item.unit)} · ${formatCount(line.packCount, 'pack')}`
-    : unusedCaption;
+  const caption = line ? describeLine(line) : unusedCaption;
   const priceError =
     isPriceRequired && line && !hasPrice(line.item)
       ? (readNumberText(priceText, PRICE_RULES).error ?? 'Add a price')

@@ -17,7 +17,7 @@ import { useTaskResult } from '../common/forecast/useTaskResult';
 import { PRICE_RULES, readNumberText } from '../common/formSchemas';
 
 /** Holds the chosen staples and their typed prices, and derives the proposal and its forecast. */
-export function useStapleChoices(planWeekCount: number | null) {
+export function useStapleChoices() {
   const regionCode = useServices().locale.getRegionCode();
   const formatPrice = useMoneyInputFormat();
   const household = useAppSelector(selectHousehold);
@@ -27,7 +27,7 @@ export function useStapleChoices(planWeekCount: number | null) {
     listStaples(items, household, getUnitSystem(regionCode)),
   );
   const [chosenKeys, setChosenKeys] = useState(() =>
-    getDefaultStapleKeys(staples, planWeekCount),
+    getDefaultStapleKeys(staples),
   );
   const [typedPrices, setTypedPrices] = useState<Record<string, string>>({});
 
