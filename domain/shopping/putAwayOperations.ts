@@ -6,7 +6,7 @@ import {
 } from '../common/decimal';
 import { getLatestEntry, replaceLatestEntry } from '../common/log';
 import { groupBy } from '../common/sections';
-import type { Item } from '../items/item';
+import { getStorageMode, type Item } from '../items/item';
 import { getUnitFactor } from '../items/packs';
 import {
   indexItemsById,
@@ -79,8 +79,9 @@ export function planPutAway(
       packSize: getPacksQuantity(latest, item),
       purchaseDates: regular.map(purchase => purchase.boughtOn),
     };
+    const canSwap = isCaughtUp && getStorageMode(item) === 'rotating';
     const swap =
-      isCaughtUp && newPacks ? proposeSwap(item, newPacks, today) : null;
+      canSwap && newPacks ? proposeSwap(item, newPacks, today) : null;
 
     if (swap) plan.swaps.push(swap);
     if (extra.length > 0) {
