@@ -1,7 +1,12 @@
 import { addDecimals } from '../domain/common/decimal';
-import { sumBatches } from '../domain/stock/batch';
+import { getOtherArea, sumBatches } from '../domain/stock/batch';
+import { getQuantityIn } from '../domain/stock/stock';
 import { getTotalQuantity } from '../domain/reserve/reserve';
-import { assertForAnySession } from '../test/arbitraries';
+import {
+  assertForAnyAction,
+  assertForAnySession,
+  prepareSwap,
+} from '../test/arbitraries';
 import { readStoredRecords } from '../test/readStoredRecords';
 
 function ignoreUpdateTimes(records) {
@@ -31,23 +36,32 @@ test('batches sum to both quantities', () =>
     }
   }));
 
-test('a move keeps the total', () =>
-  assertForAnySession(async (session, quantity) => {
-    const totals = session.records.items.map(getTotalQuantity);
+test('a move shifts its quantity and keeps the total', () =>
+  assertForAnyAction(async (session, quantity) => {
+    let moveCount = 0;
     for (const [index, item] of session.records.items.entries()) {
-      await session.actions.moveStock(
-        item.id,
-        quantity,
-        index % 2 ? 'pantry' : 'reserve',
+      const destination = index % 2 ? 'pantry' : 'reserve';
+      const isMovable =
+        !item.archived &&
+        getQuantityIn(item, getOtherArea(destination)) >= quantity;
+      await session.actions.moveStock(item.id, quantity, destination);
+      const movedItem = session.records.items[index];
+      expect(getQuantityIn(movedItem, destination)).toBe(
+        addDecimals(getQuantityIn(item, destination), isMovable ? quantity : 0),
       );
+      expect(getTotalQuantity(movedItem)).toBe(getTotalQuantity(item));
+      if (isMovable) moveCount++;
     }
-    expect(session.records.items.map(getTotalQuantity)).toEqual(totals);
+    return moveCount > 0;
   }));
 
 test('a close accounts for the whole weekly use', () =>
-  assertForAnySession(async session => {
+  assertForAnyAction(async session => {
+    const closeCount = session.records.weekCloses.count;
     await session.closeWeek();
-    for (const entry of session.records.weekCloses.recent.at(-1).entries) {
+    expect(session.records.weekCloses.count).toBe(closeCount + 1);
+    const { entries } = session.records.weekCloses.recent.at(-1);
+    for (const entry of entries) {
       const item = session.records.items.find(({ id }) => id === entry.itemId);
       expect(
         addDecimals(
@@ -56,16 +70,19 @@ test('a close accounts for the whole weekly use', () =>
         ),
       ).toBe(item.weeklyUse);
     }
+    return entries.length > 0;
   }));
 
 test('a swap changes neither quantity', () =>
   assertForAnySession(async session => {
     const getQuantities = () =>
       session.records.items.map(item => [item.pantryQty, item.reserveQty]);
-    await session.advanceDays(7);
+    await prepareSwap(session);
     await session.buyList();
     const quantities = getQuantities();
+    const { pantryBatches } = session.getItem('Rice');
     await session.actions.putAway();
+    expect(session.getItem('Rice').pantryBatches).not.toEqual(pantryBatches);
     expect(getQuantities()).toEqual(quantities);
   }));
 
@@ -81,12 +98,13 @@ test('storage holds what memory holds', () =>
 
 test('undoing a confirm and its swaps restores the records', () =>
   assertForAnySession(async session => {
-    await session.advanceDays(7);
-    await session.actions.generateList();
-    await session.actions.setAllLinesChecked(true);
+    await prepareSwap(session);
     const before = await readStoredRecords(session.storage);
     await session.buyList();
     await session.actions.putAway();
+    expect(session.getItem('Rice').pantryBatches).toMatchObject([
+      { storedOn: '2026-01-01' },
+    ]);
     await session.actions.undoConfirm();
     expect(await readStoredRecords(session.storage)).toEqual({
       ...ignoreUpdateTimes(before),
@@ -98,6 +116,7 @@ test('undoing a close restores the records', () =>
   assertForAnySession(async session => {
     const before = await readStoredRecords(session.storage);
     await session.closeWeek();
+    expect(session.records.weekCloses.count).toBe(before.weekCloses.count + 1);
     await session.actions.undoClose();
     expect(await readStoredRecords(session.storage)).toEqual({
       ...ignoreUpdateTimes(before),

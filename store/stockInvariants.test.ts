@@ -6,7 +6,9 @@ import {
 } from '../domain/reserve/reserve';
 import { diffStock } from '../domain/stock/stockDelta';
 import {
+  assertForAnyAction,
   assertForAnySession,
+  prepareSwap,
   householdArbitrary,
   hundredths,
   PROPERTY_OPTIONS,
@@ -39,18 +41,22 @@ async function moveEveryItem(session, quantity) {
 }
 
 test('a move alters no date', () =>
-  assertForAnySession(async (session, quantity) => {
+  assertForAnyAction(async (session, quantity) => {
+    const { items } = session.records;
     const expected = sumByDates(session);
     await moveEveryItem(session, quantity);
     expect(sumByDates(session)).toEqual(expected);
+    return diffStock(items, session.records.items).length > 0;
   }));
 
 test('a swap alters no date', () =>
   assertForAnySession(async session => {
-    await session.advanceDays(7);
+    await prepareSwap(session);
     await session.buyList();
+    const { items } = session.records;
     const expected = sumByDates(session);
     await session.actions.putAway();
+    expect(diffStock(items, session.records.items)).not.toEqual([]);
     expect(sumByDates(session)).toEqual(expected);
   }));
 
@@ -69,7 +75,7 @@ test('a unit change alters no date', () =>
   }));
 
 test('reversing moves and counts restores every batch', () =>
-  assertForAnySession(async (session, quantity) => {
+  assertForAnyAction(async (session, quantity) => {
     const listBatches = () =>
       session.records.items.map(item => [
         item.pantryBatches,
@@ -81,8 +87,10 @@ test('reversing moves and counts restores every batch', () =>
     await session.actions.saveStockCounts(
       getActiveItems(session).map(({ id }) => ({ id, reserveQty: quantity })),
     );
-    await session.actions.reverseStock(diffStock(items, session.records.items));
+    const deltas = diffStock(items, session.records.items);
+    await session.actions.reverseStock(deltas);
     expect(listBatches()).toEqual(expected);
+    return deltas.length > 0;
   }));
 
 test('Confirm adds what a line showed, whatever its item’s pack and unit become', () =>
@@ -149,6 +157,9 @@ test('a unit change alters the Dashboard’s figures by no more than rounding to
             unit: units[1],
           });
         }
+        expect(session.records.items.map(item => item.unit)).toEqual(
+          items.map(item => item.units[1]),
+        );
         const { progress, everydayWeeks } = getSummary();
         expect(progress).toBeCloseTo(expected.progress, 2);
         expect(

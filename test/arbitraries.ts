@@ -1,4 +1,6 @@
 import fc from 'fast-check';
+import { addCalendarDays } from '../domain/common/dates';
+import { getWeekStatus } from '../domain/weeks/weekStatus';
 import { buildHousehold, buildItem, createSession } from './factories';
 
 export const PROPERTY_OPTIONS = { seed: 20270111, numRuns: 100 };
@@ -52,7 +54,7 @@ const STEPS = {
   generate: session => session.actions.generateList(),
   updateList: session => session.actions.updateList(),
   saveUp: session => session.actions.saveUp(),
-  tickAll: session => session.actions.setAllLinesChecked(true),
+  checkAll: session => session.actions.setAllLinesChecked(true),
   undoConfirm: session => session.actions.undoConfirm(),
   undoClose: session => session.actions.undoClose(),
   moveToPantry: (session, index, quantity) =>
@@ -125,4 +127,33 @@ export function assertForAnySession(check) {
     ),
     { ...PROPERTY_OPTIONS, numRuns: 50 },
   );
+}
+
+/**
+ * Like `assertForAnySession`, for an action that some households cannot take.
+ * `check` resolves whether its action changed anything, which one run must.
+ */
+export async function assertForAnyAction(check) {
+  let changeCount = 0;
+  await assertForAnySession(async (session, quantity) => {
+    if (await check(session, quantity)) changeCount++;
+  });
+  expect(changeCount).toBeGreaterThan(0);
+}
+
+/** Leaves a checked list with a new item, Rice, whose reserve is near its date, so that putting it away swaps it. */
+export async function prepareSwap(session) {
+  const { today } = session.store.getState();
+  const bestBefore = addCalendarDays(today, 42);
+  const reserveBatches = [{ quantity: 5, storedOn: '2026-01-01', bestBefore }];
+  await session.actions.discardList();
+  const { overdueWeekCount } = getWeekStatus(session.records, today);
+  for (let index = 0; index < overdueWeekCount; index++) {
+    await session.closeWeek();
+  }
+  await session.actions.addItems([
+    buildItem({ reserveQty: 5, reserveBatches }),
+  ]);
+  await session.actions.generateList();
+  await session.actions.setAllLinesChecked(true);
 }
