@@ -2,7 +2,7 @@ import { getConversionFactor } from '../units/units';
 import type { ItemInput, Pack } from './item';
 import { convertMeasurement, type Measurement } from './itemEditing';
 import { getUnitFactor, type UnitBasis } from './packs';
-import { scaleQuantity } from './unitChange';
+import { scaleQuantity, scaleWeeklyUse } from './unitChange';
 
 const QUANTITY_FIELDS = [
   'packSize',
@@ -12,12 +12,23 @@ const QUANTITY_FIELDS = [
   'longTermGoal',
 ] as const;
 export type QuantityField = (typeof QUANTITY_FIELDS)[number];
+type RestatedField = QuantityField | 'otherPacks';
+
+/** The share of a quantity that rounding to two decimals may add or lose. */
+const MAX_ROUNDING_ERROR = 0.02;
+
+/** Their error recurs with every week or pack. The error of the others is measured against at least one pack. */
+const MULTIPLIED_FIELDS: readonly RestatedField[] = [
+  'packSize',
+  'weeklyUse',
+  'otherPacks',
+];
 
 /** What a unit change did to the quantities, from the most to the least in need of a check. */
 const UNIT_CHANGE_RESULTS = [
+  'rounded',
   'unconverted',
   'kept',
-  'rounded',
   'converted',
 ] as const;
 export type UnitChangeResult = (typeof UNIT_CHANGE_RESULTS)[number];
@@ -33,6 +44,8 @@ export type Restatement = {
   /** Omits the fields whose text stays. */
   quantities: Map<QuantityField, number>;
   otherPacks: Pack[];
+  /** The fields that rounding changed by over `MAX_ROUNDING_ERROR`. They must not be saved. */
+  roundedFields: RestatedField[];
   /** Null when there is no quantity. */
   result: UnitChangeResult | null;
 };
@@ -56,18 +69,27 @@ function isMeantForUnit(
   return getDistance(typed.quantity) <= getDistance(typed.quantity * factor);
 }
 
-function restateQuantity(
-  quantity: number,
-  source: UnitBasis,
+function restateEntry(
+  field: RestatedField,
+  entry: Entry,
   target: UnitBasis,
 ): { quantity: number; result: UnitChangeResult } {
-  const converted = convertMeasurement({ ...source, quantity }, target.unit);
-  if (!converted) {
-    const factor = getUnitFactor(source, target);
-    return { quantity: scaleQuantity(quantity, factor), result: 'unconverted' };
+  const factor = getUnitFactor(entry, target);
+  const quantity =
+    field === 'weeklyUse'
+      ? scaleWeeklyUse({ ...entry, weeklyUse: entry.quantity }, factor)
+      : scaleQuantity(entry.quantity, factor);
+  if (getConversionFactor(entry.unit, target.unit) === null) {
+    return { quantity, result: 'unconverted' };
   }
-  const result = converted.isApproximate ? 'rounded' : 'converted';
-  return { quantity: converted.quantity, result };
+  const exact = entry.quantity * factor;
+  const reference = MULTIPLIED_FIELDS.includes(field)
+    ? exact
+    : Math.max(exact, target.packSize);
+  const isRounded =
+    entry.origin !== 'suggested' &&
+    Math.abs(quantity - exact) > reference * MAX_ROUNDING_ERROR;
+  return { quantity, result: isRounded ? 'rounded' : 'converted' };
 }
 
 /**
@@ -142,24 +164,34 @@ export class QuantityEntries {
     const results = new Set<UnitChangeResult>();
     if (this.resolveTypedEntries(basis.unit)) results.add('kept');
     const packEntry = this.entries.get('packSize');
-    const pack = packEntry && convertMeasurement(packEntry, basis.unit);
-    const target = { ...basis, packSize: pack?.quantity ?? basis.packSize };
+    const packSize = packEntry && convertMeasurement(packEntry, basis.unit);
+    const target = { ...basis, packSize: packSize ?? basis.packSize };
+
+    const roundedFields = new Set<RestatedField>();
+    function restateField(field: RestatedField, entry: Entry): number {
+      const { quantity, result } = restateEntry(field, entry, target);
+      if (result === 'rounded') roundedFields.add(field);
+      results.add(result);
+      return quantity;
+    }
 
     const quantities = new Map<QuantityField, number>();
     for (const [field, entry] of this.entries) {
       if (entry.origin === 'typed') continue;
-      const restated = restateQuantity(entry.quantity, entry, target);
-      results.add(restated.result);
-      if (field !== 'packSize' || pack) {
-        quantities.set(field, restated.quantity);
-      }
+      const quantity = restateField(field, entry);
+      if (field !== 'packSize' || packSize) quantities.set(field, quantity);
     }
-    const otherPacks = this.packEntries.packs.map(otherPack => ({
-      ...otherPack,
-      size: restateQuantity(otherPack.size, this.packEntries, target).quantity,
+    const { packs, ...packBasis } = this.packEntries;
+    const otherPacks = packs.map(pack => ({
+      ...pack,
+      size: restateField('otherPacks', { ...packBasis, quantity: pack.size }),
     }));
-    const result = UNIT_CHANGE_RESULTS.find(value => results.has(value));
-    return { quantities, otherPacks, result: result ?? null };
+    return {
+      quantities,
+      otherPacks,
+      roundedFields: [...roundedFields],
+      result: UNIT_CHANGE_RESULTS.find(value => results.has(value)) ?? null,
+    };
   }
 
   /** Decides the unit of each number typed in another unit. Returns true when one is relabelled as `unit`. */

@@ -42,11 +42,11 @@ test.each([
 });
 
 test.each([
-  [1.5, 'kg', 'g', { quantity: 1500, isApproximate: false }],
-  [1, 'kg', 'lb', { quantity: 2.2, isApproximate: false }],
-  [14, 'g', 'kg', { quantity: 0.01, isApproximate: true }],
-  [2, 'g', 'kg', { quantity: 0.01, isApproximate: true }],
-  [0, 'g', 'can', { quantity: 0, isApproximate: false }],
+  [1.5, 'kg', 'g', 1500],
+  [1, 'kg', 'lb', 2.2],
+  [14, 'g', 'kg', 0.01],
+  [2, 'g', 'kg', 0.01],
+  [0, 'g', 'can', 0],
   [1, 'kg', 'L', null],
 ])('converts %d %s to %s', (quantity, unit, toUnit, expected) => {
   expect(convertMeasurement({ quantity, unit }, toUnit)).toEqual(expected);

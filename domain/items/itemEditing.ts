@@ -2,11 +2,10 @@ import { CATEGORIES, DEFAULT_CATEGORY, type ItemKind } from './categories';
 import { divideDecimals, roundDecimal } from '../common/decimal';
 import type { ItemInput, StorageMode } from './item';
 import { getConversionFactor, type UnitSystem } from '../units/units';
+import { scaleQuantity } from './unitChange';
 
 export type Measurement = { quantity: number; unit: string };
 
-const MIN_QUANTITY = 0.01;
-const MAX_ROUNDING_ERROR = 0.05;
 const MAX_PACK_WEEKS_ERROR = 0.1;
 const WHOLE_WEEKS_TOLERANCE = 0.02;
 const DEFAULT_FOOD_UNITS = { metric: 'kg', us: 'lb' };
@@ -92,22 +91,12 @@ export function isPackRateTooCoarse({
   return error > packWeeks * MAX_PACK_WEEKS_ERROR;
 }
 
-/**
- * Returns the quantity in `toUnit`, or null when no conversion exists. A
- * positive quantity never becomes 0. `isApproximate` is set when two decimals
- * of `toUnit` are too coarse for it.
- */
+/** Returns the quantity in `toUnit`, or null when no conversion exists. A positive quantity never becomes 0. */
 export function convertMeasurement(
   { quantity, unit }: Measurement,
   toUnit: string,
-): { quantity: number; isApproximate: boolean } | null {
-  if (quantity === 0) return { quantity, isApproximate: false };
+): number | null {
+  if (quantity === 0) return 0;
   const factor = getConversionFactor(unit, toUnit);
-  if (factor === null) return null;
-  const exact = quantity * factor;
-  const rounded = Math.max(MIN_QUANTITY, roundDecimal(exact));
-  return {
-    quantity: rounded,
-    isApproximate: Math.abs(rounded - exact) > exact * MAX_ROUNDING_ERROR,
-  };
+  return factor === null ? null : scaleQuantity(quantity, factor);
 }

@@ -18,10 +18,11 @@ import {
   replaceItems,
 } from '../records';
 import { RuleError } from '../RuleError';
+import { canJoinGroup } from '../shopping/shoppingLine';
 import { setQuantities, setStock, type Stock } from '../stock/stock';
 import { assertUnique } from './duplicates';
 import { findPackByBarcode } from './packs';
-import { convertItem, convertLine } from './unitChange';
+import { convertCalorieLabel, convertItem, convertLine } from './unitChange';
 
 /** An area without batches gets one for its quantity, stored today. */
 export type NewItem = ItemInput & Stock;
@@ -99,6 +100,9 @@ function applyItemChanges(
 ): Item {
   const converted = convertItem(item, changes);
   const input = itemInputSchema.parse({ ...converted, ...changes });
+  if (input.calorieLabel) {
+    input.calorieLabel = convertCalorieLabel(input.calorieLabel, item, input);
+  }
   const {
     pantryBatches = converted.pantryBatches,
     reserveBatches = converted.reserveBatches,
@@ -112,19 +116,20 @@ function applyItemChanges(
   return itemSchema.parse(setQuantities(rebatched, input, context));
 }
 
-function convertOpenLines(
+/** Converts the lines of the updated items, and removes unchecked ones from a group that their item has left. */
+function updateOpenLines(
   records: Records,
   updatedById: ReadonlyMap<string, Item>,
 ): Records {
   const { openList } = records;
   if (!openList) return records;
-  const lines = openList.lines.map(line => {
+  const lines = openList.lines.flatMap(line => {
     const updatedItem = updatedById.get(line.itemId);
-    return updatedItem
-      ? convertLine(line, getActiveItem(records, line.itemId), updatedItem)
-      : line;
+    if (!updatedItem) return line;
+    if (!line.checked && !canJoinGroup(updatedItem, line.group)) return [];
+    return convertLine(line, getActiveItem(records, line.itemId), updatedItem);
   });
-  const isChanged = lines.some((line, index) => line !== openList.lines[index]);
+  const isChanged = openList.lines.some((line, index) => line !== lines[index]);
   return isChanged ? { ...records, openList: { ...openList, lines } } : records;
 }
 
@@ -139,7 +144,7 @@ export function updateItems(
   const updatedById = indexItemsById(updatedItems);
   const otherItems = records.items.filter(item => !updatedById.has(item.id));
   assertUnique(otherItems, updatedItems);
-  return replaceItems(convertOpenLines(records, updatedById), updatedItems);
+  return replaceItems(updateOpenLines(records, updatedById), updatedItems);
 }
 
 export function updateItem(

@@ -18,7 +18,7 @@ export type Product = {
 
 /** Returns the size of `product` in the unit of `item`, or null when it is unknown or has no conversion. */
 export function getProductSize({ size }: Product, item: ItemInput) {
-  return (size && convertMeasurement(size, item.unit)?.quantity) ?? null;
+  return size && convertMeasurement(size, item.unit);
 }
 
 /** Returns the changes that give `item` the pack. A pack of that size without a barcode takes it over. */

@@ -1,16 +1,55 @@
-import { multiplyDecimal } from '../common/decimal';
+import {
+  divideDecimals,
+  floorRatio,
+  fromHundredths,
+  multiplyDecimal,
+  toHundredths,
+} from '../common/decimal';
 import type { ShoppingLine } from '../shopping/shoppingLine';
 import { scaleBatches } from '../stock/batches';
 import { getConversionFactor } from '../units/units';
-import type { Item, ItemInput } from './item';
+import { BUY_INTERVALS, type Item, type ItemInput } from './item';
 import { getUnitFactor, type UnitBasis } from './packs';
 
 const MIN_QUANTITY = 0.01;
+const MAX_BUY_INTERVAL = Math.max(...BUY_INTERVALS);
 
 /** A positive quantity never becomes 0. */
 export function scaleQuantity(quantity: number, factor: number): number {
   if (quantity === 0) return 0;
   return Math.max(MIN_QUANTITY, multiplyDecimal(quantity, factor));
+}
+
+/**
+ * A weekly use that fills a buying interval with whole packs follows the
+ * rounded pack, rounded down, so that the list needs no further pack: two
+ * packs of 1 kg are 4.4 lb, because 4.41 lb would take a third of 2.2 lb.
+ */
+export function scaleWeeklyUse(
+  { weeklyUse, packSize }: Pick<ItemInput, 'weeklyUse' | 'packSize'>,
+  factor: number,
+): number {
+  const packCount = divideDecimals(weeklyUse, packSize);
+  if (weeklyUse === 0 || !Number.isInteger(packCount * MAX_BUY_INTERVAL)) {
+    return scaleQuantity(weeklyUse, factor);
+  }
+  const hundredths = toHundredths(scaleQuantity(packSize, factor)) * packCount;
+  return Math.max(MIN_QUANTITY, fromHundredths(floorRatio(hundredths)));
+}
+
+/** Restates a label that converts to `before.unit` but not to `after.unit`, so that a pack keeps its calories. */
+export function convertCalorieLabel(
+  label: ItemInput['calorieLabel'],
+  before: UnitBasis,
+  after: UnitBasis,
+): ItemInput['calorieLabel'] {
+  if (!label || getConversionFactor(label.unit, after.unit) !== null) {
+    return label;
+  }
+  const labelFactor = getConversionFactor(label.unit, before.unit);
+  if (labelFactor === null) return label;
+  const quantity = label.quantity * labelFactor * getUnitFactor(before, after);
+  return { ...label, quantity, unit: after.unit };
 }
 
 /**
@@ -31,7 +70,7 @@ export function convertItem(item: Item, changes: Partial<ItemInput>): Item {
     ...item,
     unit,
     packSize: scaleQuantity(item.packSize, factor),
-    weeklyUse: scaleQuantity(item.weeklyUse, factor),
+    weeklyUse: scaleWeeklyUse(item, factor),
     longTermGoal: item.longTermGoal && scaleQuantity(item.longTermGoal, factor),
     otherPacks: item.otherPacks.map(pack => ({
       ...pack,

@@ -15,9 +15,10 @@ const KIND_OPTIONS = [
 ] as const;
 
 function DraftCaloriesField({ form: { control }, controller }: ItemFormProps) {
+  const draft = useWatch({ control, compute: toDraftItem });
   return (
     <CaloriesField
-      item={useWatch({ control, compute: toDraftItem })}
+      item={controller.restateCalorieLabel(draft)}
       onChange={calorieLabel => controller.setValues({ calorieLabel })}
     />
   );

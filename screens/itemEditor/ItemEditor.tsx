@@ -52,9 +52,8 @@ export function ItemEditor({
   });
   const [submitForm, isSaving] = useBusyAction(
     form.handleSubmit(async input => {
-      if (checkUniqueness(input) && (await saveItem(input))) {
-        leaveScreen();
-      }
+      const isValid = controller.validateRounding() && checkUniqueness(input);
+      if (isValid && (await saveItem(input))) leaveScreen();
     }),
   );
 

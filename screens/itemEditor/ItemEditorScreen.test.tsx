@@ -366,11 +366,17 @@ describe('a stored item', () => {
     expectValue('Pack size', '500');
   });
 
-  test('does not convert a small quantity to 0', async () => {
-    await editRice({ unit: 'g', packSize: 500, weeklyUse: 2 });
+  test('refuses a unit that rounds the weekly use, until that is typed', async () => {
+    const { saveRice } = await editRice({
+      unit: 'g',
+      packSize: 500,
+      weeklyUse: 14,
+    });
     await chooseUnit('kg');
-    expectValue('Weekly use', '0.01');
-    expectText('Check the amounts');
+    expect(await saveRice()).toMatchObject({ unit: 'g', weeklyUse: 14 });
+    expectText('Needs a smaller unit');
+    await fillField('Weekly use', '0.02');
+    expect(await saveRice()).toMatchObject({ unit: 'kg', weeklyUse: 0.02 });
   });
 
   test('asks for a check after a change to a custom unit', async () => {

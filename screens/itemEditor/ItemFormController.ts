@@ -13,9 +13,15 @@ import {
   type QuantityField,
   type UnitChangeResult,
 } from '../../domain/items/QuantityEntries';
+import { convertCalorieLabel } from '../../domain/items/unitChange';
 import type { FieldFormats } from '../common/packs/useFieldFormats';
 import { DEFAULT_SHELF_LIFE_UNITS, toFormValues } from './formValues';
-import type { ItemForm, ItemFormValues } from './itemFormSchema';
+import {
+  getHiddenFields,
+  type ItemForm,
+  type ItemFormValues,
+  SMALLER_UNIT_MESSAGE,
+} from './itemFormSchema';
 
 type ControllerOptions = {
   form: ItemForm;
@@ -29,13 +35,15 @@ export class ItemFormController {
   private readonly form: ItemForm;
   private readonly formats: FieldFormats;
   private readonly entries: QuantityEntries;
+  private readonly initialBasis: UnitBasis;
   /** The one of the two linked fields that was entered last. The other is derived from it. */
   private rateField: 'weeklyUse' | 'packWeeks' = 'weeklyUse';
 
   constructor({ form, knownFields, formats }: ControllerOptions) {
     this.form = form;
     this.formats = formats;
-    this.entries = new QuantityEntries(knownFields, this.getBasis());
+    this.initialBasis = this.getBasis();
+    this.entries = new QuantityEntries(knownFields, this.initialBasis);
   }
 
   setValues(values: Partial<ItemFormValues>): void {
@@ -71,7 +79,28 @@ export class ItemFormController {
   /** Returns null when no quantity has been entered. */
   changeUnit(unit: string): UnitChangeResult | null {
     this.setValues({ unit });
-    return this.restateQuantities();
+    const result = this.restateQuantities();
+    this.validateRounding();
+    return result;
+  }
+
+  /** Marks each visible quantity that the unit rounds too much, until it is typed. Returns true when there is none. */
+  validateRounding(): boolean {
+    const hiddenFields = getHiddenFields(this.form.getValues('storageMode'));
+    const invalidFields = this.entries
+      .restateQuantities(this.getBasis())
+      .roundedFields.filter(field => !hiddenFields.includes(field));
+    for (const field of invalidFields) {
+      this.form.setError(field, { message: SMALLER_UNIT_MESSAGE });
+    }
+    return invalidFields.length === 0;
+  }
+
+  /** Returns `draft` with its calorie label in the draft's unit. */
+  restateCalorieLabel(draft: ItemInput): ItemInput {
+    const { calorieLabel: label } = draft;
+    const calorieLabel = convertCalorieLabel(label, this.initialBasis, draft);
+    return { ...draft, calorieLabel };
   }
 
   /** Only food is kept in long-term storage. */

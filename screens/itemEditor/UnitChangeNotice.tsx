@@ -9,7 +9,7 @@ export function UnitChangeNotice({ result, unit }: UnitChangeNoticeProps) {
   const pluralUnit = inflectUnit(0, unit);
   const text = {
     converted: `The amounts were converted to ${pluralUnit}.`,
-    rounded: `Some are very small in ${pluralUnit} and had to be rounded.`,
+    rounded: `Some are too small to count in ${pluralUnit}. Choose a smaller unit, or type them yourself.`,
     kept: `The numbers you typed now count in ${pluralUnit}.`,
     unconverted: `Enter the pack size in ${pluralUnit}, and the other amounts will follow it.`,
   }[result];

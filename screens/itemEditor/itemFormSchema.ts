@@ -27,6 +27,7 @@ import {
 import { createBarcodeTextSchema } from '../common/packs/barcodeTextSchema';
 
 export const REPEATED_BARCODE_MESSAGE = 'Another pack has that barcode';
+export const SMALLER_UNIT_MESSAGE = 'Needs a smaller unit';
 
 /** Accepts the values of `initialItem` that could not be typed: stock past the limit, and any barcode. */
 function createFieldsSchema(initialItem: ItemInput) {
@@ -64,11 +65,14 @@ function createFieldsSchema(initialItem: ItemInput) {
 export type ItemFormValues = z.input<ReturnType<typeof createFieldsSchema>>;
 export type ItemForm = UseFormReturn<ItemFormValues, unknown, ItemInput>;
 
+export function getHiddenFields(mode: StorageMode): (keyof ItemFormValues)[] {
+  return mode === 'longTerm' ? ['weeklyUse', 'packWeeks'] : ['longTermGoal'];
+}
+
 /** Text in a hidden field could not be corrected, so it is neither validated nor saved. */
 function clearHiddenFields(values: ItemFormValues): ItemFormValues {
-  return values.storageMode === 'longTerm'
-    ? { ...values, weeklyUse: '', packWeeks: '' }
-    : { ...values, longTermGoal: '' };
+  const entries = getHiddenFields(values.storageMode).map(field => [field, '']);
+  return { ...values, ...Object.fromEntries(entries) };
 }
 
 /** Returns `initialMonthCount` for the text that shows it, which may be rounded to whole days. */
@@ -111,8 +115,7 @@ export function createItemFormSchema(initialItem: ItemInput) {
       for (const issue of error.issues) context.addIssue({ ...issue });
       return z.NEVER;
     }
-    if (isPackRateTooCoarse(data))
-      addError('packWeeks', 'Needs a smaller unit');
+    if (isPackRateTooCoarse(data)) addError('packWeeks', SMALLER_UNIT_MESSAGE);
     if (
       data.barcode &&
       data.otherPacks.some(pack => pack.barcode === data.barcode)

@@ -1,6 +1,6 @@
 import Plus from 'lucide-react-native/icons/plus';
 import { useState } from 'react';
-import { useWatch } from 'react-hook-form';
+import { useFormState, useWatch } from 'react-hook-form';
 import { Button } from '../../../components/Button';
 import { Field } from '../../../components/Field';
 import { ListRow } from '../../../components/ListRow';
@@ -33,6 +33,10 @@ export function OtherPacksField({
   const [packs, unit, catalogKey] = useWatch({
     control: form.control,
     name: ['otherPacks', 'unit', 'catalogKey'],
+  });
+  const { errors } = useFormState({
+    control: form.control,
+    name: 'otherPacks',
   });
   /** `packs.length` for a new pack. */
   const [editedIndex, setEditedIndex] = useState<number | null>(null);
@@ -73,7 +77,7 @@ export function OtherPacksField({
   return (
     <>
       {packs.length > 0 && (
-        <Field label="Other packs">
+        <Field label="Other packs" error={errors.otherPacks?.message}>
           <RowGroup>
             {packs.map((pack, index) => (
               <ListRow
