@@ -1,4 +1,4 @@
-import { buildEmergencyItem, createSession } from '../../test/factories';
+import { buildEmergencyItem, createSession, TODAY } from '../../test/factories';
 
 test('setStoredWater saves the litres', async () => {
   const session = await createSession();
@@ -91,10 +91,13 @@ describe('emergency food', () => {
     ]);
   });
 
-  test('deleteEmergencyItem removes only that entry', async () => {
+  test('deleteEmergencyItem marks only that entry as deleted', async () => {
     const session = await createSession({ emergencyItems: [{}, {}] });
     const [first, second] = session.records.emergencyItems;
     await session.actions.deleteEmergencyItem(first.id);
-    expect(session.records.emergencyItems).toEqual([second]);
+    expect(session.records.emergencyItems).toEqual([
+      { ...first, deletedOn: TODAY },
+      second,
+    ]);
   });
 });
