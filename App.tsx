@@ -10,6 +10,7 @@ import { ToastProvider } from './components/toast/ToastProvider';
 import { AppContext } from './hooks/AppContext';
 import { useAppLifecycle } from './hooks/useAppLifecycle';
 import { useAppSelector } from './hooks/useAppSelector';
+import { useDeviceLocale } from './hooks/useDeviceLocale';
 import { useReminderSchedule } from './hooks/useReminderSchedule';
 import { PhaseNavigator } from './navigation/PhaseNavigator';
 import { CrashScreen } from './screens/recovery/CrashScreen';
@@ -29,6 +30,7 @@ export function App({ services }: { services: Services }) {
     () => ({ services, store: createAppStore(services) }),
     [services],
   );
+  const { language, numberTag } = useDeviceLocale(services.locale);
   const isDark = useColorScheme() === 'dark';
 
   return (
@@ -37,7 +39,8 @@ export function App({ services }: { services: Services }) {
       <SafeAreaProvider>
         <KeyboardProvider>
           <AppContext value={environment}>
-            <ToastProvider>
+            {/* Text subscribes to no context, so a new locale remounts it. */}
+            <ToastProvider key={`${language} ${numberTag}`}>
               <DialogProvider>
                 <ErrorBoundary FallbackComponent={CrashScreen}>
                   <AppContent />

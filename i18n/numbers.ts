@@ -1,22 +1,29 @@
+import { plural } from '@lingui/core/macro';
 import pluralize from 'pluralize';
 import { memoizeByValue } from '../domain/common/memoize';
-import { toShelfLife } from '../domain/items/shelfLife';
+import { type ShelfLifeUnit, toShelfLife } from '../domain/items/shelfLife';
 import { roundDuration, toPercent } from '../domain/reserve/rounding';
 import { getDisplayUnit } from '../domain/units/displayUnit';
 import { convertQuantity } from '../domain/units/units';
 import { inflectUnit } from './labels';
+import { getLocale, memoizeByLocale } from './locale';
 
 export { inflectUnit };
 
 const NO_VALUE = '—';
 
-const decimalFormat = new Intl.NumberFormat(undefined, {
-  maximumFractionDigits: 2,
-});
+const getDecimalFormat = memoizeByLocale(
+  () =>
+    new Intl.NumberFormat(getLocale().numberTag, { maximumFractionDigits: 2 }),
+);
 
-const getCurrencyFormat = memoizeByValue(
+const getPercentFormat = memoizeByLocale(
+  () => new Intl.NumberFormat(getLocale().numberTag, { style: 'percent' }),
+);
+
+const getCurrencyFormat = memoizeByLocale(
   (currency: string, omitsDecimals: boolean) =>
-    new Intl.NumberFormat(undefined, {
+    new Intl.NumberFormat(getLocale().numberTag, {
       style: 'currency',
       currency,
       ...(omitsDecimals && {
@@ -29,7 +36,7 @@ const getCurrencyFormat = memoizeByValue(
 const getPlural = memoizeByValue((noun: string) => pluralize.plural(noun));
 
 export function formatNumber(value: number): string {
-  return decimalFormat.format(value);
+  return getDecimalFormat().format(value);
 }
 
 /** Formats a value for a text field: no grouping, so that `parseDecimal` reads it back. */
@@ -82,10 +89,36 @@ export function formatQuantityPair(
   ];
 }
 
+/** "1 day", "3.5 months". */
+export function formatTimeSpan(
+  count: number,
+  unit: ShelfLifeUnit | 'week',
+): string {
+  const number = formatNumber(count);
+  switch (unit) {
+    case 'day':
+      return plural(count, { one: `${number} day`, other: `${number} days` });
+    case 'week':
+      return plural(count, { one: `${number} week`, other: `${number} weeks` });
+    case 'month':
+      return plural(count, {
+        one: `${number} month`,
+        other: `${number} months`,
+      });
+    case 'year':
+      return plural(count, { one: `${number} year`, other: `${number} years` });
+  }
+}
+
+/** "1 item", "3 items", on its own. A sentence has its own `plural`. */
+export function formatItemCount(count: number): string {
+  return plural(count, { one: '# item', other: '# items' });
+}
+
 /** "5 days", "18 months", "30 years". */
 export function formatShelfLife(monthCount: number): string {
   const { count, unit } = toShelfLife(monthCount);
-  return formatCount(count, unit);
+  return formatTimeSpan(count, unit);
 }
 
 /** Uses the currency's own decimals: "$2.00", "¥500". */
@@ -104,11 +137,13 @@ export function getCurrencySymbol(currency: string): string {
 }
 
 export function formatPercent(ratio: number | null): string {
-  return ratio === null ? NO_VALUE : `${toPercent(ratio)}%`;
+  return ratio === null
+    ? NO_VALUE
+    : getPercentFormat().format(toPercent(ratio) / 100);
 }
 
 /** "7 weeks", "3.5 months". */
 export function formatDuration(weekCount: number): string {
   const { count, noun } = roundDuration(weekCount);
-  return formatCount(count, noun);
+  return formatTimeSpan(count, noun);
 }

@@ -40,7 +40,7 @@ test('the list text has both groups, the checks and the total', () => {
     buildLine({}, 'extra', 3),
   ];
   expect(formatLines(lines).split('\n')).toEqual([
-    'Shopping list · week of 11 January',
+    'Shopping list · week of January 11',
     '',
     'Regular · $8.76',
     '[x] Milk · 4 × 2 L · $8.76',
@@ -98,7 +98,7 @@ test('the shop text has each visible item once under its aisle, then the one-off
   expect(
     formatShopText(createList(lines, oneOffLines), layout, 'USD').split('\n\n'),
   ).toEqual([
-    'Shopping list · week of 11 January',
+    'Shopping list · week of January 11',
     'Grains\n[ ] Rice · 4 × 1 kg · $8.00',
     'One-offs\n[ ] Cake · $12.00',
     'Take from reserve\n[ ] Pasta · 1 kg pack',

@@ -1,3 +1,4 @@
+import { msg, t } from '@lingui/core/macro';
 import { hasPrice } from '../domain/items/item';
 import {
   type Aisle,
@@ -32,16 +33,19 @@ type Pack = Pick<ShoppingLine, 'packSize' | 'unit'>;
 
 export type ListSection = LineGroup | 'oneOff';
 
-export const GROUP_TITLES: Record<ListSection, string> = {
-  regular: 'Regular',
-  extra: 'Reserve extra',
-  oneOff: 'One-offs',
+const SECTION_TITLES = {
+  regular: msg({
+    message: 'Regular',
+    context: 'list section of usual purchases',
+  }),
+  extra: msg`Reserve extra`,
+  oneOff: msg`One-offs`,
+  reserve: msg`Take from reserve`,
 };
 
-export const SHOP_SECTION_TITLES = {
-  oneOff: GROUP_TITLES.oneOff,
-  reserve: 'Take from reserve',
-};
+export function getSectionTitle(section: ListSection | 'reserve'): string {
+  return t(SECTION_TITLES[section]);
+}
 
 function isSingleUnit({ packSize, unit }: Pack): boolean {
   return packSize === 1 && !isMeasuredUnit(unit);
@@ -91,7 +95,7 @@ export function formatExtraShare(lines: readonly ShoppingLine[]) {
 }
 
 function formatItemCost(lines: readonly ShoppingLine[], currency: string) {
-  if (lines.every(isFromReserve)) return SHOP_SECTION_TITLES.reserve;
+  if (lines.every(isFromReserve)) return getSectionTitle('reserve');
   return lines.every(hasPrice)
     ? formatMoney(sumLineCosts(lines).totalCost, currency)
     : 'No price';
@@ -157,13 +161,13 @@ export function formatListText(
   const totals = calculateListTotals(list);
   const lines = getAisleLines(aisles).filter(hasPacks);
   const createGroup = (group: LineGroup) => ({
-    title: `${GROUP_TITLES[group]} · ${formatMoney(totals[`${group}Cost`], currency)}`,
+    title: `${getSectionTitle(group)} · ${formatMoney(totals[`${group}Cost`], currency)}`,
     lineTexts: lines
       .filter(line => line.group === group)
       .map(line => formatItemText([line], currency)),
   });
   const oneOffSection = {
-    title: GROUP_TITLES.oneOff,
+    title: getSectionTitle('oneOff'),
     lineTexts: list.oneOffLines.map(line => formatOneOffText(line, currency)),
   };
   return joinSections(
@@ -185,11 +189,11 @@ export function formatShopText(
       lineTexts: lineGroups.map(lines => formatItemText(lines, currency)),
     })),
     {
-      title: SHOP_SECTION_TITLES.oneOff,
+      title: getSectionTitle('oneOff'),
       lineTexts: oneOffLines.map(line => formatOneOffText(line, currency)),
     },
     {
-      title: SHOP_SECTION_TITLES.reserve,
+      title: getSectionTitle('reserve'),
       lineTexts: reserveLines
         .filter(hasPacks)
         .map(

@@ -10,7 +10,7 @@ const TABS = ['Dashboard', 'Food', 'Supplies', 'Shopping', 'Emergency'];
 /** Each path is the controls to press from the Dashboard. Every screen on the way is checked. */
 const PATHS = [
   [/^Your plan/],
-  [/^Last 6 weeks/, /^11 – 17 January/],
+  [/^Last 6 weeks/, /^January 11 – 17/],
   [/^Use soon/],
   ['Close week'],
   ['Food', 'Sort'],

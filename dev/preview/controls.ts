@@ -119,6 +119,17 @@ export function createControls(services: PreviewServices): Control[] {
       'permissionStatus',
       ['notDetermined', 'granted', 'denied'],
     ),
+    {
+      name: 'locale',
+      label: 'Locale',
+      options: ['en-US', 'en-GB', 'es-ES', 'es-MX', 'de-DE', 'fr-FR', 'it-IT'],
+      getValue: () => locale.languageTags[0] ?? '',
+      setValue(tag) {
+        locale.setLocale(tag);
+        // The app reads the locale when it returns to the foreground.
+        document.dispatchEvent(new Event('visibilitychange'));
+      },
+    },
     createFieldControl('region', 'Region', locale, 'regionCode', ['US', 'GB']),
     createFieldControl(
       'currency',

@@ -48,7 +48,7 @@ test('a backup is restored on a new phone', async () => {
 test('the preview shows what is replaced, and changes nothing', async () => {
   const app = await openImport();
   await pickFile(app);
-  expect(screen.getByText('Backup from 11 January 2027')).toBeOnTheScreen();
+  expect(screen.getByText('Backup from January 11, 2027')).toBeOnTheScreen();
   expect(screen.getByText('Replaces 1 on this phone')).toBeOnTheScreen();
   expect(await app.readItem('Rice')).toBeDefined();
 });

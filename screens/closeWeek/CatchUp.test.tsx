@@ -22,7 +22,7 @@ async function readStock(app) {
 test('defaults to "We shopped as usual", which keeps the reserve', async () => {
   const app = await renderAfterThreeWeeks();
   await press('Close week');
-  expectText('11 – 31 January');
+  expectText('January 11 – 31');
   expectText('Your reserve stays at 50%');
   await press('Close 3 weeks');
   expect(await readStock(app)).toEqual([0, 13]);

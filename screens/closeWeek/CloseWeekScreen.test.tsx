@@ -19,7 +19,7 @@ test('previews the dates, the counts and the use of each item', async () => {
       { name: 'Coffee', pantryQty: 0.5, reserveQty: 0.3 },
     ],
   });
-  expectText('11 – 17 January');
+  expectText('January 11 – 17');
   expectLabel('From pantry, 2, items');
   expectLabel('From reserve, 1, item');
   expectLabel('Ran short, 1, item');

@@ -137,7 +137,7 @@ test.each([
 
 test('a closed week says so, and offers to close again', async () => {
   await renderApp({ items: [RICE], prepare: session => session.closeWeek() });
-  expect(screen.getByText('Next starts 18 Jan')).toBeVisible();
+  expect(screen.getByText('Next starts Jan 18')).toBeVisible();
   expect(getButton('Close again')).toBeEnabled();
 });
 
@@ -179,7 +179,7 @@ test('the chart has a text equivalent of five closes and now', async () => {
   });
   expect(
     screen.getByLabelText(
-      '25 Jan 11%, 1 Feb 15%, 8 Feb 19%, 15 Feb 23%, 22 Feb 26%, Now 26%',
+      'Jan 25 11%, Feb 1 15%, Feb 8 19%, Feb 15 23%, Feb 22 26%, Now 26%',
     ),
   ).toBeVisible();
   expect(screen.getByText('+15 points')).toBeVisible();
@@ -194,7 +194,7 @@ test('a change from 6 to 3 months is marked, and claims no progress', async () =
     },
   });
   expect(
-    screen.getByLabelText('11 Jan 25%, Goal changed, Now 50%'),
+    screen.getByLabelText('Jan 11 25%, Goal changed, Now 50%'),
   ).toBeVisible();
   expect(screen.queryByText(/points/)).toBeNull();
 });

@@ -30,14 +30,14 @@ describe('the total', () => {
     await openEmergency({
       emergencyItems: [{}, { ...MEALS, expires: '2027-03-01' }],
     });
-    expect(screen.getByText('Drops to 40 days on 2 March')).toBeOnTheScreen();
+    expect(screen.getByText('Drops to 40 days on March 2')).toBeOnTheScreen();
   });
 
   test('flags an entry that expires soon', async () => {
     await openEmergency({
       emergencyItems: [{ ...MEALS, expires: '2027-03-01' }],
     });
-    expect(screen.getByText('Expires 1 Mar')).toBeOnTheScreen();
+    expect(screen.getByText('Expires Mar 1')).toBeOnTheScreen();
   });
 
   test('leaves out an expired entry, which is red and says so', async () => {
@@ -46,7 +46,7 @@ describe('the total', () => {
     });
     expect(screen.queryByText('46 days')).toBeNull();
     expect(screen.getByText('Meals')).toHaveStyle({ color: light.danger });
-    expect(screen.getByText('Expired 10 Jan')).toBeOnTheScreen();
+    expect(screen.getByText('Expired Jan 10')).toBeOnTheScreen();
   });
 
   test('equals the sum of entries that last part of a day', async () => {

@@ -39,14 +39,14 @@ describe('weeks', () => {
     ],
   ])('a row reads "%s"', async (text, prepare) => {
     await openHistory(prepare);
-    expect(getButton(`11 – 17 January, ${text}`)).toBeVisible();
+    expect(getButton(`January 11 – 17, ${text}`)).toBeVisible();
   });
 
   test('earlier ones load on request', async () => {
     await openHistory(session => session.simulateWeeks(7));
-    expect(queryButton(/^11 – 17 January/)).toBeNull();
+    expect(queryButton(/^January 11 – 17/)).toBeNull();
     await press('Show earlier weeks');
-    expect(getButton(/^11 – 17 January/)).toBeVisible();
+    expect(getButton(/^January 11 – 17/)).toBeVisible();
     expect(queryButton('Show earlier weeks')).toBeNull();
   });
 
@@ -59,14 +59,14 @@ describe('weeks', () => {
     await press(/^(Last 6 weeks|History)/);
     services.storage.shouldFail = () => false;
     await press('Try again');
-    expect(getButton(/^11 – 17 January/)).toBeVisible();
+    expect(getButton(/^January 11 – 17/)).toBeVisible();
   });
 });
 
 describe('one week', () => {
   test('shows what was bought and used', async () => {
     await openHistory(simulateOneWeek);
-    await press(/^11 – 17 January/);
+    await press(/^January 11 – 17/);
     expect(
       screen.getByRole('heading', { name: 'Bought for the reserve' }),
     ).toBeVisible();
@@ -79,7 +79,7 @@ describe('one week', () => {
       await session.closeWeek();
       await session.actions.deleteItem(session.getItem('Rice').id);
     });
-    await press(/^11 – 17 January/);
+    await press(/^January 11 – 17/);
     expect(screen.getByText('Rice')).toBeVisible();
     expect(screen.getByText('1 kg short')).toBeVisible();
   });
@@ -87,7 +87,7 @@ describe('one week', () => {
   test('can be retried after a failed read', async () => {
     const { services } = await openHistory(simulateOneWeek);
     services.storage.shouldFail = method => method === 'getMany';
-    await press(/^11 – 17 January/);
+    await press(/^January 11 – 17/);
     services.storage.shouldFail = () => false;
     await press('Try again');
     expect(screen.getByText('Reserve extra')).toBeVisible();

@@ -53,17 +53,17 @@ describe('the item', () => {
     await openRice(buildDatedStock('2027-01-10', '2027-01-18', '2027-06-01'));
     expectText('2 kg past the best-before date');
     expectText('Use 1 kg soon');
-    expectLabel('2 kg stored 4 Jan, Past its date, Best before 10 Jan');
-    expectLabel('2 kg stored 4 Jan, 7 days left, Best before 18 Jan');
-    expectLabel('2 kg stored 4 Jan, Best before 1 Jun');
+    expectLabel('2 kg stored Jan 4, Past its date, Best before Jan 10');
+    expectLabel('2 kg stored Jan 4, 7 days left, Best before Jan 18');
+    expectLabel('2 kg stored Jan 4, Best before Jun 1');
   });
 
   test('collapses a long list of batches', async () => {
     const dates = Array.from({ length: 9 }, (_, index) => `203${index}-01-01`);
     await openRice(buildDatedStock(...dates));
-    expect(screen.getAllByText('2 kg stored 4 Jan')).toHaveLength(4);
+    expect(screen.getAllByText('2 kg stored Jan 4')).toHaveLength(4);
     await press('Show all 9');
-    expect(screen.getAllByText('2 kg stored 4 Jan')).toHaveLength(9);
+    expect(screen.getAllByText('2 kg stored Jan 4')).toHaveLength(9);
   });
 });
 

@@ -93,7 +93,7 @@ test('a typed budget stops at the currency’s limit', async () => {
 });
 
 test.each([
-  ['2026-12-01', 2, 'Your next shop is on 11 January.'],
+  ['2026-12-01', 2, 'Your next shop is on January 11.'],
   ['2027-01-20', 9000, 'Even $10,000 a week wouldn’t get there by then.'],
 ])(
   '%s at a pack price of %p is refused with its reason',

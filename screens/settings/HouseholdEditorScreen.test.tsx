@@ -48,7 +48,7 @@ test('a new week start day shows the date on which it applies', async () => {
   await openEditor();
   await press('Saturday', 'radio');
   expect(
-    screen.getByText(/takes effect on Saturday 16 January/),
+    screen.getByText(/takes effect on Saturday, January 16/),
   ).toBeOnTheScreen();
 });
 

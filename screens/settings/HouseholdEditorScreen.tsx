@@ -5,7 +5,7 @@ import { StackScreen } from '../../components/Screen';
 import { StackHeader } from '../../components/StackHeader';
 import { useToast } from '../../components/toast/useToast';
 import { getWeekStartChangeDate } from '../../domain/weeks/calendar';
-import { formatLongDate, WEEK_DAY_NAMES } from '../../i18n/dates';
+import { formatWeekDayAndDate } from '../../i18n/dates';
 import { formatCount } from '../../i18n/numbers';
 import {
   countPeople,
@@ -40,7 +40,7 @@ export function HouseholdEditorScreen({
   const weekStartDay = useWatch({ control, name: 'weekStartDay' });
   const changeDate = getWeekStartChangeDate(household, weekStartDay, today);
   const weekStartHint = changeDate
-    ? `This takes effect on ${WEEK_DAY_NAMES[weekStartDay]} ${formatLongDate(changeDate, today)}. The current week runs until then.`
+    ? `This takes effect on ${formatWeekDayAndDate(changeDate)}. The current week runs until then.`
     : undefined;
 
   /** Resolves null when the user cancels. */

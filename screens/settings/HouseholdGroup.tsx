@@ -5,9 +5,9 @@ import MapPin from 'lucide-react-native/icons/map-pin';
 import Users from 'lucide-react-native/icons/users';
 import { RowGroup } from '../../components/RowGroup';
 import { getCurrency } from '../../domain/household/currencyList';
-import { WEEK_DAY_NAMES } from '../../i18n/dates';
+import { formatTime, formatWeekDay } from '../../i18n/dates';
 import { formatBudget, formatCount } from '../../i18n/numbers';
-import { formatMembers, formatReminderTime } from '../../i18n/settings';
+import { formatMembers } from '../../i18n/settings';
 import type { Reminder } from '../../domain/weeks/reminder';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useAppSelector } from '../../hooks/useAppSelector';
@@ -21,7 +21,7 @@ import { useIsNotificationDenied } from './useIsNotificationDenied';
 function describeReminder(reminder: Reminder | null, isDenied: boolean) {
   if (!reminder) return 'Off';
   if (isDenied) return 'Notifications are off for Putby';
-  return `${WEEK_DAY_NAMES[reminder.weekDay]}s at ${formatReminderTime(reminder)}`;
+  return `${formatWeekDay(reminder.weekDay)}s at ${formatTime(reminder)}`;
 }
 
 export function HouseholdGroup() {

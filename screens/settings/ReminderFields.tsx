@@ -1,7 +1,7 @@
 import Clock from 'lucide-react-native/icons/clock';
 import { useState } from 'react';
 import { PickerField } from '../../components/PickerField';
-import { formatReminderTime } from '../../i18n/settings';
+import { formatTime } from '../../i18n/dates';
 import type { Reminder } from '../../domain/weeks/reminder';
 import { useAppSelector } from '../../hooks/useAppSelector';
 import { useServices } from '../../hooks/useServices';
@@ -29,7 +29,7 @@ export function ReminderFields({ reminder, onChange }: ReminderFieldsProps) {
       <PickerField
         label="Time"
         icon={Clock}
-        valueText={formatReminderTime(reminder)}
+        valueText={formatTime(reminder)}
         onPress={() => setIsPickerOpen(true)}
       />
       {isPickerOpen && (

@@ -34,7 +34,7 @@ describe('export', () => {
       prepare: ({ actions }) => actions.updatePreferences({ lastExportAt }),
     });
     expect(
-      screen.getByText('Last exported 24 December 2026'),
+      screen.getByText('Last exported December 24, 2026'),
     ).toBeOnTheScreen();
   });
 

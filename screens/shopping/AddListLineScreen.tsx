@@ -9,7 +9,7 @@ import { SearchField } from '../../components/SearchField';
 import { SegmentedControl } from '../../components/SegmentedControl';
 import { StackHeader } from '../../components/StackHeader';
 import { Text } from '../../components/Text';
-import { GROUP_TITLES } from '../../i18n/shoppingList';
+import { getSectionTitle } from '../../i18n/shoppingList';
 import {
   compareByName,
   getNormalizedName,
@@ -27,10 +27,11 @@ import { selectActiveItems } from '../../store/selectors/records';
 import { AddListLineRow } from './AddListLineRow';
 import { NewLineOptions } from './NewLineOptions';
 
-const GROUP_OPTIONS = LINE_GROUPS.map(group => ({
-  value: group,
-  label: GROUP_TITLES[group],
-}));
+const getGroupOptions = () =>
+  LINE_GROUPS.map(group => ({
+    value: group,
+    label: getSectionTitle(group),
+  }));
 
 const selectItemsByName = createSelector([selectActiveItems], items =>
   [...items].sort(compareByName),
@@ -70,7 +71,7 @@ export function AddListLineScreen({ navigation }: ScreenProps<'AddListLine'>) {
             />
             <SegmentedControl
               label="Add to"
-              options={GROUP_OPTIONS}
+              options={getGroupOptions()}
               value={group}
               onChange={setGroup}
             />

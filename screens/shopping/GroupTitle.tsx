@@ -1,7 +1,7 @@
 import { SectionTitle } from '../../components/SectionTitle';
 import { Text } from '../../components/Text';
 import { formatMoney } from '../../i18n/numbers';
-import { GROUP_TITLES, type ListSection } from '../../i18n/shoppingList';
+import { getSectionTitle, type ListSection } from '../../i18n/shoppingList';
 import { useAppSelector } from '../../hooks/useAppSelector';
 import { selectCurrency } from '../../store/selectors/records';
 
@@ -18,7 +18,7 @@ export function GroupTitle({ group, cost }: GroupTitleProps) {
   const { describe, color } = COST_LABELS[group];
   return (
     <SectionTitle
-      title={GROUP_TITLES[group]}
+      title={getSectionTitle(group)}
       className="pt-4"
       trailing={
         cost > 0 && (

@@ -1,5 +1,5 @@
 import { NumberStepper } from '../../components/NumberStepper';
-import { GROUP_TITLES } from '../../i18n/shoppingList';
+import { getSectionTitle } from '../../i18n/shoppingList';
 import { MAX_PACK_COUNT } from '../../domain/limits';
 import {
   getLineKey,
@@ -8,7 +8,7 @@ import {
 
 /** Names the group too, because an item can have a line in each. */
 export function getLineLabel(line: ShoppingLine): string {
-  return `${line.name}, ${GROUP_TITLES[line.group]}`;
+  return `${line.name}, ${getSectionTitle(line.group)}`;
 }
 
 type PackStepperProps = {

@@ -176,7 +176,7 @@ describe('an open list', () => {
     expectText('This list is from an earlier week');
     await press('Start again');
     await press('Discard');
-    expectText('Week of 18 January');
+    expectText('Week of January 18');
   });
 
   test('a list from an earlier week is not offered an update', async () => {

@@ -214,7 +214,7 @@ describe('questions', () => {
       'Name,Amount,Best before\nRice,2 kg,03/04/2028',
     );
     expect(screen.getByRole('button', { name: 'Import' })).toBeDisabled();
-    await press('4 March 2028, Month first', 'radio');
+    await press('March 4, 2028, Month first', 'radio');
     await press('Import 1 item');
     expect((await readItem('Rice')).reserveBatches).toMatchObject([
       { bestBefore: '2028-03-04' },
@@ -264,8 +264,8 @@ describe('importing', () => {
       { items: [RICE] },
     );
     expect(screen.getByText('10 cans')).toBeVisible();
-    expect(screen.getByText(/best before 1 Feb 2028/)).toBeVisible();
-    expect(screen.getByText(/Best before: none → 30 Sep 2028/)).toBeVisible();
+    expect(screen.getByText(/best before Feb 1, 2028/)).toBeVisible();
+    expect(screen.getByText(/Best before: none → Sep 30, 2028/)).toBeVisible();
     await press('Import 2 items');
     expect((await readItem('Tuna')).reserveBatches).toEqual([
       { quantity: 6, storedOn: '2026-02-01', bestBefore: '2028-02-01' },

@@ -66,7 +66,7 @@ describe('after setup', () => {
     expect(
       screen.getByText(/^after 14 days free\. Renews automatically/),
     ).toBeVisible();
-    expect(screen.getByText('25 January')).toBeVisible();
+    expect(screen.getByText('January 25')).toBeVisible();
   });
 
   test('Start trial starts the trial and closes the Paywall', async () => {
@@ -86,7 +86,7 @@ describe('after setup', () => {
 
   test('a first launch offline says that the app works, and it does', async () => {
     await completeSetup({ behavior: 'unreachable' });
-    expect(screen.getByText(/Putby works until 18 January/)).toBeVisible();
+    expect(screen.getByText(/Putby works until January 18/)).toBeVisible();
     await press('Close');
     await openEditor();
     expect(screen.getByLabelText('Name')).toBeVisible();
@@ -175,7 +175,7 @@ describe('purchasing', () => {
     await setAppState('active');
     await press('Settings');
     await press(/^Free trial/);
-    expect(screen.getByText('18 January')).toBeVisible();
+    expect(screen.getByText('January 18')).toBeVisible();
   });
 
   test('Try again loads the offer once the store is reachable', async () => {

@@ -18,7 +18,7 @@ async function openWithTuna(bestBefore, pantryQty = 0) {
 test('20 cans with 12 weeks left show 8 at risk', async () => {
   await openWithTuna('2027-04-05');
   expect(
-    getButton('Tuna, Best before 5 Apr, Reserve, 8 cans at risk'),
+    getButton('Tuna, Best before Apr 5, Reserve, 8 cans at risk'),
   ).toBeVisible();
 });
 
@@ -54,8 +54,8 @@ test('emergency food is listed when it has expired or expires soon', async () =>
     ],
   });
   await press('Use soon, Meals and 1 more');
-  expect(getButton(/^Bars, Expired 10 Jan/)).toBeVisible();
-  expect(getButton(/^Meals, Expires 1 Mar/)).toBeVisible();
+  expect(getButton(/^Bars, Expired Jan 10/)).toBeVisible();
+  expect(getButton(/^Meals, Expires Mar 1/)).toBeVisible();
 });
 
 test('expired emergency food is not offered for eating', async () => {

@@ -22,6 +22,7 @@ const { values: options, positionals: filters } = parseArgs({
     widths: { type: 'string', default: '390,320' },
     schemes: { type: 'string', default: 'light,dark' },
     'font-scale': { type: 'string' },
+    locale: { type: 'string' },
     workers: { type: 'string', default: '2' },
   },
 });
@@ -79,9 +80,13 @@ async function findViolations(page) {
 }
 
 async function runFlow(preview, flow, width) {
-  const fontScale = options['font-scale'];
+  const { 'font-scale': fontScale, locale } = options;
   const { page, problems } = await preview.openPage(
-    { ...flow.query, ...(fontScale && { fontScale }) },
+    {
+      ...flow.query,
+      ...(fontScale && { fontScale }),
+      ...(locale && { locale }),
+    },
     { ...VIEWPORTS[width], deviceScaleFactor: 2 },
   );
   let captureCount = 0;
@@ -92,7 +97,7 @@ async function runFlow(preview, flow, width) {
     for (const colorScheme of options.schemes.split(',')) {
       await page.emulateMedia({ colorScheme });
       await page.waitForTimeout(SCHEME_CHANGE_MS);
-      const variant = [width, colorScheme, fontScale && `x${fontScale}`]
+      const variant = [locale, width, colorScheme, fontScale && `x${fontScale}`]
         .filter(Boolean)
         .join('-');
       const directory = `${OUTPUT_DIRECTORY}/${variant}`;

@@ -4,6 +4,7 @@ import { createLocaleService } from './createLocaleService';
 jest.mock('react-native-localize', () => ({
   getCountry: () => 'DE',
   getCurrencies: jest.fn(() => ['EUR', 'CHF']),
+  getLocales: () => [{ languageTag: 'de-DE' }, { languageTag: 'en-GB' }],
   getNumberFormatSettings: () => ({
     decimalSeparator: ',',
     groupingSeparator: '.',
@@ -14,6 +15,7 @@ const service = createLocaleService();
 
 it("returns the device's preferred settings", () => {
   expect(service.getCurrencyCode()).toBe('EUR');
+  expect(service.getLanguageTags()).toEqual(['de-DE', 'en-GB']);
   expect(service.getRegionCode()).toBe('DE');
   expect(service.getDecimalSeparator()).toBe(',');
 });

@@ -42,7 +42,7 @@ test('three weeks raise the reserve, survive each reload and log no error', asyn
   }
 
   assert.ok((await readProgress(page)) > initialProgress);
-  await driver.waitForText('Week of 1 February');
+  await driver.waitForText('Week of February 1');
   assert.deepEqual(problems, []);
 });
 

@@ -1,7 +1,7 @@
 import { createSelector } from 'reselect';
 import { createSection } from '../../../domain/common/sections';
 import { arrangeForShop, countShopRows } from '../../../domain/shopping/aisles';
-import { SHOP_SECTION_TITLES } from '../../../i18n/shoppingList';
+import { getSectionTitle } from '../../../i18n/shoppingList';
 import type { AppState } from '../../../store/AppState';
 import { selectPreferences } from '../../../store/selectors/records';
 import {
@@ -24,12 +24,9 @@ export const selectShopLayout = createSelector(
   arrangeForShop,
 );
 
-function createTitledSection(
-  key: keyof typeof SHOP_SECTION_TITLES,
-  rows: LineListRow[],
-) {
+function createTitledSection(key: 'oneOff' | 'reserve', rows: LineListRow[]) {
   return createSection(
-    { type: 'heading', key, title: SHOP_SECTION_TITLES[key] },
+    { type: 'heading', key, title: getSectionTitle(key) },
     rows,
   );
 }

@@ -18,7 +18,7 @@ import { useMoneyInputFormat } from '../../../hooks/useMoneyInputFormat';
 import {
   formatItemPacks,
   formatLineCost,
-  GROUP_TITLES,
+  getSectionTitle,
 } from '../../../i18n/shoppingList';
 import { selectHousehold, selectToday } from '../../../store/selectors/records';
 import { PackStepper } from '../PackStepper';
@@ -77,7 +77,7 @@ export function LineSheet({ item, lines, onClose }: LineSheetProps) {
         {lines.map(groupLine => (
           <ListRow
             key={groupLine.group}
-            title={GROUP_TITLES[groupLine.group]}
+            title={getSectionTitle(groupLine.group)}
             caption={formatLineCost(groupLine, household.currency)}
             control={
               <PackStepper

@@ -6,7 +6,7 @@ export const FLOWS = [
       await press(/^Last 6 weeks/);
       await capture('weeks');
 
-      await press(/^28 December/);
+      await press(/^December 28/);
       await capture('week');
       await scroll(2500);
       await capture('week-used');

@@ -105,7 +105,7 @@ export const FLOWS = [
       await waitForText('What are the calories');
       await capture('questions');
       await press(/^100 g/, 'radio');
-      await press(/^3 April 2028/, 'radio');
+      await press(/^April 3, 2028/, 'radio');
       await press(/^1\.25,/, 'radio');
       const { height } = page.viewportSize();
       await scroll(height * 0.75);

@@ -5,6 +5,7 @@ const WARNING_LOG_LEVEL = 2;
 const MISSING_INTL_MEMBERS = [
   'DisplayNames',
   'ListFormat',
+  'Locale',
   'PluralRules',
   'RelativeTimeFormat',
   'Segmenter',
@@ -77,6 +78,11 @@ export function installEngineGlobals(runtime) {
   installDate(runtime);
 
   MISSING_INTL_MEMBERS.forEach(name => delete global.Intl[name]);
+  delete global.Intl.DateTimeFormat.prototype.formatRange;
+  delete global.Intl.NumberFormat.prototype.formatRange;
+  if (runtime.device.platform === 'ios') {
+    delete global.Intl.NumberFormat.prototype.formatToParts;
+  }
   delete global.Array.prototype.toSorted;
 
   Object.assign(global, {

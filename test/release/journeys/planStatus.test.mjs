@@ -14,7 +14,7 @@ testJourney('a running trial shows its end date', async device => {
   await app.press('Settings');
   await app.press(/^Free trial/);
 
-  app.assertText('18 January');
+  app.assertText('January 18');
 });
 
 testJourney(

@@ -49,7 +49,7 @@ testJourney('a first week is intact after a relaunch', async device => {
   app.assertText('Week closed');
   await app.relaunch({ time: '2027-01-18T09:00' });
 
-  app.assertText('Week of 18 January');
+  app.assertText('Week of January 18');
   app.assertText('10 weeks');
   const [rice] = (await readRecords(device)).items;
   assert.deepEqual([rice.pantryQty, rice.reserveQty], [0, 10]);
