@@ -39,6 +39,7 @@ describe.each([
       ['Bananas', 'kg', 570],
       ['Bananas', 'bananas', 105],
       ['Hard red wheat', 'bucket', 50227],
+      ['Honey', 'bucket', 82445],
     ],
   ],
   [
@@ -53,6 +54,11 @@ describe.each([
       ['Frozen broccoli', 'kg', 340],
       ['Canned meat or beans', 'can', 349],
       ['Sugar or honey', 'kg', 3040],
+      ['Sugar/honey', 'kg', 3040],
+      ['Creamy potato soup mix', 'kg', 3770],
+      ['Instant refried beans', 'kg', 3470],
+      ['Corn, creamed', 'can', 259],
+      ['Grape juice', 'kg', 600],
     ],
   ],
   [
@@ -99,6 +105,8 @@ test.each([
   ['Rice', 'can'],
   ['Porridge', 'pack'],
   ['Tuna', 'case'],
+  ['Mountain House entrees', 'bucket'],
+  ['Canned peaches', 'bucket'],
   ['Light mayonnaise', 'jar'],
   ['Sugar free syrup', 'bottle'],
   ['Cauliflower rice', 'kg'],

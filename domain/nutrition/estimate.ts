@@ -79,8 +79,7 @@ const estimateByValue = memoizeByValue(
     if (per100Grams.kcal === 0) {
       return { usdaNumber, gramsPerUnit: 0, perUnit: NO_NUTRIENTS };
     }
-    const isDryFood = food.group === 'dry' || identified.form !== null;
-    const gramsPerUnit = getUnitWeight(form, unit, size, isDryFood);
+    const gramsPerUnit = getUnitWeight(form, unit, size);
     if (!gramsPerUnit) return null;
     const perUnit = scaleNutrients(per100Grams, gramsPerUnit / 100);
     return { usdaNumber, gramsPerUnit, perUnit };

@@ -6,6 +6,7 @@ import { type Food, parseFoodTable } from './table/foodTable';
 export type IdentifiedFood = FoodName & { food: Food };
 
 const POWDER_PATTERN = /\b(powder(ed|s)?|pwdr?|flakes|granules|crystals)\b/g;
+const DRY_MIX_PATTERN = /\b(mix(es)?|base|instant)\b/;
 
 const getFoodTable = memoizeByValue(parseFoodTable);
 const getRecognizer = memoizeByValue(() =>
@@ -17,9 +18,11 @@ function recognizeFood(text: string): Food | undefined {
   return getFoodTable().get(text) ?? getRecognizer()(text);
 }
 
-/** Of alternatives, as in "sugar or honey", returns the one with the least energy. */
+/** Of alternatives, as in "sugar or honey" or "sugar/honey", returns the one with the least energy. */
 function recognizeAlternatives(text: string): Food | undefined {
-  const foods = text.split(' or ').map(recognizeFood);
+  const foods = text
+    .split(/ or |(?<=[a-z]{3}) ?\/ ?(?=[a-z]{3})/)
+    .map(part => recognizeFood(part.trim()));
   if (!foods.every(food => food !== undefined)) return recognizeFood(text);
   const getKcal = ({ defaultForm, otherForms }: Food) =>
     (otherForms.get('canned') ?? defaultForm).per100Grams.kcal;
@@ -46,12 +49,23 @@ function isPowder({ group, otherForms }: Food): boolean {
   return (group === 'dry' || group === 'packaged') && !otherForms.has('dried');
 }
 
+/** True for "potato soup mix" and "instant refried beans", which are the dried form of a packaged food. */
+function isDryMix({ group, otherForms }: Food, productText: string): boolean {
+  return (
+    group === 'packaged' &&
+    otherForms.has('dried') &&
+    DRY_MIX_PATTERN.test(productText)
+  );
+}
+
 /** Returns the food of the table that `name` refers to, with what else the name says. */
 export const identifyFood = memoizeByValue(
   (name: string): IdentifiedFood | null => {
     const foodName = parseFoodName(name);
     const { productText } = foodName;
     const food = findFood(productText);
+    if (food && isDryMix(food, productText))
+      return { ...foodName, food, form: 'dried' };
     const baseText = productText.replace(POWDER_PATTERN, ' ');
     // "Baking powder" is a food of the table, and "egg powder" is a form of one.
     if (baseText === productText || (food && isPowder(food))) {

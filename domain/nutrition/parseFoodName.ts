@@ -44,11 +44,11 @@ const LOW_FAT_PATTERN =
 const SUGAR_FREE_PATTERN =
   /\b(diet|zero|(low|reduced|no)[ -]?(cal|calorie|carb)|sugar[ -]?(free|less))\b/;
 const TRIMMED_PATTERN =
-  /\b(frozen|sliced|diced|chopped|shredded|peeled|boneless|florets|chunks)\b/;
+  /\b(frozen|sliced|diced|chopped|shredded|crushed|peeled|boneless|florets|chunks)\b/;
 
-/** Sellers and packaging of long-term food, which say nothing about the product. */
+/** Sellers, packaging, cuts and uses of long-term food, which say nothing about the product. */
 const STORAGE_WORD_PATTERN =
-  /\b(augason( farms?)?|thrive( life)?|emergency essentials|provident pantry|honeyville|ready ?(hour|wise)|nutristore|rainy day( foods)?|walton( feed)?|wheat montana|bob'?s red mill|king arthur|gold medal|great value|member'?s mark|costco|sam'?s( club)?|lds|cannery|mylar|long[ -]term|food storage|bulk|sealed|vacuum|gallons?|gal|quarts?|pints?)\b/g;
+  /\b(augason( farms?)?|thrive( life)?|emergency essentials|provident pantry|honeyville|ready ?(hour|wise)|nutristore|rainy day( foods)?|walton( feed)?|wheat montana|bob'?s red mill|king arthur|gold medal|great value|member'?s mark|costco|sam'?s( club)?|lds|cannery|mylar|long[ -]term|food storage|bulk|sealed|vacuum|gallons?|gal|quarts?|pints?|dices|crumbles|for [a-z]+ing)\b/g;
 
 const CONTAINER_SYNONYMS = new Map([
   ['pail', 'bucket'],

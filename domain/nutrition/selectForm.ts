@@ -1,9 +1,12 @@
 import type { IdentifiedFood } from './identifyFood';
 import { type FormName, NUMBER_TEN_CAN } from './parseFoodName';
-import { type Food, type FoodForm, GROUP_FORMS } from './table/foodTable';
+import {
+  type Food,
+  type FoodForm,
+  GROUP_FORMS,
+  isDryForm,
+} from './table/foodTable';
 
-/** A food with this energy per 100 g holds little water, so drying hardly changes it. */
-const MIN_DRY_KCAL = 200;
 /** Light versions of foods in this range of fat per 100 g have an unknown part of it. Oil has no light version. */
 const REDUCIBLE_FAT_GRAMS = { min: 15, max: 90 };
 const CANNING_UNITS = ['can', 'jar', 'quart', 'pint'];
@@ -14,7 +17,6 @@ function findForm(food: Food, formName: FormName): FoodForm | undefined {
 
 function findNamedForm(food: Food, formName: FormName): FoodForm | undefined {
   const { defaultForm, group } = food;
-  const isDry = defaultForm.per100Grams.kcal >= MIN_DRY_KCAL;
   const form = findForm(food, formName);
   if (form) return form;
   switch (formName) {
@@ -23,7 +25,7 @@ function findNamedForm(food: Food, formName: FormName): FoodForm | undefined {
     case 'freezeDried':
       return findNamedForm(food, 'dried');
     case 'dried':
-      return isDry ? defaultForm : undefined;
+      return isDryForm(defaultForm) ? defaultForm : undefined;
     case 'cooked':
     case 'canned':
       return group === 'dry' ? findForm(food, 'canned') : defaultForm;

@@ -1,6 +1,10 @@
 import { getConversionFactor } from '../units/units';
 import { NUMBER_TEN_CAN, type Packaging } from './parseFoodName';
-import { type FoodForm, WATER_GRAMS_PER_CUP } from './table/foodTable';
+import {
+  type FoodForm,
+  isDryForm,
+  WATER_GRAMS_PER_CUP,
+} from './table/foodTable';
 
 const CUPS_BY_UNIT = new Map([
   ['tsp', 1 / 48],
@@ -47,12 +51,14 @@ export function getUnitWeight(
   form: FoodForm,
   unit: string,
   size: Packaging['size'],
-  isDryFood: boolean,
 ): number | undefined {
   if (!size) {
-    if (unit !== 'bucket') return getUsualWeight(form, unit);
+    if (unit !== 'bucket' || form.gramsByUnit.has(unit))
+      return getUsualWeight(form, unit);
     const gramsPerCup = form.gramsByUnit.get('cup');
-    return isDryFood && gramsPerCup ? gramsPerCup * CUPS_PER_BUCKET : undefined;
+    return isDryForm(form) && gramsPerCup
+      ? gramsPerCup * CUPS_PER_BUCKET
+      : undefined;
   }
   const measureWeight = getMeasureWeight(form, size.unit);
   if (!measureWeight) return undefined;

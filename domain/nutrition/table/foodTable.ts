@@ -61,6 +61,13 @@ const SECTIONS: readonly Section[] = [
 
 export const WATER_GRAMS_PER_CUP = 236.6;
 
+/** A food with this energy per 100 g holds little water, so drying hardly changes it. */
+const MIN_DRY_KCAL = 200;
+
+export function isDryForm(form: FoodForm): boolean {
+  return form.per100Grams.kcal >= MIN_DRY_KCAL;
+}
+
 function parseForm(figures = '', weights = '', isLiquid = false): FoodForm {
   const [usdaNumber = '', ...numbers] = figures.split(' ');
   const [kcal = 0, proteinGrams = 0, fatGrams = 0, refusePercent = 0] =

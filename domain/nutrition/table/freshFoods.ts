@@ -8,7 +8,7 @@ whole milk | 01077 61 3.1 3.2 | carton=1000 bottle=1000 cup=244
 + dried | 01212 496 26.3 26.7 | cup=120 can=360
 skim milk/nonfat milk/non fat milk/fat free milk | 01085 34 3.4 0.1 | carton=1000 bottle=1000 cup=245
 + dried | 01092 358 35.1 0.7 | cup=90 box=725
-instant milk/milk alternative/morning moos | 01092 358 35.1 0.7 | cup=90 box=725
+instant milk/nfdm/milk alternative/morning moos | 01092 358 35.1 0.7 | cup=90 box=725
 buttermilk/kefir | 01088 40 3.3 0.9 | carton=970 cup=245
 + dried | 01094 387 34.3 5.8 | can=340 cup=120
 chocolate milk | 01104 62 3.5 1 | carton=240 cup=250
@@ -19,8 +19,8 @@ eggs/whole eggs | 01123 143 12.6 9.5 | piece=50 carton=600 dozen=600
 + dried | 01133 592 48 43.9 | cup=85
 egg whites | 01124 52 10.9 0.2 | carton=454 cup=243
 + dried | 01173 382 81.1 0 | cup=100
-egg mix/scrambled egg mix/egg crystals | 01133 592 48 43.9 | cup=85
-cheese/cheddar | 01009 404 22.9 33.3 | block=227 pack=200 bag=200 cup=113 slice=20
+egg mix/scrambled egg mix/egg crystals/egg substitute/egg replacer/ova easy/ovaeasy | 01133 592 48 43.9 | cup=85
+cheese/cheddar/cheese blend | 01009 404 22.9 33.3 | block=227 pack=200 bag=200 cup=113 slice=20
 + dried | 01032 420 28.4 27.8 | cup=70
 mozzarella/feta/brie/halloumi | 01026 300 22.2 22.4 | pack=200 bag=200 cup=112
 + dried | 01032 420 28.4 27.8 | cup=70
@@ -52,8 +52,8 @@ muffins | 18274 375 4.5 16.1 | piece=66
 cake | 18133 290 5.4 2.7 | piece=340
 waffles/pancakes | 18403 312 7.2 9.6 | piece=35 box=280
 frozen pizza/pizza | 32012 328 8.7 10 | box=300
-ready meals/lasagna | 22916 124 6.6 4.4 | box=280
-+ dried | 32009 354 12.3 1.8 | cup=45 pouch=110
+ready meals/lasagna/stroganoff/beef stroganoff/chili mac/chicken teriyaki/teriyaki chicken/chicken rice/rice chicken/noodles chicken/chicken noodles/pasta primavera/fettuccine alfredo/chicken alfredo/biscuits gravy/breakfast skillet/entrees/casserole | 22916 124 6.6 4.4 | box=280
++ dried | 32009 354 12.3 1.8 | cup=45 pouch=110 bucket=0
 mashed potatoes | 11657 83 1.9 0.6
 + dried | 11378 354 8.3 0.4 | cup=55
 oven chips/hash browns/hashbrowns | 11402 147 2.2 4.7 | bag=750
@@ -67,13 +67,13 @@ apples/apple slices | 09003 52 0.3 0.2 10 | piece=160 cup=125
 bananas/banana slices | 09040 89 1.1 0.3 36 | piece=118 cup=225
 + dried | 09041 346 3.9 1.8 | cup=60
 oranges | 09200 47 0.9 0.1 27 | piece=131 cup=180
-mandarins | 09218 53 0.8 0.3 26 | piece=74 cup=195
+mandarins/mandarin oranges | 09218 53 0.8 0.3 26 | piece=74 cup=195
 + canned | 09219 37 0.6 0 | can=312 cup=249
 lemons | 09150 29 1.1 0.3 47 | piece=58 cup=212
 limes | 09159 30 0.7 0.2 16 | piece=67
 grapefruit | 09111 32 0.6 0.1 50 | piece=246 cup=230
 grapes | 09132 69 0.7 0.2 4 | cup=151
-frozen berries/berries/blackberries | 09042 43 1.4 0.5 4 | bag=340 cup=144
+frozen berries/berries/blackberries/boysenberries/elderberries/gooseberries/mulberries/huckleberries/berry mix/berry blend | 09042 43 1.4 0.5 4 | bag=340 cup=144
 strawberries | 09316 32 0.7 0.3 6 | pack=400 cup=152
 blueberries | 09050 57 0.7 0.3 5 | pack=170 cup=148
 raspberries | 09302 52 1.2 0.7 4 | pack=150 cup=123
@@ -94,14 +94,18 @@ pineapple | 09266 50 0.5 0.1 49 | piece=905 cup=165
 mangoes | 09176 60 0.8 0.4 29 | piece=207 cup=165
 + dried | 09079 308 0.2 1.1 | bag=170 cup=160
 avocados | 09037 160 2 14.7 26 | piece=136 cup=150
+rhubarb | 09307 21 0.9 0.2 25 | cup=122
+papaya | 09226 43 0.5 0.3 38 | piece=157 cup=145
+guava/pomegranate | 09139 68 2.5 0.9 22 | cup=165
+plantains | 09277 122 1.3 0.4 35 | piece=179 cup=148
 `;
 
 export const VEGETABLES = `
-frozen vegetables/mixed vegetables/peas carrots/vegetables/vegetable blend/stew blend | 11583 72 3.3 0.5 | bag=340
+frozen vegetables/mixed vegetables/peas carrots/vegetables/vegetable blend/stew blend/veggies/vegetable mix/soup vegetables | 11583 72 3.3 0.5 | bag=340
 + canned | 11579 36 1.4 0.2 | can=425 cup=245
 frozen peas/peas | 11312 77 5.2 0.4 | bag=340 cup=134
 + canned | 11306 58 3 0.5 | can=425 cup=248
-sweetcorn/corn/cream style corn/kernel corn | 11178 88 3 0.8 | piece=90 bag=340 cup=136
+sweetcorn/corn/creamed corn/corn kernels/yellow corn/cream style corn/kernel corn | 11178 88 3 0.8 | piece=90 bag=340 cup=136
 + canned | 11170 61 1.9 0.8 | can=425 cup=256
 snap peas | 11300 42 2.8 0.2 6 | bag=227 cup=98
 edamame | 11211 109 11.2 4.7 | bag=340 cup=118
@@ -119,7 +123,7 @@ ginger | 11216 80 1.8 0.8 7 | piece=30 cup=96
 carrots | 11124 41 0.9 0.2 11 | piece=61 bag=454 cup=128
 + canned | 11126 23 0.6 0.1 | can=411 cup=246
 + dried | 11683 341 8.1 1.5 | cup=74
-tomatoes/diced tomatoes | 11529 18 0.9 0.2 9 | piece=123 cup=149
+tomatoes/peeled tomatoes/whole tomatoes/diced tomatoes | 11529 18 0.9 0.2 9 | piece=123 cup=149
 + canned | 11531 16 0.8 0.2 | can=400 cup=240
 + dried | 11548 302 12.9 0.4 | cup=54
 cucumber | 11205 15 0.7 0.1 3 | piece=280 cup=104
@@ -153,6 +157,13 @@ parsnips | 11298 75 1.2 0.3 15 | piece=100 cup=133
 celery | 11143 16 0.7 0.2 11 | pack=400 bunch=400 piece=40 cup=101
 mushrooms | 11260 22 3.1 0.3 3 | pack=227 cup=70
 + canned | 11264 25 1.9 0.3 | can=113 cup=156
+okra | 11278 33 1.9 0.2 14 | bag=340 cup=100
++ canned | 11054 15 0.7 0.2 | can=411 cup=240
+collards/collard greens/turnip greens/mustard greens/beet greens | 11161 32 3 0.6 43 | bunch=200 cup=36
++ canned | 11570 14 1.4 0.3 | can=397 cup=234
+tomatillos | 11954 32 1 1 | piece=34 cup=132
+kohlrabi/celeriac/fennel | 11241 27 1.7 0.1 54 | cup=135
+cassava/yuca/taro | 11134 160 1.4 0.3 16 | cup=206
 `;
 
 export const MEAT = `
@@ -188,9 +199,12 @@ ham | 07028 107 16.9 4 | pack=200 slice=20
 salami/pepperoni/summer sausage | 07069 336 21.9 25.9 | pack=100
 salmon | 15083 127 20.5 4.4 | piece=140
 + canned | 15084 129 19.7 5 | can=170
-fish fillets/fish | 15015 82 17.8 0.7 | piece=110
+fish fillets/fish/perch/snapper/whiting/bass/mahi mahi/scallops | 15015 82 17.8 0.7 | piece=110
 + canned | 15121 86 19.4 1 20 | can=113
 fish fingers | 15027 277 11 16.2 | piece=28
 prawns | 15270 85 20.1 0.5 13 | bag=340
 + canned | 15152 100 20.4 1.4 25 | can=113
+bologna/liverwurst | 07007 299 10.9 26.1 | pack=340 slice=28
+trout | 15114 148 20.8 6.6 | piece=79
+rabbit | 17177 136 20.1 5.5
 `;
