@@ -102,7 +102,7 @@ test('the sample family reaches its 6-month goal in 117 weeks', async () => {
 test.each([
   [3, 3],
   [6, 5],
-  [12, 5.5],
+  [12, 5],
 ])(
   'in six years at a %p-month target, the sample family has at most %p swaps a week and nothing passes its date',
   async (targetMonths, maxSwapsPerWeek) => {

@@ -69,10 +69,10 @@ describe('a swap', () => {
 
   test.each([
     ['no date', null, 0],
-    ['two purchases and four weeks to spare', 2, 0],
-    ['less to spare', 1.9, 1],
+    ['one purchase and four weeks to spare', 1.7, 0],
+    ['less to spare', 1.6, 1],
   ])('with %s is proposed as expected', async (_, shelfLifeMonths, count) => {
-    // Two months from TODAY end 7.4 weeks after the shop: 6 of margin and 1.4 of eating.
+    // 1.7 months from TODAY end 6.4 weeks after the shop: 5 of margin and 1.4 of eating.
     const session = await shopInSecondWeek({
       reserveQty: 1.3,
       shelfLifeMonths,

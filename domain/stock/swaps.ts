@@ -16,9 +16,8 @@ import {
 import { assessStockRisk } from './risk';
 import { setStock } from './stock';
 
-/** Skipping a swap must be safe for this many purchases plus `MARGIN_WEEK_COUNT`, so that one can be missed. */
-const MARGIN_PURCHASE_COUNT = 2;
-const MARGIN_WEEK_COUNT = 4;
+/** The next swap can be late by one purchase interval, or by this many weeks when that is longer. */
+const MIN_DELAY_WEEK_COUNT = 4;
 /** Keeps the date in range when a pack lasts for centuries. */
 const MAX_MARGIN_WEEK_COUNT = 5200;
 
@@ -47,8 +46,9 @@ function getPurchaseIntervalWeeks({ buyEvery, packSize, weeklyUse }: Item) {
 
 /** True when `batches` are not all eaten in time if eating them starts only after the margin. */
 function isSwapDue(item: Item, batches: Batch[], today: CalendarDate): boolean {
+  const intervalWeeks = getPurchaseIntervalWeeks(item);
   const marginWeeks = Math.min(
-    MARGIN_PURCHASE_COUNT * getPurchaseIntervalWeeks(item) + MARGIN_WEEK_COUNT,
+    intervalWeeks + Math.max(intervalWeeks, MIN_DELAY_WEEK_COUNT),
     MAX_MARGIN_WEEK_COUNT,
   );
   const reserveOnly = {
