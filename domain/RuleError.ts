@@ -9,7 +9,6 @@ export type RuleErrorCode =
   | 'locationLimit'
   | 'notFound'
   | 'readOnly'
-  | 'undoListOpen'
   | 'undoStockGone';
 
 /** An action that the rules refuse. Screens choose the user's wording from `code`. */

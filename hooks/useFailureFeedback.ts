@@ -32,7 +32,6 @@ const MESSAGES: Record<ShownFailureCode, (itemName?: string) => string> = {
     'Your history couldn’t be read, so nothing was changed. Try again.',
   saveFailed: () =>
     'That change wasn’t saved. Check that your phone has free space, then try again.',
-  undoListOpen: () => 'Discard your open list first, then undo.',
   undoStockGone: name =>
     `That can’t be undone, because some of the ${name} is gone.`,
 };

@@ -224,7 +224,7 @@ describe('a case lot of 50 on a budget of 20', () => {
   test('creates no budget when it is cleared and then undone', async () => {
     const session = await createOverspentSession();
     await session.actions.clearOverspend();
-    await session.actions.undoConfirm();
+    await session.actions.undoPurchase();
     expect(getBudget(session).available).toBe(20);
   });
 
@@ -268,6 +268,7 @@ test('every unit of budget is spent, saved or still available', async () => {
     close: session => session.closeWeek(),
     advance: session => session.advanceDays(5),
     undoConfirm: session => session.actions.undoConfirm(),
+    undoPurchase: session => session.actions.undoPurchase(),
     undoClose: session => session.actions.undoClose(),
   };
   const stepArbitrary = fc.tuple(

@@ -1,4 +1,3 @@
-import { z } from 'zod';
 import type { CalendarDate } from '../common/dates';
 import { subtractDecimals, subtractToZero } from '../common/decimal';
 import type { Household } from '../household/household';
@@ -9,21 +8,9 @@ import { calculateBudgetUse, getPurchasedLines } from './listTotals';
 import type { ShoppingList } from './shoppingLine';
 import {
   addWeekBudgets,
+  type BudgetChange,
   createWeekBudget,
-  signedAmountSchema,
-  weekBudgetSchema,
 } from './weekBudget';
-
-/** An action's effect on the budget, as differences, so that actions can be undone in any order. Null when it had none. */
-export const budgetChangeSchema = z
-  .object({
-    savedBudget: signedAmountSchema,
-    weekBudgets: z.array(weekBudgetSchema).default([]),
-  })
-  .nullable()
-  .default(null);
-
-export type BudgetChange = z.infer<typeof budgetChangeSchema>;
 
 type BudgetFields = Pick<Household, 'savedBudget' | 'weekBudgets'>;
 

@@ -127,11 +127,16 @@ describe('undoing', () => {
     });
   });
 
-  test('is refused while another list is open', async () => {
+  test('replaces an open list and keeps its one-off lines', async () => {
     const session = await buyRegularList();
+    const { id } = getLatestEntry(session.records.confirmedLists);
     await session.actions.generateList();
+    await session.actions.addOneOffLine('Candles');
     await session.actions.undoConfirm();
-    expect(getFailure(session).code).toBe('undoListOpen');
+    expect(session.records.openList).toMatchObject({
+      id,
+      oneOffLines: [{ name: 'Candles' }],
+    });
   });
 
   test('works again once the close that followed is undone', async () => {

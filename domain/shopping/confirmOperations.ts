@@ -1,13 +1,8 @@
 import { type CalendarDate } from '../common/dates';
 import { recordDateSchema } from '../common/fieldSchemas';
-import { appendToLog, getLatestEntry, type Log } from '../common/log';
-import { convertLine } from '../items/unitChange';
+import { appendToLog, getLatestEntry } from '../common/log';
+import { confirmReceipts } from '../receipt/counting/countedLines';
 import {
-  confirmReceipts,
-  reopenReceipts,
-} from '../receipt/counting/countedLines';
-import {
-  indexItemsById,
   type OperationContext,
   patchHousehold,
   RECENT_LIST_COUNT,
@@ -15,15 +10,11 @@ import {
 } from '../records';
 import { calculateAddedDays } from '../nutrition/calorieDays';
 import { calculateReserveSummary } from '../reserve/reserve';
-import { RuleError } from '../RuleError';
-import { diffStock, reverseStock } from '../stock/stockDelta';
+import { diffStock } from '../stock/stockDelta';
 import { getWeekIndex, getWeekStart } from '../weeks/calendar';
 import { getShopWeekIndexes, getWeekStatus } from '../weeks/weekStatus';
-import {
-  captureBudgetChange,
-  chargeShop,
-  revertBudgetChange,
-} from './budgetOperations';
+import { captureBudgetChange, chargeShop } from './budgetOperations';
+import { getLatestShop } from './latestShop';
 import { getCarriedPurchases, getPendingPurchases } from './pendingPurchases';
 import { addPurchases } from './purchases';
 import type { ShoppingList } from './shoppingLine';
@@ -66,6 +57,14 @@ function getShopWeekIndex(
   );
 }
 
+/** Returns `confirmUndo` with its list, which a purchase off the list is about to follow. */
+function addShopToUndo(records: Records): Records['confirmUndo'] {
+  const { confirmUndo } = records;
+  const list = getLatestShop(records);
+  if (!confirmUndo || !list) return null;
+  return confirmUndo.list === list ? confirmUndo : { ...confirmUndo, list };
+}
+
 /** Adds the purchases of `list` to stock, charges them to the week of `boughtOn` and appends it to the history. */
 export function recordShop(
   records: Records,
@@ -87,16 +86,24 @@ export function recordShop(
     confirmedOn,
     earlierShopWeekIndexes:
       getShopWeekIndexes(records).slice(-MAX_SHOP_WEEK_COUNT),
-    earlierPurchases: getCarriedPurchases(records, today),
+    earlierPurchases: getCarriedPurchases(
+      getLatestEntry(confirmedLists),
+      today,
+    ),
     isPutAway: false,
   };
 
   const charged = chargeShop(records, datedList);
   const purchased = addPurchases(charged, context, datedList);
+  const effect = {
+    stockDeltas: diffStock(records.items, purchased.items),
+    budgetChange: captureBudgetChange(household, charged.household),
+  };
   const confirmedList = {
     ...datedList,
     outcome: measureOutcome(records, purchased),
     isPutAway: getPendingPurchases(datedList).length === 0,
+    ...(list.isOffList && { purchaseEffect: effect }),
   };
   return {
     ...purchased,
@@ -105,11 +112,9 @@ export function recordShop(
       [confirmedList],
       RECENT_LIST_COUNT,
     ),
-    confirmUndo: {
-      stockDeltas: diffStock(records.items, purchased.items),
-      budgetChange: captureBudgetChange(household, charged.household),
-      openWeekIndex: list.weekIndex,
-    },
+    confirmUndo: list.isOffList
+      ? addShopToUndo(records)
+      : { ...effect, openWeekIndex: list.weekIndex },
   };
 }
 
@@ -133,62 +138,4 @@ export function confirmList(
     { ...openList, oneOffLines },
     boughtOn,
   );
-}
-
-function reopenList(
-  records: Records,
-  list: ShoppingList,
-  weekIndex = list.weekIndex,
-): Records {
-  const itemsById = indexItemsById(records.items);
-  const lines = list.lines.flatMap(line => {
-    const item = itemsById.get(line.itemId);
-    return item?.archived === false ? convertLine(line, line, item) : [];
-  });
-  const openList: ShoppingList = {
-    ...list,
-    weekIndex,
-    weekStart: getWeekStart(records.household, weekIndex),
-    lines,
-    oneOffLines: [...list.oneOffLines, ...records.household.carriedOneOffLines],
-    status: 'open',
-    outcome: null,
-    confirmedOn: null,
-    earlierShopWeekIndexes: [],
-    earlierPurchases: [],
-    isPutAway: false,
-  };
-  return { ...patchHousehold(records, { carriedOneOffLines: [] }), openList };
-}
-
-/**
- * Undoes the latest confirmed list with its swaps, and reopens it unless it is
- * a purchase off the list. `priorLists` is the log without that list.
- */
-export function undoConfirm(
-  records: Records,
-  context: OperationContext,
-  priorLists: Log<ShoppingList>,
-): Records {
-  const { confirmUndo, confirmedLists, openList } = records;
-  const list = getLatestEntry(confirmedLists);
-  if (!confirmUndo || !list || priorLists.count !== confirmedLists.count - 1) {
-    throw new RuleError('notFound', 'confirmUndo matches no confirmed list');
-  }
-  if (openList && !list.isOffList) {
-    throw new RuleError('undoListOpen', `list ${openList.id} is still open`);
-  }
-  const reversed = reverseStock(records, context, confirmUndo.stockDeltas);
-  const refunded = revertBudgetChange(
-    reopenReceipts(reversed, list.id),
-    confirmUndo.budgetChange,
-    context.today,
-  );
-  return {
-    ...(list.isOffList
-      ? refunded
-      : reopenList(refunded, list, confirmUndo.openWeekIndex)),
-    confirmedLists: priorLists,
-    confirmUndo: null,
-  };
 }

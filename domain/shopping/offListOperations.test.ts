@@ -1,6 +1,8 @@
-import { createSession, TODAY } from '../../test/factories';
+import { selectCurrentConfirmedList } from '../../store/selectors/shopping';
+import { createSession, relaunchSession, TODAY } from '../../test/factories';
 import { getWeekStatus } from '../weeks/weekStatus';
 import { getCurrentBudget } from './listOperations';
+import { planPutAway } from './putAwayOperations';
 
 async function createPurchaseSession() {
   const session = await createSession({ items: [{}] });
@@ -54,7 +56,7 @@ test('a purchase is undone while a list stays open', async () => {
   await session.actions.generateList();
   const { openList, household } = session.records;
   await buy();
-  await session.actions.undoConfirm();
+  await session.actions.undoPurchase();
   expect(session.getItem('Rice').reserveQty).toBe(0);
   expect(session.records).toMatchObject({ openList, household });
 });
@@ -67,4 +69,64 @@ test.each([
 ])('a purchase with %j is refused', async fields => {
   const { buy } = await createPurchaseSession();
   expect(await buy(fields)).toBe(false);
+});
+
+describe('after a shop, two purchases and a relaunch', () => {
+  async function buyAfterShop() {
+    const { session, buy } = await createPurchaseSession();
+    await session.buyList();
+    await buy();
+    await buy({ quantity: 3, price: 0 });
+    return relaunchSession(session);
+  }
+
+  test('the shop is still the week’s confirmed list', async () => {
+    const { store } = await buyAfterShop();
+    expect(selectCurrentConfirmedList(store.getState()).isOffList).toBe(false);
+  });
+
+  test('undoing the shop keeps the purchases', async () => {
+    const session = await buyAfterShop();
+    await session.actions.undoConfirm();
+    const relaunched = await relaunchSession(session);
+    expect(relaunched.getItem('Rice')).toMatchObject({
+      pantryQty: 0,
+      reserveQty: 15,
+    });
+    expect(await relaunched.actions.readConfirmedLists(0, 3)).toMatchObject([
+      { lines: [{ packSize: 12 }] },
+      { lines: [{ packSize: 3 }] },
+    ]);
+  });
+
+  test('undoing the shop leaves the week without one', async () => {
+    const session = await buyAfterShop();
+    await session.actions.undoConfirm();
+    expect(getWeekStatus(session.records, TODAY).hasShop).toBe(false);
+    expect(planPutAway(session.records, TODAY).toPantry).toEqual([]);
+  });
+
+  test.each([
+    [['undoPurchase', 'undoPurchase', 'undoConfirm']],
+    [['undoPurchase', 'undoConfirm', 'undoPurchase']],
+    [['undoConfirm', 'undoPurchase', 'undoPurchase']],
+  ])('%j restores the stock and the budget', async actionNames => {
+    const session = await buyAfterShop();
+    for (const name of actionNames) await session.actions[name]();
+    expect(session.records).toMatchObject({
+      items: [{ pantryQty: 0, reserveQty: 0 }],
+      household: { savedBudget: 0, weekBudgets: [] },
+      confirmedLists: { count: 0 },
+    });
+  });
+
+  test('undoing a purchase does not ask for Put away again', async () => {
+    const session = await buyAfterShop();
+    await session.actions.putAway();
+    await session.actions.undoPurchase();
+    await session.actions.undoPurchase();
+    expect(session.records.confirmedLists.recent).toMatchObject([
+      { isOffList: false, isPutAway: true },
+    ]);
+  });
 });

@@ -1,6 +1,4 @@
 import { type CalendarDate, countDaysBetween } from '../common/dates';
-import { getLatestEntry } from '../common/log';
-import type { Records } from '../records';
 import { getPurchasedLines } from './listTotals';
 import type { PendingPurchase, ShoppingList } from './shoppingLine';
 
@@ -9,7 +7,7 @@ const MAX_PENDING_DAY_COUNT = 28;
 
 /** Returns the purchases that wait to be put away, those of earlier lists first. */
 export function getPendingPurchases(
-  list: ShoppingList | null,
+  list: ShoppingList | null | undefined,
 ): PendingPurchase[] {
   if (!list?.confirmedOn || list.isPutAway) return [];
   const boughtOn = list.confirmedOn;
@@ -27,12 +25,12 @@ export function getPendingPurchases(
   ];
 }
 
-/** Returns the pending purchases that a list confirmed `today` takes over. */
+/** Returns the pending purchases of `previousList` that a list confirmed `today` takes over. */
 export function getCarriedPurchases(
-  records: Records,
+  previousList: ShoppingList | null | undefined,
   today: CalendarDate,
 ): PendingPurchase[] {
-  return getPendingPurchases(getLatestEntry(records.confirmedLists)).filter(
+  return getPendingPurchases(previousList).filter(
     ({ boughtOn }) =>
       countDaysBetween(boughtOn, today) <= MAX_PENDING_DAY_COUNT,
   );

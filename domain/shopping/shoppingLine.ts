@@ -10,6 +10,7 @@ import {
 } from '../common/fieldSchemas';
 import type { Item } from '../items/item';
 import { findPackBySize, getUnitFactor } from '../items/packs';
+import { actionEffectSchema } from '../stock/actionEffect';
 import { oneOffLineSchema } from './oneOffLine';
 
 export const LINE_GROUPS = ['regular', 'extra'] as const;
@@ -83,6 +84,8 @@ export const shoppingListSchema = z.object({
   confirmedOn: recordDateSchema.nullable().default(null),
   /** True for a purchase off the list, which is not the week's shop. */
   isOffList: z.boolean().default(false),
+  /** What a purchase off the list changed. A shop's effect is in `confirmUndo`. */
+  purchaseEffect: actionEffectSchema.optional(),
   /** The latest weeks with a shop before this list, whose lists are not in memory. */
   earlierShopWeekIndexes: z.array(weekIndexSchema).default([]),
   /** Purchases of earlier lists that wait to be put away with this one. */

@@ -3,7 +3,7 @@ import { addDecimals, roundDecimal } from '../common/decimal';
 import { weekIndexSchema } from '../common/fieldSchemas';
 import { MAX_STORED_AMOUNT } from '../limits';
 
-export const signedAmountSchema = z
+const signedAmountSchema = z
   .number()
   .min(-MAX_STORED_AMOUNT)
   .max(MAX_STORED_AMOUNT)
@@ -28,6 +28,17 @@ export const weekBudgetSchema = z.object({
 });
 
 export type WeekBudget = z.infer<typeof weekBudgetSchema>;
+
+/** An action's effect on the budget, as differences, so that actions can be undone in any order. Null when it had none. */
+export const budgetChangeSchema = z
+  .object({
+    savedBudget: signedAmountSchema,
+    weekBudgets: z.array(weekBudgetSchema).default([]),
+  })
+  .nullable()
+  .default(null);
+
+export type BudgetChange = z.infer<typeof budgetChangeSchema>;
 
 const FIELDS = ['shopCount', 'spent', 'saved', 'carried', 'cleared'] as const;
 

@@ -1,19 +1,17 @@
 import { z } from 'zod';
 import { countSchema, weekIndexSchema } from '../common/fieldSchemas';
-import { budgetChangeSchema } from '../shopping/budgetOperations';
-import { stockDeltaSchema } from './stockDelta';
+import { shoppingListSchema } from '../shopping/shoppingLine';
+import { actionEffectSchema } from './actionEffect';
 
-const undoSchema = z.object({
-  stockDeltas: z.array(stockDeltaSchema),
-  budgetChange: budgetChangeSchema,
-});
-
-export const confirmUndoSchema = undoSchema.extend({
+/** The undo of the latest shop. A purchase off the list holds its own. */
+export const confirmUndoSchema = actionEffectSchema.extend({
   /** The list's week while it was open, which the date of its shop may have changed. */
   openWeekIndex: weekIndexSchema.optional(),
+  /** The shop's list, once a purchase off the list follows it, because launch reads only the newest list. */
+  list: shoppingListSchema.optional(),
 });
 
-export const closeUndoSchema = undoSchema.extend({
+export const closeUndoSchema = actionEffectSchema.extend({
   /** The number of closes before the action, which may have added several. */
   priorCloseCount: countSchema,
 });

@@ -5,7 +5,7 @@ import { findIrreversibleItem, type StockDelta } from './stockDelta';
 
 /** Why an undo would be refused. `laterAction` means that undoing the other action first allows it. */
 export type UndoBlocker =
-  { cause: 'openList' | 'laterAction' } | { cause: 'stockGone'; item: Item };
+  { cause: 'laterAction' } | { cause: 'stockGone'; item: Item };
 
 type UndoRecord = { stockDeltas: readonly StockDelta[] } | null;
 
@@ -28,12 +28,13 @@ function findStockBlocker(
 }
 
 export function findConfirmUndoBlocker(records: Records): UndoBlocker | null {
-  const { items, confirmUndo, closeUndo, openList } = records;
-  const stockBlocker = findStockBlocker(items, confirmUndo, closeUndo);
-  const reopensList = !getLatestEntry(records.confirmedLists)?.isOffList;
-  return (
-    stockBlocker ?? (openList && reopensList ? { cause: 'openList' } : null)
-  );
+  const { items, confirmUndo, closeUndo } = records;
+  return findStockBlocker(items, confirmUndo, closeUndo);
+}
+
+export function findPurchaseUndoBlocker(records: Records): UndoBlocker | null {
+  const effect = getLatestEntry(records.confirmedLists)?.purchaseEffect ?? null;
+  return findStockBlocker(records.items, effect, records.closeUndo);
 }
 
 export function findCloseUndoBlocker(records: Records): UndoBlocker | null {

@@ -1,8 +1,8 @@
 import type { CalendarDate, Timestamp } from '../common/dates';
 import { multiplyDecimal } from '../common/decimal';
-import { getLatestEntry } from '../common/log';
 import type { Item } from '../items/item';
 import type { Records } from '../records';
+import { getLatestShop } from '../shopping/latestShop';
 import { getCheckedLines } from '../shopping/listTotals';
 import {
   getLineQuantity,
@@ -103,7 +103,7 @@ function consumeItem(item: Item, quantity: number, week: Week, now: Timestamp) {
 
 /** Returns the "Take from reserve" lines of a shop after `week`, by item id. That stock keeps its old dates. */
 function findLaterTransfers(records: Records, week: Week) {
-  const list = getLatestEntry(records.confirmedLists);
+  const list = getLatestShop(records);
   const lines =
     list && list.weekIndex > week.weekIndex ? getCheckedLines(list) : [];
   return new Map<string, ShoppingLine>(

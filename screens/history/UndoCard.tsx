@@ -10,9 +10,11 @@ import { useToast } from '../../components/toast/useToast';
 import { formatShortDate } from '../../i18n/dates';
 import { formatCount } from '../../i18n/numbers';
 import { getLatestEntry } from '../../domain/common/log';
+import { getLatestShop } from '../../domain/shopping/latestShop';
 import {
   findCloseUndoBlocker,
   findConfirmUndoBlocker,
+  findPurchaseUndoBlocker,
   type UndoBlocker,
 } from '../../domain/stock/undoBlocker';
 import { useActions } from '../../hooks/useActions';
@@ -48,8 +50,6 @@ function describeBlocker(blocker: UndoBlocker, noun: UndoRowProps['noun']) {
   switch (blocker.cause) {
     case 'stockGone':
       return `Can’t be undone: some of the ${blocker.item.name} is gone`;
-    case 'openList':
-      return 'To undo it, discard your open list first';
     case 'laterAction':
       return `To undo it, undo the last ${noun === 'close' ? 'shop' : 'close'} first`;
   }
@@ -97,12 +97,14 @@ function UndoRow({
 
 /** Renders nothing when there is neither a confirm nor a close to undo. */
 export function UndoCard() {
-  const { undoClose, undoConfirm } = useActions();
+  const { undoClose, undoConfirm, undoPurchase } = useActions();
   const records = useAppSelector(selectRecords);
   const { closeUndo, confirmUndo, confirmedLists, weekCloses } = records;
-  const list = confirmUndo && getLatestEntry(confirmedLists);
+  const list = confirmUndo && getLatestShop(records);
+  const latestList = getLatestEntry(confirmedLists);
+  const purchase = latestList?.purchaseEffect && latestList;
   const close = closeUndo && getLatestEntry(weekCloses);
-  if (!list && !close) return null;
+  if (!list && !purchase && !close) return null;
 
   const closedWeekCount = weekCloses.count - (closeUndo?.priorCloseCount ?? 0);
   const closedWeeks = formatCount(closedWeekCount, 'week');
@@ -128,11 +130,24 @@ export function UndoCard() {
           undo={undoClose}
         />
       )}
+      {purchase && (
+        <UndoRow
+          icon={ShoppingBasket}
+          caption={purchase.lines[0]?.name ?? ''}
+          {...OFF_LIST_TEXTS}
+          blocker={findPurchaseUndoBlocker(records)}
+          undo={undoPurchase}
+        />
+      )}
       {list && (
         <UndoRow
           icon={ShoppingBasket}
           caption={`Week of ${formatShortDate(list.weekStart)}`}
-          {...(list.isOffList ? OFF_LIST_TEXTS : SHOP_TEXTS)}
+          {...SHOP_TEXTS}
+          {...(records.openList && {
+            consequence:
+              'What you bought comes out of stock, and any swaps are reversed. That list opens again in place of your open one, whose ticks and amounts are lost.',
+          })}
           blocker={findConfirmUndoBlocker(records)}
           undo={undoConfirm}
         />

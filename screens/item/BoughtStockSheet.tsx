@@ -73,7 +73,7 @@ export function BoughtStockSheet({ item }: { item: Item }) {
 
   // The toast can outlast a later confirm, which it must not undo.
   const undoPurchase = async () =>
-    listId.current === getLatestListId() && store.actions.undoConfirm();
+    listId.current === getLatestListId() && store.actions.undoPurchase();
 
   const priceHint = [
     input.quantity &&

@@ -24,6 +24,7 @@ import {
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useAppSelector } from '../../hooks/useAppSelector';
 import { selectCurrency } from '../../store/selectors/records';
+import { selectIsPutAwayPending } from '../../store/selectors/shopping';
 import { ReadOnlyBanner } from '../common/subscription/ReadOnlyBanner';
 import { AnotherListCard } from './AnotherListCard';
 import { ConfirmedSummary } from './ConfirmedSummary';
@@ -73,6 +74,7 @@ function buildRows(list: ShoppingList, currency: string): Row[] {
 export function ConfirmedListView({ list }: { list: ShoppingList }) {
   const navigation = useAppNavigation();
   const currency = useAppSelector(selectCurrency);
+  const isPutAwayPending = useAppSelector(selectIsPutAwayPending);
   const rows = useMemo(() => buildRows(list, currency), [currency, list]);
   const totals = useMemo(() => calculateListTotals(list), [list]);
 
@@ -93,7 +95,7 @@ export function ConfirmedListView({ list }: { list: ShoppingList }) {
       scrollable={false}
       header={<ShoppingHeader />}
       footer={
-        !list.isPutAway && (
+        isPutAwayPending && (
           <Button
             label="Put away"
             onPress={() => navigation.navigate('PutAway')}

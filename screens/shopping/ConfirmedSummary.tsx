@@ -14,16 +14,16 @@ import { selectSavingsTarget } from '../../store/selectors/shopping';
 type ConfirmedSummaryProps = { totals: ListTotals; isOffList: boolean };
 
 export function ConfirmedSummary({ totals, isOffList }: ConfirmedSummaryProps) {
-  const { undoConfirm } = useActions();
+  const { undoConfirm, undoPurchase } = useActions();
   const toast = useToast();
   const isCompact = useIsCompactLayout();
   const { currency, savedBudget } = useAppSelector(selectHousehold);
   const savingsTarget = useAppSelector(selectSavingsTarget);
   const canUndo = useAppSelector(
-    state => selectRecords(state).confirmUndo !== null,
+    state => isOffList || selectRecords(state).confirmUndo !== null,
   );
   const [runUndo] = useBusyAction(async () => {
-    if (await undoConfirm()) {
+    if (await (isOffList ? undoPurchase() : undoConfirm())) {
       toast.showSuccess(
         isOffList
           ? 'Purchase undone. Your stock is back as it was.'

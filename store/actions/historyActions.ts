@@ -1,12 +1,12 @@
 import type { Log } from '../../domain/common/log';
 import { undoClose } from '../../domain/weeks/closeOperations';
-import { undoConfirm } from '../../domain/shopping/confirmOperations';
-import type { Operation, Records } from '../../domain/records';
+import type { ShoppingList } from '../../domain/shopping/shoppingLine';
 import {
-  type LogEntry,
-  type LogName,
-  RECORD_KINDS,
-} from '../format/recordKinds';
+  undoConfirm,
+  undoPurchase,
+} from '../../domain/shopping/undoOperations';
+import { type Operation, RECENT_CLOSE_COUNT } from '../../domain/records';
+import { type LogEntry, type LogName } from '../format/recordKinds';
 import type { StoreCore } from '../StoreCore';
 
 /** Resolves the entries in `[startIndex, endIndex)`, oldest first. Rejects when storage cannot be read. */
@@ -34,45 +34,56 @@ export function createHistoryActions(core: StoreCore) {
   const readConfirmedLists = createLogReader('confirmedLists');
   const readWeekCloses = createLogReader('weekCloses');
 
+  /** Reads the lists back to the one before the newest that satisfies `isUndone`. */
+  async function readListTail(isUndone: (list: ShoppingList) => boolean) {
+    const { count } = core.getSavedRecords().confirmedLists;
+    const recent: ShoppingList[] = [];
+    for (let index = count - 1; index >= 0; index--) {
+      const isComplete = !!recent[0] && isUndone(recent[0]);
+      recent.unshift(
+        ...(await core.repository.readLogEntries(
+          'confirmedLists',
+          index,
+          index + 1,
+        )),
+      );
+      if (isComplete) break;
+    }
+    return { count, recent };
+  }
+
+  async function readPriorCloses() {
+    const count = core.getSavedRecords().closeUndo?.priorCloseCount ?? 0;
+    const recent = await core.repository.readLogEntries(
+      'weekCloses',
+      count - RECENT_CLOSE_COUNT,
+      count,
+    );
+    return { count, recent };
+  }
+
   /** Undoing shortens a log, so the entries that become its newest are read first. */
-  async function runUndo<Name extends LogName>(undo: {
-    name: Name;
-    operation: Operation<[Log<LogEntry<Name>>]>;
-    getPriorCount(records: Records): number;
-  }): Promise<boolean> {
+  async function runUndo<Entry>(
+    operation: Operation<[Log<Entry>]>,
+    readLog: () => Promise<Log<Entry>>,
+  ): Promise<boolean> {
     if (!core.checkWriteAccess()) return false;
-    let priorLog: Log<LogEntry<Name>>;
+    let log: Log<Entry>;
     try {
-      priorLog = await core.readWithRepair(async () => {
-        const count = Math.max(0, undo.getPriorCount(core.getSavedRecords()));
-        const { recentCount } = RECORD_KINDS[undo.name as LogName];
-        const recent = await core.repository.readLogEntries(
-          undo.name,
-          count - recentCount,
-          count,
-        );
-        return { count, recent };
-      });
+      log = await core.readWithRepair(readLog);
     } catch {
       return core.reportFailure({ code: 'readFailed' });
     }
-    return core.runOperation(undo.operation, priorLog);
+    return core.runOperation(operation, log);
   }
 
   return {
     readConfirmedLists,
     readWeekCloses,
     undoConfirm: () =>
-      runUndo({
-        name: 'confirmedLists',
-        operation: undoConfirm,
-        getPriorCount: records => records.confirmedLists.count - 1,
-      }),
-    undoClose: () =>
-      runUndo({
-        name: 'weekCloses',
-        operation: undoClose,
-        getPriorCount: records => records.closeUndo?.priorCloseCount ?? 0,
-      }),
+      runUndo(undoConfirm, () => readListTail(list => !list.isOffList)),
+    undoPurchase: () =>
+      runUndo(undoPurchase, () => readListTail(list => list.isOffList)),
+    undoClose: () => runUndo(undoClose, readPriorCloses),
   };
 }

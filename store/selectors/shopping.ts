@@ -6,6 +6,7 @@ import {
   calculateListTotals,
 } from '../../domain/shopping/listTotals';
 import { groupByAisle } from '../../domain/shopping/aisles';
+import { getLatestShop } from '../../domain/shopping/latestShop';
 import type { OneOffLine } from '../../domain/shopping/oneOffLine';
 import { getBudget } from '../../domain/shopping/budget';
 import {
@@ -20,6 +21,7 @@ import {
   selectItems,
   selectLatestConfirmedList,
   selectOpenList,
+  selectRecords,
   selectWeekStatus,
 } from './records';
 
@@ -86,10 +88,10 @@ export const selectUnpricedItems = createSelector(
   findUnpricedItems,
 );
 
-/** The latest shop or purchase off the list, once the current week has a shop. */
+/** The current week's latest shop. A later purchase off the list stands in when the shop is no longer in memory. */
 export function selectCurrentConfirmedList(state: AppState) {
   return selectWeekStatus(state).hasShop
-    ? selectLatestConfirmedList(state)
+    ? (getLatestShop(selectRecords(state)) ?? selectLatestConfirmedList(state))
     : null;
 }
 

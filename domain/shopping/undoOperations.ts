@@ -1,0 +1,143 @@
+import { getLatestEntry, type Log, replaceLatestEntry } from '../common/log';
+import { convertLine } from '../items/unitChange';
+import { reopenReceipts } from '../receipt/counting/countedLines';
+import {
+  indexItemsById,
+  type OperationContext,
+  patchHousehold,
+  type Records,
+} from '../records';
+import { RuleError } from '../RuleError';
+import type { ActionEffect } from '../stock/actionEffect';
+import { reverseStock } from '../stock/stockDelta';
+import { getWeekStart } from '../weeks/calendar';
+import { revertBudgetChange } from './budgetOperations';
+import { getLatestShop } from './latestShop';
+import { discardList } from './listOperations';
+import { getCarriedPurchases } from './pendingPurchases';
+import type { ShoppingList } from './shoppingLine';
+
+function reverseEffect(
+  records: Records,
+  context: OperationContext,
+  { stockDeltas, budgetChange }: ActionEffect,
+): Records {
+  const reversed = reverseStock(records, context, stockDeltas);
+  return revertBudgetChange(reversed, budgetChange, context.today);
+}
+
+function reopenList(
+  records: Records,
+  list: ShoppingList,
+  weekIndex = list.weekIndex,
+): Records {
+  const itemsById = indexItemsById(records.items);
+  const lines = list.lines.flatMap(line => {
+    const item = itemsById.get(line.itemId);
+    return item?.archived === false ? convertLine(line, line, item) : [];
+  });
+  const openList: ShoppingList = {
+    ...list,
+    weekIndex,
+    weekStart: getWeekStart(records.household, weekIndex),
+    lines,
+    oneOffLines: [...list.oneOffLines, ...records.household.carriedOneOffLines],
+    status: 'open',
+    outcome: null,
+    confirmedOn: null,
+    earlierShopWeekIndexes: [],
+    earlierPurchases: [],
+    isPutAway: false,
+  };
+  return { ...patchHousehold(records, { carriedOneOffLines: [] }), openList };
+}
+
+/** Returns `listTail` without `shop`, which the purchases after it no longer refer to. */
+function removeShop(
+  listTail: Log<ShoppingList>,
+  shop: ShoppingList,
+  { today }: OperationContext,
+): Log<ShoppingList> {
+  const index = listTail.recent.findIndex(list => list.id === shop.id);
+  if (index < 0) {
+    throw new RuleError('notFound', `listTail has no list with id ${shop.id}`);
+  }
+  const earlierLists = listTail.recent.slice(0, index);
+  const earlierPurchases = getCarriedPurchases(earlierLists.at(-1), today);
+  const laterLists = listTail.recent.slice(index + 1).map(list => ({
+    ...list,
+    earlierShopWeekIndexes: shop.earlierShopWeekIndexes,
+    earlierPurchases,
+    isPutAway: earlierPurchases.length === 0,
+  }));
+  return {
+    count: listTail.count - 1,
+    recent: [...earlierLists, ...laterLists],
+  };
+}
+
+function assertCurrentTail(records: Records, listTail: Log<ShoppingList>) {
+  const { count } = records.confirmedLists;
+  if (listTail.count !== count) {
+    const message = `listTail.count is ${listTail.count}, expected ${count}`;
+    throw new RuleError('notFound', message);
+  }
+}
+
+/**
+ * Undoes the latest shop with its swaps, and reopens its list in place of any
+ * open one. `listTail` is the log, read back to the entry before that shop.
+ */
+export function undoConfirm(
+  records: Records,
+  context: OperationContext,
+  listTail: Log<ShoppingList>,
+): Records {
+  assertCurrentTail(records, listTail);
+  const { confirmUndo } = records;
+  const shop = getLatestShop(records);
+  if (!confirmUndo || !shop) {
+    throw new RuleError('notFound', 'confirmUndo matches no confirmed list');
+  }
+  const reversed = reverseEffect(discardList(records), context, confirmUndo);
+  return {
+    ...reopenList(
+      reopenReceipts(reversed, shop.id),
+      shop,
+      confirmUndo.openWeekIndex,
+    ),
+    confirmedLists: removeShop(listTail, shop, context),
+    confirmUndo: null,
+  };
+}
+
+/** Undoes the newest entry of the log, a purchase off the list. `listTail` is the log, read back to the entry before it. */
+export function undoPurchase(
+  records: Records,
+  context: OperationContext,
+  listTail: Log<ShoppingList>,
+): Records {
+  assertCurrentTail(records, listTail);
+  const purchase = getLatestEntry(records.confirmedLists);
+  if (!purchase?.purchaseEffect) {
+    throw new RuleError('notFound', 'the newest list has no purchaseEffect');
+  }
+  const priorLists = {
+    count: listTail.count - 1,
+    recent: listTail.recent.slice(0, -1),
+  };
+  const priorList = getLatestEntry(priorLists);
+  // Put away marks only the newest entry, although it covers the earlier ones.
+  const confirmedLists =
+    priorList && purchase.isPutAway
+      ? replaceLatestEntry(priorLists, {
+          ...priorList,
+          earlierPurchases: [],
+          isPutAway: true,
+        })
+      : priorLists;
+  return {
+    ...reverseEffect(records, context, purchase.purchaseEffect),
+    confirmedLists,
+  };
+}
