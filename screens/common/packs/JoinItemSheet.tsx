@@ -75,7 +75,6 @@ export function JoinItemSheet({
       onClose={onClose}
       footer={
         <>
-          {' '}
           <Button
             label="Add this pack"
             disabled={!item}
