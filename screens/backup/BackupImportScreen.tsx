@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import { usePreventRemove } from '@react-navigation/native';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import { useEffect } from 'react';
@@ -13,19 +14,19 @@ import { useAppSelector } from '../../hooks/useAppSelector';
 import type { ScreenProps } from '../../navigation/routes';
 import { selectNeedsSetup } from '../../store/selectors/damage';
 import { BackupPreview } from './BackupPreview';
-import { IMPORT_FAILURE_MESSAGES, type ImportFailure } from './importFailures';
+import { getImportFailureMessages, type ImportFailure } from './importFailures';
 import { ImportProgress } from './ImportProgress';
 import { useBackupImport } from './useBackupImport';
 
 function FailureNotice({ failure }: { failure: ImportFailure }) {
-  const { title, text } = IMPORT_FAILURE_MESSAGES[failure];
+  const { title, text } = getImportFailureMessages()[failure];
   return (
     <Notice
       announced
       tone="danger"
       icon={CircleAlert}
       title={title}
-      text={`${text} Nothing was changed.`}
+      text={`${text} ${t`Nothing was changed.`}`}
     />
   );
 }
@@ -42,7 +43,7 @@ export function BackupImportScreen({
   const isWriting = step.name === 'import' || step.name === 'done';
 
   usePreventRemove(step.name === 'import', () =>
-    showError('Your backup is still being restored.'),
+    showError(t`Your backup is still being restored.`),
   );
   // After an import during setup or recovery, the navigator is replaced and this screen is
   // already unmounted, unless the file's household is damaged too.
@@ -54,7 +55,7 @@ export function BackupImportScreen({
 
   const header = (
     <StackHeader
-      title="Import backup"
+      title={t`Import backup`}
       onBack={isWriting ? undefined : navigation.goBack}
     />
   );
@@ -65,7 +66,7 @@ export function BackupImportScreen({
         header={header}
         footer={
           <Button
-            label={step.failure ? 'Choose another file' : 'Choose a file'}
+            label={step.failure ? t`Choose another file` : t`Choose a file`}
             busy={isPicking}
             onPress={pickFile}
           />
@@ -75,8 +76,8 @@ export function BackupImportScreen({
         <View className="grow justify-center">
           <EmptyView
             illustration={<JarShelf />}
-            title="Bring your shelves back"
-            text="Choose a Putby backup. You’ll see what it holds before anything changes."
+            title={t`Bring your shelves back`}
+            text={t`Choose a Putby backup. You’ll see what it holds before anything changes.`}
           />
         </View>
       </StackScreen>
@@ -89,7 +90,7 @@ export function BackupImportScreen({
         header={header}
         footer={
           <Button
-            label={replacesData ? 'Replace my data' : 'Restore backup'}
+            label={replacesData ? t`Replace my data` : t`Restore backup`}
             variant={replacesData ? 'danger' : 'primary'}
             disabled={isPicking}
             onPress={importBackup}
@@ -98,7 +99,7 @@ export function BackupImportScreen({
       >
         <BackupPreview backup={step.backup} replacesData={replacesData} />
         <Button
-          label="Choose another file"
+          label={t`Choose another file`}
           variant="text"
           size="compact"
           busy={isPicking}

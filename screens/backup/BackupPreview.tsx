@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import FileCheck from 'lucide-react-native/icons/file-check';
 import Info from 'lucide-react-native/icons/info';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
@@ -15,13 +16,14 @@ import type { Backup } from '../../store/format/backupFile';
 import { summarizeDamage } from '../common/backup/backupText';
 import { DataExportRow } from '../common/backup/DataExportRow';
 
-const COUNT_ROWS = [
-  { key: 'foodCount', title: 'Foods' },
-  { key: 'supplyCount', title: 'Supplies' },
-  { key: 'emergencyItemCount', title: 'Emergency food' },
-  { key: 'confirmedListCount', title: 'Shopping trips' },
-  { key: 'weekCloseCount', title: 'Weeks closed' },
-] as const;
+const getCountRows = () =>
+  [
+    { key: 'foodCount', title: t`Foods` },
+    { key: 'supplyCount', title: t`Supplies` },
+    { key: 'emergencyItemCount', title: t`Emergency food` },
+    { key: 'confirmedListCount', title: t`Shopping trips` },
+    { key: 'weekCloseCount', title: t`Weeks closed` },
+  ] as const;
 
 type BackupPreviewProps = { backup: Backup; replacesData: boolean };
 
@@ -38,8 +40,8 @@ export function BackupPreview({ backup, replacesData }: BackupPreviewProps) {
           <Notice
             tone="warning"
             icon={TriangleAlert}
-            title="This replaces all your Putby data"
-            text="It can’t be undone. To keep what you have now, export it first."
+            title={t`This replaces all your Putby data`}
+            text={t`It can’t be undone. To keep what you have now, export it first.`}
           />
           <RowGroup>
             <DataExportRow />
@@ -50,24 +52,24 @@ export function BackupPreview({ backup, replacesData }: BackupPreviewProps) {
         <Notice
           tone="neutral"
           icon={Info}
-          title="This file leaves something out"
-          text={`Couldn’t be read: ${summarizeDamage(backup.omittedRecords)}`}
+          title={t`This file leaves something out`}
+          text={t`Couldn’t be read: ${{ recordNames: summarizeDamage(backup.omittedRecords) }}`}
         />
       )}
       <RowGroup>
         <ListRow
           leading={<IconTile icon={FileCheck} tone="primary" />}
-          title={`Backup from ${formatFullDate(exportDate)}`}
+          title={t`Backup from ${{ date: formatFullDate(exportDate) }}`}
           caption={formatMembers(backup.records.household)}
         />
-        {COUNT_ROWS.map(({ key, title }) => (
+        {getCountRows().map(({ key, title }) => (
           <ListRow
             key={key}
             accessible
             title={title}
             caption={
               currentCounts
-                ? `Replaces ${formatNumber(currentCounts[key])} on this phone`
+                ? t`Replaces ${{ count: formatNumber(currentCounts[key]) }} on this phone`
                 : undefined
             }
             value={formatNumber(backupCounts[key])}

@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import { ProgressView } from '../common/ProgressView';
 
 type ImportProgressProps = { isWriting: boolean; progress: number };
@@ -5,11 +6,11 @@ type ImportProgressProps = { isWriting: boolean; progress: number };
 export function ImportProgress({ isWriting, progress }: ImportProgressProps) {
   return (
     <ProgressView
-      title={isWriting ? 'Restoring your backup' : 'Checking your backup'}
+      title={isWriting ? t`Restoring your backup` : t`Checking your backup`}
       text={
         isWriting
-          ? 'Keep Putby open until this finishes.'
-          : 'Nothing is changed yet.'
+          ? t`Keep Putby open until this finishes.`
+          : t`Nothing is changed yet.`
       }
       progress={progress}
     />

@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import { useState } from 'react';
 import { useToast } from '../../components/toast/useToast';
 import { MAX_BACKUP_BYTES } from '../../domain/limits';
@@ -54,8 +55,8 @@ export function useBackupImport() {
     if (await actions.importBackup(step.backup, startProgress('import'))) {
       showSuccess(
         getState().preferences.reminder
-          ? 'Backup restored'
-          : 'Backup restored. It doesn’t include your weekly reminder, so set that in Settings.',
+          ? t`Backup restored`
+          : t`Backup restored. It doesn’t include your weekly reminder, so set that in Settings.`,
       );
       setStep({ name: 'done', progress: 1 });
     } else {

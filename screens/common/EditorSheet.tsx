@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import { useIsFocused } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { Button } from '../../components/Button';
@@ -23,7 +24,7 @@ type EditorSheetProps = {
 export function EditorSheet({
   isDirty,
   isSaving,
-  saveLabel = 'Save',
+  saveLabel = t`Save`,
   removeLabel,
   onSave,
   onRemove,
@@ -36,9 +37,9 @@ export function EditorSheet({
     const canClose =
       !isDirty ||
       (await dialog.confirm({
-        title: 'Discard your changes?',
-        confirmLabel: 'Discard',
-        cancelLabel: 'Keep editing',
+        title: t`Discard your changes?`,
+        confirmLabel: t`Discard`,
+        cancelLabel: t`Keep editing`,
         destructive: true,
       }));
     if (canClose) onClose();

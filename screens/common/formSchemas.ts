@@ -1,5 +1,6 @@
 /** Schemas for typed text. Their messages appear beside the field. */
 
+import { plural, t } from '@lingui/core/macro';
 import { z } from 'zod';
 import { parseDecimal } from '../../domain/common/decimal';
 import { normalizeDigits } from '../../domain/common/digits';
@@ -16,12 +17,13 @@ type NumberRules = {
 };
 
 function describeInvalidText(text: string, { integer }: NumberRules): string {
-  if (/^\s*[-−]/.test(text)) return 'Can’t be less than 0';
-  if (integer) return 'Enter a whole number, such as 2';
+  if (/^\s*[-−]/.test(text)) return t`Can’t be less than 0`;
+  if (integer) return t`Enter a whole number, such as 2`;
   if (/^\s*\d*[.,]\d{3,}\s*$/.test(normalizeDigits(text))) {
-    return 'Use up to 2 decimals, and no thousands separator';
+    return t`Use up to 2 decimals, and no thousands separator`;
   }
-  return 'Enter a number, such as 2 or 1.5';
+  const decimalExample = formatNumber(1.5);
+  return t`Enter a number, such as 2 or ${decimalExample}`;
 }
 
 /** Returns the typed number, or the message to show beside its field. */
@@ -36,8 +38,9 @@ export function readNumberText(
   if (value === null || (integer && !Number.isInteger(value))) {
     return { error: describeInvalidText(text, rules) };
   }
-  if (positive && value === 0) return { error: 'Must be more than 0' };
-  if (value > max) return { error: `Can’t be more than ${formatNumber(max)}` };
+  if (positive && value === 0) return { error: t`Must be more than 0` };
+  if (value > max)
+    return { error: t`Can’t be more than ${{ max: formatNumber(max) }}` };
   return { value };
 }
 
@@ -58,5 +61,11 @@ export const PRICE_RULES: NumberRules = { max: MAX_PRICE, blankValue: 0 };
 export const nameTextSchema = z
   .string()
   .trim()
-  .min(1, 'Enter a name')
-  .max(MAX_NAME_LENGTH, `Use up to ${MAX_NAME_LENGTH} characters`);
+  .min(1, { error: () => t`Enter a name` })
+  .max(MAX_NAME_LENGTH, {
+    error: () =>
+      plural(MAX_NAME_LENGTH, {
+        one: 'Use up to # character',
+        other: 'Use up to # characters',
+      }),
+  });

@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import { View } from 'react-native';
 import { Button } from '../../components/Button';
@@ -18,11 +19,11 @@ import { useHouseholdForm } from '../common/household/useHouseholdForm';
 function SetupHeader({ onBack }: { onBack: () => void }) {
   return (
     <View className="flex-row items-center gap-3 px-gutter py-1">
-      <IconButton icon={ChevronLeft} label="Back" onPress={onBack} />
+      <IconButton icon={ChevronLeft} label={t`Back`} onPress={onBack} />
       <View
         accessible
         role="img"
-        aria-label="Step 2 of 2"
+        aria-label={t`Step 2 of 2`}
         className="flex-1 flex-row gap-1.5"
       >
         <ProgressBar progress={1} className="flex-1" />
@@ -56,9 +57,14 @@ export function HouseholdSetupScreen({
   return (
     <StackScreen
       header={<SetupHeader onBack={navigation.goBack} />}
-      footer={<Button label="Save" busy={isSaving} onPress={saveHousehold} />}
+      footer={
+        <Button label={t`Save`} busy={isSaving} onPress={saveHousehold} />
+      }
     >
-      <Text variant="title">{'Who are you\nstocking up for?'}</Text>
+      <Text
+        variant="title"
+        className="max-w-[260px]"
+      >{t`Who are you stocking up for?`}</Text>
       <HouseholdFields control={control} />
     </StackScreen>
   );

@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import { clsx } from 'clsx';
 import Repeat from 'lucide-react-native/icons/repeat';
 import ShoppingBasket from 'lucide-react-native/icons/shopping-basket';
@@ -13,26 +14,27 @@ import { Text } from '../../components/Text';
 import type { ScreenProps } from '../../navigation/routes';
 import { useIsShortWindow } from '../../theme/layout';
 
-const BENEFITS = [
-  {
-    icon: ShoppingBasket,
-    tone: 'accent',
-    title: 'Shop as usual',
-    caption: 'One list, plus a little extra',
-  },
-  {
-    icon: Sprout,
-    tone: 'primary',
-    title: 'Watch your reserve grow',
-    caption: '3 to 12 months of your food',
-  },
-  {
-    icon: Repeat,
-    tone: 'warning',
-    title: 'Keep it fresh',
-    caption: 'Eat the oldest packs first',
-  },
-] as const;
+const getBenefits = () =>
+  [
+    {
+      icon: ShoppingBasket,
+      tone: 'accent',
+      title: t`Shop as usual`,
+      caption: t`One list, plus a little extra`,
+    },
+    {
+      icon: Sprout,
+      tone: 'primary',
+      title: t`Watch your reserve grow`,
+      caption: t`3 to 12 months of your food`,
+    },
+    {
+      icon: Repeat,
+      tone: 'warning',
+      title: t`Keep it fresh`,
+      caption: t`Eat the oldest packs first`,
+    },
+  ] as const;
 
 export function WelcomeScreen({ navigation }: ScreenProps<'Welcome'>) {
   const isCompact = useIsShortWindow();
@@ -41,11 +43,11 @@ export function WelcomeScreen({ navigation }: ScreenProps<'Welcome'>) {
       footer={
         <>
           <Button
-            label="Get started"
+            label={t`Get started`}
             onPress={() => navigation.navigate('HouseholdSetup')}
           />
           <Button
-            label="Restore from a backup"
+            label={t`Restore from a backup`}
             variant="text"
             size="compact"
             onPress={() => navigation.navigate('BackupImport')}
@@ -58,15 +60,17 @@ export function WelcomeScreen({ navigation }: ScreenProps<'Welcome'>) {
       >
         <JarShelf width={isCompact ? 150 : 280} />
         <View className="gap-2">
-          <Text variant="title" className="text-center">
-            Welcome to Putby
-          </Text>
-          <Text color="textSecondary" className="text-center">
-            Put a little food by, every week.
-          </Text>
+          <Text
+            variant="title"
+            className="text-center"
+          >{t`Welcome to Putby`}</Text>
+          <Text
+            color="textSecondary"
+            className="text-center"
+          >{t`Put a little food by, every week.`}</Text>
         </View>
         <RowGroup>
-          {BENEFITS.map(({ icon, tone, title, caption }) => (
+          {getBenefits().map(({ icon, tone, title, caption }) => (
             <ListRow
               key={title}
               leading={<IconTile icon={icon} tone={tone} />}
@@ -75,9 +79,11 @@ export function WelcomeScreen({ navigation }: ScreenProps<'Welcome'>) {
             />
           ))}
         </RowGroup>
-        <Text variant="caption" color="textSecondary" className="text-center">
-          No account. Your data stays with your phone.
-        </Text>
+        <Text
+          variant="caption"
+          color="textSecondary"
+          className="text-center"
+        >{t`No account. Your data stays with your phone.`}</Text>
       </View>
     </StackScreen>
   );

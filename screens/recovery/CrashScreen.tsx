@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import { useEffect } from 'react';
 import type { FallbackProps } from 'react-error-boundary';
 import { Button } from '../../components/Button';
@@ -18,11 +19,11 @@ export function CrashScreen({ error, resetErrorBoundary }: FallbackProps) {
 
   return (
     <StackScreen
-      footer={<Button label="Restart" onPress={resetErrorBoundary} />}
+      footer={<Button label={t`Restart`} onPress={resetErrorBoundary} />}
     >
       <FailureHeading
-        title="Something went wrong"
-        text="Everything you saved is still on this phone. Restart to carry on, or export a copy first."
+        title={t`Something went wrong`}
+        text={t`Everything you saved is still on this phone. Restart to carry on, or export a copy first.`}
       />
       <RowGroup>
         <DataExportRow />

@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import Download from 'lucide-react-native/icons/download';
 import Trash2 from 'lucide-react-native/icons/trash-2';
 import { useMemo } from 'react';
@@ -31,9 +32,9 @@ function DamageActions({ onRemoved }: { onRemoved: () => void }) {
   const { exportData, isExporting } = useDataExport('save', { isRaw: true });
   const [confirmRemoval] = useBusyAction(async () => {
     const isConfirmed = await dialog.confirm({
-      title: 'Delete what was set aside?',
-      message: 'It can’t be repaired afterwards. The rest of your data stays.',
-      confirmLabel: 'Delete',
+      title: t`Delete what was set aside?`,
+      message: t`It can’t be repaired afterwards. The rest of your data stays.`,
+      confirmLabel: t`Delete`,
       destructive: true,
     });
     if (isConfirmed && (await removeDamagedRecords())) onRemoved();
@@ -43,15 +44,15 @@ function DamageActions({ onRemoved }: { onRemoved: () => void }) {
     <RowGroup className="mt-5">
       <SettingsRow
         icon={Download}
-        title="Export raw data"
-        caption="A copy that includes what was set aside"
+        title={t`Export raw data`}
+        caption={t`A copy that includes what was set aside`}
         busy={isExporting}
         onPress={exportData}
       />
       <SettingsRow
         icon={Trash2}
         tone="danger"
-        title="Delete what was set aside"
+        title={t`Delete what was set aside`}
         onPress={confirmRemoval}
       />
     </RowGroup>
@@ -70,8 +71,16 @@ export function DamagedRecordsScreen({
 
   return (
     <StackScreen
-      header={<StackHeader title="Set aside" onBack={navigation.goBack} />}
-      footer={<Button label="Got it" onPress={acknowledgeAndClose} />}
+      header={
+        <StackHeader
+          title={t({
+            message: 'Set aside',
+            comment: 'Title of the list of records that could not be read',
+          })}
+          onBack={navigation.goBack}
+        />
+      }
+      footer={<Button label={t`Got it`} onPress={acknowledgeAndClose} />}
       scrollable={false}
     >
       <ScreenList
@@ -80,10 +89,7 @@ export function DamagedRecordsScreen({
         renderItem={renderRow}
         ListHeaderComponent={
           <View className="pb-2">
-            <Text color="textSecondary">
-              Putby couldn’t read what’s listed here, so it’s left out of your
-              totals and backups. Everything else opened as usual.
-            </Text>
+            <Text color="textSecondary">{t`Putby couldn’t read what’s listed here, so it’s left out of your totals and backups. Everything else opened as usual.`}</Text>
           </View>
         }
         ListFooterComponent={<DamageActions onRemoved={navigation.goBack} />}

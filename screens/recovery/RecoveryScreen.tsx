@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import { Button } from '../../components/Button';
 import { RowGroup } from '../../components/RowGroup';
 import { StackScreen } from '../../components/Screen';
@@ -12,17 +13,19 @@ import { EraseDataRow } from '../common/backup/EraseDataRow';
 import { FailureHeading } from './FailureHeading';
 import { TechnicalDetail } from './TechnicalDetail';
 
-const MESSAGES: Record<LoadFailure['cause'], { title: string; text: string }> =
-  {
-    newerVersion: {
-      title: 'Putby needs an update',
-      text: 'Your data was saved by a newer version. Nothing has been changed. Update Putby to open it.',
-    },
-    readFailed: {
-      title: 'Your data didn’t load',
-      text: 'Nothing has been changed. Try again, and if that doesn’t help, free some space and restart your phone.',
-    },
-  };
+const getMessages = (): Record<
+  LoadFailure['cause'],
+  { title: string; text: string }
+> => ({
+  newerVersion: {
+    title: t`Putby needs an update`,
+    text: t`Your data was saved by a newer version. Nothing has been changed. Update Putby to open it.`,
+  },
+  readFailed: {
+    title: t`Your data didn’t load`,
+    text: t`Nothing has been changed. Try again, and if that doesn’t help, free some space and restart your phone.`,
+  },
+});
 
 export function RecoveryScreen() {
   const { actions, getState } = useAppEnvironment().store;
@@ -30,21 +33,21 @@ export function RecoveryScreen() {
   const loadFailure = useAppSelector(state => state.loadFailure);
   const [retryLoad, isRetrying] = useBusyAction(async () => {
     await actions.loadRecords();
-    if (getState().loadFailure) showError('Your data still can’t be opened.');
+    if (getState().loadFailure) showError(t`Your data still can’t be opened.`);
   });
   if (!loadFailure) return null;
 
   return (
     <StackScreen
       footer={
-        <Button label="Try again" busy={isRetrying} onPress={retryLoad} />
+        <Button label={t`Try again`} busy={isRetrying} onPress={retryLoad} />
       }
     >
-      <FailureHeading {...MESSAGES[loadFailure.cause]} />
+      <FailureHeading {...getMessages()[loadFailure.cause]} />
       <RowGroup>
         <DataExportRow />
         <BackupImportRow />
-        <EraseDataRow caption="Start again, as a last resort" />
+        <EraseDataRow caption={t`Start again, as a last resort`} />
       </RowGroup>
       <TechnicalDetail detail={loadFailure.detail} />
     </StackScreen>

@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import { View } from 'react-native';
 import { Button } from '../../components/Button';
 import { EmptyView } from '../../components/EmptyView';
@@ -12,11 +13,11 @@ export function RepeatSetupScreen({ navigation }: ScreenProps<'Welcome'>) {
       footer={
         <>
           <Button
-            label="Set up again"
+            label={t`Set up again`}
             onPress={() => navigation.navigate('HouseholdSetup')}
           />
           <Button
-            label="Restore from a backup"
+            label={t`Restore from a backup`}
             variant="text"
             size="compact"
             onPress={() => navigation.navigate('BackupImport')}
@@ -27,8 +28,8 @@ export function RepeatSetupScreen({ navigation }: ScreenProps<'Welcome'>) {
       <View className="grow justify-center">
         <EmptyView
           illustration={<JarShelf />}
-          title="Your shelves are still here"
-          text="Your household settings couldn’t be read. Enter them again, and you’ll be back to your items, lists and history."
+          title={t`Your shelves are still here`}
+          text={t`Your household settings couldn’t be read. Enter them again, and you’ll be back to your items, lists and history.`}
         />
       </View>
     </StackScreen>

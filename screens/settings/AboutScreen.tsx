@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import ExternalLink from 'lucide-react-native/icons/external-link';
 import FileText from 'lucide-react-native/icons/file-text';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
@@ -11,7 +12,7 @@ import { StackScreen } from '../../components/Screen';
 import { StackHeader } from '../../components/StackHeader';
 import { useOpenLink } from '../../hooks/useOpenLink';
 import type { ScreenProps } from '../../navigation/routes';
-import { CREDITS } from './credits';
+import { getCredits } from './credits';
 import { SettingsGroup } from './SettingsGroup';
 import { SettingsRow } from '../../components/SettingsRow';
 
@@ -22,29 +23,29 @@ export function AboutScreen({ navigation }: ScreenProps<'About'>) {
 
   return (
     <StackScreen
-      header={<StackHeader title="About" onBack={navigation.goBack} />}
+      header={<StackHeader title={t`About`} onBack={navigation.goBack} />}
     >
       <EmptyView
         illustration={<JarShelf width={180} />}
         title={appConfig.displayName}
-        text={`Version ${appConfig.version}`}
+        text={t`Version ${{ version: appConfig.version }}`}
       />
       <RowGroup>
         <SettingsRow
           icon={ShieldCheck}
-          title="Privacy"
+          title={t`Privacy`}
           chevron
           onPress={() => openDocument('privacy')}
         />
         <SettingsRow
           icon={FileText}
-          title="Terms of use"
+          title={t`Terms of use`}
           chevron
           onPress={() => openDocument('terms')}
         />
       </RowGroup>
-      <SettingsGroup title="With thanks to">
-        {CREDITS.map(({ title, caption, url }) => (
+      <SettingsGroup title={t`With thanks to`}>
+        {getCredits().map(({ title, caption, url }) => (
           <ListRow
             key={url}
             role="link"

@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import Check from 'lucide-react-native/icons/check';
 import { memo, useCallback, useState } from 'react';
 import { View } from 'react-native';
@@ -15,6 +16,7 @@ import {
   type Currency,
   searchCurrencies,
 } from '../../domain/household/currencyList';
+import { joinLabels } from '../../i18n/lists';
 import { formatBudget } from '../../i18n/numbers';
 import type { Household } from '../../domain/household/household';
 import { useActions } from '../../hooks/useActions';
@@ -36,7 +38,7 @@ const CurrencyRow = memo(function CurrencyRow({
   return (
     <ListRow
       role="radio"
-      aria-label={`${currency.name}, ${currency.code}`}
+      aria-label={joinLabels([currency.name, currency.code])}
       aria-checked={checked}
       title={currency.name}
       titleColor={checked ? 'primary' : undefined}
@@ -47,14 +49,19 @@ const CurrencyRow = memo(function CurrencyRow({
   );
 });
 
-function describeChange(household: Household, code: string, budget: number) {
-  const previousText = formatBudget(
+function describeChange(
+  household: Household,
+  currencyCode: string,
+  budget: number,
+) {
+  const previousBudget = formatBudget(
     household.weeklyExtraBudget,
     household.currency,
   );
-  const limitText =
-    budget < household.weeklyExtraBudget ? `, the most allowed in ${code}` : '';
-  return `Prices are relabelled, not converted. Your ${previousText} a week becomes ${formatBudget(budget, code)}${limitText}.`;
+  const newBudget = formatBudget(budget, currencyCode);
+  return budget < household.weeklyExtraBudget
+    ? t`Prices are relabeled, not converted. Your ${previousBudget} a week becomes ${newBudget}, the most allowed in ${currencyCode}.`
+    : t`Prices are relabeled, not converted. Your ${previousBudget} a week becomes ${newBudget}.`;
 }
 
 export function CurrencyPickerScreen({
@@ -74,12 +81,12 @@ export function CurrencyPickerScreen({
       const weeklyExtraBudget = clampBudget(household.weeklyExtraBudget, code);
       const isSaved =
         (await dialog.confirm({
-          title: `Change to ${name}?`,
+          title: t`Change to ${{ currencyName: name }}?`,
           message: describeChange(household, code, weeklyExtraBudget),
-          confirmLabel: 'Change currency',
+          confirmLabel: t`Change currency`,
         })) && (await updateHousehold({ currency: code, weeklyExtraBudget }));
       if (!isSaved) return;
-      showSuccess(`Prices are now shown in ${code}`);
+      showSuccess(t`Prices are now shown in ${{ currencyCode: code }}`);
       navigation.goBack();
     },
     [dialog, household, navigation, showSuccess, updateHousehold],
@@ -88,16 +95,16 @@ export function CurrencyPickerScreen({
   return (
     <StackScreen
       scrollable={false}
-      header={<StackHeader title="Currency" onBack={navigation.goBack} />}
+      header={<StackHeader title={t`Currency`} onBack={navigation.goBack} />}
     >
       <View className="px-gutter py-1">
-        <SearchField label="Search" value={query} onChangeText={setQuery} />
+        <SearchField label={t`Search`} value={query} onChangeText={setQuery} />
       </View>
       <ScreenList
         // Each search starts at the top of its results.
         key={query}
         role="radiogroup"
-        aria-label="Currency"
+        aria-label={t`Currency`}
         data={searchCurrencies(query, initialCode)}
         keyExtractor={currency => currency.code}
         renderItem={({ item }) => (
@@ -110,8 +117,8 @@ export function CurrencyPickerScreen({
         ListEmptyComponent={
           <EmptyView
             illustration={null}
-            title="No currency matches"
-            text="Try its name, its country or a code such as EUR."
+            title={t`No currency matches`}
+            text={t`Try its name, its country or a code such as EUR.`}
           />
         }
       />

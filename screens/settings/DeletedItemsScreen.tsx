@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import Package from 'lucide-react-native/icons/package';
 import { View } from 'react-native';
 import { Button } from '../../components/Button';
@@ -34,7 +35,7 @@ function DeletedRow({ kind, record, deletedOn }: DeletedRecord) {
     const isRestored = await (kind === 'item'
       ? restoreItem(record.id)
       : restoreEmergencyItem(record));
-    if (isRestored) toast.showSuccess(`${name} restored`);
+    if (isRestored) toast.showSuccess(t`${name} restored`);
   }
 
   return (
@@ -47,11 +48,11 @@ function DeletedRow({ kind, record, deletedOn }: DeletedRecord) {
         )
       }
       title={name}
-      caption={stock ? `Deleted ${date} with ${stock}` : `Deleted ${date}`}
+      caption={stock ? t`Deleted ${date} with ${stock}` : t`Deleted ${date}`}
       control={
         <Button
-          label="Restore"
-          aria-label={`Restore ${name}`}
+          label={t`Restore`}
+          aria-label={t`Restore ${name}`}
           variant="secondary"
           size="compact"
           onPress={() => void restoreAndAnnounce()}
@@ -67,7 +68,9 @@ export function DeletedItemsScreen({
   const items = useAppSelector(selectDeletedRecords);
   return (
     <StackScreen
-      header={<StackHeader title="Deleted items" onBack={navigation.goBack} />}
+      header={
+        <StackHeader title={t`Deleted items`} onBack={navigation.goBack} />
+      }
       scrollable={false}
     >
       <ScreenList
@@ -77,18 +80,15 @@ export function DeletedItemsScreen({
         ListHeaderComponent={
           items.length > 0 ? (
             <View className="pb-2">
-              <Text color="textSecondary">
-                An item comes back with the stock it had. If you’ve reused its
-                name or barcode, change the newer item first.
-              </Text>
+              <Text color="textSecondary">{t`An item comes back with the stock it had. If you’ve reused its name or barcode, change the newer item first.`}</Text>
             </View>
           ) : null
         }
         ListEmptyComponent={
           <EmptyView
             illustration={<JarShelf />}
-            title="No deleted items"
-            text="Any food, supply or emergency entry that you delete can be restored from here."
+            title={t`No deleted items`}
+            text={t`Any food, supply or emergency entry that you delete can be restored from here.`}
           />
         }
       />

@@ -1,4 +1,5 @@
 import { zodResolver } from '@hookform/resolvers/zod';
+import { t } from '@lingui/core/macro';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { useForm } from 'react-hook-form';
 import { z } from 'zod';
@@ -15,36 +16,43 @@ import { useBusyAction } from '../../hooks/useBusyAction';
 import type { ScreenProps } from '../../navigation/routes';
 import { DataExportRow } from '../common/backup/DataExportRow';
 
-const CONFIRMATION_WORD = 'ERASE';
-
-const formSchema = z.object({
-  confirmation: z
-    .string()
-    .refine(
-      text => text.trim() === CONFIRMATION_WORD,
-      `Enter the word ${CONFIRMATION_WORD}, in capitals`,
-    ),
-});
+function createFormSchema(word: string) {
+  return z.object({
+    confirmation: z
+      .string()
+      .refine(
+        text => text.trim() === word,
+        t`Enter the word ${word}, in capitals`,
+      ),
+  });
+}
 
 export function EraseDataScreen({ navigation }: ScreenProps<'EraseData'>) {
   const { eraseRecords } = useActions();
   const { showSuccess } = useToast();
+  const word = t({
+    message: 'ERASE',
+    comment:
+      'The user types this to confirm. One word in capitals, without accents',
+  });
   const { control, handleSubmit } = useForm({
-    resolver: zodResolver(formSchema),
+    resolver: zodResolver(createFormSchema(word)),
     defaultValues: { confirmation: '' },
   });
   const [eraseData, isErasing] = useBusyAction(
     handleSubmit(async () => {
-      if (await eraseRecords()) showSuccess('All data erased');
+      if (await eraseRecords()) showSuccess(t`All data erased`);
     }),
   );
 
   return (
     <StackScreen
-      header={<StackHeader title="Erase all data" onBack={navigation.goBack} />}
+      header={
+        <StackHeader title={t`Erase all data`} onBack={navigation.goBack} />
+      }
       footer={
         <Button
-          label="Erase everything"
+          label={t`Erase everything`}
           variant="danger"
           busy={isErasing}
           onPress={eraseData}
@@ -54,26 +62,25 @@ export function EraseDataScreen({ navigation }: ScreenProps<'EraseData'>) {
       <Notice
         tone="danger"
         icon={TriangleAlert}
-        title="This can’t be undone"
-        text="Your household, items, lists, history and reminder will be removed from this phone."
+        title={t`This can’t be undone`}
+        text={t`Your household, items, lists, history and reminder will be removed from this phone.`}
       />
-      <Text color="textSecondary">
-        Putby can’t bring it back, so export a copy first if you might want it.
-      </Text>
+      <Text color="textSecondary">{t`Putby can’t bring it back, so export a copy first if you might want it.`}</Text>
       <RowGroup>
         <DataExportRow />
       </RowGroup>
       <FormTextField
         control={control}
         name="confirmation"
-        label={`Type ${CONFIRMATION_WORD} to confirm`}
+        label={t`Type ${word} to confirm`}
         autoCapitalize="characters"
         autoComplete="off"
         autoCorrect={false}
       />
-      <Text variant="caption" color="textSecondary">
-        Your subscription is kept, not cancelled.
-      </Text>
+      <Text
+        variant="caption"
+        color="textSecondary"
+      >{t`Your subscription is kept, not canceled.`}</Text>
     </StackScreen>
   );
 }

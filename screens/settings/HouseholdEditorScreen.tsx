@@ -1,3 +1,4 @@
+import { plural, t } from '@lingui/core/macro';
 import { useWatch } from 'react-hook-form';
 import { Button } from '../../components/Button';
 import { useDialog } from '../../components/dialog/useDialog';
@@ -6,7 +7,6 @@ import { StackHeader } from '../../components/StackHeader';
 import { useToast } from '../../components/toast/useToast';
 import { getWeekStartChangeDate } from '../../domain/weeks/calendar';
 import { formatWeekDayAndDate } from '../../i18n/dates';
-import { formatCount } from '../../i18n/numbers';
 import {
   countPeople,
   type HouseholdInput,
@@ -40,7 +40,7 @@ export function HouseholdEditorScreen({
   const weekStartDay = useWatch({ control, name: 'weekStartDay' });
   const changeDate = getWeekStartChangeDate(household, weekStartDay, today);
   const weekStartHint = changeDate
-    ? `This takes effect on ${formatWeekDayAndDate(changeDate)}. The current week runs until then.`
+    ? t`This takes effect on ${{ date: formatWeekDayAndDate(changeDate) }}. The current week runs until then.`
     : undefined;
 
   /** Resolves null when the user cancels. */
@@ -48,13 +48,26 @@ export function HouseholdEditorScreen({
     const previousCount = countPeople(household);
     const itemCount = items.filter(isScaledByPeople).length;
     if (peopleCount === previousCount || itemCount === 0) return 'keep';
-    const verb = peopleCount > previousCount ? 'raise' : 'lower';
     return dialog.choose({
-      title: `Adjust from ${previousCount} to ${formatCount(peopleCount, 'person')}?`,
-      message: `Putby can ${verb} the weekly use of ${formatCount(itemCount, 'item')} to match. Pet supplies stay the same.`,
+      title: plural(peopleCount, {
+        one: `Adjust from ${previousCount} to # person?`,
+        other: `Adjust from ${previousCount} to # people?`,
+      }),
+      message:
+        peopleCount > previousCount
+          ? plural(itemCount, {
+              one: 'Putby can raise the weekly use of # item to match. Pet supplies stay the same.',
+              other:
+                'Putby can raise the weekly use of # items to match. Pet supplies stay the same.',
+            })
+          : plural(itemCount, {
+              one: 'Putby can lower the weekly use of # item to match. Pet supplies stay the same.',
+              other:
+                'Putby can lower the weekly use of # items to match. Pet supplies stay the same.',
+            }),
       actions: [
-        { value: 'scale', label: 'Adjust weekly use' },
-        { value: 'keep', label: 'Keep as it is' },
+        { value: 'scale', label: t`Adjust weekly use` },
+        { value: 'keep', label: t`Keep as it is` },
       ],
     });
   }
@@ -64,7 +77,7 @@ export function HouseholdEditorScreen({
     if (scaling === null) return;
     const scalesWeeklyUse = scaling === 'scale';
     if (await updateHousehold(input, { scalesWeeklyUse })) {
-      showSuccess('Household saved');
+      showSuccess(t`Household saved`);
       leaveScreen();
     }
   }
@@ -75,8 +88,10 @@ export function HouseholdEditorScreen({
 
   return (
     <StackScreen
-      header={<StackHeader title="Household" onBack={navigation.goBack} />}
-      footer={<Button label="Save" busy={isSaving} onPress={saveHousehold} />}
+      header={<StackHeader title={t`Household`} onBack={navigation.goBack} />}
+      footer={
+        <Button label={t`Save`} busy={isSaving} onPress={saveHousehold} />
+      }
     >
       <HouseholdFields control={control} weekStartHint={weekStartHint} />
     </StackScreen>

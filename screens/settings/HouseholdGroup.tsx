@@ -1,3 +1,4 @@
+import { plural, t } from '@lingui/core/macro';
 import Bell from 'lucide-react-native/icons/bell';
 import BellOff from 'lucide-react-native/icons/bell-off';
 import Coins from 'lucide-react-native/icons/coins';
@@ -6,7 +7,7 @@ import Users from 'lucide-react-native/icons/users';
 import { RowGroup } from '../../components/RowGroup';
 import { getCurrency } from '../../domain/household/currencyList';
 import { formatTime, formatWeekDay } from '../../i18n/dates';
-import { formatBudget, formatCount } from '../../i18n/numbers';
+import { formatBudget } from '../../i18n/numbers';
 import { formatMembers } from '../../i18n/settings';
 import type { Reminder } from '../../domain/weeks/reminder';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
@@ -19,9 +20,11 @@ import { SettingsRow } from '../../components/SettingsRow';
 import { useIsNotificationDenied } from './useIsNotificationDenied';
 
 function describeReminder(reminder: Reminder | null, isDenied: boolean) {
-  if (!reminder) return 'Off';
-  if (isDenied) return 'Notifications are off for Putby';
-  return `${formatWeekDay(reminder.weekDay)}s at ${formatTime(reminder)}`;
+  if (!reminder) return t({ message: 'Off', context: 'the reminder' });
+  if (isDenied) return t`Notifications are off for Putby`;
+  const weekDay = formatWeekDay(reminder.weekDay);
+  const time = formatTime(reminder);
+  return t`Every ${weekDay} at ${time}`;
 }
 
 export function HouseholdGroup() {
@@ -30,30 +33,36 @@ export function HouseholdGroup() {
   const { reminder } = useAppSelector(selectPreferences);
   const isDenied = useIsNotificationDenied(reminder !== null);
   const { currency, targetMonths, weeklyExtraBudget } = household;
+  const budget = formatBudget(weeklyExtraBudget, currency);
+  const goalText = plural(targetMonths, {
+    one: `#-month goal, ${budget} a week`,
+    other: `#-month goal, ${budget} a week`,
+  });
+  const locationCount = household.locations.length;
 
   return (
     <RowGroup>
       <SettingsRow
         icon={Users}
-        title="Household"
-        caption={`${formatMembers(household)}\n${targetMonths}-month goal, ${formatBudget(weeklyExtraBudget, currency)} a week`}
+        title={t`Household`}
+        caption={`${formatMembers(household)}\n${goalText}`}
         chevron
         onPress={() => navigation.navigate('HouseholdEditor')}
       />
       <SettingsRow
         icon={MapPin}
-        title="Locations"
+        title={t`Locations`}
         caption={
-          household.locations.length > 0
-            ? formatCount(household.locations.length, 'location')
-            : 'Name where you keep things'
+          locationCount > 0
+            ? plural(locationCount, { one: '# location', other: '# locations' })
+            : t`Name where you keep things`
         }
         chevron
         onPress={() => navigation.navigate('Locations')}
       />
       <SettingsRow
         icon={Coins}
-        title="Currency"
+        title={t`Currency`}
         caption={getCurrency(currency).name}
         chevron
         onPress={() => navigation.navigate('CurrencyPicker')}
@@ -61,7 +70,7 @@ export function HouseholdGroup() {
       <SettingsRow
         icon={isDenied ? BellOff : Bell}
         tone={isDenied ? 'warning' : 'primary'}
-        title="Weekly reminder"
+        title={t`Weekly reminder`}
         caption={describeReminder(reminder, isDenied)}
         chevron
         onPress={() => navigation.navigate('ReminderSettings')}

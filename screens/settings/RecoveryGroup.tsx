@@ -1,9 +1,10 @@
+import { t } from '@lingui/core/macro';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import Undo2 from 'lucide-react-native/icons/undo-2';
 import { SettingsRow } from '../../components/SettingsRow';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useAppSelector } from '../../hooks/useAppSelector';
-import { formatCount } from '../../i18n/numbers';
+import { formatItemCount } from '../../i18n/numbers';
 import { selectDamagedRecords } from '../../store/selectors/damage';
 import { summarizeDamage } from '../common/backup/backupText';
 import { selectDeletedRecords } from './selectors';
@@ -17,12 +18,12 @@ export function RecoveryGroup() {
   if (deletedItemCount === 0 && damagedRecords.length === 0) return null;
 
   return (
-    <SettingsGroup title="Not in your totals">
+    <SettingsGroup title={t`Not in your totals`}>
       {deletedItemCount > 0 && (
         <SettingsRow
           icon={Undo2}
-          title="Deleted items"
-          caption={formatCount(deletedItemCount, 'item')}
+          title={t`Deleted items`}
+          caption={formatItemCount(deletedItemCount)}
           chevron
           onPress={() => navigation.navigate('DeletedItems')}
         />
@@ -31,8 +32,11 @@ export function RecoveryGroup() {
         <SettingsRow
           icon={TriangleAlert}
           tone="warning"
-          title="Set aside"
-          caption={`Couldn’t be read: ${summarizeDamage(damagedRecords)}`}
+          title={t({
+            message: 'Set aside',
+            comment: 'Title of the list of records that could not be read',
+          })}
+          caption={t`Couldn’t be read: ${{ recordNames: summarizeDamage(damagedRecords) }}`}
           chevron
           onPress={() => navigation.navigate('DamagedRecords')}
         />

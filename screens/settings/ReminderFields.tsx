@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import Clock from 'lucide-react-native/icons/clock';
 import { useState } from 'react';
 import { PickerField } from '../../components/PickerField';
@@ -22,12 +23,12 @@ export function ReminderFields({ reminder, onChange }: ReminderFieldsProps) {
   return (
     <>
       <WeekDayField
-        label="Day"
+        label={t`Day`}
         value={reminder.weekDay}
         onChange={weekDay => onChange({ ...reminder, weekDay })}
       />
       <PickerField
-        label="Time"
+        label={t({ message: 'Time', context: 'time of day' })}
         icon={Clock}
         valueText={formatTime(reminder)}
         onPress={() => setIsPickerOpen(true)}
@@ -35,7 +36,7 @@ export function ReminderFields({ reminder, onChange }: ReminderFieldsProps) {
       {isPickerOpen && (
         <Picker
           mode="time"
-          title="Reminder time"
+          title={t`Reminder time`}
           value={createPickerDate(reminder, today)}
           onCancel={() => setIsPickerOpen(false)}
           onConfirm={time => {

@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import Bell from 'lucide-react-native/icons/bell';
 import BellOff from 'lucide-react-native/icons/bell-off';
 import { useState } from 'react';
@@ -31,7 +32,7 @@ function PermissionNotice() {
   const openSettings = () =>
     void reminders
       .openNotificationSettings()
-      .catch(() => showError('Open your phone’s settings and choose Putby.'));
+      .catch(() => showError(t`Open your phone’s settings and choose Putby.`));
 
   return (
     <>
@@ -39,11 +40,11 @@ function PermissionNotice() {
         announced
         tone="warning"
         icon={BellOff}
-        title="Notifications are off for Putby"
-        text="The reminder can’t reach you until you allow them in your phone’s settings."
+        title={t`Notifications are off for Putby`}
+        text={t`The reminder can’t reach you until you allow them in your phone’s settings.`}
       />
       <Button
-        label="Open settings"
+        label={t`Open settings`}
         variant="secondary"
         onPress={openSettings}
       />
@@ -72,7 +73,7 @@ export function ReminderSettingsScreen({
         reminder: { weekDay: weekStartDay, ...DEFAULT_TIME },
       });
     } catch {
-      showError('The reminder couldn’t be turned on. Try again.');
+      showError(t`The reminder couldn’t be turned on. Try again.`);
     }
   }
 
@@ -83,20 +84,21 @@ export function ReminderSettingsScreen({
   return (
     <StackScreen
       header={
-        <StackHeader title="Weekly reminder" onBack={navigation.goBack} />
+        <StackHeader title={t`Weekly reminder`} onBack={navigation.goBack} />
       }
     >
       <RowGroup>
         <SwitchRow
           leading={!isLargeText && <IconTile icon={Bell} tone="primary" />}
-          title="Remind me to shop"
+          title={t`Remind me to shop`}
           checked={reminder !== null}
           onChange={setEnabled}
         />
       </RowGroup>
-      <Text variant="caption" color="textSecondary">
-        One notification a week, which opens your list.
-      </Text>
+      <Text
+        variant="caption"
+        color="textSecondary"
+      >{t`One notification a week, which opens your list.`}</Text>
       {isDenied && <PermissionNotice />}
       {reminder && (
         <ReminderFields

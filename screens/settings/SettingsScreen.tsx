@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import FileInput from 'lucide-react-native/icons/file-input';
 import FileOutput from 'lucide-react-native/icons/file-output';
 import Info from 'lucide-react-native/icons/info';
@@ -21,29 +22,29 @@ export function SettingsScreen({ navigation }: ScreenProps<'Settings'>) {
 
   return (
     <StackScreen
-      header={<StackHeader title="Settings" onBack={navigation.goBack} />}
+      header={<StackHeader title={t`Settings`} onBack={navigation.goBack} />}
     >
       <HouseholdGroup />
       <SettingsGroup
-        title="Backup"
-        note="Your phone’s own backup can include Putby, but it may be off or full. Keep a backup file too, such as on your cloud drive."
+        title={t`Backup`}
+        note={t`Your phone’s own backup can include Putby, but it may be off or full. Keep a backup file too, such as on your cloud drive.`}
       >
         <DataExportRow />
         <BackupShareRow />
         <BackupImportRow />
       </SettingsGroup>
-      <SettingsGroup title="Spreadsheet">
+      <SettingsGroup title={t`Spreadsheet`}>
         <SettingsRow
           icon={FileOutput}
-          title="Export spreadsheet"
-          caption="Your items, for Excel or as CSV"
+          title={t`Export spreadsheet`}
+          caption={t`Your items, for Excel or as CSV`}
           busy={isExporting}
           onPress={exportSpreadsheet}
         />
         <SettingsRow
           icon={FileInput}
-          title="Import spreadsheet"
-          caption="Add items from Excel or CSV"
+          title={t`Import spreadsheet`}
+          caption={t`Add items from Excel or CSV`}
           chevron
           onPress={() => navigation.navigate('SpreadsheetImport')}
         />
@@ -54,8 +55,8 @@ export function SettingsScreen({ navigation }: ScreenProps<'Settings'>) {
         <SettingsRow
           icon={Info}
           tone="neutral"
-          title="About Putby"
-          caption="Privacy, terms and credits"
+          title={t`About Putby`}
+          caption={t`Privacy, terms and credits`}
           chevron
           onPress={() => navigation.navigate('About')}
         />

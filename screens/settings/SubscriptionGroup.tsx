@@ -1,3 +1,4 @@
+import { plural, t } from '@lingui/core/macro';
 import BadgeCheck from 'lucide-react-native/icons/badge-check';
 import CreditCard from 'lucide-react-native/icons/credit-card';
 import Lock from 'lucide-react-native/icons/lock';
@@ -9,40 +10,47 @@ import {
   isReadOnly,
   countFreeDaysLeft,
 } from '../../domain/access/access';
-import { formatCount } from '../../i18n/numbers';
 import { useActions } from '../../hooks/useActions';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useAppSelector } from '../../hooks/useAppSelector';
 import { useBusyAction } from '../../hooks/useBusyAction';
 import {
-  STORE_NAME,
-  STORE_UNREACHABLE_MESSAGE,
+  IS_APP_STORE,
+  getStoreUnreachableMessage,
 } from '../common/subscription/storeName';
 import { useSubscriptionManagement } from '../common/subscription/useSubscriptionManagement';
 import { SettingsGroup } from './SettingsGroup';
 import { SettingsRow } from '../../components/SettingsRow';
 
-const READ_ONLY_CAPTION = 'Subscribe to make changes';
-
 function describeAccess(access: AccessRecord) {
+  const dayCount = countFreeDaysLeft(access);
   switch (getAccessStatus(access)) {
     case 'free':
       return {
-        title: `${formatCount(countFreeDaysLeft(access), 'free day')} left`,
-        caption: 'See the monthly plan',
+        title: plural(dayCount, {
+          one: '# free day left',
+          other: '# free days left',
+        }),
+        caption: t`See the monthly plan`,
       };
     case 'trial':
-      return { title: 'Free trial', caption: 'Then the monthly plan' };
+      return { title: t`Free trial`, caption: t`Then the monthly plan` };
     case 'subscribed':
-      return { title: 'Subscribed', caption: 'Monthly plan' };
+      return { title: t`Subscribed`, caption: t`Monthly plan` };
     case 'freePeriodEnded':
-      return { title: 'Your free days have ended', caption: READ_ONLY_CAPTION };
+      return {
+        title: t`Your free days have ended`,
+        caption: t`Subscribe to make changes`,
+      };
     case 'lapsed':
-      return { title: 'Your plan has ended', caption: READ_ONLY_CAPTION };
+      return {
+        title: t`Your plan has ended`,
+        caption: t`Subscribe to make changes`,
+      };
     case 'unverified':
       return {
-        title: 'We couldn’t check your plan',
-        caption: 'Read-only until we can',
+        title: t`We couldn’t check your plan`,
+        caption: t`Read-only until we can`,
       };
   }
 }
@@ -58,15 +66,20 @@ export function SubscriptionGroup() {
 
   const [restoreSubscription, isRestoring] = useBusyAction(async () => {
     const outcome = await actions.restoreSubscription();
-    if (outcome === 'restored') showSuccess('Your subscription is restored');
+    if (outcome === 'restored') showSuccess(t`Your subscription is restored`);
     else if (outcome === 'pending')
-      showSuccess('Your purchase is still waiting for approval');
-    else if (outcome === 'failed') showError(STORE_UNREACHABLE_MESSAGE);
-    else showError(`No active plan was found in ${STORE_NAME}.`);
+      showSuccess(t`Your purchase is still waiting for approval`);
+    else if (outcome === 'failed') showError(getStoreUnreachableMessage());
+    else
+      showError(
+        IS_APP_STORE
+          ? t`No active plan was found in the App Store.`
+          : t`No active plan was found in Google Play.`,
+      );
   });
 
   return (
-    <SettingsGroup title="Subscription">
+    <SettingsGroup title={t`Subscription`}>
       <SettingsRow
         icon={hasEnded ? Lock : BadgeCheck}
         tone={hasEnded ? 'warning' : 'primary'}
@@ -76,15 +89,15 @@ export function SubscriptionGroup() {
       />
       <SettingsRow
         icon={CreditCard}
-        title="Manage subscription"
-        caption={`In ${STORE_NAME}`}
+        title={t`Manage subscription`}
+        caption={IS_APP_STORE ? t`In the App Store` : t`In Google Play`}
         busy={isOpening}
         onPress={openManagement}
       />
       <SettingsRow
         icon={RotateCcw}
-        title="Restore subscription"
-        caption="If you’ve subscribed before"
+        title={t`Restore subscription`}
+        caption={t`If you’ve subscribed before`}
         busy={isRestoring}
         onPress={restoreSubscription}
       />

@@ -6,7 +6,7 @@ import {
 } from '../../domain/limits';
 import type { FileErrorCode } from '../../domain/spreadsheet/types';
 import { formatNumber } from '../../i18n/numbers';
-import { UNREADABLE_FILE_MESSAGE } from '../common/unreadableFileMessage';
+import { getUnreadableFileMessage } from '../common/unreadableFileMessage';
 
 export type FileProblem = FileErrorCode | 'tooLarge' | 'unreadable';
 
@@ -53,6 +53,6 @@ export function describeFileProblem(problem: FileProblem): {
         text: 'It may be damaged or have a password. Save it again as an Excel workbook (.xlsx), with no password.',
       };
     case 'unreadable':
-      return UNREADABLE_FILE_MESSAGE;
+      return getUnreadableFileMessage();
   }
 }

@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
 import { Notice } from '../../components/Notice';
 import { getAccessStatus, getFreePeriodEnd } from '../../domain/access/access';
@@ -5,17 +6,17 @@ import { toCalendarDate } from '../../domain/common/dates';
 import { formatLongDate } from '../../i18n/dates';
 import { useAppSelector } from '../../hooks/useAppSelector';
 import type { AppState } from '../../store/AppState';
-import { STORE_NAME } from '../common/subscription/storeName';
-import { CHECKOUT_NOTICES } from './checkoutNotices';
+import { IS_APP_STORE } from '../common/subscription/storeName';
+import { getCheckoutNotices } from './checkoutNotices';
 import type { Checkout } from './useCheckout';
 
 function selectOfflineAccessText({ access, today }: AppState): string {
   const freePeriodEnd = getFreePeriodEnd(access);
   if (!freePeriodEnd || getAccessStatus(access) !== 'free') {
-    return 'You can still view and export everything.';
+    return t`You can still view and export everything.`;
   }
   const endDate = formatLongDate(toCalendarDate(freePeriodEnd), today);
-  return `Meanwhile, all of Putby works until ${endDate}.`;
+  return t`Meanwhile, all of Putby works until ${endDate}.`;
 }
 
 export function CheckoutNotice({
@@ -26,7 +27,7 @@ export function CheckoutNotice({
   const isUnreachable = offer.status === 'unreachable';
 
   if (outcome && !(isUnreachable && outcome === 'failed')) {
-    return <Notice announced {...CHECKOUT_NOTICES[outcome]} />;
+    return <Notice announced {...getCheckoutNotices()[outcome]} />;
   }
   return (
     isUnreachable && (
@@ -34,8 +35,12 @@ export function CheckoutNotice({
         announced
         tone="warning"
         icon={CloudOff}
-        title={`Can’t reach ${STORE_NAME}`}
-        text={`Check your connection. ${offlineAccessText}`}
+        title={
+          IS_APP_STORE
+            ? t`Can’t reach the App Store`
+            : t`Can’t reach Google Play`
+        }
+        text={`${t`Check your connection.`} ${offlineAccessText}`}
       />
     )
   );

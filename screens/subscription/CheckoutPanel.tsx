@@ -1,27 +1,31 @@
+import { plural, t } from '@lingui/core/macro';
 import { View } from 'react-native';
 import { Button } from '../../components/Button';
 import { LoadingState } from '../../components/LoadingState';
 import { Text } from '../../components/Text';
 import type { AccessStatus } from '../../domain/access/access';
-import { formatCount } from '../../i18n/numbers';
 import type { SubscriptionOffer } from '../../services/billing/BillingService';
 import { CheckoutNotice } from './CheckoutNotice';
 import { PaywallLink, PaywallLinks } from './PaywallLinks';
-import { STORE_NAME } from '../common/subscription/storeName';
+import { IS_APP_STORE } from '../common/subscription/storeName';
 import type { Checkout } from './useCheckout';
 
 function describeFirstPayment(
   trialDayCount: number | null,
   isPending: boolean,
 ) {
-  if (trialDayCount !== null)
-    return `after ${formatCount(trialDayCount, 'day')} free.`;
-  return isPending ? 'Billed once approved.' : 'Billed today.';
+  if (trialDayCount !== null) {
+    return plural(trialDayCount, {
+      one: 'Billed after # day free.',
+      other: 'Billed after # days free.',
+    });
+  }
+  return isPending ? t`Billed once approved.` : t`Billed today.`;
 }
 
 function getPurchaseLabel(trialDayCount: number | null, isPending: boolean) {
-  if (isPending) return 'Ask again';
-  return trialDayCount === null ? 'Subscribe' : 'Start trial';
+  if (isPending) return t`Ask again`;
+  return trialDayCount === null ? t`Subscribe` : t`Start trial`;
 }
 
 /** Both stores require the billed price to be more prominent than the trial. */
@@ -31,17 +35,22 @@ function OfferPrice({
   isPending,
 }: SubscriptionOffer & { isPending: boolean }) {
   const firstPaymentText = describeFirstPayment(trialDayCount, isPending);
+  const renewalText = IS_APP_STORE
+    ? t`Renews automatically until you cancel in the App Store.`
+    : t`Renews automatically until you cancel in Google Play.`;
   return (
     <View accessible className="gap-0.5 pb-1">
       <Text variant="overline" color="primary" className="text-center">
-        Putby Monthly
+        {t({
+          message: 'Putby Monthly',
+          comment: 'The name of the plan in the app stores',
+        })}
       </Text>
       <Text variant="figureLarge" className="text-center">
-        {displayPrice} a month
+        {t`${displayPrice} a month`}
       </Text>
       <Text variant="caption" color="textSecondary" className="text-center">
-        {firstPaymentText} Renews automatically until you cancel in {STORE_NAME}
-        .
+        {firstPaymentText} {renewalText}
       </Text>
     </View>
   );
@@ -61,10 +70,16 @@ export function CheckoutPanel({
     <View className="gap-2">
       <CheckoutNotice offer={offer} outcome={outcome} />
       {offer.status === 'loading' && (
-        <LoadingState label={`Checking with ${STORE_NAME}…`} />
+        <LoadingState
+          label={
+            IS_APP_STORE
+              ? t`Checking with the App Store…`
+              : t`Checking with Google Play…`
+          }
+        />
       )}
       {offer.status !== 'loading' && !canPurchase && (
-        <Button label="Try again" onPress={checkout.retryOffer} />
+        <Button label={t`Try again`} onPress={checkout.retryOffer} />
       )}
       {canPurchase && (
         <>
@@ -80,7 +95,11 @@ export function CheckoutPanel({
       )}
       <PaywallLinks>
         <PaywallLink
-          label={isRestoring ? 'Restoring…' : 'Restore'}
+          label={
+            isRestoring
+              ? t`Restoring…`
+              : t({ message: 'Restore', context: 'a subscription' })
+          }
           aria-busy={isRestoring}
           disabled={isPurchasing || isRestoring}
           onPress={() => checkout.restoreSubscription()}

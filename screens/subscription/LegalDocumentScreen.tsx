@@ -4,14 +4,17 @@ import { SectionTitle } from '../../components/SectionTitle';
 import { StackHeader } from '../../components/StackHeader';
 import { Text } from '../../components/Text';
 import type { ScreenProps } from '../../navigation/routes';
-import { LEGAL_DOCUMENTS } from './legalDocuments';
+import { getPrivacyDocument } from './privacyDocument';
+import { getTermsDocument } from './termsDocument';
 
 export function LegalDocumentScreen({
   navigation,
   route,
 }: ScreenProps<'LegalDocument'>) {
   const { title, headline, summary, sections } =
-    LEGAL_DOCUMENTS[route.params.document];
+    route.params.document === 'privacy'
+      ? getPrivacyDocument()
+      : getTermsDocument();
   return (
     <StackScreen
       header={<StackHeader title={title} onBack={navigation.goBack} />}

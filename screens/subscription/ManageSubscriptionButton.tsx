@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import { Button } from '../../components/Button';
 import { useSubscriptionManagement } from '../common/subscription/useSubscriptionManagement';
 
@@ -5,7 +6,7 @@ export function ManageSubscriptionButton() {
   const [openManagement, isOpening] = useSubscriptionManagement();
   return (
     <Button
-      label="Manage subscription"
+      label={t`Manage subscription`}
       busy={isOpening}
       onPress={openManagement}
     />

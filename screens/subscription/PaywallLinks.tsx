@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import type { PropsWithChildren } from 'react';
 import { type PressableProps, View } from 'react-native';
 import { Text } from '../../components/Text';
@@ -24,13 +25,16 @@ export function PaywallLinks({ children }: PropsWithChildren) {
     <View className="-my-1.5 flex-row flex-wrap justify-center">
       {children}
       <PaywallLink
-        label="Terms"
+        label={t({
+          message: 'Terms',
+          comment: 'Short link to the terms of use',
+        })}
         onPress={() =>
           navigation.navigate('LegalDocument', { document: 'terms' })
         }
       />
       <PaywallLink
-        label="Privacy"
+        label={t`Privacy`}
         onPress={() =>
           navigation.navigate('LegalDocument', { document: 'privacy' })
         }

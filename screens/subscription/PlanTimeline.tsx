@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import CalendarCheck from 'lucide-react-native/icons/calendar-check';
 import LockOpen from 'lucide-react-native/icons/lock-open';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
@@ -18,23 +19,23 @@ import { selectAccessStatus, selectToday } from '../../store/selectors/records';
 function createSteps(trialEndDate: CalendarDate | null, today: CalendarDate) {
   const billingStep =
     trialEndDate === null
-      ? { title: 'Every month', text: 'Your plan renews. Cancel any time' }
+      ? { title: t`Every month`, text: t`Your plan renews. Cancel any time` }
       : {
           title: formatLongDate(trialEndDate, today),
           // The App Store charges up to 24 hours before a trial ends.
-          text: 'Your plan starts. Cancel by the day before',
+          text: t`Your plan starts. Cancel by the day before`,
         };
   return [
     {
       icon: LockOpen,
-      title: 'Today',
-      text: 'Weekly lists, scanners and your goal date',
+      title: t`Today`,
+      text: t`Weekly lists, scanners and your goal date`,
     },
     { icon: CalendarCheck, ...billingStep },
     {
       icon: ShieldCheck,
-      title: 'Always yours',
-      text: 'With no plan, you can still read and export',
+      title: t`Always yours`,
+      text: t`With no plan, you can still read and export`,
     },
   ];
 }

@@ -1,10 +1,11 @@
+import { t } from '@lingui/core/macro';
 import { useEffect, useRef, useState } from 'react';
 import { useToast } from '../../components/toast/useToast';
 import { useActions } from '../../hooks/useActions';
 import { useAppSelector } from '../../hooks/useAppSelector';
 import { useBusyAction } from '../../hooks/useBusyAction';
 import { selectIsPurchasePending } from '../common/subscription/selectors';
-import { CHECKOUT_NOTICES, type CheckoutOutcome } from './checkoutNotices';
+import { getCheckoutNotices, type CheckoutOutcome } from './checkoutNotices';
 import { getTrialDayCount, useSubscriptionOffer } from './useSubscriptionOffer';
 
 export type Checkout = ReturnType<typeof useCheckout>;
@@ -22,7 +23,7 @@ function useCheckoutOutcome() {
   }, []);
 
   function reportOutcome(nextOutcome: CheckoutOutcome) {
-    const { title } = CHECKOUT_NOTICES[nextOutcome];
+    const { title } = getCheckoutNotices()[nextOutcome];
     if (isMounted.current) {
       // The access record holds a pending purchase, and knows when it ends.
       setOutcome(nextOutcome === 'pending' ? null : nextOutcome);
@@ -47,7 +48,9 @@ export function useCheckout() {
     const result = await actions.purchaseSubscription(plan);
     if (result === 'purchased') {
       showSuccess(
-        plan === 'trial' ? 'Your free trial has started' : 'You’re subscribed',
+        plan === 'trial'
+          ? t`Your free trial has started`
+          : t`You’re subscribed`,
       );
       return;
     }
@@ -59,7 +62,7 @@ export function useCheckout() {
   const [restoreSubscription, isRestoring] = useBusyAction(async () => {
     clearOutcome();
     const result = await actions.restoreSubscription();
-    if (result === 'restored') showSuccess('Your subscription is restored');
+    if (result === 'restored') showSuccess(t`Your subscription is restored`);
     else reportOutcome(result === 'failed' ? 'restoreFailed' : result);
   });
 

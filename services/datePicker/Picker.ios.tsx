@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import DateTimePicker from '@react-native-community/datetimepicker';
 import { useState } from 'react';
 import { View } from 'react-native';
@@ -17,7 +18,9 @@ export function Picker({
     <SheetModal
       title={title}
       onClose={onCancel}
-      footer={<Button label="Done" onPress={() => onConfirm(selectedDate)} />}
+      footer={
+        <Button label={t`Done`} onPress={() => onConfirm(selectedDate)} />
+      }
     >
       <View className="items-center">
         {/* Wheels reach a date decades ahead faster than the calendar does. */}

@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import ArchiveRestore from 'lucide-react-native/icons/archive-restore';
 import { useAppNavigation } from '../../../hooks/useAppNavigation';
 import { SettingsRow } from '../../../components/SettingsRow';
@@ -7,8 +8,8 @@ export function BackupImportRow() {
   return (
     <SettingsRow
       icon={ArchiveRestore}
-      title="Import backup"
-      caption="Replaces your Putby data"
+      title={t`Import backup`}
+      caption={t`Replaces your Putby data`}
       chevron
       onPress={() => navigation.navigate('BackupImport')}
     />

@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import Share from 'lucide-react-native/icons/share';
 import { SettingsRow } from '../../../components/SettingsRow';
 import { useDataExport } from './useDataExport';
@@ -7,8 +8,10 @@ export function BackupShareRow() {
   return (
     <SettingsRow
       icon={Share}
-      title="Share backup"
-      caption={isExporting ? 'Preparing your file…' : 'Send it to another app'}
+      title={t`Share backup`}
+      caption={
+        isExporting ? t`Preparing your file…` : t`Send it to another app`
+      }
       busy={isExporting}
       onPress={exportData}
     />

@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { Notice } from '../../../components/Notice';
 import { useAppNavigation } from '../../../hooks/useAppNavigation';
@@ -15,10 +16,10 @@ export function DamageNotice() {
     <Notice
       tone="warning"
       icon={TriangleAlert}
-      title="Something couldn’t be read"
-      text={`Set aside: ${summarizeDamage(records)}. Everything else is here.`}
+      title={t`Something couldn’t be read`}
+      text={t`Set aside: ${{ recordNames: summarizeDamage(records) }}. Everything else is here.`}
       action={{
-        label: 'Details',
+        label: t`Details`,
         onPress: () => navigation.navigate('DamagedRecords'),
       }}
     />

@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import Download from 'lucide-react-native/icons/download';
 import { ProgressBar } from '../../../components/ProgressBar';
 import {
@@ -14,9 +15,11 @@ import { SettingsRow } from '../../../components/SettingsRow';
 import { useDataExport } from './useDataExport';
 
 function describeLastExport(instant: string | null, today: CalendarDate) {
-  if (instant === null) return 'No backup yet';
+  if (instant === null) return t`No backup yet`;
   const date = toCalendarDate(new Date(instant));
-  return `Last exported ${date === today ? 'today' : formatLongDate(date, today)}`;
+  return date === today
+    ? t`Last exported today`
+    : t`Last exported ${{ date: formatLongDate(date, today) }}`;
 }
 
 /** A row that exports a backup, or the raw data while no records are loaded. It works outside navigation. */
@@ -26,13 +29,13 @@ export function DataExportRow() {
   const today = useAppSelector(selectToday);
   const idleCaption = isBackup
     ? describeLastExport(lastExportAt, today)
-    : 'A copy of everything stored, just as it is';
+    : t`A copy of everything stored, just as it is`;
 
   return (
     <SettingsRow
       icon={Download}
-      title={isBackup ? 'Export backup' : 'Export raw data'}
-      caption={isExporting ? 'Preparing your file…' : idleCaption}
+      title={isBackup ? t`Export backup` : t`Export raw data`}
+      caption={isExporting ? t`Preparing your file…` : idleCaption}
       busy={isExporting}
       onPress={exportData}
     >

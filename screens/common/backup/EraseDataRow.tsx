@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import Trash2 from 'lucide-react-native/icons/trash-2';
 import { useAppNavigation } from '../../../hooks/useAppNavigation';
 import { SettingsRow } from '../../../components/SettingsRow';
@@ -8,7 +9,7 @@ export function EraseDataRow({ caption }: { caption?: string }) {
     <SettingsRow
       icon={Trash2}
       tone="danger"
-      title="Erase all data"
+      title={t`Erase all data`}
       caption={caption}
       chevron
       onPress={() => navigation.navigate('EraseData')}

@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import { useState } from 'react';
 import { useToast } from '../../../components/toast/useToast';
 import { useAppEnvironment } from '../../../hooks/AppContext';
@@ -5,13 +6,12 @@ import { useAppSelector } from '../../../hooks/useAppSelector';
 import { useBusyAction } from '../../../hooks/useBusyAction';
 import type { ExportMethod } from '../../../services/files/FileService';
 import { selectOmittedRecords } from '../../../store/selectors/damage';
-import { BACKUP_SIZE_LIMIT_TEXT, summarizeDamage } from './backupText';
+import { MAX_BACKUP_MEGABYTES, summarizeDamage } from './backupText';
 
-const FAILURE_MESSAGES = {
-  failed:
-    'Your data couldn’t be exported. Check that your phone has free space, then try again.',
-  tooLarge: `Your backup would be over ${BACKUP_SIZE_LIMIT_TEXT}, too large to restore. Export a spreadsheet to keep your items.`,
-};
+const getFailureMessages = () => ({
+  failed: t`Your data couldn’t be exported. Check that your phone has free space, then try again.`,
+  tooLarge: t`Your backup would be over ${{ maxSize: MAX_BACKUP_MEGABYTES }} MB, too large to restore. Export a spreadsheet to keep your items.`,
+});
 
 /** Exports a backup, or the raw data with `isRaw` or while no records are loaded, and shows the outcome. */
 export function useDataExport(
@@ -26,8 +26,8 @@ export function useDataExport(
   function describeBackup() {
     const omittedRecords = selectOmittedRecords(getState());
     return omittedRecords.length === 0
-      ? 'Backup exported'
-      : `Backup exported, without what couldn’t be read: ${summarizeDamage(omittedRecords)}`;
+      ? t`Backup exported`
+      : t`Backup exported, without what couldn’t be read: ${{ recordNames: summarizeDamage(omittedRecords) }}`;
   }
 
   const [exportData, isExporting] = useBusyAction(async () => {
@@ -36,9 +36,9 @@ export function useDataExport(
       ? actions.exportBackup(setProgress, method)
       : actions.exportRawData());
     if (outcome === 'saved' || outcome === 'shared') {
-      showSuccess(isBackup ? describeBackup() : 'Raw data exported');
+      showSuccess(isBackup ? describeBackup() : t`Raw data exported`);
     } else if (outcome !== 'dismissed') {
-      showError(FAILURE_MESSAGES[outcome]);
+      showError(getFailureMessages()[outcome]);
     }
   });
 

@@ -1,4 +1,5 @@
 import { utf8fromStringLoose } from '@exodus/bytes/utf8.js';
+import { t } from '@lingui/core/macro';
 import { useDialog } from '../../../components/dialog/useDialog';
 import { useToast } from '../../../components/toast/useToast';
 import {
@@ -39,21 +40,19 @@ export function useSpreadsheetExport() {
 
   const chooseFormat = () =>
     dialog.choose({
-      title: 'Export your items',
-      message:
-        'Edit the sheet and import it again whenever you like. Only your edits are applied.',
+      title: t`Export your items`,
+      message: t`Edit the sheet and import it again whenever you like. Only your edits are applied.`,
       actions: [
-        { value: 'xlsx', label: 'Excel workbook' },
-        { value: 'csv', label: 'CSV file' },
+        { value: 'xlsx', label: t`Excel workbook` },
+        { value: 'csv', label: t`CSV file` },
       ],
     });
 
   const confirmLargeFile = () =>
     dialog.confirm({
-      title: 'Export a very long sheet?',
-      message:
-        'It’s too long to import in one go. To bring edits back, delete the rows of the items that you didn’t edit.',
-      confirmLabel: 'Export',
+      title: t`Export a very long sheet?`,
+      message: t`It’s too long to import in one go. To bring edits back, delete the rows of the items that you didn’t edit.`,
+      confirmLabel: t`Export`,
     });
 
   async function createContent(format: keyof typeof MIME_TYPES) {
@@ -66,20 +65,20 @@ export function useSpreadsheetExport() {
   async function exportFile(file: OutputFile, method: ExportMethod) {
     try {
       if ((await files.exportFile(file, method)) !== 'saved') return;
-      showSuccess('Spreadsheet exported', {
-        label: 'Share',
+      showSuccess(t`Spreadsheet exported`, {
+        label: t`Share`,
         onPress: () => void exportFile(file, 'share'),
       });
     } catch {
       showError(
-        'The spreadsheet couldn’t be exported. Check that your phone has free space, then try again.',
+        t`The spreadsheet couldn’t be exported. Check that your phone has free space, then try again.`,
       );
     }
   }
 
   return useBusyAction(async () => {
     if (items.length === 0) {
-      showError('There’s nothing to export yet. Add some items first.');
+      showError(t`There’s nothing to export yet. Add some items first.`);
       return;
     }
     const format = await chooseFormat();

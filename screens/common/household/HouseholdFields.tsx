@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import Baby from 'lucide-react-native/icons/baby';
 import PawPrint from 'lucide-react-native/icons/paw-print';
 import User from 'lucide-react-native/icons/user';
@@ -16,11 +17,18 @@ import { TargetMonthsField } from './TargetMonthsField';
 import { getBudgetRules, type HouseholdFormControl } from './useHouseholdForm';
 import { WeekDayField } from './WeekDayField';
 
-const MEMBER_ROWS = [
-  { name: 'adults', label: 'Adults', min: 1, icon: User, tone: 'primary' },
-  { name: 'children', label: 'Children', min: 0, icon: Baby, tone: 'accent' },
-  { name: 'pets', label: 'Pets', min: 0, icon: PawPrint, tone: 'warning' },
-] as const;
+const getMemberRows = () =>
+  [
+    { name: 'adults', label: t`Adults`, min: 1, icon: User, tone: 'primary' },
+    {
+      name: 'children',
+      label: t`Children`,
+      min: 0,
+      icon: Baby,
+      tone: 'accent',
+    },
+    { name: 'pets', label: t`Pets`, min: 0, icon: PawPrint, tone: 'warning' },
+  ] as const;
 
 function BudgetField({ control }: { control: HouseholdFormControl }) {
   const isLargeText = useIsLargeText();
@@ -32,14 +40,14 @@ function BudgetField({ control }: { control: HouseholdFormControl }) {
   const monthlyBudget = estimateMonthlyBudget(value);
   const estimate =
     monthlyBudget > 0
-      ? `about ${formatBudget(monthlyBudget, currency)} a month`
+      ? t`about ${{ amount: formatBudget(monthlyBudget, currency) }} a month`
       : undefined;
 
   return (
     <FormDecimalField
       control={control}
       name="weeklyExtraBudget"
-      label="Extra to spend each week"
+      label={t`Extra to spend each week`}
       prefix={getCurrencySymbol(currency)}
       {...(isLargeText ? { hint: estimate } : { suffix: estimate })}
     />
@@ -58,7 +66,7 @@ export function HouseholdFields({
   return (
     <>
       <RowGroup>
-        {MEMBER_ROWS.map(({ name, label, min, icon, tone }) => (
+        {getMemberRows().map(({ name, label, min, icon, tone }) => (
           <Controller
             key={name}
             control={control}
@@ -94,7 +102,7 @@ export function HouseholdFields({
         name="weekStartDay"
         render={({ field }) => (
           <WeekDayField
-            label="Your week starts on"
+            label={t`Your week starts on`}
             hint={weekStartHint}
             value={field.value}
             onChange={field.onChange}

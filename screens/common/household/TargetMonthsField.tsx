@@ -1,3 +1,4 @@
+import { plural, t } from '@lingui/core/macro';
 import { clsx } from 'clsx';
 import { View } from 'react-native';
 import { Field } from '../../../components/Field';
@@ -7,11 +8,15 @@ import {
   type Household,
   TARGET_MONTHS,
 } from '../../../domain/household/household';
+import { formatTimeSpan } from '../../../i18n/numbers';
 import { useIsLargeText } from '../../../theme/layout';
 import { SHADOWS } from '../../../theme/shadows';
 
-const LABEL = 'Reserve goal';
-const CAPTIONS = { 3: 'A good start', 6: 'Half a year', 12: 'A full year' };
+const getCaptions = () => ({
+  3: t`A good start`,
+  6: t`Half a year`,
+  12: t`A full year`,
+});
 
 type TargetMonthsFieldProps = {
   value: Household['targetMonths'];
@@ -20,11 +25,12 @@ type TargetMonthsFieldProps = {
 
 export function TargetMonthsField({ value, onChange }: TargetMonthsFieldProps) {
   const isLargeText = useIsLargeText();
+  const label = t`Reserve goal`;
   return (
-    <Field label={LABEL}>
+    <Field label={label}>
       <View
         role="radiogroup"
-        aria-label={LABEL}
+        aria-label={label}
         className={clsx('gap-2', !isLargeText && 'flex-row')}
       >
         {TARGET_MONTHS.map(monthCount => {
@@ -33,7 +39,10 @@ export function TargetMonthsField({ value, onChange }: TargetMonthsFieldProps) {
           return (
             <RadioOption
               key={monthCount}
-              option={{ value: monthCount, label: `${monthCount} months` }}
+              option={{
+                value: monthCount,
+                label: formatTimeSpan(monthCount, 'month'),
+              }}
               checked={isChecked}
               onSelect={onChange}
               className={clsx(!isLargeText && 'flex-1')}
@@ -51,14 +60,20 @@ export function TargetMonthsField({ value, onChange }: TargetMonthsFieldProps) {
                   {monthCount}
                 </Text>
                 <Text variant="label" color={color}>
-                  months
+                  {t({
+                    message: plural(monthCount, {
+                      one: 'month',
+                      other: 'months',
+                    }),
+                    comment: 'The unit under a large number',
+                  })}
                 </Text>
                 <Text
                   variant="small"
                   color="textSecondary"
                   className="text-center"
                 >
-                  {CAPTIONS[monthCount]}
+                  {getCaptions()[monthCount]}
                 </Text>
               </View>
             </RadioOption>

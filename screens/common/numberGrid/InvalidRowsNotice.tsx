@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import { Notice } from '../../../components/Notice';
 
 /** Heads a grid that a failed submit has narrowed to its invalid rows. */
@@ -5,9 +6,9 @@ export function InvalidRowsNotice({ onShowAll }: { onShowAll: () => void }) {
   return (
     <Notice
       tone="warning"
-      title="Check this before saving"
-      text="The rest is kept as you typed it."
-      action={{ label: 'Show all', onPress: onShowAll }}
+      title={t`Check this before saving`}
+      text={t`The rest is kept as you typed it.`}
+      action={{ label: t`Show all`, onPress: onShowAll }}
       className="mt-1"
     />
   );

@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
 import Lock from 'lucide-react-native/icons/lock';
 import { Notice } from '../../../components/Notice';
@@ -18,10 +19,10 @@ function UnverifiedBanner({ className }: BannerProps) {
     <Notice
       tone="neutral"
       icon={CloudOff}
-      title="We couldn’t check your plan"
-      text="Putby is read-only until we can."
+      title={t`We couldn’t check your plan`}
+      text={t`Putby is read-only until we can.`}
       action={{
-        label: isChecking ? 'Checking…' : 'Try again',
+        label: isChecking ? t`Checking…` : t`Try again`,
         onPress: retryCheck,
       }}
       className={className}
@@ -42,14 +43,14 @@ export function ReadOnlyBanner({ className }: BannerProps) {
     <Notice
       tone="neutral"
       icon={Lock}
-      title="Read-only for now"
+      title={t`Read-only for now`}
       text={
         isPending
-          ? 'Your purchase is waiting for approval.'
-          : 'Everything is still here to view and export.'
+          ? t`Your purchase is waiting for approval.`
+          : t`Everything is still here to view and export.`
       }
       action={{
-        label: isPending ? 'Details' : 'Subscribe',
+        label: isPending ? t`Details` : t`Subscribe`,
         onPress: () => navigation.navigate('Paywall'),
       }}
       className={className}

@@ -1,7 +1,10 @@
+import { t } from '@lingui/core/macro';
 import { Platform } from 'react-native';
 
-/** Written for the middle of a sentence. App Store review rejects text that names another platform. */
-export const STORE_NAME =
-  Platform.OS === 'ios' ? 'the App Store' : 'Google Play';
+/** Each store has its own sentences, because the words around its name differ by language. */
+export const IS_APP_STORE = Platform.OS === 'ios';
 
-export const STORE_UNREACHABLE_MESSAGE = `Can’t reach ${STORE_NAME}. Check your connection, then try again.`;
+export const getStoreUnreachableMessage = () =>
+  IS_APP_STORE
+    ? t`Can’t reach the App Store. Check your connection, then try again.`
+    : t`Can’t reach Google Play. Check your connection, then try again.`;

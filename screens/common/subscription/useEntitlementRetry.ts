@@ -1,13 +1,13 @@
 import { useToast } from '../../../components/toast/useToast';
 import { useActions } from '../../../hooks/useActions';
 import { useBusyAction } from '../../../hooks/useBusyAction';
-import { STORE_UNREACHABLE_MESSAGE } from './storeName';
+import { getStoreUnreachableMessage } from './storeName';
 
 /** Returns a press handler that asks the store for the entitlement again, and whether it is running. */
 export function useEntitlementRetry() {
   const { refreshEntitlement } = useActions();
   const { showError } = useToast();
   return useBusyAction(async () => {
-    if (!(await refreshEntitlement())) showError(STORE_UNREACHABLE_MESSAGE);
+    if (!(await refreshEntitlement())) showError(getStoreUnreachableMessage());
   });
 }

@@ -1,7 +1,7 @@
 import { useToast } from '../../../components/toast/useToast';
 import { useBusyAction } from '../../../hooks/useBusyAction';
 import { useServices } from '../../../hooks/useServices';
-import { STORE_UNREACHABLE_MESSAGE } from './storeName';
+import { getStoreUnreachableMessage } from './storeName';
 
 /** Returns a press handler that opens the store's subscription page, and whether it is running. */
 export function useSubscriptionManagement() {
@@ -10,6 +10,6 @@ export function useSubscriptionManagement() {
   return useBusyAction(() =>
     billing
       .openSubscriptionManagement()
-      .catch(() => showError(STORE_UNREACHABLE_MESSAGE)),
+      .catch(() => showError(getStoreUnreachableMessage())),
   );
 }
