@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import { useEffect } from 'react';
 import { AppState } from 'react-native';
 import { useToast } from '../components/toast/useToast';
@@ -27,13 +28,13 @@ export function useReminderSchedule(): void {
       const update = reminder
         ? reminders.scheduleWeeklyReminder({
             firstDate: getNextReminderDate(reminder, clock.getNow()),
-            title: 'Time for the weekly shop',
-            body: 'Open your list and put a little extra by.',
+            title: t`Time for the weekly shop`,
+            body: t`Open your list and put a little extra by.`,
           })
         : reminders.cancelReminder();
       update.catch(() =>
         showError(
-          'Your weekly reminder couldn’t be updated. Check it in Settings.',
+          t`Your weekly reminder couldn’t be updated. Check it in Settings.`,
         ),
       );
     }

@@ -61,10 +61,9 @@ export function HouseholdSetupScreen({
         <Button label={t`Save`} busy={isSaving} onPress={saveHousehold} />
       }
     >
-      <Text
-        variant="title"
-        className="max-w-[260px]"
-      >{t`Who are you stocking up for?`}</Text>
+      <Text variant="title" className="max-w-[260px]">
+        {t`Who are you stocking up for?`}
+      </Text>
       <HouseholdFields control={control} />
     </StackScreen>
   );

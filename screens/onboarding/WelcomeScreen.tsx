@@ -60,14 +60,12 @@ export function WelcomeScreen({ navigation }: ScreenProps<'Welcome'>) {
       >
         <JarShelf width={isCompact ? 150 : 280} />
         <View className="gap-2">
-          <Text
-            variant="title"
-            className="text-center"
-          >{t`Welcome to Putby`}</Text>
-          <Text
-            color="textSecondary"
-            className="text-center"
-          >{t`Put a little food by, every week.`}</Text>
+          <Text variant="title" className="text-center">
+            {t`Welcome to Putby`}
+          </Text>
+          <Text color="textSecondary" className="text-center">
+            {t`Put a little food by, every week.`}
+          </Text>
         </View>
         <RowGroup>
           {getBenefits().map(({ icon, tone, title, caption }) => (
@@ -79,11 +77,9 @@ export function WelcomeScreen({ navigation }: ScreenProps<'Welcome'>) {
             />
           ))}
         </RowGroup>
-        <Text
-          variant="caption"
-          color="textSecondary"
-          className="text-center"
-        >{t`No account. Your data stays with your phone.`}</Text>
+        <Text variant="caption" color="textSecondary" className="text-center">
+          {t`No account. Your data stays with your phone.`}
+        </Text>
       </View>
     </StackScreen>
   );

@@ -89,7 +89,9 @@ export function DamagedRecordsScreen({
         renderItem={renderRow}
         ListHeaderComponent={
           <View className="pb-2">
-            <Text color="textSecondary">{t`Putby couldn’t read what’s listed here, so it’s left out of your totals and backups. Everything else opened as usual.`}</Text>
+            <Text color="textSecondary">
+              {t`Putby couldn’t read what’s listed here, so it’s left out of your totals and backups. Everything else opened as usual.`}
+            </Text>
           </View>
         }
         ListFooterComponent={<DamageActions onRemoved={navigation.goBack} />}

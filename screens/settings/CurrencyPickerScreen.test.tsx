@@ -22,7 +22,7 @@ test('a change relabels prices and keeps their numbers', async () => {
 test('the user is told that nothing is converted, and can cancel', async () => {
   const app = await searchCurrency('eur');
   await press('Euro, EUR', 'radio');
-  expect(screen.getByText(/relabelled, not converted/)).toBeOnTheScreen();
+  expect(screen.getByText(/relabeled, not converted/)).toBeOnTheScreen();
   await press('Cancel');
   expect((await app.readRecords()).household.currency).toBe('USD');
 });

@@ -80,7 +80,9 @@ export function DeletedItemsScreen({
         ListHeaderComponent={
           items.length > 0 ? (
             <View className="pb-2">
-              <Text color="textSecondary">{t`An item comes back with the stock it had. If you’ve reused its name or barcode, change the newer item first.`}</Text>
+              <Text color="textSecondary">
+                {t`An item comes back with the stock it had. If you’ve reused its name or barcode, change the newer item first.`}
+              </Text>
             </View>
           ) : null
         }

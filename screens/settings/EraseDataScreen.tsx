@@ -65,7 +65,9 @@ export function EraseDataScreen({ navigation }: ScreenProps<'EraseData'>) {
         title={t`This can’t be undone`}
         text={t`Your household, items, lists, history and reminder will be removed from this phone.`}
       />
-      <Text color="textSecondary">{t`Putby can’t bring it back, so export a copy first if you might want it.`}</Text>
+      <Text color="textSecondary">
+        {t`Putby can’t bring it back, so export a copy first if you might want it.`}
+      </Text>
       <RowGroup>
         <DataExportRow />
       </RowGroup>
@@ -77,10 +79,9 @@ export function EraseDataScreen({ navigation }: ScreenProps<'EraseData'>) {
         autoComplete="off"
         autoCorrect={false}
       />
-      <Text
-        variant="caption"
-        color="textSecondary"
-      >{t`Your subscription is kept, not canceled.`}</Text>
+      <Text variant="caption" color="textSecondary">
+        {t`Your subscription is kept, not canceled.`}
+      </Text>
     </StackScreen>
   );
 }

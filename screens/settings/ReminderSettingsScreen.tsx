@@ -95,10 +95,9 @@ export function ReminderSettingsScreen({
           onChange={setEnabled}
         />
       </RowGroup>
-      <Text
-        variant="caption"
-        color="textSecondary"
-      >{t`One notification a week, which opens your list.`}</Text>
+      <Text variant="caption" color="textSecondary">
+        {t`One notification a week, which opens your list.`}
+      </Text>
       {isDenied && <PermissionNotice />}
       {reminder && (
         <ReminderFields

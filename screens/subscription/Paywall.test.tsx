@@ -64,7 +64,7 @@ describe('after setup', () => {
     });
     expect(screen.getByText('3,49 € a month')).toBeVisible();
     expect(
-      screen.getByText(/^after 14 days free\. Renews automatically/),
+      screen.getByText(/^Billed after 14 days free\. Renews automatically/),
     ).toBeVisible();
     expect(screen.getByText('January 25')).toBeVisible();
   });
@@ -188,7 +188,7 @@ describe('purchasing', () => {
 
   test.each([
     ['refused', 'The purchase didn’t go through'],
-    ['cancelled', 'Purchase cancelled'],
+    ['cancelled', 'Purchase canceled'],
   ])('a %s purchase changes nothing', async (behavior, expectedTitle) => {
     await openLapsedPaywall(behavior);
     await press('Subscribe');

@@ -13,7 +13,14 @@ export const getTermsDocument = (): LegalDocument => ({
     {
       heading: t`The subscription`,
       paragraphs: [
-        `${plural(FREE_PERIOD_DAYS, { one: 'Putby works for # day after you first set it up, unless you have already had a trial or a plan.', other: 'Putby works for # days after you first set it up, unless you have already had a trial or a plan.' })} ${IS_APP_STORE ? t`After that, making changes needs Putby Monthly, a subscription billed each month through the App Store at the price shown before you confirm.` : t`After that, making changes needs Putby Monthly, a subscription billed each month through Google Play at the price shown before you confirm.`}`,
+        plural(FREE_PERIOD_DAYS, {
+          one: 'Putby works for # day after you first set it up, unless you have already had a trial or a plan.',
+          other:
+            'Putby works for # days after you first set it up, unless you have already had a trial or a plan.',
+        }),
+        IS_APP_STORE
+          ? t`After that, making changes needs Putby Monthly, a subscription billed each month through the App Store at the price shown before you confirm.`
+          : t`After that, making changes needs Putby Monthly, a subscription billed each month through Google Play at the price shown before you confirm.`,
         IS_APP_STORE
           ? t`If the App Store offers you a free trial, its length is shown with the price. The trial becomes a paid plan when it ends, and the plan renews automatically each month until you cancel.`
           : t`If Google Play offers you a free trial, its length is shown with the price. The trial becomes a paid plan when it ends, and the plan renews automatically each month until you cancel.`,

@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import notifee, {
   AuthorizationStatus,
   type Event,
@@ -15,7 +16,7 @@ import type {
 } from './ReminderService';
 
 const NOTIFICATION_ID = 'weekly-reminder';
-const CHANNEL = { id: 'weekly-reminder', name: 'Weekly shopping reminder' };
+const CHANNEL_ID = 'weekly-reminder';
 
 async function toPermissionStatus({
   authorizationStatus,
@@ -26,7 +27,7 @@ async function toPermissionStatus({
   // Android users can block the channel while the app stays authorised.
   const isDenied =
     authorizationStatus === AuthorizationStatus.DENIED ||
-    (await notifee.isChannelBlocked(CHANNEL.id));
+    (await notifee.isChannelBlocked(CHANNEL_ID));
   return isDenied ? 'denied' : 'granted';
 }
 
@@ -35,7 +36,10 @@ async function scheduleWeeklyReminder({
   title,
   body,
 }: WeeklyReminder): Promise<void> {
-  await notifee.createChannel(CHANNEL);
+  await notifee.createChannel({
+    id: CHANNEL_ID,
+    name: t`Weekly shopping reminder`,
+  });
   // On Android, reusing the id updates the periodic work and keeps its old start time.
   await notifee.cancelTriggerNotification(NOTIFICATION_ID);
   await notifee.createTriggerNotification(
@@ -44,7 +48,7 @@ async function scheduleWeeklyReminder({
       title,
       body,
       android: {
-        channelId: CHANNEL.id,
+        channelId: CHANNEL_ID,
         smallIcon: 'ic_notification',
         // Without a press action, a tap does not open the app.
         pressAction: { id: 'default' },
