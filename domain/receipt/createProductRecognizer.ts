@@ -12,6 +12,8 @@ import {
 } from './lexicon';
 import { resolveTokens } from './resolveTokens';
 import { tokenizeText } from './tokenizeText';
+import { getGlossary } from './translation/getGlossary';
+import { translateWords } from './translation/translateName';
 import { PRECEDENCE } from './vocabulary/productTables';
 
 const MIN_CONFIDENCE = 0.6;
@@ -22,7 +24,7 @@ const MIN_CONFIDENCE = 0.6;
  */
 export function createProductRecognizer<Value>(
   valuesByName: ReadonlyMap<string, Value>,
-): (text: string) => Value | undefined {
+): (text: string, language?: string) => Value | undefined {
   const lexicon = copyLexicon(getCatalogLexicon(SUGGESTION_CATALOG));
   const valuesByPhrase = new Map<string, Value>();
   const valuesByProduct = new Map<Product, Value>();
@@ -54,8 +56,12 @@ export function createProductRecognizer<Value>(
     );
   }
 
-  return text => {
-    const words = tokenizeText(text);
+  return (text, language = 'en') => {
+    const words = translateWords(
+      getGlossary(language),
+      lexicon,
+      tokenizeText(text),
+    );
     const exactValue = valuesByPhrase.get(toStems(words).join(' '));
     if (exactValue !== undefined) return exactValue;
 

@@ -14,6 +14,8 @@ import {
 } from './lexicon';
 import { createExactToken } from './resolveTokens';
 import { tokenizeText } from './tokenizeText';
+import type { Glossary } from './translation/glossary';
+import { translateWords } from './translation/translateName';
 import { PRECEDENCE } from './vocabulary/productTables';
 
 export type MatchableItem = Pick<Item, 'id' | 'name'> &
@@ -33,10 +35,13 @@ export type IndexedItem = {
 /** Items by product family. */
 export type ItemIndex = Map<Product, IndexedItem[]>;
 
-function getNameStems(name: string): string[] {
-  return toStems(tokenizeText(name)).flatMap(
-    word => EXPANSIONS.get(word) ?? word,
-  );
+function getNameStems(
+  glossary: Glossary | null,
+  lexicon: Lexicon,
+  name: string,
+): string[] {
+  const words = translateWords(glossary, lexicon, tokenizeText(name));
+  return toStems(words).flatMap(word => EXPANSIONS.get(word) ?? word);
 }
 
 /** Makes a name that the vocabulary lacks into a product, matched by the overlap of its words. */
@@ -80,9 +85,10 @@ export function indexItems(
   lexicon: Lexicon,
   items: readonly MatchableItem[],
   listedItemIds: ReadonlySet<string> = new Set(),
+  glossary: Glossary | null = null,
 ): ItemIndex {
   const names = items.map(({ id, name }) => {
-    const words = getNameStems(name);
+    const words = getNameStems(glossary, lexicon, name);
     // Every name is identified before any is added, so item order has no effect.
     return { id, words, knownItem: identifyItem(lexicon, id, words) };
   });

@@ -20,7 +20,10 @@ import {
 } from './parseReceipt';
 import { MAJOR_PENALTY } from './penalties';
 import { addsUp } from './receipt';
-import { createExactToken, resolveTokens } from './resolveTokens';
+import { createExactToken } from './resolveTokens';
+import { getGlossary } from './translation/getGlossary';
+import type { Glossary } from './translation/glossary';
+import { translateTokens } from './translation/translateName';
 
 /** From a line's `correctionKey` to an item id, or to null for a product that the household does not track. */
 export type ReceiptCorrections = Record<string, string | null>;
@@ -75,11 +78,13 @@ function hasUnlikelySize(
 }
 
 function identifyRow(
+  glossary: Glossary | null,
   lexicon: Lexicon,
   row: ReceiptRow,
   taxFlags: ReadonlySet<string>,
 ) {
-  const tokens = resolveTokens(
+  const tokens = translateTokens(
+    glossary,
     lexicon,
     extractNameWords(row.description, taxFlags),
   );
@@ -105,9 +110,10 @@ function createItemGuesser(
   { rows, sumCheck }: ParsedReceipt,
   items: readonly MatchableItem[],
   listedItemIds: ReadonlySet<string>,
+  glossary: Glossary | null,
 ) {
   const lexicon = copyLexicon(getCatalogLexicon(SUGGESTION_CATALOG));
-  const itemIndex = indexItems(lexicon, items, listedItemIds);
+  const itemIndex = indexItems(lexicon, items, listedItemIds, glossary);
   const listedPrices = new Map(
     items
       .filter(item => listedItemIds.has(item.id))
@@ -121,7 +127,7 @@ function createItemGuesser(
     : MISSING_PRICE_FACTOR;
 
   return (row: ReceiptRow, isHeaderOrFooter: boolean) => {
-    const line = identifyRow(lexicon, row, taxFlags);
+    const line = identifyRow(glossary, lexicon, row, taxFlags);
     const guess = line && findBestItem(lexicon, itemIndex, line);
     if (!guess) return NO_MATCH;
     const priceFactor = hasPrices && row.price === null ? unpricedFactor : 1;
@@ -137,12 +143,16 @@ function createItemGuesser(
   };
 }
 
-/** Returns one match for each of `lines`, in the same order, and how their sum compares with the total. */
+/**
+ * Returns one match for each of `lines`, in the same order, and how their sum
+ * compares with the total. Lines and item names may be in English or in `language`.
+ */
 export function matchReceipt(
   lines: readonly string[],
   items: readonly MatchableItem[],
   corrections: ReceiptCorrections = {},
   listedItemIds: ReadonlySet<string> = new Set(),
+  language = 'en',
 ): { matches: ReceiptMatch[]; receipt: ParsedReceipt } {
   const activeItems = items.filter(item => !item.archived);
   const activeIds = new Set(activeItems.map(item => item.id));
@@ -154,7 +164,12 @@ export function matchReceipt(
   const receipt = readReceipt(lines, row =>
     Boolean(correctedIds.get(getCorrectionKey(row))),
   );
-  const guessItem = createItemGuesser(receipt, activeItems, listedItemIds);
+  const guessItem = createItemGuesser(
+    receipt,
+    activeItems,
+    listedItemIds,
+    getGlossary(language),
+  );
   const pricedRows = receipt.rows.map(row => row.price !== null);
   const firstPricedIndex = pricedRows.indexOf(true);
   const lastPricedIndex = pricedRows.lastIndexOf(true);

@@ -8,6 +8,7 @@ import {
 } from './lexicon';
 import {
   findSimilarWords,
+  MIN_SIMILARITY_LEAD,
   WEAK_SIMILARITY,
   type WordCandidate,
 } from './spellingIndex';
@@ -17,8 +18,7 @@ import { stemWord } from './tokenizeText';
 export type Token = { text: string; candidates: WordCandidate[] };
 
 const ABBREVIATION_SIMILARITY = 0.92;
-/** A spelling guess counts in full only when it leads the next one by this much. */
-const MIN_SIMILARITY_LEAD = 0.04;
+
 const MIN_COMPOUND_PART_LENGTH = 3;
 const MIN_CERTAIN_PART_LENGTH = 5;
 /** Ordinary words split into short parts too ("ATTA", "CHED"), so a product that is spelt out outweighs those. */

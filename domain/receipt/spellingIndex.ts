@@ -8,6 +8,8 @@ export type SpellingIndex = Map<string, { word: string; mask: number }[]>;
 
 /** Enough to complete a phrase ("PEANUT BU"), but not to name a product alone. */
 export const WEAK_SIMILARITY = 0.55;
+/** A spelling guess counts in full only when it leads the next one by this much. */
+export const MIN_SIMILARITY_LEAD = 0.04;
 const ELISION_SIMILARITY = 0.87;
 const MIN_ELISION_LENGTH = 5;
 const MIN_MISSPELLING_LENGTH = 5;

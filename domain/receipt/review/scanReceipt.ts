@@ -86,12 +86,14 @@ function createReviewLine(
 export function scanReceipt(
   rawLines: readonly string[],
   { items, receiptCorrections, openList }: Records,
+  language?: string,
 ): ScannedReceipt {
   const { matches, receipt } = matchReceipt(
     rawLines,
     items,
     receiptCorrections,
     new Set(openList?.lines.flatMap(line => line.itemId ?? [])),
+    language,
   );
   const itemsById = indexItemsById(items);
   const { sumCheck, totals } = receipt;
