@@ -141,11 +141,11 @@ describe('the camera', () => {
     expect(getBarStyle()).toBe('dark-content');
   });
 
-  test('has a torch', async () => {
+  test('has a flashlight', async () => {
     const { camera } = await openScanner();
-    await press('Turn torch on');
+    await press('Turn flashlight on');
     expect(camera.activeView.isTorchOn).toBe(true);
-    await press('Turn torch off');
+    await press('Turn flashlight off');
     expect(camera.activeView.isTorchOn).toBe(false);
   });
 

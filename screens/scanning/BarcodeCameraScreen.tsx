@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import Keyboard from 'lucide-react-native/icons/keyboard';
 import { useState } from 'react';
 import { getProductCode, type ScannedCode } from '../../domain/items/barcode';
@@ -8,7 +9,7 @@ import { CodeReader } from './barcode/CodeReader';
 import {
   describeScan,
   getInstructions,
-  OTHER_CODE_INSTRUCTIONS,
+  getOtherCodeInstructions,
 } from './barcode/describeScan';
 import { ScanTargetControl } from './barcode/ScanTargetControl';
 import { TallyControls } from './barcode/TallyControls';
@@ -40,11 +41,13 @@ export function BarcodeCameraScreen(props: ScreenProps<'BarcodeCamera'>) {
 
   function chooseInstructions() {
     if (latestEntry?.target === target) return describeScan(latestEntry, list);
-    return isOtherCodeSeen ? OTHER_CODE_INSTRUCTIONS : getInstructions(target);
+    return isOtherCodeSeen
+      ? getOtherCodeInstructions()
+      : getInstructions(target);
   }
 
   const typeAction = {
-    label: 'Type the barcode',
+    label: t`Type the barcode`,
     onPress: () => setIsTyping(true),
   };
 
@@ -73,10 +76,10 @@ export function BarcodeCameraScreen(props: ScreenProps<'BarcodeCamera'>) {
   return (
     <>
       <ScannerLayout
-        title={target === 'list' ? 'Scan to tick' : 'Scan barcode'}
+        title={target === 'list' ? t`Scan to tick` : t`Scan barcode`}
         shape="barcode"
         isPaused={isTyping || isLookingUp || unknownCode !== null}
-        progressLabel={isLookingUp ? 'Looking it up…' : undefined}
+        progressLabel={isLookingUp ? t`Looking it up…` : undefined}
         instructions={chooseInstructions()}
         manualActions={[typeAction]}
         toolbar={

@@ -1,3 +1,4 @@
+import { msg, t } from '@lingui/core/macro';
 import CameraOff from 'lucide-react-native/icons/camera-off';
 import { ScrollView, View } from 'react-native';
 import { Icon } from '../../components/Icon';
@@ -7,24 +8,25 @@ import { useAnnouncement } from '../../components/useAnnouncement';
 import { useServices } from '../../hooks/useServices';
 import { useBottomInset, useIsLargeText } from '../../theme/layout';
 import { ScannerButton } from './ScannerButton';
+import type { InstructionMessages } from './ScannerInstructions';
 import type { CameraProblem } from './useCameraStatus';
 
-const MESSAGES: Record<CameraProblem, { title: string; text: string }> = {
+const MESSAGES: Record<CameraProblem, InstructionMessages> = {
   denied: {
-    title: 'Putby needs the camera',
-    text: 'To scan, allow the camera in your phone’s settings. Pictures never leave your phone.',
+    title: msg`Putby needs the camera`,
+    text: msg`To scan, allow the camera in your phone’s settings. Pictures never leave your phone.`,
   },
   restricted: {
-    title: 'The camera is restricted',
-    text: 'Parental controls or a work profile have switched it off. Whoever manages this phone can allow it in settings.',
+    title: msg`The camera is restricted`,
+    text: msg`Parental controls or a work profile have switched it off. Whoever manages this phone can allow it in settings.`,
   },
   absent: {
-    title: 'No camera found',
-    text: 'This device has no back camera, or it’s switched off in settings.',
+    title: msg`No camera found`,
+    text: msg`This device has no back camera, or it’s switched off in settings.`,
   },
   failed: {
-    title: 'The camera stopped working',
-    text: 'Another app may be using it. Close that app and try again.',
+    title: msg`The camera stopped working`,
+    text: msg`Another app may be using it. Close that app and try again.`,
   },
 };
 
@@ -46,13 +48,16 @@ export function CameraProblemView({
   const { showError } = useToast();
   const bottomInset = useBottomInset();
   const isLargeText = useIsLargeText();
-  const { title, text } = MESSAGES[problem];
+  const title = t(MESSAGES[problem].title);
+  const text = t(MESSAGES[problem].text);
   useAnnouncement(title);
 
   function openSettings() {
     links
       .openSystemSettings()
-      .catch(() => showError('Open your phone’s settings and look for Putby.'));
+      .catch(() =>
+        showError(t`Open your phone’s settings and look for Putby.`),
+      );
   }
 
   return (
@@ -81,11 +86,11 @@ export function CameraProblemView({
         style={{ paddingBottom: bottomInset }}
       >
         {problem === 'failed' && (
-          <ScannerButton isPrimary label="Try again" onPress={onRetry} />
+          <ScannerButton isPrimary label={t`Try again`} onPress={onRetry} />
         )}
         <ScannerButton
           isPrimary={problem === 'denied'}
-          label="Open settings"
+          label={t`Open settings`}
           onPress={openSettings}
         />
         {manualActions.map(action => (

@@ -1,4 +1,5 @@
 import { zodResolver } from '@hookform/resolvers/zod';
+import { plural, t } from '@lingui/core/macro';
 import { useForm } from 'react-hook-form';
 import { z } from 'zod';
 import { Button } from '../../components/Button';
@@ -9,17 +10,25 @@ import { Text } from '../../components/Text';
 import { MAX_RECEIPT_LINE_COUNT } from '../../domain/receipt/receipt';
 import { splitReceiptText } from '../../domain/receipt/splitReceiptText';
 import { useDiscardGuard } from '../../hooks/useDiscardGuard';
-import { formatNumber } from '../../i18n/numbers';
 import type { ScreenProps } from '../../navigation/routes';
 
 const formSchema = z.object({
   text: z
     .string()
     .transform(splitReceiptText)
-    .refine(lines => lines.length > 0, 'Paste the text of your order first')
+    .refine(lines => lines.length > 0, {
+      error: () => t`Paste the text of your order first`,
+    })
     .refine(lines => lines.length <= MAX_RECEIPT_LINE_COUNT, {
       error: () =>
-        `That’s more than ${formatNumber(MAX_RECEIPT_LINE_COUNT)} lines. Paste only the products and the total`,
+        plural(
+          { lineCount: MAX_RECEIPT_LINE_COUNT },
+          {
+            one: 'That’s more than # line. Paste only the products and the total',
+            other:
+              'That’s more than # lines. Paste only the products and the total',
+          },
+        ),
     }),
 });
 
@@ -37,18 +46,21 @@ export function PasteReceiptScreen({
 
   return (
     <StackScreen
-      header={<StackHeader title="Paste an order" onBack={navigation.goBack} />}
-      footer={<Button label="Read order" onPress={() => void submitForm()} />}
+      header={
+        <StackHeader title={t`Paste an order`} onBack={navigation.goBack} />
+      }
+      footer={
+        <Button label={t`Read order`} onPress={() => void submitForm()} />
+      }
     >
       <Text color="textSecondary">
-        Copy the products and the total from your order’s email or web page. The
-        text stays on your phone.
+        {t`Copy the products and the total from your order’s email or web page. The text stays on your phone.`}
       </Text>
       <FormTextField
         control={control}
         name="text"
-        label="Order text"
-        placeholder="Touch and hold here, then choose Paste"
+        label={t`Order text`}
+        placeholder={t`Touch and hold here, then choose Paste`}
         multiline
         autoFocus
         autoCorrect={false}

@@ -108,9 +108,9 @@ test('closing with photos asks first', async () => {
   expect(screen.getByRole('button', { name: /^Photo 1/ })).toBeOnTheScreen();
 });
 
-test('without permission, the list can be ticked by hand', async () => {
+test('without permission, the list can be checked by hand', async () => {
   await openScanner(({ camera }) => (camera.permissionStatus = 'denied'));
-  await press('Tick the list by hand');
+  await press('Check off the list by hand');
   expect(
     screen.getByRole('button', { name: 'Scan receipt' }),
   ).toBeOnTheScreen();

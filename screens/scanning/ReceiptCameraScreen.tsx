@@ -1,3 +1,4 @@
+import { msg, plural, t } from '@lingui/core/macro';
 import { useRef } from 'react';
 import { View } from 'react-native';
 import { Touchable } from '../../components/Touchable';
@@ -8,7 +9,7 @@ import type { ScreenProps } from '../../navigation/routes';
 import type { PhotoCameraHandle } from '../../services/camera/CameraService';
 import { ReceiptPhotoStrip } from './ReceiptPhotoStrip';
 import { ScannerButton } from './ScannerButton';
-import type { Instructions } from './ScannerInstructions';
+import type { InstructionMessages, Instructions } from './ScannerInstructions';
 import { ScannerLayout } from './ScannerLayout';
 import {
   MAX_PHOTO_COUNT,
@@ -17,22 +18,22 @@ import {
   useReceiptPhotos,
 } from './useReceiptPhotos';
 
-const FAILURE_INSTRUCTIONS: Record<PhotoFailure, Instructions> = {
+const FAILURE_INSTRUCTIONS: Record<PhotoFailure, InstructionMessages> = {
   capture: {
-    title: 'The photo wasn’t taken',
-    text: 'Check that your phone has free space, then try again.',
+    title: msg`The photo wasn’t taken`,
+    text: msg`Check that your phone has free space, then try again.`,
   },
   library: {
-    title: 'Your photos couldn’t be opened',
-    text: 'Try again, or take a photo of the receipt.',
+    title: msg`Your photos couldn’t be opened`,
+    text: msg`Try again, or take a photo of the receipt.`,
   },
   recognition: {
-    title: 'That photo couldn’t be read',
-    text: 'Try another, or go back and tick your list by hand.',
+    title: msg`That photo couldn’t be read`,
+    text: msg`Try another, or go back and check off your list by hand.`,
   },
   noText: {
-    title: 'No text found',
-    text: 'Try a sharper photo: flatten the receipt, move closer or turn on the torch.',
+    title: msg`No text found`,
+    text: msg`Try a sharper photo: flatten the receipt, move closer or turn on the flashlight.`,
   },
 };
 
@@ -42,28 +43,40 @@ function getInstructions({
   failure,
   isFull,
 }: ReceiptPhotos): Instructions {
-  if (failure) return { ...FAILURE_INSTRUCTIONS[failure], isError: true };
+  if (failure) {
+    const { title, text } = FAILURE_INSTRUCTIONS[failure];
+    return { title: t(title), text: t(text), isError: true };
+  }
   if (retakeIndex !== null) {
     return {
-      title: `Retake photo ${retakeIndex + 1}`,
-      text: 'Aim at the same part of the receipt.',
+      title: t`Retake photo ${{ photoNumber: retakeIndex + 1 }}`,
+      text: t`Aim at the same part of the receipt.`,
     };
   }
   if (isFull) {
     return {
-      title: `That’s the limit of ${MAX_PHOTO_COUNT} photos`,
-      text: 'Tap Done and apply these, then scan the rest.',
+      title: plural(
+        { photoCount: MAX_PHOTO_COUNT },
+        {
+          one: 'That’s the limit of # photo',
+          other: 'That’s the limit of # photos',
+        },
+      ),
+      text: t`Tap Done and apply these, then scan the rest.`,
     };
   }
   if (photos.length > 0) {
     return {
-      title: `Photo ${photos.length} read`,
-      text: 'Long receipt? Move down and take another, overlapping a few lines.',
+      title: t({
+        message: `Photo ${{ photoNumber: photos.length }} read`,
+        comment: 'Its text has been recognized',
+      }),
+      text: t`Long receipt? Move down and take another, overlapping a few lines.`,
     };
   }
   return {
-    title: 'Start at the top of your receipt',
-    text: 'Shopped online? Choose a screenshot or paste the text. Everything is read on your phone.',
+    title: t`Start at the top of your receipt`,
+    text: t`Shopped online? Choose a screenshot or paste the text. Everything is read on your phone.`,
   };
 }
 
@@ -78,7 +91,7 @@ export function ReceiptCameraScreen({
   const leaveScreen = useDiscardGuard(hasPhotos);
 
   const reviewAction = {
-    label: 'Use the photos so far',
+    label: t`Use the photos so far`,
     onPress: () =>
       leaveScreen(() =>
         navigation.replace('ReceiptMatches', {
@@ -87,23 +100,23 @@ export function ReceiptCameraScreen({
       ),
   };
   const libraryAction = {
-    label: 'Choose a photo',
+    label: t`Choose a photo`,
     onPress: () => addPhotos('library'),
   };
   const pasteAction = {
-    label: 'Paste an order',
+    label: t`Paste an order`,
     onPress: () => navigation.replace('PasteReceipt'),
   };
   const listAction = {
-    label: 'Tick the list by hand',
+    label: t`Check off the list by hand`,
     onPress: navigation.goBack,
   };
 
   return (
     <ScannerLayout
-      title="Scan receipt"
+      title={t`Scan receipt`}
       shape="receipt"
-      progressLabel={isRecognizing ? 'Reading your receipt…' : undefined}
+      progressLabel={isRecognizing ? t`Reading your receipt…` : undefined}
       instructions={getInstructions(receiptPhotos)}
       manualActions={
         hasPhotos
@@ -119,13 +132,17 @@ export function ReceiptCameraScreen({
           <View className="flex-row items-center gap-3">
             <View className="flex-1">
               <ScannerButton
-                label="Photos"
+                label={t({
+                  message: 'Photos',
+                  comment:
+                    'Button that opens the photo library, at most 9 characters',
+                })}
                 disabled={isRecognizing || isFull}
                 onPress={libraryAction.onPress}
               />
             </View>
             <Touchable
-              aria-label="Take photo"
+              aria-label={t`Take photo`}
               disabled={isRecognizing || isFull}
               onPress={() => addPhotos('camera')}
               className="rounded-full border-[3px] border-on-hero p-1"
@@ -135,14 +152,17 @@ export function ReceiptCameraScreen({
             <View className="flex-1">
               {hasPhotos ? (
                 <ScannerButton
-                  label="Done"
+                  label={t`Done`}
                   isPrimary
                   disabled={isRecognizing}
                   onPress={reviewAction.onPress}
                 />
               ) : (
                 <ScannerButton
-                  label="Paste"
+                  label={t({
+                    message: 'Paste',
+                    comment: 'Button that pastes text, at most 9 characters',
+                  })}
                   disabled={isRecognizing}
                   onPress={pasteAction.onPress}
                 />

@@ -46,7 +46,7 @@ const listLines = () =>
     .getAllByRole('checkbox')
     .map(checkbox => checkbox.props.accessibilityLabel);
 
-test('lines are grouped, and only confident matches are ticked', async () => {
+test('lines are grouped, and only confident matches are checked', async () => {
   await openReview();
   for (const name of ['Matched', 'Not sure', 'Not tracked']) {
     expect(screen.getByRole('heading', { name })).toBeOnTheScreen();
@@ -59,16 +59,16 @@ test('lines are grouped, and only confident matches are ticked', async () => {
   expect(screen.getAllByRole('checkbox', { checked: true })).toHaveLength(1);
 });
 
-test('applying ticks the list, keeps the old price and returns to Shopping', async () => {
+test('applying checks the list, keeps the old price and returns to Shopping', async () => {
   const { readItem, readChecks } = await openReview();
   await press('Apply 1 match');
   expect(await readChecks()).toEqual(['Rice 2']);
   expect((await readItem('Rice')).packPrice).toBe(2);
-  expect(screen.getByText('Ticked 1 item on your list')).toBeOnTheScreen();
+  expect(screen.getByText('Checked 1 item on your list')).toBeOnTheScreen();
   expect(getRow('Scan receipt')).toBeOnTheScreen();
 });
 
-test('ticks decide what is applied', async () => {
+test('checks decide what is applied', async () => {
   const { readChecks } = await openReview();
   await press('HONEY GLOW 4.99', 'checkbox');
   await press('LONG GRAIN RICE 4.38', 'checkbox');
@@ -140,9 +140,9 @@ test('a receipt with nothing to apply offers another scan', async () => {
   expect(getRow('Take photo')).toBeOnTheScreen();
 });
 
-test('a receipt with only uncertain matches asks for ticks', async () => {
+test('a receipt with only uncertain matches asks for checks', async () => {
   await openReview({ lines: ['HONEY GLOW 4.99'] });
-  expect(getRow('Tick lines to apply')).toBeDisabled();
+  expect(getRow('Select lines to apply')).toBeDisabled();
 });
 
 test('a total is labelled as not a product', async () => {
@@ -189,8 +189,8 @@ test('a price far from the known one needs a look, and Use all skips it', async 
 
 test.each([
   ['It’s the same shopping', 'Rice 2'],
-  ['It’s another shop', 'Rice 4'],
-])('after ticks by hand, "%s" gives %s', async (answer, expectedCheck) => {
+  ['It’s another store', 'Rice 4'],
+])('after checks by hand, "%s" gives %s', async (answer, expectedCheck) => {
   const { readChecks } = await openReview({
     async prepare(session) {
       const { actions } = session;

@@ -1,9 +1,9 @@
+import { plural, t } from '@lingui/core/macro';
 import { useDeferredValue, useState } from 'react';
 import { LoadingState } from '../../components/LoadingState';
 import { StackScreen } from '../../components/Screen';
 import { StackHeader } from '../../components/StackHeader';
 import { useToast } from '../../components/toast/useToast';
-import { formatCount } from '../../i18n/numbers';
 import { useActions } from '../../hooks/useActions';
 import { useBusyAction } from '../../hooks/useBusyAction';
 import { useDiscardGuard } from '../../hooks/useDiscardGuard';
@@ -18,16 +18,20 @@ import {
   useReceiptReview,
 } from './review/useReceiptReview';
 
-const TITLE = 'Check your receipt';
-
 type ReceiptReviewScreenProps = ScreenProps<'ReceiptMatches'>;
 
 function describeResult({ checkChanges, review }: ReceiptReview) {
-  if (checkChanges.length === 0) return 'Your choices are saved';
-  const itemCount = formatCount(checkChanges.length, 'item');
+  if (checkChanges.length === 0) return t`Your choices are saved`;
+  const itemCount = checkChanges.length;
   return review.earlierScans.length > 0
-    ? `Updated ${itemCount} on your list`
-    : `Ticked ${itemCount} on your list`;
+    ? plural(itemCount, {
+        one: 'Updated # item on your list',
+        other: 'Updated # items on your list',
+      })
+    : plural(itemCount, {
+        one: 'Checked # item on your list',
+        other: 'Checked # items on your list',
+      });
 }
 
 function ReviewContent({ navigation, route }: ReceiptReviewScreenProps) {
@@ -54,7 +58,9 @@ function ReviewContent({ navigation, route }: ReceiptReviewScreenProps) {
   return (
     <StackScreen
       scrollable={false}
-      header={<StackHeader title={TITLE} onBack={navigation.goBack} />}
+      header={
+        <StackHeader title={t`Check your receipt`} onBack={navigation.goBack} />
+      }
       footer={
         <ReviewFooter
           review={review}
@@ -101,9 +107,14 @@ export function ReceiptMatchesScreen(props: ReceiptReviewScreenProps) {
   if (hasCommitted) return <ReviewContent {...props} />;
   return (
     <StackScreen
-      header={<StackHeader title={TITLE} onBack={props.navigation.goBack} />}
+      header={
+        <StackHeader
+          title={t`Check your receipt`}
+          onBack={props.navigation.goBack}
+        />
+      }
     >
-      <LoadingState label="Matching your receipt…" />
+      <LoadingState label={t`Matching your receipt…`} />
     </StackScreen>
   );
 }

@@ -1,3 +1,4 @@
+import { plural, t } from '@lingui/core/macro';
 import { clsx } from 'clsx';
 import ReceiptText from 'lucide-react-native/icons/receipt-text';
 import { useRef } from 'react';
@@ -6,8 +7,11 @@ import { useDialog } from '../../components/dialog/useDialog';
 import { Icon } from '../../components/Icon';
 import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
-import { formatCount } from '../../i18n/numbers';
+import { joinLabels } from '../../i18n/lists';
 import type { ReceiptPhotos } from './useReceiptPhotos';
+
+const formatPhotoName = (index: number) =>
+  t`Photo ${{ photoNumber: index + 1 }}`;
 
 export function ReceiptPhotoStrip({
   photos,
@@ -20,13 +24,20 @@ export function ReceiptPhotoStrip({
   const scrollViewRef = useRef<ScrollView>(null);
 
   async function editPhoto(lines: readonly string[], index: number) {
+    const lastLine = lines.at(-1) ?? '';
     const choice = await dialog.choose({
-      title: `Photo ${index + 1}`,
-      message: `${formatCount(lines.length, 'line')}, ending with “${lines.at(-1)}”.`,
-      cancelLabel: 'Keep it',
+      title: formatPhotoName(index),
+      message: plural(
+        { lineCount: lines.length },
+        {
+          one: `# line, ending with “${lastLine}”.`,
+          other: `# lines, ending with “${lastLine}”.`,
+        },
+      ),
+      cancelLabel: t({ message: 'Keep it', context: 'a photo' }),
       actions: [
-        { value: 'retake', label: 'Retake' },
-        { value: 'remove', label: 'Remove' },
+        { value: 'retake', label: t`Retake` },
+        { value: 'remove', label: t`Remove` },
       ],
     });
     if (choice === 'remove') removePhoto(index);
@@ -44,8 +55,14 @@ export function ReceiptPhotoStrip({
       {photos.map((lines, index) => (
         <Touchable
           key={index}
-          aria-label={`Photo ${index + 1}, ${formatCount(lines.length, 'line')}`}
-          accessibilityHint="Retake or remove"
+          aria-label={joinLabels([
+            formatPhotoName(index),
+            plural(
+              { lineCount: lines.length },
+              { one: '# line', other: '# lines' },
+            ),
+          ])}
+          accessibilityHint={t`Retake or remove`}
           disabled={isRecognizing}
           onPress={() => void editPhoto(lines, index)}
           className={clsx(
@@ -55,7 +72,7 @@ export function ReceiptPhotoStrip({
         >
           <Icon icon={ReceiptText} color="onHero" size={16} />
           <Text variant="label" color="onHero">
-            Photo {index + 1}
+            {formatPhotoName(index)}
           </Text>
         </Touchable>
       ))}

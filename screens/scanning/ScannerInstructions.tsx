@@ -1,6 +1,9 @@
+import type { MessageDescriptor } from '@lingui/core';
 import { ScrollView } from 'react-native';
 import { Text } from '../../components/Text';
 import { useAnnouncement } from '../../components/useAnnouncement';
+
+export type InstructionMessages = Record<'text' | 'title', MessageDescriptor>;
 
 export type Instructions = { title: string; text: string; isError?: boolean };
 

@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import { useIsFocused } from '@react-navigation/native';
 import Flashlight from 'lucide-react-native/icons/flashlight';
 import FlashlightOff from 'lucide-react-native/icons/flashlight-off';
@@ -38,7 +39,7 @@ type ScannerLayoutProps = {
   toolbar?: ReactNode;
 };
 
-/** The dark screen that both scanners share. It owns the permission, the torch and when the camera runs. */
+/** The dark screen that both scanners share. It owns the permission, the flashlight and when the camera runs. */
 export function ScannerLayout({
   title,
   shape,
@@ -85,7 +86,7 @@ export function ScannerLayout({
       >
         <IconButton
           icon={X}
-          label="Close"
+          label={t`Close`}
           variant="overlay"
           onPress={navigation.goBack}
         />
@@ -96,7 +97,7 @@ export function ScannerLayout({
           {isGranted && (
             <IconButton
               icon={isTorchOn ? FlashlightOff : Flashlight}
-              label={isTorchOn ? 'Turn torch off' : 'Turn torch on'}
+              label={isTorchOn ? t`Turn flashlight off` : t`Turn flashlight on`}
               variant="overlay"
               onPress={() => setIsTorchOn(!isTorchOn)}
             />

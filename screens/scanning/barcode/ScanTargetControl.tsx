@@ -1,16 +1,40 @@
+import { t } from '@lingui/core/macro';
 import { SegmentedControl } from '../../../components/SegmentedControl';
 import type { ScanTarget } from './useScanTally';
 
-const MODE_OPTIONS = [
-  { value: 'find', label: 'Find' },
-  { value: 'add', label: 'Add stock' },
-  { value: 'use', label: 'Use stock' },
-] as const;
+const getModeOptions = () =>
+  [
+    {
+      value: 'find',
+      label: t({
+        message: 'Find',
+        context: 'barcode scanner mode',
+        comment: 'One of three segments, at most 11 characters',
+      }),
+    },
+    {
+      value: 'add',
+      label: t({
+        message: 'Add stock',
+        context: 'barcode scanner mode',
+        comment: 'One of three segments, at most 11 characters',
+      }),
+    },
+    {
+      value: 'use',
+      label: t({
+        message: 'Use stock',
+        context: 'barcode scanner mode',
+        comment: 'One of three segments, at most 11 characters',
+      }),
+    },
+  ] as const;
 
-const AREA_OPTIONS = [
-  { value: 'pantry', label: 'To pantry' },
-  { value: 'reserve', label: 'To reserve' },
-] as const;
+const getAreaOptions = () =>
+  [
+    { value: 'pantry', label: t`To pantry` },
+    { value: 'reserve', label: t`To reserve` },
+  ] as const;
 
 const TARGETS_BY_MODE = { find: null, add: 'pantry', use: 'use' } as const;
 
@@ -29,8 +53,8 @@ export function ScanTargetControl({
   return (
     <>
       <SegmentedControl
-        label="What a scan does"
-        options={MODE_OPTIONS}
+        label={t`What a scan does`}
+        options={getModeOptions()}
         value={mode}
         onChange={nextMode => {
           if (nextMode !== mode) onChange(TARGETS_BY_MODE[nextMode]);
@@ -38,8 +62,8 @@ export function ScanTargetControl({
       />
       {isAdding && (
         <SegmentedControl
-          label="Add to"
-          options={AREA_OPTIONS}
+          label={t`Where scanned packs go`}
+          options={getAreaOptions()}
           value={target}
           onChange={onChange}
         />

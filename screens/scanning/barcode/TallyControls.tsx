@@ -1,3 +1,4 @@
+import { plural, t } from '@lingui/core/macro';
 import Keyboard from 'lucide-react-native/icons/keyboard';
 import Undo2 from 'lucide-react-native/icons/undo-2';
 import { View } from 'react-native';
@@ -8,7 +9,6 @@ import {
 } from '../../../domain/scanning/listScanOperations';
 import { useAppNavigation } from '../../../hooks/useAppNavigation';
 import { useAppSelector } from '../../../hooks/useAppSelector';
-import { formatNumber } from '../../../i18n/numbers';
 import { selectOpenList } from '../../../store/selectors/records';
 import { useIsLargeText } from '../../../theme/layout';
 import type { ManualAction } from '../CameraProblemView';
@@ -40,7 +40,7 @@ export function TallyControls({
     <View className="flex-row flex-wrap items-center justify-center gap-1.5">
       <IconButton
         icon={Undo2}
-        label="Undo last scan"
+        label={t`Undo last scan`}
         variant="overlay"
         onPress={onUndo}
       />
@@ -48,13 +48,17 @@ export function TallyControls({
       {!wasAlreadyChecked && (
         <View className={buttonClass}>
           <ScannerButton
-            label={`${formatNumber(packCount)} more`}
+            label={t({
+              message: plural(packCount, { one: '# more', other: '# more' }),
+              context: 'count further packs like the one scanned',
+              comment: 'At most 8 characters',
+            })}
             onPress={() => onRepeat(packCount)}
           />
         </View>
       )}
       <View className={buttonClass}>
-        <ScannerButton label="Done" isPrimary onPress={navigation.goBack} />
+        <ScannerButton label={t`Done`} isPrimary onPress={navigation.goBack} />
       </View>
     </View>
   );

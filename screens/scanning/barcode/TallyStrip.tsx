@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import { ScrollView, View } from 'react-native';
 import { Text } from '../../../components/Text';
 import { useAnnouncement } from '../../../components/useAnnouncement';
@@ -23,7 +24,7 @@ export function TallyStrip({ entries }: { entries: readonly TallyEntry[] }) {
   return (
     <ScrollView
       horizontal
-      aria-label="Packs scanned"
+      aria-label={t`Packs scanned`}
       tabIndex={0}
       showsHorizontalScrollIndicator={false}
       className="-mx-gutter grow-0"

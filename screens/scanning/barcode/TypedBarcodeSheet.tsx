@@ -1,4 +1,5 @@
 import { zodResolver } from '@hookform/resolvers/zod';
+import { t } from '@lingui/core/macro';
 import { useForm } from 'react-hook-form';
 import { z } from 'zod';
 import { Button } from '../../../components/Button';
@@ -14,8 +15,8 @@ const formSchema = z.object({
     if (barcode !== null) return barcode;
     context.addIssue(
       text.trim() === ''
-        ? 'Enter the numbers under the bars'
-        : 'That isn’t a barcode. Check each digit, including the small ones at each end',
+        ? t`Enter the numbers under the bars`
+        : t`That isn’t a barcode. Check each digit, including the small ones at each end`,
     );
     return z.NEVER;
   }),
@@ -43,9 +44,9 @@ export function TypedBarcodeSheet({
     const canClose =
       getValues('barcode').trim() === '' ||
       (await dialog.confirm({
-        title: 'Discard this number?',
-        confirmLabel: 'Discard',
-        cancelLabel: 'Keep editing',
+        title: t`Discard this number?`,
+        confirmLabel: t`Discard`,
+        cancelLabel: t`Keep editing`,
         destructive: true,
       }));
     if (canClose) onClose();
@@ -53,15 +54,15 @@ export function TypedBarcodeSheet({
 
   return (
     <SheetModal
-      title="Type the barcode"
+      title={t`Type the barcode`}
       onClose={() => requestClose()}
-      footer={<Button label="Look up" onPress={submitForm} />}
+      footer={<Button label={t`Look up`} onPress={submitForm} />}
     >
       <FormTextField
         control={control}
         name="barcode"
-        label="Barcode number"
-        hint="The 8, 12 or 13 digits under the bars"
+        label={t`Barcode number`}
+        hint={t`The 8, 12 or 13 digits under the bars`}
         keyboardType="number-pad"
         autoFocus
         onSubmitEditing={submitForm}

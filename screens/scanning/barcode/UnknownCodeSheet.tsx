@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import { useMemo } from 'react';
 import { Button } from '../../../components/Button';
 import type { Item, Pack } from '../../../domain/items/item';
@@ -39,14 +40,18 @@ export function UnknownCodeSheet({
     <JoinItemSheet
       caption={
         lookupStatus === 'found' && name
-          ? `Open Food Facts lists this as “${name}”`
-          : 'Putby doesn’t know this barcode yet'
+          ? t`Open Food Facts lists this as “${{ productName: name }}”`
+          : t`Putby doesn’t know this barcode yet`
       }
       product={{ barcode: code.barcode, price: 0, size }}
       items={items}
       initialItem={likelyItem}
       otherAction={
-        <Button variant="text" label="It’s a new item" onPress={onCreateItem} />
+        <Button
+          variant="text"
+          label={t`It’s a new item`}
+          onPress={onCreateItem}
+        />
       }
       onJoin={joinItem}
       onClose={onClose}

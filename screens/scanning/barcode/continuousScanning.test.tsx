@@ -65,7 +65,7 @@ test('a use that is refused is not tallied', async () => {
   );
   await showCodes(RICE_SCAN);
   await press('1 more');
-  expect(screen.getByText('0.5 kg used.')).toBeOnTheScreen();
+  expect(screen.getByText('Used 0.5 kg.')).toBeOnTheScreen();
   expect(screen.getByLabelText('Packs scanned')).toHaveTextContent('Rice−1');
   expect((await readItem('Rice')).pantryQty).toBe(0);
 });

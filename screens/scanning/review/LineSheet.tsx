@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import { createSelector } from 'reselect';
 import { Button } from '../../../components/Button';
 import { ButtonRow } from '../../../components/ButtonRow';
@@ -8,6 +9,8 @@ import { RowGroup } from '../../../components/RowGroup';
 import { SelectField } from '../../../components/SelectField';
 import { SheetModal } from '../../../components/SheetModal';
 import { Text } from '../../../components/Text';
+import { formatCategory } from '../../../i18n/labels';
+import { getLocale } from '../../../i18n/locale';
 import { formatWithUnit } from '../../../i18n/numbers';
 import { compareByName, type Item } from '../../../domain/items/item';
 import { MAX_PACK_COUNT, MAX_QUANTITY } from '../../../domain/limits';
@@ -22,12 +25,14 @@ import type { ReceiptReview } from './useReceiptReview';
 
 const MIN_PACK_SIZE = 0.01;
 
-const selectItemOptions = createSelector([selectActiveItems], items =>
-  [...items].sort(compareByName).map(item => ({
-    value: item.id,
-    label: item.name,
-    caption: item.category,
-  })),
+const selectItemOptions = createSelector(
+  [selectActiveItems, getLocale],
+  items =>
+    [...items].sort(compareByName).map(item => ({
+      value: item.id,
+      label: item.name,
+      caption: formatCategory(item.category),
+    })),
 );
 
 type LineProps = { line: ReviewLine; review: ReceiptReview };
@@ -44,11 +49,11 @@ function PackRows({ line, item, review }: LineProps & { item: Item }) {
   return (
     <>
       <ListRow
-        title="Packs"
-        caption={isEstimate ? 'Our estimate from the price' : undefined}
+        title={t`Packs`}
+        caption={isEstimate ? t`Our estimate from the price` : undefined}
         control={
           <NumberStepper
-            label="Packs"
+            label={t`Packs`}
             min={1}
             max={MAX_PACK_COUNT}
             value={packs.count}
@@ -57,11 +62,11 @@ function PackRows({ line, item, review }: LineProps & { item: Item }) {
         }
       />
       <ListRow
-        title="Pack size"
-        caption={`${formatWithUnit(packs.size, item.unit)} each`}
+        title={t`Pack size`}
+        caption={t`${{ quantity: formatWithUnit(packs.size, item.unit) }} each`}
         control={
           <NumberStepper
-            label="Pack size"
+            label={t`Pack size`}
             decimal
             min={MIN_PACK_SIZE}
             max={MAX_QUANTITY}
@@ -86,7 +91,7 @@ export function LineSheet({
   const ignoreButton = (
     <Button
       variant="secondary"
-      label="Always ignore"
+      label={t`Always ignore`}
       onPress={() => {
         review.assignLine(line, null);
         onClose();
@@ -97,14 +102,12 @@ export function LineSheet({
   if (line.isConfirmed) {
     return (
       <SheetModal
-        title="Already in your stock"
+        title={t`Already in your stock`}
         onClose={onClose}
-        footer={<Button label="Done" onPress={onClose} />}
+        footer={<Button label={t`Done`} onPress={onClose} />}
       >
         <Text color="textSecondary">
-          You confirmed this line with an earlier list, so it isn’t counted
-          again. To change it, undo that shop or correct the stock on the item’s
-          page.
+          {t`You confirmed this line with an earlier list, so it isn’t counted again. To change it, undo that purchase or correct the stock on the item’s page.`}
         </Text>
       </SheetModal>
     );
@@ -133,21 +136,21 @@ export function LineSheet({
 
   return (
     <SheetModal
-      title="Change this line"
+      title={t`Change this line`}
       onClose={onClose}
       footer={
         <ButtonRow>
           {ignoreButton}
           <Button
-            label={line.isAccepted ? 'Done' : 'Use this match'}
+            label={line.isAccepted ? t`Done` : t`Use this match`}
             onPress={acceptLine}
           />
         </ButtonRow>
       }
     >
       <SelectField
-        label="Item"
-        hint={`On the receipt: ${line.text}`}
+        label={t`Item`}
+        hint={t`On the receipt: ${{ printedText: line.text }}`}
         options={options}
         value={item.id}
         onChange={assignItem}
@@ -156,7 +159,7 @@ export function LineSheet({
         <PackRows line={line} item={item} review={review} />
         {priceChange && line.isAccepted && (
           <PriceChangeRow
-            title="Use the new price"
+            title={t`Use the new price`}
             change={priceChange}
             review={review}
           />

@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import Equal from 'lucide-react-native/icons/equal';
 import Plus from 'lucide-react-native/icons/plus';
 import { ListRow } from '../../../components/ListRow';
@@ -20,30 +21,36 @@ export function ManualChecksSheet({
   onClose,
 }: ManualChecksSheetProps) {
   return (
-    <SheetModal title="You’ve already ticked some of these" onClose={onClose}>
+    <SheetModal
+      title={t`You’ve already checked off some of these`}
+      onClose={onClose}
+    >
       <OptionCard
         icon={Equal}
-        title="It’s the same shopping"
-        description="Use the receipt’s amounts instead."
+        title={t`It’s the same shopping`}
+        description={t`Use the receipt’s amounts instead.`}
         onPress={() => onChoose(false)}
       />
       <OptionCard
         icon={Plus}
-        title="It’s another shop"
-        description="Add the receipt to what you ticked."
+        title={t`It’s another store`}
+        description={t`Add the receipt to what you checked off.`}
         onPress={() => onChoose(true)}
       />
       <RowGroup>
         {review.manualChanges.flatMap(change => {
           const item = review.itemsById.get(change.itemId);
           if (!item) return [];
-          const manual = formatWithUnit(change.manualQuantity, item.unit);
-          const bought = formatWithUnit(change.difference, item.unit);
+          const checkedQuantity = formatWithUnit(
+            change.manualQuantity,
+            item.unit,
+          );
+          const receiptQuantity = formatWithUnit(change.difference, item.unit);
           return (
             <ListRow
               key={item.id}
               title={item.name}
-              caption={`You ticked ${manual}. The receipt has ${bought}.`}
+              caption={t`You checked off ${checkedQuantity}. The receipt has ${receiptQuantity}.`}
             />
           );
         })}

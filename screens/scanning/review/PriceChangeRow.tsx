@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import { Badge } from '../../../components/Badge';
 import { SwitchRow } from '../../../components/SwitchRow';
 import { formatMoney } from '../../../i18n/numbers';
@@ -18,14 +19,14 @@ export function PriceChangeRow({ title, change, review }: PriceChangeRowProps) {
   const { item, price } = change;
   const newPrice = formatMoney(price, currency);
   const caption = hasPrice(item)
-    ? `${newPrice} a pack, was ${formatMoney(item.packPrice, currency)}`
-    : `${newPrice} a pack, had no price`;
+    ? t`${newPrice} a pack, was ${{ oldPrice: formatMoney(item.packPrice, currency) }}`
+    : t`${newPrice} a pack, had no price`;
   return (
     <SwitchRow
       title={title}
       caption={caption}
       badge={
-        change.isUnusual && <Badge label="Far from usual" tone="warning" />
+        change.isUnusual && <Badge label={t`Far from usual`} tone="warning" />
       }
       checked={review.isPriceAccepted(change)}
       onChange={isAccepted => review.setPricesAccepted([change], isAccepted)}

@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import { Button } from '../../../components/Button';
 import { ButtonRow } from '../../../components/ButtonRow';
 import { RowGroup } from '../../../components/RowGroup';
@@ -13,16 +14,22 @@ export function PriceChangesSheet({ review, onClose }: PriceChangesSheetProps) {
   const usualChanges = priceChanges.filter(change => !change.isUnusual);
   const areAllAccepted = usualChanges.every(isPriceAccepted);
   const acceptLabel =
-    usualChanges.length === priceChanges.length ? 'Use all' : 'Use the rest';
+    usualChanges.length === priceChanges.length
+      ? t({ message: 'Use all', context: 'accept new prices' })
+      : t({ message: 'Use the rest', context: 'accept new prices' });
   return (
     <SheetModal
-      title="New prices"
+      title={t`New prices`}
       onClose={onClose}
       footer={
         <ButtonRow>
           <Button
             variant="secondary"
-            label={areAllAccepted ? 'Use none' : acceptLabel}
+            label={
+              areAllAccepted
+                ? t({ message: 'Use none', context: 'accept new prices' })
+                : acceptLabel
+            }
             onPress={() =>
               setPricesAccepted(
                 areAllAccepted ? priceChanges : usualChanges,
@@ -30,12 +37,12 @@ export function PriceChangesSheet({ review, onClose }: PriceChangesSheetProps) {
               )
             }
           />
-          <Button label="Done" onPress={onClose} />
+          <Button label={t`Done`} onPress={onClose} />
         </ButtonRow>
       }
     >
       <Text color="textSecondary">
-        Choose the ones to use from now on. Leave one-off offers switched off.
+        {t`Choose the prices to use from now on. Leave one-time offers switched off.`}
       </Text>
       <RowGroup>
         {priceChanges.map(change => (

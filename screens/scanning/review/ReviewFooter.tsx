@@ -1,6 +1,7 @@
+import { plural, t } from '@lingui/core/macro';
 import Tag from 'lucide-react-native/icons/tag';
 import { Button } from '../../../components/Button';
-import { formatCount, formatNumber } from '../../../i18n/numbers';
+import { formatNumber } from '../../../i18n/numbers';
 import type { ReceiptReview } from './useReceiptReview';
 
 type ReviewFooterProps = {
@@ -13,22 +14,37 @@ type ReviewFooterProps = {
 };
 
 function getPricesLabel({ priceChanges, isPriceAccepted }: ReceiptReview) {
-  const prices = formatCount(priceChanges.length, 'new price');
+  const priceCount = priceChanges.length;
   const acceptedCount = priceChanges.filter(isPriceAccepted).length;
-  if (acceptedCount === 0) return `Review ${prices}`;
-  return acceptedCount === priceChanges.length
-    ? `Using ${prices}`
-    : `Using ${formatNumber(acceptedCount)} of ${prices}`;
+  if (acceptedCount === 0) {
+    return plural(priceCount, {
+      one: 'Review # new price',
+      other: 'Review # new prices',
+    });
+  }
+  const acceptedNumber = formatNumber(acceptedCount);
+  return acceptedCount === priceCount
+    ? plural(priceCount, {
+        one: 'Using # new price',
+        other: 'Using # new prices',
+      })
+    : plural(priceCount, {
+        one: `Using ${acceptedNumber} of # new price`,
+        other: `Using ${acceptedNumber} of # new prices`,
+      });
 }
 
 function getApplyLabel(
   { acceptedLineCount }: ReceiptReview,
   isCounted: boolean,
 ) {
-  if (isCounted) return 'Apply changes';
+  if (isCounted) return t`Apply changes`;
   return acceptedLineCount > 0
-    ? `Apply ${formatCount(acceptedLineCount, 'match')}`
-    : 'Save my choices';
+    ? plural(acceptedLineCount, {
+        one: 'Apply # match',
+        other: 'Apply # matches',
+      })
+    : t`Save my choices`;
 }
 
 export function ReviewFooter({
@@ -43,9 +59,9 @@ export function ReviewFooter({
   const isCounted = review.lines.some(line => line.listId !== null);
   if (!hasChanges && !isCounted) {
     return review.lines.some(line => line.itemId !== null) ? (
-      <Button label="Tick lines to apply" disabled onPress={onApply} />
+      <Button label={t`Select lines to apply`} disabled onPress={onApply} />
     ) : (
-      <Button variant="secondary" label="Scan again" onPress={onRescan} />
+      <Button variant="secondary" label={t`Scan again`} onPress={onRescan} />
     );
   }
   return (
@@ -67,7 +83,7 @@ export function ReviewFooter({
           onPress={onApply}
         />
       ) : (
-        <Button label="Done" onPress={onClose} />
+        <Button label={t`Done`} onPress={onClose} />
       )}
     </>
   );

@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import { memo } from 'react';
 import { View } from 'react-native';
 import { shallow } from 'zustand/shallow';
@@ -36,7 +37,7 @@ export const ReviewLineRow = memo(
     const priceText = price === null ? undefined : formatMoney(price, currency);
     return (
       <ListRow
-        accessibilityHint="Change this line"
+        accessibilityHint={t`Change this line`}
         title={title}
         caption={getPrintedName(line)}
         value={priceText}

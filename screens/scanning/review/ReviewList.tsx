@@ -1,9 +1,10 @@
+import type { MessageDescriptor } from '@lingui/core';
+import { msg, plural, t } from '@lingui/core/macro';
 import { useState } from 'react';
 import { Button } from '../../../components/Button';
 import { ListHeading } from '../../../components/ListHeading';
 import { ScreenList } from '../../../components/ScreenList';
 import { createSection } from '../../../domain/common/sections';
-import { formatCount } from '../../../i18n/numbers';
 import type {
   ReviewLine,
   ReviewSection,
@@ -15,20 +16,20 @@ import { ReviewLineRow } from './ReviewLineRow';
 import { ReviewSummary } from './ReviewSummary';
 import type { ReceiptReview } from './useReceiptReview';
 
-const SECTIONS: { section: ReviewSection; heading: string }[] = [
-  { section: 'unusual', heading: 'Check the amount' },
-  { section: 'matched', heading: 'Matched' },
-  { section: 'uncertain', heading: 'Not sure' },
-  { section: 'untracked', heading: 'Not tracked' },
-  { section: 'confirmed', heading: 'Already in your stock' },
-  { section: 'other', heading: 'Other lines' },
+const SECTIONS: { section: ReviewSection; heading: MessageDescriptor }[] = [
+  { section: 'unusual', heading: msg`Check the amount` },
+  { section: 'matched', heading: msg`Matched` },
+  { section: 'uncertain', heading: msg`Not sure` },
+  { section: 'untracked', heading: msg`Not tracked` },
+  { section: 'confirmed', heading: msg`Already in your stock` },
+  { section: 'other', heading: msg`Other lines` },
 ];
 
 /** Returns each non-empty section's heading, followed by its lines. */
 function buildEntries(lines: readonly ReviewLine[]): (string | ReviewLine)[] {
   return SECTIONS.flatMap(({ section, heading }) =>
     createSection<string | ReviewLine>(
-      heading,
+      t(heading),
       lines.filter(line => line.section === section),
     ),
   );
@@ -72,7 +73,10 @@ export function ReviewList({ review, onOpenLine }: ReviewListProps) {
         hiddenLineCount > 0 ? (
           <Button
             variant="text"
-            label={`Show ${formatCount(hiddenLineCount, 'other line')}`}
+            label={plural(hiddenLineCount, {
+              one: 'Show # other line',
+              other: 'Show # other lines',
+            })}
             className="mt-2"
             onPress={() => setShowsOtherLines(true)}
           />

@@ -1,3 +1,4 @@
+import { plural, t } from '@lingui/core/macro';
 import ReceiptText from 'lucide-react-native/icons/receipt-text';
 import { View } from 'react-native';
 import { IconTile } from '../../../components/IconTile';
@@ -5,7 +6,7 @@ import { ListRow } from '../../../components/ListRow';
 import { RowGroup } from '../../../components/RowGroup';
 import { SwitchRow } from '../../../components/SwitchRow';
 import { formatShortDate } from '../../../i18n/dates';
-import { formatCount, formatNumber } from '../../../i18n/numbers';
+import { formatNumber } from '../../../i18n/numbers';
 import { SumCheckRow } from './SumCheckRow';
 import type { ReceiptReview } from './useReceiptReview';
 
@@ -13,7 +14,9 @@ export function ReviewSummary({ review }: { review: ReceiptReview }) {
   const productLineCount = review.lines.filter(
     line => line.section !== 'other' || line.isAccepted,
   ).length;
-  const matchedLineCount = review.lines.filter(line => line.isAccepted).length;
+  const matchedNumber = formatNumber(
+    review.lines.filter(line => line.isAccepted).length,
+  );
   const [earlierScan] = review.review.earlierScans;
   const hasProducts = productLineCount > 0;
   return (
@@ -28,23 +31,26 @@ export function ReviewSummary({ review }: { review: ReceiptReview }) {
           }
           title={
             hasProducts
-              ? `${formatNumber(matchedLineCount)} of ${formatCount(productLineCount, 'line')} matched`
-              : 'No products found'
+              ? plural(productLineCount, {
+                  one: `${matchedNumber} of # line matched`,
+                  other: `${matchedNumber} of # lines matched`,
+                })
+              : t`No products found`
           }
           caption={
             hasProducts
-              ? 'Tap a line to change it. We’ll remember.'
-              : 'Scan again with the names and prices in the frame.'
+              ? t`Tap a line to change it. We’ll remember.`
+              : t`Scan again with the names and prices in the frame.`
           }
         />
         {hasProducts && <SumCheckRow sumCheck={review.review.sumCheck} />}
         {review.resemblesEarlierReceipt && (
           <SwitchRow
-            title="Count as a new receipt"
+            title={t`Count as a new receipt`}
             caption={
               earlierScan
-                ? `This looks like the one you applied on ${formatShortDate(earlierScan.scannedOn)}, so we won’t count it twice.`
-                : 'Every ticked line will be added.'
+                ? t`This looks like the one you applied on ${{ date: formatShortDate(earlierScan.scannedOn) }}, so we won’t count it twice.`
+                : t`Every checked line will be added.`
             }
             checked={review.isSeparate}
             onChange={review.toggleSeparate}

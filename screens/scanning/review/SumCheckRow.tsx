@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import CircleQuestionMark from 'lucide-react-native/icons/circle-question-mark';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
@@ -13,8 +14,8 @@ function describeSumCheck(sumCheck: Receipt['sumCheck'], currency: string) {
     return {
       icon: CircleQuestionMark,
       tone: 'neutral',
-      title: 'No total found',
-      caption: 'We couldn’t check the sum, so look over the counts.',
+      title: t`No total found`,
+      caption: t`We couldn’t check the sum, so look over the counts.`,
     } as const;
   }
   const { unaccountedAmount } = sumCheck;
@@ -23,8 +24,11 @@ function describeSumCheck(sumCheck: Receipt['sumCheck'], currency: string) {
     return {
       icon: CircleCheck,
       tone: 'primary',
-      title: 'Adds up',
-      caption: `The lines come to ${total}, as printed.`,
+      title: t({
+        message: 'Adds up',
+        comment: 'The lines of a receipt sum to its total',
+      }),
+      caption: t`The lines come to ${total}, as printed.`,
     } as const;
   }
   const amount = formatMoney(Math.abs(unaccountedAmount), currency);
@@ -33,12 +37,12 @@ function describeSumCheck(sumCheck: Receipt['sumCheck'], currency: string) {
     tone: 'warning',
     ...(unaccountedAmount > 0
       ? {
-          title: `${amount} unaccounted for`,
-          caption: `The receipt says ${total}. A line may be missing or misread.`,
+          title: t`${amount} unaccounted for`,
+          caption: t`The receipt says ${total}. A line may be missing or misread.`,
         }
       : {
-          title: `${amount} more than the total`,
-          caption: `The receipt says ${total}. A line may be doubled, or a discount missed.`,
+          title: t`${amount} more than the total`,
+          caption: t`The receipt says ${total}. A line may be doubled, or a discount missed.`,
         }),
   } as const;
 }

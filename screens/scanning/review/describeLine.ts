@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import { multiplyDecimal } from '../../../domain/common/decimal';
 import { hasPrice, type Item } from '../../../domain/items/item';
 import type { Packs } from '../../../domain/receipt/receipt';
@@ -10,6 +11,7 @@ import {
   findPriceChange,
   type ReviewLine,
 } from '../../../domain/receipt/review/reviewLines';
+import { joinLabels } from '../../../i18n/lists';
 import {
   formatMoney,
   formatNumber,
@@ -33,8 +35,9 @@ export function getPrintedName({ text, price }: ReviewLine): string {
 }
 
 function getUnassignedTitle({ source, section }: ReviewLine): string {
-  if (source === 'user' || source === 'correction') return 'Ignored';
-  return section === 'other' ? 'Not a product' : 'Choose an item';
+  if (source === 'user' || source === 'correction')
+    return t({ message: 'Ignored', context: 'a receipt line' });
+  return section === 'other' ? t`Not a product` : t`Choose an item`;
 }
 
 /** Names the size only when it is not the usual one. */
@@ -42,20 +45,26 @@ function formatTitle(item: Item, { count, size }: Packs): string {
   const name =
     size === item.packSize
       ? item.name
-      : `${item.name}, ${formatWithUnit(size, item.unit)}`;
+      : joinLabels([item.name, formatWithUnit(size, item.unit)]);
   return count > 1 ? `${name} × ${formatNumber(count)}` : name;
 }
 
 function getSourceBadge(line: ReviewLine): LineBadge | undefined {
   switch (line.source) {
     case 'user':
-      return { label: 'Your choice', tone: 'primary' };
+      return { label: t`Your choice`, tone: 'primary' };
     case 'correction':
-      return { label: 'Remembered', tone: 'primary' };
+      return {
+        label: t({
+          message: 'Remembered',
+          comment: 'Badge: an earlier correction decided this receipt line',
+        }),
+        tone: 'primary',
+      };
     case 'earlierReview':
       return line.listId === null
         ? undefined
-        : { label: 'Already counted', tone: 'neutral' };
+        : { label: t`Already counted`, tone: 'neutral' };
     case 'matcher':
       return {
         label: formatPercent(line.confidence),
@@ -74,12 +83,12 @@ function getAmountBadge(
     const packPrice = estimatePackPrice(packs.size, item);
     const label =
       line.price && packPrice > 0
-        ? `Usually ${formatMoney(multiplyDecimal(packPrice, packs.count), currency)}`
-        : `Usually ${formatWithUnit(item.packSize, item.unit)}`;
+        ? t`Usually ${{ price: formatMoney(multiplyDecimal(packPrice, packs.count), currency) }}`
+        : t`Usually ${{ quantity: formatWithUnit(item.packSize, item.unit) }}`;
     return { label, tone: 'warning' };
   }
   return isEstimated(line, item) && !line.hasEditedPacks
-    ? { label: 'Estimated amount', tone: 'warning' }
+    ? { label: t`Estimated amount`, tone: 'warning' }
     : undefined;
 }
 
@@ -97,13 +106,13 @@ function getPriceBadge(
       : ownChange;
   if (!change) return undefined;
   if (review.isPriceAccepted(change)) {
-    const label = `Now ${formatMoney(change.price, currency)}`;
+    const label = t`Now ${{ price: formatMoney(change.price, currency) }}`;
     return { label, tone: 'primary' };
   }
   if (change.isUnusual) return undefined;
   const label = hasPrice(item)
-    ? `Was ${formatMoney(item.packPrice, currency)}`
-    : 'First price';
+    ? t`Was ${{ price: formatMoney(item.packPrice, currency) }}`
+    : t`First price`;
   return { label, tone: 'warning' };
 }
 
@@ -127,7 +136,12 @@ export function describeLine(
             getAmountBadge(line, packs, item, currency),
         ];
   return {
-    title: isGuess ? `${title}?` : title,
+    title: isGuess
+      ? t({
+          message: `${{ itemName: title }}?`,
+          comment: 'A guess at the item on a receipt line',
+        })
+      : title,
     badges: [getSourceBadge(line), ...amountBadges].filter(
       badge => badge !== undefined,
     ),

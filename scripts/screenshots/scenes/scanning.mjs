@@ -78,7 +78,7 @@ export const FLOWS = [
       const { capture, press, scroll } = driver;
       await openReceiptScanner(driver);
       await capture('receipt');
-      await press('Turn torch on');
+      await press('Turn flashlight on');
       await press('Take photo');
       await press('Take photo');
       await capture('receipt-photos');
