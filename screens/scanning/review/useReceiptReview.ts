@@ -18,6 +18,7 @@ import {
 import { scanReceipt } from '../../../domain/receipt/review/scanReceipt';
 import { indexItemsById, type Records } from '../../../domain/records';
 import { useAppSelector } from '../../../hooks/useAppSelector';
+import { getLocale } from '../../../i18n/locale';
 import type { ScreenProps } from '../../../navigation/routes';
 import { selectRecords, selectToday } from '../../../store/selectors/records';
 
@@ -28,7 +29,7 @@ function createReviews(source: ReviewSource, records: Records, today: string) {
   if ('receiptId' in source) {
     return { records, review: reopenReview(source.receiptId, records) };
   }
-  const scan = scanReceipt(source.lines, records);
+  const scan = scanReceipt(source.lines, records, getLocale().language);
   const review = createReview(scan, records, today);
   return review.earlierScans.length > 0
     ? { records, review, separateReview: createSeparateReview(scan, records) }
