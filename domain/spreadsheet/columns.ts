@@ -132,6 +132,12 @@ const ROW_COLUMNS = {
       'date packed, packed on',
     ],
   },
+  totalCost: {
+    keywords: [
+      'total cost, total price, total paid, total spent, total value',
+      'extended price, extended cost, stock value, value',
+    ],
+  },
 } satisfies Record<string, Column>;
 
 const formatBoolean = (value: boolean) => (value ? 'Yes' : 'No');
@@ -257,6 +263,8 @@ export type SpreadsheetField = keyof typeof COLUMNS;
 
 export const DETAIL_FIELDS = Object.keys(DETAIL_COLUMNS) as DetailField[];
 export const SPREADSHEET_FIELDS = Object.keys(COLUMNS) as SpreadsheetField[];
+
+export const STOCK_FIELDS = ['quantity', 'pantryQty', 'reserveQty'] as const;
 
 export function getColumn(field: SpreadsheetField): Column {
   return COLUMNS[field];

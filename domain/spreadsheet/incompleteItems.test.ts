@@ -41,3 +41,21 @@ test.each(['Rice,5 kg,1,2', 'Rice,5 kg,,,Long term'])(
     expect(await listAfterImport(row)).toEqual([]);
   },
 );
+
+test.each([
+  ['Zorbo,6 cans,,9', 1.5],
+  ['Zorbo,10 kg,2,30\nZorbo,5000 g,,15\nZorbo,4 kg,,', 6],
+  ['Zorbo,0 cans,,9', 0],
+  ['Zorbo,6 cans,,', 0],
+])('the total costs in %j estimate a pack at %d', async (rows, packPrice) => {
+  const session = await createSession();
+  const review = await importCsv(
+    session,
+    `Name,Qty,Pack size,Total cost\n${rows}`,
+  );
+  const { items, household } = session.records;
+  expect(items).toMatchObject([{ packPrice: 0 }]);
+  expect(listIncompleteItems(review, items, household)).toMatchObject([
+    { packPrice, hasEstimatedPrice: packPrice > 0 },
+  ]);
+});

@@ -1,9 +1,12 @@
-import { findLabelKind } from './cells/labels';
+import { isBlankCell } from './cells/blankCells';
+import { findLabelKind, isGroupLabel, isLocationLabel } from './cells/labels';
 import { readCsv } from './files/csv';
 import { createRecordClassifier } from './parsing/classifyRecord';
 import { detectLayout } from './parsing/layout';
 import { parseRow } from './parsing/parseRow';
+import { createSectionTracker } from './parsing/sectionTracker';
 import { detectFormat } from './parsing/sheetFormat';
+import { splitTables } from './parsing/splitTables';
 import type {
   FileErrorCode,
   IgnoredLine,
@@ -21,8 +24,18 @@ const QUESTION_IDS = [
   ['ambiguous-calories', 'calorieBasis'],
 ] as const;
 
+const MAX_SECTION_TITLE_WORD_COUNT = 3;
+
 function createEmptyResult(error: FileErrorCode | null): ParsedSpreadsheet {
   return { error, hasHeadingRow: false, columns: [], ...combineSheets([]) };
+}
+
+/** True for `Cleaning` and `Chest freezer`, but not for `What we keep in the basement`. */
+function isSectionTitle(title: string): boolean {
+  return (
+    title.split(' ').length <= MAX_SECTION_TITLE_WORD_COUNT &&
+    (isGroupLabel(title) || isLocationLabel(title))
+  );
 }
 
 function findQuestions({
@@ -58,34 +71,39 @@ export function createSheetParser(
   options: SpreadsheetOptions,
 ) {
   const layout = detectLayout(records, options);
-  const format = {
-    ...detectFormat(layout, options),
-    defaultLocation: options.usesNameAsLocation ? name : undefined,
-  };
+  const format = detectFormat(layout, options);
   const classifyRecord = createRecordClassifier(layout, format.columnIndex);
   const result: ParsedSpreadsheet = {
     ...createEmptyResult(null),
     hasHeadingRow: layout.headingRecord !== undefined,
     columns: layout.columns,
   };
-  const sheetKind = findLabelKind(name ?? '');
-  let sectionKind = sheetKind;
+  const sections = createSectionTracker({
+    kind: findLabelKind(name ?? ''),
+    location: options.usesNameAsLocation ? name : undefined,
+  });
 
   function ignoreRecord(record: SourceRecord, code: IgnoredLine['code']) {
     const { lineNumber, sheetName, text } = record;
     result.ignoredLines.push({ lineNumber, sheetName, text, code });
-    if (code === 'section') {
-      sectionKind =
-        findLabelKind(record.cells.find(Boolean) ?? '') ?? sheetKind;
+    const label = record.cells.find(cell => !isBlankCell(cell));
+    if (!label) return;
+    if (code === 'section' || (code === 'title' && isSectionTitle(label))) {
+      sections.addLabel(label);
     }
   }
 
   function parseRecord(record: SourceRecord) {
     const ignoredCode = classifyRecord(record);
     if (ignoredCode) return ignoreRecord(record, ignoredCode);
-    const outcome = parseRow(record, format, layout.columns.length);
+    const section = sections.addRow();
+    const outcome = parseRow(
+      record,
+      { ...format, defaultLocation: section.location },
+      layout.columns.length,
+    );
     if ('row' in outcome) {
-      outcome.row.sectionKind = sectionKind;
+      outcome.row.sectionKind = section.kind;
       result.rows.push(outcome.row);
       result.notes.push(...outcome.notes);
     } else {
@@ -111,13 +129,15 @@ export function parseSheet(
   return parser.getResult();
 }
 
-/** Reads CSV or TSV text. */
+/** Reads CSV or TSV text. `columns` describes its first table. */
 export function parseSpreadsheet(
   text: string,
   options: SpreadsheetOptions = {},
 ): ParsedSpreadsheet {
   const result = readCsv(text);
   if ('error' in result) return createEmptyResult(result.error);
-  const [sheet = { records: [] }] = result.sheets;
-  return parseSheet(sheet, options);
+  const tables = result.sheets
+    .flatMap(splitTables)
+    .map(table => parseSheet(table, options));
+  return { ...createEmptyResult(null), ...tables[0], ...combineSheets(tables) };
 }

@@ -88,7 +88,13 @@ export type SourceRecord = SourceLine & {
 };
 
 /** A workbook's sheet, or a whole CSV file, which has no name. */
-export type SourceSheet = { name?: string; records: SourceRecord[] };
+export type SourceSheet = {
+  name?: string;
+  records: SourceRecord[];
+  isHidden?: boolean;
+  /** 1-based. Set when `records` are one of the sheet's several tables. */
+  tableNumber?: number;
+};
 
 export type ReadResult = { sheets: SourceSheet[] } | { error: FileErrorCode };
 
@@ -140,6 +146,8 @@ export type RowValues = {
   isStoredLongTerm: boolean;
   bestBefore?: CalendarDate;
   storedOn?: CalendarDate;
+  /** What the whole of `quantity` cost. */
+  totalCost?: number;
   details: ItemDetails;
 };
 

@@ -105,7 +105,9 @@ export const NO_LIMIT_KEYWORDS = createKeywordSet([
   'none, never, indefinite, indefinitely, unlimited',
 ]);
 
-export const ENERGY_UNIT_KEYWORDS = createKeywordSet(['kcal, cal, calorie']);
+export const ENERGY_UNIT_KEYWORDS = createKeywordSet([
+  'kcal, kcals, cal, cals, calorie, calories',
+]);
 
 export const CALORIE_BASIS_KEYWORDS = createKeywordMap<CalorieBasis>([
   ['unit', 'unit'],

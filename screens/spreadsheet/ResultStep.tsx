@@ -38,6 +38,9 @@ const COLUMNS = [
 
 type ResultStepProps = { review: ImportReview; onUndone: () => void };
 
+const hasEstimate = (item: ReturnType<typeof listIncompleteItems>[number]) =>
+  item.hasEstimatedUse || item.hasEstimatedPrice;
+
 function GridHeading({ hasEstimates }: { hasEstimates: boolean }) {
   return (
     <View className="gap-1.5 py-1">
@@ -76,7 +79,7 @@ export function ResultStep({ review, onUndone }: ResultStepProps) {
   const [saveGrid, isSaving] = useBusyAction(async () => {
     if (!grid.validateCells()) return;
     const updates = items
-      .filter(item => item.hasEstimatedUse || grid.edits.has(item.id))
+      .filter(item => hasEstimate(item) || grid.edits.has(item.id))
       .map(grid.applyEdits)
       .map(({ id, weeklyUse, packPrice }) => ({
         itemId: id,
@@ -113,7 +116,7 @@ export function ResultStep({ review, onUndone }: ResultStepProps) {
         className="mt-1"
       />
       {items.length > 0 && (
-        <GridHeading hasEstimates={items.some(item => item.hasEstimatedUse)} />
+        <GridHeading hasEstimates={items.some(hasEstimate)} />
       )}
     </>
   );
@@ -137,6 +140,7 @@ export function ResultStep({ review, onUndone }: ResultStepProps) {
             columns={COLUMNS}
             currency={household.currency}
             isEstimated={item.hasEstimatedUse}
+            isPriceEstimated={item.hasEstimatedPrice}
             edits={grid.edits.get(item.id)}
             control={grid.control}
           />

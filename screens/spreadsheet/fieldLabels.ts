@@ -15,6 +15,7 @@ export const FIELD_LABELS: Record<SpreadsheetField, string> = {
   location: 'Location',
   bestBefore: 'Best before',
   storedOn: 'Date stored',
+  totalCost: 'Total cost',
   category: 'Category',
   kind: 'Food or supply',
   packSize: 'Pack size',

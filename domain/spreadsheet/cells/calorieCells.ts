@@ -15,6 +15,7 @@ import { CALORIE_BASIS_KEYWORDS, ENERGY_UNIT_KEYWORDS } from '../vocabulary';
 import type { CellContext } from './detailCells';
 import { toKeyword } from './labels';
 import { parseAmountCell } from './numberCells';
+import { isSameUnit } from './unitText';
 
 /** The unit of a label whose row states none. Merging replaces it by the item's. */
 const UNSTATED_UNIT = '?';
@@ -61,9 +62,8 @@ function parseBasis(text: string, context: CellContext): UnitSize | undefined {
   const factor =
     unitSize && getSizedFactor({ unit: basisUnit }, { unit, unitSize });
   if (factor) return { quantity: quantity * factor, unit };
-  return findKnownUnit(basisUnit) || basisUnit === unit
-    ? { quantity, unit: basisUnit }
-    : undefined;
+  if (isSameUnit(basisUnit, unit)) return { quantity, unit };
+  return findKnownUnit(basisUnit) ? { quantity, unit: basisUnit } : undefined;
 }
 
 /** Parses `350`, `350 kcal per 100 g` or `420/can`. A bare figure needs a basis from its heading or from the user. */
@@ -75,7 +75,7 @@ export function parseCaloriesCell(
   const figure = parseAmountCell(figureText, context.decimalSeparator);
   if ('error' in figure) return figure;
   const { quantity: kcal, unit: energyUnit } = figure.value;
-  if (energyUnit && !ENERGY_UNIT_KEYWORDS.has(energyUnit)) {
+  if (energyUnit && !ENERGY_UNIT_KEYWORDS.has(toKeyword(energyUnit))) {
     return { error: 'unknown-value' };
   }
   const basisText = cellBasis ?? context.headingUnit ?? context.calorieBasis;

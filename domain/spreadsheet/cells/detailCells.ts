@@ -33,9 +33,9 @@ export type CellContext = CellFormat & {
 
 const MONTHS_BY_PERIOD = createKeywordMap([
   [1 / (WEEKS_PER_MONTH * DAYS_PER_WEEK), 'd, day, days'],
-  [1 / WEEKS_PER_MONTH, 'w, wk, week, weeks'],
-  [1, 'm, mo, mos, mth, month, months'],
-  [12, 'y, yr, year, years'],
+  [1 / WEEKS_PER_MONTH, 'w, wk, wks, week, weeks'],
+  [1, 'm, mo, mos, mth, mths, month, months'],
+  [12, 'y, yr, yrs, year, years'],
 ]);
 
 /** Parses an amount whose unit defaults to the heading's. */

@@ -2,7 +2,8 @@ import { roundDecimal } from '../../common/decimal';
 import { MAX_PRICE, MAX_QUANTITY, MAX_UNIT_LENGTH } from '../../limits';
 import type { CellResult, DecimalSeparator, UnitSize } from '../types';
 import { CONTAINER_UNITS } from '../vocabulary';
-import { findKnownUnit, toUnitIdentifier } from '../../units/unitNames';
+import { findKnownUnit } from '../../units/unitNames';
+import { parseUnitText } from './unitText';
 
 export type Amount = { quantity: number; unit?: string; unitSize?: UnitSize };
 
@@ -95,7 +96,7 @@ function parseUnitSuffix(suffix: string): CellResult<string | undefined> {
   if (firstWordUnit && firstWordUnit !== 'piece') {
     return { value: firstWordUnit, adjustment: 'text-ignored' };
   }
-  const unit = toUnitIdentifier(suffix);
+  const unit = parseUnitText(suffix);
   return unit.length > MAX_UNIT_LENGTH
     ? { error: 'too-long' }
     : { value: unit };
@@ -116,7 +117,7 @@ function parseSizedContainers(
 ): CellResult<Amount> | undefined {
   const { count, size, container } = splitSizedContainers(text);
   if (!count || !size || !container) return undefined;
-  const unit = toUnitIdentifier(container);
+  const unit = parseUnitText(container);
   if (!CONTAINER_UNITS.includes(unit)) return undefined;
   const counted = parseAmountCell(count, sheetSeparator);
   if ('error' in counted) return counted;
@@ -165,6 +166,10 @@ export function parseAmountCell(
     value: { quantity: result.value, unit: unit.value },
     adjustment: result.adjustment ?? unit.adjustment ?? remarkAdjustment,
   };
+}
+
+export function isAmount(cell: string): boolean {
+  return 'value' in parseAmountCell(cell, '.');
 }
 
 /** Parses an amount of money with an optional currency sign or code. */

@@ -17,7 +17,12 @@ test.each([
   ['packets', 'pack'],
   ['pcs', 'piece'],
   ['each', 'piece'],
-  ['Slices', 'slice'],
+  ['Pails', 'pail'],
+  ['Slices', 'Slices'],
+  ['Sixpacks', 'Sixpacks'],
+  ['Netz', 'Netz'],
+  ['Fass', 'Fass'],
+  ['Ries', 'Ries'],
 ])('reads the unit %s as %s', (cell, value) => {
   expect(parseUnitCell(cell)).toEqual({ value });
 });

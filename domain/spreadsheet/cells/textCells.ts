@@ -6,9 +6,7 @@ import {
   MAX_NAME_LENGTH,
   MAX_UNIT_LENGTH,
 } from '../../limits';
-import { memoizeByValue } from '../../common/memoize';
 import type { StockArea } from '../../stock/batch';
-import { toUnitIdentifier } from '../../units/unitNames';
 import type { CellResult, OutputCell } from '../types';
 import {
   AREA_KEYWORDS,
@@ -22,6 +20,7 @@ import {
 import { isBlankCell } from './blankCells';
 import { findBuiltInCategory, toKeyword } from './labels';
 import { escapeText, getMarkedText, unescapeText } from './textMarker';
+import { parseUnitText } from './unitText';
 
 export type LocationCell = {
   /** The user's own name for the location. */
@@ -34,8 +33,6 @@ const FORMULA_ERROR_PATTERN = /^#(N\/A|[A-Z/0]+[!?])$/;
 const REPLACEMENT_CHARACTER = '\uFFFD';
 /** Excel saves a long number as `5.01E+12`, and reloads that as `5010000000000`. */
 const TRUNCATED_BARCODE_PATTERN = /^\d([.,]\d+)?e\+?\d+$|^\d{1,6}0{7,}$/i;
-
-const getUnitIdentifier = memoizeByValue(toUnitIdentifier);
 
 function parseText(text: string, maxLength: number): CellResult<string> {
   if (text.includes(REPLACEMENT_CHARACTER)) return { error: 'damaged-text' };
@@ -50,7 +47,7 @@ export function parseNameCell(cell: string): CellResult<string> {
 
 export function parseUnitCell(cell: string): CellResult<string> {
   if (cell.length > 2 * MAX_UNIT_LENGTH) return { error: 'too-long' };
-  const unit = getMarkedText(cell) ?? getUnitIdentifier(cell);
+  const unit = getMarkedText(cell) ?? parseUnitText(cell);
   return parseText(unit.trim(), MAX_UNIT_LENGTH);
 }
 

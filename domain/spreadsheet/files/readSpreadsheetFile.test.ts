@@ -212,3 +212,54 @@ test('a character reference to an emoji is read whole', async () => {
   );
   expect((await parseWorkbook(bytes)).rows).toMatchObject([{ name: '🍮 🍚' }]);
 });
+
+test('a hidden sheet starts excluded', async () => {
+  const createRows = name => [
+    ['Name', 'Qty'],
+    [name, 1],
+  ];
+  const parts = unzipSync(
+    await createWorkbook({
+      'Mum & Dad': createRows('Oats'),
+      Home: createRows('Rice'),
+    }),
+  );
+  const xml = strFromU8(parts['xl/workbook.xml']).replace(
+    '<sheet ',
+    '<sheet state="hidden" ',
+  );
+  const bytes = zipSync({ ...parts, 'xl/workbook.xml': strToU8(xml) });
+  expect((await parseWorkbook(bytes)).rows).toMatchObject([{ name: 'Rice' }]);
+});
+
+describe('a merged cell', () => {
+  const merge = value => ({ value, rowSpan: 2 });
+
+  test('gives its text to each of its rows', async () => {
+    const bytes = await createWorkbook({
+      Sheet1: [
+        ['Location', 'Name', 'Qty'],
+        [merge('Shed'), merge('Rice'), 1],
+        [null, null, 2],
+        [null, 'Oats', 3],
+      ],
+    });
+    expect((await parseWorkbook(bytes)).rows).toMatchObject([
+      { name: 'Rice', location: 'Shed' },
+      { name: 'Rice', location: 'Shed' },
+      { name: 'Oats', location: undefined },
+    ]);
+  });
+
+  test('counts its quantity once', async () => {
+    const bytes = await createWorkbook({
+      Sheet1: [
+        ['Name', 'Qty', 'Notes'],
+        [merge('Rice'), merge('5 kg'), 'White'],
+        [null, null, 'Long grain'],
+      ],
+    });
+    const { rows } = await parseWorkbook(bytes);
+    expect(rows.map(row => row.quantity)).toEqual([5, 0]);
+  });
+});

@@ -1,12 +1,12 @@
-import { strFromU8, strToU8, type Unzipped, unzipSync, zipSync } from 'fflate';
+import { strFromU8, strToU8, type Unzipped, unzipSync } from 'fflate';
 import {
   MAX_SPREADSHEET_COLUMN_COUNT,
   MAX_SPREADSHEET_ROW_COUNT,
   MAX_UNPACKED_WORKBOOK_BYTES,
 } from '../../limits';
 import type { FileErrorCode } from '../types';
+import { getColumnNumber, WORKBOOK_PATH } from './sheetProperties';
 
-const WORKBOOK_PATH = 'xl/workbook.xml';
 /** The parts that hold cells. Pictures, themes and pivot caches stay packed. */
 const CELL_PART_PATTERN =
   /^xl\/([^/]+\.xml|_rels\/[^/]+|(work|chart)sheets\/[^/]+\.xml)$/;
@@ -17,13 +17,6 @@ const DISTANT_ROW_PATTERN = /[<:]row [^<>]*?\br=["']\d{8}/;
 
 function isWorksheet(path: string): boolean {
   return path.startsWith('xl/worksheets/');
-}
-
-function getColumnNumber(letters: string): number {
-  return [...letters].reduce(
-    (number, letter) => number * 26 + letter.charCodeAt(0) - 64,
-    0,
-  );
 }
 
 /** The reader fills every position up to a sheet's last cell, so one stray cell could exhaust the memory. */
@@ -70,14 +63,10 @@ function correctPart(bytes: Uint8Array<ArrayBuffer>) {
   return correctedXml === xml ? bytes : strToU8(correctedXml, true);
 }
 
-/**
- * Checks the limits and returns the workbook as an uncompressed archive: the
- * reader inflates a part over 512 KB in a `Worker`, which React Native lacks.
- * Throws when `bytes` is not a ZIP archive.
- */
+/** Checks the limits and returns the parts that hold cells. Throws when `bytes` is not a ZIP archive. */
 export function unpackWorkbook(
   bytes: Uint8Array,
-): { archive: Uint8Array } | { error: FileErrorCode } {
+): { parts: Unzipped } | { error: FileErrorCode } {
   let unpackedSize = 0;
   unzipSync(bytes, {
     filter: ({ name, originalSize }) => {
@@ -96,5 +85,5 @@ export function unpackWorkbook(
   for (const [path, part] of Object.entries(parts)) {
     parts[path] = correctPart(part);
   }
-  return { archive: zipSync(parts, { level: 0 }) };
+  return { parts };
 }

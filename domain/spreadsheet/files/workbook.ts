@@ -1,14 +1,21 @@
+import { zipSync } from 'fflate';
 import readXlsxFile, { type Sheet } from 'read-excel-file/universal';
 import writeXlsxFile, {
   type Cell,
 } from 'write-excel-file/universal-single-thread';
 import { cleanCell } from '../cells/cleanText';
+import { isAmount } from '../cells/numberCells';
 import type {
   OutputCell,
   ReadResult,
   SourceRecord,
   SourceSheet,
 } from '../types';
+import {
+  type MergedRange,
+  readSheetProperties,
+  type SheetProperties,
+} from './sheetProperties';
 import { createReadResult } from './sourceSheets';
 import { unpackWorkbook } from './unpackWorkbook';
 
@@ -30,34 +37,54 @@ function toCellText(value: unknown): string {
     : '';
 }
 
-function toSourceSheet({ sheet, data }: Sheet): SourceSheet {
+/** Repeats a merged cell in each of its rows. An amount is not repeated, because it would be counted again. */
+function fillMergedCells(rows: string[][], ranges: readonly MergedRange[]) {
+  for (const { columnIndex, firstRowIndex, lastRowIndex } of ranges) {
+    const text = rows[firstRowIndex]?.[columnIndex];
+    if (!text || isAmount(text)) continue;
+    for (let index = firstRowIndex + 1; index <= lastRowIndex; index += 1) {
+      const cells = rows[index];
+      if (cells?.[columnIndex] !== '') break;
+      cells[columnIndex] = text;
+    }
+  }
+}
+
+function toSourceSheet(
+  { sheet, data }: Sheet,
+  properties: SheetProperties | undefined,
+): SourceSheet {
   const sheetName = cleanCell(sheet);
+  const rows = data.map(values => values.map(toCellText));
   const records: SourceRecord[] = [];
-  data.forEach((values, index) => {
-    const cells = values.map(toCellText);
-    if (!cells.some(Boolean)) return;
+  rows.forEach((cells, index) => {
+    const text = cells.filter(Boolean).join(', ');
+    if (!text) return;
     const numberIndexes: number[] = [];
-    values.forEach((value, columnIndex) => {
+    data[index]?.forEach((value, columnIndex) => {
       if (typeof value === 'number') numberIndexes.push(columnIndex);
     });
-    const text = cells.filter(Boolean).join(', ');
     const lineNumber = index + 1;
     records.push({ sheetName, lineNumber, text, cells, numberIndexes });
   });
-  return { name: sheetName, records };
+  fillMergedCells(rows, properties?.mergedRanges ?? []);
+  return { name: sheetName, records, isHidden: properties?.isHidden };
 }
 
 /** Reads the values of an .xlsx file. A formula gives the result that was saved with it. */
 export async function readWorkbook(bytes: Uint8Array): Promise<ReadResult> {
-  let sheets: Sheet[];
   try {
     const unpacked = unpackWorkbook(bytes);
     if ('error' in unpacked) return unpacked;
-    sheets = await readXlsxFile(unpacked.archive);
+    // Uncompressed, because the reader inflates a part over 512 KB in a `Worker`, which React Native lacks.
+    const sheets = await readXlsxFile(zipSync(unpacked.parts, { level: 0 }));
+    const properties = readSheetProperties(unpacked.parts);
+    return createReadResult(
+      sheets.map(sheet => toSourceSheet(sheet, properties.get(sheet.sheet))),
+    );
   } catch {
     return { error: 'invalid-workbook' };
   }
-  return createReadResult(sheets.map(toSourceSheet));
 }
 
 function toWorkbookCell(cell: OutputCell): Cell {

@@ -8,7 +8,7 @@ import {
   isLocationLabel,
   toKeyword,
 } from '../cells/labels';
-import { parseAmountCell, parsePriceCell } from '../cells/numberCells';
+import { isAmount, parsePriceCell } from '../cells/numberCells';
 import {
   parseBarcodeCell,
   parseBooleanCell,
@@ -33,8 +33,6 @@ const LAST_RANK = Number.MAX_SAFE_INTEGER;
 type Fields = (SpreadsheetField | null)[];
 type CellPredicate = (cell: string) => boolean;
 
-export const isAmount: CellPredicate = cell =>
-  'value' in parseAmountCell(cell, '.');
 const isBareNumber: CellPredicate = cell => /^\d[\d.,]*$/.test(cell);
 const isKind: CellPredicate = cell => 'value' in parseKindCell(cell);
 const isKindOnly: CellPredicate = cell =>

@@ -1,4 +1,5 @@
-import { detectFields, isAmount, matchesMajority } from './columnMapping';
+import { isAmount } from '../cells/numberCells';
+import { detectFields, matchesMajority } from './columnMapping';
 import { countHeadingFields, matchHeading } from './headings';
 import { isBlankCell } from '../cells/blankCells';
 import { countUsedCells, findModalCellCount } from '../files/sourceSheets';
@@ -25,7 +26,7 @@ function hasAmount({ cells }: SourceRecord): boolean {
 }
 
 /** Returns -1 when the sheet has no heading row. */
-function findHeadingIndex(records: readonly SourceRecord[]): number {
+export function findHeadingIndex(records: readonly SourceRecord[]): number {
   const candidates = records.slice(0, HEADING_SEARCH_COUNT);
   const widths = candidates.map(({ cells }) => cells.filter(Boolean).length);
   const minimumWidth = Math.min(2, Math.max(...widths));

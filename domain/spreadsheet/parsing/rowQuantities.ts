@@ -1,17 +1,17 @@
 import { multiplyDecimal, sumDecimals } from '../../common/decimal';
 import { MAX_QUANTITY } from '../../limits';
-import { convertQuantity, isMeasuredUnit } from '../../units/units';
+import { isMeasuredUnit } from '../../units/units';
 import { parseHeadedAmountCell, type RowMeasure } from '../cells/detailCells';
 import type { Amount } from '../cells/numberCells';
 import { parseUnitCell } from '../cells/textCells';
+import { isSameUnit } from '../cells/unitText';
+import { STOCK_FIELDS } from '../columns';
 import type { CellResult } from '../types';
-import { getSizedFactor } from '../unitSizes';
+import { getSizedFactor, getUnitFactor } from '../unitSizes';
 import { CONTAINER_UNITS } from '../vocabulary';
 import type { RowReader } from './rowReader';
 
 type SizeField = 'size' | 'packSize';
-
-const STOCK_FIELDS = ['quantity', 'pantryQty', 'reserveQty'] as const;
 
 /** Reads the Size column, or Pack size in a sheet without one. */
 function readSize(reader: RowReader, field: SizeField) {
@@ -45,7 +45,10 @@ function interpretSize(
   if (!unit) {
     return { value: { unit: sizeUnit, packSize: quantity, countsPacks: true } };
   }
-  const packSize = convertQuantity(quantity, sizeUnit, unit);
+  const packSize = multiplyDecimal(
+    quantity,
+    getUnitFactor(sizeUnit, unit) ?? 0,
+  );
   if (packSize) return { value: { unit, packSize } };
   return isMeasuredUnit(unit)
     ? { error: 'unit-mismatch' }
@@ -66,7 +69,7 @@ function convertAmount(
   if (value > MAX_QUANTITY || (value === 0 && quantity > 0)) {
     return { error: 'out-of-range' };
   }
-  if (amountUnit && amountUnit !== unit) {
+  if (amountUnit && unit && !isSameUnit(amountUnit, unit)) {
     return { value, adjustment: 'unit-converted' };
   }
   return !amountUnit && countsPacks

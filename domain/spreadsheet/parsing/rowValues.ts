@@ -1,7 +1,10 @@
 import { addDecimals } from '../../common/decimal';
 import type { StockArea } from '../../stock/batch';
 import { parseDateCell } from '../cells/dateCells';
-import { parseHeadedAmountCell } from '../cells/detailCells';
+import {
+  parseHeadedAmountCell,
+  parsePackPriceCell,
+} from '../cells/detailCells';
 import { toKeyword } from '../cells/labels';
 import {
   type LocationCell,
@@ -93,6 +96,7 @@ export function readRowValues(reader: RowReader): RowValues | undefined {
     isStoredLongTerm: !!location.isLongTerm || isInLongTermColumn,
     bestBefore: reader.readCell('bestBefore', parseDate),
     storedOn: reader.readCell('storedOn', parseDate),
+    totalCost: reader.readCell('totalCost', parsePackPriceCell),
     details: readDetails(reader, quantities),
   };
 }

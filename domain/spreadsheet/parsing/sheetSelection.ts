@@ -7,13 +7,14 @@ import {
   toKeyword,
 } from '../cells/labels';
 import { parseLocationCell } from '../cells/textCells';
-import type { SpreadsheetField } from '../columns';
+import { STOCK_FIELDS } from '../columns';
 import type { SourceSheet, SpreadsheetColumn } from '../types';
 import {
   GENERIC_SHEET_KEYWORDS,
   NON_STOCK_SHEET_KEYWORDS,
 } from '../vocabulary';
 import { detectLayout } from './layout';
+import { splitTables } from './splitTables';
 
 export type SheetChoice = {
   source: SourceSheet;
@@ -21,16 +22,10 @@ export type SheetChoice = {
   usesNameAsLocation: boolean;
 };
 
-const STOCK_FIELDS: readonly (SpreadsheetField | null)[] = [
-  'quantity',
-  'pantryQty',
-  'reserveQty',
-];
-
 export function hasNameAndStock(columns: readonly SpreadsheetColumn[]) {
   return (
     columns.some(({ field }) => field === 'name') &&
-    columns.some(({ field }) => STOCK_FIELDS.includes(field))
+    STOCK_FIELDS.some(field => columns.some(column => column.field === field))
   );
 }
 
@@ -50,18 +45,21 @@ function isLocationName(name: string, isOneOfSeveral: boolean): boolean {
   return isOneOfSeveral && !isGroupLabel(name) && !findLabelKind(name);
 }
 
-/** Proposes, for each sheet, whether to import it and whether its name is its location. */
+/** Proposes, for each table, whether to import it and whether its sheet's name is its location. */
 export function proposeSheetChoices(
-  sheets: readonly SourceSheet[],
+  fileSheets: readonly SourceSheet[],
 ): SheetChoice[] {
-  const stockSheets = sheets.length > 1 ? sheets.filter(isStockSheet) : [];
+  const sheets = fileSheets.flatMap(splitTables);
+  const visibleSheets = sheets.filter(sheet => !sheet.isHidden);
+  const stockSheets =
+    visibleSheets.length > 1 ? visibleSheets.filter(isStockSheet) : [];
   const includedSheets =
-    stockSheets.length > 0 ? stockSheets : sheets.slice(0, 1);
+    stockSheets.length > 0 ? stockSheets : visibleSheets.slice(0, 1);
+  const nameCount = new Set(includedSheets.map(({ name }) => name)).size;
   return sheets.map(sheet => ({
     source: sheet,
     isIncluded: includedSheets.includes(sheet),
     usesNameAsLocation:
-      sheet.name !== undefined &&
-      isLocationName(sheet.name, includedSheets.length > 1),
+      sheet.name !== undefined && isLocationName(sheet.name, nameCount > 1),
   }));
 }

@@ -17,6 +17,7 @@ export function createPlanContext(
     settings,
     issues,
     locations,
+    unitCosts: new Map<string, number | undefined>(),
     /** The existing locations that the file names. */
     namedLocationIds: new Set(
       rows.map(({ location }) => location && locations.findId(location)),

@@ -15,7 +15,7 @@ import {
 import { applyEditedStock } from './editedStock';
 import { applyItemRules, noteAssumedPackSize } from './itemRules';
 import { getMatchKey } from './matchKey';
-import { type MergedRows, mergeRows } from './mergeRows';
+import { calculateUnitCost, type MergedRows, mergeRows } from './mergeRows';
 import { overrideDetails } from './overrides';
 import type { PlanContext } from './PlanContext';
 import { type AreaBatches, getAreaBatches } from './reconcileStock';
@@ -109,6 +109,7 @@ export function planItemChanges(
 
   const changes: Changes = {};
   const name = findEditedName(rows) ?? item.name;
+  context.unitCosts.set(name, calculateUnitCost(merged.rows));
   if (name !== item.name) changes.name = name;
   if (unit !== item.unit) changes.unit = unit;
   for (const field of DETAIL_FIELDS) {

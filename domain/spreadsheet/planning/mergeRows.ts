@@ -4,6 +4,7 @@ import { MAX_OTHER_PACK_COUNT, MAX_QUANTITY } from '../../limits';
 import type { StockArea } from '../../stock/batch';
 import { isMeasuredUnit } from '../../units/units';
 import { formatCellText } from '../cells/textMarker';
+import { isSameUnit } from '../cells/unitText';
 import {
   DETAIL_FIELDS,
   type DetailField,
@@ -44,6 +45,20 @@ export function getAreaQuantity(
   if (area !== destination || stock.unassigned === undefined)
     return stock[area];
   return roundDecimal((stock[area] ?? 0) + stock.unassigned);
+}
+
+/** Returns the cost of one unit, over the rows that state a total cost and have stock. */
+export function calculateUnitCost(
+  rows: readonly ConvertedRow[],
+): number | undefined {
+  let cost = 0;
+  let quantity = 0;
+  for (const { row, stock } of rows) {
+    if (!row.totalCost || row.quantity === 0) continue;
+    cost += row.totalCost;
+    for (const key of STOCK_KEYS) quantity += stock[key] ?? 0;
+  }
+  return quantity > 0 ? cost / quantity : undefined;
 }
 
 function convertDetails(row: SpreadsheetRow, factor: number, unit: string) {
@@ -143,7 +158,7 @@ export function mergeRows(
     for (const key of STOCK_KEYS) totals[key] += stock[key] ?? 0;
     merged.rows.push({ row, stock });
 
-    if (row.unit !== target.unit || factor !== 1) {
+    if (!row.unit || !isSameUnit(unit, target.unit) || factor !== 1) {
       const code = row.unit ? 'unit-converted' : 'unit-assumed';
       issues.addNote(row, { code, field: 'unit', value: unit });
     }

@@ -19,7 +19,7 @@ import {
 } from '../vocabulary';
 import { applyCountedStock, getDestination } from './countedStock';
 import { applyItemRules, noteAssumedPackSize } from './itemRules';
-import { mergeRows } from './mergeRows';
+import { calculateUnitCost, mergeRows } from './mergeRows';
 import { overrideDetails } from './overrides';
 import type { PlanContext } from './PlanContext';
 import type { ItemOverride } from './types';
@@ -137,6 +137,7 @@ export function planNewItem(
   const merged = mergeRows(rows, target, context.issues);
   if (merged.rows.length === 0) return undefined;
 
+  context.unitCosts.set(name, calculateUnitCost(merged.rows));
   const { unit } = target;
   const details = overrideDetails(merged.details, override);
   const kind =

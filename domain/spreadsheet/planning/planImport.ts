@@ -28,6 +28,7 @@ export function planImport(
     newItems: [],
     updates: [],
     newLocations: context.locations.newLocations,
+    unitCosts: context.unitCosts,
     unchangedItems: [],
     excludedItems: [],
     rejectedRows: issues.rejectedRows,

@@ -39,8 +39,13 @@ function isAmbiguous({ code }: RowNote | UnreadableRow): boolean {
   );
 }
 
-function getPositionKey({ sheetName, lineNumber }: RowPosition): string {
-  return `${lineNumber} ${sheetName}`;
+/** Includes the name, because tables side by side share their line numbers. */
+function getPositionKey({
+  sheetName,
+  lineNumber,
+  name,
+}: RowNote | UnreadableRow): string {
+  return `${lineNumber} ${sheetName} ${name}`;
 }
 
 function comparePositions(left: RowPosition, right: RowPosition): number {

@@ -39,6 +39,8 @@ export type ImportChanges = {
 };
 
 export type ImportPlan = ImportChanges & {
+  /** By item name: what one unit cost, where the sheet states a total cost. */
+  unitCosts: ReadonlyMap<string, number | undefined>;
   unchangedItems: Item[];
   excludedItems: { key: string; name: string }[];
   rejectedRows: UnreadableRow[];

@@ -20,6 +20,7 @@ type UseAndPriceRowProps<Amount extends string> = {
   currency: string;
   /** Labels the weekly use as an estimate until it is edited. */
   isEstimated?: boolean;
+  isPriceEstimated?: boolean;
   edits: RecordEdits<Amount | 'packPrice'> | undefined;
   control: GridControl<Amount | 'packPrice'>;
 };
@@ -29,6 +30,7 @@ function UnmemoizedRow<Amount extends string>({
   columns: [amountColumn, priceColumn],
   currency,
   isEstimated = false,
+  isPriceEstimated = false,
   edits,
   control,
 }: UseAndPriceRowProps<Amount>) {
@@ -65,6 +67,7 @@ function UnmemoizedRow<Amount extends string>({
           aria-label={`${priceLabel}, ${item.name}`}
           prefix={getCurrencySymbol(currency)}
           placeholder="Optional"
+          hint={isPriceEstimated && !edits?.packPrice ? 'Estimate' : undefined}
           error={price.error}
         />
       </FieldRow>

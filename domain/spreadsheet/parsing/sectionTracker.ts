@@ -1,0 +1,35 @@
+import type { ItemKind } from '../../items/categories';
+import { findLabelKind, isLocationLabel } from '../cells/labels';
+
+/** What the label rows above a row say about it. */
+export type Section = { kind?: ItemKind; location?: string };
+
+/**
+ * Follows a sheet's label rows. A location such as `Basement` holds until the
+ * next label, or until the next location when a group follows it directly.
+ */
+export function createSectionTracker(sheetSection: Section) {
+  let section = sheetSection;
+  let isAfterLocation = false;
+  let hasNestedGroups = false;
+
+  return {
+    addLabel(cell: string) {
+      const label = cell.replace(/\s*:$/, '');
+      const isLocation = isLocationLabel(label);
+      hasNestedGroups = !isLocation && (hasNestedGroups || isAfterLocation);
+      isAfterLocation = isLocation;
+      const outerSection = hasNestedGroups ? section : sheetSection;
+      section = {
+        kind: findLabelKind(label) ?? sheetSection.kind,
+        location: isLocation ? label : outerSection.location,
+      };
+    },
+
+    /** Returns the section of the next item row. */
+    addRow(): Section {
+      isAfterLocation = false;
+      return section;
+    },
+  };
+}
