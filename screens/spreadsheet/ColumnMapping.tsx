@@ -1,8 +1,9 @@
+import { plural, t } from '@lingui/core/macro';
 import { useState } from 'react';
 import { ListRow } from '../../components/ListRow';
 import { OptionSheet } from '../../components/OptionSheet';
 import { SwitchRow } from '../../components/SwitchRow';
-import { formatCount } from '../../i18n/numbers';
+import { joinLabels } from '../../i18n/lists';
 import { assignField } from '../../domain/spreadsheet/parsing/columnMapping';
 import {
   SPREADSHEET_FIELDS,
@@ -15,14 +16,18 @@ import type {
   SpreadsheetOptions,
 } from '../../domain/spreadsheet/types';
 import { DisclosureRow } from './DisclosureRow';
-import { FIELD_LABELS } from './fieldLabels';
+import { formatFieldLabel } from './fieldLabels';
 import { createExcerpt } from './rowMessages';
 
 const UNUSED = 'unused';
-const UNUSED_LABEL = 'Not used';
-const FIELD_OPTIONS = [
-  { value: UNUSED, label: UNUSED_LABEL } as const,
-  ...SPREADSHEET_FIELDS.map(value => ({ value, label: FIELD_LABELS[value] })),
+const getUnusedLabel = () =>
+  t({ message: t`Not used`, context: 'a spreadsheet column' });
+const getFieldOptions = () => [
+  { value: UNUSED, label: getUnusedLabel() } as const,
+  ...SPREADSHEET_FIELDS.map(value => ({
+    value,
+    label: formatFieldLabel(value),
+  })),
 ];
 
 type ColumnMappingProps = {
@@ -32,17 +37,25 @@ type ColumnMappingProps = {
 };
 
 function getColumnTitle(column: SpreadsheetColumn | undefined, index: number) {
-  return createExcerpt(column?.heading ?? `Column ${index + 1}`);
+  return createExcerpt(
+    column?.heading ?? t`Column ${{ columnNumber: index + 1 }}`,
+  );
 }
 
 function summarizeFields(fields: readonly (SpreadsheetField | null)[]) {
   if (fields.includes('reference') && !fields.includes(null))
-    return 'As Putby exported them';
-  const labels = fields.flatMap(field => (field ? FIELD_LABELS[field] : []));
+    return t`As Putby exported them`;
+  const labels = fields.flatMap(field =>
+    field ? formatFieldLabel(field) : [],
+  );
   const unusedCount = fields.length - labels.length;
   return [
-    labels.join(', '),
-    unusedCount > 0 && `${formatCount(unusedCount, 'column')} not used`,
+    joinLabels(labels),
+    unusedCount > 0 &&
+      plural(unusedCount, {
+        one: '# column not used',
+        other: '# columns not used',
+      }),
   ]
     .filter(Boolean)
     .join('\n');
@@ -62,12 +75,16 @@ export function ColumnMapping({
 
   function renderColumn(column: SpreadsheetColumn, index: number) {
     const title = getColumnTitle(column, index);
-    const label = column.field ? FIELD_LABELS[column.field] : UNUSED_LABEL;
-    const samples = createExcerpt(column.samples.join(' · ')) || 'Empty';
+    const label = column.field
+      ? formatFieldLabel(column.field)
+      : getUnusedLabel();
+    const samples =
+      createExcerpt(column.samples.join(' · ')) ||
+      t({ message: 'Empty', context: 'a column with no values' });
     return (
       <ListRow
         key={index}
-        aria-label={`${title}, ${samples}, ${label}`}
+        aria-label={joinLabels([title, samples, label])}
         title={title}
         caption={samples}
         value={label}
@@ -81,10 +98,10 @@ export function ColumnMapping({
   return (
     <>
       <DisclosureRow
-        title="Columns"
+        title={t`Columns`}
         caption={
           isExpanded
-            ? 'Tap a column to say what it holds'
+            ? t`Tap a column to say what it holds`
             : summarizeFields(fields)
         }
         isExpanded={isExpanded}
@@ -93,7 +110,7 @@ export function ColumnMapping({
       {isExpanded && (
         <>
           <SwitchRow
-            title="The sheet has headings"
+            title={t`The sheet has headings`}
             checked={options.hasHeadingRow ?? sheet.hasHeadingRow}
             onChange={hasHeadingRow => onChange({ hasHeadingRow })}
           />
@@ -102,8 +119,8 @@ export function ColumnMapping({
       )}
       {editedIndex !== null && (
         <OptionSheet
-          title={`What’s in “${getColumnTitle(columns[editedIndex], editedIndex)}”?`}
-          options={FIELD_OPTIONS}
+          title={t`What’s in “${{ heading: getColumnTitle(columns[editedIndex], editedIndex) }}”?`}
+          options={getFieldOptions()}
           value={fields[editedIndex] ?? UNUSED}
           onSelect={value => {
             const field = value === UNUSED ? null : value;

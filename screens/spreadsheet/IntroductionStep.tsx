@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import Columns3 from 'lucide-react-native/icons/columns-3';
 import Eye from 'lucide-react-native/icons/eye';
@@ -17,23 +18,21 @@ import { useIsLargeText } from '../../theme/layout';
 import { describeFileProblem, type FileProblem } from './fileProblems';
 import { useUndoImport } from './useUndoImport';
 
-const POINTS = [
+const getPoints = () => [
   {
     icon: FileSpreadsheet,
-    title: 'Excel or CSV',
-    caption:
-      'Use your workbook as it is. From Numbers or Google Sheets, export it for Excel (.xlsx).',
+    title: t`Excel or CSV`,
+    caption: t`Use your workbook as it is. From Numbers or Google Sheets, export it for Excel (.xlsx).`,
   },
   {
     icon: Columns3,
-    title: 'Keep your own columns',
-    caption:
-      'Names are enough. Putby also reads quantities, sizes, locations, dates, prices and calories.',
+    title: t`Keep your own columns`,
+    caption: t`Names are enough. Putby also reads quantities, sizes, locations, dates, prices and calories.`,
   },
   {
     icon: Eye,
-    title: 'Check it first',
-    caption: 'You can change or leave out any item before it’s saved.',
+    title: t`Check it first`,
+    caption: t`You can change or leave out any item before it’s saved.`,
   },
 ];
 
@@ -56,11 +55,11 @@ export function IntroductionStep({
       // Remounting scrolls to the top, where the problem is shown.
       key={problem}
       header={
-        <StackHeader title="Import spreadsheet" onBack={navigation.goBack} />
+        <StackHeader title={t`Import spreadsheet`} onBack={navigation.goBack} />
       }
       footer={
         <Button
-          label={problem ? 'Choose another file' : 'Choose a file'}
+          label={problem ? t`Choose another file` : t`Choose a file`}
           busy={isPicking}
           onPress={onPickFile}
         />
@@ -75,13 +74,13 @@ export function IntroductionStep({
         />
       )}
       <View className="gap-1.5 py-1">
-        <Text variant="headline">Bring your own list</Text>
+        <Text variant="headline">{t`Bring your own list`}</Text>
         <Text color="textSecondary">
-          Add your food and supplies in one go, with one item on each row.
+          {t`Add your food and supplies in one go, with one item on each row.`}
         </Text>
       </View>
       <RowGroup>
-        {POINTS.map(({ icon, ...pointText }) => (
+        {getPoints().map(({ icon, ...pointText }) => (
           <ListRow
             key={pointText.title}
             accessible
@@ -92,7 +91,7 @@ export function IntroductionStep({
       </RowGroup>
       {undoImport && (
         <Button
-          label="Undo the last import"
+          label={t`Undo the last import`}
           variant="text"
           icon={Undo2}
           onPress={undoImport}

@@ -1,3 +1,4 @@
+import { msg, t } from '@lingui/core/macro';
 import { zodResolver } from '@hookform/resolvers/zod';
 import { Controller, useForm, useWatch } from 'react-hook-form';
 import { z } from 'zod';
@@ -15,17 +16,16 @@ import type { ItemOverride } from '../../domain/spreadsheet/planning/types';
 import type { ImportedItem } from '../../domain/spreadsheet/types';
 import { useDecimalInputFormat } from '../../hooks/useDecimalInputFormat';
 import { inflectUnit } from '../../i18n/labels';
+import { joinLabels } from '../../i18n/lists';
 import { createNumberTextSchema } from '../common/formSchemas';
-import { KIND_LABELS, STORAGE_MODE_LABELS } from './fieldLabels';
+import { formatKind, formatStorageMode } from './fieldLabels';
 import { listLocationNames } from './itemDescriptions';
 
 const STORAGE_MODES = ['fresh', 'rotating', 'longTerm'] as const;
-const KIND_LABEL = 'Food or supply';
-const STORAGE_MODE_LABEL = 'How it’s kept';
 const STORAGE_MODE_HINTS = {
-  fresh: 'Bought as you need it, with no reserve.',
-  rotating: 'Used every week, with a reserve behind it.',
-  longTerm: 'Put away for years, and not used each week.',
+  fresh: msg`Bought as you need it, with no reserve.`,
+  rotating: msg`Used every week, with a reserve behind it.`,
+  longTerm: msg`Put away for years, and not used each week.`,
 };
 
 const formSchema = z.object({
@@ -35,10 +35,10 @@ const formSchema = z.object({
   location: z
     .string()
     .trim()
-    .max(
-      MAX_LOCATION_NAME_LENGTH,
-      `Use up to ${MAX_LOCATION_NAME_LENGTH} characters`,
-    ),
+    .max(MAX_LOCATION_NAME_LENGTH, {
+      error: () =>
+        t`Use up to ${{ maxLength: MAX_LOCATION_NAME_LENGTH }} characters`,
+    }),
 });
 
 type ItemOverrideSheetProps = {
@@ -89,9 +89,9 @@ export function ItemOverrideSheet({
       onClose={onClose}
       footer={
         <>
-          <Button label="Done" onPress={() => void submit()} />
+          <Button label={t`Done`} onPress={() => void submit()} />
           <Button
-            label="Leave it out"
+            label={t`Leave it out`}
             variant="text"
             size="compact"
             onPress={() => applyOverride({ isExcluded: true })}
@@ -99,12 +99,12 @@ export function ItemOverrideSheet({
         </>
       }
     >
-      <Field label={KIND_LABEL}>
+      <Field label={t`Food or supply`}>
         <SegmentedControl
-          label={KIND_LABEL}
+          label={t`Food or supply`}
           options={ITEM_KINDS.map(value => ({
             value,
-            label: KIND_LABELS[value],
+            label: formatKind(value),
           }))}
           value={kind}
           onChange={value => {
@@ -120,16 +120,16 @@ export function ItemOverrideSheet({
         name="storageMode"
         render={({ field }) => (
           <Field
-            label={STORAGE_MODE_LABEL}
-            hint={STORAGE_MODE_HINTS[field.value]}
+            label={t`How it’s kept`}
+            hint={t(STORAGE_MODE_HINTS[field.value])}
           >
             <SegmentedControl
-              label={STORAGE_MODE_LABEL}
+              label={t`How it’s kept`}
               options={STORAGE_MODES.filter(
                 value => kind === 'food' || value !== 'longTerm',
               ).map(value => ({
                 value,
-                label: STORAGE_MODE_LABELS[kind][value],
+                label: formatStorageMode(kind, value),
               }))}
               value={field.value}
               onChange={field.onChange}
@@ -140,17 +140,19 @@ export function ItemOverrideSheet({
       <FormDecimalField
         control={control}
         name="packSize"
-        label="Pack size"
+        label={t`Pack size`}
         suffix={inflectUnit(item.packSize, item.unit)}
       />
       <FormTextField
         control={control}
         name="location"
-        label="Location"
-        placeholder={hasSeveralLocations ? locationNames.join(', ') : 'None'}
+        label={t`Location`}
+        placeholder={
+          hasSeveralLocations ? joinLabels(locationNames) : t`No location`
+        }
         hint={
           hasSeveralLocations
-            ? 'Type one location to put it all there.'
+            ? t`Type one location to put it all there.`
             : undefined
         }
       />

@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import Circle from 'lucide-react-native/icons/circle';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import { View } from 'react-native';
@@ -15,6 +16,8 @@ import type {
   SpreadsheetQuestion,
 } from '../../domain/spreadsheet/types';
 import { useDecimalInputFormat } from '../../hooks/useDecimalInputFormat';
+import { joinCaptions, joinLabels } from '../../i18n/lists';
+import { formatWithUnit } from '../../i18n/numbers';
 import { formatPosition } from './rowMessages';
 
 type QuestionCardProps = {
@@ -25,25 +28,25 @@ type QuestionCardProps = {
 
 type Choice = { title: string; caption: string; answer: SpreadsheetOptions };
 
-const CALORIE_CHOICES: Choice[] = [
+const getCalorieChoices = (): Choice[] => [
   {
-    title: 'One can, bag or other unit',
-    caption: 'The unit that the row counts',
+    title: t`One can, bag or other unit`,
+    caption: t`The unit that the row counts`,
     answer: { calorieBasis: 'unit' },
   },
   {
-    title: '100 g',
-    caption: 'As on most labels outside the US',
-    answer: { calorieBasis: '100 g' },
+    title: formatWithUnit(100, 'g'),
+    caption: t`As on most labels outside the US`,
+    answer: { calorieBasis: '100 g' as const },
   },
   {
-    title: 'One serving',
-    caption: 'Used only with a Servings column',
+    title: t`One serving`,
+    caption: t`Used only with a Servings column`,
     answer: { calorieBasis: 'serving' },
   },
   {
-    title: 'The whole row',
-    caption: 'All of that stock together',
+    title: t`The whole row`,
+    caption: t`All of that stock together`,
     answer: { calorieBasis: 'total' },
   },
 ];
@@ -51,29 +54,32 @@ const CALORIE_CHOICES: Choice[] = [
 function formatQuestion({ id, value }: SpreadsheetQuestion): string {
   switch (id) {
     case 'dateOrder':
-      return `Which date is “${value}”?`;
+      return t`Which date is “${value}”?`;
     case 'decimalSeparator':
-      return `Which number is “${value}”?`;
+      return t`Which number is “${value}”?`;
     case 'calorieBasis':
-      return `What are the calories “${value}” for?`;
+      return t`What are the calories “${value}” for?`;
   }
 }
 
 function useChoices({ id, value }: SpreadsheetQuestion): Choice[] {
   // A grouped number would look like the ambiguous cell.
   const formatUngrouped = useDecimalInputFormat();
-  if (id === 'calorieBasis') return CALORIE_CHOICES;
+  if (id === 'calorieBasis') return getCalorieChoices();
   if (id === 'dateOrder') {
     return listDateInterpretations(value).map(({ dateOrder, date }) => ({
       title: formatFullDate(date),
-      caption: dateOrder === 'day-first' ? 'Day first' : 'Month first',
+      caption: dateOrder === 'day-first' ? t`Day first` : t`Month first`,
       answer: { dateOrder },
     }));
   }
   return listNumberInterpretations(value).map(
     ({ decimalSeparator, number }) => ({
       title: formatUngrouped(number),
-      caption: `Decimals follow a ${decimalSeparator === ',' ? 'comma' : 'point'}`,
+      caption:
+        decimalSeparator === ','
+          ? t`Decimals follow a comma`
+          : t`Decimals follow a point`,
       answer: { decimalSeparator },
     }),
   );
@@ -92,7 +98,10 @@ export function QuestionCard({
       <View className="pt-3">
         <Text variant="section">{title}</Text>
         <Text variant="caption" color="textSecondary">
-          {formatPosition(question)} · Others like it are read the same way.
+          {joinCaptions([
+            formatPosition(question),
+            t`Others like it are read the same way.`,
+          ])}
         </Text>
       </View>
       <View role="radiogroup" aria-label={title}>
@@ -102,7 +111,7 @@ export function QuestionCard({
             <ListRow
               key={answer[id]}
               role="radio"
-              aria-label={`${choiceText.title}, ${choiceText.caption}`}
+              aria-label={joinLabels([choiceText.title, choiceText.caption])}
               aria-checked={isChecked}
               leading={
                 <Icon

@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import { StackScreen } from '../../components/Screen';
 import { StackHeader } from '../../components/StackHeader';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
@@ -8,12 +9,12 @@ export function ReadingStep({ progress }: { progress: number }) {
   return (
     <StackScreen
       header={
-        <StackHeader title="Import spreadsheet" onBack={navigation.goBack} />
+        <StackHeader title={t`Import spreadsheet`} onBack={navigation.goBack} />
       }
     >
       <ProgressView
-        title="Reading your sheet"
-        text="Nothing is changed yet."
+        title={t`Reading your sheet`}
+        text={t`Nothing is changed yet.`}
         progress={progress}
       />
     </StackScreen>

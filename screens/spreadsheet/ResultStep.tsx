@@ -1,3 +1,4 @@
+import { plural, t } from '@lingui/core/macro';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import { useState } from 'react';
 import { View } from 'react-native';
@@ -19,7 +20,6 @@ import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useAppSelector } from '../../hooks/useAppSelector';
 import { useBusyAction } from '../../hooks/useBusyAction';
 import { useDiscardGuard } from '../../hooks/useDiscardGuard';
-import { formatCount } from '../../i18n/numbers';
 import {
   selectActiveItems,
   selectHousehold,
@@ -44,11 +44,11 @@ const hasEstimate = (item: ReturnType<typeof listIncompleteItems>[number]) =>
 function GridHeading({ hasEstimates }: { hasEstimates: boolean }) {
   return (
     <View className="gap-1.5 py-1">
-      <SectionTitle title="Weekly use and prices" className="pt-3" />
+      <SectionTitle title={t`Weekly use and prices`} className="pt-3" />
       <Text color="textSecondary">
         {hasEstimates
-          ? 'These set your goals and your shopping list. Change or clear any estimate.'
-          : 'These set your goals and your shopping list. Fill in what you know; the rest can wait.'}
+          ? t`These set your goals and your shopping list. Change or clear any estimate.`
+          : t`These set your goals and your shopping list. Fill in what you know; the rest can wait.`}
       </Text>
     </View>
   );
@@ -72,8 +72,8 @@ export function ResultStep({ review, onUndone }: ResultStepProps) {
     ...review.updates.map(({ item }) => item),
   ];
   const tab = importedItems.some(item => item.kind === 'food')
-    ? 'Food'
-    : 'Supplies';
+    ? ('Food' as const)
+    : ('Supplies' as const);
   const openTab = () => navigation.popTo('Tabs', { screen: tab });
 
   const [saveGrid, isSaving] = useBusyAction(async () => {
@@ -86,7 +86,7 @@ export function ResultStep({ review, onUndone }: ResultStepProps) {
         changes: { weeklyUse, packPrice },
       }));
     if (await actions.updateItems(updates)) {
-      if (updates.length > 0) showSuccess('Weekly use and prices saved');
+      if (updates.length > 0) showSuccess(t`Weekly use and prices saved`);
       leaveScreen(openTab);
     }
   });
@@ -94,12 +94,12 @@ export function ResultStep({ review, onUndone }: ResultStepProps) {
   const footer =
     items.length > 0 ? (
       <ButtonRow>
-        <Button label="Not now" variant="secondary" onPress={openTab} />
-        <Button label="Save" busy={isSaving} onPress={saveGrid} />
+        <Button label={t`Not now`} variant="secondary" onPress={openTab} />
+        <Button label={t`Save`} busy={isSaving} onPress={saveGrid} />
       </ButtonRow>
     ) : (
       <Button
-        label={tab === 'Food' ? 'Go to Food' : 'Go to Supplies'}
+        label={tab === 'Food' ? t`Go to Food` : t`Go to Supplies`}
         onPress={openTab}
       />
     );
@@ -110,9 +110,12 @@ export function ResultStep({ review, onUndone }: ResultStepProps) {
         prominent
         tone="primary"
         icon={CircleCheck}
-        title={`${formatCount(importedItems.length, 'item')} imported`}
+        title={plural(importedItems.length, {
+          one: '# item imported',
+          other: '# items imported',
+        })}
         text={summarizeImport(review)}
-        action={undoImport && { label: 'Undo', onPress: undoImport }}
+        action={undoImport && { label: t`Undo`, onPress: undoImport }}
         className="mt-1"
       />
       {items.length > 0 && (
@@ -124,7 +127,10 @@ export function ResultStep({ review, onUndone }: ResultStepProps) {
   return (
     <StackScreen
       header={
-        <StackHeader title="Import spreadsheet" onClose={navigation.goBack} />
+        <StackHeader
+          title={t`Import spreadsheet`}
+          onClose={navigation.goBack}
+        />
       }
       footer={footer}
       scrollable={false}
@@ -155,8 +161,8 @@ export function ResultStep({ review, onUndone }: ResultStepProps) {
         ListEmptyComponent={
           <EmptyView
             illustration={<JarShelf />}
-            title="All on the shelf"
-            text="Your goals and your next shopping list will use the new figures."
+            title={t`All on the shelf`}
+            text={t`Your goals and your next shopping list will use the new figures.`}
           />
         }
       />

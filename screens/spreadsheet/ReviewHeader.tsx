@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import FileSpreadsheet from 'lucide-react-native/icons/file-spreadsheet';
 import Info from 'lucide-react-native/icons/info';
 import { View } from 'react-native';
@@ -8,22 +9,22 @@ import { ListRow } from '../../components/ListRow';
 import { Notice } from '../../components/Notice';
 import { RowGroup } from '../../components/RowGroup';
 import { SegmentedControl } from '../../components/SegmentedControl';
-import { formatCount } from '../../i18n/numbers';
 import { QuestionCard } from './QuestionCard';
+import { formatRowCount } from './rowMessages';
 import { SheetGroup, SheetSettings } from './SheetGroup';
 import type { ImportDraft, SheetState } from './useImportDraft';
 
-const DESTINATION_LABEL = 'Where is this stock?';
-const DESTINATION_OPTIONS = [
-  { value: 'pantry', label: 'Pantry' },
-  { value: 'reserve', label: 'Reserve' },
-] as const;
+const getDestinationOptions = () =>
+  [
+    { value: 'pantry', label: t`Pantry` },
+    { value: 'reserve', label: t`Reserve` },
+  ] as const;
 
-const MODE_LABEL = 'For items you already have';
-const MODE_OPTIONS = [
-  { value: 'replace', label: 'Replace stock' },
-  { value: 'add', label: 'Add to stock' },
-] as const;
+const getModeOptions = () =>
+  [
+    { value: 'replace', label: t`Replace stock` },
+    { value: 'add', label: t`Add to stock` },
+  ] as const;
 
 type ReviewHeaderProps = {
   fileName: string;
@@ -33,17 +34,17 @@ type ReviewHeaderProps = {
 
 function explainEmptyImport({ review, sheets }: ImportDraft) {
   if (!sheets.some(sheet => sheet.isIncluded))
-    return 'Switch on a sheet to import it.';
+    return t`Switch on a sheet to import it.`;
   if (review.excludedItems.length > 0)
-    return 'Everything that would change is left out.';
+    return t`Everything that would change is left out.`;
   if (review.unchangedItems.length > 0) {
     return review.isRoundTrip
-      ? 'Nothing that Putby can use was edited since this sheet was exported.'
-      : 'Your items already match this sheet.';
+      ? t`Nothing that Putby can use was edited since this sheet was exported.`
+      : t`Your items already match this sheet.`;
   }
   return review.skippedRows.length > 0
-    ? 'None of the rows can be imported. Check the columns above, and the reasons below.'
-    : 'This sheet has no items in it.';
+    ? t`None of the rows can be imported. Check the columns above, and the reasons below.`
+    : t`This sheet has no items in it.`;
 }
 
 function StatusNotice({ draft }: { draft: ImportDraft }) {
@@ -53,8 +54,8 @@ function StatusNotice({ draft }: { draft: ImportDraft }) {
         announced
         tone="warning"
         icon={Info}
-        title="Which column has the names?"
-        text="Tap it under Columns and choose Name."
+        title={t`Which column has the names?`}
+        text={t`Tap it under Columns and choose Name.`}
       />
     );
   }
@@ -65,8 +66,8 @@ function StatusNotice({ draft }: { draft: ImportDraft }) {
         <Notice
           tone="neutral"
           icon={Info}
-          title="Only your edits are applied"
-          text="Whatever else has changed in Putby since the export stays."
+          title={t`Only your edits are applied`}
+          text={t`Whatever else has changed in Putby since the export stays.`}
         />
       )
     );
@@ -76,7 +77,7 @@ function StatusNotice({ draft }: { draft: ImportDraft }) {
       announced
       tone="neutral"
       icon={Info}
-      title="Nothing to import"
+      title={t`Nothing to import`}
       text={explainEmptyImport(draft)}
     />
   );
@@ -110,11 +111,11 @@ export function ReviewHeader({
         <ListRow
           leading={<IconTile icon={FileSpreadsheet} tone="primary" />}
           title={fileName}
-          caption={formatCount(draft.rowCount, 'row')}
+          caption={formatRowCount(draft.rowCount)}
           control={
             <Button
-              label="Change"
-              aria-label="Change file"
+              label={t`Change`}
+              aria-label={t`Change file`}
               variant="text"
               size="compact"
               className="-mr-4"
@@ -128,26 +129,26 @@ export function ReviewHeader({
         sheetProps.map((props, index) => <SheetGroup key={index} {...props} />)}
       {review.hasUnassignedStock && (
         <Field
-          label={DESTINATION_LABEL}
+          label={t`Where is this stock?`}
           hint={
             review.hasAssignedStock
-              ? 'For the rows that don’t say which. Fresh food goes to the pantry.'
-              : 'Fresh food always goes to the pantry.'
+              ? t`For the rows that don’t say which. Fresh food goes to the pantry.`
+              : t`Fresh food always goes to the pantry.`
           }
         >
           <SegmentedControl
-            label={DESTINATION_LABEL}
-            options={DESTINATION_OPTIONS}
+            label={t`Where is this stock?`}
+            options={getDestinationOptions()}
             value={settings.destination}
             onChange={destination => changeSettings({ destination })}
           />
         </Field>
       )}
       {review.hasCountedItems && (
-        <Field label={MODE_LABEL}>
+        <Field label={t`For items you already have`}>
           <SegmentedControl
-            label={MODE_LABEL}
-            options={MODE_OPTIONS}
+            label={t`For items you already have`}
+            options={getModeOptions()}
             value={settings.mode}
             onChange={mode => changeSettings({ mode })}
           />

@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import { memo } from 'react';
 import { View } from 'react-native';
 import { Badge } from '../../components/Badge';
@@ -7,6 +8,7 @@ import { ListHeading } from '../../components/ListHeading';
 import { ListRow } from '../../components/ListRow';
 import { Text } from '../../components/Text';
 import { addDecimals } from '../../domain/common/decimal';
+import { joinLabels } from '../../i18n/lists';
 import { formatWithUnit } from '../../i18n/numbers';
 import type { StorageLocation } from '../../domain/household/household';
 import type { ItemInput } from '../../domain/items/item';
@@ -24,8 +26,8 @@ import {
   describeIgnoredLine,
   describeNote,
   describeSkippedRow,
-  type RowText,
 } from './rowMessages';
+import type { RowText } from './noteMessages';
 
 type ReviewRowProps = {
   entry: ReviewEntry;
@@ -67,7 +69,7 @@ export const ReviewRow = memo(function ReviewRow({
     case 'group':
       return (
         <DisclosureRow
-          aria-label={`${entry.title}, ${entry.countText}. ${entry.caption}`}
+          aria-label={`${joinLabels([entry.title, entry.countText])}. ${entry.caption}`}
           title={entry.title}
           caption={entry.caption}
           badge={<Badge label={entry.countText} tone={entry.tone} />}
@@ -95,8 +97,11 @@ export const ReviewRow = memo(function ReviewRow({
           titleColor="textSecondary"
           control={
             <Button
-              label="Put back"
-              aria-label={`Put back ${entry.name}`}
+              label={t({
+                message: 'Put back',
+                comment: 'Returns an item that was left out to the import',
+              })}
+              aria-label={t`Put back ${{ itemName: entry.name }}`}
               variant="text"
               size="compact"
               className="-mr-4"

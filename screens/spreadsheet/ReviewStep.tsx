@@ -1,10 +1,10 @@
+import { plural, t } from '@lingui/core/macro';
 import { useCallback, useMemo, useState } from 'react';
 import { Button } from '../../components/Button';
 import { StackScreen } from '../../components/Screen';
 import { ScreenList } from '../../components/ScreenList';
 import { StackHeader } from '../../components/StackHeader';
 import { Text } from '../../components/Text';
-import { formatCount, inflectNoun } from '../../i18n/numbers';
 import type { ImportReview } from '../../domain/spreadsheet/planning/reviewImport';
 import { useActions } from '../../hooks/useActions';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
@@ -78,12 +78,15 @@ export function ReviewStep({ file, onPickFile, onImported }: ReviewStepProps) {
 
   const footerCaption =
     questionCount > 0
-      ? `First answer the ${inflectNoun(questionCount, 'question')} at the top`
+      ? plural(questionCount, {
+          one: 'First answer the question at the top',
+          other: 'First answer the questions at the top',
+        })
       : summarizeImport(review);
   const footer =
     changeCount === 0 && questionCount === 0 ? (
       <Button
-        label="Choose another file"
+        label={t`Choose another file`}
         variant="secondary"
         onPress={onPickFile}
       />
@@ -97,8 +100,11 @@ export function ReviewStep({ file, onPickFile, onImported }: ReviewStepProps) {
         <Button
           label={
             questionCount > 0
-              ? 'Import'
-              : `Import ${formatCount(changeCount, 'item')}`
+              ? t`Import`
+              : plural(changeCount, {
+                  one: 'Import # item',
+                  other: 'Import # items',
+                })
           }
           busy={isImporting || draft.isStale}
           disabled={questionCount > 0}
@@ -110,7 +116,7 @@ export function ReviewStep({ file, onPickFile, onImported }: ReviewStepProps) {
   return (
     <StackScreen
       header={
-        <StackHeader title="Check your sheet" onBack={navigation.goBack} />
+        <StackHeader title={t`Check your sheet`} onBack={navigation.goBack} />
       }
       footer={footer}
       scrollable={false}

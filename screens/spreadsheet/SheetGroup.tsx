@@ -1,11 +1,14 @@
+import { t } from '@lingui/core/macro';
 import { RowGroup } from '../../components/RowGroup';
 import { SwitchRow } from '../../components/SwitchRow';
 import type {
   ParsedSpreadsheet,
+  SourceSheet,
   SpreadsheetOptions,
 } from '../../domain/spreadsheet/types';
-import { formatCount } from '../../i18n/numbers';
+import { joinCaptions } from '../../i18n/lists';
 import { ColumnMapping } from './ColumnMapping';
+import { formatRowCount } from './rowMessages';
 import type { SheetState } from './useImportDraft';
 
 type SheetProps = {
@@ -32,7 +35,7 @@ export function SheetSettings({ state, parsed, onChange }: SheetProps) {
       />
       {name !== undefined && offersLocation && (
         <SwitchRow
-          title={`“${name}” is a location`}
+          title={t`“${name}” is a location`}
           checked={!!options.usesNameAsLocation}
           onChange={usesNameAsLocation => changeOptions({ usesNameAsLocation })}
         />
@@ -41,20 +44,28 @@ export function SheetSettings({ state, parsed, onChange }: SheetProps) {
   );
 }
 
-/** One of a workbook's several sheets. */
+function formatSheetName({ name, tableNumber }: SourceSheet): string {
+  return joinCaptions([
+    name,
+    tableNumber !== undefined && t`Table ${tableNumber}`,
+  ]);
+}
+
+/** One of a file's several sheets or tables. */
 export function SheetGroup(props: SheetProps) {
   const { state, parsed, onChange } = props;
-  const { name = '' } = state.sheet.source;
+  const { source } = state.sheet;
+  const name = formatSheetName(source);
   const caption =
     state.isIncluded && parsed
-      ? formatCount(parsed.rows.length + parsed.unreadableRows.length, 'row')
-      : 'Not imported';
+      ? formatRowCount(parsed.rows.length + parsed.unreadableRows.length)
+      : t`Not imported`;
   return (
     <RowGroup>
       <SwitchRow
-        aria-label={`Import the sheet ${name}`}
+        aria-label={t`Import the sheet ${name}`}
         title={name}
-        caption={caption}
+        caption={joinCaptions([source.isHidden && t`Hidden sheet`, caption])}
         checked={state.isIncluded}
         onChange={isIncluded => onChange({ isIncluded })}
       />

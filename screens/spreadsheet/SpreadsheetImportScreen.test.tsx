@@ -136,7 +136,7 @@ describe('the review', () => {
   test('lists an unreadable row with its line, value and reason', async () => {
     await reviewSheet('Name,Amount\nRice,2 kg\nYoghurt,large tub');
     expect(
-      screen.getByText('Quantity “large tub” isn’t a number'),
+      screen.getByText('Quantity “large tub”: It isn’t a number.'),
     ).toBeVisible();
     expect(screen.getByText('Line 3 · Yoghurt,large tub')).toBeVisible();
     expect(screen.getByText('1 new · 1 row skipped')).toBeVisible();
@@ -150,13 +150,13 @@ describe('the review', () => {
   test('groups notes by kind, and lists their rows on request', async () => {
     await reviewSheet('Name,Amount\nRice,0.6667 kg\nOats,0.3333 kg');
     expect(screen.queryByText('Line 2 · 0.6667 kg')).toBeNull();
-    await press(/^Quantity rounded, 2 rows/);
+    await press(/^Quantity: rounded, 2 rows/);
     expect(screen.getByText('Line 2 · 0.6667 kg')).toBeVisible();
   });
 
   test('lists the ignored lines on request', async () => {
     await reviewSheet('Our shelf\n\nName,Amount\nRice,2 kg\nTotal,2');
-    await press(/^Not items, 2 lines/);
+    await press(/^Not items, 2 rows/);
     expect(screen.getByText('Line 1 · Our shelf')).toBeVisible();
     expect(screen.getByText('Line 5 · Total,2')).toBeVisible();
   });

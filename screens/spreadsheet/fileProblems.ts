@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import {
   MAX_SPREADSHEET_BYTES,
   MAX_SPREADSHEET_COLUMN_COUNT,
@@ -19,38 +20,38 @@ export function describeFileProblem(problem: FileProblem): {
   switch (problem) {
     case 'tooLarge':
       return {
-        title: 'That file is too large',
-        text: `Putby reads files up to ${MAX_SPREADSHEET_BYTES / MEGABYTE} MB. Copy just your items into a new workbook, without pictures.`,
+        title: t`That file is too large`,
+        text: t`Putby reads files up to ${{ size: MAX_SPREADSHEET_BYTES / MEGABYTE }} MB. Copy just your items into a new workbook, without pictures.`,
       };
     case 'too-large':
       return {
-        title: 'That workbook holds too much',
-        text: `Putby reads up to ${MAX_UNPACKED_WORKBOOK_BYTES / MEGABYTE} MB of cells once unpacked. Copy just your items into a new workbook.`,
+        title: t`That workbook holds too much`,
+        text: t`Putby reads up to ${{ size: MAX_UNPACKED_WORKBOOK_BYTES / MEGABYTE }} MB of cells once unpacked. Copy just your items into a new workbook.`,
       };
     case 'too-many-rows':
       return {
-        title: 'That file has too many rows',
-        text: `Putby reads up to ${formatNumber(MAX_SPREADSHEET_ROW_COUNT)} rows. Delete anything far below your items, or split the file in two.`,
+        title: t`That file has too many rows`,
+        text: t`Putby reads up to ${{ rowCount: formatNumber(MAX_SPREADSHEET_ROW_COUNT) }} rows. Delete anything far below your items, or split the file in two.`,
       };
     case 'too-many-columns':
       return {
-        title: 'That sheet has too many columns',
-        text: `Putby reads up to ${MAX_SPREADSHEET_COLUMN_COUNT} columns. Put each item on its own row, and delete the columns you don’t need.`,
+        title: t`That sheet has too many columns`,
+        text: t`Putby reads up to ${{ columnCount: MAX_SPREADSHEET_COLUMN_COUNT }} columns. Put each item on its own row, and delete the columns you don’t need.`,
       };
     case 'empty':
       return {
-        title: 'That file is empty',
-        text: 'Choose a file that has your items in it, one on each row.',
+        title: t`That file is empty`,
+        text: t`Choose a file that has your items in it, one on each row.`,
       };
     case 'not-utf-8':
       return {
-        title: 'That file isn’t UTF-8 text',
-        text: 'Open it in your spreadsheet app, save it as an Excel workbook (.xlsx), and choose that file.',
+        title: t`That file isn’t UTF-8 text`,
+        text: t`Open it in your spreadsheet app, save it as an Excel workbook (.xlsx), and choose that file.`,
       };
     case 'invalid-workbook':
       return {
-        title: 'That workbook can’t be opened',
-        text: 'It may be damaged or have a password. Save it again as an Excel workbook (.xlsx), with no password.',
+        title: t`That workbook can’t be opened`,
+        text: t`It may be damaged or have a password. Save it again as an Excel workbook (.xlsx), with no password.`,
       };
     case 'unreadable':
       return getUnreadableFileMessage();

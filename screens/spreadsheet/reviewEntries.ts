@@ -1,4 +1,5 @@
-import { formatCount } from '../../i18n/numbers';
+import { t } from '@lingui/core/macro';
+import { formatItemCount } from '../../i18n/numbers';
 import { createSection } from '../../domain/common/sections';
 import type { Item } from '../../domain/items/item';
 import { convertItem } from '../../domain/items/unitChange';
@@ -11,15 +12,15 @@ import type {
   UnreadableRow,
 } from '../../domain/spreadsheet/types';
 import type { Tone } from '../../theme/tones';
-import { describeNoteGroup, type RowText } from './rowMessages';
+import { describeNoteGroup, type RowText } from './noteMessages';
+import { formatRowCount } from './rowMessages';
 
 /** More skipped rows than this start collapsed, so that the items stay within reach. */
 const MAX_EXPANDED_SKIPPED_ROW_COUNT = 10;
 
 type GroupOptions = RowText & {
   key: string;
-  /** What the group's count counts. */
-  noun: string;
+  formatMemberCount?: (count: number) => string;
   tone?: Tone;
   startsExpanded?: boolean;
 };
@@ -57,13 +58,18 @@ export function createReviewEntries(
   const { skippedRows, noteGroups, ignoredLines, unchangedItems } = review;
 
   function createGroup<Member>(
-    { noun, tone = 'neutral', startsExpanded = false, ...header }: GroupOptions,
+    {
+      formatMemberCount = formatRowCount,
+      tone = 'neutral',
+      startsExpanded = false,
+      ...header
+    }: GroupOptions,
     members: readonly Member[],
     createEntry: (member: Member, key: string) => ReviewEntry,
   ): ReviewEntry[] {
     if (members.length === 0) return [];
     const isExpanded = startsExpanded !== toggledKeys.has(header.key);
-    const countText = formatCount(members.length, noun);
+    const countText = formatMemberCount(members.length);
     return [
       { type: 'group', ...header, countText, tone, isExpanded },
       ...(isExpanded ? members : []).map((member, index) =>
@@ -75,9 +81,8 @@ export function createReviewEntries(
   const skippedEntries = createGroup(
     {
       key: 'skipped',
-      title: 'Can’t be imported',
-      caption: 'Fix these in your sheet, or add them by hand later.',
-      noun: 'row',
+      title: t`Can’t be imported`,
+      caption: t`Fix these in your sheet, or add them by hand later.`,
       tone: 'danger',
       startsExpanded: skippedRows.length <= MAX_EXPANDED_SKIPPED_ROW_COUNT,
     },
@@ -88,7 +93,6 @@ export function createReviewEntries(
     createGroup(
       {
         key: `${group.code} ${group.field}`,
-        noun: 'row',
         ...describeNoteGroup(group),
       },
       group.notes,
@@ -98,9 +102,8 @@ export function createReviewEntries(
   const ignoredEntries = createGroup(
     {
       key: 'ignored',
-      title: 'Not items',
-      caption: 'Titles, totals and labels are passed over.',
-      noun: 'line',
+      title: t`Not items`,
+      caption: t`Titles, totals and labels are passed over.`,
     },
     ignoredLines,
     (line, key) => ({ type: 'ignoredLine', key, line }),
@@ -108,25 +111,30 @@ export function createReviewEntries(
   const unchangedEntries = createGroup(
     {
       key: 'unchanged',
-      title: 'Unchanged',
+      title: t({ message: 'Unchanged', context: 'heading of a list of items' }),
       caption: review.isRoundTrip
-        ? 'These have no edits to apply.'
-        : 'Putby matches your sheet.',
-      noun: 'item',
+        ? t`These have no edits to apply.`
+        : t`Putby matches your sheet.`,
+      formatMemberCount: formatItemCount,
     },
     unchangedItems,
     (item, key) => ({ type: 'unchangedItem', key, item }),
   );
 
   return [
-    ...createSection(createHeading('Skipped'), skippedEntries),
-    ...createSection(createHeading('Good to know'), [
+    ...createSection(
+      createHeading(
+        t({ message: 'Skipped', context: 'heading of a list of rows' }),
+      ),
+      skippedEntries,
+    ),
+    ...createSection(createHeading(t`Good to know`), [
       ...noteEntries,
       ...ignoredEntries,
       ...unchangedEntries,
     ]),
     ...createSection(
-      createHeading('Updated items'),
+      createHeading(t`Updated items`),
       review.updates.map(({ item, changes }) => ({
         type: 'update',
         key: getOverrideKey(item),
@@ -135,7 +143,7 @@ export function createReviewEntries(
       })),
     ),
     ...createSection(
-      createHeading('New items'),
+      createHeading(t`New items`),
       review.newItems.map(item => ({
         type: 'newItem',
         key: getOverrideKey(item),
@@ -143,7 +151,9 @@ export function createReviewEntries(
       })),
     ),
     ...createSection(
-      createHeading('Left out'),
+      createHeading(
+        t({ message: 'Left out', context: 'heading of a list of items' }),
+      ),
       review.excludedItems.map(item => ({ type: 'excludedItem', ...item })),
     ),
   ];

@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import { useDialog } from '../../components/dialog/useDialog';
 import { useToast } from '../../components/toast/useToast';
 import { useActions } from '../../hooks/useActions';
@@ -13,14 +14,13 @@ export function useUndoImport(onUndone?: () => void) {
 
   const [undoImport] = useBusyAction(async () => {
     const isConfirmed = await dialog.confirm({
-      title: 'Undo this import?',
-      message:
-        'The items that it added are deleted, and the stock and details that it changed go back.',
-      confirmLabel: 'Undo import',
+      title: t`Undo this import?`,
+      message: t`The items that it added are deleted, and the stock and details that it changed go back.`,
+      confirmLabel: t`Undo import`,
       destructive: true,
     });
     if (isConfirmed && (await actions.undoImport())) {
-      showSuccess('Import undone');
+      showSuccess(t`Import undone`);
       onUndone?.();
     }
   });
