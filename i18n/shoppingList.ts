@@ -1,4 +1,4 @@
-import { msg, t } from '@lingui/core/macro';
+import { msg, plural, t } from '@lingui/core/macro';
 import { hasPrice } from '../domain/items/item';
 import {
   type Aisle,
@@ -20,14 +20,10 @@ import {
   type ShoppingList,
 } from '../domain/shopping/shoppingLine';
 import { isMeasuredUnit } from '../domain/units/units';
+import { joinCaptions } from './lists';
 import { formatLongDate } from './dates';
 import { formatCategory } from './labels';
-import {
-  formatCount,
-  formatMoney,
-  formatNumber,
-  formatWithUnit,
-} from './numbers';
+import { formatMoney, formatNumber, formatWithUnit } from './numbers';
 
 type Pack = Pick<ShoppingLine, 'packSize' | 'unit'>;
 
@@ -55,7 +51,9 @@ function isSingleUnit({ packSize, unit }: Pack): boolean {
 export function formatPack(pack: Pack): string {
   const quantity = formatWithUnit(pack.packSize, pack.unit);
   if (isSingleUnit(pack)) return quantity;
-  return isMeasuredUnit(pack.unit) ? `${quantity} pack` : `Pack of ${quantity}`;
+  return isMeasuredUnit(pack.unit)
+    ? t`${quantity} pack`
+    : t`Pack of ${quantity}`;
 }
 
 /** "4 × 2 L", "2 × 12 pieces", "3 loaves". One pack reads as in `formatPack`. */
@@ -87,18 +85,21 @@ export function formatShortItemPacks(lines: readonly ShoppingLine[]): string {
 
 /** Says how many of an item's packs are extras. Undefined when none are. */
 export function formatExtraShare(lines: readonly ShoppingLine[]) {
-  const extraLine = lines.find(line => line.group === 'extra');
-  if (!extraLine?.boughtPacks) return undefined;
+  const packCount = lines.find(line => line.group === 'extra')?.boughtPacks;
+  if (!packCount) return undefined;
   return lines.length === 1
-    ? 'For the reserve'
-    : `${formatNumber(extraLine.boughtPacks)} for the reserve`;
+    ? t`For the reserve`
+    : plural(packCount, {
+        one: `# for the reserve`,
+        other: `# for the reserve`,
+      });
 }
 
 function formatItemCost(lines: readonly ShoppingLine[], currency: string) {
   if (lines.every(isFromReserve)) return getSectionTitle('reserve');
   return lines.every(hasPrice)
     ? formatMoney(sumLineCosts(lines).totalCost, currency)
-    : 'No price';
+    : t`No price`;
 }
 
 export function formatLineCost(line: ShoppingLine, currency: string): string {
@@ -106,23 +107,29 @@ export function formatLineCost(line: ShoppingLine, currency: string): string {
 }
 
 export function formatOneOffPrice({ price }: OneOffLine, currency: string) {
-  return price > 0 ? formatMoney(price, currency) : 'No price';
+  return price > 0 ? formatMoney(price, currency) : t`No price`;
 }
 
 /** "Total $35.49", or "Total at least $35.49" when a line has no price. */
 export function formatTotal(totals: ListTotals, currency: string): string {
-  const label = totals.unpricedLineCount > 0 ? 'Total at least' : 'Total';
-  return `${label} ${formatMoney(totals.totalCost, currency)}`;
+  const amount = formatMoney(totals.totalCost, currency);
+  return totals.unpricedLineCount > 0
+    ? t`Total at least ${amount}`
+    : t`Total ${amount}`;
 }
 
 /** Returns null when every line has a price. */
 export function formatUnpricedCount({ unpricedLineCount }: ListTotals) {
   return unpricedLineCount > 0
-    ? `${formatCount(unpricedLineCount, 'price')} missing`
+    ? plural(unpricedLineCount, {
+        one: `# price missing`,
+        other: `# prices missing`,
+      })
     : null;
 }
 
-const formatMark = (isChecked: boolean) => (isChecked ? '[x]' : '[ ]');
+const formatMark = (isChecked: boolean) =>
+  isChecked ? ('[x]' as const) : '[ ]';
 const hasPacks = (line: ShoppingLine) => line.boughtPacks > 0;
 
 function formatItemText(lines: readonly ShoppingLine[], currency: string) {
@@ -142,13 +149,11 @@ function joinSections(
 ): string {
   const totals = calculateListTotals(list);
   return [
-    `Shopping list · week of ${formatLongDate(list.weekStart)}`,
+    t`Shopping list · week of ${{ date: formatLongDate(list.weekStart) }}`,
     ...sections
       .filter(({ lineTexts }) => lineTexts.length > 0)
       .map(({ title, lineTexts }) => [title, ...lineTexts].join('\n')),
-    [formatTotal(totals, currency), formatUnpricedCount(totals)]
-      .filter(Boolean)
-      .join(' · '),
+    joinCaptions([formatTotal(totals, currency), formatUnpricedCount(totals)]),
   ].join('\n\n');
 }
 

@@ -1,3 +1,4 @@
+import { plural, t } from '@lingui/core/macro';
 import ShoppingBasket from 'lucide-react-native/icons/shopping-basket';
 import Sprout from 'lucide-react-native/icons/sprout';
 import TrendingDown from 'lucide-react-native/icons/trending-down';
@@ -8,12 +9,7 @@ import { Notice } from '../../components/Notice';
 import { StatCard, StatRow } from '../../components/StatCard';
 import { Text } from '../../components/Text';
 import { formatDateRange } from '../../i18n/dates';
-import {
-  formatCount,
-  formatNumber,
-  formatPercent,
-  inflectNoun,
-} from '../../i18n/numbers';
+import { formatNumber, formatPercent } from '../../i18n/numbers';
 import { useIsCompactLayout } from '../../theme/layout';
 import { CONSUMPTION_COLUMNS } from './ConsumptionTable';
 import { MethodPicker } from './MethodPicker';
@@ -23,22 +19,26 @@ type DraftProps = { draft: CloseDraft };
 
 function ReserveOutcome({ draft }: DraftProps) {
   if (draft.progressBefore === null) return null;
-  const before = formatPercent(draft.progressBefore);
-  const after = formatPercent(draft.progressAfter);
-  return before === after ? (
+  const percentBefore = formatPercent(draft.progressBefore);
+  const percentAfter = formatPercent(draft.progressAfter);
+  return percentBefore === percentAfter ? (
     <Notice
       tone="primary"
       icon={Sprout}
-      title={`Your reserve stays at ${after}`}
+      title={t`Your reserve stays at ${{ percent: percentAfter }}`}
     />
   ) : (
     <Notice
       tone="warning"
       icon={TrendingDown}
-      title={`Your reserve goes from ${before} to ${after}`}
+      title={t`Your reserve goes from ${percentBefore} to ${percentAfter}`}
     />
   );
 }
+
+/** The noun alone, under a figure. */
+const formatItemNoun = (itemCount: number) =>
+  plural(itemCount, { one: `item`, other: `items` });
 
 function ItemCounts({ draft: { itemCounts } }: DraftProps) {
   const isCompact = useIsCompactLayout();
@@ -47,10 +47,10 @@ function ItemCounts({ draft: { itemCounts } }: DraftProps) {
       {CONSUMPTION_COLUMNS.map(({ field, heading, label, color }) => (
         <StatCard
           key={field}
-          label={isCompact ? heading : label}
+          label={t(isCompact ? heading : label)}
           labelColor={itemCounts[field] > 0 ? color : 'textSecondary'}
           value={formatNumber(itemCounts[field])}
-          caption={inflectNoun(itemCounts[field], 'item')}
+          caption={formatItemNoun(itemCounts[field])}
         />
       ))}
     </StatRow>
@@ -58,12 +58,15 @@ function ItemCounts({ draft: { itemCounts } }: DraftProps) {
 }
 
 function getHeadline({ period, request }: CloseDraft): string {
-  if (period.missedWeekCount === 0 && request.method === 'stock') {
-    return 'What your family used';
+  const { weekCount, missedWeekCount } = period;
+  if (missedWeekCount === 0 && request.method === 'stock') {
+    return t`What you used`;
   }
-  return period.weekCount === 1
-    ? 'How did last week go?'
-    : `How did these ${formatCount(period.weekCount, 'week')} go?`;
+  return plural(weekCount, {
+    1: `How did last week go?`,
+    one: `How did this # week go?`,
+    other: `How did these # weeks go?`,
+  });
 }
 
 export function CloseWeekHeader({
@@ -80,17 +83,17 @@ export function CloseWeekHeader({
         <Notice
           tone="warning"
           icon={TriangleAlert}
-          title="You’ve already closed this week"
-          text="Closing it again takes a second week’s use off your stock."
+          title={t`You’ve already closed this week`}
+          text={t`Closing it again takes a second week’s use off your stock.`}
         />
       )}
       {period.hasOpenList && (
         <Notice
           tone="warning"
           icon={ShoppingBasket}
-          title="Confirm your list first"
-          text="What you bought isn’t counted below yet."
-          action={{ label: 'Go to list', onPress: onOpenList }}
+          title={t`Confirm your list first`}
+          text={t`What you bought isn’t counted below yet.`}
+          action={{ label: t`Go to list`, onPress: onOpenList }}
         />
       )}
       <View>
@@ -100,8 +103,7 @@ export function CloseWeekHeader({
         <Text variant="headline">{getHeadline(draft)}</Text>
         {isCatchUp && period.missedWeekCount < period.weekCount && (
           <Text variant="caption" color="textSecondary">
-            A week with a confirmed shop closes as normal. Your answer is for
-            the rest.
+            {t`A week with a confirmed shop closes as normal. Your answer is for the rest.`}
           </Text>
         )}
       </View>
@@ -120,7 +122,7 @@ export function CloseWeekHeader({
         <Button
           variant="text"
           size="compact"
-          label="We were away"
+          label={t`We were away`}
           onPress={() => changeMethod('away')}
         />
       )}

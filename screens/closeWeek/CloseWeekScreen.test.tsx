@@ -86,7 +86,7 @@ test('keeps the preview while the close is being saved', async () => {
   const { services } = await openCloseWeek();
   services.storage.setMany = () => new Promise(() => undefined);
   await press('Close week');
-  expectText('What your family used');
+  expectText('What you used');
   expect(screen.queryByText(/already closed/)).toBeNull();
 });
 

@@ -1,3 +1,4 @@
+import { plural, t } from '@lingui/core/macro';
 import { useState } from 'react';
 import { View } from 'react-native';
 import { Button } from '../../components/Button';
@@ -10,7 +11,7 @@ import type { Records } from '../../domain/records';
 import { hasWeeklyRoutine } from '../../domain/weeks/nextStep';
 import { useAppSelector } from '../../hooks/useAppSelector';
 import { useBusyAction } from '../../hooks/useBusyAction';
-import { formatCount, formatWithUnit } from '../../i18n/numbers';
+import { formatWithUnit } from '../../i18n/numbers';
 import type { ScreenProps } from '../../navigation/routes';
 import { selectRecords, selectToday } from '../../store/selectors/records';
 import { CloseWeekHeader } from './CloseWeekHeader';
@@ -72,22 +73,23 @@ export function CloseWeekScreen(props: ScreenProps<'CloseWeek'>) {
 
   const header = (
     <StackHeader
-      title={period.missedWeekCount > 0 ? 'Catch up' : 'Close week'}
+      title={period.missedWeekCount > 0 ? t`Catch up` : t`Close week`}
       onBack={navigation.goBack}
     />
   );
 
-  const isOverdue = period.methods.length > 1 || period.weekCount > 1;
+  const { weekCount } = period;
+  const isOverdue = period.methods.length > 1 || weekCount > 1;
   if (!isOverdue && !hasWeeklyRoutine(records)) {
     return (
       <StackScreen header={header}>
         <View className="grow justify-center">
           <EmptyView
-            title="Nothing to close yet"
-            text="Closing a week takes what your family used off your stock. First add some food, with how much you use in a week."
+            title={t`Nothing to close yet`}
+            text={t`Closing a week takes what you used off your stock. First add some food, with how much you use in a week.`}
           >
             <Button
-              label="Go to Food"
+              label={t`Go to Food`}
               onPress={() => navigation.popTo('Tabs', { screen: 'Food' })}
             />
           </EmptyView>
@@ -103,9 +105,12 @@ export function CloseWeekScreen(props: ScreenProps<'CloseWeek'>) {
       footer={
         <Button
           label={
-            period.weekCount === 1
-              ? 'Close week'
-              : `Close ${formatCount(period.weekCount, 'week')}`
+            weekCount === 1
+              ? t`Close week`
+              : plural(weekCount, {
+                  one: `Close # week`,
+                  other: `Close # weeks`,
+                })
           }
           busy={isBusy && priorRecords !== null}
           onPress={submitClose}

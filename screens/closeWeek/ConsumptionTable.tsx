@@ -1,3 +1,4 @@
+import { msg, t } from '@lingui/core/macro';
 import { clsx } from 'clsx';
 import { memo } from 'react';
 import { View } from 'react-native';
@@ -14,23 +15,27 @@ import { useIsCompactLayout } from '../../theme/layout';
 export const CONSUMPTION_COLUMNS = [
   {
     field: 'fromPantry',
-    heading: 'Pantry',
-    label: 'From pantry',
-    describe: (quantity: string) => `${quantity} from pantry`,
+    heading: msg`Pantry`,
+    label: msg`From pantry`,
+    describe: (quantity: string) => t`${quantity} from pantry`,
     color: 'textSecondary',
   },
   {
     field: 'fromReserve',
-    heading: 'Reserve',
-    label: 'From reserve',
-    describe: (quantity: string) => `${quantity} from reserve`,
+    heading: msg`Reserve`,
+    label: msg`From reserve`,
+    describe: (quantity: string) => t`${quantity} from reserve`,
     color: 'primary',
   },
   {
     field: 'shortfall',
-    heading: 'Short',
-    label: 'Ran short',
-    describe: (quantity: string) => `${quantity} short`,
+    heading: msg({
+      message: 'Short',
+      context: 'quantity that was lacking',
+      comment: 'Column heading, at most 9 characters',
+    }),
+    label: msg`Ran short`,
+    describe: (quantity: string) => t`${quantity} short`,
     color: 'danger',
   },
 ] as const;
@@ -47,14 +52,14 @@ export function PreviewHeading({ title, text, hasColumns }: HeadingProps) {
         <SectionTitle title={title} className="flex-1" />
         {hasColumns && !isCompact && (
           <View aria-hidden className="flex-row">
-            {CONSUMPTION_COLUMNS.map(({ heading }) => (
+            {CONSUMPTION_COLUMNS.map(({ field, heading }) => (
               <Text
-                key={heading}
+                key={field}
                 variant="small"
                 color="textSecondary"
                 className={CELL_CLASS_NAME}
               >
-                {heading}
+                {t(heading)}
               </Text>
             ))}
           </View>
@@ -137,11 +142,7 @@ export const ConsumptionRow = memo(function ConsumptionRow({
 
   function renderQuantities() {
     if (isUnused) {
-      return (
-        <Text variant="label" color="textSecondary">
-          Not used
-        </Text>
-      );
+      return <Text variant="label" color="textSecondary">{t`Not used`}</Text>;
     }
     if (hasColumns && !isCompact) return <ColumnCells entry={entry} />;
     return <FilledCells entry={entry} hasLabels={hasColumns} />;
@@ -150,12 +151,12 @@ export const ConsumptionRow = memo(function ConsumptionRow({
   return (
     <View className="flex-row items-center border-b border-border">
       <Checkbox
-        label={`Used ${name}`}
+        label={t`Used ${{ itemName: name }}`}
         checked={!isUnused}
         onChange={checked => onChangeUnused(id, !checked)}
       />
       <Touchable
-        accessibilityHint="Opens the item, to correct its stock or weekly use"
+        accessibilityHint={t`Opens the item, to correct its stock or weekly use`}
         onPress={() => navigation.navigate('ItemDetail', { itemId: id })}
         className={clsx('flex-1 py-3', !isCompact && 'flex-row items-center')}
       >

@@ -1,20 +1,21 @@
+import { t } from '@lingui/core/macro';
 import { View } from 'react-native';
 import { CheckMark } from '../../components/Checkbox';
 import { ListRow } from '../../components/ListRow';
 import { RowGroup } from '../../components/RowGroup';
 import type { CloseMethod } from '../../domain/weeks/closePlan';
 
-const METHOD_TEXTS = {
+const getMethodTexts = () => ({
   usual: {
-    title: 'We shopped as usual',
-    caption: 'You bought what you ate, and left the reserve alone.',
+    title: t`We shopped as usual`,
+    caption: t`You bought what you ate, and left the reserve alone.`,
   },
   stock: {
-    title: 'We lived on our stock',
-    caption: 'Your use comes off the pantry, then the reserve.',
+    title: t`We lived on our stock`,
+    caption: t`Your use comes off the pantry, then the reserve.`,
   },
-  away: { title: 'We were away', caption: 'Nothing was used.' },
-};
+  away: { title: t`We were away`, caption: t`Nothing was used.` },
+});
 
 type MethodPickerProps = {
   methods: readonly CloseMethod[];
@@ -23,17 +24,18 @@ type MethodPickerProps = {
 };
 
 export function MethodPicker({ methods, value, onChange }: MethodPickerProps) {
+  const texts = getMethodTexts();
   return (
-    <View role="radiogroup" aria-label="What happened">
+    <View role="radiogroup" aria-label={t`What happened`}>
       <RowGroup>
         {methods.map(method => (
           <ListRow
             key={method}
-            {...METHOD_TEXTS[method]}
+            {...texts[method]}
             role="radio"
             aria-checked={method === value}
-            aria-label={METHOD_TEXTS[method].title}
-            accessibilityHint={METHOD_TEXTS[method].caption}
+            aria-label={texts[method].title}
+            accessibilityHint={texts[method].caption}
             leading={<CheckMark checked={method === value} />}
             onPress={() => onChange(method)}
           />

@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import { Button } from '../../components/Button';
 import { ItemIcon } from '../../components/ItemIcon';
 import { ListRow } from '../../components/ListRow';
@@ -13,19 +14,28 @@ export function PastDateRow({
   food: { item, quantity, isKept },
   onChangeKept,
 }: PastDateRowProps) {
-  const quantityText = formatWithUnit(quantity, item.unit);
+  const itemName = item.name;
+  const amount = formatWithUnit(quantity, item.unit);
   return (
     <ListRow
       accessible
       leading={<ItemIcon item={item} size={36} />}
       title={item.name}
-      caption={isKept ? `Keeping ${quantityText}` : `${quantityText} gone`}
+      caption={
+        isKept
+          ? t`Keeping ${{ quantity: amount }}`
+          : t`${{ quantity: amount }} gone`
+      }
       control={
         <Button
           variant="text"
           size="compact"
-          label={isKept ? 'Don’t keep' : 'Keep'}
-          aria-label={isKept ? `Don’t keep ${item.name}` : `Keep ${item.name}`}
+          label={
+            isKept
+              ? t`Don’t keep`
+              : t({ message: 'Keep', context: 'do not throw food away' })
+          }
+          aria-label={isKept ? t`Don’t keep ${itemName}` : t`Keep ${itemName}`}
           className="-mr-4"
           onPress={() => onChangeKept(item.id, !isKept)}
         />

@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import { createSection } from '../../domain/common/sections';
 import { compareByName, type Item } from '../../domain/items/item';
 import type {
@@ -42,13 +43,13 @@ export function buildPreviewRows(
   );
   return [
     ...createSection<PreviewRow>(
-      { ...createHeading('Worth a look'), hasColumns: true },
+      { ...createHeading(t`Worth a look`), hasColumns: true },
       createEntryRows('exceeding', preview.exceedingEntries),
     ),
     ...createSection<PreviewRow>(
       createHeading(
-        'Past its date',
-        'These leftovers come off your pantry, so your next list buys fresh.',
+        t`Past its date`,
+        t`These leftovers come off your pantry, so your next list buys fresh.`,
       ),
       pastDateFoods.map(food => ({
         type: 'pastDate',
@@ -57,11 +58,14 @@ export function buildPreviewRows(
       })),
     ),
     ...createSection<PreviewRow>(
-      createHeading('As usual', 'Untick anything that you didn’t use.'),
+      createHeading(t`As usual`, t`Uncheck anything that you didn’t use.`),
       createEntryRows('covered', coveredEntries),
     ),
     ...createSection<PreviewRow>(
-      createHeading('Left in your pantry', 'After your usual shops and meals.'),
+      createHeading(
+        t`Left in your pantry`,
+        t`After your usual shops and meals.`,
+      ),
       leftovers.map(item => ({
         type: 'leftover',
         key: `leftover/${item.id}`,

@@ -1,19 +1,23 @@
+import { plural, t } from '@lingui/core/macro';
 import { useDialog } from '../../components/dialog/useDialog';
 import { useToast } from '../../components/toast/useToast';
 import type { CloseRequest } from '../../domain/weeks/closeOperations';
 import type { ClosePeriod } from '../../domain/weeks/closePeriod';
 import { useActions } from '../../hooks/useActions';
-import { formatCount } from '../../i18n/numbers';
 import type { ScreenProps } from '../../navigation/routes';
 
 function describeClose({ weekCount = 1, method }: CloseRequest): string {
-  const weeks = formatCount(weekCount, 'week');
-  if (method === 'away') {
-    return weekCount === 1
-      ? 'Week closed with nothing used'
-      : `${weeks} closed with nothing used`;
-  }
-  return weekCount === 1 ? 'Week closed' : `${weeks} closed`;
+  return method === 'away'
+    ? plural(weekCount, {
+        1: `Week closed with nothing used`,
+        one: `# week closed with nothing used`,
+        other: `# weeks closed with nothing used`,
+      })
+    : plural(weekCount, {
+        1: `Week closed`,
+        one: `# week closed`,
+        other: `# weeks closed`,
+      });
 }
 
 /** Returns the steps of a close: the questions before it, and saving it with whatever follows. */
@@ -29,12 +33,11 @@ export function useSubmitClose({
 
   async function confirmClosingWithOpenList(): Promise<boolean> {
     const choice = await dialog.choose({
-      title: 'Your shopping list is still open',
-      message:
-        'What you bought isn’t in your stock until you confirm it, so closing now leaves it out.',
+      title: t`Your shopping list is still open`,
+      message: t`What you bought isn’t in your stock until you confirm it, so closing now leaves it out.`,
       actions: [
-        { value: 'list', label: 'Confirm the list first' },
-        { value: 'close', label: 'Close anyway' },
+        { value: 'list', label: t`Confirm the list first` },
+        { value: 'close', label: t`Close anyway` },
       ],
     });
     if (choice === 'list') openShopping();
@@ -45,9 +48,9 @@ export function useSubmitClose({
     const isAccepted =
       !period.isSecondClose ||
       (await dialog.confirm({
-        title: 'Close this week a second time?',
-        message: 'Another full week’s use will come off your stock.',
-        confirmLabel: 'Close again',
+        title: t`Close this week a second time?`,
+        message: t`Another full week’s use will come off your stock.`,
+        confirmLabel: t`Close again`,
         destructive: true,
       }));
     const isListAffected = period.hasOpenList && request.method !== 'away';
@@ -56,17 +59,16 @@ export function useSubmitClose({
 
   async function reopenWeeks() {
     if (await undoClose()) {
-      toast.showSuccess('Close undone. Your stock is back as it was.');
+      toast.showSuccess(t`Close undone. Your stock is back as it was.`);
     }
   }
 
   const offerStockCount = () =>
     dialog.confirm({
-      title: 'Count your stock?',
-      message:
-        'Putby took off your usual amounts. A quick count corrects anything that went differently.',
-      confirmLabel: 'Count now',
-      cancelLabel: 'Not now',
+      title: t`Count your stock?`,
+      message: t`Putby took off your usual amounts. A quick count corrects anything that went differently.`,
+      confirmLabel: t`Count now`,
+      cancelLabel: t`Not now`,
     });
 
   /** Resolves false when the close was not saved, and the screen stays. */
@@ -83,7 +85,7 @@ export function useSubmitClose({
       navigation.goBack();
     }
     toast.showSuccess(describeClose(request), {
-      label: 'Undo',
+      label: t`Undo`,
       onPress: () => void reopenWeeks(),
     });
     return true;

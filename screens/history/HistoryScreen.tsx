@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import { useCallback, useMemo, useState } from 'react';
 import { View } from 'react-native';
 import { Button } from '../../components/Button';
@@ -41,11 +42,11 @@ export function HistoryScreen({ navigation }: ScreenProps<'History'>) {
 
   function renderFooter() {
     if (hasFailed) return <ReadFailureNotice onRetry={retry} />;
-    if (!page) return <LoadingState label="Loading your history" />;
+    if (!page) return <LoadingState label={t`Loading your history`} />;
     if (page.hasEarlierWeeks) {
       return (
         <Button
-          label="Show earlier weeks"
+          label={t`Show earlier weeks`}
           variant="secondary"
           busy={isLoading}
           onPress={() => setMinWeekCount(page.weeks.length + WEEKS_PER_PAGE)}
@@ -55,11 +56,11 @@ export function HistoryScreen({ navigation }: ScreenProps<'History'>) {
     if (page.weeks.length > 0) return null;
     return (
       <EmptyView
-        title="No history yet"
-        text="Each shop you confirm and each week you close is kept here."
+        title={t`No history yet`}
+        text={t`Each shop you confirm and each week you close is kept here.`}
       >
         <Button
-          label="Go to shopping"
+          label={t`Go to shopping`}
           onPress={() => navigation.popTo('Tabs', { screen: 'Shopping' })}
         />
       </EmptyView>
@@ -68,7 +69,7 @@ export function HistoryScreen({ navigation }: ScreenProps<'History'>) {
 
   return (
     <StackScreen
-      header={<StackHeader title="History" onBack={navigation.goBack} />}
+      header={<StackHeader title={t`History`} onBack={navigation.goBack} />}
       scrollable={false}
     >
       <ScreenList
@@ -78,7 +79,7 @@ export function HistoryScreen({ navigation }: ScreenProps<'History'>) {
         ListHeaderComponent={
           <View className="gap-4 pt-1">
             <UndoCard />
-            {!!page?.weeks.length && <SectionTitle title="Week by week" />}
+            {!!page?.weeks.length && <SectionTitle title={t`Week by week`} />}
           </View>
         }
         ListFooterComponent={<View className="pt-4">{renderFooter()}</View>}

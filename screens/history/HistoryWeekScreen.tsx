@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import { useCallback, useMemo } from 'react';
 import { LoadingState } from '../../components/LoadingState';
 import { StackScreen } from '../../components/Screen';
@@ -57,7 +58,7 @@ export function HistoryWeekScreen({
 }: ScreenProps<'HistoryWeek'>) {
   const { weekIndex } = route.params;
   const weekStart = getWeekStart(useAppSelector(selectHousehold), weekIndex);
-  const title = `Week of ${formatShortDate(weekStart)}`;
+  const title = t`Week of ${{ date: formatShortDate(weekStart) }}`;
   const source = useHistorySource();
   const {
     value: week,
@@ -70,7 +71,7 @@ export function HistoryWeekScreen({
   function renderBody() {
     if (week) return <WeekDetails week={week} />;
     if (hasFailed) return <ReadFailureNotice onRetry={retry} />;
-    return <LoadingState label="Loading this week" />;
+    return <LoadingState label={t`Loading this week`} />;
   }
 
   return (

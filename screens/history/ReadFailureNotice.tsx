@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { Notice } from '../../components/Notice';
 
@@ -7,9 +8,9 @@ export function ReadFailureNotice({ onRetry }: { onRetry: () => void }) {
       announced
       tone="danger"
       icon={TriangleAlert}
-      title="Your history couldn’t be read"
-      text="Nothing has been changed."
-      action={{ label: 'Try again', onPress: onRetry }}
+      title={t`Your history couldn’t be read`}
+      text={t`Nothing has been changed.`}
+      action={{ label: t`Try again`, onPress: onRetry }}
     />
   );
 }

@@ -1,8 +1,9 @@
+import { plural, t } from '@lingui/core/macro';
 import { View } from 'react-native';
 import { Notice } from '../../components/Notice';
 import { ListRow } from '../../components/ListRow';
 import { RowGroup } from '../../components/RowGroup';
-import { formatCount, formatMoney, formatPercent } from '../../i18n/numbers';
+import { formatMoney, formatPercent } from '../../i18n/numbers';
 import type { HistoryWeek, WeekSummary } from '../../domain/weeks/history';
 import { useAppSelector } from '../../hooks/useAppSelector';
 import { selectCurrency } from '../../store/selectors/records';
@@ -10,13 +11,17 @@ import { selectCurrency } from '../../store/selectors/records';
 type WeekOverviewProps = { week: HistoryWeek; summary: WeekSummary };
 
 function describeCloses({ week, summary }: WeekOverviewProps): string | null {
-  if (week.closes.length === 0)
-    return 'This week isn’t closed yet, so nothing has been used.';
-  if (summary.wasAway) return 'You were away, so nothing was used.';
+  const closeCount = week.closes.length;
+  if (closeCount === 0)
+    return t`This week isn’t closed yet, so nothing has been used.`;
+  if (summary.wasAway) return t`You were away, so nothing was used.`;
   if (summary.wasAssumed)
-    return 'You shopped as usual without Putby, so no amounts were recorded.';
-  if (week.closes.length === 1) return null;
-  return `You closed this week ${formatCount(week.closes.length, 'time')}. The amounts below add them up.`;
+    return t`You shopped as usual without Putby, so no amounts were recorded.`;
+  if (closeCount === 1) return null;
+  return plural(closeCount, {
+    one: `You closed this week # time. The amounts below add them up.`,
+    other: `You closed this week # times. The amounts below add them up.`,
+  });
 }
 
 export function WeekOverview({ week, summary }: WeekOverviewProps) {
@@ -27,18 +32,18 @@ export function WeekOverview({ week, summary }: WeekOverviewProps) {
       <RowGroup>
         {summary.shopCount === 0 ? (
           <ListRow
-            title="Shopping"
-            value={summary.wasAssumed ? 'As usual' : 'No shop'}
+            title={t`Shopping`}
+            value={summary.wasAssumed ? t`As usual` : t`No shop`}
           />
         ) : (
           <>
             <ListRow
-              title="Regular shop"
+              title={t`Regular shop`}
               value={formatMoney(summary.regularCost, currency)}
               valueColor="accent"
             />
             <ListRow
-              title="Reserve extra"
+              title={t`Reserve extra`}
               value={formatMoney(summary.extraCost, currency)}
               valueColor="primary"
             />
@@ -46,19 +51,19 @@ export function WeekOverview({ week, summary }: WeekOverviewProps) {
         )}
         {summary.offListCost > 0 && (
           <ListRow
-            title="Off the list"
+            title={t`Off the list`}
             value={formatMoney(summary.offListCost, currency)}
           />
         )}
         {summary.savedAmount > 0 && (
           <ListRow
-            title="Budget saved"
+            title={t`Budget saved`}
             value={formatMoney(summary.savedAmount, currency)}
             valueColor="primary"
           />
         )}
         <ListRow
-          title="Reserve progress"
+          title={t`Reserve progress`}
           value={formatPercent(summary.progress)}
           valueColor="primary"
         />

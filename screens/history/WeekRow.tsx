@@ -1,9 +1,10 @@
+import { plural, t } from '@lingui/core/macro';
 import { memo } from 'react';
 import { View } from 'react-native';
 import { Badge } from '../../components/Badge';
 import { ListRow } from '../../components/ListRow';
 import { ProgressBar } from '../../components/ProgressBar';
-import { formatCount, formatMoney, formatPercent } from '../../i18n/numbers';
+import { formatMoney, formatPercent } from '../../i18n/numbers';
 import type { GoalChange } from '../../domain/weeks/goalSnapshot';
 import {
   type HistoryWeek,
@@ -12,9 +13,10 @@ import {
 } from '../../domain/weeks/history';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useAppSelector } from '../../hooks/useAppSelector';
+import { joinCaptions, joinLabels } from '../../i18n/lists';
 import { selectHousehold } from '../../store/selectors/records';
 import type { Tone } from '../../theme/tones';
-import { GOAL_CHANGE_LABELS } from '../common/weeks/goalChangeLabels';
+import { formatGoalChange } from '../common/weeks/goalChangeLabels';
 import { useWeekRange } from './useWeekRange';
 
 type BadgeProps = { label: string; tone: Tone };
@@ -23,39 +25,53 @@ function getCloseBadge(
   week: HistoryWeek,
   { wasAway, shortfalls }: WeekSummary,
 ): BadgeProps | null {
-  if (week.closes.length === 0) return { label: 'Not closed', tone: 'neutral' };
-  if (wasAway) return { label: 'Away', tone: 'neutral' };
-  if (shortfalls.length === 0) return null;
+  if (week.closes.length === 0)
+    return { label: t`Not closed`, tone: 'neutral' };
+  if (wasAway)
+    return {
+      label: t({ message: 'Away', context: 'the household was not at home' }),
+      tone: 'neutral',
+    };
+  const itemCount = shortfalls.length;
+  if (itemCount === 0) return null;
   return {
-    label: `${formatCount(shortfalls.length, 'item')} ran short`,
+    label: plural(itemCount, {
+      one: `# item ran short`,
+      other: `# items ran short`,
+    }),
     tone: 'danger',
   };
 }
 
 function describeShops(summary: WeekSummary, currency: string): string | null {
   const { shopCount, extraCost, savedAmount, offListPurchases } = summary;
-  if (summary.wasAssumed) return 'Shopped as usual';
-  if (shopCount === 0) return offListPurchases.length > 0 ? null : 'No shop';
+  if (summary.wasAssumed) return t`Shopped as usual`;
+  if (shopCount === 0) return offListPurchases.length > 0 ? null : t`No shop`;
   if (extraCost === 0 && savedAmount > 0) return null;
-  const cost = formatMoney(extraCost, currency);
+  const amount = formatMoney(extraCost, currency);
   return shopCount > 1
-    ? `${cost} extra in ${formatCount(shopCount, 'shop')}`
-    : `${cost} extra`;
+    ? plural(shopCount, {
+        one: `${amount} extra in # shop`,
+        other: `${amount} extra in # shops`,
+      })
+    : t`${amount} extra`;
 }
 
 function describeSpending(summary: WeekSummary, currency: string): string {
   const { offListPurchases, offListCost, savedAmount } = summary;
   const offListText =
     offListCost > 0
-      ? `${formatMoney(offListCost, currency)} off the list`
-      : 'Bought off the list';
-  return [
+      ? t`${{ amount: formatMoney(offListCost, currency) }} off the list`
+      : t`Bought off the list`;
+  return joinCaptions([
     describeShops(summary, currency),
     offListPurchases.length > 0 && offListText,
-    savedAmount > 0 && `${formatMoney(savedAmount, currency)} saved`,
-  ]
-    .filter(Boolean)
-    .join(' · ');
+    savedAmount > 0 &&
+      t({
+        message: `${{ amount: formatMoney(savedAmount, currency) }} saved`,
+        context: 'money put aside',
+      }),
+  ]);
 }
 
 type WeekRowProps = { week: HistoryWeek; goalChange: GoalChange | undefined };
@@ -71,7 +87,7 @@ export const WeekRow = memo(function WeekRow({
   const summary = summarizeWeek(week, weekBudgets);
   const { progress } = summary;
   const goalBadge: BadgeProps | null = goalChange
-    ? { label: GOAL_CHANGE_LABELS[goalChange], tone: 'warning' }
+    ? { label: formatGoalChange(goalChange), tone: 'warning' }
     : null;
   const badges = [getCloseBadge(week, summary), goalBadge].filter(
     badge => badge !== null,
@@ -81,19 +97,19 @@ export const WeekRow = memo(function WeekRow({
 
   return (
     <ListRow
-      aria-label={[
+      aria-label={joinLabels([
         title,
         caption,
-        percent && `${percent} of goal`,
+        percent && t`${percent} of goal`,
         ...badges.map(badge => badge.label),
-      ]
-        .filter(Boolean)
-        .join(', ')}
+      ])}
       title={title}
       caption={caption}
       value={percent}
       valueColor="primary"
-      valueCaption={percent && 'of goal'}
+      valueCaption={
+        percent && t({ message: 'of goal', comment: 'Under a percentage' })
+      }
       chevron
       onPress={() => navigation.navigate('HistoryWeek', { weekIndex })}
     >

@@ -1,10 +1,11 @@
+import { t } from '@lingui/core/macro';
 import { getWeekEnd, getWeekStart } from '../../domain/weeks/calendar';
 import { parseCalendarDate } from '../../domain/common/dates';
 import { formatDateRange } from '../../i18n/dates';
 import { useAppSelector } from '../../hooks/useAppSelector';
 import { selectHousehold, selectToday } from '../../store/selectors/records';
 
-/** Returns a week's dates as "11 – 17 January", with the year when it ends in another one. */
+/** Returns a week's dates as "January 11 – 17", with the year when it ends in another one. */
 export function useWeekRange(weekIndex: number): string {
   const household = useAppSelector(selectHousehold);
   const today = useAppSelector(selectToday);
@@ -13,5 +14,8 @@ export function useWeekRange(weekIndex: number): string {
   const year = parseCalendarDate(weekEnd).getFullYear();
   return year === parseCalendarDate(today).getFullYear()
     ? range
-    : `${range} ${year}`;
+    : t({
+        message: `${range}, ${year}`,
+        comment: 'A week in another year: January 11 – 17, 2026',
+      });
 }

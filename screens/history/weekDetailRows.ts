@@ -1,13 +1,14 @@
+import { t } from '@lingui/core/macro';
 import { addDecimals, multiplyDecimal } from '../../domain/common/decimal';
-import { formatMoney, formatWithUnit } from '../../i18n/numbers';
+import { formatWithUnit } from '../../i18n/numbers';
+import {
+  formatLineCost,
+  formatOneOffPrice,
+  getSectionTitle,
+} from '../../i18n/shoppingList';
 import type { WeekSummary } from '../../domain/weeks/history';
+import { getNormalizedName, type Item } from '../../domain/items/item';
 import {
-  getNormalizedName,
-  hasPrice,
-  type Item,
-} from '../../domain/items/item';
-import {
-  getLineCost,
   type LineGroup,
   type ShoppingLine,
 } from '../../domain/shopping/shoppingLine';
@@ -66,12 +67,12 @@ export function buildWeekDetailRows(
   currency: string,
 ): WeekDetailRow[] {
   const getName = ({ itemId }: { itemId: string }) =>
-    itemsById.get(itemId)?.name ?? 'Deleted item';
+    itemsById.get(itemId)?.name ?? t`Deleted item`;
 
   const describeShortfall = (entry: ConsumptionEntry): Detail => ({
     itemId: entry.itemId,
     title: getName(entry),
-    value: `${formatWithUnit(entry.shortfall, entry.unit)} short`,
+    value: t`${{ quantity: formatWithUnit(entry.shortfall, entry.unit) }} short`,
     valueColor: 'danger',
   });
   const describeTransfer = (line: ShoppingLine): Detail => ({
@@ -83,13 +84,11 @@ export function buildWeekDetailRows(
     itemId: line.itemId,
     title: line.name,
     caption: formatLineQuantity(line),
-    value: hasPrice(line)
-      ? formatMoney(getLineCost(line), currency)
-      : 'No price',
+    value: formatLineCost(line, currency),
   });
-  const describeOneOff = ({ name, price }: OneOffLine): Detail => ({
-    title: name,
-    value: price > 0 ? formatMoney(price, currency) : 'No price',
+  const describeOneOff = (line: OneOffLine): Detail => ({
+    title: line.name,
+    value: formatOneOffPrice(line, currency),
   });
   const describePurchases = (group: LineGroup) =>
     purchases.filter(line => line.group === group).map(describePurchase);
@@ -104,7 +103,7 @@ export function buildWeekDetailRows(
     if (quantity === 0) return [];
     const caption =
       fromReserve > 0
-        ? `${formatWithUnit(fromReserve, unit)} from the reserve`
+        ? t`${{ quantity: formatWithUnit(fromReserve, unit) }} from the reserve`
         : undefined;
     return [
       {
@@ -117,25 +116,31 @@ export function buildWeekDetailRows(
   };
 
   return [
-    ...createDetailSection('Ran short', shortfalls.map(describeShortfall)),
+    ...createDetailSection(t`Ran short`, shortfalls.map(describeShortfall)),
     ...createDetailSection(
-      'Bought for the reserve',
+      t`Bought for the reserve`,
       describePurchases('extra'),
     ),
     ...createDetailSection(
-      'Bought off the list',
+      t`Bought off the list`,
       offListPurchases.map(describePurchase),
     ),
     ...createDetailSection(
-      'Bought for the pantry',
+      t`Bought for the pantry`,
       describePurchases('regular'),
     ),
-    ...createDetailSection('One-offs', oneOffPurchases.map(describeOneOff)),
     ...createDetailSection(
-      'Taken from the reserve',
+      getSectionTitle('oneOff'),
+      oneOffPurchases.map(describeOneOff),
+    ),
+    ...createDetailSection(
+      t`Taken from the reserve`,
       transfers.map(describeTransfer),
     ),
-    ...createDetailSection('Past its date', discards.map(describeDiscard)),
-    ...createDetailSection('Used', consumption.flatMap(describeUse)),
+    ...createDetailSection(t`Past its date`, discards.map(describeDiscard)),
+    ...createDetailSection(
+      t({ message: 'Used', context: 'consumed in the week' }),
+      consumption.flatMap(describeUse),
+    ),
   ];
 }

@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import Plus from 'lucide-react-native/icons/plus';
 import { memo } from 'react';
 import { IconButton } from '../../components/IconButton';
@@ -13,6 +14,7 @@ import {
 } from '../../domain/shopping/shoppingLine';
 import { useActions } from '../../hooks/useActions';
 import { useAppSelector } from '../../hooks/useAppSelector';
+import { joinCaptions } from '../../i18n/lists';
 import { selectCurrency } from '../../store/selectors/records';
 import { useIsCompactLayout } from '../../theme/layout';
 import { PackStepper } from './PackStepper';
@@ -37,20 +39,20 @@ export const AddListLineRow = memo(function AddListLineRow({
 
   const price = hasPrice(item)
     ? formatMoney(item.packPrice, currency)
-    : 'No price';
+    : t`No price`;
   return (
     <ListRow
       accessible
       leading={isCompact ? undefined : <ItemIcon item={item} />}
       title={item.name}
-      caption={`${formatPack(item)} · ${price}`}
+      caption={joinCaptions([formatPack(item), price])}
       control={
         line && !isFromReserve(line) ? (
           <PackStepper line={line} onChange={changePackCount} />
         ) : (
           <IconButton
             icon={Plus}
-            label={`Add ${item.name}`}
+            label={t`Add ${{ itemName: item.name }}`}
             onPress={() => void addLine(item.id, group)}
           />
         )

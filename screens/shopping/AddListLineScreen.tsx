@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import type { FlashListRef } from '@shopify/flash-list';
 import { useMemo, useRef, useState } from 'react';
 import { View } from 'react-native';
@@ -62,15 +63,15 @@ export function AddListLineScreen({ navigation }: ScreenProps<'AddListLine'>) {
       scrollable={false}
       header={
         <>
-          <StackHeader title="Add to list" onBack={navigation.goBack} />
+          <StackHeader title={t`Add to list`} onBack={navigation.goBack} />
           <View className="gap-2.5 px-gutter py-1">
             <SearchField
-              label="Search or type anything"
+              label={t`Search or type anything`}
               value={query}
               onChangeText={changeQuery}
             />
             <SegmentedControl
-              label="Add to"
+              label={t`Add to`}
               options={getGroupOptions()}
               value={group}
               onChange={setGroup}
@@ -78,7 +79,7 @@ export function AddListLineScreen({ navigation }: ScreenProps<'AddListLine'>) {
           </View>
         </>
       }
-      footer={<Button label="Done" onPress={navigation.goBack} />}
+      footer={<Button label={t`Done`} onPress={navigation.goBack} />}
     >
       <ScreenList
         ref={listRef}
@@ -87,9 +88,11 @@ export function AddListLineScreen({ navigation }: ScreenProps<'AddListLine'>) {
         keyExtractor={item => item.id}
         ListHeaderComponent={
           group === 'extra' ? (
-            <Text variant="caption" color="textSecondary" className="py-1">
-              Fresh food keeps no reserve, so it’s under Regular.
-            </Text>
+            <Text
+              variant="caption"
+              color="textSecondary"
+              className="py-1"
+            >{t`Fresh food keeps no reserve, so it’s under Regular.`}</Text>
           ) : null
         }
         ListFooterComponent={

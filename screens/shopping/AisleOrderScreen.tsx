@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import ArrowDown from 'lucide-react-native/icons/arrow-down';
 import ArrowUp from 'lucide-react-native/icons/arrow-up';
 import ArrowUpToLine from 'lucide-react-native/icons/arrow-up-to-line';
@@ -44,15 +45,27 @@ export function AisleOrderScreen({ navigation }: ScreenProps<'AisleOrder'>) {
     item: string;
     index: number;
   }) {
-    const name = formatCategory(category);
+    const categoryName = formatCategory(category);
     const moves = [
-      { icon: ArrowUpToLine, label: `Move ${name} to the top`, targetIndex: 0 },
-      { icon: ArrowUp, label: `Move ${name} up`, targetIndex: index - 1 },
-      { icon: ArrowDown, label: `Move ${name} down`, targetIndex: index + 1 },
+      {
+        icon: ArrowUpToLine,
+        label: t`Move ${categoryName} to the top`,
+        targetIndex: 0,
+      },
+      {
+        icon: ArrowUp,
+        label: t`Move ${categoryName} up`,
+        targetIndex: index - 1,
+      },
+      {
+        icon: ArrowDown,
+        label: t`Move ${categoryName} down`,
+        targetIndex: index + 1,
+      },
     ];
     return (
       <ListRow
-        title={name}
+        title={categoryName}
         control={
           <View className="flex-row">
             {moves.map(({ icon, label, targetIndex }) => (
@@ -74,17 +87,18 @@ export function AisleOrderScreen({ navigation }: ScreenProps<'AisleOrder'>) {
   return (
     <StackScreen
       scrollable={false}
-      header={<StackHeader title="Aisle order" onBack={navigation.goBack} />}
-      footer={<Button label="Done" onPress={navigation.goBack} />}
+      header={<StackHeader title={t`Aisle order`} onBack={navigation.goBack} />}
+      footer={<Button label={t`Done`} onPress={navigation.goBack} />}
     >
       <ScreenList
         data={categories}
         renderItem={renderRow}
         keyExtractor={category => category}
         ListHeaderComponent={
-          <Text color="textSecondary" className="pb-2">
-            Put these in the order you walk your shop. Every list follows it.
-          </Text>
+          <Text
+            color="textSecondary"
+            className="pb-2"
+          >{t`Put these in the order you walk your shop. Every list follows it.`}</Text>
         }
       />
     </StackScreen>

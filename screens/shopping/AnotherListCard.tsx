@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import { View } from 'react-native';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
@@ -24,10 +25,9 @@ export function AnotherListCard() {
 
   async function prepareReceiptList() {
     const isAnotherShop = await dialog.confirm({
-      title: 'Is this receipt from another shop?',
-      message:
-        'It goes on a new list. What you’ve already confirmed is in your stock, so scanning the same shop would count it twice.',
-      confirmLabel: 'Scan for a new list',
+      title: t`Is this receipt from another shop?`,
+      message: t`It goes on a new list. What you’ve already confirmed is in your stock, so scanning the same shop would count it twice.`,
+      confirmLabel: t`Scan for a new list`,
     });
     return isAnotherShop && generateList();
   }
@@ -35,17 +35,17 @@ export function AnotherListCard() {
   return (
     <Card className="gap-3">
       <View>
-        <Text variant="bodyStrong">Shopping again this week?</Text>
+        <Text variant="bodyStrong">{t`Shopping again this week?`}</Text>
         <Text variant="caption" color="textSecondary">
           {extraStatus === 'available'
-            ? `${formatMoney(budget, currency)} of this week’s extra budget is left. Anything you don’t spend is saved.`
-            : 'Another list covers whatever your pantry still needs.'}
+            ? t`${{ amount: formatMoney(budget, currency) }} of this week’s extra budget is left. Anything you don’t spend is saved.`
+            : t`Another list covers whatever your pantry still needs.`}
         </Text>
       </View>
       <ScanReceiptRow prepareList={prepareReceiptList}>
         <Button
           variant="secondary"
-          label="Another list"
+          label={t`Another list`}
           onPress={runGenerateList}
         />
       </ScanReceiptRow>

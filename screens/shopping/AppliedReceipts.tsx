@@ -1,3 +1,4 @@
+import { plural, t } from '@lingui/core/macro';
 import ReceiptText from 'lucide-react-native/icons/receipt-text';
 import { createSelector } from 'reselect';
 import { IconTile } from '../../components/IconTile';
@@ -10,7 +11,7 @@ import {
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useAppSelector } from '../../hooks/useAppSelector';
 import { formatShortDate } from '../../i18n/dates';
-import { formatCount, formatMoney } from '../../i18n/numbers';
+import { formatMoney } from '../../i18n/numbers';
 import {
   selectCurrency,
   selectRecords,
@@ -23,6 +24,9 @@ const selectAppliedReceipts = createSelector([selectRecords], records => {
   const receipts = getOpenListReceipts(records);
   return receipts.length > 0 ? receipts : NO_RECEIPTS;
 });
+
+const formatAppliedCount = (lineCount: number) =>
+  plural(lineCount, { one: `# line applied`, other: `# lines applied` });
 
 /** The receipts that checked lines on the open list. Each reopens its review. */
 export function AppliedReceipts() {
@@ -37,10 +41,10 @@ export function AppliedReceipts() {
         <ListRow
           key={id}
           leading={<IconTile icon={ReceiptText} tone="primary" />}
-          title={`Receipt of ${formatShortDate(scannedOn, today)}`}
-          caption={`${formatCount(lines.filter(isOnOpenList).length, 'line')} applied`}
+          title={t`Receipt of ${{ date: formatShortDate(scannedOn, today) }}`}
+          caption={formatAppliedCount(lines.filter(isOnOpenList).length)}
           value={sumCheck ? formatMoney(sumCheck.total, currency) : undefined}
-          accessibilityHint="Change this receipt’s matches"
+          accessibilityHint={t`Change this receipt’s matches`}
           chevron
           onPress={() =>
             navigation.navigate('ReceiptMatches', { receiptId: id })

@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import { useMemo } from 'react';
 import { View } from 'react-native';
 import { Button } from '../../components/Button';
@@ -55,7 +56,7 @@ function buildRows(list: ShoppingList, currency: string): Row[] {
           title: line.name,
           caption: formatBoughtPacks(line),
           value: isFromReserve(line)
-            ? 'From reserve'
+            ? t`From reserve`
             : formatLineCost(line, currency),
         })),
     );
@@ -97,7 +98,7 @@ export function ConfirmedListView({ list }: { list: ShoppingList }) {
       footer={
         isPutAwayPending && (
           <Button
-            label="Put away"
+            label={t`Put away`}
             onPress={() => navigation.navigate('PutAway')}
           />
         )

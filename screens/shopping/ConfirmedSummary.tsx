@@ -1,12 +1,14 @@
+import { plural, t } from '@lingui/core/macro';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import { Notice } from '../../components/Notice';
 import { useToast } from '../../components/toast/useToast';
-import { formatCount, formatMoney } from '../../i18n/numbers';
+import { formatMoney } from '../../i18n/numbers';
 import { formatTotal } from '../../i18n/shoppingList';
 import type { ListTotals } from '../../domain/shopping/listTotals';
 import { useActions } from '../../hooks/useActions';
 import { useAppSelector } from '../../hooks/useAppSelector';
 import { useBusyAction } from '../../hooks/useBusyAction';
+import { joinCaptions } from '../../i18n/lists';
 import { selectHousehold, selectRecords } from '../../store/selectors/records';
 import { useIsCompactLayout } from '../../theme/layout';
 import { selectSavingsTarget } from '../../store/selectors/shopping';
@@ -26,20 +28,25 @@ export function ConfirmedSummary({ totals, isOffList }: ConfirmedSummaryProps) {
     if (await (isOffList ? undoPurchase() : undoConfirm())) {
       toast.showSuccess(
         isOffList
-          ? 'Purchase undone. Your stock is back as it was.'
-          : 'List reopened. Your stock is back as it was.',
+          ? t`Purchase undone. Your stock is back as it was.`
+          : t`List reopened. Your stock is back as it was.`,
       );
     }
   });
 
+  const itemCount = totals.checkedLineCount;
   const textLines = [
-    totals.checkedLineCount > 0
-      ? `${formatCount(totals.checkedLineCount, 'item')} bought · ${formatTotal(totals, currency)}`
-      : 'Nothing bought this time',
+    itemCount > 0
+      ? joinCaptions([
+          plural(itemCount, { one: `# item bought`, other: `# items bought` }),
+          formatTotal(totals, currency),
+        ])
+      : t`Nothing bought this time`,
   ];
   if (savingsTarget && savedBudget > 0) {
+    const amount = formatMoney(savedBudget, currency);
     textLines.push(
-      `${formatMoney(savedBudget, currency)} put aside for ${savingsTarget.name}`,
+      t`${amount} put aside for ${{ itemName: savingsTarget.name }}`,
     );
   }
 
@@ -48,9 +55,9 @@ export function ConfirmedSummary({ totals, isOffList }: ConfirmedSummaryProps) {
       prominent
       tone="primary"
       icon={isCompact ? undefined : CircleCheck}
-      title={isOffList ? 'Bought off the list' : 'List confirmed'}
+      title={isOffList ? t`Bought off the list` : t`List confirmed`}
       text={textLines.join('\n')}
-      action={canUndo ? { label: 'Undo', onPress: runUndo } : undefined}
+      action={canUndo ? { label: t`Undo`, onPress: runUndo } : undefined}
     />
   );
 }

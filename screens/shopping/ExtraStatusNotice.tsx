@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import Info from 'lucide-react-native/icons/info';
 import Sprout from 'lucide-react-native/icons/sprout';
 import Wallet from 'lucide-react-native/icons/wallet';
@@ -21,8 +22,8 @@ function StatusNotice() {
         <Notice
           tone="primary"
           icon={Sprout}
-          title="Everything you listed is stocked"
-          text="No extras needed. Your usual shop keeps it fresh."
+          title={t`Everything you listed is stocked`}
+          text={t`No extras needed. Your usual shop keeps it fresh.`}
         />
       );
     case 'noGoal':
@@ -30,8 +31,8 @@ function StatusNotice() {
         <Notice
           tone="neutral"
           icon={Info}
-          title="Nothing has a reserve goal yet"
-          text="An item gets one when it has a weekly use and keeps a reserve."
+          title={t`Nothing has a reserve goal yet`}
+          text={t`An item gets one when it has a weekly use and keeps a reserve.`}
         />
       );
     case 'paused':
@@ -39,8 +40,8 @@ function StatusNotice() {
         <Notice
           tone="neutral"
           icon={Info}
-          title="Extras are paused"
-          text="They start again when you stop living on your reserve."
+          title={t`Extras are paused`}
+          text={t`They start again when you stop living on your reserve.`}
         />
       );
     case 'zeroBudget':
@@ -48,10 +49,10 @@ function StatusNotice() {
         <Notice
           tone="neutral"
           icon={Wallet}
-          title="No extra budget"
-          text="Even a little each week grows your reserve."
+          title={t`No extra budget`}
+          text={t`Even a little each week grows your reserve.`}
           action={{
-            label: 'Set a budget',
+            label: t`Set a budget`,
             onPress: () => navigation.navigate('HouseholdEditor'),
           }}
         />
@@ -61,8 +62,8 @@ function StatusNotice() {
         <Notice
           tone="neutral"
           icon={Wallet}
-          title="This week’s extra budget is used"
-          text="It’s been spent or put aside, and starts again next week."
+          title={t`This week’s extra budget is used`}
+          text={t`It’s been spent or put aside, and starts again next week.`}
         />
       );
   }

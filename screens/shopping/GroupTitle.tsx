@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import { SectionTitle } from '../../components/SectionTitle';
 import { Text } from '../../components/Text';
 import { formatMoney } from '../../i18n/numbers';
@@ -6,9 +7,15 @@ import { useAppSelector } from '../../hooks/useAppSelector';
 import { selectCurrency } from '../../store/selectors/records';
 
 const COST_LABELS = {
-  regular: { describe: (cost: string) => `${cost} to pantry`, color: 'accent' },
-  extra: { describe: (cost: string) => `${cost} to reserve`, color: 'primary' },
-  oneOff: { describe: (cost: string) => cost, color: 'textSecondary' },
+  regular: {
+    describe: (amount: string) => t`${amount} to pantry`,
+    color: 'accent',
+  },
+  extra: {
+    describe: (amount: string) => t`${amount} to reserve`,
+    color: 'primary',
+  },
+  oneOff: { describe: (amount: string) => amount, color: 'textSecondary' },
 } as const;
 
 type GroupTitleProps = { group: ListSection; cost: number };

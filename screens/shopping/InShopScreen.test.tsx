@@ -39,12 +39,12 @@ test('one row checks an item’s regular and extra packs', async () => {
 test('an item’s two lines count as one', async () => {
   await openInShop();
   await press(/^Rice/, 'checkbox');
-  expect(screen.getByText('1 of 2 ticked')).toBeOnTheScreen();
+  expect(screen.getByText('1 of 2 checked')).toBeOnTheScreen();
 });
 
 test('checked lines can be hidden', async () => {
   await openInShop();
-  await press('Hide ticked');
+  await press('Hide checked');
   await press(/^Rice/, 'checkbox');
   expect(screen.getAllByRole('checkbox')).toHaveLength(1);
   expect(getAisleNames()).toEqual(['Dairy']);

@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import { memo, useState } from 'react';
 import { View } from 'react-native';
 import { Button } from '../../components/Button';
@@ -55,11 +56,11 @@ function NoRows() {
   return hasLines ? (
     <EmptyView
       illustration={<JarShelf />}
-      title="That’s everything"
-      text="Confirm once you’ve paid."
+      title={t`That’s everything`}
+      text={t`Confirm once you’ve paid.`}
     />
   ) : (
-    <EmptyView title="Nothing to buy" text="Tap + to add something." />
+    <EmptyView title={t`Nothing to buy`} text={t`Tap + to add something.`} />
   );
 }
 
@@ -107,7 +108,7 @@ export function InShopScreen({ navigation }: ScreenProps<'InShop'>) {
       scrollable={false}
       header={
         <StackHeader
-          title="In the shop"
+          title={t`In the shop`}
           onBack={navigation.goBack}
           action={
             hasOpenList && <ListActions selectSharedText={selectSharedText} />
@@ -121,8 +122,8 @@ export function InShopScreen({ navigation }: ScreenProps<'InShop'>) {
           )}
           <Button
             size="compact"
-            label="Confirm"
-            aria-label="Confirm purchases"
+            label={t`Confirm`}
+            aria-label={t`Confirm purchases`}
             className={isLargeText ? 'flex-1' : 'px-6'}
             disabled={!hasOpenList}
             onPress={confirmList}

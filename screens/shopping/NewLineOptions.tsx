@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import PackagePlus from 'lucide-react-native/icons/package-plus';
 import PenLine from 'lucide-react-native/icons/pen-line';
 import { useDialog } from '../../components/dialog/useDialog';
@@ -13,11 +14,6 @@ import { useAppSelector } from '../../hooks/useAppSelector';
 import { useBusyAction } from '../../hooks/useBusyAction';
 import { selectItems } from '../../store/selectors/records';
 import { nameTextSchema } from '../common/formSchemas';
-
-const KIND_ACTIONS = [
-  { value: 'food', label: 'Food', variant: 'secondary' },
-  { value: 'supply', label: 'Household supply' },
-] as const;
 
 type NewLineOptionsProps = {
   name: string;
@@ -43,7 +39,7 @@ export function NewLineOptions({
     const [issue] = nameTextSchema.safeParse(name).error?.issues ?? [];
     if (issue) return toast.showError(issue.message);
     if (!(await addOneOffLine(name))) return;
-    toast.showSuccess(`${name} is on your list`);
+    toast.showSuccess(t`${name} is on your list`);
     onOneOffAdded();
   });
 
@@ -51,8 +47,11 @@ export function NewLineOptions({
     const kind =
       findSuggestion(name)?.kind ??
       (await dialog.choose({
-        title: `Is “${name}” a food or a supply?`,
-        actions: KIND_ACTIONS,
+        title: t`Is “${name}” a food or a supply?`,
+        actions: [
+          { value: 'food', label: t`Food`, variant: 'secondary' },
+          { value: 'supply', label: t`Household supply` },
+        ] as const,
       }));
     if (kind === null) return;
     navigation.navigate('ItemEditor', {
@@ -67,15 +66,15 @@ export function NewLineOptions({
       <SettingsRow
         icon={PenLine}
         tone="accent"
-        title={`Add “${name}” as a one-off`}
-        caption="Just for this shop. It isn’t tracked."
+        title={t`Add “${name}” as a one-off`}
+        caption={t`Just for this shop. It isn’t tracked.`}
         onPress={addOneOff}
       />
       {!isTracked && (
         <SettingsRow
           icon={PackagePlus}
-          title="Add as a new item"
-          caption="Track it, and put it on this list."
+          title={t`Add as a new item`}
+          caption={t`Track it, and put it on this list.`}
           chevron
           onPress={openItemEditor}
         />

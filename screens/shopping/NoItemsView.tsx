@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import { View } from 'react-native';
 import { Button } from '../../components/Button';
 import { EmptyView } from '../../components/EmptyView';
@@ -13,11 +14,11 @@ export function NoItemsView() {
       <ReadOnlyBanner />
       <View className="grow justify-center">
         <EmptyView
-          title="Your list starts with your food"
-          text="Add what your family eats, and Putby writes each week’s list for you."
+          title={t`Your list starts with your food`}
+          text={t`Add what you eat, and Putby writes each week’s list for you.`}
         >
           <Button
-            label="Add food"
+            label={t`Add food`}
             onPress={() => navigation.navigate('AddItemMenu', { kind: 'food' })}
           />
         </EmptyView>

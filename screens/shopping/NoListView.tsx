@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import CalendarClock from 'lucide-react-native/icons/calendar-clock';
 import PackageOpen from 'lucide-react-native/icons/package-open';
 import { View } from 'react-native';
@@ -39,17 +40,14 @@ export function NoListView() {
   const generateList = useGenerateList();
   const [runGenerateList] = useBusyAction(generateList);
 
-  const extraText =
-    extraStatus === 'available'
-      ? `, then spends ${formatBudget(budget, currency)} on whatever is furthest from its reserve goal`
-      : '';
+  const amount = formatBudget(budget, currency);
 
   return (
     <TabScreen
       header={<ShoppingHeader />}
       footer={
         <ScanReceiptRow prepareList={generateList}>
-          <Button label="Generate list" onPress={runGenerateList} />
+          <Button label={t`Generate list`} onPress={runGenerateList} />
         </ScanReceiptRow>
       }
     >
@@ -58,9 +56,9 @@ export function NoListView() {
         <Notice
           tone="accent"
           icon={PackageOpen}
-          title="Your last shop isn’t put away"
+          title={t`Your last shop isn’t put away`}
           action={{
-            label: 'Put away',
+            label: t`Put away`,
             onPress: () => navigation.navigate('PutAway'),
           }}
         />
@@ -70,9 +68,12 @@ export function NoListView() {
           tone="warning"
           icon={CalendarClock}
           title={describeOverdueWeeks(overdueWeekCount)}
-          text="Catch up first, so your list knows what’s been eaten."
+          text={t`Catch up first, so your list knows what’s been eaten.`}
           action={{
-            label: 'Review',
+            label: t({
+              message: 'Review',
+              context: 'open the weeks that are not closed',
+            }),
             onPress: () => navigation.navigate('CloseWeek'),
           }}
         />
@@ -85,8 +86,12 @@ export function NoListView() {
               <JarShelf width={isShortWindow ? 120 : undefined} />
             )
           }
-          title="Ready for this week’s shop?"
-          text={`Putby lists the usual things you’re running low on${extraText}.`}
+          title={t`Ready for this week’s shop?`}
+          text={
+            extraStatus === 'available'
+              ? t`Putby lists the usual things you’re running low on, then spends ${amount} on whatever is furthest from its reserve goal.`
+              : t`Putby lists the usual things you’re running low on.`
+          }
         />
       </View>
     </TabScreen>

@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import Hourglass from 'lucide-react-native/icons/hourglass';
 import { Notice } from '../../components/Notice';
 import { useToast } from '../../components/toast/useToast';
@@ -16,7 +17,7 @@ export function OverspendNotice() {
   const overspend = useAppSelector(state => selectBudget(state).overspend);
   const [runClear] = useBusyAction(async () => {
     if (await clearOverspend()) {
-      toast.showSuccess('Cleared. It no longer comes out of your budget.');
+      toast.showSuccess(t`Cleared. It no longer comes out of your budget.`);
     }
   });
   if (overspend === 0) return null;
@@ -25,9 +26,12 @@ export function OverspendNotice() {
     <Notice
       tone="warning"
       icon={Hourglass}
-      title={`${formatMoney(overspend, currency)} spent ahead`}
-      text="It comes out of your weekly extra budget until it’s made up."
-      action={{ label: 'Clear', onPress: runClear }}
+      title={t`${{ amount: formatMoney(overspend, currency) }} spent ahead`}
+      text={t`It comes out of your weekly extra budget until it’s made up.`}
+      action={{
+        label: t({ message: 'Clear', context: 'remove an overspend' }),
+        onPress: runClear,
+      }}
     />
   );
 }

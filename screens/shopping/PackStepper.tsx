@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import { NumberStepper } from '../../components/NumberStepper';
 import { getSectionTitle } from '../../i18n/shoppingList';
 import { MAX_PACK_COUNT } from '../../domain/limits';
@@ -5,10 +6,11 @@ import {
   getLineKey,
   type ShoppingLine,
 } from '../../domain/shopping/shoppingLine';
+import { joinLabels } from '../../i18n/lists';
 
 /** Names the group too, because an item can have a line in each. */
 export function getLineLabel(line: ShoppingLine): string {
-  return `${line.name}, ${getSectionTitle(line.group)}`;
+  return joinLabels([line.name, getSectionTitle(line.group)]);
 }
 
 type PackStepperProps = {
@@ -21,7 +23,7 @@ export function PackStepper({ line, onChange }: PackStepperProps) {
     <NumberStepper
       // A recycled row must not keep the focus or the typed text of another line.
       key={getLineKey(line)}
-      label={`packs of ${getLineLabel(line)}`}
+      label={t`packs of ${{ lineLabel: getLineLabel(line) }}`}
       value={line.boughtPacks}
       max={Math.max(MAX_PACK_COUNT, line.packs)}
       onChange={onChange}

@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import CalendarClock from 'lucide-react-native/icons/calendar-clock';
 import { useState } from 'react';
 import { View } from 'react-native';
@@ -75,8 +76,10 @@ export function PutAwayScreen({ navigation }: ScreenProps<'PutAway'>) {
   return (
     <StackScreen
       scrollable={false}
-      header={<StackHeader title="Put away" onBack={navigation.goBack} />}
-      footer={<Button label="Done" busy={isSaving} onPress={finishPutAway} />}
+      header={<StackHeader title={t`Put away`} onBack={navigation.goBack} />}
+      footer={
+        <Button label={t`Done`} busy={isSaving} onPress={finishPutAway} />
+      }
     >
       <ScreenList
         data={content?.rows}
@@ -93,18 +96,19 @@ export function PutAwayScreen({ navigation }: ScreenProps<'PutAway'>) {
                 />
               )}
               {content.hasEarlierShop && (
-                <Text variant="caption" color="textSecondary">
-                  This includes earlier shopping that you haven’t put away yet.
-                </Text>
+                <Text
+                  variant="caption"
+                  color="textSecondary"
+                >{t`This includes earlier shopping that you haven’t put away yet.`}</Text>
               )}
               {overdueWeekCount > 0 && (
                 <Notice
                   tone="warning"
                   icon={CalendarClock}
                   title={describeOverdueWeeks(overdueWeekCount)}
-                  text="Catch up first, to see which old packs to swap."
+                  text={t`Catch up first, to see which old packs to swap.`}
                   action={{
-                    label: 'Catch up',
+                    label: t`Catch up`,
                     onPress: () => navigation.navigate('CloseWeek'),
                   }}
                 />
@@ -115,8 +119,8 @@ export function PutAwayScreen({ navigation }: ScreenProps<'PutAway'>) {
         ListEmptyComponent={
           <EmptyView
             illustration={<JarShelf />}
-            title="Nothing to put away"
-            text="Everything you bought is already in its place."
+            title={t`Nothing to put away`}
+            text={t`Everything you bought is already in its place.`}
           />
         }
       />

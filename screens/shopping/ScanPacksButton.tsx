@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import ScanBarcode from 'lucide-react-native/icons/scan-barcode';
 import { IconButton } from '../../components/IconButton';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
@@ -7,7 +8,7 @@ export function ScanPacksButton() {
   return (
     <IconButton
       icon={ScanBarcode}
-      label="Scan to tick"
+      label={t`Scan to tick`}
       onPress={() =>
         navigation.navigate('BarcodeCamera', { kind: 'food', checksList: true })
       }

@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import ScanText from 'lucide-react-native/icons/scan-text';
 import type { PropsWithChildren } from 'react';
 import { View } from 'react-native';
@@ -24,7 +25,7 @@ export function ScanReceiptRow({ prepareList, children }: ScanReceiptRowProps) {
   });
   const scanProps = {
     icon: ScanText,
-    label: 'Scan receipt',
+    label: t`Scan receipt`,
     onPress: openScanner,
   };
 

@@ -1,3 +1,4 @@
+import { msg, t } from '@lingui/core/macro';
 import { useState } from 'react';
 import { Button } from '../../components/Button';
 import { SheetPanel } from '../../components/SheetPanel';
@@ -16,8 +17,8 @@ import { DateField } from '../common/DateField';
 import { findShopDateError } from '../../domain/shopping/shopDate';
 
 const ERROR_MESSAGES = {
-  inFuture: 'Choose today or an earlier day.',
-  beforeList: 'That’s before you made this list. Choose a later day.',
+  inFuture: msg`Choose today or an earlier day.`,
+  beforeList: msg`That’s before you made this list. Choose a later day.`,
 };
 
 /** Confirms a list from an earlier week, with the date of its shop. */
@@ -45,10 +46,10 @@ export function ShopDateScreen({ navigation }: ScreenProps<'ShopDate'>) {
 
   return (
     <SheetPanel
-      title="When did you shop?"
+      title={t`When did you shop?`}
       caption={
         list
-          ? `This list is from the week of ${formatLongDate(list.weekStart, today)}.`
+          ? t`This list is from the week of ${{ date: formatLongDate(list.weekStart, today) }}.`
           : undefined
       }
       onClose={navigation.goBack}
@@ -56,8 +57,8 @@ export function ShopDateScreen({ navigation }: ScreenProps<'ShopDate'>) {
         <Button
           label={
             boughtOn === today
-              ? 'We shopped today'
-              : `We shopped on ${formatLongDate(boughtOn, today)}`
+              ? t`We shopped today`
+              : t`We shopped on ${{ date: formatLongDate(boughtOn, today) }}`
           }
           busy={isSaving}
           disabled={!!error}
@@ -66,10 +67,10 @@ export function ShopDateScreen({ navigation }: ScreenProps<'ShopDate'>) {
       }
     >
       <DateField
-        label="Day of the shop"
-        placeholder="Today"
-        hint="The shop counts for that day’s week."
-        error={error ? ERROR_MESSAGES[error] : undefined}
+        label={t`Day of the shop`}
+        placeholder={t`Today`}
+        hint={t`The shop counts for that day’s week.`}
+        error={error ? t(ERROR_MESSAGES[error]) : undefined}
         value={chosenDate}
         onChange={setChosenDate}
       />

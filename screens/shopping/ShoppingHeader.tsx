@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import type { ReactNode } from 'react';
 import { TabHeader } from '../../components/TabHeader';
 import { getWeekStart } from '../../domain/weeks/calendar';
@@ -20,11 +21,11 @@ const selectWeekStart = (state: AppState) =>
 
 export function ShoppingHeader({ actions }: { actions?: ReactNode }) {
   const isLargeText = useIsLargeText();
-  const dateText = formatLongDate(useAppSelector(selectWeekStart));
+  const date = formatLongDate(useAppSelector(selectWeekStart));
   return (
     <TabHeader
-      title="Shopping"
-      caption={isLargeText && actions ? dateText : `Week of ${dateText}`}
+      title={t`Shopping`}
+      caption={isLargeText && actions ? date : t`Week of ${date}`}
       actions={actions}
     />
   );

@@ -110,7 +110,7 @@ describe('an open list', () => {
     await openList();
     const names = getCheckboxNames();
     await press('Milk, Regular', 'checkbox');
-    expectText('1 of 3 ticked');
+    expectText('1 of 3 checked');
     expect(getCheckboxNames()).toEqual(names);
   });
 
@@ -118,7 +118,7 @@ describe('an open list', () => {
     await openList();
     await press('Milk, Regular', 'checkbox');
     await press('Milk, Regular', 'checkbox');
-    expectText('0 of 3 ticked');
+    expectText('0 of 3 checked');
   });
 
   test('checking a line renders no other row', async () => {
@@ -140,9 +140,9 @@ describe('an open list', () => {
   test('Tick all becomes Untick all', async () => {
     await openList();
     await press('Tick all');
-    expectText('3 of 3 ticked');
+    expectText('3 of 3 checked');
     await press('Untick all');
-    expectText('0 of 3 ticked');
+    expectText('0 of 3 checked');
   });
 
   test('the budget follows the bought packs', async () => {
@@ -162,7 +162,7 @@ describe('an open list', () => {
       },
     });
     await press('Update list');
-    expectText('3 of 4 ticked');
+    expectText('3 of 4 checked');
     expectNoText('Update list');
   });
 
@@ -296,7 +296,7 @@ describe('prices', () => {
     await openList(UNPRICED);
     expectText('1 item skipped: no price');
     expectText('Total at least $2.00');
-    expectText('0 of 2 ticked · 1 price missing');
+    expectText('0 of 2 checked · 1 price missing');
   });
 
   test('a price typed on the list adds the skipped extra', async () => {
@@ -359,8 +359,8 @@ describe('confirming', () => {
     const app = await openList();
     await press('Milk, Regular', 'checkbox');
     await press('Confirm purchases');
-    expectText('2 items not ticked');
-    await press('Confirm 1 ticked item');
+    expectText('2 items not checked');
+    await press('Confirm 1 checked item');
     expect((await app.readItem('Milk')).pantryQty).toBe(1);
     expect((await app.readItem('Rice')).pantryQty).toBe(0);
   });
@@ -386,7 +386,7 @@ describe('confirming', () => {
     services.storage.shouldFail = method => method === 'setMany';
     await press('Confirm purchases');
     expectText(/That change wasn’t saved/);
-    expectText('3 of 3 ticked');
+    expectText('3 of 3 checked');
   });
 
   test('a confirmed list shows what was bought and offers Put away', async () => {
@@ -400,7 +400,7 @@ describe('confirming', () => {
   test('Undo reopens the list and restores the stock', async () => {
     const app = await openShopping(confirmed);
     await press('Undo');
-    expectText('3 of 3 ticked');
+    expectText('3 of 3 checked');
     expect((await app.readItem('Rice')).reserveQty).toBe(0);
   });
 

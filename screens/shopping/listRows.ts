@@ -36,18 +36,24 @@ export function createAisleRows(aisles: readonly Aisle[]): LineListRow[] {
   );
 }
 
-function hasSameKeys(
-  left: readonly { key: string }[],
-  right: readonly { key: string }[],
+type RowIdentity = { key: string; title?: string };
+
+/** Titles are compared too, because they change with the locale. */
+function hasSameRows(
+  left: readonly RowIdentity[],
+  right: readonly RowIdentity[],
 ) {
   return (
     left.length === right.length &&
-    left.every((row, index) => row.key === right[index]?.key)
+    left.every(
+      (row, index) =>
+        row.key === right[index]?.key && row.title === right[index]?.title,
+    )
   );
 }
 
-/** Selector options that keep the previous rows while their keys are the same, so that the list does not render again. */
+/** Selector options that keep the previous rows while they are the same, so that the list does not render again. */
 export const STABLE_ROW_OPTIONS = {
   memoize: lruMemoize,
-  memoizeOptions: { resultEqualityCheck: hasSameKeys },
+  memoizeOptions: { resultEqualityCheck: hasSameRows },
 };

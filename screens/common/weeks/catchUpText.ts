@@ -1,7 +1,9 @@
-import { formatCount } from '../../../i18n/numbers';
+import { plural } from '@lingui/core/macro';
 
 export function describeOverdueWeeks(weekCount: number): string {
-  return weekCount === 1
-    ? 'Last week isn’t closed yet'
-    : `${formatCount(weekCount, 'week')} aren’t closed yet`;
+  return plural(weekCount, {
+    1: `Last week isn’t closed yet`,
+    one: `# week isn’t closed yet`,
+    other: `# weeks aren’t closed yet`,
+  });
 }

@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import { memo } from 'react';
 import { CheckRow } from '../../../components/CheckRow';
@@ -22,7 +23,7 @@ function EditButton({ name, onPress }: { name: string; onPress: () => void }) {
     <IconButton
       icon={Ellipsis}
       variant="plain"
-      label={`Change ${name}`}
+      label={t`Change ${{ itemName: name }}`}
       onPress={onPress}
     />
   );

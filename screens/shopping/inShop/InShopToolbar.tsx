@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import ArrowUpDown from 'lucide-react-native/icons/arrow-up-down';
 import Eye from 'lucide-react-native/icons/eye';
 import EyeOff from 'lucide-react-native/icons/eye-off';
@@ -26,7 +27,7 @@ export function InShopToolbar() {
             variant="text"
             size="compact"
             icon={isCompact ? undefined : visibilityIcon}
-            label={hidesCheckedLines ? 'Show ticked' : 'Hide ticked'}
+            label={hidesCheckedLines ? t`Show checked` : t`Hide checked`}
             onPress={() =>
               void updatePreferences({ hidesCheckedLines: !hidesCheckedLines })
             }
@@ -35,7 +36,7 @@ export function InShopToolbar() {
             variant="text"
             size="compact"
             icon={isCompact ? undefined : ArrowUpDown}
-            label="Aisle order"
+            label={t`Aisle order`}
             onPress={() => navigation.navigate('AisleOrder')}
           />
         </View>

@@ -2,6 +2,7 @@ import { createSelector } from 'reselect';
 import { createSection } from '../../../domain/common/sections';
 import { arrangeForShop, countShopRows } from '../../../domain/shopping/aisles';
 import { getSectionTitle } from '../../../i18n/shoppingList';
+import { getLocale } from '../../../i18n/locale';
 import type { AppState } from '../../../store/AppState';
 import { selectPreferences } from '../../../store/selectors/records';
 import {
@@ -32,7 +33,7 @@ function createTitledSection(key: 'oneOff' | 'reserve', rows: LineListRow[]) {
 }
 
 export const selectInShopRows = createSelector(
-  [selectShopLayout],
+  [selectShopLayout, getLocale],
   ({ aisles, oneOffLines, reserveLines }): LineListRow[] => [
     ...createAisleRows(aisles),
     ...createTitledSection('oneOff', oneOffLines.map(createOneOffRow)),

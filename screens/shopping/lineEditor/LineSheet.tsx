@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useForm } from 'react-hook-form';
 import { Button } from '../../../components/Button';
@@ -69,7 +70,7 @@ export function LineSheet({ item, lines, onClose }: LineSheetProps) {
       isDirty={isDirty}
       isSaving={isSaving}
       onSave={savePack}
-      removeLabel="Remove from list"
+      removeLabel={t`Remove from list`}
       onRemove={() => requestRemoval(line.name, lines.map(getLineKey))}
       onClose={onClose}
     >
@@ -100,7 +101,7 @@ export function LineSheet({ item, lines, onClose }: LineSheetProps) {
         <Button
           variant="secondary"
           size="compact"
-          label="Take from reserve instead"
+          label={t`Take from reserve instead`}
           onPress={chooseReserve}
         />
       )}

@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useForm } from 'react-hook-form';
 import { z } from 'zod';
@@ -46,8 +47,8 @@ export function OneOffSheet({ line, onClose }: OneOffSheetProps) {
   const [removeLine] = useBusyAction(async () => {
     if (!(await removeOneOffLine(line.id))) return;
     onClose();
-    toast.showSuccess(`${line.name} removed`, {
-      label: 'Undo',
+    toast.showSuccess(t`${{ itemName: line.name }} removed`, {
+      label: t`Undo`,
       onPress: () => void addOneOffLine(line.name, line.price),
     });
   });
@@ -55,20 +56,20 @@ export function OneOffSheet({ line, onClose }: OneOffSheetProps) {
   return (
     <EditorSheet
       title={line.name}
-      caption="A one-off. It isn’t added to your stock."
+      caption={t`A one-off. It isn’t added to your stock.`}
       isDirty={formState.isDirty}
       isSaving={isSaving}
       onSave={saveLine}
-      removeLabel="Remove from list"
+      removeLabel={t`Remove from list`}
       onRemove={removeLine}
       onClose={onClose}
     >
-      <FormTextField control={control} name="name" label="Name" />
+      <FormTextField control={control} name="name" label={t`Name`} />
       <FormDecimalField
         control={control}
         name="price"
-        label="Price"
-        placeholder="Optional"
+        label={t`Price`}
+        placeholder={t`Optional`}
         prefix={getCurrencySymbol(currency)}
         onSubmitEditing={() => saveLine()}
       />

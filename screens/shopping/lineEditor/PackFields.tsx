@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import { type UseFormReturn, useWatch } from 'react-hook-form';
 import { z } from 'zod';
 import { ChoiceChips } from '../../../components/ChoiceChips';
@@ -63,7 +64,7 @@ export function PackFields({ form, item, unit, onSubmit }: PackFieldsProps) {
     <>
       {sizeOptions.length > 1 && (
         <ChoiceChips
-          label="Known sizes"
+          label={t`Known sizes`}
           options={sizeOptions}
           value={size}
           onChange={chooseSize}
@@ -73,13 +74,13 @@ export function PackFields({ form, item, unit, onSubmit }: PackFieldsProps) {
         <FormDecimalField
           control={control}
           name="packSize"
-          label="Size bought"
+          label={t`Size bought`}
           suffix={inflectUnit(size, unit)}
         />
         <FormDecimalField
           control={control}
           name="packPrice"
-          label="Price per pack"
+          label={t`Price per pack`}
           hint={
             size > 0
               ? formatUnitPrice({ size, price }, unit, currency)
@@ -91,8 +92,8 @@ export function PackFields({ form, item, unit, onSubmit }: PackFieldsProps) {
       </FieldRow>
       <Text variant="caption" color="textSecondary">
         {findPackBySize(item, size, unit)
-          ? 'Putby remembers the price of this size.'
-          : 'This size is for this list only.'}
+          ? t`Putby remembers the price of this size.`
+          : t`This size is for this list only.`}
       </Text>
     </>
   );

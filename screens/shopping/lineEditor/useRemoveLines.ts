@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import { useDialog } from '../../../components/dialog/useDialog';
 import { useActions } from '../../../hooks/useActions';
 import { useBusyAction } from '../../../hooks/useBusyAction';
@@ -7,11 +8,11 @@ export function useRemoveLines(onRemoved?: () => void) {
   const { removeLine } = useActions();
   const dialog = useDialog();
   const [requestRemoval] = useBusyAction(
-    async (name: string, lineKeys: readonly string[]) => {
+    async (itemName: string, lineKeys: readonly string[]) => {
       const isConfirmed = await dialog.confirm({
-        title: `Remove ${name} from this list?`,
-        message: 'Putby keeps tracking it, and you can add it back with +.',
-        confirmLabel: 'Remove',
+        title: t`Remove ${itemName} from this list?`,
+        message: t`Putby keeps tracking it, and you can add it back with +.`,
+        confirmLabel: t`Remove`,
         destructive: true,
       });
       if (isConfirmed && (await removeLine(lineKeys))) onRemoved?.();

@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import { View } from 'react-native';
 import { Badge } from '../../../components/Badge';
 import { Card } from '../../../components/Card';
@@ -21,26 +22,34 @@ export function BudgetCard() {
   const remainingBudget = subtractDecimals(available, usedBudget);
   const isOver = remainingBudget < 0;
   const tone = isOver ? 'danger' : 'primary';
-  const difference = formatMoney(Math.abs(remainingBudget), currency);
+  const amount = formatMoney(Math.abs(remainingBudget), currency);
 
   return (
     <Card className="gap-2.5">
       <View accessible className="gap-2.5">
         <View className="flex-row flex-wrap items-center justify-between gap-x-3 gap-y-1">
           <View className="shrink">
-            <Text variant="caption" color="textSecondary">
-              Extra budget used
-            </Text>
+            <Text
+              variant="caption"
+              color="textSecondary"
+            >{t`Extra budget used`}</Text>
             <View className="flex-row flex-wrap items-baseline gap-x-1.5">
               <Text variant="figure">{formatMoney(usedBudget, currency)}</Text>
               <Text variant="caption" color="textSecondary">
-                {`of ${formatBudget(available, currency)}`}
+                {t({
+                  message: `of ${{ budget: formatBudget(available, currency) }}`,
+                  comment: 'Follows the amount used: $12.50 of $20',
+                })}
               </Text>
             </View>
           </View>
           <Badge
             tone={tone}
-            label={isOver ? `${difference} over` : `${difference} left`}
+            label={
+              isOver
+                ? t({ message: `${amount} over`, context: 'budget' })
+                : t({ message: `${amount} left`, context: 'budget' })
+            }
           />
         </View>
         <ProgressBar
@@ -50,12 +59,12 @@ export function BudgetCard() {
         />
         {usedSavings > 0 && (
           <Text variant="caption" color="textSecondary">
-            {`Plus ${formatMoney(usedSavings, currency)} from your savings`}
+            {t`Plus ${{ amount: formatMoney(usedSavings, currency) }} from your savings`}
           </Text>
         )}
         {returnedSavings > 0 && (
           <Text variant="caption" color="textSecondary">
-            {`Includes ${formatMoney(returnedSavings, currency)} that you haven’t spent yet`}
+            {t`Includes ${{ amount: formatMoney(returnedSavings, currency) }} that you haven’t spent yet`}
           </Text>
         )}
       </View>

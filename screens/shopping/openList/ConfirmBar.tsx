@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import CheckCheck from 'lucide-react-native/icons/check-check';
 import { View } from 'react-native';
 import { Button } from '../../../components/Button';
@@ -26,7 +27,7 @@ export function ConfirmBar() {
     state =>
       selectListTotals(state)?.checkedLineCount === selectLineCount(state),
   );
-  const confirmLabel = hasLines ? 'Confirm purchases' : 'Confirm list';
+  const confirmLabel = hasLines ? t`Confirm purchases` : t`Confirm list`;
 
   return (
     <>
@@ -37,14 +38,14 @@ export function ConfirmBar() {
             variant="text"
             size="compact"
             icon={CheckCheck}
-            label={isAllChecked ? 'Untick all' : 'Tick all'}
+            label={isAllChecked ? t`Untick all` : t`Tick all`}
             onPress={() => void setAllLinesChecked(!isAllChecked)}
           />
         </View>
       )}
       <ScanReceiptRow>
         <Button
-          label={isLargeText ? 'Confirm' : confirmLabel}
+          label={isLargeText ? t`Confirm` : confirmLabel}
           aria-label={confirmLabel}
           onPress={confirmList}
         />

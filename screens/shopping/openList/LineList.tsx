@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import { memo, useState } from 'react';
 import { View } from 'react-native';
 import { Button } from '../../../components/Button';
@@ -33,14 +34,16 @@ function LineListFooter() {
   return (
     <View className="items-center gap-1 pt-4">
       {hasLines && (
-        <Text variant="caption" color="textSecondary" className="text-center">
-          Tap a name to change its size or price, or remove it.
-        </Text>
+        <Text
+          variant="caption"
+          color="textSecondary"
+          className="text-center"
+        >{t`Tap a name to change its size or price, or remove it.`}</Text>
       )}
       <Button
         variant="dangerText"
         size="compact"
-        label="Discard list"
+        label={t`Discard list`}
         onPress={discardList}
       />
     </View>

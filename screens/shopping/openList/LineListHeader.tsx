@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import CalendarClock from 'lucide-react-native/icons/calendar-clock';
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import ShoppingCart from 'lucide-react-native/icons/shopping-cart';
@@ -45,11 +46,11 @@ function NothingToBuy() {
   return (
     <EmptyView
       illustration={<JarShelf width={180} />}
-      title="Nothing to buy"
+      title={t`Nothing to buy`}
       text={
         savingsTarget && budget > 0
-          ? `Whatever is left of this week’s ${formatBudget(budget, currency)} is put aside for ${savingsTarget.name} when you close the week.`
-          : 'Tap + to add something, or confirm the list and you’re done for now.'
+          ? t`Whatever is left of this week’s ${{ amount: formatBudget(budget, currency) }} is put aside for ${{ itemName: savingsTarget.name }} when you close the week.`
+          : t`Tap + to add something, or confirm the list and you’re done for now.`
       }
     />
   );
@@ -74,18 +75,18 @@ export function LineListHeader() {
         <Notice
           tone="warning"
           icon={CalendarClock}
-          title="This list is from an earlier week"
-          text="Confirm what you bought, or start again for this week."
-          action={{ label: 'Start again', onPress: discardList }}
+          title={t`This list is from an earlier week`}
+          text={t`Confirm what you bought, or start again for this week.`}
+          action={{ label: t`Start again`, onPress: discardList }}
         />
       )}
       {isOutdated && !isFromEarlierWeek && (
         <Notice
           tone="warning"
           icon={RefreshCw}
-          title="Things have changed"
-          text="Updating keeps your ticks and amounts."
-          action={{ label: 'Update list', onPress: () => void updateList() }}
+          title={t`Things have changed`}
+          text={t`Updating keeps your check marks and amounts.`}
+          action={{ label: t`Update list`, onPress: () => void updateList() }}
         />
       )}
       {hasBudgetFigures ? <BudgetCard /> : <ExtraStatusNotice />}
@@ -97,7 +98,7 @@ export function LineListHeader() {
               variant="secondary"
               size="compact"
               icon={ShoppingCart}
-              label="In the shop"
+              label={t`In the shop`}
               onPress={() => navigation.navigate('InShop')}
             />
           </View>

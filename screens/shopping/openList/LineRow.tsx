@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import { memo, useCallback } from 'react';
 import { Badge } from '../../../components/Badge';
 import { Checkbox } from '../../../components/Checkbox';
@@ -25,6 +26,7 @@ import { useRemoveLines } from '../lineEditor/useRemoveLines';
 import { getLineLabel, PackStepper } from '../PackStepper';
 import type { Budget } from '../../../domain/shopping/budget';
 import { isPaidFromSavings } from '../../../domain/shopping/listTotals';
+import { joinCaptions } from '../../../i18n/lists';
 import {
   selectBudget,
   selectLinesByKey,
@@ -39,12 +41,14 @@ function describeCoverageGain(
   const before = line.group === 'extra' ? getCoverage(item, household) : null;
   if (before === null) return null;
   const after = getCoverage(item, household, getLineQuantity(line, item));
-  return `${formatPercent(before)} → ${formatPercent(after)} of goal`;
+  const percentBefore = formatPercent(before);
+  const percentAfter = formatPercent(after);
+  return t`${percentBefore} → ${percentAfter} of goal`;
 }
 
 function getBadgeLabel(line: ShoppingLine, budget: Budget): string | null {
-  if (!hasPrice(line)) return 'Add price';
-  return isPaidFromSavings(line, budget) ? 'From savings' : null;
+  if (!hasPrice(line)) return t`Add price`;
+  return isPaidFromSavings(line, budget) ? t`From savings` : null;
 }
 
 type LineRowProps = {
@@ -69,9 +73,9 @@ function ReserveLineRow({ line }: { line: ShoppingLine }) {
     <ListRow
       title={line.name}
       struckThrough={line.checked}
-      badge={<Badge label="Take from reserve" />}
-      caption={`${formatBoughtPacks(line)} · You have spare`}
-      accessibilityHint="Remove from the list"
+      badge={<Badge label={t`Take from reserve`} />}
+      caption={joinCaptions([formatBoughtPacks(line), t`You have spare`])}
+      accessibilityHint={t`Remove from the list`}
       onPress={() => requestRemoval(line.name, [getLineKey(line)])}
       leadingControl={<LineCheckbox line={line} />}
       control={<BuyInsteadButton line={line} />}
@@ -100,7 +104,10 @@ export const LineRow = memo(function LineRow({
 
   const badgeLabel = getBadgeLabel(line, budget);
   const caption = [
-    `${formatBoughtPacks(line)} · ${formatLineCost(line, household.currency)}`,
+    joinCaptions([
+      formatBoughtPacks(line),
+      formatLineCost(line, household.currency),
+    ]),
     describeCoverageGain(line, item, household),
   ]
     .filter(Boolean)
@@ -112,7 +119,7 @@ export const LineRow = memo(function LineRow({
       struckThrough={line.checked}
       badge={badgeLabel && <Badge tone="warning" label={badgeLabel} />}
       caption={caption}
-      accessibilityHint="Change the size or price, or remove from the list"
+      accessibilityHint={t`Change the size or price, or remove from the list`}
       onPress={() => onEdit({ lineKeys: [lineKey] })}
       leadingControl={<LineCheckbox line={line} />}
       control={<PackStepper line={line} onChange={changePackCount} />}

@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import Plus from 'lucide-react-native/icons/plus';
 import Share from 'lucide-react-native/icons/share';
 import { View } from 'react-native';
@@ -27,19 +28,19 @@ export function ListActions({ selectSharedText }: ListActionsProps) {
     try {
       await services.files.shareText(text);
     } catch {
-      toast.showError('The list couldn’t be shared. Try again.');
+      toast.showError(t`The list couldn’t be shared. Try again.`);
     }
   });
 
   return (
     <View className="flex-row gap-2">
       {hasLines && (
-        <IconButton icon={Share} label="Share list" onPress={shareList} />
+        <IconButton icon={Share} label={t`Share list`} onPress={shareList} />
       )}
       <IconButton
         icon={Plus}
         variant="primary"
-        label="Add to list"
+        label={t`Add to list`}
         onPress={() => navigation.navigate('AddListLine')}
       />
     </View>

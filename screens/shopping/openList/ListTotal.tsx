@@ -1,9 +1,11 @@
+import { plural } from '@lingui/core/macro';
 import { View } from 'react-native';
 import { Text } from '../../../components/Text';
 import { formatNumber } from '../../../i18n/numbers';
 import { formatTotal, formatUnpricedCount } from '../../../i18n/shoppingList';
 import { useAppSelector } from '../../../hooks/useAppSelector';
 import type { ListTotals } from '../../../domain/shopping/listTotals';
+import { joinCaptions } from '../../../i18n/lists';
 import type { AppState } from '../../../store/AppState';
 import { selectCurrency } from '../../../store/selectors/records';
 import { selectListTotals } from '../../../store/selectors/shopping';
@@ -25,15 +27,20 @@ export function ListTotal({
   const totals = useAppSelector(selectListTotals);
   if (!totals || !counts) return null;
 
-  const captionParts = [
-    `${formatNumber(counts.checkedLineCount)} of ${formatNumber(counts.lineCount)} ticked`,
+  const { checkedLineCount, lineCount } = counts;
+  const totalCount = formatNumber(lineCount);
+  const caption = joinCaptions([
+    plural(checkedLineCount, {
+      one: `# of ${totalCount} checked`,
+      other: `# of ${totalCount} checked`,
+    }),
     formatUnpricedCount(totals),
-  ];
+  ]);
   return (
     <View accessible className={className}>
       <Text variant="bodyStrong">{formatTotal(totals, currency)}</Text>
       <Text variant="caption" color="textSecondary">
-        {captionParts.filter(Boolean).join(' · ')}
+        {caption}
       </Text>
     </View>
   );

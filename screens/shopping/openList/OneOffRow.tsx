@@ -1,9 +1,11 @@
+import { t } from '@lingui/core/macro';
 import { memo } from 'react';
 import { Checkbox } from '../../../components/Checkbox';
 import { ListRow } from '../../../components/ListRow';
 import { useActions } from '../../../hooks/useActions';
 import { useAppSelector } from '../../../hooks/useAppSelector';
 import { formatOneOffPrice } from '../../../i18n/shoppingList';
+import { joinLabels } from '../../../i18n/lists';
 import { selectCurrency } from '../../../store/selectors/records';
 import type { EditTarget } from '../lineEditor/LineEditor';
 import { useOneOffLine } from '../useLines';
@@ -24,11 +26,11 @@ export const OneOffRow = memo(function OneOffRow({
       title={line.name}
       struckThrough={line.checked}
       valueCaption={formatOneOffPrice(line, currency)}
-      accessibilityHint="Change the name or price, or remove from the list"
+      accessibilityHint={t`Change the name or price, or remove from the list`}
       onPress={() => onEdit({ oneOffId: lineId })}
       leadingControl={
         <Checkbox
-          label={`${line.name}, One-off`}
+          label={joinLabels([line.name, t`One-off`])}
           checked={line.checked}
           onChange={checked => void updateOneOffLine(lineId, { checked })}
         />

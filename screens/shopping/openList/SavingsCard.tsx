@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import PiggyBank from 'lucide-react-native/icons/piggy-bank';
 import { useDialog } from '../../../components/dialog/useDialog';
 import { Notice } from '../../../components/Notice';
@@ -19,42 +20,47 @@ export function SavingsCard({ target }: { target: Item }) {
   const dialog = useDialog();
   const toast = useToast();
   const { currency, savedBudget } = useAppSelector(selectHousehold);
-  const amount = useAppSelector(state => {
+  const saveUpAmount = useAppSelector(state => {
     const list = selectOpenList(state);
     return list ? getSaveUpAmount(list, selectBudget(state)) : 0;
   });
 
+  const itemName = target.name;
+
   const [requestSaveUp] = useBusyAction(async () => {
-    const amountText = formatMoney(amount, currency);
+    const amount = formatMoney(saveUpAmount, currency);
     const isConfirmed = await dialog.confirm({
-      title: `Save up for ${target.name}?`,
-      message: `This week’s ${amountText} goes into your savings, and the extras you haven’t ticked come off the list. A pack is added once there’s enough.`,
-      confirmLabel: `Put ${amountText} aside`,
+      title: t`Save up for ${itemName}?`,
+      message: t`This week’s ${amount} goes into your savings, and the extras you haven’t checked come off the list. A pack is added once there’s enough.`,
+      confirmLabel: t`Put ${amount} aside`,
     });
     if (isConfirmed && (await saveUp())) {
-      toast.showSuccess(`${amountText} put aside`);
+      toast.showSuccess(t`${amount} put aside`);
     }
   });
 
   const isCovered = savedBudget >= target.packPrice;
 
   function describeSavings() {
-    if (savedBudget === 0) return 'That’s more than a week’s extra budget';
-    const savedText = `${formatMoney(savedBudget, currency)} put aside`;
+    if (savedBudget === 0) return t`That’s more than a week’s extra budget`;
+    const amount = formatMoney(savedBudget, currency);
     return isCovered
-      ? `${savedText}, enough for a pack`
-      : `${savedText} so far`;
+      ? t`${amount} put aside, enough for a pack`
+      : t`${amount} put aside so far`;
   }
 
   return (
     <Notice
       tone="warning"
       icon={PiggyBank}
-      title={`${target.name} costs ${formatMoney(target.packPrice, currency)}`}
+      title={t`${itemName} costs ${{ price: formatMoney(target.packPrice, currency) }}`}
       text={describeSavings()}
       action={
-        !isCovered && amount > 0
-          ? { label: 'Save up', onPress: requestSaveUp }
+        !isCovered && saveUpAmount > 0
+          ? {
+              label: t({ message: 'Save up', context: 'put money aside' }),
+              onPress: requestSaveUp,
+            }
           : undefined
       }
       className="mt-3"

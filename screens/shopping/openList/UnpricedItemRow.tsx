@@ -1,3 +1,4 @@
+import { plural, t } from '@lingui/core/macro';
 import Check from 'lucide-react-native/icons/check';
 import Tag from 'lucide-react-native/icons/tag';
 import { memo, useEffect, useRef, useState } from 'react';
@@ -6,17 +7,14 @@ import { IconButton } from '../../../components/IconButton';
 import { Notice } from '../../../components/Notice';
 import { TextField } from '../../../components/TextField';
 import { useToast } from '../../../components/toast/useToast';
-import {
-  formatCount,
-  formatMoney,
-  getCurrencySymbol,
-} from '../../../i18n/numbers';
+import { formatMoney, getCurrencySymbol } from '../../../i18n/numbers';
 import { formatPack } from '../../../i18n/shoppingList';
 import type { Item } from '../../../domain/items/item';
 import { MAX_PRICE } from '../../../domain/limits';
 import { useActions } from '../../../hooks/useActions';
 import { useAppSelector } from '../../../hooks/useAppSelector';
 import { useBusyAction } from '../../../hooks/useBusyAction';
+import { joinCaptions } from '../../../i18n/lists';
 import { selectCurrency } from '../../../store/selectors/records';
 import { readNumberText } from '../../common/formSchemas';
 
@@ -25,8 +23,11 @@ export function UnpricedHeading({ itemCount }: { itemCount: number }) {
     <Notice
       tone="warning"
       icon={Tag}
-      title={`${formatCount(itemCount, 'item')} skipped: no price`}
-      text="Type what a pack costs and it can join your reserve extras."
+      title={plural(itemCount, {
+        one: `# item skipped: no price`,
+        other: `# items skipped: no price`,
+      })}
+      text={t`Type what a pack costs and it can join your reserve extras.`}
       className="mt-3"
     />
   );
@@ -50,6 +51,7 @@ export const UnpricedItemRow = memo(function UnpricedItemRow({
   const toast = useToast();
   const currency = useAppSelector(selectCurrency);
   const [text, setText] = useState(drafts.get(item.id) ?? '');
+  const itemName = item.name;
   const isBlank = text.trim() === '';
   const [error, setError] = useState(() =>
     isBlank ? undefined : readPrice(text).error,
@@ -64,8 +66,8 @@ export const UnpricedItemRow = memo(function UnpricedItemRow({
     if (price.error !== undefined) return;
     if (await setItemPrice(item.id, price.value)) {
       drafts.delete(item.id);
-      const priceText = formatMoney(price.value, currency);
-      toast.showSuccess(`${item.name} is now ${priceText} a pack`);
+      const amount = formatMoney(price.value, currency);
+      toast.showSuccess(t`${itemName} is now ${amount} a pack`);
     }
   });
 
@@ -82,9 +84,9 @@ export const UnpricedItemRow = memo(function UnpricedItemRow({
   return (
     <View className="pt-3">
       <TextField
-        label={`${item.name} · ${formatPack(item)}`}
+        label={joinCaptions([itemName, formatPack(item)])}
         labelColor="textPrimary"
-        aria-label={`Price of ${item.name}`}
+        aria-label={t`Price of ${itemName}`}
         prefix={getCurrencySymbol(currency)}
         keyboardType="decimal-pad"
         value={text}
@@ -96,7 +98,7 @@ export const UnpricedItemRow = memo(function UnpricedItemRow({
             <IconButton
               icon={Check}
               variant="plain"
-              label={`Save price of ${item.name}`}
+              label={t`Save price of ${itemName}`}
               onPress={() => savePrice(text)}
             />
           )

@@ -9,6 +9,7 @@ import {
   selectUnpricedItems,
 } from '../../../store/selectors/shopping';
 import type { ListSection } from '../../../i18n/shoppingList';
+import { getLocale } from '../../../i18n/locale';
 import {
   createAisleRows,
   createOneOffRow,
@@ -24,7 +25,7 @@ export type OpenListRow =
   | { type: 'unpricedItem'; key: string; item: Item };
 
 const selectRegularRows = createSelector(
-  [selectAisles],
+  [selectAisles, getLocale],
   aisles =>
     createAisleRows(filterAisles(aisles, line => line.group === 'regular')),
   STABLE_ROW_OPTIONS,

@@ -1,5 +1,5 @@
+import { plural, t } from '@lingui/core/macro';
 import { useDialog } from '../../../components/dialog/useDialog';
-import { formatCount } from '../../../i18n/numbers';
 import { getPurchasedLines } from '../../../domain/shopping/listTotals';
 import { getOpenList } from '../../../domain/shopping/listOperations';
 import { useAppEnvironment } from '../../../hooks/AppContext';
@@ -10,29 +10,39 @@ import {
 } from '../../../store/selectors/records';
 import { selectIsListFromEarlierWeek } from '../../../store/selectors/shopping';
 
-const CHECK_ALL_ACTION = {
-  value: 'all',
-  label: 'Tick all and confirm',
-} as const;
-
 function buildQuestion(checkedCount: number, uncheckedCount: number) {
+  const checkAllAction = {
+    value: 'all',
+    label: t`Tick all and confirm`,
+  } as const;
   if (checkedCount === 0) {
     return {
-      title: 'Nothing is ticked yet',
-      message: 'Only ticked items are added to your stock.',
+      title: t`Nothing is checked yet`,
+      message: t`Only checked items are added to your stock.`,
       actions: [
-        CHECK_ALL_ACTION,
-        { value: 'checked', label: 'I bought nothing' },
+        checkAllAction,
+        { value: 'checked', label: t`I bought nothing` },
       ],
     } as const;
   }
-  const checkedText = formatCount(checkedCount, 'ticked item');
   return {
-    title: `${formatCount(uncheckedCount, 'item')} not ticked`,
-    message: `Only the ${checkedText} will be added to your stock, and this list will close.`,
+    title: plural(uncheckedCount, {
+      one: `# item not checked`,
+      other: `# items not checked`,
+    }),
+    message: plural(checkedCount, {
+      one: `Only the # checked item will be added to your stock, and this list will close.`,
+      other: `Only the # checked items will be added to your stock, and this list will close.`,
+    }),
     actions: [
-      { value: 'checked', label: `Confirm ${checkedText}` },
-      CHECK_ALL_ACTION,
+      {
+        value: 'checked',
+        label: plural(checkedCount, {
+          one: `Confirm # checked item`,
+          other: `Confirm # checked items`,
+        }),
+      },
+      checkAllAction,
     ],
   } as const;
 }
@@ -61,7 +71,7 @@ export function useConfirmList(openNext: OpenNext) {
         ? 'checked'
         : await dialog.choose({
             ...buildQuestion(checkedCount, uncheckedCount),
-            cancelLabel: 'Keep shopping',
+            cancelLabel: t`Keep shopping`,
           });
     if (scope === null) return;
     if (scope === 'all' && !(await setAllLinesChecked(true))) return;

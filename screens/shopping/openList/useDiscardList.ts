@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import { useDialog } from '../../../components/dialog/useDialog';
 import { useActions } from '../../../hooks/useActions';
 import { useBusyAction } from '../../../hooks/useBusyAction';
@@ -8,11 +9,13 @@ export function useDiscardList() {
   const dialog = useDialog();
   const [runDiscardList] = useBusyAction(async () => {
     const isConfirmed = await dialog.confirm({
-      title: 'Discard this list?',
-      message:
-        'Your ticks and amounts go with it, and nothing is added to your stock.',
-      confirmLabel: 'Discard',
-      cancelLabel: 'Keep list',
+      title: t`Discard this list?`,
+      message: t`Your check marks and amounts go with it, and nothing is added to your stock.`,
+      confirmLabel: t({
+        message: 'Discard',
+        context: 'delete a shopping list',
+      }),
+      cancelLabel: t`Keep list`,
       destructive: true,
     });
     if (isConfirmed) await discardList();

@@ -1,8 +1,9 @@
+import { plural, t } from '@lingui/core/macro';
 import ShoppingBasket from 'lucide-react-native/icons/shopping-basket';
 import Sprout from 'lucide-react-native/icons/sprout';
 import { Notice } from '../../../components/Notice';
 import { floorRatio } from '../../../domain/common/decimal';
-import { formatCount, formatPercent } from '../../../i18n/numbers';
+import { formatPercent } from '../../../i18n/numbers';
 import type { ShoppingList } from '../../../domain/shopping/shoppingLine';
 
 type OutcomeNoticeProps = {
@@ -21,11 +22,11 @@ export function OutcomeNotice({ outcome, hasExtras }: OutcomeNoticeProps) {
         prominent
         tone="accent"
         icon={ShoppingBasket}
-        title="Pantry topped up"
+        title={t`Pantry topped up`}
         text={
           outcome.progressAfter === null
-            ? 'Your stock is up to date'
-            : `Your reserve stays at ${after} of its goal`
+            ? t`Your stock is up to date`
+            : t`Your reserve stays at ${{ percent: after }} of its goal`
         }
       />
     );
@@ -35,11 +36,14 @@ export function OutcomeNotice({ outcome, hasExtras }: OutcomeNoticeProps) {
       prominent
       tone="primary"
       icon={Sprout}
-      title={before === after ? 'Your reserve grew' : `${before} → ${after}`}
+      title={before === after ? t`Your reserve grew` : `${before} → ${after}`}
       text={
         dayCount > 0
-          ? `This shop added ${formatCount(dayCount, 'day')} to your reserve`
-          : 'Every pack brings your goal closer'
+          ? plural(dayCount, {
+              one: `This shop added # day to your reserve`,
+              other: `This shop added # days to your reserve`,
+            })
+          : t`Every pack brings your goal closer`
       }
     />
   );

@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import { Button } from '../../../components/Button';
 import { ItemIcon } from '../../../components/ItemIcon';
 import { ListRow } from '../../../components/ListRow';
@@ -8,6 +9,7 @@ import { useAppSelector } from '../../../hooks/useAppSelector';
 import { useBusyAction } from '../../../hooks/useBusyAction';
 import { formatLongDate, formatLongMonth } from '../../../i18n/dates';
 import { formatWithUnit } from '../../../i18n/numbers';
+import { joinCaptions } from '../../../i18n/lists';
 import { selectToday } from '../../../store/selectors/records';
 import { useStockUndo } from '../../common/items/useStockUndo';
 import { useLocationNames } from './useLocationNames';
@@ -32,27 +34,27 @@ export function PastDateCard({ item, batchIndex }: PastDateCardProps) {
           batchIndex,
           quantity,
         }),
-      `Discarded ${quantityText} of ${item.name}`,
+      t`Discarded ${{ quantity: quantityText }} of ${{ itemName: item.name }}`,
     ),
   );
 
   if (!batch) return null;
   const dateText = batch.bestBefore
-    ? `Best before ${formatLongDate(batch.bestBefore, today)}`
-    : `Stored in ${formatLongMonth(batch.storedOn)}`;
+    ? t`Best before ${{ date: formatLongDate(batch.bestBefore, today) }}`
+    : t`Stored in ${{ month: formatLongMonth(batch.storedOn) }}`;
   return (
     <RowGroup className="mt-2">
       <ListRow
         accessible
         leading={<ItemIcon item={item} />}
-        title={`${item.name} · ${quantityText}`}
-        caption={[locationName, dateText].filter(Boolean).join(' · ')}
+        title={joinCaptions([item.name, quantityText])}
+        caption={joinCaptions([locationName, dateText])}
         control={
           <Button
             variant="dangerText"
             size="compact"
-            label="Discard"
-            aria-label={`Discard ${quantityText} of ${item.name}`}
+            label={t({ message: 'Discard', context: 'throw food away' })}
+            aria-label={t`Discard ${{ quantity: quantityText }} of ${{ itemName: item.name }}`}
             className="-mr-3"
             onPress={discardStock}
           />

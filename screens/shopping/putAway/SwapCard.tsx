@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import { memo } from 'react';
 import { CheckRow } from '../../../components/CheckRow';
 import { ItemIcon } from '../../../components/ItemIcon';
@@ -8,6 +9,7 @@ import type { Swap } from '../../../domain/stock/swaps';
 import { useAppSelector } from '../../../hooks/useAppSelector';
 import { formatLongDate, formatLongMonth } from '../../../i18n/dates';
 import { formatWithUnit } from '../../../i18n/numbers';
+import { joinCaptions } from '../../../i18n/lists';
 import { selectToday } from '../../../store/selectors/records';
 import { useLocationNames } from './useLocationNames';
 
@@ -19,8 +21,8 @@ type SwapCardProps = {
 
 function describeOldestBatch(batch: Batch, today: CalendarDate): string {
   return batch.bestBefore
-    ? `Oldest is best before ${formatLongDate(batch.bestBefore, today)}`
-    : `Oldest stored in ${formatLongMonth(batch.storedOn)}`;
+    ? t`Oldest is best before ${{ date: formatLongDate(batch.bestBefore, today) }}`
+    : t`Oldest stored in ${{ month: formatLongMonth(batch.storedOn) }}`;
 }
 
 export const SwapCard = memo(function SwapCard({
@@ -33,13 +35,11 @@ export const SwapCard = memo(function SwapCard({
     oldBatches.map(batch => batch.locationId),
   );
   const [oldestBatch] = oldBatches;
-  const title = `${item.name} · swap ${formatWithUnit(quantity, item.unit)}`;
-  const caption = [
+  const title = t`${{ itemName: item.name }} · swap ${{ quantity: formatWithUnit(quantity, item.unit) }}`;
+  const caption = joinCaptions([
     locationNames,
     oldestBatch && describeOldestBatch(oldestBatch, today),
-  ]
-    .filter(Boolean)
-    .join(' · ');
+  ]);
   return (
     <RowGroup className="mt-2">
       <CheckRow

@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import { createSelector } from 'reselect';
 import { createSection } from '../../../domain/common/sections';
 import type { Item } from '../../../domain/items/item';
@@ -8,6 +9,7 @@ import {
   planPutAway,
 } from '../../../domain/shopping/putAwayOperations';
 import type { Swap } from '../../../domain/stock/swaps';
+import { getLocale } from '../../../i18n/locale';
 import {
   selectLatestConfirmedList,
   selectRecords,
@@ -37,15 +39,21 @@ function createPurchaseRows(purchases: ItemQuantity[], isForReserve: boolean) {
 
 /** Null when no confirmed list is waiting to be put away. */
 export const selectPutAwayContent = createSelector(
-  [selectRecords, selectLatestConfirmedList, selectReserveSummary, selectToday],
+  [
+    selectRecords,
+    selectLatestConfirmedList,
+    selectReserveSummary,
+    selectToday,
+    getLocale,
+  ],
   (records, list, { progress }, today) => {
     if (!list?.outcome || list.isPutAway) return null;
     const plan = planPutAway(records, today);
     const rows = [
       ...createSection(
         createHeading(
-          'Past its date',
-          'These are still in your reserve. Check them before you use them.',
+          t`Past its date`,
+          t`These are still in your reserve. Check them before you use them.`,
         ),
         plan.pastDateBatches.map(({ item, batchIndex }): PutAwayRow => ({
           type: 'pastDate',
@@ -56,8 +64,8 @@ export const selectPutAwayContent = createSelector(
       ),
       ...createSection(
         createHeading(
-          'Swap old for new',
-          'New packs go to the back of the reserve. The oldest come forward, so they’re eaten in time.',
+          t`Swap old for new`,
+          t`New packs go to the back of the reserve. The oldest come forward, so they’re eaten in time.`,
         ),
         plan.swaps.map((swap): PutAwayRow => ({
           type: 'swap',
@@ -66,11 +74,11 @@ export const selectPutAwayContent = createSelector(
         })),
       ),
       ...createSection(
-        createHeading('Add to the reserve'),
+        createHeading(t`Add to the reserve`),
         createPurchaseRows(plan.toReserve, true),
       ),
       ...createSection(
-        createHeading('Straight to the pantry'),
+        createHeading(t`Straight to the pantry`),
         createPurchaseRows(plan.toPantry, false),
       ),
     ];

@@ -72,7 +72,7 @@ export const FLOWS = [
       await press('Back');
       await press('Tick all');
       await press('In the shop');
-      await press('Hide ticked');
+      await press('Hide checked');
       await capture('all-hidden');
     },
   },

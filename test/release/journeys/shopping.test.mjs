@@ -20,7 +20,7 @@ testJourney(
     await app.press('Done');
     await app.press(/^Rice/, 'checkbox');
     await app.press('Confirm purchases');
-    await app.press('Confirm 2 ticked items');
+    await app.press('Confirm 2 checked items');
     await app.press('Done');
     await app.relaunch({ time: '2027-01-12T09:00' });
     await app.openTab('Shopping');
