@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import Bean from 'lucide-react-native/icons/bean';
 import Droplet from 'lucide-react-native/icons/droplet';
 import { IconTile } from '../../components/IconTile';
@@ -12,33 +13,33 @@ import {
 } from '../../domain/nutrition/nutrients';
 import { formatPercent } from '../../i18n/numbers';
 
-const ROWS = [
+const getRows = () => [
   {
     icon: Bean,
     getShare: getProteinShare,
     minShare: MIN_PROTEIN_SHARE,
-    enoughTitle: 'Enough protein',
-    lowTitle: 'Low on protein',
-    advice: 'Beans, lentils and canned fish add it.',
+    enoughTitle: t`Enough protein`,
+    lowTitle: t`Low on protein`,
+    advice: t`Beans, lentils and canned fish add it.`,
   },
   {
     icon: Droplet,
     getShare: getFatShare,
     minShare: MIN_FAT_SHARE,
-    enoughTitle: 'Enough fat',
-    lowTitle: 'Low on fat',
-    advice: 'Oil, peanut butter and soybeans add it.',
+    enoughTitle: t`Enough fat`,
+    lowTitle: t`Low on fat`,
+    advice: t`Oil, nuts and peanut butter add it.`,
   },
 ];
 
 export function BalanceRows({ nutrients }: { nutrients: Nutrients }) {
   return (
     <RowGroup>
-      {ROWS.map(
+      {getRows().map(
         ({ icon, getShare, minShare, enoughTitle, lowTitle, advice }) => {
           const share = getShare(nutrients);
           const isEnough = share >= minShare;
-          const figures = `${formatPercent(share)} of the calories. Aim for ${formatPercent(minShare)} or more.`;
+          const figures = t`${{ percent: formatPercent(share) }} of the calories. Aim for ${{ minimumPercent: formatPercent(minShare) }} or more.`;
           return (
             <ListRow
               key={enoughTitle}

@@ -1,3 +1,4 @@
+import { plural, t } from '@lingui/core/macro';
 import { View } from 'react-native';
 import { HeroCard } from '../../components/HeroCard';
 import { Text } from '../../components/Text';
@@ -5,19 +6,39 @@ import { floorRatio } from '../../domain/common/decimal';
 import { countPeople } from '../../domain/household/household';
 import type { CalorieSummary } from '../../domain/nutrition/calorieDays';
 import { useAppSelector } from '../../hooks/useAppSelector';
-import { formatCount } from '../../i18n/numbers';
+import { joinLabels } from '../../i18n/lists';
 import { selectHousehold } from '../../store/selectors/records';
 import { DaysBar } from '../common/calories/DaysBar';
+import { formatDays } from '../common/formatDays';
 
-const formatWholeDays = (days: number) => formatCount(floorRatio(days), 'day');
+function getOverline(
+  { days, hasUncountedStock }: CalorieSummary,
+  peopleCount: number,
+): string {
+  if (days < 1) {
+    return plural(peopleCount, {
+      one: `Counted food feeds you for`,
+      other: `Counted food feeds # people for`,
+    });
+  }
+  return hasUncountedStock
+    ? plural(peopleCount, {
+        one: `Feeds you for at least`,
+        other: `Feeds # people for at least`,
+      })
+    : plural(peopleCount, {
+        one: `Feeds you for about`,
+        other: `Feeds # people for about`,
+      });
+}
 
 function LegendRow(props: { label: string; days: number; markClass: string }) {
-  const value = formatWholeDays(props.days);
+  const value = formatDays(props.days);
   return (
     <View
       accessible
       role="group"
-      aria-label={`${props.label}, ${value}`}
+      aria-label={joinLabels([props.label, value])}
       className="flex-row items-center gap-2"
     >
       <View className={`h-2.5 w-2.5 rounded-full ${props.markClass}`} />
@@ -33,34 +54,35 @@ function LegendRow(props: { label: string; days: number; markClass: string }) {
 
 export function CaloriesHero({ summary }: { summary: CalorieSummary }) {
   const household = useAppSelector(selectHousehold);
-  const { days, plannedDays, targetDays, hasUncountedStock } = summary;
-  const people = formatCount(countPeople(household), 'person');
+  const { days, plannedDays, targetDays } = summary;
+  const { targetMonths } = household;
   return (
     <HeroCard className="gap-3">
       <View>
         <Text variant="overline" color="heroAccent">
-          {hasUncountedStock
-            ? `Feeds ${people} for at least`
-            : `Feeds ${people} for about`}
+          {getOverline(summary, countPeople(household))}
         </Text>
         <Text
-          variant={days < 1000 ? 'figureHero' : 'figureLarge'}
+          variant={days >= 1 && days < 1000 ? 'figureHero' : 'figureLarge'}
           color="onHero"
         >
-          {formatWholeDays(days)}
+          {formatDays(days)}
         </Text>
       </View>
       <DaysBar {...summary} />
       <View className="gap-1.5">
         {floorRatio(plannedDays) > floorRatio(days) && (
           <LegendRow
-            label="When your plan is complete"
+            label={t`When your plan is complete`}
             days={plannedDays}
             markClass="bg-on-hero-muted/50"
           />
         )}
         <LegendRow
-          label={`Your ${household.targetMonths}-month goal`}
+          label={plural(targetMonths, {
+            one: `Your #-month goal`,
+            other: `Your #-month goal`,
+          })}
           days={targetDays}
           markClass="bg-hero-track"
         />

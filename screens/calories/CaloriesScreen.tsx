@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import { memo, useState } from 'react';
 import { View } from 'react-native';
 import { createSelector } from 'reselect';
@@ -20,6 +21,7 @@ import { useActions } from '../../hooks/useActions';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useAppSelector } from '../../hooks/useAppSelector';
 import { useFocusedSelector } from '../../hooks/useFocusedSelector';
+import { joinLabels } from '../../i18n/lists';
 import { formatNumber } from '../../i18n/numbers';
 import type { ScreenProps } from '../../navigation/routes';
 import {
@@ -49,10 +51,10 @@ const UncountedRow = memo(function UncountedRow(props: {
   const { item, onPress } = props;
   return (
     <ListRow
-      aria-label={`${item.name}, Add calories`}
+      aria-label={joinLabels([item.name, t`Add calories`])}
       title={item.name}
       leading={<ItemIcon item={item} />}
-      value="Add calories"
+      value={t`Add calories`}
       valueColor="primary"
       onPress={() => onPress(item)}
     />
@@ -62,23 +64,23 @@ const UncountedRow = memo(function UncountedRow(props: {
 function CalorieSettings() {
   const navigation = useAppNavigation();
   const dailyKcal = getDailyKcal(useAppSelector(selectHousehold));
-  const caption = `${formatNumber(dailyKcal)} kcal for the household`;
+  const caption = t`${{ kcal: formatNumber(dailyKcal) }} kcal for the household`;
   return (
     <View className="gap-3 pt-3">
       <RowGroup>
         <ListRow
-          aria-label={`Daily need, ${caption}`}
-          title="Daily need"
+          aria-label={joinLabels([t`Daily need`, caption])}
+          title={t`Daily need`}
           caption={caption}
           chevron
           onPress={() => navigation.navigate('DailyNeed')}
         />
       </RowGroup>
       <LivingSwitch />
-      <Text variant="caption" color="textSecondary">
-        These figures are estimates, from USDA data and your labels. Emergency
-        food is counted apart.
-      </Text>
+      <Text
+        variant="caption"
+        color="textSecondary"
+      >{t`These figures are estimates, from USDA data and your labels. Emergency food is counted apart.`}</Text>
     </View>
   );
 }
@@ -98,12 +100,12 @@ export function CaloriesScreen({ navigation }: ScreenProps<'Calories'>) {
 
   return (
     <StackScreen
-      header={<StackHeader title="Calories" onBack={navigation.goBack} />}
+      header={<StackHeader title={t`Calories`} onBack={navigation.goBack} />}
       scrollable={false}
       footer={
         hasCalorieGap(summary) && !isLiving ? (
           <Button
-            label="Close the gap"
+            label={t`Close the gap`}
             onPress={() => navigation.navigate('CloseGap')}
           />
         ) : undefined
@@ -125,10 +127,11 @@ export function CaloriesScreen({ navigation }: ScreenProps<'Calories'>) {
             {summary.days > 0 && <BalanceRows nutrients={summary.stock} />}
             {uncountedItems.length > 0 && (
               <View className="pt-2">
-                <SectionTitle title="Not counted yet" />
-                <Text variant="caption" color="textSecondary">
-                  We’d rather leave a food out than guess high.
-                </Text>
+                <SectionTitle title={t`Not counted yet`} />
+                <Text
+                  variant="caption"
+                  color="textSecondary"
+                >{t`We’d rather leave a food out than guess high.`}</Text>
               </View>
             )}
           </View>

@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import Hourglass from 'lucide-react-native/icons/hourglass';
 import Wheat from 'lucide-react-native/icons/wheat';
 import { useState } from 'react';
@@ -35,12 +36,14 @@ export function CloseGapScreen({ navigation }: ScreenProps<'CloseGap'>) {
     setIsPriceRequired(true);
     const unpricedLine = plan.lines.find(line => !hasPrice(line.item));
     if (unpricedLine) {
-      toast.showError(`${unpricedLine.item.name} needs a rough price`);
+      toast.showError(
+        t`${{ name: unpricedLine.item.name }} needs a rough price`,
+      );
       return;
     }
     if (!(await actions.adoptStaples(plan.lines.map(line => line.item))))
       return;
-    toast.showSuccess('Added. Your weekly lists will buy them');
+    toast.showSuccess(t`Added. Your weekly lists will buy them`);
     leaveScreen();
   });
 
@@ -50,12 +53,14 @@ export function CloseGapScreen({ navigation }: ScreenProps<'CloseGap'>) {
 
   return (
     <StackScreen
-      header={<StackHeader title="Close the gap" onBack={navigation.goBack} />}
+      header={
+        <StackHeader title={t`Close the gap`} onBack={navigation.goBack} />
+      }
       footer={
         <>
           <GapOutcome choices={choices} />
           <Button
-            label="Add to my plan"
+            label={t`Add to my plan`}
             busy={isSaving}
             disabled={plan.lines.length === 0}
             onPress={adoptPlan}
@@ -68,18 +73,21 @@ export function CloseGapScreen({ navigation }: ScreenProps<'CloseGap'>) {
         <Notice
           tone="warning"
           icon={Wheat}
-          text="Choose a grain or beans as well, to reach your goal."
+          text={t`Choose a grain or beans as well, to reach your goal.`}
         />
       )}
       {outlastedLine && (
         <Notice
           tone="warning"
           icon={Hourglass}
-          text={`${outlastedLine.item.name} would pass its date before your plan is complete. Leave it out, or plan to replace it.`}
+          text={t`${{ name: outlastedLine.item.name }} would pass its date before your plan is complete. Leave it out, or plan to replace it.`}
         />
       )}
       <View>
-        <SectionTitle title="Untick what you wouldn’t eat" className="pt-1" />
+        <SectionTitle
+          title={t`Uncheck what you wouldn’t eat`}
+          className="pt-1"
+        />
         {rows.map(row => (
           <StapleRow
             key={row.key}

@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useForm } from 'react-hook-form';
 import { z } from 'zod';
@@ -17,20 +18,21 @@ import { createNumberTextSchema } from '../common/formSchemas';
 const kcalTextSchema = createNumberTextSchema({
   integer: true,
   max: DAILY_KCAL.max,
-}).refine(
-  kcal => kcal >= DAILY_KCAL.min,
-  `Can’t be less than ${DAILY_KCAL.min}`,
-);
+}).refine(kcal => kcal >= DAILY_KCAL.min, {
+  error: () =>
+    t`Can’t be less than ${{ minimum: formatNumber(DAILY_KCAL.min) }}`,
+});
 
 const needFormSchema = z.object({
   adultKcal: kcalTextSchema,
   childKcal: kcalTextSchema,
 });
 
-const FIELDS = [
-  { name: 'adultKcal', label: 'Each adult', usualKcal: DAILY_KCAL.adult },
-  { name: 'childKcal', label: 'Each child', usualKcal: DAILY_KCAL.child },
-] as const;
+const getFields = () =>
+  [
+    { name: 'adultKcal', label: t`Each adult`, usualKcal: DAILY_KCAL.adult },
+    { name: 'childKcal', label: t`Each child`, usualKcal: DAILY_KCAL.child },
+  ] as const;
 
 export function DailyNeedScreen({ navigation }: ScreenProps<'DailyNeed'>) {
   const actions = useActions();
@@ -48,20 +50,20 @@ export function DailyNeedScreen({ navigation }: ScreenProps<'DailyNeed'>) {
 
   return (
     <SheetPanel
-      title="Daily need"
-      caption="Pets are not counted"
+      title={t`Daily need`}
+      caption={t`Pets are not counted`}
       onClose={navigation.goBack}
-      footer={<Button label="Save" busy={isSaving} onPress={saveNeeds} />}
+      footer={<Button label={t`Save`} busy={isSaving} onPress={saveNeeds} />}
     >
-      {FIELDS.map(({ name, label, usualKcal }) => (
+      {getFields().map(({ name, label, usualKcal }) => (
         <FormDecimalField
           key={name}
           control={control}
           name={name}
           label={label}
-          suffix="kcal a day"
+          suffix={t`kcal a day`}
           keyboardType="number-pad"
-          hint={`${formatNumber(usualKcal)} is a usual planning figure.`}
+          hint={t`${{ kcal: formatNumber(usualKcal) }} is a usual planning figure.`}
         />
       ))}
     </SheetPanel>

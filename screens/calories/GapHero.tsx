@@ -1,28 +1,31 @@
+import { plural, t } from '@lingui/core/macro';
 import { View } from 'react-native';
 import { HeroCard } from '../../components/HeroCard';
 import { Text } from '../../components/Text';
 import { floorRatio } from '../../domain/common/decimal';
 import type { CalorieSummary } from '../../domain/nutrition/calorieDays';
 import type { StaplePlan } from '../../domain/nutrition/staplePlan';
-import { formatCount, formatNumber } from '../../i18n/numbers';
+import { formatNumber, formatTimeSpan } from '../../i18n/numbers';
 import { DaysBar } from '../common/calories/DaysBar';
 
 type GapHeroProps = { summary: CalorieSummary; plan: StaplePlan };
 
 export function GapHero({ summary, plan }: GapHeroProps) {
   const { plannedDays, targetDays, uncountedItems } = summary;
+  const foodCount = uncountedItems.length;
   const daysBefore = formatNumber(floorRatio(plannedDays));
-  const daysAfter = formatCount(floorRatio(plan.days), 'day');
+  const daysAfter = formatTimeSpan(floorRatio(plan.days), 'day');
   return (
     <HeroCard className="gap-3">
       <View className="gap-0.5">
-        <Text variant="overline" color="heroAccent">
-          Your finished plan
-        </Text>
+        <Text
+          variant="overline"
+          color="heroAccent"
+        >{t`Your finished plan`}</Text>
         <Text
           variant="figureLarge"
           color="onHero"
-          aria-label={`${daysAfter}, up from ${daysBefore}`}
+          aria-label={t`${daysAfter}, up from ${daysBefore}`}
         >
           {daysBefore} → {daysAfter}
         </Text>
@@ -32,13 +35,16 @@ export function GapHero({ summary, plan }: GapHeroProps) {
         plannedDays={plan.days}
         targetDays={targetDays}
       />
-      <Text variant="caption" color="onHeroMuted">
-        These staples keep for years when sealed and cool. Your weekly extra
-        buys them a little at a time.
-      </Text>
-      {uncountedItems.length > 0 && (
+      <Text
+        variant="caption"
+        color="onHeroMuted"
+      >{t`These staples keep for years when sealed and cool. Your weekly extra buys them a little at a time.`}</Text>
+      {foodCount > 0 && (
         <Text variant="caption" color="onHeroMuted">
-          {`Leaves out ${formatCount(uncountedItems.length, 'food')} with no calories yet.`}
+          {plural(foodCount, {
+            one: `Leaves out # food whose calories aren’t known yet.`,
+            other: `Leaves out # foods whose calories aren’t known yet.`,
+          })}
         </Text>
       )}
     </HeroCard>

@@ -1,9 +1,10 @@
+import { plural, t } from '@lingui/core/macro';
 import { View } from 'react-native';
 import { Text } from '../../components/Text';
 import { sumStapleCosts } from '../../domain/nutrition/staplePlan';
 import { useAppSelector } from '../../hooks/useAppSelector';
 import { formatLongMonth } from '../../i18n/dates';
-import { formatBudget, formatCount } from '../../i18n/numbers';
+import { formatBudget } from '../../i18n/numbers';
 import { selectHousehold } from '../../store/selectors/records';
 import { useShopDate } from '../common/forecast/useShopDate';
 import type { StapleChoices } from './useStapleChoices';
@@ -15,30 +16,33 @@ export function GapOutcome({ choices }: { choices: StapleChoices }) {
   const getShopDate = useShopDate();
 
   function describeCost(): string {
-    if (plan.lines.length === 0) return 'Choose some staples';
+    if (plan.lines.length === 0) return t`Choose some staples`;
     if (unpricedCount > 0) {
-      return `Add ${formatCount(unpricedCount, 'rough price')}`;
+      return plural(unpricedCount, {
+        one: `Add # rough price`,
+        other: `Add # rough prices`,
+      });
     }
     const cost = Math.ceil(sumStapleCosts(plan.lines));
-    return `About ${formatBudget(cost, currency)} in all`;
+    return t`About ${{ amount: formatBudget(cost, currency) }} in all`;
   }
 
   function describeDate(): string {
     if (plan.lines.length === 0 || unpricedCount > 0) {
-      return 'Then you’ll see the cost and your new date';
+      return t`Then you’ll see the cost and your new date`;
     }
-    const budget = formatBudget(weeklyExtraBudget, currency);
+    const amount = formatBudget(weeklyExtraBudget, currency);
     switch (forecast?.status) {
       case 'onTrack':
-        return `Goal date ${formatLongMonth(getShopDate(forecast.weekCount ?? 0))}, at ${budget} a week`;
+        return t`Goal date ${{ month: formatLongMonth(getShopDate(forecast.weekCount ?? 0)) }}, at ${amount} a week`;
       case 'beyondLimit':
-        return `More than ten years at ${budget} a week`;
+        return t`More than ten years at ${amount} a week`;
       case 'noBudget':
-        return 'Set a weekly budget to see your date';
+        return t`Set a weekly budget to see your date`;
       case 'noPrices':
-        return 'Add prices to your other foods to see your date';
+        return t`Add prices to your other foods to see your date`;
       default:
-        return 'Working out your date…';
+        return t`Working out your date…`;
     }
   }
 

@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import { View } from 'react-native';
 import { createSelector } from 'reselect';
 import { Card } from '../../components/Card';
@@ -24,7 +25,7 @@ export function SourcesCard() {
   if (sources.length === 0) return null;
   return (
     <Card className="gap-3">
-      <Text variant="section">Where they come from</Text>
+      <Text variant="section">{t`Where they come from`}</Text>
       <View className="h-3.5 flex-row gap-0.5 overflow-hidden rounded-full">
         {sources.map(({ category, share }, index) => (
           <View
@@ -45,7 +46,9 @@ export function SourcesCard() {
               className={`h-2.5 w-2.5 rounded-full ${SEGMENT_CLASSES[index]}`}
             />
             <Text variant="caption" className="flex-1">
-              {category === null ? 'Everything else' : formatCategory(category)}
+              {category === null
+                ? t`Everything else`
+                : formatCategory(category)}
             </Text>
             <Text variant="label">
               {formatPercent(Math.round(share * 100) / 100)}

@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import Archive from 'lucide-react-native/icons/archive';
 import { Notice } from '../../components/Notice';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
@@ -13,10 +14,10 @@ export function BackupPrompt() {
     <Notice
       tone="neutral"
       icon={Archive}
-      title={lastExportAt ? 'Time for a fresh backup' : 'No backup yet'}
-      text="Keep a copy of your records somewhere safe."
+      title={lastExportAt ? t`Time for a fresh backup` : t`No backup yet`}
+      text={t`Keep a copy of your records somewhere safe.`}
       action={{
-        label: 'Back up',
+        label: t`Back up`,
         onPress: () => navigation.navigate('Settings'),
       }}
     />

@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { View } from 'react-native';
 import { Icon } from '../../components/Icon';
@@ -7,6 +8,7 @@ import { countPeople } from '../../domain/household/household';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useAppSelector } from '../../hooks/useAppSelector';
 import { useFocusedSelector } from '../../hooks/useFocusedSelector';
+import { joinLabels } from '../../i18n/lists';
 import { selectCalorieSummary } from '../../store/selectors/calories';
 import { selectHousehold } from '../../store/selectors/records';
 import { describeCalorieDays } from '../common/calories/calorieText';
@@ -20,7 +22,7 @@ export function CalorieStrip() {
   const text = describeCalorieDays(summary, peopleCount);
   return (
     <Touchable
-      aria-label={`Calories, ${text}`}
+      aria-label={joinLabels([t`Calories`, text])}
       onPress={() => navigation.navigate('Calories')}
       className="-mx-5 -mb-5 gap-2 border-t border-hero-track px-5 pb-4 pt-3"
     >

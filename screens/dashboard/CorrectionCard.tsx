@@ -1,3 +1,4 @@
+import { plural, t } from '@lingui/core/macro';
 import { View } from 'react-native';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
@@ -5,7 +6,7 @@ import { ItemIcon } from '../../components/ItemIcon';
 import { ListRow } from '../../components/ListRow';
 import { SectionTitle } from '../../components/SectionTitle';
 import { Text } from '../../components/Text';
-import { formatCount, formatWithUnit } from '../../i18n/numbers';
+import { formatWithUnit } from '../../i18n/numbers';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { selectItemsToCorrect } from './selectors';
 import { useFocusedSelector } from '../../hooks/useFocusedSelector';
@@ -18,21 +19,24 @@ export function CorrectionCard() {
   const items = useFocusedSelector(selectItemsToCorrect);
   const [firstItem] = items;
   if (!firstItem) return null;
+  const itemCount = items.length;
 
   return (
     <Card className="gap-1">
-      <SectionTitle title="Worth a check" />
+      <SectionTitle title={t`Worth a check`} />
       <Text variant="caption" color="textSecondary">
-        {formatCount(items.length, 'item')} ran out in the pantry three weeks
-        running. The weekly use or the stock may be off.
+        {plural(itemCount, {
+          one: `# item ran out in the pantry three weeks running. The weekly use or the stock may be off.`,
+          other: `# items ran out in the pantry three weeks running. The weekly use or the stock may be off.`,
+        })}
       </Text>
       <View>
         {items.slice(0, SHOWN_ITEM_COUNT).map((item, index, shownItems) => (
           <ListRow
             key={item.id}
-            accessibilityHint="Opens the item to correct it"
+            accessibilityHint={t`Opens the item to correct it`}
             title={item.name}
-            caption={`${formatWithUnit(item.weeklyUse, item.unit)} a week`}
+            caption={t`${{ quantity: formatWithUnit(item.weeklyUse, item.unit) }} a week`}
             leading={<ItemIcon item={item} />}
             chevron
             divider={index < shownItems.length - 1}
@@ -43,7 +47,7 @@ export function CorrectionCard() {
         ))}
       </View>
       <Button
-        label="Count your stock"
+        label={t`Count your stock`}
         variant="secondary"
         size="compact"
         onPress={() =>

@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import Plus from 'lucide-react-native/icons/plus';
 import Settings from 'lucide-react-native/icons/settings';
 import { Button } from '../../components/Button';
@@ -5,6 +6,7 @@ import { EmptyView } from '../../components/EmptyView';
 import { IconButton } from '../../components/IconButton';
 import { TabScreen } from '../../components/Screen';
 import { TabHeader } from '../../components/TabHeader';
+import { countPeople } from '../../domain/household/household';
 import { getWeekStart } from '../../domain/weeks/calendar';
 import { formatLongDate } from '../../i18n/dates';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
@@ -43,19 +45,20 @@ import { WeekFood } from './WeekFood';
 function NoFoodState() {
   const navigation = useAppNavigation();
   const isShortWindow = useIsShortWindow();
+  const livesAlone = countPeople(useAppSelector(selectHousehold)) === 1;
   return (
     <EmptyView
       illustration={isShortWindow ? null : undefined}
-      title="Add foods your family eats"
-      text="Start with five or six staples. We’ll work out what to buy each week."
+      title={livesAlone ? t`Add foods you eat` : t`Add foods your family eats`}
+      text={t`Start with five or six staples. We’ll work out what to buy each week.`}
     >
       <Button
-        label="Add item"
+        label={t`Add item`}
         icon={Plus}
         onPress={() => navigation.navigate('ItemEditor', { kind: 'food' })}
       />
       <Button
-        label="Browse suggestions"
+        label={t`Browse suggestions`}
         variant="secondary"
         onPress={() => navigation.navigate('Suggestions', { kind: 'food' })}
       />
@@ -108,24 +111,22 @@ export function DashboardScreen() {
   const household = useAppSelector(selectHousehold);
   const { currentWeekIndex, isCalendarWeekClosed } =
     useAppSelector(selectWeekStatus);
-  const weekStartText = formatLongDate(
-    getWeekStart(household, currentWeekIndex),
-  );
+  const date = formatLongDate(getWeekStart(household, currentWeekIndex));
 
   return (
     <TabScreen
       header={
         <TabHeader
-          title="Your reserve"
+          title={t`Your reserve`}
           caption={
             isCalendarWeekClosed
-              ? `Next week, from ${weekStartText}`
-              : `Week of ${weekStartText}`
+              ? t`Next week, from ${date}`
+              : t`Week of ${date}`
           }
           actions={
             <IconButton
               icon={Settings}
-              label="Settings"
+              label={t`Settings`}
               onPress={() => navigation.navigate('Settings')}
             />
           }

@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import { Card } from '../../components/Card';
 import { EmptyView } from '../../components/EmptyView';
 import { JarShelf } from '../../components/JarShelf';
@@ -14,8 +15,8 @@ export function FullReserveCard() {
     <Card padded={false} className="px-4">
       <EmptyView
         illustration={<JarShelf width={190} />}
-        title="Your shelves are full"
-        text="Keep swapping old for new as you shop, and it all stays fresh."
+        title={t`Your shelves are full`}
+        text={t`Keep swapping old for new as you shop, and it all stays fresh.`}
       />
     </Card>
   );

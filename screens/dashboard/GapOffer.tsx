@@ -1,18 +1,43 @@
+import { plural, t } from '@lingui/core/macro';
 import Wheat from 'lucide-react-native/icons/wheat';
 import { IconTile } from '../../components/IconTile';
 import { ListRow } from '../../components/ListRow';
 import { RowGroup } from '../../components/RowGroup';
 import { floorRatio } from '../../domain/common/decimal';
-import { hasCalorieGap } from '../../domain/nutrition/calorieDays';
+import {
+  type CalorieSummary,
+  hasCalorieGap,
+} from '../../domain/nutrition/calorieDays';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useAppSelector } from '../../hooks/useAppSelector';
 import { useFocusedSelector } from '../../hooks/useFocusedSelector';
-import { formatCount, formatNumber } from '../../i18n/numbers';
+import { joinLabels } from '../../i18n/lists';
+import { formatNumber } from '../../i18n/numbers';
 import { selectCalorieSummary } from '../../store/selectors/calories';
 import {
   selectReserveSummary,
   selectWeekCloses,
 } from '../../store/selectors/records';
+
+function describeGap(summary: CalorieSummary, isStocked: boolean): string {
+  const { targetDays } = summary;
+  if (isStocked) {
+    return plural(targetDays, {
+      one: `A few staples would take you to # day.`,
+      other: `A few staples would take you to # days.`,
+    });
+  }
+  const plannedDays = formatNumber(floorRatio(summary.plannedDays));
+  return summary.uncountedItems.length > 0
+    ? plural(targetDays, {
+        one: `Once complete, your plan covers at least ${plannedDays} of # day. A few staples would cover the rest.`,
+        other: `Once complete, your plan covers at least ${plannedDays} of # days. A few staples would cover the rest.`,
+      })
+    : plural(targetDays, {
+        one: `Once complete, your plan covers about ${plannedDays} of # day. A few staples would cover the rest.`,
+        other: `Once complete, your plan covers about ${plannedDays} of # days. A few staples would cover the rest.`,
+      });
+}
 
 /** Offers the staples until the first week is closed, and again once the listed foods are stocked. */
 export function GapOffer() {
@@ -22,14 +47,12 @@ export function GapOffer() {
   const isFirstWeek = useAppSelector(selectWeekCloses).count === 0;
   if (!hasCalorieGap(summary) || !(isFirstWeek || isStocked)) return null;
 
-  const caption = isStocked
-    ? `A few staples would take you to ${formatCount(summary.targetDays, 'day')}.`
-    : `Once complete, your plan covers about ${formatNumber(floorRatio(summary.plannedDays))} of ${formatNumber(summary.targetDays)} days. A few staples would cover the rest.`;
+  const caption = describeGap(summary, isStocked);
   return (
     <RowGroup>
       <ListRow
-        aria-label={`Close the gap, ${caption}`}
-        title="Close the gap"
+        aria-label={joinLabels([t`Close the gap`, caption])}
+        title={t`Close the gap`}
         caption={caption}
         leading={<IconTile icon={Wheat} tone="primary" />}
         chevron

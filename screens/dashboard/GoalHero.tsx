@@ -1,3 +1,4 @@
+import { plural, t } from '@lingui/core/macro';
 import { clsx } from 'clsx';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { View } from 'react-native';
@@ -26,6 +27,7 @@ import {
 import { useForecast } from '../common/forecast/useForecast';
 import { useShopDate } from '../common/forecast/useShopDate';
 import { useFocusedSelector } from '../../hooks/useFocusedSelector';
+import { joinLabels } from '../../i18n/lists';
 import { COMPLETION_HEADLINES } from '../common/calories/calorieText';
 import { CalorieStrip } from './CalorieStrip';
 import { selectHasFood, selectIsStapleLeftToBuy } from './selectors';
@@ -42,14 +44,15 @@ function getHeadline(
   getShopDate: (shopNumber: number) => CalendarDate,
 ): string {
   if (forecast.status === 'goalReached')
-    return COMPLETION_HEADLINES[completion];
-  if (forecast.status !== 'onTrack') return UNDATED_HEADLINES[forecast.status];
+    return t(COMPLETION_HEADLINES[completion]);
+  if (forecast.status !== 'onTrack')
+    return t(UNDATED_HEADLINES[forecast.status]);
   const month = formatLongMonth(getShopDate(forecast.weekCount ?? 0));
   const isFoodLeftToBuy =
     isStapleLeftToBuy ||
     (forecast.projectedKind === 'food' &&
       forecast.projection[0]?.progress !== 1);
-  return isFoodLeftToBuy ? `On track for\n${month}` : `Supplies by\n${month}`;
+  return isFoodLeftToBuy ? t`On track for\n${month}` : t`Supplies by\n${month}`;
 }
 
 export function GoalHero({ hasItems }: { hasItems: boolean }) {
@@ -66,31 +69,32 @@ export function GoalHero({ hasItems }: { hasItems: boolean }) {
   const getShopDate = useShopDate();
 
   const percent = formatPercent(progress);
-  const goal = `${targetMonths}-month goal`;
+  const goal = plural(targetMonths, {
+    one: `#-month goal`,
+    other: `#-month goal`,
+  });
   const pendingHeadline = hasItems
-    ? 'Working out\nyour date…'
-    : UNDATED_HEADLINES.noGoal;
+    ? t`Working out\nyour date…`
+    : t(UNDATED_HEADLINES.noGoal);
   const headline = forecast
     ? getHeadline(forecast, completion, isStapleLeftToBuy, getShopDate)
     : pendingHeadline;
   const caption =
     forecast?.status === 'goalReached'
-      ? 'See what’s next'
-      : `${formatBudget(weeklyExtraBudget, currency)} extra a week`;
+      ? t`See what’s next`
+      : t`${{ amount: formatBudget(weeklyExtraBudget, currency) }} extra a week`;
   const unpricedText = forecast?.unpricedItemCount
     ? describeUnpricedItems(forecast.unpricedItemCount)
     : null;
   const buttonProps = hasItems && {
-    'aria-label': [
-      'Your plan',
+    'aria-label': joinLabels([
+      t`Your plan`,
       progress !== null && percent,
       goal,
       headline.replace('\n', ' '),
       caption,
       unpricedText,
-    ]
-      .filter(Boolean)
-      .join(', '),
+    ]),
     onPress: () => navigation.navigate('Plan'),
   };
 
@@ -103,7 +107,7 @@ export function GoalHero({ hasItems }: { hasItems: boolean }) {
           className={clsx(!isLargeText && 'flex-row items-center', 'gap-3.5')}
         >
           <ProgressRing
-            label="Reserve progress"
+            label={t`Reserve progress`}
             progress={progress}
             valueText={percent}
             size={isNarrow && !isLargeText ? COMPACT_RING_SIZE : RING_SIZE}

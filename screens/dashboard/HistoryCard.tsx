@@ -1,3 +1,5 @@
+import type { MessageDescriptor } from '@lingui/core';
+import { msg, plural, t } from '@lingui/core/macro';
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { View } from 'react-native';
@@ -12,7 +14,6 @@ import { SectionTitle } from '../../components/SectionTitle';
 import { Text } from '../../components/Text';
 import { formatShortDate } from '../../i18n/dates';
 import { toPercent } from '../../domain/reserve/rounding';
-import { formatCount } from '../../i18n/numbers';
 import {
   captureGoal,
   findGoalChange,
@@ -41,19 +42,24 @@ function describeChange(bars: GoalBar[]): { label: string; tone: Tone } | null {
   const percents = getComparablePoints(bars).flatMap(bar =>
     bar.progress === null ? [] : toPercent(bar.progress),
   );
-  const pointCount = (percents.at(-1) ?? 0) - (percents[0] ?? 0);
-  if (pointCount === 0) return null;
-  const points = formatCount(Math.abs(pointCount), 'point');
-  return pointCount > 0
-    ? { label: `+${points}`, tone: 'primary' }
-    : { label: `−${points}`, tone: 'neutral' };
+  const change = (percents.at(-1) ?? 0) - (percents[0] ?? 0);
+  if (change === 0) return null;
+  const pointCount = Math.abs(change);
+  return change > 0
+    ? {
+        label: plural(pointCount, { one: `+# point`, other: `+# points` }),
+        tone: 'primary',
+      }
+    : {
+        label: plural(pointCount, { one: `−# point`, other: `−# points` }),
+        tone: 'neutral',
+      };
 }
 
-const GOAL_CHANGE_CAPTIONS: Record<GoalChange, string> = {
-  target: 'Your goal changed at the line, so the bars before it don’t compare.',
-  household:
-    'Your household changed at the line, so the bars before it don’t compare.',
-  items: 'Your foods changed at the line, so the bars before it don’t compare.',
+const GOAL_CHANGE_CAPTIONS: Record<GoalChange, MessageDescriptor> = {
+  target: msg`Your goal changed at the line, so the bars before it don’t compare.`,
+  household: msg`Your household changed at the line, so the bars before it don’t compare.`,
+  items: msg`Your foods changed at the line, so the bars before it don’t compare.`,
 };
 
 const selectGoal = createSelector([selectItems, selectHousehold], captureGoal);
@@ -70,8 +76,8 @@ export function HistoryCard() {
     return (
       <RowGroup>
         <ListRow
-          title="History"
-          caption="What you bought and used"
+          title={t`History`}
+          caption={t`What you bought and used`}
           leading={<IconTile icon={CalendarDays} tone="neutral" />}
           chevron
           onPress={openHistory}
@@ -87,7 +93,7 @@ export function HistoryCard() {
       progress: close.progress,
       goal: close.goal,
     }));
-  const points = [...closeBars, { label: 'Now', progress, goal }];
+  const points = [...closeBars, { label: t`Now`, progress, goal }];
   const goalChanges = points.map((point, index) =>
     findGoalChange(points[index - 1]?.goal, point.goal),
   );
@@ -103,13 +109,16 @@ export function HistoryCard() {
 
   return (
     <Card
-      accessibilityHint="Opens your history"
+      accessibilityHint={t`Opens your history`}
       onPress={openHistory}
       className="gap-2"
     >
       <View className="flex-row items-center gap-1.5">
         <SectionTitle
-          title={`Last ${BAR_COUNT} weeks`}
+          title={plural(BAR_COUNT, {
+            one: `Last # week`,
+            other: `Last # weeks`,
+          })}
           className="flex-1"
           trailing={change && <Badge {...change} />}
         />
@@ -118,13 +127,14 @@ export function HistoryCard() {
       <WeekBars bars={bars} />
       {latestGoalChange && (
         <Text variant="caption" color="textSecondary">
-          {GOAL_CHANGE_CAPTIONS[latestGoalChange]}
+          {t(GOAL_CHANGE_CAPTIONS[latestGoalChange])}
         </Text>
       )}
       {closeBars.length === 0 && (
-        <Text variant="caption" color="textSecondary">
-          Each week you close adds a bar.
-        </Text>
+        <Text
+          variant="caption"
+          color="textSecondary"
+        >{t`Each week you close adds a bar.`}</Text>
       )}
     </Card>
   );

@@ -1,3 +1,4 @@
+import { plural, t } from '@lingui/core/macro';
 import Warehouse from 'lucide-react-native/icons/warehouse';
 import { createSelector } from 'reselect';
 import { IconTile } from '../../components/IconTile';
@@ -7,7 +8,8 @@ import { RowGroup } from '../../components/RowGroup';
 import { calculateReserveSummary } from '../../domain/reserve/reserve';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useFocusedSelector } from '../../hooks/useFocusedSelector';
-import { formatCount, formatPercent } from '../../i18n/numbers';
+import { joinLabels } from '../../i18n/lists';
+import { formatPercent } from '../../i18n/numbers';
 import {
   selectActiveItems,
   selectHousehold,
@@ -26,13 +28,13 @@ export function LongTermCard() {
   const navigation = useAppNavigation();
   const { itemCount, progress } = useFocusedSelector(selectLongTermSummary);
   if (itemCount === 0) return null;
-  const caption = formatCount(itemCount, 'food');
-  const value = progress === null ? 'No goal' : formatPercent(progress);
+  const caption = plural(itemCount, { one: `# food`, other: `# foods` });
+  const value = progress === null ? t`No goal` : formatPercent(progress);
   return (
     <RowGroup>
       <ListRow
-        aria-label={`Long-term storage, ${caption}, ${value}`}
-        title="Long-term storage"
+        aria-label={joinLabels([t`Long-term storage`, caption, value])}
+        title={t`Long-term storage`}
         caption={caption}
         value={value}
         valueColor={progress === null ? 'textSecondary' : 'primary'}

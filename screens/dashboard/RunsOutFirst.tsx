@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import { View } from 'react-native';
 import { Badge } from '../../components/Badge';
 import { ItemIcon } from '../../components/ItemIcon';
@@ -9,13 +10,14 @@ import { useAppNavigation } from '../../hooks/useAppNavigation';
 import type { Tone } from '../../theme/tones';
 import { selectRankedFoods } from './selectors';
 import { useFocusedSelector } from '../../hooks/useFocusedSelector';
+import { joinLabels } from '../../i18n/lists';
 
 const SHOWN_FOOD_COUNT = 3;
 const LOW_STOCK_WEEK_COUNT = 8;
 
 function getBadgeProps(weeksOnHand: number): { label: string; tone: Tone } {
-  if (weeksOnHand === 0) return { label: 'None left', tone: 'danger' };
-  if (weeksOnHand < 1) return { label: 'Under a week', tone: 'danger' };
+  if (weeksOnHand === 0) return { label: t`None left`, tone: 'danger' };
+  if (weeksOnHand < 1) return { label: t`Under a week`, tone: 'danger' };
   return {
     label: formatDuration(weeksOnHand),
     tone: weeksOnHand < LOW_STOCK_WEEK_COUNT ? 'warning' : 'primary',
@@ -31,14 +33,14 @@ export function RunsOutFirst() {
   if (foods.length === 0) return null;
   return (
     <View>
-      <SectionTitle title="Runs out first" className="pt-1" />
+      <SectionTitle title={t`Runs out first`} className="pt-1" />
       {foods.map(({ item, weeksOnHand }, index) => {
         const badgeProps = getBadgeProps(weeksOnHand);
-        const caption = `${formatWithUnit(getTotalQuantity(item), item.unit)} in all`;
+        const caption = t`${{ quantity: formatWithUnit(getTotalQuantity(item), item.unit) }} in all`;
         return (
           <ListRow
             key={item.id}
-            aria-label={`${item.name}, ${caption}, ${badgeProps.label}`}
+            aria-label={joinLabels([item.name, caption, badgeProps.label])}
             title={item.name}
             caption={caption}
             leading={<ItemIcon item={item} />}

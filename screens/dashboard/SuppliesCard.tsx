@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import SprayCan from 'lucide-react-native/icons/spray-can';
 import { IconTile } from '../../components/IconTile';
 import { ListRow } from '../../components/ListRow';
@@ -7,6 +8,7 @@ import { formatDuration, formatPercent } from '../../i18n/numbers';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { selectSuppliesSummary } from './selectors';
 import { useFocusedSelector } from '../../hooks/useFocusedSelector';
+import { joinLabels } from '../../i18n/lists';
 
 export function SuppliesCard() {
   const navigation = useAppNavigation();
@@ -14,13 +16,13 @@ export function SuppliesCard() {
   const value = formatPercent(progress);
   const caption =
     progress === null
-      ? 'No reserve goal yet'
-      : `${formatDuration(everydayWeeks)} on hand`;
+      ? t`No reserve goal yet`
+      : t`${{ duration: formatDuration(everydayWeeks) }} on hand`;
   return (
     <RowGroup>
       <ListRow
-        aria-label={`Supplies reserve, ${caption}, ${value}`}
-        title="Supplies reserve"
+        aria-label={joinLabels([t`Supplies reserve`, caption, value])}
+        title={t`Supplies reserve`}
         caption={caption}
         value={value}
         valueColor="primary"

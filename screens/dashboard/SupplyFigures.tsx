@@ -1,10 +1,11 @@
+import { plural, t } from '@lingui/core/macro';
 import { View } from 'react-native';
 import { Card } from '../../components/Card';
 import { StatCard, StatRow } from '../../components/StatCard';
 import { Text } from '../../components/Text';
 import { floorRatio, roundDecimal } from '../../domain/common/decimal';
 import { roundDuration } from '../../domain/reserve/rounding';
-import { formatCount, formatNumber, inflectNoun } from '../../i18n/numbers';
+import { formatNumber, formatTimeSpan } from '../../i18n/numbers';
 import { countPeople } from '../../domain/household/household';
 import { calculateTotalSupplyWeeks } from '../../domain/reserve/reserve';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
@@ -15,23 +16,42 @@ import {
   selectReserveSummary,
 } from '../../store/selectors/records';
 import { useFocusedSelector } from '../../hooks/useFocusedSelector';
+import { joinLabels } from '../../i18n/lists';
 import { useIsNarrow } from './useIsNarrow';
 
-const TOTAL_LABEL = 'Total supply';
+type TimeUnit = 'day' | 'week' | 'month';
+
+/** Returns the word that stands beside a large figure of `count`. */
+function formatTimeUnit(count: number, unit: TimeUnit): string {
+  switch (unit) {
+    case 'day':
+      return plural(count, { one: `day`, other: `days` });
+    case 'week':
+      return plural(count, { one: `week`, other: `weeks` });
+    case 'month':
+      return plural(count, { one: `month`, other: `months` });
+  }
+}
 
 /** Part of a week or a day is not rounded to nothing. */
-function getFigureProps(count: number, exactCount: number, noun: string) {
+function getFigureProps(count: number, exactCount: number, unit: TimeUnit) {
   return count === 0 && exactCount > 0
-    ? { value: 'under 1', unit: noun }
-    : { value: formatNumber(count), unit: inflectNoun(count, noun) };
+    ? {
+        value: t({
+          message: 'under 1',
+          comment: 'A large figure, followed by “day” or “week”',
+        }),
+        unit: formatTimeUnit(1, unit),
+      }
+    : { value: formatNumber(count), unit: formatTimeUnit(count, unit) };
 }
 
 /** Months are rounded to the nearest half, so their weeks are rounded to the nearest too. */
-function formatNearestWeeks(weekCount: number): string {
-  const nearestWeeks = formatCount(Math.round(weekCount), 'week');
-  return Number.isInteger(roundDecimal(weekCount))
-    ? nearestWeeks
-    : `about ${nearestWeeks}`;
+function formatNearestWeeks(exactWeekCount: number): string {
+  const weekCount = Math.round(exactWeekCount);
+  return Number.isInteger(roundDecimal(exactWeekCount))
+    ? formatTimeSpan(weekCount, 'week')
+    : plural(weekCount, { one: `about # week`, other: `about # weeks` });
 }
 
 /** A duration in months has its weeks beneath. One in weeks has `weekCaption` there. */
@@ -53,12 +73,12 @@ function TotalRow({
     <Card
       accessible
       role="group"
-      aria-label={`${TOTAL_LABEL}, ${value} ${unit}, ${caption}`}
+      aria-label={joinLabels([t`Total supply`, `${value} ${unit}`, caption])}
       padded={false}
       className="flex-row flex-wrap items-center justify-between gap-x-3 px-3 py-2"
     >
       <View>
-        <Text variant="smallStrong">{TOTAL_LABEL}</Text>
+        <Text variant="smallStrong">{t`Total supply`}</Text>
         <Text variant="small" color="textSecondary">
           {caption}
         </Text>
@@ -80,30 +100,47 @@ export function SupplyFigures() {
   const wholeDays = floorRatio(emergencyDays);
   const totalWeeks = calculateTotalSupplyWeeks(everydayWeeks, emergencyDays);
 
-  const total = getDurationProps(totalWeeks, 'both together');
+  const total = getDurationProps(
+    totalWeeks,
+    t({
+      message: 'both together',
+      comment: 'Under the sum of everyday and emergency food',
+    }),
+  );
 
   return (
     <View className="gap-2">
       <StatRow>
         <StatCard
-          label="Everyday food"
+          label={t`Everyday food`}
           labelColor="primary"
-          {...getDurationProps(everydayWeeks, 'in rotation')}
+          {...getDurationProps(
+            everydayWeeks,
+            t({
+              message: 'in rotation',
+              comment: 'Under the weeks of everyday food',
+            }),
+          )}
           onPress={() => navigation.navigate('Tabs', { screen: 'Food' })}
         />
         <StatCard
-          label="Emergency"
+          label={t`Emergency`}
           labelColor="info"
           {...getFigureProps(wholeDays, emergencyDays, 'day')}
-          caption={`for ${formatCount(peopleCount, 'person')}`}
+          caption={plural(peopleCount, {
+            one: `for # person`,
+            other: `for # people`,
+          })}
           onPress={() => navigation.navigate('Tabs', { screen: 'Emergency' })}
         />
-        {!isNarrow && <StatCard label={TOTAL_LABEL} {...total} />}
+        {!isNarrow && <StatCard label={t`Total supply`} {...total} />}
       </StatRow>
       {isNarrow && <TotalRow {...total} />}
-      <Text variant="small" color="textSecondary" className="px-1">
-        Everyday food counts rotating foods, at their usual rate.
-      </Text>
+      <Text
+        variant="small"
+        color="textSecondary"
+        className="px-1"
+      >{t`Everyday food counts rotating foods, at their usual rate.`}</Text>
     </View>
   );
 }

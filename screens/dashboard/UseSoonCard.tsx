@@ -1,8 +1,8 @@
+import { plural, t } from '@lingui/core/macro';
 import Hourglass from 'lucide-react-native/icons/hourglass';
 import { IconTile } from '../../components/IconTile';
 import { ListRow } from '../../components/ListRow';
 import { RowGroup } from '../../components/RowGroup';
-import { formatNumber } from '../../i18n/numbers';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useAppSelector } from '../../hooks/useAppSelector';
 import {
@@ -10,6 +10,7 @@ import {
   selectExpiringItems,
 } from '../../store/selectors/expiring';
 import { useFocusedSelector } from '../../hooks/useFocusedSelector';
+import { joinLabels } from '../../i18n/lists';
 
 /** Renders nothing while no stock is near or past its date. */
 export function UseSoonCard() {
@@ -21,16 +22,19 @@ export function UseSoonCard() {
   const firstName = (firstUsable ?? entries[0]?.entry)?.name;
   if (!firstName) return null;
 
-  const title = firstUsable ? 'Use soon' : 'Needs replacing';
+  const title = firstUsable ? t`Use soon` : t`Needs replacing`;
   const otherCount = items.length + entries.length - 1;
   const caption =
     otherCount > 0
-      ? `${firstName} and ${formatNumber(otherCount)} more`
+      ? plural(otherCount, {
+          one: `${firstName} and # more`,
+          other: `${firstName} and # more`,
+        })
       : firstName;
   return (
     <RowGroup>
       <ListRow
-        aria-label={`${title}, ${caption}`}
+        aria-label={joinLabels([title, caption])}
         title={title}
         caption={caption}
         leading={<IconTile icon={Hourglass} tone="warning" />}

@@ -2,6 +2,7 @@ import { clsx } from 'clsx';
 import { View } from 'react-native';
 import { ProgressBar } from '../../components/ProgressBar';
 import { Text } from '../../components/Text';
+import { joinLabels } from '../../i18n/lists';
 import { formatPercent } from '../../i18n/numbers';
 import { useIsLargeText } from '../../theme/layout';
 import { useIsNarrow } from './useIsNarrow';
@@ -105,7 +106,7 @@ export function WeekBars({ bars }: { bars: Bar[] }) {
     `${bar.label} ${formatPercent(bar.progress)}`,
   ]);
   return (
-    <View role="img" aria-label={barTexts.join(', ')} className="gap-2">
+    <View role="img" aria-label={joinLabels(barTexts)} className="gap-2">
       <Bars bars={bars} />
     </View>
   );

@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import { View } from 'react-native';
 import { Button } from '../../components/Button';
 import { ButtonRow } from '../../components/ButtonRow';
@@ -22,7 +23,7 @@ export function WeekCard() {
   const openWeekVariant = isClosingDue ? 'primary' : 'secondary';
   const closeButton = (
     <Button
-      label={isCalendarWeekClosed ? 'Close again' : 'Close week'}
+      label={isCalendarWeekClosed ? t`Close again` : t`Close week`}
       size="compact"
       variant={isCalendarWeekClosed ? 'text' : openWeekVariant}
       className="grow"

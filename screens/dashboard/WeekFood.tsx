@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import Utensils from 'lucide-react-native/icons/utensils';
 import { useState } from 'react';
 import { View } from 'react-native';
@@ -11,6 +12,7 @@ import { Text } from '../../components/Text';
 import { planWeekRation } from '../../domain/nutrition/ration';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useFocusedSelector } from '../../hooks/useFocusedSelector';
+import { joinLabels } from '../../i18n/lists';
 import { formatWithUnit } from '../../i18n/numbers';
 import { selectRecords } from '../../store/selectors/records';
 
@@ -28,10 +30,10 @@ export function WeekFood() {
       <Notice
         tone="neutral"
         icon={Utensils}
-        title="No counted food is left"
-        text="If there is more on your shelves, a stock count adds it."
+        title={t`No counted food is left`}
+        text={t`If there is more on your shelves, a stock count adds it.`}
         action={{
-          label: 'Count stock',
+          label: t`Count stock`,
           onPress: () => navigation.navigate('StockCount', { kind: 'food' }),
         }}
       />
@@ -39,16 +41,17 @@ export function WeekFood() {
   }
   return (
     <View>
-      <SectionTitle title="This week’s food" className="pt-1" />
-      <Text variant="caption" color="textSecondary">
-        Earliest dates first. Closing the week takes it off your stock.
-      </Text>
+      <SectionTitle title={t`This week’s food`} className="pt-1" />
+      <Text
+        variant="caption"
+        color="textSecondary"
+      >{t`Earliest dates first. Closing the week takes it off your stock.`}</Text>
       {lines.slice(0, shownCount).map(({ item, quantity }, index) => {
         const amount = formatWithUnit(quantity, item.unit);
         return (
           <ListRow
             key={item.id}
-            aria-label={`${item.name}, ${amount}`}
+            aria-label={joinLabels([item.name, amount])}
             title={item.name}
             value={amount}
             leading={<ItemIcon item={item} />}
@@ -61,7 +64,7 @@ export function WeekFood() {
       })}
       {lines.length > shownCount && (
         <Button
-          label="Show more"
+          label={t`Show more`}
           variant="text"
           onPress={() => setShownCount(shownCount + PAGE_SIZE)}
         />

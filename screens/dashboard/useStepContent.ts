@@ -1,3 +1,4 @@
+import { plural, t } from '@lingui/core/macro';
 import type { LucideIcon } from 'lucide-react-native';
 import CalendarCheck from 'lucide-react-native/icons/calendar-check';
 import CalendarClock from 'lucide-react-native/icons/calendar-clock';
@@ -8,7 +9,6 @@ import ShoppingBasket from 'lucide-react-native/icons/shopping-basket';
 import { getWeekStart } from '../../domain/weeks/calendar';
 import { countDaysBetween } from '../../domain/common/dates';
 import { formatShortDate } from '../../i18n/dates';
-import { formatCount, formatNumber } from '../../i18n/numbers';
 import type { NextStep } from '../../domain/weeks/nextStep';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useAppSelector } from '../../hooks/useAppSelector';
@@ -41,7 +41,11 @@ export function useStepContent(step: NextStep): StepContent {
     useAppSelector(selectWeekStatus);
 
   const nextWeekStart = getWeekStart(household, currentWeekIndex + 1);
-  const daysLeft = `${formatCount(countDaysBetween(today, nextWeekStart), 'day')} left this week`;
+  const dayCount = countDaysBetween(today, nextWeekStart);
+  const daysLeft = plural(dayCount, {
+    one: `# day left this week`,
+    other: `# days left this week`,
+  });
   const createTabAction = (label: string, screen: keyof BottomTabRoutes) => ({
     label,
     onPress: () => navigation.navigate('Tabs', { screen }),
@@ -52,10 +56,10 @@ export function useStepContent(step: NextStep): StepContent {
       return {
         icon: Pencil,
         tone: 'warning',
-        title: 'How much do you use?',
-        caption: 'Your list and goal start from weekly use',
+        title: t`How much do you use?`,
+        caption: t`Your list and goal start from weekly use`,
         action: createTabAction(
-          'Set weekly use',
+          t`Set weekly use`,
           hasFood ? 'Food' : 'Supplies',
         ),
       };
@@ -63,40 +67,40 @@ export function useStepContent(step: NextStep): StepContent {
       return {
         icon: CalendarClock,
         tone: 'warning',
-        title: 'Time to catch up',
-        caption:
-          overdueWeekCount === 1
-            ? 'Last week still open'
-            : `${formatNumber(overdueWeekCount)} weeks still open`,
+        title: t`Time to catch up`,
+        caption: plural(overdueWeekCount, {
+          one: `Last week still open`,
+          other: `# weeks still open`,
+        }),
       };
     case 'startList':
       return {
         icon: ShoppingBasket,
         tone: 'accent',
-        title: 'Time for this week’s shop',
+        title: t`Time for this week’s shop`,
         caption: daysLeft,
-        action: createTabAction('Start list', 'Shopping'),
+        action: createTabAction(t`Start list`, 'Shopping'),
       };
     case 'finishList':
       return {
         icon: ShoppingBasket,
         tone: 'accent',
         title: isListFromEarlierWeek
-          ? 'An earlier list is still open'
-          : 'Your list is ready',
+          ? t`An earlier list is still open`
+          : t`Your list is ready`,
         caption: isListFromEarlierWeek
-          ? 'Confirm it, or start again'
-          : 'Tick what you buy, then confirm',
-        action: createTabAction('Open list', 'Shopping'),
+          ? t`Confirm it, or start again`
+          : t`Tick what you buy, then confirm`,
+        action: createTabAction(t`Open list`, 'Shopping'),
       };
     case 'putAway':
       return {
         icon: PackageOpen,
         tone: 'accent',
-        title: 'Put your shopping away',
-        caption: 'Swap old packs for new ones',
+        title: t`Put your shopping away`,
+        caption: t`Swap old packs for new ones`,
         action: {
-          label: 'Put away',
+          label: t`Put away`,
           onPress: () => navigation.navigate('PutAway'),
         },
       };
@@ -104,22 +108,22 @@ export function useStepContent(step: NextStep): StepContent {
       return {
         icon: CalendarCheck,
         tone: 'accent',
-        title: 'Eating from your reserve',
+        title: t`Eating from your reserve`,
         caption: daysLeft,
       };
     case 'closeWeek':
       return {
         icon: CalendarCheck,
         tone: 'accent',
-        title: 'Shopping done',
+        title: t`Shopping done`,
         caption: daysLeft,
       };
     case 'waitForNextWeek':
       return {
         icon: CircleCheck,
         tone: 'primary',
-        title: 'Week closed',
-        caption: `Next starts ${formatShortDate(getWeekStart(household, currentWeekIndex))}`,
+        title: t`Week closed`,
+        caption: t`Next starts ${{ date: formatShortDate(getWeekStart(household, currentWeekIndex)) }}`,
       };
   }
 }

@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import { zodResolver } from '@hookform/resolvers/zod';
 import Trash from 'lucide-react-native/icons/trash';
 import { useState } from 'react';
@@ -35,10 +36,11 @@ import {
 import { EntryPreview } from './EntryPreview';
 import { TYPE_LABELS } from '../common/emergency/labels';
 
-const TYPE_OPTIONS = EMERGENCY_TYPES.map(value => ({
-  value,
-  label: TYPE_LABELS[value],
-}));
+const getTypeOptions = () =>
+  EMERGENCY_TYPES.map(value => ({
+    value,
+    label: t(TYPE_LABELS[value]),
+  }));
 
 export function EmergencyEditorScreen({
   navigation,
@@ -66,7 +68,7 @@ export function EmergencyEditorScreen({
       ? actions.updateEmergencyItem(entry.id, input)
       : actions.addEmergencyItem(input));
     if (!isSaved) return;
-    toast.showSuccess(`${input.name} saved`);
+    toast.showSuccess(t`${{ name: input.name }} saved`);
     leaveScreen();
   }
   const [submitForm, isSaving] = useBusyAction(() => handleSubmit(saveEntry)());
@@ -74,14 +76,14 @@ export function EmergencyEditorScreen({
   const [deleteEntry] = useBusyAction(async (deletedEntry: EmergencyItem) => {
     const { id, name } = deletedEntry;
     const isConfirmed = await dialog.confirm({
-      title: `Delete ${name}?`,
-      message: 'It will be removed from your emergency food.',
-      confirmLabel: 'Delete',
+      title: t`Delete ${name}?`,
+      message: t`It will be removed from your emergency food.`,
+      confirmLabel: t`Delete`,
       destructive: true,
     });
     if (!isConfirmed || !(await actions.deleteEmergencyItem(id))) return;
-    toast.showSuccess(`${name} deleted`, {
-      label: 'Undo',
+    toast.showSuccess(t`${name} deleted`, {
+      label: t`Undo`,
       onPress: () => void actions.restoreEmergencyItem(deletedEntry),
     });
     leaveScreen();
@@ -98,36 +100,36 @@ export function EmergencyEditorScreen({
     <StackScreen
       header={
         <StackHeader
-          title="Emergency food"
+          title={t`Emergency food`}
           onBack={navigation.goBack}
           action={
             entry && (
               <IconButton
                 icon={Trash}
-                label={`Delete ${entry.name}`}
+                label={t`Delete ${{ name: entry.name }}`}
                 onPress={() => deleteEntry(entry)}
               />
             )
           }
         />
       }
-      footer={<Button label="Save" busy={isSaving} onPress={submitForm} />}
+      footer={<Button label={t`Save`} busy={isSaving} onPress={submitForm} />}
     >
       <FormTextField
         control={control}
         name="name"
-        label="Name"
-        placeholder="Such as 30-day family kit"
+        label={t`Name`}
+        placeholder={t`Such as 30-day family kit`}
         {...getNextKeyProps('units')}
       />
       <Controller
         control={control}
         name="type"
         render={({ field: { value, onChange } }) => (
-          <Field label="Type">
+          <Field label={t`Type`}>
             <ChoiceChips
-              label="Type"
-              options={TYPE_OPTIONS}
+              label={t`Type`}
+              options={getTypeOptions()}
               value={value}
               onChange={onChange}
             />
@@ -137,8 +139,8 @@ export function EmergencyEditorScreen({
       <FormDecimalField
         control={control}
         name="units"
-        label="Units"
-        hint="How many kits, cases or pouches you have"
+        label={t({ message: 'Units', context: 'number of kits or pouches' })}
+        hint={t`How many kits, cases or pouches you have`}
         keyboardType="number-pad"
         {...getNextKeyProps('peoplePerUnit')}
       />
@@ -146,14 +148,14 @@ export function EmergencyEditorScreen({
         <FormDecimalField
           control={control}
           name="peoplePerUnit"
-          label="People fed per unit"
+          label={t`People fed per unit`}
           keyboardType="number-pad"
           {...getNextKeyProps('daysPerUnit')}
         />
         <FormDecimalField
           control={control}
           name="daysPerUnit"
-          label="Days per unit"
+          label={t`Days per unit`}
         />
       </FieldRow>
       <Controller
@@ -161,8 +163,8 @@ export function EmergencyEditorScreen({
         name="expires"
         render={({ field: { value, onChange } }) => (
           <DateField
-            label="Expiry date"
-            placeholder="Optional"
+            label={t`Expiry date`}
+            placeholder={t`Optional`}
             value={value}
             onChange={onChange}
           />

@@ -1,19 +1,21 @@
+import { plural, t } from '@lingui/core/macro';
 import { clsx } from 'clsx';
 import { View } from 'react-native';
 import { HeroCard } from '../../components/HeroCard';
 import { Text } from '../../components/Text';
 import type { TotalSegment } from '../../domain/emergency/emergencyBreakdown';
 import { formatLongDate } from '../../i18n/dates';
-import { formatCount } from '../../i18n/numbers';
 import { countPeople } from '../../domain/household/household';
 import { useAppSelector } from '../../hooks/useAppSelector';
+import { joinLabels } from '../../i18n/lists';
 import {
   selectEmergencyDays,
   selectHousehold,
   selectToday,
 } from '../../store/selectors/records';
 import { useIsLargeText } from '../../theme/layout';
-import { formatDays, formatEntryDays } from '../common/emergency/labels';
+import { formatEntryDays } from '../common/emergency/labels';
+import { formatDays } from '../common/formatDays';
 import {
   selectEmergencyBreakdown,
   selectNextExpiryDecrease,
@@ -29,17 +31,16 @@ function getSegmentClassName(segment: TotalSegment, index: number) {
 
 function SegmentBar({ segments }: { segments: readonly TotalSegment[] }) {
   const totalDays = segments.reduce((total, { days }) => total + days, 0);
-  const description = segments
-    .map(
-      ({ name, days }) =>
-        `${name ?? 'Everything else'}, ${formatEntryDays(days)}`,
+  const entries = segments
+    .map(({ name, days }) =>
+      joinLabels([name ?? t`Everything else`, formatEntryDays(days)]),
     )
     .join('; ');
   return (
     <View
       accessible
       role="img"
-      aria-label={`Made up of: ${description}`}
+      aria-label={t`Made up of: ${entries}`}
       className="mb-3 mt-1.5 h-2.5 flex-row gap-[3px]"
     >
       {segments.map((segment, index) => (
@@ -65,17 +66,18 @@ export function EmergencyHero() {
   const nextDecrease = useAppSelector(selectNextExpiryDecrease);
 
   function describeOutlook() {
-    if (segments.length === 0) return 'Everything here has expired';
-    if (!nextDecrease) return 'Not due to drop';
-    return `Drops to ${formatDays(nextDecrease.days)} on ${formatLongDate(nextDecrease.date, today)}`;
+    if (segments.length === 0) return t`Everything here has expired`;
+    if (!nextDecrease) return t`Not due to drop`;
+    return t`Drops to ${{ duration: formatDays(nextDecrease.days) }} on ${{ date: formatLongDate(nextDecrease.date, today) }}`;
   }
 
   return (
     <HeroCard tone="info">
       <Text variant="overline" color="heroInfoAccent">
-        {peopleCount === 1
-          ? 'Feeds you for'
-          : `Feeds your ${formatCount(peopleCount, 'person')} for`}
+        {plural(peopleCount, {
+          one: `Feeds you for`,
+          other: `Feeds your # people for`,
+        })}
       </Text>
       <Text
         variant={

@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import Plus from 'lucide-react-native/icons/plus';
 import { useMemo, useState } from 'react';
 import { View } from 'react-native';
@@ -34,8 +35,8 @@ export function EmergencyScreen() {
   const [openSummary, setOpenSummary] = useState<EntrySummary | null>(null);
   const rows = useMemo(
     () => [
-      ...createSection('In date', unexpired),
-      ...createSection('Expired', expired),
+      ...createSection(t`In date`, unexpired),
+      ...createSection(t`Expired`, expired),
     ],
     [unexpired, expired],
   );
@@ -46,12 +47,12 @@ export function EmergencyScreen() {
       scrollable={false}
       header={
         <TabHeader
-          title="Emergency"
-          caption="Kept apart from everyday food"
+          title={t`Emergency`}
+          caption={t`Kept apart from everyday food`}
           actions={
             <IconButton
               icon={Plus}
-              label="Add emergency food"
+              label={t`Add emergency food`}
               variant="primary"
               onPress={openEditor}
             />
@@ -78,11 +79,11 @@ export function EmergencyScreen() {
         }
         ListEmptyComponent={
           <EmptyView
-            title="No emergency food yet"
-            text="Add kits, freeze-dried meals or rations to see how long they would feed you."
+            title={t`No emergency food yet`}
+            text={t`Add kits, freeze-dried meals or rations to see how long they would feed you.`}
           >
             <Button
-              label="Add your first entry"
+              label={t`Add your first entry`}
               icon={Plus}
               onPress={openEditor}
             />

@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import Shield from 'lucide-react-native/icons/shield';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { type Control, useWatch } from 'react-hook-form';
@@ -8,12 +9,15 @@ import {
   type EmergencyItemInput,
   isExpired,
 } from '../../domain/emergency/emergency';
-import { formatCount } from '../../i18n/numbers';
 import { countPeople } from '../../domain/household/household';
 import { useAppSelector } from '../../hooks/useAppSelector';
 import { selectHousehold, selectToday } from '../../store/selectors/records';
 import { entryFormSchema, type EntryFormValues } from './entryForm';
-import { formatEntryDays, formatServings } from '../common/emergency/labels';
+import {
+  formatEntryDays,
+  formatPeopleCount,
+  formatServings,
+} from '../common/emergency/labels';
 
 /** The preview does not wait for a valid name. */
 const previewSchema = entryFormSchema.extend({ name: z.string() });
@@ -32,8 +36,8 @@ export function EntryPreview({ control }: EntryPreviewProps) {
       <Notice
         tone="neutral"
         icon={Shield}
-        title="How long would it last?"
-        text="Fill in the numbers from the pack to find out."
+        title={t`How long would it last?`}
+        text={t`Fill in the numbers from the pack to find out.`}
       />
     );
   }
@@ -42,8 +46,8 @@ export function EntryPreview({ control }: EntryPreviewProps) {
       <Notice
         tone="danger"
         icon={TriangleAlert}
-        title="This has expired"
-        text="It’s listed, but not counted in the total."
+        title={t`This has expired`}
+        text={t`It’s listed, but not counted in the total.`}
       />
     );
   }
@@ -51,8 +55,8 @@ export function EntryPreview({ control }: EntryPreviewProps) {
     <Notice
       tone="info"
       icon={Shield}
-      title={`Feeds your household for ${formatEntryDays(calculateEntryDays(entry, household))}`}
-      text={`${formatServings(entry)} ÷ ${formatCount(countPeople(household), 'person')}`}
+      title={t`Feeds your household for ${{ duration: formatEntryDays(calculateEntryDays(entry, household)) }}`}
+      text={`${formatServings(entry)} ÷ ${formatPeopleCount(countPeople(household))}`}
     />
   );
 }

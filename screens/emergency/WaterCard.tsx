@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import Droplets from 'lucide-react-native/icons/droplets';
 import { IconTile } from '../../components/IconTile';
 import { ListRow } from '../../components/ListRow';
@@ -11,11 +12,10 @@ import {
 } from '../../domain/emergency/water';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useAppSelector } from '../../hooks/useAppSelector';
+import { joinCaptions, joinLabels } from '../../i18n/lists';
 import { selectHousehold } from '../../store/selectors/records';
-import { formatDays } from '../common/emergency/labels';
+import { formatDays } from '../common/formatDays';
 import { useWaterUnit } from './useWaterUnit';
-
-const TITLE = 'Drinking water';
 
 export function WaterCard() {
   const navigation = useAppNavigation();
@@ -25,18 +25,21 @@ export function WaterCard() {
   const days = calculateWaterDays(household, litres);
   const storedText =
     litres > 0
-      ? `${formatWithUnit(fromLitres(litres, unit), unit)} stored`
-      : 'None stored';
-  const targetText = `${days >= WATER_TARGET_DAYS ? 'covers' : 'aim for'} ${formatDays(WATER_TARGET_DAYS)}`;
-  const value = litres > 0 ? formatDays(days) : 'Add';
+      ? t`${{ quantity: formatWithUnit(fromLitres(litres, unit), unit) }} stored`
+      : t`None stored`;
+  const title = t`Drinking water`;
+  const duration = formatDays(WATER_TARGET_DAYS);
+  const targetText =
+    days >= WATER_TARGET_DAYS ? t`covers ${duration}` : t`aim for ${duration}`;
+  const value = litres > 0 ? formatDays(days) : t`Add`;
 
   return (
     <RowGroup className="mt-4">
       <ListRow
-        aria-label={[TITLE, storedText, targetText, value].join(', ')}
+        aria-label={joinLabels([title, storedText, targetText, value])}
         leading={<IconTile icon={Droplets} tone="info" />}
-        title={TITLE}
-        caption={`${storedText} · ${targetText}`}
+        title={title}
+        caption={joinCaptions([storedText, targetText])}
         value={value}
         valueColor={litres > 0 ? undefined : 'info'}
         onPress={() => navigation.navigate('WaterEditor')}

@@ -1,3 +1,4 @@
+import { msg, t } from '@lingui/core/macro';
 import { zodResolver } from '@hookform/resolvers/zod';
 import Droplets from 'lucide-react-native/icons/droplets';
 import { useForm, useWatch } from 'react-hook-form';
@@ -27,10 +28,10 @@ import {
   QUANTITY_RULES,
   readNumberText,
 } from '../common/formSchemas';
-import { formatDays } from '../common/emergency/labels';
+import { formatDays } from '../common/formatDays';
 import { useWaterUnit } from './useWaterUnit';
 
-const UNIT_NAMES = { L: 'litres', gal: 'gallons' };
+const UNIT_NAMES = { L: msg`liters`, gal: msg`gallons` };
 
 const waterFormSchema = z.object({
   quantity: createNumberTextSchema(QUANTITY_RULES),
@@ -66,17 +67,17 @@ export function WaterEditorScreen({ navigation }: ScreenProps<'WaterEditor'>) {
 
   return (
     <SheetPanel
-      title="Drinking water"
-      caption="Counted apart from your food"
+      title={t`Drinking water`}
+      caption={t`Counted apart from your food`}
       onClose={navigation.goBack}
-      footer={<Button label="Save" busy={isSaving} onPress={saveWater} />}
+      footer={<Button label={t`Save`} busy={isSaving} onPress={saveWater} />}
     >
       <FormDecimalField
         control={control}
         name="quantity"
-        label="Water stored"
+        label={t`Water stored`}
         placeholder="0"
-        suffix={UNIT_NAMES[unit]}
+        suffix={t(UNIT_NAMES[unit])}
         autoFocus
         onSubmitEditing={() => saveWater()}
       />
@@ -86,10 +87,10 @@ export function WaterEditorScreen({ navigation }: ScreenProps<'WaterEditor'>) {
         prominent
         title={
           quantity
-            ? `Lasts ${formatDays(calculateWaterDays(household, toLitres(quantity, unit)))}`
-            : `Aim for ${formatDays(WATER_TARGET_DAYS)}`
+            ? t`Lasts ${{ duration: formatDays(calculateWaterDays(household, toLitres(quantity, unit))) }}`
+            : t`Aim for ${{ duration: formatDays(WATER_TARGET_DAYS) }}`
         }
-        text={`At ${formatLitres(toLitres(1, 'gal'))} a person each day, your household needs ${formatLitres(targetLitres)} for ${formatDays(WATER_TARGET_DAYS)}.`}
+        text={t`At ${{ dailyQuantity: formatLitres(toLitres(1, 'gal')) }} a person each day, your household needs ${{ quantity: formatLitres(targetLitres) }} for ${{ duration: formatDays(WATER_TARGET_DAYS) }}.`}
       />
     </SheetPanel>
   );

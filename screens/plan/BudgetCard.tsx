@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import type { PropsWithChildren } from 'react';
 import { View } from 'react-native';
 import { Card } from '../../components/Card';
@@ -12,15 +13,16 @@ export function BudgetCard({
   children,
 }: PropsWithChildren<{ remainingCost: number }>) {
   const currency = useAppSelector(selectCurrency);
+  const amount = formatBudget(Math.ceil(remainingCost), currency);
   return (
     <Card
       padded={false}
       className="flex-row flex-wrap items-center justify-between gap-x-1 gap-y-2 px-4 py-3.5"
     >
       <View className="min-h-11 max-w-full justify-center">
-        <Text variant="bodyStrong">Extra each week</Text>
+        <Text variant="bodyStrong">{t`Extra each week`}</Text>
         <Text variant="caption" color="textSecondary">
-          {formatBudget(Math.ceil(remainingCost), currency)} left to buy
+          {t`${amount} left to buy`}
         </Text>
       </View>
       {children}

@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import { useState } from 'react';
 import { Button } from '../../components/Button';
 import { NumberStepper } from '../../components/NumberStepper';
@@ -21,10 +22,11 @@ import { PlanLayout } from './PlanLayout';
 import { useForecast } from '../common/forecast/useForecast';
 import { useRequiredBudget } from './useRequiredBudget';
 
-const MODES = [
-  { value: 'budget', label: 'Try a budget' },
-  { value: 'date', label: 'Pick a date' },
-] as const;
+const getModes = () =>
+  [
+    { value: 'budget', label: t`Try a budget` },
+    { value: 'date', label: t`Pick a date` },
+  ] as const;
 
 /** The plan while priced items are below their goal. `current` is the forecast for the household's budget. */
 export function BudgetPlanner({ current }: { current: Forecast }) {
@@ -41,12 +43,12 @@ export function BudgetPlanner({ current }: { current: Forecast }) {
       ? (requiredBudget.result ?? weeklyExtraBudget)
       : enteredBudget;
   const trial = useForecast(trialBudget) ?? current;
-  const trialBudgetText = `${formatBudget(trialBudget, currency)} a week`;
+  const amount = formatBudget(trialBudget, currency);
 
   const [adoptBudget, isSaving] = useBusyAction(async () => {
     if (!(await updateHousehold({ weeklyExtraBudget: trialBudget }))) return;
     setEnteredBudget(trialBudget);
-    showSuccess(`Your extra budget is now ${trialBudgetText}`);
+    showSuccess(t`Your extra budget is now ${amount} a week`);
   });
 
   return (
@@ -54,7 +56,7 @@ export function BudgetPlanner({ current }: { current: Forecast }) {
       footer={
         trialBudget === weeklyExtraBudget ? undefined : (
           <Button
-            label={`Use ${trialBudgetText}`}
+            label={t`Use ${amount} a week`}
             busy={isSaving || requiredBudget.isPending}
             onPress={adoptBudget}
           />
@@ -63,15 +65,15 @@ export function BudgetPlanner({ current }: { current: Forecast }) {
     >
       <PlanHero trial={trial} current={current} />
       <SegmentedControl
-        label="Plan by"
-        options={MODES}
+        label={t`Plan by`}
+        options={getModes()}
         value={mode}
         onChange={setMode}
       />
       {mode === 'budget' ? (
         <BudgetCard remainingCost={current.remainingCost}>
           <NumberStepper
-            label="Extra each week"
+            label={t`Extra each week`}
             decimal
             prefix={getCurrencySymbol(currency)}
             value={enteredBudget}

@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import { ActivityIndicator } from 'react-native';
 import { Notice } from '../../components/Notice';
 import { Text } from '../../components/Text';
@@ -38,7 +39,7 @@ export function GoalDateFields({
       return (
         <BudgetCard remainingCost={current.remainingCost}>
           <ActivityIndicator
-            aria-label="Working out the budget"
+            aria-label={t`Working out the budget`}
             color={colors.primary}
           />
         </BudgetCard>
@@ -55,11 +56,11 @@ export function GoalDateFields({
       <Notice
         announced
         tone="warning"
-        title="Pick a later date"
+        title={t`Pick a later date`}
         text={
           goalDate < nextShopDate
-            ? `Your next shop is on ${formatLongDate(nextShopDate)}.`
-            : `Even ${formatBudget(getBudgetLimit(currency), currency)} a week wouldn’t get there by then.`
+            ? t`Your next shop is on ${{ date: formatLongDate(nextShopDate) }}.`
+            : t`Even ${{ amount: formatBudget(getBudgetLimit(currency), currency) }} a week wouldn’t get there by then.`
         }
       />
     );
@@ -68,9 +69,9 @@ export function GoalDateFields({
   return (
     <>
       <DateField
-        label="Reach the goal by"
-        placeholder="Choose a date"
-        hint={date ? undefined : 'We’ll work out the weekly budget it needs.'}
+        label={t`Reach the goal by`}
+        placeholder={t`Choose a date`}
+        hint={date ? undefined : t`We’ll work out the weekly budget it needs.`}
         value={date}
         initialDate={getShopDate(current.weekCount ?? 1)}
         onChange={onChange}

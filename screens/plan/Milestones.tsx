@@ -1,3 +1,4 @@
+import { plural, t } from '@lingui/core/macro';
 import { View } from 'react-native';
 import { CheckMark } from '../../components/Checkbox';
 import { ListRow } from '../../components/ListRow';
@@ -5,12 +6,12 @@ import { SectionTitle } from '../../components/SectionTitle';
 import { Text } from '../../components/Text';
 import type { Forecast } from '../../domain/reserve/forecast';
 import { formatLongMonth } from '../../i18n/dates';
-import { formatCount } from '../../i18n/numbers';
 import {
   findFoodGoalShopNumber,
   findMilestones,
 } from '../../domain/reserve/plan';
 import { useAppSelector } from '../../hooks/useAppSelector';
+import { joinLabels } from '../../i18n/lists';
 import { selectHousehold } from '../../store/selectors/records';
 import { useShopDate } from '../common/forecast/useShopDate';
 
@@ -24,13 +25,13 @@ function MilestoneRow({
   const getShopDate = useShopDate();
   const isReached = shopNumber === 0;
   const status = isReached
-    ? 'Reached'
+    ? t`Reached`
     : formatLongMonth(getShopDate(shopNumber));
   return (
     <ListRow
       accessible
       role="group"
-      aria-label={`${title}, ${status}`}
+      aria-label={joinLabels([title, status])}
       title={title}
       leading={<CheckMark checked={isReached} />}
       trailing={
@@ -49,17 +50,20 @@ export function Milestones({ forecast }: { forecast: Forecast }) {
   if (milestones.length === 0 && forecast.weekCount === null) return null;
   return (
     <View>
-      <SectionTitle title="On the way" className="pt-1" />
+      <SectionTitle title={t`On the way`} className="pt-1" />
       {milestones.map(({ monthCount, shopNumber }) => (
         <MilestoneRow
           key={monthCount}
-          title={`${formatCount(monthCount, 'month')} of your listed foods`}
+          title={plural(monthCount, {
+            one: `# month of your listed foods`,
+            other: `# months of your listed foods`,
+          })}
           shopNumber={shopNumber}
         />
       ))}
       {foodGoalShopNumber !== null && (
         <MilestoneRow
-          title="Listed foods at their goals"
+          title={t`Listed foods at their goals`}
           shopNumber={foodGoalShopNumber}
         />
       )}
@@ -67,8 +71,8 @@ export function Milestones({ forecast }: { forecast: Forecast }) {
         <MilestoneRow
           title={
             foodGoalShopNumber === null
-              ? 'Everything at its goal'
-              : 'Everything else too'
+              ? t`Everything at its goal`
+              : t`Everything else too`
           }
           shopNumber={forecast.weekCount}
         />

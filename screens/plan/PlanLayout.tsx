@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import { memo, type PropsWithChildren, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { createSelector } from 'reselect';
@@ -12,6 +13,7 @@ import { compareByName, type Item } from '../../domain/items/item';
 import { findUnpricedItems } from '../../domain/shopping/shoppingList';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useAppSelector } from '../../hooks/useAppSelector';
+import { joinLabels } from '../../i18n/lists';
 import { selectHousehold, selectItems } from '../../store/selectors/records';
 import { describeUnpricedItems } from '../common/forecast/forecastText';
 
@@ -28,10 +30,10 @@ const UnpricedItemRow = memo(function UnpricedItemRow({
   const navigation = useAppNavigation();
   return (
     <ListRow
-      aria-label={`${item.name}, Add price`}
+      aria-label={joinLabels([item.name, t`Add price`])}
       title={item.name}
       leading={<ItemIcon item={item} />}
-      value="Add price"
+      value={t`Add price`}
       valueColor="primary"
       chevron
       onPress={() => navigation.navigate('ItemEditor', { itemId: item.id })}
@@ -53,7 +55,7 @@ export function PlanLayout({
   const unpricedItems = useAppSelector(selectUnpricedItems);
   return (
     <StackScreen
-      header={<StackHeader title="Your plan" onBack={navigation.goBack} />}
+      header={<StackHeader title={t`Your plan`} onBack={navigation.goBack} />}
       footer={footer}
       scrollable={false}
     >
@@ -66,7 +68,7 @@ export function PlanLayout({
             {children}
             {unpricedItems.length > 0 && (
               <View className="pt-2">
-                <SectionTitle title="Not in your plan yet" />
+                <SectionTitle title={t`Not in your plan yet`} />
                 <Text variant="caption" color="textSecondary">
                   {describeUnpricedItems(unpricedItems.length)}
                 </Text>

@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import { Button } from '../../components/Button';
 import { EmptyView } from '../../components/EmptyView';
 import { LoadingState } from '../../components/LoadingState';
@@ -14,7 +15,7 @@ export function PlanScreen({ navigation }: ScreenProps<'Plan'>) {
   if (!forecast) {
     return (
       <PlanLayout>
-        <LoadingState label="Working out your plan" />
+        <LoadingState label={t`Working out your plan`} />
       </PlanLayout>
     );
   }
@@ -24,11 +25,11 @@ export function PlanScreen({ navigation }: ScreenProps<'Plan'>) {
       return (
         <PlanLayout>
           <EmptyView
-            title="Nothing to plan yet"
-            text="An item gets a goal once it has a weekly use and keeps a reserve."
+            title={t`Nothing to plan yet`}
+            text={t`An item gets a goal once it has a weekly use and keeps a reserve, or when you set a long-term goal.`}
           >
             <Button
-              label="Go to your food"
+              label={t`Go to your food`}
               onPress={() => navigation.popTo('Tabs', { screen: 'Food' })}
             />
           </EmptyView>
@@ -38,8 +39,8 @@ export function PlanScreen({ navigation }: ScreenProps<'Plan'>) {
       return (
         <PlanLayout>
           <EmptyView
-            title={UNDATED_HEADLINES.noPrices}
-            text="Your date depends on the items below. A rough price is fine."
+            title={t(UNDATED_HEADLINES.noPrices)}
+            text={t`Your date depends on the items below. A rough price is fine.`}
           />
         </PlanLayout>
       );

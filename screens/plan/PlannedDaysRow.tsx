@@ -1,10 +1,11 @@
+import { t } from '@lingui/core/macro';
 import { ListRow } from '../../components/ListRow';
 import { RowGroup } from '../../components/RowGroup';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useFocusedSelector } from '../../hooks/useFocusedSelector';
-import { formatCount } from '../../i18n/numbers';
+import { joinLabels } from '../../i18n/lists';
 import { selectCalorieSummary } from '../../store/selectors/calories';
-import { formatCalorieDays } from '../common/calories/calorieText';
+import { formatDays } from '../common/formatDays';
 
 /** Renders nothing while the plan holds less than a day of calories. */
 export function PlannedDaysRow() {
@@ -12,12 +13,16 @@ export function PlannedDaysRow() {
   const { plannedDays, targetDays, uncountedItems } =
     useFocusedSelector(selectCalorieSummary);
   if (plannedDays < 1) return null;
-  const title = `It would then feed you for ${formatCalorieDays(plannedDays, uncountedItems.length > 0)}`;
-  const caption = `Your goal is ${formatCount(targetDays, 'day')}`;
+  const duration = formatDays(plannedDays);
+  const title =
+    uncountedItems.length > 0
+      ? t`It would then feed you for at least ${duration}`
+      : t`It would then feed you for about ${duration}`;
+  const caption = t`Your goal is ${{ duration: formatDays(targetDays) }}`;
   return (
     <RowGroup>
       <ListRow
-        aria-label={`${title}, ${caption}`}
+        aria-label={joinLabels([title, caption])}
         title={title}
         caption={caption}
         chevron

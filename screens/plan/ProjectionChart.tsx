@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import { useState } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 import Svg, { Circle, Line, Path } from 'react-native-svg';
@@ -14,6 +15,8 @@ const DOT_RADIUS = 6;
 const LABEL_WIDTH = 76;
 /** A slower current plan is cut off at this multiple of the trial plan's length. */
 const MAX_LENGTH_RATIO = 4;
+const MOVE_COMMAND = 'M' as const;
+const LINE_COMMAND = 'L' as const;
 
 type ProjectionChartProps = { trial: Forecast; current: Forecast };
 
@@ -60,14 +63,13 @@ export function ProjectionChart({ trial, current }: ProjectionChartProps) {
   const getY = (progress: number) =>
     DOT_RADIUS + (HEIGHT - 2 * DOT_RADIUS) * (1 - progress);
   const createPath = (forecast: Forecast, lastShopNumber: number) =>
-    'M' +
     forecast.projection
       .slice(0, lastShopNumber + 1)
       .map(
         (point, index) =>
-          `${getX(index).toFixed(1)} ${getY(point.progress ?? 0).toFixed(1)}`,
+          `${index === 0 ? MOVE_COMMAND : LINE_COMMAND}${getX(index).toFixed(1)} ${getY(point.progress ?? 0).toFixed(1)}`,
       )
-      .join('L');
+      .join('');
   const renderMonth = (shopNumber: number) => (
     <AxisLabel
       text={formatShortMonth(getShopDate(shopNumber))}
@@ -87,12 +89,14 @@ export function ProjectionChart({ trial, current }: ProjectionChartProps) {
     <View
       accessible
       role="img"
-      aria-label={`Your reserve goes from ${formatPercent(startProgress)} now to ${formatPercent(endProgress)} in ${formatShortMonth(getShopDate(trialEnd))}`}
+      aria-label={t`Your reserve goes from ${{ startPercent: formatPercent(startProgress) }} now to ${{ endPercent: formatPercent(endProgress) }} in ${{ month: formatShortMonth(getShopDate(trialEnd)) }}`}
       onLayout={event => setWidth(event.nativeEvent.layout.width)}
       className="mt-2"
     >
       <AxisLabel
-        text={trial.projectedKind === 'supply' ? 'Supplies goal' : 'Food goal'}
+        text={
+          trial.projectedKind === 'supply' ? t`Supplies goal` : t`Food goal`
+        }
       />
       <Svg width={width} height={HEIGHT}>
         <Line
@@ -142,7 +146,7 @@ export function ProjectionChart({ trial, current }: ProjectionChartProps) {
         )}
       </Svg>
       <View className="mt-1.5 flex-row justify-between">
-        <AxisLabel text="Now" />
+        <AxisLabel text={t`Now`} />
         {innerEnd < axisEnd && !isLargeText && (
           <View
             className="absolute items-center"

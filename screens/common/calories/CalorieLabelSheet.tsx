@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useState } from 'react';
 import { useForm } from 'react-hook-form';
@@ -18,7 +19,6 @@ import {
   type LabelBasis,
 } from '../../../domain/nutrition/labelEntry';
 import { useBusyAction } from '../../../hooks/useBusyAction';
-import { inflectUnit } from '../../../i18n/labels';
 import { formatWithUnit } from '../../../i18n/numbers';
 import { createNumberTextSchema } from '../formSchemas';
 
@@ -33,10 +33,15 @@ type CalorieLabelSheetProps = {
 /** Returns the props of the second field, or null when `basis` needs none. */
 function getAmountField(basis: LabelBasis, { unit, packSize }: LabelledItem) {
   if (basis === 'serving') {
-    return { label: `Servings in ${formatWithUnit(packSize, unit)}` };
+    return {
+      label: t`Servings in ${{ packSize: formatWithUnit(packSize, unit) }}`,
+    };
   }
   return basis === 'per100' && !getLabelMeasure(unit)
-    ? { label: `Weight of one ${inflectUnit(1, unit)}`, suffix: 'g' }
+    ? {
+        label: t`Weight of ${{ oneUnit: formatWithUnit(1, unit) }}`,
+        suffix: 'g',
+      }
     : null;
 }
 
@@ -53,7 +58,7 @@ function createLabelFormSchema(basis: LabelBasis, item: LabelledItem) {
     .transform(entry => createUserLabel({ basis, ...entry }, item))
     .refine(isPlausibleLabel, {
       path: ['kcal'],
-      error: 'That’s more than any food holds. Use the kcal figure, not kJ',
+      error: t`That’s more than any food holds. Use the kcal figure, not kJ`,
     });
 }
 
@@ -71,12 +76,12 @@ export function CalorieLabelSheet({
   const [saveLabel, isSaving] = useBusyAction(() =>
     handleSubmit(label => onSave(label))(),
   );
-  const measure = getLabelMeasure(item.unit) ?? 'g';
+  const quantity = formatWithUnit(100, getLabelMeasure(item.unit) ?? 'g');
   const amountField = getAmountField(basis, item);
   const kcalLabels = {
-    per100: `Calories in 100 ${measure}`,
-    serving: 'Calories in a serving',
-    pack: `Calories in ${formatWithUnit(item.packSize, item.unit)}`,
+    per100: t`Calories in ${quantity}`,
+    serving: t`Calories in a serving`,
+    pack: t`Calories in ${{ quantity: formatWithUnit(item.packSize, item.unit) }}`,
   };
 
   function changeBasis(nextBasis: LabelBasis) {
@@ -87,19 +92,26 @@ export function CalorieLabelSheet({
 
   return (
     <SheetModal
-      title={item.name.trim() || 'Calories'}
-      caption="Copy the figure from the label"
+      title={item.name.trim() || t`Calories`}
+      caption={t`Copy the figure from the label`}
       onClose={onClose}
       footer={
-        <Button label="Use this figure" busy={isSaving} onPress={saveLabel} />
+        <Button
+          label={t`Use this figure`}
+          busy={isSaving}
+          onPress={saveLabel}
+        />
       }
     >
       <SegmentedControl
-        label="The label gives calories"
+        label={t`The label gives calories`}
         options={[
-          { value: 'per100', label: `100 ${measure}` },
-          { value: 'serving', label: 'Serving' },
-          { value: 'pack', label: 'Pack' },
+          { value: 'per100', label: quantity },
+          { value: 'serving', label: t`Serving` },
+          {
+            value: 'pack',
+            label: t({ message: 'Pack', context: 'a package of food' }),
+          },
         ]}
         value={basis}
         onChange={changeBasis}
@@ -108,8 +120,8 @@ export function CalorieLabelSheet({
         control={control}
         name="kcal"
         label={kcalLabels[basis]}
-        suffix="kcal"
-        hint="As sold, not as cooked."
+        suffix={t`kcal`}
+        hint={t`As sold, not as cooked.`}
       />
       {amountField && (
         <FormDecimalField control={control} name="amount" {...amountField} />

@@ -1,3 +1,4 @@
+import { msg, t } from '@lingui/core/macro';
 import Pencil from 'lucide-react-native/icons/pencil';
 import { useState } from 'react';
 import { PickerField } from '../../../components/PickerField';
@@ -10,10 +11,9 @@ import { formatNumber, formatWithUnit } from '../../../i18n/numbers';
 import { CalorieLabelSheet } from './CalorieLabelSheet';
 
 const SOURCE_HINTS = {
-  user: 'From the label.',
-  barcode: 'From Open Food Facts.',
-  estimate:
-    'An estimate from the name and unit. Tap to use the label’s figure.',
+  user: msg`From the label.`,
+  barcode: msg`From Open Food Facts.`,
+  estimate: msg`An estimate from the name and unit. Tap to use the label’s figure.`,
 };
 
 type CaloriesFieldProps = {
@@ -28,23 +28,23 @@ export function CaloriesField({ item, onChange }: CaloriesFieldProps) {
   const kcal = formatNumber(
     Math.round((nutrients?.perUnit.kcal ?? 0) * item.packSize),
   );
-  const pack = formatWithUnit(item.packSize, item.unit);
+  const packSize = formatWithUnit(item.packSize, item.unit);
   const isEstimate = nutrients?.source === 'estimate';
   const valueText = isEstimate
-    ? `About ${kcal} kcal in ${pack}`
-    : `${kcal} kcal in ${pack}`;
+    ? t`About ${kcal} kcal in ${packSize}`
+    : t`${kcal} kcal in ${packSize}`;
 
   return (
     <>
       <PickerField
-        label="Calories"
+        label={t`Calories`}
         icon={Pencil}
         valueText={nutrients ? valueText : undefined}
-        placeholder="Optional"
+        placeholder={t`Optional`}
         hint={
           nutrients
-            ? SOURCE_HINTS[nutrients.source]
-            : 'Counts this food toward how long you could eat.'
+            ? t(SOURCE_HINTS[nutrients.source])
+            : t`Counts this food toward how long you could eat.`
         }
         onPress={() => setIsOpen(true)}
         onClear={isEstimate ? undefined : () => onChange(null)}

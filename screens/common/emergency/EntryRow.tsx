@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import Backpack from 'lucide-react-native/icons/backpack';
 import Package from 'lucide-react-native/icons/package';
 import Soup from 'lucide-react-native/icons/soup';
@@ -9,6 +10,7 @@ import { IconTile } from '../../../components/IconTile';
 import { ListRow } from '../../../components/ListRow';
 import type { CalendarDate } from '../../../domain/common/dates';
 import type { EntrySummary } from '../../../domain/emergency/emergencyBreakdown';
+import { joinLabels } from '../../../i18n/lists';
 import { formatShortDate } from '../../../i18n/dates';
 import { formatEntryDays, formatServings } from './labels';
 
@@ -40,19 +42,19 @@ export const EntryRow = memo(function EntryRow({
   const isExpired = status === 'expired';
   const tone = STATUS_TONES[status];
   const caption = isExpired
-    ? 'Not counted in the total'
+    ? t`Not counted in the total`
     : formatServings(entry);
   const value = isExpired ? undefined : formatEntryDays(days);
-  const expiryText =
+  const date =
     status !== 'inDate' &&
     entry.expires &&
-    `${isExpired ? 'Expired' : 'Expires'} ${formatShortDate(entry.expires, today)}`;
+    formatShortDate(entry.expires, today);
+  const expiryText =
+    date && (isExpired ? t`Expired ${date}` : t`Expires ${date}`);
 
   return (
     <ListRow
-      aria-label={[entry.name, expiryText, caption, value]
-        .filter(Boolean)
-        .join(', ')}
+      aria-label={joinLabels([entry.name, expiryText, caption, value])}
       leading={
         <IconTile
           icon={isExpired ? TriangleAlert : TYPE_ICONS[entry.type]}

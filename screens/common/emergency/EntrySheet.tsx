@@ -1,3 +1,4 @@
+import { msg, t } from '@lingui/core/macro';
 import Pencil from 'lucide-react-native/icons/pencil';
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import Trash from 'lucide-react-native/icons/trash';
@@ -14,13 +15,14 @@ import { useToast } from '../../../components/toast/useToast';
 import { useActions } from '../../../hooks/useActions';
 import { useAppNavigation } from '../../../hooks/useAppNavigation';
 import { useBusyAction } from '../../../hooks/useBusyAction';
+import { joinCaptions } from '../../../i18n/lists';
 import { formatEntryDays, formatServings, TYPE_LABELS } from './labels';
 import { useConsumeUnit } from './useConsumeUnit';
 
 const EXPIRY_ROWS = {
-  inDate: { title: 'Expires', valueColor: 'textPrimary' },
-  expiringSoon: { title: 'Expires soon', valueColor: 'warning' },
-  expired: { title: 'Expired', valueColor: 'danger' },
+  inDate: { title: msg`Expires`, valueColor: 'textPrimary' },
+  expiringSoon: { title: msg`Expires soon`, valueColor: 'warning' },
+  expired: { title: msg`Expired`, valueColor: 'danger' },
 } as const;
 
 type EntrySheetProps = { summary: EntrySummary; onClose: () => void };
@@ -39,8 +41,8 @@ export function EntrySheet({ summary, onClose }: EntrySheetProps) {
   const [discardAndClose] = useBusyAction(async () => {
     onClose();
     if (!(await actions.deleteEmergencyItem(entry.id))) return;
-    toast.showSuccess(`${entry.name} discarded`, {
-      label: 'Undo',
+    toast.showSuccess(t`${{ name: entry.name }} discarded`, {
+      label: t`Undo`,
       onPress: () => void actions.restoreEmergencyItem(entry),
     });
   });
@@ -53,39 +55,51 @@ export function EntrySheet({ summary, onClose }: EntrySheetProps) {
   return (
     <SheetModal
       title={entry.name}
-      caption={`${TYPE_LABELS[entry.type]} · ${formatServings(entry)}`}
+      caption={joinCaptions([
+        t(TYPE_LABELS[entry.type]),
+        formatServings(entry),
+      ])}
       onClose={onClose}
     >
       <RowGroup>
-        <ListRow title="Units left" value={formatNumber(entry.units)} />
+        <ListRow title={t`Units left`} value={formatNumber(entry.units)} />
         <ListRow
-          title="Feeds your household"
-          value={status === 'expired' ? 'Not counted' : formatEntryDays(days)}
+          title={t`Feeds your household`}
+          value={status === 'expired' ? t`Not counted` : formatEntryDays(days)}
         />
         <ListRow
-          {...EXPIRY_ROWS[status]}
-          value={entry.expires ? formatFullDate(entry.expires) : 'No date'}
+          title={t(EXPIRY_ROWS[status].title)}
+          valueColor={EXPIRY_ROWS[status].valueColor}
+          value={entry.expires ? formatFullDate(entry.expires) : t`No date`}
         />
       </RowGroup>
       {status === 'expired' ? (
         <ButtonRow>
           <Button
-            label="Discard"
+            label={t({ message: 'Discard', context: 'throw food away' })}
             variant="secondary"
             icon={Trash}
             onPress={discardAndClose}
           />
-          <Button label="Replace" icon={RefreshCw} onPress={openEditor} />
+          <Button
+            label={t({ message: 'Replace', context: 'renew expired food' })}
+            icon={RefreshCw}
+            onPress={openEditor}
+          />
         </ButtonRow>
       ) : (
         <ButtonRow>
           <Button
-            label="Edit"
+            label={t`Edit`}
             variant="secondary"
             icon={Pencil}
             onPress={openEditor}
           />
-          <Button label="Used one" icon={Utensils} onPress={consumeAndClose} />
+          <Button
+            label={t`Used one`}
+            icon={Utensils}
+            onPress={consumeAndClose}
+          />
         </ButtonRow>
       )}
     </SheetModal>

@@ -1,34 +1,39 @@
+import type { MessageDescriptor } from '@lingui/core';
+import { msg, plural } from '@lingui/core/macro';
 import { floorRatio } from '../../../domain/common/decimal';
 import type { EmergencyItemInput } from '../../../domain/emergency/emergency';
-import { formatCount, formatNumber } from '../../../i18n/numbers';
+import { formatNumber, formatTimeSpan } from '../../../i18n/numbers';
+import { formatDays } from '../formatDays';
 
-export const TYPE_LABELS: Record<EmergencyItemInput['type'], string> = {
-  'freeze-dried': 'Freeze-dried',
-  MRE: 'MRE',
-  kit: 'Kit',
-  other: 'Other',
+export const TYPE_LABELS: Record<
+  EmergencyItemInput['type'],
+  MessageDescriptor
+> = {
+  'freeze-dried': msg`Freeze-dried`,
+  MRE: msg({
+    message: 'MRE',
+    comment: 'Meal, ready to eat: a military-style ration',
+  }),
+  kit: msg`Kit`,
+  other: msg({ message: 'Other', context: 'type of emergency food' }),
 };
-
-/** Rounds down: "40 days", or "under 1 day" for part of a day. */
-export function formatDays(days: number): string {
-  const wholeDays = floorRatio(days);
-  return wholeDays === 0 && days > 0
-    ? 'under 1 day'
-    : formatCount(wholeDays, 'day');
-}
 
 /** Rounds down to a tenth, so that the entries add up to the total beside them: "1.5 days". */
 export function formatEntryDays(days: number): string {
   return days < 1
     ? formatDays(days)
-    : formatCount(floorRatio(days * 10) / 10, 'day');
+    : formatTimeSpan(floorRatio(days * 10) / 10, 'day');
+}
+
+export function formatPeopleCount(peopleCount: number): string {
+  return plural(peopleCount, { one: `# person`, other: `# people` });
 }
 
 /** "1 × 4 people × 30 days". */
 export function formatServings(entry: EmergencyItemInput): string {
   return [
     formatNumber(entry.units),
-    formatCount(entry.peoplePerUnit, 'person'),
-    formatCount(entry.daysPerUnit, 'day'),
+    formatPeopleCount(entry.peoplePerUnit),
+    formatTimeSpan(entry.daysPerUnit, 'day'),
   ].join(' × ');
 }

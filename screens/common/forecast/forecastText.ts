@@ -1,17 +1,21 @@
+import type { MessageDescriptor } from '@lingui/core';
+import { msg, plural } from '@lingui/core/macro';
 import type { ForecastStatus } from '../../../domain/reserve/forecast';
-import { formatCount } from '../../../i18n/numbers';
 
 /** The headline of each forecast that has no date and is not finished. */
 export const UNDATED_HEADLINES: Record<
   Exclude<ForecastStatus, 'onTrack' | 'goalReached'>,
-  string
+  MessageDescriptor
 > = {
-  noGoal: 'A little extra, every week',
-  noPrices: 'Add prices to see your date',
-  noBudget: 'Set a budget to see your date',
-  beyondLimit: 'More than ten years away',
+  noGoal: msg`A little extra, every week`,
+  noPrices: msg`Add prices to see your date`,
+  noBudget: msg`Set a budget to see your date`,
+  beyondLimit: msg`More than ten years away`,
 };
 
 export function describeUnpricedItems(itemCount: number): string {
-  return `Leaves out ${formatCount(itemCount, 'item')} with no price`;
+  return plural(itemCount, {
+    one: `Leaves out # item with no price`,
+    other: `Leaves out # items with no price`,
+  });
 }
