@@ -1,4 +1,3 @@
-import { t } from '@lingui/core/macro';
 import { utf8fromStringLoose } from '@exodus/bytes/utf8.js';
 import { t } from '@lingui/core/macro';
 import { useDialog } from '../../../components/dialog/useDialog';
