@@ -1,10 +1,11 @@
+import { t } from '@lingui/core/macro';
 import LayoutGrid from 'lucide-react-native/icons/layout-grid';
 import PencilLine from 'lucide-react-native/icons/pencil-line';
 import ScanBarcode from 'lucide-react-native/icons/scan-barcode';
 import { OptionCard } from '../../components/OptionCard';
 import { SheetPanel } from '../../components/SheetPanel';
 import type { ScreenProps } from '../../navigation/routes';
-import { KIND_TEXT } from './kindText';
+import { getKindText } from './kindText';
 
 export function AddItemMenuScreen({
   navigation,
@@ -12,23 +13,26 @@ export function AddItemMenuScreen({
 }: ScreenProps<'AddItemMenu'>) {
   const { kind } = route.params;
   return (
-    <SheetPanel title={KIND_TEXT[kind].addLabel} onClose={navigation.goBack}>
+    <SheetPanel
+      title={getKindText()[kind].addLabel}
+      onClose={navigation.goBack}
+    >
       <OptionCard
         icon={PencilLine}
-        title="Manual"
-        description="Type a name and how much you use"
+        title={t({ message: 'Manual', context: 'add an item by typing' })}
+        description={t`Type a name and how much you use`}
         onPress={() => navigation.replace('ItemEditor', { kind })}
       />
       <OptionCard
         icon={ScanBarcode}
-        title="Scan barcode"
-        description="Add a new item, or add and use stock"
+        title={t`Scan barcode`}
+        description={t`Add a new item, or add and use stock`}
         onPress={() => navigation.replace('BarcodeCamera', { kind })}
       />
       <OptionCard
         icon={LayoutGrid}
-        title="Browse suggestions"
-        description="Tick several everyday items at once"
+        title={t`Browse suggestions`}
+        description={t`Choose several everyday items at once`}
         onPress={() => navigation.replace('Suggestions', { kind })}
       />
     </SheetPanel>

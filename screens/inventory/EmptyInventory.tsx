@@ -1,22 +1,29 @@
+import { t } from '@lingui/core/macro';
 import Plus from 'lucide-react-native/icons/plus';
 import { Button } from '../../components/Button';
 import { EmptyView } from '../../components/EmptyView';
 import type { ItemKind } from '../../domain/items/categories';
+import { countPeople } from '../../domain/household/household';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
-import { KIND_TEXT } from './kindText';
+import { useAppSelector } from '../../hooks/useAppSelector';
+import { selectHousehold } from '../../store/selectors/records';
+import { getKindText } from './kindText';
 
 export function EmptyInventory({ kind }: { kind: ItemKind }) {
   const navigation = useAppNavigation();
-  const { emptyTitle, emptyText } = KIND_TEXT[kind];
+  const { emptyTitle, emptyText } = getKindText()[kind];
+  const livesAlone = countPeople(useAppSelector(selectHousehold)) === 1;
+  const title =
+    kind === 'food' && livesAlone ? t`Add foods you eat` : emptyTitle;
   return (
-    <EmptyView title={emptyTitle} text={emptyText}>
+    <EmptyView title={title} text={emptyText}>
       <Button
-        label="Add item"
+        label={t`Add item`}
         icon={Plus}
         onPress={() => navigation.navigate('ItemEditor', { kind })}
       />
       <Button
-        label="Browse suggestions"
+        label={t`Browse suggestions`}
         variant="secondary"
         onPress={() => navigation.navigate('Suggestions', { kind })}
       />

@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import { View } from 'react-native';
 import { Button } from '../../components/Button';
 import { EmptyView } from '../../components/EmptyView';
@@ -9,15 +10,15 @@ export function EmptyLocation({ isSearching, onShowAll }: EmptyLocationProps) {
     <View className="px-gutter">
       <EmptyView
         illustration={null}
-        title={isSearching ? 'Nothing by that name here' : 'Nothing here'}
+        title={isSearching ? t`Nothing by that name here` : t`Nothing here`}
         text={
           isSearching
-            ? 'It may be kept somewhere else.'
-            : 'To change where stock is kept, open its item and tap a batch.'
+            ? t`It may be kept somewhere else.`
+            : t`To change where stock is kept, open its item and tap a batch.`
         }
       >
         <Button
-          label="Look everywhere"
+          label={t`Look everywhere`}
           variant="secondary"
           onPress={onShowAll}
         />

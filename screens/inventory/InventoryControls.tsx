@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import ClipboardCheck from 'lucide-react-native/icons/clipboard-check';
 import { View } from 'react-native';
 import { Button } from '../../components/Button';
@@ -9,13 +10,14 @@ import type { LocationFilter } from '../../domain/stock/locations';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useIsLargeText } from '../../theme/layout';
 import { LocationPills } from '../common/locations/LocationPills';
-import { KIND_TEXT } from './kindText';
+import { getKindText } from './kindText';
 
-const VIEW_OPTIONS = [
-  { value: 'pantry', label: 'Pantry' },
-  { value: 'reserve', label: 'Reserve' },
-  { value: 'combined', label: 'Combined' },
-] as const;
+const getViewOptions = () =>
+  [
+    { value: 'pantry', label: t`Pantry` },
+    { value: 'reserve', label: t`Reserve` },
+    { value: 'combined', label: t`Combined` },
+  ] as const;
 
 type InventoryControlsProps = {
   kind: ItemKind;
@@ -44,14 +46,14 @@ export function InventoryControls({
         <View className={isLargeText ? 'gap-2.5' : 'flex-row gap-2'}>
           <View className={isLargeText ? undefined : 'flex-1'}>
             <SearchField
-              label={KIND_TEXT[kind].searchLabel}
+              label={getKindText()[kind].searchLabel}
               value={query}
               onChangeText={onChangeQuery}
             />
           </View>
           <Button
-            label="Count"
-            aria-label="Count stock"
+            label={t({ message: 'Count', context: 'verb: count the stock' })}
+            aria-label={t`Count stock`}
             icon={ClipboardCheck}
             variant="secondary"
             size="compact"
@@ -61,8 +63,8 @@ export function InventoryControls({
           />
         </View>
         <SegmentedControl
-          label="Quantity shown"
-          options={VIEW_OPTIONS}
+          label={t`Quantity shown`}
+          options={getViewOptions()}
           value={view}
           onChange={onChangeView}
         />

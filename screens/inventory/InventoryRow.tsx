@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import { memo } from 'react';
 import { Badge } from '../../components/Badge';
 import { ItemIcon } from '../../components/ItemIcon';
@@ -13,6 +14,7 @@ import {
 import { findEarliestRisk } from '../../domain/stock/risk';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useAppSelector } from '../../hooks/useAppSelector';
+import { joinLabels } from '../../i18n/lists';
 import { selectToday } from '../../store/selectors/records';
 import { getRiskBadge } from '../common/items/riskBadges';
 import { useBatchRisks } from '../common/items/useBatchRisks';
@@ -27,24 +29,25 @@ type InventoryRowProps = {
 
 function getBadge(item: Item, coverage: number | null) {
   if (item.weeklyUse === 0 && !item.isLongTerm) {
-    return { label: 'Set weekly use', tone: 'neutral' } as const;
+    return { label: t`Set weekly use`, tone: 'neutral' } as const;
   }
   return coverage === 1
-    ? ({ label: 'At goal', tone: 'primary' } as const)
+    ? ({ label: t`At goal`, tone: 'primary' } as const)
     : null;
 }
 
 function describeUse(item: Item) {
-  if (item.isLongTerm) return 'Long-term storage';
+  if (item.isLongTerm) return t`Long-term storage`;
   return item.weeklyUse > 0
-    ? `${formatWithUnit(item.weeklyUse, item.unit)} a week`
+    ? t`${{ quantity: formatWithUnit(item.weeklyUse, item.unit) }} a week`
     : undefined;
 }
 
 function describeCoverage(item: Item, coverage: number | null) {
-  if (coverage !== null) return `${formatPercent(coverage)} of goal`;
+  if (coverage !== null)
+    return t`${{ percent: formatPercent(coverage) }} of goal`;
   if (item.weeklyUse === 0) return undefined;
-  return item.keepsReserve ? 'No goal' : 'No reserve';
+  return item.keepsReserve ? t`No goal` : t`No reserve`;
 }
 
 export const InventoryRow = memo(function InventoryRow({
@@ -74,15 +77,13 @@ export const InventoryRow = memo(function InventoryRow({
 
   return (
     <MovableRow
-      aria-label={[
+      aria-label={joinLabels([
         item.name,
         badge?.label,
         weeklyUseText,
         quantityText,
         coverageText,
-      ]
-        .filter(Boolean)
-        .join(', ')}
+      ])}
       leading={<ItemIcon item={item} />}
       title={item.name}
       badge={badge && <Badge {...badge} />}

@@ -1,14 +1,15 @@
+import { plural, t } from '@lingui/core/macro';
 import Plus from 'lucide-react-native/icons/plus';
 import { useMemo } from 'react';
 import { IconButton } from '../../components/IconButton';
 import { TabScreen } from '../../components/Screen';
 import { TabHeader } from '../../components/TabHeader';
 import type { ItemKind } from '../../domain/items/categories';
-import { formatCount, formatNumber } from '../../i18n/numbers';
 import { type ItemEntry, sortInventory } from '../../domain/items/inventory';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useAppSelector } from '../../hooks/useAppSelector';
 import { useFocusedSelector } from '../../hooks/useFocusedSelector';
+import { joinCaptions } from '../../i18n/lists';
 import {
   selectActiveItems,
   selectHousehold,
@@ -18,15 +19,26 @@ import { ReadOnlyBanner } from '../common/subscription/ReadOnlyBanner';
 import { EmptyInventory } from './EmptyInventory';
 import { InventoryList } from './InventoryList';
 import { ItemOrderButton } from './ItemOrderButton';
-import { KIND_TEXT } from './kindText';
+import { getKindText } from './kindText';
 
-function describeCounts(entries: readonly ItemEntry[], noun: string): string {
-  if (entries.length === 0) return 'Nothing here yet';
-  const countText = formatCount(entries.length, noun);
+function describeCounts(entries: readonly ItemEntry[], kind: ItemKind): string {
+  if (entries.length === 0) return t`Nothing here yet`;
+  const countText =
+    kind === 'food'
+      ? plural(
+          { itemCount: entries.length },
+          { one: '# food', other: '# foods' },
+        )
+      : plural(
+          { itemCount: entries.length },
+          { one: '# supply', other: '# supplies' },
+        );
   const atGoalCount = entries.filter(entry => entry.coverage === 1).length;
-  return atGoalCount === 0
-    ? countText
-    : `${countText} · ${formatNumber(atGoalCount)} at goal`;
+  return joinCaptions([
+    countText,
+    atGoalCount > 0 &&
+      plural(atGoalCount, { one: '# at goal', other: '# at goal' }),
+  ]);
 }
 
 export function InventoryScreen({ kind }: { kind: ItemKind }) {
@@ -39,7 +51,7 @@ export function InventoryScreen({ kind }: { kind: ItemKind }) {
     return sortInventory(itemsOfKind, household, itemOrder);
   }, [items, kind, household, itemOrder]);
   const isEmpty = sortedEntries.length === 0;
-  const { title, noun, addLabel } = KIND_TEXT[kind];
+  const { title, addLabel } = getKindText()[kind];
 
   return (
     <TabScreen
@@ -47,7 +59,7 @@ export function InventoryScreen({ kind }: { kind: ItemKind }) {
       header={
         <TabHeader
           title={title}
-          caption={describeCounts(sortedEntries, noun)}
+          caption={describeCounts(sortedEntries, kind)}
           actions={
             <>
               {!isEmpty && <ItemOrderButton order={itemOrder} />}

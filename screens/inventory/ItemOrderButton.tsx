@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import ArrowDownUp from 'lucide-react-native/icons/arrow-down-up';
 import { useState } from 'react';
 import { IconButton } from '../../components/IconButton';
@@ -5,11 +6,12 @@ import { OptionSheet } from '../../components/OptionSheet';
 import type { ItemOrder } from '../../domain/items/inventory';
 import { useActions } from '../../hooks/useActions';
 
-const ORDER_OPTIONS = [
-  { value: 'category', label: 'Category' },
-  { value: 'name', label: 'Name' },
-  { value: 'coverage', label: 'Furthest from goal' },
-] as const;
+const getOrderOptions = () =>
+  [
+    { value: 'category', label: t`Category` },
+    { value: 'name', label: t`Name` },
+    { value: 'coverage', label: t`Furthest from goal` },
+  ] as const;
 
 export function ItemOrderButton({ order }: { order: ItemOrder }) {
   const { updatePreferences } = useActions();
@@ -18,13 +20,13 @@ export function ItemOrderButton({ order }: { order: ItemOrder }) {
     <>
       <IconButton
         icon={ArrowDownUp}
-        label="Sort"
+        label={t`Sort`}
         onPress={() => setIsOpen(true)}
       />
       {isOpen && (
         <OptionSheet
-          title="Sort by"
-          options={ORDER_OPTIONS}
+          title={t`Sort by`}
+          options={getOrderOptions()}
           value={order}
           onSelect={itemOrder => void updatePreferences({ itemOrder })}
           onClose={() => setIsOpen(false)}

@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import ArrowLeftRight from 'lucide-react-native/icons/arrow-left-right';
 import { useRef } from 'react';
 import { View } from 'react-native';
@@ -8,8 +9,8 @@ import { Icon } from '../../components/Icon';
 import { ListRow, type ListRowProps } from '../../components/ListRow';
 import { Text } from '../../components/Text';
 
-const ACCESSIBILITY_ACTIONS = [
-  { name: 'move', label: 'Move between pantry and reserve' },
+const getAccessibilityActions = () => [
+  { name: 'move', label: t`Move between pantry and reserve` },
 ];
 
 function renderMoveAction() {
@@ -19,9 +20,7 @@ function renderMoveAction() {
       className="min-w-[88px] items-center justify-center gap-1 bg-primary px-3"
     >
       <Icon icon={ArrowLeftRight} color="onPrimary" />
-      <Text variant="labelStrong" color="onPrimary">
-        Move
-      </Text>
+      <Text variant="labelStrong" color="onPrimary">{t`Move`}</Text>
     </View>
   );
 }
@@ -62,7 +61,7 @@ export function MovableRow({ onPress, onMove, ...rowProps }: MovableRowProps) {
       >
         <ListRow
           {...rowProps}
-          accessibilityActions={ACCESSIBILITY_ACTIONS}
+          accessibilityActions={getAccessibilityActions()}
           onAccessibilityAction={onMove}
           onPress={() => {
             if (!isDragging.current) onPress();

@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import Info from 'lucide-react-native/icons/info';
 import { Notice } from '../../components/Notice';
 import { formatExactQuantity, formatWithUnit } from '../../i18n/numbers';
@@ -18,14 +19,14 @@ function UsedStockSheet({ item }: { item: Item }) {
     defaultQuantity: item.packSize,
     limit: {
       quantity: totalQuantity,
-      message: `You only have ${formatExactQuantity(totalQuantity, item.unit)} in all`,
+      message: t`You only have ${{ quantity: formatExactQuantity(totalQuantity, item.unit) }} in all`,
     },
   });
 
   return (
     <StockSheet
-      title="Used some"
-      submitLabel="Take from stock"
+      title={t`Used some`}
+      submitLabel={t`Take from stock`}
       item={item}
       input={input}
       getChange={quantity => {
@@ -36,14 +37,14 @@ function UsedStockSheet({ item }: { item: Item }) {
         };
       }}
       saveChange={quantity => consumeStock(item.id, quantity)}
-      describeResult={quantityText => `Took ${quantityText} from your stock`}
+      describeResult={quantity => t`Took ${quantity} from your stock`}
     >
       {item.weeklyUse > 0 && (
         <Notice
           tone="neutral"
           icon={Info}
-          title="Only enter the extra you used"
-          text={`Close week already takes your usual ${formatWithUnit(item.weeklyUse, item.unit)}.`}
+          title={t`Only enter the extra you used`}
+          text={t`Close week already takes your usual ${{ quantity: formatWithUnit(item.weeklyUse, item.unit) }}.`}
         />
       )}
     </StockSheet>

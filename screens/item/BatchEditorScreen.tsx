@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import { useState } from 'react';
 import { Button } from '../../components/Button';
 import { SheetPanel } from '../../components/SheetPanel';
@@ -17,21 +18,21 @@ import { useInitialItem } from '../common/items/useInitialItem';
 import { useStockUndo } from '../common/items/useStockUndo';
 import { LocationField } from '../common/locations/LocationField';
 import { findLocationName } from '../common/locations/locationLabels';
-import { describeEstimate } from './BatchRow';
+import { formatEstimate } from './BatchRow';
 import { QuantityField } from './QuantityField';
 import { useQuantityInput } from './useQuantityInput';
 
-const DATE_TEXT = {
-  submitLabel: 'Save date',
-  hint: 'How much of it to date or discard.',
-  prompt: 'Choose a date for this amount, or tap Discard stock',
-};
+const getDateText = () => ({
+  submitLabel: t`Save date`,
+  hint: t`How much of it to date or discard.`,
+  prompt: t`Choose a date for this amount, or tap Discard stock`,
+});
 
-const DATE_AND_LOCATION_TEXT = {
-  submitLabel: 'Save',
-  hint: 'How much of it to date, move or discard.',
-  prompt: 'Choose a date or a location for this amount, or tap Discard stock',
-};
+const getDateAndLocationText = () => ({
+  submitLabel: t`Save`,
+  hint: t`How much of it to date, move or discard.`,
+  prompt: t`Choose a date or a location for this amount, or tap Discard stock`,
+});
 
 export function BatchEditorScreen({
   navigation,
@@ -48,7 +49,7 @@ export function BatchEditorScreen({
   const runWithUndo = useStockUndo();
   const today = useAppSelector(selectToday);
   const locations = useAppSelector(selectLocations);
-  const text = locations.length > 0 ? DATE_AND_LOCATION_TEXT : DATE_TEXT;
+  const text = locations.length > 0 ? getDateAndLocationText() : getDateText();
   const [bestBefore, setBestBefore] = useState(batch.bestBefore);
   const [locationId, setLocationId] = useState(batch.locationId ?? null);
   const [isSubmitted, setIsSubmitted] = useState(false);
@@ -59,17 +60,17 @@ export function BatchEditorScreen({
     defaultQuantity: batch.quantity,
     limit: {
       quantity: batch.quantity,
-      message: `This batch only has ${formatExactQuantity(batch.quantity, item.unit)}`,
+      message: t`This batch only has ${{ quantity: formatExactQuantity(batch.quantity, item.unit) }}`,
     },
   });
   const leaveScreen = useDiscardGuard(isChanged || input.isTyped);
 
   function describeChange(quantity: number): string {
-    if (isDateChanged) return bestBefore ? 'Date saved' : 'Date cleared';
-    const name = findLocationName(locations, locationId);
-    return name
-      ? `Moved ${formatWithUnit(quantity, item.unit)} to ${name}`
-      : 'Location cleared';
+    if (isDateChanged) return bestBefore ? t`Date saved` : t`Date cleared`;
+    const locationName = findLocationName(locations, locationId);
+    return locationName
+      ? t`Moved ${{ quantity: formatWithUnit(quantity, item.unit) }} to ${locationName}`
+      : t`Location cleared`;
   }
 
   const [saveBatch, isSaving] = useBusyAction(async () => {
@@ -92,15 +93,15 @@ export function BatchEditorScreen({
     if (quantity === null) return;
     const isSaved = await runWithUndo(
       () => discardBatch({ ...route.params, quantity }),
-      `Discarded ${formatWithUnit(quantity, item.unit)}`,
+      t`Discarded ${{ quantity: formatWithUnit(quantity, item.unit) }}`,
     );
     if (isSaved) leaveScreen();
   });
 
   return (
     <SheetPanel
-      title={`Batch of ${formatWithUnit(batch.quantity, item.unit)}`}
-      caption={`${item.name} · stored ${formatLongDate(batch.storedOn, today)}`}
+      title={t`Batch of ${{ quantity: formatWithUnit(batch.quantity, item.unit) }}`}
+      caption={t`${{ itemName: item.name }} · stored ${{ date: formatLongDate(batch.storedOn, today) }}`}
       onClose={navigation.goBack}
       footer={
         <Button label={text.submitLabel} busy={isSaving} onPress={saveBatch} />
@@ -108,18 +109,20 @@ export function BatchEditorScreen({
     >
       <QuantityField item={item} input={input} hint={text.hint} />
       <DateField
-        label="Best before"
+        label={t`Best before`}
         value={bestBefore}
         onChange={setBestBefore}
         placeholder={
-          estimate ? describeEstimate(item, estimate, today) : 'No date'
+          estimate
+            ? t`${{ date: formatEstimate(item, estimate, today) }} (estimate)`
+            : t`No date`
         }
         error={isSubmitted && !isChanged ? text.prompt : undefined}
         initialDate={estimate ?? undefined}
       />
       <LocationField value={locationId} onChange={setLocationId} />
       <Button
-        label="Discard stock"
+        label={t`Discard stock`}
         variant="dangerText"
         size="compact"
         onPress={discardStock}

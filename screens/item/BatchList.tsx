@@ -1,9 +1,9 @@
+import { plural, t } from '@lingui/core/macro';
 import { useState } from 'react';
 import { View } from 'react-native';
 import { Button } from '../../components/Button';
 import { SectionTitle } from '../../components/SectionTitle';
 import { Text } from '../../components/Text';
-import { formatNumber } from '../../i18n/numbers';
 import type { Item } from '../../domain/items/item';
 import type { StockArea } from '../../domain/stock/batch';
 import { getBatches } from '../../domain/stock/stock';
@@ -13,7 +13,10 @@ import { BatchRow } from './BatchRow';
 
 const COLLAPSED_ROW_COUNT = 4;
 
-const TITLES = { pantry: 'Pantry dates', reserve: 'Reserve dates' };
+const getTitles = () => ({
+  pantry: t`Pantry dates`,
+  reserve: t`Reserve dates`,
+});
 
 type BatchListProps = { item: Item; area: StockArea };
 
@@ -33,10 +36,11 @@ export function BatchList({ item, area }: BatchListProps) {
 
   return (
     <View className="pt-2">
-      <SectionTitle title={TITLES[area]} />
-      <Text variant="caption" color="textSecondary">
-        Use from the top. Tap to set a date or discard.
-      </Text>
+      <SectionTitle title={getTitles()[area]} />
+      <Text
+        variant="caption"
+        color="textSecondary"
+      >{t`Use from the top. Tap to set a date or discard.`}</Text>
       {visibleBatches.map((batch, batchIndex) => (
         <BatchRow
           key={batchIndex}
@@ -56,8 +60,11 @@ export function BatchList({ item, area }: BatchListProps) {
         <Button
           label={
             isExpanded
-              ? 'Show fewer'
-              : `Show all ${formatNumber(batches.length)}`
+              ? t`Show fewer`
+              : plural(
+                  { batchCount: batches.length },
+                  { one: 'Show all #', other: 'Show all #' },
+                )
           }
           variant="text"
           size="compact"

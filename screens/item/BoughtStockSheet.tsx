@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import { useRef, useState } from 'react';
 import { SegmentedControl } from '../../components/SegmentedControl';
 import { SelectField } from '../../components/SelectField';
@@ -8,6 +9,7 @@ import { getPacks } from '../../domain/items/packs';
 import type { StockArea } from '../../domain/stock/batch';
 import { useAppEnvironment } from '../../hooks/AppContext';
 import { useAppSelector } from '../../hooks/useAppSelector';
+import { joinCaptions } from '../../i18n/lists';
 import { getCurrencySymbol } from '../../i18n/numbers';
 import { formatPackName, formatUnitPrice } from '../../i18n/packs';
 import {
@@ -21,10 +23,11 @@ import { useDestinationLocation } from './useDestinationLocation';
 import { usePurchaseInput } from './usePurchaseInput';
 import { useQuantityInput } from './useQuantityInput';
 
-const DESTINATION_OPTIONS = [
-  { value: 'pantry', label: 'To pantry' },
-  { value: 'reserve', label: 'To reserve' },
-] as const;
+const getDestinationOptions = () =>
+  [
+    { value: 'pantry', label: t`To pantry` },
+    { value: 'reserve', label: t`To reserve` },
+  ] as const;
 
 export function BoughtStockSheet({ item }: { item: Item }) {
   const { store } = useAppEnvironment();
@@ -42,12 +45,10 @@ export function BoughtStockSheet({ item }: { item: Item }) {
   const input = useQuantityInput({ defaultQuantity: packSize });
   const packOptions = packs.map((pack, index) => ({
     value: index,
-    label: [
+    label: joinCaptions([
       formatPackName(item, pack.size),
       formatUnitPrice(pack, item.unit, currency),
-    ]
-      .filter(Boolean)
-      .join(' · '),
+    ]),
   }));
 
   function choosePack(index: number) {
@@ -75,41 +76,39 @@ export function BoughtStockSheet({ item }: { item: Item }) {
   const undoPurchase = async () =>
     listId.current === getLatestListId() && store.actions.undoPurchase();
 
-  const priceHint = [
-    input.quantity &&
+  const priceHint = joinCaptions([
+    input.quantity !== null &&
       formatUnitPrice(
         { size: input.quantity, price: purchase.price },
         item.unit,
         currency,
       ),
-    destination === 'reserve' && 'Counts against your extra budget',
-  ]
-    .filter(Boolean)
-    .join(' · ');
+    destination === 'reserve' && t`Counts against your extra budget`,
+  ]);
 
   return (
     <StockSheet
-      title="Bought some"
-      submitLabel="Add to stock"
+      title={t`Bought some`}
+      submitLabel={t`Add to stock`}
       item={item}
       input={input}
       packSize={packSize}
-      hint="For anything that isn’t on your shopping list."
+      hint={t`For anything that isn’t on your shopping list.`}
       hasOtherEdits={bestBefore !== null || purchase.isEdited}
       hasOtherErrors={!!(purchase.priceError ?? purchase.dateError)}
       getChange={quantity => ({ [destination]: quantity })}
       saveChange={savePurchase}
       undoChange={undoPurchase}
-      describeResult={amount =>
+      describeResult={quantity =>
         destination === 'pantry'
-          ? `Added ${amount} to the pantry`
-          : `Added ${amount} to the reserve`
+          ? t`Added ${quantity} to the pantry`
+          : t`Added ${quantity} to the reserve`
       }
       detailFields={
         <>
           <TextField
-            label="Price paid in all"
-            placeholder="Optional"
+            label={t`Price paid in all`}
+            placeholder={t`Optional`}
             prefix={getCurrencySymbol(currency)}
             keyboardType="decimal-pad"
             hint={priceHint}
@@ -118,15 +117,15 @@ export function BoughtStockSheet({ item }: { item: Item }) {
             onChangeText={purchase.setPriceText}
           />
           <DateField
-            label="Bought on"
-            placeholder="Today"
+            label={t`Bought on`}
+            placeholder={t`Today`}
             error={purchase.dateError}
             value={purchase.boughtOn}
             onChange={purchase.setBoughtOn}
           />
           <DateField
-            label="Best before"
-            placeholder="Optional"
+            label={t`Best before`}
+            placeholder={t`Optional`}
             value={bestBefore}
             onChange={setBestBefore}
           />
@@ -135,14 +134,14 @@ export function BoughtStockSheet({ item }: { item: Item }) {
       }
     >
       <SegmentedControl
-        label="Where it goes"
-        options={DESTINATION_OPTIONS}
+        label={t`Where it goes`}
+        options={getDestinationOptions()}
         value={destination}
         onChange={setDestination}
       />
       {packs.length > 1 && (
         <SelectField
-          label="Size bought"
+          label={t`Size bought`}
           options={packOptions}
           value={packIndex}
           onChange={choosePack}

@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import ArrowLeftRight from 'lucide-react-native/icons/arrow-left-right';
 import Pencil from 'lucide-react-native/icons/pencil';
 import { Button } from '../../components/Button';
@@ -31,8 +32,8 @@ export function ItemDetailScreen({
         header={<StackHeader title={item?.name} onBack={navigation.goBack} />}
       >
         <EmptyView
-          title="This item was deleted"
-          text="It no longer counts towards your reserve."
+          title={t`This item was deleted`}
+          text={t`It no longer counts towards your reserve.`}
         />
       </StackScreen>
     );
@@ -50,14 +51,14 @@ export function ItemDetailScreen({
           title={item.name}
           onBack={navigation.goBack}
           action={
-            <IconButton icon={Pencil} label="Edit" onPress={openEditor} />
+            <IconButton icon={Pencil} label={t`Edit`} onPress={openEditor} />
           }
         />
       }
       footer={
         hasStock && (
           <Button
-            label="Move stock"
+            label={t`Move stock`}
             icon={ArrowLeftRight}
             onPress={() => navigation.navigate('MoveStock', { itemId })}
           />
@@ -68,8 +69,8 @@ export function ItemDetailScreen({
       {item.weeklyUse === 0 && !item.isLongTerm && (
         <Notice
           tone="neutral"
-          text="Not on your shopping list yet"
-          action={{ label: 'Set weekly use', onPress: openEditor }}
+          text={t`Not on your shopping list yet`}
+          action={{ label: t`Set weekly use`, onPress: openEditor }}
         />
       )}
       <RiskNotices item={item} />
@@ -77,14 +78,14 @@ export function ItemDetailScreen({
       <ButtonRow>
         {hasStock && (
           <Button
-            label="Used some"
+            label={t`Used some`}
             variant="secondary"
             size="compact"
             onPress={() => openAdjustSheet('used')}
           />
         )}
         <Button
-          label="Bought some"
+          label={t`Bought some`}
           variant="secondary"
           size="compact"
           onPress={() => openAdjustSheet('bought')}

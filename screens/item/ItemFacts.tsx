@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import { ListRow } from '../../components/ListRow';
 import { RowGroup } from '../../components/RowGroup';
 import type { Item } from '../../domain/items/item';
@@ -10,10 +11,10 @@ import {
 } from '../../i18n/numbers';
 import { formatPackName, formatUnitPrice } from '../../i18n/packs';
 import { selectCurrency } from '../../store/selectors/records';
-import { BUY_INTERVAL_LABELS } from '../common/items/buyIntervalLabels';
+import { getBuyIntervalLabels } from '../common/items/buyIntervalLabels';
 
 const describePack = (index: number) =>
-  index === 0 ? 'Usual pack' : 'Other pack';
+  index === 0 ? t`Usual pack` : t`Other pack`;
 
 export function ItemFacts({ item }: { item: Item }) {
   const currency = useAppSelector(selectCurrency);
@@ -23,11 +24,14 @@ export function ItemFacts({ item }: { item: Item }) {
   return (
     <RowGroup>
       {isLongTerm ? (
-        <ListRow title="Storage" value="Long-term" />
+        <ListRow
+          title={t({ message: 'Storage', context: 'how an item is kept' })}
+          value={t`Long-term`}
+        />
       ) : (
         <ListRow
-          title="Weekly use"
-          value={weeklyUse > 0 ? formatWithUnit(weeklyUse, unit) : 'Not set'}
+          title={t`Weekly use`}
+          value={weeklyUse > 0 ? formatWithUnit(weeklyUse, unit) : t`Not set`}
         />
       )}
       {packs.map((pack, index) => (
@@ -36,7 +40,7 @@ export function ItemFacts({ item }: { item: Item }) {
           title={formatPackName(item, pack.size)}
           caption={hasSeveralPacks ? describePack(index) : undefined}
           value={
-            pack.price > 0 ? formatMoney(pack.price, currency) : 'No price'
+            pack.price > 0 ? formatMoney(pack.price, currency) : t`No price`
           }
           valueCaption={
             hasSeveralPacks ? formatUnitPrice(pack, unit, currency) : undefined
@@ -44,10 +48,19 @@ export function ItemFacts({ item }: { item: Item }) {
         />
       ))}
       {!isLongTerm && (
-        <ListRow title="Bought" value={BUY_INTERVAL_LABELS[item.buyEvery]} />
+        <ListRow
+          title={t({
+            message: 'Bought',
+            context: 'how often an item is bought',
+          })}
+          value={getBuyIntervalLabels()[item.buyEvery]}
+        />
       )}
       {shelfLifeMonths !== null && (
-        <ListRow title="Shelf life" value={formatShelfLife(shelfLifeMonths)} />
+        <ListRow
+          title={t`Shelf life`}
+          value={formatShelfLife(shelfLifeMonths)}
+        />
       )}
     </RowGroup>
   );

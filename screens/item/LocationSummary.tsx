@@ -7,12 +7,12 @@ import { getQuantityAt } from '../../domain/stock/locations';
 import { useAppSelector } from '../../hooks/useAppSelector';
 import { formatWithUnit } from '../../i18n/numbers';
 import { selectLocations } from '../../store/selectors/locations';
-import { NO_LOCATION_LABEL } from '../common/locations/locationLabels';
+import { getNoLocationLabel } from '../common/locations/locationLabels';
 
 /** Lists where the item's stock is. Renders nothing while none of it has a location. */
 export function LocationSummary({ item }: { item: Item }) {
   const locations = useAppSelector(selectLocations);
-  const rows = [...locations, { id: null, name: NO_LOCATION_LABEL }]
+  const rows = [...locations, { id: null, name: getNoLocationLabel() }]
     .map(location => ({
       ...location,
       quantity: getQuantityAt(item, 'combined', location.id),

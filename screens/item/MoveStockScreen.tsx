@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import { useState } from 'react';
 import { SegmentedControl } from '../../components/SegmentedControl';
 import { formatExactQuantity } from '../../i18n/numbers';
@@ -10,28 +11,32 @@ import { LocationField } from '../common/locations/LocationField';
 import { findLocationName } from '../common/locations/locationLabels';
 import { useDestinationLocation } from './useDestinationLocation';
 import { useActions } from '../../hooks/useActions';
+import { joinLabels } from '../../i18n/lists';
 import type { ScreenProps } from '../../navigation/routes';
 import { StockSheet } from './StockSheet';
 import { useInitialItem } from '../common/items/useInitialItem';
 import { useQuantityInput } from './useQuantityInput';
 
-const SOURCE_OPTIONS = [
-  { value: 'pantry', label: 'Pantry to reserve' },
-  { value: 'reserve', label: 'Reserve to pantry' },
-] as const;
+const getSourceOptions = () =>
+  [
+    { value: 'pantry', label: t`Pantry to reserve` },
+    { value: 'reserve', label: t`Reserve to pantry` },
+  ] as const;
 
-const AREA_TEXT = {
+const getAreaText = () => ({
   pantry: {
-    empty: 'There’s nothing in the pantry to move',
-    describeLimit: (amount: string) => `You only have ${amount} in the pantry`,
-    describeArrival: (amount: string) => `Moved ${amount} to the pantry`,
+    empty: t`There’s nothing in the pantry to move`,
+    describeLimit: (quantity: string) =>
+      t`You only have ${quantity} in the pantry`,
+    describeArrival: (quantity: string) => t`Moved ${quantity} to the pantry`,
   },
   reserve: {
-    empty: 'There’s nothing in the reserve to move',
-    describeLimit: (amount: string) => `You only have ${amount} in the reserve`,
-    describeArrival: (amount: string) => `Moved ${amount} to the reserve`,
+    empty: t`There’s nothing in the reserve to move`,
+    describeLimit: (quantity: string) =>
+      t`You only have ${quantity} in the reserve`,
+    describeArrival: (quantity: string) => t`Moved ${quantity} to the reserve`,
   },
-};
+});
 
 export function MoveStockScreen({ route }: ScreenProps<'MoveStock'>) {
   const { moveStock } = useActions();
@@ -49,8 +54,8 @@ export function MoveStockScreen({ route }: ScreenProps<'MoveStock'>) {
       quantity: sourceQuantity,
       message:
         sourceQuantity === 0
-          ? AREA_TEXT[source].empty
-          : AREA_TEXT[source].describeLimit(
+          ? getAreaText()[source].empty
+          : getAreaText()[source].describeLimit(
               formatExactQuantity(sourceQuantity, item.unit),
             ),
     },
@@ -62,31 +67,31 @@ export function MoveStockScreen({ route }: ScreenProps<'MoveStock'>) {
 
   return (
     <StockSheet
-      title="Move stock"
-      submitLabel="Move"
+      title={t`Move stock`}
+      submitLabel={t`Move`}
       item={item}
       input={input}
       getChange={quantity => ({ [source]: -quantity, [destination]: quantity })}
       saveChange={quantity =>
         moveStock(item.id, quantity, destination, locationId)
       }
-      describeResult={AREA_TEXT[destination].describeArrival}
+      describeResult={getAreaText()[destination].describeArrival}
       hint={
         sourceNames.size > 0
-          ? `The earliest dates move first. Take it from: ${[...sourceNames].join(', ')}`
+          ? t`The earliest dates move first. Take it from: ${{ locationNames: joinLabels([...sourceNames]) }}`
           : undefined
       }
       detailFields={
         <LocationField
-          label="Put it in"
+          label={t`Put it in`}
           value={locationId}
           onChange={setLocationId}
         />
       }
     >
       <SegmentedControl
-        label="Direction"
-        options={SOURCE_OPTIONS}
+        label={t`Direction`}
+        options={getSourceOptions()}
         value={source}
         onChange={setSource}
       />

@@ -1,7 +1,8 @@
+import { plural, t } from '@lingui/core/macro';
 import { ChoiceChips } from '../../components/ChoiceChips';
 import { TextField } from '../../components/TextField';
 import { multiplyDecimal } from '../../domain/common/decimal';
-import { formatCount, inflectUnit } from '../../i18n/numbers';
+import { inflectUnit } from '../../i18n/numbers';
 import type { Item } from '../../domain/items/item';
 import type { QuantityInput } from './useQuantityInput';
 
@@ -10,11 +11,17 @@ const QUICK_PACK_COUNTS = [1, 2, 3];
 function createQuickOptions(packSize: number, maxQuantity: number) {
   const packOptions = QUICK_PACK_COUNTS.map(packCount => ({
     value: multiplyDecimal(packSize, packCount),
-    label: formatCount(packCount, 'pack'),
+    label: plural(packCount, { one: '# pack', other: '# packs' }),
   })).filter(option => option.value < maxQuantity);
   return maxQuantity === Infinity
     ? packOptions
-    : [...packOptions, { value: maxQuantity, label: 'All' }];
+    : [
+        ...packOptions,
+        {
+          value: maxQuantity,
+          label: t({ message: 'All', context: 'the whole quantity' }),
+        },
+      ];
 }
 
 type QuantityFieldProps = {
@@ -36,7 +43,7 @@ export function QuantityField({
     <>
       <TextField
         ref={inputRef}
-        label="Quantity"
+        label={t`Quantity`}
         value={text}
         onChangeText={setText}
         suffix={inflectUnit(quantity ?? 0, item.unit)}
@@ -47,7 +54,7 @@ export function QuantityField({
       />
       {quickOptions.length > 1 && (
         <ChoiceChips
-          label="Quick amounts"
+          label={t`Quick amounts`}
           options={quickOptions}
           value={quantity ?? 0}
           onChange={setQuantity}

@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import Clock from 'lucide-react-native/icons/clock';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { Notice } from '../../components/Notice';
@@ -13,7 +14,7 @@ export function RiskNotices({ item }: { item: Item }) {
   const pastDateQuantity = sumRisks(risks, 'pastDate');
   const atRiskQuantity = sumRisks(risks, 'atRisk');
   const action = {
-    label: 'Review',
+    label: t`Review`,
     onPress: () => navigation.navigate('UseSoon', undefined, { pop: true }),
   };
   return (
@@ -22,8 +23,8 @@ export function RiskNotices({ item }: { item: Item }) {
         <Notice
           tone="danger"
           icon={TriangleAlert}
-          title={`${formatWithUnit(pastDateQuantity, item.unit)} past the best-before date`}
-          text="It still counts until you use or discard it."
+          title={t`${{ quantity: formatWithUnit(pastDateQuantity, item.unit) }} past the best-before date`}
+          text={t`It still counts until you use or discard it.`}
           action={action}
         />
       )}
@@ -31,8 +32,8 @@ export function RiskNotices({ item }: { item: Item }) {
         <Notice
           tone="warning"
           icon={Clock}
-          title={`Use ${formatWithUnit(atRiskQuantity, item.unit)} soon`}
-          text="It’s more than you’d use by its date."
+          title={t`Use ${{ quantity: formatWithUnit(atRiskQuantity, item.unit) }} soon`}
+          text={t`It’s more than you’d use by its date.`}
           action={pastDateQuantity > 0 ? undefined : action}
         />
       )}

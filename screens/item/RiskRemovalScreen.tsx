@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import { sumDecimals } from '../../domain/common/decimal';
 import { type StockArea, sumBatches } from '../../domain/stock/batch';
 import { sumRisks } from '../../domain/stock/risk';
@@ -10,23 +11,23 @@ import { useInitialItem } from '../common/items/useInitialItem';
 import { StockSheet } from './StockSheet';
 import { useQuantityInput } from './useQuantityInput';
 
-const REASON_TEXT = {
+const getReasonText = () => ({
   used: {
-    title: 'Used it up',
-    submitLabel: 'Take from stock',
-    describeResult: (amount: string) => `Took ${amount} from your stock`,
+    title: t`Used it up`,
+    submitLabel: t`Take from stock`,
+    describeResult: (quantity: string) => t`Took ${quantity} from your stock`,
   },
   discarded: {
-    title: 'Discard stock',
-    submitLabel: 'Discard',
-    describeResult: (amount: string) => `Discarded ${amount}`,
+    title: t`Discard stock`,
+    submitLabel: t({ message: 'Discard', context: 'throw food away' }),
+    describeResult: (quantity: string) => t`Discarded ${quantity}`,
   },
-};
+});
 
-const HINTS = {
-  pastDate: 'It comes out of the stock that’s past its date.',
-  atRisk: 'It comes out of the stock at risk, on top of your usual week.',
-};
+const getHints = () => ({
+  pastDate: t`It comes out of the stock that’s past its date.`,
+  atRisk: t`It comes out of the stock at risk, on top of your usual week.`,
+});
 
 export function RiskRemovalScreen({ route }: ScreenProps<'RiskRemoval'>) {
   const { itemId, status, reason } = route.params;
@@ -38,7 +39,7 @@ export function RiskRemovalScreen({ route }: ScreenProps<'RiskRemoval'>) {
     defaultQuantity: sumRisks(risks, status),
     limit: {
       quantity: maxQuantity,
-      message: `You only have ${formatExactQuantity(maxQuantity, item.unit)} with that date`,
+      message: t`You only have ${{ quantity: formatExactQuantity(maxQuantity, item.unit) }} with that date`,
     },
   });
 
@@ -53,10 +54,10 @@ export function RiskRemovalScreen({ route }: ScreenProps<'RiskRemoval'>) {
 
   return (
     <StockSheet
-      {...REASON_TEXT[reason]}
+      {...getReasonText()[reason]}
       item={item}
       input={input}
-      hint={HINTS[status]}
+      hint={getHints()[status]}
       getChange={getChange}
       saveChange={quantity => removeRiskStock(itemId, status, quantity)}
     />

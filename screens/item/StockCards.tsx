@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import { StatCard, StatRow } from '../../components/StatCard';
 import { divideDecimals } from '../../domain/common/decimal';
 import { formatDuration, formatNumber, inflectUnit } from '../../i18n/numbers';
@@ -12,8 +13,8 @@ function describeDuration(quantity: number, weeklyUse: number) {
   if (quantity === 0 || weeklyUse === 0) return undefined;
   const weekCount = divideDecimals(quantity, weeklyUse);
   return weekCount < 1
-    ? 'Lasts under a week'
-    : `Lasts ${formatDuration(weekCount)}`;
+    ? t`Lasts under a week`
+    : t`Lasts ${{ duration: formatDuration(weekCount) }}`;
 }
 
 export function StockCards({ item }: { item: Item }) {
@@ -29,10 +30,10 @@ export function StockCards({ item }: { item: Item }) {
   const pantry = describeStock(item.pantryQty);
   const reserve = describeStock(item.reserveQty);
   const pantryCard = (
-    <StatCard label="In pantry" labelColor="accent" {...pantry} />
+    <StatCard label={t`In pantry`} labelColor="accent" {...pantry} />
   );
   const reserveCard = (
-    <StatCard label="In reserve" labelColor="primary" {...reserve} />
+    <StatCard label={t`In reserve`} labelColor="primary" {...reserve} />
   );
 
   const figureLength = Math.max(pantry.value.length, reserve.value.length);

@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import { View } from 'react-native';
 import { Card } from '../../components/Card';
 import { Text } from '../../components/Text';
@@ -5,11 +6,13 @@ import { addDecimals } from '../../domain/common/decimal';
 import { formatQuantityPair } from '../../i18n/numbers';
 import type { Item } from '../../domain/items/item';
 import { getQuantityIn, type StockChange } from '../../domain/stock/stock';
+import { joinLabels } from '../../i18n/lists';
 
-const PREVIEW_AREAS = [
-  { area: 'pantry', label: 'Pantry', color: 'accent' },
-  { area: 'reserve', label: 'Reserve', color: 'primary' },
-] as const;
+const getPreviewAreas = () =>
+  [
+    { area: 'pantry', label: t`Pantry`, color: 'accent' },
+    { area: 'reserve', label: t`Reserve`, color: 'primary' },
+  ] as const;
 
 type StockPreviewProps = { item: Item; change: StockChange };
 
@@ -17,7 +20,7 @@ type StockPreviewProps = { item: Item; change: StockChange };
 export function StockPreview({ item, change }: StockPreviewProps) {
   return (
     <Card className="gap-2.5">
-      {PREVIEW_AREAS.map(({ area, label, color }) => {
+      {getPreviewAreas().map(({ area, label, color }) => {
         const before = getQuantityIn(item, area);
         const after = addDecimals(before, change[area] ?? 0);
         const [beforeText, afterText] = formatQuantityPair(
@@ -33,8 +36,11 @@ export function StockPreview({ item, change }: StockPreviewProps) {
             role="group"
             aria-label={
               isChanged
-                ? `${label}, from ${beforeText} to ${afterText}`
-                : `${label}, ${afterText}`
+                ? joinLabels([
+                    label,
+                    t`from ${{ quantityBefore: beforeText }} to ${{ quantityAfter: afterText }}`,
+                  ])
+                : joinLabels([label, afterText])
             }
             className="flex-row flex-wrap gap-x-3"
           >

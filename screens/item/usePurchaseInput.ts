@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import { useState } from 'react';
 import type { CalendarDate } from '../../domain/common/dates';
 import { useAppSelector } from '../../hooks/useAppSelector';
@@ -15,7 +16,7 @@ export function usePurchaseInput() {
   );
   const dateError =
     boughtOn && boughtOn > today
-      ? 'Choose today or an earlier day.'
+      ? t`Choose today or an earlier day.`
       : undefined;
   return {
     priceText,

@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import Trash from 'lucide-react-native/icons/trash';
 import { useDialog } from '../../components/dialog/useDialog';
 import { IconButton } from '../../components/IconButton';
@@ -28,21 +29,20 @@ export function DeleteItemButton({ item, leaveScreen }: DeleteItemButtonProps) {
 
   const [confirmDeletion] = useBusyAction(async () => {
     const isConfirmed = await dialog.confirm({
-      title: `Delete ${item.name}?`,
-      message:
-        'Its stock leaves your totals and your shopping list. You can restore it from Settings.',
-      confirmLabel: 'Delete',
+      title: t`Delete ${{ itemName: item.name }}?`,
+      message: t`Its stock leaves your totals and your shopping list. You can restore it from Settings.`,
+      confirmLabel: t`Delete`,
       destructive: true,
     });
     if (!isConfirmed || !(await deleteItem(item.id))) return;
     leaveScreen(popItemScreens);
-    toast.showSuccess(`${item.name} deleted`, {
-      label: 'Undo',
+    toast.showSuccess(t`${{ itemName: item.name }} deleted`, {
+      label: t`Undo`,
       onPress: () => void restoreItem(item.id, openList),
     });
   });
 
   return (
-    <IconButton icon={Trash} label="Delete item" onPress={confirmDeletion} />
+    <IconButton icon={Trash} label={t`Delete item`} onPress={confirmDeletion} />
   );
 }

@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import { useWatch } from 'react-hook-form';
 import { Field } from '../../components/Field';
 import { FormTextField } from '../../components/FormTextField';
@@ -8,11 +9,11 @@ import { OtherPacksField } from './packs/OtherPacksField';
 import { ShelfLifeField } from './ShelfLifeField';
 import type { ItemFormProps } from './useItemForm';
 
-const KIND_FIELD_LABEL = 'Listed under';
-const KIND_OPTIONS = [
-  { value: 'food', label: 'Food' },
-  { value: 'supply', label: 'Supplies' },
-] as const;
+const getKindOptions = () =>
+  [
+    { value: 'food', label: t`Food` },
+    { value: 'supply', label: t`Supplies` },
+  ] as const;
 
 function DraftCaloriesField({ form: { control }, controller }: ItemFormProps) {
   const draft = useWatch({ control, compute: toDraftItem });
@@ -33,6 +34,8 @@ export function DetailFields({
   const { control } = form;
   const kind = useWatch({ control, name: 'kind' });
 
+  const kindLabel = t`Listed under`;
+
   return (
     <>
       <ShelfLifeField form={form} controller={controller} />
@@ -42,15 +45,15 @@ export function DetailFields({
       <FormTextField
         control={control}
         name="barcode"
-        label="Barcode"
-        placeholder="Optional"
+        label={t`Barcode`}
+        placeholder={t`Optional`}
         keyboardType="number-pad"
       />
       <OtherPacksField form={form} controller={controller} itemId={itemId} />
-      <Field label={KIND_FIELD_LABEL}>
+      <Field label={kindLabel}>
         <SegmentedControl
-          label={KIND_FIELD_LABEL}
-          options={KIND_OPTIONS}
+          label={kindLabel}
+          options={getKindOptions()}
           value={kind}
           onChange={value => controller.changeKind(value)}
         />

@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import { useWatch } from 'react-hook-form';
 import { FieldRow } from '../../components/FieldRow';
 import { SelectField } from '../../components/SelectField';
@@ -59,7 +60,7 @@ export function IdentityFields({
       />
       <FieldRow>
         <SelectField
-          label="Category"
+          label={t`Category`}
           options={[...categories].map(value => ({
             value,
             label: formatCategory(value),

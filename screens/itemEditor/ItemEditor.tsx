@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import { type PropsWithChildren, useState } from 'react';
 import { useWatch } from 'react-hook-form';
 import { Button } from '../../components/Button';
@@ -83,7 +84,7 @@ export function ItemEditor({
           }
         />
       }
-      footer={<Button label="Save" busy={isSaving} onPress={submitForm} />}
+      footer={<Button label={t`Save`} busy={isSaving} onPress={submitForm} />}
     >
       {children}
       {isScanned && <JoinItemNotice {...formProps} leaveScreen={leaveScreen} />}

@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import CalendarCheck from 'lucide-react-native/icons/calendar-check';
 import { useWatch } from 'react-hook-form';
 import { Notice } from '../../components/Notice';
@@ -42,13 +43,14 @@ function NewItemEditor({
     const isSaved = await (listGroup
       ? addItemToList(newItem, listGroup)
       : addItems([newItem]));
+    const itemName = input.name;
     const otherListText =
       input.kind === 'food'
-        ? `${input.name} added to Food`
-        : `${input.name} added to Supplies`;
+        ? t`${itemName} added to Food`
+        : t`${itemName} added to Supplies`;
     if (isSaved) {
       toast.showSuccess(
-        input.kind === kind ? `${input.name} added` : otherListText,
+        input.kind === kind ? t`${itemName} added` : otherListText,
       );
     }
     return isSaved;
@@ -57,7 +59,7 @@ function NewItemEditor({
   return (
     <ItemEditor
       {...itemForm}
-      title={chosenKind === 'food' ? 'New food' : 'New supply'}
+      title={chosenKind === 'food' ? t`New food` : t`New supply`}
       saveItem={saveItem}
     >
       {lookupStatus && <LookupNotice status={lookupStatus} />}
@@ -65,8 +67,8 @@ function NewItemEditor({
         <Notice
           tone="neutral"
           icon={CalendarCheck}
-          title={`Best before ${formatFullDate(bestBefore)}`}
-          text="The stock that you enter here gets this date."
+          title={t`Best before ${{ date: formatFullDate(bestBefore) }}`}
+          text={t`The stock that you enter here gets this date.`}
         />
       )}
     </ItemEditor>
@@ -84,7 +86,7 @@ function StoredItemEditor({ itemId }: { itemId: string }) {
     // A new revision would mark the open list as outdated.
     if (Object.keys(changes).length === 0) return true;
     const isSaved = await updateItem(itemId, changes);
-    if (isSaved) toast.showSuccess('Changes saved');
+    if (isSaved) toast.showSuccess(t`Changes saved`);
     return isSaved;
   }
 

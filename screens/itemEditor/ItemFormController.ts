@@ -20,7 +20,7 @@ import {
   getHiddenFields,
   type ItemForm,
   type ItemFormValues,
-  SMALLER_UNIT_MESSAGE,
+  getSmallerUnitMessage,
 } from './itemFormSchema';
 
 type ControllerOptions = {
@@ -91,7 +91,7 @@ export class ItemFormController {
       .restateQuantities(this.getBasis())
       .roundedFields.filter(field => !hiddenFields.includes(field));
     for (const field of invalidFields) {
-      this.form.setError(field, { message: SMALLER_UNIT_MESSAGE });
+      this.form.setError(field, { message: getSmallerUnitMessage() });
     }
     return invalidFields.length === 0;
   }

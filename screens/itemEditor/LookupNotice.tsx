@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import ScanBarcode from 'lucide-react-native/icons/scan-barcode';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
 import { Notice } from '../../components/Notice';
@@ -8,15 +9,15 @@ import type { LookupFailure } from '../../services/productLookup/ProductLookupSe
 /** Names the source and links to its licences. */
 const CREDIT_URL = 'https://world.openfoodfacts.org/terms-of-use';
 
-const FAILURE_TITLES: Record<LookupFailure | 'storeCode', string> = {
-  storeCode: 'That’s a shop’s own label',
-  notFound: 'We couldn’t find that product',
-  timeout: 'The lookup took too long',
-  offline: 'You’re offline',
-  rateLimited: 'Too many lookups just now',
-  malformed: 'We couldn’t read the lookup’s answer',
-  serverError: 'The lookup service isn’t working',
-};
+const getFailureTitles = (): Record<LookupFailure | 'storeCode', string> => ({
+  storeCode: t`That’s a shop’s own label`,
+  notFound: t`We couldn’t find that product`,
+  timeout: t`The lookup took too long`,
+  offline: t`You’re offline`,
+  rateLimited: t`Too many lookups just now`,
+  malformed: t`We couldn’t read the lookup’s answer`,
+  serverError: t`The lookup service isn’t working`,
+});
 
 export function LookupNotice({ status }: { status: LookupStatus }) {
   const openLink = useOpenLink();
@@ -27,8 +28,8 @@ export function LookupNotice({ status }: { status: LookupStatus }) {
         announced
         tone="warning"
         icon={status === 'offline' ? WifiOff : ScanBarcode}
-        title={FAILURE_TITLES[status]}
-        text="Only the barcode is filled in. Add the rest, and the next scan will know it."
+        title={getFailureTitles()[status]}
+        text={t`Only the barcode is filled in. Add the rest, and the next scan will know it.`}
       />
     );
   }
@@ -36,9 +37,9 @@ export function LookupNotice({ status }: { status: LookupStatus }) {
   return (
     <Notice
       tone="neutral"
-      title="Details from Open Food Facts"
-      text="Open Database License (ODbL)"
-      action={{ label: 'View source', onPress: () => openLink(CREDIT_URL) }}
+      title={t`Details from Open Food Facts`}
+      text={t`Open Database License (ODbL)`}
+      action={{ label: t`View source`, onPress: () => openLink(CREDIT_URL) }}
     />
   );
 }

@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import { useState } from 'react';
 import { useWatch } from 'react-hook-form';
 import { View } from 'react-native';
@@ -47,12 +48,15 @@ function NameSuggestions({
         color="textSecondary"
         className="pt-2"
       >
-        Fill in
+        {t({
+          message: 'Fill in',
+          comment: 'Precedes suggested item names, which fill the form',
+        })}
       </Text>
       {suggestions.map(suggestion => (
         <Touchable
           key={suggestion.key}
-          aria-label={`Fill in ${suggestion.name}`}
+          aria-label={t`Fill in ${{ itemName: suggestion.name }}`}
           className="max-w-full justify-end pt-2"
           onPress={() => onSelect(suggestion)}
         >
@@ -84,7 +88,7 @@ export function NameField({ control, onSelectSuggestion }: NameFieldProps) {
       <FormTextField
         control={control}
         name="name"
-        label="Name"
+        label={t`Name`}
         autoCapitalize="sentences"
       />
       {onSelectSuggestion && name !== selectedName && (

@@ -1,27 +1,24 @@
+import { plural, t } from '@lingui/core/macro';
 import { useWatch } from 'react-hook-form';
 import { Field } from '../../components/Field';
 import { FieldRow } from '../../components/FieldRow';
 import { FormDecimalField } from '../../components/FormDecimalField';
 import { SegmentedControl } from '../../components/SegmentedControl';
 import { parseDecimal } from '../../domain/common/decimal';
-import {
-  getCurrencySymbol,
-  inflectNoun,
-  inflectUnit,
-} from '../../i18n/numbers';
+import { getCurrencySymbol, inflectUnit } from '../../i18n/numbers';
 import { BUY_INTERVALS } from '../../domain/items/item';
 import type { QuantityField } from '../../domain/items/QuantityEntries';
 import { useAppSelector } from '../../hooks/useAppSelector';
 import { selectCurrency } from '../../store/selectors/records';
-import { BUY_INTERVAL_LABELS } from '../common/items/buyIntervalLabels';
+import { getBuyIntervalLabels } from '../common/items/buyIntervalLabels';
 import { SmallerUnitNotice } from './SmallerUnitNotice';
 import type { ItemFormProps } from './useItemForm';
 
-const BUY_INTERVAL_FIELD_LABEL = 'How often you buy it';
-const BUY_INTERVAL_OPTIONS = BUY_INTERVALS.map(value => ({
-  value,
-  label: BUY_INTERVAL_LABELS[value],
-}));
+const getBuyIntervalOptions = () =>
+  BUY_INTERVALS.map(value => ({
+    value,
+    label: getBuyIntervalLabels()[value],
+  }));
 
 type QuantityFieldsProps = ItemFormProps & {
   onChangeUnit: (unit: string) => void;
@@ -37,6 +34,9 @@ export function QuantityFields({
   const currency = useAppSelector(selectCurrency);
   const values = useWatch({ control, compute: formValues => formValues });
 
+  const buyIntervalLabel = t`How often you buy it`;
+  const packWeekCount = parseDecimal(values.packWeeks) ?? 0;
+
   const getQuantityProps = (name: QuantityField) => ({
     control,
     name,
@@ -47,41 +47,44 @@ export function QuantityFields({
   return (
     <>
       <FieldRow>
-        <FormDecimalField label="Pack size" {...getQuantityProps('packSize')} />
+        <FormDecimalField
+          label={t`Pack size`}
+          {...getQuantityProps('packSize')}
+        />
         <FormDecimalField
           control={control}
           name="packPrice"
-          label="Price per pack"
+          label={t`Price per pack`}
           prefix={getCurrencySymbol(currency)}
         />
       </FieldRow>
       {values.storageMode === 'longTerm' ? (
         <FormDecimalField
-          label="Goal"
-          placeholder="Optional"
-          hint="Your extra budget builds it up to this amount."
+          label={t`Goal`}
+          placeholder={t`Optional`}
+          hint={t`Your extra budget builds it up to this amount.`}
           {...getQuantityProps('longTermGoal')}
         />
       ) : (
         <>
           <FieldRow>
             <FormDecimalField
-              label="Weekly use"
+              label={t`Weekly use`}
               {...getQuantityProps('weeklyUse')}
             />
             <FormDecimalField
               control={control}
               name="packWeeks"
-              label="Or: one pack lasts"
-              suffix={inflectNoun(parseDecimal(values.packWeeks) ?? 0, 'week')}
+              label={t`Or: one pack lasts`}
+              suffix={plural(packWeekCount, { one: 'week', other: 'weeks' })}
               onChangeText={() => controller.recordTypedPackWeeks()}
             />
           </FieldRow>
           <SmallerUnitNotice values={values} onChangeUnit={onChangeUnit} />
-          <Field label={BUY_INTERVAL_FIELD_LABEL}>
+          <Field label={buyIntervalLabel}>
             <SegmentedControl
-              label={BUY_INTERVAL_FIELD_LABEL}
-              options={BUY_INTERVAL_OPTIONS}
+              label={buyIntervalLabel}
+              options={getBuyIntervalOptions()}
               value={values.buyEvery}
               onChange={buyEvery => controller.setValues({ buyEvery })}
             />
@@ -90,13 +93,13 @@ export function QuantityFields({
       )}
       <FieldRow>
         <FormDecimalField
-          label="In pantry"
+          label={t`In pantry`}
           labelColor="accent"
           placeholder="0"
           {...getQuantityProps('pantryQty')}
         />
         <FormDecimalField
-          label="In reserve"
+          label={t`In reserve`}
           labelColor="primary"
           placeholder="0"
           {...getQuantityProps('reserveQty')}

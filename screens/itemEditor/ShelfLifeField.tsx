@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import { useWatch } from 'react-hook-form';
 import { View } from 'react-native';
 import { FieldRow } from '../../components/FieldRow';
@@ -7,18 +8,27 @@ import { Text } from '../../components/Text';
 import type { ShelfLifeUnit } from '../../domain/items/shelfLife';
 import type { ItemFormProps } from './useItemForm';
 
-const UNIT_OPTIONS = [
-  { value: 'day', label: 'days' },
-  { value: 'month', label: 'months' },
-  { value: 'year', label: 'years' },
-] as const;
+const getUnitOptions = () =>
+  [
+    {
+      value: 'day',
+      label: t({ message: 'days', context: 'unit of a shelf life' }),
+    },
+    {
+      value: 'month',
+      label: t({ message: 'months', context: 'unit of a shelf life' }),
+    },
+    {
+      value: 'year',
+      label: t({ message: 'years', context: 'unit of a shelf life' }),
+    },
+  ] as const;
 
-const HINTS = {
-  fresh: 'Estimates when leftovers are past their date.',
-  rotating: 'Keeps the goal to what you’ll use in time.',
-  longTerm:
-    'Only dry food that is sealed without oxygen and kept cool lasts for decades.',
-};
+const getHints = () => ({
+  fresh: t`Estimates when leftovers are past their date.`,
+  rotating: t`Keeps the goal to what you’ll use in time.`,
+  longTerm: t`Only dry food that is sealed without oxygen and kept cool lasts for decades.`,
+});
 
 export function ShelfLifeField({ form, controller }: ItemFormProps) {
   const { control } = form;
@@ -38,18 +48,21 @@ export function ShelfLifeField({ form, controller }: ItemFormProps) {
         <FormDecimalField
           control={control}
           name="shelfLife"
-          label="Shelf life"
-          placeholder="Optional"
+          label={t`Shelf life`}
+          placeholder={t`Optional`}
         />
         <SelectField
-          label="Counted in"
-          options={UNIT_OPTIONS}
+          label={t({
+            message: 'Counted in',
+            comment: 'Label of a choice of days, months or years',
+          })}
+          options={getUnitOptions()}
           value={unit}
           onChange={changeUnit}
         />
       </FieldRow>
       <Text variant="caption" color="textSecondary">
-        {HINTS[storageMode]}
+        {getHints()[storageMode]}
       </Text>
     </View>
   );

@@ -1,3 +1,4 @@
+import { plural, t } from '@lingui/core/macro';
 import Scale from 'lucide-react-native/icons/scale';
 import { useState } from 'react';
 import { Notice } from '../../components/Notice';
@@ -7,7 +8,7 @@ import {
   isPackRateTooCoarse,
 } from '../../domain/items/itemEditing';
 import { getSmallerUnit } from '../../domain/units/displayUnit';
-import { formatCount, inflectUnit } from '../../i18n/numbers';
+import { formatNumber, inflectUnit } from '../../i18n/numbers';
 import type { ItemFormValues } from './itemFormSchema';
 import { UnitSheet } from './UnitField';
 
@@ -28,26 +29,30 @@ export function SmallerUnitNotice({
   if (!isPackRateTooCoarse({ packSize, weeklyUse, packWeeks })) return null;
 
   const pluralUnit = inflectUnit(0, values.unit);
-  const nearestText = formatCount(getPackWeeks(packSize, weeklyUse), 'week');
+  const weekCount = getPackWeeks(packSize, weeklyUse);
+  const weeks = formatNumber(weekCount);
   const smallerUnit = getSmallerUnit(values.unit);
   return (
     <>
       <Notice
         tone="warning"
         icon={Scale}
-        title={`Too little to count in ${pluralUnit}`}
+        title={t`Too little to count in ${pluralUnit}`}
         text={
           weeklyUse === 0
-            ? 'The weekly use would round to 0.'
-            : `A pack would seem to last ${nearestText}.`
+            ? t`The weekly use would round to 0.`
+            : plural(weekCount, {
+                one: `A pack would seem to last ${weeks} week.`,
+                other: `A pack would seem to last ${weeks} weeks.`,
+              })
         }
         action={
           smallerUnit
             ? {
-                label: `Count in ${inflectUnit(0, smallerUnit)}`,
+                label: t`Count in ${{ pluralUnit: inflectUnit(0, smallerUnit) }}`,
                 onPress: () => onChangeUnit(smallerUnit),
               }
-            : { label: 'Smaller unit', onPress: () => setIsChoosingUnit(true) }
+            : { label: t`Smaller unit`, onPress: () => setIsChoosingUnit(true) }
         }
       />
       {isChoosingUnit && (

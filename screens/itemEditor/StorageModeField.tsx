@@ -1,21 +1,28 @@
+import { t } from '@lingui/core/macro';
 import { useWatch } from 'react-hook-form';
 import { Field } from '../../components/Field';
 import { SegmentedControl } from '../../components/SegmentedControl';
 import { SwitchRow } from '../../components/SwitchRow';
 import type { ItemFormProps } from './useItemForm';
 
-const MODE_FIELD_LABEL = 'How you keep it';
-const MODE_OPTIONS = [
-  { value: 'fresh', label: 'Fresh' },
-  { value: 'rotating', label: 'Rotating' },
-  { value: 'longTerm', label: 'Long-term' },
-] as const;
-const MODE_HINTS = {
-  fresh: 'Bought as you need it, with no reserve.',
-  rotating: 'You eat it and keep a reserve, oldest first.',
-  longTerm: 'Sealed and stored for years, not eaten each week.',
-};
-const SWITCH_CAPTION = 'Turn off to buy it only as you need it';
+const getModeOptions = () =>
+  [
+    { value: 'fresh', label: t`Fresh` },
+    {
+      value: 'rotating',
+      label: t({
+        message: 'Rotating',
+        comment:
+          'Food that is eaten and replaced, oldest first. One of three short options',
+      }),
+    },
+    { value: 'longTerm', label: t`Long-term` },
+  ] as const;
+const getModeHints = () => ({
+  fresh: t`Bought as you need it, with no reserve.`,
+  rotating: t`You eat it and keep a reserve, oldest first.`,
+  longTerm: t`Sealed and stored for years, not eaten each week.`,
+});
 
 export function StorageModeField({
   form: { control },
@@ -27,12 +34,13 @@ export function StorageModeField({
   });
 
   if (kind === 'supply' && storageMode !== 'longTerm') {
+    const caption = t`Turn off to buy it only as you need it`;
     return (
       <SwitchRow
-        aria-label="Keep a reserve"
-        accessibilityHint={SWITCH_CAPTION}
-        title="Keep a reserve"
-        caption={SWITCH_CAPTION}
+        aria-label={t`Keep a reserve`}
+        accessibilityHint={caption}
+        title={t`Keep a reserve`}
+        caption={caption}
         checked={storageMode === 'rotating'}
         onChange={checked =>
           controller.changeStorageMode(checked ? 'rotating' : 'fresh')
@@ -40,11 +48,12 @@ export function StorageModeField({
       />
     );
   }
+  const label = t`How you keep it`;
   return (
-    <Field label={MODE_FIELD_LABEL} hint={MODE_HINTS[storageMode]}>
+    <Field label={label} hint={getModeHints()[storageMode]}>
       <SegmentedControl
-        label={MODE_FIELD_LABEL}
-        options={MODE_OPTIONS}
+        label={label}
+        options={getModeOptions()}
         value={storageMode}
         onChange={mode => controller.changeStorageMode(mode)}
       />

@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import Scale from 'lucide-react-native/icons/scale';
 import { Notice } from '../../components/Notice';
 import type { UnitChangeResult } from '../../domain/items/QuantityEntries';
@@ -8,10 +9,10 @@ type UnitChangeNoticeProps = { result: UnitChangeResult; unit: string };
 export function UnitChangeNotice({ result, unit }: UnitChangeNoticeProps) {
   const pluralUnit = inflectUnit(0, unit);
   const text = {
-    converted: `The amounts were converted to ${pluralUnit}.`,
-    rounded: `Some are too small to count in ${pluralUnit}. Choose a smaller unit, or type them yourself.`,
-    kept: `The numbers you typed now count in ${pluralUnit}.`,
-    unconverted: `Enter the pack size in ${pluralUnit}, and the other amounts will follow it.`,
+    converted: t`The amounts were converted to ${pluralUnit}.`,
+    rounded: t`Some are too small to count in ${pluralUnit}. Choose a smaller unit, or type them yourself.`,
+    kept: t`The numbers you typed now count in ${pluralUnit}.`,
+    unconverted: t`Enter the pack size in ${pluralUnit}, and the other amounts will follow it.`,
   }[result];
   const needsCheck = result !== 'converted';
   return (
@@ -19,7 +20,7 @@ export function UnitChangeNotice({ result, unit }: UnitChangeNoticeProps) {
       announced
       icon={Scale}
       tone={needsCheck ? 'warning' : 'neutral'}
-      title={needsCheck ? 'Check the amounts' : undefined}
+      title={needsCheck ? t`Check the amounts` : undefined}
       text={text}
     />
   );

@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import Check from 'lucide-react-native/icons/check';
 import { useState } from 'react';
 import { IconButton } from '../../components/IconButton';
@@ -30,7 +31,7 @@ export function UnitSheet({
 
   return (
     <OptionSheet
-      title="Unit"
+      title={t`Unit`}
       options={OFFERED_UNITS.map(unit => ({
         value: unit,
         label: inflectUnit(1, unit),
@@ -40,8 +41,8 @@ export function UnitSheet({
       onClose={closeWithTypedUnit}
       footer={
         <TextField
-          label="Or your own unit"
-          placeholder="bucket, tub, sachet…"
+          label={t`Or your own unit`}
+          placeholder={t`bucket, tub, sachet…`}
           value={text}
           maxLength={MAX_UNIT_LENGTH}
           autoCapitalize="none"
@@ -51,7 +52,7 @@ export function UnitSheet({
           action={
             <IconButton
               icon={Check}
-              label="Use this unit"
+              label={t`Use this unit`}
               variant="plain"
               onPress={closeWithTypedUnit}
             />
@@ -67,7 +68,7 @@ export function UnitField({ value, onChange }: UnitFieldProps) {
   return (
     <>
       <PickerField
-        label="Unit"
+        label={t`Unit`}
         valueText={inflectUnit(1, value)}
         onPress={() => setIsOpen(true)}
       />

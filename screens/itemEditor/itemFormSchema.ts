@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import type { UseFormReturn } from 'react-hook-form';
 import { z } from 'zod';
 import {
@@ -26,8 +27,8 @@ import {
 } from '../common/formSchemas';
 import { createBarcodeTextSchema } from '../common/packs/barcodeTextSchema';
 
-export const REPEATED_BARCODE_MESSAGE = 'Another pack has that barcode';
-export const SMALLER_UNIT_MESSAGE = 'Needs a smaller unit';
+export const getRepeatedBarcodeMessage = () => t`Another pack has that barcode`;
+export const getSmallerUnitMessage = () => t`Needs a smaller unit`;
 
 /** Accepts the values of `initialItem` that could not be typed: stock past the limit, and any barcode. */
 function createFieldsSchema(initialItem: ItemInput) {
@@ -95,7 +96,7 @@ function readShelfLife(
   const monthCount = toMonthCount({ count, unit });
   if (monthCount <= MAX_SHELF_LIFE_MONTHS) return { monthCount };
   const limit = formatShelfLife(MAX_SHELF_LIFE_MONTHS);
-  return { monthCount: null, error: `Can’t be more than ${limit}` };
+  return { monthCount: null, error: t`Can’t be more than ${limit}` };
 }
 
 export function createItemFormSchema(initialItem: ItemInput) {
@@ -115,12 +116,13 @@ export function createItemFormSchema(initialItem: ItemInput) {
       for (const issue of error.issues) context.addIssue({ ...issue });
       return z.NEVER;
     }
-    if (isPackRateTooCoarse(data)) addError('packWeeks', SMALLER_UNIT_MESSAGE);
+    if (isPackRateTooCoarse(data))
+      addError('packWeeks', getSmallerUnitMessage());
     if (
       data.barcode &&
       data.otherPacks.some(pack => pack.barcode === data.barcode)
     ) {
-      addError('barcode', REPEATED_BARCODE_MESSAGE);
+      addError('barcode', getRepeatedBarcodeMessage());
     }
     return itemInputSchema.parse({
       ...data,

@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import { useDialog } from '../../components/dialog/useDialog';
 import type { ItemInput } from '../../domain/items/item';
 import { type Duplicate, findDuplicate } from '../../domain/items/duplicates';
@@ -15,9 +16,10 @@ type DuplicateCheckOptions = ItemFormProps & {
 };
 
 export function describeDuplicate({ field, item }: Duplicate): string {
+  const itemName = item.name;
   return field === 'barcode'
-    ? `That barcode belongs to ${item.name}`
-    : `You already have ${item.name}`;
+    ? t`That barcode belongs to ${itemName}`
+    : t`You already have ${itemName}`;
 }
 
 /** Returns a function that returns true when `input` is unique, and otherwise offers the existing item. */
@@ -39,13 +41,16 @@ export function useDuplicateCheck({
     const canAddBarcode = !itemId && barcode !== null && field === 'name';
     const choice = await dialog.choose({
       title: describeDuplicate({ item, field }),
-      message: `Change the ${field} here, or go to that item without saving this one.`,
-      cancelLabel: 'Keep editing',
+      message:
+        field === 'barcode'
+          ? t`Change the barcode here, or go to that item without saving this one.`
+          : t`Change the name here, or go to that item without saving this one.`,
+      cancelLabel: t`Keep editing`,
       actions: [
         ...(canAddBarcode
-          ? [{ value: 'addBarcode', label: 'Give it this barcode' }]
+          ? [{ value: 'addBarcode', label: t`Give it this barcode` }]
           : []),
-        { value: 'open', label: 'Open that item' },
+        { value: 'open', label: t`Open that item` },
       ],
     });
 

@@ -1,3 +1,4 @@
+import { plural, t } from '@lingui/core/macro';
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useState } from 'react';
 import { useForm } from 'react-hook-form';
@@ -22,14 +23,17 @@ function createFormSchema(otherLocations: readonly StorageLocation[]) {
     name: z
       .string()
       .trim()
-      .min(1, 'Enter a name')
+      .min(1, t`Enter a name`)
       .max(
         MAX_LOCATION_NAME_LENGTH,
-        `Use up to ${MAX_LOCATION_NAME_LENGTH} characters`,
+        plural(
+          { characterCount: MAX_LOCATION_NAME_LENGTH },
+          { one: 'Use up to # character', other: 'Use up to # characters' },
+        ),
       )
       .refine(
         name => !findLocationByName(otherLocations, name),
-        'You already have a location with that name',
+        t`You already have a location with that name`,
       ),
   });
 }
@@ -64,35 +68,35 @@ export function LocationEditorScreen({
   const [removeLocation] = useBusyAction(
     async ({ id, name }: StorageLocation) => {
       const isConfirmed = await dialog.confirm({
-        title: `Remove ${name}?`,
-        message: 'Anything kept there stays in your stock, with no location.',
-        confirmLabel: 'Remove',
+        title: t`Remove ${{ locationName: name }}?`,
+        message: t`Anything kept there stays in your stock, with no location.`,
+        confirmLabel: t`Remove`,
         destructive: true,
       });
       if (!isConfirmed || !(await actions.removeLocation(id))) return;
       leaveScreen();
-      toast.showSuccess(`${name} removed`);
+      toast.showSuccess(t`${{ locationName: name }} removed`);
     },
   );
 
   return (
     <SheetPanel
-      title={location ? 'Edit location' : 'New location'}
+      title={location ? t`Edit location` : t`New location`}
       onClose={navigation.goBack}
-      footer={<Button label="Save" busy={isSaving} onPress={saveLocation} />}
+      footer={<Button label={t`Save`} busy={isSaving} onPress={saveLocation} />}
     >
       <FormTextField
         control={control}
         name="name"
-        label="Name"
-        placeholder="Basement"
+        label={t`Name`}
+        placeholder={t`Basement`}
         autoFocus={!location}
         returnKeyType="done"
         onSubmitEditing={() => saveLocation()}
       />
       {location && (
         <Button
-          label="Remove location"
+          label={t`Remove location`}
           variant="dangerText"
           size="compact"
           onPress={() => removeLocation(location)}

@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import Plus from 'lucide-react-native/icons/plus';
 import { Button } from '../../components/Button';
@@ -9,7 +10,7 @@ import { StackHeader } from '../../components/StackHeader';
 import { Text } from '../../components/Text';
 import { countItemsByLocation } from '../../domain/stock/locations';
 import { useAppSelector } from '../../hooks/useAppSelector';
-import { formatCount } from '../../i18n/numbers';
+import { formatItemCount } from '../../i18n/numbers';
 import type { ScreenProps } from '../../navigation/routes';
 import { selectLocations } from '../../store/selectors/locations';
 import { selectActiveItems } from '../../store/selectors/records';
@@ -20,10 +21,10 @@ export function LocationsScreen({ navigation }: ScreenProps<'Locations'>) {
 
   return (
     <StackScreen
-      header={<StackHeader title="Locations" onBack={navigation.goBack} />}
+      header={<StackHeader title={t`Locations`} onBack={navigation.goBack} />}
       footer={
         <Button
-          label="Add location"
+          label={t`Add location`}
           icon={Plus}
           onPress={() => navigation.navigate('LocationEditor', {})}
         />
@@ -31,8 +32,8 @@ export function LocationsScreen({ navigation }: ScreenProps<'Locations'>) {
     >
       {locations.length === 0 ? (
         <EmptyView
-          title="Where do you keep things?"
-          text="Name places such as Basement, Garage or Freezer. You can then see what’s in each, and count one at a time."
+          title={t`Where do you keep things?`}
+          text={t`Name places such as Basement, Garage or Freezer. You can then see what’s in each, and count one at a time.`}
         />
       ) : (
         <>
@@ -46,8 +47,8 @@ export function LocationsScreen({ navigation }: ScreenProps<'Locations'>) {
                   title={name}
                   caption={
                     itemCount > 0
-                      ? formatCount(itemCount, 'item')
-                      : 'Nothing here yet'
+                      ? formatItemCount(itemCount)
+                      : t`Nothing here yet`
                   }
                   chevron
                   onPress={() =>
@@ -57,10 +58,10 @@ export function LocationsScreen({ navigation }: ScreenProps<'Locations'>) {
               );
             })}
           </RowGroup>
-          <Text variant="caption" color="textSecondary">
-            To put stock in a location, count that location, or open an item and
-            tap a batch. New reserve stock goes where you last put that item.
-          </Text>
+          <Text
+            variant="caption"
+            color="textSecondary"
+          >{t`To put stock in a location, count that location, or open an item and tap a batch. New reserve stock goes where you last put that item.`}</Text>
         </>
       )}
     </StackScreen>

@@ -1,9 +1,11 @@
+import { t } from '@lingui/core/macro';
 import { clsx } from 'clsx';
 import { useState } from 'react';
 import { View } from 'react-native';
 import { getFieldBoxClassName } from '../../components/Field';
 import { Text } from '../../components/Text';
 import { TextInput } from '../../components/TextInput';
+import { joinLabels } from '../../i18n/lists';
 import { formatNumber } from '../../i18n/numbers';
 import { useThemeColors } from '../../theme/colors';
 import { TONE_COLORS } from '../../theme/tones';
@@ -41,7 +43,7 @@ export function CountInput({
       >
         <TextInput
           {...inputProps}
-          aria-label={`${column.label}, ${record.item.name}`}
+          aria-label={joinLabels([column.getLabel(), record.item.name])}
           accessibilityHint={error ?? describeMeasure(record)}
           placeholder="0"
           onFocus={() => setIsFocused(true)}
@@ -52,7 +54,10 @@ export function CountInput({
       </View>
       {isChanged && (
         <Text variant="smallStrong" color={foreground} className="text-center">
-          was {formatNumber(savedQuantity)}
+          {t({
+            message: `was ${{ number: formatNumber(savedQuantity) }}`,
+            comment: 'The earlier quantity, under a narrow field',
+          })}
         </Text>
       )}
     </View>

@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import { clsx } from 'clsx';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import { memo } from 'react';
@@ -45,12 +46,12 @@ export const CountRow = memo(function CountRow({
           ))}
         </ColumnLayout>
       </View>
-      {invalidColumns.map(({ name, label }) => (
+      {invalidColumns.map(({ name, getLabel }) => (
         <Notice
           key={name}
           tone="danger"
           icon={CircleAlert}
-          text={`${label}: ${edits?.[name]?.error}`}
+          text={t`${{ label: getLabel() }}: ${{ error: edits?.[name]?.error ?? '' }}`}
           announced
         />
       ))}

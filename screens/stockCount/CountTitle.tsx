@@ -1,15 +1,20 @@
+import { t } from '@lingui/core/macro';
 import ArrowLeftRight from 'lucide-react-native/icons/arrow-left-right';
 import { View } from 'react-native';
 import { Icon } from '../../components/Icon';
 import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
+import { joinLabels } from '../../i18n/lists';
 import { formatWithUnit, inflectUnit } from '../../i18n/numbers';
 import type { CountRecord } from './countRecords';
 
 export function describeMeasure({ item, isInPacks }: CountRecord): string {
   return isInPacks
-    ? `packs of ${formatWithUnit(item.packSize, item.unit)}`
-    : `in ${inflectUnit(0, item.unit)}`;
+    ? t`packs of ${{ quantity: formatWithUnit(item.packSize, item.unit) }}`
+    : t({
+        message: `in ${{ pluralUnit: inflectUnit(0, item.unit) }}`,
+        comment: 'What an item is counted in: in kg, in cans',
+      });
 }
 
 type CountTitleProps = { record: CountRecord; onToggleMeasure: () => void };
@@ -30,8 +35,8 @@ export function CountTitle({ record, onToggleMeasure }: CountTitleProps) {
   }
   return (
     <Touchable
-      aria-label={`${name}, ${measureText}`}
-      accessibilityHint="Switches between packs and amounts"
+      aria-label={joinLabels([name, measureText])}
+      accessibilityHint={t`Switches between packs and amounts`}
       onPress={() => onToggleMeasure()}
       className="flex-1 justify-center"
     >

@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import { Button } from '../../components/Button';
 import { EmptyView } from '../../components/EmptyView';
 
@@ -9,19 +10,19 @@ export function EmptyCount({ query, onClearQuery }: EmptyCountProps) {
     return (
       <EmptyView
         illustration={null}
-        title="Nothing is kept here yet"
-        text="Find an item above, then enter how much of it is here. Stock with no location moves here first."
+        title={t`Nothing is kept here yet`}
+        text={t`Find an item above, then enter how much of it is here. Stock with no location moves here first.`}
       />
     );
   }
   return (
     <EmptyView
       illustration={null}
-      title="Nothing by that name"
-      text="Try a shorter word. Your counts so far are kept."
+      title={t`Nothing by that name`}
+      text={t`Try a shorter word. Your counts so far are kept.`}
     >
       <Button
-        label="Show everything"
+        label={t`Show everything`}
         variant="secondary"
         onPress={onClearQuery}
       />

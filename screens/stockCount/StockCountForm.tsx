@@ -1,3 +1,4 @@
+import { plural, t } from '@lingui/core/macro';
 import { type ReactNode, useState } from 'react';
 import { View } from 'react-native';
 import { Button } from '../../components/Button';
@@ -13,7 +14,6 @@ import { useActions } from '../../hooks/useActions';
 import { useBusyAction } from '../../hooks/useBusyAction';
 import { useDiscardGuard } from '../../hooks/useDiscardGuard';
 import { formatCategory } from '../../i18n/labels';
-import { formatCount } from '../../i18n/numbers';
 import { useStockUndo } from '../common/items/useStockUndo';
 import { LocationPills } from '../common/locations/LocationPills';
 import { InvalidRowsNotice } from '../common/numberGrid/InvalidRowsNotice';
@@ -59,7 +59,10 @@ export function StockCountForm({
     const counts = grid.getCounts();
     const isSaved = await runWithUndo(
       () => saveStockCounts(counts, location),
-      `Updated ${formatCount(counts.length, 'item')}`,
+      plural(
+        { itemCount: counts.length },
+        { one: 'Updated # item', other: 'Updated # items' },
+      ),
     );
     if (isSaved) onSaved();
   });
@@ -69,10 +72,10 @@ export function StockCountForm({
     const canContinue =
       changeCount === 0 ||
       (await dialog.confirm({
-        title: 'Save these counts first?',
-        message: 'Each location is counted on its own.',
-        confirmLabel: 'Save and continue',
-        cancelLabel: 'Keep counting',
+        title: t`Save these counts first?`,
+        message: t`Each location is counted on its own.`,
+        confirmLabel: t`Save and continue`,
+        cancelLabel: t`Keep counting`,
       }));
     if (canContinue) saveCounts(() => onChangeLocation(nextLocation));
   }
@@ -91,8 +94,11 @@ export function StockCountForm({
         <Button
           label={
             changeCount > 0
-              ? `Save ${formatCount(changeCount, 'change')}`
-              : 'Done'
+              ? plural(changeCount, {
+                  one: 'Save # change',
+                  other: 'Save # changes',
+                })
+              : t`Done`
           }
           busy={isSaving}
           onPress={() => saveCounts(leaveScreen)}
@@ -101,7 +107,7 @@ export function StockCountForm({
     >
       <View className="px-gutter py-1">
         <SearchField
-          label="Find an item"
+          label={t`Find an item`}
           value={query}
           onChangeText={changeQuery}
         />
@@ -113,14 +119,14 @@ export function StockCountForm({
       {grid.visibleRows.length > 0 && (
         <View className="px-gutter pb-1.5 pt-2">
           <ColumnLayout>
-            {COLUMNS.map(({ name, label, tone }) => (
+            {COLUMNS.map(({ name, getLabel, tone }) => (
               <Text
                 key={name}
                 variant="label"
                 color={tone}
                 className="text-center"
               >
-                {label}
+                {getLabel()}
               </Text>
             ))}
           </ColumnLayout>

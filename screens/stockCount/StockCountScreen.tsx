@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import { useState } from 'react';
 import { Button } from '../../components/Button';
 import { EmptyView } from '../../components/EmptyView';
@@ -12,7 +13,10 @@ import {
 } from '../../store/selectors/records';
 import { StockCountForm } from './StockCountForm';
 
-const TITLES = { food: 'Count your food', supply: 'Count your supplies' };
+const getTitles = () => ({
+  food: t`Count your food`,
+  supply: t`Count your supplies`,
+});
 
 export function StockCountScreen({
   navigation,
@@ -28,7 +32,7 @@ export function StockCountScreen({
     'category',
   );
   const header = (
-    <StackHeader title={TITLES[kind]} onBack={navigation.goBack} />
+    <StackHeader title={getTitles()[kind]} onBack={navigation.goBack} />
   );
 
   if (entries.length > 0) {
@@ -45,11 +49,11 @@ export function StockCountScreen({
   return (
     <StackScreen header={header}>
       <EmptyView
-        title="Nothing to count yet"
-        text="Add what you keep at home, then come back to check it against your shelves."
+        title={t`Nothing to count yet`}
+        text={t`Add what you keep at home, then come back to check it against your shelves.`}
       >
         <Button
-          label="Browse suggestions"
+          label={t`Browse suggestions`}
           onPress={() => navigation.replace('Suggestions', { kind })}
         />
       </EmptyView>

@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import { useWindowDimensions } from 'react-native';
 import { useIsLargeText } from '../../theme/layout';
 import { QUANTITY_RULES } from '../common/formSchemas';
@@ -7,14 +8,14 @@ const MIN_SINGLE_LINE_WIDTH = 360;
 const PANTRY_COLUMN = {
   name: 'pantryQty',
   rules: QUANTITY_RULES,
-  label: 'Pantry',
+  getLabel: () => t`Pantry`,
   tone: 'accent',
 } as const;
 
 const RESERVE_COLUMN = {
   name: 'reserveQty',
   rules: QUANTITY_RULES,
-  label: 'Reserve',
+  getLabel: () => t`Reserve`,
   tone: 'primary',
 } as const;
 

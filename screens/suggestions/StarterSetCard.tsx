@@ -1,13 +1,14 @@
+import { plural, t } from '@lingui/core/macro';
 import Sparkles from 'lucide-react-native/icons/sparkles';
 import { CheckRow } from '../../components/CheckRow';
 import { IconTile } from '../../components/IconTile';
 import { RowGroup } from '../../components/RowGroup';
 import type { ItemKind } from '../../domain/items/categories';
-import { formatCount } from '../../i18n/numbers';
 import {
   STARTER_SUGGESTION_KEYS,
   SUGGESTION_CATALOG,
 } from '../../domain/catalog/suggestions';
+import { formatTruncatedList } from '../../i18n/lists';
 import type { SuggestionSelection } from './useSuggestionSelection';
 
 const NAMED_SUGGESTION_COUNT = 3;
@@ -24,19 +25,28 @@ export function StarterSetCard({
   );
   if (keys.length === 0) return null;
 
-  const names = SUGGESTION_CATALOG.filter(({ key }) => keys.includes(key))
-    .slice(0, NAMED_SUGGESTION_COUNT)
-    .map(({ name }) => name.toLowerCase());
-  const suffix = keys.length > names.length ? ' and more' : '';
-  const caption = `${formatCount(keys.length, 'staple')} in one tap: ${names.join(', ')}${suffix}`;
+  const names = formatTruncatedList(
+    SUGGESTION_CATALOG.filter(({ key }) => keys.includes(key)).map(
+      ({ name }) => name,
+    ),
+    NAMED_SUGGESTION_COUNT,
+  );
+
+  const caption = plural(
+    { stapleCount: keys.length },
+    {
+      one: `# staple in one tap: ${names}`,
+      other: `# staples in one tap: ${names}`,
+    },
+  );
 
   return (
     <RowGroup className="mt-1">
       <CheckRow
-        aria-label="Starter set"
+        aria-label={t`Starter set`}
         accessibilityHint={caption}
         leading={<IconTile icon={Sparkles} tone="primary" />}
-        title="Starter set"
+        title={t`Starter set`}
         caption={caption}
         checked={keys.every(key => selectedKeys.has(key))}
         onChange={isChecked => setSelected(keys, isChecked)}

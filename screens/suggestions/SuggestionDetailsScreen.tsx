@@ -1,3 +1,4 @@
+import { plural, t } from '@lingui/core/macro';
 import Users from 'lucide-react-native/icons/users';
 import { useState } from 'react';
 import { Button } from '../../components/Button';
@@ -6,7 +7,6 @@ import { StackScreen } from '../../components/Screen';
 import { ScreenList } from '../../components/ScreenList';
 import { StackHeader } from '../../components/StackHeader';
 import { useToast } from '../../components/toast/useToast';
-import { formatCount } from '../../i18n/numbers';
 import { countPeople } from '../../domain/household/household';
 import {
   BROWSABLE_SUGGESTIONS,
@@ -45,11 +45,20 @@ function applyAmount({
 function describeAddition(items: readonly ItemInput[]): string {
   const foodCount = items.filter(item => item.kind === 'food').length;
   const supplyCount = items.length - foodCount;
-  const foodText = formatCount(foodCount, 'item');
-  const supplyText = formatCount(supplyCount, 'item');
-  if (supplyCount === 0) return `Added ${foodText} to Food`;
-  if (foodCount === 0) return `Added ${supplyText} to Supplies`;
-  return `Added ${foodText} to Food and ${supplyText} to Supplies`;
+
+  if (supplyCount === 0) {
+    return plural(foodCount, {
+      one: 'Added # item to Food',
+      other: 'Added # items to Food',
+    });
+  }
+  if (foodCount === 0) {
+    return plural(supplyCount, {
+      one: 'Added # item to Supplies',
+      other: 'Added # items to Supplies',
+    });
+  }
+  return t`Added ${plural(foodCount, { one: '# item', other: '# items' })} to Food and ${plural(supplyCount, { one: '# item', other: '# items' })} to Supplies`;
 }
 
 export function SuggestionDetailsScreen({
@@ -72,7 +81,7 @@ export function SuggestionDetailsScreen({
   });
   const { listRef, ...grid } = useNumberGrid(COLUMNS, items, items);
   const leaveScreen = useDiscardGuard(grid.changedRecords.length > 0);
-  const itemCountText = formatCount(items.length, 'item');
+  const personCount = countPeople(household);
 
   const [addItems, isSaving] = useBusyAction(async () => {
     if (
@@ -87,10 +96,15 @@ export function SuggestionDetailsScreen({
   return (
     <StackScreen
       scrollable={false}
-      header={<StackHeader title="Use and prices" onBack={navigation.goBack} />}
+      header={
+        <StackHeader title={t`Use and prices`} onBack={navigation.goBack} />
+      }
       footer={
         <Button
-          label={`Add ${itemCountText}`}
+          label={plural(
+            { itemCount: items.length },
+            { one: 'Add # item', other: 'Add # items' },
+          )}
           busy={isSaving}
           onPress={addItems}
         />
@@ -120,9 +134,12 @@ export function SuggestionDetailsScreen({
               title={
                 items.every(item => item.isLongTerm)
                   ? undefined
-                  : `Estimated for ${formatCount(countPeople(household), 'person')}`
+                  : plural(personCount, {
+                      one: 'Estimated for # person',
+                      other: 'Estimated for # people',
+                    })
               }
-              text="Rough prices are fine. An item needs one before it can be bought for your reserve."
+              text={t`Rough prices are fine. An item needs one before it can be bought for your reserve.`}
               className="mt-1"
             />
           )

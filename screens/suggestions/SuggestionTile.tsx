@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import { clsx } from 'clsx';
 import { memo } from 'react';
 import { View } from 'react-native';
@@ -7,8 +8,6 @@ import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
 import type { Suggestion } from '../../domain/catalog/suggestions';
 import type { SuggestionSelection } from './useSuggestionSelection';
-
-const TRACKED_LABEL = 'Already added';
 
 type SuggestionTileProps = {
   suggestion: Suggestion;
@@ -45,7 +44,7 @@ export const SuggestionTile = memo(function SuggestionTile({
         </Text>
         {isTracked && (
           <Text variant="small" color="primary" className={textAlignment}>
-            {TRACKED_LABEL}
+            {t`Already added`}
           </Text>
         )}
       </View>

@@ -58,7 +58,7 @@ describe('the browser', () => {
     await toggleCheckbox('Starter set');
     await toggleCheckbox('Starter set');
     expect(
-      screen.getByRole('button', { name: 'Tick items to continue' }),
+      screen.getByRole('button', { name: 'Choose items to continue' }),
     ).toBeDisabled();
   });
 

@@ -1,3 +1,4 @@
+import { plural, t } from '@lingui/core/macro';
 import type { FlashListRef } from '@shopify/flash-list';
 import { useEffect, useMemo, useRef, useState } from 'react';
 import { Keyboard, useWindowDimensions, View } from 'react-native';
@@ -8,7 +9,6 @@ import { ScreenList } from '../../components/ScreenList';
 import { SearchField } from '../../components/SearchField';
 import { SegmentedControl } from '../../components/SegmentedControl';
 import { StackHeader } from '../../components/StackHeader';
-import { formatCount } from '../../i18n/numbers';
 import { searchSuggestions } from '../../domain/catalog/suggestions';
 import { useDiscardGuard } from '../../hooks/useDiscardGuard';
 import type { ScreenProps } from '../../navigation/routes';
@@ -22,10 +22,11 @@ import { useSuggestionSelection } from './useSuggestionSelection';
 /** Fits the longest word of the catalogue at a font scale of 1. */
 const MIN_TILE_WIDTH = 106;
 
-const KIND_OPTIONS = [
-  { value: 'food', label: 'Food' },
-  { value: 'supply', label: 'Supplies' },
-] as const;
+const getKindOptions = () =>
+  [
+    { value: 'food', label: t`Food` },
+    { value: 'supply', label: t`Supplies` },
+  ] as const;
 
 const getRowKey = (row: TileRow) =>
   typeof row === 'string' ? row : row.map(({ key }) => key).join();
@@ -80,14 +81,17 @@ export function SuggestionsScreen({
     <StackScreen
       scrollable={false}
       header={
-        <StackHeader title="What do you buy?" onBack={navigation.goBack} />
+        <StackHeader title={t`What do you buy?`} onBack={navigation.goBack} />
       }
       footer={
         <Button
           label={
             selectedCount > 0
-              ? `Continue with ${formatCount(selectedCount, 'item')}`
-              : 'Tick items to continue'
+              ? plural(selectedCount, {
+                  one: 'Continue with # item',
+                  other: 'Continue with # items',
+                })
+              : t`Choose items to continue`
           }
           disabled={selectedCount === 0}
           onPress={openDetails}
@@ -96,14 +100,14 @@ export function SuggestionsScreen({
     >
       <View className="gap-2.5 px-gutter pb-2 pt-1">
         <SearchField
-          label="Find an item"
+          label={t`Find an item`}
           value={query}
           onChangeText={setQuery}
         />
         {!isSearching && (
           <SegmentedControl
-            label="Suggestions for"
-            options={KIND_OPTIONS}
+            label={t`Suggestions for`}
+            options={getKindOptions()}
             value={kind}
             onChange={setKind}
           />

@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import type { Suggestion } from '../../domain/catalog/suggestions';
 import { createSection, groupBy } from '../../domain/common/sections';
 import { formatCategory } from '../../i18n/labels';
@@ -6,7 +7,7 @@ import { formatCategory } from '../../i18n/labels';
 export type TileRow = string | Suggestion[];
 
 function getHeading({ category, isLongTerm }: Suggestion): string {
-  return isLongTerm ? 'Long-term storage' : formatCategory(category);
+  return isLongTerm ? t`Long-term storage` : formatCategory(category);
 }
 
 function splitIntoLines(tiles: readonly Suggestion[], columnCount: number) {

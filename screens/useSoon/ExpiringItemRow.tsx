@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import { memo } from 'react';
 import { View } from 'react-native';
 import { ItemIcon } from '../../components/ItemIcon';
@@ -13,6 +14,7 @@ import {
 import type { ExpiringItem } from '../../domain/stock/expiringStock';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useAppSelector } from '../../hooks/useAppSelector';
+import { joinCaptions, joinLabels } from '../../i18n/lists';
 import { formatShortDate } from '../../i18n/dates';
 import { formatWithUnit } from '../../i18n/numbers';
 import { selectLocations } from '../../store/selectors/locations';
@@ -20,13 +22,13 @@ import { selectToday } from '../../store/selectors/records';
 import { RiskActions } from './RiskActions';
 import { findLocationName } from '../common/locations/locationLabels';
 
-const AREA_LABELS = { pantry: 'Pantry', reserve: 'Reserve' };
+const getAreaLabels = () => ({ pantry: t`Pantry`, reserve: t`Reserve` });
 
 function describeDate({ batch, bestBefore }: BatchRisk, today: CalendarDate) {
-  const dateText = formatShortDate(bestBefore, today);
+  const date = formatShortDate(bestBefore, today);
   return batch.bestBefore === null
-    ? `Best before about ${dateText}`
-    : `Best before ${dateText}`;
+    ? t`Best before about ${date}`
+    : t`Best before ${date}`;
 }
 
 type ExpiringItemRowProps = { stock: ExpiringItem; status: RiskStatus };
@@ -42,26 +44,31 @@ export const ExpiringItemRow = memo(function ExpiringItemRow({
   const earliestRisk = findEarliestRisk(risks);
   if (!earliestRisk) return null;
 
-  const amount = formatWithUnit(sumRisks(risks, status), item.unit);
+  const quantity = formatWithUnit(sumRisks(risks, status), item.unit);
   const quantityText =
-    status === 'pastDate' ? `${amount} past the date` : `${amount} at risk`;
+    status === 'pastDate'
+      ? t`${quantity} past the date`
+      : t`${quantity} at risk`;
   const dateText = describeDate(earliestRisk, today);
   const locationNames = new Set(
     risks.map(
       ({ area, batch }) =>
-        findLocationName(locations, batch.locationId) ?? AREA_LABELS[area],
+        findLocationName(locations, batch.locationId) ?? getAreaLabels()[area],
     ),
   );
-  const locationText = [...locationNames].join(', ');
+  const locationText = joinLabels([...locationNames]);
 
   return (
     <View className="border-b border-border pb-3">
       <ListRow
-        aria-label={[item.name, dateText, locationText, quantityText].join(
-          ', ',
-        )}
+        aria-label={joinLabels([
+          item.name,
+          dateText,
+          locationText,
+          quantityText,
+        ])}
         title={item.name}
-        caption={`${dateText} · ${locationText}`}
+        caption={joinCaptions([dateText, locationText])}
         leading={<ItemIcon item={item} />}
         divider={false}
         chevron

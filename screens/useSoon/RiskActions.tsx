@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import { Button } from '../../components/Button';
 import { ButtonRow } from '../../components/ButtonRow';
 import type { Item } from '../../domain/items/item';
@@ -15,7 +16,7 @@ export function RiskActions({ item, status }: RiskActionsProps) {
   const navigation = useAppNavigation();
   const today = useAppSelector(selectToday);
   const eatingStartsOn = useAppSelector(selectEatingStart);
-  const { id: itemId, name } = item;
+  const { id: itemId, name: itemName } = item;
   const bringForwardQuantity =
     status === 'atRisk'
       ? calculateBringForwardQuantity(item, today, eatingStartsOn)
@@ -26,23 +27,27 @@ export function RiskActions({ item, status }: RiskActionsProps) {
   return (
     <ButtonRow>
       <Button
-        label="Used"
-        aria-label={`Used ${name}`}
+        label={t({ message: 'Used', context: 'button: this stock was eaten' })}
+        aria-label={t`Used ${itemName}`}
         variant="secondary"
         size="compact"
         onPress={() => openRemoval('used')}
       />
       <Button
-        label="Discard"
-        aria-label={`Discard ${name}`}
+        label={t({ message: 'Discard', context: 'throw food away' })}
+        aria-label={t`Discard ${itemName}`}
         variant="secondary"
         size="compact"
         onPress={() => openRemoval('discarded')}
       />
       {bringForwardQuantity > 0 && (
         <Button
-          label="Bring forward"
-          aria-label={`Bring forward ${name}`}
+          label={t({
+            message: 'Bring forward',
+            comment:
+              'Short button that moves stock from the reserve to the pantry',
+          })}
+          aria-label={t`Bring forward ${itemName}`}
           variant="secondary"
           size="compact"
           onPress={() =>

@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import { useState } from 'react';
 import { View } from 'react-native';
 import { createSelector } from 'reselect';
@@ -13,6 +14,7 @@ import type { RiskStatus } from '../../domain/stock/risk';
 import type { EntrySummary } from '../../domain/emergency/emergencyBreakdown';
 import type { ExpiringItem } from '../../domain/stock/expiringStock';
 import { useAppSelector } from '../../hooks/useAppSelector';
+import { getLocale } from '../../i18n/locale';
 import type { ScreenProps } from '../../navigation/routes';
 import { selectToday } from '../../store/selectors/records';
 import { EntryRow } from '../common/emergency/EntryRow';
@@ -54,26 +56,26 @@ const toEmergencyRow = (summary: EntrySummary): Row => ({
 });
 
 const selectRows = createSelector(
-  [selectExpiringItems, selectExpiringEntries],
+  [selectExpiringItems, selectExpiringEntries, getLocale],
   (items, summaries) => [
     ...createSection(
       createHeading(
-        'Past its date',
-        'It still counts as stock. Check it, then use it or discard it. Open it to fix a date.',
+        t`Past its date`,
+        t`It still counts as stock. Check it, then use it or discard it. Open it to fix a date.`,
       ),
       createItemRows(items, 'pastDate'),
     ),
     ...createSection(
       createHeading(
-        'Use these first',
-        'At your usual pace, this much won’t be used in time.',
+        t`Use these first`,
+        t`At your usual pace, this much won’t be used in time.`,
       ),
       createItemRows(items, 'atRisk'),
     ),
     ...createSection(
       createHeading(
-        'Emergency food',
-        'Eat it before it expires, then replace it.',
+        t`Emergency food`,
+        t`Eat it before it expires, then replace it.`,
       ),
       summaries
         .filter(({ status }) => status !== 'expired')
@@ -81,8 +83,8 @@ const selectRows = createSelector(
     ),
     ...createSection(
       createHeading(
-        'Expired emergency food',
-        'It no longer counts. Replace it, then update or delete the entry.',
+        t`Expired emergency food`,
+        t`It no longer counts. Replace it, then update or delete the entry.`,
       ),
       summaries
         .filter(({ status }) => status === 'expired')
@@ -121,7 +123,7 @@ export function UseSoonScreen({ navigation }: ScreenProps<'UseSoon'>) {
 
   return (
     <StackScreen
-      header={<StackHeader title="Use soon" onBack={navigation.goBack} />}
+      header={<StackHeader title={t`Use soon`} onBack={navigation.goBack} />}
       scrollable={false}
     >
       <ScreenList
@@ -132,8 +134,8 @@ export function UseSoonScreen({ navigation }: ScreenProps<'UseSoon'>) {
         ListEmptyComponent={
           <EmptyView
             illustration={<JarShelf />}
-            title="Nothing to use up"
-            text="Anything that might not be used before its date will show up here, while there’s still time."
+            title={t`Nothing to use up`}
+            text={t`Anything that might not be used before its date will show up here, while there’s still time.`}
           />
         }
       />

@@ -1,3 +1,4 @@
+import { plural, t } from '@lingui/core/macro';
 import { View } from 'react-native';
 import { Card } from '../../../components/Card';
 import { ItemIcon } from '../../../components/ItemIcon';
@@ -7,10 +8,8 @@ import { Text } from '../../../components/Text';
 import { multiplyDecimal } from '../../../domain/common/decimal';
 import {
   formatBudget,
-  formatNumber,
   formatPercent,
   formatQuantityPair,
-  inflectNoun,
 } from '../../../i18n/numbers';
 import {
   countPacksToGoal,
@@ -25,11 +24,22 @@ import { selectHousehold } from '../../../store/selectors/records';
 
 function describeRemainder(item: ItemInput, household: Household): string {
   const packCount = countPacksToGoal(item, household);
-  if (packCount === 0) return 'Goal reached';
-  const packText = `${formatNumber(packCount)} more ${inflectNoun(packCount, 'pack')}`;
-  if (!hasPrice(item)) return `${packText}, no price yet`;
-  const cost = multiplyDecimal(item.packPrice, packCount);
-  return `${packText}, about ${formatBudget(cost, household.currency)}`;
+  if (packCount === 0) return t`Goal reached`;
+
+  if (!hasPrice(item)) {
+    return plural(packCount, {
+      one: '# more pack, no price yet',
+      other: '# more packs, no price yet',
+    });
+  }
+  const cost = formatBudget(
+    multiplyDecimal(item.packPrice, packCount),
+    household.currency,
+  );
+  return plural(packCount, {
+    one: `# more pack, about ${cost}`,
+    other: `# more packs, about ${cost}`,
+  });
 }
 
 function describeGoal(item: ItemInput, household: Household) {
@@ -41,22 +51,22 @@ function describeGoal(item: ItemInput, household: Household) {
       item.unit,
     );
     return {
-      title: `${reserveText} of ${goalText} in reserve`,
+      title: t`${{ quantity: reserveText }} of ${{ goal: goalText }} in reserve`,
       caption: describeRemainder(item, household),
     };
   }
   if (item.isLongTerm) {
     return {
-      title: 'Long-term storage',
-      caption: 'Set a goal to build it up with your extra budget',
+      title: t`Long-term storage`,
+      caption: t`Set a goal to build it up with your extra budget`,
     };
   }
   if (!item.keepsReserve) {
-    return { title: 'No reserve', caption: 'Bought as you need it' };
+    return { title: t`No reserve`, caption: t`Bought as you need it` };
   }
   return item.weeklyUse === 0
-    ? { title: 'No goal yet', caption: 'The weekly use sets the goal' }
-    : { title: 'No goal', caption: 'It doesn’t keep long enough to store' };
+    ? { title: t`No goal yet`, caption: t`The weekly use sets the goal` }
+    : { title: t`No goal`, caption: t`It doesn’t keep long enough to store` };
 }
 
 /** An item's progress to its goal and the cost left, or the reason that it has no goal. */
@@ -75,16 +85,17 @@ export function GoalCard({ item }: { item: ItemInput }) {
         {coverage !== null && (
           <ProgressBar
             progress={coverage}
-            label="Reserve goal"
+            label={t`Reserve goal`}
             animationKey="goal"
           />
         )}
       </ListRow>
       {coverage !== null && isGoalLimitedByShelfLife(item, household) && (
         <View className="border-t border-border py-2.5">
-          <Text variant="caption" color="textSecondary">
-            Its shelf life limits the goal to what you’ll use in time.
-          </Text>
+          <Text
+            variant="caption"
+            color="textSecondary"
+          >{t`Its shelf life limits the goal to what you’ll use in time.`}</Text>
         </View>
       )}
     </Card>

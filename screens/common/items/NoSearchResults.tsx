@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import Plus from 'lucide-react-native/icons/plus';
 import { View } from 'react-native';
 import { Button } from '../../../components/Button';
@@ -14,11 +15,11 @@ export function NoSearchResults({ kind, query }: NoSearchResultsProps) {
     <View className="px-gutter">
       <EmptyView
         illustration={null}
-        title="Nothing by that name"
-        text="Try a shorter word, or add it now."
+        title={t`Nothing by that name`}
+        text={t`Try a shorter word, or add it now.`}
       >
         <Button
-          label={`Add “${name}”`}
+          label={t`Add “${name}”`}
           icon={Plus}
           onPress={() =>
             navigation.navigate('ItemEditor', { kind, prefill: { name } })

@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import { memo } from 'react';
 import { View } from 'react-native';
 import { FieldRow } from '../../../components/FieldRow';
@@ -10,6 +11,7 @@ import {
   inflectUnit,
 } from '../../../i18n/numbers';
 import type { ItemInput } from '../../../domain/items/item';
+import { joinLabels } from '../../../i18n/lists';
 import type { GridColumn, GridControl, RecordEdits } from '../numberGrid/types';
 import { useGridCell } from '../numberGrid/useGridCell';
 
@@ -37,8 +39,8 @@ function UnmemoizedRow<Amount extends string>({
   const amount = useGridCell(control, item, amountColumn, edits);
   const price = useGridCell(control, item, priceColumn, edits);
   const amountEdit = edits?.[amountColumn.name];
-  const amountLabel = item.isLongTerm ? 'Goal' : 'Weekly use';
-  const priceLabel = `Price for ${formatWithUnit(item.packSize, item.unit)}`;
+  const amountLabel = item.isLongTerm ? t`Goal` : t`Weekly use`;
+  const priceLabel = t`Price for ${{ quantity: formatWithUnit(item.packSize, item.unit) }}`;
 
   return (
     <View className="gap-2 border-b border-border pb-3.5 pt-3">
@@ -52,22 +54,22 @@ function UnmemoizedRow<Amount extends string>({
         <TextField
           {...amount.inputProps}
           label={amountLabel}
-          aria-label={`${amountLabel}, ${item.name}`}
-          placeholder={item.isLongTerm ? 'Optional' : undefined}
+          aria-label={joinLabels([amountLabel, item.name])}
+          placeholder={item.isLongTerm ? t`Optional` : undefined}
           suffix={inflectUnit(
             amountEdit?.value ?? item[amountColumn.name],
             item.unit,
           )}
-          hint={isEstimated && !amountEdit ? 'Estimate' : undefined}
+          hint={isEstimated && !amountEdit ? t`Estimate` : undefined}
           error={amount.error}
         />
         <TextField
           {...price.inputProps}
           label={priceLabel}
-          aria-label={`${priceLabel}, ${item.name}`}
+          aria-label={joinLabels([priceLabel, item.name])}
           prefix={getCurrencySymbol(currency)}
-          placeholder="Optional"
-          hint={isPriceEstimated && !edits?.packPrice ? 'Estimate' : undefined}
+          placeholder={t`Optional`}
+          hint={isPriceEstimated && !edits?.packPrice ? t`Estimate` : undefined}
           error={price.error}
         />
       </FieldRow>

@@ -1,7 +1,8 @@
+import { t } from '@lingui/core/macro';
 import type { Item } from '../../../domain/items/item';
 
-export const BUY_INTERVAL_LABELS: Record<Item['buyEvery'], string> = {
-  1: 'Weekly',
-  2: 'Every 2 weeks',
-  4: 'Monthly',
-};
+export const getBuyIntervalLabels = (): Record<Item['buyEvery'], string> => ({
+  1: t`Weekly`,
+  2: t`Every 2 weeks`,
+  4: t`Monthly`,
+});

@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import { useToast } from '../../../components/toast/useToast';
 import { diffStock } from '../../../domain/stock/stockDelta';
 import { useAppEnvironment } from '../../../hooks/AppContext';
@@ -26,10 +27,10 @@ export function useStockUndo() {
     async function undoAction() {
       const isUndone = await (reverseAction?.() ??
         store.actions.reverseStock(deltas));
-      if (isUndone) toast.showSuccess('Undone');
+      if (isUndone) toast.showSuccess(t`Undone`);
     }
     toast.showSuccess(successText, {
-      label: 'Undo',
+      label: t`Undo`,
       onPress: () => void undoAction(),
     });
     return true;

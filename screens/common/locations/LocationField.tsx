@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import { SelectField } from '../../../components/SelectField';
 import { useAppSelector } from '../../../hooks/useAppSelector';
 import { selectLocations } from '../../../store/selectors/locations';
@@ -11,7 +12,7 @@ type LocationFieldProps = {
 
 /** Renders nothing for a household that has named no location. */
 export function LocationField({
-  label = 'Location',
+  label = t`Location`,
   value,
   onChange,
 }: LocationFieldProps) {

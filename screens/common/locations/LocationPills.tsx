@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import { clsx } from 'clsx';
 import { useRef } from 'react';
 import { type LayoutChangeEvent, ScrollView, View } from 'react-native';
@@ -7,7 +8,7 @@ import type { LocationFilter } from '../../../domain/stock/locations';
 import { useAppSelector } from '../../../hooks/useAppSelector';
 import { selectLocations } from '../../../store/selectors/locations';
 import { GUTTER } from '../../../theme/layout';
-import { NO_LOCATION_LABEL } from './locationLabels';
+import { getNoLocationLabel } from './locationLabels';
 
 /** What stays in view before the chosen pill. */
 const PRECEDING_WIDTH = 140;
@@ -23,9 +24,9 @@ export function LocationPills({ value, onChange }: LocationPillsProps) {
   const scrollRef = useRef<ScrollView>(null);
   if (locations.length === 0) return null;
   const pills = [
-    { id: undefined, name: 'Everywhere' },
+    { id: undefined, name: t`Everywhere` },
     ...locations,
-    { id: null, name: NO_LOCATION_LABEL },
+    { id: null, name: getNoLocationLabel() },
   ];
 
   // A screen can open on a location whose pill is past the edge.
@@ -35,7 +36,7 @@ export function LocationPills({ value, onChange }: LocationPillsProps) {
   }
 
   return (
-    <View role="radiogroup" aria-label="Location">
+    <View role="radiogroup" aria-label={t`Location`}>
       <ScrollView
         ref={scrollRef}
         horizontal

@@ -1,6 +1,7 @@
+import { t } from '@lingui/core/macro';
 import type { StorageLocation } from '../../../domain/household/household';
 
-export const NO_LOCATION_LABEL = 'No location';
+export const getNoLocationLabel = () => t`No location`;
 
 /** The option value for stock with no location. No id is empty. */
 export const NO_LOCATION_VALUE = '';
@@ -15,6 +16,6 @@ export function findLocationName(
 export function createLocationOptions(locations: readonly StorageLocation[]) {
   return [
     ...locations.map(({ id, name }) => ({ value: id, label: name })),
-    { value: NO_LOCATION_VALUE, label: NO_LOCATION_LABEL },
+    { value: NO_LOCATION_VALUE, label: getNoLocationLabel() },
   ];
 }

@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import { type ReactNode, useMemo, useState } from 'react';
 import { Button } from '../../../components/Button';
 import { OptionSheet } from '../../../components/OptionSheet';
@@ -34,7 +35,7 @@ export function JoinItemSheet({
   product,
   items,
   initialItem,
-  caption = 'Its brands share one stock and one goal',
+  caption = t`Its brands share one stock and one goal`,
   otherAction,
   onJoin,
   onClose,
@@ -70,13 +71,13 @@ export function JoinItemSheet({
 
   return (
     <SheetModal
-      title="Add to an item"
+      title={t`Add to an item`}
       caption={caption}
       onClose={onClose}
       footer={
         <>
           <Button
-            label="Add this pack"
+            label={t`Add this pack`}
             disabled={!item}
             busy={isSaving}
             onPress={joinItem}
@@ -86,7 +87,7 @@ export function JoinItemSheet({
       }
     >
       <SelectField
-        label="Item"
+        label={t`Item`}
         options={options}
         value={item?.id ?? null}
         onChange={selectItem}
@@ -94,7 +95,7 @@ export function JoinItemSheet({
       {item && <PackSizeFields control={form.control} unit={item.unit} />}
       {isListShown && (
         <OptionSheet
-          title="Which item is it?"
+          title={t`Which item is it?`}
           caption={caption}
           options={options}
           value={null}
@@ -104,7 +105,7 @@ export function JoinItemSheet({
             <>
               <Button
                 variant="secondary"
-                label="Set a different size"
+                label={t`Set a different size`}
                 onPress={() => setIsListShown(false)}
               />
               {otherAction}

@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import { useWatch } from 'react-hook-form';
 import { FieldRow } from '../../../components/FieldRow';
 import { FormDecimalField } from '../../../components/FormDecimalField';
@@ -21,14 +22,14 @@ export function PackSizeFields({ control, unit }: PackSizeFieldsProps) {
       <FormDecimalField
         control={control}
         name="size"
-        label="Size"
+        label={t`Size`}
         suffix={inflectUnit(size, unit)}
       />
       <FormDecimalField
         control={control}
         name="price"
-        label="Price"
-        placeholder="Optional"
+        label={t`Price`}
+        placeholder={t`Optional`}
         prefix={getCurrencySymbol(currency)}
         hint={
           size > 0

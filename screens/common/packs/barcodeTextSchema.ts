@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import { z } from 'zod';
 import { parseTypedBarcode } from '../../../domain/items/barcode';
 
@@ -12,7 +13,7 @@ export function createBarcodeTextSchema(storedBarcodes: readonly string[]) {
         storedBarcodes.find(stored => stored.trim() === text) ??
         parseTypedBarcode(text);
       if (barcode !== null) return barcode;
-      context.addIssue('Check the 8, 12 or 13 digits under the bars');
+      context.addIssue(t`Check the 8, 12 or 13 digits under the bars`);
       return z.NEVER;
     });
 }

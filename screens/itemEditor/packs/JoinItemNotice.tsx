@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import Layers from 'lucide-react-native/icons/layers';
 import { useMemo, useState } from 'react';
 import { useWatch } from 'react-hook-form';
@@ -48,10 +49,10 @@ export function JoinItemNotice({
         icon={Layers}
         title={
           likelyItem
-            ? `Another brand of ${likelyItem.name}?`
-            : 'Another brand of something you keep?'
+            ? t`Another brand of ${{ itemName: likelyItem.name }}?`
+            : t`Another brand of something you keep?`
         }
-        action={{ label: 'Add to it', onPress: () => setIsOpen(true) }}
+        action={{ label: t`Add to it`, onPress: () => setIsOpen(true) }}
       />
       {isOpen && (
         <JoinItemSheet

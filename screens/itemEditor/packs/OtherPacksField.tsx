@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import Plus from 'lucide-react-native/icons/plus';
 import { useState } from 'react';
 import { useFormState, useWatch } from 'react-hook-form';
@@ -10,6 +11,7 @@ import type { Pack } from '../../../domain/items/item';
 import { findItemByBarcode } from '../../../domain/items/itemOperations';
 import { MAX_OTHER_PACK_COUNT } from '../../../domain/limits';
 import { useAppSelector } from '../../../hooks/useAppSelector';
+import { joinCaptions } from '../../../i18n/lists';
 import { formatMoney } from '../../../i18n/numbers';
 import { formatPackName, formatUnitPrice } from '../../../i18n/packs';
 import {
@@ -17,7 +19,7 @@ import {
   selectCurrency,
 } from '../../../store/selectors/records';
 import { toDraftItem } from '../formValues';
-import { REPEATED_BARCODE_MESSAGE } from '../itemFormSchema';
+import { getRepeatedBarcodeMessage } from '../itemFormSchema';
 import { describeDuplicate } from '../useDuplicateCheck';
 import type { ItemFormProps } from '../useItemForm';
 import { PackSheet } from './PackSheet';
@@ -55,7 +57,7 @@ export function OtherPacksField({
   function findBarcodeError(barcode: string) {
     const siblingPacks = [getUsualPack(), ...uneditedPacks];
     if (siblingPacks.some(pack => pack.barcode === barcode)) {
-      return REPEATED_BARCODE_MESSAGE;
+      return getRepeatedBarcodeMessage();
     }
     const item = findItemByBarcode(items, barcode);
     if (!item || item.id === itemId) return undefined;
@@ -77,16 +79,17 @@ export function OtherPacksField({
   return (
     <>
       {packs.length > 0 && (
-        <Field label="Other packs" error={errors.otherPacks?.message}>
+        <Field label={t`Other packs`} error={errors.otherPacks?.message}>
           <RowGroup>
             {packs.map((pack, index) => (
               <ListRow
                 key={index}
                 chevron
                 title={formatPackName({ unit, catalogKey }, pack.size)}
-                caption={[formatUnitPrice(pack, unit, currency), pack.barcode]
-                  .filter(Boolean)
-                  .join(' · ')}
+                caption={joinCaptions([
+                  formatUnitPrice(pack, unit, currency),
+                  pack.barcode,
+                ])}
                 value={
                   pack.price > 0 ? formatMoney(pack.price, currency) : undefined
                 }
@@ -98,7 +101,7 @@ export function OtherPacksField({
       )}
       {packs.length < MAX_OTHER_PACK_COUNT && (
         <Button
-          label="Add another size or brand"
+          label={t`Add another size or brand`}
           icon={Plus}
           variant="text"
           size="compact"

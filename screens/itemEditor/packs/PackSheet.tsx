@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import { useState } from 'react';
 import { FormTextField } from '../../../components/FormTextField';
 import { SwitchRow } from '../../../components/SwitchRow';
@@ -7,7 +8,6 @@ import { PackSizeFields } from '../../common/packs/PackSizeFields';
 import { usePackForm } from '../../common/packs/usePackForm';
 
 const BLANK_PACK = { size: 0, barcode: null, price: 0 };
-const USUAL_CAPTION = 'Your lists will plan with this pack';
 
 type PackSheetProps = {
   /** Absent for a new pack. */
@@ -38,13 +38,15 @@ export function PackSheet({
     else onSave(values, isUsual);
   });
 
+  const usualCaption = t`Your lists will plan with this pack`;
+
   return (
     <EditorSheet
-      title={pack ? 'Other pack' : 'Add a pack'}
-      caption="Another size or brand of this item"
+      title={pack ? t`Other pack` : t`Add a pack`}
+      caption={t`Another size or brand of this item`}
       isDirty={formState.isDirty || isUsual}
-      saveLabel="Done"
-      removeLabel="Remove pack"
+      saveLabel={t`Done`}
+      removeLabel={t`Remove pack`}
       onSave={() => void savePack()}
       onRemove={pack && onRemove}
       onClose={onClose}
@@ -53,15 +55,15 @@ export function PackSheet({
       <FormTextField
         control={control}
         name="barcode"
-        label="Its barcode"
-        placeholder="Optional"
+        label={t`Its barcode`}
+        placeholder={t`Optional`}
         keyboardType="number-pad"
       />
       <SwitchRow
-        aria-label="Make it the usual pack"
-        accessibilityHint={USUAL_CAPTION}
-        title="Make it the usual pack"
-        caption={USUAL_CAPTION}
+        aria-label={t`Make it the usual pack`}
+        accessibilityHint={usualCaption}
+        title={t`Make it the usual pack`}
+        caption={usualCaption}
         checked={isUsual}
         onChange={setIsUsual}
       />

@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import { useToast } from '../../../components/toast/useToast';
 import type { Item, Pack } from '../../../domain/items/item';
 import { addPack } from '../../../domain/items/packEditing';
@@ -13,6 +14,6 @@ export function useItemJoin(leaveScreen: (navigate: () => void) => void) {
   return async function joinItem(item: Item, pack: Pack): Promise<void> {
     if (!(await updateItem(item.id, addPack(item, pack)))) return;
     leaveScreen(() => navigation.replace('ItemDetail', { itemId: item.id }));
-    toast.showSuccess(`That barcode now opens ${item.name}`);
+    toast.showSuccess(t`That barcode now opens ${{ itemName: item.name }}`);
   };
 }
