@@ -72,6 +72,23 @@ export const FLOWS = [
     },
   },
   {
+    name: 'rounded-unit',
+    query: { scenario: 'family' },
+    async run(driver) {
+      await openFood(driver, 'Rice');
+      await driver.press('Edit');
+      await driver.press('Unit, kg');
+      await driver.press('g', 'radio');
+      await driver.fillField('Weekly use', '14');
+      await driver.press('Save');
+      await driver.press('Edit');
+      await driver.press('Unit, g');
+      await driver.press('kg', 'radio');
+      await driver.scroll(200);
+      await driver.capture('rounded-unit');
+    },
+  },
+  {
     name: 'second-brand',
     query: { scenario: 'family', lookup: 'found' },
     async run({ capture, fillField, openTab, press, waitForText }) {
