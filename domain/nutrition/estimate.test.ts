@@ -59,6 +59,9 @@ describe.each([
       ['Instant refried beans', 'kg', 3470],
       ['Corn, creamed', 'can', 259],
       ['Grape juice', 'kg', 600],
+      ['Capers', 'kg', 230],
+      ['Microwave popcorn', 'packet', 401],
+      ['Bread crumbs', 'canister', 1106],
     ],
   ],
   [
@@ -68,6 +71,7 @@ describe.each([
       ['Augason Farms Hard Red Wheat 26 lb pail', 'piece', 38564],
       ['Rice', '25 lb bag', 41390],
       ['Rice 2x5kg', 'pack', 36500],
+      ['Apple juice, half gallon', 'bottle', 913],
       ['Rice 25 lb', 'lb', 1656],
       ['Pinto beans #10', 'can', 8371],
       ['Black beans 15 oz', 'piece', 387],

@@ -35,7 +35,10 @@ const FORM_PATTERNS: readonly [FormName, RegExp][] = [
     'canned',
     /\b((home[ -])?(canned|bottled)|tinned|in (\w+ )?(syrup|juice|brine|water))\b/g,
   ],
-  ['cooked', /\b(cooked|microwav(e|able)|ready to eat|ready(?= rice))\b/g],
+  [
+    'cooked',
+    /\b(cooked|microwav(e|able)(?! popcorn)|ready to eat|ready(?= rice))\b/g,
+  ],
   ['dried', /\b((sun[ -]?)?dried|dry)\b/g],
 ];
 
@@ -59,7 +62,10 @@ const CONTAINER_SYNONYMS = new Map([
 ]);
 
 function findSize(text: string): PackClause | null {
-  const clauses = [...text.replace(/(\d)#/g, '$1 lb').matchAll(SIZE_PATTERN)]
+  const numericText = text
+    .replace(/(\d)#/g, '$1 lb')
+    .replace(/\bhalf[ -](?=gal|pint|pound)/g, '0.5 ');
+  const clauses = [...numericText.matchAll(SIZE_PATTERN)]
     .flatMap(([sizeText]) => parsePackClauses(sizeText) ?? [])
     .filter(clause => isMeasuredUnit(clause.unit));
   // A weight is exact, whereas a volume needs a density: "5 gal bucket, 33 lb".

@@ -38,7 +38,7 @@ function getUsualWeight(form: FoodForm, unit: string): number | undefined {
   const { gramsByUnit } = form;
   const weight = gramsByUnit.get(unit) ?? getMeasureWeight(form, unit);
   if (weight !== undefined) return weight;
-  if (unit === 'jar') return gramsByUnit.get('can');
+  if (unit === 'jar' || unit === 'canister') return gramsByUnit.get('can');
   if (!GENERIC_UNITS.includes(unit)) return undefined;
   const [firstWeight] = [...gramsByUnit].filter(
     ([name]) => name !== 'cup' && !PORTION_UNITS.includes(name),

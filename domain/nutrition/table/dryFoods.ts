@@ -19,7 +19,7 @@ millet/millet groats | 20031 378 11 4.2 | cup=200
 sorghum/milo grain | 20067 329 10.6 3.5 | cup=192
 amaranth | 20001 371 13.6 7 | cup=193
 teff | 20142 367 13.3 2.4 | cup=193
-buckwheat/kasha/buckwheat groats | 20008 343 13.2 3.4 | cup=170
+buckwheat/kasha/buckwheat groats/buckwheat grits | 20008 343 13.2 3.4 | cup=170
 quinoa | 20035 368 14.1 6.1 | cup=170
 + cooked | 20137 120 4.4 1.9 | pack=250 cup=185
 barley/pearl barley/pearled barley/hulled barley/barley flakes | 20005 352 9.9 1.2 | cup=200

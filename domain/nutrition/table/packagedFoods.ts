@@ -16,7 +16,8 @@ mackerel | 15048 156 23.2 6.3 25 | can=110 cup=190
 oysters/mussels | 15170 68 7.1 2.5 | can=100 cup=248
 clams | 15160 142 24.2 1.6 50 | can=85 cup=160
 crab/crab meat | 15141 83 17.9 0.7 25 | can=120 cup=135
-meat/luncheon meat/spam/treet | 07908 315 13.4 26.6 | can=340
+luncheon meat/spam/treet | 07908 315 13.4 26.6 | can=340
+meat | 13348 250 27.1 14.9 | can=340
 + dried | 19002 410 33.2 25.6 | cup=40
 corned beef | 13348 250 27.1 14.9 | can=340
 corned beef hash/hash/beef hash/roast beef hash | 22908 164 8.7 10.2 | can=400 cup=236
@@ -47,7 +48,7 @@ fruit cocktail/fruit cups/fruit salad | 09097 46 0.5 0 | can=425 cup=113
 apple sauce | 09019 42 0.2 0.1 | jar=650 can=425 pouch=90 cup=244
 pie filling | 19312 100 0.1 0.1 | can=595
 cranberry sauce | 09081 159 0.9 0.1 | can=397 cup=277
-olives/capers | 09193 115 0.8 10.7 45 | jar=150 can=170
+olives | 09193 115 0.8 10.7 45 | jar=150 can=170
 pickles | 11937 12 0.5 0.3 | jar=450
 sauerkraut/kimchi | 11439 19 0.9 0.1 | jar=450 can=411 cup=142
 water chestnuts/bamboo shoots | 11590 50 0.9 0.1 | can=227 cup=140
@@ -110,7 +111,7 @@ ketchup | 11935 101 1 0.1 | bottle=567
 mustard | 02046 60 3.7 3.3 | jar=200 bottle=227 cup=249
 relish/chutney | 11945 130 0.4 0.5 | jar=280
 soy sauce/fish sauce | 16123 53 8.1 0.6 | bottle=290
-teriyaki sauce/oyster sauce/stir fry sauce | 06112 89 5.9 0 | bottle=290
+teriyaki sauce/stir fry sauce | 06112 89 5.9 0 | bottle=290
 barbecue sauce | 06150 172 0.8 0.6 | bottle=500 cup=286
 hot sauce | 06168 11 0.5 0.4 | bottle=148 cup=230
 worcestershire sauce/steak sauce | 06971 78 0 0 | bottle=280 cup=275
@@ -144,6 +145,9 @@ miso | 16112 198 12.8 6 | tub=300 cup=275
 sorghum syrup/cane syrup/rice syrup/malt syrup | 19355 290 0 0 | jar=454 bottle=454 cup=330
 caramel sauce/caramel topping/ice cream topping/hot fudge | 19364 216 1.2 0 | jar=340 cup=328
 dulce leche | 01225 315 6.8 7.3 | can=380 cup=304
+capers | 02054 23 2.4 0.9 | jar=60 cup=138
+oyster sauce | 06176 51 1.4 0.2 | bottle=255 cup=288
+balsamic vinegar/balsamic | 02069 88 0.5 0 | bottle=265 cup=255
 `;
 
 export const BAKING = `
