@@ -16,6 +16,16 @@ const SOAP = { name: 'Soap', kind: 'supply', category: 'Soap', reserveQty: 13 };
 
 afterEach(() => jest.restoreAllMocks());
 
+test('a person who lives alone is not told about a family', async () => {
+  await renderApp({ household: { adults: 1, children: 0 } });
+  expect(screen.getByText('Add foods you eat')).toBeVisible();
+});
+
+test('the gap offer gives a lower bound while a food is not counted', async () => {
+  await renderApp({ items: [{}, { name: 'Gran’s special', unit: 'jar' }] });
+  expect(screen.getByText(/your plan covers at least 15 of/)).toBeVisible();
+});
+
 test('a household without items sees the empty state and no progress', async () => {
   await renderApp();
   expect(screen.getByText('Add foods your family eats')).toBeVisible();
