@@ -1,4 +1,9 @@
-import { findWeekStart, getAnchors, getWeekStart } from './calendar';
+import {
+  findWeekStart,
+  getAnchors,
+  getWeekIndex,
+  getWeekStart,
+} from './calendar';
 import {
   addCalendarDays,
   type CalendarDate,
@@ -9,8 +14,13 @@ import {
 import { getLatestEntry } from '../common/log';
 import type { Household, WeekAnchor } from '../household/household';
 import { patchHousehold, type Records } from '../records';
-import type { Batch } from '../stock/batch';
-import { normalizeBatches } from '../stock/batches';
+import { RuleError } from '../RuleError';
+import { mapStockDates } from './stockDates';
+
+/** A clock that was wrong at setup is assumed to be corrected within this many weeks. */
+const SETUP_WEEK_COUNT = 4;
+/** A shorter gap after setup is far more likely a break than a wrong clock. */
+const MIN_CLOCK_GAP_WEEK_COUNT = 13;
 
 /** Returns the latest week that the clock is known to have reached. */
 function getReachedWeekIndex(records: Records): number {
@@ -42,20 +52,37 @@ function measureSetupShift(household: Household, anchor: WeekAnchor): number {
   return countDaysBetween(weekStart, anchor.weekStart);
 }
 
-/** Keeps the age of the stock. Dates on packs do not come from the clock, and stay. */
-function shiftItemDates(records: Records, dayCount: number): Records {
+/**
+ * Moves the future dates that the calendar before `anchor` left behind. This
+ * cannot be reversed, so it waits until the correction is permanent.
+ */
+function shiftFutureDates(
+  records: Records,
+  householdBefore: Household,
+  anchor: WeekAnchor,
+  today: CalendarDate,
+): Records {
+  const formerStart = getWeekStart(householdBefore, anchor.weekIndex);
+  if (formerStart <= today) return records;
+  const dayCount = countDaysBetween(formerStart, anchor.weekStart);
+  const lastValidDate = addCalendarDays(today, DAYS_PER_WEEK);
+  return mapStockDates(records, date =>
+    date > lastValidDate ? shiftDateUpTo(date, dayCount, today) : date,
+  );
+}
+
+function shiftAllDates(records: Records, dayCount: number): Records {
   if (dayCount === 0) return records;
-  const shiftBatch = (batch: Batch) => ({
-    ...batch,
-    storedOn: addCalendarDays(batch.storedOn, dayCount),
-  });
-  const items = records.items.map(item => ({
-    ...item,
-    addedOn: item.addedOn && addCalendarDays(item.addedOn, dayCount),
-    pantryBatches: normalizeBatches(item.pantryBatches.map(shiftBatch), item),
-    reserveBatches: normalizeBatches(item.reserveBatches.map(shiftBatch), item),
-  }));
-  return { ...records, items };
+  return mapStockDates(records, date => addCalendarDays(date, dayCount));
+}
+
+function shiftDateUpTo(
+  date: CalendarDate,
+  dayCount: number,
+  maxDate: CalendarDate,
+) {
+  const shiftedDate = addCalendarDays(date, dayCount);
+  return shiftedDate < maxDate ? shiftedDate : maxDate;
 }
 
 /**
@@ -75,7 +102,7 @@ export function correctCalendar(records: Records, now: Timestamp): Records {
     const corrected = patchHousehold(records, {
       weekAnchors: [...anchors, anchor],
     });
-    return shiftItemDates(corrected, measureSetupShift(household, anchor));
+    return shiftAllDates(corrected, measureSetupShift(household, anchor));
   }
 
   const latestAnchor = anchors.at(-1);
@@ -83,10 +110,48 @@ export function correctCalendar(records: Records, now: Timestamp): Records {
   const reverted = patchHousehold(records, {
     weekAnchors: anchors.slice(0, -1),
   });
-  const hasClockReturned =
-    latestAnchor.weekIndex === weekIndex &&
-    getWeekStart(reverted.household, weekIndex) <= today;
+  if (latestAnchor.weekIndex !== weekIndex) {
+    return shiftFutureDates(records, reverted.household, latestAnchor, today);
+  }
+  const hasClockReturned = getWeekStart(reverted.household, weekIndex) <= today;
   if (!hasClockReturned) return records;
   const dayCount = -measureSetupShift(reverted.household, latestAnchor);
-  return correctCalendar(shiftItemDates(reverted, dayCount), now);
+  return correctCalendar(shiftAllDates(reverted, dayCount), now);
+}
+
+/** True when a long gap follows the first weeks. Only the user knows whether it was a break, or a clock that was behind. */
+export function canRedateSetup(records: Records, today: CalendarDate): boolean {
+  const weekIndex = getReachedWeekIndex(records);
+  const gapWeekCount = getWeekIndex(records.household, today) - weekIndex;
+  return (
+    weekIndex < SETUP_WEEK_COUNT && gapWeekCount >= MIN_CLOCK_GAP_WEEK_COUNT
+  );
+}
+
+/** Moves the calendar and the stock of the first weeks, so that the latest recorded week contains `today`. */
+export function redateSetup(records: Records, { today }: Timestamp): Records {
+  if (!canRedateSetup(records, today)) {
+    throw new RuleError('notFound', `no gap between the setup and ${today}`);
+  }
+  const { household, openList } = records;
+  const weekIndex = getReachedWeekIndex(records);
+  const currentStart = findWeekStart(today, household.weekStartDay);
+  const dayCount = countDaysBetween(
+    getWeekStart(household, weekIndex),
+    currentStart,
+  );
+  const firstValidDate = getWeekStart(household, weekIndex + SETUP_WEEK_COUNT);
+  const weekAnchors = [
+    {
+      weekIndex: 0,
+      weekStart: addCalendarDays(currentStart, -weekIndex * DAYS_PER_WEEK),
+    },
+  ];
+  const redated = mapStockDates(
+    patchHousehold(records, { weekAnchors }),
+    date =>
+      date < firstValidDate ? shiftDateUpTo(date, dayCount, today) : date,
+  );
+  const weekStart = getWeekStart(redated.household, openList?.weekIndex ?? 0);
+  return { ...redated, openList: openList && { ...openList, weekStart } };
 }

@@ -70,3 +70,13 @@ test('an old list asks for its date, then catches up and is put away', async () 
   expectText('Straight to the pantry');
   expect(await readStock(app)).toEqual([1, 13]);
 });
+
+test('a long gap after setup can be put down to a wrong date', async () => {
+  const app = await renderAfterThreeWeeks(session => session.advanceDays(343));
+  await press('Close week');
+  await press('My phone’s date was wrong');
+  await press('Correct the dates');
+  expect((await app.readItem('Rice')).reserveBatches).toMatchObject([
+    { quantity: 13, storedOn: '2028-01-10' },
+  ]);
+});

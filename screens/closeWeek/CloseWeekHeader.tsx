@@ -14,6 +14,7 @@ import { useIsCompactLayout } from '../../theme/layout';
 import { CONSUMPTION_COLUMNS } from './ConsumptionTable';
 import { MethodPicker } from './MethodPicker';
 import type { CloseDraft } from './useCloseDraft';
+import { WrongDateButton } from './WrongDateButton';
 
 type DraftProps = { draft: CloseDraft };
 
@@ -115,6 +116,7 @@ export function CloseWeekHeader({
             onChange={changeMethod}
           />
           <ReserveOutcome draft={draft} />
+          <WrongDateButton />
         </>
       )}
       {method === 'stock' && <ItemCounts draft={draft} />}

@@ -1,3 +1,4 @@
+import { redateSetup } from '../../domain/weeks/clockCorrection';
 import { closeWeeks } from '../../domain/weeks/closeOperations';
 import { confirmList } from '../../domain/shopping/confirmOperations';
 import { putAway } from '../../domain/shopping/putAwayOperations';
@@ -140,6 +141,7 @@ export function createRecordActions(core: StoreCore) {
     confirmList: bind(confirmList),
     putAway: bind(putAway),
     closeWeeks: bind(closeWeeks),
+    redateSetup: bind(redateSetup),
 
     addEmergencyItem: bind(addEmergencyItem),
     updateEmergencyItem: bind(updateEmergencyItem),

@@ -89,4 +89,18 @@ export const FLOWS = [
       await capture('empty');
     },
   },
+  {
+    name: 'wrong-date',
+    query: { scenario: 'empty', date: '2027-01-13' },
+    async run({ capture, fillField, press, relaunchOn }) {
+      await press('Add item');
+      await fillField('Name', 'Star anise');
+      await press(/^Save/);
+      await relaunchOn('2027-06-16');
+      await press('Close week');
+      await capture('long-gap');
+      await press('My phone’s date was wrong');
+      await capture('wrong-date');
+    },
+  },
 ];
