@@ -53,3 +53,27 @@ testJourney(
     assert.equal(household.weekBudgets[0].cleared, 30);
   },
 );
+
+testJourney('a late confirm is filed under the picked date', async device => {
+  await seedHousehold(device, { items: [{}] });
+  const app = await launchApp(device);
+  async function pickShopDate(date) {
+    await app.press(/^Day of the shop/);
+    await device.datePicker.selectDate(date);
+    if (device.isIos) await app.press('Done');
+  }
+  await app.openTab('Shopping');
+  await app.press('Generate list');
+  await app.press('Tick all');
+  await app.relaunch({ time: '2027-01-19T09:00' });
+  await app.openTab('Shopping');
+  await app.press('Confirm purchases');
+  await pickShopDate('2027-01-20');
+  app.assertText('Choose today or an earlier day.');
+  await pickShopDate('2027-01-16');
+  await app.press('We shopped on January 16');
+
+  app.assertText('What you used');
+  const [rice] = (await readRecords(device)).items;
+  assert.equal(rice.reserveBatches[0].storedOn, '2027-01-16');
+});
