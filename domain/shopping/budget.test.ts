@@ -1,11 +1,12 @@
 import fc from 'fast-check';
+import { selectForecastHousehold } from '../../store/selectors/shopping';
 import { PROPERTY_OPTIONS } from '../../test/arbitraries';
 import { buildHousehold, buildItem, createSession } from '../../test/factories';
 import { addDecimals } from '../common/decimal';
 import { forecastGoal } from '../reserve/forecast';
 import { isBelowGoal } from '../reserve/goal';
 import { getWeekStatus } from '../weeks/weekStatus';
-import { findSavingsTarget, settleBudget } from './budget';
+import { findSavingsTarget, projectNextShop, settleBudget } from './budget';
 import { getCurrentBudget } from './listOperations';
 import { getPurchasedLines, sumLineCosts } from './listTotals';
 
@@ -321,4 +322,44 @@ test('the forecast between a shop and its close equals the weeks that remain', a
     await startNextWeek(session);
   }
   expect(session.getItem('Dog food').reserveQty).toBe(3);
+});
+
+describe('savings beyond four weekly budgets', () => {
+  async function saveForTenWeeks() {
+    const session = await createSession({
+      items: [{ ...RICE, weeklyUse: 3, pantryQty: 999 }],
+    });
+    await session.advanceDays(70);
+    await session.actions.closeWeeks({
+      expectedCloseCount: 0,
+      weekCount: 10,
+      method: 'away',
+    });
+    return session;
+  }
+
+  test('are reported as deferred', async () => {
+    expect(getBudget(await saveForTenWeeks())).toMatchObject({
+      available: 100,
+      deferredSavings: 120,
+    });
+  });
+
+  test('are in the forecast', async () => {
+    const session = await saveForTenWeeks();
+    const { items, household } = session.records;
+    let weekCount = 0;
+    for (; isBelowGoal(session.getItem('Rice'), household); weekCount++) {
+      await session.simulateWeeks(1);
+    }
+    expect(forecastGoal(items, household).weekCount).toBe(weekCount);
+  });
+});
+
+test('the forecast omits the leftover of a shop whose week is never settled', async () => {
+  const session = await createSession({ items: [{ ...RICE, packPrice: 11 }] });
+  await session.buyList();
+  await session.advanceDays(3 * 364);
+  const household = selectForecastHousehold(session.store.getState());
+  expect(projectNextShop(household).household.savedBudget).toBe(0);
 });

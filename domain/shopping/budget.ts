@@ -28,6 +28,8 @@ export type Budget = {
   unspent: number;
   /** Savings that no pack needs. */
   returnedSavings: number;
+  /** Such savings beyond what one list takes back. */
+  deferredSavings: number;
   savingsTarget: Item | null;
   /** The savings that pay for `savingsTarget`. */
   targetSavings: number;
@@ -118,6 +120,9 @@ export function calculateBudget(
     available: addDecimals(unspent, returnedSavings),
     unspent,
     returnedSavings,
+    deferredSavings: savingsTarget
+      ? 0
+      : subtractDecimals(savedBudget, returnedSavings),
     savingsTarget,
     targetSavings: savingsTarget ? savedBudget : 0,
     overspend,
@@ -199,4 +204,20 @@ export function projectNextShop(household: Household) {
     weekIndex = hasShop || isRefund ? week.weekIndex + 1 : week.weekIndex;
   }
   return { household: projected, weekIndex };
+}
+
+/**
+ * Removes the shops before `oldestUnclosedWeekIndex`, whose leftover budget no
+ * close will save: format 1 closed their week, or it is too old to catch up.
+ */
+export function removeUnsettledShops(
+  household: Household,
+  oldestUnclosedWeekIndex: number,
+): Household {
+  const weekBudgets = household.weekBudgets.filter(
+    week => week.shopCount <= 0 || week.weekIndex >= oldestUnclosedWeekIndex,
+  );
+  return weekBudgets.length === household.weekBudgets.length
+    ? household
+    : { ...household, weekBudgets };
 }

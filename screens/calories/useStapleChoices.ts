@@ -11,7 +11,8 @@ import { getUnitSystem } from '../../domain/units/units';
 import { useAppSelector } from '../../hooks/useAppSelector';
 import { useMoneyInputFormat } from '../../hooks/useMoneyInputFormat';
 import { useServices } from '../../hooks/useServices';
-import { selectHousehold, selectItems } from '../../store/selectors/records';
+import { selectItems } from '../../store/selectors/records';
+import { selectForecastHousehold } from '../../store/selectors/shopping';
 import { SlicedTask } from '../common/forecast/SlicedTask';
 import { useTaskResult } from '../common/forecast/useTaskResult';
 import { PRICE_RULES, readNumberText } from '../common/formSchemas';
@@ -20,7 +21,7 @@ import { PRICE_RULES, readNumberText } from '../common/formSchemas';
 export function useStapleChoices() {
   const regionCode = useServices().locale.getRegionCode();
   const formatPrice = useMoneyInputFormat();
-  const household = useAppSelector(selectHousehold);
+  const household = useAppSelector(selectForecastHousehold);
   // Read once, so that the proposal does not empty between adopting it and closing.
   const [items] = useState(useAppSelector(selectItems));
   const [staples] = useState(() =>

@@ -4,11 +4,11 @@ import { findBudgetForWeekCount } from '../../domain/reserve/forecast';
 import { countShopsUntil } from '../../domain/weeks/shopDates';
 import { useAppSelector } from '../../hooks/useAppSelector';
 import {
-  selectHousehold,
   selectItems,
   selectToday,
   selectWeekStatus,
 } from '../../store/selectors/records';
+import { selectForecastHousehold } from '../../store/selectors/shopping';
 import { SlicedTask } from '../common/forecast/SlicedTask';
 import { useTaskResult } from '../common/forecast/useTaskResult';
 
@@ -21,7 +21,7 @@ export type RequiredBudget = {
 /** Searches for the weekly budget that reaches the goal by `date`. */
 export function useRequiredBudget(date: CalendarDate | null): RequiredBudget {
   const items = useAppSelector(selectItems);
-  const household = useAppSelector(selectHousehold);
+  const household = useAppSelector(selectForecastHousehold);
   const today = useAppSelector(selectToday);
   const week = useAppSelector(selectWeekStatus);
   const task = useMemo(() => {

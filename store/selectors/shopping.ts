@@ -8,7 +8,7 @@ import {
 import { groupByAisle } from '../../domain/shopping/aisles';
 import { getLatestShop } from '../../domain/shopping/latestShop';
 import type { OneOffLine } from '../../domain/shopping/oneOffLine';
-import { getBudget } from '../../domain/shopping/budget';
+import { getBudget, removeUnsettledShops } from '../../domain/shopping/budget';
 import {
   getLineKey,
   type ShoppingLine,
@@ -64,6 +64,15 @@ export const selectBudget = createSelector(
     (state: AppState) => selectWeekStatus(state).currentWeekIndex,
   ],
   getBudget,
+);
+
+/** The household that forecasts start from. */
+export const selectForecastHousehold = createSelector(
+  [
+    selectHousehold,
+    (state: AppState) => selectWeekStatus(state).oldestUnclosedWeekIndex,
+  ],
+  removeUnsettledShops,
 );
 
 export const selectSavingsTarget = (state: AppState) =>

@@ -5,7 +5,8 @@ import {
 import type { Household } from '../../../domain/household/household';
 import type { Item } from '../../../domain/items/item';
 import { useAppSelector } from '../../../hooks/useAppSelector';
-import { selectHousehold, selectItems } from '../../../store/selectors/records';
+import { selectItems } from '../../../store/selectors/records';
+import { selectForecastHousehold } from '../../../store/selectors/shopping';
 import { SlicedTask } from './SlicedTask';
 import { useTaskResult } from './useTaskResult';
 
@@ -39,7 +40,7 @@ function getForecastTask(items: readonly Item[], household: Household) {
  */
 export function useForecast(trialBudget?: number): Forecast | undefined {
   const items = useAppSelector(selectItems);
-  const household = useAppSelector(selectHousehold);
+  const household = useAppSelector(selectForecastHousehold);
   const weeklyExtraBudget = trialBudget ?? household.weeklyExtraBudget;
   const task = getForecastTask(items, { ...household, weeklyExtraBudget });
   return useTaskResult(task).result;

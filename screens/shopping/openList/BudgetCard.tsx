@@ -16,7 +16,8 @@ import { OverspendNotice } from '../OverspendNotice';
 
 export function BudgetCard() {
   const currency = useAppSelector(selectCurrency);
-  const { available, returnedSavings } = useAppSelector(selectBudget);
+  const { available, returnedSavings, deferredSavings } =
+    useAppSelector(selectBudget);
   const { usedBudget, usedSavings } = useAppSelector(selectBudgetUse);
 
   const remainingBudget = subtractDecimals(available, usedBudget);
@@ -65,6 +66,11 @@ export function BudgetCard() {
         {returnedSavings > 0 && (
           <Text variant="caption" color="textSecondary">
             {t`Includes ${{ amount: formatMoney(returnedSavings, currency) }} that you haven’t spent yet`}
+          </Text>
+        )}
+        {deferredSavings > 0 && (
+          <Text variant="caption" color="textSecondary">
+            {t`Another ${{ amount: formatMoney(deferredSavings, currency) }} stays saved for later lists`}
           </Text>
         )}
       </View>
