@@ -32,7 +32,7 @@ import {
 } from '../../store/selectors/records';
 import type { Tone } from '../../theme/tones';
 import { useFocusedSelector } from '../../hooks/useFocusedSelector';
-import { GOAL_CHANGE_LABELS } from '../common/weeks/goalChangeLabels';
+import { formatGoalChange } from '../common/weeks/goalChangeLabels';
 import { type Bar, BAR_COUNT, WeekBars } from './WeekBars';
 
 type GoalBar = Bar & { goal: GoalSnapshot | null };
@@ -101,7 +101,7 @@ export function HistoryCard() {
     const goalChange = goalChanges[index];
     return {
       ...point,
-      mark: goalChange ? GOAL_CHANGE_LABELS[goalChange] : undefined,
+      mark: goalChange ? formatGoalChange(goalChange) : undefined,
     };
   });
   const change = describeChange(bars);

@@ -1,19 +1,13 @@
-import { t } from '@lingui/core/macro';
+import type { MessageDescriptor } from '@lingui/core';
+import { msg, t } from '@lingui/core/macro';
 import type { GoalChange } from '../../../domain/weeks/goalSnapshot';
 
-/** Getters, so that each label follows the active locale. */
-export const GOAL_CHANGE_LABELS: Record<GoalChange, string> = {
-  get target() {
-    return t`Goal changed`;
-  },
-  get household() {
-    return t`Household changed`;
-  },
-  get items() {
-    return t`Foods changed`;
-  },
+const GOAL_CHANGE_LABELS: Record<GoalChange, MessageDescriptor> = {
+  target: msg`Goal changed`,
+  household: msg`Household changed`,
+  items: msg`Foods changed`,
 };
 
 export function formatGoalChange(change: GoalChange): string {
-  return GOAL_CHANGE_LABELS[change];
+  return t(GOAL_CHANGE_LABELS[change]);
 }
