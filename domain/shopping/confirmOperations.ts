@@ -1,6 +1,6 @@
 import { type CalendarDate } from '../common/dates';
 import { recordDateSchema } from '../common/fieldSchemas';
-import { appendToLog, getLatestEntry } from '../common/log';
+import { appendToLog, getLatestEntry, type Log } from '../common/log';
 import { confirmReceipts } from '../receipt/counting/countedLines';
 import {
   type OperationContext,
@@ -15,6 +15,7 @@ import { getWeekIndex, getWeekStart } from '../weeks/calendar';
 import { getShopWeekIndexes, getWeekStatus } from '../weeks/weekStatus';
 import { captureBudgetChange, chargeShop } from './budgetOperations';
 import { getLatestShop } from './latestShop';
+import { appendPurchases, assertCurrentTail, truncateTail } from './listTail';
 import { getCarriedPurchases, getPendingPurchases } from './pendingPurchases';
 import { addPurchases } from './purchases';
 import type { ShoppingList } from './shoppingLine';
@@ -138,4 +139,42 @@ export function confirmList(
     { ...openList, oneOffLines },
     boughtOn,
   );
+}
+
+/** As `confirmList`, and files the shop before the purchases off the list of later weeks. */
+export function confirmLateList(
+  records: Records,
+  context: OperationContext,
+  listTail: Log<ShoppingList>,
+  listId: string,
+  boughtOn: CalendarDate,
+): Records {
+  if (records.openList?.id !== listId) return records;
+  assertCurrentTail(records, listTail);
+  const weekIndex = Math.max(
+    getWeekIndex(records.household, boughtOn),
+    getWeekStatus(records, context.today).oldestUnclosedWeekIndex,
+  );
+  const index =
+    listTail.recent.findLastIndex(
+      list => !list.isOffList || list.weekIndex <= weekIndex,
+    ) + 1;
+  const purchases = listTail.recent.slice(index);
+  const confirmedLists = truncateTail(listTail, index);
+  const confirmed = confirmList(
+    { ...records, confirmedLists },
+    context,
+    listId,
+    boughtOn,
+  );
+  if (purchases.length === 0) return confirmed;
+  return {
+    ...confirmed,
+    confirmedLists: appendPurchases(
+      confirmed.confirmedLists,
+      purchases,
+      context.today,
+    ),
+    confirmUndo: addShopToUndo(confirmed),
+  };
 }

@@ -130,3 +130,29 @@ describe('after a shop, two purchases and a relaunch', () => {
     ]);
   });
 });
+
+describe('a shop that is dated back to the week before a purchase', () => {
+  async function confirmAfterPurchase() {
+    const { session, buy } = await createPurchaseSession();
+    await session.actions.generateList();
+    await session.actions.setAllLinesChecked(true);
+    await session.advanceDays(8);
+    await buy();
+    await session.actions.confirmLateList(session.records.openList.id, TODAY);
+    return relaunchSession(session);
+  }
+
+  test('is filed under the week of its date', async () => {
+    const session = await confirmAfterPurchase();
+    expect(await session.actions.readConfirmedLists(0, 2)).toMatchObject([
+      { weekIndex: 0, isOffList: false },
+      { weekIndex: 1, isOffList: true, earlierShopWeekIndexes: [0] },
+    ]);
+  });
+
+  test('can be undone', async () => {
+    const session = await confirmAfterPurchase();
+    await session.actions.undoConfirm();
+    expect(session.getItem('Rice').reserveQty).toBe(12);
+  });
+});

@@ -7,7 +7,7 @@ const MAX_PENDING_DAY_COUNT = 28;
 
 /** Returns the purchases that wait to be put away, those of earlier lists first. */
 export function getPendingPurchases(
-  list: ShoppingList | null | undefined,
+  list: ShoppingList | null,
 ): PendingPurchase[] {
   if (!list?.confirmedOn || list.isPutAway) return [];
   const boughtOn = list.confirmedOn;
@@ -27,7 +27,7 @@ export function getPendingPurchases(
 
 /** Returns the pending purchases of `previousList` that a list confirmed `today` takes over. */
 export function getCarriedPurchases(
-  previousList: ShoppingList | null | undefined,
+  previousList: ShoppingList | null,
   today: CalendarDate,
 ): PendingPurchase[] {
   return getPendingPurchases(previousList).filter(

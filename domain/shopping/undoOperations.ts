@@ -14,7 +14,7 @@ import { getWeekStart } from '../weeks/calendar';
 import { revertBudgetChange } from './budgetOperations';
 import { getLatestShop } from './latestShop';
 import { discardList } from './listOperations';
-import { getCarriedPurchases } from './pendingPurchases';
+import { appendPurchases, assertCurrentTail, truncateTail } from './listTail';
 import type { ShoppingList } from './shoppingLine';
 
 function reverseEffect(
@@ -62,31 +62,13 @@ function removeShop(
   if (index < 0) {
     throw new RuleError('notFound', `listTail has no list with id ${shop.id}`);
   }
-  const earlierLists = listTail.recent.slice(0, index);
-  const earlierPurchases = getCarriedPurchases(earlierLists.at(-1), today);
-  const laterLists = listTail.recent.slice(index + 1).map(list => ({
-    ...list,
-    earlierShopWeekIndexes: shop.earlierShopWeekIndexes,
-    earlierPurchases,
-    isPutAway: earlierPurchases.length === 0,
-  }));
-  return {
-    count: listTail.count - 1,
-    recent: [...earlierLists, ...laterLists],
-  };
-}
-
-function assertCurrentTail(records: Records, listTail: Log<ShoppingList>) {
-  const { count } = records.confirmedLists;
-  if (listTail.count !== count) {
-    const message = `listTail.count is ${listTail.count}, expected ${count}`;
-    throw new RuleError('notFound', message);
-  }
+  const purchases = listTail.recent.slice(index + 1);
+  return appendPurchases(truncateTail(listTail, index), purchases, today);
 }
 
 /**
  * Undoes the latest shop with its swaps, and reopens its list in place of any
- * open one. `listTail` is the log, read back to the entry before that shop.
+ * open one.
  */
 export function undoConfirm(
   records: Records,
@@ -111,7 +93,7 @@ export function undoConfirm(
   };
 }
 
-/** Undoes the newest entry of the log, a purchase off the list. `listTail` is the log, read back to the entry before it. */
+/** Undoes the newest entry of the log, a purchase off the list. `listTail` must hold the entry before it. */
 export function undoPurchase(
   records: Records,
   context: OperationContext,
@@ -122,10 +104,7 @@ export function undoPurchase(
   if (!purchase?.purchaseEffect) {
     throw new RuleError('notFound', 'the newest list has no purchaseEffect');
   }
-  const priorLists = {
-    count: listTail.count - 1,
-    recent: listTail.recent.slice(0, -1),
-  };
+  const priorLists = truncateTail(listTail, listTail.recent.length - 1);
   const priorList = getLatestEntry(priorLists);
   // Put away marks only the newest entry, although it covers the earlier ones.
   const confirmedLists =

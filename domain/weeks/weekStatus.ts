@@ -23,7 +23,9 @@ export type WeekStatus = {
 };
 
 /** Returns the latest weeks that have a shop, oldest first. */
-export function getShopWeekIndexes({ confirmedLists }: WeekRecords): number[] {
+export function getShopWeekIndexes({
+  confirmedLists,
+}: Pick<Records, 'confirmedLists'>): number[] {
   const list = getLatestEntry(confirmedLists);
   if (!list) return [];
   return list.isOffList

@@ -32,7 +32,8 @@ export function ShopDateScreen({ navigation }: ScreenProps<'ShopDate'>) {
   const error = list && findShopDateError(list, boughtOn, today);
 
   const [confirmShop, isSaving] = useBusyAction(async () => {
-    if (!list || !(await store.actions.confirmList(list.id, boughtOn))) return;
+    if (!list || !(await store.actions.confirmLateList(list.id, boughtOn)))
+      return;
     const state = store.getState();
     const next = selectIsPutAwayPending(state) ? 'putAway' : undefined;
     if (selectWeekStatus(state).overdueWeekCount > 0) {

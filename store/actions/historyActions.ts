@@ -1,5 +1,7 @@
+import type { CalendarDate } from '../../domain/common/dates';
 import type { Log } from '../../domain/common/log';
 import { undoClose } from '../../domain/weeks/closeOperations';
+import { confirmLateList } from '../../domain/shopping/confirmOperations';
 import type { ShoppingList } from '../../domain/shopping/shoppingLine';
 import {
   undoConfirm,
@@ -34,12 +36,12 @@ export function createHistoryActions(core: StoreCore) {
   const readConfirmedLists = createLogReader('confirmedLists');
   const readWeekCloses = createLogReader('weekCloses');
 
-  /** Reads the lists back to the one before the newest that satisfies `isUndone`. */
-  async function readListTail(isUndone: (list: ShoppingList) => boolean) {
+  /** Reads the lists back to the one before the newest that satisfies `isTarget`. */
+  async function readListTail(isTarget: (list: ShoppingList) => boolean) {
     const { count } = core.getSavedRecords().confirmedLists;
     const recent: ShoppingList[] = [];
     for (let index = count - 1; index >= 0; index--) {
-      const isComplete = !!recent[0] && isUndone(recent[0]);
+      const isComplete = !!recent[0] && isTarget(recent[0]);
       recent.unshift(
         ...(await core.repository.readLogEntries(
           'confirmedLists',
@@ -52,6 +54,8 @@ export function createHistoryActions(core: StoreCore) {
     return { count, recent };
   }
 
+  const readShopTail = () => readListTail(list => !list.isOffList);
+
   async function readPriorCloses() {
     const count = core.getSavedRecords().closeUndo?.priorCloseCount ?? 0;
     const recent = await core.repository.readLogEntries(
@@ -62,10 +66,11 @@ export function createHistoryActions(core: StoreCore) {
     return { count, recent };
   }
 
-  /** Undoing shortens a log, so the entries that become its newest are read first. */
-  async function runUndo<Entry>(
-    operation: Operation<[Log<Entry>]>,
+  /** Runs an operation that changes log entries which are not in memory, after reading them. */
+  async function runWithLog<Entry, Arguments extends unknown[]>(
+    operation: Operation<[Log<Entry>, ...Arguments]>,
     readLog: () => Promise<Log<Entry>>,
+    ...args: Arguments
   ): Promise<boolean> {
     if (!core.checkWriteAccess()) return false;
     let log: Log<Entry>;
@@ -74,16 +79,17 @@ export function createHistoryActions(core: StoreCore) {
     } catch {
       return core.reportFailure({ code: 'readFailed' });
     }
-    return core.runOperation(operation, log);
+    return core.runOperation(operation, log, ...args);
   }
 
   return {
     readConfirmedLists,
     readWeekCloses,
-    undoConfirm: () =>
-      runUndo(undoConfirm, () => readListTail(list => !list.isOffList)),
+    confirmLateList: (listId: string, boughtOn: CalendarDate) =>
+      runWithLog(confirmLateList, readShopTail, listId, boughtOn),
+    undoConfirm: () => runWithLog(undoConfirm, readShopTail),
     undoPurchase: () =>
-      runUndo(undoPurchase, () => readListTail(list => list.isOffList)),
-    undoClose: () => runUndo(undoClose, readPriorCloses),
+      runWithLog(undoPurchase, () => readListTail(list => list.isOffList)),
+    undoClose: () => runWithLog(undoClose, readPriorCloses),
   };
 }
