@@ -30,6 +30,30 @@ export const FLOWS = [
     },
   },
   {
+    name: 'purchase',
+    query: { scenario: 'family' },
+    async run({ capture, fillField, openTab, press }) {
+      await openTab('Shopping');
+      await press('Generate list');
+      await press('Tick all');
+      await press('Confirm purchases');
+      await press('Done');
+      await openTab('Food');
+      await press(/^Breakfast cereal,/);
+      await press('Bought some');
+      await fillField('Quantity', '4');
+      await press('Add to stock');
+      await press('Back');
+      await openTab('Shopping');
+      await press('Another list');
+      await openTab('Dashboard');
+      await press(/^Last 6 weeks/);
+      await capture('purchase');
+      await press('Undo last shop');
+      await capture('undo-with-open-list');
+    },
+  },
+  {
     name: 'extreme',
     query: { scenario: 'extreme' },
     async run({ capture, press }) {
