@@ -7,6 +7,7 @@ import type { Log } from './common/log';
 import type { Receipt } from './receipt/receipt';
 import { RuleError } from './RuleError';
 import type { ShoppingList } from './shopping/shoppingLine';
+import type { ImportUndo } from './spreadsheet/importUndo';
 import type { CloseUndo, ConfirmUndo } from './stock/undo';
 import type { WeekClose } from './weeks/weekClose';
 
@@ -29,6 +30,8 @@ export type Records = {
   readonly receiptCorrections: Readonly<Record<string, string | null>>;
   readonly confirmUndo: ConfirmUndo | null;
   readonly closeUndo: CloseUndo | null;
+  /** Undoes the latest spreadsheet import. The next close empties it. */
+  readonly importUndo: readonly ImportUndo[];
 };
 
 /** What an operation needs from outside the domain. */

@@ -2,7 +2,6 @@ import type { AccessRecord } from '../domain/access/access';
 import type { CalendarDate } from '../domain/common/dates';
 import type { Records } from '../domain/records';
 import type { RuleErrorCode } from '../domain/RuleError';
-import type { ImportUndo } from '../domain/spreadsheet/importOperations';
 import type { DamageReport } from './damageReport';
 import type { Preferences } from './preferences';
 
@@ -28,8 +27,6 @@ export type AppState = {
   preferences: Preferences;
   damageReport: DamageReport;
   today: CalendarDate;
-  /** Undoes the latest spreadsheet import. It is not stored, so it lasts until the app closes. */
-  importUndo: ImportUndo | null;
   /** The latest refused or failed action. Each failure is a new object. */
   failure: ActionFailure | null;
 };

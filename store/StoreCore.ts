@@ -43,7 +43,6 @@ export class StoreCore {
       preferences: DEFAULT_PREFERENCES,
       damageReport: EMPTY_DAMAGE_REPORT,
       today: toCalendarDate(clock.getNow()),
-      importUndo: null,
       failure: null,
     }));
   }
@@ -101,7 +100,7 @@ export class StoreCore {
   resetRecords(records: Records | null, changes: Partial<AppState> = {}): void {
     this.epoch += 1;
     this.savedRecords = records;
-    this.state.setState({ ...changes, records, importUndo: null });
+    this.state.setState({ ...changes, records });
   }
 
   /** Returns the records that storage holds. Within a queued task, no write is under way. */

@@ -39,6 +39,7 @@ export function createRecords(
     receiptCorrections: {},
     confirmUndo: null,
     closeUndo: null,
+    importUndo: [],
   };
 }
 

@@ -215,6 +215,64 @@ describe('edited stock', () => {
   });
 });
 
+describe('an edited count after a change in the app', () => {
+  async function exportRice() {
+    const session = await createSession();
+    await importCsv(session, 'Name,Qty,Location\nRice,9 kg,Shed');
+    const [row] = exportRows(session);
+    const [location] = session.records.household.locations;
+    const { id } = session.getItem('Rice');
+    return { session, id, location, rows: [{ ...row, Reserve: '7' }] };
+  }
+
+  test('follows a renamed item, which keeps its new name', async () => {
+    const { session, id, rows } = await exportRice();
+    await session.actions.updateItem(id, { name: 'Basmati' });
+    await importRows(session, rows);
+    expect(session.records.items).toMatchObject([
+      { name: 'Basmati', reserveQty: 7 },
+    ]);
+  });
+
+  test('converts to the item’s new unit', async () => {
+    const { session, id, rows } = await exportRice();
+    await session.actions.updateItem(id, { unit: 'g' });
+    await importRows(session, rows);
+    expect(session.records.items).toMatchObject([
+      { unit: 'g', reserveQty: 7000 },
+    ]);
+  });
+
+  test('is refused when the new unit does not convert', async () => {
+    const { session, id, rows } = await exportRice();
+    await session.actions.updateItem(id, { unit: 'bag' });
+    expect(await importRows(session, rows)).toMatchObject({
+      updates: [],
+      skippedRows: [{ code: 'unit-mismatch' }],
+    });
+  });
+
+  test('does not bring back a removed location', async () => {
+    const { session, location, rows } = await exportRice();
+    await session.actions.removeLocation(location.id);
+    await importRows(session, rows);
+    expect(session.records).toMatchObject({
+      items: [{ reserveQty: 7 }],
+      household: { locations: [] },
+    });
+  });
+
+  test('adds the item with its location in another household', async () => {
+    const { rows } = await exportRice();
+    const otherSession = await createSession();
+    await importRows(otherSession, rows);
+    expect(otherSession.records).toMatchObject({
+      items: [{ name: 'Rice', reserveQty: 7 }],
+      household: { locations: [{ name: 'Shed' }] },
+    });
+  });
+});
+
 describe('the file as a whole', () => {
   test('importing the same edits again changes nothing', async () => {
     const { session, rows, sweetcorn, tuna } = await exportSample();

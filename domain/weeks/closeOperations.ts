@@ -66,6 +66,7 @@ export function closeWeeks(
   return {
     ...closed,
     weekCloses: appendToLog(weekCloses, closes, RECENT_CLOSE_COUNT),
+    importUndo: [],
     closeUndo: {
       priorCloseCount: weekCloses.count,
       stockDeltas: diffStock(records.items, items),

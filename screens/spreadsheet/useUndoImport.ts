@@ -4,13 +4,16 @@ import { useToast } from '../../components/toast/useToast';
 import { useActions } from '../../hooks/useActions';
 import { useAppSelector } from '../../hooks/useAppSelector';
 import { useBusyAction } from '../../hooks/useBusyAction';
+import { selectRecords } from '../../store/selectors/records';
 
 /** Returns a press handler that undoes the latest import after asking, or undefined when there is none to undo. */
 export function useUndoImport(onUndone?: () => void) {
   const actions = useActions();
   const dialog = useDialog();
   const { showSuccess } = useToast();
-  const canUndo = useAppSelector(state => state.importUndo !== null);
+  const canUndo = useAppSelector(
+    state => selectRecords(state).importUndo.length > 0,
+  );
 
   const [undoImport] = useBusyAction(async () => {
     const isConfirmed = await dialog.confirm({

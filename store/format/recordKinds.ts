@@ -21,6 +21,7 @@ import {
   type ShoppingList,
   shoppingListSchema,
 } from '../../domain/shopping/shoppingLine';
+import { importUndoSchema } from '../../domain/spreadsheet/importUndo';
 import { closeUndoSchema, confirmUndoSchema } from '../../domain/stock/undo';
 import { weekCloseSchema } from '../../domain/weeks/weekClose';
 
@@ -89,6 +90,11 @@ export const RECORD_KINDS: { [Name in keyof Records]: KindOf<Records[Name]> } =
       layout: 'single',
       schema: closeUndoSchema.nullable(),
       fallback: null,
+    },
+    importUndo: {
+      layout: 'collection',
+      schema: importUndoSchema,
+      sinceVersion: 2,
     },
     confirmedLists: {
       layout: 'log',

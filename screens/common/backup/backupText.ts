@@ -44,6 +44,10 @@ const getKindTexts = (): Record<string, KindText> => ({
     title: t`Undo for a closed week`,
     caption: t`The week stays closed.`,
   },
+  importUndo: {
+    title: t`Undo for a spreadsheet import`,
+    caption: t`What you imported stays.`,
+  },
   confirmedLists: {
     title: t`A past shop`,
     caption: t`It’s missing from History. Your stock is unchanged.`,
