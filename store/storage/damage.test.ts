@@ -11,6 +11,7 @@ import {
 } from '../../test/factories';
 import { addReceiptHelpers } from '../../test/receiptSession';
 import { readStoredRecords } from '../../test/readStoredRecords';
+import { importCsv } from '../../test/spreadsheets';
 import { DAMAGED_TEXT, damageKey, findKey } from '../../test/storageKeys';
 import { parseBackup } from '../format/backupFile';
 import { diffRecords } from '../format/diffRecords';
@@ -27,6 +28,7 @@ async function createStoredHousehold() {
     emergencyItems: [{}, { name: 'Meals' }],
   });
   await session.simulateWeeks(WEEK_COUNT);
+  await importCsv(session, 'Name,Price\nOats,3');
   await session.actions.generateList();
   await addReceiptHelpers(session).applyReceipt(['RICE 2.00']);
   await session.actions.updatePreferences({ itemOrder: 'name' });
