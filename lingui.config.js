@@ -10,9 +10,14 @@ module.exports = {
   catalogs: [
     {
       path: '<rootDir>/i18n/locales/{locale}/messages',
-      include: ['components', 'hooks', 'i18n', 'navigation', 'screens'].map(
-        directory => `<rootDir>/${directory}`,
-      ),
+      include: [
+        'components',
+        'hooks',
+        'i18n',
+        'navigation',
+        'screens',
+        'services',
+      ].map(directory => `<rootDir>/${directory}`),
       exclude: ['**/*.test.*', '**/*.d.ts'],
     },
   ],

@@ -1,6 +1,4 @@
-import { MESSAGE_LOADERS } from './locales';
-
-export type Language = keyof typeof MESSAGE_LOADERS;
+import { type Language, LANGUAGES } from '../domain/language/vocabulary';
 
 export type Locale = {
   /** Selects the translation. */
@@ -17,7 +15,8 @@ export const SOURCE_LANGUAGE: Language = 'en-US';
 /** Every other region's English is closer to en-GB. */
 const US_ENGLISH_TAG = /^en(-(US|CA|PH|PR))?$/;
 
-const isLanguage = (tag: string): tag is Language => tag in MESSAGE_LOADERS;
+const isLanguage = (tag: string): tag is Language =>
+  (LANGUAGES as string[]).includes(tag);
 const getLanguageCode = (tag: string) => tag.replace(/-.*/, '');
 
 function findLanguage(tag: string): Language | undefined {

@@ -6,6 +6,12 @@ import { STAPLE_SUGGESTIONS } from './staples';
 import { createSuggestions, type Suggestion } from './suggestion';
 import type { ItemKind } from '../items/categories';
 import { roundDecimal } from '../common/decimal';
+import { memoizeByValue } from '../common/memoize';
+import {
+  getCatalogTerms,
+  type Language,
+  LANGUAGES,
+} from '../language/vocabulary';
 import type { ItemInput } from '../items/item';
 import { MAX_ACTIVE_ITEM_COUNT } from '../limits';
 import { createSearchPredicate, normalizeText } from '../common/text';
@@ -56,35 +62,88 @@ function normalizeTerm(text: string): string {
   return normalizeText(text.replace(/-/g, ' ').replace(/&/g, ' and '));
 }
 
-const SEARCH_ENTRIES = BROWSABLE_SUGGESTIONS.map(suggestion => {
-  const name = normalizeTerm(suggestion.name);
-  return { suggestion, name, terms: [name, ...suggestion.aliases] };
-});
+/** Returns the browsable entries with their names and aliases in `language`. In English, an entry's own terms stay as aliases. */
+export const listSuggestions = memoizeByValue(
+  (language: Language): Suggestion[] =>
+    BROWSABLE_SUGGESTIONS.map(suggestion => {
+      const [name, ...aliases] = getCatalogTerms(language, suggestion.key);
+      if (!name) return suggestion;
+      const ownTerms = language.startsWith('en')
+        ? [normalizeTerm(suggestion.name), ...suggestion.aliases]
+        : [];
+      return {
+        ...suggestion,
+        name,
+        aliases: [...aliases.map(normalizeTerm), ...ownTerms],
+      };
+    }),
+);
 
-/** An alias never resolves to a long-term entry, whose shelf life holds only for sealed food. */
-const SUGGESTIONS_BY_TERM = new Map(
-  SEARCH_ENTRIES.flatMap(({ suggestion, name, terms }) =>
-    (suggestion.isLongTerm ? [name] : terms).map(
-      term => [term, suggestion] as const,
-    ),
+/** Without a `language`, the entries have their own names. */
+const getSearchEntries = memoizeByValue((language: Language | undefined) =>
+  (language ? listSuggestions(language) : BROWSABLE_SUGGESTIONS).map(
+    suggestion => {
+      const name = normalizeTerm(suggestion.name);
+      return { suggestion, name, terms: [name, ...suggestion.aliases] };
+    },
   ),
 );
+
+/** An alias never resolves to a long-term entry, whose shelf life holds only for sealed food. */
+function indexByTerm(listTerms: (suggestion: Suggestion) => string[]) {
+  return new Map(
+    BROWSABLE_SUGGESTIONS.flatMap(suggestion =>
+      listTerms(suggestion)
+        .slice(0, suggestion.isLongTerm ? 1 : undefined)
+        .map(term => [term, suggestion] as const),
+    ),
+  );
+}
+
+const getOwnTermIndex = memoizeByValue(() =>
+  indexByTerm(({ name, aliases }) => [normalizeTerm(name), ...aliases]),
+);
+
+const getTranslatedTermIndexes = memoizeByValue(() =>
+  LANGUAGES.map(language =>
+    indexByTerm(({ key }) => getCatalogTerms(language, key).map(normalizeTerm)),
+  ),
+);
+
+function findByOwnTerm(term: string): Suggestion | undefined {
+  const index = getOwnTermIndex();
+  return (
+    index.get(term) ??
+    index.get(pluralize.plural(term)) ??
+    index.get(pluralize.singular(term))
+  );
+}
+
+/** Searches every language, so that an item means the same whatever the phone's language is. */
+function findByTranslatedTerm(term: string): Suggestion | undefined {
+  return getTranslatedTermIndexes()
+    .map(index => index.get(term) ?? index.get(`${term}s`))
+    .find(Boolean);
+}
 
 /** Holds the suffixes of every item name, at 5 words a name. */
 const NAME_CACHE_SIZE = 5 * MAX_ACTIVE_ITEM_COUNT;
 
-/** Returns the entry with `name` as its name or an alias, ignoring case, accents and plural. */
+/** Returns the entry with `name` as its name or an alias in any language, ignoring case, accents and plural. */
 export const findSuggestion = weakMapMemoize(
   (name: string): Suggestion | undefined => {
     const term = normalizeTerm(name);
-    return (
-      SUGGESTIONS_BY_TERM.get(term) ??
-      SUGGESTIONS_BY_TERM.get(pluralize.plural(term)) ??
-      SUGGESTIONS_BY_TERM.get(pluralize.singular(term))
-    );
+    return findByOwnTerm(term) ?? findByTranslatedTerm(term);
   },
   { maxSize: NAME_CACHE_SIZE },
 );
+
+/** Returns the entry's own, English name when `name` is one of its translations, and otherwise `name`. */
+export function toEnglishName(name: string): string {
+  const term = normalizeTerm(name);
+  if (findByOwnTerm(term)) return name;
+  return findByTranslatedTerm(term)?.name ?? name;
+}
 
 /**
  * Returns the entry of `kind` that matches the most trailing words of `name`:
@@ -107,18 +166,19 @@ export function findSuggestionBySuffix(
 export function searchSuggestions(
   query: string,
   kind?: ItemKind,
+  language?: Language,
 ): Suggestion[] {
   const term = normalizeTerm(query);
   const exactMatch = findSuggestion(query);
   const containsWords = createSearchPredicate(term);
   const hasWordPrefix = (text: string) => ` ${text}`.includes(` ${term}`);
-  const entries = SEARCH_ENTRIES.filter(
+  const entries = getSearchEntries(language).filter(
     ({ suggestion }) => kind === undefined || suggestion.kind === kind,
   );
   const matchesByRelevance = [
     entries.filter(({ name }) => name === term),
     entries.filter(({ name }) => name.startsWith(term)),
-    entries.filter(({ suggestion }) => suggestion === exactMatch),
+    entries.filter(({ suggestion }) => suggestion.key === exactMatch?.key),
     entries.filter(({ name }) => hasWordPrefix(name)),
     entries.filter(({ terms }) => terms.some(hasWordPrefix)),
     entries.filter(({ terms }) => terms.some(containsWords)),

@@ -3,12 +3,27 @@ import pluralize from 'pluralize';
 const COMBINING_MARKS = /[\u0300-\u036f]/g;
 const INFLECTABLE_WORD = /^[a-z]{3,}$/;
 
-/** Returns the form in which names are searched and compared: no case, accents or extra spaces. */
+/** Letters that Unicode normalisation does not decompose. */
+const PLAIN_SPELLINGS: Record<string, string> = {
+  ß: 'ss',
+  æ: 'ae',
+  œ: 'oe',
+  ø: 'o',
+  ł: 'l',
+  đ: 'd',
+  ð: 'd',
+  þ: 'th',
+  ı: 'i',
+};
+const SPECIAL_LETTERS = /[ßæœøłđðþı]/g;
+
+/** Returns the form in which names are searched and compared: no case, accents, special letters or extra spaces. */
 export function normalizeText(text: string): string {
   return text
     .normalize('NFD')
     .replace(COMBINING_MARKS, '')
     .toLowerCase()
+    .replace(SPECIAL_LETTERS, letter => PLAIN_SPELLINGS[letter] ?? letter)
     .replace(/[‘’]/g, "'")
     .replace(/\s+/g, ' ')
     .trim();

@@ -1,6 +1,11 @@
+import { toEnglishName } from '../catalog/suggestions';
 import { memoizeByValue } from '../common/memoize';
 import { normalizeText } from '../common/text';
-import { findKnownUnit, toUnitIdentifier } from '../units/unitNames';
+import {
+  findKnownUnit,
+  toEnglishUnitIdentifier,
+  toUnitIdentifier,
+} from '../units/unitNames';
 import { getConversionFactor } from '../units/units';
 import { identifyFood } from './identifyFood';
 import { NO_NUTRIENTS, type Nutrients, scaleNutrients } from './nutrients';
@@ -35,7 +40,7 @@ function readUnit(unitText: string, { productText }: FoodName): string {
   const unit = toUnitIdentifier(unitText);
   const lastWord = productText.trim().split(' ').at(-1) ?? '';
   const isFoodName =
-    !findKnownUnit(unit) && toUnitIdentifier(lastWord) === unit;
+    !findKnownUnit(unit) && toEnglishUnitIdentifier(lastWord) === unit;
   return isFoodName ? 'piece' : unit;
 }
 
@@ -53,9 +58,14 @@ function resolveUnit(unitText: string, foodName: FoodName) {
   };
 }
 
+/** The food table is in English. A size after the name is kept: "Reis 5 kg" gives "Rice 5 kg". */
+function translateName(name: string): string {
+  return name.replace(/^\D+?(?=,? \(?\d|$)/, toEnglishName);
+}
+
 const estimateByValue = memoizeByValue(
   (name: string, unitText: string, isProbablyCanned: boolean) => {
-    const identified = identifyFood(name);
+    const identified = identifyFood(translateName(name));
     if (!identified) return null;
     const { food, container } = identified;
     const resolved = resolveUnit(unitText, identified);

@@ -1,9 +1,9 @@
-import { STAPLE_SUGGESTIONS } from '../catalog/staples';
-import { createItemInput } from '../catalog/suggestions';
+import { createItemInput, listSuggestions } from '../catalog/suggestions';
 import { WEEKS_PER_MONTH } from '../common/dates';
 import { addDecimals, multiplyDecimal, sumDecimals } from '../common/decimal';
 import type { Household } from '../household/household';
 import { hasPrice, type Item, itemSchema } from '../items/item';
+import type { Language } from '../language/vocabulary';
 import { getReserveGoal, isBoughtLast } from '../reserve/goal';
 import type { UnitSystem } from '../units/units';
 import { getDailyKcal, isActiveFood, summarizeCalories } from './calorieDays';
@@ -65,8 +65,12 @@ export function listStaples(
   items: readonly Item[],
   household: Household,
   unitSystem: UnitSystem,
+  language: Language = 'en-US',
 ): Staple[] {
-  return STAPLE_SUGGESTIONS.map(suggestion => {
+  const suggestions = listSuggestions(language).filter(
+    entry => entry.isLongTerm,
+  );
+  return suggestions.map(suggestion => {
     const { key } = suggestion;
     const storedItem = findStapleItem(items, key);
     if (storedItem) return { key, item: storedItem };

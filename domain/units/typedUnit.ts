@@ -1,18 +1,15 @@
-import pluralize from 'pluralize';
+import { findUnitByLabel } from '../language/labelLookup';
+import type { Language } from '../language/vocabulary';
 import { findKnownUnit } from './unitNames';
-import { COUNTED_UNITS, isMeasuredUnit, RARE_COUNTED_UNITS } from './units';
+import { isMeasuredUnit } from './units';
 
-const COUNTED_UNITS_BY_SPELLING = new Map(
-  [...COUNTED_UNITS, ...RARE_COUNTED_UNITS].flatMap(unit => [
-    [unit, unit],
-    [pluralize.plural(unit), unit],
-  ]),
-);
-
-/** Returns the id of the built-in unit that `text` names, or else `text` as typed. */
-export function parseTypedUnit(text: string): string {
+/** Returns the id of the built-in unit that `text` names in `language`, or else `text` as typed. */
+export function parseTypedUnit(
+  text: string,
+  language: Language = 'en-US',
+): string {
   const typedUnit = text.replace(/\s+/g, ' ').trim();
   const knownUnit = findKnownUnit(typedUnit);
   if (knownUnit && isMeasuredUnit(knownUnit)) return knownUnit;
-  return COUNTED_UNITS_BY_SPELLING.get(typedUnit.toLowerCase()) ?? typedUnit;
+  return findUnitByLabel(typedUnit, [language]) ?? typedUnit;
 }

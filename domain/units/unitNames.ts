@@ -1,6 +1,7 @@
 import pluralize from 'pluralize';
 import { findPackUnit } from './packUnits';
 import { COUNTED_UNITS, isMeasuredUnit } from './units';
+import { findUnitByLabel } from '../language/labelLookup';
 import { createKeywordMap, normalizeKeyword } from '../common/keywords';
 
 const UNITS_BY_SPELLING = createKeywordMap<string>([
@@ -30,8 +31,7 @@ function findMeasuredUnit(keyword: string): string | undefined {
     : undefined;
 }
 
-/** Returns the identifier for a common spelling of a unit, such as `lb` for `Pounds`. */
-export function findKnownUnit(text: string): string | undefined {
+function findCommonSpelling(text: string): string | undefined {
   if (NUMBER_TEN_CAN_PATTERN.test(text)) return '#10 can';
   const keyword = normalizeKeyword(text.replace(/\(e?s\)$/i, ''));
   return (
@@ -41,10 +41,20 @@ export function findKnownUnit(text: string): string | undefined {
   );
 }
 
+const toSingular = (text: string) =>
+  pluralize.singular(text.normalize('NFKC').toLowerCase().replace(/\.$/, ''));
+
+/** Returns the identifier for a common spelling of a unit or its label in any language: `lb` for `Pounds`, `can` for `Dosen`. */
+export function findKnownUnit(text: string): string | undefined {
+  return findCommonSpelling(text) ?? findUnitByLabel(text);
+}
+
 /** Returns a known unit's identifier, or else `text` in the lower-case singular. */
 export function toUnitIdentifier(text: string): string {
-  return (
-    findKnownUnit(text) ??
-    pluralize.singular(text.normalize('NFKC').toLowerCase().replace(/\.$/, ''))
-  );
+  return findKnownUnit(text) ?? toSingular(text);
+}
+
+/** As `toUnitIdentifier`, for a word of an English name, where "conserve" is no French can. */
+export function toEnglishUnitIdentifier(word: string): string {
+  return findCommonSpelling(word) ?? toSingular(word);
 }
