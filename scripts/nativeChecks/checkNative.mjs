@@ -1,5 +1,6 @@
 // Checks the native projects without a platform SDK. Requires git, python3 and ktlint on PATH.
 import { checkBackupRules } from './checkBackupRules.mjs';
+import { checkLanguages } from './checkLanguages.mjs';
 import {
   checkAutolinking,
   checkVersions,
@@ -21,6 +22,7 @@ const CHECKS = {
   'The Xcode target has every source and resource': checkXcodeTarget,
   'Native dependencies are autolinked': checkAutolinking,
   'System backups include the database': checkBackupRules,
+  'Both systems offer every language': checkLanguages,
   'Every version equals the one in app.json': checkVersions,
 };
 

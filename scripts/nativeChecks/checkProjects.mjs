@@ -34,7 +34,7 @@ export function checkXcodeTarget() {
   const expectedPathsByPhase = {
     PBXSourcesBuildPhase: listFiles('ios/*.swift', 'ios/*.m', 'ios/*.mm'),
     PBXResourcesBuildPhase: [
-      ...listFiles('ios/*.storyboard', 'ios/*.xcprivacy'),
+      ...listFiles('ios/*.storyboard', 'ios/*.xcprivacy', 'ios/*.xcstrings'),
       ...fontPaths,
       'ios/Putby/Images.xcassets',
     ],
