@@ -1,3 +1,4 @@
+import { clsx } from 'clsx';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import type { PropsWithChildren } from 'react';
 import { View } from 'react-native';
@@ -18,7 +19,10 @@ export type FieldProps = {
 export function getFieldBoxClassName(hasError: boolean, isFocused = false) {
   const idleBorder = isFocused ? 'border-primary' : 'border-border';
   const border = hasError ? 'border-danger' : idleBorder;
-  return `flex-row items-center gap-2 rounded-field border bg-surface ${border}`;
+  return clsx(
+    'flex-row items-center gap-2 rounded-field border bg-surface',
+    border,
+  );
 }
 
 /** Puts a label above a control, and its hint or error below. */

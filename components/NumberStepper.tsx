@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import type { LucideIcon } from 'lucide-react-native';
 import Minus from 'lucide-react-native/icons/minus';
 import Plus from 'lucide-react-native/icons/plus';
@@ -93,7 +94,7 @@ export const NumberStepper = memo(function NumberStepper({
       <View className="absolute inset-x-0 inset-y-[3px] rounded-full bg-surface-muted" />
       <StepButton
         icon={Minus}
-        label={`Decrease ${label}`}
+        label={t`Decrease ${label}`}
         disabled={disabled || value <= min}
         onPress={() => applyStep(-step)}
       />
@@ -111,7 +112,7 @@ export const NumberStepper = memo(function NumberStepper({
       />
       <StepButton
         icon={Plus}
-        label={`Increase ${label}`}
+        label={t`Increase ${label}`}
         disabled={disabled || value >= max}
         onPress={() => applyStep(step)}
       />

@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import Check from 'lucide-react-native/icons/check';
 import { type ReactNode, useState } from 'react';
 import { FlatList, View } from 'react-native';
@@ -66,7 +67,11 @@ export function OptionSheet<Value extends ChoiceValue>({
     <SheetModal {...sheetProps} scrollable={false} fullHeight={isSearchable}>
       {isSearchable && (
         <View className="px-gutter pb-2">
-          <SearchField label="Search" value={query} onChangeText={setQuery} />
+          <SearchField
+            label={t`Search`}
+            value={query}
+            onChangeText={setQuery}
+          />
         </View>
       )}
       <FlatList
@@ -80,7 +85,7 @@ export function OptionSheet<Value extends ChoiceValue>({
         contentContainerStyle={{ paddingHorizontal: GUTTER }}
         ListEmptyComponent={
           <Text color="textSecondary" className="py-6 text-center">
-            Nothing matches. Try a shorter word.
+            {t`Nothing matches. Try a shorter word.`}
           </Text>
         }
       />

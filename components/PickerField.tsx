@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import { clsx } from 'clsx';
 import type { LucideIcon } from 'lucide-react-native';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
@@ -21,7 +22,7 @@ type PickerFieldProps = FieldProps & {
 /** A field that shows a value and opens a picker when pressed. */
 export function PickerField({
   valueText,
-  placeholder = 'Choose',
+  placeholder = t`Choose`,
   icon = ChevronDown,
   onPress,
   onClear,
@@ -56,7 +57,7 @@ export function PickerField({
         {isClearable && (
           <IconButton
             icon={X}
-            label={`Clear ${fieldProps.label}`}
+            label={t`Clear ${{ label: fieldProps.label }}`}
             variant="plain"
             onPress={onClear}
           />

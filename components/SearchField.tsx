@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import { clsx } from 'clsx';
 import Search from 'lucide-react-native/icons/search';
 import X from 'lucide-react-native/icons/x';
@@ -36,7 +37,7 @@ export function SearchField({ label, value, onChangeText }: SearchFieldProps) {
       {value !== '' && (
         <IconButton
           icon={X}
-          label="Clear search"
+          label={t`Clear search`}
           variant="plain"
           onPress={() => onChangeText('')}
         />

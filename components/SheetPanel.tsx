@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import { clsx } from 'clsx';
 import X from 'lucide-react-native/icons/x';
 import { type ReactNode, useState } from 'react';
@@ -88,7 +89,7 @@ export function SheetPanel({
                 </Text>
               )}
             </View>
-            <IconButton icon={X} label="Close" onPress={onClose} />
+            <IconButton icon={X} label={t`Close`} onPress={onClose} />
           </View>
           {scrollable ? (
             <SheetScrollView>{children}</SheetScrollView>

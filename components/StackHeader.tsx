@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import X from 'lucide-react-native/icons/x';
 import type { ReactNode } from 'react';
@@ -25,7 +26,7 @@ export function StackHeader({
     <View className="flex-row items-center gap-2 px-gutter pb-2.5 pt-1">
       <View className="min-h-11 min-w-11">
         {onBack && (
-          <IconButton icon={ChevronLeft} label="Back" onPress={onBack} />
+          <IconButton icon={ChevronLeft} label={t`Back`} onPress={onBack} />
         )}
         {onClose && action}
       </View>
@@ -38,7 +39,7 @@ export function StackHeader({
       </View>
       <View className="min-w-11">
         {onClose ? (
-          <IconButton icon={X} label="Close" onPress={onClose} />
+          <IconButton icon={X} label={t`Close`} onPress={onClose} />
         ) : (
           action
         )}

@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import { usePreventRemove } from '@react-navigation/native';
 import { useRef } from 'react';
 import { useDialog } from '../components/dialog/useDialog';
@@ -17,10 +18,10 @@ export function useDiscardGuard(hasUnsavedEdits: boolean) {
     const canLeave =
       isLeaving.current ||
       (await dialog.confirm({
-        title: 'Discard your changes?',
-        message: 'What you entered here hasn’t been saved.',
-        confirmLabel: 'Discard',
-        cancelLabel: 'Keep editing',
+        title: t`Discard your changes?`,
+        message: t`What you entered here hasn’t been saved.`,
+        confirmLabel: t`Discard`,
+        cancelLabel: t`Keep editing`,
         destructive: true,
       }));
     if (canLeave) navigation.dispatch(data.action);

@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import { useEffect } from 'react';
 import { useToast } from '../components/toast/useToast';
 import { formatNumber } from '../i18n/numbers';
@@ -11,29 +12,29 @@ import { useAppEnvironment } from './AppContext';
 
 type ShownFailureCode = Exclude<ActionFailure['code'], 'readOnly'>;
 
-const MESSAGES: Record<ShownFailureCode, (itemName?: string) => string> = {
-  duplicateBarcode: name => `That barcode already belongs to ${name}.`,
-  duplicateLocation: name => `You already have a location called ${name}.`,
-  duplicateName: name => `You already have ${name}.`,
+const MESSAGES: Record<ShownFailureCode, (name: string) => string> = {
+  duplicateBarcode: name => t`That barcode already belongs to ${name}.`,
+  duplicateLocation: name => t`You already have a location called ${name}.`,
+  duplicateName: name => t`You already have ${name}.`,
   emergencyItemLimit: () =>
-    `Putby holds up to ${formatNumber(MAX_EMERGENCY_ITEM_COUNT)} emergency entries. Delete one to add another.`,
-  insufficientStock: name => `There isn’t that much ${name} left.`,
+    t`Putby holds up to ${{ limit: formatNumber(MAX_EMERGENCY_ITEM_COUNT) }} emergency entries. Delete one to add another.`,
+  insufficientStock: name => t`There isn’t that much ${name} left.`,
   invalidInput: () =>
-    'One of those values can’t be saved. Check them and try again.',
+    t`One of those values can’t be saved. Check them and try again.`,
   itemLimit: () =>
-    `Putby holds up to ${formatNumber(MAX_ACTIVE_ITEM_COUNT)} items. Delete some to add more.`,
-  listAlreadyOpen: () => 'You already have a list open.',
+    t`Putby holds up to ${{ limit: formatNumber(MAX_ACTIVE_ITEM_COUNT) }} items. Delete some to add more.`,
+  listAlreadyOpen: () => t`You already have a list open.`,
   locationLimit: () =>
-    `Putby holds up to ${formatNumber(MAX_LOCATION_COUNT)} locations. Remove one to add another.`,
-  notFound: () => 'That’s no longer there, so nothing was changed.',
+    t`Putby holds up to ${{ limit: formatNumber(MAX_LOCATION_COUNT) }} locations. Remove one to add another.`,
+  notFound: () => t`That’s no longer there, so nothing was changed.`,
   outOfRange: () =>
-    'That wasn’t saved, because an amount or a date would be too large. Check the amount and your phone’s date.',
+    t`That wasn’t saved, because an amount or a date would be too large. Check the amount and your phone’s date.`,
   readFailed: () =>
-    'Your history couldn’t be read, so nothing was changed. Try again.',
+    t`Your history couldn’t be read, so nothing was changed. Try again.`,
   saveFailed: () =>
-    'That change wasn’t saved. Check that your phone has free space, then try again.',
+    t`That change wasn’t saved. Check that your phone has free space, then try again.`,
   undoStockGone: name =>
-    `That can’t be undone, because some of the ${name} is gone.`,
+    t`That can’t be undone, because some of the ${name} is gone.`,
 };
 
 /** Shows every refused or failed store action, so that screens need no error handling of their own. */
@@ -46,7 +47,7 @@ export function useFailureFeedback(openPaywall: () => void): void {
       store.subscribe(({ failure }, previousState) => {
         if (!failure || failure === previousState.failure) return;
         if (failure.code === 'readOnly') openPaywall();
-        else showError(MESSAGES[failure.code](failure.itemName));
+        else showError(MESSAGES[failure.code](failure.itemName ?? ''));
       }),
     [openPaywall, showError, store],
   );

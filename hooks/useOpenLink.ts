@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import { useToast } from '../components/toast/useToast';
 import { useServices } from './useServices';
 
@@ -8,5 +9,5 @@ export function useOpenLink(): (url: string) => void {
   return url =>
     void links
       .openUrl(url)
-      .catch(() => showError(`That link couldn’t be opened. Visit ${url}`));
+      .catch(() => showError(t`That link couldn’t be opened. Visit ${url}`));
 }

@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import { findContainer } from '../domain/catalog/containers';
 import type { ItemInput } from '../domain/items/item';
 import type { Pack } from '../domain/items/packs';
@@ -16,7 +17,8 @@ export function formatUnitPrice(
   const priceUnit = getLargerUnit(unit);
   const unitPrice =
     (price / size) * (getConversionFactor(priceUnit, unit) ?? 1);
-  return `${formatMoney(unitPrice, currency)} per ${inflectUnit(1, priceUnit)}`;
+  const amount = formatMoney(unitPrice, currency);
+  return t`${amount} per ${{ unit: inflectUnit(1, priceUnit) }}`;
 }
 
 /** "Pack of 2 kg", and "Bucket of 37 lb" for a container of a long-term catalogue entry. */
@@ -24,8 +26,8 @@ export function formatPackName(
   item: Pick<ItemInput, 'catalogKey' | 'unit'>,
   size: number,
 ): string {
-  const amount = formatWithUnit(size, item.unit);
+  const quantity = formatWithUnit(size, item.unit);
   const container = findContainer(item, size);
-  if (container === 'bucket') return `Bucket of ${amount}`;
-  return container ? `#10 can of ${amount}` : `Pack of ${amount}`;
+  if (container === 'bucket') return t`Bucket of ${quantity}`;
+  return container ? t`#10 can of ${quantity}` : t`Pack of ${quantity}`;
 }

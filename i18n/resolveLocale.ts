@@ -34,7 +34,9 @@ export function resolveLocale(
 ): Locale {
   const language =
     languageTags.map(findLanguage).find(Boolean) ?? SOURCE_LANGUAGE;
-  const addRegion = (tag: string) => `${getLanguageCode(tag)}-${regionCode}`;
+  // react-native-localize reports Latin America, region 419, as UN.
+  const region = regionCode === 'UN' ? '419' : regionCode;
+  const addRegion = (tag: string) => `${getLanguageCode(tag)}-${region}`;
   return {
     language,
     textTag: addRegion(language),

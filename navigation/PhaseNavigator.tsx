@@ -23,7 +23,7 @@ const NAVIGATORS = {
 };
 
 const PAYWALL_OVER_DASHBOARD = {
-  routes: [{ name: 'Tabs' }, { name: 'Paywall' }],
+  routes: [{ name: 'Tabs' as const }, { name: 'Paywall' as const }],
 };
 
 function selectPhase({ loadFailure, records }: AppState) {

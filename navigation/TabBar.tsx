@@ -1,3 +1,5 @@
+import type { MessageDescriptor } from '@lingui/core';
+import { msg, t } from '@lingui/core/macro';
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import { clsx } from 'clsx';
 import type { LucideIcon } from 'lucide-react-native';
@@ -18,13 +20,51 @@ import { Text } from '../components/Text';
 import { Touchable } from '../components/Touchable';
 import { TAB_BAR_HEIGHT, useBottomInset } from '../theme/layout';
 import { SHADOWS } from '../theme/shadows';
+import type { BottomTabRoutes } from './routes';
 
-const ICONS_BY_ROUTE_NAME: Record<string, LucideIcon> = {
-  Dashboard: House,
-  Food: Wheat,
-  Supplies: SprayCan,
-  Shopping: ShoppingBasket,
-  Emergency: Shield,
+type Tab = { icon: LucideIcon; label: MessageDescriptor };
+
+const TABS: Record<keyof BottomTabRoutes, Tab> = {
+  Dashboard: {
+    icon: House,
+    label: msg({
+      message: 'Dashboard',
+      context: 'tab',
+      comment: 'The five tab labels have at most 42 letters together.',
+    }),
+  },
+  Food: {
+    icon: Wheat,
+    label: msg({
+      message: 'Food',
+      context: 'tab',
+      comment: 'The five tab labels have at most 42 letters together.',
+    }),
+  },
+  Supplies: {
+    icon: SprayCan,
+    label: msg({
+      message: 'Supplies',
+      context: 'tab',
+      comment: 'The five tab labels have at most 42 letters together.',
+    }),
+  },
+  Shopping: {
+    icon: ShoppingBasket,
+    label: msg({
+      message: 'Shopping',
+      context: 'tab',
+      comment: 'The five tab labels have at most 42 letters together.',
+    }),
+  },
+  Emergency: {
+    icon: Shield,
+    label: msg({
+      message: 'Emergency',
+      context: 'tab',
+      comment: 'The five tab labels have at most 42 letters together.',
+    }),
+  },
 };
 
 const INDICATOR_SPRING = { duration: 260, dampingRatio: 0.85 };
@@ -70,7 +110,8 @@ export function TabBar({ state, navigation }: BottomTabBarProps) {
           {state.routes.map(({ key, name, params }, index) => {
             const isSelected = index === state.index;
             const color = isSelected ? 'onPrimary' : 'textSecondary';
-            const icon = ICONS_BY_ROUTE_NAME[name];
+            const tab = TABS[name as keyof BottomTabRoutes];
+            const label = t(tab.label);
 
             function selectTab() {
               const event = navigation.emit({
@@ -87,10 +128,10 @@ export function TabBar({ state, navigation }: BottomTabBarProps) {
               <Touchable
                 key={key}
                 role="tab"
-                aria-label={name}
+                aria-label={label}
                 aria-selected={isSelected}
                 accessibilityShowsLargeContentViewer
-                accessibilityLargeContentTitle={name}
+                accessibilityLargeContentTitle={label}
                 onPress={selectTab}
                 onLayout={({ nativeEvent: { layout } }) =>
                   setLayouts(current => ({ ...current, [index]: layout }))
@@ -100,14 +141,14 @@ export function TabBar({ state, navigation }: BottomTabBarProps) {
                   isSelected && !selectedLayout && 'bg-primary',
                 )}
               >
-                {icon && <Icon icon={icon} color={color} />}
+                <Icon icon={tab.icon} color={color} />
                 <Text
                   variant="tab"
                   color={color}
                   maxFontSizeMultiplier={1.1}
                   className="min-w-9 text-center"
                 >
-                  {name}
+                  {label}
                 </Text>
               </Touchable>
             );

@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import {
   type ComponentProps,
   type PropsWithChildren,
@@ -17,7 +18,7 @@ export function DialogProvider({ children }: PropsWithChildren) {
   const cancelOpenDialog = useRef<(() => void) | null>(null);
 
   const choose: ChooseAction = useCallback(
-    ({ title, message, actions, cancelLabel = 'Cancel' }) =>
+    ({ title, message, actions, cancelLabel = t`Cancel` }) =>
       new Promise(resolve => {
         const closeDialog: typeof resolve = value => {
           cancelOpenDialog.current = null;

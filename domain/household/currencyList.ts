@@ -5,7 +5,7 @@ import {
   normalizeText,
 } from '../common/text';
 
-export type Currency = { code: string; name: string };
+export type Currency = { code: string; name: string; countries: string[] };
 
 /** ISO 4217 codes for funds, metals, testing and withdrawn currencies. */
 const NON_CIRCULATING_CODES = new Set(
@@ -40,7 +40,7 @@ const COMMON_NAMES: Record<string, string> = {
   ZAR: 'South African Rand',
 };
 
-const CURRENCIES = [...isoCurrencies, ...NEWER_CURRENCIES]
+export const CURRENCIES: Currency[] = [...isoCurrencies, ...NEWER_CURRENCIES]
   .filter(({ code }) => !NON_CIRCULATING_CODES.has(code))
   .map(({ code, currency, countries }) => ({
     code,
@@ -52,9 +52,13 @@ const CURRENCIES = [...isoCurrencies, ...NEWER_CURRENCIES]
   );
 
 /** A code that is not listed is its own name. */
-export function getCurrency(code: string): Currency {
+export function getCurrency(code: string, currencies = CURRENCIES): Currency {
   return (
-    CURRENCIES.find(currency => currency.code === code) ?? { code, name: code }
+    currencies.find(currency => currency.code === code) ?? {
+      code,
+      name: code,
+      countries: [],
+    }
   );
 }
 
@@ -65,20 +69,21 @@ export function getCurrency(code: string): Currency {
 export function searchCurrencies(
   query: string,
   currentCode: string,
+  currencies = CURRENCIES,
 ): Currency[] {
   const normalizedQuery = normalizeText(query);
   if (normalizedQuery === '') {
-    return [...new Set([getCurrency(currentCode), ...CURRENCIES])];
+    return [...new Set([getCurrency(currentCode, currencies), ...currencies])];
   }
   const matchesQuery = createSearchPredicate(query);
   const matchesText = (text: string) => matchesQuery(normalizeText(text));
   return [
     ...new Set([
-      ...CURRENCIES.filter(({ code }) =>
+      ...currencies.filter(({ code }) =>
         code.toLowerCase().startsWith(normalizedQuery),
       ),
-      ...CURRENCIES.filter(({ code, name }) => matchesText(`${code} ${name}`)),
-      ...CURRENCIES.filter(({ countries }) => countries.some(matchesText)),
+      ...currencies.filter(({ code, name }) => matchesText(`${code} ${name}`)),
+      ...currencies.filter(({ countries }) => countries.some(matchesText)),
     ]),
   ];
 }

@@ -11,6 +11,7 @@ import { getUnitSystem } from '../../domain/units/units';
 import { useAppSelector } from '../../hooks/useAppSelector';
 import { useMoneyInputFormat } from '../../hooks/useMoneyInputFormat';
 import { useServices } from '../../hooks/useServices';
+import { getLocale } from '../../i18n/locale';
 import { selectItems } from '../../store/selectors/records';
 import { selectForecastHousehold } from '../../store/selectors/shopping';
 import { SlicedTask } from '../common/forecast/SlicedTask';
@@ -25,7 +26,12 @@ export function useStapleChoices() {
   // Read once, so that the proposal does not empty between adopting it and closing.
   const [items] = useState(useAppSelector(selectItems));
   const [staples] = useState(() =>
-    listStaples(items, household, getUnitSystem(regionCode)),
+    listStaples(
+      items,
+      household,
+      getUnitSystem(regionCode),
+      getLocale().language,
+    ),
   );
   const [chosenKeys, setChosenKeys] = useState(() =>
     getDefaultStapleKeys(staples),

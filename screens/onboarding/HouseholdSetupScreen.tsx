@@ -7,6 +7,7 @@ import { ProgressBar } from '../../components/ProgressBar';
 import { StackScreen } from '../../components/Screen';
 import { Text } from '../../components/Text';
 import { getDefaultBudget } from '../../domain/household/budget';
+import { getFirstWeekDay } from '../../domain/weeks/firstWeekDay';
 import { useActions } from '../../hooks/useActions';
 import { useAppSelector } from '../../hooks/useAppSelector';
 import { useBusyAction } from '../../hooks/useBusyAction';
@@ -37,10 +38,13 @@ export function HouseholdSetupScreen({
   navigation,
 }: ScreenProps<'HouseholdSetup'>) {
   const { setUpHousehold } = useActions();
-  const currency = useServices().locale.getCurrencyCode();
+  const { locale } = useServices();
+  const currency = locale.getCurrencyCode();
   // After damage to the household, the history still shows the day on which weeks start.
   const weekStartDay = useAppSelector(
-    state => state.records?.household.weekStartDay ?? 1,
+    state =>
+      state.records?.household.weekStartDay ??
+      getFirstWeekDay(locale.getRegionCode()),
   );
   const { control, formState, handleSubmit } = useHouseholdForm({
     adults: 2,

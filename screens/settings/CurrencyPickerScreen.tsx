@@ -21,6 +21,7 @@ import { formatBudget } from '../../i18n/numbers';
 import type { Household } from '../../domain/household/household';
 import { useActions } from '../../hooks/useActions';
 import { useAppSelector } from '../../hooks/useAppSelector';
+import { listCurrencies } from '../../i18n/currencies';
 import type { ScreenProps } from '../../navigation/routes';
 import { selectHousehold } from '../../store/selectors/records';
 
@@ -105,7 +106,7 @@ export function CurrencyPickerScreen({
         key={query}
         role="radiogroup"
         aria-label={t`Currency`}
-        data={searchCurrencies(query, initialCode)}
+        data={searchCurrencies(query, initialCode, listCurrencies())}
         keyExtractor={currency => currency.code}
         renderItem={({ item }) => (
           <CurrencyRow

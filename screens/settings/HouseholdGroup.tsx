@@ -5,7 +5,6 @@ import Coins from 'lucide-react-native/icons/coins';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import Users from 'lucide-react-native/icons/users';
 import { RowGroup } from '../../components/RowGroup';
-import { getCurrency } from '../../domain/household/currencyList';
 import { formatTime, formatWeekDay } from '../../i18n/dates';
 import { formatBudget } from '../../i18n/numbers';
 import { formatMembers } from '../../i18n/settings';
@@ -17,6 +16,7 @@ import {
   selectPreferences,
 } from '../../store/selectors/records';
 import { SettingsRow } from '../../components/SettingsRow';
+import { formatCurrencyName } from '../../i18n/currencies';
 import { useIsNotificationDenied } from './useIsNotificationDenied';
 
 function describeReminder(reminder: Reminder | null, isDenied: boolean) {
@@ -63,7 +63,7 @@ export function HouseholdGroup() {
       <SettingsRow
         icon={Coins}
         title={t`Currency`}
-        caption={getCurrency(currency).name}
+        caption={formatCurrencyName(currency)}
         chevron
         onPress={() => navigation.navigate('CurrencyPicker')}
       />

@@ -2,11 +2,13 @@ import { ChoiceChips } from '../../../components/ChoiceChips';
 import { Field, type FieldProps } from '../../../components/Field';
 import { formatShortWeekDay, formatWeekDay } from '../../../i18n/dates';
 import type { Household } from '../../../domain/household/household';
+import { listWeekDays } from '../../../domain/weeks/firstWeekDay';
+import { getLocale } from '../../../i18n/locale';
 
 type WeekDay = Household['weekStartDay'];
 
 const getOptions = () =>
-  ([1, 2, 3, 4, 5, 6, 0] as const).map(weekDay => ({
+  listWeekDays(getLocale().regionCode).map(weekDay => ({
     value: weekDay,
     label: formatShortWeekDay(weekDay),
     accessibleName: formatWeekDay(weekDay),

@@ -44,12 +44,12 @@ testJourney('a first week is intact after a relaunch', async device => {
   await setUpHousehold(app);
   await addRice(app);
   await buyWholeList(app);
-  await app.relaunch({ time: '2027-01-17T18:00' });
+  await app.relaunch({ time: '2027-01-16T18:00' });
   await closeWeek(app);
   app.assertText('Week closed');
-  await app.relaunch({ time: '2027-01-18T09:00' });
+  await app.relaunch({ time: '2027-01-17T09:00' });
 
-  app.assertText('Week of January 18');
+  app.assertText('Week of January 17');
   app.assertText('10 weeks');
   const [rice] = (await readRecords(device)).items;
   assert.deepEqual([rice.pantryQty, rice.reserveQty], [0, 10]);
