@@ -1,6 +1,4 @@
 import { plural } from '@lingui/core/macro';
-import pluralize from 'pluralize';
-import { memoizeByValue } from '../domain/common/memoize';
 import { type ShelfLifeUnit, toShelfLife } from '../domain/items/shelfLife';
 import { roundDuration, toPercent } from '../domain/reserve/rounding';
 import { getDisplayUnit } from '../domain/units/displayUnit';
@@ -33,8 +31,6 @@ const getCurrencyFormat = memoizeByLocale(
     }),
 );
 
-const getPlural = memoizeByValue((noun: string) => pluralize.plural(noun));
-
 export function formatNumber(value: number): string {
   return getDecimalFormat().format(value);
 }
@@ -48,16 +44,6 @@ export function formatDecimalInput(value: number, decimalSeparator: string) {
 export function formatMoneyInput(amount: number, decimalSeparator: string) {
   const decimalCount = Number.isInteger(amount) ? 0 : 2;
   return amount.toFixed(decimalCount).replace('.', decimalSeparator);
-}
-
-/** Returns `noun` in the form that follows `count`. */
-export function inflectNoun(count: number, noun: string): string {
-  return count === 1 ? noun : getPlural(noun);
-}
-
-/** "1 week", "3 items". */
-export function formatCount(count: number, noun: string): string {
-  return `${formatNumber(count)} ${inflectNoun(count, noun)}`;
 }
 
 /** "10,000 g": in `unit` itself, for text beside a field that takes that unit. */

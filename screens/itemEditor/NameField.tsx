@@ -12,6 +12,7 @@ import {
   type Suggestion,
 } from '../../domain/catalog/suggestions';
 import { useAppSelector } from '../../hooks/useAppSelector';
+import { getLocale } from '../../i18n/locale';
 import { selectActiveItems } from '../../store/selectors/records';
 import type { ItemForm } from './itemFormSchema';
 
@@ -34,7 +35,7 @@ function NameSuggestions({
 }: NameSuggestionsProps) {
   const items = useAppSelector(selectActiveItems);
   if (query.trim().length < MIN_QUERY_LENGTH) return null;
-  const suggestions = searchSuggestions(query, kind)
+  const suggestions = searchSuggestions(query, kind, getLocale().language)
     .filter(suggestion => !isLongTerm || suggestion.isLongTerm)
     .slice(0, MAX_SUGGESTION_COUNT)
     .filter(suggestion => !findItemByName(items, suggestion.name));

@@ -8,7 +8,8 @@ import {
   isPackRateTooCoarse,
 } from '../../domain/items/itemEditing';
 import { getSmallerUnit } from '../../domain/units/displayUnit';
-import { formatNumber, inflectUnit } from '../../i18n/numbers';
+import { getPluralUnit } from '../../i18n/labels';
+import { formatNumber } from '../../i18n/numbers';
 import type { ItemFormValues } from './itemFormSchema';
 import { UnitSheet } from './UnitField';
 
@@ -28,7 +29,7 @@ export function SmallerUnitNotice({
   const packWeeks = parseDecimal(values.packWeeks) ?? 0;
   if (!isPackRateTooCoarse({ packSize, weeklyUse, packWeeks })) return null;
 
-  const pluralUnit = inflectUnit(0, values.unit);
+  const pluralUnit = getPluralUnit(values.unit);
   const weekCount = getPackWeeks(packSize, weeklyUse);
   const weeks = formatNumber(weekCount);
   const smallerUnit = getSmallerUnit(values.unit);
@@ -49,7 +50,7 @@ export function SmallerUnitNotice({
         action={
           smallerUnit
             ? {
-                label: t`Count in ${{ pluralUnit: inflectUnit(0, smallerUnit) }}`,
+                label: t`Count in ${{ pluralUnit: getPluralUnit(smallerUnit) }}`,
                 onPress: () => onChangeUnit(smallerUnit),
               }
             : { label: t`Smaller unit`, onPress: () => setIsChoosingUnit(true) }

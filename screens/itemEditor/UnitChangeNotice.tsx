@@ -2,12 +2,12 @@ import { t } from '@lingui/core/macro';
 import Scale from 'lucide-react-native/icons/scale';
 import { Notice } from '../../components/Notice';
 import type { UnitChangeResult } from '../../domain/items/QuantityEntries';
-import { inflectUnit } from '../../i18n/numbers';
+import { getPluralUnit } from '../../i18n/labels';
 
 type UnitChangeNoticeProps = { result: UnitChangeResult; unit: string };
 
 export function UnitChangeNotice({ result, unit }: UnitChangeNoticeProps) {
-  const pluralUnit = inflectUnit(0, unit);
+  const pluralUnit = getPluralUnit(unit);
   const text = {
     converted: t`The amounts were converted to ${pluralUnit}.`,
     rounded: t`Some are too small to count in ${pluralUnit}. Choose a smaller unit, or type them yourself.`,

@@ -9,6 +9,7 @@ import { MAX_UNIT_LENGTH } from '../../domain/limits';
 import { parseTypedUnit } from '../../domain/units/typedUnit';
 import { COUNTED_UNITS, MEASURED_UNITS } from '../../domain/units/units';
 import { inflectUnit } from '../../i18n/labels';
+import { getLocale } from '../../i18n/locale';
 
 const OFFERED_UNITS = [...MEASURED_UNITS, ...COUNTED_UNITS];
 
@@ -25,7 +26,7 @@ export function UnitSheet({
   /** A selected option is applied after this, and replaces the typed unit. */
   function closeWithTypedUnit() {
     onClose();
-    const unit = parseTypedUnit(text);
+    const unit = parseTypedUnit(text, getLocale().language);
     if (text !== initialText && unit !== '') onChange(unit);
   }
 

@@ -4,15 +4,16 @@ import { View } from 'react-native';
 import { Icon } from '../../components/Icon';
 import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
+import { getPluralUnit } from '../../i18n/labels';
 import { joinLabels } from '../../i18n/lists';
-import { formatWithUnit, inflectUnit } from '../../i18n/numbers';
+import { formatWithUnit } from '../../i18n/numbers';
 import type { CountRecord } from './countRecords';
 
 export function describeMeasure({ item, isInPacks }: CountRecord): string {
   return isInPacks
     ? t`packs of ${{ quantity: formatWithUnit(item.packSize, item.unit) }}`
     : t({
-        message: `in ${{ pluralUnit: inflectUnit(0, item.unit) }}`,
+        message: `in ${{ pluralUnit: getPluralUnit(item.unit) }}`,
         comment: 'What an item is counted in: in kg, in cans',
       });
 }

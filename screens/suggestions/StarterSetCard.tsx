@@ -6,9 +6,10 @@ import { RowGroup } from '../../components/RowGroup';
 import type { ItemKind } from '../../domain/items/categories';
 import {
   STARTER_SUGGESTION_KEYS,
-  SUGGESTION_CATALOG,
+  listSuggestions,
 } from '../../domain/catalog/suggestions';
 import { formatTruncatedList } from '../../i18n/lists';
+import { getLocale } from '../../i18n/locale';
 import type { SuggestionSelection } from './useSuggestionSelection';
 
 const NAMED_SUGGESTION_COUNT = 3;
@@ -26,9 +27,9 @@ export function StarterSetCard({
   if (keys.length === 0) return null;
 
   const names = formatTruncatedList(
-    SUGGESTION_CATALOG.filter(({ key }) => keys.includes(key)).map(
-      ({ name }) => name,
-    ),
+    listSuggestions(getLocale().language)
+      .filter(({ key }) => keys.includes(key))
+      .map(({ name }) => name),
     NAMED_SUGGESTION_COUNT,
   );
 

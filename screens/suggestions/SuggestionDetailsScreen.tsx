@@ -9,7 +9,7 @@ import { StackHeader } from '../../components/StackHeader';
 import { useToast } from '../../components/toast/useToast';
 import { countPeople } from '../../domain/household/household';
 import {
-  BROWSABLE_SUGGESTIONS,
+  listSuggestions,
   createItemInput,
 } from '../../domain/catalog/suggestions';
 import type { ItemInput } from '../../domain/items/item';
@@ -19,6 +19,7 @@ import { useAppSelector } from '../../hooks/useAppSelector';
 import { useBusyAction } from '../../hooks/useBusyAction';
 import { useDiscardGuard } from '../../hooks/useDiscardGuard';
 import { useServices } from '../../hooks/useServices';
+import { getLocale } from '../../i18n/locale';
 import type { ScreenProps } from '../../navigation/routes';
 import { selectHousehold } from '../../store/selectors/records';
 import { InvalidRowsNotice } from '../common/numberGrid/InvalidRowsNotice';
@@ -72,7 +73,8 @@ export function SuggestionDetailsScreen({
   const [items] = useState(() => {
     const keys = new Set(route.params.suggestionKeys);
     const unitSystem = getUnitSystem(locale.getRegionCode());
-    return BROWSABLE_SUGGESTIONS.filter(({ key }) => keys.has(key))
+    return listSuggestions(getLocale().language)
+      .filter(({ key }) => keys.has(key))
       .map(suggestion => ({
         ...createItemInput(suggestion, household, unitSystem),
         id: suggestion.key,

@@ -11,6 +11,7 @@ import { SegmentedControl } from '../../components/SegmentedControl';
 import { StackHeader } from '../../components/StackHeader';
 import { searchSuggestions } from '../../domain/catalog/suggestions';
 import { useDiscardGuard } from '../../hooks/useDiscardGuard';
+import { getLocale } from '../../i18n/locale';
 import type { ScreenProps } from '../../navigation/routes';
 import { GUTTER, useFontScale } from '../../theme/layout';
 import { NoSearchResults } from '../common/items/NoSearchResults';
@@ -54,7 +55,11 @@ export function SuggestionsScreen({
   const rows = useMemo(
     () =>
       createTileRows(
-        searchSuggestions(searchText, isSearching ? undefined : kind),
+        searchSuggestions(
+          searchText,
+          isSearching ? undefined : kind,
+          getLocale().language,
+        ),
         columnCount,
       ),
     [searchText, isSearching, kind, columnCount],
