@@ -3,6 +3,7 @@ import { mkdirSync, readdirSync } from 'node:fs';
 import { createRequire } from 'node:module';
 import { parseArgs } from 'node:util';
 import { createDriver } from '../browser/createDriver.mjs';
+import { mirrorPage } from '../browser/mirrorPage.mjs';
 import { startPreview } from '../browser/startPreview.mjs';
 
 const OUTPUT_DIRECTORY = 'build/screenshots';
@@ -81,14 +82,14 @@ async function findViolations(page) {
 
 async function runFlow(preview, flow, width) {
   const { 'font-scale': fontScale, locale } = options;
-  const { page, problems } = await preview.openPage(
-    {
-      ...flow.query,
-      ...(fontScale && { fontScale }),
-      ...(locale && { locale }),
-    },
-    { ...VIEWPORTS[width], deviceScaleFactor: 2 },
-  );
+  const openPage = query =>
+    preview.openPage(
+      { ...flow.query, ...(fontScale && { fontScale }), ...query },
+      { ...VIEWPORTS[width], deviceScaleFactor: 2 },
+    );
+  const { page, problems } = await openPage(locale && { locale });
+  const englishPage = locale && (await openPage()).page;
+  const drivenPage = englishPage ? mirrorPage(englishPage, page) : page;
   let captureCount = 0;
 
   async function capture(state) {
@@ -114,11 +115,12 @@ async function runFlow(preview, flow, width) {
   }
 
   try {
-    await flow.run({ ...createDriver(page), capture });
+    await flow.run({ ...createDriver(drivenPage), capture });
   } catch (error) {
     problems.push(error.message);
   }
   await page.close();
+  await englishPage?.close();
   const label = `${flow.area}/${flow.name} at ${width} pt`;
   console.log(
     `${problems.length > 0 ? 'FAIL' : 'ok  '} ${label}: ${captureCount} screenshots`,

@@ -1,0 +1,93 @@
+// Flows find controls by their English names. To run one in another language, an English page
+// resolves each locator, and the action is repeated at the same DOM position in the translated page.
+
+const LOCATOR_METHOD_PATTERN = /^(getBy.+|locator|filter|first|last|nth)$/;
+const ACTION_METHOD_PATTERN =
+  /^(click|fill|press|focus|hover|evaluate|scrollIntoViewIfNeeded)$/;
+
+/** Runs in the page. */
+function getSelector(element) {
+  const steps = [];
+  for (let node = element; node.parentElement; node = node.parentElement) {
+    const index = [...node.parentElement.children].indexOf(node);
+    steps.unshift(`:nth-child(${index + 1})`);
+  }
+  return `html > ${steps.join(' > ')}`;
+}
+
+/** Calls `method` on both targets, and returns the first one's result. */
+async function callBoth(targets, method, values) {
+  const [result] = await Promise.all(
+    targets.map(target => target[method](...values)),
+  );
+  return result;
+}
+
+const mirrorMethods = (...targets) =>
+  new Proxy(
+    {},
+    {
+      // Without a `then`, the mirror can be the value of a promise.
+      get: (_, method) =>
+        method === 'then'
+          ? undefined
+          : (...values) => callBoth(targets, method, values),
+    },
+  );
+
+function mirrorLocator(locator, translatedPage) {
+  const findTwin = async () =>
+    translatedPage.locator(await locator.evaluate(getSelector));
+
+  function callMethod(method, values) {
+    if (LOCATOR_METHOD_PATTERN.test(method)) {
+      return mirrorLocator(locator[method](...values), translatedPage);
+    }
+    if (ACTION_METHOD_PATTERN.test(method)) {
+      return findTwin().then(twin => callBoth([locator, twin], method, values));
+    }
+    return locator[method](...values);
+  }
+  return new Proxy(
+    {},
+    {
+      get:
+        (_, method) =>
+        (...values) =>
+          callMethod(method, values),
+    },
+  );
+}
+
+/** Returns the part of Playwright's `Page` that flows use, acting on both pages. */
+export function mirrorPage(englishPage, translatedPage) {
+  const pages = [englishPage, translatedPage];
+  const root = mirrorLocator(englishPage, translatedPage);
+
+  function addLocale(address) {
+    const url = new URL(address);
+    url.searchParams.set(
+      'locale',
+      new URL(translatedPage.url()).searchParams.get('locale'),
+    );
+    return url.href;
+  }
+
+  return {
+    getByRole: root.getByRole,
+    getByLabel: root.getByLabel,
+    getByText: root.getByText,
+    locator: root.locator,
+    url: root.url,
+    viewportSize: root.viewportSize,
+    waitForTimeout: root.waitForTimeout,
+    mouse: mirrorMethods(...pages.map(page => page.mouse)),
+    keyboard: mirrorMethods(...pages.map(page => page.keyboard)),
+    goto: url =>
+      Promise.all([englishPage.goto(url), translatedPage.goto(addLocale(url))]),
+    waitForEvent: async name =>
+      mirrorMethods(
+        ...(await Promise.all(pages.map(page => page.waitForEvent(name)))),
+      ),
+  };
+}
