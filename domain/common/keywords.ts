@@ -6,7 +6,7 @@ export function normalizeKeyword(text: string): string {
     text
       .normalize('NFKC')
       .replace(/([a-z]{2})([A-Z][a-z])/g, '$1 $2')
-      .replace(/[-_.,:;#*?'"/()[\]]/g, ' '),
+      .replace(/[-_.,:;#*?'’"/()[\]]/g, ' '),
   );
 }
 

@@ -1,12 +1,14 @@
 /**
  * The table of columns. To import and export a new item field, add it to
- * `DETAIL_COLUMNS`; the compiler then asks for its label on the screen.
+ * `DETAIL_COLUMNS`; the compiler then asks for its label on the screen and its
+ * heading in each file of `words/`.
  *
  * When two headings of a sheet match one field, the one listed first takes it.
  */
 
 import { multiplyDecimal } from '../common/decimal';
 import type { ItemInput } from '../items/item';
+import type { Language } from '../language/vocabulary';
 import {
   convertCalories,
   formatCalories,
@@ -21,7 +23,7 @@ import {
   parseShelfLifeCell,
 } from './cells/detailCells';
 import {
-  formatLabel,
+  formatCategory,
   parseBarcodeCell,
   parseBooleanCell,
   parseBuyIntervalCell,
@@ -31,6 +33,8 @@ import {
 } from './cells/textCells';
 import { formatCellText } from './cells/textMarker';
 import type { CellResult, Conversion, OutputCell } from './types';
+import { BUY_INTERVAL_WORD_KEYS } from './vocabulary';
+import { DEFAULT_LANGUAGE, getWord } from './words/spreadsheetWords';
 
 type Column = {
   /** Comma-separated headings that an import recognises. */
@@ -42,7 +46,7 @@ type Column = {
 type DetailColumn<Value> = Required<Column> & {
   /** Receives no blank cell. Returns undefined for a value that states nothing. */
   parse(cell: string, context: CellContext): CellResult<Value | undefined>;
-  format(value: Value): OutputCell;
+  format(value: Value, language: Language): OutputCell;
   /** Merge: converts the value from the row's unit to the item's. */
   convert?(
     value: NonNullable<Value>,
@@ -59,8 +63,7 @@ const ROW_COLUMNS = {
     keywords: [
       'item name, product name, food name, name, food item, food items',
       'item, items, product, products, food, foods, ingredient, ingredients',
-      'article, artikel, produkt, produit, producto, prodotto, nom, nome',
-      'nombre, naam, item description, description',
+      'article, prodotto, nome, naam, item description, description',
     ],
   },
   variety: { keywords: ['variety, variant, flavour, flavor, subtype'] },
@@ -70,8 +73,8 @@ const ROW_COLUMNS = {
       'quantity in stock, qty in stock, in stock, current stock',
       'current quantity, current qty, current amount, stock amount',
       'quantity, quantities, qty, amount, amounts, amt, count, have, stock',
-      'inventory, how many, menge, anzahl, bestand, quantité, quantità',
-      'cantidad, quantidade, aantal, total quantity, total qty, number',
+      'inventory, how many, quantità',
+      'quantidade, aantal, total quantity, total qty, number',
       'number of containers, of containers',
     ],
   },
@@ -90,7 +93,7 @@ const ROW_COLUMNS = {
     heading: 'Unit',
     keywords: [
       'unit, units, uom, unit of measure, unit of measurement, measure',
-      'quantity unit, einheit, unité, unità, unidad, eenheid, container',
+      'quantity unit, unità, eenheid, container',
       'container type, packaging',
     ],
   },
@@ -111,8 +114,7 @@ const ROW_COLUMNS = {
     heading: 'Location',
     keywords: [
       'location, storage location, stored in, where, where stored, place',
-      'storage, default location, room, shelf, lagerort, standort',
-      'emplacement, ubicación',
+      'storage, default location, room, shelf',
     ],
   },
   bestBefore: {
@@ -121,8 +123,7 @@ const ROW_COLUMNS = {
       'best before, best before date, best before end, best by, best by date',
       'use by, use by date, expiry, expiry date, expiration, expiration date',
       'expires, expires on, exp date, exp, bb, bbd, bbe, next due date',
-      'next best before date, due date, mhd, ablaufdatum, scadenza',
-      'caducidad, dlc, tht',
+      'next best before date, due date, scadenza, tht',
     ],
   },
   storedOn: {
@@ -140,7 +141,8 @@ const ROW_COLUMNS = {
   },
 } satisfies Record<string, Column>;
 
-const formatBoolean = (value: boolean) => (value ? 'Yes' : 'No');
+const formatBoolean = (value: boolean, language: Language) =>
+  getWord(value ? 'yes' : 'no', language);
 const formatNumber = (value: number | null) => value;
 const convertQuantity = (value: number, { factor }: Conversion) =>
   multiplyDecimal(value, factor);
@@ -152,17 +154,17 @@ const DETAIL_COLUMNS = {
   category: {
     heading: 'Category',
     keywords: [
-      'category, product group, food group, group, section, aisle, kategorie',
-      'categoria, categorie, food type, type',
+      'category, product group, food group, group, section, aisle',
+      'food type, type',
     ],
     parse: parseCategoryCell,
-    format: category => formatLabel(category, parseCategoryCell),
+    format: formatCategory,
   },
   kind: {
     heading: 'Kind',
     keywords: ['kind, food or supply'],
     parse: parseKindCell,
-    format: kind => (kind === 'food' ? 'Food' : 'Supply'),
+    format: (kind, language) => getWord(kind, language),
   },
   packSize: {
     heading: 'Pack size',
@@ -176,7 +178,7 @@ const DETAIL_COLUMNS = {
     keywords: [
       'price per pack, pack price, price, unit price, price each',
       'price per unit, last price, average price, unit cost, cost each',
-      'cost per unit, cost, preis, prix, prezzo, precio',
+      'cost per unit, cost, prezzo',
     ],
     parse: parsePackPriceCell,
     format: price => price || null,
@@ -199,8 +201,8 @@ const DETAIL_COLUMNS = {
       'buy frequency, buy every, purchase frequency, frequency, how often',
     ],
     parse: parseBuyIntervalCell,
-    format: weekCount =>
-      ({ 1: 'Weekly', 2: 'Every 2 weeks', 4: 'Monthly' })[weekCount],
+    format: (weekCount, language) =>
+      getWord(BUY_INTERVAL_WORD_KEYS[weekCount], language),
   },
   keepsReserve: {
     heading: 'Keeps reserve',
@@ -228,7 +230,8 @@ const DETAIL_COLUMNS = {
     keywords: ['shelf life, shelflife, keeps for'],
     parse: parseShelfLifeCell,
     // For a blank cell, the catalogue would supply a new item's shelf life.
-    format: monthCount => monthCount ?? 'None',
+    format: (monthCount, language) =>
+      monthCount ?? getWord('noLimit', language),
     clearedValue: null,
   },
   calorieLabel: {
@@ -287,6 +290,8 @@ export function isSameDetail(
   if (left === right) return true;
   const column = getDetailColumn(field);
   const toText = (value: DetailValue) =>
-    value === undefined ? '' : formatCellText(column.format(value));
+    value === undefined
+      ? ''
+      : formatCellText(column.format(value, DEFAULT_LANGUAGE));
   return toText(left) === toText(right);
 }

@@ -1,8 +1,9 @@
 import { groupBy } from '../common/sections';
 import type { StorageLocation } from '../household/household';
 import { type Item, sortByCategory } from '../items/item';
+import type { Language } from '../language/vocabulary';
 import { type Batch, sumBatches } from '../stock/batch';
-import { formatLabel, formatLocation, parseUnitCell } from './cells/textCells';
+import { formatLocation, formatUnit } from './cells/textCells';
 import { formatCellText } from './cells/textMarker';
 import {
   DETAIL_FIELDS,
@@ -16,14 +17,24 @@ import { writeWorkbook } from './files/workbook';
 import { getLotKey, type Lot } from './lots';
 import { encodeReference } from './reference';
 import type { DecimalSeparator, OutputCell } from './types';
+import {
+  DEFAULT_LANGUAGE,
+  findTranslatedHeading,
+  getWord,
+} from './words/spreadsheetWords';
 
 type RowCells = Partial<Record<SpreadsheetField, OutputCell>>;
 
-const EXPORTED_COLUMNS = SPREADSHEET_FIELDS.flatMap(field => {
-  const { heading } = getColumn(field);
-  return heading ? { field, heading } : [];
-});
-const HEADINGS = EXPORTED_COLUMNS.map(({ heading }) => heading);
+const EXPORTED_FIELDS = SPREADSHEET_FIELDS.filter(
+  field => getColumn(field).heading,
+);
+
+function listHeadings(language: Language): string[] {
+  return EXPORTED_FIELDS.map(
+    field =>
+      findTranslatedHeading(field, language) ?? getColumn(field).heading ?? '',
+  );
+}
 
 function listLots(item: Item): (Lot & { pantry: number; reserve: number })[] {
   const pantryLots = groupBy(item.pantryBatches, getLotKey);
@@ -38,10 +49,10 @@ function listLots(item: Item): (Lot & { pantry: number; reserve: number })[] {
   }));
 }
 
-function formatDetails(item: Item): RowCells {
+function formatDetails(item: Item, language: Language): RowCells {
   const cells: RowCells = {};
   for (const field of DETAIL_FIELDS) {
-    cells[field] = getDetailColumn(field).format(item[field]);
+    cells[field] = getDetailColumn(field).format(item[field], language);
   }
   return cells;
 }
@@ -58,6 +69,7 @@ function createReference(itemId: string, lot: Lot, rowCells: RowCells) {
 function createRows(
   items: readonly Item[],
   locations: readonly StorageLocation[],
+  language: Language,
 ): OutputCell[][] {
   const locationCells = new Map(
     locations.map(({ id, name }) => [id, formatLocation(name)]),
@@ -68,13 +80,13 @@ function createRows(
         name: item.name,
         pantryQty: lot.pantry,
         reserveQty: lot.reserve,
-        unit: formatLabel(item.unit, parseUnitCell),
+        unit: formatUnit(item.unit, language),
         location: locationCells.get(lot.locationId ?? '') ?? null,
         bestBefore: lot.bestBefore === null ? null : { date: lot.bestBefore },
-        ...(index === 0 && formatDetails(item)),
+        ...(index === 0 && formatDetails(item, language)),
       };
       cells.reference = createReference(item.id, lot, cells);
-      return EXPORTED_COLUMNS.map(({ field }) => cells[field] ?? null);
+      return EXPORTED_FIELDS.map(field => cells[field] ?? null);
     }),
   );
 }
@@ -84,8 +96,12 @@ export function exportSpreadsheet(
   items: readonly Item[],
   decimalSeparator: DecimalSeparator = '.',
   locations: readonly StorageLocation[] = [],
+  language = DEFAULT_LANGUAGE,
 ): { text: string; rowCount: number } {
-  const rows = [HEADINGS, ...createRows(items, locations)];
+  const rows = [
+    listHeadings(language),
+    ...createRows(items, locations, language),
+  ];
   return { text: writeCsv(rows, decimalSeparator), rowCount: rows.length };
 }
 
@@ -93,8 +109,13 @@ export function exportSpreadsheet(
 export async function exportWorkbook(
   items: readonly Item[],
   locations: readonly StorageLocation[] = [],
+  language = DEFAULT_LANGUAGE,
 ): Promise<{ bytes: Uint8Array; rowCount: number }> {
-  const rows = createRows(items, locations);
-  const bytes = await writeWorkbook(HEADINGS, rows);
+  const rows = createRows(items, locations, language);
+  const bytes = await writeWorkbook(
+    getWord('genericSheet', language),
+    listHeadings(language),
+    rows,
+  );
   return { bytes, rowCount: rows.length + 1 };
 }

@@ -1,15 +1,18 @@
-/** The words that the import recognises in cells and sheet names. Each field's own headings are in `columns.ts`. */
+/** Indexes the words in `words/` for the parsers. */
 
+import { DAYS_PER_WEEK, WEEKS_PER_MONTH } from '../common/dates';
 import { createKeywordMap } from '../common/keywords';
 import { CATEGORIES, type ItemKind } from '../items/categories';
-import type { ItemInput } from '../items/item';
+import { BUY_INTERVALS } from '../items/item';
 import type { StockArea } from '../stock/batch';
 import type { CalorieBasis } from './types';
+import {
+  ALL_WORDS,
+  createWordMap,
+  createWordSet,
+} from './words/spreadsheetWords';
 
-function createKeywordSet(lines: readonly string[]) {
-  return createKeywordMap(lines.map(line => [true, line] as const));
-}
-
+/** The ids and English synonyms of the built-in categories. Their labels are in `domain/language`. */
 export const CATEGORY_KEYWORDS = createKeywordMap<string>([
   ...[...CATEGORIES.food, ...CATEGORIES.supply].map(
     category => [category, category] as const,
@@ -31,132 +34,81 @@ export const CATEGORY_KEYWORDS = createKeywordMap<string>([
   ['Household', 'household supplies, household goods, household items'],
 ]);
 
-export const KIND_KEYWORDS = createKeywordMap<ItemKind>([
-  ['food', 'food, foods'],
-  ['supply', 'supply, supplies, non-food, nonfood, non-foods, household'],
+export const KIND_KEYWORDS = createWordMap<ItemKind>([
+  ['food', 'food'],
+  ['supply', 'supply'],
 ]);
 
-/** Words that tell the kind of any category that contains them. The first match in this order decides. */
-export const KIND_HINT_KEYWORDS = createKeywordMap<ItemKind>([
-  ['supply', 'non-food, nonfood, non-foods, not food, non-edible, inedible'],
-  ['supply', 'pet, pets, dog, cat, animal'],
-  ['food', 'food, foods, baking, cooking, breakfast, snack, snacks'],
-  ['supply', 'supply, supplies, household, cleaning, cleaners, laundry'],
-  ['supply', 'paper, disposables, first aid, medical, medicine, medicines'],
-  ['supply', 'medication, medications, pharmacy, vitamins, health, hygiene'],
-  ['supply', 'toiletries, bathroom, personal care, beauty, dental, feminine'],
-  ['supply', 'sanitation, soap, soaps, detergent, detergents, batteries'],
-  ['supply', 'tools, hardware, equipment, gear, fuel, lighting, diapers'],
+/** The first match in this order decides. */
+export const KIND_HINT_KEYWORDS = createWordMap<ItemKind>([
+  ['supply', 'nonFoodHint'],
+  ['food', 'foodHint'],
+  ['supply', 'supplyHint'],
 ]);
 
-/** Groups of goods that are not built-in categories and are not items either. */
-export const GROUP_KEYWORDS = createKeywordSet([
-  'fruits, vegetables, veggies, meats, protein, proteins, fats, sugars',
-  'sweeteners, spices, condiments, staples, dry goods, dried goods, soups',
-  'breakfast, breakfasts, lunch, lunches, dinner, dinners, meals, sides',
-  'desserts, treats, comfort foods, freeze dried, dehydrated, food, foods',
-  'supplies, non-food, nonfood, first aid, laundry, misc, miscellaneous',
+export const AREA_KEYWORDS = createWordMap<StockArea>([
+  ['pantry', 'pantryArea'],
+  ['reserve', 'reserveArea'],
 ]);
 
-/** Rooms and furniture. A text that ends in one, before any number, names a location. */
-export const LOCATION_KEYWORDS = createKeywordSet([
-  'basement, cellar, garage, attic, loft, shed, closet, cupboard, cabinet',
-  'shelf, shelves, room, bedroom, bathroom, kitchen, larder, hallway, stairs',
-  'freezer, fridge, refrigerator, upstairs, downstairs, storeroom, cabin',
+export const BOOLEAN_KEYWORDS = createWordMap<boolean>([
+  [true, 'yes'],
+  [false, 'no'],
 ]);
 
-export const FREEZER_KEYWORDS = createKeywordSet([
-  'freezer, freezers, deep freeze, frozen',
-]);
+export const BUY_INTERVAL_WORD_KEYS = {
+  1: 'weekly',
+  2: 'fortnightly',
+  4: 'monthly',
+} as const;
 
-/** Values of a location cell that name an area of the app, not a location. */
-export const AREA_KEYWORDS = createKeywordMap<StockArea>([
-  ['pantry', 'pantry, in use'],
-  ['reserve', 'reserve, stockpile, storage, food storage, deep pantry'],
-]);
+export const BUY_INTERVAL_KEYWORDS = createWordMap(
+  BUY_INTERVALS.map(
+    weekCount => [weekCount, BUY_INTERVAL_WORD_KEYS[weekCount]] as const,
+  ),
+);
 
-/** Locations that hold the food in use. */
-export const PANTRY_LOCATION_KEYWORDS = createKeywordSet([
-  'kitchen, cupboard, fridge, refrigerator, kitchen cupboard, kitchen pantry',
-]);
-
-export const LONG_TERM_KEYWORDS = createKeywordSet([
-  'long term, longterm, long term storage, long term food storage, lts',
-]);
-
-export const BOOLEAN_KEYWORDS = createKeywordMap<boolean>([
-  [true, 'yes, y, true, 1, x, ✓, ✔'],
-  [false, 'no, n, false, 0'],
-]);
-
-export const ROTATING_KEYWORDS = createKeywordSet([
-  'rotating, rotation, short term, everyday, fresh',
-]);
-
-export const BUY_INTERVAL_KEYWORDS = createKeywordMap<ItemInput['buyEvery']>([
-  [1, '1, weekly, week, 1 week, every week, once a week'],
-  [2, '2, fortnightly, fortnight, biweekly, bi-weekly, 2 weeks'],
-  [2, 'every 2 weeks, every two weeks, every other week'],
-  [4, '4, monthly, month, 1 month, every month, once a month'],
-  [4, '4 weeks, every 4 weeks'],
-]);
-
-export const NO_LIMIT_KEYWORDS = createKeywordSet([
-  'none, never, indefinite, indefinitely, unlimited',
-]);
-
-export const ENERGY_UNIT_KEYWORDS = createKeywordSet([
-  'kcal, kcals, cal, cals, calorie, calories',
-]);
-
-export const CALORIE_BASIS_KEYWORDS = createKeywordMap<CalorieBasis>([
-  ['unit', 'unit'],
-  ['container', 'container, each, item'],
-  ['pack', 'pack, package'],
-  ['serving', 'serving, serve, srv, portion'],
+export const CALORIE_BASIS_KEYWORDS = createWordMap<CalorieBasis>([
+  ['unit', 'perUnit'],
+  ['container', 'perContainer'],
+  ['pack', 'perPack'],
+  ['serving', 'perServing'],
   ['total', 'total'],
 ]);
 
-/** Headings whose meaning depends on the other columns, or on their values. */
-export const COUNT_HEADING_KEYWORDS = createKeywordSet([
-  'count, qty, quantity',
-]);
-export const AMOUNT_HEADING_KEYWORDS = createKeywordSet(['amount, amt']);
-export const WEIGHT_HEADING_KEYWORDS = createKeywordSet(['weight']);
-export const EACH_KEYWORDS = createKeywordSet(['each, net']);
-export const TYPE_HEADING_KEYWORDS = createKeywordSet(['type, kind']);
-
-/** Endings of a heading that mark the stock held, as opposed to a goal: `Amount I have`. */
-export const HELD_STOCK_KEYWORDS = createKeywordSet([
-  'i have, we have, have, on hand, in stock, stored',
+export const MONTHS_BY_PERIOD = createWordMap<number>([
+  [1 / (WEEKS_PER_MONTH * DAYS_PER_WEEK), 'days'],
+  [1 / WEEKS_PER_MONTH, 'weeks'],
+  [1, 'months'],
+  [12, 'years'],
 ]);
 
-export const PERIOD_KEYWORDS = createKeywordSet([
-  'day, days, week, weeks, month, months, year, years',
-]);
+/** From a month's name to its number, 1 to 12. */
+export const MONTH_KEYWORDS = createKeywordMap(
+  ALL_WORDS.flatMap(({ monthNames }) =>
+    monthNames.map((names, index) => [index + 1, names] as const),
+  ),
+);
 
-export const TOTAL_KEYWORDS = createKeywordSet([
-  'total, totals, grand total, subtotal, subtotals, sub total',
-  'sum, summe, gesamt, totale',
-]);
-
-/** What a total row may say that it sums, as in `Total value`. */
-export const TOTAL_SUBJECT_KEYWORDS = createKeywordSet([
-  'items, value, cost, weight, quantity, stock, calories, cans, pounds, lbs',
-]);
-
-/** Sheet names that say nothing about where the stock is. A trailing number is ignored. */
-export const GENERIC_SHEET_KEYWORDS = createKeywordSet([
-  'sheet, table, tabelle, feuil, feuille, hoja, foglio, blad, data, export',
-  'inventory, items, list, master, master list, main, all, stock',
-  'food storage, food inventory',
-]);
-
-/** Words in the name of a sheet whose rows are not stock. */
-export const NON_STOCK_SHEET_KEYWORDS = createKeywordSet([
-  'shopping, to buy, wish list, wishlist, summary, totals, goals, used, log',
-  'recipes, menu, calculator, archive, old, template, instructions',
-]);
+export const GROUP_KEYWORDS = createWordSet('group');
+export const LOCATION_KEYWORDS = createWordSet('location');
+export const FREEZER_KEYWORDS = createWordSet('freezer');
+export const PANTRY_LOCATION_KEYWORDS = createWordSet('pantryLocation');
+export const LONG_TERM_KEYWORDS = createWordSet('longTerm');
+export const ROTATING_KEYWORDS = createWordSet('rotating');
+export const NO_LIMIT_KEYWORDS = createWordSet('noLimit');
+export const DATE_FILLER_KEYWORDS = createWordSet('dateFiller');
+export const ENERGY_UNIT_KEYWORDS = createWordSet('energyUnit');
+export const COUNT_HEADING_KEYWORDS = createWordSet('countHeading');
+export const AMOUNT_HEADING_KEYWORDS = createWordSet('amountHeading');
+export const WEIGHT_HEADING_KEYWORDS = createWordSet('weightHeading');
+export const TYPE_HEADING_KEYWORDS = createWordSet('typeHeading');
+export const NET_WEIGHT_KEYWORDS = createWordSet('netWeight');
+export const HELD_STOCK_KEYWORDS = createWordSet('heldStock');
+export const TOTAL_KEYWORDS = createWordSet('total');
+export const TOTAL_SUBJECT_KEYWORDS = createWordSet('totalSubject');
+export const GENERIC_SHEET_KEYWORDS = createWordSet('genericSheet');
+export const NON_STOCK_SHEET_KEYWORDS = createWordSet('nonStockSheet');
 
 /** Units whose bare size, as in `12 cans, 15.5`, is their content and not a count. */
 export const CONTAINER_UNITS: readonly string[] = [
@@ -175,5 +127,5 @@ export const KEEPING_UNITS: readonly string[] = [
   'pouch',
 ];
 
-/** The words that start the catalogue's name for a preserved form of a fresh food. */
+/** The words that start the catalogue's English name for a preserved form of a fresh food. */
 export const PRESERVED_PREFIXES = { canned: 'canned', frozen: 'frozen' };

@@ -17,6 +17,7 @@ import type {
   SpreadsheetQuestion,
 } from '../../domain/spreadsheet/types';
 import { useAppSelector } from '../../hooks/useAppSelector';
+import { getLocale } from '../../i18n/locale';
 import { selectToday } from '../../store/selectors/records';
 import type { LoadedSheet, SpreadsheetFile } from './loadSpreadsheet';
 
@@ -93,7 +94,13 @@ export function useImportDraft(file: SpreadsheetFile, target: ImportTarget) {
   );
   const rows = useMemo(() => combineSheets(namedSheets), [namedSheets]);
   const review = useMemo(
-    () => reviewImport(rows, items, { ...settings, locations, today }),
+    () =>
+      reviewImport(rows, items, {
+        ...settings,
+        locations,
+        today,
+        language: getLocale().language,
+      }),
     [items, locations, rows, settings, today],
   );
 

@@ -1,4 +1,5 @@
 import { roundDecimal } from '../../common/decimal';
+import type { Language } from '../../language/vocabulary';
 import type { CalorieLabel } from '../../nutrition/calorieLabel';
 import { createUserLabel, isPlausibleLabel } from '../../nutrition/labelEntry';
 import { findKnownUnit } from '../../units/unitNames';
@@ -12,14 +13,18 @@ import type {
 } from '../types';
 import { getSizedFactor } from '../unitSizes';
 import { CALORIE_BASIS_KEYWORDS, ENERGY_UNIT_KEYWORDS } from '../vocabulary';
+import { createWordPattern, getWord } from '../words/spreadsheetWords';
 import type { CellContext } from './detailCells';
 import { toKeyword } from './labels';
 import { parseAmountCell } from './numberCells';
-import { isSameUnit } from './unitText';
+import { getUnitLabel, isSameUnit } from './unitText';
 
 /** The unit of a label whose row states none. Merging replaces it by the item's. */
 const UNSTATED_UNIT = '?';
-const BASIS_SEPARATOR_PATTERN = / per | ?\/ ?/i;
+const BASIS_SEPARATOR_PATTERN = new RegExp(
+  ` ${createWordPattern('per')} | ?/ ?`,
+  'i',
+);
 
 function createLabel(kcal: number, { quantity, unit }: UnitSize): CalorieLabel {
   return createUserLabel(
@@ -98,12 +103,15 @@ export function parseCaloriesCell(
 
 export function formatCalories(
   label: CalorieLabel | null | undefined,
+  language: Language,
 ): OutputCell {
   if (!label) return null;
   const { kcal, quantity, unit } = label;
+  const per = getWord('per', language);
+  const unitLabel = getUnitLabel(unit, language);
   return roundDecimal(quantity) === quantity
-    ? `${roundDecimal(kcal)} kcal per ${quantity} ${unit}`
-    : `${roundDecimal(kcal / quantity)} kcal per 1 ${unit}`;
+    ? `${roundDecimal(kcal)} kcal ${per} ${quantity} ${unitLabel}`
+    : `${roundDecimal(kcal / quantity)} kcal ${per} 1 ${unitLabel}`;
 }
 
 /** Restates a label in a counted unit of its row. One by weight or volume holds for any unit. */

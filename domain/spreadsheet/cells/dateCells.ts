@@ -1,20 +1,13 @@
 import { addCalendarDays, type CalendarDate } from '../../common/dates';
+import { memoizeByValue } from '../../common/memoize';
+import { normalizeText } from '../../common/text';
 import type { CellResult, DateOrder } from '../types';
-
-const MONTH_NAMES = [
-  'january',
-  'february',
-  'march',
-  'april',
-  'may',
-  'june',
-  'july',
-  'august',
-  'september',
-  'october',
-  'november',
-  'december',
-];
+import {
+  DATE_FILLER_KEYWORDS,
+  MONTH_KEYWORDS,
+  NO_LIMIT_KEYWORDS,
+} from '../vocabulary';
+import { toKeyword } from './labels';
 
 const MAX_CELL_LENGTH = 60;
 const MIN_YEAR = 1970;
@@ -23,29 +16,35 @@ const MAX_YEAR = 2199;
 const SERIAL_EPOCH = '1899-12-30';
 const SERIAL_PATTERN = /^([3-7]\d{4})([.,]\d+)?$/;
 /** Grocy writes 2999-12-31 for a product that never expires. */
-const NO_DATE_PATTERN = /^(never|none|indefinite(ly)?|2999-12-31.*)$/;
+const GROCY_NO_DATE = '2999-12-31';
 /** A time of day, or Grocy's relative date: `in 2 months`, `3 days ago`, `today`. */
 const SUFFIX_PATTERN =
   /(,? |t)\d{1,2}:\d{2}.*$| (in .*|(an? |a few |\d+ )\w+ ago|today)$/;
 /** `Mar-27`, `Mar '27`, and `12/27` as packs print it. */
 const SHORT_YEAR_PATTERN =
-  /^[a-z]{3}-\d{2}$|^[a-z]+\.? ?['’]\d{2}$|^\d{1,2}[-/.][23]\d$/i;
+  /^([a-z]{3}|[a-z]{4}\.?|[a-z]{3}\.)-\d{2}$|^[a-z]+\.? ?'\d{2}$|^\d{1,2}[-/.][23]\d$/i;
 const WEEKDAY_PATTERN = /^(mon|tue|wed|thu|fri|sat|sun)[a-z]*,? /;
 
 function splitDate(cell: string): string[] {
-  return cell
-    .normalize('NFKC')
-    .toLowerCase()
+  return normalizeText(cell.normalize('NFKC'))
     .replace(SUFFIX_PATTERN, '')
     .replace(WEEKDAY_PATTERN, '')
-    .replace(/(\d)(st|nd|rd|th)\b/, '$1')
-    .split(/[-/., '’]+/)
-    .filter(Boolean);
+    .replace(/(\d)(st|nd|rd|th|er)\b/, '$1')
+    .split(/[-/., ']+/)
+    .filter(part => part && !DATE_FILLER_KEYWORDS.has(part));
 }
 
 function isMonthName(part: string): boolean {
   return /^[a-z]{3}/.test(part);
 }
+
+/** Returns NaN unless `prefix` starts the names of exactly one month: `jui` may be `juin` or `juillet`. */
+const parseMonthName = memoizeByValue((prefix: string): number => {
+  const [month = NaN, ...otherMonths] = [...MONTH_KEYWORDS].flatMap(
+    ([name, number]) => (name.startsWith(prefix) ? number : []),
+  );
+  return otherMonths.every(other => other === month) ? month : NaN;
+});
 
 function parseInteger(part: string): number {
   return /^\d+$/.test(part) ? Number(part) : NaN;
@@ -59,7 +58,7 @@ function createDate(
 ): CellResult<CalendarDate> {
   const year = parseInteger(yearPart) + (yearPart.length === 2 ? 2000 : 0);
   const month = isMonthName(monthPart)
-    ? MONTH_NAMES.findIndex(name => name.startsWith(monthPart)) + 1
+    ? parseMonthName(monthPart)
     : parseInteger(monthPart);
   const lastDay = new Date(Date.UTC(year, month, 0)).getUTCDate();
   const day = dayPart === undefined ? lastDay : parseInteger(dayPart);
@@ -86,7 +85,8 @@ function parsePeriod(cell: string, parts: string[]): CellResult<CalendarDate> {
     return createDate(first, second);
   }
   // Two digits up to 31 may be a day, unless the notation marks them as a year.
-  const isYear = Number(second) > 31 || SHORT_YEAR_PATTERN.test(cell);
+  const isYear =
+    Number(second) > 31 || SHORT_YEAR_PATTERN.test(normalizeText(cell));
   return isYear ? createDate(second, first) : { error: 'invalid-date' };
 }
 
@@ -106,7 +106,8 @@ export function parseDateCell(
   sheetOrder?: DateOrder,
 ): CellResult<CalendarDate | undefined> {
   if (cell.length > MAX_CELL_LENGTH) return { error: 'invalid-date' };
-  if (NO_DATE_PATTERN.test(cell.toLowerCase())) return { value: undefined };
+  if (NO_LIMIT_KEYWORDS.has(toKeyword(cell)) || cell.startsWith(GROCY_NO_DATE))
+    return { value: undefined };
   const serial = SERIAL_PATTERN.exec(cell)?.[1];
   if (serial) return { value: addCalendarDays(SERIAL_EPOCH, Number(serial)) };
 

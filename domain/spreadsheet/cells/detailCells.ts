@@ -1,6 +1,4 @@
-import { DAYS_PER_WEEK, WEEKS_PER_MONTH } from '../../common/dates';
 import { roundDecimal } from '../../common/decimal';
-import { createKeywordMap, normalizeKeyword } from '../../common/keywords';
 import { MAX_SHELF_LIFE_MONTHS } from '../../limits';
 import type {
   CellResult,
@@ -8,7 +6,8 @@ import type {
   SpreadsheetOptions,
   UnitSize,
 } from '../types';
-import { NO_LIMIT_KEYWORDS } from '../vocabulary';
+import { MONTHS_BY_PERIOD, NO_LIMIT_KEYWORDS } from '../vocabulary';
+import { toKeyword } from './labels';
 import { type Amount, parseAmountCell, parsePriceCell } from './numberCells';
 
 export type CellFormat = {
@@ -30,13 +29,6 @@ export type CellContext = CellFormat & {
   calorieBasis?: SpreadsheetOptions['calorieBasis'];
   convertToRowUnit(amount: Amount): CellResult<number>;
 };
-
-const MONTHS_BY_PERIOD = createKeywordMap([
-  [1 / (WEEKS_PER_MONTH * DAYS_PER_WEEK), 'd, day, days'],
-  [1 / WEEKS_PER_MONTH, 'w, wk, wks, week, weeks'],
-  [1, 'm, mo, mos, mth, mths, month, months'],
-  [12, 'y, yr, yrs, year, years'],
-]);
 
 /** Parses an amount whose unit defaults to the heading's. */
 export function parseHeadedAmountCell(
@@ -90,11 +82,11 @@ export function parseShelfLifeCell(
   cell: string,
   format: CellFormat,
 ): CellResult<number | null> {
-  if (NO_LIMIT_KEYWORDS.has(cell.toLowerCase())) return { value: null };
+  if (NO_LIMIT_KEYWORDS.has(toKeyword(cell))) return { value: null };
   const result = parseHeadedAmountCell(cell.replace('+ ', ' '), format);
   if ('error' in result) return result;
   const { quantity, unit: period } = result.value;
-  const factor = period ? MONTHS_BY_PERIOD.get(normalizeKeyword(period)) : 1;
+  const factor = period ? MONTHS_BY_PERIOD.get(toKeyword(period)) : 1;
   if (factor === undefined) return { error: 'unknown-value' };
   const value = roundDecimal(quantity * factor);
   if (value === 0 || value > MAX_SHELF_LIFE_MONTHS) {

@@ -8,6 +8,7 @@ import {
   ITEM_KINDS,
   type ItemKind,
 } from '../../items/categories';
+import { findCategoryByLabel } from '../../language/labelLookup';
 import { MAX_NAME_LENGTH } from '../../limits';
 import {
   CATEGORY_KEYWORDS,
@@ -17,6 +18,9 @@ import {
   LOCATION_KEYWORDS,
 } from '../vocabulary';
 
+const findCachedCategory = memoizeByValue((keyword: string) =>
+  findCategoryByLabel(keyword),
+);
 const getCachedKeyword = memoizeByValue(normalizeKeyword);
 
 /** `normalizeKeyword`, cached because the cells of a column repeat. No keyword is as long as a name. */
@@ -37,7 +41,8 @@ export function findContainedKeyword<Value>(
 }
 
 export function findBuiltInCategory(text: string): string | undefined {
-  return CATEGORY_KEYWORDS.get(toKeyword(text));
+  const keyword = toKeyword(text);
+  return CATEGORY_KEYWORDS.get(keyword) ?? findCachedCategory(keyword);
 }
 
 /** False for the default category, which both kinds have. */
@@ -61,10 +66,9 @@ export const findLabelKind = memoizeByValue(
 
 /** True for `Grains`, `Breakfast` and `Beans & Legumes`, but not for `Mac & cheese`. */
 export function isGroupLabel(label: string): boolean {
-  return label
-    .split(/[&/]| and /i)
-    .map(toKeyword)
-    .some(part => CATEGORY_KEYWORDS.has(part) || GROUP_KEYWORDS.has(part));
+  return [label, ...label.split(/[&/]| and /i)].some(
+    part => findBuiltInCategory(part) || GROUP_KEYWORDS.has(toKeyword(part)),
+  );
 }
 
 /** Removes the number or letter of `Shelf 2`, `Sheet1` and `Cabinet B`. */

@@ -2,6 +2,7 @@ import { roundDecimal } from '../../common/decimal';
 import { MAX_PRICE, MAX_QUANTITY, MAX_UNIT_LENGTH } from '../../limits';
 import type { CellResult, DecimalSeparator, UnitSize } from '../types';
 import { CONTAINER_UNITS } from '../vocabulary';
+import { createWordPattern } from '../words/spreadsheetWords';
 import { findKnownUnit } from '../../units/unitNames';
 import { parseUnitText } from './unitText';
 
@@ -11,12 +12,18 @@ const MAX_CELL_LENGTH = 80;
 const FRACTION_PATTERN = /^(?:(\d+)[ -])?(\d+)\/(\d+)/;
 const DIGITS_PATTERN = /^([\d.,]+(?:[ '’]\d{3}\b[\d.,]*)*)(e[+-]?\d+)?/i;
 const MULTIPLIER_PATTERN = /^(\d+) ?[x×] ?(?=\d)/i;
+const SIZE_SOURCE = '(\\d[\\d.,]*[ -]?\\p{L}+(?: oz)?)';
+const EACH_SOURCE = createWordPattern('each');
 const SIZED_CONTAINER_PATTERNS = [
   // "2 25 lb bags", "2 x 5-gal buckets" and "6 (15 oz) cans".
-  /^(\d+) (?:[x×] ?)?\(?(\d[\d.,]*[ -]?[a-z]+(?: oz)?)\)? ([a-z]+)$/i,
+  new RegExp(`^(\\d+) (?:[x×] ?)?\\(?${SIZE_SOURCE}\\)? (\\p{L}+)$`, 'iu'),
   // "4 buckets of 25 lb", "4 buckets @ 25 lb each" and "2 cans (400 g)".
-  /^(\d[\d.,]*) ?([a-z]+),? (?:of |[x×@] ?|\()?(\d[\d.,]*[ -]?[a-z]+(?: oz)?)(?: each)?\)?$/i,
+  new RegExp(
+    `^(\\d[\\d.,]*) ?(\\p{L}+),? (?:${createWordPattern('of')} |[x×@] ?|\\()?${SIZE_SOURCE}(?: ${EACH_SOURCE})?\\)?$`,
+    'iu',
+  ),
 ] as const;
+const EACH_SUFFIX_PATTERN = new RegExp(` ?${EACH_SOURCE}\\.?$`, 'i');
 const TRAILING_MULTIPLIER_PATTERN = /^(\d[\d.,]* ?[a-z]+) [x×] ?(\d+)$/i;
 const AMBIGUOUS_PATTERN = /^[1-9]\d{0,2}[.,]\d{3}$/;
 const NUMBER_PATTERNS = {
@@ -28,7 +35,7 @@ const UNIT_PATTERN = /^\p{L}[\p{L}\p{M} .]*$/u;
 /** A remark in brackets, or Grocy's count of opened packs and its total of sub-products. */
 const REMARK_PATTERN = / ?\((?!e?s\)).*\)$| [\d.,]+ opened.*$/i;
 const CURRENCY_PATTERN =
-  /^(?:[A-Z]{0,2}\p{Sc}|[A-Z]{3}|R[Mp]|Rs\.?|R|kr\.?|zł|Kč|Ft) ?| ?(?:[A-Z]{0,2}\p{Sc}|[A-Z]{3}|R[Mp]?|Rs\.?|kr\.?|zł|Kč|Ft|[.,]-|each|ea\.?)$/gu;
+  /^(?:[A-Z]{0,2}\p{Sc}|[A-Z]{3}|R[Mp]|Rs\.?|R|kr\.?|zł|Kč|Ft) ?| ?(?:[A-Z]{0,2}\p{Sc}|[A-Z]{3}|R[Mp]?|Rs\.?|kr\.?|zł|Kč|Ft|[.,]-)$/gu;
 
 function normalizeNumberText(text: string): string {
   // Without the space, NFKC would turn `1½` into `11⁄2`.
@@ -178,7 +185,9 @@ export function parsePriceCell(
   sheetSeparator?: DecimalSeparator,
 ): CellResult<number> {
   if (cell.length > MAX_CELL_LENGTH) return { error: 'invalid-number' };
-  const text = normalizeNumberText(cell).replace(CURRENCY_PATTERN, '');
+  const text = normalizeNumberText(cell)
+    .replace(EACH_SUFFIX_PATTERN, '')
+    .replace(CURRENCY_PATTERN, '');
   const leading = parseLeadingNumber(text, sheetSeparator);
   if ('error' in leading) return leading;
   const { number, suffix } = leading.value;

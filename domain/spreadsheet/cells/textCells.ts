@@ -1,4 +1,6 @@
 import { parseTypedBarcode } from '../../items/barcode';
+import type { Category } from '../../items/categories';
+import { getVocabulary, type Language } from '../../language/vocabulary';
 import {
   MAX_BARCODE_LENGTH,
   MAX_CATEGORY_LENGTH,
@@ -20,7 +22,7 @@ import {
 import { isBlankCell } from './blankCells';
 import { findBuiltInCategory, toKeyword } from './labels';
 import { escapeText, getMarkedText, unescapeText } from './textMarker';
-import { parseUnitText } from './unitText';
+import { getUnitLabel, parseUnitText } from './unitText';
 
 export type LocationCell = {
   /** The user's own name for the location. */
@@ -115,18 +117,34 @@ export function parseLocationCell(cell: string): CellResult<LocationCell> {
   };
 }
 
-/** Marks `label` as exact when a spreadsheet would evaluate it or `parseCell` would change it. */
-export function formatLabel(
-  label: string,
+/** Writes `label` for `value`, or `value` as exact text when a spreadsheet would evaluate `label` or `parseCell` would not give `value`. */
+function formatLabel(
+  value: string,
   parseCell: (cell: string) => CellResult<string | undefined>,
+  label = value,
 ): OutputCell {
   const result = parseCell(label);
   const isStable =
     'value' in result &&
-    result.value === label &&
+    result.value === value &&
     escapeText(label) === label &&
     !isBlankCell(label);
-  return isStable ? label : { text: label, isExact: true };
+  return isStable ? label : { text: value, isExact: true };
+}
+
+export function formatUnit(unit: string, language: Language): OutputCell {
+  return formatLabel(unit, parseUnitCell, getUnitLabel(unit, language));
+}
+
+export function formatCategory(
+  category: string,
+  language: Language,
+): OutputCell {
+  const { categories } = getVocabulary(language);
+  const label = Object.hasOwn(categories, category)
+    ? categories[category as Category]
+    : category;
+  return formatLabel(category, parseCategoryCell, label);
 }
 
 export function formatLocation(name: string): OutputCell {

@@ -1,4 +1,5 @@
 import type { DecimalSeparator, OutputCell } from '../types';
+import { ALL_WORDS, createWordPattern } from '../words/spreadsheetWords';
 
 /**
  * A leading apostrophe marks a cell as text, so that a spreadsheet application
@@ -6,9 +7,15 @@ import type { DecimalSeparator, OutputCell } from '../types';
  */
 const TEXT_MARKER = "'";
 
+const MONTH_PREFIXES = ALL_WORDS.flatMap(({ monthNames }) =>
+  monthNames.map(name => name.slice(0, 3)),
+);
+
 /** A formula, digits and punctuation alone, a truth value or a date such as `Mar 1`, after any number of apostrophes. */
-const CONVERTIBLE_PATTERN =
-  /^'*([=+\-@\t\r]|\d[\d\s.,:/%e+-]*$|(true|false)$|(\d+[ -]?)?(jan|feb|mar|apr|may|jun|jul|aug|sep|oct|nov|dec)[a-z]*[ -]?\d+$)/i;
+const CONVERTIBLE_PATTERN = new RegExp(
+  `^'*([=+\\-@\\t\\r]|\\d[\\d\\s.,:/%e+-]*$|${createWordPattern('truthValue')}$|(\\d+[ -]?)?(${MONTH_PREFIXES.join('|')})[a-zé]*[ -]?\\d+$)`,
+  'i',
+);
 
 function addTextMarker(text: string): string {
   return TEXT_MARKER + text;

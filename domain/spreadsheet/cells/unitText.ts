@@ -1,6 +1,7 @@
 import { memoizeByValue } from '../../common/memoize';
-import { parseTypedUnit } from '../../units/typedUnit';
+import { getVocabulary, type Language } from '../../language/vocabulary';
 import { findKnownUnit, toUnitIdentifier } from '../../units/unitNames';
+import type { CountedUnit } from '../../units/units';
 import { CONTAINER_UNITS } from '../vocabulary';
 
 const getUnitKey = memoizeByValue(toUnitIdentifier);
@@ -9,8 +10,16 @@ const getUnitKey = memoizeByValue(toUnitIdentifier);
 export const parseUnitText = memoizeByValue((text: string): string => {
   const key = getUnitKey(text);
   if (CONTAINER_UNITS.includes(key)) return key;
-  return findKnownUnit(text) ?? parseTypedUnit(text);
+  return findKnownUnit(text) ?? text;
 });
+
+/** Returns the singular label of a built-in counted unit, and any other `unit` as it is. */
+export function getUnitLabel(unit: string, language: Language): string {
+  const { units } = getVocabulary(language);
+  if (!Object.hasOwn(units, unit)) return unit;
+  const labels = units[unit as CountedUnit];
+  return labels.one ?? labels.other;
+}
 
 /** True for two spellings of one unit, such as `Bunch` and `bunches`. */
 export function isSameUnit(left: string, right: string): boolean {

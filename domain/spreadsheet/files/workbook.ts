@@ -19,7 +19,6 @@ import {
 import { createReadResult } from './sourceSheets';
 import { unpackWorkbook } from './unpackWorkbook';
 
-const SHEET_NAME = 'Items';
 /** The built-in format that keeps a cell as text when the user edits it. */
 const TEXT_FORMAT = '@';
 const DATE_FORMAT = 'yyyy-mm-dd';
@@ -97,6 +96,7 @@ function toWorkbookCell(cell: OutputCell): Cell {
 
 /** Writes one sheet, with frozen headings and a filter on each column. */
 export async function writeWorkbook(
+  sheetName: string,
   headings: readonly string[],
   rows: readonly OutputCell[][],
 ): Promise<Uint8Array> {
@@ -112,7 +112,7 @@ export async function writeWorkbook(
   }));
   // `toBlob` would pass an ArrayBuffer to React Native's Blob, which refuses one.
   const buffer = await writeXlsxFile(data, {
-    sheet: SHEET_NAME,
+    sheet: sheetName,
     columns,
     stickyRowsCount: 1,
     stickyColumnsCount: 1,

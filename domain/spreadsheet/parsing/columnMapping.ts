@@ -20,7 +20,7 @@ import type { SpreadsheetField } from '../columns';
 import { isReference } from '../reference';
 import {
   AMOUNT_HEADING_KEYWORDS,
-  EACH_KEYWORDS,
+  NET_WEIGHT_KEYWORDS,
   COUNT_HEADING_KEYWORDS,
   LONG_TERM_KEYWORDS,
   TYPE_HEADING_KEYWORDS,
@@ -98,6 +98,14 @@ function refineMatch(
   ) {
     return { field: 'location', rank: LAST_RANK };
   }
+  // `Nombre` is a name in Spanish and a count in French.
+  if (
+    field === 'name' &&
+    COUNT_HEADING_KEYWORDS.has(keyword) &&
+    matchesMajority(values, isAmount)
+  ) {
+    return { field: 'quantity', rank: 0 };
+  }
   if (field === 'unit' && matchesMajority(values, isBareNumber)) {
     return { field: 'quantity', rank: LAST_RANK };
   }
@@ -168,7 +176,7 @@ function mapHeadings(headings: readonly string[], columnValues: string[][]) {
     } else if (
       hasCountedUnit &&
       isWeight &&
-      !findContainedKeyword(sizeHeading, EACH_KEYWORDS)
+      !findContainedKeyword(sizeHeading, NET_WEIGHT_KEYWORDS)
     ) {
       // Beside `6 buckets`, a weight may be that of one or of all.
       fields[sizeIndex] = null;

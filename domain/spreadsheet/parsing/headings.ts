@@ -8,13 +8,17 @@ import {
 import {
   CALORIE_BASIS_KEYWORDS,
   HELD_STOCK_KEYWORDS,
-  PERIOD_KEYWORDS,
+  MONTHS_BY_PERIOD,
   TOTAL_KEYWORDS,
 } from '../vocabulary';
+import { ALL_WORDS, createWordPattern } from '../words/spreadsheetWords';
 
 const FIELDS_BY_HEADING = createKeywordMap(
   SPREADSHEET_FIELDS.flatMap(field =>
-    getColumn(field).keywords.map(keywords => [field, keywords] as const),
+    [
+      ...getColumn(field).keywords,
+      ...ALL_WORDS.flatMap(({ headings }) => headings?.[field] ?? []),
+    ].map(keywords => [field, keywords] as const),
   ),
 );
 
@@ -23,6 +27,11 @@ const HEADING_RANKS = new Map(
 );
 
 const MAX_HEADING_LENGTH = 60;
+const IN_PREFIX_PATTERN = new RegExp(`^${createWordPattern('in')} `);
+const PER_PREFIX_PATTERN = new RegExp(`^${createWordPattern('per')} `);
+const UNIT_SUFFIX_PATTERN = new RegExp(
+  `^(.+?)(?: ${createWordPattern('in')})? (\\S+)$`,
+);
 
 export type HeadingMatch = {
   field: SpreadsheetField;
@@ -39,8 +48,8 @@ function findHeading(keyword: string, unit?: string): HeadingMatch | null {
 }
 
 function findHeadingUnit(text: string): string | undefined {
-  const keyword = normalizeKeyword(text).replace(/^in /, '');
-  if (PERIOD_KEYWORDS.has(keyword)) return keyword;
+  const keyword = normalizeKeyword(text).replace(IN_PREFIX_PATTERN, '');
+  if (MONTHS_BY_PERIOD.has(keyword)) return keyword;
   return findKnownUnit(text) ?? findKnownUnit(keyword);
 }
 
@@ -81,7 +90,7 @@ function matchCalorieHeading(keyword: string): HeadingMatch | null {
     word => FIELDS_BY_HEADING.get(word) !== 'calorieLabel',
   );
   if (otherWords.length === words.length) return null;
-  const basis = otherWords.join(' ').replace(/^per /, '');
+  const basis = otherWords.join(' ').replace(PER_PREFIX_PATTERN, '');
   const isTotal = CALORIE_BASIS_KEYWORDS.get(basis) === 'total';
   const isBasis =
     basis === '' ||
@@ -97,13 +106,13 @@ function matchCalorieHeading(keyword: string): HeadingMatch | null {
 export function matchHeading(heading: string): HeadingMatch | null {
   if (heading === '' || heading.length > MAX_HEADING_LENGTH) return null;
   const keyword = normalizeKeyword(heading.replace(/\p{Sc}/gu, ''));
+  const [, label, qualifier] = /^(.+?)[([](.*)[)\]]$/.exec(heading) ?? [];
   const match =
-    findHeading(keyword) ??
+    findHeading(keyword, qualifier && findHeadingUnit(qualifier)) ??
     matchQualifiedQuantity(keyword) ??
     matchCalorieHeading(keyword);
   if (match) return match;
 
-  const [, label, qualifier] = /^(.+?)[([](.*)[)\]]$/.exec(heading) ?? [];
   if (label && qualifier !== undefined) {
     const labelMatch = findHeading(
       normalizeKeyword(label),
@@ -114,11 +123,11 @@ export function matchHeading(heading: string): HeadingMatch | null {
   }
 
   const [, prefix = '', lastWord = keyword] =
-    /^(.+?)(?: in)? (\S+)$/.exec(keyword) ?? [];
+    UNIT_SUFFIX_PATTERN.exec(keyword) ?? [];
   const unit = findHeadingUnit(lastWord);
   if (!unit) return null;
   const isUnitHeading = /^((number|no|qty) )?(of)?$/.test(prefix);
-  return isUnitHeading && !PERIOD_KEYWORDS.has(unit)
+  return isUnitHeading && !MONTHS_BY_PERIOD.has(unit)
     ? { field: 'quantity', rank: HEADING_RANKS.size, unit }
     : findHeading(prefix, unit);
 }

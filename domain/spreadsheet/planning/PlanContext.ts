@@ -1,4 +1,5 @@
 import type { SpreadsheetRow } from '../types';
+import { DEFAULT_LANGUAGE } from '../words/spreadsheetWords';
 import { LocationIndex } from './LocationIndex';
 import { getMatchKey } from './matchKey';
 import { RowIssues } from './rowIssues';
@@ -15,6 +16,7 @@ export function createPlanContext(
   const locations = new LocationIndex(settings.locations ?? [], issues);
   return {
     settings,
+    language: settings.language ?? DEFAULT_LANGUAGE,
     issues,
     locations,
     unitCosts: new Map<string, number | undefined>(),

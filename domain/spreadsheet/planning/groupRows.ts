@@ -4,9 +4,9 @@ import { getBarcodes } from '../../items/packs';
 import { MAX_NAME_LENGTH } from '../../limits';
 import { indexItemsById } from '../../records';
 import type { RowOrigin, SpreadsheetRow } from '../types';
-import { PRESERVED_PREFIXES } from '../vocabulary';
+import { getWord, listWords } from '../words/spreadsheetWords';
 import { getMatchKey } from './matchKey';
-import type { RowIssues } from './rowIssues';
+import type { PlanContext } from './PlanContext';
 
 /** The rows that describe one item. `item` is undefined for a new one. */
 export type RowGroup = { name: string; item?: Item; rows: SpreadsheetRow[] };
@@ -52,7 +52,7 @@ function qualifyName(name: string, variety: string): string {
 export function groupRows(
   sheetRows: readonly SpreadsheetRow[],
   items: readonly Item[],
-  issues: RowIssues,
+  { issues, language }: PlanContext,
 ): RowGroup[] {
   const groups: RowGroup[] = [];
   const groupsById = new Map<string, RowGroup>();
@@ -120,12 +120,12 @@ export function groupRows(
       namesake?.keepsReserve === false &&
       namesake.unit !== 'can';
     const variety =
-      row.variety ?? (isCannedForm ? PRESERVED_PREFIXES.canned : undefined);
+      row.variety ?? (isCannedForm ? getWord('canned', language) : undefined);
     if (!variety) return name;
     const qualifiedName = qualifyName(name, variety);
-    const knownName = [qualifiedName, `${variety} ${name}`].find(candidate =>
-      groupsByName.has(getMatchKey(candidate)),
-    );
+    const knownName = (row.variety ? [variety] : listWords('canned'))
+      .flatMap(word => [qualifyName(name, word), `${word} ${name}`])
+      .find(candidate => groupsByName.has(getMatchKey(candidate)));
     const needsVariety =
       isCannedForm || namesWithVarieties.has(getMatchKey(name));
     return knownName ?? (needsVariety ? qualifiedName : name);

@@ -88,7 +88,7 @@ export function planItemChanges(
   const unitSize = rows.find(
     row => row.unit === unit && row.unitSize,
   )?.unitSize;
-  const merged = mergeRows(rows, { unit, unitSize }, issues);
+  const merged = mergeRows(rows, { unit, unitSize }, context);
   const firstRow = merged.rows[0]?.row;
   if (!firstRow) return undefined;
 

@@ -13,7 +13,7 @@ import {
 } from '../columns';
 import type { ItemDetails, SpreadsheetRow } from '../types';
 import { getSizedFactor, type SizedUnit } from '../unitSizes';
-import type { RowIssues } from './rowIssues';
+import type { PlanContext } from './PlanContext';
 
 /** A row with its stock in the item's unit. */
 export type ConvertedRow = {
@@ -104,7 +104,7 @@ function mergeDetails(
   merged: MergedRows,
   row: SpreadsheetRow,
   details: ItemDetails,
-  issues: RowIssues,
+  { issues, language }: PlanContext,
 ) {
   const hasOwnPack = isAnotherPack(details, merged.details);
   if (hasOwnPack) addOtherPack(merged, details);
@@ -116,7 +116,9 @@ function mergeDetails(
     if (firstValue === undefined) {
       Object.assign(merged.details, { [field]: value });
     } else if (!isSameDetail(field, value, firstValue)) {
-      const text = formatCellText(getDetailColumn(field).format(value));
+      const text = formatCellText(
+        getDetailColumn(field).format(value, language),
+      );
       issues.addNote(row, { code: 'conflicting-value', field, value: text });
     }
   }
@@ -126,8 +128,9 @@ function mergeDetails(
 export function mergeRows(
   rows: readonly SpreadsheetRow[],
   target: SizedUnit,
-  issues: RowIssues,
+  context: PlanContext,
 ): MergedRows {
+  const { issues } = context;
   const merged: MergedRows = { rows: [], details: {}, otherPacks: [] };
   const totals = { pantry: 0, reserve: 0, unassigned: 0 };
 
@@ -167,7 +170,7 @@ export function mergeRows(
     if (unitSize && !isMeasuredUnit(unit)) {
       details.packSize ??= roundDecimal(factor) || undefined;
     }
-    mergeDetails(merged, row, details, issues);
+    mergeDetails(merged, row, details, context);
   }
   return merged;
 }

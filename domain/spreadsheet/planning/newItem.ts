@@ -108,6 +108,7 @@ function findCatalogEntry(
   if (preservation === 'other') return undefined;
   return (
     findSuggestion(`${PRESERVED_PREFIXES[preservation]} ${name}`) ??
+    findSuggestion(`${PRESERVED_PREFIXES[preservation]} ${entry.name}`) ??
     (preservation === 'frozen'
       ? { ...entry, keepsReserve: true, shelfLifeMonths: null }
       : undefined)
@@ -134,7 +135,7 @@ export function planNewItem(
   if (!firstRow) return undefined;
   const match = findCatalogEntry(firstRow, rows, context.settings.today);
   const target = selectUnit(rows, match);
-  const merged = mergeRows(rows, target, context.issues);
+  const merged = mergeRows(rows, target, context);
   if (merged.rows.length === 0) return undefined;
 
   context.unitCosts.set(name, calculateUnitCost(merged.rows));

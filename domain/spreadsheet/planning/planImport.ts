@@ -38,7 +38,7 @@ export function planImport(
   const maxNewItemCount =
     MAX_ACTIVE_ITEM_COUNT - items.filter(item => !item.archived).length;
 
-  for (const group of groupRows(sheetRows, items, issues)) {
+  for (const group of groupRows(sheetRows, items, context)) {
     const { name, item } = group;
     const key = getOverrideKey(item ?? group);
     const override = settings.overrides?.get(key) ?? {};

@@ -2,6 +2,7 @@ import type { CalendarDate } from '../../common/dates';
 import type { StorageLocation } from '../../household/household';
 import type { ItemKind } from '../../items/categories';
 import type { Item, StorageMode } from '../../items/item';
+import type { Language } from '../../language/vocabulary';
 import type { StockArea } from '../../stock/batch';
 import type { ImportedItem, RowNote, UnreadableRow } from '../types';
 
@@ -21,6 +22,8 @@ export type ImportSettings = {
   today: CalendarDate;
   /** Whether a quantity replaces an existing item's stock (the default) or is added to it. An export ignores it. */
   mode?: 'replace' | 'add';
+  /** The language of any words that the plan adds to a name or a note. */
+  language?: Language;
   locations?: readonly StorageLocation[];
   /** By `getOverrideKey`. */
   overrides?: ReadonlyMap<string, ItemOverride>;

@@ -13,6 +13,7 @@ import {
 import { useAppSelector } from '../../../hooks/useAppSelector';
 import { useBusyAction } from '../../../hooks/useBusyAction';
 import { useServices } from '../../../hooks/useServices';
+import { getLocale } from '../../../i18n/locale';
 import type {
   ExportMethod,
   OutputFile,
@@ -56,9 +57,15 @@ export function useSpreadsheetExport() {
     });
 
   async function createContent(format: keyof typeof MIME_TYPES) {
-    if (format === 'xlsx') return exportWorkbook(items, locations);
+    const { language } = getLocale();
+    if (format === 'xlsx') return exportWorkbook(items, locations, language);
     const separator = locale.getDecimalSeparator() === ',' ? ',' : '.';
-    const { text, rowCount } = exportSpreadsheet(items, separator, locations);
+    const { text, rowCount } = exportSpreadsheet(
+      items,
+      separator,
+      locations,
+      language,
+    );
     return { bytes: utf8fromStringLoose(text), rowCount };
   }
 

@@ -22,6 +22,14 @@ Sugar;1.250 kg;reserve;soon;;
 Total;58;;;;
 `;
 
+const TWO_TABLE_SHEET = `Basement,,,,Chest freezer
+Item,Qty,Total cost,,Item,Qty
+Rice,10 kg,24,,Chicken,10 lb
+Tuna,12 cans,15,,,
+`;
+
+const LONG_SHEET = `Item,Qty\n${'Rice,1 kg\n'.repeat(19_000)}`;
+
 async function openImport({ press }) {
   await press('Settings');
   await press(/^Import spreadsheet/);
@@ -72,6 +80,36 @@ export const FLOWS = [
       );
       await waitForText('Import 4 items');
       await capture('sheets');
+    },
+  },
+  {
+    name: 'tables',
+    query: { scenario: 'empty' },
+    async run(driver) {
+      const { capture, pickFile, press, waitForText } = driver;
+      await openImport(driver);
+      await pickFile('Choose a file', 'Storage.csv', TWO_TABLE_SHEET);
+      await waitForText('Import 3 items');
+      await capture('tables');
+      await press('Import 3 items');
+      await capture('estimates');
+    },
+  },
+  {
+    name: 'progress',
+    query: { scenario: 'empty' },
+    async run(driver) {
+      const { capture, page, pickFile, waitForText } = driver;
+      await openImport(driver);
+      // Parsing pauses on zero-delay timers. Lengthening them holds the screen.
+      await page.evaluate(() => {
+        const { setTimeout } = globalThis;
+        globalThis.setTimeout = (callback, delay) =>
+          setTimeout(callback, delay || 300);
+      });
+      await pickFile('Choose a file', 'Storage.csv', LONG_SHEET);
+      await waitForText('Reading your sheet');
+      await capture('reading');
     },
   },
   {
