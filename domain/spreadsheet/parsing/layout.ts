@@ -56,7 +56,7 @@ export function findHeadingIndex(records: readonly SourceRecord[]): number {
   return isUnknownHeading ? firstIndex : -1;
 }
 
-function getColumnValues(
+export function getColumnValues(
   records: readonly SourceRecord[],
   columnIndex: number,
 ) {

@@ -4,6 +4,7 @@ import type { SourceRecord, SourceSheet } from '../types';
 import { STOCK_FIELDS } from '../columns';
 import { matchHeading } from './headings';
 import { findHeadingIndex } from './layout';
+import { unpivotStock } from './unpivotStock';
 
 function isNameHeading(cell: string): boolean {
   return matchHeading(cell)?.field === 'name';
@@ -104,14 +105,11 @@ function splitStackedTables(records: SourceRecord[]): SourceRecord[][] {
   );
 }
 
-/** Returns `sheet` alone when it holds one table. */
 export function splitTables(sheet: SourceSheet): SourceSheet[] {
   const tables = splitAdjacentTables(sheet.records).flatMap(splitStackedTables);
-  return tables.length === 1
-    ? [sheet]
-    : tables.map((records, index) => ({
-        ...sheet,
-        records,
-        tableNumber: index + 1,
-      }));
+  return tables.map((records, index) => ({
+    ...sheet,
+    records: unpivotStock(records),
+    tableNumber: tables.length > 1 ? index + 1 : undefined,
+  }));
 }
