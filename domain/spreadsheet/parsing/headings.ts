@@ -122,6 +122,11 @@ export function matchHeading(heading: string): HeadingMatch | null {
     return labelMatch?.field === 'calorieLabel' ? null : labelMatch;
   }
 
+  const wholeUnit = findKnownUnit(heading);
+  if (wholeUnit) {
+    return { field: 'quantity', rank: HEADING_RANKS.size, unit: wholeUnit };
+  }
+
   const [, prefix = '', lastWord = keyword] =
     UNIT_SUFFIX_PATTERN.exec(keyword) ?? [];
   const unit = findHeadingUnit(lastWord);
