@@ -187,3 +187,24 @@ test('a late close takes a full week from the food that was held by then', async
   await session.closeWeek();
   expect(session.getItem('Rice').reserveQty).toBeCloseTo(88.5, 1);
 });
+
+describe('a catch-up of three weeks', () => {
+  async function catchUp() {
+    const session = await startLiving(STOCKED_FAMILY);
+    const initialDays = countDays(session);
+    await session.advanceDays(21);
+    await session.actions.closeWeeks({ weekCount: 3, expectedCloseCount: 0 });
+    return { session, initialDays };
+  }
+
+  test('takes 21 days of food', async () => {
+    const { session, initialDays } = await catchUp();
+    expect(countDays(session)).toBe(initialDays - 21);
+  });
+
+  test('is undone in full', async () => {
+    const { session, initialDays } = await catchUp();
+    await session.actions.undoClose();
+    expect(countDays(session)).toBe(initialDays);
+  });
+});
