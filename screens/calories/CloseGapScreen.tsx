@@ -37,7 +37,7 @@ export function CloseGapScreen({ navigation }: ScreenProps<'CloseGap'>) {
     const unpricedLine = plan.lines.find(line => !hasPrice(line.item));
     if (unpricedLine) {
       toast.showError(
-        t`${{ name: unpricedLine.item.name }} needs a rough price`,
+        t`Add a rough price for ${{ name: unpricedLine.item.name }}`,
       );
       return;
     }

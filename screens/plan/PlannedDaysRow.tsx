@@ -16,8 +16,8 @@ export function PlannedDaysRow() {
   const duration = formatDays(plannedDays);
   const title =
     uncountedItems.length > 0
-      ? t`It would then feed you for at least ${duration}`
-      : t`It would then feed you for about ${duration}`;
+      ? t`Once complete, it would feed you for at least ${duration}`
+      : t`Once complete, it would feed you for about ${duration}`;
   const caption = t`Your goal is ${{ duration: formatDays(targetDays) }}`;
   return (
     <RowGroup>
