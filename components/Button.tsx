@@ -1,21 +1,23 @@
-import { clsx } from 'clsx';
 import type { LucideIcon } from 'lucide-react-native';
-import { ActivityIndicator } from 'react-native';
-import { useThemeColors } from '../theme/colors';
+import { ActivityIndicator, StyleSheet } from 'react-native';
+import { type ColorToken, useThemeColors } from '../theme/colors';
 import { Icon } from './Icon';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
+type Appearance = {
+  color: ColorToken;
+  background?: ColorToken;
+  border?: ColorToken;
+};
+
 const VARIANTS = {
-  primary: { className: 'bg-primary', color: 'onPrimary' },
-  secondary: {
-    className: 'border border-border bg-surface',
-    color: 'textPrimary',
-  },
-  text: { className: '', color: 'primary' },
-  danger: { className: 'bg-danger', color: 'onDanger' },
-  dangerText: { className: '', color: 'danger' },
-} as const;
+  primary: { color: 'onPrimary', background: 'primary' },
+  secondary: { color: 'textPrimary', background: 'surface', border: 'border' },
+  text: { color: 'primary' },
+  danger: { color: 'onDanger', background: 'danger' },
+  dangerText: { color: 'danger' },
+} satisfies Record<string, Appearance>;
 
 export type ButtonProps = {
   label: string;
@@ -29,6 +31,7 @@ export type ButtonProps = {
   disabled?: boolean;
   /** Replaces `label` for screen readers. */
   'aria-label'?: string;
+  /** Positions the button. Its own styles take precedence. */
   className?: string;
 };
 
@@ -44,25 +47,40 @@ export function Button({
   className,
 }: ButtonProps) {
   const colors = useThemeColors();
-  const { className: variantClassName, color } = VARIANTS[variant];
+  const { color, background, border }: Appearance = VARIANTS[variant];
   return (
     <Touchable
       aria-label={accessibleName}
       aria-busy={busy}
       disabled={disabled || busy}
       onPress={() => onPress()}
-      className={clsx(
-        'flex-row items-center justify-center gap-2 rounded-[26px] px-4 py-2',
-        variantClassName,
-        className,
-      )}
-      style={size === 'regular' && { minHeight: 52 }}
+      className={className}
+      style={[
+        styles.button,
+        size === 'regular' && styles.regular,
+        background && { backgroundColor: colors[background] },
+        border && { borderWidth: 1, borderColor: colors[border] },
+      ]}
     >
       {busy && <ActivityIndicator aria-hidden color={colors[color]} />}
       {!busy && icon && <Icon icon={icon} color={color} />}
-      <Text variant="button" color={color} className="shrink text-center">
+      <Text variant="button" color={color} style={styles.label}>
         {label}
       </Text>
     </Touchable>
   );
 }
+
+const styles = StyleSheet.create({
+  button: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: 8,
+    borderRadius: 26,
+    paddingHorizontal: 16,
+    paddingVertical: 8,
+  },
+  regular: { minHeight: 52 },
+  label: { flexShrink: 1, textAlign: 'center' },
+});

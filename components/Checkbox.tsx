@@ -1,17 +1,21 @@
-import { clsx } from 'clsx';
+/** @jsxImportSource react */
 import Check from 'lucide-react-native/icons/check';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
+import { useThemeColors } from '../theme/colors';
 import { Icon } from './Icon';
 import { Touchable } from './Touchable';
 
 /** The round mark alone. The control that contains it exposes the state. */
 export function CheckMark({ checked }: { checked: boolean }) {
+  const colors = useThemeColors();
   return (
     <View
-      className={clsx(
-        'h-[26px] w-[26px] items-center justify-center rounded-full',
-        checked ? 'bg-primary' : 'border-2 border-text-secondary',
-      )}
+      style={[
+        styles.mark,
+        checked
+          ? { backgroundColor: colors.primary }
+          : { borderWidth: 2, borderColor: colors.textSecondary },
+      ]}
     >
       {checked && (
         <Icon icon={Check} color="onPrimary" size={16} strokeWidth={2.5} />
@@ -42,9 +46,25 @@ export function Checkbox({
       aria-checked={checked}
       disabled={disabled}
       onPress={() => onChange(!checked)}
-      className="-ml-1.5 w-11 justify-center pl-1.5"
+      style={styles.target}
     >
       <CheckMark checked={checked} />
     </Touchable>
   );
 }
+
+const styles = StyleSheet.create({
+  mark: {
+    width: 26,
+    height: 26,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: 13,
+  },
+  target: {
+    width: 44,
+    justifyContent: 'center',
+    marginLeft: -6,
+    paddingLeft: 6,
+  },
+});

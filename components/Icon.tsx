@@ -1,3 +1,4 @@
+/** @jsxImportSource react */
 import type { LucideIcon } from 'lucide-react-native';
 import { memo } from 'react';
 import { View } from 'react-native';

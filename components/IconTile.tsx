@@ -1,6 +1,8 @@
+/** @jsxImportSource react */
 import type { LucideIcon } from 'lucide-react-native';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useThemeColors } from '../theme/colors';
+import { FIELD_RADIUS } from '../theme/layout';
 import { type Tone, TONE_COLORS } from '../theme/tones';
 import { Icon } from './Icon';
 
@@ -16,10 +18,20 @@ export function IconTile({ icon, tone, size = 44 }: IconTileProps) {
   const { foreground, background } = TONE_COLORS[tone];
   return (
     <View
-      className="items-center justify-center rounded-field"
-      style={{ width: size, height: size, backgroundColor: colors[background] }}
+      style={[
+        styles.tile,
+        { width: size, height: size, backgroundColor: colors[background] },
+      ]}
     >
       <Icon icon={icon} color={foreground} size={size / 2} />
     </View>
   );
 }
+
+const styles = StyleSheet.create({
+  tile: {
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: FIELD_RADIUS,
+  },
+});

@@ -1,3 +1,4 @@
+import { StyleSheet } from 'react-native';
 import { Text } from './Text';
 
 export function ListHeading({ title }: { title: string }) {
@@ -6,9 +7,13 @@ export function ListHeading({ title }: { title: string }) {
       role="heading"
       variant="overline"
       color="textSecondary"
-      className="pt-3.5"
+      style={styles.heading}
     >
       {title}
     </Text>
   );
 }
+
+const styles = StyleSheet.create({
+  heading: { paddingTop: 14 },
+});

@@ -1,8 +1,8 @@
-import { clsx } from 'clsx';
+/** @jsxImportSource react */
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactNode } from 'react';
-import { type AccessibilityProps, View } from 'react-native';
-import type { ColorToken } from '../theme/colors';
+import { type AccessibilityProps, StyleSheet, View } from 'react-native';
+import { type ColorToken, useThemeColors } from '../theme/colors';
 import { useIsLargeText } from '../theme/layout';
 import { Icon } from './Icon';
 import { Text } from './Text';
@@ -55,80 +55,86 @@ export function ListRow({
   divider = true,
   ...targetProps
 }: ListRowProps) {
+  const colors = useThemeColors();
   const isLargeText = useIsLargeText();
   const Target = targetProps.onPress ? Touchable : View;
-  const alignment = valueCaption ? 'items-end' : 'items-center';
   const isControlStacked = isLargeText && !!control;
+  const columnsStyle = valueCaption ? styles.bottomAligned : styles.centered;
 
-  return (
-    <View
-      className={clsx(
-        !isControlStacked && 'flex-row items-center gap-2',
-        divider && 'border-b border-border',
-      )}
+  const titleText = (
+    <Text
+      variant="bodyStrong"
+      color={struckThrough ? 'textSecondary' : titleColor}
+      style={[styles.title, struckThrough && styles.struckThrough]}
     >
-      <View
-        className={clsx('flex-row items-center', !isControlStacked && 'flex-1')}
-      >
-        {leadingControl}
-        <Target
-          className="min-h-11 flex-1 flex-row items-center gap-3 py-[11px]"
-          {...targetProps}
-        >
-          {leading}
-          <View className="flex-1 gap-1.5">
-            <View
-              className={
-                isLargeText ? 'items-start' : clsx('flex-row gap-3', alignment)
-              }
-            >
-              <View className={isLargeText ? 'w-full' : 'flex-1'}>
-                <View className="flex-row flex-wrap items-center gap-x-2 gap-y-0.5">
-                  <Text
-                    variant="bodyStrong"
-                    color={struckThrough ? 'textSecondary' : titleColor}
-                    className={clsx('shrink', struckThrough && 'line-through')}
-                  >
-                    {title}
-                  </Text>
-                  {badge}
-                </View>
-                <RowCaption text={caption} />
+      {title}
+    </Text>
+  );
+
+  const target = (
+    <Target style={styles.target} {...targetProps}>
+      {leading}
+      <View style={styles.body}>
+        <View style={isLargeText ? styles.stacked : columnsStyle}>
+          <View style={isLargeText ? styles.fullWidth : styles.flexible}>
+            {badge ? (
+              <View style={styles.titleLine}>
+                {titleText}
+                {badge}
               </View>
-              {!!(value || valueCaption) && (
-                <View className={clsx(!isLargeText && 'max-w-[42%] items-end')}>
-                  {!!value && (
-                    <Text
-                      variant="bodyStrong"
-                      color={valueColor}
-                      className={clsx(!isLargeText && 'text-right')}
-                    >
-                      {value}
-                    </Text>
-                  )}
-                  <RowCaption text={valueCaption} />
-                </View>
-              )}
-              {trailing}
-            </View>
-            {children}
+            ) : (
+              titleText
+            )}
+            {renderCaption(caption)}
           </View>
-          {indicator}
-          {chevron && (
-            <Icon icon={ChevronRight} color="textSecondary" size={18} />
+          {!!(value || valueCaption) && (
+            <View style={!isLargeText && styles.valueColumn}>
+              {!!value && (
+                <Text
+                  variant="bodyStrong"
+                  color={valueColor}
+                  style={!isLargeText && styles.value}
+                >
+                  {value}
+                </Text>
+              )}
+              {renderCaption(valueCaption)}
+            </View>
           )}
-        </Target>
-      </View>
-      {control && (
-        <View className={clsx(isControlStacked && 'items-end pb-2')}>
-          {control}
+          {trailing}
         </View>
-      )}
+        {children}
+      </View>
+      {indicator}
+      {chevron && <Icon icon={ChevronRight} color="textSecondary" size={18} />}
+    </Target>
+  );
+
+  const dividerStyle = divider && {
+    borderBottomWidth: 1,
+    borderColor: colors.border,
+  };
+  if (isControlStacked) {
+    return (
+      <View style={dividerStyle}>
+        <View style={styles.row}>
+          {leadingControl}
+          {target}
+        </View>
+        <View style={styles.stackedControl}>{control}</View>
+      </View>
+    );
+  }
+  return (
+    <View style={[styles.row, dividerStyle]}>
+      {leadingControl}
+      {target}
+      {control && <View style={styles.control}>{control}</View>}
     </View>
   );
 }
 
-function RowCaption({ text }: { text?: string }) {
+function renderCaption(text: string | undefined) {
   if (!text) return null;
   return (
     <Text variant="caption" color="textSecondary">
@@ -136,3 +142,34 @@ function RowCaption({ text }: { text?: string }) {
     </Text>
   );
 }
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center' },
+  target: {
+    flex: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 12,
+    minHeight: 44,
+    paddingVertical: 11,
+  },
+  body: { flex: 1, gap: 6 },
+  centered: { flexDirection: 'row', alignItems: 'center', gap: 12 },
+  bottomAligned: { flexDirection: 'row', alignItems: 'flex-end', gap: 12 },
+  stacked: { alignItems: 'flex-start' },
+  flexible: { flex: 1 },
+  fullWidth: { width: '100%' },
+  titleLine: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: 8,
+    rowGap: 2,
+  },
+  title: { flexShrink: 1 },
+  struckThrough: { textDecorationLine: 'line-through' },
+  valueColumn: { maxWidth: '42%', alignItems: 'flex-end' },
+  value: { textAlign: 'right' },
+  control: { marginLeft: 8 },
+  stackedControl: { alignItems: 'flex-end', paddingBottom: 8 },
+});

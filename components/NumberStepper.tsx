@@ -1,11 +1,14 @@
+/** @jsxImportSource react */
 import { t } from '@lingui/core/macro';
 import type { LucideIcon } from 'lucide-react-native';
 import Minus from 'lucide-react-native/icons/minus';
 import Plus from 'lucide-react-native/icons/plus';
 import { memo, useState } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { addDecimals, parseDecimal } from '../domain/common/decimal';
+import { useThemeColors } from '../theme/colors';
 import { useFontScale } from '../theme/layout';
+import { FONTS } from '../theme/typography';
 import { Icon } from './Icon';
 import { Text } from './Text';
 import { TextInput } from './TextInput';
@@ -41,11 +44,7 @@ type StepButtonProps = {
 
 function StepButton({ icon, label, ...touchableProps }: StepButtonProps) {
   return (
-    <Touchable
-      aria-label={label}
-      className="w-11 items-center justify-center"
-      {...touchableProps}
-    >
+    <Touchable aria-label={label} style={styles.button} {...touchableProps}>
       <Icon icon={icon} size={16} strokeWidth={2.4} />
     </Touchable>
   );
@@ -62,6 +61,7 @@ export const NumberStepper = memo(function NumberStepper({
   prefix,
   disabled = false,
 }: NumberStepperProps) {
+  const colors = useThemeColors();
   const fontScale = useFontScale();
   const [draftText, setDraftText] = useState<string | null>(null);
   const text = draftText ?? String(value);
@@ -90,8 +90,8 @@ export const NumberStepper = memo(function NumberStepper({
   }
 
   return (
-    <View className="flex-row items-center">
-      <View className="absolute inset-x-0 inset-y-[3px] rounded-full bg-surface-muted" />
+    <View style={styles.stepper}>
+      <View style={[styles.track, { backgroundColor: colors.surfaceMuted }]} />
       <StepButton
         icon={Minus}
         label={t`Decrease ${label}`}
@@ -107,8 +107,10 @@ export const NumberStepper = memo(function NumberStepper({
         readOnly={disabled}
         keyboardType={decimal ? 'decimal-pad' : 'number-pad'}
         selectTextOnFocus
-        className="relative min-h-11 font-sans-bold"
-        style={{ textAlign: prefix ? 'left' : 'center', width: inputWidth }}
+        style={[
+          styles.input,
+          { textAlign: prefix ? 'left' : 'center', width: inputWidth },
+        ]}
       />
       <StepButton
         icon={Plus}
@@ -118,4 +120,18 @@ export const NumberStepper = memo(function NumberStepper({
       />
     </View>
   );
+});
+
+const styles = StyleSheet.create({
+  stepper: { flexDirection: 'row', alignItems: 'center' },
+  track: {
+    position: 'absolute',
+    top: 3,
+    right: 0,
+    bottom: 3,
+    left: 0,
+    borderRadius: 9999,
+  },
+  button: { width: 44, alignItems: 'center', justifyContent: 'center' },
+  input: { position: 'relative', minHeight: 44, fontFamily: FONTS.bold },
 });

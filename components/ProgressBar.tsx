@@ -1,5 +1,5 @@
-import { clsx } from 'clsx';
-import { View, type ViewStyle } from 'react-native';
+import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
 import Animated from 'react-native-reanimated';
 import { type ColorToken, useThemeColors } from '../theme/colors';
 import { DURATION_MS, useTransitionStyle } from '../theme/motion';
@@ -19,9 +19,41 @@ type ProgressBarProps = {
   className?: string;
 };
 
-function AnimatedFill({ style }: { style: ViewStyle }) {
+type Width = `${number}%`;
+type FillProps = { width: Width; backgroundColor: string };
+
+/** Mounts at the first change of `width`, so a keyframe animation stands in for that transition. */
+function AnimatedFill({
+  initialWidth,
+  ...fillStyle
+}: FillProps & { initialWidth: Width }) {
   const transitionStyle = useTransitionStyle('width', DURATION_MS.progress);
-  return <Animated.View style={[style, transitionStyle]} />;
+  const entranceStyle = {
+    animationName: { from: { width: initialWidth } },
+    animationDuration: transitionStyle.transitionDuration,
+    animationTimingFunction: transitionStyle.transitionTimingFunction,
+  };
+  return (
+    <Animated.View
+      style={[styles.fill, fillStyle, transitionStyle, entranceStyle]}
+    />
+  );
+}
+
+function StaticFill(fillStyle: FillProps) {
+  return <View cssInterop={false} style={[styles.fill, fillStyle]} />;
+}
+
+/** An animated view costs several plain ones, and most bars never change. */
+function LazilyAnimatedFill(fillProps: FillProps) {
+  const [initialWidth] = useState(fillProps.width);
+  const [hasChanged, setHasChanged] = useState(false);
+  if (!hasChanged && fillProps.width !== initialWidth) setHasChanged(true);
+  return hasChanged ? (
+    <AnimatedFill {...fillProps} initialWidth={initialWidth} />
+  ) : (
+    <StaticFill {...fillProps} />
+  );
 }
 
 export function ProgressBar({
@@ -32,24 +64,24 @@ export function ProgressBar({
   className,
 }: ProgressBarProps) {
   const colors = useThemeColors();
-  const Fill = animationKey === undefined ? View : AnimatedFill;
+  const Fill = animationKey === undefined ? StaticFill : LazilyAnimatedFill;
   return (
     <View
-      className={clsx(
-        'h-1.5 overflow-hidden rounded-full bg-surface-muted',
-        className,
-      )}
+      cssInterop={className !== undefined}
+      className={className}
+      style={[styles.track, { backgroundColor: colors.surfaceMuted }]}
       {...(label ? getProgressAccessibilityProps(label, progress) : {})}
     >
       <Fill
         key={animationKey}
-        style={{
-          width: `${clampProgress(progress) * 100}%`,
-          height: '100%',
-          borderRadius: 3,
-          backgroundColor: colors[color],
-        }}
+        width={`${clampProgress(progress) * 100}%`}
+        backgroundColor={colors[color]}
       />
     </View>
   );
 }
+
+const styles = StyleSheet.create({
+  track: { height: 6, overflow: 'hidden', borderRadius: 3 },
+  fill: { height: '100%', borderRadius: 3 },
+});

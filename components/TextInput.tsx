@@ -1,6 +1,6 @@
-import { clsx } from 'clsx';
 import type { ComponentRef, Ref } from 'react';
 import {
+  StyleSheet,
   TextInput as NativeTextInput,
   type TextInputProps as NativeTextInputProps,
 } from 'react-native';
@@ -13,7 +13,7 @@ export type TextInputProps = NativeTextInputProps & {
 };
 
 /** A bare input in the app's typeface and colours. */
-export function TextInput({ className, ...inputProps }: TextInputProps) {
+export function TextInput({ style, ...inputProps }: TextInputProps) {
   const colors = useThemeColors();
   return (
     <NativeTextInput
@@ -22,8 +22,13 @@ export function TextInput({ className, ...inputProps }: TextInputProps) {
       maxFontSizeMultiplier={MAX_FONT_SCALE}
       placeholderTextColor={colors.textSecondary}
       cursorColor={colors.primary}
-      className={clsx('px-0 py-2 text-[15px] text-text-primary', className)}
+      cssInterop={inputProps.className !== undefined}
+      style={[styles.input, { color: colors.textPrimary }, style]}
       {...inputProps}
     />
   );
 }
+
+const styles = StyleSheet.create({
+  input: { paddingHorizontal: 0, paddingVertical: 8, fontSize: 15 },
+});

@@ -1,22 +1,52 @@
-import { clsx } from 'clsx';
-import { Pressable, type PressableProps } from 'react-native';
+import { cssInterop } from 'nativewind';
+import {
+  Pressable,
+  type PressableProps,
+  type StyleProp,
+  StyleSheet,
+  type ViewStyle,
+} from 'react-native';
 
-/** The base of every control: a button role, a 44 pt minimum height, and dimming while pressed or disabled. */
-export function Touchable({
+type TouchableProps = Omit<PressableProps, 'style'> & {
+  style?: StyleProp<ViewStyle>;
+};
+
+function DimmingPressable({
   role = 'button',
-  className,
+  style,
   ...pressableProps
-}: PressableProps) {
+}: TouchableProps) {
   const isDimmed = pressableProps.disabled && !pressableProps['aria-busy'];
   return (
     <Pressable
       role={role}
-      className={clsx(
-        'min-h-11 active:opacity-60',
-        isDimmed && 'opacity-40',
-        className,
-      )}
+      style={({ pressed }) => [
+        styles.target,
+        style,
+        isDimmed && styles.dimmed,
+        pressed && styles.pressed,
+      ]}
       {...pressableProps}
+      cssInterop={false}
     />
   );
 }
+
+// NativeWind cannot merge classes into the style function of a Pressable.
+cssInterop(DimmingPressable, { className: 'style' });
+
+/** The base of every control: a button role, a 44 pt minimum height, and dimming while pressed or disabled. */
+export function Touchable(touchableProps: TouchableProps) {
+  return (
+    <DimmingPressable
+      {...touchableProps}
+      cssInterop={touchableProps.className !== undefined}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  target: { minHeight: 44 },
+  dimmed: { opacity: 0.4 },
+  pressed: { opacity: 0.6 },
+});

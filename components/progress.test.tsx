@@ -1,4 +1,6 @@
 import { render, screen } from '@testing-library/react-native';
+import { StyleSheet } from 'react-native';
+import Animated from 'react-native-reanimated';
 import { ProgressBar } from './ProgressBar';
 import { ProgressRing } from './ProgressRing';
 
@@ -20,20 +22,27 @@ test.each([
   expect(getFillView()).toHaveStyle({ width: `${percent}%` });
 });
 
-test.each([
-  ['keeps', 'rice', true],
-  ['replaces', 'oats', false],
-])(
-  'the bar %s its fill when animationKey goes from rice to %s',
-  (_, key, isSameView) => {
-    render(<ProgressBar label="Coverage" progress={0.2} animationKey="rice" />);
-    const initialFill = getFillView();
-    screen.rerender(
-      <ProgressBar label="Coverage" progress={0.9} animationKey={key} />,
-    );
-    expect(getFillView() === initialFill).toBe(isSameView);
-  },
-);
+function changeProgress(animationKey) {
+  render(<ProgressBar label="Coverage" progress={0.2} animationKey="rice" />);
+  screen.rerender(
+    <ProgressBar label="Coverage" progress={0.9} animationKey={animationKey} />,
+  );
+}
+
+test('the bar animates from its previous value under the same animationKey', () => {
+  changeProgress('rice');
+  const { style } = screen.UNSAFE_getByType(Animated.View).props;
+  expect(StyleSheet.flatten(style)).toMatchObject({
+    width: '90%',
+    animationName: { from: { width: '20%' } },
+  });
+});
+
+test('the bar does not animate when animationKey changes', () => {
+  changeProgress('oats');
+  expect(screen.UNSAFE_queryByType(Animated.View)).toBeNull();
+  expect(getFillView()).toHaveStyle({ width: '90%' });
+});
 
 test('the ring exposes its figure', () => {
   render(<ProgressRing label="Reserve" progress={0.42} valueText="42%" />);

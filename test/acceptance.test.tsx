@@ -9,6 +9,7 @@ import {
   renderApp,
   renderFreshApp,
 } from './renderApp';
+import { swipeRow } from './swipeRow';
 
 const RICE = { pantryQty: 1, reserveQty: 13 };
 
@@ -54,7 +55,7 @@ function getEmergencyTotal() {
 }
 
 async function swipeRice() {
-  fireEvent(screen.getByRole('button', { name: /^Rice/ }), 'swipeableWillOpen');
+  swipeRow('Rice');
   await flushUpdates();
 }
 

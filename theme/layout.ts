@@ -1,8 +1,11 @@
+import { createContext, useContext } from 'react';
 import { useWindowDimensions } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 /** Equals the `gutter` spacing class. */
 export const GUTTER = 20;
+/** Equals the `rounded-field` class. */
+export const FIELD_RADIUS = 14;
 export const TAB_BAR_HEIGHT = 62;
 export const MAX_FONT_SCALE = 2;
 const LARGE_FONT_SCALE = 1.3;
@@ -10,9 +13,11 @@ const MIN_BOTTOM_INSET = 12;
 const MIN_REGULAR_WIDTH = 372;
 const MIN_REGULAR_HEIGHT = 760;
 
+export const FontScaleContext = createContext(1);
+
 /** Returns the system font scale, capped at `MAX_FONT_SCALE` as the app's text is. */
 export function useFontScale(): number {
-  return Math.min(useWindowDimensions().fontScale, MAX_FONT_SCALE);
+  return useContext(FontScaleContext);
 }
 
 /** Returns true when the font scale requires side-by-side content to stack. */

@@ -6,6 +6,7 @@ import {
   press,
   renderApp,
 } from '../../test/renderApp';
+import { startDrag, swipeRow } from '../../test/swipeRow';
 
 const RICE = { name: 'Rice', pantryQty: 1, reserveQty: 13 };
 const TUNA = { name: 'Tuna', category: 'Canned', unit: 'can', reserveQty: 2 };
@@ -86,14 +87,21 @@ test.each([
 ])('a swipe in the %s view starts a move as %s', async (view, direction) => {
   await openFood([RICE]);
   await press(view, 'radio');
-  fireEvent(getRow(/^Rice,/), 'swipeableWillOpen');
+  swipeRow('Rice');
   await flushUpdates();
   expect(screen.getByRole('radio', { name: direction })).toBeChecked();
 });
 
+test('a short swipe starts no move', async () => {
+  await openFood([RICE]);
+  swipeRow('Rice', -30);
+  await flushUpdates();
+  expect(screen.queryByLabelText('Quantity')).toBeNull();
+});
+
 test('the press that ends a drag does not open the item', async () => {
   await openFood([RICE]);
-  fireEvent(getRow(/^Rice,/), 'swipeableOpenStartDrag');
+  startDrag('Rice');
   fireEvent.press(getRow(/^Rice,/));
   await flushUpdates();
   expect(screen.queryByRole('button', { name: 'Edit' })).toBeNull();
