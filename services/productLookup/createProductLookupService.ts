@@ -15,13 +15,15 @@ export function createProductLookupService({
   baseUrl,
   userAgent,
 }: ProductLookupOptions): ProductLookupService {
-  const client = axios.create({
-    baseURL: baseUrl,
-    headers: { 'User-Agent': userAgent },
-    // Without product_type=all, soap and pet food answer 404.
-    params: { fields: PRODUCT_FIELDS.join(','), product_type: 'all' },
-    validateStatus: () => true,
-  });
+  // A function, so that axios and the response's schema load at the first lookup and not at launch.
+  const createClient = () =>
+    axios.create({
+      baseURL: baseUrl,
+      headers: { 'User-Agent': userAgent },
+      // Without product_type=all, soap and pet food answer 404.
+      params: { fields: PRODUCT_FIELDS.join(','), product_type: 'all' },
+      validateStatus: () => true,
+    });
 
   return {
     async lookUpProduct(barcode) {
@@ -30,7 +32,7 @@ export function createProductLookupService({
       const controller = new AbortController();
       const timeoutId = setTimeout(() => controller.abort(), LOOKUP_TIMEOUT_MS);
       try {
-        const response = await client.get<unknown>(
+        const response = await createClient().get<unknown>(
           `/api/v2/product/${encodeURIComponent(barcode)}.json`,
           { signal: controller.signal },
         );
