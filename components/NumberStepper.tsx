@@ -1,15 +1,11 @@
 /** @jsxImportSource react */
 import { t } from '@lingui/core/macro';
-import type { LucideIcon } from 'lucide-react-native';
-import Minus from 'lucide-react-native/icons/minus';
-import Plus from 'lucide-react-native/icons/plus';
 import { memo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { addDecimals, parseDecimal } from '../domain/common/decimal';
 import { useThemeColors } from '../theme/colors';
 import { useFontScale } from '../theme/layout';
 import { FONTS } from '../theme/typography';
-import { Icon } from './Icon';
 import { Text } from './Text';
 import { TextInput } from './TextInput';
 import { Touchable } from './Touchable';
@@ -36,16 +32,21 @@ type NumberStepperProps = {
 };
 
 type StepButtonProps = {
-  icon: LucideIcon;
+  sign: 'minus' | 'plus';
   label: string;
   disabled: boolean;
   onPress: () => void;
 };
 
-function StepButton({ icon, label, ...touchableProps }: StepButtonProps) {
+/** Draws its sign with views, because two SVG icons cost as much as the rest of a list row. */
+function StepButton({ sign, label, ...touchableProps }: StepButtonProps) {
+  const backgroundColor = useThemeColors().textPrimary;
   return (
     <Touchable aria-label={label} style={styles.button} {...touchableProps}>
-      <Icon icon={icon} size={16} strokeWidth={2.4} />
+      <View style={[styles.horizontalBar, { backgroundColor }]} />
+      {sign === 'plus' && (
+        <View style={[styles.verticalBar, { backgroundColor }]} />
+      )}
     </Touchable>
   );
 }
@@ -93,7 +94,7 @@ export const NumberStepper = memo(function NumberStepper({
     <View style={styles.stepper}>
       <View style={[styles.track, { backgroundColor: colors.surfaceMuted }]} />
       <StepButton
-        icon={Minus}
+        sign="minus"
         label={t`Decrease ${label}`}
         disabled={disabled || value <= min}
         onPress={() => applyStep(-step)}
@@ -113,7 +114,7 @@ export const NumberStepper = memo(function NumberStepper({
         ]}
       />
       <StepButton
-        icon={Plus}
+        sign="plus"
         label={t`Increase ${label}`}
         disabled={disabled || value >= max}
         onPress={() => applyStep(step)}
@@ -133,5 +134,17 @@ const styles = StyleSheet.create({
     borderRadius: 9999,
   },
   button: { width: 44, alignItems: 'center', justifyContent: 'center' },
+  horizontalBar: {
+    position: 'absolute',
+    width: 11,
+    height: 1.6,
+    borderRadius: 0.8,
+  },
+  verticalBar: {
+    position: 'absolute',
+    width: 1.6,
+    height: 11,
+    borderRadius: 0.8,
+  },
   input: { position: 'relative', minHeight: 44, fontFamily: FONTS.bold },
 });

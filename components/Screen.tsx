@@ -18,6 +18,8 @@ type ScreenProps = {
   footer?: ReactNode;
   /** False gives `children` the whole body without gutters, for a `ScreenList`. */
   scrollable?: boolean;
+  /** False skips the keyboard handling, which is a fifth of the time to open a simple screen. Inputs in a sheet do not count. */
+  hasInputs?: boolean;
   children: ReactNode;
 };
 
@@ -30,6 +32,7 @@ function ScreenLayout({
   header,
   footer,
   scrollable = true,
+  hasInputs = true,
   children,
   bottomInset,
   hasFooterDivider,
@@ -39,10 +42,26 @@ function ScreenLayout({
   const footerHeight = footer ? measuredFooterHeight : 0;
   const contentPadding = footer ? GUTTER : bottomInset + GUTTER;
   const screenInsets = useMemo(
-    () => ({ contentPadding, footerHeight }),
-    [contentPadding, footerHeight],
+    () => ({ contentPadding, footerHeight, hasInputs }),
+    [contentPadding, footerHeight, hasInputs],
   );
   useToastInset(bottomInset + footerHeight);
+
+  const footerView = footer && (
+    <View className="bg-background" style={{ paddingBottom: bottomInset }}>
+      <View
+        onLayout={event =>
+          setMeasuredFooterHeight(event.nativeEvent.layout.height)
+        }
+        className={clsx(
+          'gap-2 px-gutter pt-3',
+          hasFooterDivider && 'border-t border-border',
+        )}
+      >
+        {footer}
+      </View>
+    </View>
+  );
 
   return (
     <View
@@ -68,25 +87,12 @@ function ScreenLayout({
           <View className="flex-1">{children}</View>
         )}
       </ScreenInsetsContext>
-      {footer && (
+      {footerView && hasInputs ? (
         <KeyboardStickyView offset={{ opened: bottomInset - FOOTER_GAP }}>
-          <View
-            className="bg-background"
-            style={{ paddingBottom: bottomInset }}
-          >
-            <View
-              onLayout={event =>
-                setMeasuredFooterHeight(event.nativeEvent.layout.height)
-              }
-              className={clsx(
-                'gap-2 px-gutter pt-3',
-                hasFooterDivider && 'border-t border-border',
-              )}
-            >
-              {footer}
-            </View>
-          </View>
+          {footerView}
         </KeyboardStickyView>
+      ) : (
+        footerView
       )}
     </View>
   );

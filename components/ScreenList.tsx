@@ -8,6 +8,11 @@ import { GUTTER } from '../theme/layout';
 import { ScreenInsetsContext } from './ScreenInsetsContext';
 import { ScreenScrollView } from './ScreenScrollView';
 
+/** Half the default. With the default, a list opens with as many rows below the viewport as in it. */
+const DRAW_DISTANCE = 125;
+/** The default mounts the first rows two at a time, with a commit for each pair. */
+const OVERRIDE_PROPS = { initialDrawBatchSize: 10 };
+
 type ScreenListProps<Item> = FlashListProps<Item> & {
   /** Removes the gutters, for rows that swipe to the screen edge. */
   fullBleed?: boolean;
@@ -23,6 +28,8 @@ export function ScreenList<Item>({
   return (
     <FlashList
       renderScrollComponent={ScreenScrollView}
+      drawDistance={DRAW_DISTANCE}
+      overrideProps={OVERRIDE_PROPS}
       // Anchoring would scroll past the first rows after a sort or a cleared search.
       maintainVisibleContentPosition={{ disabled: true }}
       contentContainerStyle={{

@@ -1,5 +1,5 @@
 import { type Ref, useContext } from 'react';
-import type { ScrollViewProps } from 'react-native';
+import { ScrollView, type ScrollViewProps } from 'react-native';
 import {
   KeyboardAwareScrollView,
   type KeyboardAwareScrollViewRef,
@@ -15,15 +15,21 @@ type ScreenScrollViewProps = ScrollViewProps & {
 
 /** A scroll view that keeps the focused field above the keyboard and the pinned footer. */
 export function ScreenScrollView(scrollViewProps: ScreenScrollViewProps) {
-  const { footerHeight } = useContext(ScreenInsetsContext);
-  return (
+  const { footerHeight, hasInputs } = useContext(ScreenInsetsContext);
+  const sharedProps = {
+    // Touches in a sheet bubble through the scroll view that renders it.
+    keyboardShouldPersistTaps: 'handled',
+    // A hardware keyboard can then scroll a body that has no control.
+    tabIndex: 0,
+    ...scrollViewProps,
+  } as const;
+  return hasInputs ? (
     <KeyboardAwareScrollView
       bottomOffset={footerHeight + FOCUSED_FIELD_MARGIN}
-      keyboardShouldPersistTaps="handled"
       keyboardDismissMode="interactive"
-      // A hardware keyboard can then scroll a body that has no control.
-      tabIndex={0}
-      {...scrollViewProps}
+      {...sharedProps}
     />
+  ) : (
+    <ScrollView {...sharedProps} />
   );
 }
