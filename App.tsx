@@ -16,6 +16,7 @@ import { PhaseNavigator } from './navigation/PhaseNavigator';
 import { CrashScreen } from './screens/recovery/CrashScreen';
 import type { Services } from './services/Services';
 import { createAppStore } from './store/createAppStore';
+import { ThemeProvider } from './theme/ThemeProvider';
 
 /** The splash screen stays up until storage has been read. */
 function AppContent() {
@@ -36,20 +37,22 @@ export function App({ services }: { services: Services }) {
   return (
     <GestureHandlerRootView style={styles.root}>
       <StatusBar barStyle={isDark ? 'light-content' : 'dark-content'} />
-      <SafeAreaProvider>
-        <KeyboardProvider>
-          <AppContext value={environment}>
-            {/* Text subscribes to no context, so a new locale remounts it. */}
-            <ToastProvider key={`${language} ${numberTag}`}>
-              <DialogProvider>
-                <ErrorBoundary FallbackComponent={CrashScreen}>
-                  <AppContent />
-                </ErrorBoundary>
-              </DialogProvider>
-            </ToastProvider>
-          </AppContext>
-        </KeyboardProvider>
-      </SafeAreaProvider>
+      <ThemeProvider>
+        <SafeAreaProvider>
+          <KeyboardProvider>
+            <AppContext value={environment}>
+              {/* Text subscribes to no context, so a new locale remounts it. */}
+              <ToastProvider key={`${language} ${numberTag}`}>
+                <DialogProvider>
+                  <ErrorBoundary FallbackComponent={CrashScreen}>
+                    <AppContent />
+                  </ErrorBoundary>
+                </DialogProvider>
+              </ToastProvider>
+            </AppContext>
+          </KeyboardProvider>
+        </SafeAreaProvider>
+      </ThemeProvider>
     </GestureHandlerRootView>
   );
 }

@@ -1,6 +1,6 @@
 import { t } from '@lingui/core/macro';
 import { type PropsWithChildren, useState } from 'react';
-import { useWatch } from 'react-hook-form';
+import { useFormState, useWatch } from 'react-hook-form';
 import { Button } from '../../components/Button';
 import { StackScreen } from '../../components/Screen';
 import { StackHeader } from '../../components/StackHeader';
@@ -44,7 +44,8 @@ export function ItemEditor({
   children,
 }: PropsWithChildren<ItemEditorProps>) {
   const navigation = useAppNavigation();
-  const leaveScreen = useDiscardGuard(form.formState.isDirty);
+  const { isDirty, defaultValues } = useFormState({ control: form.control });
+  const leaveScreen = useDiscardGuard(isDirty);
   const checkUniqueness = useDuplicateCheck({
     form,
     controller,
@@ -64,7 +65,7 @@ export function ItemEditor({
   } | null>(null);
   const unit = useWatch({ control: form.control, name: 'unit' });
   const formProps = { form, controller };
-  const isScanned = !storedItem && !!form.formState.defaultValues?.barcode;
+  const isScanned = !storedItem && !!defaultValues?.barcode;
 
   function changeUnit(nextUnit: string) {
     if (nextUnit === form.getValues('unit')) return;

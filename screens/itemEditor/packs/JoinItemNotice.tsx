@@ -1,7 +1,7 @@
 import { t } from '@lingui/core/macro';
 import Layers from 'lucide-react-native/icons/layers';
 import { useMemo, useState } from 'react';
-import { useWatch } from 'react-hook-form';
+import { useFormState, useWatch } from 'react-hook-form';
 import { Notice } from '../../../components/Notice';
 import { parseDecimal } from '../../../domain/common/decimal';
 import { parseTypedBarcode } from '../../../domain/items/barcode';
@@ -30,12 +30,13 @@ export function JoinItemNotice({
     control: form.control,
     name: ['name', 'barcode', 'packPrice'],
   });
+  const { defaultValues } = useFormState({ control: form.control });
   const likelyItem = useMemo(
     () => findItemForProduct(items, name),
     [items, name],
   );
   const barcode =
-    barcodeText === form.formState.defaultValues?.barcode
+    barcodeText === defaultValues?.barcode
       ? barcodeText
       : parseTypedBarcode(barcodeText);
   if (!barcode || items.length === 0 || findItemByBarcode(items, barcode)) {

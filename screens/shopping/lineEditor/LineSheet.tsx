@@ -1,6 +1,6 @@
 import { t } from '@lingui/core/macro';
 import { zodResolver } from '@hookform/resolvers/zod';
-import { useForm } from 'react-hook-form';
+import { useForm, useFormState } from 'react-hook-form';
 import { Button } from '../../../components/Button';
 import { ListRow } from '../../../components/ListRow';
 import { RowGroup } from '../../../components/RowGroup';
@@ -49,7 +49,7 @@ export function LineSheet({ item, lines, onClose }: LineSheetProps) {
       packPrice: hasPrice(line) ? formatPrice(line.packPrice) : '',
     },
   });
-  const { isDirty } = form.formState;
+  const { isDirty } = useFormState({ control: form.control });
 
   const [savePack, isSaving] = useBusyAction(() =>
     form.handleSubmit(async pack => {
