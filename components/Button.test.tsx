@@ -16,11 +16,11 @@ test.each(['busy', 'disabled'])('ignores presses while %s', async state => {
   expect(onPress).not.toHaveBeenCalled();
 });
 
-test('resolves its classes to native styles', () => {
+test('is a 52 pt pill in the primary colour', () => {
   render(<Button label="Save" onPress={jest.fn()} />);
   expect(screen.getByRole('button')).toHaveStyle({
     minHeight: 52,
-    backgroundColor: 'rgba(47, 97, 68, 1)',
+    backgroundColor: '#2F6144',
   });
   expect(screen.getByText('Save')).toHaveStyle({
     fontFamily: 'PlusJakartaSans-Bold',

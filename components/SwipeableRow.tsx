@@ -12,6 +12,9 @@ const FLICK_SECONDS = 0.05;
 type SwipeableRowProps = PropsWithChildren<{
   /** What a swipe to the left reveals. It mounts only during one. */
   action: ReactNode;
+  isDragging: boolean;
+  /** Receives false once the row has closed. */
+  onChangeDragging: (isDragging: boolean) => void;
   onSwipe: () => void;
   /** The style of the content, whose background must hide `action`. */
   style: ViewStyle;
@@ -24,19 +27,20 @@ type SwipeableRowProps = PropsWithChildren<{
  */
 export function SwipeableRow({
   action,
+  isDragging,
+  onChangeDragging,
   onSwipe,
   style,
   testID,
   children,
 }: SwipeableRowProps) {
   const [translateX] = useState(() => new Animated.Value(0));
-  const [isDragging, setIsDragging] = useState(false);
 
   const panGesture = usePanGesture({
     testID,
     disableReanimated: true,
     activeOffsetX: -ACTIVATION_DISTANCE,
-    onActivate: () => setIsDragging(true),
+    onActivate: () => onChangeDragging(true),
     onUpdate: ({ translationX }) =>
       translateX.setValue(Math.max(-ACTION_WIDTH, Math.min(0, translationX))),
     onDeactivate: ({ translationX, velocityX, canceled }) => {
@@ -46,7 +50,7 @@ export function SwipeableRow({
         toValue: 0,
         duration: DURATION_MS.control,
         useNativeDriver: false,
-      }).start(({ finished }) => finished && setIsDragging(false));
+      }).start(({ finished }) => finished && onChangeDragging(false));
     },
   });
 
@@ -58,13 +62,7 @@ export function SwipeableRow({
             {action}
           </View>
         )}
-        <Animated.View
-          style={[
-            style,
-            { transform: [{ translateX }] },
-            isDragging && styles.dragged,
-          ]}
-        >
+        <Animated.View style={[style, { transform: [{ translateX }] }]}>
           {children}
         </Animated.View>
       </View>
@@ -80,6 +78,4 @@ const styles = StyleSheet.create({
     bottom: 0,
     width: ACTION_WIDTH,
   },
-  // A mouse drag also ends in a click, which must not press the row.
-  dragged: { pointerEvents: 'none' },
 });

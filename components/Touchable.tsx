@@ -7,7 +7,7 @@ import {
   type ViewStyle,
 } from 'react-native';
 
-type TouchableProps = Omit<PressableProps, 'style'> & {
+export type TouchableProps = Omit<PressableProps, 'style'> & {
   style?: StyleProp<ViewStyle>;
 };
 

@@ -6,6 +6,7 @@ import {
   screen,
   userEvent,
 } from '@testing-library/react-native';
+import { StyleSheet } from 'react-native';
 import { Text } from '../components/Text';
 import { TabBar } from './TabBar';
 
@@ -35,11 +36,13 @@ test('pressing a tab selects it and shows its screen', async () => {
   expect(screen.getByText('Food screen')).toBeOnTheScreen();
 });
 
+const getTabStyle = name => StyleSheet.flatten(getTab(name).props.style);
+
 test('the selected tab has its own background until the indicator is measured', () => {
   renderTabs();
-  expect(getTab('Dashboard').props.style).toHaveProperty('backgroundColor');
+  expect(getTabStyle('Dashboard')).toHaveProperty('backgroundColor');
   fireEvent(getTab('Dashboard'), 'layout', {
     nativeEvent: { layout: { x: 0, y: 0, width: 80, height: 52 } },
   });
-  expect(getTab('Dashboard').props.style).not.toHaveProperty('backgroundColor');
+  expect(getTabStyle('Dashboard')).not.toHaveProperty('backgroundColor');
 });

@@ -1,5 +1,6 @@
 import { t } from '@lingui/core/macro';
 import ArrowLeftRight from 'lucide-react-native/icons/arrow-left-right';
+import { useState } from 'react';
 import { View } from 'react-native';
 import { Icon } from '../../components/Icon';
 import { ListRow, type ListRowProps } from '../../components/ListRow';
@@ -28,22 +29,32 @@ function MoveAction() {
   );
 }
 
-type MovableRowProps = ListRowProps & { onMove: () => void };
+type MovableRowProps = ListRowProps & {
+  onPress: () => void;
+  onMove: () => void;
+};
 
 /** Calls `onMove` for a swipe to the left or the screen-reader action. */
-export function MovableRow({ onMove, ...rowProps }: MovableRowProps) {
+export function MovableRow({ onPress, onMove, ...rowProps }: MovableRowProps) {
   const { background } = useThemeColors();
+  const [isDragging, setIsDragging] = useState(false);
   return (
     <SwipeableRow
       testID={`swipe-${rowProps.title}`}
       action={<MoveAction />}
+      isDragging={isDragging}
+      onChangeDragging={setIsDragging}
       onSwipe={onMove}
       style={{ paddingHorizontal: GUTTER, backgroundColor: background }}
     >
       <ListRow
         {...rowProps}
-        accessibilityActions={ACCESSIBILITY_ACTIONS}
+        accessibilityActions={getAccessibilityActions()}
         onAccessibilityAction={onMove}
+        onPress={() => {
+          // A mouse drag also ends in a click.
+          if (!isDragging) onPress();
+        }}
       />
     </SwipeableRow>
   );

@@ -1,14 +1,14 @@
 import { t } from '@lingui/core/macro';
 import type { PropsWithChildren } from 'react';
-import { type PressableProps, View } from 'react-native';
+import { View } from 'react-native';
 import { Text } from '../../components/Text';
-import { Touchable } from '../../components/Touchable';
+import { Touchable, type TouchableProps } from '../../components/Touchable';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 
 export function PaywallLink({
   label,
   ...pressableProps
-}: PressableProps & { label: string }) {
+}: TouchableProps & { label: string }) {
   return (
     <Touchable className="justify-center px-3.5" {...pressableProps}>
       <Text variant="label" color="textSecondary">
