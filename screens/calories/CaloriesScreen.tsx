@@ -100,6 +100,7 @@ export function CaloriesScreen({ navigation }: ScreenProps<'Calories'>) {
 
   return (
     <StackScreen
+      hasInputs={false}
       header={<StackHeader title={t`Calories`} onBack={navigation.goBack} />}
       scrollable={false}
       footer={

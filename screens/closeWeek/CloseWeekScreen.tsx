@@ -82,7 +82,7 @@ export function CloseWeekScreen(props: ScreenProps<'CloseWeek'>) {
   const isOverdue = period.methods.length > 1 || weekCount > 1;
   if (!isOverdue && !hasWeeklyRoutine(records)) {
     return (
-      <StackScreen header={header}>
+      <StackScreen hasInputs={false} header={header}>
         <View className="grow justify-center">
           <EmptyView
             title={t`Nothing to close yet`}
@@ -100,6 +100,7 @@ export function CloseWeekScreen(props: ScreenProps<'CloseWeek'>) {
 
   return (
     <StackScreen
+      hasInputs={false}
       scrollable={false}
       header={header}
       footer={

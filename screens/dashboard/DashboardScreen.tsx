@@ -115,6 +115,7 @@ export function DashboardScreen() {
 
   return (
     <TabScreen
+      hasInputs={false}
       header={
         <TabHeader
           title={t`Your reserve`}

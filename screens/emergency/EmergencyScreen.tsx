@@ -44,6 +44,7 @@ export function EmergencyScreen() {
 
   return (
     <TabScreen
+      hasInputs={false}
       scrollable={false}
       header={
         <TabHeader

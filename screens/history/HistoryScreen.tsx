@@ -69,6 +69,7 @@ export function HistoryScreen({ navigation }: ScreenProps<'History'>) {
 
   return (
     <StackScreen
+      hasInputs={false}
       header={<StackHeader title={t`History`} onBack={navigation.goBack} />}
       scrollable={false}
     >

@@ -76,6 +76,7 @@ export function HistoryWeekScreen({
 
   return (
     <StackScreen
+      hasInputs={false}
       header={<StackHeader title={title} onBack={navigation.goBack} />}
       scrollable={!week}
     >

@@ -29,6 +29,7 @@ export function ItemDetailScreen({
   if (!item || item.archived) {
     return (
       <StackScreen
+        hasInputs={false}
         header={<StackHeader title={item?.name} onBack={navigation.goBack} />}
       >
         <EmptyView
@@ -46,6 +47,7 @@ export function ItemDetailScreen({
 
   return (
     <StackScreen
+      hasInputs={false}
       header={
         <StackHeader
           title={item.name}

@@ -57,6 +57,7 @@ function ReviewContent({ navigation, route }: ReceiptReviewScreenProps) {
 
   return (
     <StackScreen
+      hasInputs={false}
       scrollable={false}
       header={
         <StackHeader title={t`Check your receipt`} onBack={navigation.goBack} />
@@ -107,6 +108,7 @@ export function ReceiptMatchesScreen(props: ReceiptReviewScreenProps) {
   if (hasCommitted) return <ReviewContent {...props} />;
   return (
     <StackScreen
+      hasInputs={false}
       header={
         <StackHeader
           title={t`Check your receipt`}

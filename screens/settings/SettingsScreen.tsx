@@ -22,6 +22,7 @@ export function SettingsScreen({ navigation }: ScreenProps<'Settings'>) {
 
   return (
     <StackScreen
+      hasInputs={false}
       header={<StackHeader title={t`Settings`} onBack={navigation.goBack} />}
     >
       <HouseholdGroup />

@@ -93,6 +93,7 @@ export function ConfirmedListView({ list }: { list: ShoppingList }) {
 
   return (
     <TabScreen
+      hasInputs={false}
       scrollable={false}
       header={<ShoppingHeader />}
       footer={

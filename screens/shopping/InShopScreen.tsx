@@ -105,6 +105,7 @@ export function InShopScreen({ navigation }: ScreenProps<'InShop'>) {
 
   return (
     <StackScreen
+      hasInputs={false}
       scrollable={false}
       header={
         <StackHeader

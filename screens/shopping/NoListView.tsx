@@ -44,6 +44,7 @@ export function NoListView() {
 
   return (
     <TabScreen
+      hasInputs={false}
       header={<ShoppingHeader />}
       footer={
         <ScanReceiptRow prepareList={generateList}>

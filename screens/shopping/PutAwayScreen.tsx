@@ -75,6 +75,7 @@ export function PutAwayScreen({ navigation }: ScreenProps<'PutAway'>) {
 
   return (
     <StackScreen
+      hasInputs={false}
       scrollable={false}
       header={<StackHeader title={t`Put away`} onBack={navigation.goBack} />}
       footer={

@@ -123,6 +123,7 @@ export function UseSoonScreen({ navigation }: ScreenProps<'UseSoon'>) {
 
   return (
     <StackScreen
+      hasInputs={false}
       header={<StackHeader title={t`Use soon`} onBack={navigation.goBack} />}
       scrollable={false}
     >
