@@ -15,7 +15,7 @@ test('regular packs go to the pantry and extra packs to the reserve', async () =
   });
 });
 
-test('unticked lines add nothing', async () => {
+test('unchecked lines add nothing', async () => {
   const session = await createSession({ items: [{}] });
   await session.actions.generateList();
   await session.actions.confirmList(session.records.openList.id);
@@ -108,7 +108,7 @@ describe('the week of a shop', () => {
 });
 
 describe('undoing', () => {
-  test('reopens the list with its ticks', async () => {
+  test('reopens the list with its checked lines', async () => {
     const session = await buyRegularList();
     await session.actions.undoConfirm();
     expect(session.records.openList).toMatchObject({

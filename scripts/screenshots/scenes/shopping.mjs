@@ -29,7 +29,7 @@ export const FLOWS = [
       await capture('add-line-no-results');
       await press('Done');
       await press('Confirm purchases');
-      await capture('unticked');
+      await capture('unchecked');
       await press('Tick all and confirm');
       await capture('put-away');
       await scroll(LIST_END);
