@@ -71,6 +71,12 @@ test('an old list asks for its date, then catches up and is put away', async () 
   expect(await readStock(app)).toEqual([1, 13]);
 });
 
+test('a long period is shown with its years', async () => {
+  await renderAfterThreeWeeks(session => session.advanceDays(343));
+  await press('Close week');
+  expectText('January 11, 2027 – January 9, 2028');
+});
+
 test('a long gap after setup can be put down to a wrong date', async () => {
   const app = await renderAfterThreeWeeks(session => session.advanceDays(343));
   await press('Close week');

@@ -8,7 +8,7 @@ import { Button } from '../../components/Button';
 import { Notice } from '../../components/Notice';
 import { StatCard, StatRow } from '../../components/StatCard';
 import { Text } from '../../components/Text';
-import { formatDateRange } from '../../i18n/dates';
+import { formatDateRange, formatFullDate } from '../../i18n/dates';
 import { formatNumber, formatPercent } from '../../i18n/numbers';
 import { useIsCompactLayout } from '../../theme/layout';
 import { CONSUMPTION_COLUMNS } from './ConsumptionTable';
@@ -58,6 +58,15 @@ function ItemCounts({ draft: { itemCounts } }: DraftProps) {
   );
 }
 
+/** From this length on, dates without their years are ambiguous. */
+const LONG_PERIOD_WEEK_COUNT = 26;
+
+function formatPeriod({ start, end, weekCount }: CloseDraft['period']) {
+  return weekCount < LONG_PERIOD_WEEK_COUNT
+    ? formatDateRange(start, end)
+    : `${formatFullDate(start)} – ${formatFullDate(end)}`;
+}
+
 function getHeadline({ period, request }: CloseDraft): string {
   const { weekCount, missedWeekCount } = period;
   if (missedWeekCount === 0 && request.method === 'stock') {
@@ -99,7 +108,7 @@ export function CloseWeekHeader({
       )}
       <View>
         <Text variant="caption" color="textSecondary">
-          {formatDateRange(period.start, period.end)}
+          {formatPeriod(period)}
         </Text>
         <Text variant="headline">{getHeadline(draft)}</Text>
         {isCatchUp && period.missedWeekCount < period.weekCount && (
