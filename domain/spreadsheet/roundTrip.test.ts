@@ -1,4 +1,5 @@
 import fc from 'fast-check';
+import { parseBackup } from '../../store/format/backupFile';
 import {
   householdArbitrary,
   itemsArbitrary,
@@ -6,7 +7,7 @@ import {
   runSteps,
   stepsArbitrary,
 } from '../../test/arbitraries';
-import { createSession, TODAY } from '../../test/factories';
+import { createSession, exportBackupText, TODAY } from '../../test/factories';
 import {
   exportRows,
   importCsv,
@@ -260,6 +261,18 @@ describe('an edited count after a change in the app', () => {
       items: [{ reserveQty: 7 }],
       household: { locations: [] },
     });
+  });
+
+  test('finds its item in a backup that another phone restored', async () => {
+    const { session, id, location, rows } = await exportRice();
+    const otherSession = await createSession();
+    await otherSession.actions.importBackup(
+      await parseBackup(await exportBackupText(session)),
+    );
+    await importRows(otherSession, rows);
+    expect(otherSession.records.items).toMatchObject([
+      { id, reserveBatches: [{ quantity: 7, locationId: location.id }] },
+    ]);
   });
 
   test('adds the item with its location in another household', async () => {

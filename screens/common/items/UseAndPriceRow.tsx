@@ -6,6 +6,7 @@ import { ItemIcon } from '../../../components/ItemIcon';
 import { Text } from '../../../components/Text';
 import { TextField } from '../../../components/TextField';
 import {
+  formatMoneyInput,
   formatWithUnit,
   getCurrencySymbol,
   inflectUnit,
@@ -37,7 +38,13 @@ function UnmemoizedRow<Amount extends string>({
   control,
 }: UseAndPriceRowProps<Amount>) {
   const amount = useGridCell(control, item, amountColumn, edits);
-  const price = useGridCell(control, item, priceColumn, edits);
+  const price = useGridCell(
+    control,
+    item,
+    priceColumn,
+    edits,
+    formatMoneyInput,
+  );
   const amountEdit = edits?.[amountColumn.name];
   const amountLabel = item.isLongTerm ? t`Goal` : t`Weekly use`;
   const priceLabel = t`Price for ${{ quantity: formatWithUnit(item.packSize, item.unit) }}`;

@@ -3,7 +3,8 @@ import type {
   TextInputHandle,
   TextInputProps,
 } from '../../../components/TextInput';
-import { useDecimalInputFormat } from '../../../hooks/useDecimalInputFormat';
+import { useServices } from '../../../hooks/useServices';
+import { formatDecimalInput } from '../../../i18n/numbers';
 import type { GridColumn, GridControl, RecordEdits } from './types';
 
 /** Binds one input to a cell of `useNumberGrid`. An initial value of 0 shows as a blank field. */
@@ -12,8 +13,9 @@ export function useGridCell<Name extends string>(
   record: { id: string } & Record<Name, number>,
   column: GridColumn<Name>,
   edits: RecordEdits<Name> | undefined,
+  formatInput = formatDecimalInput,
 ) {
-  const formatInput = useDecimalInputFormat();
+  const { locale } = useServices();
   const ref = useRef<TextInputHandle>(null);
   const { id } = record;
   const { registerInput } = control;
@@ -25,7 +27,11 @@ export function useGridCell<Name extends string>(
   const initialValue: number = record[column.name];
   const inputProps = {
     ref,
-    value: edit?.text ?? (initialValue > 0 ? formatInput(initialValue) : ''),
+    value:
+      edit?.text ??
+      (initialValue > 0
+        ? formatInput(initialValue, locale.getDecimalSeparator())
+        : ''),
     onChangeText: text => control.setText({ id, column }, text),
     onSubmitEditing: () => control.focusNextCell({ id, column }),
     keyboardType: 'decimal-pad',
