@@ -59,6 +59,9 @@ export function formatPack(pack: Pack): string {
 /** "4 × 2 L", "2 × 12 pieces", "3 loaves". One pack reads as in `formatPack`. */
 export function formatBoughtPacks(line: ShoppingLine): string {
   const { boughtPacks, packSize, unit } = line;
+  if (line.hasMixedSizes) {
+    return t`${{ quantity: formatWithUnit(packSize, unit) }} in mixed sizes`;
+  }
   if (boughtPacks === 1) return formatPack(line);
   return isSingleUnit(line)
     ? formatWithUnit(boughtPacks, unit)
@@ -68,7 +71,8 @@ export function formatBoughtPacks(line: ShoppingLine): string {
 /** The packs of one item's lines: "5 × 1 kg", or "2 × 1 kg + 5 kg pack" for two sizes. */
 export function formatItemPacks(lines: readonly ShoppingLine[]): string {
   const [line, otherLine] = lines;
-  if (!line || !otherLine || !hasSamePack(line, otherLine)) {
+  const isMixed = lines.some(each => each.hasMixedSizes);
+  if (!line || !otherLine || isMixed || !hasSamePack(line, otherLine)) {
     return lines.map(formatBoughtPacks).join(' + ');
   }
   const boughtPacks = line.boughtPacks + otherLine.boughtPacks;

@@ -59,7 +59,7 @@ function checkPurchases(
     const itemLines = listLinesByItemId.get(item.id) ?? [];
     if (itemLines.length === 0) addedItemIds.add(item.id);
     const sizes = (boughtLinesByItemId.get(item.id) ?? []).flatMap(line =>
-      line.packs ? { size: line.packs.size, price: getPackPrice(line) } : [],
+      line.packs ? { ...line.packs, price: getPackPrice(line) } : [],
     );
     const isWithdrawn = quantity === 0 && addedItemIds.delete(item.id);
     for (const line of checkQuantity(itemLines, item, quantity, sizes)) {

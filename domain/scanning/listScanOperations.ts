@@ -9,6 +9,7 @@ import {
 import type { ScannedCode } from '../items/barcode';
 import type { Item } from '../items/item';
 import { findPackBySize, getUnitFactor } from '../items/packs';
+import { getCurrentReceipts } from '../receipt/counting/countedLines';
 import type { OperationContext, Records } from '../records';
 import { setLines } from '../shopping/lineOperations';
 import { getOpenList } from '../shopping/listOperations';
@@ -87,7 +88,10 @@ function combinePacks(
   line: ShoppingLine,
   item: Item,
   scannedPacks: readonly ScannedPacks[],
-): Pick<ShoppingLine, 'boughtPacks' | 'packPrice' | 'packSize'> {
+): Pick<
+  ShoppingLine,
+  'boughtPacks' | 'hasMixedSizes' | 'packPrice' | 'packSize'
+> {
   const quantity = sumScannedPacks(scannedPacks, item);
   const packSize = scannedPacks[0]?.packSize ?? quantity;
   if (scannedPacks.every(packs => packs.packSize === packSize)) {
@@ -98,7 +102,12 @@ function combinePacks(
   const costs = scannedPacks.map(packs =>
     multiplyDecimal(getPackPrice(line, item, packs.packSize), packs.packCount),
   );
-  return { boughtPacks: 1, packSize: quantity, packPrice: sumDecimals(costs) };
+  return {
+    boughtPacks: 1,
+    packSize: quantity,
+    packPrice: sumDecimals(costs),
+    hasMixedSizes: true,
+  };
 }
 
 function appendPack(scannedPacks: ScannedPacks[], pack: ScannedPacks) {
@@ -185,5 +194,7 @@ export function checkScannedPacks(
   for (let packIndex = 0; packIndex < packCount; packIndex++) {
     lines = addPackToLines(lines, item, scannedPack);
   }
-  return restoreItemLines(records, context, item.id, lines);
+  // A receipt whose line was unchecked must not claim these packs as its own.
+  const receipts = getCurrentReceipts(records);
+  return restoreItemLines({ ...records, receipts }, context, item.id, lines);
 }

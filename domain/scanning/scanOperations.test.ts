@@ -81,6 +81,13 @@ describe('scanning on the open list', () => {
     ]);
   });
 
+  test('two sizes on one line are marked as mixed', async () => {
+    const session = await createListSession();
+    await session.actions.checkScannedPacks(createCode(DOZEN));
+    await session.actions.checkScannedPacks(createCode(EIGHTEEN));
+    expect(getLines(session)[0].hasMixedSizes).toBe(true);
+  });
+
   test('Regular fills first, then Reserve extra', async () => {
     const session = await createListSession({}, 6);
     await session.actions.checkScannedPacks(createCode(DOZEN, MARCH), 3);
@@ -99,12 +106,15 @@ describe('scanning on the open list', () => {
     });
   });
 
-  test('packs that were checked by hand gain the date and count once', async () => {
+  test('of the packs that were checked by hand, only the scanned one gains the date', async () => {
     const session = await createListSession();
     await session.actions.setAllLinesChecked(true);
     await session.actions.checkScannedPacks(createCode(DOZEN, MARCH));
     const { pantryBatches } = await confirmEggs(session);
-    expect(getDatedQuantities(pantryBatches)).toEqual([[24, MARCH]]);
+    expect(getDatedQuantities(pantryBatches)).toEqual([
+      [12, MARCH],
+      [12, null],
+    ]);
   });
 
   test('a count that was lowered by hand is the base of the next scan', async () => {

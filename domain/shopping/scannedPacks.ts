@@ -16,7 +16,7 @@ export function getScannedQuantity(packs: ScannedPacks, item: Item): number {
 
 /**
  * Divides the line's quantity among its scanned dates, in scan order. The
- * unscanned remainder has the line's own date, or else that of the last scan.
+ * unscanned remainder has the line's own date, if the user set one.
  */
 export function splitLineByDate(
   line: ShoppingLine,
@@ -32,7 +32,7 @@ export function splitLineByDate(
       bestBefore: packs.bestBefore ?? line.bestBefore ?? null,
     };
   });
-  const bestBefore = line.bestBefore ?? scannedPacks.at(-1)?.bestBefore ?? null;
+  const bestBefore = line.bestBefore ?? null;
   return [...scannedParts, { quantity: remainder, bestBefore }].filter(
     part => part.quantity > 0,
   );

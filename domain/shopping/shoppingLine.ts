@@ -38,6 +38,8 @@ const shoppingLineSchema = z.object({
   packPrice: decimalSchema,
   /** `manual` when the user added the line or chose its pack. `reserve` when its packs are taken from the reserve, at no cost. */
   source: z.enum(['manual', 'reserve']).optional(),
+  /** The line's one pack stands for packs of several sizes, with their total size and price. */
+  hasMixedSizes: z.literal(true).optional(),
   /** The date on the packs that were bought. */
   bestBefore: dateSchema.optional(),
   /** In scan order. They date the line's quantity and never add to it. */
@@ -142,12 +144,16 @@ export function hasSamePack(left: ShoppingLine, right: ShoppingLine): boolean {
   return left.packSize === right.packSize && left.unit === right.unit;
 }
 
-/** Returns `line` with `changes`, and the `cost` that follows from them. */
+/** Returns `line` with `changes`, and the `cost` that follows from them. A new pack size or count ends `hasMixedSizes`. */
 export function reviseLine(
   line: ShoppingLine,
   changes: Partial<ShoppingLine>,
 ): ShoppingLine {
   const revised = { ...line, ...changes };
+  const isRepacked =
+    revised.packSize !== line.packSize ||
+    revised.boughtPacks !== line.boughtPacks;
+  if (isRepacked && !changes.hasMixedSizes) delete revised.hasMixedSizes;
   const cost = getLineCost({ ...revised, boughtPacks: revised.packs });
   return { ...revised, cost };
 }
@@ -155,7 +161,7 @@ export function reviseLine(
 /** Takes the name from `item`, and the price of its pack of the line's size. The line's quantity never changes. */
 export function refreshLine(line: ShoppingLine, item: Item): ShoppingLine {
   const pack = findPackBySize(item, line.packSize, line.unit);
-  const packPrice = pack?.price ?? line.packPrice;
+  const packPrice = pack && !line.hasMixedSizes ? pack.price : line.packPrice;
   return reviseLine(line, { name: item.name, packPrice });
 }
 

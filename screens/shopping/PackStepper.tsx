@@ -19,6 +19,7 @@ type PackStepperProps = {
 };
 
 export function PackStepper({ line, onChange }: PackStepperProps) {
+  if (line.hasMixedSizes) return null;
   return (
     <NumberStepper
       // A recycled row must not keep the focus or the typed text of another line.

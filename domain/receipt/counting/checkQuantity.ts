@@ -2,11 +2,14 @@ import {
   divideDecimals,
   multiplyDecimal,
   subtractDecimals,
+  sumDecimals,
 } from '../../common/decimal';
+import { groupBy } from '../../common/sections';
 import type { Item } from '../../items/item';
 import {
   chooseGroup,
   createLine,
+  getBoughtQuantity,
   getLineQuantity,
   isFromReserve,
   reviseLine,
@@ -14,14 +17,14 @@ import {
 } from '../../shopping/shoppingLine';
 import { estimatePackPrice } from '../review/measurePacks';
 
-/** A pack size on a receipt, with the price paid for one pack when it is legible. */
-export type BoughtSize = { size: number; price: number | null };
+/** `count` packs of one size, with the price paid for one when it is known. */
+export type BoughtSize = { count: number; size: number; price: number | null };
 
 function setPacks(
   line: ShoppingLine,
   item: Item,
   boughtPacks: number,
-  { size, price }: BoughtSize,
+  { size, price }: Omit<BoughtSize, 'count'>,
 ): ShoppingLine {
   // A receipt shows that the packs were bought, not taken from the reserve.
   const checkedLine = reviseLine(line, {
@@ -40,7 +43,23 @@ function setPacks(
   });
 }
 
-/** Checks `quantity` as whole packs of the first of `sizes` that divides it, or else as one pack. 0 restores the planned line. */
+/** Returns the price of `quantity` at the mean price of `sizes`. */
+function estimateMixedPrice(
+  quantity: number,
+  sizes: readonly BoughtSize[],
+  item: Item,
+): number {
+  const sumBy = (getValue: (bought: BoughtSize) => number) =>
+    sumDecimals(
+      sizes.map(bought => multiplyDecimal(getValue(bought), bought.count)),
+    );
+  const cost = sumBy(
+    ({ size, price }) => price ?? estimatePackPrice(size, item),
+  );
+  return multiplyDecimal(cost, quantity / sumBy(({ size }) => size));
+}
+
+/** Checks `quantity` as whole packs of one of `sizes`, or else as one pack of mixed sizes. 0 restores the planned line. */
 function setQuantity(
   line: ShoppingLine,
   item: Item,
@@ -49,19 +68,57 @@ function setQuantity(
 ): ShoppingLine {
   if (quantity === 0) {
     return line.checked && !isFromReserve(line)
-      ? { ...line, ...createLine(item, line.group, line.packs) }
+      ? reviseLine(line, createLine(item, line.group, line.packs))
       : line;
   }
   const wholeSize = findWholeSize(quantity, sizes);
-  return wholeSize
-    ? setPacks(line, item, divideDecimals(quantity, wholeSize.size), wholeSize)
-    : setPacks(line, item, 1, { size: quantity, price: null });
+  if (wholeSize) {
+    return setPacks(
+      line,
+      item,
+      divideDecimals(quantity, wholeSize.size),
+      wholeSize,
+    );
+  }
+  const price = estimateMixedPrice(quantity, sizes, item);
+  const onePack = setPacks(line, item, 1, { size: quantity, price });
+  return sizes.length > 1
+    ? reviseLine(onePack, { packPrice: price, hasMixedSizes: true })
+    : onePack;
 }
 
+/** 18 + 18 + 12 divides by 12, but is not 4 packs of 12. */
 function findWholeSize(quantity: number, sizes: readonly BoughtSize[]) {
-  return sizes.find(({ size }) =>
-    Number.isInteger(divideDecimals(quantity, size)),
-  );
+  return sizes.find(({ count, size }) => {
+    const packCount = divideDecimals(quantity, size);
+    return (
+      Number.isInteger(packCount) && (sizes.length === 1 || packCount <= count)
+    );
+  });
+}
+
+/** Returns one entry for each size on the receipt or already checked. The usual pack is the default. */
+function listSizes(
+  itemLines: readonly ShoppingLine[],
+  item: Item,
+  boughtSizes: readonly BoughtSize[],
+): BoughtSize[] {
+  const checkedSizes = itemLines
+    .filter(line => getBoughtQuantity(line, item) > 0)
+    .filter(line => !line.hasMixedSizes || boughtSizes.length > 0)
+    .map(line => ({
+      count: line.boughtPacks,
+      size: getLineQuantity({ ...line, boughtPacks: 1 }, item),
+      price: line.packPrice,
+    }));
+  const sizes = [...boughtSizes, ...checkedSizes];
+  if (sizes.length === 0)
+    return [{ count: 1, size: item.packSize, price: null }];
+  return [...groupBy(sizes, ({ size }) => size)].map(([size, equalSizes]) => ({
+    count: sumDecimals(equalSizes.map(({ count }) => count)),
+    size,
+    price: equalSizes[0]?.price ?? null,
+  }));
 }
 
 /** Returns the part of `quantity` that the Regular line takes: its planned amount in whole packs, at least one. */
@@ -90,7 +147,7 @@ export function checkQuantity(
   quantity: number,
   boughtSizes: readonly BoughtSize[],
 ): ShoppingLine[] {
-  const sizes = [...boughtSizes, { size: item.packSize, price: null }];
+  const sizes = listSizes(itemLines, item, boughtSizes);
   const regular = itemLines.find(line => line.group === 'regular');
   const extra = itemLines.find(line => line.group === 'extra');
   if (regular && extra) {

@@ -57,18 +57,21 @@ export function isOnOpenList(line: ReceiptLine): boolean {
   return line.listId !== null && !line.isConfirmed;
 }
 
-/** Keeps the identity of each receipt whose lines `updateLine` leaves. */
+/** Keeps the identity of each receipt whose lines `updateLine` leaves, and of `receipts` when it leaves all. */
 function mapLines(
-  receipts: readonly Receipt[],
+  receipts: Receipt[],
   updateLine: (line: ReceiptLine) => ReceiptLine,
 ): Receipt[] {
-  return receipts.map(receipt => {
+  const updated = receipts.map(receipt => {
     const lines = receipt.lines.map(updateLine);
     const isUnchanged = lines.every(
       (line, index) => line === receipt.lines[index],
     );
     return isUnchanged ? receipt : { ...receipt, lines };
   });
+  return updated.every((receipt, index) => receipt === receipts[index])
+    ? receipts
+    : updated;
 }
 
 /**
