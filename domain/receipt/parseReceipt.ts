@@ -1,4 +1,5 @@
 import { checkSum, type SumCheck } from './parsing/checkSum';
+import { hasDoubtfulAmount } from './parsing/hasDoubtfulAmount';
 import type { AmountFormat } from './parsing/markAmounts';
 import type { Weight } from './parsing/matchQuantity';
 import { type ParsedRow, parseRow } from './parsing/parseRow';
@@ -16,6 +17,8 @@ export type ReceiptRow = Pick<ParsedRow, 'description'> & {
   weight?: Weight;
   /** `packCount` may be the number of pieces in one pack: "EGGS x12". */
   isCountPossibleSize?: boolean;
+  /** Its price is illegible, or its count or weight does not give that price. */
+  isAmountDoubtful?: boolean;
   /** The order marks this row or an earlier one as unavailable, and its total does not prove delivery. */
   isPossiblyUndelivered?: boolean;
 };
@@ -120,6 +123,8 @@ export function readReceipt(
   return {
     rows: rows.map((row, index) => ({
       ...toReceiptRow(row, row.kind === 'product' && index < endIndex),
+      ...(firstPriceIndex >= 0 &&
+        hasDoubtfulAmount(rows, index) && { isAmountDoubtful: true }),
       ...(isUndelivered(row, index) && { isPossiblyUndelivered: true }),
     })),
     sumCheck,

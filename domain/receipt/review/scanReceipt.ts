@@ -53,7 +53,7 @@ function getSection(match: ReceiptMatch, isUnusual: boolean): ReviewSection {
   if (!match.isProduct) return 'other';
   if (match.itemId === null) return 'untracked';
   if (!isPreselected(match)) return 'uncertain';
-  return isUnusual ? 'unusual' : 'matched';
+  return isUnusual || match.isAmountDoubtful ? 'unusual' : 'matched';
 }
 
 function createReviewLine(

@@ -87,6 +87,13 @@ function getAmountBadge(
         : t`Usually ${{ quantity: formatWithUnit(item.packSize, item.unit) }}`;
     return { label, tone: 'warning' };
   }
+  if (
+    line.section === 'unusual' &&
+    line.source !== 'user' &&
+    !line.hasEditedPacks
+  ) {
+    return { label: t`Amount hard to read`, tone: 'warning' };
+  }
   return isEstimated(line, item) && !line.hasEditedPacks
     ? { label: t`Estimated amount`, tone: 'warning' }
     : undefined;
