@@ -12,8 +12,6 @@ import {
 } from './lexicon';
 import { resolveTokens } from './resolveTokens';
 import { tokenizeText } from './tokenizeText';
-import { getGlossary } from './translation/getGlossary';
-import { translateWords } from './translation/translateName';
 import { PRECEDENCE } from './vocabulary/productTables';
 
 const MIN_CONFIDENCE = 0.6;
@@ -24,7 +22,7 @@ const MIN_CONFIDENCE = 0.6;
  */
 export function createProductRecognizer<Value>(
   valuesByName: ReadonlyMap<string, Value>,
-): (text: string, language?: string) => Value | undefined {
+): (text: string) => Value | undefined {
   const lexicon = copyLexicon(getCatalogLexicon(SUGGESTION_CATALOG));
   const valuesByPhrase = new Map<string, Value>();
   const valuesByProduct = new Map<Product, Value>();
@@ -56,12 +54,8 @@ export function createProductRecognizer<Value>(
     );
   }
 
-  return (text, language = 'en') => {
-    const words = translateWords(
-      getGlossary(language),
-      lexicon,
-      tokenizeText(text),
-    );
+  return text => {
+    const words = tokenizeText(text);
     const exactValue = valuesByPhrase.get(toStems(words).join(' '));
     if (exactValue !== undefined) return exactValue;
 

@@ -1,5 +1,6 @@
 import { multiplyDecimal, roundDecimal } from '../common/decimal';
 import { SUGGESTION_CATALOG } from '../catalog/suggestions';
+import type { Language } from '../language/vocabulary';
 import { getCatalogLexicon } from './catalogLexicon';
 import { getCorrectionKey } from './correctionKey';
 import { extractNameWords, findTaxFlags } from './extractNameWords';
@@ -152,7 +153,7 @@ export function matchReceipt(
   items: readonly MatchableItem[],
   corrections: ReceiptCorrections = {},
   listedItemIds: ReadonlySet<string> = new Set(),
-  language = 'en',
+  language: Language = 'en-US',
 ): { matches: ReceiptMatch[]; receipt: ParsedReceipt } {
   const activeItems = items.filter(item => !item.archived);
   const activeIds = new Set(activeItems.map(item => item.id));

@@ -59,9 +59,9 @@ export function isOnOpenList(line: ReceiptLine): boolean {
 
 /** Keeps the identity of each receipt whose lines `updateLine` leaves, and of `receipts` when it leaves all. */
 function mapLines(
-  receipts: Receipt[],
+  receipts: readonly Receipt[],
   updateLine: (line: ReceiptLine) => ReceiptLine,
-): Receipt[] {
+): readonly Receipt[] {
   const updated = receipts.map(receipt => {
     const lines = receipt.lines.map(updateLine);
     const isUnchanged = lines.every(
@@ -78,7 +78,7 @@ function mapLines(
  * Returns the receipts without the claims that have lapsed: their list was
  * discarded, or their item was unchecked, removed or deleted.
  */
-export function getCurrentReceipts(records: Records): Receipt[] {
+export function getCurrentReceipts(records: Records): readonly Receipt[] {
   const checkedQuantities = sumCheckedQuantities(records);
   return mapLines(records.receipts, line => {
     const isChecked =

@@ -1,4 +1,5 @@
 import type { Item } from '../../items/item';
+import type { Language } from '../../language/vocabulary';
 import { indexItemsById, type Records } from '../../records';
 import {
   isPreselected,
@@ -86,7 +87,7 @@ function createReviewLine(
 export function scanReceipt(
   rawLines: readonly string[],
   { items, receiptCorrections, openList }: Records,
-  language?: string,
+  language?: Language,
 ): ScannedReceipt {
   const { matches, receipt } = matchReceipt(
     rawLines,

@@ -54,8 +54,9 @@ export function addTerm(
   }
 }
 
+/** Returns a glossary with the language's rules and no terms. */
 export function createGlossary(productWords: ProductWords): Glossary {
-  const glossary: Glossary = {
+  return {
     headPosition: productWords.headPosition,
     hasCompounds: productWords.hasCompounds,
     endings: ['', ...splitWords(productWords.endings)],
@@ -67,11 +68,17 @@ export function createGlossary(productWords: ProductWords): Glossary {
     spellings: new Map(),
     termsByFirstWord: new Map(),
   };
-  for (const entry of productWords.translations.trim().split(/[|\n]/)) {
+}
+
+/** `translations` has the format of that field of `ProductWords`. */
+export function addTranslations(
+  glossary: Glossary,
+  translations: string,
+): void {
+  for (const entry of translations.trim().split(/[|\n]/)) {
     const [englishText = '', names = ''] = entry.split(':');
     for (const name of names.split(',')) {
       addTerm(glossary, name, splitWords(englishText));
     }
   }
-  return glossary;
 }
