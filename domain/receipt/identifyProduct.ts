@@ -104,11 +104,16 @@ function collectWords(words: readonly (string | null)[]): Set<string> {
   return isCanned ? knownWords.add('canned') : knownWords;
 }
 
-/** Returns the product that `tokens` name, or null when they name none. */
+/** Where word order gives the head noun, only a more processed product casts doubt on it: "QUESO PIZZA". */
+function rateLaterProduct(head: Mention, other: Mention): number {
+  return getHeadRank(other) > getHeadRank(head) ? MAJOR_PENALTY : MINOR_PENALTY;
+}
+
+/** Returns the product that `tokens` name, or null when they name none. `isHeadLast` says that the last product named is the head noun. */
 export function identifyProduct(
   lexicon: Lexicon,
   tokens: readonly Token[],
-  isSoldByWeight = false,
+  { isSoldByWeight = false, isHeadLast = false } = {},
 ): Identification | null {
   const words = tokens.map(getLikelyWord);
   const allMentions = findMentions(lexicon, tokens);
@@ -119,7 +124,11 @@ export function identifyProduct(
   }
   const mentions = allMentions
     .filter(mention => !isModifier(mention, allMentions, words))
-    .sort(compareHeads);
+    .sort(
+      isHeadLast
+        ? (left, right) => right.endIndex - left.endIndex
+        : compareHeads,
+    );
   const [head] = mentions;
   if (!head) return null;
 
@@ -133,6 +142,7 @@ export function identifyProduct(
   let confidence = isFlavour ? MAJOR_PENALTY : 1;
   for (const mention of mentions) {
     if (getFamily(mention.product) === family) familyMentions.push(mention);
+    else if (isHeadLast) confidence *= rateLaterProduct(head, mention);
     else confidence *= rateOtherProduct(head, mention, isPlural);
   }
   const similarity = Math.max(

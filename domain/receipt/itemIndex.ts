@@ -13,8 +13,8 @@ import {
   type Product,
 } from './lexicon';
 import { createExactToken } from './resolveTokens';
-import { tokenizeText } from './tokenizeText';
-import type { Glossary } from './translation/glossary';
+
+import { type Glossary, tokenizeName } from './translation/glossary';
 import { translateWords } from './translation/translateName';
 import { PRECEDENCE } from './vocabulary/productTables';
 
@@ -40,7 +40,7 @@ function getNameStems(
   lexicon: Lexicon,
   name: string,
 ): string[] {
-  const words = translateWords(glossary, lexicon, tokenizeText(name));
+  const words = translateWords(glossary, lexicon, tokenizeName(glossary, name));
   return toStems(words).flatMap(word => EXPANSIONS.get(word) ?? word);
 }
 

@@ -19,11 +19,12 @@ import {
   readReceipt,
   type ReceiptRow,
 } from './parseReceipt';
+import type { ParsedRow } from './parsing/parseRow';
 import { MAJOR_PENALTY } from './penalties';
 import { addsUp } from './receipt';
-import { createExactToken } from './resolveTokens';
+import { createExactToken, resolveTokens } from './resolveTokens';
 import { getGlossary } from './translation/getGlossary';
-import type { Glossary } from './translation/glossary';
+import { type Glossary, rewriteText } from './translation/glossary';
 import { translateTokens } from './translation/translateName';
 
 /** From a line's `correctionKey` to an item id, or to null for a product that the household does not track. */
@@ -78,18 +79,30 @@ function hasUnlikelySize(
   return isMilk && GRAMS_PATTERN.test(description);
 }
 
+/** "CRF" is a Canadian deposit, but a store brand in France. */
+function hasFalseFriend(glossary: Glossary | null, { kind, words }: ParsedRow) {
+  const isSetAside =
+    kind === 'charge' || kind === 'discount' || kind === 'other';
+  return isSetAside && words.some(word => glossary?.falseFriends.has(word));
+}
+
 function identifyRow(
   glossary: Glossary | null,
   lexicon: Lexicon,
   row: ReceiptRow,
   taxFlags: ReadonlySet<string>,
 ) {
-  const tokens = translateTokens(
-    glossary,
-    lexicon,
-    extractNameWords(row.description, taxFlags),
+  const words = extractNameWords(
+    rewriteText(glossary, row.description),
+    taxFlags,
   );
-  const line = identifyProduct(lexicon, tokens, row.packCount === null);
+  const translatedTokens =
+    glossary && translateTokens(glossary, lexicon, words);
+  const tokens = translatedTokens ?? resolveTokens(lexicon, words);
+  const line = identifyProduct(lexicon, tokens, {
+    isSoldByWeight: row.packCount === null,
+    isHeadLast: !!translatedTokens && glossary?.headPosition === 'first',
+  });
   if (!line && MILK_FAT_PATTERN.test(row.description)) {
     return identifyProduct(lexicon, [...tokens, createExactToken('milk')]);
   }
@@ -162,14 +175,18 @@ export function matchReceipt(
       ([, itemId]) => itemId === null || activeIds.has(itemId),
     ),
   );
-  const receipt = readReceipt(lines, row =>
-    Boolean(correctedIds.get(getCorrectionKey(row))),
+  const glossary = getGlossary(language);
+  const receipt = readReceipt(
+    lines,
+    row =>
+      Boolean(correctedIds.get(getCorrectionKey(row))) ||
+      hasFalseFriend(glossary, row),
   );
   const guessItem = createItemGuesser(
     receipt,
     activeItems,
     listedItemIds,
-    getGlossary(language),
+    glossary,
   );
   const pricedRows = receipt.rows.map(row => row.price !== null);
   const firstPricedIndex = pricedRows.indexOf(true);

@@ -30,6 +30,7 @@ const SCALE_READING_PATTERN = /^-?\d{1,2}\.\d{3} ?kg/;
 /** A name without a word of three letters: "V8", "M&M", "7UP", or one in Chinese, Japanese or Korean. */
 const SHORT_NAME_PATTERN =
   /^ ?(?:\d{4,14} )?(?:[a-z]\d\b|[a-z] ?& ?[a-z]|\dup\b)|[\u3040-\ud7af]/;
+const AISLE_HEADING_PATTERN = /^[>»]{2}/;
 const TIME_PATTERN = /\d:\d\d/;
 const MAX_FLAG_LENGTH = 2;
 /** A label tolerates one misread letter in this many. */
@@ -122,6 +123,7 @@ export function classifyRow(
     return words.includes('total') ? 'other' : 'discount';
   }
   if (!hasName && TIME_PATTERN.test(text)) return 'other';
+  if (amount === null && AISLE_HEADING_PATTERN.test(text)) return 'other';
   if (quantity && !hasName) return 'detail';
   const isWeightNote =
     !hasName &&

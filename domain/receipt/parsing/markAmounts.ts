@@ -35,10 +35,17 @@ const REPAIRS: [RegExp, string][] = [
   // "$4 29".
   [/([$£€] ?\d{1,3}) (\d\d)(?=$| [a-z]{1,2}$)/g, '$1.$2'],
   [/\bq ?t ?y\b/g, 'qty'],
+  // "6 x ( 0,89 )".
+  [/(\d ?x) ?\( ?(\d{1,3},\d\d) ?\)/g, '$1 $2'],
+  // A count that is joined to a name with two prices: "2LECHE 0,89 1,78".
+  [/^(\d{1,2})(?=[a-z]{4}.{0,40} \d{1,3},\d\d \d{1,3},\d\d$)/, '$1 '],
   // A purchase limit is no name and no count: "lmt 4".
   [/ l(?:imi|rn|[mn~])t \d{1,2}\b/g, ' ea'],
   // A tare weight is no price: "TARE = .02".
-  [/\btare(?: weight)? ?[=:]? ?\d{0,2}[.,]\d{1,3}(?: ?(?:kg|lb))?/g, 'tare'],
+  [
+    /\b(?:tare(?: weight)?|tw) ?[=:]? ?\d{0,2}[.,]\d{1,3}(?: ?(?:kg|lb))?/g,
+    'tare',
+  ],
 ];
 
 const SPACE_GROUPED_PATTERN =
@@ -48,7 +55,7 @@ const SPACE_GROUPED_INTEGER_PATTERN =
 
 /** Not a size such as "1.25L", a rate such as "3.25%" or a date such as "12.03.24". */
 const DECIMAL_AMOUNT_PATTERN =
-  /(-?)(?:[$£€¥₹] ?)?(-?)(?<!\d[.,]?)((?:\d{1,3}(?:(?:,\d{3}){1,2}\.|(?:\.\d{3}){1,2},)|\d{0,8}[.,])\d\d)(?![.,]?\d| ?%|l\b| ?(?:k[g9q]|[l1i]bs?|oz|fl|ml|ltr?)\b)(?: ?€)?(-?)/g;
+  /(-?)(?:[$£€¥₹] ?)?(-?)(?<!\d[.,]?)((?:\d{1,3}(?:(?:,\d{3}){1,2}\.|(?:\.\d{3}){1,2},)|\d{0,8}[.,])\d\d)(?![.,]?\d| ?%|l\b| ?(?:k[g9q]|[l1i]bs?|oz|fl|[cm]l|ltr?)\b)(?: ?(?:€|euro?\b))?(-?)/g;
 /** An amount that its currency sign identifies: "¥2,380", "298円", or "£2" at the end of a row. */
 const SIGNED_INTEGER_PATTERNS = [
   /(-?)(?:[¥￥₩]|\brp\.?) ?(-?)(\d{1,3}(?:[.,]\d{3}){1,2}|\d{1,8})(?!\d)(-?)/g,

@@ -26,13 +26,14 @@ type QuantityMatch = { quantity: Quantity; remainder: string };
 
 const COUNT_WORDS = createWordSet('count');
 const EACH_WORDS = createWordSet('each');
+const UNIT_PRICE_LABELS = createWordSet('unitPrice');
 
 /** "1.035 kg @ ¤1.52 /kg" or "2.1 lb @ 1 lb / ¤0.58". */
 const WEIGHT_AT_RATE_PATTERN =
-  /(?<![\d.,])(?<amount>\d{0,3}[.,]?\d{1,4}) ?(?<unit>k[a-z9]|[l1i]bs?|oz|g)\b\.?(?: [a-z]et| gross)? ?(?:@|at|[x×*]) (?:1 ?[a-z1]{2} ?\/ )?¤(?<price>[\d.]+)(?: (?:eur|gbp)? ?(?:\/|per) ?(?<rateUnit>k[a-z9]|[l1i][bh]s?|oz|100 ?g)\b)?/;
+  /(?<![\d.,])(?<amount>\d{0,3}[.,]?\d{1,4}) ?(?<unit>k[a-z9]|[l1i]bs?|oz|g)\b\.?(?: [a-z]et| gross)? ?(?:@|at|[x×*]) (?:1 ?[a-z1]{2} ?\/ )?¤(?<price>[\d.]+)(?: (?:gbp)? ?(?:\/|per) ?(?<rateUnit>k[a-z9]|[l1i][bh]s?|oz|100 ?g)\b)?/;
 /** "¤1.52 /kg", after a weight whose "@" was misread or after none. */
 const RATE_PATTERN =
-  /(?:(?<![\d.,])(?<amount>\d{0,3}[.,]\d{1,3}) ?(?<unit>k[a-z9]|[l1i]bs?|oz)\b[^¤]{0,8})?¤(?<price>[\d.]+) (?:eur|gbp)? ?(?:\/|per|i ) ?(?<rateUnit>k[a-z9]|[l1i][bh]s?|oz|100 ?g)\b/;
+  /(?:(?<![\d.,])(?<amount>\d{0,3}[.,]\d{1,3}) ?(?<unit>k[a-z9]|[l1i]bs?|oz)\b[^¤]{0,8})?¤(?<price>[\d.]+) (?:gbp)? ?(?:\/|per|i ) ?(?<rateUnit>k[a-z9]|[l1i][bh]s?|oz|100 ?g)\b/;
 /** A weight at the start of a row whose rate is illegible. */
 const WEIGHT_ALONE_PATTERN =
   /^(?<amount>\d{0,3}[.,]\d{2,3}) ?(?<unit>k[g9q]|[l1i]bs?) ?(?:net ?)?(?:.{1,16}?(?:\/|i ) ?\S{1,3}(?= |$)|@[^¤]{0,16})/;
@@ -62,6 +63,8 @@ const BARE_COUNT_PATTERNS = [
 ];
 const TRAILING_COUNT_PATTERN = /(?<=[^\d ]) [x×] ?([1-9]\d?)(?= ¤|$)/;
 const UNIT_PRICE_PATTERN = /^(?:@ )?¤([\d.]+) \/? ?ea$/;
+const LABELLED_PRICE_PATTERN = /^([a-z ]{1,20}):? ¤([\d.]+)$/;
+const WEIGHT_COLUMN_PATTERN = /^¤(\d\.\d\d) ([a-z]{3}[^¤]*¤([\d.]+))$/;
 const MAX_COUNT = 999;
 
 function parseWeightUnit(text: string): string {
@@ -153,10 +156,22 @@ function matchTrailingCount(text: string): QuantityMatch | null {
   };
 }
 
+/** A weight column has no unit, so the weight stays unknown: "¤0.48 COURGETTES ¤7.92". A unit price there would divide the amount. */
+function matchWeightColumn(text: string): QuantityMatch | null {
+  const [, firstAmount, remainder = '', amount] =
+    WEIGHT_COLUMN_PATTERN.exec(text) ?? [];
+  if (!amount || findExactCount(Number(amount), Number(firstAmount)))
+    return null;
+  return { quantity: { kind: 'weight', weight: null, rate: null }, remainder };
+}
+
 function matchUnitPrice(text: string): QuantityMatch | null {
-  const match = UNIT_PRICE_PATTERN.exec(text);
-  if (!match) return null;
-  const unitPrice = Number(match[1]);
+  const [, label = '', labelledPrice] = LABELLED_PRICE_PATTERN.exec(text) ?? [];
+  const price = UNIT_PRICE_LABELS.has(label.replace(/ /g, ''))
+    ? labelledPrice
+    : UNIT_PRICE_PATTERN.exec(text)?.[1];
+  if (!price) return null;
+  const unitPrice = Number(price);
   return { quantity: { kind: 'count', count: null, unitPrice }, remainder: '' };
 }
 
@@ -186,6 +201,7 @@ export function matchQuantity(
     matchUnitPrice(text) ??
     matchBareCount(text) ??
     matchCountColumns(text) ??
+    matchWeightColumn(text) ??
     (hasSizeSuffix ? null : matchTrailingCount(text)) ?? {
       quantity: null,
       remainder: text,

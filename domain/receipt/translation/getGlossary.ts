@@ -3,12 +3,7 @@ import { memoizeByValue } from '../../common/memoize';
 import { getCatalogTerms, type Language } from '../../language/vocabulary';
 import { tokenizeText } from '../tokenizeText';
 import { RECEIPT_LANGUAGES } from '../vocabulary/languages';
-import {
-  addTerm,
-  addTranslations,
-  createGlossary,
-  type Glossary,
-} from './glossary';
+import { addInflectedName, createGlossary, type Glossary } from './glossary';
 
 /**
  * Returns null for a language without product words, such as English. Of equal
@@ -20,19 +15,10 @@ export const getGlossary = memoizeByValue(
     if (!productWords) return null;
 
     const glossary = createGlossary(productWords);
-    const entries = SUGGESTION_CATALOG.map(({ key, name }) => ({
-      terms: getCatalogTerms(language, key),
-      englishWords: tokenizeText(name),
-    }));
-    for (const {
-      terms: [name = ''],
-      englishWords,
-    } of entries) {
-      addTerm(glossary, name, englishWords);
-    }
-    addTranslations(glossary, productWords.translations);
-    for (const { terms, englishWords } of entries) {
-      for (const term of terms) addTerm(glossary, term, englishWords);
+    for (const { key, name } of SUGGESTION_CATALOG) {
+      getCatalogTerms(language, key).forEach((term, index) =>
+        addInflectedName(glossary, term, tokenizeText(name), index === 0),
+      );
     }
     return glossary;
   },

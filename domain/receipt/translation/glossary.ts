@@ -1,20 +1,29 @@
 import { addSpelling, type SpellingIndex } from '../spellingIndex';
-import { splitWords, tokenizeText } from '../tokenizeText';
+import {
+  extractWords,
+  normalizeReceiptText,
+  splitWords,
+} from '../tokenizeText';
 import type { ProductWords } from '../vocabulary/languages/receiptLanguage';
 
 /** A name in the glossary's language, and the English words that it stands for. */
 export type Term = { words: string[]; englishWords: string[] };
 
-export type Glossary = Pick<ProductWords, 'hasCompounds' | 'headPosition'> & {
+export type Glossary = Pick<
+  ProductWords,
+  'hasCompounds' | 'headPosition' | 'rewrites'
+> & {
+  falseFriends: Set<string>;
   endings: string[];
   variantSpellings: string[][];
   ignoredWords: Set<string>;
   /** Every word of a term. */
   words: Set<string>;
   spellings: SpellingIndex;
-  /** The longest term is first. */
   termsByFirstWord: Map<string, Term[]>;
 };
+
+const MIN_STEM_LENGTH = 3;
 
 /** Returns `word` in the one spelling that the glossary stores: "kase" for "kaese". */
 export function foldSpelling(glossary: Glossary, word: string): string {
@@ -27,38 +36,73 @@ export function foldSpelling(glossary: Glossary, word: string): string {
 /** Returns the glossary words of which `text` is a form, the closest first. */
 export function findBaseWords(glossary: Glossary, text: string): string[] {
   return glossary.endings
-    .filter(ending => text.endsWith(ending))
+    .filter(
+      ending =>
+        ending === '' ||
+        (text.endsWith(ending) &&
+          text.length - ending.length >= MIN_STEM_LENGTH),
+    )
     .map(ending => text.slice(0, text.length - ending.length))
     .filter(word => glossary.words.has(word));
 }
 
-/** Does nothing when `name` is already a term. */
-export function addTerm(
-  glossary: Glossary,
+/** Applies the language's `rewrites` to normalised text. */
+export function rewriteText(glossary: Glossary | null, text: string): string {
+  return (glossary?.rewrites ?? []).reduce(
+    (rewritten, [pattern, replacement]) =>
+      rewritten.replace(pattern, replacement),
+    text,
+  );
+}
+
+export function tokenizeName(
+  glossary: Glossary | null,
   name: string,
-  englishWords: string[],
-): void {
-  const words = tokenizeText(name)
+): string[] {
+  return extractWords(rewriteText(glossary, normalizeReceiptText(name)));
+}
+
+function toTermWords(glossary: Glossary, name: string): string[] {
+  return tokenizeName(glossary, name)
     .filter(word => !glossary.ignoredWords.has(word))
     .map(word => foldSpelling(glossary, word));
-  const [firstWord] = words;
+}
+
+function addTerm(glossary: Glossary, term: Term, replacesTerm = false): void {
+  const [firstWord] = term.words;
   if (firstWord === undefined) return;
   const terms = glossary.termsByFirstWord.get(firstWord) ?? [];
-  if (terms.some(term => term.words.join() === words.join())) return;
-  terms.push({ words, englishWords });
-  terms.sort((left, right) => right.words.length - left.words.length);
+  const index = terms.findIndex(
+    ({ words }) => words.join() === term.words.join(),
+  );
+  if (index < 0) terms.push(term);
+  else if (replacesTerm) terms[index] = term;
   glossary.termsByFirstWord.set(firstWord, terms);
-  for (const word of words) {
+  for (const word of term.words) {
     if (!glossary.words.has(word)) addSpelling(glossary.spellings, word);
     glossary.words.add(word);
   }
 }
 
-/** Returns a glossary with the language's rules and no terms. */
+/** Adds an inflected name under the glossary's base words, so that its other forms match too. */
+export function addInflectedName(
+  glossary: Glossary,
+  name: string,
+  englishWords: string[],
+  replacesTerm: boolean,
+): void {
+  const words = toTermWords(glossary, name).map(
+    word => findBaseWords(glossary, word)[0] ?? word,
+  );
+  addTerm(glossary, { words, englishWords }, replacesTerm);
+}
+
 export function createGlossary(productWords: ProductWords): Glossary {
-  return {
+  const glossary: Glossary = {
     headPosition: productWords.headPosition,
     hasCompounds: productWords.hasCompounds,
+    rewrites: productWords.rewrites,
+    falseFriends: new Set(splitWords(productWords.falseFriends)),
     endings: ['', ...splitWords(productWords.endings)],
     variantSpellings: splitWords(productWords.spellings).map(pair =>
       pair.split('='),
@@ -68,17 +112,14 @@ export function createGlossary(productWords: ProductWords): Glossary {
     spellings: new Map(),
     termsByFirstWord: new Map(),
   };
-}
-
-/** `translations` has the format of that field of `ProductWords`. */
-export function addTranslations(
-  glossary: Glossary,
-  translations: string,
-): void {
-  for (const entry of translations.trim().split(/[|\n]/)) {
+  for (const entry of productWords.translations.trim().split(/[|\n]/)) {
     const [englishText = '', names = ''] = entry.split(':');
     for (const name of names.split(',')) {
-      addTerm(glossary, name, splitWords(englishText));
+      addTerm(glossary, {
+        words: toTermWords(glossary, name),
+        englishWords: splitWords(englishText),
+      });
     }
   }
+  return glossary;
 }

@@ -1,4 +1,5 @@
-import { type Lexicon, STOP_WORDS } from '../lexicon';
+import { MIN_CERTAIN_SIMILARITY } from '../findMentions';
+import { type Lexicon, toStems } from '../lexicon';
 import { GRAMMAR_WORDS, resolveTokens, type Token } from '../resolveTokens';
 import { MIN_SIMILARITY_LEAD, WEAK_SIMILARITY } from '../spellingIndex';
 import { stemWord } from '../tokenizeText';
@@ -79,7 +80,16 @@ function translateParts(
         : { words: [reading?.text ?? ''], similarity: null },
     );
   }
-  return glossary.headPosition === 'first' ? moveHeadsLast(parts) : parts;
+  if (glossary.headPosition === 'first') return moveHeadsLast(parts);
+  // A head noun would be part of the compound, so a separate unknown word only describes it.
+  const isUnknown = ({ words: [word = ''], similarity }: NamePart) =>
+    glossary.hasCompounds &&
+    similarity === null &&
+    !lexicon.words.has(stemWord(word));
+  return [
+    ...parts.filter(isUnknown),
+    ...parts.filter(part => !isUnknown(part)),
+  ];
 }
 
 function isTranslated(parts: readonly NamePart[]): boolean {
@@ -96,22 +106,30 @@ export function translateWords(
   return isTranslated(parts) ? parts.flatMap(part => part.words) : words;
 }
 
-/** As `resolveTokens`, for the words of a line in the glossary's language. A line without any of its terms is read as English. */
+/** A word that the glossary lacks may be a brand or part of an item's name, but a loose likeness to English is chance. */
+function resolveUntranslatedWords(lexicon: Lexicon, words: string[]): Token[] {
+  return resolveTokens(lexicon, words).map(({ text, candidates }) => ({
+    text,
+    candidates: candidates.filter(
+      ({ similarity }) => similarity >= MIN_CERTAIN_SIMILARITY,
+    ),
+  }));
+}
+
+/** As `resolveTokens`, for the words of a line in the glossary's language. Returns null when the line has none of its terms. */
 export function translateTokens(
-  glossary: Glossary | null,
+  glossary: Glossary,
   lexicon: Lexicon,
   words: readonly string[],
-): Token[] {
-  const parts = glossary ? translateParts(glossary, lexicon, words) : [];
-  if (!isTranslated(parts)) return resolveTokens(lexicon, words);
+): Token[] | null {
+  const parts = translateParts(glossary, lexicon, words);
+  if (!isTranslated(parts)) return null;
   return parts.flatMap(({ words: partWords, similarity }) =>
     similarity === null
-      ? resolveTokens(lexicon, partWords)
-      : partWords
-          .filter(text => !STOP_WORDS.has(text))
-          .map(text => ({
-            text,
-            candidates: [{ word: stemWord(text), similarity }],
-          })),
+      ? resolveUntranslatedWords(lexicon, partWords)
+      : toStems(partWords).map(word => ({
+          text: word,
+          candidates: [{ word, similarity }],
+        })),
   );
 }

@@ -23,7 +23,7 @@ ban=banana appl=apple apl=apple straw=strawberry strwb=strawberry bluebry=bluebe
 avo=avocado broc=broccoli cuc=cucumber mush=mushroom lett=lettuce spin=spinach onin=onion grlc=garlic lmn=lemon
 brd=bread bgl=bagel tort=tortilla flr=flour sgr=sugar slt=salt pwdr=powder pwd=powder bkg=baking bkng=baking
 sce=sauce sc=sauce sau=sauce spag=spaghetti ndl=noodle bns=beans bn=beans vin=vinegar drsg=dressing drs=dressing bbq=barbecue
-crkr=cracker crck=cracker ckie=cookie cky=cookie bisc=biscuit bis=biscuit crsps=crisps chp=chip crl=cereal cer=cereal sndwch=sandwich sand=sandwich swich=sandwich wul=washing+liquid fab=fabric
+crkr=cracker ckr=cracker crck=cracker ckie=cookie cky=cookie bisc=biscuit bis=biscuit crsps=crisps chp=chip crl=cereal cer=cereal sndwch=sandwich sand=sandwich swich=sandwich wul=washing+liquid fab=fabric
 jce=juice jc=juice wtr=water wat=water spk=sparkling sprk=sparkling spark=sparkling cof=coffee bev=beverage drnk=drink mtn=mountain
 twl=towel tiss=tissue tis=tissue tlt=toilet det=detergent lndry=laundry liq=liquid dw=dishwasher tab=tablet
 shmp=shampoo sham=shampoo cond=conditioner tpaste=toothpaste vit=vitamin ibu=ibuprofen batt=battery alum=aluminum fd=food

@@ -17,6 +17,7 @@ salted unsalted iodized granulated enriched bleached unbleached refined virgin f
 wheat grain wholegrain multigrain wholemeal wholewheat rye seeded seedless long short purpose all self raising rising
 gold golden pink purple blue orange mixed mix assorted variety blend marble rainbow tri colour color leaf vine field garden
 hothouse greenhouse local imported british english scottish irish french italian greek swiss spanish american canadian australian
+spain italy holland mexico china philippines saudi egypt morocco peru ecuador prepacked
 mexican thai indian japanese chinese asian atlantic pacific alaskan california lebanese persian continental european
 button closed flat baking cooking dessert snacking breakfast deli spreadable pulp concentrate calcium protein diet zero decaf
 clover blossom wildflower manuka runny squeezy clear liquid kosher halal vegan fairtrade rspca approved

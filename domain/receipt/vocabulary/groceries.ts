@@ -25,7 +25,7 @@ avocado oil
 cooking spray/oil spray
 ghee
 lard/shortening
-margarine/buttery spread/vegetable spread/olive spread | | stork, becel, flora, country crock, nuttelex
+margarine/imperial spread/buttery spread/vegetable spread/olive spread | | stork, becel, flora, country crock, nuttelex
 vinegar | balsamic, cider vinegar/apple cider vinegar, rice vinegar, wine vinegar, malt vinegar
 syrup | maple syrup, pancake syrup, golden syrup, corn syrup, agave
 molasses/treacle
@@ -115,7 +115,7 @@ stock/broth | stock cubes/bouillon/chicken stock cubes/beef stock cubes/vegetabl
 `;
 
 export const PREPARED_FOODS = `
-tuna/albacore/skipjack | | starkist, rio mare, sirena
+tuna/albacore/skipjack | | starkist, chicken sea, john west, rio mare, sirena
 sardines
 anchovies
 mackerel

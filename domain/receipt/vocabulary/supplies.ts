@@ -72,7 +72,7 @@ charcoal/firewood
 filters
 training pants
 diapers/nappies | | pampers, huggies, luvs
-wipes | baby wipes/water wipes/huggies wipes/pampers wipes, cleaning wipes/disinfecting wipes/disinfectant wipes/surface wipes/lysol wipes/clorox wipes, face wipes/facial wipes
+wipes | baby wipes/waterwipes/huggies wipes/pampers wipes, cleaning wipes/disinfecting wipes/disinfectant wipes/surface wipes/lysol wipes/clorox wipes, face wipes/facial wipes
 baby formula/formula/infant milk | | similac, enfamil, aptamil
 baby food/teething wafers | | gerber, organix
 dog food/puppy food | | dog, puppy, pedigree, beneful, cesar

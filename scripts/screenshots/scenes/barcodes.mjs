@@ -31,6 +31,21 @@ export const FLOWS = [
     },
   },
   {
+    name: 'use',
+    query: { scenario: 'family', code: 'dataMatrix' },
+    async run(driver) {
+      const { capture, press, waitForText } = driver;
+      await openStockScanner(driver);
+      await chooseOption(driver, 'Use stock');
+      await capture('use-empty');
+      await simulateScan(driver);
+      await waitForText('Add to an item');
+      await press('Add this pack');
+      await press('1 more');
+      await capture('use-tally');
+    },
+  },
+  {
     name: 'list',
     query: { scenario: 'family', code: 'scaleLabel' },
     async run(driver) {

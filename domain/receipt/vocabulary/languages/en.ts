@@ -26,6 +26,7 @@ export const ENGLISH: ReceiptLanguage = {
     detail: 'net gross tare weight manual for per lmt lnt limit spec',
     count: 'qty quantity',
     each: 'ea each',
+    unitPrice: 'unitprice',
     unavailable: 'unavailable outofstock notavailable notdelivered notsupplied',
   },
 };

@@ -29,6 +29,8 @@ export type ReceiptWords = {
   count: string;
   /** These follow a unit price: "1.09 each". */
   each: string;
+  /** These precede a unit price on a row of its own. Written without spaces. */
+  unitPrice: string;
   /** An online order marks an undelivered product with one of these. Written without spaces. */
   unavailable: string;
 };
@@ -43,6 +45,10 @@ export type ProductWords = {
   endings: string;
   /** `variant=letters` pairs, applied to printed and listed words alike. */
   spellings: string;
+  /** Replacements in the text of a name, for what is lost when it is split into words: an initial or an elided article. */
+  rewrites: [RegExp, string][];
+  /** Words that are in the `receiptWords` of another language, but occur in this one's product names. */
+  falseFriends: string;
   /** Articles, pack words and store brands. */
   ignored: string;
   /** `english words: term, term` entries, separated by a bar or a line break. A term may have several words. */
