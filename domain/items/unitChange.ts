@@ -7,6 +7,7 @@ import {
 } from '../common/decimal';
 import type { ShoppingLine } from '../shopping/shoppingLine';
 import { scaleBatches } from '../stock/batches';
+import { restateStock } from '../stock/stock';
 import { getConversionFactor } from '../units/units';
 import { BUY_INTERVALS, type Item, type ItemInput } from './item';
 import { getUnitFactor, type UnitBasis } from './packs';
@@ -64,9 +65,7 @@ export function convertItem(item: Item, changes: Partial<ItemInput>): Item {
   const convertTotal = (field: 'pantryQty' | 'reserveQty') =>
     (isConvertible || item[field] === 0 ? undefined : changes[field]) ??
     scaleQuantity(item[field], factor);
-  const pantryQty = convertTotal('pantryQty');
-  const reserveQty = convertTotal('reserveQty');
-  return {
+  const converted = {
     ...item,
     unit,
     packSize: scaleQuantity(item.packSize, factor),
@@ -76,11 +75,14 @@ export function convertItem(item: Item, changes: Partial<ItemInput>): Item {
       ...pack,
       size: scaleQuantity(pack.size, factor),
     })),
-    pantryQty,
-    reserveQty,
-    pantryBatches: scaleBatches(item.pantryBatches, pantryQty),
-    reserveBatches: scaleBatches(item.reserveBatches, reserveQty),
   };
+  return restateStock(converted, {
+    pantryBatches: scaleBatches(item.pantryBatches, convertTotal('pantryQty')),
+    reserveBatches: scaleBatches(
+      item.reserveBatches,
+      convertTotal('reserveQty'),
+    ),
+  });
 }
 
 /** Restates a line whose unit no longer converts to its item's, so that it shows what confirming adds. */

@@ -31,15 +31,8 @@ export function getQuantityIn(item: Item, area: StockArea): number {
   return area === 'pantry' ? item.pantryQty : item.reserveQty;
 }
 
-/**
- * The one function that writes stock. It keeps the batches in leaving order
- * and derives `pantryQty` and `reserveQty` from them.
- */
-export function setStock(
-  item: Item,
-  stock: Stock,
-  now: Pick<Timestamp, 'instant'>,
-): Item {
+/** Returns the fields that store `stock`: its batches in leaving order, and the `pantryQty` and `reserveQty` derived from them. */
+function deriveStockFields(item: Item, stock: Stock): Partial<Item> {
   const changes: Partial<Item> = {};
   if (stock.pantryBatches) {
     changes.pantryBatches = normalizeBatches(stock.pantryBatches, item);
@@ -49,7 +42,21 @@ export function setStock(
     changes.reserveBatches = normalizeBatches(stock.reserveBatches, item);
     changes.reserveQty = sumBatches(changes.reserveBatches);
   }
-  return reviseItem(item, changes, now.instant);
+  return changes;
+}
+
+/** Writes a change of stock, as a new revision of `item`. */
+export function setStock(
+  item: Item,
+  stock: Stock,
+  now: Pick<Timestamp, 'instant'>,
+): Item {
+  return reviseItem(item, deriveStockFields(item, stock), now.instant);
+}
+
+/** Writes the same stock in another unit or with corrected dates, which is not a new revision. */
+export function restateStock(item: Item, stock: Stock): Item {
+  return { ...item, ...deriveStockFields(item, stock) };
 }
 
 /** Makes `locationId` the default for the item's next reserve stock. */

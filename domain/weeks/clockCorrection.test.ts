@@ -1,5 +1,6 @@
 import { selectWeekStatus } from '../../store/selectors/records';
 import { createSession, relaunchSession } from '../../test/factories';
+import { importCsv } from '../../test/spreadsheets';
 import { getWeekEnd, getWeekStart } from './calendar';
 import { MAX_OVERDUE_WEEK_COUNT } from './weekStatus';
 
@@ -115,6 +116,29 @@ describe('redating a setup made with the clock a year behind', () => {
       { quantity: 5, storedOn: '2028-01-10' },
       { quantity: 2, storedOn: '2028-01-12' },
     ]);
+  });
+
+  test('keeps an import undoable', async () => {
+    const session = await createSession();
+    await importCsv(session, 'Name,Qty\nRice,9 kg');
+    await session.advanceDays(DAYS_PER_YEAR);
+    await session.actions.redateSetup();
+    await session.actions.undoImport();
+    expect(session.records.items).toMatchObject([{ reserveQty: 0 }]);
+  });
+
+  test('keeps a purchase off the list undoable', async () => {
+    const session = await createSession({ items: [{}] });
+    const itemId = session.getItem('Rice').id;
+    await session.actions.recordPurchase({
+      itemId,
+      quantity: 4,
+      destination: 'reserve',
+    });
+    await session.advanceDays(DAYS_PER_YEAR);
+    await session.actions.redateSetup();
+    await session.actions.undoPurchase();
+    expect(session.getItem('Rice').reserveQty).toBe(0);
   });
 });
 

@@ -3,7 +3,8 @@ import type { Item } from '../items/item';
 import type { Records } from '../records';
 import type { ActionEffect } from '../stock/actionEffect';
 import type { Batch } from '../stock/batch';
-import { normalizeBatches } from '../stock/batches';
+import { restateStock } from '../stock/stock';
+import type { StockDelta } from '../stock/stockDelta';
 
 /**
  * Applies `mapDate` to the dates that items and their undo records took from the
@@ -25,31 +26,45 @@ export function mapStockDates(
       pantryBatches.some(isChanged) ||
       reserveBatches.some(isChanged);
     if (!hasChange) return item;
-    return {
-      ...item,
-      addedOn,
-      pantryBatches: normalizeBatches(mapBatches(pantryBatches), item),
-      reserveBatches: normalizeBatches(mapBatches(reserveBatches), item),
-    };
+    return restateStock(
+      { ...item, addedOn },
+      {
+        pantryBatches: mapBatches(pantryBatches),
+        reserveBatches: mapBatches(reserveBatches),
+      },
+    );
   }
 
-  const mapUndo = <Undo extends ActionEffect>(undo: Undo | null) =>
-    undo && {
-      ...undo,
-      stockDeltas: undo.stockDeltas.map(delta => ({
-        ...delta,
-        pantry: mapBatches(delta.pantry),
-        reserve: mapBatches(delta.reserve),
-      })),
-    };
+  const mapDelta = (delta: StockDelta) => ({
+    ...delta,
+    pantry: mapBatches(delta.pantry),
+    reserve: mapBatches(delta.reserve),
+  });
+  const mapEffect = <Effect extends ActionEffect>(effect: Effect) => ({
+    ...effect,
+    stockDeltas: effect.stockDeltas.map(mapDelta),
+  });
 
   const items = records.items.map(mapItem);
   if (items.every((item, index) => item === records.items[index]))
     return records;
+  const { confirmUndo, closeUndo, importUndo, confirmedLists } = records;
   return {
     ...records,
     items,
-    confirmUndo: mapUndo(records.confirmUndo),
-    closeUndo: mapUndo(records.closeUndo),
+    confirmUndo: confirmUndo && mapEffect(confirmUndo),
+    closeUndo: closeUndo && mapEffect(closeUndo),
+    importUndo: importUndo.map(undo => ({
+      ...undo,
+      stockDelta: mapDelta(undo.stockDelta),
+    })),
+    confirmedLists: {
+      ...confirmedLists,
+      recent: confirmedLists.recent.map(list =>
+        list.purchaseEffect
+          ? { ...list, purchaseEffect: mapEffect(list.purchaseEffect) }
+          : list,
+      ),
+    },
   };
 }
