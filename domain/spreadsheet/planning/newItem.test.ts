@@ -100,6 +100,8 @@ describe('how it is kept', () => {
     ['Item,Pantry,Long term\nRice,,50 lb', 'longTerm'],
     ['Item,Pantry,Long term\nRice,2 lb,50 lb', 'rotating'],
     ['Item,Qty,Long-term\nRice,50 lb,yes', 'longTerm'],
+    ['Item,Qty,Best by\nHard red wheat,270 lb,2050-01-01', 'longTerm'],
+    ['Item,Qty,Best by\nRice,50 lb,2030-01-01', 'rotating'],
     ['Item,Qty,Location,Weekly use\nRice,50 lb,Long term,2', 'rotating'],
   ])('%j is %s', (text, storageMode) => {
     expect(getStorageMode(getItem(text))).toBe(storageMode);

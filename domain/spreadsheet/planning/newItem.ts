@@ -28,6 +28,8 @@ const US_UNITS = ['oz', 'lb', 'fl oz', 'gal'];
 const BULK_UNITS = ['kg', 'lb', ...KEEPING_UNITS];
 /** A best-before date this far ahead shows that a food is not fresh. */
 const MIN_PRESERVED_MONTH_COUNT = 6;
+/** No shop's pack is dated this far ahead, so the food was sealed for storage. */
+const MIN_LONG_TERM_MONTH_COUNT = 120;
 
 /** A pack of 1 g would put hundreds of packs on the shopping list. */
 const DEFAULT_PACK_SIZES = new Map([
@@ -66,6 +68,14 @@ function selectUnit(rows: readonly SpreadsheetRow[], entry?: Suggestion) {
   return best ?? { unit: isMeasuredUnit(catalogUnit) ? 'pack' : catalogUnit };
 }
 
+function isDatedAhead(
+  { bestBefore }: SpreadsheetRow,
+  today: CalendarDate,
+  monthCount: number,
+): boolean {
+  return !!bestBefore && bestBefore >= addCalendarMonths(today, monthCount);
+}
+
 /** Returns how the sheet says that the stock is preserved, if it does. */
 function findPreservation(
   rows: readonly SpreadsheetRow[],
@@ -80,8 +90,7 @@ function findPreservation(
     !!row.details.isLongTerm ||
     !!row.stock.reserve ||
     KEEPING_UNITS.includes(row.unit ?? '') ||
-    (!!row.bestBefore &&
-      row.bestBefore >= addCalendarMonths(today, MIN_PRESERVED_MONTH_COUNT));
+    isDatedAhead(row, today, MIN_PRESERVED_MONTH_COUNT);
   if (rows.some(isCanned)) return 'canned';
   if (rows.some(isFrozen)) return 'frozen';
   return rows.some(isKeeping) ? 'other' : undefined;
@@ -133,7 +142,8 @@ export function planNewItem(
 ): ImportedItem | undefined {
   const [firstRow] = rows;
   if (!firstRow) return undefined;
-  const match = findCatalogEntry(firstRow, rows, context.settings.today);
+  const { today, destination } = context.settings;
+  const match = findCatalogEntry(firstRow, rows, today);
   const target = selectUnit(rows, match);
   const merged = mergeRows(rows, target, context);
   if (merged.rows.length === 0) return undefined;
@@ -151,12 +161,15 @@ export function planNewItem(
   // The sheet's price does not describe the catalogue's pack.
   const catalogPackSize =
     entry && !details.packPrice ? findCatalogPackSize(entry, unit) : null;
+  const isSealed = (row: SpreadsheetRow) =>
+    row.isStoredLongTerm ||
+    entry?.isLongTerm ||
+    (destination === 'reserve' &&
+      isDatedAhead(row, today, MIN_LONG_TERM_MONTH_COUNT));
   const isLongTerm =
     details.isLongTerm ??
     (!details.weeklyUse &&
-      rows.every(
-        row => (row.isStoredLongTerm || entry?.isLongTerm) && !row.stock.pantry,
-      ));
+      rows.every(row => isSealed(row) && !row.stock.pantry));
   const blankItem = createBlankItem(kind, 'metric');
   const input = {
     ...blankItem,
