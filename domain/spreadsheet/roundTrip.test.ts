@@ -373,3 +373,25 @@ test('after any actions, the unedited export changes nothing', async () => {
   );
   expect(changedRunCount).toBeGreaterThan(20);
 });
+
+describe('an edited unit that rounds a quantity by over 2%', () => {
+  async function importYeastRow(edits) {
+    const session = await createSession({
+      items: [{ name: 'Yeast', unit: 'g', packSize: 100, weeklyUse: 14 }],
+    });
+    const [row] = exportRows(session);
+    const review = await importRows(session, [{ ...row, ...edits }]);
+    return { review, item: session.getItem('Yeast') };
+  }
+
+  test('is refused', async () => {
+    const { review, item } = await importYeastRow({ Unit: 'kg' });
+    expect(review.skippedRows).toMatchObject([{ code: 'unit-too-large' }]);
+    expect(item).toMatchObject({ unit: 'g', weeklyUse: 14 });
+  });
+
+  test('is accepted when the row restates that quantity', async () => {
+    const { item } = await importYeastRow({ Unit: 'kg', 'Weekly use': '0.02' });
+    expect(item).toMatchObject({ unit: 'kg', packSize: 0.1, weeklyUse: 0.02 });
+  });
+});

@@ -46,6 +46,8 @@ export type RowErrorCode =
   | 'ambiguous-item'
   /** An exported item was renamed to the name of another. */
   | 'duplicate-name'
+  /** Two decimals of the edited unit would change a quantity of the item too much. */
+  | 'unit-too-large'
   | 'damaged-reference'
   | 'item-deleted'
   | 'item-limit';

@@ -68,6 +68,8 @@ function formatSkipReason({
       return t`“${value}” has the barcode of a different item`;
     case 'duplicate-name':
       return t`Another item is already called “${value}”`;
+    case 'unit-too-large':
+      return t`“${value}” would round this item’s amounts too much. Use a smaller unit`;
     case 'damaged-reference':
       return t`This row’s Putby reference was changed. Export again, and repeat the edit there`;
     case 'item-deleted':

@@ -1,5 +1,8 @@
 /** Reduces the rows of an export to what the user edited. */
 
+import type { Item } from '../../items/item';
+import { QuantityEntries } from '../../items/QuantityEntries';
+import { STOCK_AREAS } from '../../stock/batch';
 import { DETAIL_FIELDS, getDetailColumn, isSameDetail } from '../columns';
 import type { ItemDetails, SpreadsheetRow } from '../types';
 
@@ -38,4 +41,21 @@ export function findEditedUnit(rows: readonly SpreadsheetRow[]) {
     row => row.unit === unit && unit !== row.origin?.exported.unit,
   );
   return isEdited ? unit : undefined;
+}
+
+/** The item editor's guard: true when `unit` rounds a quantity of `item` too much, and neither `details` nor `rows` restate it. */
+export function hasRoundingLoss(
+  item: Item,
+  unit: string,
+  details: ItemDetails,
+  rows: readonly SpreadsheetRow[],
+): boolean {
+  const countedFields = STOCK_AREAS.filter(area =>
+    rows.some(row => row.stock[area] !== row.origin?.exported.stock[area]),
+  ).map(area => `${area}Qty`);
+  const restatedFields = [...Object.keys(details), ...countedFields];
+  const { packSize = item.packSize } = details;
+  return new QuantityEntries(item, item)
+    .restateQuantities({ unit, packSize })
+    .roundedFields.some(field => !restatedFields.includes(field));
 }

@@ -9,6 +9,7 @@ import { applyCountedStock, getDestination } from './countedStock';
 import {
   findEditedName,
   findEditedUnit,
+  hasRoundingLoss,
   isUnedited,
   selectEdits,
 } from './editedRows';
@@ -96,6 +97,16 @@ export function planItemChanges(
     omitOtherPack(merged.details, item, firstRow),
     override,
   );
+  if (editedUnit && hasRoundingLoss(item, editedUnit, details, rows)) {
+    for (const row of rows) {
+      issues.rejectRow(row, {
+        code: 'unit-too-large',
+        field: 'unit',
+        value: unit,
+      });
+    }
+    return undefined;
+  }
   const converted = convertItem(item, { ...details, unit });
   const updated = applyItemRules(
     { ...converted, ...details },
