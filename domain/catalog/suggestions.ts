@@ -62,15 +62,13 @@ function normalizeTerm(text: string): string {
   return normalizeText(text.replace(/-/g, ' ').replace(/&/g, ' and '));
 }
 
-/** Returns the browsable entries with their names and aliases in `language`. In English, an entry's own terms stay as aliases. */
+/** Returns the browsable entries with their names and aliases in `language`. An entry's own, English terms stay as aliases. */
 export const listSuggestions = memoizeByValue(
   (language: Language): Suggestion[] =>
     BROWSABLE_SUGGESTIONS.map(suggestion => {
       const [name, ...aliases] = getCatalogTerms(language, suggestion.key);
       if (!name) return suggestion;
-      const ownTerms = language.startsWith('en')
-        ? [normalizeTerm(suggestion.name), ...suggestion.aliases]
-        : [];
+      const ownTerms = [normalizeTerm(suggestion.name), ...suggestion.aliases];
       return {
         ...suggestion,
         name,
