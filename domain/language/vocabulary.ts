@@ -1,10 +1,10 @@
 import type { Category } from '../items/categories';
 import type { CountedUnit } from '../units/units';
-import de from './de.json';
-import enGB from './en-GB.json';
-import enUS from './en-US.json';
-import es from './es.json';
-import fr from './fr.json';
+import { DE } from './de';
+import { EN_GB } from './en-GB';
+import { EN_US } from './en-US';
+import { ES } from './es';
+import { FR } from './fr';
 
 /** A label for each CLDR plural category that the language needs. */
 type PluralLabels = Partial<Record<Intl.LDMLPluralRule, string>> & {
@@ -19,14 +19,14 @@ export type Vocabulary = {
   catalog: Partial<Record<string, string>>;
 };
 
-/** Metro inlines each import at its use, so a vocabulary is evaluated when it is first read. */
+/** Metro inlines each named import at its use, so a vocabulary is evaluated when it is first read. */
 const VOCABULARY_LOADERS = {
-  'en-US': () => enUS,
-  'en-GB': () => enGB,
-  de: () => de,
-  es: () => es,
-  fr: () => fr,
-} satisfies Record<string, () => Vocabulary>;
+  'en-US': () => EN_US,
+  'en-GB': () => EN_GB,
+  de: () => DE,
+  es: () => ES,
+  fr: () => FR,
+};
 
 export type Language = keyof typeof VOCABULARY_LOADERS;
 

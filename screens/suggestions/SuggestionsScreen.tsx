@@ -1,7 +1,7 @@
 import { plural, t } from '@lingui/core/macro';
 import type { FlashListRef } from '@shopify/flash-list';
 import { useEffect, useMemo, useRef, useState } from 'react';
-import { Keyboard, useWindowDimensions, View } from 'react-native';
+import { Keyboard, View } from 'react-native';
 import { Button } from '../../components/Button';
 import { ListHeading } from '../../components/ListHeading';
 import { StackScreen } from '../../components/Screen';
@@ -13,16 +13,14 @@ import { searchSuggestions } from '../../domain/catalog/suggestions';
 import { useDiscardGuard } from '../../hooks/useDiscardGuard';
 import { getLocale } from '../../i18n/locale';
 import type { ScreenProps } from '../../navigation/routes';
-import { GUTTER, useFontScale } from '../../theme/layout';
 import { NoSearchResults } from '../common/items/NoSearchResults';
 import { createTileRows, type TileRow } from './createTileRows';
 import { StarterSetCard } from './StarterSetCard';
 import { SuggestionTileRow } from './SuggestionTileRow';
+import { useColumnCount } from './useColumnCount';
 import { useSuggestionSelection } from './useSuggestionSelection';
 
 /** Fits the longest word of the catalogue at a font scale of 1. */
-const MIN_TILE_WIDTH = 106;
-
 const getKindOptions = () =>
   [
     { value: 'food', label: t`Food` },
@@ -32,12 +30,6 @@ const getKindOptions = () =>
 const getRowKey = (row: TileRow) =>
   typeof row === 'string' ? row : row.map(({ key }) => key).join();
 const getRowType = (row: TileRow) => typeof row;
-
-function useColumnCount(): number {
-  const contentWidth = useWindowDimensions().width - 2 * GUTTER;
-  const tileWidth = MIN_TILE_WIDTH * Math.max(1, useFontScale());
-  return Math.max(1, Math.floor(contentWidth / tileWidth));
-}
 
 export function SuggestionsScreen({
   navigation,

@@ -47,7 +47,7 @@ testJourney('a long-term food takes a goal in Arabic digits', async device => {
   await app.openTab('Food');
   await app.press('Add food');
   await app.press(/^Manual/);
-  await app.fillField('Name', 'wheat');
+  await app.fillField('Name', 'long-term wh');
   await app.press('Fill in Long-term wheat');
   await app.fillField('Goal', '٧٥٫٥');
   await app.press('Save');
