@@ -1,5 +1,8 @@
 import assert from 'node:assert/strict';
 import { launchApp, seedHousehold, testJourney } from '../harness.mjs';
+import { createTranslator } from '../host/translations.mjs';
+
+const inGerman = createTranslator('de');
 
 async function photographReceipt(device) {
   await seedHousehold(device, { items: [{ name: 'Peanut butter' }] });
@@ -34,3 +37,23 @@ testJourney('a receipt photo is deleted after recognition', async device => {
   app.assertText('Photo 1 read');
   assert.deepEqual([...device.fileSystem.files.keys()], []);
 });
+
+testJourney(
+  'a German receipt is matched on a German phone',
+  { locale: 'de-DE', currencyCode: 'EUR' },
+  async device => {
+    await seedHousehold(device, { items: [{ name: 'Käse' }] });
+    const app = await launchApp(device);
+    await app.openTab(inGerman('Shopping', 'tab'));
+    await app.press(inGerman('Scan receipt'));
+    device.camera.printedRows = [
+      'BERGKAESE 4,00 B',
+      '2 Stk x 2,00',
+      'SUMME EUR 4,00',
+    ];
+    await app.press(inGerman('Take photo'));
+    await app.press(inGerman('Done'));
+
+    app.assertText(/Käse × 2/);
+  },
+);

@@ -32,7 +32,7 @@ export const FRENCH: ReceiptLanguage = {
       [/\bs\//g, 'sans '],
       [/\b1\/2 ?(?=[es])/g, 'demi '],
     ],
-    falseFriends: 'crf dep pay the',
+    falseFriends: 'crf dep the',
     ignored: `de du des la le les et au aux pour sur lot pce pces mg mr crf bte pqt cat cal origine
       carrefour auchan leclerc casino monoprix franprix intermarche lidl aldi repere paturages village simpl`,
     translations: `
