@@ -5,6 +5,12 @@ type ChangeValidator = (next: unknown, previous: unknown) => boolean;
 
 type Fields = Record<string, unknown>;
 
+type Field = {
+  key: string;
+  isValid: ChangeValidator;
+  validPrimitives: Set<unknown>;
+};
+
 /** Ids, dates and quantities repeat, so each field remembers this many valid values. */
 const MAX_CACHED_VALUE_COUNT = 5000;
 
@@ -12,29 +18,30 @@ const isObject = (value: unknown): value is Fields =>
   typeof value === 'object' && value !== null;
 
 function createLeafValidator(schema: z.core.$ZodType): ChangeValidator {
-  const validValues = new Set<unknown>();
-  return next => {
-    if (validValues.has(next)) return true;
-    if (!z.safeParse(schema, next).success) return false;
-    if (validValues.size >= MAX_CACHED_VALUE_COUNT) validValues.clear();
-    if (!isObject(next)) validValues.add(next);
-    return true;
-  };
+  return next => z.safeParse(schema, next).success;
 }
 
 function createObjectValidator(shape: z.core.$ZodShape): ChangeValidator {
-  const keys = Object.keys(shape);
-  const validators = Object.values(shape).map(createChangeValidator);
+  const fields: Field[] = Object.entries(shape).map(([key, schema]) => ({
+    key,
+    isValid: createChangeValidator(schema),
+    validPrimitives: new Set<unknown>(),
+  }));
   return (next, previous) => {
     if (!isObject(next)) return false;
     const previousFields = isObject(previous) ? previous : null;
-    // An indexed loop, because a callback for each field dominates a close without a JIT.
-    for (let index = 0; index < keys.length; index++) {
-      const key = keys[index] ?? '';
+    // An indexed loop that makes no call for a known value, because calls dominate without a JIT.
+    for (let index = 0; index < fields.length; index++) {
+      const { key, isValid, validPrimitives } = fields[index] as Field;
       const value = next[key];
       const previousValue = previousFields?.[key];
       if (previousFields !== null && value === previousValue) continue;
-      if (!validators[index]?.(value, previousValue)) return false;
+      if (validPrimitives.has(value)) continue;
+      if (!isValid(value, previousValue)) return false;
+      if (isObject(value)) continue;
+      if (validPrimitives.size >= MAX_CACHED_VALUE_COUNT)
+        validPrimitives.clear();
+      validPrimitives.add(value);
     }
     return true;
   };
