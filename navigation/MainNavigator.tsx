@@ -50,65 +50,101 @@ function renderWriteAccessGate({ children }: { children: ReactNode }) {
   return <WriteAccessGate>{children}</WriteAccessGate>;
 }
 
-/** The screens of a household that is set up. Those that only edit are behind `WriteAccessGate`. */
+/**
+ * The screens of a household that is set up. Those that only edit are behind `WriteAccessGate`.
+ * With Metro's inline requires, `getComponent` loads a screen's module when it first opens.
+ */
 export function MainNavigator() {
   return (
     <Stack.Navigator screenOptions={STACK_OPTIONS}>
       <Stack.Screen name="Tabs" component={BottomTabs} />
-      <Stack.Screen name="Plan" component={PlanScreen} />
-      <Stack.Screen name="Calories" component={CaloriesScreen} />
-      <Stack.Screen name="History" component={HistoryScreen} />
-      <Stack.Screen name="HistoryWeek" component={HistoryWeekScreen} />
-      <Stack.Screen name="UseSoon" component={UseSoonScreen} />
-      <Stack.Screen name="ItemDetail" component={ItemDetailScreen} />
-      <Stack.Screen name="Locations" component={LocationsScreen} />
-      <Stack.Screen name="InShop" component={InShopScreen} />
-      <Stack.Screen name="Settings" component={SettingsScreen} />
+      <Stack.Screen name="Plan" getComponent={() => PlanScreen} />
+      <Stack.Screen name="Calories" getComponent={() => CaloriesScreen} />
+      <Stack.Screen name="History" getComponent={() => HistoryScreen} />
+      <Stack.Screen name="HistoryWeek" getComponent={() => HistoryWeekScreen} />
+      <Stack.Screen name="UseSoon" getComponent={() => UseSoonScreen} />
+      <Stack.Screen name="ItemDetail" getComponent={() => ItemDetailScreen} />
+      <Stack.Screen name="Locations" getComponent={() => LocationsScreen} />
+      <Stack.Screen name="InShop" getComponent={() => InShopScreen} />
+      <Stack.Screen name="Settings" getComponent={() => SettingsScreen} />
       <Stack.Screen
         name="ReminderSettings"
-        component={ReminderSettingsScreen}
+        getComponent={() => ReminderSettingsScreen}
       />
-      <Stack.Screen name="BackupImport" component={BackupImportScreen} />
-      <Stack.Screen name="DeletedItems" component={DeletedItemsScreen} />
-      <Stack.Screen name="DamagedRecords" component={DamagedRecordsScreen} />
-      <Stack.Screen name="EraseData" component={EraseDataScreen} />
-      <Stack.Screen name="About" component={AboutScreen} />
-      <Stack.Screen name="LegalDocument" component={LegalDocumentScreen} />
+      <Stack.Screen
+        name="BackupImport"
+        getComponent={() => BackupImportScreen}
+      />
+      <Stack.Screen
+        name="DeletedItems"
+        getComponent={() => DeletedItemsScreen}
+      />
+      <Stack.Screen
+        name="DamagedRecords"
+        getComponent={() => DamagedRecordsScreen}
+      />
+      <Stack.Screen name="EraseData" getComponent={() => EraseDataScreen} />
+      <Stack.Screen name="About" getComponent={() => AboutScreen} />
+      <Stack.Screen
+        name="LegalDocument"
+        getComponent={() => LegalDocumentScreen}
+      />
       <Stack.Screen
         name="Paywall"
-        component={SubscribeScreen}
+        getComponent={() => SubscribeScreen}
         options={{ animation: 'slide_from_bottom' }}
       />
 
       <Stack.Group screenLayout={renderWriteAccessGate}>
-        <Stack.Screen name="ItemEditor" component={ItemEditorScreen} />
-        <Stack.Screen name="CloseGap" component={CloseGapScreen} />
-        <Stack.Screen name="StockCount" component={StockCountScreen} />
-        <Stack.Screen name="Suggestions" component={SuggestionsScreen} />
+        <Stack.Screen name="ItemEditor" getComponent={() => ItemEditorScreen} />
+        <Stack.Screen name="CloseGap" getComponent={() => CloseGapScreen} />
+        <Stack.Screen name="StockCount" getComponent={() => StockCountScreen} />
+        <Stack.Screen
+          name="Suggestions"
+          getComponent={() => SuggestionsScreen}
+        />
         <Stack.Screen
           name="SuggestionDetails"
-          component={SuggestionDetailsScreen}
+          getComponent={() => SuggestionDetailsScreen}
         />
-        <Stack.Screen name="BarcodeCamera" component={BarcodeCameraScreen} />
-        <Stack.Screen name="AisleOrder" component={AisleOrderScreen} />
-        <Stack.Screen name="AddListLine" component={AddListLineScreen} />
-        <Stack.Screen name="ReceiptCamera" component={ReceiptCameraScreen} />
-        <Stack.Screen name="PasteReceipt" component={PasteReceiptScreen} />
-        <Stack.Screen name="ReceiptMatches" component={ReceiptMatchesScreen} />
-        <Stack.Screen name="PutAway" component={PutAwayScreen} />
-        <Stack.Screen name="CloseWeek" component={CloseWeekScreen} />
+        <Stack.Screen
+          name="BarcodeCamera"
+          getComponent={() => BarcodeCameraScreen}
+        />
+        <Stack.Screen name="AisleOrder" getComponent={() => AisleOrderScreen} />
+        <Stack.Screen
+          name="AddListLine"
+          getComponent={() => AddListLineScreen}
+        />
+        <Stack.Screen
+          name="ReceiptCamera"
+          getComponent={() => ReceiptCameraScreen}
+        />
+        <Stack.Screen
+          name="PasteReceipt"
+          getComponent={() => PasteReceiptScreen}
+        />
+        <Stack.Screen
+          name="ReceiptMatches"
+          getComponent={() => ReceiptMatchesScreen}
+        />
+        <Stack.Screen name="PutAway" getComponent={() => PutAwayScreen} />
+        <Stack.Screen name="CloseWeek" getComponent={() => CloseWeekScreen} />
         <Stack.Screen
           name="EmergencyEditor"
-          component={EmergencyEditorScreen}
+          getComponent={() => EmergencyEditorScreen}
         />
         <Stack.Screen
           name="HouseholdEditor"
-          component={HouseholdEditorScreen}
+          getComponent={() => HouseholdEditorScreen}
         />
-        <Stack.Screen name="CurrencyPicker" component={CurrencyPickerScreen} />
+        <Stack.Screen
+          name="CurrencyPicker"
+          getComponent={() => CurrencyPickerScreen}
+        />
         <Stack.Screen
           name="SpreadsheetImport"
-          component={SpreadsheetImportScreen}
+          getComponent={() => SpreadsheetImportScreen}
         />
       </Stack.Group>
 
@@ -116,15 +152,33 @@ export function MainNavigator() {
         screenLayout={renderWriteAccessGate}
         screenOptions={SHEET_OPTIONS}
       >
-        <Stack.Screen name="AddItemMenu" component={AddItemMenuScreen} />
-        <Stack.Screen name="MoveStock" component={MoveStockScreen} />
-        <Stack.Screen name="AdjustStock" component={AdjustStockScreen} />
-        <Stack.Screen name="BatchEditor" component={BatchEditorScreen} />
-        <Stack.Screen name="RiskRemoval" component={RiskRemovalScreen} />
-        <Stack.Screen name="LocationEditor" component={LocationEditorScreen} />
-        <Stack.Screen name="ShopDate" component={ShopDateScreen} />
-        <Stack.Screen name="DailyNeed" component={DailyNeedScreen} />
-        <Stack.Screen name="WaterEditor" component={WaterEditorScreen} />
+        <Stack.Screen
+          name="AddItemMenu"
+          getComponent={() => AddItemMenuScreen}
+        />
+        <Stack.Screen name="MoveStock" getComponent={() => MoveStockScreen} />
+        <Stack.Screen
+          name="AdjustStock"
+          getComponent={() => AdjustStockScreen}
+        />
+        <Stack.Screen
+          name="BatchEditor"
+          getComponent={() => BatchEditorScreen}
+        />
+        <Stack.Screen
+          name="RiskRemoval"
+          getComponent={() => RiskRemovalScreen}
+        />
+        <Stack.Screen
+          name="LocationEditor"
+          getComponent={() => LocationEditorScreen}
+        />
+        <Stack.Screen name="ShopDate" getComponent={() => ShopDateScreen} />
+        <Stack.Screen name="DailyNeed" getComponent={() => DailyNeedScreen} />
+        <Stack.Screen
+          name="WaterEditor"
+          getComponent={() => WaterEditorScreen}
+        />
       </Stack.Group>
     </Stack.Navigator>
   );
