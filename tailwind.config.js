@@ -37,7 +37,8 @@ module.exports = {
   presets: [require('nativewind/preset')],
   blocklist: BROWSER_ONLY_CLASSES.flatMap(name => [name, `!${name}`]),
   // Shadows come from theme/shadows.ts: NativeWind remounts a view that gains a shadow class.
-  corePlugins: { boxShadow: false },
+  // Fonts come from theme/typography.ts.
+  corePlugins: { boxShadow: false, fontFamily: false },
   theme: {
     colors: {
       transparent: 'transparent',
@@ -47,15 +48,6 @@ module.exports = {
         toKebabCase(token),
         `rgb(var(${toVariableName(token)}) / <alpha-value>)`,
       ]),
-    },
-    // One family per weight: Android does not select an asset font by fontWeight.
-    // NativeWind's preset overrides the keys `sans` and `serif` on native.
-    fontFamily: {
-      display: ['Fraunces-Bold'],
-      'sans-regular': ['PlusJakartaSans-Regular'],
-      'sans-medium': ['PlusJakartaSans-Medium'],
-      'sans-semibold': ['PlusJakartaSans-SemiBold'],
-      'sans-bold': ['PlusJakartaSans-Bold'],
     },
     extend: {
       spacing: { gutter: '20px' },

@@ -5,7 +5,6 @@ import { StyleSheet, View } from 'react-native';
 import { addDecimals, parseDecimal } from '../domain/common/decimal';
 import { useThemeColors } from '../theme/colors';
 import { useFontScale } from '../theme/layout';
-import { FONTS } from '../theme/typography';
 import { Text } from './Text';
 import { TextInput } from './TextInput';
 import { Touchable } from './Touchable';
@@ -108,6 +107,7 @@ export const NumberStepper = memo(function NumberStepper({
         readOnly={disabled}
         keyboardType={decimal ? 'decimal-pad' : 'number-pad'}
         selectTextOnFocus
+        weight="bold"
         style={[
           styles.input,
           { textAlign: prefix ? 'left' : 'center', width: inputWidth },
@@ -146,5 +146,5 @@ const styles = StyleSheet.create({
     height: 11,
     borderRadius: 0.8,
   },
-  input: { position: 'relative', minHeight: 44, fontFamily: FONTS.bold },
+  input: { position: 'relative', minHeight: 44 },
 });

@@ -32,7 +32,8 @@ export function SearchField({ label, value, onChangeText }: SearchFieldProps) {
         returnKeyType="search"
         autoCapitalize="none"
         autoCorrect={false}
-        className="ml-1 min-h-[46px] min-w-11 flex-1 font-sans-medium"
+        className="ml-1 min-h-[46px] min-w-11 flex-1"
+        weight="medium"
       />
       {value !== '' && (
         <IconButton

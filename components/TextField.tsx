@@ -48,11 +48,10 @@ export function TextField({
             onBlur?.(event);
           }}
           textAlignVertical={inputProps.multiline ? 'top' : undefined}
+          weight={inputProps.multiline ? 'medium' : 'semibold'}
           className={clsx(
             'min-w-11 flex-1',
-            inputProps.multiline
-              ? 'h-56 py-3 font-sans-medium'
-              : 'min-h-[46px] font-sans-semibold',
+            inputProps.multiline ? 'h-56 py-3' : 'min-h-[46px]',
           )}
           {...inputProps}
         />

@@ -6,14 +6,20 @@ import {
 } from 'react-native';
 import { useThemeColors } from '../theme/colors';
 import { MAX_FONT_SCALE } from '../theme/layout';
+import { FONTS } from '../theme/typography';
 
 export type TextInputHandle = ComponentRef<typeof NativeTextInput>;
 export type TextInputProps = NativeTextInputProps & {
   ref?: Ref<TextInputHandle>;
+  weight?: 'medium' | 'semibold' | 'bold';
 };
 
 /** A bare input in the app's typeface and colours. */
-export function TextInput({ style, ...inputProps }: TextInputProps) {
+export function TextInput({
+  weight = 'semibold',
+  style,
+  ...inputProps
+}: TextInputProps) {
   const colors = useThemeColors();
   return (
     <NativeTextInput
@@ -23,7 +29,11 @@ export function TextInput({ style, ...inputProps }: TextInputProps) {
       placeholderTextColor={colors.textSecondary}
       cursorColor={colors.primary}
       cssInterop={inputProps.className !== undefined}
-      style={[styles.input, { color: colors.textPrimary }, style]}
+      style={[
+        styles.input,
+        { color: colors.textPrimary, fontFamily: FONTS[weight] },
+        style,
+      ]}
       {...inputProps}
     />
   );

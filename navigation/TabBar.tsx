@@ -85,11 +85,69 @@ function TabIndicator({ x, width }: LayoutRectangle) {
   );
 }
 
+type TabProps = Pick<BottomTabBarProps, 'navigation'> & {
+  route: BottomTabBarProps['state']['routes'][number];
+  isSelected: boolean;
+  hasBackground: boolean;
+  onLayout: (routeKey: string, layout: LayoutRectangle) => void;
+};
+
+function Tab({
+  route: { key, name, params },
+  navigation,
+  isSelected,
+  hasBackground,
+  onLayout,
+}: TabProps) {
+  const color = isSelected ? 'onPrimary' : 'textSecondary';
+  const tab = TABS[name as keyof BottomTabRoutes];
+  const label = t(tab.label);
+
+  function selectTab() {
+    const event = navigation.emit({
+      type: 'tabPress',
+      target: key,
+      canPreventDefault: true,
+    });
+    if (!isSelected && !event.defaultPrevented) {
+      navigation.navigate(name, params);
+    }
+  }
+
+  return (
+    <Touchable
+      role="tab"
+      aria-label={label}
+      aria-selected={isSelected}
+      accessibilityShowsLargeContentViewer
+      accessibilityLargeContentTitle={label}
+      onPress={selectTab}
+      onLayout={event => onLayout(key, event.nativeEvent.layout)}
+      className={clsx(
+        'grow items-center justify-center gap-0.5 rounded-[22px] pb-1',
+        hasBackground && 'bg-primary',
+      )}
+    >
+      <Icon icon={tab.icon} color={color} />
+      <Text
+        variant="tab"
+        color={color}
+        maxFontSizeMultiplier={1.1}
+        className="min-w-9 text-center"
+      >
+        {label}
+      </Text>
+    </Touchable>
+  );
+}
+
 /** Each tab is as wide as its label plus an equal share of the free space, so that all fit 320 pt. */
 export function TabBar({ state, navigation }: BottomTabBarProps) {
   const bottomInset = useBottomInset();
-  const [layouts, setLayouts] = useState<Record<number, LayoutRectangle>>({});
-  const selectedLayout = layouts[state.index];
+  const [layouts, setLayouts] = useState<Record<string, LayoutRectangle>>({});
+  const selectedLayout = layouts[state.routes[state.index]?.key ?? ''];
+  const recordLayout = (routeKey: string, layout: LayoutRectangle) =>
+    setLayouts(current => ({ ...current, [routeKey]: layout }));
 
   return (
     <>
@@ -107,52 +165,16 @@ export function TabBar({ state, navigation }: BottomTabBarProps) {
       >
         <View role="tablist" className="flex-1 flex-row">
           {selectedLayout && <TabIndicator {...selectedLayout} />}
-          {state.routes.map(({ key, name, params }, index) => {
-            const isSelected = index === state.index;
-            const color = isSelected ? 'onPrimary' : 'textSecondary';
-            const tab = TABS[name as keyof BottomTabRoutes];
-            const label = t(tab.label);
-
-            function selectTab() {
-              const event = navigation.emit({
-                type: 'tabPress',
-                target: key,
-                canPreventDefault: true,
-              });
-              if (!isSelected && !event.defaultPrevented) {
-                navigation.navigate(name, params);
-              }
-            }
-
-            return (
-              <Touchable
-                key={key}
-                role="tab"
-                aria-label={label}
-                aria-selected={isSelected}
-                accessibilityShowsLargeContentViewer
-                accessibilityLargeContentTitle={label}
-                onPress={selectTab}
-                onLayout={({ nativeEvent: { layout } }) =>
-                  setLayouts(current => ({ ...current, [index]: layout }))
-                }
-                className={clsx(
-                  'grow items-center justify-center gap-0.5 rounded-[22px] pb-1',
-                  isSelected && !selectedLayout && 'bg-primary',
-                )}
-              >
-                <Icon icon={tab.icon} color={color} />
-                <Text
-                  variant="tab"
-                  color={color}
-                  maxFontSizeMultiplier={1.1}
-                  className="min-w-9 text-center"
-                >
-                  {label}
-                </Text>
-              </Touchable>
-            );
-          })}
+          {state.routes.map((route, index) => (
+            <Tab
+              key={route.key}
+              route={route}
+              navigation={navigation}
+              isSelected={index === state.index}
+              hasBackground={index === state.index && !selectedLayout}
+              onLayout={recordLayout}
+            />
+          ))}
         </View>
       </View>
     </>

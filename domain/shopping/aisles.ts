@@ -45,13 +45,13 @@ export function groupByAisle(
   categoryOrder: readonly string[],
 ): Aisle[] {
   const itemsById = indexItemsById(items);
+  // This runs for every checked line, so each key is built once and not once for each comparison.
+  const sortedLines = lines
+    .map(line => ({ line, key: getNormalizedName(line.name) }))
+    .sort((left, right) => compareStrings(left.key, right.key))
+    .map(({ line }) => line);
   const linesByCategory = groupBy(
-    [...lines].sort((left, right) =>
-      compareStrings(
-        getNormalizedName(left.name),
-        getNormalizedName(right.name),
-      ),
-    ),
+    sortedLines,
     line => itemsById.get(line.itemId)?.category ?? DEFAULT_CATEGORY,
   );
   return sortCategories(linesByCategory.keys(), categoryOrder).map(category => {

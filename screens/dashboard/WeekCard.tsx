@@ -7,6 +7,7 @@ import { IconTile } from '../../components/IconTile';
 import { Text } from '../../components/Text';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useAppSelector } from '../../hooks/useAppSelector';
+import { useFocusedSelector } from '../../hooks/useFocusedSelector';
 import { selectWeekStatus } from '../../store/selectors/records';
 import { selectNextStep } from './selectors';
 import { useStepContent } from './useStepContent';
@@ -14,7 +15,7 @@ import { useStepContent } from './useStepContent';
 /** The suggested step. Closing is always offered: as the main action when it is that step, and quietly once the week is closed. */
 export function WeekCard() {
   const navigation = useAppNavigation();
-  const step = useAppSelector(selectNextStep);
+  const step = useFocusedSelector(selectNextStep);
   const { icon, tone, title, caption, action } = useStepContent(step);
   const isClosingDue = ['closeWeek', 'closeOverdueWeeks', 'eatRation'].includes(
     step,

@@ -1,5 +1,4 @@
 import { t } from '@lingui/core/macro';
-import { useMemo } from 'react';
 import { View } from 'react-native';
 import { Button } from '../../components/Button';
 import { ListRow } from '../../components/ListRow';
@@ -16,10 +15,12 @@ import {
   calculateListTotals,
   getCheckedLines,
 } from '../../domain/shopping/listTotals';
+import type { OneOffLine } from '../../domain/shopping/oneOffLine';
 import {
   getLineKey,
   isFromReserve,
   type LineGroup,
+  type ShoppingLine,
   type ShoppingList,
 } from '../../domain/shopping/shoppingLine';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
@@ -35,39 +36,21 @@ import { ShoppingHeader } from './ShoppingHeader';
 
 type Row =
   | { type: 'group'; key: ListSection }
-  | {
-      type: 'line';
-      key: string;
-      title: string;
-      caption?: string;
-      value: string;
-    };
+  | { type: 'line'; key: string; line: ShoppingLine }
+  | { type: 'oneOff'; key: string; line: OneOffLine };
 
-function buildRows(list: ShoppingList, currency: string): Row[] {
+function buildRows(list: ShoppingList): Row[] {
   const lines = getCheckedLines(list);
   const createGroup = (group: LineGroup) =>
     createSection<Row>(
       { type: 'group', key: group },
       lines
         .filter(line => line.group === group)
-        .map(line => ({
-          type: 'line',
-          key: getLineKey(line),
-          title: line.name,
-          caption: formatBoughtPacks(line),
-          value: isFromReserve(line)
-            ? t`From reserve`
-            : formatLineCost(line, currency),
-        })),
+        .map(line => ({ type: 'line', key: getLineKey(line), line })),
     );
   const oneOffRows = createSection<Row>(
     { type: 'group', key: 'oneOff' },
-    list.oneOffLines.map(line => ({
-      type: 'line',
-      key: line.id,
-      title: line.name,
-      value: formatOneOffPrice(line, currency),
-    })),
+    list.oneOffLines.map(line => ({ type: 'oneOff', key: line.id, line })),
   );
   return [...createGroup('regular'), ...oneOffRows, ...createGroup('extra')];
 }
@@ -76,20 +59,36 @@ export function ConfirmedListView({ list }: { list: ShoppingList }) {
   const navigation = useAppNavigation();
   const currency = useAppSelector(selectCurrency);
   const isPutAwayPending = useAppSelector(selectIsPutAwayPending);
-  const rows = useMemo(() => buildRows(list, currency), [currency, list]);
-  const totals = useMemo(() => calculateListTotals(list), [list]);
+  const rows = buildRows(list);
+  const totals = calculateListTotals(list);
 
-  const renderRow = ({ item: row }: { item: Row }) =>
-    row.type === 'group' ? (
-      <GroupTitle group={row.key} cost={totals[`${row.key}Cost`]} />
-    ) : (
-      <ListRow
-        accessible
-        title={row.title}
-        caption={row.caption}
-        value={row.value}
-      />
-    );
+  function renderRow({ item: row }: { item: Row }) {
+    switch (row.type) {
+      case 'group':
+        return <GroupTitle group={row.key} cost={totals[`${row.key}Cost`]} />;
+      case 'line':
+        return (
+          <ListRow
+            accessible
+            title={row.line.name}
+            caption={formatBoughtPacks(row.line)}
+            value={
+              isFromReserve(row.line)
+                ? t`From reserve`
+                : formatLineCost(row.line, currency)
+            }
+          />
+        );
+      case 'oneOff':
+        return (
+          <ListRow
+            accessible
+            title={row.line.name}
+            value={formatOneOffPrice(row.line, currency)}
+          />
+        );
+    }
+  }
 
   return (
     <TabScreen

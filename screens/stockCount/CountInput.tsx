@@ -48,7 +48,7 @@ export function CountInput({
           placeholder="0"
           onFocus={() => setIsFocused(true)}
           onBlur={() => setIsFocused(false)}
-          className="min-h-11 min-w-11 flex-1 font-sans-semibold"
+          className="min-h-11 min-w-11 flex-1"
           style={{ textAlign: 'center' }}
         />
       </View>

@@ -22,10 +22,7 @@ function findChromium() {
  * Builds the preview, serves it on a free loopback port and starts Chromium.
  * The `development` mode includes React's warnings.
  */
-export async function startPreview({
-  mode = 'development',
-  browserArguments = [],
-} = {}) {
+export async function startPreview({ mode = 'development' } = {}) {
   process.env.NODE_ENV = mode;
   const config = {
     mode,
@@ -37,7 +34,6 @@ export async function startPreview({
   const server = await preview(config);
   const browser = await chromium.launch({
     executablePath: findChromium(),
-    args: browserArguments,
   });
 
   /** Opens the preview with empty storage. `problems` collects console errors and warnings. */
