@@ -22,7 +22,8 @@ function findChromium() {
  * Builds the preview, serves it on a free loopback port and starts Chromium.
  * The `development` mode includes React's warnings.
  */
-export async function startPreview({ mode = 'development' } = {}) {
+export async function startPreview() {
+  const mode = 'development';
   process.env.NODE_ENV = mode;
   const config = {
     mode,
@@ -32,9 +33,7 @@ export async function startPreview({ mode = 'development' } = {}) {
   };
   await build(config);
   const server = await preview(config);
-  const browser = await chromium.launch({
-    executablePath: findChromium(),
-  });
+  const browser = await chromium.launch({ executablePath: findChromium() });
 
   /** Opens the preview with empty storage. `problems` collects console errors and warnings. */
   async function openPage(
