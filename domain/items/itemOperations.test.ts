@@ -1,3 +1,5 @@
+import { isListOutdated } from '../shopping/listOperations';
+import { addPack } from './packEditing';
 import { createManyItems } from '../../dev/samples/family';
 import { buildItem, createSession, TODAY } from '../../test/factories';
 
@@ -88,4 +90,13 @@ test('a batch that storage would refuse at launch is not saved', async () => {
   expect(
     await session.actions.addItems([{ ...buildItem(), reserveBatches }]),
   ).toBe(false);
+});
+
+test('a new barcode leaves the open list up to date', async () => {
+  const session = await createSession({ items: [{}] });
+  await session.actions.generateList();
+  const item = session.getItem('Rice');
+  const pack = { size: 2, price: 0, barcode: '5012345678900' };
+  await session.actions.updateItem(item.id, addPack(item, pack));
+  expect(isListOutdated(session.records)).toBe(false);
 });

@@ -89,6 +89,17 @@ export function addItems(
   return patchHousehold(updated, { firstItemWeekIndex });
 }
 
+/** No list is planned from these fields, so changing them does not outdate the open one. */
+const UNPLANNED_FIELDS = ['barcode', 'otherPacks'];
+
+function affectsPlanning(item: Item, changes: Partial<NewItem>): boolean {
+  const storedValues = new Map(Object.entries(item));
+  return Object.entries(changes).some(
+    ([field, value]) =>
+      !UNPLANNED_FIELDS.includes(field) && value !== storedValues.get(field),
+  );
+}
+
 /**
  * A new unit converts the item first. The quantities in `changes` are in that
  * unit, and a changed total is then a separate addition or removal.
@@ -113,7 +124,10 @@ function applyItemChanges(
     { pantryBatches, reserveBatches },
     context,
   );
-  return itemSchema.parse(setQuantities(rebatched, input, context));
+  const updated = itemSchema.parse(setQuantities(rebatched, input, context));
+  return affectsPlanning(item, changes)
+    ? updated
+    : { ...updated, revision: item.revision };
 }
 
 /** Converts the lines of the updated items, and removes unchecked ones from a group that their item has left. */
