@@ -19,7 +19,9 @@ import { translateWords } from './translation/translateName';
 import { PRECEDENCE } from './vocabulary/productTables';
 
 export type MatchableItem = Pick<Item, 'id' | 'name'> &
-  Partial<Pick<Item, 'archived' | 'packPrice'>>;
+  Partial<
+    Pick<Item, 'archived' | 'catalogKey' | 'packPrice' | 'packSize' | 'unit'>
+  >;
 
 export type IndexedItem = {
   id: string;

@@ -1,10 +1,10 @@
-import { multiplyDecimal, roundDecimal } from '../common/decimal';
+import { roundDecimal } from '../common/decimal';
 import { SUGGESTION_CATALOG } from '../catalog/suggestions';
 import type { Language } from '../language/vocabulary';
 import { getCatalogLexicon } from './catalogLexicon';
 import { getCorrectionKey } from './correctionKey';
 import { extractNameWords, findTaxFlags } from './extractNameWords';
-import { findBestItem } from './findBestItem';
+import { findBestItem, type ItemGuess } from './findBestItem';
 import { identifyProduct } from './identifyProduct';
 import { indexItems, type MatchableItem } from './itemIndex';
 import {
@@ -23,6 +23,7 @@ import type { ParsedRow } from './parsing/parseRow';
 import { MAJOR_PENALTY } from './penalties';
 import { addsUp } from './receipt';
 import { createExactToken, resolveTokens } from './resolveTokens';
+import { hasPackPrice, hasUsualPack, partitionStaples } from './stapleMatching';
 import { getGlossary } from './translation/getGlossary';
 import { type Glossary, rewriteText } from './translation/glossary';
 import { translateTokens } from './translation/translateName';
@@ -113,9 +114,7 @@ function identifyRow(
 
 /** The open list and the price are evidence together: a listed item at its known price confirms a doubtful name. */
 function confirmByPrice(confidence: number, row: ReceiptRow, price = 0) {
-  const hasKnownPrice =
-    price > 0 && row.price === multiplyDecimal(price, row.packCount ?? 0);
-  return hasKnownPrice && confidence >= MIN_CONFIRMABLE_CONFIDENCE
+  return hasPackPrice(row, price) && confidence >= MIN_CONFIRMABLE_CONFIDENCE
     ? Math.max(confidence, CONFIRMED_CONFIDENCE)
     : confidence;
 }
@@ -127,7 +126,9 @@ function createItemGuesser(
   glossary: Glossary | null,
 ) {
   const lexicon = copyLexicon(getCatalogLexicon(SUGGESTION_CATALOG));
-  const itemIndex = indexItems(lexicon, items, listedItemIds, glossary);
+  const { staples, otherItems } = partitionStaples(items);
+  const itemIndex = indexItems(lexicon, otherItems, listedItemIds, glossary);
+  const stapleIndex = indexItems(lexicon, staples, listedItemIds);
   const listedPrices = new Map(
     items
       .filter(item => listedItemIds.has(item.id))
@@ -140,9 +141,36 @@ function createItemGuesser(
     ? MAJOR_PENALTY
     : MISSING_PRICE_FACTOR;
 
+  /** When the row names both, a listed staple wins by its usual pack, or else when only it is listed. */
+  function selectGuess(
+    row: ReceiptRow,
+    everyday: ItemGuess | null,
+    staple: ItemGuess | null,
+  ) {
+    if (!everyday || !staple) return everyday ?? staple;
+    if (
+      Math.min(everyday.confidence, staple.confidence) < PRESELECT_CONFIDENCE
+    ) {
+      return staple.confidence > everyday.confidence ? staple : everyday;
+    }
+    const isUsualPack = ({ itemId }: ItemGuess) =>
+      items.some(item => item.id === itemId && hasUsualPack(row, item));
+    if (!listedItemIds.has(staple.itemId)) return everyday;
+    if (isUsualPack(staple) !== isUsualPack(everyday)) {
+      return isUsualPack(staple) ? staple : everyday;
+    }
+    return listedItemIds.has(everyday.itemId) ? everyday : staple;
+  }
+
   return (row: ReceiptRow, isHeaderOrFooter: boolean) => {
     const line = identifyRow(glossary, lexicon, row, taxFlags);
-    const guess = line && findBestItem(lexicon, itemIndex, line);
+    const guess =
+      line &&
+      selectGuess(
+        row,
+        findBestItem(lexicon, itemIndex, line),
+        findBestItem(lexicon, stapleIndex, line),
+      );
     if (!guess) return NO_MATCH;
     const priceFactor = hasPrices && row.price === null ? unpricedFactor : 1;
     const factor = isHeaderOrFooter ? MAJOR_PENALTY : priceFactor;

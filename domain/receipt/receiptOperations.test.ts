@@ -200,3 +200,23 @@ test('the correction limit evicts the least recently used key', async () => {
   expect(keys.slice(-2)).toEqual(['key 0', 'new key']);
   expect(keys).not.toContain('key 1');
 });
+
+describe('a one-off line', () => {
+  async function applyWithOneOff(name) {
+    const { session, actions, applyReceipt } = await createReceiptSession();
+    await actions.addOneOffLine(name);
+    await applyReceipt(RECEIPT);
+    return session.records.openList.oneOffLines[0];
+  }
+
+  test('is checked and priced by an untracked row with its name', async () => {
+    expect(await applyWithOneOff('Gift wrap')).toMatchObject({
+      checked: true,
+      price: 4.5,
+    });
+  });
+
+  test.each(['Gift card', 'Rice', '🎁'])('%s stays unchecked', async name => {
+    expect(await applyWithOneOff(name)).toMatchObject({ checked: false });
+  });
+});

@@ -5,6 +5,7 @@ import { correctPrices, setLines } from '../shopping/lineOperations';
 import { getOpenList } from '../shopping/listOperations';
 import { getLineKey } from '../shopping/shoppingLine';
 import { sortLines } from '../shopping/shoppingList';
+import { checkOneOffLines } from './counting/checkOneOffLines';
 import { checkQuantity } from './counting/checkQuantity';
 import { getCurrentReceipts, isOnOpenList } from './counting/countedLines';
 import { isRetained } from './counting/findEarlierScans';
@@ -128,7 +129,7 @@ export function applyReceipt(
     ...(receipt.lines.some(line => line.listId !== null) ? [receipt] : []),
   ];
   return rememberCorrections(
-    { ...checked.records, receipts },
+    { ...checkOneOffLines(checked.records, review), receipts },
     collectCorrections(review.lines),
   );
 }

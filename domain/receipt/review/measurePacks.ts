@@ -33,9 +33,13 @@ function findNameSize(line: PrintedLine, item: Item): number | null {
   return countsPieces ? (pieces?.count ?? null) : convertMeasure(measure, item);
 }
 
+export function isSameSize(size: number, packSize: number): boolean {
+  return Math.abs(size / packSize - 1) <= SAME_SIZE_TOLERANCE;
+}
+
 function createPacks(count: number, size: number, item: Item): Packs {
-  const knownSize = getPacks(item).find(
-    pack => Math.abs(size / pack.size - 1) <= SAME_SIZE_TOLERANCE,
+  const knownSize = getPacks(item).find(pack =>
+    isSameSize(size, pack.size),
   )?.size;
   return {
     count: Math.min(Math.max(count, 1), MAX_PACK_COUNT),
