@@ -180,3 +180,7 @@ export function getLineQuantity(line: ShoppingLine, item: Item): number {
 export function getBoughtQuantity(line: ShoppingLine, item: Item): number {
   return line.checked && !isFromReserve(line) ? getLineQuantity(line, item) : 0;
 }
+
+export function isListEmpty({ lines, oneOffLines }: ShoppingList): boolean {
+  return lines.length === 0 && oneOffLines.length === 0;
+}

@@ -5,6 +5,7 @@ import {
   relaunchSession,
   TODAY,
 } from '../../test/factories';
+import { getClosePeriod } from './closePeriod';
 
 const getStatus = session => selectWeekStatus(session.store.getState());
 const getWeekStarts = session =>
@@ -112,4 +113,33 @@ test('five weeks can be undone after a price is corrected', async () => {
     reserveQty: 13,
     packPrice: 3,
   });
+});
+
+describe('an open list with nothing to buy', () => {
+  async function createSessionWithEmptyList() {
+    const session = await createSession({
+      items: [{ pantryQty: 5, reserveQty: 26 }],
+    });
+    await session.actions.generateList();
+    return session;
+  }
+
+  test('raises no warning before a close', async () => {
+    const { records } = await createSessionWithEmptyList();
+    expect(getClosePeriod(records, TODAY).hasOpenList).toBe(false);
+  });
+
+  test('is discarded when its week is closed', async () => {
+    const session = await createSessionWithEmptyList();
+    await session.closeWeek();
+    expect(session.records.openList).toBeNull();
+  });
+});
+
+test('a close keeps an open list that has lines', async () => {
+  const session = await createSessionAfterWeeks(0);
+  await session.actions.generateList();
+  const { openList } = session.records;
+  await session.closeWeek();
+  expect(session.records.openList).toEqual(openList);
 });

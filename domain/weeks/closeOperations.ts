@@ -13,6 +13,7 @@ import {
   revertBudgetChange,
   settleWeekBudget,
 } from '../shopping/budgetOperations';
+import { isListEmpty } from '../shopping/shoppingLine';
 import { diffStock, reverseStock } from '../stock/stockDelta';
 import type { WeekClose } from './weekClose';
 import { getWeekStatus } from './weekStatus';
@@ -22,13 +23,13 @@ export type CloseRequest = CloseOptions & {
   expectedCloseCount: number;
 };
 
-/** Records the result of `planClose`, and settles the budget of each week at its first close. */
+/** Records the result of `planClose`, and settles the budget of each week at its first close. An empty open list is discarded. */
 export function closeWeeks(
   records: Records,
   context: OperationContext,
   request: CloseRequest,
 ): Records {
-  const { household, weekCloses } = records;
+  const { household, openList, weekCloses } = records;
   if (request.expectedCloseCount !== weekCloses.count) return records;
   const { isCalendarWeekClosed } = getWeekStatus(records, context.today);
   const { items, weeks, pastDateFoods } = planClose(records, context, request);
@@ -65,6 +66,7 @@ export function closeWeeks(
 
   return {
     ...closed,
+    openList: openList && isListEmpty(openList) ? null : openList,
     weekCloses: appendToLog(weekCloses, closes, RECENT_CLOSE_COUNT),
     importUndo: [],
     closeUndo: {

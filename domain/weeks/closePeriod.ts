@@ -2,6 +2,7 @@ import { getWeekEnd, getWeekStart } from './calendar';
 import type { CloseMethod } from './closePlan';
 import type { CalendarDate } from '../common/dates';
 import type { Records } from '../records';
+import { isListEmpty } from '../shopping/shoppingLine';
 import { getShopWeekIndexes, getWeekStatus } from './weekStatus';
 
 export type ClosePeriod = {
@@ -13,7 +14,7 @@ export type ClosePeriod = {
   /** The methods that apply, the default first. */
   methods: [CloseMethod, ...CloseMethod[]];
   isSecondClose: boolean;
-  /** True when the open list was made in this period or earlier. */
+  /** True when the open list has lines and was made in this period or earlier. */
   hasOpenList: boolean;
 };
 
@@ -47,6 +48,9 @@ export function getClosePeriod(
     missedWeekCount,
     methods: getMethods(),
     isSecondClose: isCalendarWeekClosed,
-    hasOpenList: openList !== null && openList.weekIndex <= lastWeekIndex,
+    hasOpenList:
+      openList !== null &&
+      !isListEmpty(openList) &&
+      openList.weekIndex <= lastWeekIndex,
   };
 }
