@@ -24,10 +24,18 @@ export type OpenListRow =
   | { type: 'unpricedHeading'; key: 'unpricedHeading'; itemCount: number }
   | { type: 'unpricedItem'; key: string; item: Item };
 
+/** A list this short is read at a glance, and headings would nearly double its height. */
+const MAX_LINE_COUNT_WITHOUT_HEADINGS = 6;
+
 const selectRegularRows = createSelector(
   [selectAisles, getLocale],
-  aisles =>
-    createAisleRows(filterAisles(aisles, line => line.group === 'regular')),
+  aisles => {
+    const rows = createAisleRows(
+      filterAisles(aisles, line => line.group === 'regular'),
+    );
+    const lineRows = rows.filter(row => row.type === 'line');
+    return lineRows.length > MAX_LINE_COUNT_WITHOUT_HEADINGS ? rows : lineRows;
+  },
   STABLE_ROW_OPTIONS,
 );
 
