@@ -53,7 +53,7 @@ export function SavingsCard({ target }: { target: Item }) {
     <Notice
       tone="warning"
       icon={PiggyBank}
-      title={t`${itemName} costs ${{ price: formatMoney(target.packPrice, currency) }}`}
+      title={t`${itemName}: ${{ price: formatMoney(target.packPrice, currency) }} a pack`}
       text={describeSavings()}
       action={
         !isCovered && saveUpAmount > 0
