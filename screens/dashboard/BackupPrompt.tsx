@@ -15,7 +15,7 @@ export function BackupPrompt() {
       tone="neutral"
       icon={Archive}
       title={lastExportAt ? t`Time for a fresh backup` : t`No backup yet`}
-      text={t`Keep a copy of your records somewhere safe.`}
+      text={t`Your phone’s own backup can stop without telling you. Keep a copy of your records somewhere safe.`}
       action={{
         label: t`Back up`,
         onPress: () => navigation.navigate('Settings'),

@@ -26,6 +26,22 @@ test('the gap offer gives a lower bound while a food is not counted', async () =
   expect(screen.getByText(/your plan covers at least 15 of/)).toBeVisible();
 });
 
+test('with only fresh food, the staples stay on offer after the first week', async () => {
+  await renderApp({
+    items: [{ name: 'Milk', unit: 'L', keepsReserve: false }],
+    prepare: session => session.closeWeek(),
+  });
+  expect(getButton(/^Close the gap, A few staples would/)).toBeVisible();
+});
+
+test('the backup prompt says that the system backup can stop', async () => {
+  await renderApp({
+    items: [RICE],
+    prepare: session => session.advanceDays(60),
+  });
+  expect(screen.getByText(/own backup can stop without/)).toBeVisible();
+});
+
 test('a household without items sees the empty state and no progress', async () => {
   await renderApp();
   expect(screen.getByText('Add foods your family eats')).toBeVisible();

@@ -21,13 +21,14 @@ import {
 
 function describeGap(summary: CalorieSummary, isStocked: boolean): string {
   const { targetDays } = summary;
-  if (isStocked) {
+  const plannedDayCount = floorRatio(summary.plannedDays);
+  if (isStocked || plannedDayCount === 0) {
     return plural(targetDays, {
       one: `A few staples would take you to # day.`,
       other: `A few staples would take you to # days.`,
     });
   }
-  const plannedDays = formatNumber(floorRatio(summary.plannedDays));
+  const plannedDays = formatNumber(plannedDayCount);
   return summary.uncountedItems.length > 0
     ? plural(targetDays, {
         one: `Once complete, your plan covers at least ${plannedDays} of # day. A few staples would cover the rest.`,
@@ -39,13 +40,16 @@ function describeGap(summary: CalorieSummary, isStocked: boolean): string {
       });
 }
 
-/** Offers the staples until the first week is closed, and again once the listed foods are stocked. */
+/** Offers the staples until the first week is closed, while nothing is planned, and once the listed foods are stocked. */
 export function GapOffer() {
   const navigation = useAppNavigation();
   const summary = useFocusedSelector(selectCalorieSummary);
-  const isStocked = useFocusedSelector(selectReserveSummary).progress === 1;
+  const { progress } = useFocusedSelector(selectReserveSummary);
+  const isStocked = progress === 1;
+  const isPlanEmpty = progress === null && summary.plannedDays === 0;
   const isFirstWeek = useAppSelector(selectWeekCloses).count === 0;
-  if (!hasCalorieGap(summary) || !(isFirstWeek || isStocked)) return null;
+  if (!hasCalorieGap(summary) || !(isFirstWeek || isPlanEmpty || isStocked))
+    return null;
 
   const caption = describeGap(summary, isStocked);
   return (
