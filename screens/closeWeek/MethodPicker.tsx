@@ -4,17 +4,22 @@ import { CheckMark } from '../../components/Checkbox';
 import { ListRow } from '../../components/ListRow';
 import { RowGroup } from '../../components/RowGroup';
 import type { CloseMethod } from '../../domain/weeks/closePlan';
+import { useAppSelector } from '../../hooks/useAppSelector';
+import { selectLivesAlone } from '../../store/selectors/records';
 
-const getMethodTexts = () => ({
+export const getMethodTexts = (livesAlone: boolean) => ({
   usual: {
-    title: t`We shopped as usual`,
+    title: livesAlone ? t`I shopped as usual` : t`We shopped as usual`,
     caption: t`You bought what you ate, and left the reserve alone.`,
   },
   stock: {
-    title: t`We lived on our stock`,
+    title: livesAlone ? t`I lived on my stock` : t`We lived on our stock`,
     caption: t`Your use comes off the pantry, then the reserve.`,
   },
-  away: { title: t`We were away`, caption: t`Nothing was used.` },
+  away: {
+    title: livesAlone ? t`I was away` : t`We were away`,
+    caption: t`Nothing was used.`,
+  },
 });
 
 type MethodPickerProps = {
@@ -24,7 +29,7 @@ type MethodPickerProps = {
 };
 
 export function MethodPicker({ methods, value, onChange }: MethodPickerProps) {
-  const texts = getMethodTexts();
+  const texts = getMethodTexts(useAppSelector(selectLivesAlone));
   return (
     <View role="radiogroup" aria-label={t`What happened`}>
       <RowGroup>

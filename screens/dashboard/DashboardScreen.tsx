@@ -6,7 +6,6 @@ import { EmptyView } from '../../components/EmptyView';
 import { IconButton } from '../../components/IconButton';
 import { TabScreen } from '../../components/Screen';
 import { TabHeader } from '../../components/TabHeader';
-import { countPeople } from '../../domain/household/household';
 import { getWeekStart } from '../../domain/weeks/calendar';
 import { formatLongDate } from '../../i18n/dates';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
@@ -15,6 +14,7 @@ import { useFocusedSelector } from '../../hooks/useFocusedSelector';
 import {
   selectEmergencyItems,
   selectHousehold,
+  selectLivesAlone,
   selectWeekCloses,
   selectWeekStatus,
 } from '../../store/selectors/records';
@@ -45,7 +45,7 @@ import { WeekFood } from './WeekFood';
 function NoFoodState() {
   const navigation = useAppNavigation();
   const isShortWindow = useIsShortWindow();
-  const livesAlone = countPeople(useAppSelector(selectHousehold)) === 1;
+  const livesAlone = useAppSelector(selectLivesAlone);
   return (
     <EmptyView
       illustration={isShortWindow ? null : undefined}

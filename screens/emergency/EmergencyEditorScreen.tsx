@@ -119,7 +119,7 @@ export function EmergencyEditorScreen({
         control={control}
         name="name"
         label={t`Name`}
-        placeholder={t`Such as 30-day family kit`}
+        placeholder={t`Such as 30-day food kit`}
         {...getNextKeyProps('units')}
       />
       <Controller

@@ -3,16 +3,15 @@ import Plus from 'lucide-react-native/icons/plus';
 import { Button } from '../../components/Button';
 import { EmptyView } from '../../components/EmptyView';
 import type { ItemKind } from '../../domain/items/categories';
-import { countPeople } from '../../domain/household/household';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useAppSelector } from '../../hooks/useAppSelector';
-import { selectHousehold } from '../../store/selectors/records';
+import { selectLivesAlone } from '../../store/selectors/records';
 import { getKindText } from './kindText';
 
 export function EmptyInventory({ kind }: { kind: ItemKind }) {
   const navigation = useAppNavigation();
   const { emptyTitle, emptyText } = getKindText()[kind];
-  const livesAlone = countPeople(useAppSelector(selectHousehold)) === 1;
+  const livesAlone = useAppSelector(selectLivesAlone);
   const title =
     kind === 'food' && livesAlone ? t`Add foods you eat` : emptyTitle;
   return (

@@ -7,6 +7,7 @@ import {
   getActiveEntries,
 } from '../../domain/emergency/emergency';
 import { getLatestEntry } from '../../domain/common/log';
+import { countPeople } from '../../domain/household/household';
 import { indexItemsById, type Records } from '../../domain/records';
 import { calculateReserveSummary } from '../../domain/reserve/reserve';
 import { getWeekStatus } from '../../domain/weeks/weekStatus';
@@ -30,6 +31,8 @@ export const selectHousehold = (state: AppState) =>
   selectRecords(state).household;
 export const selectCurrency = (state: AppState) =>
   selectHousehold(state).currency;
+export const selectLivesAlone = (state: AppState) =>
+  countPeople(selectHousehold(state)) === 1;
 
 /** Includes archived items. */
 export const selectItems = (state: AppState) => selectRecords(state).items;
