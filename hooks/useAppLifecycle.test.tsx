@@ -20,14 +20,14 @@ async function renderClosedWeek() {
 
 test('the Dashboard starts a week that began in the background', async () => {
   await spendWeekInBackground(await renderClosedWeek());
-  expect(screen.getByText('Time for this week’s shop')).toBeVisible();
+  expect(screen.getByText('Time for this week’s shopping')).toBeVisible();
 });
 
 test('the Dashboard starts a week that begins in the foreground', async () => {
   const { services } = await renderClosedWeek();
   services.clock.advanceDays(7);
   await flushUpdates(60_000);
-  expect(screen.getByText('Time for this week’s shop')).toBeVisible();
+  expect(screen.getByText('Time for this week’s shopping')).toBeVisible();
 });
 
 test('a list on an unfocused tab is marked when its week ended in the background', async () => {

@@ -28,7 +28,7 @@ export function useReminderSchedule(): void {
       const update = reminder
         ? reminders.scheduleWeeklyReminder({
             firstDate: getNextReminderDate(reminder, clock.getNow()),
-            title: t`Time for the weekly shop`,
+            title: t`Time for the weekly shopping`,
             body: t`Open your list and put a little extra by.`,
           })
         : reminders.cancelReminder();

@@ -186,7 +186,7 @@ export function formatListText(
   );
 }
 
-/** Returns an open list as plain text in the layout of "In the shop", without lines of 0 packs. */
+/** Returns an open list as plain text in the layout of "In the store", without lines of 0 packs. */
 export function formatShopText(
   list: ShoppingList,
   { aisles, oneOffLines, reserveLines }: ShopLayout,

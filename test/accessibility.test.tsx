@@ -21,7 +21,7 @@ const PATHS = [
   ['Food', 'Add food', 'Scan barcode', 'Type the barcode'],
   ['Supplies', 'Add supplies', 'Browse suggestions'],
   ['Shopping', 'Generate list', 'Add to list'],
-  ['Shopping', 'Generate list', 'In the shop', 'Aisle order'],
+  ['Shopping', 'Generate list', 'In the store', 'Aisle order'],
   ['Shopping', 'Generate list', 'Tick all', 'Confirm purchases', 'Done'],
   ['Shopping', 'Scan receipt', 'Take photo', 'Done'],
   ['Emergency', /^Family kit/, 'Edit'],

@@ -15,7 +15,7 @@ import { isFromReserve, type ShoppingLine } from './shoppingLine';
 /** The lines of one category. Each element of `lineGroups` holds the lines of one item. */
 export type Aisle = { category: string; lineGroups: ShoppingLine[][] };
 
-/** The open list as "In the shop" shows it. */
+/** The open list as "In the store" shows it. */
 export type ShopLayout = {
   aisles: Aisle[];
   oneOffLines: readonly OneOffLine[];
@@ -100,7 +100,7 @@ export function arrangeForShop(
   };
 }
 
-/** Counts as "In the shop" shows the list: an item's two lines are one. */
+/** Counts as "In the store" shows the list: an item's two lines are one. */
 export function countShopRows(
   aisles: readonly Aisle[],
   oneOffLines: readonly OneOffLine[],

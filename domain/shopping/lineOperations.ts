@@ -39,7 +39,7 @@ import {
   updateList,
 } from './listOperations';
 
-/** One `getLineKey`, or those of an item's two lines, which "In the shop" shows as one. */
+/** One `getLineKey`, or those of an item's two lines, which "In the store" shows as one. */
 type LineKeys = string | readonly string[];
 
 const boughtPackSchema = itemInputSchema.pick({

@@ -113,7 +113,7 @@ export function CloseWeekHeader({
         <Text variant="headline">{getHeadline(draft)}</Text>
         {isCatchUp && period.missedWeekCount < period.weekCount && (
           <Text variant="caption" color="textSecondary">
-            {t`A week with a confirmed shop closes as normal. Your answer is for the rest.`}
+            {t`A week with confirmed shopping closes as normal. Your answer is for the rest.`}
           </Text>
         )}
       </View>

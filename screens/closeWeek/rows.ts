@@ -64,7 +64,7 @@ export function buildPreviewRows(
     ...createSection<PreviewRow>(
       createHeading(
         t`Left in your pantry`,
-        t`After your usual shops and meals.`,
+        t`After your usual shopping and meals.`,
       ),
       leftovers.map(item => ({
         type: 'leftover',

@@ -26,8 +26,8 @@ export function CorrectionCard() {
       <SectionTitle title={t`Worth a check`} />
       <Text variant="caption" color="textSecondary">
         {plural(itemCount, {
-          one: `# item ran out in the pantry three weeks running. The weekly use or the stock may be off.`,
-          other: `# items ran out in the pantry three weeks running. The weekly use or the stock may be off.`,
+          one: `# item ran out in the pantry three weeks in a row. The weekly use or the stock may be off.`,
+          other: `# items ran out in the pantry three weeks in a row. The weekly use or the stock may be off.`,
         })}
       </Text>
       <View>

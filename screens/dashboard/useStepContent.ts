@@ -77,7 +77,7 @@ export function useStepContent(step: NextStep): StepContent {
       return {
         icon: ShoppingBasket,
         tone: 'accent',
-        title: t`Time for this week’s shop`,
+        title: t`Time for this week’s shopping`,
         caption: daysLeft,
         action: createTabAction(t`Start list`, 'Shopping'),
       };
@@ -90,7 +90,7 @@ export function useStepContent(step: NextStep): StepContent {
           : t`Your list is ready`,
         caption: isListFromEarlierWeek
           ? t`Confirm it, or start again`
-          : t`Tick what you buy, then confirm`,
+          : t`Check off what you buy, then confirm`,
         action: createTabAction(t`Open list`, 'Shopping'),
       };
     case 'putAway':

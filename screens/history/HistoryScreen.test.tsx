@@ -30,11 +30,11 @@ describe('weeks', () => {
     ['$20.00 extra, 38% of goal', simulateOneWeek],
     ['$20.00 extra, 38% of goal, Not closed', session => session.buyList()],
     [
-      'No shop · $20.00 saved, 0% of goal, 1 item ran short',
+      'No shopping · $20.00 saved, 0% of goal, 1 item ran short',
       session => session.closeWeek(),
     ],
     [
-      'No shop · $20.00 saved, 0% of goal, Away',
+      'No shopping · $20.00 saved, 0% of goal, Away',
       session => closeThreeWeeks(session, 'away'),
     ],
   ])('a row reads "%s"', async (text, prepare) => {
@@ -120,8 +120,8 @@ describe('undo', () => {
     ).toBeVisible();
     await press('Undo last close');
     await press('Undo close');
-    await press('Undo last shop');
-    await press('Undo shop');
+    await press('Undo last shopping trip');
+    await press('Undo trip');
     expect((await readRecords()).openList.status).toBe('open');
   });
 
@@ -135,7 +135,7 @@ describe('undo', () => {
     expect(
       screen.getByText('Can’t be undone: some of the Rice is gone'),
     ).toBeVisible();
-    expect(queryButton('Undo last shop')).toBeNull();
+    expect(queryButton('Undo last shopping trip')).toBeNull();
   });
 });
 

@@ -57,7 +57,7 @@ export function HistoryScreen({ navigation }: ScreenProps<'History'>) {
     return (
       <EmptyView
         title={t`No history yet`}
-        text={t`Each shop you confirm and each week you close is kept here.`}
+        text={t`Each shopping trip you confirm and each week you close is kept here.`}
       >
         <Button
           label={t`Go to shopping`}

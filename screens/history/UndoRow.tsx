@@ -18,14 +18,17 @@ const ACTION_TEXTS = {
     question: msg`Undo the last close?`,
     confirmLabel: msg`Undo close`,
     success: msg`Close undone`,
-    laterAction: msg`To undo it, undo the last shop first`,
+    laterAction: msg`To undo it, undo the last shopping trip first`,
   },
   shop: {
-    title: msg({ message: 'Last shop', comment: 'The latest shopping trip' }),
-    buttonLabel: msg`Undo last shop`,
-    question: msg`Undo the last shop?`,
-    confirmLabel: msg`Undo shop`,
-    success: msg`Shop undone. Your list is open again.`,
+    title: msg({
+      message: 'Last shopping trip',
+      comment: 'The latest shopping trip',
+    }),
+    buttonLabel: msg`Undo last shopping trip`,
+    question: msg`Undo the last shopping trip?`,
+    confirmLabel: msg`Undo trip`,
+    success: msg`Shopping undone. Your list is open again.`,
     laterAction: msg`To undo it, undo the last close first`,
   },
   purchase: {

@@ -33,12 +33,12 @@ export function WeekOverview({ week, summary }: WeekOverviewProps) {
         {summary.shopCount === 0 ? (
           <ListRow
             title={t`Shopping`}
-            value={summary.wasAssumed ? t`As usual` : t`No shop`}
+            value={summary.wasAssumed ? t`As usual` : t`No shopping`}
           />
         ) : (
           <>
             <ListRow
-              title={t`Regular shop`}
+              title={t`Regular shopping`}
               value={formatMoney(summary.regularCost, currency)}
               valueColor="accent"
             />

@@ -46,13 +46,14 @@ function getCloseBadge(
 function describeShops(summary: WeekSummary, currency: string): string | null {
   const { shopCount, extraCost, savedAmount, offListPurchases } = summary;
   if (summary.wasAssumed) return t`Shopped as usual`;
-  if (shopCount === 0) return offListPurchases.length > 0 ? null : t`No shop`;
+  if (shopCount === 0)
+    return offListPurchases.length > 0 ? null : t`No shopping`;
   if (extraCost === 0 && savedAmount > 0) return null;
   const amount = formatMoney(extraCost, currency);
   return shopCount > 1
     ? plural(shopCount, {
-        one: `${amount} extra in # shop`,
-        other: `${amount} extra in # shops`,
+        one: `${amount} extra in # trip`,
+        other: `${amount} extra in # trips`,
       })
     : t`${amount} extra`;
 }

@@ -34,7 +34,7 @@ export function ItemDetailScreen({
       >
         <EmptyView
           title={t`This item was deleted`}
-          text={t`It no longer counts towards your reserve.`}
+          text={t`It no longer counts toward your reserve.`}
         />
       </StackScreen>
     );

@@ -10,7 +10,7 @@ import type { LookupFailure } from '../../services/productLookup/ProductLookupSe
 const CREDIT_URL = 'https://world.openfoodfacts.org/terms-of-use';
 
 const getFailureTitles = (): Record<LookupFailure | 'storeCode', string> => ({
-  storeCode: t`That’s a shop’s own label`,
+  storeCode: t`That’s a store’s own label`,
   notFound: t`We couldn’t find that product`,
   timeout: t`The lookup took too long`,
   offline: t`You’re offline`,

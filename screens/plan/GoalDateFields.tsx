@@ -59,7 +59,7 @@ export function GoalDateFields({
         title={t`Pick a later date`}
         text={
           goalDate < nextShopDate
-            ? t`Your next shop is on ${{ date: formatLongDate(nextShopDate) }}.`
+            ? t`Your next shopping trip is on ${{ date: formatLongDate(nextShopDate) }}.`
             : t`Even ${{ amount: formatBudget(getBudgetLimit(currency), currency) }} a week wouldn’t get there by then.`
         }
       />

@@ -20,8 +20,8 @@ function describeTrial({ trial, current }: PlanHeroProps, currency: string) {
   ) {
     const shopCount = trial.weekCount;
     return plural(shopCount, {
-      one: `# weekly shop to go`,
-      other: `# weekly shops to go`,
+      one: `# weekly trip to go`,
+      other: `# weekly trips to go`,
     });
   }
   const amount = formatBudget(current.weeklyExtraBudget, currency);

@@ -93,7 +93,7 @@ test('a typed budget stops at the currency’s limit', async () => {
 });
 
 test.each([
-  ['2026-12-01', 2, 'Your next shop is on January 11.'],
+  ['2026-12-01', 2, 'Your next shopping trip is on January 11.'],
   ['2027-01-20', 9000, 'Even $10,000 a week wouldn’t get there by then.'],
 ])(
   '%s at a pack price of %p is refused with its reason',
@@ -109,7 +109,7 @@ test('without a budget, one can be tried', async () => {
   await openPlan({ household: { weeklyExtraBudget: 0 } });
   expect(getHeading('No date yet')).toBeVisible();
   await fillField('Extra each week', '2');
-  expect(screen.getByText('26 weekly shops to go')).toBeVisible();
+  expect(screen.getByText('26 weekly trips to go')).toBeVisible();
 });
 
 test('an unpriced item opens its editor', async () => {

@@ -23,7 +23,7 @@ export function CrashScreen({ error, resetErrorBoundary }: FallbackProps) {
     >
       <FailureHeading
         title={t`Something went wrong`}
-        text={t`Everything you saved is still on this phone. Restart to carry on, or export a copy first.`}
+        text={t`Everything you saved is still on this phone. Restart to continue, or export a copy first.`}
       />
       <RowGroup>
         <DataExportRow />

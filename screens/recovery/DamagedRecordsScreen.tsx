@@ -33,7 +33,7 @@ function DamageActions({ onRemoved }: { onRemoved: () => void }) {
   const [confirmRemoval] = useBusyAction(async () => {
     const isConfirmed = await dialog.confirm({
       title: t`Delete what was set aside?`,
-      message: t`It can’t be repaired afterwards. The rest of your data stays.`,
+      message: t`It can’t be repaired afterward. The rest of your data stays.`,
       confirmLabel: t`Delete`,
       destructive: true,
     });

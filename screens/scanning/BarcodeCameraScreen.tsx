@@ -76,7 +76,7 @@ export function BarcodeCameraScreen(props: ScreenProps<'BarcodeCamera'>) {
   return (
     <>
       <ScannerLayout
-        title={target === 'list' ? t`Scan to tick` : t`Scan barcode`}
+        title={target === 'list' ? t`Scan to check off` : t`Scan barcode`}
         shape="barcode"
         isPaused={isTyping || isLookingUp || unknownCode !== null}
         progressLabel={isLookingUp ? t`Looking it up…` : undefined}

@@ -98,7 +98,7 @@ export function AisleOrderScreen({ navigation }: ScreenProps<'AisleOrder'>) {
           <Text
             color="textSecondary"
             className="pb-2"
-          >{t`Put these in the order you walk your shop. Every list follows it.`}</Text>
+          >{t`Put these in the order you walk your store. Every list follows it.`}</Text>
         }
       />
     </StackScreen>

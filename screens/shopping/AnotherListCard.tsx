@@ -25,8 +25,8 @@ export function AnotherListCard() {
 
   async function prepareReceiptList() {
     const isAnotherShop = await dialog.confirm({
-      title: t`Is this receipt from another shop?`,
-      message: t`It goes on a new list. What you’ve already confirmed is in your stock, so scanning the same shop would count it twice.`,
+      title: t`Is this receipt from another trip?`,
+      message: t`It goes on a new list. What you’ve already confirmed is in your stock, so scanning the same trip would count it twice.`,
       confirmLabel: t`Scan for a new list`,
     });
     return isAnotherShop && generateList();

@@ -23,7 +23,7 @@ function StatusNotice() {
           tone="primary"
           icon={Sprout}
           title={t`Everything you listed is stocked`}
-          text={t`No extras needed. Your usual shop keeps it fresh.`}
+          text={t`No extras needed. Your usual shopping keeps it fresh.`}
         />
       );
     case 'noGoal':

@@ -16,7 +16,7 @@ async function openInShop() {
     prepare: session => session.actions.generateList(),
   });
   await openTab('Shopping');
-  await press('In the shop');
+  await press('In the store');
   return app;
 }
 

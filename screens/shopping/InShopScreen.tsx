@@ -109,7 +109,7 @@ export function InShopScreen({ navigation }: ScreenProps<'InShop'>) {
       scrollable={false}
       header={
         <StackHeader
-          title={t`In the shop`}
+          title={t`In the store`}
           onBack={navigation.goBack}
           action={
             hasOpenList && <ListActions selectSharedText={selectSharedText} />

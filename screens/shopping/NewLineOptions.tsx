@@ -67,7 +67,7 @@ export function NewLineOptions({
         icon={PenLine}
         tone="accent"
         title={t`Add “${name}” as a one-off`}
-        caption={t`Just for this shop. It isn’t tracked.`}
+        caption={t`Just for this trip. It isn’t tracked.`}
         onPress={addOneOff}
       />
       {!isTracked && (

@@ -57,7 +57,7 @@ export function NoListView() {
         <Notice
           tone="accent"
           icon={PackageOpen}
-          title={t`Your last shop isn’t put away`}
+          title={t`Your last purchases aren’t put away`}
           action={{
             label: t`Put away`,
             onPress: () => navigation.navigate('PutAway'),
@@ -87,7 +87,7 @@ export function NoListView() {
               <JarShelf width={isShortWindow ? 120 : undefined} />
             )
           }
-          title={t`Ready for this week’s shop?`}
+          title={t`Ready for this week’s shopping?`}
           text={
             extraStatus === 'available'
               ? t`Putby lists the usual things you’re running low on, then spends ${amount} on whatever is furthest from its reserve goal.`

@@ -31,7 +31,7 @@ const readOldestBatch = async app =>
 test('shows what the shop added to the reserve', async () => {
   await openPutAway({ reserveQty: 13 });
   expectText('50% → 57%');
-  expectText('This shop added 1 day to your reserve');
+  expectText('This trip added 1 day to your reserve');
   expectText('2 kg');
 });
 

@@ -8,7 +8,7 @@ export function ScanPacksButton() {
   return (
     <IconButton
       icon={ScanBarcode}
-      label={t`Scan to tick`}
+      label={t`Scan to check off`}
       onPress={() =>
         navigation.navigate('BarcodeCamera', { kind: 'food', checksList: true })
       }

@@ -68,9 +68,9 @@ export function ShopDateScreen({ navigation }: ScreenProps<'ShopDate'>) {
       }
     >
       <DateField
-        label={t`Day of the shop`}
+        label={t`Day of the trip`}
         placeholder={t`Today`}
-        hint={t`The shop counts for that day’s week.`}
+        hint={t`The trip counts for that day’s week.`}
         error={error ? t(ERROR_MESSAGES[error]) : undefined}
         value={chosenDate}
         onChange={setChosenDate}

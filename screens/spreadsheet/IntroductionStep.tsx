@@ -76,7 +76,7 @@ export function IntroductionStep({
       <View className="gap-1.5 py-1">
         <Text variant="headline">{t`Bring your own list`}</Text>
         <Text color="textSecondary">
-          {t`Add your food and supplies in one go, with one item on each row.`}
+          {t`Add your food and supplies all at once, with one item on each row.`}
         </Text>
       </View>
       <RowGroup>

@@ -50,7 +50,7 @@ const getAdjustmentTexts = (
   },
   'unit-assumed': {
     title: t`${fieldLabel}: filled in`,
-    caption: t`Your sheet gives no unit, so check these afterwards.`,
+    caption: t`Your sheet gives no unit, so check these afterward.`,
   },
   'unit-converted': {
     title: t`${fieldLabel}: converted`,

@@ -65,7 +65,7 @@ export const getTermsDocument = (): LegalDocument => ({
     {
       heading: t`Our responsibility`,
       paragraphs: [
-        t`Putby is provided as it is. As far as the law allows, we aren’t liable for spoiled food, lost records or decisions made from its estimates. Nothing here takes away your rights as a consumer.`,
+        t`Putby is provided as is. As far as the law allows, we aren’t liable for spoiled food, lost records or decisions made from its estimates. Nothing here takes away your rights as a consumer.`,
       ],
     },
     getContactSection(),

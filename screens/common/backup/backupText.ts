@@ -37,7 +37,7 @@ const getKindTexts = (): Record<string, KindText> => ({
     caption: t`Putby learns them again as you scan.`,
   },
   confirmUndo: {
-    title: t`Undo for a shop`,
+    title: t`Undo for a shopping trip`,
     caption: t`What you bought is still counted.`,
   },
   closeUndo: {
@@ -49,7 +49,7 @@ const getKindTexts = (): Record<string, KindText> => ({
     caption: t`What you imported stays.`,
   },
   confirmedLists: {
-    title: t`A past shop`,
+    title: t`A past shopping trip`,
     caption: t`It’s missing from History. Your stock is unchanged.`,
   },
   weekCloses: {
@@ -84,7 +84,7 @@ export function createDamageRows(
   return [...rowsByKey.values()];
 }
 
-/** Returns a short list of titles, such as "Rice · A past shop ×2". */
+/** Returns a short list of titles, such as "Rice · A past shopping trip ×2". */
 export function summarizeDamage(records: readonly DamagedRecord[]): string {
   const titles = createDamageRows(records).map(({ title, count }) =>
     count > 1 ? `${title} ×${formatNumber(count)}` : title,

@@ -52,7 +52,7 @@ export function useSpreadsheetExport() {
   const confirmLargeFile = () =>
     dialog.confirm({
       title: t`Export a very long sheet?`,
-      message: t`It’s too long to import in one go. To bring edits back, delete the rows of the items that you didn’t edit.`,
+      message: t`It’s too long to import all at once. To bring edits back, delete the rows of the items that you didn’t edit.`,
       confirmLabel: t`Export`,
     });
 

@@ -111,7 +111,7 @@ test('on the list, one tap checks the remaining packs, and undo reverses it', as
   });
   await openTab('Shopping');
   await press('Generate list');
-  await press('Scan to tick');
+  await press('Scan to check off');
   await act(async () => app.services.camera.simulateScan(RICE_SCAN));
   await press('5 more');
   const readRegularLine = async () =>

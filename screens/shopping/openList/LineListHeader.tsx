@@ -98,7 +98,7 @@ export function LineListHeader() {
               variant="secondary"
               size="compact"
               icon={ShoppingCart}
-              label={t`In the shop`}
+              label={t`In the store`}
               onPress={() => navigation.navigate('InShop')}
             />
           </View>

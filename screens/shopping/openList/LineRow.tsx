@@ -74,7 +74,7 @@ function ReserveLineRow({ line }: { line: ShoppingLine }) {
       title={line.name}
       struckThrough={line.checked}
       badge={<Badge label={t`Take from reserve`} />}
-      caption={joinCaptions([formatBoughtPacks(line), t`You have spare`])}
+      caption={joinCaptions([formatBoughtPacks(line), t`You have extra`])}
       accessibilityHint={t`Remove from the list`}
       onPress={() => requestRemoval(line.name, [getLineKey(line)])}
       leadingControl={<LineCheckbox line={line} />}

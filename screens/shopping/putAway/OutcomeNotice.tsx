@@ -22,7 +22,7 @@ export function OutcomeNotice({ outcome, hasExtras }: OutcomeNoticeProps) {
         prominent
         tone="accent"
         icon={ShoppingBasket}
-        title={t`Pantry topped up`}
+        title={t`Pantry restocked`}
         text={
           outcome.progressAfter === null
             ? t`Your stock is up to date`
@@ -40,8 +40,8 @@ export function OutcomeNotice({ outcome, hasExtras }: OutcomeNoticeProps) {
       text={
         dayCount > 0
           ? plural(dayCount, {
-              one: `This shop added # day to your reserve`,
-              other: `This shop added # days to your reserve`,
+              one: `This trip added # day to your reserve`,
+              other: `This trip added # days to your reserve`,
             })
           : t`Every pack brings your goal closer`
       }

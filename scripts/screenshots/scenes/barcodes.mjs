@@ -53,9 +53,9 @@ export const FLOWS = [
       await openTab('Shopping');
       await press('Generate list');
       await capture('list-entry');
-      await press('In the shop');
+      await press('In the store');
       await capture('list-in-shop');
-      await press('Scan to tick');
+      await press('Scan to check off');
       await simulateScan(driver);
       await waitForText('Which item is it?');
       await capture('list-unknown-code');

@@ -49,7 +49,7 @@ export const FLOWS = [
       await openTab('Dashboard');
       await press(/^Last 6 weeks/);
       await capture('purchase');
-      await press('Undo last shop');
+      await press('Undo last shopping trip');
       await capture('undo-with-open-list');
     },
   },

@@ -47,7 +47,7 @@ export const FLOWS = [
       await openTab('Shopping');
       await press('Generate list');
       await capture('groups');
-      await press('In the shop');
+      await press('In the store');
       await press(/^Breakfast cereal/, 'checkbox');
       await capture('in-shop');
       await press('Change Pasta');
@@ -71,7 +71,7 @@ export const FLOWS = [
       await press('Save');
       await press('Back');
       await press('Tick all');
-      await press('In the shop');
+      await press('In the store');
       await press('Hide checked');
       await capture('all-hidden');
     },
@@ -99,7 +99,7 @@ export const FLOWS = [
       await capture('add-extra');
       await press('Done');
       await capture('over-budget');
-      await press('In the shop');
+      await press('In the store');
       await scroll(LIST_END);
       await scroll(LIST_END);
       await capture('take-from-reserve-in-shop');

@@ -81,7 +81,7 @@ testJourney(
     });
     const app = await launchApp(device);
     await app.openTab('Shopping');
-    await app.press('Scan to tick');
+    await app.press('Scan to check off');
     for (const [code, format] of [
       [`\u001d010${EAN_13}15280331`, 'data-matrix'],
       [`https://id.example/01/0${EAN_13}?15=280430`, 'qr'],

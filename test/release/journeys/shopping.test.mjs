@@ -13,7 +13,7 @@ testJourney(
     const app = await launchApp(device);
     await app.openTab('Shopping');
     await app.press('Generate list');
-    await app.press('In the shop');
+    await app.press('In the store');
     await app.press('Add to list');
     await app.fillField('Search or type anything', 'Birthday card');
     await app.press(/as a one-off/);
@@ -58,7 +58,7 @@ testJourney('a late confirm is filed under the picked date', async device => {
   await seedHousehold(device, { items: [{}] });
   const app = await launchApp(device);
   async function pickShopDate(date) {
-    await app.press(/^Day of the shop/);
+    await app.press(/^Day of the trip/);
     await device.datePicker.selectDate(date);
     if (device.isIos) await app.press('Done');
   }
