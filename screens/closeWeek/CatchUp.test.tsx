@@ -36,6 +36,23 @@ test('"We were away" consumes nothing', async () => {
   expect(await readStock(app)).toEqual([1, 13]);
 });
 
+test('a person who lives alone answers in the singular', async () => {
+  await renderApp({
+    household: { adults: 1, children: 0 },
+    items: [{}],
+    async prepare(session) {
+      await session.actions.generateList();
+      await session.advanceDays(21);
+    },
+  });
+  await openTab('Shopping');
+  await press('Tick all');
+  await press('Confirm purchases');
+  await press('I shopped today');
+  expectText('I shopped as usual');
+  expect(screen.queryByText(/^We /)).toBeNull();
+});
+
 describe('"We lived on our stock"', () => {
   async function chooseStock() {
     await renderAfterThreeWeeks();

@@ -8,11 +8,13 @@ import { Button } from '../../components/Button';
 import { Notice } from '../../components/Notice';
 import { StatCard, StatRow } from '../../components/StatCard';
 import { Text } from '../../components/Text';
+import { useAppSelector } from '../../hooks/useAppSelector';
 import { formatDateRange, formatFullDate } from '../../i18n/dates';
 import { formatNumber, formatPercent } from '../../i18n/numbers';
+import { selectLivesAlone } from '../../store/selectors/records';
 import { useIsCompactLayout } from '../../theme/layout';
 import { CONSUMPTION_COLUMNS } from './ConsumptionTable';
-import { MethodPicker } from './MethodPicker';
+import { getMethodTexts, MethodPicker } from './MethodPicker';
 import type { CloseDraft } from './useCloseDraft';
 import { WrongDateButton } from './WrongDateButton';
 
@@ -83,6 +85,7 @@ export function CloseWeekHeader({
   draft,
   onOpenList,
 }: DraftProps & { onOpenList: () => void }) {
+  const livesAlone = useAppSelector(selectLivesAlone);
   const { period, changeMethod } = draft;
   const { method } = draft.request;
   const isCatchUp = period.missedWeekCount > 0;
@@ -133,7 +136,7 @@ export function CloseWeekHeader({
         <Button
           variant="text"
           size="compact"
-          label={t`We were away`}
+          label={getMethodTexts(livesAlone).away.title}
           onPress={() => changeMethod('away')}
         />
       )}

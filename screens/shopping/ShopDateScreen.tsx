@@ -8,6 +8,7 @@ import { useBusyAction } from '../../hooks/useBusyAction';
 import { formatLongDate } from '../../i18n/dates';
 import type { ScreenProps } from '../../navigation/routes';
 import {
+  selectLivesAlone,
   selectOpenList,
   selectToday,
   selectWeekStatus,
@@ -25,6 +26,7 @@ const ERROR_MESSAGES = {
 export function ShopDateScreen({ navigation }: ScreenProps<'ShopDate'>) {
   const { store } = useAppEnvironment();
   const today = useAppSelector(selectToday);
+  const livesAlone = useAppSelector(selectLivesAlone);
   // Kept from the first render, because confirming removes the open list before the sheet closes.
   const [list] = useState(useAppSelector(selectOpenList));
   const [chosenDate, setChosenDate] = useState<string | null>(null);
@@ -45,6 +47,14 @@ export function ShopDateScreen({ navigation }: ScreenProps<'ShopDate'>) {
     }
   });
 
+  function getConfirmLabel() {
+    if (boughtOn === today) {
+      return livesAlone ? t`I shopped today` : t`We shopped today`;
+    }
+    const date = formatLongDate(boughtOn, today);
+    return livesAlone ? t`I shopped on ${date}` : t`We shopped on ${date}`;
+  }
+
   return (
     <SheetPanel
       title={t`When did you shop?`}
@@ -56,11 +66,7 @@ export function ShopDateScreen({ navigation }: ScreenProps<'ShopDate'>) {
       onClose={navigation.goBack}
       footer={
         <Button
-          label={
-            boughtOn === today
-              ? t`We shopped today`
-              : t`We shopped on ${{ date: formatLongDate(boughtOn, today) }}`
-          }
+          label={getConfirmLabel()}
           busy={isSaving}
           disabled={!!error}
           onPress={confirmShop}
