@@ -61,6 +61,10 @@ test('the list text marks the total as incomplete when a line has no price', () 
   expect(text).toContain('Total at least $2.00 · 1 price missing');
 });
 
+test('the list text gives no total when no line has a price', () => {
+  expect(formatLines([buildLine({ packPrice: 0 })])).toContain('No total');
+});
+
 test('the list text omits a line of 0 packs and its empty group', () => {
   const text = formatLines([
     buildLine({}),

@@ -114,12 +114,11 @@ export function formatOneOffPrice({ price }: OneOffLine, currency: string) {
   return price > 0 ? formatMoney(price, currency) : t`No price`;
 }
 
-/** "Total $35.49", or "Total at least $35.49" when a line has no price. */
+/** "Total $35.49", or "Total at least $35.49" when a line has no price. "No total" when none has. */
 export function formatTotal(totals: ListTotals, currency: string): string {
   const amount = formatMoney(totals.totalCost, currency);
-  return totals.unpricedLineCount > 0
-    ? t`Total at least ${amount}`
-    : t`Total ${amount}`;
+  if (totals.unpricedLineCount === 0) return t`Total ${amount}`;
+  return totals.totalCost > 0 ? t`Total at least ${amount}` : t`No total`;
 }
 
 /** Returns null when every line has a price. */
