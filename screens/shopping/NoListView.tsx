@@ -36,7 +36,8 @@ export function NoListView() {
   const budget = useAppSelector(selectAvailableBudget);
   const extraStatus = useAppSelector(selectExtraStatus);
   const isPutAwayPending = useAppSelector(selectIsPutAwayPending);
-  const { overdueWeekCount } = useAppSelector(selectWeekStatus);
+  const { overdueWeekCount, isCalendarWeekClosed } =
+    useAppSelector(selectWeekStatus);
   const generateList = useGenerateList();
   const [runGenerateList] = useBusyAction(generateList);
 
@@ -87,7 +88,11 @@ export function NoListView() {
               <JarShelf width={isShortWindow ? 120 : undefined} />
             )
           }
-          title={t`Ready for this week’s shopping?`}
+          title={
+            isCalendarWeekClosed
+              ? t`Ready for next week’s shopping?`
+              : t`Ready for this week’s shopping?`
+          }
           text={
             extraStatus === 'available'
               ? t`Putby lists the usual things you’re running low on, then spends ${amount} on whatever is furthest from its reserve goal.`

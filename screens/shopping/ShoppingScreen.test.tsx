@@ -418,3 +418,8 @@ describe('confirming', () => {
     expect((await app.readRecords()).openList).not.toBeNull();
   });
 });
+
+test('after an early close, the next list is named as next week’s', async () => {
+  await openShopping({ prepare: session => session.closeWeek() });
+  expectText('Ready for next week’s shopping?');
+});
