@@ -8,6 +8,8 @@ import { findBaseWords, foldSpelling, type Glossary } from './glossary';
 /** A printed word, or one part of a compound, and the glossary words that it may stand for, most similar first. */
 export type Reading = { text: string; candidates: WordCandidate[] };
 
+/** Splitting takes quadratic time in the length of a word. */
+const MAX_COMPOUND_LENGTH = 40;
 const MAX_PART_LENGTH = 20;
 /** A shorter word starts or ends unrelated words by chance, as "eis" ends "Preis". */
 const MIN_FREE_PART_LENGTH = 4;
@@ -83,7 +85,8 @@ export function readWord(
   if (isEnglish) return [{ text: printedWord, candidates: [] }];
 
   const guess = { ...guessWord(glossary, text), text: printedWord };
-  if (!glossary.hasCompounds) return [guess];
+  if (!glossary.hasCompounds || text.length > MAX_COMPOUND_LENGTH)
+    return [guess];
   return (
     splitPrefixes(glossary, text)[text.length] ??
     (isClear(guess) ? [guess] : null) ??
