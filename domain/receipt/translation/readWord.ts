@@ -64,11 +64,8 @@ function splitTruncatedHead(glossary: Glossary, text: string) {
 function splitUnknownPrefix(glossary: Glossary, text: string) {
   const maxStart = text.length - MIN_FREE_PART_LENGTH;
   for (let start = MIN_ABBREVIATION_LENGTH; start <= maxStart; start++) {
-    const ending = text.slice(start);
-    const parts = splitPrefixes(glossary, ending)[ending.length];
-    if (parts && (parts[0]?.text.length ?? 0) >= MIN_FREE_PART_LENGTH) {
-      return [{ text: text.slice(0, start), candidates: [] }, ...parts];
-    }
+    const head = readExactWord(glossary, text.slice(start));
+    if (head) return [{ text: text.slice(0, start), candidates: [] }, head];
   }
   return null;
 }
