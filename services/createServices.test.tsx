@@ -57,12 +57,17 @@ test('text recognition deletes the photo through the file service', async () => 
 test.each([
   ['', `Putby/${app.version}`],
   ['help@example.org', `Putby/${app.version} (help@example.org)`],
-])('contactEmail "%s" gives the User-Agent %s', (contactEmail, expected) => {
-  jest.replaceProperty(app, 'contactEmail', contactEmail);
-  const createClient = jest.spyOn(axios, 'create');
-  createServices();
-  expect(createClient.mock.lastCall[0]).toMatchObject({
-    baseURL: 'https://world.openfoodfacts.org',
-    headers: { 'User-Agent': expected },
-  });
-});
+])(
+  'contactEmail "%s" gives the User-Agent %s',
+  async (contactEmail, expected) => {
+    jest.replaceProperty(app, 'contactEmail', contactEmail);
+    const createClient = jest
+      .spyOn(axios, 'create')
+      .mockReturnValue({ get: async () => ({ status: 404 }) });
+    await createServices().productLookup.lookUpProduct('5012345678900');
+    expect(createClient.mock.lastCall[0]).toMatchObject({
+      baseURL: 'https://world.openfoodfacts.org',
+      headers: { 'User-Agent': expected },
+    });
+  },
+);
