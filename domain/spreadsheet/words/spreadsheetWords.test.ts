@@ -132,6 +132,16 @@ test.each([
   expect(parseDateCell(cell).value).toBe(date);
 });
 
+test.each(['Im Vorrat', 'Vorrat'])(
+  'reads %s beside Speisekammer as the reserve',
+  heading => {
+    const text = `Artikel;Speisekammer;${heading}\nZorbo;2;5`;
+    expect(reviewCsv(text).newItems).toMatchObject([
+      { pantryQty: 2, reserveQty: 5 },
+    ]);
+  },
+);
+
 test('reads a size with a word for each', () => {
   expect(parseAmountCell('4 Gläser je 250 g').value).toEqual({
     quantity: 4,
