@@ -3,7 +3,7 @@
 
 const LOCATOR_METHOD_PATTERN = /^(getBy.+|locator|filter|first|last|nth)$/;
 const ACTION_METHOD_PATTERN =
-  /^(click|fill|press|focus|hover|evaluate|scrollIntoViewIfNeeded)$/;
+  /^(click|dispatchEvent|fill|press|focus|hover|evaluate|scrollIntoViewIfNeeded)$/;
 
 /** Runs in the page. */
 function getSelector(element) {
@@ -46,6 +46,13 @@ function mirrorLocator(locator, translatedPage) {
     if (ACTION_METHOD_PATTERN.test(method)) {
       return findTwin().then(twin => callBoth([locator, twin], method, values));
     }
+    if (method === 'all') {
+      return locator
+        .all()
+        .then(matches =>
+          matches.map(match => mirrorLocator(match, translatedPage)),
+        );
+    }
     return locator[method](...values);
   }
   return new Proxy(
@@ -81,6 +88,7 @@ export function mirrorPage(englishPage, translatedPage) {
     url: root.url,
     viewportSize: root.viewportSize,
     waitForTimeout: root.waitForTimeout,
+    evaluate: mirrorMethods(...pages).evaluate,
     mouse: mirrorMethods(...pages.map(page => page.mouse)),
     keyboard: mirrorMethods(...pages.map(page => page.keyboard)),
     goto: url =>
