@@ -208,3 +208,19 @@ describe('a catch-up of three weeks', () => {
     expect(countDays(session)).toBe(initialDays);
   });
 });
+
+test('a jar that holds more than a week’s share of fat is eaten in quarters', async () => {
+  const session = await startLiving({
+    items: [
+      { name: 'Rice', isLongTerm: true, reserveQty: 200 },
+      { name: 'Vegetable oil', unit: 'L', isLongTerm: true, reserveQty: 15 },
+      {
+        name: 'Peanut butter, 40 oz',
+        unit: 'jar',
+        reserveQty: 4,
+        shelfLifeMonths: 9,
+      },
+    ],
+  });
+  expect(getQuantities(session)['Peanut butter, 40 oz']).toBe(0.25);
+});

@@ -40,6 +40,8 @@ const MAX_ROLE_SHARE = 0.4;
 const MAX_USE_FACTOR = 3;
 /** A smaller shortfall is not worth another line. */
 const MIN_LINE_KCAL = 200;
+/** A container with more may exceed a week's share of its role, so it is eaten in quarters. */
+const MAX_WHOLE_UNIT_KCAL = 2000;
 
 function getFoodRole(nutrients: Nutrients): Candidate['role'] {
   if (getFatShare(nutrients) >= 0.5) return 'fat';
@@ -88,11 +90,12 @@ function isSmallUnit({ unit }: Item): boolean {
   return unit === 'g' || unit === 'ml';
 }
 
-/** Returns the amount that a person would measure out: a can, 10 g or 0.1 kg. */
-function getStepAmount(item: Item): number {
+/** Returns the amount that a person would measure out: a can, a quarter of a large jar, 10 g or 0.1 kg. */
+function getStepAmount({ item, kcalPerHundredth }: Candidate): number {
   if (isSmallUnit(item)) return 1000;
   const { unit } = item;
-  return isMeasuredUnit(unit) && !unit.endsWith('oz') ? 10 : 100;
+  if (isMeasuredUnit(unit) && !unit.endsWith('oz')) return 10;
+  return 100 * kcalPerHundredth > MAX_WHOLE_UNIT_KCAL ? 25 : 100;
 }
 
 /** Takes up to `kcal` from `foods` in order, in whole steps, without raising one above `getMaxAmount`. */
@@ -104,12 +107,12 @@ function takeSteps(
   let remainingKcal = kcal;
   for (const food of foods) {
     if (remainingKcal < MIN_LINE_KCAL) return;
-    const { item, kcalPerHundredth, stockAmount, takenAmount } = food;
+    const { kcalPerHundredth, stockAmount, takenAmount } = food;
     const limit = Math.min(
       takenAmount + remainingKcal / kcalPerHundredth,
       getMaxAmount(food),
     );
-    const step = getStepAmount(item);
+    const step = getStepAmount(food);
     const amount =
       limit >= stockAmount ? stockAmount : Math.floor(limit / step) * step;
     food.takenAmount = Math.max(takenAmount, amount);
