@@ -8,7 +8,8 @@ const figureSchema = z.number().min(0).max(MAX_STORED_AMOUNT);
 
 /** States that `quantity` `unit` of a food hold `kcal`. It has its own unit, so it stays true when the item's unit changes. */
 export const calorieLabelSchema = z.object({
-  source: z.enum(['user', 'barcode']),
+  /** `size` is an estimate for a container whose size a spreadsheet stated. */
+  source: z.enum(['user', 'barcode', 'size']),
   kcal: figureSchema,
   proteinGrams: figureSchema.nullable().default(null),
   fatGrams: figureSchema.nullable().default(null),

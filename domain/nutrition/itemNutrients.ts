@@ -11,7 +11,7 @@ export type NutrientItem = Pick<
 >;
 
 export type ItemNutrients = {
-  source: CalorieLabel['source'] | 'estimate';
+  source: Exclude<CalorieLabel['source'], 'size'> | 'estimate';
   perUnit: Nutrients;
 };
 
@@ -50,7 +50,10 @@ export const getItemNutrients = weakMapMemoize(
   (item: NutrientItem): ItemNutrients | null => {
     const label = item.calorieLabel;
     const labelled = label && readLabel(item, label);
-    if (labelled) return { source: label.source, perUnit: labelled };
+    if (labelled) {
+      const source = label.source === 'size' ? 'estimate' : label.source;
+      return { source, perUnit: labelled };
+    }
     const estimate = estimateNutrients(item);
     return estimate && { source: 'estimate', perUnit: estimate.perUnit };
   },

@@ -1,5 +1,6 @@
 import { reviewCsv } from '../../../test/spreadsheets';
 import { getStorageMode } from '../../items/item';
+import { getItemNutrients } from '../../nutrition/itemNutrients';
 
 const getItems = (text, settings?) => reviewCsv(text, [], settings).newItems;
 const getItem = (text, settings?) => getItems(text, settings)[0];
@@ -198,5 +199,17 @@ describe('changes in the review', () => {
       newLocations: [],
       excludedItems: [{ name: 'Rice' }],
     });
+  });
+});
+
+describe('calories of a sized container', () => {
+  test('follow the stated size', () => {
+    const item = getItem('Item,Qty,Unit,Size\nPeanut butter,8,jars,40 oz');
+    expect(getItemNutrients(item)?.perUnit.kcal).toBeCloseTo(6750, -3);
+  });
+
+  test('stay a plain estimate for the usual size', () => {
+    const item = getItem('Item,Qty,Unit,Size\nBlack beans,8,cans,15 oz');
+    expect(item.calorieLabel).toBeNull();
   });
 });

@@ -1,6 +1,7 @@
 import { findSuggestion, type Suggestion } from '../../catalog/suggestions';
 import { addCalendarMonths, type CalendarDate } from '../../common/dates';
 import { createBlankItem } from '../../items/itemEditing';
+import { estimateSizedLabel } from '../../nutrition/sizedLabel';
 import { sumBatches } from '../../stock/batch';
 import { normalizeBatches } from '../../stock/batches';
 import {
@@ -190,6 +191,9 @@ export function planNewItem(
     ...details,
     isLongTerm,
   };
+  if (kind === 'food' && target.unitSize && !isMeasuredUnit(unit)) {
+    input.calorieLabel ??= estimateSizedLabel(input, target.unitSize);
+  }
   const item = applyItemRules(input, details, firstRow, context.issues);
   const { pantry, reserve } = applyCountedStock(
     merged.rows,
