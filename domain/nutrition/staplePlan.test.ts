@@ -9,6 +9,7 @@ import { getFatShare, getProteinShare } from './nutrients';
 import {
   getDefaultStapleKeys,
   listStaples,
+  planLowerGoals,
   planStaples,
   previewStaples,
 } from './staplePlan';
@@ -153,3 +154,39 @@ test('the sample family reaches its target on the forecast date, with nothing pa
   expect(summarizeCalories(items, household).days).toBeGreaterThanOrEqual(182);
   expect([...pastDateNames]).toEqual([]);
 }, 60_000);
+
+describe('lowering the goals of staples', () => {
+  async function adoptForYear() {
+    const session = await createSession({
+      household: { ...FAMILY_HOUSEHOLD, targetMonths: 12 },
+      items: FAMILY_ITEMS,
+    });
+    await adopt(session, propose(session.records));
+    return session;
+  }
+
+  async function saveHousehold(session, changes) {
+    const { household } = session.records;
+    await session.actions.updateHousehold(changes);
+    return planLowerGoals(session.records, household);
+  }
+
+  test.each([[{ targetMonths: 6 }], [{ targetMonths: 3 }], [{ adults: 1 }]])(
+    'after %j brings the plan back to its target',
+    async changes => {
+      const session = await adoptForYear();
+      await session.actions.updateItems(await saveHousehold(session, changes));
+      const { items, household } = session.records;
+      const { plannedDays, targetDays } = summarizeCalories(items, household);
+      expect(plannedDays).toBeGreaterThanOrEqual(targetDays);
+      expect(plannedDays).toBeLessThan(targetDays + 7);
+    },
+  );
+
+  test.each([[{ weeklyExtraBudget: 5 }], [{ adults: 5 }]])(
+    'is not proposed after %j',
+    async changes => {
+      expect(await saveHousehold(await adoptForYear(), changes)).toEqual([]);
+    },
+  );
+});

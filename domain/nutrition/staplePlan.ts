@@ -1,9 +1,16 @@
+import { STAPLE_SUGGESTIONS } from '../catalog/staples';
 import { createItemInput, listSuggestions } from '../catalog/suggestions';
 import { WEEKS_PER_MONTH } from '../common/dates';
-import { addDecimals, multiplyDecimal, sumDecimals } from '../common/decimal';
-import type { Household } from '../household/household';
+import {
+  addDecimals,
+  floorRatio,
+  multiplyDecimal,
+  sumDecimals,
+} from '../common/decimal';
+import { getTargetWeekCount, type Household } from '../household/household';
 import { hasPrice, type Item, itemSchema } from '../items/item';
 import type { Language } from '../language/vocabulary';
+import type { Records } from '../records';
 import { getReserveGoal, isBoughtLast } from '../reserve/goal';
 import type { UnitSystem } from '../units/units';
 import { getDailyKcal, isActiveFood, summarizeCalories } from './calorieDays';
@@ -138,9 +145,37 @@ export function sumStapleCosts(lines: readonly StapleLine[]): number {
 /** Returns `items` as they would be with `lines` adopted, for a forecast. */
 export function previewStaples(
   items: readonly Item[],
-  lines: readonly StapleLine[],
+  lines: readonly Staple[],
 ): Item[] {
   const stapleItems = lines.map(line => line.item);
   const stapleIds = new Set(stapleItems.map(item => item.id));
   return [...items.filter(item => !stapleIds.has(item.id)), ...stapleItems];
+}
+
+function getTargetNeed(household: Household): number {
+  return getTargetWeekCount(household) * getDailyKcal(household);
+}
+
+/**
+ * Plans the unfinished staples again after the household's need fell from that
+ * of `previousHousehold`. Returns their new goals, or none when the plan would not shrink.
+ */
+export function planLowerGoals(
+  { items, household }: Pick<Records, 'items' | 'household'>,
+  previousHousehold: Household,
+): { itemId: string; changes: Pick<Item, 'longTermGoal'> }[] {
+  if (getTargetNeed(household) >= getTargetNeed(previousHousehold)) return [];
+  const staples = STAPLE_SUGGESTIONS.flatMap(({ key }) => {
+    const item = findStapleItem(items, key);
+    if (!item || item.reserveQty >= getReserveGoal(item, household)) return [];
+    return { key, item: { ...item, longTermGoal: item.reserveQty || null } };
+  });
+  const stockedItems = previewStaples(items, staples);
+  const { lines, days } = planStaples(stockedItems, household, staples);
+  const { plannedDays } = summarizeCalories(items, household);
+  if (floorRatio(days) >= floorRatio(plannedDays)) return [];
+  return staples.map(staple => {
+    const { item } = lines.find(({ key }) => key === staple.key) ?? staple;
+    return { itemId: item.id, changes: { longTermGoal: item.longTermGoal } };
+  });
 }

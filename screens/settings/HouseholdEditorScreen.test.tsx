@@ -59,3 +59,19 @@ test('leaving with edits asks first', async () => {
   await press('Keep editing');
   expect(screen.getByLabelText('Pets')).toHaveDisplayValue('1');
 });
+
+test('a shorter target offers to lower the goal of a staple', async () => {
+  const app = await openEditor([
+    {
+      name: 'Long-term white rice',
+      catalogKey: 'long-term-rice',
+      isLongTerm: true,
+      weeklyUse: 0,
+      longTermGoal: 300,
+    },
+  ]);
+  await press(/^3 months/, 'radio');
+  await press('Save');
+  await press('Lower the goals');
+  expect((await app.readRecords()).items[0].longTermGoal).toBe(150);
+});

@@ -24,12 +24,14 @@ import {
 } from '../../store/selectors/records';
 import { HouseholdFields } from '../common/household/HouseholdFields';
 import { useHouseholdForm } from '../common/household/useHouseholdForm';
+import { useLowerGoalsOffer } from './useLowerGoalsOffer';
 
 export function HouseholdEditorScreen({
   navigation,
 }: ScreenProps<'HouseholdEditor'>) {
   const { updateHousehold } = useActions();
   const dialog = useDialog();
+  const offerLowerGoals = useLowerGoalsOffer();
   const { showSuccess } = useToast();
   const household = useAppSelector(selectHousehold);
   const items = useAppSelector(selectActiveItems);
@@ -77,6 +79,7 @@ export function HouseholdEditorScreen({
     if (scaling === null) return;
     const scalesWeeklyUse = scaling === 'scale';
     if (await updateHousehold(input, { scalesWeeklyUse })) {
+      await offerLowerGoals(household);
       showSuccess(t`Household saved`);
       leaveScreen();
     }
