@@ -45,7 +45,10 @@ const DEFAULT_PACK_SIZES = new Map([
  * unit tells cooked food from dry. Other containers of a stated size are
  * measured, which keeps that size as the pack.
  */
-function selectUnit(rows: readonly SpreadsheetRow[], entry?: Suggestion) {
+function selectUnit(
+  rows: readonly SpreadsheetRow[],
+  entry?: Suggestion,
+): SizedUnit {
   const stated = rows.flatMap(({ unit, unitSize }) =>
     unit ? { unit, unitSize } : [],
   );
