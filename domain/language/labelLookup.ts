@@ -34,7 +34,7 @@ function findId(
 }
 
 /** Returns the id of the counted unit that has `label`, in any plural form, in one of `languages`. */
-export function findUnitByLabel(label: string, languages = LANGUAGES) {
+export function findUnitByLabel(label: string, languages: readonly Language[]) {
   return findId(getUnitsByLabel, label, languages);
 }
 

@@ -69,7 +69,10 @@ describe.each(LANGUAGES)('%s', language => {
   test('each unit label reads back as its id', () => {
     for (const [unit, labels] of Object.entries(units)) {
       for (const label of Object.values(labels)) {
-        expect([label, findKnownUnit(label)]).toEqual([label, unit]);
+        expect([label, findKnownUnit(label, [language])]).toEqual([
+          label,
+          unit,
+        ]);
         expect(parseTypedUnit(label, language)).toBe(unit);
       }
     }

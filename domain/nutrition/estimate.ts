@@ -1,11 +1,7 @@
 import { toEnglishName } from '../catalog/suggestions';
 import { memoizeByValue } from '../common/memoize';
 import { normalizeText } from '../common/text';
-import {
-  findKnownUnit,
-  toEnglishUnitIdentifier,
-  toUnitIdentifier,
-} from '../units/unitNames';
+import { findKnownUnit, toUnitIdentifier } from '../units/unitNames';
 import { getConversionFactor } from '../units/units';
 import { identifyFood } from './identifyFood';
 import { NO_NUTRIENTS, type Nutrients, scaleNutrients } from './nutrients';
@@ -40,7 +36,7 @@ function readUnit(unitText: string, { productText }: FoodName): string {
   const unit = toUnitIdentifier(unitText);
   const lastWord = productText.trim().split(' ').at(-1) ?? '';
   const isFoodName =
-    !findKnownUnit(unit) && toEnglishUnitIdentifier(lastWord) === unit;
+    !findKnownUnit(unit) && toUnitIdentifier(lastWord) === unit;
   return isFoodName ? 'piece' : unit;
 }
 

@@ -1,6 +1,6 @@
 import { normalizeText } from '../common/text';
 import { type PackClause, parsePackClauses } from '../units/packLabel';
-import { toEnglishUnitIdentifier } from '../units/unitNames';
+import { toUnitIdentifier } from '../units/unitNames';
 import { isMeasuredUnit } from '../units/units';
 
 export type FormName =
@@ -82,7 +82,7 @@ export function parsePackaging(text: string): Packaging {
   if (NUMBER_TEN_PATTERN.test(text)) return { container: NUMBER_TEN_CAN, size };
   const [word] = text.match(CONTAINER_PATTERN) ?? [];
   if (!word) return { container: null, size };
-  const unit = toEnglishUnitIdentifier(word);
+  const unit = toUnitIdentifier(word);
   return { container: CONTAINER_SYNONYMS.get(unit) ?? unit, size };
 }
 

@@ -1,5 +1,6 @@
 import type { CalendarDate } from '../common/dates';
 import type { ItemInput } from '../items/item';
+import type { Language } from '../language/vocabulary';
 import type { Batch } from '../stock/batch';
 import type { DetailField, SpreadsheetField } from './columns';
 
@@ -87,6 +88,8 @@ export type SourceRecord = SourceLine & {
   hasQuoteError?: boolean;
   /** The cells that a workbook stores as numbers. Their decimal separator is a period. */
   numberIndexes?: readonly number[];
+  /** By cell index, the fields of the headings that `unpivotStock` wrote into this heading row. */
+  generatedFields?: Partial<Record<number, SpreadsheetField>>;
 };
 
 /** A workbook's sheet, or a whole CSV file, which has no name. */
@@ -170,11 +173,15 @@ export type SpreadsheetRow = SourceLine &
   RowValues & {
     /** The kind that the row's section label or sheet name implies. */
     sectionKind?: ItemInput['kind'];
+    /** The languages, besides English, in which the row's units were read. */
+    unitLanguages: readonly Language[];
     origin?: RowOrigin;
   };
 
 export type SpreadsheetColumn = {
   heading: string | null;
+  /** Set when `heading` is not text from the file, but the id of this field. */
+  generatedField?: SpreadsheetField;
   samples: string[];
   field: SpreadsheetField | null;
 };
@@ -194,6 +201,8 @@ export type SpreadsheetOptions = {
   calorieBasis?: CalorieBasis | '100 g';
   /** Makes the sheet's name the location of each row that states none. */
   usesNameAsLocation?: boolean;
+  /** The app's language. Unit labels are read in it and in the language of the headings. */
+  language?: Language;
 };
 
 export type ParsedRows = {

@@ -2,6 +2,7 @@ import pluralize from 'pluralize';
 import { findPackUnit } from './packUnits';
 import { COUNTED_UNITS, isMeasuredUnit } from './units';
 import { findUnitByLabel } from '../language/labelLookup';
+import type { Language } from '../language/vocabulary';
 import { createKeywordMap, normalizeKeyword } from '../common/keywords';
 
 const UNITS_BY_SPELLING = createKeywordMap<string>([
@@ -9,7 +10,7 @@ const UNITS_BY_SPELLING = createKeywordMap<string>([
   ['fl oz', 'fl oz, fluid oz, fluid ounce'],
   ['gal', 'gal, gallon'],
   ['piece', 'pc, pce, pz, each, ea, count, ct, whole, of, x, item, unit'],
-  ['piece', 'stück, stk, pezzi'],
+  ['piece', 'stk, pezzi'],
   ['can', 'tin'],
   ['bottle', 'btl'],
   ['pack', 'pk, pkg, pkt, package, packet'],
@@ -44,17 +45,23 @@ function findCommonSpelling(text: string): string | undefined {
 const toSingular = (text: string) =>
   pluralize.singular(text.normalize('NFKC').toLowerCase().replace(/\.$/, ''));
 
-/** Returns the identifier for a common spelling of a unit or its label in any language: `lb` for `Pounds`, `can` for `Dosen`. */
-export function findKnownUnit(text: string): string | undefined {
-  return findCommonSpelling(text) ?? findUnitByLabel(text);
+/**
+ * Returns the identifier for an English spelling of a unit, or for its label in
+ * one of `languages`: `lb` for `Pounds`, and `can` for `Dosen` with `['de']`.
+ */
+export function findKnownUnit(
+  text: string,
+  languages: readonly Language[] = [],
+): string | undefined {
+  return (
+    findCommonSpelling(text) ?? findUnitByLabel(text, ['en-US', ...languages])
+  );
 }
 
-/** Returns a known unit's identifier, or else `text` in the lower-case singular. */
-export function toUnitIdentifier(text: string): string {
-  return findKnownUnit(text) ?? toSingular(text);
-}
-
-/** As `toUnitIdentifier`, for a word of an English name, where "conserve" is no French can. */
-export function toEnglishUnitIdentifier(word: string): string {
-  return findCommonSpelling(word) ?? toSingular(word);
+/** Returns the identifier that `findKnownUnit` finds, or else `text` in the lower-case singular. */
+export function toUnitIdentifier(
+  text: string,
+  languages?: readonly Language[],
+): string {
+  return findKnownUnit(text, languages) ?? toSingular(text);
 }

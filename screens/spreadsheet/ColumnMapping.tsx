@@ -37,6 +37,7 @@ type ColumnMappingProps = {
 };
 
 function getColumnTitle(column: SpreadsheetColumn | undefined, index: number) {
+  if (column?.generatedField) return formatFieldLabel(column.generatedField);
   return createExcerpt(
     column?.heading ?? t`Column ${{ columnNumber: index + 1 }}`,
   );

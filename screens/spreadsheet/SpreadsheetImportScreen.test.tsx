@@ -92,6 +92,23 @@ describe('choosing a file', () => {
 });
 
 describe('the review', () => {
+  test('translates the headings that replace a column for each location', async () => {
+    const app = await renderApp({
+      configure: ({ locale }) => locale.setLocale('es-ES'),
+    });
+    await press('Ajustes');
+    await press(/^Importar hoja de cálculo/);
+    await pickSheet(
+      app,
+      'Item,Garage,Attic\nAtún,2 latas,4 latas',
+      'Elegir un archivo',
+    );
+    await press(/^Columnas/);
+    expect(screen.getByLabelText(/^Cantidad, 2 latas/)).toBeVisible();
+    expect(screen.getByLabelText(/^Ubicación, Garage/)).toBeVisible();
+    expect(screen.getByText('6 latas')).toBeVisible();
+  });
+
   test('shows Rice, 1.5 for a decimal comma, and saves nothing yet', async () => {
     const { readRecords } = await reviewSheet('Name;Amount\nRice;1,5');
     expect(screen.getByText('Rice')).toBeVisible();

@@ -7,6 +7,7 @@ import type {
   SourceSheet,
   SpreadsheetOptions,
 } from '../../domain/spreadsheet/types';
+import { getLocale } from '../../i18n/locale';
 import {
   forEachBatch,
   type ProgressListener,
@@ -44,9 +45,13 @@ export async function loadSpreadsheet(
 
   const choices = proposeSheetChoices(result.sheets);
   const step = (PARSED_PROGRESS - READ_PROGRESS) / choices.length;
+  const { language } = getLocale();
   const sheets: LoadedSheet[] = [];
   for (const { source, isIncluded, usesNameAsLocation } of choices) {
-    const sheet: LoadedSheet = { source, options: { usesNameAsLocation } };
+    const sheet: LoadedSheet = {
+      source,
+      options: { usesNameAsLocation, language },
+    };
     if (isIncluded) {
       const parser = createSheetParser(source, sheet.options);
       const start = READ_PROGRESS + sheets.length * step;

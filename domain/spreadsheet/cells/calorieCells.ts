@@ -53,6 +53,7 @@ function getBasisQuantity(basis: CalorieBasis, { row }: CellContext) {
 
 /** Parses `can`, `100 g`, `serving` or `total` into an amount, in the row's unit where it converts. */
 function parseBasis(text: string, context: CellContext): UnitSize | undefined {
+  const { decimalSeparator, unitLanguages } = context;
   const { unit = UNSTATED_UNIT, unitSize } = context.row;
   const basis = CALORIE_BASIS_KEYWORDS.get(toKeyword(text));
   if (basis) {
@@ -60,14 +61,14 @@ function parseBasis(text: string, context: CellContext): UnitSize | undefined {
     return quantity ? { quantity, unit } : undefined;
   }
   const amountText = /^\d/.test(text) ? text : `1 ${text}`;
-  const result = parseAmountCell(amountText, context.decimalSeparator);
+  const result = parseAmountCell(amountText, decimalSeparator, unitLanguages);
   if ('error' in result) return undefined;
   const { quantity, unit: basisUnit } = result.value;
   if (!quantity || !basisUnit) return undefined;
   const factor =
     unitSize && getSizedFactor({ unit: basisUnit }, { unit, unitSize });
   if (factor) return { quantity: quantity * factor, unit };
-  if (isSameUnit(basisUnit, unit)) return { quantity, unit };
+  if (isSameUnit(basisUnit, unit, unitLanguages)) return { quantity, unit };
   return findKnownUnit(basisUnit) ? { quantity, unit: basisUnit } : undefined;
 }
 

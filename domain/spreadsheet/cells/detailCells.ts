@@ -1,4 +1,5 @@
 import { roundDecimal } from '../../common/decimal';
+import type { Language } from '../../language/vocabulary';
 import { MAX_SHELF_LIFE_MONTHS } from '../../limits';
 import type {
   CellResult,
@@ -14,6 +15,8 @@ export type CellFormat = {
   decimalSeparator?: DecimalSeparator;
   /** The unit or period that the heading states, as in `Quantity (kg)`. */
   headingUnit?: string;
+  /** The languages, besides English, in which a word is read as a built-in unit. */
+  unitLanguages?: readonly Language[];
 };
 
 export type RowMeasure = {
@@ -33,9 +36,9 @@ export type CellContext = CellFormat & {
 /** Parses an amount whose unit defaults to the heading's. */
 export function parseHeadedAmountCell(
   cell: string,
-  { decimalSeparator, headingUnit }: CellFormat,
+  { decimalSeparator, headingUnit, unitLanguages }: CellFormat,
 ): CellResult<Amount> {
-  const result = parseAmountCell(cell, decimalSeparator);
+  const result = parseAmountCell(cell, decimalSeparator, unitLanguages);
   if ('error' in result || result.value.unit) return result;
   return { ...result, value: { ...result.value, unit: headingUnit } };
 }

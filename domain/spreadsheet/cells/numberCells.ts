@@ -1,4 +1,5 @@
 import { roundDecimal } from '../../common/decimal';
+import { type Language, LANGUAGES } from '../../language/vocabulary';
 import { MAX_PRICE, MAX_QUANTITY, MAX_UNIT_LENGTH } from '../../limits';
 import type { CellResult, DecimalSeparator, UnitSize } from '../types';
 import { CONTAINER_UNITS } from '../vocabulary';
@@ -94,16 +95,20 @@ function parseLeadingNumber(
 }
 
 /** Parses the text after a number. Words after a known unit, as in `cans of beans`, are ignored. */
-function parseUnitSuffix(suffix: string): CellResult<string | undefined> {
+function parseUnitSuffix(
+  suffix: string,
+  languages?: readonly Language[],
+): CellResult<string | undefined> {
   if (suffix === '') return { value: undefined };
-  const knownUnit = UNIT_START_PATTERN.test(suffix) && findKnownUnit(suffix);
+  const knownUnit =
+    UNIT_START_PATTERN.test(suffix) && findKnownUnit(suffix, languages);
   if (knownUnit) return { value: knownUnit };
   if (!UNIT_PATTERN.test(suffix)) return { error: 'invalid-number' };
-  const firstWordUnit = findKnownUnit(suffix.replace(/ .*/, ''));
+  const firstWordUnit = findKnownUnit(suffix.replace(/ .*/, ''), languages);
   if (firstWordUnit && firstWordUnit !== 'piece') {
     return { value: firstWordUnit, adjustment: 'text-ignored' };
   }
-  const unit = parseUnitText(suffix);
+  const unit = parseUnitText(suffix, languages);
   return unit.length > MAX_UNIT_LENGTH
     ? { error: 'too-long' }
     : { value: unit };
@@ -121,14 +126,19 @@ function splitSizedContainers(text: string) {
 function parseSizedContainers(
   text: string,
   sheetSeparator?: DecimalSeparator,
+  languages?: readonly Language[],
 ): CellResult<Amount> | undefined {
   const { count, size, container } = splitSizedContainers(text);
   if (!count || !size || !container) return undefined;
-  const unit = parseUnitText(container);
+  const unit = parseUnitText(container, languages);
   if (!CONTAINER_UNITS.includes(unit)) return undefined;
   const counted = parseAmountCell(count, sheetSeparator);
   if ('error' in counted) return counted;
-  const content = parseAmountCell(size.replace('-', ' '), sheetSeparator);
+  const content = parseAmountCell(
+    size.replace('-', ' '),
+    sheetSeparator,
+    languages,
+  );
   if ('error' in content) return content;
   const { quantity, unit: contentUnit } = content.value;
   if (!contentUnit || !findKnownUnit(contentUnit) || !quantity)
@@ -141,11 +151,16 @@ function parseSizedContainers(
 export function parseAmountCell(
   cell: string,
   sheetSeparator?: DecimalSeparator,
+  languages?: readonly Language[],
 ): CellResult<Amount> {
   if (/^\d{1,6}$/.test(cell)) return { value: { quantity: Number(cell) } };
   if (cell.length > MAX_CELL_LENGTH) return { error: 'invalid-number' };
   const normalizedText = normalizeNumberText(cell);
-  const containers = parseSizedContainers(normalizedText, sheetSeparator);
+  const containers = parseSizedContainers(
+    normalizedText,
+    sheetSeparator,
+    languages,
+  );
   if (containers) return containers;
 
   const fullText = normalizedText.replace(
@@ -160,7 +175,7 @@ export function parseAmountCell(
     sheetSeparator,
   );
   if ('error' in leading) return leading;
-  const unit = parseUnitSuffix(leading.value.suffix);
+  const unit = parseUnitSuffix(leading.value.suffix, languages);
   if ('error' in unit) return unit;
 
   const result = roundNumber(
@@ -176,7 +191,7 @@ export function parseAmountCell(
 }
 
 export function isAmount(cell: string): boolean {
-  return 'value' in parseAmountCell(cell, '.');
+  return 'value' in parseAmountCell(cell, '.', LANGUAGES);
 }
 
 /** Parses an amount of money with an optional currency sign or code. */

@@ -1,6 +1,10 @@
 import { parseTypedBarcode } from '../../items/barcode';
 import type { Category } from '../../items/categories';
-import { getVocabulary, type Language } from '../../language/vocabulary';
+import {
+  getVocabulary,
+  type Language,
+  LANGUAGES,
+} from '../../language/vocabulary';
 import {
   MAX_BARCODE_LENGTH,
   MAX_CATEGORY_LENGTH,
@@ -20,6 +24,7 @@ import {
   ROTATING_KEYWORDS,
 } from '../vocabulary';
 import { isBlankCell } from './blankCells';
+import type { CellFormat } from './detailCells';
 import { findBuiltInCategory, toKeyword } from './labels';
 import { escapeText, getMarkedText, unescapeText } from './textMarker';
 import { getUnitLabel, parseUnitText } from './unitText';
@@ -47,9 +52,12 @@ export function parseNameCell(cell: string): CellResult<string> {
   return parseText(unescapeText(cell).trim(), MAX_NAME_LENGTH);
 }
 
-export function parseUnitCell(cell: string): CellResult<string> {
+export function parseUnitCell(
+  cell: string,
+  { unitLanguages }: CellFormat = {},
+): CellResult<string> {
   if (cell.length > 2 * MAX_UNIT_LENGTH) return { error: 'too-long' };
-  const unit = getMarkedText(cell) ?? parseUnitText(cell);
+  const unit = getMarkedText(cell) ?? parseUnitText(cell, unitLanguages);
   return parseText(unit.trim(), MAX_UNIT_LENGTH);
 }
 
@@ -132,8 +140,13 @@ function formatLabel(
   return isStable ? label : { text: value, isExact: true };
 }
 
+/** Marks an own unit as exact text when any language has it as a label, because the importing phone's language is unknown. */
 export function formatUnit(unit: string, language: Language): OutputCell {
-  return formatLabel(unit, parseUnitCell, getUnitLabel(unit, language));
+  return formatLabel(
+    unit,
+    cell => parseUnitCell(cell, { unitLanguages: LANGUAGES }),
+    getUnitLabel(unit, language),
+  );
 }
 
 export function formatCategory(

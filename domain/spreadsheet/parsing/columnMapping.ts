@@ -1,3 +1,4 @@
+import { LANGUAGES } from '../../language/vocabulary';
 import { findKnownUnit } from '../../units/unitNames';
 import { parseDateCell } from '../cells/dateCells';
 import {
@@ -58,7 +59,7 @@ const VALUE_PREDICATES: readonly [SpreadsheetField, CellPredicate][] = [
   ['barcode', cell => 'value' in parseBarcodeCell(cell)],
   ['bestBefore', cell => isDate(cell) || isYear(cell)],
   ['packPrice', isPrice],
-  ['unit', cell => findKnownUnit(cell) !== undefined],
+  ['unit', cell => findKnownUnit(cell, LANGUAGES) !== undefined],
   ['location', isLocation],
   ['name', isText],
   ['quantity', isAmount],

@@ -1,3 +1,4 @@
+import { LANGUAGES } from '../../language/vocabulary';
 import { isBlankCell } from '../cells/blankCells';
 import { cleanCell } from '../cells/cleanText';
 import { getMarkedText } from '../cells/textMarker';
@@ -17,6 +18,8 @@ import {
 import { readRowValues } from './rowValues';
 
 const EXPORT_FORMAT: SheetFormat = {
+  // `formatUnit` marks each own unit that is a label in any language.
+  unitLanguages: LANGUAGES,
   columnIndex: indexColumns(
     SPREADSHEET_FIELDS.flatMap(field => {
       const { heading } = getColumn(field);
@@ -33,6 +36,7 @@ function getExportedCell(
   return {
     text: text ? cleanCell(text) : '',
     decimalSeparator: '.',
+    unitLanguages: EXPORT_FORMAT.unitLanguages,
     headingUnit: EXPORT_FORMAT.columnIndex.get(field)?.headingUnit,
   };
 }

@@ -1,4 +1,5 @@
 import { createKeywordMap, normalizeKeyword } from '../../common/keywords';
+import { type Language, LANGUAGES } from '../../language/vocabulary';
 import { findKnownUnit } from '../../units/unitNames';
 import {
   getColumn,
@@ -47,10 +48,13 @@ function findHeading(keyword: string, unit?: string): HeadingMatch | null {
   return field && rank !== undefined ? { field, rank, unit } : null;
 }
 
-function findHeadingUnit(text: string): string | undefined {
+function findHeadingUnit(
+  text: string,
+  languages: readonly Language[],
+): string | undefined {
   const keyword = normalizeKeyword(text).replace(IN_PREFIX_PATTERN, '');
   if (MONTHS_BY_PERIOD.has(keyword)) return keyword;
-  return findKnownUnit(text) ?? findKnownUnit(keyword);
+  return findKnownUnit(text, languages) ?? findKnownUnit(keyword, languages);
 }
 
 /** Returns the words after `Total`, or undefined when `keyword` does not start with it. */
@@ -71,12 +75,15 @@ export function isTotalHeading(heading: string): boolean {
 }
 
 /** Matches `Amount I have` and `Total lbs`. A total takes the field only when no other column does. */
-function matchQualifiedQuantity(keyword: string): HeadingMatch | null {
+function matchQualifiedQuantity(
+  keyword: string,
+  languages: readonly Language[],
+): HeadingMatch | null {
   const totalSubject = findTotalSubject(keyword);
   const isTotal = totalSubject !== undefined;
   const subject = totalSubject ?? findHeldSubject(keyword);
   if (subject === undefined) return null;
-  const unit = findKnownUnit(subject);
+  const unit = findKnownUnit(subject, languages);
   const isQuantity =
     subject === '' || unit || FIELDS_BY_HEADING.get(subject) === 'quantity';
   const rank = HEADING_RANKS.size + Number(isTotal);
@@ -95,7 +102,7 @@ function matchCalorieHeading(keyword: string): HeadingMatch | null {
   const isBasis =
     basis === '' ||
     CALORIE_BASIS_KEYWORDS.has(basis) ||
-    findKnownUnit(basis.replace(/^\d+ ?/, ''));
+    findKnownUnit(basis.replace(/^\d+ ?/, ''), LANGUAGES);
   // A figure that states its basis is preferred to a total, which an empty shelf cannot give.
   const rank = isTotal ? 1 : 0;
   return isBasis
@@ -103,33 +110,37 @@ function matchCalorieHeading(keyword: string): HeadingMatch | null {
     : null;
 }
 
-export function matchHeading(heading: string): HeadingMatch | null {
+/** `languages` limits the unit labels that `heading` may contain. Field names match in every language. */
+export function matchHeading(
+  heading: string,
+  languages: readonly Language[] = LANGUAGES,
+): HeadingMatch | null {
   if (heading === '' || heading.length > MAX_HEADING_LENGTH) return null;
   const keyword = normalizeKeyword(heading.replace(/\p{Sc}/gu, ''));
   const [, label, qualifier] = /^(.+?)[([](.*)[)\]]$/.exec(heading) ?? [];
   const match =
-    findHeading(keyword, qualifier && findHeadingUnit(qualifier)) ??
-    matchQualifiedQuantity(keyword) ??
+    findHeading(keyword, qualifier && findHeadingUnit(qualifier, languages)) ??
+    matchQualifiedQuantity(keyword, languages) ??
     matchCalorieHeading(keyword);
   if (match) return match;
 
   if (label && qualifier !== undefined) {
     const labelMatch = findHeading(
       normalizeKeyword(label),
-      findHeadingUnit(qualifier),
+      findHeadingUnit(qualifier, languages),
     );
     // `Energy (kJ)` is not in calories.
     return labelMatch?.field === 'calorieLabel' ? null : labelMatch;
   }
 
-  const wholeUnit = findKnownUnit(heading);
+  const wholeUnit = findKnownUnit(heading, languages);
   if (wholeUnit) {
     return { field: 'quantity', rank: HEADING_RANKS.size, unit: wholeUnit };
   }
 
   const [, prefix = '', lastWord = keyword] =
     UNIT_SUFFIX_PATTERN.exec(keyword) ?? [];
-  const unit = findHeadingUnit(lastWord);
+  const unit = findHeadingUnit(lastWord, languages);
   if (!unit) return null;
   const isUnitHeading = /^((number|no|qty) )?(of)?$/.test(prefix);
   return isUnitHeading && !MONTHS_BY_PERIOD.has(unit)

@@ -115,6 +115,7 @@ export function detectLayout(
       const field = fields[index] ?? null;
       return {
         heading: headings[index] || null,
+        generatedField: headingRecord?.generatedFields?.[index],
         samples: values.slice(0, PREVIEW_SAMPLE_COUNT),
         field: fields.indexOf(field) === index ? field : null,
       };

@@ -73,7 +73,14 @@ export function parseRow(
   if (error) return rejectRow(error);
   if (!values) return rejectRow(MISSING_NAME);
 
-  const row: SpreadsheetRow = { lineNumber, sheetName, text, ...values };
+  const { unitLanguages } = format;
+  const row: SpreadsheetRow = {
+    lineNumber,
+    sheetName,
+    text,
+    unitLanguages,
+    ...values,
+  };
   if (referenceText && reference && comparison) {
     const exported = comparison.isIdentical
       ? values

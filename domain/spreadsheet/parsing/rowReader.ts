@@ -1,3 +1,4 @@
+import type { Language } from '../../language/vocabulary';
 import { isBlankCell } from '../cells/blankCells';
 import type { CellFormat } from '../cells/detailCells';
 import type { SpreadsheetField } from '../columns';
@@ -20,6 +21,7 @@ export type ColumnIndex = ReadonlyMap<
 
 export type SheetFormat = {
   columnIndex: ColumnIndex;
+  unitLanguages: readonly Language[];
   dateOrder?: DateOrder;
   decimalSeparator?: DecimalSeparator;
   calorieBasis?: SpreadsheetOptions['calorieBasis'];
@@ -36,11 +38,12 @@ type CellIssue<Code> = { code: Code; field: SpreadsheetField; value: string };
 
 export function indexColumns(
   columns: readonly Pick<SpreadsheetColumn, 'field' | 'heading'>[],
+  unitLanguages?: readonly Language[],
 ): ColumnIndex {
   return new Map(
     columns.flatMap(({ field, heading }, index) => {
       if (!field) return [];
-      const headingUnit = matchHeading(heading ?? '')?.unit;
+      const headingUnit = matchHeading(heading ?? '', unitLanguages)?.unit;
       return [[field, { index, heading: heading ?? '', headingUnit }]];
     }),
   );
@@ -65,6 +68,7 @@ export function getRowCells(
     cells[field] = {
       text: record.cells[index] ?? '',
       headingUnit,
+      unitLanguages: format.unitLanguages,
       decimalSeparator: isNumber ? '.' : format.decimalSeparator,
     };
   });

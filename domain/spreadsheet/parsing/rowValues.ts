@@ -29,10 +29,11 @@ function readDetails(
     if (field === sizeField) continue;
     const value = reader.readCell(
       field,
-      (text, { decimalSeparator, headingUnit }) =>
+      (text, { decimalSeparator, headingUnit, unitLanguages }) =>
         getDetailColumn(field).parse(text, {
           decimalSeparator,
           headingUnit,
+          unitLanguages,
           row,
           calorieBasis,
           convertToRowUnit,

@@ -4,6 +4,7 @@ import { SPREADSHEET_FIELDS, type SpreadsheetField } from '../columns';
 import type { SpreadsheetOptions } from '../types';
 import type { Layout } from './layout';
 import { indexColumns, type SheetFormat } from './rowReader';
+import { detectUnitLanguages } from './unitLanguages';
 
 const DATE_FIELDS: readonly SpreadsheetField[] = ['bestBefore', 'storedOn'];
 /** The fields whose digits say nothing about the sheet's decimal separator. */
@@ -26,7 +27,8 @@ export function detectFormat(
   { columns, dataRecords }: Layout,
   options: SpreadsheetOptions,
 ): SheetFormat {
-  const columnIndex = indexColumns(columns);
+  const unitLanguages = detectUnitLanguages(columns, options.language);
+  const columnIndex = indexColumns(columns, unitLanguages);
 
   /** Returns undefined when no cell settles the convention, or when cells disagree. */
   function detectConvention<Convention>(
@@ -48,6 +50,7 @@ export function detectFormat(
 
   return {
     columnIndex,
+    unitLanguages,
     calorieBasis: options.calorieBasis,
     dateOrder:
       options.dateOrder ?? detectConvention(DATE_FIELDS, detectDateOrder),

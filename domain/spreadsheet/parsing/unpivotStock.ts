@@ -94,10 +94,16 @@ export function unpivotStock(records: SourceRecord[]): SourceRecord[] {
       };
     };
 
-    return records.flatMap((record, recordIndex) => {
+    return records.flatMap<SourceRecord>((record, recordIndex) => {
       if (recordIndex < headingIndex) return record;
       if (record.cells.join() === headings.join()) {
-        return createRecord(record, 'quantity', pivot.field);
+        return {
+          ...createRecord(record, 'quantity', pivot.field),
+          generatedFields: {
+            [quantityColumn.index]: 'quantity',
+            [labelColumn.index]: pivot.field,
+          },
+        };
       }
       const parts = columns.flatMap(({ index, label }) => {
         const quantity = record.cells[index] ?? '';

@@ -135,7 +135,11 @@ export function mergeRows(
   const totals = { pantry: 0, reserve: 0, unassigned: 0 };
 
   for (const row of rows) {
-    const { unit = target.unit, unitSize } = row;
+    const { unit: rowUnit = target.unit, unitSize, unitLanguages } = row;
+    // `target.unit` may be an own unit that is a label in `unitLanguages`, such as `Glas`.
+    const unit = isSameUnit(rowUnit, target.unit, unitLanguages)
+      ? target.unit
+      : rowUnit;
     const factor = getSizedFactor({ unit, unitSize }, target);
     if (factor === null) {
       const rejection = { field: 'unit', value: unit } as const;
@@ -161,7 +165,7 @@ export function mergeRows(
     for (const key of STOCK_KEYS) totals[key] += stock[key] ?? 0;
     merged.rows.push({ row, stock });
 
-    if (!row.unit || !isSameUnit(unit, target.unit) || factor !== 1) {
+    if (!row.unit || unit !== target.unit || factor !== 1) {
       const code = row.unit ? 'unit-converted' : 'unit-assumed';
       issues.addNote(row, { code, field: 'unit', value: unit });
     }

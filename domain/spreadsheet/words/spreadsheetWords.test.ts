@@ -143,7 +143,7 @@ test.each(['Im Vorrat', 'Vorrat'])(
 );
 
 test('reads a size with a word for each', () => {
-  expect(parseAmountCell('4 Gläser je 250 g').value).toEqual({
+  expect(parseAmountCell('4 Gläser je 250 g', ',', ['de']).value).toEqual({
     quantity: 4,
     unit: 'jar',
     unitSize: { quantity: 250, unit: 'g' },

@@ -43,8 +43,16 @@ export function findTranslatedHeading(
   field: SpreadsheetField,
   language: Language,
 ) {
-  const headings = WORDS_BY_LANGUAGE[language].headings?.[field];
+  const headings = findHeadingKeywords(field, language);
   return headings && splitWords(headings)[0];
+}
+
+/** Returns undefined where the keywords in the table of columns apply. */
+export function findHeadingKeywords(
+  field: SpreadsheetField,
+  language: Language,
+) {
+  return WORDS_BY_LANGUAGE[language].headings?.[field];
 }
 
 /** Returns the alternatives for `key` in every language. */
