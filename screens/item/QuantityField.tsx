@@ -2,7 +2,7 @@ import { plural, t } from '@lingui/core/macro';
 import { ChoiceChips } from '../../components/ChoiceChips';
 import { TextField } from '../../components/TextField';
 import { multiplyDecimal } from '../../domain/common/decimal';
-import { inflectUnit } from '../../i18n/numbers';
+import { getPluralUnit, inflectUnit } from '../../i18n/labels';
 import type { Item } from '../../domain/items/item';
 import type { QuantityInput } from './useQuantityInput';
 
@@ -46,7 +46,9 @@ export function QuantityField({
         label={t`Quantity`}
         value={text}
         onChangeText={setText}
-        suffix={inflectUnit(quantity ?? 0, item.unit)}
+        suffix={
+          quantity ? inflectUnit(quantity, item.unit) : getPluralUnit(item.unit)
+        }
         hint={hint}
         error={error}
         keyboardType="decimal-pad"
