@@ -18,7 +18,7 @@ export const FLOWS = [
 
       await press(/^Currency/);
       await capture('currency');
-      await page.getByRole('searchbox', { name: 'Search' }).fill('pound');
+      await page.getByRole('searchbox', { name: 'Search' }).fill('GBP');
       await press('British Pound Sterling, GBP', 'radio');
       await capture('currency-confirm');
       await press('Cancel');
