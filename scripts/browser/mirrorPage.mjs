@@ -5,14 +5,17 @@ const LOCATOR_METHOD_PATTERN = /^(getBy.+|locator|filter|first|last|nth)$/;
 const ACTION_METHOD_PATTERN =
   /^(click|dispatchEvent|fill|press|focus|hover|evaluate|scrollIntoViewIfNeeded)$/;
 
-/** Runs in the page. */
+/** Runs in the page. A step counts only siblings of its role, since decorations mount at different times. */
 function getSelector(element) {
   const steps = [];
   for (let node = element; node.parentElement; node = node.parentElement) {
-    const index = [...node.parentElement.children].indexOf(node);
-    steps.unshift(`:nth-child(${index + 1})`);
+    const role = node.getAttribute('role');
+    const index = [...node.parentElement.children]
+      .filter(sibling => !role || sibling.getAttribute('role') === role)
+      .indexOf(node);
+    steps.unshift(`*${role ? `[@role="${role}"]` : ''}[${index + 1}]`);
   }
-  return `html > ${steps.join(' > ')}`;
+  return `xpath=/html/${steps.join('/')}`;
 }
 
 /** Calls `method` on both targets, and returns the first one's result. */
