@@ -1,5 +1,6 @@
 /** Labels for the built-in categories and units, which are stored by id. Any other value is the user's own text. */
 
+import { msg } from '@lingui/core/macro';
 import { getVocabulary } from '../domain/language/vocabulary';
 import { getLocale, memoizeByLocale } from './locale';
 
@@ -35,3 +36,9 @@ export function inflectUnit(quantity: number, unit: string): string {
 export function getPluralUnit(unit: string): string {
   return getUnitLabels().get(unit)?.other ?? unit;
 }
+
+export const PANTRY_COLUMN_HEADING = msg({
+  message: 'Pantry',
+  context: 'narrow column heading',
+  comment: 'At most 9 characters',
+});

@@ -91,7 +91,7 @@ export function Toast({ toast }: { toast: ToastMessage }) {
               }}
               className={clsx(
                 'justify-center px-4',
-                isLargeText ? 'self-end pb-2' : 'max-w-[40%]',
+                isLargeText ? 'self-end pb-2' : 'max-w-[50%]',
               )}
             >
               <Text variant="button" color={color} className="underline">

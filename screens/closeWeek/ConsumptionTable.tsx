@@ -7,6 +7,7 @@ import { SectionTitle } from '../../components/SectionTitle';
 import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
 import type { PreviewEntry } from '../../domain/weeks/closePreview';
+import { PANTRY_COLUMN_HEADING } from '../../i18n/labels';
 import { formatWithUnit } from '../../i18n/numbers';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useIsCompactLayout } from '../../theme/layout';
@@ -15,7 +16,7 @@ import { useIsCompactLayout } from '../../theme/layout';
 export const CONSUMPTION_COLUMNS = [
   {
     field: 'fromPantry',
-    heading: msg`Pantry`,
+    heading: PANTRY_COLUMN_HEADING,
     label: msg`From pantry`,
     describe: (quantity: string) => t`${quantity} from pantry`,
     color: 'textSecondary',

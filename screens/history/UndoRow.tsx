@@ -7,6 +7,7 @@ import { ListRow } from '../../components/ListRow';
 import { useToast } from '../../components/toast/useToast';
 import type { UndoBlocker } from '../../domain/stock/undoBlocker';
 import { useBusyAction } from '../../hooks/useBusyAction';
+import { useIsCompactLayout } from '../../theme/layout';
 
 const ACTION_TEXTS = {
   close: {
@@ -61,6 +62,7 @@ export function UndoRow({
 }: UndoRowProps) {
   const { confirm } = useDialog();
   const { showSuccess } = useToast();
+  const isCompact = useIsCompactLayout();
   const texts = ACTION_TEXTS[action];
   const [runUndo] = useBusyAction(async () => {
     const isConfirmed = await confirm({
@@ -79,7 +81,11 @@ export function UndoRow({
     <ListRow
       title={t(texts.title)}
       caption={blocker ? blockerText : caption}
-      leading={<IconTile icon={icon} tone={blocker ? 'neutral' : 'accent'} />}
+      leading={
+        !isCompact && (
+          <IconTile icon={icon} tone={blocker ? 'neutral' : 'accent'} />
+        )
+      }
       control={
         !blocker && (
           <Button

@@ -1,5 +1,6 @@
 import { t } from '@lingui/core/macro';
 import { useWindowDimensions } from 'react-native';
+import { PANTRY_COLUMN_HEADING } from '../../i18n/labels';
 import { useIsLargeText } from '../../theme/layout';
 import { QUANTITY_RULES } from '../common/formSchemas';
 
@@ -8,7 +9,7 @@ const MIN_SINGLE_LINE_WIDTH = 360;
 const PANTRY_COLUMN = {
   name: 'pantryQty',
   rules: QUANTITY_RULES,
-  getLabel: () => t`Pantry`,
+  getLabel: () => t(PANTRY_COLUMN_HEADING),
   tone: 'accent',
 } as const;
 
