@@ -9,7 +9,7 @@ export type RuleErrorCode =
   | 'locationLimit'
   | 'notFound'
   | 'readOnly'
-  | 'undoStockGone';
+  | 'undoStockMissing';
 
 /** An action that the rules refuse. Screens choose the user's wording from `code`. */
 export class RuleError extends Error {

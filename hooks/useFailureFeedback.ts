@@ -33,7 +33,7 @@ const MESSAGES: Record<ShownFailureCode, (name: string) => string> = {
     t`Your history couldn’t be read, so nothing was changed. Try again.`,
   saveFailed: () =>
     t`That change wasn’t saved. Check that your phone has free space, then try again.`,
-  undoStockGone: name =>
+  undoStockMissing: name =>
     t`That can’t be undone, because some of the ${name} is gone.`,
 };
 

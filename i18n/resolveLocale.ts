@@ -10,7 +10,7 @@ export type Locale = {
   regionCode: string;
 };
 
-export const SOURCE_LANGUAGE: Language = 'en-US';
+const SOURCE_LANGUAGE: Language = 'en-US';
 
 /** Every other region's English is closer to en-GB. */
 const US_ENGLISH_TAG = /^en(-(US|CA|PH|PR))?$/;

@@ -10,14 +10,14 @@ import { getWeekStatus } from '../domain/weeks/weekStatus';
 import { hasPrice } from '../domain/items/item';
 import {
   householdArbitrary,
-  itemsArbitrary,
+  createItemsArbitrary,
   PROPERTY_OPTIONS,
 } from '../test/arbitraries';
 import { createSession } from '../test/factories';
 
 const MAX_WEEK_COUNT = 520;
 
-/** Lives week by week until every priced item is at its goal, and returns the number of weeks. */
+/** Simulates weeks until every priced item is at its goal, and returns the number of weeks. */
 async function simulateUntilGoal(session) {
   const isFinished = ({ items, household }) =>
     !items.some(item => hasPrice(item) && isBelowGoal(item, household));
@@ -43,7 +43,7 @@ test('the forecast equals the weeks lived through the store', async () => {
   await fc.assert(
     fc.asyncProperty(
       householdArbitrary,
-      itemsArbitrary(6),
+      createItemsArbitrary(6),
       async (household, items) => {
         const { weekCount } = forecastGoal(items, household);
         fc.pre(weekCount !== null && weekCount < 150);

@@ -10,7 +10,7 @@ import {
   assertForAnySession,
   prepareSwap,
   householdArbitrary,
-  hundredths,
+  createDecimalArbitrary,
   PROPERTY_OPTIONS,
 } from '../test/arbitraries';
 import { createSession } from '../test/factories';
@@ -96,8 +96,8 @@ test('reversing moves and counts restores every batch', () =>
 test('Confirm adds what a line showed, whatever its item’s pack and unit become', () =>
   fc.assert(
     fc.asyncProperty(
-      hundredths(1, 500),
-      hundredths(1, 500),
+      createDecimalArbitrary(1, 500),
+      createDecimalArbitrary(1, 500),
       fc.constantFrom(['kg', 1], ['g', 1000]),
       fc.boolean(),
       async (packSize, newPackSize, [unit, factor], isListUpdated) => {
@@ -131,10 +131,10 @@ const measuredItemArbitrary = fc.record({
     ['L', 'ml'],
     ['L', 'fl oz'],
   ),
-  packSize: hundredths(25, 500),
-  weeklyUse: hundredths(50, 300),
-  pantryQty: hundredths(0, 600),
-  reserveQty: hundredths(0, 6000),
+  packSize: createDecimalArbitrary(25, 500),
+  weeklyUse: createDecimalArbitrary(50, 300),
+  pantryQty: createDecimalArbitrary(0, 600),
+  reserveQty: createDecimalArbitrary(0, 6000),
 });
 
 test('a unit change alters the Dashboard’s figures by no more than rounding to 2 decimals', () =>

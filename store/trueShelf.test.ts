@@ -65,7 +65,7 @@ class SimulatedHousehold {
     await this.actions.putAway();
   }
 
-  /** Lives without the app from a Monday to a later one. */
+  /** Simulates weeks without the app, from a Monday to a later one. */
   async skipWeeks(weekCount, method) {
     for (let offset = 0; offset < weekCount; offset++) {
       if (method === 'usual') this.shelf.buyUsualShop(this.weekIndex);
@@ -74,7 +74,7 @@ class SimulatedHousehold {
     }
   }
 
-  /** Closes what the Close week screen offers, and throws out the leftovers that it shows as gone. */
+  /** Closes what the Close week screen offers, and discards the leftovers that it shows as used up. */
   async closePeriod({ isRedone = false, ...options } = {}) {
     const { records, clock } = this.session;
     const request = {
@@ -100,8 +100,8 @@ class SimulatedHousehold {
   }
 }
 
-/** Each episode runs from a Monday to a later one, and leaves every past week closed. */
-const EPISODES = {
+/** Each scenario runs from a Monday to a later one, and leaves every past week closed. */
+const SCENARIOS = {
   async shopOnTime(household) {
     await household.completeShop();
     await household.finishWeek();
@@ -145,11 +145,11 @@ const EPISODES = {
     });
     await household.finishWeek();
   },
-  async forgetWeeks(household, { weekCount, method }) {
+  async closeLate(household, { weekCount, method }) {
     await household.skipWeeks(weekCount, method);
     await household.closePeriod({ method });
   },
-  async forgetToConfirm(household, { weekCount, method }) {
+  async confirmLate(household, { weekCount, method }) {
     const boughtOn = household.today;
     await household.buyLines();
     await household.skipWeeks(1, 'stock');
@@ -175,8 +175,8 @@ const EPISODES = {
   },
 };
 
-const episodeArbitrary = fc.record({
-  name: fc.constantFrom(...Object.keys(EPISODES)),
+const scenarioArbitrary = fc.record({
+  name: fc.constantFrom(...Object.keys(SCENARIOS)),
   weekCount: fc.integer({ min: 1, max: 5 }),
   method: fc.constantFrom('usual', 'usual', 'stock', 'away'),
   item: fc.constantFrom(...ITEMS),
@@ -188,39 +188,39 @@ async function simulateTwoYears(seed, check) {
     items: ITEMS,
   });
   const household = new SimulatedHousehold(session);
-  const episodes = fc.sample(fc.noBias(episodeArbitrary), {
+  const scenarios = fc.sample(fc.noBias(scenarioArbitrary), {
     seed: PROPERTY_OPTIONS.seed + seed,
     numRuns: WEEK_COUNT,
   });
-  for (const episode of episodes) {
+  for (const scenario of scenarios) {
     if (household.weekIndex >= WEEK_COUNT) break;
-    await EPISODES[episode.name](household, episode);
+    await SCENARIOS[scenario.name](household, scenario);
     check(
       household,
-      `${episode.name}/${episode.method}/${household.weekIndex}`,
+      `${scenario.name}/${scenario.method}/${household.weekIndex}`,
     );
   }
 }
 
 describe.each([1, 2, 3])('two irregular years with seed offset %p', seed => {
   test('the pantry and the reserve equal the shelf', () =>
-    simulateTwoYears(seed, ({ session, shelf }, episodeLabel) => {
+    simulateTwoYears(seed, ({ session, shelf }, scenarioLabel) => {
       const quantities = session.records.items.map(
         ({ name, pantryQty, reserveQty }) => ({ name, pantryQty, reserveQty }),
       );
-      expect([episodeLabel, quantities]).toEqual([
-        episodeLabel,
+      expect([scenarioLabel, quantities]).toEqual([
+        scenarioLabel,
         shelf.getQuantities(),
       ]);
     }));
 
   test('every unit of budget is spent, saved or carried as overspend', () =>
-    simulateTwoYears(seed, ({ session, shelf, weekIndex }, episodeLabel) => {
+    simulateTwoYears(seed, ({ session, shelf, weekIndex }, scenarioLabel) => {
       const { items, household } = session.records;
       const { overspend } = getBudget(items, household, weekIndex);
       const keptAmount = Math.round((household.savedBudget - overspend) * 100);
-      expect([episodeLabel, shelf.extraSpending + keptAmount]).toEqual([
-        episodeLabel,
+      expect([scenarioLabel, shelf.extraSpending + keptAmount]).toEqual([
+        scenarioLabel,
         weekIndex * household.weeklyExtraBudget * 100,
       ]);
     }));

@@ -5,23 +5,29 @@ import { buildHousehold, buildItem, createSession } from './factories';
 
 export const PROPERTY_OPTIONS = { seed: 20270111, numRuns: 100 };
 
-export const hundredths = (min, max) =>
+export const createDecimalArbitrary = (min, max) =>
   fc.integer({ min, max }).map(value => value / 100);
 
 const itemFields = fc.record({
   kind: fc.constantFrom('food', 'food', 'supply'),
   unit: fc.constantFrom('kg', 'g', 'can', 'piece'),
-  packSize: fc.oneof(fc.constantFrom(1, 2, 12), hundredths(25, 600)),
-  packPrice: fc.oneof(fc.constantFrom(0, 1, 2, 35), hundredths(50, 1500)),
-  weeklyUse: fc.oneof(fc.constantFrom(0, 1), hundredths(1, 300)),
+  packSize: fc.oneof(
+    fc.constantFrom(1, 2, 12),
+    createDecimalArbitrary(25, 600),
+  ),
+  packPrice: fc.oneof(
+    fc.constantFrom(0, 1, 2, 35),
+    createDecimalArbitrary(50, 1500),
+  ),
+  weeklyUse: fc.oneof(fc.constantFrom(0, 1), createDecimalArbitrary(1, 300)),
   buyEvery: fc.constantFrom(1, 2, 4),
-  pantryQty: hundredths(0, 600),
-  reserveQty: fc.oneof(fc.constant(0), hundredths(0, 3000)),
+  pantryQty: createDecimalArbitrary(0, 600),
+  reserveQty: fc.oneof(fc.constant(0), createDecimalArbitrary(0, 3000)),
   keepsReserve: fc.constantFrom(true, true, true, false),
   shelfLifeMonths: fc.constantFrom(null, null, 3, 12, 24),
 });
 
-export const itemsArbitrary = (maxLength = 12) =>
+export const createItemsArbitrary = (maxLength = 12) =>
   fc
     .array(itemFields, { minLength: 1, maxLength, size: 'max' })
     .map(fields =>
@@ -35,7 +41,7 @@ export const householdArbitrary = fc
     targetMonths: fc.constantFrom(3, 6, 12),
     weeklyExtraBudget: fc.oneof(
       fc.constantFrom(0, 5, 20),
-      hundredths(500, 9000),
+      createDecimalArbitrary(500, 9000),
     ),
     weekStartDay: fc.integer({ min: 0, max: 6 }),
   })
@@ -100,7 +106,7 @@ export const stepsArbitrary = fc.array(
   fc.record({
     name: fc.constantFrom(...Object.keys(STEPS), 'shop', 'close', 'advance'),
     index: fc.nat(11),
-    quantity: hundredths(1, 500),
+    quantity: createDecimalArbitrary(1, 500),
   }),
   { maxLength: 30, size: 'max' },
 );
@@ -116,9 +122,9 @@ export function assertForAnySession(check) {
   return fc.assert(
     fc.asyncProperty(
       householdArbitrary,
-      itemsArbitrary(6),
+      createItemsArbitrary(6),
       stepsArbitrary,
-      hundredths(1, 300),
+      createDecimalArbitrary(1, 300),
       async (household, items, steps, quantity) => {
         const session = await createSession({ household, items });
         await runSteps(session, steps);

@@ -22,7 +22,7 @@ type Scenario = {
 
 const FAMILY_AGE_IN_WEEKS = 8;
 
-const withReserve = (
+const createItemsWithReserve = (
   getReserveQty: (item: ItemInput, index: number) => number,
 ) =>
   FAMILY_ITEMS.map((item, index) => ({
@@ -65,7 +65,7 @@ async function addEmergencyFood({ actions, clock }: SampleSession) {
 
 async function populateFamily(session: SampleSession) {
   await session.actions.addItems(
-    withReserve((item, index) =>
+    createItemsWithReserve((item, index) =>
       toWholePacks(item, item.weeklyUse * (3 + ((index * 7) % 13))),
     ),
   );
@@ -218,7 +218,7 @@ export const SCENARIOS = {
     ageInWeeks: 0,
     populate: session =>
       session.actions.addItems(
-        withReserve(item => getReserveGoal(item, FAMILY_HOUSEHOLD)),
+        createItemsWithReserve(item => getReserveGoal(item, FAMILY_HOUSEHOLD)),
       ),
   },
   /** Long names, five-digit quantities, and items without a price or a weekly use. */

@@ -22,7 +22,7 @@ import { countPeople, type Household } from '../household/household';
 
 export const EMERGENCY_TYPES = ['freeze-dried', 'MRE', 'kit', 'other'] as const;
 export const MAX_EMERGENCY_VALUE = 9999;
-export const EXPIRY_WARNING_DAYS = 60;
+const EXPIRY_WARNING_DAYS = 60;
 
 /** The fields that the user enters. */
 export const emergencyItemInputSchema = z.object({

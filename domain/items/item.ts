@@ -31,7 +31,7 @@ const priceSchema = decimalSchema.max(MAX_PRICE);
 const barcodeSchema = z.string().min(1).max(MAX_BARCODE_LENGTH).nullable();
 
 /** `size` is in the item's unit. */
-export const packSchema = z.object({
+const packSchema = z.object({
   size: packSizeSchema,
   barcode: barcodeSchema.default(null),
   price: priceSchema.default(0),

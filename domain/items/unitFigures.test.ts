@@ -1,5 +1,8 @@
 import fc from 'fast-check';
-import { hundredths, PROPERTY_OPTIONS } from '../../test/arbitraries';
+import {
+  createDecimalArbitrary,
+  PROPERTY_OPTIONS,
+} from '../../test/arbitraries';
 import { buildHousehold, buildItem, createSession } from '../../test/factories';
 import { summarizeCalories } from '../nutrition/calorieDays';
 import { countRegularPacks } from '../shopping/shoppingList';
@@ -67,7 +70,10 @@ test('a unit change that the editor accepts keeps calorie days and a list of who
     fc.property(
       unitPairArbitrary,
       fc.constantFrom('Rice', 'Black beans', 'Olive oil', 'Milk', 'Tuna'),
-      fc.oneof(hundredths(1, 500), fc.integer({ min: 1, max: 2000 })),
+      fc.oneof(
+        createDecimalArbitrary(1, 500),
+        fc.integer({ min: 1, max: 2000 }),
+      ),
       fc.integer({ min: 1, max: 6 }),
       fc.constantFrom(1, 2, 4),
       ([unit, nextUnit], name, packSize, packCount, buyEvery) => {

@@ -5,11 +5,11 @@ import { rankCalorieSources } from './calorieSources';
 
 /** Needs 6,000 kcal a day. A kilogram of rice holds 3,650. */
 const household = buildHousehold();
-const summarize = (...items) =>
+const summarizeItems = (...items) =>
   summarizeCalories(items.map(buildItem), household);
 
 test('fresh, rotating and long-term food all count', () => {
-  const { days } = summarize(
+  const { days } = summarizeItems(
     { pantryQty: 2, keepsReserve: false },
     { reserveQty: 8 },
     { reserveQty: 50, isLongTerm: true },
@@ -18,7 +18,7 @@ test('fresh, rotating and long-term food all count', () => {
 });
 
 test('supplies and deleted foods do not count', () => {
-  const { days } = summarize(
+  const { days } = summarizeItems(
     { reserveQty: 9, kind: 'supply' },
     { reserveQty: 9, archived: true },
   );
@@ -32,7 +32,9 @@ test('the daily need is the household’s own', () => {
 });
 
 test('a food without an estimate is listed, and makes the days a lower bound', () => {
-  expect(summarize({ name: 'Gran’s special', reserveQty: 1 })).toMatchObject({
+  expect(
+    summarizeItems({ name: 'Gran’s special', reserveQty: 1 }),
+  ).toMatchObject({
     days: 0,
     hasUncountedStock: true,
     uncountedItems: [{ name: 'Gran’s special' }],
@@ -40,7 +42,7 @@ test('a food without an estimate is listed, and makes the days a lower bound', (
 });
 
 test('the plan counts goals, and not a pantry that is eaten every week', () => {
-  expect(summarize({ pantryQty: 4 }).plan.kcal).toBeCloseTo(26 * 3650);
+  expect(summarizeItems({ pantryQty: 4 }).plan.kcal).toBeCloseTo(26 * 3650);
 });
 
 test('the sample family’s finished plan holds about half of its 182 days', () => {
@@ -59,9 +61,9 @@ test.each([
   ['limitedByShelfLife', { shelfLifeMonths: 2, reserveQty: 6 }],
   ['suppliesOnly', { kind: 'supply', reserveQty: 26 }],
 ])('a finished plan is %s with %j', (expectedCompletion, item) => {
-  expect(assessCompletion([buildItem(item)], household, summarize(item))).toBe(
-    expectedCompletion,
-  );
+  expect(
+    assessCompletion([buildItem(item)], household, summarizeItems(item)),
+  ).toBe(expectedCompletion);
 });
 
 test('the smallest sources of calories are merged', () => {

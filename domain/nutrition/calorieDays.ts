@@ -30,7 +30,7 @@ export function isActiveFood(item: Item): boolean {
   return item.kind === 'food' && !item.archived;
 }
 
-/** A pantry that is eaten every week comes and goes, so the plan does not rely on it. */
+/** The pantry of an item with a weekly use fluctuates, so the plan excludes it. */
 function getPlannedQuantity(item: Item, household: Household): number {
   const pantryQuantity = item.weeklyUse > 0 ? 0 : item.pantryQty;
   const goal = getReserveGoal(item, household);
@@ -69,7 +69,7 @@ export function summarizeCalories(
   };
 }
 
-export function isTargetReached({ days, targetDays }: CalorieSummary) {
+function isTargetReached({ days, targetDays }: CalorieSummary) {
   return floorRatio(days) >= targetDays;
 }
 

@@ -10,8 +10,8 @@ export const NO_NUTRIENTS: Nutrients = {
   fatGrams: 0,
 };
 
-export const KCAL_PER_PROTEIN_GRAM = 4;
-export const KCAL_PER_FAT_GRAM = 9;
+const KCAL_PER_PROTEIN_GRAM = 4;
+const KCAL_PER_FAT_GRAM = 9;
 
 /** The least shares of energy in a balanced ration. */
 export const MIN_PROTEIN_SHARE = 0.1;

@@ -14,7 +14,7 @@ import {
   previewStaples,
 } from './staplePlan';
 
-function propose(
+function proposePlan(
   { items, household },
   { omittedKey = '', unitSystem = 'metric' } = {},
 ) {
@@ -29,7 +29,7 @@ function propose(
   return planStaples(items, household, chosenStaples);
 }
 
-const adopt = (session, plan) =>
+const adoptPlan = (session, plan) =>
   session.actions.adoptStaples(plan.lines.map(line => line.item));
 
 test('any plan is brought to its target with enough protein and fat', () => {
@@ -50,7 +50,7 @@ test('any plan is brought to its target with enough protein and fat', () => {
       (itemFields, householdFields, unitSystem) => {
         const items = itemFields.map(buildItem);
         const household = buildHousehold(householdFields);
-        const { lines } = propose({ items, household }, { unitSystem });
+        const { lines } = proposePlan({ items, household }, { unitSystem });
         const { plan, plannedDays, targetDays } = summarizeCalories(
           previewStaples(items, lines),
           household,
@@ -66,7 +66,7 @@ test('any plan is brought to its target with enough protein and fat', () => {
 });
 
 test('the other staples make up for one that is left out', () => {
-  const { lines, days } = propose(
+  const { lines, days } = proposePlan(
     { items: [], household: buildHousehold() },
     { omittedKey: 'long-term-rice' },
   );
@@ -76,11 +76,11 @@ test('the other staples make up for one that is left out', () => {
 
 test('nothing is proposed for a plan that already reaches the target', () => {
   const items = [buildItem({ reserveQty: 300 })];
-  expect(propose({ items, household: buildHousehold() }).lines).toEqual([]);
+  expect(proposePlan({ items, household: buildHousehold() }).lines).toEqual([]);
 });
 
 test('oil supplies the sample family’s fat, and legumes stay under a fifth of the added energy', () => {
-  const { lines } = propose({
+  const { lines } = proposePlan({
     items: FAMILY_ITEMS.map(buildItem),
     household: buildHousehold(FAMILY_HOUSEHOLD),
   });
@@ -102,18 +102,18 @@ test('a staple starts at the price that the household pays for the same food', (
 
 test('adopting twice adds the staples once', async () => {
   const session = await createSession();
-  const plan = propose(session.records);
-  await adopt(session, plan);
-  await adopt(session, plan);
+  const plan = proposePlan(session.records);
+  await adoptPlan(session, plan);
+  await adoptPlan(session, plan);
   expect(session.records.items).toHaveLength(plan.lines.length);
 });
 
 test('after a longer goal is chosen, adopting raises the same staples', async () => {
   const session = await createSession();
-  await adopt(session, propose(session.records));
+  await adoptPlan(session, proposePlan(session.records));
   const firstGoal = session.getItem('Long-term white rice').longTermGoal;
   await session.actions.updateHousehold({ targetMonths: 12 });
-  await adopt(session, propose(session.records));
+  await adoptPlan(session, proposePlan(session.records));
   const { items, household } = session.records;
   expect(session.getItem('Long-term white rice').longTermGoal).toBeGreaterThan(
     firstGoal,
@@ -128,12 +128,12 @@ test('the sample family reaches its target on the forecast date, with nothing pa
     household: FAMILY_HOUSEHOLD,
     items: FAMILY_ITEMS,
   });
-  const plan = propose(session.records);
+  const plan = proposePlan(session.records);
   const { weekCount } = forecastGoal(
     previewStaples(session.records.items, plan.lines),
     session.records.household,
   );
-  await adopt(session, plan);
+  await adoptPlan(session, plan);
 
   const pastDateNames = new Set();
   for (let weekIndex = 0; weekIndex < weekCount; weekIndex++) {
@@ -161,7 +161,7 @@ describe('lowering the goals of staples', () => {
       household: { ...FAMILY_HOUSEHOLD, targetMonths: 12 },
       items: FAMILY_ITEMS,
     });
-    await adopt(session, propose(session.records));
+    await adoptPlan(session, proposePlan(session.records));
     return session;
   }
 

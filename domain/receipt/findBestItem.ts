@@ -93,7 +93,8 @@ function hasContrastingWord(line: Identification, item: IndexedItem): boolean {
     word =>
       !line.words.has(word) &&
       CONTRAST_GROUPS.get(word)?.some(
-        rival => line.words.has(rival) && !item.words.includes(rival),
+        otherWord =>
+          line.words.has(otherWord) && !item.words.includes(otherWord),
       ),
   );
 }

@@ -100,11 +100,14 @@ function compareMentions(left: Mention, right: Mention): number {
 }
 
 /** True when an abbreviation fits both equally well: "CHICKEN BR" is breast or broth. */
-function isRivalReading(mention: Mention, rival: Mention): boolean {
+function isConflictingReading(
+  mention: Mention,
+  otherMention: Mention,
+): boolean {
   return (
-    rival.similarity === mention.similarity &&
-    rival.tokenIndexes.join() === mention.tokenIndexes.join() &&
-    getFamily(rival.product) !== getFamily(mention.product)
+    otherMention.similarity === mention.similarity &&
+    otherMention.tokenIndexes.join() === mention.tokenIndexes.join() &&
+    getFamily(otherMention.product) !== getFamily(mention.product)
   );
 }
 
@@ -146,9 +149,11 @@ export function findMentions(
     if (candidates.some(other => isOutweighed(mention, other))) continue;
     if (mention.tokenIndexes.some(index => usedIndexes.has(index))) continue;
     for (const index of mention.tokenIndexes) usedIndexes.add(index);
-    const hasRival = candidates.some(rival => isRivalReading(mention, rival));
+    const hasConflict = candidates.some(otherMention =>
+      isConflictingReading(mention, otherMention),
+    );
     mentions.push(
-      hasRival ? { ...mention, similarity: WEAK_SIMILARITY } : mention,
+      hasConflict ? { ...mention, similarity: WEAK_SIMILARITY } : mention,
     );
   }
   return mentions;

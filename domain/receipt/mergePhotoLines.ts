@@ -91,8 +91,8 @@ export function mergePhotoLines(
     photos,
     toHundredths(sumCheck.unaccountedAmount),
   );
-  const settledLines = overlapCounts && joinPhotos(photos, overlapCounts);
-  return settledLines && addsUp(readReceipt(settledLines).sumCheck)
-    ? settledLines
+  const rejoinedLines = overlapCounts && joinPhotos(photos, overlapCounts);
+  return rejoinedLines && addsUp(readReceipt(rejoinedLines).sumCheck)
+    ? rejoinedLines
     : lines;
 }

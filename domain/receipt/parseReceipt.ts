@@ -42,9 +42,9 @@ const SPACE_GROUP_PATTERN = /\d\s\d{3}\b/;
 function listAmountFormats(lines: readonly string[]): AmountFormat[] {
   const hasDecimals = lines.some(line => DECIMAL_PATTERN.test(line));
   const hasSpaceGroups = lines.some(line => SPACE_GROUP_PATTERN.test(line));
-  return (hasDecimals ? [true] : [true, false]).flatMap(withDecimals =>
+  return (hasDecimals ? [true] : [true, false]).flatMap(assumesDecimals =>
     (hasSpaceGroups ? [true, false] : [true]).map(hasSpaceGrouping => ({
-      hasDecimals: withDecimals,
+      hasDecimals: assumesDecimals,
       hasSpaceGrouping,
     })),
   );

@@ -70,8 +70,8 @@ function resolveKnownWord(lexicon: Lexicon, text: string): Token[] | null {
   }));
 }
 
-/** A rival is a reading of another product family: "spaghettini" is no rival of "spaghetti", nor is a fragment of a phrase. */
-function isRivalWord(
+/** True for a reading of another product family. "spaghettini" does not conflict with "spaghetti", nor does a fragment of a phrase. */
+function isConflictingWord(
   lexicon: Lexicon,
   word: string,
   bestWord: string,
@@ -91,7 +91,8 @@ function guessSpelling(lexicon: Lexicon, text: string): Token {
   );
   const best = leaders.find(({ word }) =>
     leaders.every(
-      other => other.word === word || !isRivalWord(lexicon, other.word, word),
+      other =>
+        other.word === word || !isConflictingWord(lexicon, other.word, word),
     ),
   );
   const others = candidates

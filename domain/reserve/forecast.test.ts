@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 import {
   householdArbitrary,
-  itemsArbitrary,
+  createItemsArbitrary,
   PROPERTY_OPTIONS,
 } from '../../test/arbitraries';
 import { buildHousehold, buildItem } from '../../test/factories';
@@ -101,7 +101,7 @@ test('no budget is proposed above the limit', () => {
 test('the budget proposed for a number of shops meets it', () => {
   fc.assert(
     fc.property(
-      itemsArbitrary(6),
+      createItemsArbitrary(6),
       householdArbitrary,
       fc.integer({ min: 4, max: 150 }),
       (items, current, weekCount) => {

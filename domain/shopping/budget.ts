@@ -210,7 +210,7 @@ export function projectNextShop(household: Household) {
  * Removes the shops before `oldestUnclosedWeekIndex`, whose leftover budget no
  * close will save: format 1 closed their week, or it is too old to catch up.
  */
-export function removeUnsettledShops(
+export function removeShopsOfPastWeeks(
   household: Household,
   oldestUnclosedWeekIndex: number,
 ): Household {

@@ -122,7 +122,7 @@ describe('undoing', () => {
     await session.actions.consumeStock(session.getItem('Rice').id, 1);
     await session.actions.undoConfirm();
     expect(getFailure(session)).toEqual({
-      code: 'undoStockGone',
+      code: 'undoStockMissing',
       itemName: 'Rice',
     });
   });

@@ -15,7 +15,11 @@ import { getWeekIndex, getWeekStart } from '../weeks/calendar';
 import { getShopWeekIndexes, getWeekStatus } from '../weeks/weekStatus';
 import { captureBudgetChange, chargeShop } from './budgetOperations';
 import { getLatestShop } from './latestShop';
-import { appendPurchases, assertCurrentTail, truncateTail } from './listTail';
+import {
+  appendPurchases,
+  assertListsAreCurrent,
+  truncateLists,
+} from './recentLists';
 import { getCarriedPurchases, getPendingPurchases } from './pendingPurchases';
 import { addPurchases } from './purchases';
 import type { ShoppingList } from './shoppingLine';
@@ -145,22 +149,22 @@ export function confirmList(
 export function confirmLateList(
   records: Records,
   context: OperationContext,
-  listTail: Log<ShoppingList>,
+  recentLists: Log<ShoppingList>,
   listId: string,
   boughtOn: CalendarDate,
 ): Records {
   if (records.openList?.id !== listId) return records;
-  assertCurrentTail(records, listTail);
+  assertListsAreCurrent(records, recentLists);
   const weekIndex = Math.max(
     getWeekIndex(records.household, boughtOn),
     getWeekStatus(records, context.today).oldestUnclosedWeekIndex,
   );
   const index =
-    listTail.recent.findLastIndex(
+    recentLists.recent.findLastIndex(
       list => !list.isOffList || list.weekIndex <= weekIndex,
     ) + 1;
-  const purchases = listTail.recent.slice(index);
-  const confirmedLists = truncateTail(listTail, index);
+  const purchases = recentLists.recent.slice(index);
+  const confirmedLists = truncateLists(recentLists, index);
   const confirmed = confirmList(
     { ...records, confirmedLists },
     context,

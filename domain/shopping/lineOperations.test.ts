@@ -1,5 +1,8 @@
 import fc from 'fast-check';
-import { hundredths, PROPERTY_OPTIONS } from '../../test/arbitraries';
+import {
+  createDecimalArbitrary,
+  PROPERTY_OPTIONS,
+} from '../../test/arbitraries';
 import { buildItem, createSession } from '../../test/factories';
 import { addReceiptHelpers } from '../../test/receiptSession';
 import { convertQuantity } from '../units/units';
@@ -201,7 +204,7 @@ describe('a confirm adds what the line showed', () => {
   test('after any edits of its item', async () => {
     const editArbitrary = fc.record({
       unit: fc.constantFrom('kg', 'g', 'lb', 'can'),
-      packSize: hundredths(25, 50000),
+      packSize: createDecimalArbitrary(25, 50000),
       updatesList: fc.boolean(),
     });
     await fc.assert(

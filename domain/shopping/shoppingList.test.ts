@@ -1,8 +1,8 @@
 import fc from 'fast-check';
 import {
   householdArbitrary,
-  hundredths,
-  itemsArbitrary,
+  createDecimalArbitrary,
+  createItemsArbitrary,
   PROPERTY_OPTIONS,
 } from '../../test/arbitraries';
 import { buildHousehold, buildItem } from '../../test/factories';
@@ -68,7 +68,7 @@ describe('regular lines', () => {
 });
 
 describe('extra lines', () => {
-  const withBudget = (weeklyExtraBudget, savedBudget = 0) =>
+  const createHouseholdWithBudget = (weeklyExtraBudget, savedBudget = 0) =>
     buildHousehold({ weeklyExtraBudget, savedBudget });
 
   test('the budget goes to the item with the lowest coverage', () => {
@@ -76,17 +76,23 @@ describe('extra lines', () => {
       buildItem({ reserveQty: 2.6 }),
       buildItem({ name: 'Oats', reserveQty: 15.6 }),
     ];
-    expect(buildPacks('extra', items, withBudget(5))).toEqual({ Rice: 2 });
+    expect(buildPacks('extra', items, createHouseholdWithBudget(5))).toEqual({
+      Rice: 2,
+    });
   });
 
   test('a tie goes to the cheapest pack', () => {
     const items = [buildItem({ name: 'Oats', packPrice: 3 }), buildItem()];
-    expect(buildPacks('extra', items, withBudget(3))).toEqual({ Rice: 1 });
+    expect(buildPacks('extra', items, createHouseholdWithBudget(3))).toEqual({
+      Rice: 1,
+    });
   });
 
   test('a tie in price goes to the first name', () => {
     const items = [buildItem(), buildItem({ name: 'Oats' })];
-    expect(buildPacks('extra', items, withBudget(2))).toEqual({ Oats: 1 });
+    expect(buildPacks('extra', items, createHouseholdWithBudget(2))).toEqual({
+      Oats: 1,
+    });
   });
 
   test('buying stops at the goal', () => {
@@ -121,7 +127,11 @@ describe('extra lines', () => {
     (savedBudget, expected) => {
       const dogFood = buildItem({ name: 'Dog food', packPrice: 32.99 });
       expect(
-        buildPacks('extra', [dogFood], withBudget(20, savedBudget)),
+        buildPacks(
+          'extra',
+          [dogFood],
+          createHouseholdWithBudget(20, savedBudget),
+        ),
       ).toEqual(expected);
     },
   );
@@ -129,7 +139,7 @@ describe('extra lines', () => {
   test('the builder equals the literal loop', () => {
     fc.assert(
       fc.property(
-        itemsArbitrary(20),
+        createItemsArbitrary(20),
         householdArbitrary,
         (items, household) => {
           expect(buildPacks('extra', items, household)).toEqual(
@@ -147,12 +157,16 @@ describe('extra lines', () => {
         ? item
         : { ...item, packSize: 0.05, packPrice: (1 + (index % 2)) / 100 };
     fc.assert(
-      fc.property(itemsArbitrary(), householdArbitrary, (items, household) => {
-        const smallItems = items.map(shrinkPack);
-        expect(buildPacks('extra', smallItems, household)).toEqual(
-          runLiteralExtraLoop(smallItems, household),
-        );
-      }),
+      fc.property(
+        createItemsArbitrary(),
+        householdArbitrary,
+        (items, household) => {
+          const smallItems = items.map(shrinkPack);
+          expect(buildPacks('extra', smallItems, household)).toEqual(
+            runLiteralExtraLoop(smallItems, household),
+          );
+        },
+      ),
       PROPERTY_OPTIONS,
     );
   });
@@ -161,7 +175,9 @@ describe('extra lines', () => {
     const items = ['Oats', 'Rice'].map(name =>
       buildItem({ name, packSize: 0.01, packPrice: 0.01, weeklyUse: 999_999 }),
     );
-    expect(buildPacks('extra', items, withBudget(9_999_999.99))).toEqual({
+    expect(
+      buildPacks('extra', items, createHouseholdWithBudget(9_999_999.99)),
+    ).toEqual({
       Oats: 500_000_000,
       Rice: 499_999_999,
     });
@@ -169,11 +185,15 @@ describe('extra lines', () => {
 
   test('the extra costs at most the budget', () => {
     fc.assert(
-      fc.property(itemsArbitrary(), householdArbitrary, (items, household) => {
-        expect(buildExtraCost(items, household)).toBeLessThanOrEqual(
-          household.weeklyExtraBudget,
-        );
-      }),
+      fc.property(
+        createItemsArbitrary(),
+        householdArbitrary,
+        (items, household) => {
+          expect(buildExtraCost(items, household)).toBeLessThanOrEqual(
+            household.weeklyExtraBudget,
+          );
+        },
+      ),
       PROPERTY_OPTIONS,
     );
   });
@@ -181,9 +201,9 @@ describe('extra lines', () => {
   test('the extra costs at most the budget plus the saved budget', () => {
     fc.assert(
       fc.property(
-        itemsArbitrary(),
+        createItemsArbitrary(),
         householdArbitrary,
-        hundredths(0, 6000),
+        createDecimalArbitrary(0, 6000),
         (items, household, savedBudget) => {
           expect(
             buildExtraCost(items, { ...household, savedBudget }),

@@ -14,7 +14,11 @@ import { getWeekStart } from '../weeks/calendar';
 import { revertBudgetChange } from './budgetOperations';
 import { getLatestShop } from './latestShop';
 import { discardList } from './listOperations';
-import { appendPurchases, assertCurrentTail, truncateTail } from './listTail';
+import {
+  appendPurchases,
+  assertListsAreCurrent,
+  truncateLists,
+} from './recentLists';
 import type { ShoppingList } from './shoppingLine';
 
 function reverseEffect(
@@ -52,18 +56,21 @@ function reopenList(
   return { ...patchHousehold(records, { carriedOneOffLines: [] }), openList };
 }
 
-/** Returns `listTail` without `shop`, which the purchases after it no longer refer to. */
+/** Returns `recentLists` without `shop`, which the purchases after it no longer refer to. */
 function removeShop(
-  listTail: Log<ShoppingList>,
+  recentLists: Log<ShoppingList>,
   shop: ShoppingList,
   { today }: OperationContext,
 ): Log<ShoppingList> {
-  const index = listTail.recent.findIndex(list => list.id === shop.id);
+  const index = recentLists.recent.findIndex(list => list.id === shop.id);
   if (index < 0) {
-    throw new RuleError('notFound', `listTail has no list with id ${shop.id}`);
+    throw new RuleError(
+      'notFound',
+      `recentLists has no list with id ${shop.id}`,
+    );
   }
-  const purchases = listTail.recent.slice(index + 1);
-  return appendPurchases(truncateTail(listTail, index), purchases, today);
+  const purchases = recentLists.recent.slice(index + 1);
+  return appendPurchases(truncateLists(recentLists, index), purchases, today);
 }
 
 /**
@@ -73,9 +80,9 @@ function removeShop(
 export function undoConfirm(
   records: Records,
   context: OperationContext,
-  listTail: Log<ShoppingList>,
+  recentLists: Log<ShoppingList>,
 ): Records {
-  assertCurrentTail(records, listTail);
+  assertListsAreCurrent(records, recentLists);
   const { confirmUndo } = records;
   const shop = getLatestShop(records);
   if (!confirmUndo || !shop) {
@@ -88,23 +95,23 @@ export function undoConfirm(
       shop,
       confirmUndo.openWeekIndex,
     ),
-    confirmedLists: removeShop(listTail, shop, context),
+    confirmedLists: removeShop(recentLists, shop, context),
     confirmUndo: null,
   };
 }
 
-/** Undoes the newest entry of the log, a purchase off the list. `listTail` must hold the entry before it. */
+/** Undoes the newest entry of the log, a purchase off the list. `recentLists` must hold the entry before it. */
 export function undoPurchase(
   records: Records,
   context: OperationContext,
-  listTail: Log<ShoppingList>,
+  recentLists: Log<ShoppingList>,
 ): Records {
-  assertCurrentTail(records, listTail);
+  assertListsAreCurrent(records, recentLists);
   const purchase = getLatestEntry(records.confirmedLists);
   if (!purchase?.purchaseEffect) {
     throw new RuleError('notFound', 'the newest list has no purchaseEffect');
   }
-  const priorLists = truncateTail(listTail, listTail.recent.length - 1);
+  const priorLists = truncateLists(recentLists, recentLists.recent.length - 1);
   const priorList = getLatestEntry(priorLists);
   // Put away marks only the newest entry, although it covers the earlier ones.
   const confirmedLists =

@@ -143,10 +143,10 @@ const ROW_COLUMNS = {
 
 const formatBoolean = (value: boolean, language: Language) =>
   getWord(value ? 'yes' : 'no', language);
-const formatNumber = (value: number | null) => value;
-const convertQuantity = (value: number, { factor }: Conversion) =>
+const formatNumberCell = (value: number | null) => value;
+const convertRowQuantity = (value: number, { factor }: Conversion) =>
   multiplyDecimal(value, factor);
-const convertPositiveQuantity = (value: number, { factor }: Conversion) =>
+const convertPositiveRowQuantity = (value: number, { factor }: Conversion) =>
   multiplyDecimal(value, factor) || undefined;
 
 /** The columns that each hold one field of an item. */
@@ -170,8 +170,8 @@ const DETAIL_COLUMNS = {
     heading: 'Pack size',
     keywords: ['pack size, per pack, per case, case size'],
     parse: parsePackSizeCell,
-    format: formatNumber,
-    convert: convertPositiveQuantity,
+    format: formatNumberCell,
+    convert: convertPositiveRowQuantity,
   },
   packPrice: {
     heading: 'Price per pack',
@@ -191,8 +191,8 @@ const DETAIL_COLUMNS = {
       'weekly consumption, per week, weekly',
     ],
     parse: parseQuantityCell,
-    format: formatNumber,
-    convert: convertQuantity,
+    format: formatNumberCell,
+    convert: convertRowQuantity,
     clearedValue: 0,
   },
   buyEvery: {
@@ -221,8 +221,8 @@ const DETAIL_COLUMNS = {
     heading: 'Long-term goal',
     keywords: ['long term goal, goal, goal quantity, target, target quantity'],
     parse: parseGoalCell,
-    format: formatNumber,
-    convert: convertPositiveQuantity,
+    format: formatNumberCell,
+    convert: convertPositiveRowQuantity,
     clearedValue: null,
   },
   shelfLifeMonths: {

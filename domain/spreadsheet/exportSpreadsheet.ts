@@ -14,7 +14,7 @@ import {
 } from './columns';
 import { writeCsv } from './files/csv';
 import { writeWorkbook } from './files/workbook';
-import { getLotKey, type Lot } from './lots';
+import { getBatchGroupKey, type BatchGroup } from './batchGroups';
 import { encodeReference } from './reference';
 import type { DecimalSeparator, OutputCell } from './types';
 import {
@@ -36,16 +36,18 @@ function listHeadings(language: Language): string[] {
   );
 }
 
-function listLots(item: Item): (Lot & { pantry: number; reserve: number })[] {
-  const pantryLots = groupBy(item.pantryBatches, getLotKey);
-  const reserveLots = groupBy(item.reserveBatches, getLotKey);
-  const lots = new Map<string, Batch[]>([...pantryLots, ...reserveLots]);
-  if (lots.size === 0) return [{ bestBefore: null, pantry: 0, reserve: 0 }];
-  return [...lots].map(([key, [batch]]) => ({
+function listBatchGroups(
+  item: Item,
+): (BatchGroup & { pantry: number; reserve: number })[] {
+  const pantryGroups = groupBy(item.pantryBatches, getBatchGroupKey);
+  const reserveGroups = groupBy(item.reserveBatches, getBatchGroupKey);
+  const groups = new Map<string, Batch[]>([...pantryGroups, ...reserveGroups]);
+  if (groups.size === 0) return [{ bestBefore: null, pantry: 0, reserve: 0 }];
+  return [...groups].map(([key, [batch]]) => ({
     bestBefore: batch?.bestBefore ?? null,
     locationId: batch?.locationId,
-    pantry: sumBatches(pantryLots.get(key) ?? []),
-    reserve: sumBatches(reserveLots.get(key) ?? []),
+    pantry: sumBatches(pantryGroups.get(key) ?? []),
+    reserve: sumBatches(reserveGroups.get(key) ?? []),
   }));
 }
 
@@ -57,15 +59,19 @@ function formatDetails(item: Item, language: Language): RowCells {
   return cells;
 }
 
-function createReference(itemId: string, lot: Lot, rowCells: RowCells) {
+function createReference(
+  itemId: string,
+  group: BatchGroup,
+  rowCells: RowCells,
+) {
   const cells: Record<string, string> = {};
   for (const [field, cell] of Object.entries(rowCells)) {
     if (cell !== null) cells[field] = formatCellText(cell);
   }
-  return encodeReference({ itemId, locationId: lot.locationId, cells });
+  return encodeReference({ itemId, locationId: group.locationId, cells });
 }
 
-/** Returns a row for each lot of each active item. An item's details are on its first row. */
+/** Returns a row for each batch group of each active item. An item's details are on its first row. */
 function createRows(
   items: readonly Item[],
   locations: readonly StorageLocation[],
@@ -75,17 +81,18 @@ function createRows(
     locations.map(({ id, name }) => [id, formatLocation(name)]),
   );
   return sortByCategory(items.filter(item => !item.archived)).flatMap(item =>
-    listLots(item).map((lot, index) => {
+    listBatchGroups(item).map((group, index) => {
       const cells: RowCells = {
         name: item.name,
-        pantryQty: lot.pantry,
-        reserveQty: lot.reserve,
+        pantryQty: group.pantry,
+        reserveQty: group.reserve,
         unit: formatUnit(item.unit, language),
-        location: locationCells.get(lot.locationId ?? '') ?? null,
-        bestBefore: lot.bestBefore === null ? null : { date: lot.bestBefore },
+        location: locationCells.get(group.locationId ?? '') ?? null,
+        bestBefore:
+          group.bestBefore === null ? null : { date: group.bestBefore },
         ...(index === 0 && formatDetails(item, language)),
       };
-      cells.reference = createReference(item.id, lot, cells);
+      cells.reference = createReference(item.id, group, cells);
       return EXPORTED_FIELDS.map(field => cells[field] ?? null);
     }),
   );

@@ -69,7 +69,7 @@ test('undo is refused when the imported stock is gone', async () => {
   });
   expect(await session.actions.undoImport()).toBe(false);
   expect(session.store.getState().failure).toEqual({
-    code: 'undoStockGone',
+    code: 'undoStockMissing',
     itemName: 'Oats',
   });
 });

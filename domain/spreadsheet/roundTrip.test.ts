@@ -2,7 +2,7 @@ import fc from 'fast-check';
 import { parseBackup } from '../../store/format/backupFile';
 import {
   householdArbitrary,
-  itemsArbitrary,
+  createItemsArbitrary,
   PROPERTY_OPTIONS,
   runSteps,
   stepsArbitrary,
@@ -125,7 +125,7 @@ describe('edited stock', () => {
     },
   );
 
-  test('a count sets its own lot, and eaten stock of the other stays eaten', async () => {
+  test('a count sets its own batch group, and eaten stock of the other stays eaten', async () => {
     const { session, rows, laterTuna } = await exportSample();
     await session.closeWeek();
     laterTuna.Reserve = '3';
@@ -176,7 +176,7 @@ describe('edited stock', () => {
     ]);
   });
 
-  test('an added row adds a lot', async () => {
+  test('an added row adds a batch group', async () => {
     const { session, rows } = await exportSample();
     await importRows(session, [
       ...rows,
@@ -342,7 +342,7 @@ test('after any actions, the unedited export changes nothing', async () => {
   await fc.assert(
     fc.asyncProperty(
       householdArbitrary,
-      itemsArbitrary(6),
+      createItemsArbitrary(6),
       stepsArbitrary,
       stepsArbitrary,
       async (household, items, earlierSteps, laterSteps) => {

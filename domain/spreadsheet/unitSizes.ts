@@ -8,7 +8,10 @@ export type SizedUnit = { unit: string; unitSize?: UnitSize };
 const SAME_SIZE_TOLERANCE = 0.07;
 
 /** As `getConversionFactor`, and 1 for two spellings of one unit. */
-export function getUnitFactor(fromUnit: string, toUnit: string): number | null {
+export function findUnitFactor(
+  fromUnit: string,
+  toUnit: string,
+): number | null {
   return (
     getConversionFactor(fromUnit, toUnit) ??
     (isSameUnit(fromUnit, toUnit) ? 1 : null)
@@ -27,7 +30,7 @@ export function getSizedFactor(
 ): number | null {
   for (const from of listMeasures(source)) {
     for (const to of listMeasures(target)) {
-      const unitFactor = getUnitFactor(from.unit, to.unit);
+      const unitFactor = findUnitFactor(from.unit, to.unit);
       if (unitFactor === null) continue;
       const factor = (from.quantity * unitFactor) / to.quantity;
       const isSameSize =

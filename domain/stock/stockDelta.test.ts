@@ -17,7 +17,12 @@ async function buyRice() {
   };
 }
 
-const part = itemId => ({ itemId, area: 'pantry', batchIndex: 0, quantity: 1 });
+const createBatchPart = itemId => ({
+  itemId,
+  area: 'pantry',
+  batchIndex: 0,
+  quantity: 1,
+});
 
 test.each([
   [
@@ -29,7 +34,7 @@ test.each([
   [
     'a date edit',
     (actions, id) =>
-      actions.updateBatch(part(id), { bestBefore: '2028-01-01' }),
+      actions.updateBatch(createBatchPart(id), { bestBefore: '2028-01-01' }),
     0,
     5,
   ],
@@ -73,7 +78,7 @@ test('undo is refused once the stock is used, although the reserve has some from
   await actions.consumeStock(itemId, 0.5);
   await undoPurchase();
   expect(session.store.getState().failure).toMatchObject({
-    code: 'undoStockGone',
+    code: 'undoStockMissing',
     itemName: 'Rice',
   });
 });
@@ -89,7 +94,7 @@ test('discarded stock returns with its date, and without a location that was rem
     locationId,
   });
   const itemsBefore = session.records.items;
-  await actions.discardBatch(part(itemId));
+  await actions.discardBatch(createBatchPart(itemId));
   const deltas = diffStock(itemsBefore, session.records.items);
   await actions.removeLocation(locationId);
   await actions.reverseStock(deltas);

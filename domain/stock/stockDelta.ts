@@ -121,7 +121,7 @@ function takeMatching(
 
 /**
  * Returns the item's batches without the effect of `delta`, or null when stock
- * that it added is gone. `storedOn` identifies that stock after a date edit or
+ * that it added is missing. `storedOn` identifies that stock after a date edit or
  * a move. It counts as moved only as far as the other area has grown since.
  */
 function reverseBatches(item: Item, delta: StockDelta): BatchesByArea | null {
@@ -163,7 +163,7 @@ function reverseBatches(item: Item, delta: StockDelta): BatchesByArea | null {
   };
 }
 
-/** Returns the changed items, or the first item whose added stock is gone. A deleted item is skipped. */
+/** Returns the changed items, or the first item whose added stock is missing. A deleted item is skipped. */
 function reverseItems(
   items: readonly Item[],
   deltas: readonly StockDelta[],
@@ -221,7 +221,7 @@ export function reverseStock(
   );
   if (irreversibleItem) {
     const message = `item ${irreversibleItem.id} no longer holds the stock that the action added`;
-    throw new RuleError('undoStockGone', message, irreversibleItem.name);
+    throw new RuleError('undoStockMissing', message, irreversibleItem.name);
   }
   return replaceItems(records, changedItems);
 }

@@ -31,7 +31,7 @@ test('bought stock that was used names its item', async () => {
   const session = await createShoppedSession();
   await session.actions.consumeStock(session.getItem('Rice').id, 1);
   expect(findConfirmUndoBlocker(session.records)).toMatchObject({
-    cause: 'stockGone',
+    cause: 'stockMissing',
     item: { name: 'Rice' },
   });
 });

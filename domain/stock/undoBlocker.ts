@@ -5,7 +5,7 @@ import { findIrreversibleItem, type StockDelta } from './stockDelta';
 
 /** Why an undo would be refused. `laterAction` means that undoing the other action first allows it. */
 export type UndoBlocker =
-  { cause: 'laterAction' } | { cause: 'stockGone'; item: Item };
+  { cause: 'laterAction' } | { cause: 'stockMissing'; item: Item };
 
 type UndoRecord = { stockDeltas: readonly StockDelta[] } | null;
 
@@ -24,7 +24,7 @@ function findStockBlocker(
     ]);
   return isUndoableAfterOther
     ? { cause: 'laterAction' }
-    : { cause: 'stockGone', item };
+    : { cause: 'stockMissing', item };
 }
 
 export function findConfirmUndoBlocker(records: Records): UndoBlocker | null {

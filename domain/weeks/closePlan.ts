@@ -57,14 +57,14 @@ function discardPastDateFoods(
     const isFreshFood =
       item.kind === 'food' && getStorageMode(item) === 'fresh';
     if (item.archived || !isFreshFood) return item;
-    const isGone = (batch: Batch) =>
+    const isExpired = (batch: Batch) =>
       !isAfterWeek(batch.storedOn, week, now) && isPastDate(batch, item, date);
-    const quantity = sumBatches(item.pantryBatches.filter(isGone));
+    const quantity = sumBatches(item.pantryBatches.filter(isExpired));
     if (quantity === 0) return item;
     const isKept = keptItemIds?.has(item.id) ?? false;
     pastDateFoods.push({ item, quantity, isKept });
     if (isKept) return item;
-    const pantryBatches = item.pantryBatches.filter(batch => !isGone(batch));
+    const pantryBatches = item.pantryBatches.filter(batch => !isExpired(batch));
     return setStock(item, { pantryBatches }, now);
   });
   return { items: remainingItems, pastDateFoods };

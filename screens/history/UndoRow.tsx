@@ -74,7 +74,7 @@ export function UndoRow({
   });
 
   const blockerText =
-    blocker?.cause === 'stockGone'
+    blocker?.cause === 'stockMissing'
       ? t`Can’t be undone: some of the ${{ itemName: blocker.item.name }} is gone`
       : t(texts.laterAction);
   return (

@@ -20,7 +20,7 @@ export type HistorySource = {
 type HistoryPage = { weeks: HistoryWeek[]; hasEarlierWeeks: boolean };
 
 /** The newest entries of a log, extended backwards on demand. */
-class LogTail<Entry extends WeekEntry> {
+class BackwardLogReader<Entry extends WeekEntry> {
   entries: Entry[] = [];
   private startIndex: number;
   private readonly source: LogSource<Entry>;
@@ -47,16 +47,16 @@ class LogTail<Entry extends WeekEntry> {
 
 /** Returns a function that resolves at least `minWeekCount` of the newest weeks, reading each entry once. */
 export function createHistoryPager(source: HistorySource) {
-  const lists = new LogTail(source.lists);
-  const closes = new LogTail(source.closes);
+  const lists = new BackwardLogReader(source.lists);
+  const closes = new BackwardLogReader(source.closes);
 
   return async (minWeekCount: number): Promise<HistoryPage> => {
     for (;;) {
-      const newerTail =
+      const newerReader =
         lists.getIncompleteWeekIndex() > closes.getIncompleteWeekIndex()
           ? lists
           : closes;
-      const incompleteWeekIndex = newerTail.getIncompleteWeekIndex();
+      const incompleteWeekIndex = newerReader.getIncompleteWeekIndex();
       const weeks = groupByWeek(lists.entries, closes.entries).filter(
         week => week.weekIndex > incompleteWeekIndex,
       );
@@ -64,7 +64,7 @@ export function createHistoryPager(source: HistorySource) {
       if (!hasEarlierWeeks || weeks.length >= minWeekCount) {
         return { weeks, hasEarlierWeeks };
       }
-      await newerTail.extend();
+      await newerReader.extend();
     }
   };
 }

@@ -3,21 +3,21 @@ import { useEffect, useState } from 'react';
 type Outcome<Value> = {
   value?: Value;
   /** The `load` function that this outcome belongs to. */
-  settledLoad?: () => Promise<Value>;
+  finishedLoad?: () => Promise<Value>;
   hasFailed?: boolean;
 };
 
 /** Calls `load` whenever it changes. `value` is the latest result, also while loading and after a failure. */
 export function useLoadedValue<Value>(load: () => Promise<Value>) {
   const [outcome, setOutcome] = useState<Outcome<Value>>({});
-  const isLoading = outcome.settledLoad !== load;
+  const isLoading = outcome.finishedLoad !== load;
 
   useEffect(() => {
     if (!isLoading) return;
     let isCancelled = false;
     const settle = (result: Outcome<Value>) => {
       if (isCancelled) return;
-      setOutcome(({ value }) => ({ value, ...result, settledLoad: load }));
+      setOutcome(({ value }) => ({ value, ...result, finishedLoad: load }));
     };
     load().then(
       value => settle({ value }),

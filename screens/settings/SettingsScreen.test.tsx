@@ -7,7 +7,7 @@ async function openSettings(options = {}) {
   return app;
 }
 
-const withSubscription = subscription => ({
+const createSubscriptionOptions = subscription => ({
   configure: ({ billing }) => Object.assign(billing, { subscription }),
 });
 
@@ -53,7 +53,9 @@ describe('export', () => {
   });
 
   test('both exports work while read-only', async () => {
-    const { services } = await openSettings(withSubscription('lapsed'));
+    const { services } = await openSettings(
+      createSubscriptionOptions('lapsed'),
+    );
     await press('Export backup');
     await press('Export spreadsheet');
     await press('CSV file');
@@ -70,7 +72,7 @@ describe('subscription', () => {
     ['active', 'Subscribed'],
     ['lapsed', 'Your plan has ended'],
   ])('%s is shown as "%s"', async (subscription, name) => {
-    await openSettings(withSubscription(subscription));
+    await openSettings(createSubscriptionOptions(subscription));
     expect(screen.getByRole('button', { name })).toBeOnTheScreen();
   });
 
@@ -89,14 +91,16 @@ describe('subscription', () => {
   });
 
   test('Restore updates the status', async () => {
-    const { services } = await openSettings(withSubscription('lapsed'));
+    const { services } = await openSettings(
+      createSubscriptionOptions('lapsed'),
+    );
     services.billing.subscription = 'active';
     await press('Restore subscription');
     expect(screen.getByText('Subscribed')).toBeOnTheScreen();
   });
 
   test('Restore says when there is no plan', async () => {
-    await openSettings(withSubscription('lapsed'));
+    await openSettings(createSubscriptionOptions('lapsed'));
     await press('Restore subscription');
     expect(screen.getByText(/No active plan was found/)).toBeOnTheScreen();
   });

@@ -28,7 +28,7 @@ async function submitField(label) {
 }
 
 describe('the browser', () => {
-  test('starts on the kind of its tab, and keeps ticks across kinds', async () => {
+  test('starts on the kind of its tab, and keeps the selection across kinds', async () => {
     await openSuggestions({}, 'Supplies');
     await toggleCheckbox('Toilet paper');
     await press('Food', 'radio');
@@ -69,7 +69,7 @@ describe('the browser', () => {
     expect(screen.getByLabelText('Name')).toHaveDisplayValue('Damson gin');
   });
 
-  test('asks before discarding ticks', async () => {
+  test('asks before discarding the selection', async () => {
     await openSuggestions();
     await toggleCheckbox('Rice');
     await press('Back');

@@ -37,7 +37,7 @@ export function createHistoryActions(core: StoreCore) {
   const readWeekCloses = createLogReader('weekCloses');
 
   /** Reads the lists back to the one before the newest that satisfies `isTarget`. */
-  async function readListTail(isTarget: (list: ShoppingList) => boolean) {
+  async function readRecentLists(isTarget: (list: ShoppingList) => boolean) {
     const { count } = core.getSavedRecords().confirmedLists;
     const recent: ShoppingList[] = [];
     for (let index = count - 1; index >= 0; index--) {
@@ -54,7 +54,7 @@ export function createHistoryActions(core: StoreCore) {
     return { count, recent };
   }
 
-  const readShopTail = () => readListTail(list => !list.isOffList);
+  const readListsToLatestShop = () => readRecentLists(list => !list.isOffList);
 
   async function readPriorCloses() {
     const count = core.getSavedRecords().closeUndo?.priorCloseCount ?? 0;
@@ -86,10 +86,10 @@ export function createHistoryActions(core: StoreCore) {
     readConfirmedLists,
     readWeekCloses,
     confirmLateList: (listId: string, boughtOn: CalendarDate) =>
-      runWithLog(confirmLateList, readShopTail, listId, boughtOn),
-    undoConfirm: () => runWithLog(undoConfirm, readShopTail),
+      runWithLog(confirmLateList, readListsToLatestShop, listId, boughtOn),
+    undoConfirm: () => runWithLog(undoConfirm, readListsToLatestShop),
     undoPurchase: () =>
-      runWithLog(undoPurchase, () => readListTail(list => list.isOffList)),
+      runWithLog(undoPurchase, () => readRecentLists(list => list.isOffList)),
     undoClose: () => runWithLog(undoClose, readPriorCloses),
   };
 }

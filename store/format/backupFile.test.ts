@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 import {
   householdArbitrary,
-  itemsArbitrary,
+  createItemsArbitrary,
   PROPERTY_OPTIONS,
   runSteps,
   stepsArbitrary,
@@ -34,7 +34,7 @@ test('export, erase and import give identical records', async () => {
   await fc.assert(
     fc.asyncProperty(
       householdArbitrary,
-      itemsArbitrary(6),
+      createItemsArbitrary(6),
       stepsArbitrary,
       async (household, items, steps) => {
         const session = await createSession({

@@ -103,22 +103,29 @@ function createBackupSource(
 }
 
 function assertCollectionLimits(records: Records): void {
-  function refuse(name: KindName, message: string): never {
+  function throwInvalidRecord(name: KindName, message: string): never {
     throw new DataError('corrupt', `records.${name}: ${message}`);
   }
   for (const name of COLLECTION_NAMES) {
     const ids = new Set(records[name].map(record => record.id));
-    if (ids.size < records[name].length) refuse(name, 'ids must be unique');
+    if (ids.size < records[name].length)
+      throwInvalidRecord(name, 'ids must be unique');
   }
   const countActive = (collection: readonly { archived: boolean }[]) =>
     collection.filter(record => !record.archived).length;
   if (countActive(records.items) > MAX_ACTIVE_ITEM_COUNT) {
-    refuse('items', `active item count exceeds ${MAX_ACTIVE_ITEM_COUNT}`);
+    throwInvalidRecord(
+      'items',
+      `active item count exceeds ${MAX_ACTIVE_ITEM_COUNT}`,
+    );
   }
   if (
     getActiveEntries(records.emergencyItems).length > MAX_EMERGENCY_ITEM_COUNT
   ) {
-    refuse('emergencyItems', `count exceeds ${MAX_EMERGENCY_ITEM_COUNT}`);
+    throwInvalidRecord(
+      'emergencyItems',
+      `count exceeds ${MAX_EMERGENCY_ITEM_COUNT}`,
+    );
   }
 }
 

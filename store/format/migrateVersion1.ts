@@ -81,7 +81,7 @@ function migrateItem(item: Item) {
   };
 }
 
-function restoreItem(item: Item, prior: PriorStock): Item {
+function restoreSnapshot(item: Item, prior: PriorStock): Item {
   const { pantryQty, revision, reserveBatches = item.reserveBatches } = prior;
   return { ...item, pantryQty, revision, reserveBatches };
 }
@@ -122,10 +122,10 @@ function migrateUndo(
     const otherPrior = otherPriorsById.get(item.id);
     const after =
       otherPrior?.expectedRevision === item.revision
-        ? restoreItem(item, otherPrior)
+        ? restoreSnapshot(item, otherPrior)
         : item;
     if (after.revision !== prior.expectedRevision) return null;
-    stockDeltas.push(createStockDelta(restoreItem(after, prior), after));
+    stockDeltas.push(createStockDelta(restoreSnapshot(after, prior), after));
   }
   return priorCloseCount === undefined
     ? { stockDeltas, budgetChange: migrateBudgetChange(undo, household) }

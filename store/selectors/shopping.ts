@@ -8,7 +8,10 @@ import {
 import { groupByAisle } from '../../domain/shopping/aisles';
 import { getLatestShop } from '../../domain/shopping/latestShop';
 import type { OneOffLine } from '../../domain/shopping/oneOffLine';
-import { getBudget, removeUnsettledShops } from '../../domain/shopping/budget';
+import {
+  getBudget,
+  removeShopsOfPastWeeks,
+} from '../../domain/shopping/budget';
 import {
   getLineKey,
   type ShoppingLine,
@@ -72,7 +75,7 @@ export const selectForecastHousehold = createSelector(
     selectHousehold,
     (state: AppState) => selectWeekStatus(state).oldestUnclosedWeekIndex,
   ],
-  removeUnsettledShops,
+  removeShopsOfPastWeeks,
 );
 
 export const selectSavingsTarget = (state: AppState) =>

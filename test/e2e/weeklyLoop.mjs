@@ -1,4 +1,4 @@
-// Lives three weeks with the sample family in Chromium, through the preview.
+// Simulates three weeks of the sample family in Chromium, through the preview.
 import assert from 'node:assert/strict';
 import { after, before, test } from 'node:test';
 import { createDriver } from '../../scripts/browser/createDriver.mjs';

@@ -39,13 +39,13 @@ function findTerm(
         right.similarity - left.similarity,
     );
   if (!best || best.similarity === 1) return best ?? null;
-  const hasRival = others.some(
+  const hasConflict = others.some(
     other =>
       other.words.length === best.words.length &&
       other.similarity > best.similarity - MIN_SIMILARITY_LEAD &&
       other.englishWords.join() !== best.englishWords.join(),
   );
-  return hasRival ? null : best;
+  return hasConflict ? null : best;
 }
 
 /** Puts each head noun last, as in English: "huile olive" becomes "olive oil". A preposition keeps its position. */

@@ -54,7 +54,7 @@ function splitCharacterReference(_reference: string, digits: string): string {
 function correctPart(bytes: Uint8Array<ArrayBuffer>) {
   const xml = strFromU8(bytes, true);
   const correctedXml = xml
-    // It knows the 1904 date system only as "1", and LibreOffice writes "true".
+    // The reader recognises the 1904 date system only as "1", and LibreOffice writes "true".
     .replace(' date1904="true"', ' date1904="1"')
     // It reads an error such as #REF! as a blank cell, which would clear a value.
     .replace(/(<c [^<>]*\bt=)"e"/g, '$1"str"')

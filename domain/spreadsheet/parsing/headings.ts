@@ -58,7 +58,7 @@ function findHeadingUnit(
 }
 
 /** Returns the words after `Total`, or undefined when `keyword` does not start with it. */
-function findTotalSubject(keyword: string): string | undefined {
+function findTotalHeadingSubject(keyword: string): string | undefined {
   const [firstWord = '', ...otherWords] = keyword.split(' ');
   return TOTAL_KEYWORDS.has(firstWord) ? otherWords.join(' ') : undefined;
 }
@@ -71,7 +71,7 @@ function findHeldSubject(keyword: string): string | undefined {
 }
 
 export function isTotalHeading(heading: string): boolean {
-  return findTotalSubject(normalizeKeyword(heading)) !== undefined;
+  return findTotalHeadingSubject(normalizeKeyword(heading)) !== undefined;
 }
 
 /** Matches `Amount I have` and `Total lbs`. A total takes the field only when no other column does. */
@@ -79,7 +79,7 @@ function matchQualifiedQuantity(
   keyword: string,
   languages: readonly Language[],
 ): HeadingMatch | null {
-  const totalSubject = findTotalSubject(keyword);
+  const totalSubject = findTotalHeadingSubject(keyword);
   const isTotal = totalSubject !== undefined;
   const subject = totalSubject ?? findHeldSubject(keyword);
   if (subject === undefined) return null;

@@ -7,7 +7,7 @@ import { parseUnitCell } from '../cells/textCells';
 import { isSameUnit } from '../cells/unitText';
 import { STOCK_FIELDS } from '../columns';
 import type { CellResult } from '../types';
-import { getSizedFactor, getUnitFactor } from '../unitSizes';
+import { getSizedFactor, findUnitFactor } from '../unitSizes';
 import { CONTAINER_UNITS } from '../vocabulary';
 import type { RowReader } from './rowReader';
 
@@ -47,7 +47,7 @@ function interpretSize(
   }
   const packSize = multiplyDecimal(
     quantity,
-    getUnitFactor(sizeUnit, unit) ?? 0,
+    findUnitFactor(sizeUnit, unit) ?? 0,
   );
   if (packSize) return { value: { unit, packSize } };
   return isMeasuredUnit(unit)

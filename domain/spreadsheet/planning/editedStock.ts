@@ -1,21 +1,24 @@
 import { groupBy } from '../../common/sections';
 import { type Batch, STOCK_AREAS, type StockArea } from '../../stock/batch';
 import { setLocation } from '../../stock/batches';
-import { getLotKey, type Lot } from '../lots';
+import { getBatchGroupKey, type BatchGroup } from '../batchGroups';
 import type { RowOrigin, SpreadsheetRow } from '../types';
 import { type ConvertedRow, getAreaQuantity } from './mergeRows';
 import type { PlanContext } from './PlanContext';
 import { type AreaBatches, reconcileStock } from './reconcileStock';
 
-type LotRow = ConvertedRow & {
-  lot: Lot;
+type BatchGroupRow = ConvertedRow & {
+  group: BatchGroup;
   key: string;
-  /** The key of the lot as it was exported. Undefined for a row that the user added or copied. */
+  /** The key of the batch group as it was exported. Undefined for a row that the user added or copied. */
   exportedKey?: string;
   editedAreas: StockArea[];
 };
 
-function getExportedLot(origin: RowOrigin, { locations }: PlanContext): Lot {
+function getExportedGroup(
+  origin: RowOrigin,
+  { locations }: PlanContext,
+): BatchGroup {
   const { locationId, exported } = origin;
   return {
     bestBefore: exported.bestBefore ?? null,
@@ -24,46 +27,46 @@ function getExportedLot(origin: RowOrigin, { locations }: PlanContext): Lot {
   };
 }
 
-function getEditedLot(row: SpreadsheetRow, context: PlanContext): Lot {
+function getEditedGroup(row: SpreadsheetRow, context: PlanContext): BatchGroup {
   const { origin, bestBefore, location } = row;
   if (!origin) {
     const locationId = context.locations.resolveId(row);
     return { bestBefore: bestBefore ?? null, locationId };
   }
-  const lot = getExportedLot(origin, context);
+  const group = getExportedGroup(origin, context);
   if (bestBefore || origin.clearedFields.includes('bestBefore')) {
-    lot.bestBefore = bestBefore ?? null;
+    group.bestBefore = bestBefore ?? null;
   }
   if (
     (location !== undefined && location !== origin.exported.location) ||
     origin.clearedFields.includes('location')
   ) {
-    lot.locationId = context.locations.resolveId(row);
+    group.locationId = context.locations.resolveId(row);
   }
-  return lot;
+  return group;
 }
 
-/** Of the rows that share a reference, the original is the one that kept its lot, or else the first. */
-function createLotRows(
+/** Of the rows that share a reference, the original is the one that kept its batch group, or else the first. */
+function createGroupRows(
   rows: readonly ConvertedRow[],
   hasNewUnit: boolean,
   context: PlanContext,
-): LotRow[] {
+): BatchGroupRow[] {
   const { destination } = context.settings;
-  const lotRows = rows.map((converted): LotRow => {
-    const lot = getEditedLot(converted.row, context);
+  const groupRows = rows.map((converted): BatchGroupRow => {
+    const group = getEditedGroup(converted.row, context);
     const editedAreas = STOCK_AREAS.filter(area =>
       getAreaQuantity(converted.stock, area, destination),
     );
-    return { ...converted, lot, key: getLotKey(lot), editedAreas };
+    return { ...converted, group, key: getBatchGroupKey(group), editedAreas };
   });
 
-  const copySets = groupBy(lotRows, ({ row }) => row.origin?.reference);
+  const copySets = groupBy(groupRows, ({ row }) => row.origin?.reference);
   for (const copies of copySets.values()) {
     const [first] = copies;
     const origin = first?.row.origin;
     if (!origin) continue;
-    const exportedKey = getLotKey(getExportedLot(origin, context));
+    const exportedKey = getBatchGroupKey(getExportedGroup(origin, context));
     const original = copies.find(({ key }) => key === exportedKey) ?? first;
     const { stock, unit } = original.row;
     const hasOtherUnit = !hasNewUnit && unit !== origin.exported.unit;
@@ -74,24 +77,24 @@ function createLotRows(
       return hasOtherUnit || quantity !== origin.exported.stock[area];
     });
   }
-  return lotRows;
+  return groupRows;
 }
 
 /**
- * A lot that is gone while the item has stock that no row describes may have
- * been redated or moved in the app. Applying its row would count it twice.
+ * A batch group that is missing while the item has stock that no row describes
+ * may have been redated or moved in the app. Applying its row would count it twice.
  */
 function dropOutdatedRows(
-  lotRows: readonly LotRow[],
+  groupRows: readonly BatchGroupRow[],
   batches: AreaBatches,
   { issues }: PlanContext,
-): LotRow[] {
+): BatchGroupRow[] {
   const heldKeys = new Set(
-    [...batches.pantry, ...batches.reserve].map(getLotKey),
+    [...batches.pantry, ...batches.reserve].map(getBatchGroupKey),
   );
-  const rowKeys = new Set(lotRows.flatMap(row => [row.key, row.exportedKey]));
+  const rowKeys = new Set(groupRows.flatMap(row => [row.key, row.exportedKey]));
   const hasUnlistedStock = [...heldKeys].some(key => !rowKeys.has(key));
-  return lotRows.filter(({ row, key, exportedKey, editedAreas }) => {
+  return groupRows.filter(({ row, key, exportedKey, editedAreas }) => {
     const isOutdated =
       hasUnlistedStock &&
       exportedKey !== undefined &&
@@ -107,11 +110,14 @@ function dropOutdatedRows(
   });
 }
 
-function relabelBatches(batches: AreaBatches, lotRows: readonly LotRow[]) {
-  const lots = new Map(lotRows.map(row => [row.exportedKey, row.lot]));
+function relabelBatches(
+  batches: AreaBatches,
+  groupRows: readonly BatchGroupRow[],
+) {
+  const groups = new Map(groupRows.map(row => [row.exportedKey, row.group]));
   function relabelBatch(batch: Batch): Batch {
     const { bestBefore, locationId = null } =
-      lots.get(getLotKey(batch)) ?? batch;
+      groups.get(getBatchGroupKey(batch)) ?? batch;
     return setLocation({ ...batch, bestBefore }, locationId);
   }
   return {
@@ -122,8 +128,8 @@ function relabelBatches(batches: AreaBatches, lotRows: readonly LotRow[]) {
 
 /**
  * Applies the edits of an exported item's rows. An edited date or location
- * relabels whatever its lot holds today. An edited quantity is a count: it sets
- * that lot, in that area, to the sum of the lot's rows.
+ * relabels whatever its batch group holds today. An edited quantity is a count:
+ * it sets that group, in that area, to the sum of the group's rows.
  */
 export function applyEditedStock(
   rows: readonly ConvertedRow[],
@@ -132,13 +138,13 @@ export function applyEditedStock(
   context: PlanContext,
 ): AreaBatches {
   const { destination, today } = context.settings;
-  const allRows = createLotRows(rows, hasNewUnit, context);
-  const lotRows = dropOutdatedRows(allRows, batches, context);
+  const allRows = createGroupRows(rows, hasNewUnit, context);
+  const groupRows = dropOutdatedRows(allRows, batches, context);
   const countedKeys = new Set(
-    lotRows.flatMap(row => row.editedAreas.map(area => `${area} ${row.key}`)),
+    groupRows.flatMap(row => row.editedAreas.map(area => `${area} ${row.key}`)),
   );
-  const countedStock = lotRows.flatMap(
-    ({ row, stock, lot, key, exportedKey }) =>
+  const countedStock = groupRows.flatMap(
+    ({ row, stock, group, key, exportedKey }) =>
       STOCK_AREAS.filter(area => countedKeys.has(`${area} ${key}`)).map(
         area => ({
           area,
@@ -147,15 +153,15 @@ export function applyEditedStock(
             (exportedKey === undefined
               ? 0
               : (row.origin?.exported.stock[area] ?? 0)),
-          bestBefore: lot.bestBefore,
-          locationId: lot.locationId ?? null,
+          bestBefore: group.bestBefore,
+          locationId: group.locationId ?? null,
         }),
       ),
   );
   return reconcileStock(
     countedStock,
-    relabelBatches(batches, lotRows),
-    (batch, area) => countedKeys.has(`${area} ${getLotKey(batch)}`),
+    relabelBatches(batches, groupRows),
+    (batch, area) => countedKeys.has(`${area} ${getBatchGroupKey(batch)}`),
     today,
   );
 }

@@ -113,12 +113,12 @@ export function groupRows(
   const namesWithVarieties = findNamesWithVarieties(otherRows);
   function selectName(row: SpreadsheetRow): string {
     const { name } = row;
-    const namesake = groupsByName.get(getMatchKey(name))?.item;
+    const sameNameItem = groupsByName.get(getMatchKey(name))?.item;
     // Cans of tomatoes must not become the stock of the fresh ones.
     const isCannedForm =
       row.unit === 'can' &&
-      namesake?.keepsReserve === false &&
-      namesake.unit !== 'can';
+      sameNameItem?.keepsReserve === false &&
+      sameNameItem.unit !== 'can';
     const variety =
       row.variety ?? (isCannedForm ? getWord('canned', language) : undefined);
     if (!variety) return name;

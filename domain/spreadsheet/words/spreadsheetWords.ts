@@ -29,13 +29,13 @@ const WORDS_BY_LANGUAGE: Record<Language, SpreadsheetWords> = {
 
 export const ALL_WORDS = [...new Set(Object.values(WORDS_BY_LANGUAGE))];
 
-function splitWords(words: string): string[] {
+function splitWordList(words: string): string[] {
   return words.split(',').map(word => word.trim());
 }
 
 /** Returns the word that an export writes. */
 export function getWord(key: WordKey, language: Language): string {
-  return splitWords(WORDS_BY_LANGUAGE[language].cells[key])[0] ?? '';
+  return splitWordList(WORDS_BY_LANGUAGE[language].cells[key])[0] ?? '';
 }
 
 /** Returns undefined where the heading in the table of columns applies. */
@@ -44,7 +44,7 @@ export function findTranslatedHeading(
   language: Language,
 ) {
   const headings = findHeadingKeywords(field, language);
-  return headings && splitWords(headings)[0];
+  return headings && splitWordList(headings)[0];
 }
 
 /** Returns undefined where the keywords in the table of columns apply. */
@@ -57,7 +57,9 @@ export function findHeadingKeywords(
 
 /** Returns the alternatives for `key` in every language. */
 export function listWords(key: WordKey): string[] {
-  return [...new Set(ALL_WORDS.flatMap(({ cells }) => splitWords(cells[key])))];
+  return [
+    ...new Set(ALL_WORDS.flatMap(({ cells }) => splitWordList(cells[key]))),
+  ];
 }
 
 /** Returns a regular expression's source that matches any of `listWords(key)`. */

@@ -37,7 +37,7 @@ export function useScanTally() {
   const [entries, setEntries] = useState<readonly TallyEntry[]>([]);
   // Several frames can arrive before the next render.
   const currentEntries = useRef(entries);
-  const readRecords = () => selectRecords(store.getState());
+  const getCurrentRecords = () => selectRecords(store.getState());
 
   function replaceEntries(nextEntries: readonly TallyEntry[]) {
     currentEntries.current = nextEntries;
@@ -56,11 +56,11 @@ export function useScanTally() {
     target: ScanTarget,
     packCount = 1,
   ) {
-    const before = readRecords();
+    const before = getCurrentRecords();
     const product = getScannedProduct(before.items, code.barcode);
     const saving = runAction(code, target, packCount);
     // An action changes memory before its write, and a refusal changes nothing.
-    const after = readRecords();
+    const after = getCurrentRecords();
     if (after === before) return;
 
     const { item, pack } = product;
@@ -102,9 +102,9 @@ export function useScanTally() {
   function addDateToLatestScan(code: ScannedCode) {
     const entry = currentEntries.current.at(-1);
     if (entry?.code.barcode !== code.barcode || entry.code.bestBefore) return;
-    const before = readRecords();
+    const before = getCurrentRecords();
     void undoLatestScan();
-    if (readRecords() === before) return;
+    if (getCurrentRecords() === before) return;
     void recordScan(code, entry.target, entry.packCount);
   }
 

@@ -1,4 +1,4 @@
-/** Edits of the history before its newest entry. A `listTail` is the log of confirmed lists, read back to the entry before the latest shop. */
+/** Edits of the history before its newest entry. `recentLists` is the log of confirmed lists, read back to the entry before the latest shop. */
 
 import type { CalendarDate } from '../common/dates';
 import { getLatestEntry, type Log } from '../common/log';
@@ -8,19 +8,19 @@ import { getShopWeekIndexes } from '../weeks/weekStatus';
 import { getCarriedPurchases } from './pendingPurchases';
 import type { ShoppingList } from './shoppingLine';
 
-export function assertCurrentTail(
+export function assertListsAreCurrent(
   records: Records,
-  listTail: Log<ShoppingList>,
+  recentLists: Log<ShoppingList>,
 ) {
   const { count } = records.confirmedLists;
-  if (listTail.count !== count) {
-    const message = `listTail.count is ${listTail.count}, expected ${count}`;
+  if (recentLists.count !== count) {
+    const message = `recentLists.count is ${recentLists.count}, expected ${count}`;
     throw new RuleError('notFound', message);
   }
 }
 
-/** Returns `listTail` without `listTail.recent[index]` and the entries after it. */
-export function truncateTail(
+/** Returns `recentLists` without `recentLists.recent[index]` and the entries after it. */
+export function truncateLists(
   { count, recent }: Log<ShoppingList>,
   index: number,
 ): Log<ShoppingList> {
