@@ -69,12 +69,17 @@ function buildOpenList(
     status: 'open',
     budget: budget.available,
     savedBudget: household.savedBudget,
-    lines: buildShoppingLines(items, household, weekIndex, {
-      keptLines: refreshedLines,
+    lines: buildShoppingLines(
+      items,
+      household,
+      weekIndex,
+      refreshedLines,
       removedLineKeys,
-      budget,
-      today,
-    }),
+      {
+        budget,
+        today,
+      },
+    ),
     inputVersion: getListInputVersion(items, household),
     outcome: null,
     confirmedOn: null,

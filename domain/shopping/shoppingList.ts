@@ -18,10 +18,6 @@ import {
 } from './shoppingLine';
 
 type BuildOptions = {
-  /** Returned unchanged. Each stands in for its item in its group, and the extra ones are paid for first. */
-  keptLines?: readonly ShoppingLine[];
-  /** No line is built for these keys. */
-  removedLineKeys?: readonly string[];
   /** Defaults to the budget of the list's week. */
   budget?: Budget;
   /** Without it, dates are not checked. */
@@ -108,16 +104,18 @@ export function sortLines(
   });
 }
 
+/**
+ * `keptLines` are returned unchanged: each replaces its item's line in its
+ * group, and the extra ones are paid for first. No line is built for
+ * `removedLineKeys`.
+ */
 export function buildShoppingLines(
   items: readonly Item[],
   household: Household,
   weekIndex: number,
-  {
-    keptLines = [],
-    removedLineKeys = [],
-    budget = getBudget(items, household, weekIndex),
-    today,
-  }: BuildOptions = {},
+  keptLines: readonly ShoppingLine[] = [],
+  removedLineKeys: readonly string[] = [],
+  { budget = getBudget(items, household, weekIndex), today }: BuildOptions = {},
 ): ShoppingLine[] {
   const excludedLineKeys = new Set([
     ...keptLines.map(getLineKey),
