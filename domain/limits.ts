@@ -15,6 +15,9 @@ export const MAX_QUANTITY = 999_999;
 export const MAX_PRICE = 99_999_999;
 export const MAX_PACK_COUNT = 9999;
 
+/** The smallest positive quantity, at two decimals. */
+export const MIN_QUANTITY = 0.01;
+
 /** Limits on stored values, beyond any real use. They refuse an edited backup that would overflow a calculation. */
 export const MAX_STORED_AMOUNT = 1e12;
 export const MAX_WEEK_INDEX = 100_000;

@@ -1,12 +1,9 @@
 import { buildItem } from '../../test/factories';
 import { itemInputSchema } from '../items/item';
 import { findContainer } from './containers';
+import { createItemInput } from './createItemInput';
 import { STAPLE_SUGGESTIONS } from './staples';
-import {
-  createItemInput,
-  findSuggestion,
-  searchSuggestions,
-} from './suggestions';
+import { findSuggestion, searchSuggestions } from './suggestions';
 import { findTrackedSuggestionKeys } from './trackedSuggestions';
 
 const FAMILY = { adults: 2, children: 2, pets: 0 };

@@ -2,8 +2,8 @@ import pluralize from 'pluralize';
 import { CATEGORIES, DEFAULT_CATEGORY, ITEM_KINDS } from '../items/categories';
 import { itemInputSchema } from '../items/item';
 import { MAX_MEMBER_COUNT } from '../limits';
+import { createItemInput } from './createItemInput';
 import {
-  createItemInput,
   findSuggestion,
   findSuggestionBySuffix,
   searchSuggestions,

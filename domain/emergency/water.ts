@@ -19,8 +19,12 @@ export function fromLitres(litres: number, unit: WaterUnit): number {
   return unit === 'L' ? litres : roundDecimal(litres / LITRES_PER_GALLON);
 }
 
-export function getDailyWaterLitres(household: Household): number {
+function getDailyWaterLitres(household: Household): number {
   return toLitres(countPeople(household), 'gal');
+}
+
+export function getTargetWaterLitres(household: Household): number {
+  return multiplyDecimal(getDailyWaterLitres(household), WATER_TARGET_DAYS);
 }
 
 export function calculateWaterDays(household: Household, litres: number) {

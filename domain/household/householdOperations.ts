@@ -1,3 +1,4 @@
+import { MIN_QUANTITY } from '../limits';
 import { findWeekStart, reanchorWeeks } from '../weeks/calendar';
 import { multiplyDecimal } from '../common/decimal';
 import { amountSchema } from '../common/fieldSchemas';
@@ -15,8 +16,6 @@ import {
   replaceItems,
 } from '../records';
 import { isConsumedWeekly } from '../weeks/weekClose';
-
-const MIN_WEEKLY_USE = 0.01;
 
 export function createRecords(
   context: OperationContext,
@@ -55,7 +54,7 @@ function scaleWeeklyUses(
 ): Records {
   const scaledItems = records.items.filter(isScaledByPeople).map(item => {
     const scaledUse = multiplyDecimal(item.weeklyUse, factor);
-    const weeklyUse = Math.max(MIN_WEEKLY_USE, scaledUse);
+    const weeklyUse = Math.max(MIN_QUANTITY, scaledUse);
     return reviseItem(item, { weeklyUse }, context.instant);
   });
   return replaceItems(records, scaledItems);

@@ -1,4 +1,5 @@
-import { createItemInput, findSuggestion } from '../catalog/suggestions';
+import { createItemInput } from '../catalog/createItemInput';
+import { findSuggestion } from '../catalog/suggestions';
 import { QuantityEntries } from './QuantityEntries';
 
 const KILOGRAMS = { unit: 'kg', packSize: 1 };

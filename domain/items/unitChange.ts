@@ -5,6 +5,7 @@ import {
   multiplyDecimal,
   toHundredths,
 } from '../common/decimal';
+import { MIN_QUANTITY } from '../limits';
 import type { ShoppingLine } from '../shopping/shoppingLine';
 import { scaleBatches } from '../stock/batches';
 import { restateStock } from '../stock/stock';
@@ -12,7 +13,6 @@ import { getConversionFactor } from '../units/units';
 import { BUY_INTERVALS, type Item, type ItemInput } from './item';
 import { getUnitFactor, type UnitBasis } from './packs';
 
-const MIN_QUANTITY = 0.01;
 const MAX_BUY_INTERVAL = Math.max(...BUY_INTERVALS);
 
 /** A positive quantity never becomes 0. */

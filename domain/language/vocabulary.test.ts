@@ -1,6 +1,6 @@
+import { createItemInput } from '../catalog/createItemInput';
 import {
   BROWSABLE_SUGGESTIONS,
-  createItemInput,
   findSuggestion,
   listSuggestions,
   searchSuggestions,

@@ -1,5 +1,6 @@
+import { createItemInput } from '../catalog/createItemInput';
 import { STAPLE_SUGGESTIONS } from '../catalog/staples';
-import { createItemInput, listSuggestions } from '../catalog/suggestions';
+import { listSuggestions } from '../catalog/suggestions';
 import { WEEKS_PER_MONTH } from '../common/dates';
 import {
   addDecimals,

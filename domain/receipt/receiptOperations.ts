@@ -1,8 +1,9 @@
 import { groupBy } from '../common/sections';
 import { getActiveItem, type OperationContext, type Records } from '../records';
 import { RuleError } from '../RuleError';
-import { correctPrices, setLines } from '../shopping/lineOperations';
+import { setLines } from '../shopping/lineOperations';
 import { getOpenList } from '../shopping/listOperations';
+import { correctPrices } from '../shopping/priceOperations';
 import { getLineKey } from '../shopping/shoppingLine';
 import { sortLines } from '../shopping/shoppingList';
 import { checkOneOffLines } from './counting/checkOneOffLines';

@@ -42,7 +42,9 @@ function isCountedInSums(item: Item, group: ReserveGroup): boolean {
   return item.isLongTerm || (item.keepsReserve && item.weeklyUse > 0);
 }
 
-export function getTotalQuantity(item: Item): number {
+export function getTotalQuantity(
+  item: Pick<Item, 'pantryQty' | 'reserveQty'>,
+): number {
   return addDecimals(item.pantryQty, item.reserveQty);
 }
 

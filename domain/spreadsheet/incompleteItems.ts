@@ -1,5 +1,5 @@
+import { createItemInput } from '../catalog/createItemInput';
 import {
-  createItemInput,
   findSuggestionBySuffix,
   SUGGESTION_CATALOG,
 } from '../catalog/suggestions';

@@ -11,17 +11,14 @@ import {
   findPantryLeftovers,
   type PreviewEntry,
 } from '../../domain/weeks/closePreview';
+import { createHeading, type HeadingRow } from '../common/headingRow';
 
 export type PreviewRow = { key: string } & (
-  | { type: 'heading'; title: string; text?: string; hasColumns?: boolean }
+  | (HeadingRow & { hasColumns?: boolean })
   | { type: 'exceeding' | 'covered'; entry: PreviewEntry }
   | { type: 'pastDate'; food: PastDateFood }
   | { type: 'leftover'; item: Item }
 );
-
-function createHeading(title: string, text?: string) {
-  return { type: 'heading', key: title, title, text } as const;
-}
 
 function createEntryRows(
   type: 'exceeding' | 'covered',

@@ -5,6 +5,7 @@ import type { CloseRequest } from '../../domain/weeks/closeOperations';
 import type { ClosePeriod } from '../../domain/weeks/closePeriod';
 import { useActions } from '../../hooks/useActions';
 import type { ScreenProps } from '../../navigation/routes';
+import { createUndoAction } from '../common/createUndoAction';
 
 function describeClose({ weekCount = 1, method }: CloseRequest): string {
   return method === 'away'
@@ -84,10 +85,7 @@ export function useSubmitClose({
       if (next === 'generateList') await generateList();
       navigation.goBack();
     }
-    toast.showSuccess(describeClose(request), {
-      label: t`Undo`,
-      onPress: () => void reopenWeeks(),
-    });
+    toast.showSuccess(describeClose(request), createUndoAction(reopenWeeks));
     return true;
   }
 

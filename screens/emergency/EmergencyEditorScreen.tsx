@@ -26,6 +26,7 @@ import { useDecimalInputFormat } from '../../hooks/useDecimalInputFormat';
 import { useDiscardGuard } from '../../hooks/useDiscardGuard';
 import type { ScreenProps } from '../../navigation/routes';
 import { selectEmergencyItems } from '../../store/selectors/records';
+import { createUndoAction } from '../common/createUndoAction';
 import { DateField } from '../common/DateField';
 import {
   entryFormSchema,
@@ -82,10 +83,10 @@ export function EmergencyEditorScreen({
       destructive: true,
     });
     if (!isConfirmed || !(await actions.deleteEmergencyItem(id))) return;
-    toast.showSuccess(t`${name} deleted`, {
-      label: t`Undo`,
-      onPress: () => void actions.restoreEmergencyItem(deletedEntry),
-    });
+    toast.showSuccess(
+      t`${name} deleted`,
+      createUndoAction(() => actions.restoreEmergencyItem(deletedEntry)),
+    );
     leaveScreen();
   });
 

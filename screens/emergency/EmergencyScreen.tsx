@@ -9,6 +9,7 @@ import { TabScreen } from '../../components/Screen';
 import { ScreenList } from '../../components/ScreenList';
 import { SectionTitle } from '../../components/SectionTitle';
 import { TabHeader } from '../../components/TabHeader';
+import { createSection } from '../../domain/common/sections';
 import type { EntrySummary } from '../../domain/emergency/emergencyBreakdown';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useAppSelector } from '../../hooks/useAppSelector';
@@ -23,8 +24,6 @@ import { WaterCard } from './WaterCard';
 /** A string is a section title. */
 type Row = string | EntrySummary;
 
-const createSection = (title: string, summaries: EntrySummary[]): Row[] =>
-  summaries.length > 0 ? [title, ...summaries] : [];
 const getRowKey = (row: Row) => (typeof row === 'string' ? row : row.entry.id);
 const getRowType = (row: Row) => typeof row;
 
@@ -35,8 +34,8 @@ export function EmergencyScreen() {
   const [openSummary, setOpenSummary] = useState<EntrySummary | null>(null);
   const rows = useMemo(
     () => [
-      ...createSection(t`In date`, unexpired),
-      ...createSection(t`Expired`, expired),
+      ...createSection<Row>(t`In date`, unexpired),
+      ...createSection<Row>(t`Expired`, expired),
     ],
     [unexpired, expired],
   );

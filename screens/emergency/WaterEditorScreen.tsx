@@ -7,12 +7,11 @@ import { Button } from '../../components/Button';
 import { FormDecimalField } from '../../components/FormDecimalField';
 import { Notice } from '../../components/Notice';
 import { SheetPanel } from '../../components/SheetPanel';
-import { multiplyDecimal } from '../../domain/common/decimal';
 import { formatWithUnit } from '../../i18n/numbers';
 import {
   calculateWaterDays,
   fromLitres,
-  getDailyWaterLitres,
+  getTargetWaterLitres,
   toLitres,
   WATER_TARGET_DAYS,
 } from '../../domain/emergency/water';
@@ -60,10 +59,7 @@ export function WaterEditorScreen({ navigation }: ScreenProps<'WaterEditor'>) {
   const { value: quantity } = readNumberText(quantityText, QUANTITY_RULES);
   const formatLitres = (litres: number) =>
     formatWithUnit(fromLitres(litres, unit), unit);
-  const targetLitres = multiplyDecimal(
-    getDailyWaterLitres(household),
-    WATER_TARGET_DAYS,
-  );
+  const targetLitres = getTargetWaterLitres(household);
 
   return (
     <SheetPanel

@@ -17,6 +17,7 @@ import { createSection } from '../../domain/common/sections';
 import { compareStrings } from '../../domain/common/text';
 import type { ConsumptionEntry, Discard } from '../../domain/weeks/weekClose';
 import type { ColorToken } from '../../theme/colors';
+import { createHeading, type HeadingRow } from '../common/headingRow';
 
 export type Detail = {
   /** Absent for a one-off line. */
@@ -28,7 +29,7 @@ export type Detail = {
 };
 
 export type WeekDetailRow = { key: string } & (
-  { type: 'heading'; title: string } | { type: 'detail'; detail: Detail }
+  HeadingRow | { type: 'detail'; detail: Detail }
 );
 
 function formatLineQuantity({ packSize, boughtPacks, unit }: ShoppingLine) {
@@ -43,7 +44,7 @@ function createDetailSection(title: string, details: Detail[]) {
     ),
   );
   return createSection<WeekDetailRow>(
-    { type: 'heading', key: title, title },
+    createHeading(title),
     sortedDetails.map((detail, index): WeekDetailRow => ({
       type: 'detail',
       key: `${title}/${index}`,

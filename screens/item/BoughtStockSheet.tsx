@@ -17,17 +17,12 @@ import {
   selectLatestConfirmedList,
 } from '../../store/selectors/records';
 import { DateField } from '../common/DateField';
+import { getDestinationOptions } from '../common/items/segmentOptions';
 import { LocationField } from '../common/locations/LocationField';
 import { StockSheet } from './StockSheet';
 import { useDestinationLocation } from './useDestinationLocation';
 import { usePurchaseInput } from './usePurchaseInput';
 import { useQuantityInput } from './useQuantityInput';
-
-const getDestinationOptions = () =>
-  [
-    { value: 'pantry', label: t`To pantry` },
-    { value: 'reserve', label: t`To reserve` },
-  ] as const;
 
 export function BoughtStockSheet({ item }: { item: Item }) {
   const { store } = useAppEnvironment();

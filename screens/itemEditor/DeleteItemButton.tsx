@@ -9,6 +9,7 @@ import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useAppSelector } from '../../hooks/useAppSelector';
 import { useBusyAction } from '../../hooks/useBusyAction';
 import { selectOpenList } from '../../store/selectors/records';
+import { createUndoAction } from '../common/createUndoAction';
 
 type DeleteItemButtonProps = {
   item: Item;
@@ -36,10 +37,10 @@ export function DeleteItemButton({ item, leaveScreen }: DeleteItemButtonProps) {
     });
     if (!isConfirmed || !(await deleteItem(item.id))) return;
     leaveScreen(popItemScreens);
-    toast.showSuccess(t`${{ itemName: item.name }} deleted`, {
-      label: t`Undo`,
-      onPress: () => void restoreItem(item.id, openList),
-    });
+    toast.showSuccess(
+      t`${{ itemName: item.name }} deleted`,
+      createUndoAction(() => restoreItem(item.id, openList)),
+    );
   });
 
   return (

@@ -4,16 +4,11 @@ import { Field } from '../../components/Field';
 import { FormTextField } from '../../components/FormTextField';
 import { SegmentedControl } from '../../components/SegmentedControl';
 import { CaloriesField } from '../common/calories/CaloriesField';
+import { getKindOptions } from '../common/items/segmentOptions';
 import { toDraftItem } from './formValues';
 import { OtherPacksField } from './packs/OtherPacksField';
 import { ShelfLifeField } from './ShelfLifeField';
 import type { ItemFormProps } from './useItemForm';
-
-const getKindOptions = () =>
-  [
-    { value: 'food', label: t`Food` },
-    { value: 'supply', label: t`Supplies` },
-  ] as const;
 
 function DraftCaloriesField({ form: { control }, controller }: ItemFormProps) {
   const draft = useWatch({ control, compute: toDraftItem });

@@ -2,12 +2,10 @@ import { t } from '@lingui/core/macro';
 import { useWatch } from 'react-hook-form';
 import { FieldRow } from '../../components/FieldRow';
 import { SelectField } from '../../components/SelectField';
+import { createItemInput } from '../../domain/catalog/createItemInput';
 import { formatCategory } from '../../i18n/labels';
 import { CATEGORIES } from '../../domain/items/categories';
-import {
-  createItemInput,
-  type Suggestion,
-} from '../../domain/catalog/suggestions';
+import { type Suggestion } from '../../domain/catalog/suggestions';
 import { getUnitSystem } from '../../domain/units/units';
 import { useAppSelector } from '../../hooks/useAppSelector';
 import { useServices } from '../../hooks/useServices';

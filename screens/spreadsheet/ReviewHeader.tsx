@@ -14,7 +14,7 @@ import { formatRowCount } from './rowMessages';
 import { SheetGroup, SheetSettings } from './SheetGroup';
 import type { ImportDraft, SheetState } from './useImportDraft';
 
-const getDestinationOptions = () =>
+const getAreaOptions = () =>
   [
     { value: 'pantry', label: t`Pantry` },
     { value: 'reserve', label: t`Reserve` },
@@ -138,7 +138,7 @@ export function ReviewHeader({
         >
           <SegmentedControl
             label={t`Where is this stock?`}
-            options={getDestinationOptions()}
+            options={getAreaOptions()}
             value={settings.destination}
             onChange={destination => changeSettings({ destination })}
           />

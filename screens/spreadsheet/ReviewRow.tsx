@@ -7,7 +7,7 @@ import { ItemIcon } from '../../components/ItemIcon';
 import { ListHeading } from '../../components/ListHeading';
 import { ListRow } from '../../components/ListRow';
 import { Text } from '../../components/Text';
-import { addDecimals } from '../../domain/common/decimal';
+import { getTotalQuantity } from '../../domain/reserve/reserve';
 import { joinLabels } from '../../i18n/lists';
 import { formatWithUnit } from '../../i18n/numbers';
 import type { StorageLocation } from '../../domain/household/household';
@@ -37,8 +37,8 @@ type ReviewRowProps = {
   onOverrideItem: (key: string, override: ItemOverride) => void;
 };
 
-function formatTotalQuantity({ pantryQty, reserveQty, unit }: ItemInput) {
-  return formatWithUnit(addDecimals(pantryQty, reserveQty), unit);
+function formatTotalQuantity(item: ItemInput) {
+  return formatWithUnit(getTotalQuantity(item), item.unit);
 }
 
 function GroupMemberRow({ title, caption }: RowText) {

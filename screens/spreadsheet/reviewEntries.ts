@@ -12,6 +12,7 @@ import type {
   UnreadableRow,
 } from '../../domain/spreadsheet/types';
 import type { Tone } from '../../theme/tones';
+import { createHeading, type HeadingRow } from '../common/headingRow';
 import { describeNoteGroup, type RowText } from './noteMessages';
 import { formatRowCount } from './rowMessages';
 
@@ -31,7 +32,7 @@ export type ItemEntry = { key: string; item: ImportedItem } & (
 );
 
 export type ReviewEntry = { key: string } & (
-  | { type: 'heading'; title: string }
+  | HeadingRow
   | (RowText & {
       type: 'group';
       countText: string;
@@ -45,10 +46,6 @@ export type ReviewEntry = { key: string } & (
   | { type: 'excludedItem'; name: string }
   | ItemEntry
 );
-
-function createHeading(title: string): ReviewEntry {
-  return { type: 'heading', key: title, title };
-}
 
 /** Flattens `review` into list entries. `toggledKeys` names the groups that the user switched from their default state. */
 export function createReviewEntries(
@@ -122,18 +119,18 @@ export function createReviewEntries(
   );
 
   return [
-    ...createSection(
+    ...createSection<ReviewEntry>(
       createHeading(
         t({ message: 'Skipped', context: 'heading of a list of rows' }),
       ),
       skippedEntries,
     ),
-    ...createSection(createHeading(t`Good to know`), [
+    ...createSection<ReviewEntry>(createHeading(t`Good to know`), [
       ...noteEntries,
       ...ignoredEntries,
       ...unchangedEntries,
     ]),
-    ...createSection(
+    ...createSection<ReviewEntry>(
       createHeading(t`Updated items`),
       review.updates.map(({ item, changes }) => ({
         type: 'update',
@@ -142,7 +139,7 @@ export function createReviewEntries(
         priorItem: item,
       })),
     ),
-    ...createSection(
+    ...createSection<ReviewEntry>(
       createHeading(t`New items`),
       review.newItems.map(item => ({
         type: 'newItem',
@@ -150,7 +147,7 @@ export function createReviewEntries(
         item,
       })),
     ),
-    ...createSection(
+    ...createSection<ReviewEntry>(
       createHeading(
         t({ message: 'Left out', context: 'heading of a list of items' }),
       ),

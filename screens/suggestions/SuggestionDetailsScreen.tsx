@@ -7,11 +7,9 @@ import { StackScreen } from '../../components/Screen';
 import { ScreenList } from '../../components/ScreenList';
 import { StackHeader } from '../../components/StackHeader';
 import { useToast } from '../../components/toast/useToast';
+import { createItemInput } from '../../domain/catalog/createItemInput';
 import { countPeople } from '../../domain/household/household';
-import {
-  listSuggestions,
-  createItemInput,
-} from '../../domain/catalog/suggestions';
+import { listSuggestions } from '../../domain/catalog/suggestions';
 import type { ItemInput } from '../../domain/items/item';
 import { getUnitSystem } from '../../domain/units/units';
 import { useActions } from '../../hooks/useActions';

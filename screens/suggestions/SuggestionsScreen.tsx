@@ -14,18 +14,12 @@ import { useDiscardGuard } from '../../hooks/useDiscardGuard';
 import { getLocale } from '../../i18n/locale';
 import type { ScreenProps } from '../../navigation/routes';
 import { NoSearchResults } from '../common/items/NoSearchResults';
+import { getKindOptions } from '../common/items/segmentOptions';
 import { createTileRows, type TileRow } from './createTileRows';
 import { StarterSetCard } from './StarterSetCard';
 import { SuggestionTileRow } from './SuggestionTileRow';
 import { useColumnCount } from './useColumnCount';
 import { useSuggestionSelection } from './useSuggestionSelection';
-
-/** Fits the longest word of the catalogue at a font scale of 1. */
-const getKindOptions = () =>
-  [
-    { value: 'food', label: t`Food` },
-    { value: 'supply', label: t`Supplies` },
-  ] as const;
 
 const getRowKey = (row: TileRow) =>
   typeof row === 'string' ? row : row.map(({ key }) => key).join();

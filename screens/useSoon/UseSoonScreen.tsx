@@ -19,6 +19,7 @@ import type { ScreenProps } from '../../navigation/routes';
 import { selectToday } from '../../store/selectors/records';
 import { EntryRow } from '../common/emergency/EntryRow';
 import { EntrySheet } from '../common/emergency/EntrySheet';
+import { createHeading, type HeadingRow } from '../common/headingRow';
 import { ExpiringItemRow } from './ExpiringItemRow';
 import {
   selectExpiringEntries,
@@ -26,17 +27,10 @@ import {
 } from '../../store/selectors/expiring';
 
 type Row = { key: string } & (
-  | { type: 'heading'; title: string; advice: string }
+  | HeadingRow
   | { type: 'item'; stock: ExpiringItem; status: RiskStatus }
   | { type: 'emergency'; summary: EntrySummary }
 );
-
-const createHeading = (title: string, advice: string): Row => ({
-  type: 'heading',
-  key: title,
-  title,
-  advice,
-});
 
 function createItemRows(items: readonly ExpiringItem[], status: RiskStatus) {
   return items
@@ -115,7 +109,7 @@ export function UseSoonScreen({ navigation }: ScreenProps<'UseSoon'>) {
       <View className={index === 0 ? 'gap-1 py-1' : 'gap-1 pb-1 pt-6'}>
         <SectionTitle title={row.title} />
         <Text variant="caption" color="textSecondary">
-          {row.advice}
+          {row.text}
         </Text>
       </View>
     );

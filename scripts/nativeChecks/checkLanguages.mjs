@@ -1,5 +1,5 @@
 import linguiConfig from '../../lingui.config.js';
-import { readText } from './project.mjs';
+import { findMatches, readText } from './project.mjs';
 
 const INFO_PLIST_PATH = 'ios/Putby/Info.plist';
 const STRING_CATALOG_PATH = 'ios/Putby/InfoPlist.xcstrings';
@@ -9,9 +9,6 @@ const LOCALE_CONFIG_PATH = 'android/app/src/main/res/xml/locales_config.xml';
 const IOS_LOCALES = linguiConfig.locales.map(locale =>
   locale === linguiConfig.sourceLocale ? 'en' : locale,
 );
-
-const listMatches = (text, pattern) =>
-  [...text.matchAll(pattern)].map(match => match[1]);
 
 function compareLocales(subject, actualLocales, expectedLocales) {
   const [actual, expected] = [actualLocales, expectedLocales].map(locales =>
@@ -46,11 +43,11 @@ function checkPermissionTexts(infoPlist) {
 
 function checkIosLanguages() {
   const infoPlist = readText(INFO_PLIST_PATH);
-  const [array = ''] = listMatches(
+  const [array = ''] = findMatches(
     infoPlist,
     /<key>CFBundleLocalizations<\/key>\s*<array>(.*?)<\/array>/gs,
   );
-  const locales = listMatches(array, /<string>(.*?)<\/string>/g);
+  const locales = findMatches(array, /<string>(.*?)<\/string>/g);
   return [
     ...compareLocales('CFBundleLocalizations', locales, IOS_LOCALES),
     ...checkPermissionTexts(infoPlist),
@@ -62,7 +59,7 @@ function checkAndroidLanguages() {
   if (!manifest.includes('android:localeConfig="@xml/locales_config"')) {
     return ['AndroidManifest.xml lacks android:localeConfig.'];
   }
-  const locales = listMatches(
+  const locales = findMatches(
     readText(LOCALE_CONFIG_PATH),
     /<locale android:name="(.*?)"/g,
   );

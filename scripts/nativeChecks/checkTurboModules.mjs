@@ -1,6 +1,7 @@
 import { rmSync } from 'node:fs';
 import { basename } from 'node:path';
 import {
+  findMatches,
   listFiles,
   packageManifest,
   readText,
@@ -13,9 +14,6 @@ const IOS_HEADER = `${OUTPUT_DIRECTORY}/build/generated/ios/ReactCodegen/${codeg
 // Outside Gradle, codegen ignores javaPackageName and uses this package.
 const JAVA_DIRECTORY = `${OUTPUT_DIRECTORY}/android/app/build/generated/source/codegen/java/com/facebook/fbreact/specs`;
 const KOTLIN_TYPES = { boolean: 'Boolean', double: 'Double' };
-
-const findMatches = (source, pattern) =>
-  [...source.matchAll(pattern)].map(match => match[1]);
 
 /** Reads `filePath` without its comments. */
 const readCode = filePath =>

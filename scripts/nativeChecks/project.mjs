@@ -3,6 +3,10 @@ import { existsSync, readFileSync } from 'node:fs';
 
 export const readText = filePath => readFileSync(filePath, 'utf8');
 
+/** Returns the first capture group of each match of `pattern`. */
+export const findMatches = (text, pattern) =>
+  [...text.matchAll(pattern)].map(match => match[1]);
+
 /** Runs `command` and returns its standard output. A failure throws with both output streams. */
 export function runCommand(command, commandArguments) {
   try {

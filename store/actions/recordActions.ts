@@ -1,3 +1,7 @@
+import {
+  setItemPrice,
+  setLinePack,
+} from '../../domain/shopping/priceOperations';
 import { redateSetup } from '../../domain/weeks/clockCorrection';
 import { closeWeeks } from '../../domain/weeks/closeOperations';
 import { confirmList } from '../../domain/shopping/confirmOperations';
@@ -32,9 +36,7 @@ import {
   removeLine,
   setAllLinesChecked,
   setBoughtPacks,
-  setItemPrice,
   setLineChecked,
-  setLinePack,
   takeFromReserve,
 } from '../../domain/shopping/lineOperations';
 import {

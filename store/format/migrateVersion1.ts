@@ -81,7 +81,7 @@ function migrateItem(item: Item) {
   };
 }
 
-function restoreSnapshot(item: Item, prior: PriorStock): Item {
+function restorePriorStock(item: Item, prior: PriorStock): Item {
   const { pantryQty, revision, reserveBatches = item.reserveBatches } = prior;
   return { ...item, pantryQty, revision, reserveBatches };
 }
@@ -122,10 +122,10 @@ function migrateUndo(
     const otherPrior = otherPriorsById.get(item.id);
     const after =
       otherPrior?.expectedRevision === item.revision
-        ? restoreSnapshot(item, otherPrior)
+        ? restorePriorStock(item, otherPrior)
         : item;
     if (after.revision !== prior.expectedRevision) return null;
-    stockDeltas.push(createStockDelta(restoreSnapshot(after, prior), after));
+    stockDeltas.push(createStockDelta(restorePriorStock(after, prior), after));
   }
   return priorCloseCount === undefined
     ? { stockDeltas, budgetChange: migrateBudgetChange(undo, household) }

@@ -5,6 +5,7 @@ import {
 } from '../../common/decimal';
 import type { Item } from '../../items/item';
 import { getUnitFactor } from '../../items/packs';
+import { MIN_QUANTITY } from '../../limits';
 import { indexItemsById, type Records } from '../../records';
 import { getPurchasedLines } from '../../shopping/listTotals';
 import { getLineQuantity } from '../../shopping/shoppingLine';
@@ -17,7 +18,7 @@ export type Quantities = ReadonlyMap<string, number>;
 export function convertPacks(packs: Packs, item: Item): Packs {
   const { count, unit, usualSize } = packs;
   const factor = getUnitFactor({ unit, packSize: usualSize }, item);
-  const size = Math.max(roundDecimal(packs.size * factor), 0.01);
+  const size = Math.max(roundDecimal(packs.size * factor), MIN_QUANTITY);
   return { count, size, unit: item.unit, usualSize: item.packSize };
 }
 

@@ -1,7 +1,7 @@
 import { roundDecimal } from '../../common/decimal';
 import { hasPrice, type Item } from '../../items/item';
 import { getPacks } from '../../items/packs';
-import { MAX_PACK_COUNT, MAX_QUANTITY } from '../../limits';
+import { MAX_PACK_COUNT, MAX_QUANTITY, MIN_QUANTITY } from '../../limits';
 import { getConversionFactor } from '../../units/units';
 import { parseNameSize } from '../parsing/parseNameSize';
 import type { Packs, PrintedLine } from '../receipt';
@@ -44,7 +44,8 @@ function createPacks(count: number, size: number, item: Item): Packs {
   return {
     count: Math.min(Math.max(count, 1), MAX_PACK_COUNT),
     size:
-      knownSize ?? Math.min(Math.max(roundDecimal(size), 0.01), MAX_QUANTITY),
+      knownSize ??
+      Math.min(Math.max(roundDecimal(size), MIN_QUANTITY), MAX_QUANTITY),
     unit: item.unit,
     usualSize: item.packSize,
   };

@@ -7,7 +7,7 @@ import { parseUnitCell } from '../cells/textCells';
 import { isSameUnit } from '../cells/unitText';
 import { STOCK_FIELDS } from '../columns';
 import type { CellResult } from '../types';
-import { getSizedFactor, findUnitFactor } from '../unitSizes';
+import { findUnitFactor, getSizedFactor } from '../unitSizes';
 import { CONTAINER_UNITS } from '../vocabulary';
 import type { RowReader } from './rowReader';
 

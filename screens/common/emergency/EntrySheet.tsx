@@ -16,6 +16,7 @@ import { useActions } from '../../../hooks/useActions';
 import { useAppNavigation } from '../../../hooks/useAppNavigation';
 import { useBusyAction } from '../../../hooks/useBusyAction';
 import { joinCaptions } from '../../../i18n/lists';
+import { createUndoAction } from '../createUndoAction';
 import { formatEntryDays, formatServings, TYPE_LABELS } from './labels';
 import { useConsumeUnit } from './useConsumeUnit';
 
@@ -41,10 +42,10 @@ export function EntrySheet({ summary, onClose }: EntrySheetProps) {
   const [discardAndClose] = useBusyAction(async () => {
     onClose();
     if (!(await actions.deleteEmergencyItem(entry.id))) return;
-    toast.showSuccess(t`${{ name: entry.name }} discarded`, {
-      label: t`Undo`,
-      onPress: () => void actions.restoreEmergencyItem(entry),
-    });
+    toast.showSuccess(
+      t`${{ name: entry.name }} discarded`,
+      createUndoAction(() => actions.restoreEmergencyItem(entry)),
+    );
   });
 
   function openEditor() {

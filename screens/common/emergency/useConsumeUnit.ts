@@ -2,6 +2,7 @@ import { plural, t } from '@lingui/core/macro';
 import { useToast } from '../../../components/toast/useToast';
 import type { EmergencyItem } from '../../../domain/emergency/emergency';
 import { useActions } from '../../../hooks/useActions';
+import { createUndoAction } from '../createUndoAction';
 
 /** Returns a function that removes one unit of an entry and offers Undo. */
 export function useConsumeUnit() {
@@ -24,7 +25,7 @@ export function useConsumeUnit() {
             one: `${name}: # left`,
             other: `${name}: # left`,
           }),
-      { label: t`Undo`, onPress: () => void restoreUnit() },
+      createUndoAction(restoreUnit),
     );
   };
 }

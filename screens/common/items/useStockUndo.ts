@@ -3,6 +3,7 @@ import { useToast } from '../../../components/toast/useToast';
 import { diffStock } from '../../../domain/stock/stockDelta';
 import { useAppEnvironment } from '../../../hooks/AppContext';
 import { selectItems } from '../../../store/selectors/records';
+import { createUndoAction } from '../createUndoAction';
 
 /**
  * Returns a function that runs one store action and, once it is saved, shows
@@ -29,10 +30,7 @@ export function useStockUndo() {
         store.actions.reverseStock(deltas));
       if (isUndone) toast.showSuccess(t`Undone`);
     }
-    toast.showSuccess(successText, {
-      label: t`Undo`,
-      onPress: () => void undoAction(),
-    });
+    toast.showSuccess(successText, createUndoAction(undoAction));
     return true;
   };
 }

@@ -1,5 +1,6 @@
 import { t } from '@lingui/core/macro';
 import { SegmentedControl } from '../../../components/SegmentedControl';
+import { getDestinationOptions } from '../../common/items/segmentOptions';
 import type { ScanTarget } from './useScanTally';
 
 const getModeOptions = () =>
@@ -30,12 +31,6 @@ const getModeOptions = () =>
     },
   ] as const;
 
-const getAreaOptions = () =>
-  [
-    { value: 'pantry', label: t`To pantry` },
-    { value: 'reserve', label: t`To reserve` },
-  ] as const;
-
 const TARGETS_BY_MODE = { find: null, add: 'pantry', use: 'use' } as const;
 
 type ScanTargetControlProps = {
@@ -63,7 +58,7 @@ export function ScanTargetControl({
       {isAdding && (
         <SegmentedControl
           label={t`Where scanned packs go`}
-          options={getAreaOptions()}
+          options={getDestinationOptions()}
           value={target}
           onChange={onChange}
         />

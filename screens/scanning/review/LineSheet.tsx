@@ -13,7 +13,11 @@ import { formatCategory } from '../../../i18n/labels';
 import { getLocale } from '../../../i18n/locale';
 import { formatWithUnit } from '../../../i18n/numbers';
 import { compareByName, type Item } from '../../../domain/items/item';
-import { MAX_PACK_COUNT, MAX_QUANTITY } from '../../../domain/limits';
+import {
+  MAX_PACK_COUNT,
+  MAX_QUANTITY,
+  MIN_QUANTITY,
+} from '../../../domain/limits';
 import type { Packs } from '../../../domain/receipt/receipt';
 import { isEstimated } from '../../../domain/receipt/review/measurePacks';
 import type { ReviewLine } from '../../../domain/receipt/review/reviewLines';
@@ -22,8 +26,6 @@ import { selectActiveItems } from '../../../store/selectors/records';
 import { getPrintedName } from './describeLine';
 import { PriceChangeRow } from './PriceChangeRow';
 import type { ReceiptReview } from './useReceiptReview';
-
-const MIN_PACK_SIZE = 0.01;
 
 const selectItemOptions = createSelector(
   [selectActiveItems, getLocale],
@@ -68,7 +70,7 @@ function PackRows({ line, item, review }: LineProps & { item: Item }) {
           <NumberStepper
             label={t`Pack size`}
             decimal
-            min={MIN_PACK_SIZE}
+            min={MIN_QUANTITY}
             max={MAX_QUANTITY}
             value={packs.size}
             onChange={size => updatePacks({ size })}

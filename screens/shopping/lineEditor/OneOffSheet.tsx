@@ -12,6 +12,7 @@ import { useBusyAction } from '../../../hooks/useBusyAction';
 import { useMoneyInputFormat } from '../../../hooks/useMoneyInputFormat';
 import { getCurrencySymbol } from '../../../i18n/numbers';
 import { selectCurrency } from '../../../store/selectors/records';
+import { createUndoAction } from '../../common/createUndoAction';
 import {
   createNumberTextSchema,
   nameTextSchema,
@@ -47,10 +48,10 @@ export function OneOffSheet({ line, onClose }: OneOffSheetProps) {
   const [removeLine] = useBusyAction(async () => {
     if (!(await removeOneOffLine(line.id))) return;
     onClose();
-    toast.showSuccess(t`${{ itemName: line.name }} removed`, {
-      label: t`Undo`,
-      onPress: () => void addOneOffLine(line.name, line.price),
-    });
+    toast.showSuccess(
+      t`${{ itemName: line.name }} removed`,
+      createUndoAction(() => addOneOffLine(line.name, line.price)),
+    );
   });
 
   return (

@@ -16,17 +16,14 @@ import {
   selectReserveSummary,
   selectToday,
 } from '../../../store/selectors/records';
+import { createHeading, type HeadingRow } from '../../common/headingRow';
 
 export type PutAwayRow = { key: string } & (
-  | { type: 'heading'; title: string; text?: string }
+  | HeadingRow
   | { type: 'pastDate'; item: Item; batchIndex: number }
   | { type: 'swap'; swap: Swap }
   | ({ type: 'purchase'; isForReserve: boolean } & ItemQuantity)
 );
-
-function createHeading(title: string, text?: string): PutAwayRow {
-  return { type: 'heading', key: title, title, text };
-}
 
 function createPurchaseRows(purchases: ItemQuantity[], isForReserve: boolean) {
   return purchases.map((purchase): PutAwayRow => ({
