@@ -38,13 +38,12 @@ export async function mapInBatches<Value, Result>(
     batch: Value[],
     startIndex: number,
   ) => Result[] | Promise<Result[]>,
-  onProgress?: ProgressListener,
 ): Promise<Result[]> {
   const results: Result[] = [];
   const collectBatch = async (batch: Value[], startIndex: number) => {
     results.push(...(await mapBatch(batch, startIndex)));
   };
-  await forEachBatch(values, batchSize, collectBatch, onProgress);
+  await forEachBatch(values, batchSize, collectBatch);
   return results;
 }
 

@@ -38,7 +38,7 @@ export function findUnitByLabel(label: string, languages: readonly Language[]) {
   return findId(getUnitsByLabel, label, languages);
 }
 
-/** Returns the id of the built-in category that has `label` in one of `languages`. */
-export function findCategoryByLabel(label: string, languages = LANGUAGES) {
-  return findId(getCategoriesByLabel, label, languages);
+/** Returns the id of the built-in category that has `label` in any language. */
+export function findCategoryByLabel(label: string) {
+  return findId(getCategoriesByLabel, label, LANGUAGES);
 }
