@@ -27,9 +27,15 @@ export class MinimumTree {
     const { nodes, values } = this;
     values[index] = value;
     let lowestIndex = index;
+    let lowestValue = value;
     for (let node = values.length + index; node > ROOT_NODE; node >>= 1) {
-      const siblingNode = node ^ 1;
-      lowestIndex = this.pickLower(lowestIndex, nodes[siblingNode]);
+      const siblingIndex = nodes[node ^ 1] ?? NO_INDEX;
+      const siblingValue = values[siblingIndex] ?? Infinity;
+      // This runs for every pack of a forecast, and most siblings lose without a call.
+      if (siblingValue <= lowestValue) {
+        lowestIndex = this.pickLower(lowestIndex, siblingIndex);
+        lowestValue = siblingValue;
+      }
       nodes[node >> 1] = lowestIndex;
     }
   }

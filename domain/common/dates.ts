@@ -1,5 +1,5 @@
 import { addMonths } from 'date-fns/addMonths';
-import { lightFormat } from 'date-fns/lightFormat';
+import { formatISO } from 'date-fns/formatISO';
 import { parseISO } from 'date-fns/parseISO';
 
 /** A local calendar date as `YYYY-MM-DD`. These strings sort chronologically. */
@@ -13,7 +13,7 @@ export const WEEKS_PER_MONTH = 4.33;
 export const MILLISECONDS_PER_DAY = 24 * 60 * 60 * 1000;
 
 export function toCalendarDate(date: Date): CalendarDate {
-  return lightFormat(date, 'yyyy-MM-dd');
+  return formatISO(date, { representation: 'date' });
 }
 
 /** Returns local midnight on `date`. */

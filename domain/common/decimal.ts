@@ -1,6 +1,7 @@
 /**
  * Quantities and money have at most two decimals. Records hold decimal values,
- * and all arithmetic on them runs in integer hundredths.
+ * and all arithmetic on them runs in integer hundredths. The operators do not
+ * call the conversion functions, because calls dominate without a JIT.
  */
 
 import { normalizeDigits } from './digits';
@@ -16,15 +17,15 @@ export function fromHundredths(hundredths: number): number {
 }
 
 export function roundDecimal(value: number): number {
-  return fromHundredths(toHundredths(value));
+  return Math.round(value * 100) / 100;
 }
 
 export function addDecimals(left: number, right: number): number {
-  return fromHundredths(toHundredths(left) + toHundredths(right));
+  return (Math.round(left * 100) + Math.round(right * 100)) / 100;
 }
 
 export function subtractDecimals(left: number, right: number): number {
-  return fromHundredths(toHundredths(left) - toHundredths(right));
+  return (Math.round(left * 100) - Math.round(right * 100)) / 100;
 }
 
 /** Returns `left - right`, or 0 when `right` is larger. */
@@ -33,12 +34,12 @@ export function subtractToZero(left: number, right: number): number {
 }
 
 export function multiplyDecimal(value: number, factor: number): number {
-  return fromHundredths(Math.round(toHundredths(value) * factor));
+  return Math.round(Math.round(value * 100) * factor) / 100;
 }
 
 /** Returns the unrounded ratio. It is exact when `divisor` divides `dividend`. */
 export function divideDecimals(dividend: number, divisor: number): number {
-  return toHundredths(dividend) / toHundredths(divisor);
+  return Math.round(dividend * 100) / Math.round(divisor * 100);
 }
 
 export function sumDecimals(values: readonly number[]): number {

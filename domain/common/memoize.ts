@@ -8,3 +8,18 @@ export function memoizeByValue<Arguments extends unknown[], Result>(
 ): (...args: Arguments) => Result {
   return weakMapMemoize(calculate, { maxSize: MAX_CACHE_SIZE });
 }
+
+/** As `memoizeByValue` for one string, at the cost of one map lookup. For use in comparators and per-item loops. */
+export function memoizeByString<Result extends string | number>(
+  calculate: (key: string) => Result,
+): (key: string) => Result {
+  const resultsByKey = new Map<string, Result>();
+  return key => {
+    const cachedResult = resultsByKey.get(key);
+    if (cachedResult !== undefined) return cachedResult;
+    if (resultsByKey.size >= MAX_CACHE_SIZE) resultsByKey.clear();
+    const result = calculate(key);
+    resultsByKey.set(key, result);
+    return result;
+  };
+}

@@ -19,7 +19,7 @@ import {
   MAX_UNIT_LENGTH,
 } from '../limits';
 import { calorieLabelSchema } from '../nutrition/calorieLabel';
-import { memoizeByValue } from '../common/memoize';
+import { memoizeByString } from '../common/memoize';
 import { compareStrings, normalizeText } from '../common/text';
 import { type Batch, batchSchema, sumBatches } from '../stock/batch';
 
@@ -137,7 +137,7 @@ export function hasPrice(priced: { packPrice: number }): boolean {
   return priced.packPrice > 0;
 }
 
-export const getNormalizedName = memoizeByValue(normalizeText);
+export const getNormalizedName = memoizeByString(normalizeText);
 
 export function compareByName(left: Item, right: Item): number {
   return compareStrings(

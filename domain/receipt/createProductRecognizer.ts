@@ -1,4 +1,5 @@
 import { SUGGESTION_CATALOG } from '../catalog/suggestions';
+import { memoizeByValue } from '../common/memoize';
 import { getCatalogLexicon } from './catalogLexicon';
 import { identifyProduct } from './identifyProduct';
 import {
@@ -16,15 +17,13 @@ import { PRECEDENCE } from './vocabulary/productTables';
 
 const MIN_CONFIDENCE = 0.6;
 
-/**
- * Returns a function that finds the value of the product that a text names. A
- * synonym, variety or brand with no value of its own takes that of its product.
- */
-export function createProductRecognizer<Value>(
-  valuesByName: ReadonlyMap<string, Value>,
-): (text: string) => Value | undefined {
+type Entry<Value> = { words: string[]; value: Value };
+
+/** Returns a function that finds the value of the product that tokens name, through the vocabulary. */
+function createVocabularyMatcher<Value>(
+  entriesByPhrase: ReadonlyMap<string, Entry<Value>>,
+): (tokens: string[]) => Value | undefined {
   const lexicon = copyLexicon(getCatalogLexicon(SUGGESTION_CATALOG));
-  const valuesByPhrase = new Map<string, Value>();
   const valuesByProduct = new Map<Product, Value>();
 
   function createNamedProduct(words: string[]): Product {
@@ -35,12 +34,9 @@ export function createProductRecognizer<Value>(
     );
   }
 
-  valuesByName.forEach((value, name) => {
-    const words = toStems(tokenizeText(name));
+  entriesByPhrase.forEach(({ words, value }) => {
     const product = findProduct(lexicon, words) ?? createNamedProduct(words);
     addPhrase(lexicon, words, product);
-    const phrase = words.join(' ');
-    if (!valuesByPhrase.has(phrase)) valuesByPhrase.set(phrase, value);
     if (!valuesByProduct.has(product)) valuesByProduct.set(product, value);
   });
 
@@ -54,19 +50,41 @@ export function createProductRecognizer<Value>(
     );
   }
 
-  return text => {
-    const words = tokenizeText(text);
-    const exactValue = valuesByPhrase.get(toStems(words).join(' '));
-    if (exactValue !== undefined) return exactValue;
-
-    const match = identifyProduct(lexicon, resolveTokens(lexicon, words));
+  return tokens => {
+    const match = identifyProduct(lexicon, resolveTokens(lexicon, tokens));
     if (!match || match.confidence < MIN_CONFIDENCE) return undefined;
     const mention = match.mentions.find(
       ({ product }) => product === match.product,
     );
     return (
-      valuesByPhrase.get(mention?.words.join(' ') ?? '') ??
+      entriesByPhrase.get(mention?.words.join(' ') ?? '')?.value ??
       findProductValue(match.product)
     );
+  };
+}
+
+/**
+ * Returns a function that finds the value of the product that a text names. A
+ * synonym, variety or brand with no value of its own takes that of its product.
+ */
+export function createProductRecognizer<Value>(
+  valuesByName: ReadonlyMap<string, Value>,
+): (text: string) => Value | undefined {
+  const entriesByPhrase = new Map<string, Entry<Value>>();
+  valuesByName.forEach((value, name) => {
+    const words = toStems(tokenizeText(name));
+    const phrase = words.join(' ');
+    if (!entriesByPhrase.has(phrase))
+      entriesByPhrase.set(phrase, { words, value });
+  });
+  // The vocabulary is slow to build, and a plural, a number or punctuation does not need it.
+  const getMatcher = memoizeByValue(() =>
+    createVocabularyMatcher(entriesByPhrase),
+  );
+
+  return text => {
+    const tokens = tokenizeText(text);
+    const entry = entriesByPhrase.get(toStems(tokens).join(' '));
+    return entry ? entry.value : getMatcher()(tokens);
   };
 }

@@ -1,3 +1,4 @@
+import { weakMapMemoize } from 'reselect';
 import type { CalendarDate } from '../common/dates';
 import {
   multiplyDecimal,
@@ -50,7 +51,7 @@ function sumPurchases(purchases: readonly PendingPurchase[], item: Item) {
 }
 
 /** No swap is proposed while weeks are overdue, because it is not known which packs they used. */
-export function planPutAway(
+function calculatePutAwayPlan(
   records: Records,
   today: CalendarDate,
 ): PutAwayPlan {
@@ -97,6 +98,9 @@ export function planPutAway(
   });
   return plan;
 }
+
+/** Memoised, because `putAway` applies the plan that the screen has shown. */
+export const planPutAway = weakMapMemoize(calculatePutAwayPlan);
 
 /** Applies the swaps of the pending purchases, except those for `declinedItemIds`, at most once. */
 export function putAway(

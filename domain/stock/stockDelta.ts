@@ -185,12 +185,24 @@ function toStock({ pantry, reserve }: BatchesByArea) {
   return { pantryBatches: pantry, reserveBatches: reserve };
 }
 
+function hasAddedStock({ pantry, reserve }: StockDelta): boolean {
+  const isAdded = (change: Batch) => change.quantity > 0;
+  return pantry.some(isAdded) || reserve.some(isAdded);
+}
+
 /** Returns the item for which `reverseStock` would refuse. */
 export function findIrreversibleItem(
   items: readonly Item[],
   deltas: readonly StockDelta[],
 ): Item | undefined {
-  return reverseItems(items, deltas, (item, batches) =>
+  // Stock that was only removed can always return.
+  const increasedItemIds = new Set(
+    deltas.filter(hasAddedStock).map(delta => delta.itemId),
+  );
+  const relevantDeltas = deltas.filter(({ itemId }) =>
+    increasedItemIds.has(itemId),
+  );
+  return reverseItems(items, relevantDeltas, (item, batches) =>
     setStock(item, toStock(batches), { instant: item.updatedAt }),
   ).irreversibleItem;
 }

@@ -10,9 +10,9 @@ import {
   type ShoppingLine,
 } from '../shopping/shoppingLine';
 import { countRegularPacks } from '../shopping/shoppingList';
-import { type Batch, sumBatches } from '../stock/batch';
+import { type Batch, type StockArea, sumBatches } from '../stock/batch';
 import { createBatch, splitBatches } from '../stock/batches';
-import { addBatch, setStock } from '../stock/stock';
+import { addBatch, getBatches, getQuantityIn, setStock } from '../stock/stock';
 import { calculateConsumption, type ConsumptionEntry } from './weekClose';
 import { getWeekUse } from './weekUse';
 
@@ -31,12 +31,26 @@ export function isAfterWeek(
   return date > week.end && date <= now.today;
 }
 
-/** Splits `batches` into those that the household had by the end of `week`, and the later ones. */
-function splitAtWeekEnd(batches: readonly Batch[], week: Week, now: Timestamp) {
-  if (week.end >= now.today) return { held: batches, later: [] };
+/** Splits the batches in `area` into those that the household had by the end of `week`, and the later ones. */
+function splitAtWeekEnd(
+  item: Item,
+  area: StockArea,
+  week: Week,
+  now: Timestamp,
+) {
+  const batches = getBatches(item, area);
+  if (week.end >= now.today) {
+    return {
+      held: batches,
+      heldQuantity: getQuantityIn(item, area),
+      later: [],
+    };
+  }
   const isLater = (batch: Batch) => isAfterWeek(batch.storedOn, week, now);
+  const held = batches.filter(batch => !isLater(batch));
   return {
-    held: batches.filter(batch => !isLater(batch)),
+    held,
+    heldQuantity: sumBatches(held),
     later: batches.filter(isLater),
   };
 }
@@ -48,8 +62,8 @@ function isAddedAfterWeek(item: Item, week: Week, now: Timestamp): boolean {
 /** Returns `item` with only the stock held by the end of `week`, or null when it was added later. */
 function getHeldItem(item: Item, week: Week, now: Timestamp): Item | null {
   if (isAddedAfterWeek(item, week, now)) return null;
-  const pantry = splitAtWeekEnd(item.pantryBatches, week, now);
-  const reserve = splitAtWeekEnd(item.reserveBatches, week, now);
+  const pantry = splitAtWeekEnd(item, 'pantry', week, now);
+  const reserve = splitAtWeekEnd(item, 'reserve', week, now);
   if (pantry.later.length + reserve.later.length === 0) return item;
   const batches = { pantryBatches: pantry.held, reserveBatches: reserve.held };
   return setStock(item, batches, now);
@@ -65,9 +79,9 @@ function getUseOfWeek(records: Records, week: Week, now: Timestamp) {
 }
 
 function addAssumedPurchase(item: Item, week: Week, now: Timestamp): Item {
-  const { held } = splitAtWeekEnd(item.pantryBatches, week, now);
+  const { heldQuantity } = splitAtWeekEnd(item, 'pantry', week, now);
   const packCount = countRegularPacks(
-    { ...item, pantryQty: sumBatches(held) },
+    { ...item, pantryQty: heldQuantity },
     week.weekIndex,
   );
   if (packCount === 0) return item;
@@ -76,20 +90,18 @@ function addAssumedPurchase(item: Item, week: Week, now: Timestamp): Item {
 }
 
 function consumeItem(item: Item, quantity: number, week: Week, now: Timestamp) {
-  const pantry = splitAtWeekEnd(item.pantryBatches, week, now);
-  const reserve = splitAtWeekEnd(item.reserveBatches, week, now);
+  const pantry = splitAtWeekEnd(item, 'pantry', week, now);
+  const reserve = splitAtWeekEnd(item, 'reserve', week, now);
   const consumption = calculateConsumption(
     {
       weeklyUse: item.weeklyUse,
-      pantryQty: sumBatches(pantry.held),
-      reserveQty: sumBatches(reserve.held),
+      pantryQty: pantry.heldQuantity,
+      reserveQty: reserve.heldQuantity,
     },
     quantity,
   );
   const takeQuantity = ({ held, later }: typeof pantry, taken: number) =>
-    taken === 0
-      ? undefined
-      : [...splitBatches(held, taken).remaining, ...later];
+    taken === 0 ? undefined : splitBatches(held, taken).remaining.concat(later);
   const pantryBatches = takeQuantity(pantry, consumption.fromPantry);
   const reserveBatches = takeQuantity(reserve, consumption.fromReserve);
   return {

@@ -1,3 +1,4 @@
+import { weakMapMemoize } from 'reselect';
 import { z } from 'zod';
 
 /** Returns true only when `next` is valid, given that `previous` is valid or undefined. A field that needs its default gives false. */
@@ -5,14 +6,10 @@ type ChangeValidator = (next: unknown, previous: unknown) => boolean;
 
 type Fields = Record<string, unknown>;
 
-type Field = {
-  key: string;
-  isValid: ChangeValidator;
-  validPrimitives: Set<unknown>;
-};
-
-/** Ids, dates and quantities repeat, so each field remembers this many valid values. */
+/** Ids, dates and quantities repeat, so each schema remembers this many valid values. */
 const MAX_CACHED_VALUE_COUNT = 5000;
+
+const NO_ELEMENTS: readonly unknown[] = [];
 
 const isObject = (value: unknown): value is Fields =>
   typeof value === 'object' && value !== null;
@@ -21,24 +18,30 @@ function createLeafValidator(schema: z.core.$ZodType): ChangeValidator {
   return next => z.safeParse(schema, next).success;
 }
 
+/** Fields with the same schema share their valid values, as an item and its stock delta do. */
+const getField = weakMapMemoize((schema: z.core.$ZodType) => ({
+  isValid: createChangeValidator(schema),
+  validPrimitives: new Set<unknown>(),
+}));
+
+type Field = ReturnType<typeof getField>;
+
 function createObjectValidator(shape: z.core.$ZodShape): ChangeValidator {
-  const fields: Field[] = Object.entries(shape).map(([key, schema]) => ({
-    key,
-    isValid: createChangeValidator(schema),
-    validPrimitives: new Set<unknown>(),
-  }));
+  const keys = Object.keys(shape);
+  const fields = Object.values(shape).map(schema => getField(schema));
   return (next, previous) => {
     if (!isObject(next)) return false;
     const previousFields = isObject(previous) ? previous : null;
-    // An indexed loop that makes no call for a known value, because calls dominate without a JIT.
-    for (let index = 0; index < fields.length; index++) {
-      const { key, isValid, validPrimitives } = fields[index] as Field;
+    // An indexed loop that makes no call for an unchanged value, because calls dominate without a JIT.
+    for (let index = 0; index < keys.length; index++) {
+      const key = keys[index] as string;
       const value = next[key];
-      const previousValue = previousFields?.[key];
-      if (previousFields !== null && value === previousValue) continue;
-      if (validPrimitives.has(value)) continue;
-      if (!isValid(value, previousValue)) return false;
-      if (isObject(value)) continue;
+      if (previousFields !== null && value === previousFields[key]) continue;
+      const { isValid, validPrimitives } = fields[index] as Field;
+      const isPrimitive = typeof value !== 'object' || value === null;
+      if (isPrimitive && validPrimitives.has(value)) continue;
+      if (!isValid(value, previousFields?.[key])) return false;
+      if (!isPrimitive) continue;
       if (validPrimitives.size >= MAX_CACHED_VALUE_COUNT)
         validPrimitives.clear();
       validPrimitives.add(value);
@@ -50,15 +53,15 @@ function createObjectValidator(shape: z.core.$ZodShape): ChangeValidator {
 function createArrayValidator(elementSchema: z.core.$ZodType): ChangeValidator {
   const isValid = createChangeValidator(elementSchema);
   return (next, previous) => {
-    const previousElements: unknown[] = Array.isArray(previous) ? previous : [];
-    return (
-      Array.isArray(next) &&
-      next.every(
-        (element, index) =>
-          (element !== undefined && element === previousElements[index]) ||
-          isValid(element, previousElements[index]),
-      )
-    );
+    if (!Array.isArray(next)) return false;
+    const previousElements = Array.isArray(previous) ? previous : NO_ELEMENTS;
+    for (let index = 0; index < next.length; index++) {
+      const element: unknown = next[index];
+      const previousElement: unknown = previousElements[index];
+      if (element !== undefined && element === previousElement) continue;
+      if (!isValid(element, previousElement)) return false;
+    }
+    return true;
   };
 }
 
