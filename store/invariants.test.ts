@@ -1,4 +1,5 @@
 import { addDecimals } from '../domain/common/decimal';
+import { isListEmpty } from '../domain/shopping/shoppingLine';
 import { getOtherArea, sumBatches } from '../domain/stock/batch';
 import { getQuantityIn } from '../domain/stock/stock';
 import { getTotalQuantity } from '../domain/reserve/reserve';
@@ -112,14 +113,16 @@ test('undoing a confirm and its swaps restores the records', () =>
     });
   }));
 
-test('undoing a close restores the records', () =>
+test('undoing a close restores the records, except an empty list', () =>
   assertForAnySession(async session => {
     const before = await readStoredRecords(session.storage);
     await session.closeWeek();
     expect(session.records.weekCloses.count).toBe(before.weekCloses.count + 1);
     await session.actions.undoClose();
+    const { openList } = before;
     expect(await readStoredRecords(session.storage)).toEqual({
       ...ignoreUpdateTimes(before),
+      openList: openList && isListEmpty(openList) ? null : openList,
       closeUndo: null,
     });
   }));
