@@ -99,9 +99,14 @@ describe('an expired entry', () => {
     return app;
   }
 
-  test('is replaced in the editor, and cannot be used', async () => {
+  test('cannot be used', async () => {
     await openExpiredEntry();
+    expect(screen.getByText('Replace')).toBeOnTheScreen();
     expect(screen.queryByText('Used one')).toBeNull();
+  });
+
+  test('is replaced in the editor', async () => {
+    await openExpiredEntry();
     await press('Replace');
     expect(screen.getByLabelText('Name')).toHaveDisplayValue('Meals');
   });
@@ -116,7 +121,7 @@ describe('an expired entry', () => {
 });
 
 describe('drinking water', () => {
-  test('is entered in gallons in the US, and stays out of the food total', async () => {
+  test('is entered in gallons in the US', async () => {
     const app = await openEmergency({ emergencyItems: [{}] });
     await press(/^Drinking water/);
     await fillField('Water stored', '42');
@@ -125,8 +130,16 @@ describe('drinking water', () => {
     expect(
       screen.getByText('42 gal stored · covers 14 days'),
     ).toBeOnTheScreen();
-    expect(screen.getAllByText('40 days')).toHaveLength(2);
     expect((await app.readRecords()).household.storedWaterLitres).toBe(159.18);
+  });
+
+  test('stays out of the food total', async () => {
+    await openEmergency({ emergencyItems: [{}] });
+    await press(/^Drinking water/);
+    await fillField('Water stored', '42');
+    await press('Save');
+    expect(screen.getByText(/^42 gal stored/)).toBeOnTheScreen();
+    expect(screen.getAllByText('40 days')).toHaveLength(2);
   });
 
   test('is entered in litres elsewhere', async () => {

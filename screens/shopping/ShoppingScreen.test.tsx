@@ -292,9 +292,13 @@ describe('prices', () => {
     ]);
   });
 
-  test('an unpriced item is flagged, and the total is incomplete', async () => {
+  test('an unpriced item is flagged', async () => {
     await openList(UNPRICED);
     expectText('1 item skipped: no price');
+  });
+
+  test('an unpriced line makes the total a minimum', async () => {
+    await openList(UNPRICED);
     expectText('Total at least $2.00');
     expectText('0 of 2 checked · 1 price missing');
   });
