@@ -39,7 +39,7 @@ test('stops a step at min and disables the button', () => {
 });
 
 test('reports a typed value before the input blurs', () => {
-  const { input, onChange } = renderStepper({ decimal: true });
+  const { input, onChange } = renderStepper({ formatDecimal: String });
   fireEvent.changeText(input, '1,5');
   expect(onChange).toHaveBeenLastCalledWith(1.5);
   expect(input).toHaveDisplayValue('1,5');

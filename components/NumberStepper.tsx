@@ -24,8 +24,8 @@ type NumberStepperProps = {
   min?: number;
   max: number;
   step?: number;
-  /** Accepts up to two typed decimals. */
-  decimal?: boolean;
+  /** Writes a value with the phone's decimal separator. With it, the input accepts up to two decimals. */
+  formatDecimal?: (value: number) => string;
   prefix?: string;
   disabled?: boolean;
 };
@@ -57,14 +57,15 @@ export const NumberStepper = memo(function NumberStepper({
   min = 0,
   max,
   step = 1,
-  decimal = false,
+  formatDecimal,
   prefix,
   disabled = false,
 }: NumberStepperProps) {
   const colors = useThemeColors();
   const fontScale = useFontScale();
   const [draftText, setDraftText] = useState<string | null>(null);
-  const text = draftText ?? String(value);
+  const formatValue = formatDecimal ?? String;
+  const text = draftText ?? formatValue(value);
   const scaledLength = text.length * fontScale;
   const inputWidth = Math.max(MIN_INPUT_WIDTH, scaledLength * MAX_DIGIT_WIDTH);
   // Equals the unused width after left-aligned digits, which centres them together with the prefix.
@@ -78,11 +79,11 @@ export const NumberStepper = memo(function NumberStepper({
   }
 
   function applyText(nextText: string) {
-    if (!decimal && !INTEGER_PATTERN.test(nextText)) return;
+    if (!formatDecimal && !INTEGER_PATTERN.test(nextText)) return;
     const typedValue = parseDecimal(nextText);
     if (typedValue !== null) {
       // Text below `min` stays, because it may be the first digits of a valid value.
-      setDraftText(typedValue > max ? String(max) : nextText);
+      setDraftText(typedValue > max ? formatValue(max) : nextText);
       onChange(clampValue(typedValue));
     } else if (INCOMPLETE_DECIMAL_PATTERN.test(nextText)) {
       setDraftText(nextText);
@@ -105,7 +106,7 @@ export const NumberStepper = memo(function NumberStepper({
         onChangeText={applyText}
         onBlur={() => setDraftText(null)}
         readOnly={disabled}
-        keyboardType={decimal ? 'decimal-pad' : 'number-pad'}
+        keyboardType={formatDecimal ? 'decimal-pad' : 'number-pad'}
         selectTextOnFocus
         weight="bold"
         style={[

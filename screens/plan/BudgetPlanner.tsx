@@ -12,6 +12,7 @@ import { getBudgetStep } from '../../domain/reserve/plan';
 import { useActions } from '../../hooks/useActions';
 import { useAppSelector } from '../../hooks/useAppSelector';
 import { useBusyAction } from '../../hooks/useBusyAction';
+import { useMoneyInputFormat } from '../../hooks/useMoneyInputFormat';
 import { selectHousehold } from '../../store/selectors/records';
 import { BudgetCard } from './BudgetCard';
 import { GoalDateFields } from './GoalDateFields';
@@ -31,6 +32,7 @@ const getModes = () =>
 /** The plan while priced items are below their goal. `current` is the forecast for the household's budget. */
 export function BudgetPlanner({ current }: { current: Forecast }) {
   const { updateHousehold } = useActions();
+  const formatMoneyInput = useMoneyInputFormat();
   const { showSuccess } = useToast();
   const { currency, weeklyExtraBudget } = useAppSelector(selectHousehold);
   const [mode, setMode] = useState<'budget' | 'date'>('budget');
@@ -74,7 +76,7 @@ export function BudgetPlanner({ current }: { current: Forecast }) {
         <BudgetCard remainingCost={current.remainingCost}>
           <NumberStepper
             label={t`Extra each week`}
-            decimal
+            formatDecimal={formatMoneyInput}
             prefix={getCurrencySymbol(currency)}
             value={enteredBudget}
             onChange={setEnteredBudget}

@@ -54,6 +54,16 @@ test('trying a budget moves the date and saves nothing', async () => {
   expect((await readRecords()).household.weeklyExtraBudget).toBe(2);
 });
 
+test('the budget field uses the phone’s decimal separator', async () => {
+  await renderApp({
+    items: [{}],
+    household: { weeklyExtraBudget: 12.5 },
+    configure: ({ locale }) => (locale.decimalSeparator = ','),
+  });
+  await press(/^Your plan/);
+  expect(screen.getByLabelText('Extra each week')).toHaveDisplayValue('12,50');
+});
+
 test('a second date that needs the same budget can be adopted', async () => {
   await openPlan();
   await pickDate('2027-04-05');

@@ -23,7 +23,7 @@ export const GERMAN_WORDS: SpreadsheetWords = {
     totalCost: 'Gesamtpreis, Gesamtkosten, Gesamtwert, Wert',
     category: 'Kategorie, Warengruppe, Gruppe, Typ',
     kind: 'Art',
-    packSize: 'Packungsgröße, Pro Packung',
+    packSize: 'Packungsgröße, Inhalt je Packung, Pro Packung',
     packPrice: `Packungspreis, Preis pro Packung, Preis, Einzelpreis,
       Stückpreis`,
     weeklyUse: 'Wochenverbrauch, Verbrauch pro Woche, Pro Woche',

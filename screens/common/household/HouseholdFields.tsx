@@ -11,7 +11,7 @@ import { RowGroup } from '../../../components/RowGroup';
 import { estimateMonthlyBudget } from '../../../domain/household/budget';
 import { formatBudget, getCurrencySymbol } from '../../../i18n/numbers';
 import { MAX_MEMBER_COUNT } from '../../../domain/limits';
-import { useIsLargeText } from '../../../theme/layout';
+import { useIsCompactLayout, useIsLargeText } from '../../../theme/layout';
 import { readNumberText } from '../formSchemas';
 import { TargetMonthsField } from './TargetMonthsField';
 import { getBudgetRules, type HouseholdFormControl } from './useHouseholdForm';
@@ -63,6 +63,7 @@ export function HouseholdFields({
   control,
   weekStartHint,
 }: HouseholdFieldsProps) {
+  const isCompact = useIsCompactLayout();
   return (
     <>
       <RowGroup>
@@ -74,7 +75,7 @@ export function HouseholdFields({
             render={({ field }) => (
               <ListRow
                 title={label}
-                leading={<IconTile icon={icon} tone={tone} />}
+                leading={!isCompact && <IconTile icon={icon} tone={tone} />}
                 control={
                   <NumberStepper
                     label={label}

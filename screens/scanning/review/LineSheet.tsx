@@ -22,6 +22,7 @@ import type { Packs } from '../../../domain/receipt/receipt';
 import { isEstimated } from '../../../domain/receipt/review/measurePacks';
 import type { ReviewLine } from '../../../domain/receipt/review/reviewLines';
 import { useAppSelector } from '../../../hooks/useAppSelector';
+import { useDecimalInputFormat } from '../../../hooks/useDecimalInputFormat';
 import { selectActiveItems } from '../../../store/selectors/records';
 import { getPrintedName } from './describeLine';
 import { PriceChangeRow } from './PriceChangeRow';
@@ -40,6 +41,7 @@ const selectItemOptions = createSelector(
 type LineProps = { line: ReviewLine; review: ReceiptReview };
 
 function PackRows({ line, item, review }: LineProps & { item: Item }) {
+  const formatDecimalInput = useDecimalInputFormat();
   const { packs } = line;
   if (!packs) return null;
   const updatePacks = (changes: Partial<Packs>) =>
@@ -69,7 +71,7 @@ function PackRows({ line, item, review }: LineProps & { item: Item }) {
         control={
           <NumberStepper
             label={t`Pack size`}
-            decimal
+            formatDecimal={formatDecimalInput}
             min={MIN_QUANTITY}
             max={MAX_QUANTITY}
             value={packs.size}

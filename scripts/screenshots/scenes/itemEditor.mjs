@@ -47,7 +47,7 @@ export const FLOWS = [
       await openTab('Food');
       await press('Add food');
       await press(/^Manual/);
-      await fillField('Name', 'wheat');
+      await fillField('Name', 'long-term whe');
       await press('Fill in Long-term wheat');
       await fillField('Goal', '150');
       await capture('long-term');
