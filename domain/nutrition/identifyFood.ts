@@ -5,7 +5,8 @@ import { type Food, parseFoodTable } from './table/foodTable';
 
 export type IdentifiedFood = FoodName & { food: Food };
 
-const POWDER_PATTERN = /\b(powder(ed|s)?|pwdr?|flakes|granules|crystals)\b/g;
+const POWDER_PATTERN =
+  /\b(powder(ed|s)?|pwdr?|pdr|flakes|granules|crystals)\b/g;
 const DRY_MIX_PATTERN = /\b(mix(es)?|base|instant)\b/;
 
 const getFoodTable = memoizeByValue(parseFoodTable);
@@ -18,30 +19,37 @@ function recognizeFood(text: string): Food | undefined {
   return getFoodTable().get(text) ?? getRecognizer()(text);
 }
 
-/** Of alternatives, as in "sugar or honey" or "sugar/honey", returns the one with the least energy. */
-function recognizeAlternatives(text: string): Food | undefined {
-  const foods = text
-    .split(/ or |(?<=[a-z]{3}) ?\/ ?(?=[a-z]{3})/)
-    .map(part => recognizeFood(part.trim()));
-  if (!foods.every(food => food !== undefined)) return recognizeFood(text);
+/** Returns the food with the least energy, when every part of `text` between matches of `separator` names one. */
+function recognizeList(text: string, separator: RegExp): Food | undefined {
+  const foods = text.split(separator).map(part => recognizeFood(part.trim()));
+  if (!foods.every(food => food !== undefined)) return undefined;
   const getKcal = ({ defaultForm, otherForms }: Food) =>
     (otherForms.get('canned') ?? defaultForm).per100Grams.kcal;
   return foods.sort((left, right) => getKcal(left) - getKcal(right))[0];
 }
 
-/** Reads "Flour, bread" as "bread flour", and ignores a note that names no food of another group: "Barley (from Ann)". */
+/** "Sugar or honey" is a list, whereas "pork and beans" is one food and only otherwise a list. */
+function recognizeAlternatives(text: string): Food | undefined {
+  return (
+    recognizeList(text, / or |(?<=[a-z]{3}) ?\/ ?(?=[a-z]{3})/) ??
+    recognizeFood(text) ??
+    recognizeList(text, / and | & /)
+  );
+}
+
+/** Reads "Flour, bread" as "bread flour", and ignores notes unless they name only foods of other groups: "Barley (from Ann)". */
 function findFood(text: string): Food | undefined {
   const [head = '', ...notes] = text
-    .split(/[,()]| - /)
+    .split(/[,;:()]| [-–—] /)
     .map(part => part.trim())
     .filter(Boolean);
   const food = recognizeAlternatives([...notes, head].join(' '));
   if (food || notes.length === 0) return food;
-  const headFood = recognizeFood(head);
-  const isContradicted = notes.some(note => {
-    const noteFood = recognizeFood(note);
-    return noteFood && noteFood.group !== headFood?.group;
-  });
+  const headFood = recognizeAlternatives(head);
+  const noteFoods = notes.flatMap(note => recognizeFood(note) ?? []);
+  const isContradicted =
+    noteFoods.length > 0 &&
+    noteFoods.every(({ group }) => group !== headFood?.group);
   return isContradicted ? undefined : headFood;
 }
 

@@ -20,10 +20,23 @@ export type FoodName = Packaging & {
 };
 
 export const NUMBER_TEN_CAN = '#10 can';
+/** A single-portion cup of fruit or pudding. */
+export const SNACK_CUP = 'snack';
 
+/** Volumes from the American Can Company's "A Guide to Common Can Sizes". */
+const FLUID_OUNCES_BY_CAN_NUMBER = new Map([
+  ['300', 13.5],
+  ['303', 15],
+  ['2', 18],
+  ['2.5', 26],
+  ['2 1/2', 26],
+]);
+const CAN_NUMBER_PATTERN =
+  /(?:#|\bno\.? ?)(30[03]|2(?:\.5| 1\/2)?) ?(?:cans?|tins?)\b/;
+const SNACK_CUP_PATTERN = /\b(sauce|applesauce|fruit|pudding) cups?\b/;
 const NUMBER_TEN_PATTERN = /(#|\bno\.? ?|\bnumber )\s?10\b( ?(cans?|tins?)\b)?/;
 const CONTAINER_PATTERN =
-  /\b(cans?|tins?|jars?|box(es)?|bags?|sacks?|bottles?|jugs?|cartons?|buckets?|(super ?)?pails?|cases?|tubs?|pouch(es)?|canisters?|containers?|packs?|packets?|packages?|pkgs?)\b/g;
+  /\b(cans?|tins?|jars?|box(es)?|bags?|sacks?|bottles?|jugs?|cartons?|buckets?|(super ?)?pails?|cases?|tubs?|pouch(es)?|canisters?|containers?|packs?|packets?|packages?|pkgs?|envelopes?|sachets?)\b/g;
 const SIZE_PATTERN =
   /(\d+ ?[x×] ?)?(\d+ \d\/\d|\d*[.,/]?\d+)[ -]?(fl\.? ?oz|[a-z]+)/g;
 
@@ -59,6 +72,8 @@ const CONTAINER_SYNONYMS = new Map([
   ['super pail', 'bucket'],
   ['sack', 'bag'],
   ['jug', 'bottle'],
+  ['envelope', 'pack'],
+  ['sachet', 'pack'],
 ]);
 
 function findSize(text: string): PackClause | null {
@@ -78,10 +93,15 @@ function findSize(text: string): PackClause | null {
 
 /** `text` must be in the form that `normalizeText` returns. */
 export function parsePackaging(text: string): Packaging {
+  const [, canNumber = ''] = CAN_NUMBER_PATTERN.exec(text) ?? [];
+  const fluidOunces = FLUID_OUNCES_BY_CAN_NUMBER.get(canNumber);
+  if (fluidOunces) return parsePackaging(`${fluidOunces} fl oz can`);
   const size = findSize(text.replace(NUMBER_TEN_PATTERN, ' '));
   if (NUMBER_TEN_PATTERN.test(text)) return { container: NUMBER_TEN_CAN, size };
   const [word] = text.match(CONTAINER_PATTERN) ?? [];
-  if (!word) return { container: null, size };
+  if (!word) {
+    return { container: SNACK_CUP_PATTERN.test(text) ? SNACK_CUP : null, size };
+  }
   const unit = toUnitIdentifier(word);
   return { container: CONTAINER_SYNONYMS.get(unit) ?? unit, size };
 }

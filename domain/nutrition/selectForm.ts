@@ -32,12 +32,26 @@ function findNamedForm(food: Food, formName: FormName): FoodForm | undefined {
   }
 }
 
+/** Pudding in a box and gravy in a packet are dry mixes: only the dried form has a weight for those units. */
+function findFormSoldIn(
+  { defaultForm, otherForms }: Food,
+  units: readonly (string | null)[],
+): FoodForm {
+  const hasWeight = (form?: FoodForm) =>
+    units.some(unit => form?.gramsByUnit.has(unit ?? ''));
+  const driedForm = otherForms.get('dried');
+  return driedForm && hasWeight(driedForm) && !hasWeight(defaultForm)
+    ? driedForm
+    : defaultForm;
+}
+
 /** These cans hold dry food, except for the fruit and vegetables that are commonly canned. */
 function findNumberTenForm(food: Food): FoodForm | undefined {
   switch (food.group) {
     case 'dry':
-    case 'packaged':
       return food.defaultForm;
+    case 'packaged':
+      return findFormSoldIn(food, ['cup']);
     case 'dairy':
     case 'meat':
       return findNamedForm(food, 'freezeDried');
@@ -49,6 +63,10 @@ function findNumberTenForm(food: Food): FoodForm | undefined {
 
 function findImpliedForm(food: Food, units: readonly (string | null)[]) {
   if (units.includes(NUMBER_TEN_CAN)) return findNumberTenForm(food);
+  const containers = units.filter(unit => unit !== 'cup');
+  if (food.group === 'packaged' && !food.otherForms.has('canned')) {
+    return findFormSoldIn(food, containers);
+  }
   const canningUnits = food.group === 'dairy' ? ['can'] : CANNING_UNITS;
   const isCanned = canningUnits.some(unit => units.includes(unit));
   return (isCanned && findForm(food, 'canned')) || food.defaultForm;

@@ -1,5 +1,5 @@
 import { getConversionFactor } from '../units/units';
-import { NUMBER_TEN_CAN, type Packaging } from './parseFoodName';
+import { NUMBER_TEN_CAN, SNACK_CUP, type Packaging } from './parseFoodName';
 import {
   type FoodForm,
   isDryForm,
@@ -15,11 +15,18 @@ const CUPS_BY_UNIT = new Map([
 ]);
 /** Five US gallons. */
 const CUPS_PER_BUCKET = 80;
+/** The containers whose weight applies when the table has none for a unit. */
+const SIMILAR_UNITS = new Map([
+  ['jar', ['can', 'bottle']],
+  ['bottle', ['jar']],
+  ['canister', ['can']],
+  ['box', ['carton']],
+]);
 const MULTIPACK_UNITS = ['case', 'pack', 'box'];
 /** Units that say nothing about the container, so the food's usual one applies. */
 const GENERIC_UNITS = ['piece', 'pack', 'container'];
 /** Units that are one part of what a stated size describes. */
-const PORTION_UNITS = ['piece', 'bar', 'slice', 'stick', 'loaf'];
+const PORTION_UNITS = [SNACK_CUP, 'piece', 'bar', 'slice', 'stick', 'loaf'];
 
 /** Returns the edible grams in one `unit` of mass or volume. */
 function getMeasureWeight(form: FoodForm, unit: string): number | undefined {
@@ -38,7 +45,10 @@ function getUsualWeight(form: FoodForm, unit: string): number | undefined {
   const { gramsByUnit } = form;
   const weight = gramsByUnit.get(unit) ?? getMeasureWeight(form, unit);
   if (weight !== undefined) return weight;
-  if (unit === 'jar' || unit === 'canister') return gramsByUnit.get('can');
+  const similarUnit = SIMILAR_UNITS.get(unit)?.find(name =>
+    gramsByUnit.has(name),
+  );
+  if (similarUnit) return gramsByUnit.get(similarUnit);
   if (!GENERIC_UNITS.includes(unit)) return undefined;
   const [firstWeight] = [...gramsByUnit].filter(
     ([name]) => name !== 'cup' && !PORTION_UNITS.includes(name),

@@ -1,7 +1,8 @@
 /**
  * Figures are from the USDA National Nutrient Database, releases SR28 and
  * Legacy (public domain). A food that it lacks has those of a similar food.
- * Container weights are estimates of the smallest common size.
+ * docs/calories.md credits the charts of #10 cans and buckets. Other
+ * container weights are estimates of the smallest common size.
  *
  * A row is `names | number kcal protein fat [refuse] | unit=grams ...`: names
  * separated by slashes, the USDA number, the figures per 100 g, the percentage
@@ -73,7 +74,7 @@ function parseForm(figures = '', weights = '', isLiquid = false): FoodForm {
   const [kcal = 0, proteinGrams = 0, fatGrams = 0, refusePercent = 0] =
     numbers.map(Number);
   const gramsByUnit = new Map<string, number>();
-  for (const [, unit = '', grams] of weights.matchAll(/(\w+)=(\d+)/g)) {
+  for (const [, unit = '', grams] of weights.matchAll(/(#10 can|\w+)=(\d+)/g)) {
     gramsByUnit.set(unit, Number(grams));
   }
   if (isLiquid && !gramsByUnit.has('cup')) {
