@@ -35,6 +35,8 @@ export type ReceiptMatch = ReceiptRow & {
   rawLine: string;
   /** The best guess, which may be too uncertain to pre-select. */
   itemId: string | null;
+  /** The long-term staple on the list that the row also names, when `itemId` is a listed everyday item. */
+  listedStapleId?: string;
   /** From 0 to 1. It is 0 when `itemId` is null. */
   confidence: number;
   /** Equal for the same product on any receipt of one store. Null when the row is not a product. */
@@ -146,7 +148,7 @@ function createItemGuesser(
     row: ReceiptRow,
     everyday: ItemGuess | null,
     staple: ItemGuess | null,
-  ) {
+  ): (ItemGuess & Pick<ReceiptMatch, 'listedStapleId'>) | null {
     if (!everyday || !staple) return everyday ?? staple;
     if (
       Math.min(everyday.confidence, staple.confidence) < PRESELECT_CONFIDENCE
@@ -156,10 +158,11 @@ function createItemGuesser(
     const isUsualPack = ({ itemId }: ItemGuess) =>
       items.some(item => item.id === itemId && hasUsualPack(row, item));
     if (!listedItemIds.has(staple.itemId)) return everyday;
-    if (isUsualPack(staple) !== isUsualPack(everyday)) {
-      return isUsualPack(staple) ? staple : everyday;
+    if (isUsualPack(staple) && !isUsualPack(everyday)) return staple;
+    if (listedItemIds.has(everyday.itemId)) {
+      return { ...everyday, listedStapleId: staple.itemId };
     }
-    return listedItemIds.has(everyday.itemId) ? everyday : staple;
+    return isUsualPack(everyday) && !isUsualPack(staple) ? everyday : staple;
   }
 
   return (row: ReceiptRow, isHeaderOrFooter: boolean) => {
@@ -181,7 +184,7 @@ function createItemGuesser(
     );
     return confidence < MIN_GUESS_CONFIDENCE
       ? NO_MATCH
-      : { itemId: guess.itemId, confidence };
+      : { ...guess, confidence };
   };
 }
 

@@ -1,4 +1,5 @@
 import { checkSum, type SumCheck } from './parsing/checkSum';
+import { findDiscounts } from './parsing/findDiscounts';
 import { hasDoubtfulAmount } from './parsing/hasDoubtfulAmount';
 import type { AmountFormat } from './parsing/markAmounts';
 import type { Weight } from './parsing/matchQuantity';
@@ -11,6 +12,8 @@ export type ReceiptRow = Pick<ParsedRow, 'description'> & {
   isProduct: boolean;
   /** The total for the row, before separate discount rows. */
   price: number | null;
+  /** What the discount rows below it take off `price`. */
+  discount?: number;
   /** Null for goods sold by weight and for rows that are not products. */
   packCount: number | null;
   /** The weight of goods sold by weight. */
@@ -120,9 +123,11 @@ export function readReceipt(
   const totals = rows.flatMap(({ kind, amount }) =>
     amount && (kind === 'subtotal' || kind === 'total') ? amount : [],
   );
+  const discounts = findDiscounts(rows);
   return {
     rows: rows.map((row, index) => ({
       ...toReceiptRow(row, row.kind === 'product' && index < endIndex),
+      ...(discounts.has(index) && { discount: discounts.get(index) }),
       ...(firstPriceIndex >= 0 &&
         hasDoubtfulAmount(rows, index) && { isAmountDoubtful: true }),
       ...(isUndelivered(row, index) && { isPossiblyUndelivered: true }),

@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { subtractToZero } from '../common/decimal';
 import {
   amountSchema,
   countSchema,
@@ -24,7 +25,10 @@ const receiptLineSchema = z.object({
   text: z.string(),
   /** The normalised name. */
   description: z.string(),
+  /** Before `discount`, so that two scans of the row agree. */
   price: amountSchema.nullable(),
+  /** What the discount rows below it take off `price`. */
+  discount: amountSchema.optional(),
   /** The printed count. Null for goods sold by weight. */
   packCount: countSchema.nullable(),
   weight: z.object({ amount: z.number(), unit: z.string() }).optional(),
@@ -32,6 +36,10 @@ const receiptLineSchema = z.object({
   itemId: idSchema.nullable(),
   /** Null for a line that the user did not accept. */
   packs: packsSchema.nullable(),
+  /** The packs beyond `keptCount` belong to a long-term staple. `itemId` is null once its line is unchecked. */
+  surplus: z
+    .object({ itemId: idSchema.nullable(), keptCount: countSchema })
+    .optional(),
   /** The user set `packs`, so a later scan leaves them. */
   hasEditedPacks: z.boolean(),
   /** The list on which `packs` were checked. */
@@ -67,6 +75,7 @@ export type PrintedLine = Pick<
   | 'text'
   | 'description'
   | 'price'
+  | 'discount'
   | 'packCount'
   | 'weight'
   | 'isCountPossibleSize'
@@ -75,4 +84,8 @@ export type ReceiptHeader = Pick<Receipt, 'stamps' | 'totals' | 'sumCheck'>;
 
 export function addsUp(sumCheck: Receipt['sumCheck']): boolean {
   return sumCheck?.unaccountedAmount === 0;
+}
+
+export function getPricePaid({ price, discount = 0 }: PrintedLine) {
+  return price && subtractToZero(price, discount);
 }

@@ -216,6 +216,15 @@ describe('a one-off line', () => {
     });
   });
 
+  test('has its own section in the review, also after applying', async () => {
+    const { actions, applyReceipt, reviewReceipt } =
+      await createReceiptSession();
+    await actions.addOneOffLine('Gift wrap');
+    expect(reviewReceipt(RECEIPT).lines[1].section).toBe('oneOff');
+    await applyReceipt(RECEIPT);
+    expect(reviewReceipt(RECEIPT).lines[1].section).toBe('oneOff');
+  });
+
   test.each(['Gift card', 'Rice', '🎁'])('%s stays unchecked', async name => {
     expect(await applyWithOneOff(name)).toMatchObject({ checked: false });
   });

@@ -6,11 +6,17 @@ import { getOpenList } from '../shopping/listOperations';
 import { correctPrices } from '../shopping/priceOperations';
 import { getLineKey } from '../shopping/shoppingLine';
 import { sortLines } from '../shopping/shoppingList';
+import { applyDiscounts } from './counting/applyDiscounts';
 import { checkOneOffLines } from './counting/checkOneOffLines';
 import { checkQuantity } from './counting/checkQuantity';
-import { getCurrentReceipts, isOnOpenList } from './counting/countedLines';
+import {
+  convertPacks,
+  getCurrentReceipts,
+  isOnOpenList,
+} from './counting/countedLines';
 import { isRetained } from './counting/findEarlierScans';
 import { getCheckedQuantityAfter, planChecks } from './counting/planChecks';
+import { splitSurplus } from './counting/splitSurplus';
 import type { ReceiptCorrections } from './matchReceiptLines';
 import { type ReceiptLine, receiptSchema } from './receipt';
 import {
@@ -49,7 +55,7 @@ function checkPurchases(
   const list = getOpenList(records);
   const listLinesByItemId = groupBy(list.lines, line => line.itemId);
   const boughtLinesByItemId = groupBy(
-    getAcceptedLines(review.lines),
+    getAcceptedLines(review.lines).flatMap(splitSurplus),
     line => line.itemId,
   );
   const linesByKey = new Map(list.lines.map(line => [getLineKey(line), line]));
@@ -61,7 +67,9 @@ function checkPurchases(
     const itemLines = listLinesByItemId.get(item.id) ?? [];
     if (itemLines.length === 0) addedItemIds.add(item.id);
     const sizes = (boughtLinesByItemId.get(item.id) ?? []).flatMap(line =>
-      line.packs ? { ...line.packs, price: getPackPrice(line) } : [],
+      line.packs
+        ? { ...convertPacks(line.packs, item), price: getPackPrice(line) }
+        : [],
     );
     const isWithdrawn = quantity === 0 && addedItemIds.delete(item.id);
     for (const line of checkQuantity(itemLines, item, quantity, sizes)) {
@@ -78,7 +86,7 @@ function toReceiptLine(line: ReviewLine, records: Records): ReceiptLine {
   if (line.isConfirmed) return line;
   return line.isAccepted
     ? { ...line, listId: getOpenList(records).id }
-    : { ...line, packs: null, listId: null };
+    : { ...line, packs: null, surplus: undefined, listId: null };
 }
 
 /** Keys are in order of last use, so the limit evicts the least recently used. */
@@ -130,7 +138,10 @@ export function applyReceipt(
     ...(receipt.lines.some(line => line.listId !== null) ? [receipt] : []),
   ];
   return rememberCorrections(
-    { ...checkOneOffLines(checked.records, review), receipts },
+    applyDiscounts({
+      ...checkOneOffLines(checked.records, review.lines),
+      receipts,
+    }),
     collectCorrections(review.lines),
   );
 }

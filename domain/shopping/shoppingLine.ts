@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { multiplyDecimal } from '../common/decimal';
+import { multiplyDecimal, subtractToZero } from '../common/decimal';
 import {
   countSchema,
   dateSchema,
@@ -36,6 +36,8 @@ const shoppingLineSchema = z.object({
   unit: z.string(),
   packSize: decimalSchema,
   packPrice: decimalSchema,
+  /** What receipts took off the cost of `boughtPacks`. */
+  discount: decimalSchema.optional(),
   /** `manual` when the user added the line or chose its pack. `reserve` when its packs are taken from the reserve, at no cost. */
   source: z.enum(['manual', 'reserve']).optional(),
   /** The line's one pack stands for packs of several sizes, with their total size and price. */
@@ -144,7 +146,7 @@ export function hasSamePack(left: ShoppingLine, right: ShoppingLine): boolean {
   return left.packSize === right.packSize && left.unit === right.unit;
 }
 
-/** Returns `line` with `changes`, and the `cost` that follows from them. A new pack size or count ends `hasMixedSizes`. */
+/** Returns `line` with `changes`, and the `cost` that follows from them. A new pack size or count ends `hasMixedSizes` and `discount`. */
 export function reviseLine(
   line: ShoppingLine,
   changes: Partial<ShoppingLine>,
@@ -154,7 +156,12 @@ export function reviseLine(
     revised.packSize !== line.packSize ||
     revised.boughtPacks !== line.boughtPacks;
   if (isRepacked && !changes.hasMixedSizes) delete revised.hasMixedSizes;
-  const cost = getLineCost({ ...revised, boughtPacks: revised.packs });
+  if (isRepacked || !revised.checked) delete revised.discount;
+  const cost = getLineCost({
+    ...revised,
+    boughtPacks: revised.packs,
+    discount: 0,
+  });
   return { ...revised, cost };
 }
 
@@ -167,7 +174,8 @@ export function refreshLine(line: ShoppingLine, item: Item): ShoppingLine {
 
 export function getLineCost(line: ShoppingLine): number {
   if (isFromReserve(line)) return 0;
-  return multiplyDecimal(line.packPrice, line.boughtPacks);
+  const shelfCost = multiplyDecimal(line.packPrice, line.boughtPacks);
+  return subtractToZero(shelfCost, line.discount ?? 0);
 }
 
 /** Returns the quantity of `boughtPacks` in the item's current unit. */

@@ -10,6 +10,7 @@ import { indexItemsById, type Records } from '../../records';
 import { getPurchasedLines } from '../../shopping/listTotals';
 import { getLineQuantity } from '../../shopping/shoppingLine';
 import type { Packs, Receipt, ReceiptLine } from '../receipt';
+import { splitSurplus } from './splitSurplus';
 
 /** Quantities by item id, each in its item's unit. */
 export type Quantities = ReadonlyMap<string, number>;
@@ -46,9 +47,9 @@ export function sumCheckedQuantities(records: Records): Quantities {
 
 export function sumReceiptQuantities(
   records: Records,
-  lines: readonly Pick<ReceiptLine, 'itemId' | 'packs'>[],
+  lines: readonly ReceiptLine[],
 ): Quantities {
-  return sumByItem(records, lines, ({ packs }, item) =>
+  return sumByItem(records, lines.flatMap(splitSurplus), ({ packs }, item) =>
     packs ? multiplyDecimal(convertPacks(packs, item).size, packs.count) : 0,
   );
 }
@@ -85,7 +86,12 @@ export function getCurrentReceipts(records: Records): readonly Receipt[] {
     const isChecked =
       line.listId === records.openList?.id &&
       checkedQuantities.has(line.itemId ?? '');
-    return isOnOpenList(line) && !isChecked ? { ...line, listId: null } : line;
+    if (!isOnOpenList(line)) return line;
+    if (!isChecked) return { ...line, listId: null };
+    const { surplus } = line;
+    return surplus?.itemId && !checkedQuantities.has(surplus.itemId)
+      ? { ...line, surplus: { ...surplus, itemId: null } }
+      : line;
   });
 }
 

@@ -2,8 +2,10 @@ import {
   addDecimals,
   subtractDecimals,
   subtractToZero,
+  sumDecimals,
 } from '../../common/decimal';
 import type { Records } from '../../records';
+import type { ReceiptLine } from '../receipt';
 import type { Review } from '../review/createReview';
 import { getAcceptedLines } from '../review/reviewLines';
 import {
@@ -70,4 +72,15 @@ export function getCheckedQuantityAfter(
     ? subtractDecimals(change.checkedQuantity, change.manualQuantity)
     : change.checkedQuantity;
   return Math.max(0, addDecimals(keptQuantity, change.difference));
+}
+
+/** True when the review's discounts differ from those that its earlier scans applied. */
+export function hasNewDiscounts({ lines, earlierScans }: Review): boolean {
+  const sumDiscounts = (countedLines: readonly ReceiptLine[]) =>
+    sumDecimals(countedLines.map(line => line.discount ?? 0));
+  const earlierLines = earlierScans.flatMap(receipt => receipt.lines);
+  return (
+    sumDiscounts(getAcceptedLines(lines)) !==
+    sumDiscounts(earlierLines.filter(isOnOpenList))
+  );
 }

@@ -2,6 +2,7 @@ import type { CalendarDate } from '../../common/dates';
 import type { Item } from '../../items/item';
 import { indexItemsById, type Records } from '../../records';
 import { RuleError } from '../../RuleError';
+import { markOneOffRows } from '../counting/checkOneOffLines';
 import { convertPacks, getCurrentReceipts } from '../counting/countedLines';
 import {
   areComplementary,
@@ -9,6 +10,7 @@ import {
 } from '../counting/findEarlierScans';
 import { LENIENT_RULES, pairLines } from '../counting/pairLines';
 import { addsUp, type Receipt, type ReceiptLine } from '../receipt';
+import { assignSurplusPacks } from './assignSurplusPacks';
 import { measurePacks } from './measurePacks';
 import type { ReviewLine } from './reviewLines';
 import type { ScannedReceipt } from './scanReceipt';
@@ -53,6 +55,12 @@ function restoreLine(line: ReceiptLine, itemsById: ItemsById): ReviewLine {
     packs: item
       ? convertPacks(line.packs ?? measurePacks(line, item), item)
       : null,
+    // The staple of a lapsed line may be archived by now.
+    surplus:
+      itemsById.get(line.surplus?.itemId ?? '')?.archived &&
+      line.listId === null
+        ? undefined
+        : line.surplus,
     confidence: 1,
     isAccepted,
     source: 'earlierReview',
@@ -68,14 +76,15 @@ function mergeLines(
 ): ReviewLine {
   const item = itemsById.get(earlier.itemId ?? '');
   if (!item) return scanned;
-  if (!isBetterScan || earlier.isConfirmed || earlier.hasEditedPacks) {
-    return earlier;
-  }
+  if (!isBetterScan || earlier.isConfirmed) return earlier;
+  const { discount } = scanned;
+  if (earlier.hasEditedPacks) return { ...earlier, discount };
   const { text, description, price, packCount } = scanned;
   const { weight, isCountPossibleSize } = scanned;
   return {
     ...earlier,
     ...{ text, description, price, packCount, weight, isCountPossibleSize },
+    discount,
     packs: measurePacks(scanned, item),
   };
 }
@@ -90,8 +99,15 @@ function rankScan({ sumCheck }: Pick<Receipt, 'sumCheck'>): number {
   return Number(sumCheck !== null) + Number(addsUp(sumCheck));
 }
 
-function numberLines(lines: readonly ReviewLine[]): ReviewLine[] {
-  return lines.map((line, index) => ({ ...line, index }));
+/** Numbers `lines`, and relates them to the staples and one-off lines of the open list. */
+function completeLines(
+  lines: readonly ReviewLine[],
+  records: Records,
+): ReviewLine[] {
+  return assignSurplusPacks(
+    markOneOffRows(lines, getProductLines(lines), records),
+    records,
+  ).map((line, index) => ({ ...line, index }));
 }
 
 /** Returns a review of `scan` that takes no account of earlier scans. */
@@ -101,6 +117,7 @@ export function createSeparateReview(
 ): Review {
   return {
     ...scan,
+    lines: completeLines(scan.lines, records),
     earlierScans: [],
     baseVersion: getReviewBaseVersion(records),
   };
@@ -162,7 +179,7 @@ export function createReview(
       isComplement && sumCheck
         ? { ...sumCheck, unaccountedAmount: 0 }
         : sumCheck,
-    lines: numberLines([...scannedLines, ...unseenLines]),
+    lines: completeLines([...scannedLines, ...unseenLines], records),
     earlierScans,
     baseVersion: getReviewBaseVersion(records),
   };
@@ -182,7 +199,10 @@ export function reopenReview(receiptId: string, records: Records): Review {
     stamps,
     totals,
     sumCheck,
-    lines: numberLines(receipt.lines.map(line => restoreLine(line, itemsById))),
+    lines: completeLines(
+      receipt.lines.map(line => restoreLine(line, itemsById)),
+      records,
+    ),
     earlierScans: [receipt],
     baseVersion: getReviewBaseVersion(records),
   };

@@ -7,9 +7,15 @@ import type { ReceiptCorrections } from '../matchReceiptLines';
 import type { Packs, ReceiptLine } from '../receipt';
 import { isUnusualAmount, measurePacks } from './measurePacks';
 
-/** `unusual` lines name their item clearly, but their amount needs a look. `confirmed` lines are in stock and cannot change. */
+/** `unusual` lines name their item clearly, but their amount needs a look. `oneOff` lines check a one-off line of the list. `confirmed` lines are in stock and cannot change. */
 export type ReviewSection =
-  'unusual' | 'matched' | 'uncertain' | 'untracked' | 'confirmed' | 'other';
+  | 'unusual'
+  | 'matched'
+  | 'uncertain'
+  | 'oneOff'
+  | 'untracked'
+  | 'confirmed'
+  | 'other';
 
 /** A receipt line with the user's edits. `packs` is set whenever `itemId` is, in the item's current unit. */
 export type ReviewLine = ReceiptLine & {
@@ -17,6 +23,8 @@ export type ReviewLine = ReceiptLine & {
   /** Never changed, so that an edit moves no row. */
   section: ReviewSection;
   confidence: number;
+  /** Set only by the matcher. */
+  listedStapleId?: string;
   isAccepted: boolean;
   /** What decided `itemId`: the matcher, a remembered correction, an earlier review of this receipt, or the user in this one. */
   source: 'matcher' | 'correction' | 'earlierReview' | 'user';
@@ -53,6 +61,7 @@ export function assignItem(
           ...line,
           itemId: item && item.id,
           packs: item && measureLine(line, item),
+          surplus: undefined,
           isAccepted: item !== null,
           source: 'user',
         }

@@ -37,6 +37,7 @@ function toPrintedLine(match: ReceiptMatch): PrintedLine {
       description,
       price,
       packCount,
+      ...(match.discount && { discount: match.discount }),
       ...(weight && { weight }),
       ...(isCountPossibleSize && { isCountPossibleSize }),
     };
@@ -73,6 +74,7 @@ function createReviewLine(
     index,
     section,
     itemId: match.itemId,
+    listedStapleId: match.listedStapleId,
     packs,
     hasEditedPacks: false,
     listId: null,

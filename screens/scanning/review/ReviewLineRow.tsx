@@ -6,6 +6,8 @@ import { Badge } from '../../../components/Badge';
 import { Checkbox } from '../../../components/Checkbox';
 import { ListRow } from '../../../components/ListRow';
 import { formatMoney } from '../../../i18n/numbers';
+import { isOneOffRow } from '../../../domain/receipt/counting/checkOneOffLines';
+import { getPricePaid } from '../../../domain/receipt/receipt';
 import type { ReviewLine } from '../../../domain/receipt/review/reviewLines';
 import { getPrintedName, type LineBadge } from './describeLine';
 import type { ReceiptReview } from './useReceiptReview';
@@ -33,7 +35,8 @@ export const ReviewLineRow = memo(
     onChange,
     onOpen,
   }: ReviewLineRowProps) {
-    const { index, text, price, itemId, isAccepted } = line;
+    const { index, text, itemId, isAccepted } = line;
+    const price = getPricePaid(line);
     const priceText = price === null ? undefined : formatMoney(price, currency);
     return (
       <ListRow
@@ -51,7 +54,7 @@ export const ReviewLineRow = memo(
         leadingControl={
           <Checkbox
             label={text}
-            checked={isAccepted}
+            checked={isAccepted || isOneOffRow(line)}
             onChange={checked =>
               itemId === null || line.isConfirmed
                 ? onOpen(index)

@@ -19,6 +19,7 @@ import type { ReceiptReview } from './useReceiptReview';
 const SECTIONS: { section: ReviewSection; heading: MessageDescriptor }[] = [
   { section: 'unusual', heading: msg`Check the amount` },
   { section: 'matched', heading: msg`Matched` },
+  { section: 'oneOff', heading: msg`One-offs` },
   { section: 'uncertain', heading: msg`Not sure` },
   { section: 'untracked', heading: msg`Not tracked` },
   { section: 'confirmed', heading: msg`Already in your stock` },

@@ -5,6 +5,7 @@ import { IconTile } from '../../../components/IconTile';
 import { ListRow } from '../../../components/ListRow';
 import { RowGroup } from '../../../components/RowGroup';
 import { SwitchRow } from '../../../components/SwitchRow';
+import { isOneOffRow } from '../../../domain/receipt/counting/checkOneOffLines';
 import { formatShortDate } from '../../../i18n/dates';
 import { formatNumber } from '../../../i18n/numbers';
 import { SumCheckRow } from './SumCheckRow';
@@ -15,7 +16,7 @@ export function ReviewSummary({ review }: { review: ReceiptReview }) {
     line => line.section !== 'other' || line.isAccepted,
   ).length;
   const matchedNumber = formatNumber(
-    review.lines.filter(line => line.isAccepted).length,
+    review.lines.filter(line => line.isAccepted || isOneOffRow(line)).length,
   );
   const [earlierScan] = review.review.earlierScans;
   const hasProducts = productLineCount > 0;

@@ -1,6 +1,9 @@
 import { t } from '@lingui/core/macro';
 import { multiplyDecimal } from '../../../domain/common/decimal';
 import { hasPrice, type Item } from '../../../domain/items/item';
+import { isOneOffRow } from '../../../domain/receipt/counting/checkOneOffLines';
+import { convertPacks } from '../../../domain/receipt/counting/countedLines';
+import { splitSurplus } from '../../../domain/receipt/counting/splitSurplus';
 import type { Packs } from '../../../domain/receipt/receipt';
 import {
   estimatePackPrice,
@@ -34,7 +37,9 @@ export function getPrintedName({ text, price }: ReviewLine): string {
   );
 }
 
-function getUnassignedTitle({ source, section }: ReviewLine): string {
+function getUnassignedTitle(line: ReviewLine): string {
+  const { source, section } = line;
+  if (isOneOffRow(line)) return t`One-off`;
   if (source === 'user' || source === 'correction')
     return t({ message: 'Ignored', context: 'a receipt line' });
   return section === 'other' ? t`Not a product` : t`Choose an item`;
@@ -132,7 +137,14 @@ export function describeLine(
   const { packs } = line;
   const item = review.itemsById.get(line.itemId ?? '');
   if (!item || !packs) return { title: getUnassignedTitle(line), badges: [] };
-  const title = formatTitle(item, packs);
+  const title = joinLabels(
+    splitSurplus(line).flatMap(share => {
+      const shareItem = review.itemsById.get(share.itemId ?? '');
+      return shareItem && share.packs
+        ? formatTitle(shareItem, convertPacks(share.packs, shareItem))
+        : [];
+    }),
+  );
   const isGuess =
     line.section === 'uncertain' && line.source !== 'user' && !line.isAccepted;
   const amountBadges =

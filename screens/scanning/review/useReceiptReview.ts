@@ -1,5 +1,7 @@
 import { useCallback, useMemo, useState } from 'react';
+import { checkOneOffLines } from '../../../domain/receipt/counting/checkOneOffLines';
 import {
+  hasNewDiscounts,
   meetsManualCheck,
   planChecks,
 } from '../../../domain/receipt/counting/planChecks';
@@ -100,6 +102,8 @@ export function useReceiptReview(source: ReviewSource) {
       .map(({ item, price }) => [item.id, price]),
   );
   const hasAssignments = lines.some(line => line.source === 'user');
+  const hasListChanges =
+    checkOneOffLines(records, lines) !== records || hasNewDiscounts(review);
   return {
     review,
     lines,
@@ -109,7 +113,11 @@ export function useReceiptReview(source: ReviewSource) {
     checkChanges,
     manualChanges: checkChanges.filter(meetsManualCheck),
     acceptedLineCount: getAcceptedLines(lines).length,
-    hasChanges: checkChanges.length > 0 || hasAssignments || prices.size > 0,
+    hasChanges:
+      checkChanges.length > 0 ||
+      hasAssignments ||
+      prices.size > 0 ||
+      hasListChanges,
     resemblesEarlierReceipt: separateReview !== undefined,
     isSeparate:
       separateReview !== undefined && review.earlierScans.length === 0,
