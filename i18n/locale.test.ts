@@ -32,7 +32,7 @@ test('an untranslated language uses English plural rules', () => {
   expect(formatItemCount(1)).toBe('1 item');
 });
 
-test('a message that no catalogue has renders its source text', () => {
+test('in development, a message that no catalogue has renders its source text', () => {
   activateLocale(['de-DE'], 'DE');
   const count = 2;
   expect(t(msg`Unextracted`)).toBe('Unextracted');

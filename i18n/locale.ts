@@ -1,15 +1,11 @@
 // Hermes has no Intl.PluralRules.
 import 'intl-pluralrules';
 import { i18n } from '@lingui/core';
-import { compileMessage } from '@lingui/message-utils/compileMessage';
 import { memoizeByValue } from '../domain/common/memoize';
 import { MESSAGE_LOADERS } from './locales';
 import { type Locale, resolveLocale } from './resolveLocale';
 
 let activeLocale: Locale | undefined;
-
-// A message that has not been extracted yet is compiled from its source text.
-i18n.setMessagesCompiler(memoizeByValue(compileMessage));
 
 const isSameLocale = (left: Locale, right: Locale) =>
   left.language === right.language && left.numberTag === right.numberTag;
