@@ -20,8 +20,7 @@ import { getBatches } from './stock';
 /** An item without a weekly use has no eating rate, so its stock is at risk this many days before its date. */
 const UNUSED_STOCK_WARNING_DAYS = 60;
 
-const RISK_STATUSES = ['pastDate', 'atRisk'] as const;
-export type RiskStatus = (typeof RISK_STATUSES)[number];
+export type RiskStatus = 'pastDate' | 'atRisk';
 
 export type BatchRisk = {
   area: StockArea;
