@@ -10,10 +10,15 @@ function getSelector(element) {
   const steps = [];
   for (let node = element; node.parentElement; node = node.parentElement) {
     const role = node.getAttribute('role');
-    const index = [...node.parentElement.children]
-      .filter(sibling => !role || sibling.getAttribute('role') === role)
-      .indexOf(node);
-    steps.unshift(`*${role ? `[@role="${role}"]` : ''}[${index + 1}]`);
+    const siblings = [...node.parentElement.children].filter(
+      sibling => !role || sibling.getAttribute('role') === role,
+    );
+    const index = siblings.indexOf(node);
+    const followingCount = siblings.length - 1 - index;
+    // A virtualized list that is scrolled to its end starts at a different row in each language.
+    const isListEnd = siblings.length > 15 && followingCount < 3;
+    const position = isListEnd ? `last() - ${followingCount}` : index + 1;
+    steps.unshift(`*${role ? `[@role="${role}"]` : ''}[${position}]`);
   }
   return `xpath=/html/${steps.join('/')}`;
 }
