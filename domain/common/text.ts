@@ -17,16 +17,22 @@ const PLAIN_SPELLINGS: Record<string, string> = {
 };
 const SPECIAL_LETTERS = /[ßæœøłđðþı]/g;
 
-/** Returns the form in which names are searched and compared: no case, accents, special letters or extra spaces. */
-export function normalizeText(text: string): string {
+const NON_ASCII_CHARACTER = /[^ -~]/;
+
+function toPlainLowerCase(text: string): string {
+  // `normalize` crosses into native code on Hermes, and most names do not need it.
+  if (!NON_ASCII_CHARACTER.test(text)) return text.toLowerCase();
   return text
     .normalize('NFD')
     .replace(COMBINING_MARKS, '')
     .toLowerCase()
     .replace(SPECIAL_LETTERS, letter => PLAIN_SPELLINGS[letter] ?? letter)
-    .replace(/[‘’]/g, "'")
-    .replace(/\s+/g, ' ')
-    .trim();
+    .replace(/[‘’]/g, "'");
+}
+
+/** Returns the form in which names are searched and compared: no case, accents, special letters or extra spaces. */
+export function normalizeText(text: string): string {
+  return toPlainLowerCase(text).replace(/\s+/g, ' ').trim();
 }
 
 /** Compares by code unit. `Intl.Collator` crosses into native code for each pair on Hermes. */

@@ -1,4 +1,4 @@
-import { subtractDecimals, sumDecimals } from '../common/decimal';
+import { addDecimals, subtractDecimals, sumDecimals } from '../common/decimal';
 import { hasPrice } from '../items/item';
 import type { Budget, BudgetUse } from './budget';
 import {
@@ -27,10 +27,12 @@ const sumCosts = (lines: readonly ShoppingLine[]) =>
   sumDecimals(lines.map(getLineCost));
 
 export function sumLineCosts(lines: readonly ShoppingLine[]): LineCosts {
+  const regularCost = sumCosts(lines.filter(line => line.group === 'regular'));
+  const extraCost = sumCosts(lines.filter(line => line.group === 'extra'));
   return {
-    regularCost: sumCosts(lines.filter(line => line.group === 'regular')),
-    extraCost: sumCosts(lines.filter(line => line.group === 'extra')),
-    totalCost: sumCosts(lines),
+    regularCost,
+    extraCost,
+    totalCost: addDecimals(regularCost, extraCost),
   };
 }
 

@@ -7,7 +7,10 @@ export type RawSnapshot = Record<string, unknown>;
 export type Migration = (snapshot: RawSnapshot) => RawSnapshot;
 
 /** The migration at index `n` turns version `n + 1` into version `n + 2`. Append only; see docs/data.md. */
-export const MIGRATIONS: readonly Migration[] = [migrateVersion1];
+export const MIGRATIONS: readonly Migration[] = [
+  // The wrapper defers loading the migration's schemas until old data is opened.
+  snapshot => migrateVersion1(snapshot),
+];
 
 export function getLatestVersion(migrations = MIGRATIONS): number {
   return migrations.length + 1;
