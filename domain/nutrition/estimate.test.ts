@@ -1,5 +1,6 @@
 import { SUGGESTION_CATALOG } from '../catalog/suggestions';
 import { estimateCaloriesPerUnit, estimateNutrients } from './estimate';
+import { parseFoodName } from './parseFoodName';
 import { parseFoodTable } from './table/foodTable';
 
 test('every catalogue food has an estimate with a USDA number, in both of its units', () => {
@@ -11,6 +12,15 @@ test('every catalogue food has an estimate with a USDA number, in both of its un
       ),
   );
   expect(foodsWithoutEstimate.map(food => food.name)).toEqual([]);
+});
+
+test('the table names every catalogue food exactly, so that launch builds no vocabulary for one', () => {
+  const table = parseFoodTable();
+  const missingFoods = SUGGESTION_CATALOG.filter(
+    ({ kind, name }) =>
+      kind === 'food' && !table.has(parseFoodName(name).productText.trim()),
+  );
+  expect(missingFoods.map(food => food.name)).toEqual([]);
 });
 
 test('no row of the table has more energy in its protein and fat than in all', () => {

@@ -1,7 +1,7 @@
 // `foodTable.ts` describes the format and credits the source.
 
 export const DAIRY = `
-milk/long life milk | 01079 50 3.3 2 | carton=1000 bottle=1000 cup=244
+milk/long life milk/long-life milk/powdered milk | 01079 50 3.3 2 | carton=1000 bottle=1000 cup=244
 + canned | 01096 134 6.8 7.6 | can=354 cup=252
 + dried | 01092 358 35.1 0.7 | cup=90 box=725 #10 can=1361 bucket=11340
 whole milk | 01077 61 3.1 3.2 | carton=1000 bottle=1000 cup=244
@@ -118,7 +118,7 @@ frozen peas/peas | 11312 77 5.2 0.4 | bag=340 cup=134
 + dried | 16085 352 23.8 1.2 | cup=197
 + dehydrated | 16085 352 23.8 1.2 | cup=80
 + freezeDried | 16085 352 23.8 1.2 | cup=36
-sweetcorn/corn/creamed corn/corn kernels/yellow corn/cream style corn/kernel corn/mexicorn | 11178 88 3 0.8 | piece=90 bag=340 cup=136
+sweetcorn/frozen sweetcorn/corn/creamed corn/corn kernels/yellow corn/cream style corn/kernel corn/mexicorn | 11178 88 3 0.8 | piece=90 bag=340 cup=136
 + canned | 11170 61 1.9 0.8 | can=425 cup=256
 + dried | 20014 365 9.4 4.7 | cup=80
 + freezeDried | 20014 365 9.4 4.7 | cup=36
@@ -150,7 +150,7 @@ chillies/chilies/chiles/green chilies/green chiles/chili peppers/chilli peppers/
 + canned | 11980 21 0.7 0.3 | can=113 cup=139
 lettuce | 11252 14 0.9 0.1 5 | piece=500 head=500 cup=72
 salad leaves | 11253 15 1.4 0.1 36 | bag=140 cup=36
-spinach | 11457 23 2.9 0.4 28 | bag=200 cup=30
+spinach/frozen spinach | 11457 23 2.9 0.4 28 | bag=200 cup=30
 + canned | 11459 19 2.1 0.4 | can=383 cup=234
 kale/chard/greens | 11233 49 4.3 0.9 28 | bunch=150 cup=16
 cabbage | 11109 25 1.3 0.1 20 | piece=800 head=800 cup=89
