@@ -52,6 +52,22 @@ export const FLOWS = [
     },
   },
   {
+    name: 'one-person',
+    query: { scenario: 'family', date: '2027-01-13' },
+    async run({ capture, fillField, press, relaunchOn }) {
+      await press('Settings');
+      await press(/^Household/);
+      await fillField('Adults', '1');
+      await fillField('Children', '0');
+      await press('Save');
+      await press('Adjust weekly use');
+      await relaunchOn('2027-02-10');
+      await press('Close week');
+      await press('I lived on my stock', 'radio');
+      await capture('catch-up-one-person');
+    },
+  },
+  {
     name: 'last-week',
     query: { scenario: 'family', date: '2027-01-13' },
     async run({ capture, openTab, press, relaunchOn }) {

@@ -21,6 +21,23 @@ export const FLOWS = [
     },
   },
   {
+    name: 'deleted',
+    query: { scenario: 'family' },
+    async run({ capture, openTab, press }) {
+      await openTab('Emergency');
+      await press(/^Freeze-dried meals/);
+      await press('Edit');
+      await press('Delete Freeze-dried meals');
+      await capture('delete-question');
+      await press('Delete');
+      await capture('deleted');
+      await openTab('Dashboard');
+      await press('Settings');
+      await press(/^Deleted items/);
+      await capture('deleted-items');
+    },
+  },
+  {
     name: 'empty',
     query: { scenario: 'empty' },
     async run({ capture, openTab, press, fillField, scroll }) {

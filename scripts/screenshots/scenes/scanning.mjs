@@ -130,6 +130,25 @@ export const FLOWS = [
     },
   },
   {
+    name: 'amounts',
+    query: { scenario: 'family' },
+    async run(driver) {
+      const { capture, openTab, press } = driver;
+      await openTab('Shopping');
+      await press('Generate list');
+      await pasteOrder(driver, [
+        'Breakfast cereal $37.90',
+        'Pasta 500g $1.19',
+        'Pasta 750g $1.79',
+        'Total $40.88',
+      ]);
+      await press('Read order');
+      await capture('review-unusual-amount');
+      await press(/^Apply/);
+      await capture('mixed-sizes');
+    },
+  },
+  {
     name: 'large',
     query: { scenario: 'large' },
     async run(driver) {

@@ -156,6 +156,29 @@ export const FLOWS = [
       await capture('put-away-no-extras');
     },
   },
+  {
+    name: 'savings',
+    query: { scenario: 'goalReached', date: '2027-01-13' },
+    async run({ capture, fillField, openTab, press, relaunchOn }) {
+      await openTab('Shopping');
+      await press('Generate list');
+      await press('Tick all');
+      await press('Confirm purchases');
+      await press('Done');
+      await openTab('Dashboard');
+      await press('Close week');
+      await press('Close week');
+      await relaunchOn('2027-01-20');
+      await press('Settings');
+      await press(/^Household/);
+      await fillField('Extra to spend each week', '4');
+      await press('Save');
+      await press('Back');
+      await openTab('Shopping');
+      await press('Generate list');
+      await capture('remaining-savings');
+    },
+  },
   ...['empty', 'lapsed'].map(scenario => ({
     name: scenario,
     query: { scenario },
