@@ -168,7 +168,7 @@ const styles = StyleSheet.create({
   },
   title: { flexShrink: 1 },
   struckThrough: { textDecorationLine: 'line-through' },
-  valueColumn: { maxWidth: '42%', alignItems: 'flex-end' },
+  valueColumn: { maxWidth: '48%', alignItems: 'flex-end' },
   value: { textAlign: 'right' },
   control: { marginLeft: 8 },
   stackedControl: { alignItems: 'flex-end', paddingBottom: 8 },

@@ -89,7 +89,9 @@ export function SheetPanel({
                 </Text>
               )}
             </View>
-            <IconButton icon={X} label={t`Close`} onPress={onClose} />
+            <View className="self-start">
+              <IconButton icon={X} label={t`Close`} onPress={onClose} />
+            </View>
           </View>
           {scrollable ? (
             <SheetScrollView>{children}</SheetScrollView>

@@ -1,6 +1,7 @@
 import { plural, t } from '@lingui/core/macro';
 import { View } from 'react-native';
 import { HeroCard } from '../../components/HeroCard';
+import { HeroFigure } from '../../components/HeroFigure';
 import { Text } from '../../components/Text';
 import { floorRatio } from '../../domain/common/decimal';
 import { countPeople } from '../../domain/household/household';
@@ -42,12 +43,14 @@ function LegendRow(props: { label: string; days: number; markClass: string }) {
       className="flex-row items-center gap-2"
     >
       <View className={`h-2.5 w-2.5 rounded-full ${props.markClass}`} />
-      <Text variant="caption" color="onHeroMuted" className="flex-1">
-        {props.label}
-      </Text>
-      <Text variant="labelStrong" color="onHero">
-        {value}
-      </Text>
+      <View className="flex-1 flex-row flex-wrap justify-between gap-x-2">
+        <Text variant="caption" color="onHeroMuted" className="shrink">
+          {props.label}
+        </Text>
+        <Text variant="labelStrong" color="onHero">
+          {value}
+        </Text>
+      </View>
     </View>
   );
 }
@@ -62,12 +65,7 @@ export function CaloriesHero({ summary }: { summary: CalorieSummary }) {
         <Text variant="overline" color="heroAccent">
           {getOverline(summary, countPeople(household))}
         </Text>
-        <Text
-          variant={days >= 1 && days < 1000 ? 'figureHero' : 'figureLarge'}
-          color="onHero"
-        >
-          {formatDays(days)}
-        </Text>
+        <HeroFigure text={formatDays(days)} />
       </View>
       <DaysBar {...summary} />
       <View className="gap-1.5">

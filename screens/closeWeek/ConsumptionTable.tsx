@@ -83,6 +83,7 @@ function getCells(entry: PreviewEntry) {
   });
 }
 
+/** An empty cell is blank, because a dash reads as the next quantity's minus sign. */
 function ColumnCells({ entry }: { entry: PreviewEntry }) {
   return getCells(entry).map(({ field, color, text, description, isEmpty }) => (
     <Text
@@ -90,10 +91,10 @@ function ColumnCells({ entry }: { entry: PreviewEntry }) {
       aria-hidden={isEmpty}
       aria-label={description}
       variant="label"
-      color={isEmpty ? 'textSecondary' : color}
+      color={color}
       className={CELL_CLASS_NAME}
     >
-      {isEmpty ? '–' : text}
+      {!isEmpty && text}
     </Text>
   ));
 }

@@ -3,6 +3,7 @@ import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { View } from 'react-native';
 import { HeroCard } from '../../components/HeroCard';
 import { Icon } from '../../components/Icon';
+import { HeroFigure } from '../../components/HeroFigure';
 import { Text } from '../../components/Text';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useAppSelector } from '../../hooks/useAppSelector';
@@ -34,12 +35,7 @@ export function DaysLeftHero() {
       <Text variant="overline" color="heroAccent">
         {overline}
       </Text>
-      <Text
-        variant={days >= 1 && days < 1000 ? 'figureHero' : 'figureLarge'}
-        color="onHero"
-      >
-        {figure}
-      </Text>
+      <HeroFigure text={figure} />
       <View className="flex-row items-center gap-1">
         <Text variant="caption" color="onHeroMuted" className="shrink">
           {caption}

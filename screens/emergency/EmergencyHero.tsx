@@ -2,6 +2,7 @@ import { plural, t } from '@lingui/core/macro';
 import { clsx } from 'clsx';
 import { View } from 'react-native';
 import { HeroCard } from '../../components/HeroCard';
+import { HeroFigure } from '../../components/HeroFigure';
 import { Text } from '../../components/Text';
 import type { TotalSegment } from '../../domain/emergency/emergencyBreakdown';
 import { formatLongDate } from '../../i18n/dates';
@@ -13,16 +14,12 @@ import {
   selectHousehold,
   selectToday,
 } from '../../store/selectors/records';
-import { useIsLargeText } from '../../theme/layout';
 import { formatEntryDays } from '../common/emergency/labels';
 import { formatDays } from '../common/formatDays';
 import {
   selectEmergencyBreakdown,
   selectNextExpiryDecrease,
 } from '../../store/selectors/emergency';
-
-/** A longer total does not fit one line of the hero figure at 320 pt. */
-const MAX_HERO_TEXT_LENGTH = 8;
 
 function getSegmentClassName(segment: TotalSegment, index: number) {
   if (segment.isExpiringSoon) return 'bg-hero-accent';
@@ -59,7 +56,6 @@ function SegmentBar({ segments }: { segments: readonly TotalSegment[] }) {
 
 export function EmergencyHero() {
   const peopleCount = countPeople(useAppSelector(selectHousehold));
-  const isLargeText = useIsLargeText();
   const today = useAppSelector(selectToday);
   const totalText = formatDays(useAppSelector(selectEmergencyDays));
   const { segments } = useAppSelector(selectEmergencyBreakdown);
@@ -79,16 +75,7 @@ export function EmergencyHero() {
           other: `Feeds your # people for`,
         })}
       </Text>
-      <Text
-        variant={
-          isLargeText || totalText.length > MAX_HERO_TEXT_LENGTH
-            ? 'figureLarge'
-            : 'figureHero'
-        }
-        color="onHero"
-      >
-        {totalText}
-      </Text>
+      <HeroFigure text={totalText} />
       {segments.length > 0 && <SegmentBar segments={segments} />}
       <Text variant="caption" color="heroInfoAccent">
         {describeOutlook()}

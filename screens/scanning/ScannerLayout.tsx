@@ -4,7 +4,7 @@ import Flashlight from 'lucide-react-native/icons/flashlight';
 import FlashlightOff from 'lucide-react-native/icons/flashlight-off';
 import X from 'lucide-react-native/icons/x';
 import { type ReactNode, useState } from 'react';
-import { StatusBar, View } from 'react-native';
+import { ScrollView, StatusBar, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { IconButton } from '../../components/IconButton';
 import { Text } from '../../components/Text';
@@ -105,7 +105,15 @@ export function ScannerLayout({
         </View>
       </View>
       {isGranted && toolbar && (
-        <View className="gap-2 bg-scrim/70 px-gutter pb-3">{toolbar}</View>
+        // A toolbar that wrapped at large text sizes would push the controls off the screen.
+        <ScrollView
+          horizontal
+          alwaysBounceHorizontal={false}
+          className="shrink-0 grow-0 bg-scrim/70"
+          contentContainerClassName="grow px-gutter pb-3"
+        >
+          <View className="grow gap-2">{toolbar}</View>
+        </ScrollView>
       )}
       {!isGranted && instructions.isError && (
         <ScannerInstructions {...instructions} />

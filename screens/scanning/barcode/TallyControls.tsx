@@ -1,4 +1,5 @@
 import { plural, t } from '@lingui/core/macro';
+import { clsx } from 'clsx';
 import Keyboard from 'lucide-react-native/icons/keyboard';
 import Undo2 from 'lucide-react-native/icons/undo-2';
 import { View } from 'react-native';
@@ -34,7 +35,7 @@ export function TallyControls({
   const isLargeText = useIsLargeText();
   const lines = target === 'list' ? getItemLines(list, item.id) : [];
   const packCount = Math.max(1, countMissingPacks(lines, item, pack.size));
-  const buttonClass = isLargeText ? 'w-full' : 'flex-1';
+  const buttonClass = isLargeText ? 'grow' : 'flex-1';
 
   return (
     <View className="flex-row flex-wrap items-center justify-center gap-1.5">
@@ -45,20 +46,31 @@ export function TallyControls({
         onPress={onUndo}
       />
       <IconButton icon={Keyboard} variant="overlay" {...typeAction} />
-      {!wasAlreadyChecked && (
+      <View
+        className={clsx(
+          'flex-row flex-wrap gap-1.5',
+          isLargeText ? 'w-full' : 'flex-1',
+        )}
+      >
+        {!wasAlreadyChecked && (
+          <View className={buttonClass}>
+            <ScannerButton
+              label={t({
+                message: plural(packCount, { one: '# more', other: '# more' }),
+                context: 'count further packs like the one scanned',
+                comment: 'At most 8 characters',
+              })}
+              onPress={() => onRepeat(packCount)}
+            />
+          </View>
+        )}
         <View className={buttonClass}>
           <ScannerButton
-            label={t({
-              message: plural(packCount, { one: '# more', other: '# more' }),
-              context: 'count further packs like the one scanned',
-              comment: 'At most 8 characters',
-            })}
-            onPress={() => onRepeat(packCount)}
+            label={t`Done`}
+            isPrimary
+            onPress={navigation.goBack}
           />
         </View>
-      )}
-      <View className={buttonClass}>
-        <ScannerButton label={t`Done`} isPrimary onPress={navigation.goBack} />
       </View>
     </View>
   );
