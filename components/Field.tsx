@@ -41,10 +41,8 @@ export function Field({
       </Text>
       {children}
       {!!error && (
-        <View accessible role="alert" className="flex-row gap-1.5">
-          <View className="pt-0.5">
-            <Icon icon={CircleAlert} color="danger" size={15} />
-          </View>
+        <View accessible role="alert" className="flex-row items-center gap-1.5">
+          <Icon icon={CircleAlert} color="danger" size={15} />
           <Text variant="caption" color="danger" className="flex-1">
             {error}
           </Text>

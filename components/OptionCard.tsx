@@ -1,4 +1,5 @@
 import type { LucideIcon } from 'lucide-react-native';
+import { useIsLargeText } from '../theme/layout';
 import type { Tone } from '../theme/tones';
 import { IconTile } from './IconTile';
 import { ListRow } from './ListRow';
@@ -19,10 +20,11 @@ export function OptionCard({
   description,
   onPress,
 }: OptionCardProps) {
+  const isLargeText = useIsLargeText();
   return (
     <RowGroup>
       <ListRow
-        leading={<IconTile icon={icon} tone={tone} />}
+        leading={!isLargeText && <IconTile icon={icon} tone={tone} />}
         title={title}
         caption={description}
         chevron

@@ -1,7 +1,8 @@
+import { clsx } from 'clsx';
 import { Platform, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { FullWindowOverlay } from 'react-native-screens';
-import { GUTTER } from '../../theme/layout';
+import { GUTTER, useIsLargeText } from '../../theme/layout';
 import { SHADOWS } from '../../theme/shadows';
 import { Backdrop } from '../Backdrop';
 import { Button, type ButtonProps } from '../Button';
@@ -19,12 +20,16 @@ type DialogProps = {
 
 export function Dialog({ title, message, buttons, onDismiss }: DialogProps) {
   const { top, bottom } = useSafeAreaInsets();
+  const isLargeText = useIsLargeText();
   useAnnouncement(title);
   useBlockTouchesOnUnmount();
 
   const content = (
     <View
-      className="flex-1 items-center justify-center px-6"
+      className={clsx(
+        'flex-1 items-center justify-center',
+        isLargeText ? 'px-2' : 'px-6',
+      )}
       style={{ paddingTop: top + GUTTER, paddingBottom: bottom + GUTTER }}
     >
       <Backdrop onPress={onDismiss} />
@@ -38,6 +43,7 @@ export function Dialog({ title, message, buttons, onDismiss }: DialogProps) {
       >
         <ScrollView
           alwaysBounceVertical={false}
+          persistentScrollbar
           contentContainerClassName="gap-2 p-5"
         >
           <Text variant="subtitle">{title}</Text>
