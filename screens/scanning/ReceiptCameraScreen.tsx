@@ -7,6 +7,7 @@ import { useDiscardGuard } from '../../hooks/useDiscardGuard';
 import { useServices } from '../../hooks/useServices';
 import type { ScreenProps } from '../../navigation/routes';
 import type { PhotoCameraHandle } from '../../services/camera/CameraService';
+import { useIsLargeText } from '../../theme/layout';
 import { ReceiptPhotoStrip } from './ReceiptPhotoStrip';
 import { ScannerButton } from './ScannerButton';
 import type { InstructionMessages, Instructions } from './ScannerInstructions';
@@ -84,6 +85,7 @@ export function ReceiptCameraScreen({
   navigation,
 }: ScreenProps<'ReceiptCamera'>) {
   const { camera } = useServices();
+  const isLargeText = useIsLargeText();
   const cameraRef = useRef<PhotoCameraHandle>(null);
   const receiptPhotos = useReceiptPhotos(cameraRef);
   const { photos, isRecognizing, isFull, addPhotos } = receiptPhotos;
@@ -112,6 +114,17 @@ export function ReceiptCameraScreen({
     onPress: navigation.goBack,
   };
 
+  const shutter = (
+    <Touchable
+      aria-label={t`Take photo`}
+      disabled={isRecognizing || isFull}
+      onPress={() => addPhotos('camera')}
+      className="self-center rounded-full border-[3px] border-on-hero p-1"
+    >
+      <View className="h-14 w-14 rounded-full bg-on-hero" />
+    </Touchable>
+  );
+
   return (
     <ScannerLayout
       title={t`Scan receipt`}
@@ -129,6 +142,7 @@ export function ReceiptCameraScreen({
       controls={
         <>
           {hasPhotos && <ReceiptPhotoStrip {...receiptPhotos} />}
+          {isLargeText && shutter}
           <View className="flex-row items-center gap-3">
             <View className="flex-1">
               <ScannerButton
@@ -141,14 +155,7 @@ export function ReceiptCameraScreen({
                 onPress={libraryAction.onPress}
               />
             </View>
-            <Touchable
-              aria-label={t`Take photo`}
-              disabled={isRecognizing || isFull}
-              onPress={() => addPhotos('camera')}
-              className="rounded-full border-[3px] border-on-hero p-1"
-            >
-              <View className="h-14 w-14 rounded-full bg-on-hero" />
-            </Touchable>
+            {!isLargeText && shutter}
             <View className="flex-1">
               {hasPhotos ? (
                 <ScannerButton
