@@ -15,7 +15,7 @@ type SettingsRowProps = ListRowProps & {
   busy?: boolean;
 };
 
-/** A pressable row with an icon tile. At large text sizes the text takes the tile's width. */
+/** A row with an icon tile. At large text sizes the text takes the tile's width. */
 export function SettingsRow({
   icon,
   tone = 'primary',

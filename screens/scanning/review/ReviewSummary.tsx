@@ -1,8 +1,7 @@
 import { plural, t } from '@lingui/core/macro';
 import ReceiptText from 'lucide-react-native/icons/receipt-text';
 import { View } from 'react-native';
-import { IconTile } from '../../../components/IconTile';
-import { ListRow } from '../../../components/ListRow';
+import { SettingsRow } from '../../../components/SettingsRow';
 import { RowGroup } from '../../../components/RowGroup';
 import { SwitchRow } from '../../../components/SwitchRow';
 import { isOneOffRow } from '../../../domain/receipt/counting/checkOneOffLines';
@@ -23,13 +22,10 @@ export function ReviewSummary({ review }: { review: ReceiptReview }) {
   return (
     <View className="pt-1">
       <RowGroup>
-        <ListRow
-          leading={
-            <IconTile
-              icon={ReceiptText}
-              tone={hasProducts ? 'primary' : 'warning'}
-            />
-          }
+        <SettingsRow
+          icon={ReceiptText}
+          tone={hasProducts ? 'primary' : 'warning'}
+
           title={
             hasProducts
               ? plural(productLineCount, {

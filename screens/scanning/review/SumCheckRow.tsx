@@ -2,8 +2,7 @@ import { t } from '@lingui/core/macro';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import CircleQuestionMark from 'lucide-react-native/icons/circle-question-mark';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
-import { IconTile } from '../../../components/IconTile';
-import { ListRow } from '../../../components/ListRow';
+import { SettingsRow } from '../../../components/SettingsRow';
 import type { Receipt } from '../../../domain/receipt/receipt';
 import { useAppSelector } from '../../../hooks/useAppSelector';
 import { formatMoney } from '../../../i18n/numbers';
@@ -50,5 +49,5 @@ function describeSumCheck(sumCheck: Receipt['sumCheck'], currency: string) {
 export function SumCheckRow({ sumCheck }: Pick<Receipt, 'sumCheck'>) {
   const currency = useAppSelector(selectCurrency);
   const { icon, tone, ...text } = describeSumCheck(sumCheck, currency);
-  return <ListRow leading={<IconTile icon={icon} tone={tone} />} {...text} />;
+  return <SettingsRow icon={icon} tone={tone} {...text} />;
 }
