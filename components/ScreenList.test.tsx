@@ -1,3 +1,4 @@
+import { FlashList } from '@shopify/flash-list';
 import { render, screen } from '@testing-library/react-native';
 import { ListRow } from './ListRow';
 import { TabScreen } from './Screen';
@@ -15,4 +16,18 @@ test('renders the visible rows of a long list and no others', async () => {
   );
   expect(await screen.findByText('Item 8')).toBeOnTheScreen();
   expect(screen.queryByText('Item 1999')).toBeNull();
+});
+
+test('does not call renderItem for an index beyond the end of data', async () => {
+  render(
+    <TabScreen scrollable={false}>
+      <ScreenList
+        data={[{ name: 'Rice' }]}
+        renderItem={({ item }) => <ListRow title={item.name} />}
+      />
+    </TabScreen>,
+  );
+  await screen.findByText('Rice');
+  const { renderItem } = screen.UNSAFE_getByType(FlashList).props;
+  expect(renderItem({ item: undefined, index: 1 })).toBeNull();
 });

@@ -22,6 +22,7 @@ type ScreenListProps<Item> = FlashListProps<Item> & {
 /** The list body of a screen with `scrollable={false}`. */
 export function ScreenList<Item>({
   fullBleed = false,
+  renderItem,
   ...listProps
 }: ScreenListProps<Item>) {
   const { contentPadding } = useContext(ScreenInsetsContext);
@@ -36,6 +37,10 @@ export function ScreenList<Item>({
         paddingHorizontal: fullBleed ? 0 : GUTTER,
         paddingBottom: contentPadding,
       }}
+      // After `data` shrinks, FlashList can render an index beyond its end.
+      renderItem={info =>
+        info.item === undefined || !renderItem ? null : renderItem(info)
+      }
       {...listProps}
     />
   );

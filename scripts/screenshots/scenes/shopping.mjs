@@ -162,6 +162,9 @@ export const FLOWS = [
     async run({ capture, fillField, openTab, press, relaunchOn }) {
       await openTab('Shopping');
       await press('Generate list');
+      await press('Add to list');
+      await press('Add Apples');
+      await press('Done');
       await press('Tick all');
       await press('Confirm purchases');
       await press('Done');
