@@ -2,7 +2,7 @@ export const FLOWS = [
   {
     name: 'family',
     query: { scenario: 'family' },
-    async run({ capture, openTab, press, relaunchOn, scroll }) {
+    async run({ capture, openTab, press }) {
       await openTab('Shopping');
       await press('Generate list');
       await openTab('Dashboard');
