@@ -99,8 +99,18 @@ export function mirrorPage(englishPage, translatedPage) {
     evaluate: mirrorMethods(...pages).evaluate,
     mouse: mirrorMethods(...pages.map(page => page.mouse)),
     keyboard: mirrorMethods(...pages.map(page => page.keyboard)),
-    goto: url =>
-      Promise.all([englishPage.goto(url), translatedPage.goto(addLocale(url))]),
+    async goto(url) {
+      await Promise.all([
+        englishPage.goto(url),
+        translatedPage.goto(addLocale(url)),
+      ]);
+      // A flow waits for English text only.
+      await translatedPage
+        .locator('#root')
+        .getByRole('heading')
+        .first()
+        .waitFor();
+    },
     waitForEvent: async name =>
       mirrorMethods(
         ...(await Promise.all(pages.map(page => page.waitForEvent(name)))),
