@@ -179,6 +179,10 @@ export const FLOWS = [
       await press('Back');
       await openTab('Shopping');
       await press('Generate list');
+      await press('Add to list');
+      await press('Reserve extra', 'radio');
+      await press('Add Black pepper');
+      await press('Done');
       await capture('remaining-savings');
     },
   },
