@@ -58,6 +58,7 @@ describe.each([
       ['Gravy', 'envelope', 92],
       ['Almond milk', 'box', 146],
       ['Honey', 'bucket', 82445],
+      ['Grape jam', 'half-pints', 890],
     ],
   ],
   [
@@ -117,6 +118,15 @@ describe.each([
 });
 
 test.each([
+  ['Ready-to-eat rice or noodles', 1300],
+  ['Cooked noodles', 1380],
+  ['Strawberry/rhubarb jam', 2780],
+  ['Bamboo shoots', 190],
+])('%s holds %d kcal a kilogram', (name, expected) => {
+  expect(estimateCaloriesPerUnit({ name, unit: 'kg' })).toBeCloseTo(expected);
+});
+
+test.each([
   [{ unit: 'g', packSize: 400 }],
   [{ unit: 'g', category: 'Canned' }],
 ])('beans by weight are cooked when the item is %j', item => {
@@ -130,6 +140,7 @@ test.each([
   ['Rice', 'can'],
   ['Porridge', 'pack'],
   ['Tuna', 'case'],
+  ['Juice', 'bottles/boxes'],
   ['Mountain House entrees', 'bucket'],
   ['Canned peaches', 'bucket'],
   ['Light mayonnaise', 'jar'],

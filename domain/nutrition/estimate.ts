@@ -26,6 +26,9 @@ export type Estimate = {
 /** The net weights of the standard can, from 14 to 15.5 oz. Dry beans are sold from 1 lb. */
 const STANDARD_CAN_GRAMS = { min: 390, max: 445 };
 
+/** A unit such as "bottles/boxes" has no one weight. */
+const ALTERNATIVE_UNITS_PATTERN = /[a-z]{3}( ?\/ ?| or )[a-z]{3}/i;
+
 function isStandardCanSize(amount: number, unit: string): boolean {
   const grams = amount * (getConversionFactor(unit, 'g') ?? 0);
   return grams >= STANDARD_CAN_GRAMS.min && grams <= STANDARD_CAN_GRAMS.max;
@@ -62,7 +65,7 @@ function translateName(name: string): string {
 const estimateByValue = memoizeByValue(
   (name: string, unitText: string, isProbablyCanned: boolean) => {
     const identified = identifyFood(translateName(name));
-    if (!identified) return null;
+    if (!identified || ALTERNATIVE_UNITS_PATTERN.test(unitText)) return null;
     const { food, container } = identified;
     const resolved = resolveUnit(unitText, identified);
     const { unit } = resolved;

@@ -7,6 +7,7 @@ export type IdentifiedFood = FoodName & { food: Food };
 
 const POWDER_PATTERN =
   /\b(powder(ed|s)?|pwdr?|pdr|flakes|granules|crystals)\b/g;
+const FLAVORS_PATTERN = /^([a-z]+)\/([a-z]+ [a-z]+)$/;
 const DRY_MIX_PATTERN = /\b(mix(es)?|base|instant)\b/;
 
 const getFoodTable = memoizeByValue(parseFoodTable);
@@ -28,9 +29,18 @@ function recognizeList(text: string, separator: RegExp): Food | undefined {
   return foods.sort((left, right) => getKcal(left) - getKcal(right))[0];
 }
 
+/** Reads "strawberry/rhubarb jam" as jam: fruit that shares a last word with its alternative is a flavour. */
+function recognizeFlavoredFood(text: string): Food | undefined {
+  const [, flavor = '', rest = ''] = FLAVORS_PATTERN.exec(text) ?? [];
+  if (!flavor || recognizeFood(flavor)?.group !== 'fruit') return undefined;
+  const food = recognizeFood(rest);
+  return food?.group === 'packaged' ? food : undefined;
+}
+
 /** "Sugar or honey" is a list, whereas "pork and beans" is one food and only otherwise a list. */
 function recognizeAlternatives(text: string): Food | undefined {
   return (
+    recognizeFlavoredFood(text) ??
     recognizeList(text, / or |(?<=[a-z]{3}) ?\/ ?(?=[a-z]{3})/) ??
     recognizeFood(text) ??
     recognizeList(text, / and | & /)

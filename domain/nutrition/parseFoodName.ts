@@ -50,7 +50,7 @@ const FORM_PATTERNS: readonly [FormName, RegExp][] = [
   ],
   [
     'cooked',
-    /\b(cooked|microwav(e|able)(?! popcorn)|ready to eat|ready(?= rice))\b/g,
+    /\b(cooked|microwav(e|able)(?! popcorn)|ready[ -]to[ -]eat|ready(?= rice))\b/g,
   ],
   ['dried', /\b((sun[ -]?)?dried|dry)\b/g],
 ];

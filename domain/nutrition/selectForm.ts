@@ -9,7 +9,7 @@ import {
 
 /** Light versions of foods in this range of fat per 100 g have an unknown part of it. Oil has no light version. */
 const REDUCIBLE_FAT_GRAMS = { min: 15, max: 90 };
-const CANNING_UNITS = ['can', 'jar', 'quart', 'pint'];
+const CANNING_UNITS = ['can', 'jar', 'quart', 'pint', 'half-pint', 'half pint'];
 
 function findForm(food: Food, formName: FormName): FoodForm | undefined {
   return food.otherForms.get(formName) ?? GROUP_FORMS[food.group]?.[formName];

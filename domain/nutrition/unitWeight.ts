@@ -9,6 +9,8 @@ import {
 const CUPS_BY_UNIT = new Map([
   ['tsp', 1 / 48],
   ['tbsp', 1 / 16],
+  ['half-pint', 1],
+  ['half pint', 1],
   ['pint', 2],
   ['quart', 4],
   [NUMBER_TEN_CAN, 12.5],

@@ -45,7 +45,9 @@ spaghetti/spaghetti noodles/spaghetti bites/spagetti | 20120 371 13 1.5 | cup=10
 + canned | 22914 70 2.2 0.4 | can=425 cup=238
 + cooked | 20121 158 5.8 0.9 | cup=124
 egg noodles/noodles | 20109 384 14.2 4.4 | pack=250 bag=340 cup=38
++ cooked | 20110 138 4.5 2.1 | cup=160
 rice noodles/vermicelli/glass noodles | 20133 364 6 0.6 | pack=200
++ cooked | 20134 108 1.8 0.2 | cup=176
 instant noodles/ramen/ramen noodles/top ramen/cup noodles/pot noodle/super noodles | 06583 440 10.2 17.6 | pack=85 box=85 cup=64
 macaroni cheese/mac cheese/kraft dinner | 32004 334 12.7 10.7 | box=206
 + canned | 22247 82 3.4 2.5 | can=425

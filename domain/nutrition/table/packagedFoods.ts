@@ -61,7 +61,8 @@ olives | 09193 115 0.8 10.7 45 | jar=150 can=170
 pickles | 11937 12 0.5 0.3 | jar=450
 sweet pickles/bread butter pickles/branston/branston pickle/piccalilli | 11940 91 0.6 0.4 | jar=360 cup=153
 sauerkraut/kimchi | 11439 19 0.9 0.1 | jar=450 can=411 cup=142
-water chestnuts/bamboo shoots | 11590 50 0.9 0.1 | can=227 cup=140
+water chestnuts | 11590 50 0.9 0.1 | can=227 cup=140
+bamboo shoots | 11028 19 1.7 0.4 | can=140 cup=131
 tofu | 16427 76 8.1 4.8 | pack=350 cup=248
 crushed tomatoes | 11693 32 1.6 0.3 | can=411 cup=242
 tomato puree | 11547 38 1.6 0.2 | can=305 cup=250
