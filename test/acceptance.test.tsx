@@ -1,6 +1,6 @@
 /** The product specification's twelve acceptance checks, each through the whole App. */
 
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 import {
   fillField,
   flushUpdates,
