@@ -2,7 +2,10 @@
 import { readFileSync } from 'node:fs';
 
 export const COLORS = JSON.parse(
-  readFileSync(new URL('../../theme/colorTokens.json', import.meta.url), 'utf8'),
+  readFileSync(
+    new URL('../../theme/colorTokens.json', import.meta.url),
+    'utf8',
+  ),
 );
 export const ARTBOARD_SIZE = 100;
 

@@ -14,7 +14,7 @@ import { parseData } from './DataError';
 import { migrateReceipts } from './migrateReceipts';
 import {
   budgetSchema,
-  householdSchema,
+  version1HouseholdSchema,
   listSchema,
   migrateBudgetChange,
   migrateHousehold,
@@ -48,7 +48,7 @@ const undoSchema = budgetSchema
 
 /** The fields of version 1 that the migration reads. The others pass through. */
 const snapshotSchema = z.looseObject({
-  household: householdSchema,
+  household: version1HouseholdSchema,
   items: z.array(itemSchema),
   openList: listSchema.nullable(),
   confirmedLists: z.array(listSchema),

@@ -15,7 +15,7 @@ export const budgetSchema = z.looseObject({
     .default(null),
 });
 
-export const householdSchema = budgetSchema.extend({
+export const version1HouseholdSchema = budgetSchema.extend({
   weeklyExtraBudget: amountSchema,
   needsSetup: z.boolean().default(false),
 });
@@ -25,7 +25,7 @@ export const listSchema = z.looseObject({
 });
 
 type Budget = z.infer<typeof budgetSchema>;
-type Household = z.infer<typeof householdSchema>;
+type Household = z.infer<typeof version1HouseholdSchema>;
 
 /** Version 1 carries no overspend, so a week's spending is limited to its budget. */
 function createWeekBudgets({ extraSpending }: Budget, household: Household) {
