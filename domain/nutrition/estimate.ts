@@ -3,9 +3,14 @@ import { memoizeByValue } from '../common/memoize';
 import { normalizeText } from '../common/text';
 import { findKnownUnit, toUnitIdentifier } from '../units/unitNames';
 import { getConversionFactor } from '../units/units';
-import { identifyFood } from './identifyFood';
+import { type IdentifiedFood, identifyFood } from './identifyFood';
 import { NO_NUTRIENTS, type Nutrients, scaleNutrients } from './nutrients';
-import { type FoodName, NUMBER_TEN_CAN, parsePackaging } from './parseFoodName';
+import {
+  type FoodName,
+  NUMBER_TEN_CAN,
+  type Packaging,
+  parsePackaging,
+} from './parseFoodName';
 import { selectForm } from './selectForm';
 import { getUnitWeight, isSizedUnit } from './unitWeight';
 
@@ -26,6 +31,9 @@ export type Estimate = {
 /** The net weights of the standard can, from 14 to 15.5 oz. Dry beans are sold from 1 lb. */
 const STANDARD_CAN_GRAMS = { min: 390, max: 445 };
 
+/** The net weights of cans of fruit and vegetables, from the standard can to No. 2.5. */
+const PRODUCE_CAN_OUNCES = { min: 14, max: 29 };
+
 /** A unit such as "bottles/boxes" has no one weight. */
 const ALTERNATIVE_UNITS_PATTERN = /[a-z]{3}( ?\/ ?| or )[a-z]{3}/i;
 
@@ -34,8 +42,23 @@ function isStandardCanSize(amount: number, unit: string): boolean {
   return grams >= STANDARD_CAN_GRAMS.min && grams <= STANDARD_CAN_GRAMS.max;
 }
 
-/** Bananas that are counted in "bananas" are counted in pieces. */
+/** True for "Peaches 15 oz", which is a can and not one peach. */
+function isProduceCan(
+  { food }: IdentifiedFood,
+  size: Packaging['size'],
+): boolean {
+  return (
+    (food.group === 'fruit' || food.group === 'vegetable') &&
+    food.otherForms.has('canned') &&
+    size?.unit === 'oz' &&
+    size.amount >= PRODUCE_CAN_OUNCES.min &&
+    size.amount <= PRODUCE_CAN_OUNCES.max
+  );
+}
+
+/** Bananas that are counted in "bananas" are counted in pieces, and "#" is the pound sign. */
 function readUnit(unitText: string, { productText }: FoodName): string {
+  if (unitText.trim() === '#') return 'lb';
   const unit = toUnitIdentifier(unitText);
   const lastWord = productText.trim().split(' ').at(-1) ?? '';
   const isFoodName =
@@ -44,12 +67,16 @@ function readUnit(unitText: string, { productText }: FoodName): string {
 }
 
 /** Reads a unit such as "kg", "Cans" or "25 lb bag". A piece is whatever container the name gives. */
-function resolveUnit(unitText: string, foodName: FoodName) {
+function resolveUnit(unitText: string, foodName: IdentifiedFood) {
   const { container, size } = parsePackaging(normalizeText(unitText));
-  const namedContainer = foodName.container;
+  const namedContainer =
+    foodName.container ??
+    (isProduceCan(foodName, size ?? foodName.size) ? 'can' : null);
   const unit = container ?? (size ? 'container' : readUnit(unitText, foodName));
   const isReplaced =
-    unit === 'piece' || (unit === 'can' && namedContainer === NUMBER_TEN_CAN);
+    unit === 'piece' ||
+    (size !== null && container === null) ||
+    (unit === 'can' && namedContainer === NUMBER_TEN_CAN);
   return {
     unit: isReplaced ? (namedContainer ?? unit) : unit,
     size,
@@ -70,13 +97,15 @@ const estimateByValue = memoizeByValue(
     const resolved = resolveUnit(unitText, identified);
     const { unit } = resolved;
     const size = resolved.size ?? (resolved.isSized ? identified.size : null);
+    const statedSize = resolved.size ?? identified.size;
     const hasCanSize =
-      identified.size !== null &&
-      isStandardCanSize(identified.size.amount, identified.size.unit);
+      statedSize !== null &&
+      isStandardCanSize(statedSize.amount, statedSize.unit);
     const isCanned =
       food.group === 'dry' &&
       (isProbablyCanned || hasCanSize) &&
-      unit !== 'bag';
+      unit !== 'bag' &&
+      unit !== 'box';
     const form = selectForm(identified, [
       unit,
       container,

@@ -41,7 +41,7 @@ function recognizeFlavoredFood(text: string): Food | undefined {
 function recognizeAlternatives(text: string): Food | undefined {
   return (
     recognizeFlavoredFood(text) ??
-    recognizeList(text, / or |(?<=[a-z]{3}) ?\/ ?(?=[a-z]{3})/) ??
+    recognizeList(text, / or |(?<=[a-z]{3}) *\/ *(?=[a-z]{3})/) ??
     recognizeFood(text) ??
     recognizeList(text, / and | & /)
   );

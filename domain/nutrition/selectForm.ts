@@ -56,8 +56,12 @@ function findNumberTenForm(food: Food): FoodForm | undefined {
     case 'meat':
       return findNamedForm(food, 'freezeDried');
     case 'fruit':
-    case 'vegetable':
-      return food.otherForms.get('canned') ?? findNamedForm(food, 'dehydrated');
+    case 'vegetable': {
+      const cannedForm = food.otherForms.get('canned');
+      return cannedForm?.gramsByUnit.has('can')
+        ? cannedForm
+        : findNamedForm(food, 'dehydrated');
+    }
   }
 }
 

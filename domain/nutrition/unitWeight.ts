@@ -27,6 +27,8 @@ const SIMILAR_UNITS = new Map([
 const MULTIPACK_UNITS = ['case', 'pack', 'box'];
 /** Units that say nothing about the container, so the food's usual one applies. */
 const GENERIC_UNITS = ['piece', 'pack', 'container'];
+/** A packet of a food that is sold in one of these is a single portion or a mix, so their weights do not apply to it. */
+const RIGID_CONTAINERS = ['bottle', 'jar', 'can', 'canister'];
 /** Units that are one part of what a stated size describes. */
 const PORTION_UNITS = [SNACK_CUP, 'piece', 'bar', 'slice', 'stick', 'loaf'];
 
@@ -52,10 +54,9 @@ function getUsualWeight(form: FoodForm, unit: string): number | undefined {
   );
   if (similarUnit) return gramsByUnit.get(similarUnit);
   if (!GENERIC_UNITS.includes(unit)) return undefined;
-  const [firstWeight] = [...gramsByUnit].filter(
-    ([name]) => name !== 'cup' && !PORTION_UNITS.includes(name),
-  );
-  return firstWeight?.[1];
+  const excludedUnits = ['cup', NUMBER_TEN_CAN, 'bucket', ...PORTION_UNITS];
+  if (unit === 'pack') excludedUnits.push(...RIGID_CONTAINERS);
+  return [...gramsByUnit].find(([name]) => !excludedUnits.includes(name))?.[1];
 }
 
 /** Returns the edible grams in one `unit`, which holds `size` where that is stated. */

@@ -8,7 +8,7 @@ brown rice/wholegrain rice/whole grain rice | 20036 367 7.5 3.2 | cup=185
 + cooked | 20037 123 2.7 1 | pack=250 pouch=250 cup=202
 instant rice/minute rice | 20048 380 7.8 0.9 | box=397 cup=95
 wild rice | 20088 357 14.7 1.1 | cup=160
-rice mix/rice roni/rice pilaf/spanish rice/rice sides/jambalaya/zatarains/risotto mix/savoury rice/yellow rice | 32002 359 10.4 1.4 | box=170 pouch=155 cup=204
+rice mix/rice roni/rice pilaf/spanish rice/rice sides/knorr sides/jambalaya/zatarains/risotto mix/savoury rice/yellow rice | 32002 359 10.4 1.4 | box=170 pouch=155 cup=204
 wheat/grains/wheat berries/wheat kernels/wheat grain/red wheat/hard wheat/winter wheat/spring wheat/whole wheat/cracked wheat/durum/hard red/wheat flakes/rolled wheat | 20072 327 12.6 1.5 | cup=192 can=2268
 white wheat/soft wheat/hard white | 20074 342 11.3 1.7 | cup=192 can=2268
 spelt/farro/einkorn/emmer | 20140 338 14.6 2.4 | cup=174
@@ -28,9 +28,9 @@ couscous | 20028 376 12.8 0.6 | box=283 cup=173
 dent corn/field corn/corn grain/maize/grain corn/whole corn/flint corn | 20014 365 9.4 4.7 | cup=166
 + canned | 11170 61 1.9 0.8 | can=425 cup=256
 cornmeal/corn meal/polenta/maize meal | 20022 370 7.1 1.8 | box=680 cup=157
-grits/corn grits/hominy grits | 08090 370 7.7 1.8 | box=680 cup=156
+grits/corn grits/hominy grits | 08090 370 7.7 1.8 | box=680 pack=0 cup=156
 masa/masa harina/maseca | 20017 363 8.5 3.7 | cup=114
-semolina/farina/cream wheat/germade/wheat cereal/malt meal | 08102 370 10.5 1.5 | box=510 cup=173
+semolina/farina/cream wheat/germade/wheat cereal/malt meal | 08102 370 10.5 1.5 | box=510 pack=0 cup=173
 grain cereal/grain mix/multigrain cereal/hot cereal/six grain/nine grain/seven grain/ten grain/rolled cereal | 08144 342 11.2 2 | cup=94
 wheat germ | 20078 360 23.1 9.7 | jar=340 cup=115
 wheat bran/bran | 20077 216 15.6 4.2 | cup=58
@@ -38,7 +38,7 @@ oat bran | 20033 246 17.3 7 | cup=94
 rolled oats/oats/oatmeal/quick oats/regular oats/ready brek | 08120 379 13.2 6.5 | box=340 canister=510 pack=0 cup=81 can=510 #10 can=1134 bucket=8392
 instant oats/instant oatmeal/oatmeal sachets/porridge sachets | 08120 379 13.2 6.5 | pack=28 box=280 cup=81
 steel cut oats/oat groats/groats/whole oats | 20038 389 16.9 6.9 | cup=156
-pasta/macaroni/pasta noodles/macaroni noodles/shells/elbows/elbow macaroni/lasagna noodles/lasagne sheets/angel hair/orzo/ditalini/bow ties/bowties/alphabet pasta/pasta shapes | 20120 371 13 1.5 | cup=100 box=454 pack=454 bag=454 #10 can=1406 bucket=9072
+pasta/macaroni/pasta noodles/macaroni noodles/shells/elbows/elbow macaroni/lasagna noodles/lasagne sheets/angel hair/orzo/manicotti/ditalini/bow ties/bowties/alphabet pasta/pasta shapes | 20120 371 13 1.5 | cup=100 box=454 pack=454 bag=454 #10 can=1406 bucket=9072
 + canned | 22914 70 2.2 0.4 | can=425 cup=238
 + cooked | 20121 158 5.8 0.9 | cup=124
 spaghetti/spaghetti noodles/spaghetti bites/spagetti | 20120 371 13 1.5 | cup=100 box=454 pack=454 bag=454 #10 can=1950 bucket=13608
@@ -51,14 +51,14 @@ rice noodles/vermicelli/glass noodles | 20133 364 6 0.6 | pack=200
 instant noodles/ramen/ramen noodles/top ramen/cup noodles/pot noodle/super noodles | 06583 440 10.2 17.6 | pack=85 box=85 cup=64
 macaroni cheese/mac cheese/kraft dinner | 32004 334 12.7 10.7 | box=206
 + canned | 22247 82 3.4 2.5 | can=425
-hamburger helper/pasta sides/pasta roni/tuna helper/chicken helper/skillet dinner/boxed dinners/boxed meals/taco kit/dinner kit | 32009 354 12.3 1.8 | box=160
+hamburger helper/pasta sides/pasta roni/tuna helper/chicken helper/skillet dinner/suddenly salad/pasta salad/boxed dinners/boxed meals/taco kit/dinner kit | 32009 354 12.3 1.8 | box=160
 instant mashed potato/potato flakes/instant potatoes/potato pearls/potato granules/potato buds/instant mash/idahoan/smash/instant mashed potatoes | 11378 354 8.3 0.4 | box=390 pouch=113 cup=60
 scalloped potatoes/boxed potatoes/au gratin potatoes | 11386 358 7.8 4.6 | box=133
-stuffing mix/stuffing/stove top | 18081 386 11 3.4 | box=170
+stuffing mix/stuffing/stove top | 18081 386 11 3.4 | box=170 bag=170
 breakfast cereal/cereal | 08506 357 5.9 0.9 | box=340 bag=340 cup=28
 granola | 08054 421 10.6 11.6 | bag=340 box=340 cup=96
 muesli | 08220 388 8.4 5.5 | bag=500 box=500 cup=83
-popcorn kernels/popcorn | 20014 365 9.4 4.7 | cup=190
+popcorn kernels/popcorn | 20014 365 9.4 4.7 | cup=190 box=225
 flour/all purpose flour/white flour/cake flour/pastry flour | 20081 364 10.3 1 | cup=125 #10 can=2041 bucket=11340
 bread flour | 20083 361 12 1.7 | cup=137 #10 can=2041 bucket=11340
 wholemeal flour/whole wheat flour/spelt flour/rye flour/oat flour | 20080 340 13.2 2.5 | cup=120 bucket=11340
@@ -68,14 +68,14 @@ coconut flour/chickpea flour/gram flour/soy flour | 16157 387 22.4 6.7 | cup=92
 wheat gluten/vital wheat gluten/vital gluten | 48052 370 75.2 1.9 | cup=120
 cornflour/cornstarch/arrowroot/potato starch/corn starch/tapioca starch/tapioca flour/xanthan gum | 20027 381 0.3 0.1 | box=454 cup=128
 tapioca/tapioca pearls | 20068 358 0.2 0 | box=227 cup=152
-breadcrumbs/panko | 18079 395 13.3 5.3 | cup=60 box=227 can=280 bag=200
+breadcrumbs/panko/shake n bake/shake bake | 18079 395 13.3 5.3 | cup=60 box=227 can=280 bag=200
 pancake mix/waffle mix/krusteaz/pancake flour/hotcake mix | 18289 368 9.8 3.1 | cup=125 box=900
 baking mix/biscuit mix/bisquick/bread mix/roll mix/scone mix/jiffy mix/tortilla mix/pizza crust mix/pizza dough mix | 18010 428 8 15.4 | cup=120 box=450
 cake mix | 18097 391 4.6 8.1 | cup=120 box=432
 brownie mix/cookie mix/brownies | 18152 434 4 14.9 | cup=120 box=500
 muffin mix/cornbread mix/corn bread mix/corn muffin mix/jiffy/jiffy corn muffin | 18022 418 7 12.2 | cup=120 box=200
-soup mix/soup base/cup soup/bear creek/soup sachets/broth mix/soup broth mix | 06128 377 15.4 6.5 | cup=100 pack=56 box=56
-sugar/white sugar/granulated sugar/raw sugar/cane sugar/turbinado/fructose/dextrose/sucanat/maple sugar/date sugar/rapadura | 19335 387 0 0 | cup=200
+soup mix/soup base/cup soup/bear creek/soup sachets/broth mix/soup broth mix | 06128 377 15.4 6.5 | cup=100 pack=28 box=56
+sugar/white sugar/white granulated/granulated sugar/raw sugar/cane sugar/turbinado/fructose/dextrose/sucanat/maple sugar/date sugar/rapadura | 19335 387 0 0 | cup=200
 brown sugar/coconut sugar | 19334 380 0.1 0 | cup=220 box=454 #10 can=2005 bucket=14969
 icing sugar/powdered sugar/confectioners sugar | 19336 389 0 0 | cup=120 box=454
 wholewheat pasta/whole wheat pasta/whole wheat spaghetti/soba | 20124 352 13.9 2.9 | cup=91 box=375 pack=375 bag=375

@@ -22,12 +22,12 @@ egg whites | 01124 52 10.9 0.2 | carton=454 cup=243
 + dried | 01173 382 81.1 0 | cup=100
 egg white powder | 01173 382 81.1 0 | cup=100
 egg mix/scrambled egg mix/egg crystals/egg substitute/egg replacer/ova easy/ovaeasy | 01133 592 48 43.9 | cup=85
-cheese/cheddar/cheese blend | 01009 404 22.9 33.3 | block=227 pack=200 bag=200 cup=113 slice=20
+cheese/hard cheese/cheddar/cheese blend | 01009 404 22.9 33.3 | block=227 pack=200 bag=200 cup=113 slice=20
 + dried | 01032 420 28.4 27.8 | cup=70
 mozzarella/feta/brie/halloumi | 01026 300 22.2 22.4 | pack=200 bag=200 cup=112
 + dried | 01032 420 28.4 27.8 | cup=70
 parmesan | 01032 420 28.4 27.8 | can=227 jar=227 cup=100
-velveeta/cheese spread/process cheese/processed cheese/cheez whiz | 01048 290 16.4 21.2 | box=454 cup=140 jar=227
+velveeta/velvetta/cheese spread/process cheese/processed cheese/cheez whiz | 01048 290 16.4 21.2 | box=454 cup=140 jar=227
 cream cheese | 01017 350 6.2 34.4 | pack=200 tub=200 cup=232
 cottage cheese/ricotta | 01015 81 10.4 2.3 | tub=300 cup=226
 yogurt/yogurt bites | 01117 63 5.2 1.6 | cup=150 tub=500 piece=125
@@ -44,7 +44,7 @@ ice cream | 19095 207 3.5 11 | tub=500 cup=132
 
 export const BAKERY = `
 bread | 18069 266 8.8 3.3 | loaf=600 slice=28 bag=600 piece=28
-bread rolls | 18350 279 9.8 3.9 | piece=45
+bread rolls | 18350 279 9.8 3.9 | piece=45 pack=270
 baguette | 18029 272 10.8 2.4 | piece=250 loaf=250
 bagels | 18001 264 10.6 1.3 | piece=90
 tortillas | 18364 306 8.2 8 | piece=40 pack=320
@@ -52,15 +52,19 @@ flatbread | 18041 275 9.1 1.2 | piece=60
 english muffins/crumpets | 18258 227 8.9 1.7 | piece=57
 croissants | 18239 406 8.2 21 | piece=57
 muffins | 18274 375 4.5 16.1 | piece=66
++ dried | 18022 418 7 12.2 | box=200 cup=120
+cornbread | 18023 330 6.6 9.6 | piece=60
++ dried | 18022 418 7 12.2 | box=200 cup=120
 cake | 18133 290 5.4 2.7 | piece=340
++ dried | 18097 391 4.6 8.1 | box=432 cup=120
 waffles/pancakes | 18403 312 7.2 9.6 | piece=35 box=280
 frozen pizza/pizza | 32012 328 8.7 10 | box=300
 ready meals/lasagna/stroganoff/beef stroganoff/chili mac/chicken teriyaki/teriyaki chicken/chicken rice/rice chicken/noodles chicken/chicken noodles/pasta primavera/fettuccine alfredo/chicken alfredo/biscuits gravy/breakfast skillet/entrees/casserole | 22916 124 6.6 4.4 | box=280
 + dried | 32009 354 12.3 1.8 | cup=45 pouch=110 bucket=0
 mashed potatoes | 11657 83 1.9 0.6
-+ dried | 11378 354 8.3 0.4 | cup=55
-oven chips/hash browns/hashbrowns | 11402 147 2.2 4.7 | bag=750
-+ dried | 11378 354 8.3 0.4 | cup=55
++ dried | 11378 354 8.3 0.4 | cup=55 box=227 pack=113 pouch=113
+oven chips/tater tots/hash browns/hashbrowns | 11402 147 2.2 4.7 | bag=750
++ dried | 11378 354 8.3 0.4 | cup=55 box=119 carton=119
 `;
 
 export const FRUIT = `
@@ -93,6 +97,7 @@ peaches/nectarines | 09236 39 0.9 0.2 4 | piece=150 cup=154
 + canned | 09238 44 0.6 0 | can=425 cup=250
 apricots | 09021 48 1.4 0.4 7 | piece=35 cup=155
 plums | 09279 46 0.7 0.3 6 | piece=66 cup=165
++ canned | 09282 58 0.5 0 | can=425 cup=252
 figs | 09089 74 0.8 0.3 1 | piece=50
 kiwi | 09148 61 1.1 0.5 24 | piece=69 cup=180
 melon | 09181 34 0.8 0.2 49 | piece=552 cup=177
@@ -118,7 +123,7 @@ frozen peas/peas | 11312 77 5.2 0.4 | bag=340 cup=134
 + dried | 16085 352 23.8 1.2 | cup=197
 + dehydrated | 16085 352 23.8 1.2 | cup=80
 + freezeDried | 16085 352 23.8 1.2 | cup=36
-sweetcorn/frozen sweetcorn/corn/creamed corn/corn kernels/yellow corn/cream style corn/kernel corn/mexicorn | 11178 88 3 0.8 | piece=90 bag=340 cup=136
+sweetcorn/frozen sweetcorn/corn/creamed corn/cream corn/corn kernels/yellow corn/cream style corn/kernel corn/mexicorn | 11178 88 3 0.8 | piece=90 bag=340 cup=136
 + canned | 11170 61 1.9 0.8 | can=425 cup=256
 + dried | 20014 365 9.4 4.7 | cup=80
 + freezeDried | 20014 365 9.4 4.7 | cup=36
@@ -132,8 +137,9 @@ potato dices/potato slices/potato shreds | 11352 77 2 0.1 | cup=150
 sweet potatoes/candied yams | 11507 86 1.6 0.1 28 | piece=130 cup=133
 + canned | 11645 89 1 0.2 | can=425 cup=228
 onions/shallots | 11282 40 1.1 0.1 10 | piece=110 cup=160
++ canned | 11285 19 0.8 0.1 | cup=224
 + dried | 11284 349 8.9 0.5 | cup=75
-pickled onions | 11285 19 0.8 0.1 | can=411 jar=400
+pickled onions | 11285 19 0.8 0.1 | can=411 jar=400 cup=224
 spring onions | 11291 32 1.8 0.2 4 | pack=100 bunch=100 piece=15 cup=100
 leeks | 11246 61 1.5 0.3 56 | piece=89 cup=89
 garlic | 11215 149 6.4 0.5 13 | piece=30 cup=136 jar=120
@@ -141,11 +147,12 @@ ginger | 11216 80 1.8 0.8 7 | piece=30 cup=96
 carrots | 11124 41 0.9 0.2 11 | piece=61 bag=454 cup=128
 + canned | 11126 23 0.6 0.1 | can=411 cup=246
 + dried | 11683 341 8.1 1.5 | cup=74
-tomatoes/peeled tomatoes/whole tomatoes/diced tomatoes | 11529 18 0.9 0.2 9 | piece=123 cup=149
+tomatoes/peeled tomatoes/whole tomatoes/diced tomatoes/chopped tomatoes | 11529 18 0.9 0.2 9 | piece=123 cup=149
 + canned | 11531 16 0.8 0.2 | can=400 cup=240
 + dried | 11548 302 12.9 0.4 | cup=54
 cucumber | 11205 15 0.7 0.1 3 | piece=280 cup=104
 bell peppers | 11333 20 0.9 0.2 18 | piece=119 cup=149
++ canned | 11335 18 0.8 0.3 | cup=140
 chillies/chilies/chiles/green chilies/green chiles/chili peppers/chilli peppers/hot peppers/jalapenos/chipotle/serrano/habanero/poblano/anaheim/banana peppers/pepperoncini | 11979 29 0.9 0.4 8 | pack=60 piece=14 cup=90
 + canned | 11980 21 0.7 0.3 | can=113 cup=139
 lettuce | 11252 14 0.9 0.1 5 | piece=500 head=500 cup=72
@@ -153,16 +160,19 @@ salad leaves | 11253 15 1.4 0.1 36 | bag=140 cup=36
 spinach/frozen spinach | 11457 23 2.9 0.4 28 | bag=200 cup=30
 + canned | 11459 19 2.1 0.4 | can=383 cup=234
 kale/chard/greens | 11233 49 4.3 0.9 28 | bunch=150 cup=16
++ canned | 11148 20 1.9 0.1 | cup=175
 cabbage | 11109 25 1.3 0.1 20 | piece=800 head=800 cup=89
++ canned | 11110 23 1.3 0.1 | cup=150
 broccoli | 11090 34 2.8 0.4 39 | piece=300 head=300 bag=340 cup=91
 cauliflower | 11135 25 1.9 0.3 61 | piece=580 head=580 cup=107
 brussels sprouts | 11098 43 3.4 0.3 10 | bag=340 cup=88
-green beans/dilly beans/pickled beans/wax beans | 11052 31 1.8 0.2 12 | bag=340 cup=100
+green beans/cut beans/dilly beans/pickled beans/wax beans | 11052 31 1.8 0.2 12 | bag=340 cup=100
 + canned | 11054 15 0.7 0.2 | can=411 cup=240
 asparagus | 11011 20 2.2 0.1 47 | bunch=240 cup=134
 + canned | 11013 15 1.8 0.2 | can=411 cup=244
 artichokes | 11009 38 2.6 0.4 | jar=170 can=240
 courgettes | 11477 17 1.2 0.3 5 | piece=196 cup=124
++ canned | 11642 20 0.9 0.3 | cup=180
 aubergine | 11209 25 1 0.2 19 | piece=458 cup=82
 butternut squash/squash | 11485 45 1 0.1 16 | piece=750 cup=140
 pumpkin/pumpkin puree | 11422 26 1 0.1 30 | cup=116
@@ -188,30 +198,33 @@ jackfruit | 09420 92 0.4 0.1 | can=280 cup=178
 
 export const MEAT = `
 chicken breast/chicken | 05062 120 22.5 2.6 | piece=170
-+ canned | 05311 185 25.3 8.1 25 | can=140
++ canned | 05311 185 25.3 8.1 25 | can=140 cup=170
 chicken thighs | 05091 221 16.5 16.6 | piece=110
 chicken drumsticks/chicken wings | 05066 161 18.1 9.2 66 | piece=90
 whole chicken | 05006 215 18.6 15.1 32 | piece=920
 chicken nuggets | 22974 268 12 17.3 | piece=16
 turkey | 05165 143 21.6 5.6 29
-+ canned | 05284 169 23.7 6.9 | can=140
++ canned | 05284 169 23.7 6.9 | can=140 cup=170
 minced turkey/ground chicken | 05305 148 19.7 7.7
 sliced turkey | 07081 106 14.8 3.8 | pack=200
 beef | 23567 215 18.6 15
-+ canned | 07043 115 18.6 3.7 | can=340
++ canned | 07043 115 18.6 3.7 | can=340 cup=227
 + dried | 13350 153 31.1 1.9 | cup=130
 minced beef/ground beef/hamburger | 23567 215 18.6 15
-+ canned | 13348 250 27.1 14.9 | can=340
-steak/stewing beef/roast beef/beef dices/beef chunks | 23093 128 21.8 4.5
-+ canned | 07043 115 18.6 3.7 | can=340
++ canned | 13348 250 27.1 14.9 | can=340 cup=170
+steak/pot roast/stewing beef/roast beef/beef dices/beef chunks | 23093 128 21.8 4.5
++ canned | 07043 115 18.6 3.7 | can=340 cup=227
 burgers | 13317 295 23.1 21.8 | piece=110
 meatballs | 07972 286 14.4 22.2 | piece=18
 + canned | 22912 100 4.4 4.1 | can=370
 pork | 10020 198 19.7 12.6 22
-+ canned | 05284 169 23.7 6.9 | can=340
++ canned | 05284 169 23.7 6.9 | can=340 cup=170
+ground pork | 10219 263 16.9 21.2
+ribs/spareribs/pork ribs | 10088 277 15.5 23.4 30
 salt pork/fatback | 10165 748 5 80.5 | pack=340
 lamb | 17011 230 17.9 17.1 21
-venison/elk/bison | 17164 120 23 2.4
+venison/elk/bison/moose/deer/deer meat/ground venison | 17164 120 23 2.4
++ canned | 17165 158 30.2 3.2 | cup=170
 sausages | 07063 288 15.4 24.8 | piece=55
 hot dogs | 07022 315 11.7 28.1 | piece=45 pack=340
 + canned | 07083 230 10.5 19.4 | can=184
@@ -220,10 +233,10 @@ bacon | 10123 417 12.6 39.7 | pack=300 slice=25
 + cooked | 10862 468 33.9 35.1 | pack=60 slice=8
 bacon bits | 16104 309 11.7 29.5 | jar=85
 ham | 07028 107 16.9 4 | pack=200 slice=20
-+ canned | 10137 120 18.5 4.6 | can=340
++ canned | 10137 120 18.5 4.6 | can=340 cup=140
 salami/pepperoni/summer sausage | 07069 336 21.9 25.9 | pack=100
 salmon | 15083 127 20.5 4.4 | piece=140
-+ canned | 15084 129 19.7 5 | can=170
++ canned | 15084 129 19.7 5 | can=170 cup=200
 fish fillets/fish/perch/snapper/whiting/bass/mahi mahi/scallops | 15015 82 17.8 0.7 | piece=110
 + canned | 15121 86 19.4 1 20 | can=113
 + dried | 15018 290 62.8 2.4 | cup=40

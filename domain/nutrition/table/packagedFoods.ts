@@ -24,16 +24,16 @@ corned beef hash/hash/beef hash/roast beef hash | 22908 164 8.7 10.2 | can=400 c
 vienna sausages | 07083 230 10.5 19.4 15 | can=130
 potted meat/meat spread/deviled ham | 07031 216 8.7 15.5 | can=85
 soup/vegetable soup | 06067 39 1.1 0.4 | can=400 carton=500 cup=231
-+ dried | 06128 377 15.4 6.5 | cup=100 pack=56
++ dried | 06128 377 15.4 6.5 | cup=100 pack=28
 chicken soup/chicken noodle soup/noodle soup/chicken noodle | 06019 48 2.4 1.6 | can=298 cup=248
-+ dried | 06128 377 15.4 6.5 | cup=100 pack=56
-chunky soup | 06070 66 4 1.1 | can=520 cup=245
-tomato soup | 06159 66 1.5 0.4 | can=305 cup=148
-+ dried | 06128 377 15.4 6.5 | cup=100 pack=56
-mushroom soup/cream mushroom/cream celery/cream soup | 06043 79 1.4 5.3 | can=298 cup=252
-+ dried | 06128 377 15.4 6.5 | cup=100 pack=56
++ dried | 06128 377 15.4 6.5 | cup=100 pack=28
+chunky soup/hearty soup | 06070 66 4 1.1 | can=520 cup=245
+tomato soup/tomato basil soup/tomato bisque | 06159 66 1.5 0.4 | can=305 cup=248
++ dried | 06128 377 15.4 6.5 | cup=100 pack=28
+mushroom soup/golden mushroom/cream mushroom/cream celery/cream soup | 06043 79 1.4 5.3 | can=298 cup=252
++ dried | 06128 377 15.4 6.5 | cup=100 pack=28
 cream chicken/cream chicken soup | 06016 90 2.4 5.8 | can=298 cup=252
-+ dried | 06128 377 15.4 6.5 | cup=100 pack=56
++ dried | 06128 377 15.4 6.5 | cup=100 pack=28
 chowder/clam chowder | 27042 79 2.6 3.9 | can=425 cup=254
 chilli/chili/chilli beef/chili con carne/con carne/beef chili/chili with beans/chili no beans/chicken chili/white chicken chili/turkey chili | 22904 107 5.8 3.5 | can=425 cup=242
 + dried | 16042 347 21.4 1.2 | cup=60
@@ -45,22 +45,26 @@ steak pie/steak kidney pie/fray bentos/pot pie | 22529 220 7.2 11.4 | can=425
 boston brown bread | 18021 195 5.2 1.5 | can=454
 spaghettios/chef boyardee/spaghetti hoops/beefaroni | 22914 70 2.2 0.4 | can=425 cup=238
 curry | 22905 99 4.4 5.5 | can=400 cup=196
-broth/stock/consomme/beef consomme/bone broth | 06194 6 0.6 0.2 | can=411 carton=907 box=907 cup=249
-+ dried | 06076 170 17.3 4 | piece=4 jar=100 cup=150
+broth/stock/consomme/beef consomme/bone broth/clam juice | 06194 6 0.6 0.2 | can=411 carton=907 box=907 cup=249
++ dried | 06076 170 17.3 4 | cup=150
 coconut milk/coconut cream | 12118 197 2 21.3 | can=385 cup=226
 cream coconut/coco lopez | 12116 357 1.2 16.3 | can=425 cup=296
 evaporated milk | 01096 134 6.8 7.6 | can=354 cup=252
-condensed milk/sweetened condensed | 01095 321 7.9 8.7 | can=397 cup=306
+condensed milk/sweetened condensed/eagle brand | 01095 321 7.9 8.7 | can=397 cup=306
 fruit cocktail/fruit cups/fruit salad | 09097 46 0.5 0 | can=425 cup=113 snack=113
-apple sauce | 09019 42 0.2 0.1 | jar=650 can=425 pouch=90 cup=244 snack=110
++ dried | 09009 346 1.3 0.6 | cup=60
+apple sauce/pear sauce/pearsauce/peach sauce/fruit sauce | 09019 42 0.2 0.1 | jar=650 can=425 pouch=90 cup=244 snack=110
+rhubarb sauce/stewed rhubarb | 09310 116 0.4 0.1 | cup=240
 baby food | 03117 37 0 0 | jar=113 pouch=99
 pie filling | 19312 100 0.1 0.1 | can=595
+pumpkin pie mix/pumpkin pie filling | 11426 104 1.1 0.1 | can=850 cup=270
 mincemeat | 18322 289 2.6 10.8 | jar=411
 cranberry sauce/cranberry jelly/jellied cranberry | 09081 159 0.9 0.1 | can=397 cup=277
 olives | 09193 115 0.8 10.7 45 | jar=150 can=170
-pickles | 11937 12 0.5 0.3 | jar=450
+pickles/dilled tomatoes/dilled green tomatoes/pickled green tomatoes/pickled vegetables/pickled cucumbers | 11937 12 0.5 0.3 | jar=450 cup=155
+pickled eggs | 01129 155 12.6 10.6 | piece=50 cup=136
 sweet pickles/bread butter pickles/branston/branston pickle/piccalilli | 11940 91 0.6 0.4 | jar=360 cup=153
-sauerkraut/kimchi | 11439 19 0.9 0.1 | jar=450 can=411 cup=142
+sauerkraut/kraut/kimchi | 11439 19 0.9 0.1 | jar=450 can=411 cup=142
 water chestnuts | 11590 50 0.9 0.1 | can=227 cup=140
 bamboo shoots | 11028 19 1.7 0.4 | can=140 cup=131
 tofu | 16427 76 8.1 4.8 | pack=350 cup=248
@@ -70,11 +74,11 @@ stewed tomatoes/rotel | 11533 26 0.9 0.2 | can=283 cup=255
 bean soup/bean bacon soup/pea soup/split pea soup/bean bacon | 06004 129 5.9 4.4 | can=319 cup=260
 + dried | 16042 347 21.4 1.2 | cup=193
 lentil soup/minestrone/scotch broth/beef barley soup/barley soup | 06037 56 3.7 1.1 | can=425 cup=248
-+ dried | 06128 377 15.4 6.5 | cup=100 pack=56
++ dried | 06128 377 15.4 6.5 | cup=100 pack=28
 cheese soup/cheddar soup/broccoli soup/potato soup/cream potato/cream broccoli | 06053 74 1.5 1.9 | can=298 cup=250
-+ dried | 06128 377 15.4 6.5 | cup=100 pack=56
++ dried | 06128 377 15.4 6.5 | cup=100 pack=28
 beef soup/beef noodle soup/chicken rice soup/vegetable beef soup/condensed soup | 06023 68 1.8 1.6 | can=298 cup=250
-+ dried | 06128 377 15.4 6.5 | cup=100 pack=56
++ dried | 06128 377 15.4 6.5 | cup=100 pack=28
 beans franks/beanee weenee/beans wieners | 16008 142 6.8 6.6 | can=220 cup=259
 tamales/chicken dumplings/chicken ala king/chicken la king/chow mein | 22905 99 4.4 5.5 | can=425 cup=240
 + dried | 32009 354 12.3 1.8 | cup=45 pouch=110 bucket=0
@@ -104,6 +108,7 @@ mayonnaise | 04025 680 1 74.8 | jar=440 bottle=330 cup=220
 miracle whip/salad cream | 04018 250 0.7 21.6 | jar=440 cup=235
 salad dressing/dressing/vinaigrette | 04114 240 0.4 21.1 | bottle=450 cup=235
 ranch/ranch dressing/caesar dressing/thousand island/blue cheese dressing/french dressing | 04639 430 1.3 44.5 | bottle=450 cup=240
++ dried | 06094 293 7.5 0.3 | pack=28 cup=120
 peanut butter/pb | 16098 598 22.2 51.4 | jar=454 cup=258
 + dried | 16100 428 33.8 21.9 | cup=96
 pb2/pbfit/peanut powder/peanut flour | 16100 428 33.8 21.9 | jar=184 cup=96
@@ -134,15 +139,15 @@ vinegar | 02053 18 0 0 | bottle=473 cup=238
 gravy mix/gravy granules/bisto | 06118 367 10.7 9.6 | cup=100 pack=25
 gravy | 06116 53 3.8 2.4 | jar=340 can=298 cup=233
 + dried | 06118 367 10.7 9.6 | cup=100 pack=25
-stock cubes/bouillon/bouillon powder/bouillon granules/bullion/stock powder/oxo/oxo cubes/bouillon cubes/bullion cubes | 06076 170 17.3 4 | piece=4 jar=100 cup=150
+stock cubes/bouillon/bouillon powder/bouillon granules/bullion/stock powder/oxo/oxo cubes/bouillon cubes/bullion cubes/chicken base/beef base | 06076 170 17.3 4 | piece=4 jar=100 cup=150
 chicken bouillon/chicken bouillon granules/chicken bouillon powder | 06080 267 16.7 13.9 | piece=4 jar=100 cup=150
 chicken bouillon cubes | 06081 198 14.6 4.7 | piece=4 jar=100 cup=150
 lemon juice/lime juice | 09153 17 0.5 0.1 | bottle=250
 yeast extract/bovril | 43406 185 23.9 0.9 | jar=125 cup=288
 hummus | 16158 166 7.9 9.6 | tub=200 cup=246
 jam/jelly/lemon curd | 19297 278 0.4 0.1 | jar=340 cup=320
-marmalade | 19303 246 0.3 0 | jar=340
-apple butter | 19294 173 0.4 0.3 | jar=480
+marmalade | 19303 246 0.3 0 | jar=340 cup=320
+apple butter/fruit butter/peach butter/pear butter/plum butter/apricot butter/pumpkin butter | 19294 173 0.4 0.3 | jar=480 cup=282
 honey | 19296 304 0.3 0 | jar=340 bottle=340 cup=339
 + dried | 19336 389 0 0 | cup=120
 maple syrup | 19353 260 0 0.1 | bottle=315 cup=315
@@ -167,11 +172,13 @@ balsamic vinegar/balsamic | 02069 88 0.5 0 | bottle=265 cup=255
 export const BAKING = `
 baking powder | 18369 53 0 0 | can=200 cup=220
 yeast | 18375 325 40.4 7.6 | pack=7 jar=113 cup=192
-cocoa powder/cocoa/hersheys cocoa/hersheys cocoa powder | 19165 228 19.6 13.7 | can=227 box=227 cup=86
+cocoa powder/cocoa/hersheys cocoa/hersheys cocoa powder | 19165 228 19.6 13.7 | can=227 box=227 pack=0 cup=86
 chocolate chips/baking chocolate | 19080 480 4.2 30 | bag=283 cup=168
 desiccated coconut/coconut | 12109 456 3.1 28 | bag=200 cup=85
 gelatin/jello/jelly crystals/jell o/gelatine | 19172 381 7.8 0 | box=85 cup=170
-pudding/rice pudding/custard | 19201 130 1.4 3.8 | can=400 cup=110 snack=92
+custard | 19168 104 5 4.6 | can=400 cup=240 snack=92
++ dried | 19202 377 0 0.6 | box=96 cup=150
+pudding/rice pudding | 19201 130 1.4 3.8 | can=400 cup=110 snack=92
 + dried | 19202 377 0 0.6 | box=96 cup=150
 pudding mix/custard powder/instant pudding/angel delight/jello pudding/blancmange | 19202 377 0 0.6 | box=96 cup=150
 frosting | 19230 418 0 16.2 | can=454 tub=454 cup=260
@@ -187,7 +194,7 @@ sprinkles | 19107 394 0 0.2 | jar=50 cup=190
 `;
 
 export const SNACKS = `
-crackers | 18228 418 9.5 8.6 | box=250 pack=200 sleeve=100 piece=3
+crackers | 18228 418 9.5 8.6 | box=250 bag=250 pack=200 sleeve=100 piece=3
 graham crackers | 18173 430 6.7 10.6 | box=408 piece=14
 pilot bread/hardtack/pilot crackers/matzo | 18217 395 10 1.4 | piece=25 cup=60
 cookies | 18159 492 5.1 24.7 | pack=250 box=250 bag=250 piece=10
@@ -195,7 +202,7 @@ cereal bars/bars | 19015 471 10.1 19.8 | bar=24 piece=24 box=144
 protein bars/energy bars/ration bars/food bars/calorie bars/survival bars/clif bars/power bars | 25017 363 14.2 3.1 | bar=50 piece=50
 toaster pastries/pop tarts/poptarts | 18362 388 4.2 9.9 | box=384 piece=48
 potato crisps/chips | 19411 532 6.4 34 | bag=150 can=149
-tortilla chips | 19056 472 7.1 20.7 | bag=250
+tortilla chips/fritos | 19056 472 7.1 20.7 | bag=250
 pretzels | 19047 384 10 2.9 | bag=340
 rice cakes | 19051 387 8.2 2.8 | pack=126 piece=9
 taco shells | 18360 476 6.4 21.8 | box=130 piece=11
@@ -207,7 +214,8 @@ dates | 09087 282 2.5 0.4 | pack=227 piece=7 cup=147
 craisins | 09079 308 0.2 1.1 | bag=170 cup=160
 banana chips | 19400 519 2.3 33.6 | bag=170 cup=60
 apple chips | 09009 346 1.3 0.6 | cup=30
-fruit snacks/fruit leather/fruit roll ups | 19014 371 0.1 3 | pouch=22
+fruit snacks | 19014 371 0.1 3 | pouch=22 box=180
+fruit leather/fruit roll ups | 19014 371 0.1 3 | piece=14 box=140
 trail mix | 19059 462 13.8 29.4 | bag=280 cup=150
 mixed nuts/nuts | 12135 607 19.5 53.5 | bag=227 can=250 jar=250 cup=131
 peanuts | 16390 587 24.4 49.7 | jar=454 bag=340 can=340 cup=146
@@ -227,11 +235,13 @@ sweets/candy/hard candy/candies/mint cake/kendal mint cake/mixed peel | 19107 39
 jerky/beef sticks/meat sticks/slim jims/pemmican/biltong | 19002 410 33.2 25.6 | bag=80 piece=15
 ritz/ritz crackers/butter crackers/club crackers | 18229 510 6.6 26.4 | box=340 sleeve=90 piece=3
 cheese crackers/goldfish/goldfish crackers/cheez it/cheez its | 18214 489 10.9 22.7 | box=198 bag=187 cup=62
-crispbread/ryvita/melba toast/oatcakes/oat cakes | 18216 366 7.9 1.3 | pack=250 box=250 piece=10
+peanut butter crackers/sandwich crackers | 18215 496 12.4 25.1 | pack=39 box=312
+crispbread/crisp bread/ryvita/melba toast/oatcakes/oat cakes | 18216 366 7.9 1.3 | pack=250 box=250 piece=10
 fig bars/fig newtons | 18170 348 3.7 7.3 | pack=283 piece=16
 animal crackers/vanilla wafers | 28399 446 6.9 13.8 | box=283 bag=227
 microwave popcorn | 25026 535 8.4 30.2 | bag=75 pack=75 box=225
 cheese puffs/cheetos | 19008 567 5.5 36.5 | bag=198
+french fried onions/fried onions | 19411 532 6.4 34 | can=79
 pork rinds | 19041 544 61.3 31.3 | bag=85
 currants | 09085 283 4.1 0.3 | box=283 cup=144
 goji berries | 09110 349 14.3 0.4 | bag=113 cup=90
@@ -244,21 +254,23 @@ jelly beans/gumdrops/gummy bears/gummies/licorice/lollipops/suckers/mints/lifesa
 `;
 
 export const DRINKS = `
-hot chocolate/swiss miss/instant breakfast/cocoa mix/instant cocoa/hot cocoa mix/chocolate drink mix/nesquik/ovaltine | 14192 398 6.7 4 | pack=28 box=224 can=500 cup=130
+hot chocolate/swiss miss/instant breakfast/cocoa mix/instant cocoa/hot cocoa mix/chocolate drink mix/nesquik/quik/nestle quik/ovaltine | 14192 398 6.7 4 | pack=28 box=224 can=500 cup=130
 drink mix/drink powder/juice mix/kool aid/koolaid/fruit flavored mix/cider mix/lemonade mix/tang/gatorade powder/breakfast drink/orange drink/apple drink/peach drink/punch mix/country time/gatorade mix/electrolyte powder/electrolyte mix/lemonade powder/apple cider mix | 14407 386 0 0 | can=538 cup=190
-cordial/fruit drink/drinks | 14242 54 0 0.1 | bottle=1000 cup=250
+cordial/fruit drink/drinks/capri sun | 14242 54 0 0.1 | bottle=1000 pouch=177 cup=250
 + dried | 14407 386 0 0 | can=538 cup=190
 coconut water | 12119 19 0.7 0.2 | can=330 cup=240
 orange juice/juice | 09207 47 0.7 0.1 | bottle=1000 carton=1000 can=340 box=200 cup=249
 + dried | 14407 386 0 0 | can=538 cup=190
-juice concentrate/concentrated juice/concentrated fruit juice | 09214 148 2.4 0.2 | can=355 cup=262
+juice concentrate/oj concentrate/concentrated juice/concentrated fruit juice | 09214 148 2.4 0.2 | can=355 cup=262
 grape juice/prune juice | 09135 60 0.4 0.1 | bottle=1000 can=340 cup=253
 cranberry juice/pineapple juice/nectar/apple cider | 09273 53 0.4 0.1 | bottle=1000 can=340 cup=250
 apple juice | 09016 46 0.1 0.1 | bottle=1000 carton=1000 can=340 box=200 cup=248
 vegetable juice | 11578 22 0.9 0.3 | can=340 bottle=1000 cup=253
 tomato juice | 11540 17 0.8 0.3 | can=340 bottle=1000 cup=243
 soft drinks/soda/lemonade | 14148 42 0 0.2 | can=345 bottle=520 cup=246
++ dried | 14407 386 0 0 | canister=538 cup=190
 sports drink | 14460 26 0 0 | bottle=600 cup=244
++ dried | 14407 386 0 0 | canister=520 cup=190
 beer | 14003 43 0.5 0 | can=335 bottle=335 cup=237
 wine | 14084 83 0.1 0 | bottle=745 cup=236
 energy drink | 14154 43 0.5 0 | can=250 cup=258
