@@ -139,6 +139,10 @@ test.each([
   ['Cooked noodles', 1380],
   ['Strawberry/rhubarb jam', 2780],
   ['Bamboo shoots', 190],
+  ['Dill relish', 120],
+  ['Turkey bacon', 2260],
+  ['Frozen hash browns', 820],
+  ['Goat cheese', 2640],
 ])('%s holds %d kcal a kilogram', (name, expected) => {
   expect(estimateCaloriesPerUnit({ name, unit: 'kg' })).toBeCloseTo(expected);
 });
@@ -161,6 +165,7 @@ test.each([
   ['Grits', 'packet'],
   ['Flour', 'each'],
   ['Tuna', 'case'],
+  ['Instant rice', 'pack'],
   ['Juice', 'bottles/boxes'],
   ['Mountain House entrees', 'bucket'],
   ['Canned peaches', 'bucket'],

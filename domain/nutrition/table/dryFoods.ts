@@ -6,7 +6,7 @@ rice/white rice/long grain/basmati/jasmine rice/parboiled rice/converted rice/pu
 + cooked | 20045 130 2.7 0.3 | pack=250 pouch=250 cup=158
 brown rice/wholegrain rice/whole grain rice | 20036 367 7.5 3.2 | cup=185
 + cooked | 20037 123 2.7 1 | pack=250 pouch=250 cup=202
-instant rice/minute rice | 20048 380 7.8 0.9 | box=397 cup=95
+instant rice/minute rice | 20048 380 7.8 0.9 | box=397 pack=0 cup=95
 wild rice | 20088 357 14.7 1.1 | cup=160
 rice mix/rice roni/rice pilaf/spanish rice/rice sides/knorr sides/jambalaya/zatarains/risotto mix/savoury rice/yellow rice | 32002 359 10.4 1.4 | box=170 pouch=155 cup=204
 wheat/grains/wheat berries/wheat kernels/wheat grain/red wheat/hard wheat/winter wheat/spring wheat/whole wheat/cracked wheat/durum/hard red/wheat flakes/rolled wheat | 20072 327 12.6 1.5 | cup=192 can=2268

@@ -28,6 +28,7 @@ mozzarella/feta/brie/halloumi | 01026 300 22.2 22.4 | pack=200 bag=200 cup=112
 + dried | 01032 420 28.4 27.8 | cup=70
 parmesan | 01032 420 28.4 27.8 | can=227 jar=227 cup=100
 velveeta/velvetta/cheese spread/process cheese/processed cheese/cheez whiz | 01048 290 16.4 21.2 | box=454 cup=140 jar=227
+goat cheese | 01159 264 18.5 21.1
 cream cheese | 01017 350 6.2 34.4 | pack=200 tub=200 cup=232
 cottage cheese/ricotta | 01015 81 10.4 2.3 | tub=300 cup=226
 yogurt/yogurt bites | 01117 63 5.2 1.6 | cup=150 tub=500 piece=125
@@ -63,7 +64,8 @@ ready meals/lasagna/stroganoff/beef stroganoff/chili mac/chicken teriyaki/teriya
 + dried | 32009 354 12.3 1.8 | cup=45 pouch=110 bucket=0
 mashed potatoes | 11657 83 1.9 0.6
 + dried | 11378 354 8.3 0.4 | cup=55 box=227 pack=113 pouch=113
-oven chips/tater tots/hash browns/hashbrowns | 11402 147 2.2 4.7 | bag=750
+oven chips/tater tots | 11402 147 2.2 4.7 | bag=750
+hash browns/hashbrowns | 11390 82 2.1 0.6 | bag=750 cup=210
 + dried | 11378 354 8.3 0.4 | cup=55 box=119 carton=119
 `;
 
@@ -153,7 +155,8 @@ tomatoes/peeled tomatoes/whole tomatoes/diced tomatoes/chopped tomatoes | 11529 
 cucumber | 11205 15 0.7 0.1 3 | piece=280 cup=104
 bell peppers | 11333 20 0.9 0.2 18 | piece=119 cup=149
 + canned | 11335 18 0.8 0.3 | cup=140
-chillies/chilies/chiles/green chilies/green chiles/chili peppers/chilli peppers/hot peppers/jalapenos/chipotle/serrano/habanero/poblano/anaheim/banana peppers/pepperoncini | 11979 29 0.9 0.4 8 | pack=60 piece=14 cup=90
+serrano/serrano peppers | 11977 32 1.7 0.4 3 | piece=6 cup=105
+chillies/chilies/chiles/green chilies/green chiles/chili peppers/chilli peppers/hot peppers/jalapenos/chipotle/habanero/poblano/anaheim/banana peppers/pepperoncini | 11979 29 0.9 0.4 8 | pack=60 piece=14 cup=90
 + canned | 11980 21 0.7 0.3 | can=113 cup=139
 lettuce | 11252 14 0.9 0.1 5 | piece=500 head=500 cup=72
 salad leaves | 11253 15 1.4 0.1 36 | bag=140 cup=36
@@ -228,6 +231,7 @@ venison/elk/bison/moose/deer/deer meat/ground venison | 17164 120 23 2.4
 sausages | 07063 288 15.4 24.8 | piece=55
 hot dogs | 07022 315 11.7 28.1 | piece=45 pack=340
 + canned | 07083 230 10.5 19.4 | can=184
+turkey bacon | 07254 226 15.9 16.9 | pack=340 slice=16
 bacon | 10123 417 12.6 39.7 | pack=300 slice=25
 + canned | 10862 468 33.9 35.1 | can=255
 + cooked | 10862 468 33.9 35.1 | pack=60 slice=8

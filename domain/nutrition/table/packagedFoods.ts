@@ -125,6 +125,7 @@ pasta sauce | 06931 50 1.4 1.6 | jar=600 can=600
 pesto | 06626 418 9.8 37.6 | jar=180 cup=252
 ketchup | 11935 101 1 0.1 | bottle=567
 mustard | 02046 60 3.7 3.3 | jar=200 bottle=227 cup=249
+dill relish | 11937 12 0.5 0.3 | jar=280
 relish/chutney | 11945 130 0.4 0.5 | jar=280
 soy sauce/fish sauce | 16123 53 8.1 0.6 | bottle=290
 teriyaki sauce/stir fry sauce | 06112 89 5.9 0 | bottle=290
