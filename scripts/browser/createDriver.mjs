@@ -1,4 +1,6 @@
 const SETTLE_MS = 150;
+/** The app blocks input for 350 ms after a sheet closes. A click waits for that by itself, and the wheel does not. */
+const INPUT_BLOCK_MS = 350;
 
 /** Drives the preview as a user does: by role and accessible name. A string name must match exactly. */
 export function createDriver(page) {
@@ -25,6 +27,7 @@ export function createDriver(page) {
     /** Scrolls the screen's body by `distance` points. */
     async scroll(distance) {
       const { width, height } = page.viewportSize();
+      await page.waitForTimeout(INPUT_BLOCK_MS);
       await page.mouse.move(width / 2, height * 0.6);
       await page.mouse.wheel(0, distance);
       await page.waitForTimeout(SETTLE_MS);
