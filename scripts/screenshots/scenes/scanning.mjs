@@ -87,7 +87,7 @@ export const FLOWS = [
       await press('Remove');
       await press('Done');
       await capture('review');
-      await press(/PNT BTR/);
+      await driver.pressInList(/PNT BTR/);
       await capture('review-line');
       await press('Done');
       await press(/^Review \d+ new price/);
@@ -97,10 +97,10 @@ export const FLOWS = [
       await scroll(LIST_END);
       await scroll(LIST_END);
       await capture('review-end');
-      await press(/BIRTHDAY CARD/);
+      await driver.pressInList(/BIRTHDAY CARD/);
       await capture('review-picker');
       await press('Always ignore');
-      await press(/^Show \d+ other lines/);
+      await driver.pressInList(/^Show \d+ other lines/);
       await scroll(400);
       await capture('review-other-lines');
       await press(/^Apply/);

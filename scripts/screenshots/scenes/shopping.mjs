@@ -43,7 +43,15 @@ export const FLOWS = [
   {
     name: 'aisle',
     query: { scenario: 'family' },
-    async run({ capture, fillField, openTab, page, press, scroll }) {
+    async run({
+      capture,
+      fillField,
+      openTab,
+      page,
+      press,
+      pressInList,
+      scroll,
+    }) {
       await openTab('Shopping');
       await press('Generate list');
       await capture('groups');
@@ -55,7 +63,7 @@ export const FLOWS = [
       await capture('size-bought');
       await press('Save');
       await press('Aisle order');
-      await press('Move Dairy to the top');
+      await pressInList('Move Dairy to the top');
       await capture('aisle-order');
       await press('Done');
       await press('Add to list');
