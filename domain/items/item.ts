@@ -10,6 +10,7 @@ import {
   recordDateSchema,
   recordInstantSchema,
 } from '../common/fieldSchemas';
+import { TARGET_MONTHS } from '../household/household';
 import {
   MAX_BARCODE_LENGTH,
   MAX_CATEGORY_LENGTH,
@@ -35,6 +36,16 @@ const packSchema = z.object({
   size: packSizeSchema,
   barcode: barcodeSchema.default(null),
   price: priceSchema.default(0),
+});
+
+/**
+ * Offsets the rounding of a unit change: at `targetMonths`, `goal` replaces a
+ * goal of exactly `calculatedGoal`. An edit that alters the goal therefore voids it.
+ */
+const goalCorrectionSchema = z.object({
+  targetMonths: z.literal(TARGET_MONTHS),
+  calculatedGoal: decimalSchema,
+  goal: decimalSchema,
 });
 
 /** The fields that the user enters. */
@@ -80,9 +91,12 @@ const itemFieldsSchema = itemInputSchema.extend({
   reserveBatches: z.array(batchSchema).default([]),
   /** Where reserve stock was last put, and where the next goes. */
   lastLocationId: idSchema.nullable().default(null),
+  /** Set by a unit change. Read the goal with `getReserveGoal`. */
+  goalCorrections: z.array(goalCorrectionSchema).default([]),
 });
 
 export type Pack = z.infer<typeof packSchema>;
+export type GoalCorrection = z.infer<typeof goalCorrectionSchema>;
 export type ItemInput = z.infer<typeof itemInputSchema>;
 export type Item = z.infer<typeof itemFieldsSchema>;
 export type StorageMode = 'fresh' | 'rotating' | 'longTerm';

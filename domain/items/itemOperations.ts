@@ -52,6 +52,7 @@ function createItem(newItem: NewItem, context: OperationContext): Item {
     revision: 0,
     pantryBatches: [],
     reserveBatches: [],
+    goalCorrections: [],
     lastLocationId: newItem.reserveBatches?.at(-1)?.locationId ?? null,
   };
   const {

@@ -6,6 +6,7 @@ import {
   toHundredths,
 } from '../common/decimal';
 import { MIN_QUANTITY } from '../limits';
+import { calculateGoalCorrections } from '../reserve/goal';
 import type { ShoppingLine } from '../shopping/shoppingLine';
 import { scaleBatches } from '../stock/batches';
 import { restateStock } from '../stock/stock';
@@ -53,6 +54,47 @@ export function convertCalorieLabel(
   return { ...label, quantity, unit: after.unit };
 }
 
+const PLAN_FIELDS = ['packSize', 'weeklyUse', 'longTermGoal'] as const;
+
+/** The quantities that an item's goal is calculated from. */
+type Plan = Pick<ItemInput, (typeof PLAN_FIELDS)[number]>;
+
+function scalePlan(plan: Plan, factor: number): Plan {
+  return {
+    packSize: scaleQuantity(plan.packSize, factor),
+    weeklyUse: scaleWeeklyUse(plan, factor),
+    longTermGoal: plan.longTermGoal && scaleQuantity(plan.longTermGoal, factor),
+  };
+}
+
+/**
+ * Returns the corrections that keep the packs to the goal. They are for the plan
+ * in `changes` when that converts back to the item's, as 1 lb does to 0.45 kg.
+ * Any other quantity in `changes` is an edit, and not a rounding error.
+ */
+function convertGoalCorrections(
+  item: Item,
+  changes: Partial<ItemInput>,
+  factor: number,
+): Item['goalCorrections'] {
+  const scaledPlan = scalePlan(item, factor);
+  const {
+    packSize = scaledPlan.packSize,
+    weeklyUse = scaledPlan.weeklyUse,
+    longTermGoal = scaledPlan.longTermGoal,
+  } = changes;
+  const statedPlan = { packSize, weeklyUse, longTermGoal };
+  const revertedPlan = scalePlan(statedPlan, 1 / factor);
+  const isSamePlan = PLAN_FIELDS.every(
+    field => revertedPlan[field] === item[field],
+  );
+  return calculateGoalCorrections(item, {
+    ...item,
+    ...(isSamePlan ? statedPlan : scaledPlan),
+    reserveQty: scaleQuantity(item.reserveQty, factor),
+  });
+}
+
 /**
  * Returns the item's quantities in the unit of `changes`. Between units with no
  * conversion, the totals in `changes` state what the existing stock amounts to.
@@ -68,9 +110,8 @@ export function convertItem(item: Item, changes: Partial<ItemInput>): Item {
   const converted = {
     ...item,
     unit,
-    packSize: scaleQuantity(item.packSize, factor),
-    weeklyUse: scaleWeeklyUse(item, factor),
-    longTermGoal: item.longTermGoal && scaleQuantity(item.longTermGoal, factor),
+    ...scalePlan(item, factor),
+    goalCorrections: convertGoalCorrections(item, changes, factor),
     otherPacks: item.otherPacks.map(pack => ({
       ...pack,
       size: scaleQuantity(pack.size, factor),

@@ -6,11 +6,16 @@ import {
   multiplyDecimal,
   subtractToZero,
 } from '../common/decimal';
-import { getTargetWeekCount, type Household } from '../household/household';
-import type { ItemInput } from '../items/item';
+import {
+  getTargetWeekCount,
+  TARGET_MONTHS,
+  type Household,
+} from '../household/household';
+import type { GoalCorrection, Item } from '../items/item';
+import { MIN_QUANTITY } from '../limits';
 
 type GoalItem = Pick<
-  ItemInput,
+  Item,
   | 'buyEvery'
   | 'isLongTerm'
   | 'keepsReserve'
@@ -18,8 +23,9 @@ type GoalItem = Pick<
   | 'packSize'
   | 'shelfLifeMonths'
   | 'weeklyUse'
->;
-type StockedItem = GoalItem & Pick<ItemInput, 'reserveQty'>;
+> &
+  Partial<Pick<Item, 'goalCorrections'>>;
+type StockedItem = GoalItem & Pick<Item, 'reserveQty'>;
 type Target = Pick<Household, 'targetMonths'>;
 
 /** The most stock, in whole packs, that is eaten before its shelf life ends. */
@@ -37,10 +43,21 @@ function getUnlimitedGoal(item: GoalItem, household: Target): number {
     : 0;
 }
 
+/** Returns the goal before `goalCorrections`, or null when the item has neither a long-term goal nor a weekly use to store. */
+function calculateGoal(item: GoalItem, household: Target): number | null {
+  if (item.isLongTerm) return item.longTermGoal;
+  const goal = getUnlimitedGoal(item, household);
+  return goal === 0 ? null : Math.min(goal, getShelfLifeLimit(item));
+}
+
 /** Returns the reserve goal in the item's unit. 0 means that the item has no goal. */
 export function getReserveGoal(item: GoalItem, household: Target): number {
-  if (item.isLongTerm) return item.longTermGoal ?? 0;
-  return Math.min(getUnlimitedGoal(item, household), getShelfLifeLimit(item));
+  const goal = calculateGoal(item, household);
+  const correction = item.goalCorrections?.find(
+    ({ targetMonths, calculatedGoal }) =>
+      targetMonths === household.targetMonths && calculatedGoal === goal,
+  );
+  return correction?.goal ?? goal ?? 0;
 }
 
 export function isGoalLimitedByShelfLife(item: GoalItem, household: Target) {
@@ -75,6 +92,31 @@ export function countPacksToGoal(item: StockedItem, household: Target) {
   return countPacksNeeded(item.reserveQty, goal, item.packSize);
 }
 
+/**
+ * Returns the smallest goal changes with which `converted`, which is `item`
+ * rounded in another unit, needs the same packs as `item` at every target.
+ */
+export function calculateGoalCorrections(
+  item: StockedItem,
+  converted: StockedItem,
+): GoalCorrection[] {
+  const { reserveQty, packSize } = converted;
+  const addPacks = (packCount: number) =>
+    addDecimals(reserveQty, multiplyDecimal(packSize, packCount));
+  return TARGET_MONTHS.flatMap(targetMonths => {
+    const calculatedGoal = calculateGoal(converted, { targetMonths });
+    if (calculatedGoal === null) return [];
+    const packCount = countPacksToGoal(item, { targetMonths });
+    const minGoal =
+      packCount === 0 ? 0 : addDecimals(addPacks(packCount - 1), MIN_QUANTITY);
+    const maxGoal = addPacks(packCount);
+    const goal = Math.min(Math.max(calculatedGoal, minGoal), maxGoal);
+    return goal === calculatedGoal
+      ? []
+      : { targetMonths, calculatedGoal, goal };
+  });
+}
+
 export function isBelowGoal(item: StockedItem, household: Target): boolean {
   return item.reserveQty < getReserveGoal(item, household);
 }
@@ -83,7 +125,7 @@ const LONG_TERM_OIL_KEY = 'long-term-coconut-oil';
 
 /** The catalogue's long-term oil keeps three years, which many plans exceed, so it is bought after every other item. */
 export function isBoughtLast(
-  item: Pick<ItemInput, 'catalogKey' | 'isLongTerm'>,
+  item: Pick<Item, 'catalogKey' | 'isLongTerm'>,
 ): boolean {
   return item.isLongTerm && item.catalogKey === LONG_TERM_OIL_KEY;
 }

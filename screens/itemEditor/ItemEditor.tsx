@@ -6,6 +6,7 @@ import { StackScreen } from '../../components/Screen';
 import { StackHeader } from '../../components/StackHeader';
 import type { Item, ItemInput } from '../../domain/items/item';
 import type { UnitChangeResult } from '../../domain/items/QuantityEntries';
+import { convertItem } from '../../domain/items/unitChange';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useBusyAction } from '../../hooks/useBusyAction';
 import { useDiscardGuard } from '../../hooks/useDiscardGuard';
@@ -30,8 +31,14 @@ type ItemEditorProps = ItemFormProps & {
   saveItem: (input: ItemInput) => Promise<boolean>;
 };
 
-function DraftGoalCard({ control }: Pick<ItemForm, 'control'>) {
-  return <GoalCard item={useWatch({ control, compute: toDraftItem })} />;
+function DraftGoalCard({
+  control,
+  storedItem,
+}: Pick<ItemForm, 'control'> & Pick<ItemEditorProps, 'storedItem'>) {
+  const draft = useWatch({ control, compute: toDraftItem });
+  const goalCorrections =
+    storedItem && convertItem(storedItem, draft).goalCorrections;
+  return <GoalCard item={{ ...draft, goalCorrections }} />;
 }
 
 /** `children` precede the summary card. */
@@ -89,7 +96,7 @@ export function ItemEditor({
     >
       {children}
       {isScanned && <JoinItemNotice {...formProps} leaveScreen={leaveScreen} />}
-      <DraftGoalCard control={form.control} />
+      <DraftGoalCard control={form.control} storedItem={storedItem} />
       <IdentityFields
         {...formProps}
         isNew={!storedItem}

@@ -259,6 +259,16 @@ describe('a stored item', () => {
     expectText('13 more packs, about $26');
   });
 
+  test('at its goal stays at its goal in another unit', async () => {
+    await editRice({ unit: 'lb', packSize: 5, weeklyUse: 2, reserveQty: 52 });
+    await chooseUnit('kg');
+    expectText('23.59 of 23.59 kg in reserve');
+    await press('Save');
+    expectText('Goal reached');
+    await press('Edit');
+    expectText('Goal reached');
+  });
+
   test('derives how long a pack lasts from the weekly use', async () => {
     await editRice({ packSize: 2 });
     await fillField('Weekly use', '0.5');
