@@ -20,7 +20,7 @@ import {
   assertListsAreCurrent,
   truncateLists,
 } from './recentLists';
-import { getCarriedPurchases, getPendingPurchases } from './pendingPurchases';
+import { getCarriedPurchases, isAlreadyPutAway } from './pendingPurchases';
 import { addPurchases } from './purchases';
 import type { ShoppingList } from './shoppingLine';
 
@@ -107,7 +107,10 @@ export function recordShop(
   const confirmedList = {
     ...datedList,
     outcome: measureOutcome(records, purchased),
-    isPutAway: getPendingPurchases(datedList).length === 0,
+    ...(isAlreadyPutAway(datedList, today) && {
+      earlierPurchases: [],
+      isPutAway: true,
+    }),
     ...(list.isOffList && { purchaseEffect: effect }),
   };
   return {

@@ -1,4 +1,8 @@
-import { type CalendarDate, countDaysBetween } from '../common/dates';
+import {
+  type CalendarDate,
+  countDaysBetween,
+  DAYS_PER_WEEK,
+} from '../common/dates';
 import { getPurchasedLines } from './listTotals';
 import type { PendingPurchase, ShoppingList } from './shoppingLine';
 
@@ -23,6 +27,23 @@ export function getPendingPurchases(
       boughtOn,
     })),
   ];
+}
+
+/**
+ * True when `list`, recorded `today`, leaves nothing to put away. A shop that is
+ * recorded a week or more after its date is assumed to be on the shelves. A
+ * purchase off the list says nothing about the earlier shops that it carries.
+ */
+export function isAlreadyPutAway(
+  list: ShoppingList,
+  today: CalendarDate,
+): boolean {
+  const purchases = getPendingPurchases(list);
+  if (purchases.length === 0) return true;
+  if (list.isOffList || !list.confirmedOn) return false;
+  return [list.confirmedOn, ...purchases.map(({ boughtOn }) => boughtOn)].every(
+    date => countDaysBetween(date, today) >= DAYS_PER_WEEK,
+  );
 }
 
 /** Returns the pending purchases of `previousList` that a list confirmed `today` takes over. */

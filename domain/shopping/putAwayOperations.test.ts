@@ -1,3 +1,4 @@
+import { selectIsPutAwayPending } from '../../store/selectors/shopping';
 import { createSession, relaunchSession, TODAY } from '../../test/factories';
 import { planPutAway } from './putAwayOperations';
 
@@ -173,5 +174,69 @@ describe('a second list confirmed before Put away', () => {
     await session.actions.putAway();
     await session.actions.undoConfirm();
     expect(getQuantities(getPlan(session).swaps)).toEqual([2]);
+  });
+});
+
+describe('a shop that is confirmed late', () => {
+  /** Checks the list of `TODAY`, and confirms it `dayCount` days later. */
+  async function confirmAfterDays(dayCount, boughtOn) {
+    const session = await createSession({ items: [{}] });
+    await session.actions.generateList();
+    await session.actions.setAllLinesChecked(true);
+    await session.advanceDays(dayCount);
+    const { id } = session.records.openList;
+    await session.actions.confirmLateList(id, boughtOn);
+    return session;
+  }
+
+  test.each([
+    [6, true],
+    [7, false],
+    [21, false],
+  ])('backdated by %i days is pending: %p', async (dayCount, expected) => {
+    const { store } = await confirmAfterDays(dayCount, TODAY);
+    expect(selectIsPutAwayPending(store.getState())).toBe(expected);
+  });
+
+  test('is pending when it is dated today', async () => {
+    const { store } = await confirmAfterDays(21, '2027-02-01');
+    expect(selectIsPutAwayPending(store.getState())).toBe(true);
+  });
+
+  test('is not carried to the next shop when backdated by weeks', async () => {
+    const session = await confirmAfterDays(21, TODAY);
+    await session.buyList();
+    const list = session.records.confirmedLists.recent.at(-1);
+    expect(list.earlierPurchases).toEqual([]);
+  });
+});
+
+describe('a shop that has waited for 8 days', () => {
+  async function createWaitingSession() {
+    const session = await createSession({ items: [{}] });
+    await session.buyList();
+    await session.advanceDays(8);
+    return session;
+  }
+
+  test('stays pending after a backdated purchase off the list', async () => {
+    const session = await createWaitingSession();
+    await session.actions.recordPurchase({
+      itemId: session.getItem('Rice').id,
+      quantity: 1,
+      destination: 'pantry',
+      price: 0,
+      boughtOn: TODAY,
+    });
+    expect(session.records.confirmedLists.count).toBe(2);
+    expect(selectIsPutAwayPending(session.store.getState())).toBe(true);
+  });
+
+  test('stays pending after a list with nothing bought', async () => {
+    const session = await createWaitingSession();
+    await session.actions.generateList();
+    await session.actions.confirmList(session.records.openList.id);
+    expect(session.records.confirmedLists.count).toBe(2);
+    expect(selectIsPutAwayPending(session.store.getState())).toBe(true);
   });
 });
