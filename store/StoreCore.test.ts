@@ -1,3 +1,4 @@
+import * as clockCorrection from '../domain/weeks/clockCorrection';
 import { buildItem, createSession, relaunchSession } from '../test/factories';
 
 async function createSessionWithFailingWrite() {
@@ -89,4 +90,15 @@ describe('when a write commits but reports failure', () => {
       );
     },
   );
+});
+
+test('a calendar correction is calculated once, and saved', async () => {
+  const session = await createSession({ items: [{}] });
+  const correctCalendarSpy = jest.spyOn(clockCorrection, 'correctCalendar');
+  await session.advanceDays(-70);
+  expect(correctCalendarSpy).toHaveBeenCalledTimes(1);
+  correctCalendarSpy.mockRestore();
+  await session.actions.generateList();
+  const { household } = (await relaunchSession(session)).records;
+  expect(household.weekAnchors.at(-1).isClockCorrection).toBe(true);
 });

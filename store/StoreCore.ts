@@ -63,9 +63,8 @@ export class StoreCore {
     }));
     const { records } = this.state.getState();
     if (!records) return;
-    if (correctCalendar(records, createTimestamp(now)) !== records) {
-      void this.applyOperation(correctCalendar);
-    }
+    const corrected = correctCalendar(records, createTimestamp(now));
+    if (corrected !== records) void this.applyOperation(() => corrected);
   }
 
   reportFailure(failure: ActionFailure): false {
