@@ -16,6 +16,7 @@ export type Suggestion = {
   usPackSize: number;
   icon: ItemIconName;
   keepsReserve: boolean;
+  isSoldLoose: boolean;
   isLongTerm: boolean;
   shelfLifeMonths: number | null;
   containerPounds: CatalogEntry['containerPounds'];
@@ -49,6 +50,7 @@ export function createSuggestions(section: CatalogSection): Suggestion[] {
       usPackSize,
       icon: entry.icon ?? defaults.icon,
       keepsReserve: entry.keepsReserve ?? defaults.keepsReserve ?? true,
+      isSoldLoose: entry.isSoldLoose ?? defaults.isSoldLoose ?? false,
       isLongTerm,
       shelfLifeMonths: getShelfLifeMonths(entry),
       containerPounds: entry.containerPounds,

@@ -12,6 +12,8 @@ type EntryDefaults = {
   buyEvery: ItemInput['buyEvery'];
   /** Defaults to true. */
   keepsReserve?: boolean;
+  /** A fresh food sold singly or by weight, so a household can buy less than `pack`. Defaults to false. */
+  isSoldLoose?: boolean;
   /** Defaults to `person`. */
   usageBasis?: UsageBasis;
 };

@@ -19,6 +19,12 @@ test('the estimate is in the item’s unit', async () => {
   expect(inGrams.weeklyUse).toBeCloseTo(inKilograms.weeklyUse * 1000);
 });
 
+test('the estimate in packs counts the catalogue’s full pack of a loose food', async () => {
+  const [inKilograms] = await listAfterImport('Chicken thighs,2 kg');
+  const [inPacks] = await listAfterImport('Chicken thighs,2 packs');
+  expect(inPacks.weeklyUse).toBe(inKilograms.weeklyUse);
+});
+
 test.each([
   ['an unknown food', 'Zorbo,5 kg', 0],
   ['a unit of unknown size', 'Rice,5 buckets', 0],

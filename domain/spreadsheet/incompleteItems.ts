@@ -23,9 +23,7 @@ function estimateWeeklyUse(
   const typical = createItemInput(entry, household, isUsUnit ? 'us' : 'metric');
   const factor =
     getConversionFactor(typical.unit, unit) ??
-    (unit === 'pack' && isMeasuredUnit(typical.unit)
-      ? 1 / typical.packSize
-      : 0);
+    (unit === 'pack' && isMeasuredUnit(typical.unit) ? 1 / entry.packSize : 0);
   return multiplyDecimal(typical.weeklyUse, factor) || null;
 }
 

@@ -3,7 +3,12 @@ import type { CatalogSection } from '../types';
 export const MEAT: CatalogSection = {
   kind: 'food',
   category: 'Meat',
-  defaults: { icon: 'beef', buyEvery: 1, keepsReserve: false },
+  defaults: {
+    icon: 'beef',
+    buyEvery: 1,
+    keepsReserve: false,
+    isSoldLoose: true,
+  },
   entries: [
     {
       key: 'chicken-breast',
@@ -133,6 +138,7 @@ export const MEAT: CatalogSection = {
       aliases: 'frankfurters, franks, wieners',
       icon: 'utensils',
       pack: [8, 'piece'],
+      isSoldLoose: false,
       weeklyUse: 1,
       buyEvery: 2,
       shelfLifeDays: 14,
