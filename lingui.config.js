@@ -21,5 +21,7 @@ module.exports = {
       exclude: ['**/*.test.*', '**/*.d.ts'],
     },
   ],
+  // Macros emit this specifier at every directory depth, so package.json's `imports` resolves it.
+  runtimeConfigModule: ['#macroRuntime', 'i18n'],
   format: formatter({ lineNumbers: false }),
 };

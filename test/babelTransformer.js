@@ -6,6 +6,7 @@ const babelTransformer = require('babel-jest').createTransformer();
 const getCacheKey = createCacheKey([
   __filename,
   require.resolve('../babel.config.js'),
+  require.resolve('../lingui.config.js'),
   require.resolve('@react-native/babel-preset/package.json'),
   require.resolve('nativewind/package.json'),
   require.resolve('react-native-worklets/package.json'),

@@ -73,3 +73,15 @@ testJourney('a backup made in English restores in French', async device => {
   app.assertText('3 conserves');
   assert.deepEqual((await readRecords(device)).items, items);
 });
+
+testJourney('a message shows an escape sequence verbatim', async device => {
+  const name = String.raw`Rice \x41`;
+  await seedHousehold(device, { items: [{ name }] });
+  const app = await launchApp(device);
+  await app.openTab('Food');
+  await app.press(/^Rice/);
+  await app.press(/^Edit/);
+  await app.press('Delete item');
+
+  app.assertText(`Delete ${name}?`);
+});
