@@ -27,6 +27,7 @@ type NumberStepperProps = {
   /** Writes a value with the phone's decimal separator. With it, the input accepts up to two decimals. */
   formatDecimal?: (value: number) => string;
   prefix?: string;
+  suffix?: string;
   disabled?: boolean;
 };
 
@@ -50,6 +51,12 @@ function StepButton({ sign, label, ...touchableProps }: StepButtonProps) {
   );
 }
 
+/** Keeps the digits next to their prefix or suffix. */
+function getTextAlign(prefix?: string, suffix?: string) {
+  if (prefix) return 'left';
+  return suffix ? 'right' : 'center';
+}
+
 export const NumberStepper = memo(function NumberStepper({
   label,
   value,
@@ -59,6 +66,7 @@ export const NumberStepper = memo(function NumberStepper({
   step = 1,
   formatDecimal,
   prefix,
+  suffix,
   disabled = false,
 }: NumberStepperProps) {
   const colors = useThemeColors();
@@ -68,8 +76,8 @@ export const NumberStepper = memo(function NumberStepper({
   const text = draftText ?? formatValue(value);
   const scaledLength = text.length * fontScale;
   const inputWidth = Math.max(MIN_INPUT_WIDTH, scaledLength * MAX_DIGIT_WIDTH);
-  // Equals the unused width after left-aligned digits, which centres them together with the prefix.
-  const prefixMargin = inputWidth - scaledLength * MEAN_DIGIT_WIDTH;
+  // Equals the unused width beside the digits, which centres them together with the prefix or suffix.
+  const affixMargin = inputWidth - scaledLength * MEAN_DIGIT_WIDTH;
   const clampValue = (candidate: number) =>
     Math.min(Math.max(candidate, min), max);
 
@@ -99,7 +107,7 @@ export const NumberStepper = memo(function NumberStepper({
         disabled={disabled || value <= min}
         onPress={() => applyStep(-step)}
       />
-      {!!prefix && <Text style={{ marginLeft: prefixMargin }}>{prefix}</Text>}
+      {!!prefix && <Text style={{ marginLeft: affixMargin }}>{prefix}</Text>}
       <TextInput
         aria-label={label}
         value={text}
@@ -111,9 +119,14 @@ export const NumberStepper = memo(function NumberStepper({
         weight="bold"
         style={[
           styles.input,
-          { textAlign: prefix ? 'left' : 'center', width: inputWidth },
+          { textAlign: getTextAlign(prefix, suffix), width: inputWidth },
         ]}
       />
+      {!!suffix && (
+        <Text style={[styles.suffix, { marginRight: affixMargin }]}>
+          {suffix}
+        </Text>
+      )}
       <StepButton
         sign="plus"
         label={t`Increase ${label}`}
@@ -148,4 +161,5 @@ const styles = StyleSheet.create({
     borderRadius: 0.8,
   },
   input: { position: 'relative', minHeight: 44 },
+  suffix: { marginLeft: 4 },
 });

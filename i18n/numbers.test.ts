@@ -1,3 +1,4 @@
+import { activateLocale } from './locale';
 import {
   formatBudget,
   formatDecimalInput,
@@ -6,7 +7,7 @@ import {
   formatMoneyInput,
   formatPercent,
   formatWithUnit,
-  getCurrencySymbol,
+  getCurrencyAffix,
 } from './numbers';
 
 test.each([
@@ -37,11 +38,24 @@ test.each([
 });
 
 test.each([
-  ['GBP', '£'],
-  ['CHF', 'CHF'],
-])('the symbol of %s is %p', (currency, expected) => {
-  expect(getCurrencySymbol(currency)).toBe(expected);
-});
+  ['en', 'US', 'GBP', { prefix: '£' }],
+  ['en', 'US', 'CHF', { prefix: 'CHF' }],
+  ['de', 'DE', 'EUR', { suffix: '€' }],
+  ['de', 'AT', 'EUR', { prefix: '€' }],
+  ['es', 'ES', 'EUR', { suffix: '€' }],
+  ['es', 'MX', 'MXN', { prefix: '$' }],
+  ['fr', 'FR', 'EUR', { suffix: '€' }],
+  ['fr', 'FR', 'USD', { suffix: '$US' }],
+  ['pt', 'BR', 'BRL', { prefix: 'R$' }],
+  ['he', 'IL', 'ILS', { suffix: '₪' }],
+  ['ar', 'EG', 'EUR', { suffix: '€' }],
+])(
+  'in %s-%s, the affix of %s is %j',
+  (language, region, currency, expected) => {
+    activateLocale([language], region);
+    expect(getCurrencyAffix(currency)).toEqual(expected);
+  },
+);
 
 test.each([
   [null, '—'],

@@ -9,6 +9,10 @@ import { getLocale, memoizeByLocale } from './locale';
 export { inflectUnit };
 
 const NO_VALUE = '—';
+const DIGIT = /\p{Nd}/u;
+const DIRECTION_MARKS = /[\u061c\u200e\u200f]/g;
+
+type CurrencyAffix = { prefix?: string; suffix?: string };
 
 const getDecimalFormat = memoizeByLocale(
   () =>
@@ -117,9 +121,16 @@ export function formatBudget(amount: number, currency: string): string {
   return getCurrencyFormat(currency, Number.isInteger(amount)).format(amount);
 }
 
-/** Hermes has no `formatToParts` on iOS, so the symbol is what remains of a formatted zero. */
-export function getCurrencySymbol(currency: string): string {
-  return formatBudget(0, currency).replace(/[\p{Nd}\s]/gu, '');
+/**
+ * Returns the currency's symbol as a field's `prefix` or `suffix`, on the side where `formatMoney` puts it.
+ * Hermes has no `formatToParts` on iOS, so this splits a formatted zero at its digit.
+ */
+export function getCurrencyAffix(currency: string): CurrencyAffix {
+  const [prefix, suffix] = formatBudget(0, currency)
+    .replace(DIRECTION_MARKS, '')
+    .split(DIGIT)
+    .map(part => part.trim());
+  return prefix ? { prefix } : { suffix };
 }
 
 export function formatPercent(ratio: number | null): string {

@@ -7,7 +7,7 @@ import type { StapleLine } from '../../domain/nutrition/staplePlan';
 import { isBoughtLast } from '../../domain/reserve/goal';
 import { useAppSelector } from '../../hooks/useAppSelector';
 import { joinCaptions, joinLabels } from '../../i18n/lists';
-import { formatWithUnit, getCurrencySymbol } from '../../i18n/numbers';
+import { formatWithUnit, getCurrencyAffix } from '../../i18n/numbers';
 import { selectCurrency } from '../../store/selectors/records';
 import { PRICE_RULES, readNumberText } from '../common/formSchemas';
 import type { StapleChoices } from './useStapleChoices';
@@ -52,7 +52,7 @@ export function StapleRow({ row, isPriceRequired }: StapleRowProps) {
             <TextField
               label={t`Per ${packSize}`}
               aria-label={t`${{ name: item.name }}, price per ${packSize}`}
-              prefix={getCurrencySymbol(currency)}
+              {...getCurrencyAffix(currency)}
               keyboardType="decimal-pad"
               selectTextOnFocus
               value={priceText}

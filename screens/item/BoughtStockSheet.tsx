@@ -10,7 +10,7 @@ import type { StockArea } from '../../domain/stock/batch';
 import { useAppEnvironment } from '../../hooks/AppContext';
 import { useAppSelector } from '../../hooks/useAppSelector';
 import { joinCaptions } from '../../i18n/lists';
-import { getCurrencySymbol } from '../../i18n/numbers';
+import { getCurrencyAffix } from '../../i18n/numbers';
 import { formatPackName, formatUnitPrice } from '../../i18n/packs';
 import {
   selectCurrency,
@@ -104,7 +104,7 @@ export function BoughtStockSheet({ item }: { item: Item }) {
           <TextField
             label={t`Price paid in all`}
             placeholder={t`Optional`}
-            prefix={getCurrencySymbol(currency)}
+            {...getCurrencyAffix(currency)}
             keyboardType="decimal-pad"
             hint={priceHint}
             error={purchase.priceError}

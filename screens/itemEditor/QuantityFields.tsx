@@ -5,7 +5,7 @@ import { FieldRow } from '../../components/FieldRow';
 import { FormDecimalField } from '../../components/FormDecimalField';
 import { SegmentedControl } from '../../components/SegmentedControl';
 import { parseDecimal } from '../../domain/common/decimal';
-import { getCurrencySymbol, inflectUnit } from '../../i18n/numbers';
+import { getCurrencyAffix, inflectUnit } from '../../i18n/numbers';
 import { BUY_INTERVALS } from '../../domain/items/item';
 import type { QuantityField } from '../../domain/items/QuantityEntries';
 import { useAppSelector } from '../../hooks/useAppSelector';
@@ -55,7 +55,7 @@ export function QuantityFields({
           control={control}
           name="packPrice"
           label={t`Price per pack`}
-          prefix={getCurrencySymbol(currency)}
+          {...getCurrencyAffix(currency)}
         />
       </FieldRow>
       {values.storageMode === 'longTerm' ? (

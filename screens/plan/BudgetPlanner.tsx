@@ -7,7 +7,7 @@ import { useToast } from '../../components/toast/useToast';
 import { getBudgetLimit } from '../../domain/household/currency';
 import type { CalendarDate } from '../../domain/common/dates';
 import type { Forecast } from '../../domain/reserve/forecast';
-import { formatBudget, getCurrencySymbol } from '../../i18n/numbers';
+import { formatBudget, getCurrencyAffix } from '../../i18n/numbers';
 import { getBudgetStep } from '../../domain/reserve/plan';
 import { useActions } from '../../hooks/useActions';
 import { useAppSelector } from '../../hooks/useAppSelector';
@@ -77,7 +77,7 @@ export function BudgetPlanner({ current }: { current: Forecast }) {
           <NumberStepper
             label={t`Extra each week`}
             formatDecimal={formatMoneyInput}
-            prefix={getCurrencySymbol(currency)}
+            {...getCurrencyAffix(currency)}
             value={enteredBudget}
             onChange={setEnteredBudget}
             step={getBudgetStep(current)}

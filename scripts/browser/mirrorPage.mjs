@@ -5,20 +5,26 @@ const LOCATOR_METHOD_PATTERN = /^(getBy.+|locator|filter|first|last|nth)$/;
 const ACTION_METHOD_PATTERN =
   /^(click|dispatchEvent|fill|press|focus|hover|evaluate|scrollIntoViewIfNeeded)$/;
 
-/** Runs in the page. A step counts only siblings of its role, since decorations mount at different times. */
+/**
+ * Runs in the page. A step counts only siblings of its role, since decorations mount at different times.
+ * An input counts only inputs, since a currency symbol precedes it in some locales.
+ */
 function getSelector(element) {
   const steps = [];
   for (let node = element; node.parentElement; node = node.parentElement) {
     const role = node.getAttribute('role');
+    const nameTest = node.localName === 'input' ? 'input' : '*';
     const siblings = [...node.parentElement.children].filter(
-      sibling => !role || sibling.getAttribute('role') === role,
+      sibling =>
+        sibling.matches(nameTest) &&
+        (!role || sibling.getAttribute('role') === role),
     );
     const index = siblings.indexOf(node);
     const followingCount = siblings.length - 1 - index;
     // A virtualized list that is scrolled to its end starts at a different row in each language.
     const isListEnd = siblings.length > 15 && followingCount < 3;
     const position = isListEnd ? `last() - ${followingCount}` : index + 1;
-    steps.unshift(`*${role ? `[@role="${role}"]` : ''}[${position}]`);
+    steps.unshift(`${nameTest}${role ? `[@role="${role}"]` : ''}[${position}]`);
   }
   return `xpath=/html/${steps.join('/')}`;
 }

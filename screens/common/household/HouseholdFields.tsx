@@ -9,7 +9,7 @@ import { ListRow } from '../../../components/ListRow';
 import { NumberStepper } from '../../../components/NumberStepper';
 import { RowGroup } from '../../../components/RowGroup';
 import { estimateMonthlyBudget } from '../../../domain/household/budget';
-import { formatBudget, getCurrencySymbol } from '../../../i18n/numbers';
+import { formatBudget, getCurrencyAffix } from '../../../i18n/numbers';
 import { MAX_MEMBER_COUNT } from '../../../domain/limits';
 import { useIsCompactLayout, useIsLargeText } from '../../../theme/layout';
 import { readNumberText } from '../formSchemas';
@@ -42,14 +42,16 @@ function BudgetField({ control }: { control: HouseholdFormControl }) {
     monthlyBudget > 0
       ? t`about ${{ amount: formatBudget(monthlyBudget, currency) }} a month`
       : undefined;
+  const currencyAffix = getCurrencyAffix(currency);
+  const isEstimateInline = !isLargeText && !currencyAffix.suffix;
 
   return (
     <FormDecimalField
       control={control}
       name="weeklyExtraBudget"
       label={t`Extra to spend each week`}
-      prefix={getCurrencySymbol(currency)}
-      {...(isLargeText ? { hint: estimate } : { suffix: estimate })}
+      {...currencyAffix}
+      {...(isEstimateInline ? { suffix: estimate } : { hint: estimate })}
     />
   );
 }

@@ -8,7 +8,7 @@ import { TextField } from '../../../components/TextField';
 import {
   formatMoneyInput,
   formatWithUnit,
-  getCurrencySymbol,
+  getCurrencyAffix,
   inflectUnit,
 } from '../../../i18n/numbers';
 import type { ItemInput } from '../../../domain/items/item';
@@ -74,7 +74,7 @@ function UnmemoizedRow<Amount extends string>({
           {...price.inputProps}
           label={priceLabel}
           aria-label={joinLabels([priceLabel, item.name])}
-          prefix={getCurrencySymbol(currency)}
+          {...getCurrencyAffix(currency)}
           placeholder={t`Optional`}
           hint={isPriceEstimated && !edits?.packPrice ? t`Estimate` : undefined}
           error={price.error}

@@ -4,7 +4,7 @@ import { FieldRow } from '../../../components/FieldRow';
 import { FormDecimalField } from '../../../components/FormDecimalField';
 import { parseDecimal } from '../../../domain/common/decimal';
 import { useAppSelector } from '../../../hooks/useAppSelector';
-import { getCurrencySymbol, inflectUnit } from '../../../i18n/numbers';
+import { getCurrencyAffix, inflectUnit } from '../../../i18n/numbers';
 import { formatUnitPrice } from '../../../i18n/packs';
 import { selectCurrency } from '../../../store/selectors/records';
 import type { PackForm } from './usePackForm';
@@ -30,7 +30,7 @@ export function PackSizeFields({ control, unit }: PackSizeFieldsProps) {
         name="price"
         label={t`Price`}
         placeholder={t`Optional`}
-        prefix={getCurrencySymbol(currency)}
+        {...getCurrencyAffix(currency)}
         hint={
           size > 0
             ? formatUnitPrice({ size, price }, unit, currency)

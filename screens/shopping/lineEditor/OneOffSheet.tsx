@@ -10,7 +10,7 @@ import { useActions } from '../../../hooks/useActions';
 import { useAppSelector } from '../../../hooks/useAppSelector';
 import { useBusyAction } from '../../../hooks/useBusyAction';
 import { useMoneyInputFormat } from '../../../hooks/useMoneyInputFormat';
-import { getCurrencySymbol } from '../../../i18n/numbers';
+import { getCurrencyAffix } from '../../../i18n/numbers';
 import { selectCurrency } from '../../../store/selectors/records';
 import { createUndoAction } from '../../common/createUndoAction';
 import {
@@ -71,7 +71,7 @@ export function OneOffSheet({ line, onClose }: OneOffSheetProps) {
         name="price"
         label={t`Price`}
         placeholder={t`Optional`}
-        prefix={getCurrencySymbol(currency)}
+        {...getCurrencyAffix(currency)}
         onSubmitEditing={() => saveLine()}
       />
     </EditorSheet>

@@ -12,7 +12,7 @@ import { convertQuantity } from '../../../domain/units/units';
 import { useAppSelector } from '../../../hooks/useAppSelector';
 import { useDecimalInputFormat } from '../../../hooks/useDecimalInputFormat';
 import { useMoneyInputFormat } from '../../../hooks/useMoneyInputFormat';
-import { getCurrencySymbol, inflectUnit } from '../../../i18n/numbers';
+import { getCurrencyAffix, inflectUnit } from '../../../i18n/numbers';
 import { formatPackName, formatUnitPrice } from '../../../i18n/packs';
 import { selectCurrency } from '../../../store/selectors/records';
 import { createNumberTextSchema, PRICE_RULES } from '../../common/formSchemas';
@@ -86,7 +86,7 @@ export function PackFields({ form, item, unit, onSubmit }: PackFieldsProps) {
               ? formatUnitPrice({ size, price }, unit, currency)
               : undefined
           }
-          prefix={getCurrencySymbol(currency)}
+          {...getCurrencyAffix(currency)}
           onSubmitEditing={() => onSubmit()}
         />
       </FieldRow>

@@ -7,7 +7,7 @@ import { IconButton } from '../../../components/IconButton';
 import { Notice } from '../../../components/Notice';
 import { TextField } from '../../../components/TextField';
 import { useToast } from '../../../components/toast/useToast';
-import { formatMoney, getCurrencySymbol } from '../../../i18n/numbers';
+import { formatMoney, getCurrencyAffix } from '../../../i18n/numbers';
 import { formatPack } from '../../../i18n/shoppingList';
 import type { Item } from '../../../domain/items/item';
 import { MAX_PRICE } from '../../../domain/limits';
@@ -87,7 +87,7 @@ export const UnpricedItemRow = memo(function UnpricedItemRow({
         label={joinCaptions([itemName, formatPack(item)])}
         labelColor="textPrimary"
         aria-label={t`Price of ${itemName}`}
-        prefix={getCurrencySymbol(currency)}
+        {...getCurrencyAffix(currency)}
         keyboardType="decimal-pad"
         value={text}
         error={error}
