@@ -1,96 +1,61 @@
+import { DRY_FOOD_CONTAINERS, findImpliedForm } from './findImpliedForm';
 import type { IdentifiedFood } from './identifyFood';
-import { type FormName, NUMBER_TEN_CAN } from './parseFoodName';
-import {
-  type Food,
-  type FoodForm,
-  GROUP_FORMS,
-  isDryForm,
-} from './table/foodTable';
+import type { FormName } from './parseFoodName';
+import { NUMBER_TEN_CAN } from './parsePackaging';
+import { findNamedForm } from './table/findForm';
+import type { FoodForm } from './table/foodTable';
+import type { UnitContents } from './unitWeight';
 
 /** Light versions of foods in this range of fat per 100 g have an unknown part of it. Oil has no light version. */
 const REDUCIBLE_FAT_GRAMS = { min: 15, max: 90 };
-const CANNING_UNITS = ['can', 'jar', 'quart', 'pint', 'half-pint', 'half pint'];
 
-function findForm(food: Food, formName: FormName): FoodForm | undefined {
-  return food.otherForms.get(formName) ?? GROUP_FORMS[food.group]?.[formName];
-}
+/** USDA gives 45% for walnuts and 53% for pecans and pistachios. */
+const KERNEL_SHARE = 0.5;
 
-function findNamedForm(food: Food, formName: FormName): FoodForm | undefined {
-  const { defaultForm, group } = food;
-  const form = findForm(food, formName);
-  if (form) return form;
-  switch (formName) {
-    case 'dehydrated':
-      return findNamedForm(food, group === 'fruit' ? 'freezeDried' : 'dried');
-    case 'freezeDried':
-      return findNamedForm(food, 'dried');
-    case 'dried':
-      return isDryForm(defaultForm) ? defaultForm : undefined;
-    case 'cooked':
-    case 'canned':
-      return group === 'dry' ? findForm(food, 'canned') : defaultForm;
+/** A category is weaker evidence than a name: rice in "Frozen" is dry, and pasta in "Canned" can be. */
+function findCategoryForm(
+  { food, container }: IdentifiedFood,
+  { unit }: UnitContents,
+  categoryForm: FormName | null,
+): FoodForm | undefined {
+  const isInCan = unit === 'can' || container === 'can';
+  const isInBag = DRY_FOOD_CONTAINERS.includes(unit);
+  if (!categoryForm || food.group === 'grain') return undefined;
+  if (food.group === 'packaged' || food.group === 'dairy') {
+    return categoryForm === 'canned'
+      ? undefined
+      : food.otherForms.get(categoryForm);
   }
+  const isContradicted =
+    categoryForm === 'canned' ? isInBag || unit === NUMBER_TEN_CAN : isInCan;
+  return isContradicted ? undefined : findNamedForm(food, categoryForm);
 }
 
-/** Pudding in a box and gravy in a packet are dry mixes: only the dried form has a weight for those units. */
-function findFormSoldIn(
-  { defaultForm, otherForms }: Food,
-  units: readonly (string | null)[],
-): FoodForm {
-  const hasWeight = (form?: FoodForm) =>
-    units.some(unit => form?.gramsByUnit.has(unit ?? ''));
-  const driedForm = otherForms.get('dried');
-  return driedForm && hasWeight(driedForm) && !hasWeight(defaultForm)
-    ? driedForm
-    : defaultForm;
-}
-
-/** These cans hold dry food, except for the fruit and vegetables that are commonly canned. */
-function findNumberTenForm(food: Food): FoodForm | undefined {
-  switch (food.group) {
-    case 'dry':
-      return food.defaultForm;
-    case 'packaged':
-      return findFormSoldIn(food, ['cup']);
-    case 'dairy':
-    case 'meat':
-      return findNamedForm(food, 'freezeDried');
-    case 'fruit':
-    case 'vegetable': {
-      const cannedForm = food.otherForms.get('canned');
-      return cannedForm?.gramsByUnit.has('can')
-        ? cannedForm
-        : findNamedForm(food, 'dehydrated');
-    }
-  }
-}
-
-function findImpliedForm(food: Food, units: readonly (string | null)[]) {
-  if (units.includes(NUMBER_TEN_CAN)) return findNumberTenForm(food);
-  const containers = units.filter(unit => unit !== 'cup');
-  if (food.group === 'packaged' && !food.otherForms.has('canned')) {
-    return findFormSoldIn(food, containers);
-  }
-  const canningUnits = food.group === 'dairy' ? ['can'] : CANNING_UNITS;
-  const isCanned = canningUnits.some(unit => units.includes(unit));
-  return (isCanned && findForm(food, 'canned')) || food.defaultForm;
-}
-
-/** Returns the form that the name states or else that `units` imply, or undefined when the table has no sound figures for it. */
+/** Returns the form that the name states, or else that the category or `contents` imply. Undefined means that the table has no sound figures for it. */
 export function selectForm(
   identified: IdentifiedFood,
-  units: readonly (string | null)[],
+  contents: UnitContents,
+  categoryForm: FormName | null,
 ): FoodForm | undefined {
-  const { food, form: formName, isLowFat, isSugarFree, isTrimmed } = identified;
+  const { food, form: formName, isLowFat, isSugarFree } = identified;
   if (food.defaultForm.per100Grams.kcal === 0) return food.defaultForm;
   const form = formName
     ? findNamedForm(food, formName)
-    : findImpliedForm(food, units);
+    : (findCategoryForm(identified, contents, categoryForm) ??
+      findImpliedForm(identified, contents));
   if (!form || isSugarFree) return undefined;
   const { fatGrams } = form.per100Grams;
   const isReducible =
     fatGrams > REDUCIBLE_FAT_GRAMS.min && fatGrams < REDUCIBLE_FAT_GRAMS.max;
   if (isLowFat && isReducible) return undefined;
+  if (identified.isInShell && food.group === 'packaged') {
+    return { ...form, edibleShare: KERNEL_SHARE };
+  }
+  // Fruit and vegetables are trimmed before freezing, whereas meat keeps its bone.
+  const isFrozenProduce =
+    (formName ?? categoryForm) === 'frozen' && food.group !== 'meat';
   const isTrimmable = form === food.defaultForm && food.group !== 'packaged';
-  return isTrimmed && isTrimmable ? { ...form, edibleShare: 1 } : form;
+  return isTrimmable && (identified.isTrimmed || isFrozenProduce)
+    ? { ...form, edibleShare: 1 }
+    : form;
 }

@@ -1,7 +1,7 @@
 import { SUGGESTION_CATALOG } from '../catalog/suggestions';
 import { memoizeByValue } from '../common/memoize';
 import { getCatalogLexicon } from './catalogLexicon';
-import { identifyProduct } from './identifyProduct';
+import { findWrittenMentions } from './findWrittenMentions';
 import {
   addPhrase,
   copyLexicon,
@@ -15,14 +15,15 @@ import { resolveTokens } from './resolveTokens';
 import { tokenizeText } from './tokenizeText';
 import { PRECEDENCE } from './vocabulary/productTables';
 
-const MIN_CONFIDENCE = 0.6;
-
 type Entry<Value> = { words: string[]; value: Value };
 
-/** Returns a function that finds the value of the product that tokens name, through the vocabulary. */
+/** A product that a text names: the stems of its name, and its value if it has one. */
+export type Recognition<Value> = { words: string[]; value: Value | undefined };
+
+/** Returns a function that finds the products that tokens name, through the vocabulary. */
 function createVocabularyMatcher<Value>(
   entriesByPhrase: ReadonlyMap<string, Entry<Value>>,
-): (tokens: string[]) => Value | undefined {
+): (tokens: string[]) => Recognition<Value>[] {
   const lexicon = copyLexicon(getCatalogLexicon(SUGGESTION_CATALOG));
   const valuesByProduct = new Map<Product, Value>();
 
@@ -34,10 +35,17 @@ function createVocabularyMatcher<Value>(
     );
   }
 
-  entriesByPhrase.forEach(({ words, value }) => {
+  entriesByPhrase.forEach(({ words }) => {
     const product = findProduct(lexicon, words) ?? createNamedProduct(words);
     addPhrase(lexicon, words, product);
-    if (!valuesByProduct.has(product)) valuesByProduct.set(product, value);
+  });
+  // The first name of a product is its most general one: "bacon" precedes "turkey bacon".
+  lexicon.productsByName.forEach((product, phrase) => {
+    const entry = entriesByPhrase.get(phrase);
+    const isSupply = product.precedence === PRECEDENCE.supply;
+    if (entry && !isSupply && !valuesByProduct.has(product)) {
+      valuesByProduct.set(product, entry.value);
+    }
   });
 
   function findProductValue(product: Product | null): Value | undefined {
@@ -50,26 +58,21 @@ function createVocabularyMatcher<Value>(
     );
   }
 
-  return tokens => {
-    const match = identifyProduct(lexicon, resolveTokens(lexicon, tokens));
-    if (!match || match.confidence < MIN_CONFIDENCE) return undefined;
-    const mention = match.mentions.find(
-      ({ product }) => product === match.product,
+  return tokens =>
+    findWrittenMentions(lexicon, resolveTokens(lexicon, tokens)).map(
+      ({ words, product }) => ({
+        words,
+        value:
+          entriesByPhrase.get(words.join(' '))?.value ??
+          findProductValue(product),
+      }),
     );
-    return (
-      entriesByPhrase.get(mention?.words.join(' ') ?? '')?.value ??
-      findProductValue(match.product)
-    );
-  };
 }
 
-/**
- * Returns a function that finds the value of the product that a text names. A
- * synonym, variety or brand with no value of its own takes that of its product.
- */
+/** A synonym, variety or brand with no value of its own takes that of its product. */
 export function createProductRecognizer<Value>(
   valuesByName: ReadonlyMap<string, Value>,
-): (text: string) => Value | undefined {
+) {
   const entriesByPhrase = new Map<string, Entry<Value>>();
   valuesByName.forEach((value, name) => {
     const words = toStems(tokenizeText(name));
@@ -82,9 +85,16 @@ export function createProductRecognizer<Value>(
     createVocabularyMatcher(entriesByPhrase),
   );
 
-  return text => {
-    const tokens = tokenizeText(text);
-    const entry = entriesByPhrase.get(toStems(tokens).join(' '));
-    return entry ? entry.value : getMatcher()(tokens);
-  };
+  /** Returns the entry whose name is the whole of `text`. */
+  function findEntry(text: string): Entry<Value> | undefined {
+    return entriesByPhrase.get(toStems(tokenizeText(text)).join(' '));
+  }
+
+  /** Returns the products that `text` names, the head noun first. */
+  function findProducts(text: string): Recognition<Value>[] {
+    const entry = findEntry(text);
+    return entry ? [entry] : getMatcher()(tokenizeText(text));
+  }
+
+  return { findEntry, findProducts };
 }

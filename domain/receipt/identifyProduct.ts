@@ -49,7 +49,7 @@ function getHeadRank({ product }: Mention): number {
   return product.precedence - (product.isBrand ? 0.5 : 0);
 }
 
-function compareHeads(left: Mention, right: Mention): number {
+export function compareHeads(left: Mention, right: Mention): number {
   return (
     getHeadRank(right) - getHeadRank(left) || right.endIndex - left.endIndex
   );
@@ -109,12 +109,8 @@ function rateLaterProduct(head: Mention, other: Mention): number {
   return getHeadRank(other) > getHeadRank(head) ? MAJOR_PENALTY : MINOR_PENALTY;
 }
 
-/** Returns the product that `tokens` name, or null when they name none. `isHeadLast` says that the last product named is the head noun. */
-export function identifyProduct(
-  lexicon: Lexicon,
-  tokens: readonly Token[],
-  { isSoldByWeight = false, isHeadLast = false } = {},
-): Identification | null {
+/** Returns the likely word of each token, every mention, and those of the mentions that can be the head noun. */
+export function findHeadCandidates(lexicon: Lexicon, tokens: readonly Token[]) {
   const words = tokens.map(getLikelyWord);
   const allMentions = findMentions(lexicon, tokens);
   for (const mention of allMentions) {
@@ -122,18 +118,34 @@ export function identifyProduct(
       words[tokenIndex] = mention.words[wordIndex] ?? null;
     });
   }
-  const mentions = allMentions
-    .filter(mention => !isModifier(mention, allMentions, words))
-    .sort(
-      isHeadLast
-        ? (left, right) => right.endIndex - left.endIndex
-        : compareHeads,
-    );
+  const candidates = allMentions.filter(
+    mention => !isModifier(mention, allMentions, words),
+  );
+  return { words, allMentions, candidates };
+}
+
+/** An English compound puts its modifier in the singular, so a plural is the head. */
+export function isPluralMention(mention: Mention, tokens: readonly Token[]) {
+  return /[^s]s$/.test(tokens[mention.endIndex]?.text ?? '');
+}
+
+/** Returns the product that `tokens` name, or null when they name none. `isHeadLast` says that the last product named is the head noun. */
+export function identifyProduct(
+  lexicon: Lexicon,
+  tokens: readonly Token[],
+  { isSoldByWeight = false, isHeadLast = false } = {},
+): Identification | null {
+  const { words, allMentions, candidates } = findHeadCandidates(
+    lexicon,
+    tokens,
+  );
+  const mentions = candidates.sort(
+    isHeadLast ? (left, right) => right.endIndex - left.endIndex : compareHeads,
+  );
   const [head] = mentions;
   if (!head) return null;
 
-  // An English compound puts its modifier in the singular, so a plural is the head.
-  const isPlural = /[^s]s$/.test(tokens[head.endIndex]?.text ?? '');
+  const isPlural = isPluralMention(head, tokens);
   const family = getFamily(head.product);
   const familyMentions: Mention[] = [];
   const isFlavour =

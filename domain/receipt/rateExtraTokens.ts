@@ -29,7 +29,10 @@ const MIN_DISH_TOKEN_COUNT = 3;
 const FLAVOUR_WORDS = new Set(splitWords(FLAVOURS).map(stemWord));
 
 /** True for a description, a short word, or a code without vowels that resembles no word. */
-function isNeutralToken({ text, candidates: [candidate] }: Token): boolean {
+export function isNeutralToken({
+  text,
+  candidates: [candidate],
+}: Token): boolean {
   if (text.length < MIN_UNKNOWN_WORD_LENGTH) return true;
   if (!candidate) return !/[aeiouy]/.test(text);
   return (

@@ -2,26 +2,26 @@
  * Figures are from the USDA National Nutrient Database, releases SR28 and
  * Legacy (public domain). A food that it lacks has those of a similar food.
  * docs/calories.md credits the charts of #10 cans and buckets. Other
- * container weights are estimates of the smallest common size.
+ * container weights are estimates of a common size.
  *
  * A row is `names | number kcal protein fat [refuse] | unit=grams ...`: names
  * separated by slashes, the USDA number, the figures per 100 g, the percentage
- * of the sold weight that is not eaten, and the edible weight of each unit. A
- * row named `+ canned`, `+ dried` or `+ cooked` is a form of the food above it.
- * A weight of 0 marks a unit whose size varies too much to estimate.
+ * of the sold weight that is not eaten, and the edible weight of each unit.
+ * - A row named `+ homemade`, or `+` and a `FormName`, is a form of the food above it.
+ * - A weight of 0 marks a unit whose size varies too much to estimate.
+ * - `floz` is the weight of an ounce of a food whose labels mean fluid ounces.
  */
 import type { Nutrients } from '../nutrients';
+import { CANNED_FOODS } from './cannedFoods';
+import { CONDIMENTS, FATS } from './condiments';
+import { DAIRY } from './dairy';
+import { DRINKS } from './drinks';
 import { GRAINS, LEGUMES } from './dryFoods';
-import { BAKERY, DAIRY, FRUIT, MEAT, VEGETABLES } from './freshFoods';
-import {
-  BAKING,
-  CANNED_FOODS,
-  CONDIMENTS,
-  DRINKS,
-  FATS,
-  NON_CALORIC,
-  SNACKS,
-} from './packagedFoods';
+import { MEAT } from './meat';
+import { NON_CALORIC } from './nonCaloricFoods';
+import { BAKERY, FROZEN_MEALS } from './preparedFoods';
+import { FRUIT, VEGETABLES } from './produce';
+import { BAKING, SNACKS } from './snacks';
 
 export type FoodForm = {
   usdaNumber: string;
@@ -32,7 +32,7 @@ export type FoodForm = {
 };
 
 export type FoodGroup =
-  'dry' | 'packaged' | 'dairy' | 'fruit' | 'vegetable' | 'meat';
+  'grain' | 'legume' | 'packaged' | 'dairy' | 'fruit' | 'vegetable' | 'meat';
 
 export type Food = {
   group: FoodGroup;
@@ -41,26 +41,36 @@ export type Food = {
   otherForms: Map<string, FoodForm>;
 };
 
-type Section = { rows: string; group: FoodGroup; isLiquid?: boolean };
+export const WATER_GRAMS_PER_CUP = 236.6;
+
+/** `gramsPerCup` applies to the rows that give no weight of a cup. */
+type Section = { rows: string; group: FoodGroup; gramsPerCup?: number };
 
 const SECTIONS: readonly Section[] = [
-  { rows: GRAINS, group: 'dry' },
-  { rows: LEGUMES, group: 'dry' },
-  { rows: CANNED_FOODS, group: 'packaged', isLiquid: true },
+  { rows: GRAINS, group: 'grain' },
+  { rows: LEGUMES, group: 'legume' },
+  { rows: CANNED_FOODS, group: 'packaged', gramsPerCup: WATER_GRAMS_PER_CUP },
   { rows: FATS, group: 'packaged' },
-  { rows: CONDIMENTS, group: 'packaged', isLiquid: true },
+  { rows: CONDIMENTS, group: 'packaged', gramsPerCup: WATER_GRAMS_PER_CUP },
   { rows: BAKING, group: 'packaged' },
   { rows: SNACKS, group: 'packaged' },
   { rows: DRINKS, group: 'packaged' },
   { rows: NON_CALORIC, group: 'packaged' },
   { rows: DAIRY, group: 'dairy' },
   { rows: BAKERY, group: 'packaged' },
-  { rows: FRUIT, group: 'fruit' },
-  { rows: VEGETABLES, group: 'vegetable' },
-  { rows: MEAT, group: 'meat' },
+  { rows: FROZEN_MEALS, group: 'packaged' },
+  { rows: FRUIT, group: 'fruit', gramsPerCup: 150 },
+  { rows: VEGETABLES, group: 'vegetable', gramsPerCup: 130 },
+  { rows: MEAT, group: 'meat', gramsPerCup: 140 },
 ];
 
-export const WATER_GRAMS_PER_CUP = 236.6;
+export function isProduce({ group }: Food): boolean {
+  return group === 'fruit' || group === 'vegetable';
+}
+
+export function isPerishable(food: Food): boolean {
+  return isProduce(food) || food.group === 'meat' || food.group === 'dairy';
+}
 
 /** A food with this energy per 100 g holds little water, so drying hardly changes it. */
 const MIN_DRY_KCAL = 200;
@@ -69,7 +79,7 @@ export function isDryForm(form: FoodForm): boolean {
   return form.per100Grams.kcal >= MIN_DRY_KCAL;
 }
 
-function parseForm(figures = '', weights = '', isLiquid = false): FoodForm {
+function parseForm(figures = '', weights = '', gramsPerCup?: number): FoodForm {
   const [usdaNumber = '', ...numbers] = figures.split(' ');
   const [kcal = 0, proteinGrams = 0, fatGrams = 0, refusePercent = 0] =
     numbers.map(Number);
@@ -77,8 +87,8 @@ function parseForm(figures = '', weights = '', isLiquid = false): FoodForm {
   for (const [, unit = '', grams] of weights.matchAll(/(#10 can|\w+)=(\d+)/g)) {
     gramsByUnit.set(unit, Number(grams));
   }
-  if (isLiquid && !gramsByUnit.has('cup')) {
-    gramsByUnit.set('cup', WATER_GRAMS_PER_CUP);
+  if (gramsPerCup && !gramsByUnit.has('cup')) {
+    gramsByUnit.set('cup', gramsPerCup);
   }
   return {
     usdaNumber,
@@ -93,15 +103,19 @@ export const GROUP_FORMS: Partial<
   Record<FoodGroup, Partial<Record<string, FoodForm>>>
 > = {
   fruit: {
-    canned: parseForm('09097 46 0.5 0', 'can=425 cup=237'),
-    dried: parseForm('09032 241 3.4 0.5', 'bag=170 cup=60'),
-    freezeDried: parseForm('09009 346 1.3 0.6', 'cup=25'),
+    canned: parseForm('09099 57 0.4 0.1', 'can=425 cup=242'),
+    inJuice: parseForm('09097 46 0.5 0', 'can=425 cup=237'),
+    inHeavySyrup: parseForm('09100 73 0.4 0.1', 'can=432 cup=248'),
+    dried: parseForm('09032 241 3.4 0.5', 'bag=170 cup=130'),
+    freezeDried: parseForm('09009 346 1.3 0.6', 'cup=19'),
   },
   vegetable: {
+    pickled: parseForm('11632 27 0.9 0.9', 'jar=450 cup=150'),
     dried: parseForm('11624 321 15.2 2.1', 'cup=40'),
-    freezeDried: parseForm('11624 321 15.2 2.1', 'cup=25'),
+    freezeDried: parseForm('11624 321 15.2 2.1', 'cup=18'),
   },
   meat: {
+    canned: parseForm('05284 169 23.7 6.9', 'can=113 cup=190'),
     dried: parseForm('19002 410 33.2 25.6', 'cup=40'),
     freezeDried: parseForm('19002 410 33.2 25.6', 'cup=40'),
   },
@@ -109,11 +123,11 @@ export const GROUP_FORMS: Partial<
 
 export function parseFoodTable(): Map<string, Food> {
   const foodsByName = new Map<string, Food>();
-  for (const { rows, group, isLiquid } of SECTIONS) {
+  for (const { rows, group, gramsPerCup } of SECTIONS) {
     let otherForms = new Map<string, FoodForm>();
     for (const row of rows.trim().split('\n')) {
       const [names = '', figures, weights] = row.split(' | ');
-      const form = parseForm(figures, weights, isLiquid);
+      const form = parseForm(figures, weights, gramsPerCup);
       if (names.startsWith('+ ')) {
         otherForms.set(names.slice(2), form);
         continue;

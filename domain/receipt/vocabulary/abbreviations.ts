@@ -13,7 +13,7 @@ grnd=ground grd=ground gr=ground bnls=boneless sknls=skinless sdls=seedless smkd
 unsltd=unsalted unslt=unsalted sltd=salted unswt=unsweetened hvy=heavy whp=whipping whip=whipping lt=light
 frz=frozen frzn=frozen fz=frozen froz=frozen frsh=fresh tin=canned tinned=canned can=canned cnd=canned
 sundried=dried dehydrated=dried gran=granulated ap=all+purpose xv=extra+virgin ev=extra+virgin grk=greek ital=italian
-chkn=chicken chk=chicken ckn=chicken chic=chicken chick=chicken chix=chicken chck=chicken brst=breast thgh=thigh
+chkn=chicken chk=chicken ckn=chicken chic=chicken chick=chicken chix=chicken chx=chicken chck=chicken brst=breast thgh=thigh
 bf=beef prk=pork trky=turkey turk=turkey bcn=bacon saus=sausage ssg=sausage stk=steak flt=fillet
 chs=cheese chse=cheese chz=cheese ched=cheddar chdr=cheddar mozz=mozzarella moz=mozzarella parm=parmesan cott=cottage
 mlk=milk btr=butter bttr=butter butr=butter crm=cream crmr=creamer yog=yogurt ygrt=yogurt ygt=yogurt marg=margarine

@@ -1,0 +1,39 @@
+import type { FormName } from '../parseFoodName';
+import { type Food, type FoodForm, GROUP_FORMS, isDryForm } from './foodTable';
+
+/** Returns the row of a form, or that of the food's group. */
+export function findForm(food: Food, formName: FormName): FoodForm | undefined {
+  return food.otherForms.get(formName) ?? GROUP_FORMS[food.group]?.[formName];
+}
+
+/** Returns the row of a form, or else that of the nearest form. */
+export function findNamedForm(
+  food: Food,
+  formName: FormName,
+): FoodForm | undefined {
+  const { defaultForm, group } = food;
+  const form = findForm(food, formName);
+  if (form) return form;
+  switch (formName) {
+    case 'dehydrated':
+    case 'freezeDried':
+      return findNamedForm(food, 'dried');
+    case 'dried':
+      return isDryForm(defaultForm) ? defaultForm : undefined;
+    case 'inJuice':
+    case 'inHeavySyrup':
+    case 'pickled':
+      return findNamedForm(food, 'canned');
+    case 'cooked':
+    case 'canned':
+      return group === 'grain' || group === 'legume'
+        ? findForm(food, 'canned')
+        : defaultForm;
+    case 'frozen':
+    case 'fresh':
+      // Beans are frozen after cooking, whereas flour is frozen dry.
+      return group === 'legume'
+        ? findForm(food, 'canned')
+        : (group === 'grain' && findForm(food, 'cooked')) || defaultForm;
+  }
+}
