@@ -1,7 +1,8 @@
 import { SUGGESTION_CATALOG } from '../catalog/suggestions';
+import { normalizeReceiptText } from '../receipt/tokenizeText';
 import { estimateCaloriesPerUnit, estimateNutrients } from './estimate';
 import { parseFoodName } from './parseFoodName';
-import { parseFoodTable } from './table/foodTable';
+import { indexFoodTable, parseFood } from './table/foodTable';
 
 test('every catalogue food has an estimate with a USDA number, in both of its units', () => {
   const foodsWithoutEstimate = SUGGESTION_CATALOG.filter(
@@ -15,7 +16,7 @@ test('every catalogue food has an estimate with a USDA number, in both of its un
 });
 
 test('the table names every catalogue food exactly, so that launch builds no vocabulary for one', () => {
-  const table = parseFoodTable();
+  const table = indexFoodTable();
   const missingFoods = SUGGESTION_CATALOG.filter(
     ({ kind, name }) =>
       kind === 'food' && !table.has(parseFoodName(name).productText.trim()),
@@ -23,8 +24,14 @@ test('the table names every catalogue food exactly, so that launch builds no voc
   expect(missingFoods.map(food => food.name)).toEqual([]);
 });
 
+test('the names of the table are normalised, as the recognizer requires', () => {
+  const names = [...indexFoodTable().keys()];
+  expect(names.filter(name => name !== normalizeReceiptText(name))).toEqual([]);
+});
+
 test('no row of the table has more energy in its protein and fat than in all', () => {
-  const names = [...parseFoodTable()]
+  const names = [...indexFoodTable()]
+    .map(([name, entry]) => [name, parseFood(entry)])
     .filter(([, food]) =>
       [food.defaultForm, ...food.otherForms.values()].some(
         ({ per100Grams: { kcal, proteinGrams, fatGrams } }) =>

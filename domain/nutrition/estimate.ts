@@ -1,12 +1,14 @@
 import { toEnglishName } from '../catalog/suggestions';
 import { memoizeByValue } from '../common/memoize';
 import { normalizeText } from '../common/text';
+import { isStandardCanSize } from './containerSizes';
 import { identifyListedFood } from './identifyFood';
 import { NO_NUTRIENTS, type Nutrients, scaleNutrients } from './nutrients';
 import { findCategoryFormName, findFormName } from './parseFoodName';
 import { resolveUnit } from './resolveUnit';
 import { selectForm } from './selectForm';
-import { getUnitWeight, isStandardCanSize } from './unitWeight';
+import { type Food, isProduce } from './table/foodTable';
+import { getUnitWeight } from './unitWeight';
 
 export type EstimableItem = {
   name: string;
@@ -30,19 +32,27 @@ function translateName(name: string): string {
   return name.replace(/^\D+?(?=,? \(?\d|$)/, toEnglishName);
 }
 
+/** True when a pack of the standard can's size is a can. Fresh produce also comes in packs of 400 g, but not of 15 oz. */
+function isCannedAtCanSize(food: Food, unit: string): boolean {
+  return (
+    food.group === 'legume' ||
+    (isProduce(food) && food.otherForms.has('canned') && unit === 'oz')
+  );
+}
+
 const estimateByValue = memoizeByValue(
   (name: string, unitText: string, category: string, hasCanSize: boolean) => {
     const identified = identifyListedFood(translateName(name), category);
     if (!identified || ALTERNATIVE_UNITS_PATTERN.test(unitText)) return null;
     const contents = resolveUnit(unitText, identified);
-    const isCannedBeans = hasCanSize && identified.food.group === 'legume';
+    const isCanned = hasCanSize && isCannedAtCanSize(identified.food, unitText);
     const form = selectForm(
       {
         ...identified,
         form: identified.form ?? findFormName(normalizeText(unitText)),
       },
       contents,
-      findCategoryFormName(category) ?? (isCannedBeans ? 'canned' : null),
+      findCategoryFormName(category) ?? (isCanned ? 'canned' : null),
     );
     if (!form) return null;
 
@@ -64,7 +74,7 @@ export function estimateNutrients(item: EstimableItem): Estimate | null {
     name,
     unit,
     category,
-    isStandardCanSize(packSize, unit),
+    isStandardCanSize({ amount: packSize, unit }),
   );
 }
 

@@ -1,5 +1,5 @@
 import { findFood } from './findFood';
-import { getFoodTable } from './recognizeFood';
+import { findTableFood } from './recognizeFood';
 
 describe.each([
   [
@@ -83,7 +83,7 @@ describe.each([
   ],
 ])('%s', (_title, cases) => {
   test.each(cases)('%s is %s', (text, expectedName) => {
-    expect(getFoodTable().has(expectedName)).toBe(true);
-    expect(findFood(text)).toEqual(getFoodTable().get(expectedName));
+    expect(findTableFood(expectedName)).toBeDefined();
+    expect(findFood(text)).toEqual(findTableFood(expectedName));
   });
 });

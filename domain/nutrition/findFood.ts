@@ -1,7 +1,7 @@
 import {
   findExactFood,
   type FoodMatch,
-  getFoodTable,
+  findTableFood,
   isGenericMatch,
   namesProduct,
   recognizeFood,
@@ -74,9 +74,8 @@ function findCompletedName(
 
 /** The text before the first comma names the food. What follows it, or stands in brackets, can only specify that. */
 export function findFood(text: string): Food | undefined {
-  // An exact name does not need the recognizer, which is slow to build.
-  const exactFood = getFoodTable().get(text.trim());
-  if (exactFood) return exactFood;
+  const tableFood = findTableFood(text.trim());
+  if (tableFood) return tableFood;
 
   const [lead = '', ...listedNotes] = splitNotes(
     text.replace(BRACKETS_PATTERN, ' '),

@@ -1,11 +1,16 @@
-import { getConversionFactor } from '../units/units';
+import {
+  isStandardCanSize,
+  NUMBER_TEN_CAN,
+  SNACK_CUP,
+  toGrams,
+} from './containerSizes';
+import { findNumberTenForm, hasDryCanSize } from './findNumberTenForm';
 import type { IdentifiedFood } from './identifyFood';
-import { NUMBER_TEN_CAN, SNACK_CUP } from './parsePackaging';
-import { findForm, findNamedForm } from './table/findForm';
-import { type Food, type FoodForm, isProduce } from './table/foodTable';
-import { isStandardCanSize, type UnitContents } from './unitWeight';
+import type { UnitContents } from './resolveUnit';
+import { findForm } from './table/findForm';
+import { type FoodForm, isProduce } from './table/foodTable';
 
-export const DRY_FOOD_CONTAINERS = ['bag', 'box'];
+export const DRY_FOOD_CONTAINERS = ['bag', 'box', 'bucket'];
 const CANNING_JAR_SIZES = ['quart', 'pint'];
 /** 12 oz is left out, as it is also a net weight of jam in shops. */
 const JELLY_JAR_OUNCES = [4, 8];
@@ -13,42 +18,27 @@ const FREEZER_BAG_SIZES = ['cup', 'pint', 'quart'];
 /** A larger pouch holds dry grain for long-term storage. */
 const MAX_COOKED_POUCH_GRAMS = 300;
 
-/** Pudding in a box and gravy in a packet are dry mixes: only the dried form has a weight for those units. */
-function findFormSoldIn(
-  { defaultForm, otherForms }: Food,
-  units: readonly (string | null)[],
-): FoodForm {
-  const hasWeight = (form?: FoodForm) =>
-    units.some(unit => form?.gramsByUnit.has(unit ?? ''));
-  const driedForm = otherForms.get('dried');
-  return driedForm && hasWeight(driedForm) && !hasWeight(defaultForm)
-    ? driedForm
-    : defaultForm;
+/** Returns the form that its evidence implies, or undefined when there is no such evidence. */
+type FormRule = (
+  identified: IdentifiedFood,
+  contents: UnitContents,
+) => FoodForm | undefined;
+
+/** Returns the containers that the unit and the name state. A cup is a measure here. */
+function listContainers({ container }: IdentifiedFood, { unit }: UnitContents) {
+  return [unit, container ?? unit].filter(name => name !== 'cup');
 }
 
-/** These cans hold dry food, except for the fruit and vegetables that are commonly canned. */
-function findNumberTenForm(food: Food): FoodForm | undefined {
-  switch (food.group) {
-    case 'grain':
-    case 'legume':
-      return food.defaultForm;
-    case 'packaged':
-      return findFormSoldIn(food, ['cup']);
-    case 'dairy':
-    case 'meat':
-      return findNamedForm(food, 'freezeDried');
-    case 'fruit':
-    case 'vegetable': {
-      const cannedForm = food.otherForms.get('canned');
-      return cannedForm?.gramsByUnit.has('can')
-        ? cannedForm
-        : (food.otherForms.get('dehydrated') ??
-            findNamedForm(
-              food,
-              food.group === 'fruit' ? 'freezeDried' : 'dried',
-            ));
-    }
-  }
+export function isNumberTenCan(
+  identified: IdentifiedFood,
+  contents: UnitContents,
+): boolean {
+  const containers = listContainers(identified, contents);
+  return (
+    containers.includes(NUMBER_TEN_CAN) ||
+    (containers.includes('can') &&
+      hasDryCanSize(identified.food, contents.size ?? identified.size))
+  );
 }
 
 function hasCanningJarSize({ unit, size }: UnitContents): boolean {
@@ -60,72 +50,77 @@ function hasCanningJarSize({ unit, size }: UnitContents): boolean {
   return isJellyJar || CANNING_JAR_SIZES.includes(size.unit);
 }
 
-function isCanned(
-  { food, size: namedSize }: IdentifiedFood,
-  containers: readonly (string | null)[],
-  contents: UnitContents,
-): boolean {
+function isCanned(identified: IdentifiedFood, contents: UnitContents): boolean {
+  const { group, otherForms } = identified.food;
+  const containers = listContainers(identified, contents);
   if (containers.includes('can') || containers.includes(SNACK_CUP)) return true;
-  if (contents.unit === 'case' && food.group !== 'grain')
-    return food.otherForms.has('canned');
-  if (DRY_FOOD_CONTAINERS.includes(contents.unit)) return false;
-  const size = contents.size ?? namedSize;
-  // A quart of berries is as often fresh or frozen, so only a commonly canned food counts.
-  const isInJar =
-    containers.includes('jar') ||
-    (hasCanningJarSize(contents) && food.otherForms.has('canned'));
-  const hasCanSize = size !== null && isStandardCanSize(size.amount, size.unit);
-  switch (food.group) {
-    case 'grain':
-    case 'dairy':
-      return false;
-    case 'legume':
-      return isInJar || hasCanSize;
-    default:
-      return isInJar;
-  }
-}
+  if (group === 'grain' || DRY_FOOD_CONTAINERS.includes(contents.unit))
+    return false;
+  const isCommonlyCanned = otherForms.has('canned');
+  if (contents.unit === 'case') return isCommonlyCanned;
+  if (group === 'dairy') return false;
 
-/** A gallon bag of beans is a Mylar bag of dry ones. */
-function isFreezerBag(food: Food, { unit, size }: UnitContents): boolean {
-  const sizes = isProduce(food)
-    ? [...FREEZER_BAG_SIZES, 'gal']
-    : FREEZER_BAG_SIZES;
-  return unit === 'bag' && sizes.includes(size?.unit ?? '');
-}
-
-function isRicePouch(
-  { food }: IdentifiedFood,
-  { unit, size }: UnitContents,
-): boolean {
+  const size = contents.size ?? identified.size;
   return (
-    unit === 'pouch' &&
-    food.otherForms.has('cooked') &&
-    food.group === 'grain' &&
-    size !== null &&
-    size.amount * (getConversionFactor(size.unit, 'g') ?? Infinity) <=
-      MAX_COOKED_POUCH_GRAMS
+    containers.includes('jar') ||
+    // A quart of berries is as often fresh or frozen.
+    (isCommonlyCanned && hasCanningJarSize(contents)) ||
+    (group === 'legume' && size !== null && isStandardCanSize(size))
   );
 }
 
-/** Returns the form that the container and its size imply. */
+const findHomemadeForm: FormRule = ({ food, isHomemade }, contents) =>
+  isHomemade || hasCanningJarSize(contents)
+    ? food.otherForms.get('homemade')
+    : undefined;
+
+const findFreezerBagForm: FormRule = ({ food }, { unit, size }) => {
+  if (unit !== 'bag' || !size) return undefined;
+  // A gallon bag of beans is a Mylar bag of dry ones.
+  const isFreezerBag =
+    FREEZER_BAG_SIZES.includes(size.unit) ||
+    (size.unit === 'gal' && isProduce(food));
+  return isFreezerBag ? food.otherForms.get('frozen') : undefined;
+};
+
+const findCookedPouchForm: FormRule = ({ food }, { unit, size }) => {
+  if (unit !== 'pouch' || food.group !== 'grain' || !size) return undefined;
+  const isSmall = (toGrams(size) ?? Infinity) <= MAX_COOKED_POUCH_GRAMS;
+  return isSmall ? food.otherForms.get('cooked') : undefined;
+};
+
+/** Pudding in a box and gravy in a packet are dry mixes: only the dried form has a weight for those units. */
+const findDryMixForm: FormRule = (identified, contents) => {
+  const { group, defaultForm, otherForms } = identified.food;
+  const driedForm = otherForms.get('dried');
+  if (group !== 'packaged' || !driedForm) return undefined;
+  const hasWeight = ({ gramsByUnit }: FoodForm) =>
+    listContainers(identified, contents).some(unit => gramsByUnit.has(unit));
+  return hasWeight(driedForm) && !hasWeight(defaultForm)
+    ? driedForm
+    : undefined;
+};
+
+const findCannedForm: FormRule = (identified, contents) =>
+  isCanned(identified, contents)
+    ? findForm(identified.food, 'canned')
+    : undefined;
+
+/** Returns the form that the container and its size imply, or undefined when the table lacks it. */
 export function findImpliedForm(
   identified: IdentifiedFood,
   contents: UnitContents,
-) {
-  const { food, container, isHomemade } = identified;
-  const containers = [contents.unit, container].filter(unit => unit !== 'cup');
-  if (containers.includes(NUMBER_TEN_CAN)) return findNumberTenForm(food);
-  const homemadeForm = food.otherForms.get('homemade');
-  if (homemadeForm && (isHomemade || hasCanningJarSize(contents)))
-    return homemadeForm;
-  const frozenForm = food.otherForms.get('frozen');
-  if (frozenForm && isFreezerBag(food, contents)) return frozenForm;
-  if (isRicePouch(identified, contents)) return findNamedForm(food, 'cooked');
-  if (food.group === 'packaged' && !food.otherForms.has('canned')) {
-    return findFormSoldIn(food, containers);
+): FoodForm | undefined {
+  const { food } = identified;
+  if (isNumberTenCan(identified, contents)) {
+    return findNumberTenForm(food, contents.size ?? identified.size);
   }
-  const cannedForm =
-    isCanned(identified, containers, contents) && findForm(food, 'canned');
-  return cannedForm || food.defaultForm;
+  return (
+    findHomemadeForm(identified, contents) ??
+    findFreezerBagForm(identified, contents) ??
+    findCookedPouchForm(identified, contents) ??
+    findDryMixForm(identified, contents) ??
+    findCannedForm(identified, contents) ??
+    food.defaultForm
+  );
 }

@@ -14,6 +14,9 @@ const PRODUCT_CATEGORY_PATTERN =
 /** Parts that are kept for stock or flavour, with little to eat. */
 const SCRAPS_PATTERN =
   /(?<!\b(no|with|without|baby) )\b(bones|backs|necks|carcass(es)?|feet|scraps|peels|cores|husks|zest)\b/;
+const INEDIBLE_OIL_PATTERN =
+  /\b(lamp|lantern|motor|engine|chain|gun|heating|fuel|mineral|castor|linseed|neem|tea tree) oils?\b|\boils?\b.*\b(lamps?|lanterns?|generator)\b/i;
+const GRAIN_CATEGORY_PATTERN = /^(whole )?grains?$/;
 
 function isPowder(food: Food): boolean {
   return !isPerishable(food) && !food.otherForms.has('dried');
@@ -32,7 +35,8 @@ function isDryMix({ group, otherForms }: Food, productText: string): boolean {
 const identifyFood = memoizeByValue((name: string): IdentifiedFood | null => {
   const foodName = parseFoodName(name);
   const { productText } = foodName;
-  if (SCRAPS_PATTERN.test(productText)) return null;
+  if (SCRAPS_PATTERN.test(productText) || INEDIBLE_OIL_PATTERN.test(name))
+    return null;
   const food = findFood(productText);
   if (food && isDryMix(food, productText))
     return { ...foodName, food, form: 'dried' };
@@ -45,14 +49,20 @@ const identifyFood = memoizeByValue((name: string): IdentifiedFood | null => {
   return baseFood ? { ...foodName, food: baseFood, form: 'dried' } : null;
 });
 
-/** A sheet lists "Apricot" under "Jams" and "Black" under "Beans", so such a category completes the name. */
+/** A sheet lists "Apricot" under "Jams", "Black" under "Beans" and dry "Corn" under "Grains", so such a category completes the name. */
 export function identifyListedFood(
   name: string,
   category: string,
 ): IdentifiedFood | null {
   const identified = identifyFood(name);
-  const [product] =
-    PRODUCT_CATEGORY_PATTERN.exec(normalizeText(category)) ?? [];
+  const categoryText = normalizeText(category);
+  if (
+    identified?.productText.trim() === 'corn' &&
+    GRAIN_CATEGORY_PATTERN.test(categoryText)
+  ) {
+    return identifyFood(`Dent ${name}`);
+  }
+  const [product] = PRODUCT_CATEGORY_PATTERN.exec(categoryText) ?? [];
   if (!product) return identified;
   const isFlavor =
     product !== 'beans' && identified !== null && isPerishable(identified.food);

@@ -1,3 +1,4 @@
+import { memoizeByValue } from '../common/memoize';
 import { normalizeText } from '../common/text';
 import {
   type Packaging,
@@ -35,6 +36,7 @@ export type FoodName = Packaging & {
 const FORM_PATTERNS: readonly [FormName, RegExp][] = [
   ['freezeDried', /\b(freeze[ -]?dr(ied|y)|fd|f\/d|mountain house)\b/g],
   ['dehydrated', /\b(dehydrated|dehy(dr?)?)\b/g],
+  ['dried', /\b(dry([ -]pack(ed)?)?|oven)[ -]canned\b/g],
   ['pickled', /\b(pickled|fermented|dilly|dilled)\b/g],
   ['inHeavySyrup', /\b(in )?(heavy|hvy) syrup\b/g],
   ['inJuice', /\bin (\S+ ){0,2}(juices?|water)\b/g],
@@ -51,12 +53,15 @@ const FORM_PATTERNS: readonly [FormName, RegExp][] = [
   ['fresh', /\b(fresh|podded)\b/g],
 ];
 
-/** "Dry goods" is not among these, as it holds raw onions and potatoes too. */
+/** "Dry goods" is not among these, as it holds raw onions and potatoes too. Neither are "#10 cans" and "Dry pack canning". */
 const CATEGORY_FORM_PATTERNS: readonly [FormName, RegExp][] = [
   ['freezeDried', /\bfreeze[ -]?dried\b/],
   ['dehydrated', /\bdehydrat/],
   ['dried', /(?<!freeze[ -])\bdried\b(?! (goods|foods?)\b)/],
-  ['canned', /\b(canned|canning|cans|tinned|tins|bottled)\b/],
+  [
+    'canned',
+    /(?<!(10|dry|dry[ -]pack) )\b(canned|canning|cans|tinned|tins|bottled)\b/,
+  ],
   ['frozen', /\b(frozen|freezers?|freezing)\b/],
 ];
 
@@ -97,13 +102,15 @@ export function findFormName(text: string): FormName | null {
 }
 
 /** Returns the form that a category names alone: none for "Canned and dried". */
-export function findCategoryFormName(category: string): FormName | null {
-  const text = normalizeText(category);
-  const [first, ...others] = CATEGORY_FORM_PATTERNS.filter(([, pattern]) =>
-    pattern.test(text),
-  );
-  return first && others.length === 0 ? first[0] : null;
-}
+export const findCategoryFormName = memoizeByValue(
+  (category: string): FormName | null => {
+    const text = normalizeText(category);
+    const [first, ...others] = CATEGORY_FORM_PATTERNS.filter(([, pattern]) =>
+      pattern.test(text),
+    );
+    return first && others.length === 0 ? first[0] : null;
+  },
+);
 
 export function parseFoodName(name: string): FoodName {
   const text = SPELLING_REWRITES.reduce(

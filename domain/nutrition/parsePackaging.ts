@@ -1,19 +1,23 @@
+import { memoizeByValue } from '../common/memoize';
 import { type PackClause, parsePackClauses } from '../units/packLabel';
 import { toUnitIdentifier } from '../units/unitNames';
 import { isMeasuredUnit } from '../units/units';
+import { NUMBER_TEN_CAN, SNACK_CUP } from './containerSizes';
+
+export type SizeClass = 'small' | 'large';
 
 /** What a name or a unit says about the packaging. */
 export type Packaging = {
+  /** `#10 can` for a case of them too. */
   container: string | null;
+  isCase: boolean;
+  /** Filled by an unknown part, as in "half bucket". */
+  isPartlyFilled: boolean;
   size: PackClause | null;
   /** The number of parts in a multipack: 12 for "case of 12". */
   partCount: number | null;
-  sizeClass: 'small' | 'large' | null;
+  sizeClass: SizeClass | null;
 };
-
-export const NUMBER_TEN_CAN = '#10 can';
-/** A single-portion cup of fruit or pudding. */
-export const SNACK_CUP = 'snack';
 
 /** Volumes from the American Can Company's "A Guide to Common Can Sizes". */
 const FLUID_OUNCES_BY_CAN_NUMBER = new Map([
@@ -36,10 +40,13 @@ const SIZE_PATTERN =
 const VOLUME_PATTERN =
   /(?:(?:(\d+)[ -])?(\d+)\/(\d+)|(\d*\.?\d+))?[ -]?(?<![a-z])(pints?|pts?|quarts?|qts?|gallons?|gals?|(?<=\d[ -]?)c(?:ups?)?)\b/;
 const PART_COUNT_PATTERN =
-  /(\d+)[ -]?(?:ct|count|pk|packs?|cans|tins|jars|(?:\/|per )(?:case|box|pack))\b|\b(?:case|box|pack|package|bag|flat)s?(?: of | ?\()(\d+)(?=\)|$| (?:can|tin|jar|bar|box|bottle|pack|pouch))/;
+  /(\d+)[ -]?(?:ct|count|pk|packs?|cans|tins|jars|(?:\/|per )(?:case|box|pack))\b|\b(?:case|box|pack|package|bag|flat)s?(?: of | ?\()(\d+)(?=\)|$| +(?:can|tin|jar|bar|box|bottle|pack|pouch))/;
 /** The word must precede a container, as "small red beans" come in the usual can. */
 const SIZE_CLASS_PATTERN =
-  /\b(?:(large|lg|big)|small|sm|mini|little|individual|snack|single)(?:[ -](?:sized?|serve|serving))? (?=cans?|tins?|jar|box|bag|bottle|carton|tub|pouch|container|p(?:ac)?k|sachet|head)/;
+  /\b(?:(large|lg|big)|small|sm|mini|little|individual|snack|single)(?:[ -](?:sized?|serve|serving))? (?=cans?|tins?|jar|box|bag|bottle|carton|tub|pouch|container|p(?:ac)?k|sachet|head|bucket|pail)/;
+const CASE_PATTERN = /\bcases?\b/;
+const PARTLY_FILLED_PATTERN =
+  /\b(partial(?! to)|partially|empty)\b|(\bhalf|\bpart|(?<!\d )\b[1-3]\/[2-4])[ -](a )?(full\b|used\b|#10|(can|tin|jar|box|bag|sack|bottle|bucket|pail|case|tub)(e?s)?\b)/;
 
 /** Applied in order, to give each amount in digits. */
 const AMOUNT_REWRITES: readonly [RegExp, string][] = [
@@ -112,26 +119,28 @@ function findContainer(text: string): string | null {
   return CONTAINER_SYNONYMS.get(unit) ?? unit;
 }
 
-function findSizeClass(text: string): Packaging['sizeClass'] {
+function findSizeClass(text: string): SizeClass | null {
   const match = SIZE_CLASS_PATTERN.exec(text);
   return match && (match[1] ? 'large' : 'small');
 }
 
 /** `text` must be in the form that `normalizeText` returns. */
-export function parsePackaging(text: string): Packaging {
+export const parsePackaging = memoizeByValue((text: string): Packaging => {
   const [, canNumber = ''] = CAN_NUMBER_PATTERN.exec(text) ?? [];
   const fluidOunces = FLUID_OUNCES_BY_CAN_NUMBER.get(canNumber);
   if (fluidOunces) return parsePackaging(`${fluidOunces} fl oz can`);
-  const numericText = rewriteAmounts(text.replace(NUMBER_TEN_PATTERN, ' '));
+  const numericText = rewriteAmounts(text.replace(NUMBER_TEN_PATTERN, ' can'));
   const [, leadingCount, trailingCount] =
     PART_COUNT_PATTERN.exec(numericText) ?? [];
   return {
     container: findContainer(text),
+    isCase: CASE_PATTERN.test(text),
+    isPartlyFilled: PARTLY_FILLED_PATTERN.test(text),
     size: findSize(numericText),
     partCount: Number(leadingCount ?? trailingCount) || null,
     sizeClass: findSizeClass(text),
   };
-}
+});
 
 /** Returns `text` without its containers and their volumes. */
 export function removePackaging(text: string): string {

@@ -1,7 +1,7 @@
 import { memoizeByValue } from '../common/memoize';
 import { createProductRecognizer } from '../receipt/createProductRecognizer';
 import { splitWords, stemWord } from '../receipt/tokenizeText';
-import { type Food, parseFoodTable } from './table/foodTable';
+import { type Food, indexFoodTable, parseFood } from './table/foodTable';
 
 export type FoodMatch = {
   food: Food;
@@ -23,10 +23,16 @@ const GENERIC_NAMES = toStemSet(
 /** Head nouns that leave the food before them unchanged: "carrot puree", "seaweed snacks". */
 const SHAPE_NAMES = toStemSet('puree/snacks/bites/twists/stir fry');
 
-export const getFoodTable = memoizeByValue(parseFoodTable);
+const getFoodTable = memoizeByValue(indexFoodTable);
 const getRecognizer = memoizeByValue(() =>
   createProductRecognizer(getFoodTable()),
 );
+
+/** Returns the food that the table lists under exactly `name`. It does not build the recognizer, which is slow. */
+export function findTableFood(name: string): Food | undefined {
+  const entry = getFoodTable().get(name);
+  return entry && parseFood(entry);
+}
 
 export function isGenericMatch({ words }: FoodMatch): boolean {
   return GENERIC_NAMES.has(words.join(' '));
@@ -35,7 +41,7 @@ export function isGenericMatch({ words }: FoodMatch): boolean {
 /** Returns the food whose name is the whole of `text`, in the singular or plural. */
 export function findExactFood(text: string): FoodMatch | undefined {
   const entry = getRecognizer().findEntry(text);
-  return entry && { food: entry.value, words: entry.words };
+  return entry && { food: parseFood(entry.value), words: entry.words };
 }
 
 /** True when `text` names any product, in the table or not. */
@@ -48,7 +54,7 @@ export function recognizeFood(text: string): FoodMatch | undefined {
   const [head, ...others] = getRecognizer().findProducts(text);
   if (!head) return undefined;
   const modifiers = others.flatMap(({ words, value }) =>
-    value ? { words, food: value } : [],
+    value ? { words, food: parseFood(value) } : [],
   );
 
   // The table lists "plum butter" as "fruit butter", and "celery juice" as "vegetable juice".
@@ -60,7 +66,7 @@ export function recognizeFood(text: string): FoodMatch | undefined {
   if (SHAPE_NAMES.has(head.words.join(' ')) && modifiers[0])
     return modifiers[0];
   if (!head.value) return undefined;
-  const match = { words: head.words, food: head.value };
+  const match = { words: head.words, food: parseFood(head.value) };
   const isSpecifiable =
     isGenericMatch(match) && match.food.group !== 'packaged';
   const specificMatch =

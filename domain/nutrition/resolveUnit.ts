@@ -1,13 +1,43 @@
 import { normalizeText } from '../common/text';
 import { findKnownUnit, toUnitIdentifier } from '../units/unitNames';
-import type { IdentifiedFood } from './identifyFood';
+import { isMeasuredUnit } from '../units/units';
 import {
+  countSizesInCase,
+  fitsContainer,
   NUMBER_TEN_CAN,
-  type Packaging,
-  parsePackaging,
-} from './parsePackaging';
+  NUMBER_TEN_CANS_PER_CASE,
+  SNACK_CUP,
+} from './containerSizes';
+import type { IdentifiedFood } from './identifyFood';
+import { type Packaging, parsePackaging } from './parsePackaging';
 import { isProduce } from './table/foodTable';
-import { PORTION_UNITS, type UnitContents } from './unitWeight';
+
+/** A unit with what is stated about its contents. */
+export type UnitContents = Omit<Packaging, 'container' | 'isCase'> & {
+  /** A measure, a container or a portion. */
+  unit: string;
+  /** How many of `unit` the item's unit holds: 6 for a case of #10 cans. */
+  containerCount: number;
+  /** The name is in the plural, so its size is that of several pieces. */
+  isPlural: boolean;
+  isMiniature: boolean;
+};
+
+/** Units that are one part of what a stated size describes. */
+export const PORTION_UNITS = [
+  SNACK_CUP,
+  'piece',
+  'bar',
+  'slice',
+  'stick',
+  'loaf',
+  'block',
+  'tube',
+  'roll',
+  'sheet',
+  'wedge',
+  'log',
+];
 
 /** The net weights of cans of fruit and vegetables, from the standard can to No. 2.5. */
 const PRODUCE_CAN_OUNCES = { min: 14, max: 29 };
@@ -20,6 +50,7 @@ const UNITS_BY_SPELLING = new Map([
   ['birds', 'piece'],
   ['rashers', 'slice'],
 ]);
+const PLURAL_PATTERN = /[^s]s[^a-z]*$/;
 const SIZE_TAIL_PATTERN = /(?<=[a-z] ?)[,(\d].*/;
 const SIZE_WORD_PATTERN =
   /\b(small|sm|mini|medium|med|large|lg|big|whole|full)( |$)/;
@@ -50,34 +81,67 @@ function readUnit(unitText: string, productText: string): string {
   return isFoodName ? 'piece' : unit;
 }
 
+/** Returns the unit that `text` states, without regard to the name's packaging. */
+function readStatedUnit(text: string, productText: string): string {
+  const { container, size, partCount } = parsePackaging(text);
+  if (container) return container;
+  if (partCount) return 'pack';
+  return size ? 'container' : readUnit(text, productText);
+}
+
+/** Returns `statedUnit`, or the name's container when that is more specific. */
+function selectUnit(
+  statedUnit: string,
+  { container, size }: Packaging,
+  identified: IdentifiedFood,
+): string {
+  const namedContainer =
+    identified.container ??
+    (isProduceCan(identified, size ?? identified.size) ? 'can' : null);
+  const isUnspecific =
+    statedUnit === 'piece' ||
+    (size !== null && container === null) ||
+    (namedContainer === NUMBER_TEN_CAN && ['can', 'case'].includes(statedUnit));
+  return isUnspecific ? (namedContainer ?? statedUnit) : statedUnit;
+}
+
+/** Returns the name's size, unless it is a total: "Wheat 300 lb" is not the size of a bucket. */
+function findNamedSize({ container, size }: Packaging, unit: string) {
+  // "Honey 60 lb can" states an unusual can, whereas a #10 can has one volume.
+  const isSizeOfUnit = container === unit && unit !== NUMBER_TEN_CAN;
+  return size && (isSizeOfUnit || fitsContainer(size, unit)) ? size : null;
+}
+
 /** Reads a unit such as "kg", "Cans" or "25 lb bag". The name's packaging supplies what the unit leaves open. */
 export function resolveUnit(
   unitText: string,
   identified: IdentifiedFood,
 ): UnitContents {
   const text = normalizeText(unitText);
-  const { container, size, partCount, sizeClass } = parsePackaging(text);
-  const namedContainer =
-    identified.container ??
-    (isProduceCan(identified, size ?? identified.size) ? 'can' : null);
-  const statedUnit =
-    container ??
-    (partCount ? 'pack' : null) ??
-    (size ? 'container' : readUnit(text, identified.productText));
-  const isReplaced =
-    statedUnit === 'piece' ||
-    (size !== null && container === null) ||
-    (statedUnit === 'can' && namedContainer === NUMBER_TEN_CAN);
+  const packaging = parsePackaging(text);
+  const statedUnit = readStatedUnit(text, identified.productText);
+  const unit = selectUnit(statedUnit, packaging, identified);
+  const partCount = packaging.partCount ?? identified.partCount;
+  const isCase = (statedUnit === 'piece' ? identified : packaging).isCase;
   // A size in the name can describe a bag or a bar, but not a cup or a serving.
-  const isSized = container !== null || PORTION_UNITS.includes(statedUnit);
+  const takesNamedSize =
+    packaging.container !== null || PORTION_UNITS.includes(statedUnit);
+  const size =
+    packaging.size ?? (takesNamedSize ? findNamedSize(identified, unit) : null);
+  const canCount = partCount ?? NUMBER_TEN_CANS_PER_CASE;
+  const caseFactor = size ? countSizesInCase(size, canCount) : canCount;
   return {
-    unit: isReplaced ? (namedContainer ?? statedUnit) : statedUnit,
-    size: size ?? (isSized ? identified.size : null),
-    isPlural: /[^s]s[^a-z]*$/.test(
+    unit,
+    containerCount: isCase && unit === NUMBER_TEN_CAN ? caseFactor : 1,
+    size,
+    partCount,
+    sizeClass: packaging.sizeClass ?? identified.sizeClass,
+    isPartlyFilled:
+      packaging.isPartlyFilled ||
+      (identified.isPartlyFilled && !isMeasuredUnit(unit)),
+    isPlural: PLURAL_PATTERN.test(
       identified.productText.replace(SIZE_TAIL_PATTERN, ''),
     ),
     isMiniature: identified.isMiniature,
-    partCount: partCount ?? identified.partCount,
-    sizeClass: sizeClass ?? identified.sizeClass,
   };
 }

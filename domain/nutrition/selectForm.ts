@@ -1,10 +1,13 @@
-import { DRY_FOOD_CONTAINERS, findImpliedForm } from './findImpliedForm';
+import {
+  DRY_FOOD_CONTAINERS,
+  findImpliedForm,
+  isNumberTenCan,
+} from './findImpliedForm';
 import type { IdentifiedFood } from './identifyFood';
 import type { FormName } from './parseFoodName';
-import { NUMBER_TEN_CAN } from './parsePackaging';
+import type { UnitContents } from './resolveUnit';
 import { findNamedForm } from './table/findForm';
 import type { FoodForm } from './table/foodTable';
-import type { UnitContents } from './unitWeight';
 
 /** Light versions of foods in this range of fat per 100 g have an unknown part of it. Oil has no light version. */
 const REDUCIBLE_FAT_GRAMS = { min: 15, max: 90 };
@@ -14,12 +17,12 @@ const KERNEL_SHARE = 0.5;
 
 /** A category is weaker evidence than a name: rice in "Frozen" is dry, and pasta in "Canned" can be. */
 function findCategoryForm(
-  { food, container }: IdentifiedFood,
-  { unit }: UnitContents,
+  identified: IdentifiedFood,
+  contents: UnitContents,
   categoryForm: FormName | null,
 ): FoodForm | undefined {
-  const isInCan = unit === 'can' || container === 'can';
-  const isInBag = DRY_FOOD_CONTAINERS.includes(unit);
+  const { food, container } = identified;
+  const { unit } = contents;
   if (!categoryForm || food.group === 'grain') return undefined;
   if (food.group === 'packaged' || food.group === 'dairy') {
     return categoryForm === 'canned'
@@ -27,11 +30,40 @@ function findCategoryForm(
       : food.otherForms.get(categoryForm);
   }
   const isContradicted =
-    categoryForm === 'canned' ? isInBag || unit === NUMBER_TEN_CAN : isInCan;
+    categoryForm === 'canned'
+      ? DRY_FOOD_CONTAINERS.includes(unit) ||
+        isNumberTenCan(identified, contents)
+      : unit === 'can' || container === 'can';
   return isContradicted ? undefined : findNamedForm(food, categoryForm);
 }
 
-/** Returns the form that the name states, or else that the category or `contents` imply. Undefined means that the table has no sound figures for it. */
+/** Returns the form that the name states, or else that the category or `contents` imply. */
+function findBaseForm(
+  identified: IdentifiedFood,
+  contents: UnitContents,
+  categoryForm: FormName | null,
+): FoodForm | undefined {
+  const { food, form: formName } = identified;
+  if (!formName) {
+    return (
+      findCategoryForm(identified, contents, categoryForm) ??
+      findImpliedForm(identified, contents)
+    );
+  }
+  const isDryCannedGrain =
+    formName === 'canned' &&
+    food.group === 'grain' &&
+    isNumberTenCan(identified, contents);
+  return isDryCannedGrain ? food.defaultForm : findNamedForm(food, formName);
+}
+
+function isFatReducible({ per100Grams: { fatGrams } }: FoodForm): boolean {
+  return (
+    fatGrams > REDUCIBLE_FAT_GRAMS.min && fatGrams < REDUCIBLE_FAT_GRAMS.max
+  );
+}
+
+/** Returns the food's form with its edible share, or undefined when the table has no sound figures for it. */
 export function selectForm(
   identified: IdentifiedFood,
   contents: UnitContents,
@@ -39,15 +71,9 @@ export function selectForm(
 ): FoodForm | undefined {
   const { food, form: formName, isLowFat, isSugarFree } = identified;
   if (food.defaultForm.per100Grams.kcal === 0) return food.defaultForm;
-  const form = formName
-    ? findNamedForm(food, formName)
-    : (findCategoryForm(identified, contents, categoryForm) ??
-      findImpliedForm(identified, contents));
-  if (!form || isSugarFree) return undefined;
-  const { fatGrams } = form.per100Grams;
-  const isReducible =
-    fatGrams > REDUCIBLE_FAT_GRAMS.min && fatGrams < REDUCIBLE_FAT_GRAMS.max;
-  if (isLowFat && isReducible) return undefined;
+  const form = findBaseForm(identified, contents, categoryForm);
+  if (!form || isSugarFree || (isLowFat && isFatReducible(form)))
+    return undefined;
   if (identified.isInShell && food.group === 'packaged') {
     return { ...form, edibleShare: KERNEL_SHARE };
   }

@@ -12,7 +12,7 @@ import {
   type Product,
 } from './lexicon';
 import { resolveTokens } from './resolveTokens';
-import { tokenizeText } from './tokenizeText';
+import { extractWords, tokenizeText } from './tokenizeText';
 import { PRECEDENCE } from './vocabulary/productTables';
 
 type Entry<Value> = { words: string[]; value: Value };
@@ -69,13 +69,16 @@ function createVocabularyMatcher<Value>(
     );
 }
 
-/** A synonym, variety or brand with no value of its own takes that of its product. */
+/**
+ * A synonym, variety or brand with no value of its own takes that of its product.
+ * The keys of `valuesByName` must be in the form that `normalizeReceiptText` returns.
+ */
 export function createProductRecognizer<Value>(
   valuesByName: ReadonlyMap<string, Value>,
 ) {
   const entriesByPhrase = new Map<string, Entry<Value>>();
   valuesByName.forEach((value, name) => {
-    const words = toStems(tokenizeText(name));
+    const words = toStems(extractWords(name));
     const phrase = words.join(' ');
     if (!entriesByPhrase.has(phrase))
       entriesByPhrase.set(phrase, { words, value });

@@ -10,8 +10,8 @@ instant rice/minute rice/instant brown rice/success rice/quick rice | 20048 380 
 wild rice | 20088 357 14.7 1.1 | cup=160
 rice mix/rice roni/rice pilaf/spanish rice/rice sides/knorr sides/jambalaya/zatarains/risotto mix/savoury rice/yellow rice/rice blend/dirty rice/mexican rice/risotto/pilaf/flavored rice/savory rice/saffron rice/jambalaya mix/gumbo mix/near east/rice dinner/rice dishes/fried rice mix | 32002 359 10.4 1.4 | box=170 pouch=155 cup=204 pack=155
 + cooked | 20045 130 2.7 0.3 | pack=250 pouch=250 cup=158
-wheat/grains/wheat berries/wheat kernels/wheat grain/red wheat/hard wheat/winter wheat/spring wheat/whole wheat/cracked wheat/durum/hard red/wheat flakes/rolled wheat/red winter/white winter/prairie gold/bronze chief | 20072 327 12.6 1.5 | cup=192 can=2268
-white wheat/soft wheat/hard white/soft white | 20074 342 11.3 1.7 | cup=192 can=2268
+wheat/grains/seed wheat/wheat berries/wheat kernels/wheat grain/red wheat/hard wheat/winter wheat/spring wheat/whole wheat/cracked wheat/durum/hard red/wheat flakes/rolled wheat/red winter/white winter/prairie gold/bronze chief | 20072 327 12.6 1.5 | cup=192 can=2268 jar=0
+white wheat/soft wheat/hard white/soft white | 20074 342 11.3 1.7 | cup=192 can=2268 jar=0
 spelt/farro/einkorn/emmer/spelt berries/spelt flakes | 20140 338 14.6 2.4 | cup=174
 kamut/khorasan/kamut berries | 20138 337 14.5 2.1 | cup=186
 rye/rye berries/rye flakes | 20062 338 10.3 1.6 | cup=169

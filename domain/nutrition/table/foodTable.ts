@@ -11,6 +11,7 @@
  * - A weight of 0 marks a unit whose size varies too much to estimate.
  * - `floz` is the weight of an ounce of a food whose labels mean fluid ounces.
  */
+import { weakMapMemoize } from 'reselect';
 import type { Nutrients } from '../nutrients';
 import { CANNED_FOODS } from './cannedFoods';
 import { CONDIMENTS, FATS } from './condiments';
@@ -121,21 +122,39 @@ export const GROUP_FORMS: Partial<
   },
 };
 
-export function parseFoodTable(): Map<string, Food> {
-  const foodsByName = new Map<string, Food>();
-  for (const { rows, group, gramsPerCup } of SECTIONS) {
-    let otherForms = new Map<string, FoodForm>();
-    for (const row of rows.trim().split('\n')) {
+/** The unparsed rows of one food. */
+export type FoodEntry = { rows: string[]; section: Section };
+
+/** Parses a food on first use, because a household has few of the table's foods. */
+export const parseFood = weakMapMemoize(
+  ({ rows, section }: FoodEntry): Food => {
+    const [defaultRow = '', ...formRows] = rows;
+    const parseRow = (row: string): [string, FoodForm] => {
       const [names = '', figures, weights] = row.split(' | ');
-      const form = parseForm(figures, weights, gramsPerCup);
-      if (names.startsWith('+ ')) {
-        otherForms.set(names.slice(2), form);
+      return [
+        names.replace('+ ', ''),
+        parseForm(figures, weights, section.gramsPerCup),
+      ];
+    };
+    const [, defaultForm] = parseRow(defaultRow);
+    const otherForms = new Map(formRows.map(parseRow));
+    return { group: section.group, defaultForm, otherForms };
+  },
+);
+
+export function indexFoodTable(): Map<string, FoodEntry> {
+  const entriesByName = new Map<string, FoodEntry>();
+  for (const section of SECTIONS) {
+    let entry: FoodEntry = { rows: [], section };
+    for (const row of section.rows.trim().split('\n')) {
+      if (row.startsWith('+ ')) {
+        entry.rows.push(row);
         continue;
       }
-      otherForms = new Map();
-      const food = { group, defaultForm: form, otherForms };
-      for (const name of names.split('/')) foodsByName.set(name, food);
+      entry = { rows: [row], section };
+      const names = row.slice(0, row.indexOf(' | '));
+      for (const name of names.split('/')) entriesByName.set(name, entry);
     }
   }
-  return foodsByName;
+  return entriesByName;
 }

@@ -1,0 +1,104 @@
+import { estimateCaloriesPerUnit } from './estimate';
+
+const estimateKcal = (name, unit, category) =>
+  estimateCaloriesPerUnit({ name, unit, category });
+
+describe.each([
+  [
+    'a case holds several containers',
+    [
+      ['Rice', 'case of 6 #10 cans', 6, 'Rice', '#10 can'],
+      ['Pinto beans #10 cans', 'case', 6, 'Pinto beans', '#10 can'],
+      ['Oats (case of 4 #10 cans)', 'piece', 4, 'Oats', '#10 can'],
+      ['Oats (case of 4 #10 cans)', 'can', 1, 'Oats', '#10 can'],
+      ['Spaghetti', 'case of 12', 12, 'Spaghetti', 'box'],
+      ['Flour 5 lb', 'case of 8', 40, 'Flour', 'lb'],
+    ],
+  ],
+  [
+    'a size that the container cannot hold is a total',
+    [
+      ['Wheat 33 lb', 'case of 6', 33, 'Wheat', 'lb'],
+      ['Wheat (300 lbs)', 'bucket', 1, 'Wheat', 'bucket'],
+      ['Rice 25 lb bag', '#10 can', 1, 'Rice', '#10 can'],
+      ['Black beans 24 lb case', 'can', 1, 'Black beans', 'can'],
+      ['Honey 60 lb can', 'can', 60, 'Honey', 'lb'],
+    ],
+  ],
+  [
+    'the weight of a large can tells dry food from wet',
+    [
+      ['Rice', '5.4 lb can', 5.4, 'Rice', 'lb'],
+      ['Macaroni', '3 lb can', 3, 'Macaroni', 'lb'],
+      ['Pinto beans', '5.2 lb can', 5.2, 'Dry pinto beans', 'lb'],
+      ['Milk', '4 lb can', 4, 'Dry milk', 'lb'],
+      ['Pinto beans', '53 oz can', 53, 'Canned pinto beans', 'oz'],
+      ['Chickpeas', '2.5 kg tin', 2.5, 'Canned chickpeas', 'kg'],
+      ['Kidney beans', '108 oz #10 can', 108, 'Canned kidney beans', 'oz'],
+      ['Corn', '1 lb #10 can', 1, 'Freeze-dried corn', 'lb'],
+      ['Apples', '104 oz #10 can', 104, 'Canned apples', 'oz'],
+      ['Refried beans', '2.4 lb #10 can', 2.4, 'Dried refried beans', 'lb'],
+      ['Peanut butter', '6.5 lb #10 can', 6.5, 'Peanut butter', 'lb'],
+    ],
+  ],
+  [
+    'dry food stays dry in a can',
+    [
+      ['Butter', '#10 can', 1, 'Butter powder', '#10 can'],
+      ['Canned wheat', '#10 can', 1, 'Wheat', '#10 can'],
+      ['Rice, canned', '#10 can', 1, 'Rice', '#10 can'],
+      ['Dry pack canned beans', 'lb', 1, 'Beans', 'lb'],
+      ['Oven canned flour', 'quart', 1, 'Flour', 'quart'],
+    ],
+  ],
+])('%s', (_title, cases) => {
+  test.each(cases)(
+    '%s per %s is %d × %s per %s',
+    (name, unit, factor, expectedName, expectedUnit) => {
+      const expected = factor * estimateKcal(expectedName, expectedUnit);
+      expect(expected).toBeGreaterThan(0);
+      expect(estimateKcal(name, unit)).toBeCloseTo(expected);
+    },
+  );
+});
+
+test.each([
+  ['Navy beans', '5 gal bucket', 'Canned', 'Dry navy beans'],
+  ['Pinto beans', 'lb', '#10 cans', 'Dry pinto beans'],
+  ['Pinto beans', 'lb', 'Dry pack canning', 'Dry pinto beans'],
+  ['Corn', 'lb', 'Grains', 'Dent corn'],
+  ['Seed wheat', 'lb', 'Other', 'Wheat'],
+])(
+  '%s per %s in the category %s counts as %s',
+  (name, unit, category, expectedName) => {
+    const expected = estimateKcal(expectedName, unit);
+    expect(expected).toBeGreaterThan(0);
+    expect(estimateKcal(name, unit, category)).toBe(expected);
+  },
+);
+
+test('corn in packs of 15 oz is canned', () => {
+  expect(
+    estimateCaloriesPerUnit({ name: 'Corn', unit: 'oz', packSize: 15 }),
+  ).toBe(estimateKcal('Canned corn', 'oz'));
+});
+
+test.each([
+  ['Rice', 'half bucket'],
+  ['Rice (half full)', 'bucket'],
+  ['Sugar 25 lb (partial)', 'bag'],
+  ['Flour', '1/2 #10 can'],
+  ['Empty flour bucket', 'piece'],
+  ['Oats', 'small bucket'],
+  ['Wheat', 'jar'],
+  ['Lamp oil', 'gal'],
+  ['Oil for lamps', 'gal'],
+  ['Mineral oil', 'bottle'],
+  ['Rice', '99999999999999 lb'],
+])('%s per %s has no sound estimate', (name, unit) => {
+  expect(estimateKcal(name, unit)).toBeNull();
+});
+
+test('a partly filled container has an estimate when it is weighed', () => {
+  expect(estimateKcal('Rice (half bucket)', 'kg')).toBe(3650);
+});
