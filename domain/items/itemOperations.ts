@@ -9,6 +9,7 @@ import {
   reviseItem,
 } from './item';
 import { MAX_ACTIVE_ITEM_COUNT } from '../limits';
+import { refreshSizedLabel } from '../nutrition/sizedLabel';
 import {
   getActiveItem,
   indexItemsById,
@@ -113,7 +114,8 @@ function applyItemChanges(
   const converted = convertItem(item, changes);
   const input = itemInputSchema.parse({ ...converted, ...changes });
   if (input.calorieLabel) {
-    input.calorieLabel = convertCalorieLabel(input.calorieLabel, item, input);
+    const label = convertCalorieLabel(input.calorieLabel, item, input);
+    input.calorieLabel = refreshSizedLabel(label, input);
   }
   const {
     pantryBatches = converted.pantryBatches,

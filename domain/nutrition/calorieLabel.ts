@@ -10,6 +10,8 @@ const figureSchema = z.number().min(0).max(MAX_STORED_AMOUNT);
 export const calorieLabelSchema = z.object({
   /** `size` is an estimate for a container whose size a spreadsheet stated. */
   source: z.enum(['user', 'barcode', 'size']),
+  /** The container that a `size` label estimates, such as "40 oz jar". */
+  sizedUnit: z.string().optional(),
   kcal: figureSchema,
   proteinGrams: figureSchema.nullable().default(null),
   fatGrams: figureSchema.nullable().default(null),

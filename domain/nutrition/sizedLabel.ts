@@ -1,26 +1,39 @@
 import type { CalorieLabel } from './calorieLabel';
-import { type EstimableItem, estimateNutrients } from './estimate';
+import { type EstimableItem, estimateCaloriesPerUnit } from './estimate';
 
 /** The usual estimate is no more exact than this. */
 const MIN_SIZE_DIFFERENCE = 0.15;
 
-/** Returns the estimate for one `item.unit` that holds `size`, or null when the usual estimate is as good. */
+/**
+ * Returns a label with the estimate for `sizedUnit`, such as "40 oz jar", which
+ * equals `quantity` of `item.unit`. Null means that the usual estimate is as good.
+ */
 export function estimateSizedLabel(
   item: EstimableItem,
-  size: { quantity: number; unit: string },
+  sizedUnit: string,
+  quantity: number,
 ): CalorieLabel | null {
-  const unit = `${size.quantity} ${size.unit} ${item.unit}`;
-  const sized = estimateNutrients({ ...item, unit })?.perUnit;
-  if (!sized?.kcal) return null;
-  const usualKcal = estimateNutrients(item)?.perUnit.kcal ?? 0;
-  if (Math.abs(usualKcal / sized.kcal - 1) < MIN_SIZE_DIFFERENCE) return null;
-  const kcal = Math.round(sized.kcal);
+  const kcal = estimateCaloriesPerUnit({ ...item, unit: sizedUnit });
+  if (!kcal) return null;
+  const usualKcal = quantity * (estimateCaloriesPerUnit(item) ?? 0);
+  if (Math.abs(usualKcal / kcal - 1) < MIN_SIZE_DIFFERENCE) return null;
   return {
     source: 'size',
-    kcal,
+    sizedUnit,
+    kcal: Math.round(kcal),
     proteinGrams: null,
     fatGrams: null,
-    quantity: 1,
+    quantity,
     unit: item.unit,
   };
+}
+
+/** Estimates a sized label again for the name and category of `item`, or returns null when they give no estimate. Any other label is unchanged. */
+export function refreshSizedLabel(
+  label: CalorieLabel | null | undefined,
+  item: EstimableItem,
+): CalorieLabel | null | undefined {
+  if (!label?.sizedUnit) return label;
+  const kcal = estimateCaloriesPerUnit({ ...item, unit: label.sizedUnit });
+  return kcal === null ? null : { ...label, kcal: Math.round(kcal) };
 }

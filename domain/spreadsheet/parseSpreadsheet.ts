@@ -104,6 +104,7 @@ export function createSheetParser(
     );
     if ('row' in outcome) {
       outcome.row.sectionKind = section.kind;
+      outcome.row.sectionCategory = section.category;
       result.rows.push(outcome.row);
       result.notes.push(...outcome.notes);
     } else {

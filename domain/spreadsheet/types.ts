@@ -129,7 +129,12 @@ export type IgnoredLine = SourceLine & {
 export type ItemDetails = Partial<Pick<ItemInput, DetailField>>;
 
 /** What one counted unit holds, such as 400 g for a can. */
-export type UnitSize = { quantity: number; unit: string };
+export type UnitSize = {
+  quantity: number;
+  unit: string;
+  /** The number of containers that a case divides `quantity` into. */
+  partCount?: number;
+};
 
 /** `factor` of `toUnit` make one `fromUnit`, which is undefined for a row that states no unit. */
 export type Conversion = { factor: number; fromUnit?: string; toUnit: string };
@@ -173,6 +178,8 @@ export type SpreadsheetRow = SourceLine &
   RowValues & {
     /** The kind that the row's section label or sheet name implies. */
     sectionKind?: ItemInput['kind'];
+    /** The built-in category that the row's section label names. */
+    sectionCategory?: string;
     /** The languages, besides English, in which the row's units were read. */
     unitLanguages: readonly Language[];
     origin?: RowOrigin;

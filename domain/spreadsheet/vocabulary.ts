@@ -20,7 +20,7 @@ export const CATEGORY_KEYWORDS = createKeywordMap<string>([
   ['Grains', 'grain'],
   ['Pulses', 'legumes'],
   ['Canned', 'canned goods, canned food, canned foods, tinned, tinned food'],
-  ['Canned', 'tins, cans'],
+  ['Canned', 'tins, cans, home canned, home canning'],
   ['Baking', 'baking supplies, baking goods'],
   ['Seasoning', 'seasonings'],
   ['Drinks', 'beverages'],

@@ -14,6 +14,7 @@ import {
   type UnitChangeResult,
 } from '../../domain/items/QuantityEntries';
 import { convertCalorieLabel } from '../../domain/items/unitChange';
+import { refreshSizedLabel } from '../../domain/nutrition/sizedLabel';
 import type { FieldFormats } from '../common/packs/useFieldFormats';
 import { DEFAULT_SHELF_LIFE_UNITS, toFormValues } from './formValues';
 import {
@@ -96,11 +97,11 @@ export class ItemFormController {
     return invalidFields.length === 0;
   }
 
-  /** Returns `draft` with its calorie label in the draft's unit. */
+  /** Returns `draft` with its calorie label for the draft's unit, name and category. */
   restateCalorieLabel(draft: ItemInput): ItemInput {
     const { calorieLabel: label } = draft;
     const calorieLabel = convertCalorieLabel(label, this.initialBasis, draft);
-    return { ...draft, calorieLabel };
+    return { ...draft, calorieLabel: refreshSizedLabel(calorieLabel, draft) };
   }
 
   /** Only food is kept in long-term storage. */

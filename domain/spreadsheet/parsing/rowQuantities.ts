@@ -1,21 +1,39 @@
 import { multiplyDecimal, sumDecimals } from '../../common/decimal';
-import { MAX_QUANTITY } from '../../limits';
+import { MAX_QUANTITY, MAX_UNIT_LENGTH } from '../../limits';
+import { NUMBER_TEN_CAN } from '../../nutrition/containerSizes';
+import { findKnownUnit } from '../../units/unitNames';
 import { isMeasuredUnit } from '../../units/units';
-import { parseHeadedAmountCell, type RowMeasure } from '../cells/detailCells';
+import {
+  type CellFormat,
+  parseHeadedAmountCell,
+  type RowMeasure,
+} from '../cells/detailCells';
 import type { Amount } from '../cells/numberCells';
 import { parseUnitCell } from '../cells/textCells';
 import { isSameUnit } from '../cells/unitText';
 import { STOCK_FIELDS } from '../columns';
 import type { CellResult } from '../types';
-import { findUnitFactor, getSizedFactor } from '../unitSizes';
+import { findUnitFactor, getContainerSize, getSizedFactor } from '../unitSizes';
 import { CONTAINER_UNITS } from '../vocabulary';
 import type { RowReader } from './rowReader';
 
 type SizeField = 'size' | 'packSize';
 
+/** Sizes that are written without a number. */
+const SIZE_NAMES = ['pint', 'quart', 'gal', NUMBER_TEN_CAN];
+
+function parseSizeCell(cell: string, format: CellFormat): CellResult<Amount> {
+  const result = parseHeadedAmountCell(cell, format);
+  if ('value' in result || cell.length > MAX_UNIT_LENGTH) return result;
+  const unit = findKnownUnit(cell);
+  return unit && SIZE_NAMES.includes(unit)
+    ? { value: { quantity: 1, unit } }
+    : result;
+}
+
 /** Reads the Size column, or Pack size in a sheet without one. */
 function readSize(reader: RowReader, field: SizeField) {
-  const size = reader.readCell(field, parseHeadedAmountCell);
+  const size = reader.readCell(field, parseSizeCell);
   const packUnit = reader.readCell('packUnit', parseUnitCell);
   if (size?.quantity === 0) reader.addError(field, 'out-of-range');
   if (!size?.quantity) return { countedUnit: packUnit };
@@ -52,7 +70,12 @@ function interpretSize(
   if (packSize) return { value: { unit, packSize } };
   return isMeasuredUnit(unit)
     ? { error: 'unit-mismatch' }
-    : { value: { unit, unitSize: { quantity, unit: sizeUnit } } };
+    : {
+        value: {
+          unit,
+          unitSize: getContainerSize({ quantity, unit: sizeUnit }, unit),
+        },
+      };
 }
 
 function convertAmount(
@@ -79,16 +102,23 @@ function convertAmount(
 
 /** Settles the row's one unit, and reads its stock in that unit. */
 export function readQuantities(reader: RowReader) {
-  const amounts = STOCK_FIELDS.map(field =>
+  const statedAmounts = STOCK_FIELDS.map(field =>
     reader.readCell(field, parseHeadedAmountCell),
   );
   const sizeField = reader.format.columnIndex.has('size') ? 'size' : 'packSize';
   const { size, countedUnit } = readSize(reader, sizeField);
+  // A can of the size #10 is a unit of its own.
+  const specifyUnit = (unit?: string) =>
+    unit === 'can' && size?.unit === NUMBER_TEN_CAN ? NUMBER_TEN_CAN : unit;
+  const amounts = statedAmounts.map(
+    amount => amount && { ...amount, unit: specifyUnit(amount.unit) },
+  );
   const amountWithUnit = amounts.find(amount => amount?.unit);
-  const unit =
+  const unit = specifyUnit(
     reader.readCell('unit', parseUnitCell) ??
-    countedUnit ??
-    amountWithUnit?.unit;
+      countedUnit ??
+      amountWithUnit?.unit,
+  );
   const measure: RowMeasure = {
     unit,
     unitSize:

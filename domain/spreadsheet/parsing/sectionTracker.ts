@@ -1,8 +1,12 @@
 import type { ItemKind } from '../../items/categories';
-import { findLabelKind, isLocationLabel } from '../cells/labels';
+import {
+  findBuiltInCategory,
+  findLabelKind,
+  isLocationLabel,
+} from '../cells/labels';
 
 /** What the label rows above a row say about it. */
-export type Section = { kind?: ItemKind; location?: string };
+export type Section = { kind?: ItemKind; category?: string; location?: string };
 
 /**
  * Follows a sheet's label rows. A location such as `Basement` holds until the
@@ -22,6 +26,7 @@ export function createSectionTracker(sheetSection: Section) {
       const outerSection = hasNestedGroups ? section : sheetSection;
       section = {
         kind: findLabelKind(label) ?? sheetSection.kind,
+        category: findBuiltInCategory(label),
         location: isLocation ? label : outerSection.location,
       };
     },

@@ -1,7 +1,5 @@
-import { findSuggestion, type Suggestion } from '../../catalog/suggestions';
-import { addCalendarMonths, type CalendarDate } from '../../common/dates';
+import type { Suggestion } from '../../catalog/suggestions';
 import { createBlankItem } from '../../items/itemEditing';
-import { estimateSizedLabel } from '../../nutrition/sizedLabel';
 import { sumBatches } from '../../stock/batch';
 import { normalizeBatches } from '../../stock/batches';
 import {
@@ -10,25 +8,20 @@ import {
   getConversionFactor,
   isMeasuredUnit,
 } from '../../units/units';
-import { findLabelKind, isFreezer } from '../cells/labels';
+import { findLabelKind } from '../cells/labels';
 import type { ImportedItem, SpreadsheetRow } from '../types';
 import { getSizedFactor, type SizedUnit } from '../unitSizes';
-import {
-  KEEPING_UNITS,
-  PRESERVED_PREFIXES,
-  PRESERVING_UNITS,
-} from '../vocabulary';
+import { PRESERVING_UNITS } from '../vocabulary';
+import { findCatalogEntry, isDatedAhead, selectCategory } from './catalogEntry';
 import { applyCountedStock, getDestination } from './countedStock';
 import { applyItemRules, noteAssumedPackSize } from './itemRules';
 import { calculateUnitCost, mergeRows } from './mergeRows';
 import { overrideDetails } from './overrides';
 import type { PlanContext } from './PlanContext';
+import { estimateContainerLabel } from './sizedEstimate';
 import type { ItemOverride } from './types';
 
 const US_UNITS = ['oz', 'lb', 'fl oz', 'gal'];
-const BULK_UNITS = ['kg', 'lb', ...KEEPING_UNITS];
-/** A best-before date this far ahead shows that a food is not fresh. */
-const MIN_PRESERVED_MONTH_COUNT = 6;
 /** No shop's pack is dated this far ahead, so the food was sealed for storage. */
 const MIN_LONG_TERM_MONTH_COUNT = 120;
 
@@ -70,62 +63,6 @@ function selectUnit(
   );
   const catalogUnit = entry?.unit ?? 'piece';
   return best ?? { unit: isMeasuredUnit(catalogUnit) ? 'pack' : catalogUnit };
-}
-
-function isDatedAhead(
-  { bestBefore }: SpreadsheetRow,
-  today: CalendarDate,
-  monthCount: number,
-): boolean {
-  return !!bestBefore && bestBefore >= addCalendarMonths(today, monthCount);
-}
-
-/** Returns how the sheet says that the stock is preserved, if it does. */
-function findPreservation(
-  rows: readonly SpreadsheetRow[],
-  today: CalendarDate,
-) {
-  const isCanned = ({ unit = '', details }: SpreadsheetRow) =>
-    PRESERVING_UNITS.includes(unit) || details.category === 'Canned';
-  const isFrozen = ({ location = '', details }: SpreadsheetRow) =>
-    isFreezer(location) || details.category === 'Frozen';
-  const isKeeping = (row: SpreadsheetRow) =>
-    row.isStoredLongTerm ||
-    !!row.details.isLongTerm ||
-    !!row.stock.reserve ||
-    KEEPING_UNITS.includes(row.unit ?? '') ||
-    isDatedAhead(row, today, MIN_PRESERVED_MONTH_COUNT);
-  if (rows.some(isCanned)) return 'canned';
-  if (rows.some(isFrozen)) return 'frozen';
-  return rows.some(isKeeping) ? 'other' : undefined;
-}
-
-/** For a fresh entry such as Tomatoes, preserved stock takes the canned or frozen entry, or none of its shelf life. */
-function findCatalogEntry(
-  firstRow: SpreadsheetRow,
-  rows: readonly SpreadsheetRow[],
-  today: CalendarDate,
-): Suggestion | undefined {
-  const { name, variety } = firstRow;
-  const entry =
-    (variety ? findSuggestion(`${variety} ${name}`) : undefined) ??
-    findSuggestion(name);
-  // 25 lb of pinto beans are dry, not the catalogue's cans.
-  if (entry?.unit === 'can' && BULK_UNITS.includes(firstRow.unit ?? ''))
-    return undefined;
-  if (!entry || entry.keepsReserve) return entry;
-  const preservation = findPreservation(rows, today);
-  const isUsualContainer =
-    preservation === 'canned' && firstRow.unit === entry.unit;
-  if (!preservation || isUsualContainer) return entry;
-  if (preservation === 'other') return undefined;
-  return (
-    findSuggestion(`${PRESERVED_PREFIXES[preservation]} ${name}`) ??
-    findSuggestion(`${PRESERVED_PREFIXES[preservation]} ${entry.name}`) ??
-    (preservation === 'frozen'
-      ? { ...entry, keepsReserve: true, shelfLifeMonths: null }
-      : undefined)
-  );
 }
 
 function findCatalogPackSize(entry: Suggestion, unit: string) {
@@ -179,7 +116,7 @@ export function planNewItem(
     ...blankItem,
     name,
     unit,
-    category: entry?.category ?? blankItem.category,
+    category: selectCategory(firstRow, kind, entry) ?? blankItem.category,
     packSize: catalogPackSize || (DEFAULT_PACK_SIZES.get(unit) ?? 1),
     buyEvery: entry?.buyEvery ?? 1,
     keepsReserve: entry?.keepsReserve ?? true,
@@ -194,9 +131,9 @@ export function planNewItem(
     ...details,
     isLongTerm,
   };
-  if (kind === 'food' && target.unitSize && !isMeasuredUnit(unit)) {
-    input.calorieLabel ??= estimateSizedLabel(input, target.unitSize);
-  }
+  const sizedLabel =
+    kind === 'food' && estimateContainerLabel(input, rows, target);
+  if (sizedLabel) input.calorieLabel ??= sizedLabel;
   const item = applyItemRules(input, details, firstRow, context.issues);
   const { pantry, reserve } = applyCountedStock(
     merged.rows,

@@ -89,7 +89,7 @@ export const ENGLISH_WORDS = {
       dried goods, soups, breakfast, breakfasts, lunch, lunches, dinner,
       dinners, meals, sides, desserts, treats, comfort foods, freeze dried,
       dehydrated, food, foods, supplies, non-food, nonfood, first aid,
-      laundry, misc, miscellaneous`,
+      laundry, misc, miscellaneous, buckets, #10 cans`,
     /** Words that tell the kind of any category that contains them. The first of these three lists that matches decides. */
     nonFoodHint: `non-food, nonfood, non-foods, not food, non-edible,
       inedible, pet, pets, dog, cat, animal`,

@@ -60,3 +60,32 @@ testJourney(
     assert.equal((await readRecords(device)).household.isLivingOnReserve, true);
   },
 );
+
+// The rows hold 100,454 + 82,781 + 25,787 + 49,110 + 4,644 + 5,400 kcal, and the household needs 6,000 a day.
+const STORAGE_SHEET = `Item,Qty,Unit,Size,Location
+GRAINS,,,,
+Hard red wheat,2,buckets,,Basement
+White rice,2,25 lb bag,,Basement
+Rolled oats,1,case,#10,Basement
+LEGUMES,,,,
+Pinto beans,6,cans,5.2 lb,Basement
+Black beans,1,case of 12,15 oz,Basement
+HOME CANNED,,,,
+Peaches,10,jars,quart,Cellar`;
+
+testJourney('imported food counts in the calorie days', async device => {
+  await seedHousehold(device, { items: [] });
+  const app = await launchApp(device);
+  await app.press('Settings');
+  device.documentPicker.fileToPick = {
+    name: 'storage.csv',
+    content: Buffer.from(STORAGE_SHEET),
+  };
+  await app.press(/^Import spreadsheet/);
+  await app.press('Choose a file');
+  await app.press('Import 6 items');
+  await app.relaunch();
+
+  await app.press('Calories, Would feed 3 people for about 44 days');
+  app.assertText('44 days');
+});
