@@ -32,11 +32,11 @@ function translateName(name: string): string {
   return name.replace(/^\D+?(?=,? \(?\d|$)/, toEnglishName);
 }
 
-/** True when a pack of the standard can's size is a can. Fresh produce also comes in packs of 400 g, but not of 15 oz. */
-function isCannedAtCanSize(food: Food, unit: string): boolean {
+/** True when a pack of the standard can's size is a can. Fresh produce often comes in packs of 400 g, and seldom of 15 oz. */
+function isCannedAtCanSize(food: Food, unit: string, category: string) {
+  if (!isProduce(food)) return food.group === 'legume';
   return (
-    food.group === 'legume' ||
-    (isProduce(food) && food.otherForms.has('canned') && unit === 'oz')
+    food.otherForms.has('canned') && unit === 'oz' && category !== 'Produce'
   );
 }
 
@@ -45,7 +45,8 @@ const estimateByValue = memoizeByValue(
     const identified = identifyListedFood(translateName(name), category);
     if (!identified || ALTERNATIVE_UNITS_PATTERN.test(unitText)) return null;
     const contents = resolveUnit(unitText, identified);
-    const isCanned = hasCanSize && isCannedAtCanSize(identified.food, unitText);
+    const isCanned =
+      hasCanSize && isCannedAtCanSize(identified.food, unitText, category);
     const form = selectForm(
       {
         ...identified,

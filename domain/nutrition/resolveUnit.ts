@@ -1,3 +1,4 @@
+import { memoizeByString } from '../common/memoize';
 import { normalizeText } from '../common/text';
 import { findKnownUnit, toUnitIdentifier } from '../units/unitNames';
 import { isMeasuredUnit } from '../units/units';
@@ -71,14 +72,17 @@ function isProduceCan(
   );
 }
 
+const toUnit = memoizeByString(text => {
+  const spelling = text.replace(SIZE_WORD_PATTERN, '') || 'piece';
+  return UNITS_BY_SPELLING.get(spelling) ?? toUnitIdentifier(spelling);
+});
+
 /** Bananas that are counted in "bananas" are counted in pieces. */
 function readUnit(unitText: string, productText: string): string {
-  const spelling = unitText.replace(SIZE_WORD_PATTERN, '') || 'piece';
-  const unit = UNITS_BY_SPELLING.get(spelling) ?? toUnitIdentifier(spelling);
+  const unit = toUnit(unitText);
+  if (isMeasuredUnit(unit) || findKnownUnit(unit)) return unit;
   const lastWord = productText.trim().split(' ').at(-1) ?? '';
-  const isFoodName =
-    !findKnownUnit(unit) && toUnitIdentifier(lastWord) === unit;
-  return isFoodName ? 'piece' : unit;
+  return toUnitIdentifier(lastWord) === unit ? 'piece' : unit;
 }
 
 /** Returns the unit that `text` states, without regard to the name's packaging. */

@@ -77,11 +77,18 @@ test.each([
   },
 );
 
-test('corn in packs of 15 oz is canned', () => {
-  expect(
-    estimateCaloriesPerUnit({ name: 'Corn', unit: 'oz', packSize: 15 }),
-  ).toBe(estimateKcal('Canned corn', 'oz'));
-});
+test.each([
+  ['Other', 'Canned peaches'],
+  ['Produce', 'Fresh peaches'],
+])(
+  'peaches in packs of 15 oz in the category %s are %s',
+  (category, expectedName) => {
+    const item = { name: 'Peaches', unit: 'oz', packSize: 15, category };
+    expect(estimateCaloriesPerUnit(item)).toBe(
+      estimateKcal(expectedName, 'oz'),
+    );
+  },
+);
 
 test.each([
   ['Rice', 'half bucket'],
