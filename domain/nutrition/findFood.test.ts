@@ -7,6 +7,8 @@ describe.each([
     [
       ['chardonnay vinegar', 'vinegar'],
       ['pizza mushrooms', 'mushrooms'],
+      ['roaster chickens', 'whole chicken'],
+      ['sweet cucumber pickles', 'sweet pickles'],
       ['pie apples', 'apples'],
       ['hard red wheat berries', 'wheat'],
       ['sandwich cheddar', 'cheese'],

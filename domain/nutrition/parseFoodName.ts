@@ -37,7 +37,7 @@ const FORM_PATTERNS: readonly [FormName, RegExp][] = [
   ['freezeDried', /\b(freeze[ -]?dr(ied|y)|fd|f\/d|mountain house)\b/g],
   ['dehydrated', /\b(dehydrated|dehy(dr?)?)\b/g],
   ['dried', /\b(dry([ -]pack(ed)?)?|oven)[ -]canned\b/g],
-  ['pickled', /\b(pickled|fermented|dilly|dilled)\b/g],
+  ['pickled', /\b(pickled|pickle(?= beans| beets)|fermented|dilly|dilled)\b/g],
   ['inHeavySyrup', /\b(in )?(heavy|hvy) syrup\b/g],
   ['inJuice', /\bin (\S+ ){0,2}(juices?|water)\b/g],
   [
@@ -48,8 +48,10 @@ const FORM_PATTERNS: readonly [FormName, RegExp][] = [
     'cooked',
     /\b((pre-?)?cooked|browned|grilled|sauteed|microwav(e|able)(?! popcorn)|ready[ -]to[ -]eat|ready(?= rice))\b/g,
   ],
+  // Berries are dried after washing, and then frozen.
+  ['frozen', /\b(frozen|froze?|frzn?)\b/g],
   ['dried', /\b((sun[ -]?)?dried|dry(?![ -](roast|aged|cure|pack)))\b/g],
-  ['frozen', /\b(frozen|froz|frzn?|freezer|steamable|blanched)\b/g],
+  ['frozen', /\b(freezer|steamable|blanched)\b/g],
   ['fresh', /\b(fresh|podded)\b/g],
 ];
 

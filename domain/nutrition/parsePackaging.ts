@@ -4,7 +4,7 @@ import { toUnitIdentifier } from '../units/unitNames';
 import { isMeasuredUnit } from '../units/units';
 import { NUMBER_TEN_CAN, SNACK_CUP } from './containerSizes';
 
-export type SizeClass = 'small' | 'large';
+export type SizeClass = 'singleServing' | 'small' | 'large';
 
 /** What a name or a unit says about the packaging. */
 export type Packaging = {
@@ -43,7 +43,9 @@ const PART_COUNT_PATTERN =
   /(\d+)[ -]?(?:ct|count|pk|packs?|cans|tins|jars|(?:\/|per )(?:case|box|pack))\b|\b(?:case|box|pack|package|bag|flat)s?(?: of | ?\()(\d+)(?=\)|$| +(?:can|tin|jar|bar|box|bottle|pack|pouch))/;
 /** The word must precede a container, as "small red beans" come in the usual can. */
 const SIZE_CLASS_PATTERN =
-  /\b(?:(large|lg|big)|small|sm|mini|little|individual|snack|single)(?:[ -](?:sized?|serve|serving))? (?=cans?|tins?|jar|box|bag|bottle|carton|tub|pouch|container|p(?:ac)?k|sachet|head|bucket|pail)/;
+  /\b(?:(large|lg|big)|small|sm|mini|little)(?:[ -]sized?)? (?=cans?|tins?|jar|box|bag|bottle|carton|tub|pouch|container|p(?:ac)?k|sachet|head|bucket|pail)/;
+const SINGLE_SERVING_PATTERN =
+  /\b(individual|single[ -]serv(e|ings?)|snack[ -](sized?|packs?))\b/;
 const CASE_PATTERN = /\bcases?\b/;
 const PARTLY_FILLED_PATTERN =
   /\b(partial(?! to)|partially|empty)\b|(\bhalf|\bpart|(?<!\d )\b[1-3]\/[2-4])[ -](a )?(full\b|used\b|#10|(can|tin|jar|box|bag|sack|bottle|bucket|pail|case|tub)(e?s)?\b)/;
@@ -120,6 +122,7 @@ function findContainer(text: string): string | null {
 }
 
 function findSizeClass(text: string): SizeClass | null {
+  if (SINGLE_SERVING_PATTERN.test(text)) return 'singleServing';
   const match = SIZE_CLASS_PATTERN.exec(text);
   return match && (match[1] ? 'large' : 'small');
 }

@@ -73,7 +73,8 @@ function isProduceCan(
 }
 
 const toUnit = memoizeByString(text => {
-  const spelling = text.replace(SIZE_WORD_PATTERN, '') || 'piece';
+  const spelling =
+    text.replace(SIZE_WORD_PATTERN, '').replace(/\.$/, '') || 'piece';
   return UNITS_BY_SPELLING.get(spelling) ?? toUnitIdentifier(spelling);
 });
 

@@ -49,6 +49,7 @@ const SIMILAR_UNITS = new Map([
 const CAN_GRAMS_BY_SIZE_CLASS = { small: 227, large: 794 };
 /** A usual container up to this weight is the small one. */
 const MAX_SMALL_CONTAINER_GRAMS = 200;
+const MAX_SERVING_GRAMS = 125;
 
 /** Returns the edible grams in one `unit` of mass or volume. */
 export function getMeasureWeight(
@@ -117,6 +118,11 @@ export function getSizeClassWeight(
 ): number | undefined {
   const weight = getUsualWeight(form, unit);
   if (!weight) return undefined;
+  if (sizeClass === 'singleServing') {
+    return weight <= MAX_SERVING_GRAMS
+      ? weight
+      : form.gramsByUnit.get(SNACK_CUP);
+  }
   if (unit === 'can' && isStandardCanSize({ amount: weight, unit: 'g' })) {
     return CAN_GRAMS_BY_SIZE_CLASS[sizeClass];
   }

@@ -69,7 +69,7 @@ mincemeat | 18322 289 2.6 10.8 | jar=411
 cranberry sauce/cranberry jelly/jellied cranberry/cranberry relish/whole berry sauce | 09081 159 0.9 0.1 | can=397 cup=277
 olives | 09193 115 0.8 10.7 45 | jar=150 can=170 cup=135
 pickles/dill pickles/dills/gherkins/cornichons/kosher dills/giardiniera/pickle spears/pickle chips/pickle slices/escabeche/curtido | 11937 12 0.5 0.3 | jar=450 cup=155
-sweet pickles/bread butter pickles/branston/branston pickle/sweet gherkins/bread butter/zucchini pickles/watermelon pickles/cowboy candy/candied jalapenos/lime pickles/mustard pickles | 11940 91 0.6 0.4 | jar=360 cup=153
+sweet pickles/bread butter pickles/branston/branston pickle/sweet gherkins/bread butter/zucchini pickles/watermelon pickles/cowboy candy/candied jalapenos/lime pickles/mustard pickles/sweet cucumber pickles/sweet dill pickles/cinnamon pickles/cinnamon cucumber pickles | 11940 91 0.6 0.4 | jar=360 cup=153
 sauerkraut/kraut/sour kraut | 11439 19 0.9 0.1 | jar=450 can=411 cup=200
 water chestnuts/waterchestnuts | 11590 50 0.9 0.1 | can=227 cup=140
 bamboo shoots | 11028 19 1.7 0.4 38 | can=140 cup=131

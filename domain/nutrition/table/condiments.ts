@@ -62,7 +62,7 @@ jam/jelly/lemon curd/preserves/jellies/conserve/fruit spread/pepper jelly/grape 
 marmalade | 19303 246 0.3 0 | jar=340 cup=320
 apple butter/fruit butter/pumpkin butter | 19294 173 0.4 0.3 | jar=480 cup=282
 honey | 19296 304 0.3 0 | jar=340 bottle=340 cup=339
-+ dried | 19336 389 0 0 | cup=120
++ dried | 19335 387 0 0 | cup=200
 maple syrup | 19353 260 0 0.1 | bottle=315 cup=315 floz=39
 syrup/pancake syrup/chocolate syrup/cocoa syrup/hersheys syrup/hersheys cocoa syrup/waffle syrup/table syrup/fruit syrup/simple syrup/log cabin/mrs butterworths/grenadine/strawberry topping | 19129 234 0 0 | bottle=680 cup=314 floz=39
 golden syrup/agave/agave nectar/agave syrup/glucose syrup | 19350 283 0 0.2 | bottle=454 can=454 cup=341

@@ -24,7 +24,7 @@ egg whites/egg white | 01124 52 10.9 0.2 | carton=454 cup=243 piece=33
 + dried | 01173 382 81.1 0 | cup=100
 egg white powder | 01173 382 81.1 0 | cup=100
 egg mix/scrambled egg mix/egg crystals/egg substitute/egg replacer/ova easy/ovaeasy | 01133 592 48 43.9 | cup=85
-cheese/hard cheese/cheddar/cheese blend/colby/colby jack/monterey jack/pepper jack/jack cheese/swiss cheese/gouda/edam/gruyere/provolone/muenster/havarti/manchego/blue cheese/gorgonzola/stilton/bega/taco cheese/pizza cheese | 01009 404 22.9 33.3 | block=227 pack=200 bag=200 cup=113 slice=20
+cheese/hard cheese/cheddar/cheese blend/colby/colby jack/monterey jack/pepper jack/jack cheese/swiss cheese/gouda/edam/gruyere/provolone/muenster/havarti/manchego/blue cheese/gorgonzola/stilton/bega/taco cheese/pizza cheese/swiss/baby swiss | 01009 404 22.9 33.3 | block=227 pack=200 bag=200 cup=113 slice=20
 + dried | 01032 420 28.4 27.8 | cup=100
 mozzarella/feta/brie/halloumi/camembert/paneer/queso fresco/burrata/mozzarella cheese/feta cheese | 01026 300 22.2 22.4 | pack=200 bag=200 cup=112
 + dried | 01032 420 28.4 27.8 | cup=70

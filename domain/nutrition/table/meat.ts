@@ -6,7 +6,7 @@ chicken breast/chicken/chicken tenderloins/chicken tenders/chicken cutlets/chick
 + cooked | 05064 165 31 3.6 | cup=140
 chicken thighs | 05091 221 16.5 16.6 19 | piece=165
 chicken drumsticks/drumsticks/drummers | 05066 161 18.1 9.2 33 | piece=105
-whole chicken/roasting chicken/fryer/roaster/stewing hen/broilers/rotisserie chicken | 05006 215 18.6 15.1 32 | piece=920
+whole chicken/roasting chicken/fryer/roaster/stewing hen/broilers/rotisserie chicken/roaster chicken/fryer chicken/broiler chicken | 05006 215 18.6 15.1 32 | piece=920
 chicken nuggets/nuggets/chicken patties/breaded chicken/popcorn chicken/chicken fingers/chicken kiev | 22974 268 12 17.3 | piece=16
 turkey/whole turkey/turkey legs/turkey thighs | 05165 143 21.6 5.6 29
 + canned | 05284 169 23.7 6.9 | can=140 cup=170

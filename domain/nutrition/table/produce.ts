@@ -90,6 +90,7 @@ sweetcorn/corn/corn kernels/yellow corn/kernel corn/mexicorn/sweet corn/white co
 + dried | 20014 365 9.4 4.7 | cup=80
 + freezeDried | 20014 365 9.4 4.7 | cup=36
 + fresh | 11167 86 3.3 1.4 64 | piece=90 ear=90 cup=145
++ homemade | 11178 88 3 0.8 | cup=150
 snap peas/snow peas/sugar snap peas/mangetout/pea pods/sugar snaps | 11300 42 2.8 0.2 6 | bag=227 cup=98
 + frozen | 11302 42 2.8 0.3 | bag=340 cup=144
 edamame/green soybeans | 11211 109 11.2 4.7 | bag=340 cup=118
@@ -98,7 +99,7 @@ potatoes/russets/new potatoes/yukon gold/red potatoes/fingerlings/taters/aloo/ke
 + dried | 11378 354 8.3 0.4 | cup=55
 potato dices/potato slices/potato shreds | 11352 77 2 0.1 | cup=150
 + dried | 11378 354 8.3 0.4 | cup=55
-sweet potatoes/candied yams/yams | 11507 86 1.6 0.1 28 | piece=130 cup=133
+sweet potatoes/candied yams/yams | 11507 86 1.6 0.1 28 | piece=130 cup=133 bushel=16300
 + canned | 11645 89 1 0.2 | can=425 cup=228
 onions/red onions/pearl onions | 11282 40 1.1 0.1 10 | piece=110 cup=135
 + canned | 11285 19 0.8 0.1 | cup=224
@@ -222,7 +223,7 @@ cauliflower rice/riced cauliflower | 11137 24 2 0.3 | bag=340 cup=107
 romaine/romaine lettuce/cos lettuce | 11251 17 1.2 0.3 6 | piece=570 head=570 cup=47
 romaine hearts | 11251 17 1.2 0.3 | piece=200 head=200 cup=47
 daikon/winter radishes | 11430 18 0.6 0.1 21 | piece=338 cup=116
-fennel | 11957 31 1.2 0.2 28 | piece=234 cup=87
+fennel | 11957 31 1.2 0.2 28 | piece=234 cup=87 bulb=234
 jalapenos/jalapeno peppers/jalapeno slices/jalapeno pepper | 11979 29 0.9 0.4 8 | pack=60 piece=14 cup=90
 + canned | 11632 27 0.9 0.9 | can=200 jar=200 cup=120
 + pickled | 11632 27 0.9 0.9 | can=200 jar=200 cup=120
