@@ -42,7 +42,7 @@ const packSchema = z.object({
  * Offsets the rounding of a unit change: at `targetMonths`, `goal` replaces a
  * goal of exactly `calculatedGoal`. An edit that alters the goal therefore voids it.
  */
-const goalCorrectionSchema = z.object({
+export const goalCorrectionSchema = z.object({
   targetMonths: z.literal(TARGET_MONTHS),
   calculatedGoal: decimalSchema,
   goal: decimalSchema,

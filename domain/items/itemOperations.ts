@@ -26,7 +26,9 @@ import { findPackByBarcode } from './packs';
 import { convertCalorieLabel, convertItem, convertLine } from './unitChange';
 
 /** An area without batches gets one for its quantity, stored today. */
-export type NewItem = ItemInput & Stock;
+export type NewItem = ItemInput &
+  Stock &
+  Partial<Pick<Item, 'goalCorrections'>>;
 
 type ItemUpdate = { itemId: string; changes: Partial<NewItem> };
 
@@ -53,7 +55,7 @@ function createItem(newItem: NewItem, context: OperationContext): Item {
     revision: 0,
     pantryBatches: [],
     reserveBatches: [],
-    goalCorrections: [],
+    goalCorrections: newItem.goalCorrections ?? [],
     lastLocationId: newItem.reserveBatches?.at(-1)?.locationId ?? null,
   };
   const {

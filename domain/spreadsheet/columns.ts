@@ -176,7 +176,8 @@ const DETAIL_COLUMNS = {
   packPrice: {
     heading: 'Price per pack',
     keywords: [
-      'price per pack, pack price, price, unit price, price each',
+      'price per pack, pack price, price per case, case price, cost per case',
+      'price per box, price, unit price, price each',
       'price per unit, last price, average price, unit cost, cost each',
       'cost per unit, cost, prezzo',
     ],

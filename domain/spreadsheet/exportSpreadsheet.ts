@@ -15,7 +15,7 @@ import {
 import { writeCsv } from './files/csv';
 import { writeWorkbook } from './files/workbook';
 import { getBatchGroupKey, type BatchGroup } from './batchGroups';
-import { encodeReference } from './reference';
+import { encodeReference, type Reference } from './reference';
 import type { DecimalSeparator, OutputCell } from './types';
 import {
   DEFAULT_LANGUAGE,
@@ -59,16 +59,20 @@ function formatDetails(item: Item, language: Language): RowCells {
   return cells;
 }
 
-function createReference(
-  itemId: string,
-  group: BatchGroup,
-  rowCells: RowCells,
-) {
+/** Returns the details that no cell shows, which an import into another household needs. */
+function getHiddenDetails({ calorieLabel, goalCorrections }: Item) {
+  return {
+    ...(calorieLabel && calorieLabel.source !== 'user' && { calorieLabel }),
+    ...(goalCorrections.length > 0 && { goalCorrections }),
+  };
+}
+
+function createReference(fields: Omit<Reference, 'cells'>, rowCells: RowCells) {
   const cells: Record<string, string> = {};
   for (const [field, cell] of Object.entries(rowCells)) {
     if (cell !== null) cells[field] = formatCellText(cell);
   }
-  return encodeReference({ itemId, locationId: group.locationId, cells });
+  return encodeReference({ ...fields, cells });
 }
 
 /** Returns a row for each batch group of each active item. An item's details are on its first row. */
@@ -92,7 +96,14 @@ function createRows(
           group.bestBefore === null ? null : { date: group.bestBefore },
         ...(index === 0 && formatDetails(item, language)),
       };
-      cells.reference = createReference(item.id, group, cells);
+      cells.reference = createReference(
+        {
+          itemId: item.id,
+          locationId: group.locationId,
+          ...(index === 0 && getHiddenDetails(item)),
+        },
+        cells,
+      );
       return EXPORTED_FIELDS.map(field => cells[field] ?? null);
     }),
   );

@@ -39,6 +39,21 @@ test.each([
   expectStock(await importShelf(rows), quantity, unit, name);
 });
 
+test.each([
+  ['Cases,Cans per case,Can size', '2,12,29 oz', 696],
+  ['Cases,Cans per case,Oz per can', '2,12,29', 696],
+  ['Cases,Cans per case,Size', '2,12,21.75 lb', 696],
+  ['Cases,Units per case,Size', '2,12,15 oz', 360],
+  ['Cans,Total weight', '24,43.5 lb', 696],
+])(
+  '%j with %j holds %d oz of canned beans',
+  async (headings, cells, ounces) => {
+    const session = await createSession({ items: [] });
+    await importCsv(session, `Item,${headings}\nBlack beans,${cells}`);
+    expectStock(session, ounces, 'oz', 'Canned black beans');
+  },
+);
+
 test.each(['HOME CANNED', '#10 CANS', 'Buckets'])(
   'the heading %s is not an item',
   async heading => {

@@ -18,10 +18,11 @@ import type {
   SpreadsheetQuestion,
 } from './types';
 
-const QUESTION_IDS = [
+export const QUESTION_IDS = [
   ['ambiguous-date', 'dateOrder'],
   ['ambiguous-number', 'decimalSeparator'],
   ['ambiguous-calories', 'calorieBasis'],
+  ['ambiguous-weight', 'weightBasis'],
 ] as const;
 
 const MAX_SECTION_TITLE_WORD_COUNT = 3;
@@ -99,7 +100,11 @@ export function createSheetParser(
     const section = sections.addRow();
     const outcome = parseRow(
       record,
-      { ...format, defaultLocation: section.location },
+      {
+        ...format,
+        defaultLocation: section.location,
+        rowAmounts: record.rowAmounts,
+      },
       layout.columns.length,
     );
     if ('row' in outcome) {

@@ -7,6 +7,8 @@
 import { utf8fromStringLoose, utf8toString } from '@exodus/bytes/utf8.js';
 import { fromByteArray, toByteArray } from 'base64-js';
 import { z } from 'zod';
+import { goalCorrectionSchema } from '../items/item';
+import { calorieLabelSchema } from '../nutrition/calorieLabel';
 
 const PREFIX = 'putby:';
 const CHECKSUM_MODULUS = 2 ** 31 - 1;
@@ -16,6 +18,9 @@ const referenceSchema = z.object({
   locationId: z.string().optional(),
   /** The non-blank cells by field, as CSV with decimal points holds them. */
   cells: z.record(z.string(), z.string()),
+  /** Set when the Calories cell is not the user's own figure. */
+  calorieLabel: calorieLabelSchema.optional(),
+  goalCorrections: z.array(goalCorrectionSchema).optional(),
 });
 
 export type Reference = z.infer<typeof referenceSchema>;

@@ -1,6 +1,7 @@
 import type { CalendarDate } from '../common/dates';
-import type { ItemInput } from '../items/item';
+import type { GoalCorrection, ItemInput } from '../items/item';
 import type { Language } from '../language/vocabulary';
+import type { CalorieLabel } from '../nutrition/calorieLabel';
 import type { Batch } from '../stock/batch';
 import type { DetailField, SpreadsheetField } from './columns';
 
@@ -9,6 +10,9 @@ export type DateOrder = 'day-first' | 'month-first';
 
 /** What a calorie figure is for, other than a weight or a named unit. */
 export type CalorieBasis = 'unit' | 'container' | 'pack' | 'serving' | 'total';
+
+/** What a size or weight is for: one can or bag, one case of them, or the whole row. */
+export type SizeBasis = 'container' | 'case' | 'total';
 
 export type FileErrorCode =
   /** The file, or a workbook's unpacked content, is over its limit. */
@@ -27,6 +31,8 @@ export type CellErrorCode =
   | 'ambiguous-date'
   /** Neither the cell nor its heading says what amount of food the figure is for. */
   | 'ambiguous-calories'
+  /** A weight beside a count may be that of one container or of all. */
+  | 'ambiguous-weight'
   | 'too-long'
   /** The cell holds U+FFFD, left by an earlier conversion between encodings. */
   | 'damaged-text'
@@ -90,6 +96,8 @@ export type SourceRecord = SourceLine & {
   numberIndexes?: readonly number[];
   /** By cell index, the fields of the headings that `unpivotStock` wrote into this heading row. */
   generatedFields?: Partial<Record<number, SpreadsheetField>>;
+  /** The amounts of the whole row, of which `unpivotStock` left one in this record. */
+  rowAmounts?: readonly { quantity: number; unit?: string }[];
 };
 
 /** A workbook's sheet, or a whole CSV file, which has no name. */
@@ -172,6 +180,9 @@ export type RowOrigin = {
   isEdited: boolean;
   /** The fields whose cell had a value and is now blank. */
   clearedFields: SpreadsheetField[];
+  /** The label that the Calories cell shows, unless it is the user's own. */
+  calorieLabel?: CalorieLabel;
+  goalCorrections?: GoalCorrection[];
 };
 
 export type SpreadsheetRow = SourceLine &
@@ -183,6 +194,8 @@ export type SpreadsheetRow = SourceLine &
     /** The languages, besides English, in which the row's units were read. */
     unitLanguages: readonly Language[];
     origin?: RowOrigin;
+    /** From the export of another household. */
+    goalCorrections?: GoalCorrection[];
   };
 
 export type SpreadsheetColumn = {
@@ -195,7 +208,7 @@ export type SpreadsheetColumn = {
 
 /** `id` is the option that answers the question, and `value` the first ambiguous cell. */
 export type SpreadsheetQuestion = RowPosition & {
-  id: 'dateOrder' | 'decimalSeparator' | 'calorieBasis';
+  id: 'dateOrder' | 'decimalSeparator' | 'calorieBasis' | 'weightBasis';
   value: string;
 };
 
@@ -206,6 +219,7 @@ export type SpreadsheetOptions = {
   dateOrder?: DateOrder;
   decimalSeparator?: DecimalSeparator;
   calorieBasis?: CalorieBasis | '100 g';
+  weightBasis?: SizeBasis;
   /** Makes the sheet's name the location of each row that states none. */
   usesNameAsLocation?: boolean;
   /** The app's language. Unit labels are read in it and in the language of the headings. */
@@ -230,6 +244,7 @@ export type ParsedSpreadsheet = ParsedRows & {
 export type ImportedItem = ItemInput & {
   pantryBatches: Batch[];
   reserveBatches: Batch[];
+  goalCorrections?: GoalCorrection[];
 };
 
 /** A cell of an export. A text with `isExact` must not be normalised by an import. */

@@ -39,11 +39,16 @@ export function findUnitFactor(
   );
 }
 
-/** Returns what one `container` holds. The size stated for a "case of 12" is that of one part. */
-export function getContainerSize(size: UnitSize, container: string): UnitSize {
+/** Returns what one `container` holds. The size stated for a "case of 12" is that of one part, unless `isWholeUnit`. */
+export function getContainerSize(
+  size: UnitSize,
+  container: string,
+  isWholeUnit = false,
+): UnitSize {
   const { quantity, unit } = size;
   const packaging = parsePackaging(normalizeText(container));
   if (!packaging.isCase) return size;
+  if (isWholeUnit) return { ...size, partCount: packaging.partCount ?? 1 };
   const partCount = countSizesInCase(
     { amount: quantity, unit },
     packaging.partCount ??

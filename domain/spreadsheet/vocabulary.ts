@@ -104,6 +104,7 @@ export const AMOUNT_HEADING_KEYWORDS = createWordSet('amountHeading');
 export const WEIGHT_HEADING_KEYWORDS = createWordSet('weightHeading');
 export const TYPE_HEADING_KEYWORDS = createWordSet('typeHeading');
 export const NET_WEIGHT_KEYWORDS = createWordSet('netWeight');
+export const LOOSE_KEYWORDS = createWordSet('loose');
 export const HELD_STOCK_KEYWORDS = createWordSet('heldStock');
 export const TOTAL_KEYWORDS = createWordSet('total');
 export const TOTAL_SUBJECT_KEYWORDS = createWordSet('totalSubject');
@@ -114,6 +115,14 @@ export const NON_STOCK_SHEET_KEYWORDS = createWordSet('nonStockSheet');
 export const CONTAINER_UNITS: readonly string[] = [
   ...['bag', 'bottle', 'box', 'bucket', 'can', '#10 can', 'carton', 'case'],
   ...['jar', 'jug', 'pack', 'pail', 'pouch', 'sack', 'tub', 'tube'],
+];
+
+/** Containers that may hold several counted units, as in `Cans per case`. */
+export const MULTIPACK_UNITS: readonly string[] = [
+  'box',
+  'carton',
+  'case',
+  'pack',
 ];
 
 /** Containers whose food keeps, and is cooked or wet, whatever its name. */

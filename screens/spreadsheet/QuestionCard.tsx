@@ -51,6 +51,24 @@ const getCalorieChoices = (): Choice[] => [
   },
 ];
 
+const getWeightChoices = (): Choice[] => [
+  {
+    title: t`One can, bag or other unit`,
+    caption: t`Each one holds this much`,
+    answer: { weightBasis: 'container' },
+  },
+  {
+    title: t`One case`,
+    caption: t`For rows that count cases`,
+    answer: { weightBasis: 'case' },
+  },
+  {
+    title: t`The whole row`,
+    caption: t`All of that stock together`,
+    answer: { weightBasis: 'total' },
+  },
+];
+
 function formatQuestion({ id, value }: SpreadsheetQuestion): string {
   switch (id) {
     case 'dateOrder':
@@ -59,6 +77,8 @@ function formatQuestion({ id, value }: SpreadsheetQuestion): string {
       return t`Which number is “${value}”?`;
     case 'calorieBasis':
       return t`What are the calories “${value}” for?`;
+    case 'weightBasis':
+      return t`What is the amount “${value}” for?`;
   }
 }
 
@@ -66,6 +86,7 @@ function useChoices({ id, value }: SpreadsheetQuestion): Choice[] {
   // A grouped number would look like the ambiguous cell.
   const formatUngrouped = useDecimalInputFormat();
   if (id === 'calorieBasis') return getCalorieChoices();
+  if (id === 'weightBasis') return getWeightChoices();
   if (id === 'dateOrder') {
     return listDateInterpretations(value).map(({ dateOrder, date }) => ({
       title: formatFullDate(date),

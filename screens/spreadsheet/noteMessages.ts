@@ -17,6 +17,7 @@ const CELL_ERRORS: Record<CellErrorCode, MessageDescriptor> = {
   'invalid-date': msg`It isn’t a date.`,
   'ambiguous-date': msg`It could be two different dates.`,
   'ambiguous-calories': msg`It doesn’t say how much food it’s for.`,
+  'ambiguous-weight': msg`It doesn’t say how much food it’s for.`,
   'too-long': msg`It’s too long.`,
   'damaged-text': msg`It has a damaged letter. Type it again.`,
   'missing-unit': msg`It doesn’t say what it measures.`,

@@ -4,6 +4,7 @@ import type { IgnoredLine, SourceRecord } from '../types';
 import { TOTAL_KEYWORDS, TOTAL_SUBJECT_KEYWORDS } from '../vocabulary';
 import type { Layout } from './layout';
 import { type ColumnIndex, getCell } from './rowReader';
+import { findSectionHeadings } from './sectionHeadings';
 
 /** A row that has one of these is an item, even when its name is "Total". */
 const ITEM_ONLY_FIELDS = ['kind', 'barcode', 'bestBefore'] as const;
@@ -27,6 +28,7 @@ export function createRecordClassifier(
   columnIndex: ColumnIndex,
 ) {
   const columnIndexes = [...columnIndex.values()].map(({ index }) => index);
+  const sectionHeadings = findSectionHeadings(dataRecords, columnIndex);
   let sheetLabels: { whole: Set<string>; words: Set<string> } | undefined;
 
   /** Indexes the names and categories that a total may sum, on first use. */
@@ -92,6 +94,7 @@ export function createRecordClassifier(
       values.length === 1 &&
       columnIndex.size > 1 &&
       (label.endsWith(':') ||
+        sectionHeadings.has(record) ||
         isGroupLabel(label) ||
         isLocationLabel(label) ||
         label === getCell(record, columnIndex, 'category') ||

@@ -21,13 +21,17 @@ import type { SpreadsheetField } from '../columns';
 import { isReference } from '../reference';
 import {
   AMOUNT_HEADING_KEYWORDS,
-  NET_WEIGHT_KEYWORDS,
   COUNT_HEADING_KEYWORDS,
   LONG_TERM_KEYWORDS,
   TYPE_HEADING_KEYWORDS,
   WEIGHT_HEADING_KEYWORDS,
 } from '../vocabulary';
-import { type HeadingMatch, isTotalHeading, matchHeading } from './headings';
+import {
+  type HeadingMatch,
+  isTotalHeading,
+  isWeightHeading,
+  matchHeading,
+} from './headings';
 
 const LAST_RANK = Number.MAX_SAFE_INTEGER;
 
@@ -126,6 +130,37 @@ function findSizeAmountIndex(headings: readonly string[]): number {
   );
 }
 
+type ColumnMatch = HeadingMatch & { index: number };
+
+/** Beside `Cases` and `Cans per case`, a column of cans is the whole stock. `unpivotStock` has taken one of loose cans. */
+function omitCaseCount(matches: ColumnMatch[]): ColumnMatch[] {
+  const pack = matches.find(({ field }) => field === 'packSize');
+  const countsUnit = ({ field, unit }: ColumnMatch, expectedUnit?: string) =>
+    field === 'quantity' && !!unit && unit === expectedUnit;
+  return matches.some(match => countsUnit(match, pack?.unit))
+    ? matches.filter(match => !countsUnit(match, pack?.container))
+    : matches;
+}
+
+/** Returns the index of `Lbs` or `Total lbs` beside a count, where it gives the size of what is counted, or -1. */
+function findWeightIndex(
+  matches: readonly ColumnMatch[],
+  fields: Fields,
+  headings: readonly string[],
+): number {
+  const canBeSized =
+    fields.includes('quantity') &&
+    !isWeightHeading(headings[fields.indexOf('quantity')] ?? '') &&
+    !fields.includes('size');
+  const match = matches.find(
+    ({ field, index }) =>
+      field === 'quantity' &&
+      fields[index] === null &&
+      isWeightHeading(headings[index] ?? ''),
+  );
+  return canBeSized && match ? match.index : -1;
+}
+
 function mapHeadings(headings: readonly string[], columnValues: string[][]) {
   const fields: Fields = columnValues.map(() => null);
   const isExport = columnValues.some(values => values.some(isReference));
@@ -144,9 +179,11 @@ function mapHeadings(headings: readonly string[], columnValues: string[][]) {
     };
   });
   matches.sort((left, right) => left.rank - right.rank);
-  for (const { field, index } of matches) {
+  for (const { field, index } of omitCaseCount(matches)) {
     if (!fields.includes(field)) fields[index] = field;
   }
+  const weightIndex = findWeightIndex(matches, fields, headings);
+  if (weightIndex >= 0) fields[weightIndex] = 'size';
 
   const quantityIndex = fields.indexOf('quantity');
   const sizeIndex = fields.indexOf(
@@ -159,9 +196,6 @@ function mapHeadings(headings: readonly string[], columnValues: string[][]) {
   const includesOtherColumns = isTotalHeading(headings[quantityIndex] ?? '')
     ? hasPantry || hasReserve
     : hasPantry && hasReserve;
-  const hasCountedUnit =
-    fields.includes('unit') ||
-    !!matchHeading(headings[quantityIndex] ?? '')?.unit;
   if (quantityIndex >= 0 && includesOtherColumns) {
     // Counting a total beside its parts would count that stock twice.
     fields[quantityIndex] = null;
@@ -170,17 +204,11 @@ function mapHeadings(headings: readonly string[], columnValues: string[][]) {
       fields[sizeIndex] = 'quantity';
     } else if (
       fields[sizeIndex + 1] === 'unit' &&
-      !fields.includes('packUnit')
+      !fields.includes('packUnit') &&
+      !matchHeading(sizeHeading)?.unit
     ) {
       // In `Qty, Size, Unit`, the unit may belong to the size.
       fields[sizeIndex + 1] = 'packUnit';
-    } else if (
-      hasCountedUnit &&
-      isWeight &&
-      !findContainedKeyword(sizeHeading, NET_WEIGHT_KEYWORDS)
-    ) {
-      // Beside `6 buckets`, a weight may be that of one or of all.
-      fields[sizeIndex] = null;
     }
   }
   return fields;

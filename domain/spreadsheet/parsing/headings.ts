@@ -1,6 +1,9 @@
 import { createKeywordMap, normalizeKeyword } from '../../common/keywords';
 import { type Language, LANGUAGES } from '../../language/vocabulary';
 import { findKnownUnit } from '../../units/unitNames';
+import { isMeasuredUnit } from '../../units/units';
+import { findContainedKeyword } from '../cells/labels';
+import { parseUnitText } from '../cells/unitText';
 import {
   getColumn,
   SPREADSHEET_FIELDS,
@@ -8,9 +11,12 @@ import {
 } from '../columns';
 import {
   CALORIE_BASIS_KEYWORDS,
+  CONTAINER_UNITS,
   HELD_STOCK_KEYWORDS,
   MONTHS_BY_PERIOD,
+  MULTIPACK_UNITS,
   TOTAL_KEYWORDS,
+  WEIGHT_HEADING_KEYWORDS,
 } from '../vocabulary';
 import { ALL_WORDS, createWordPattern } from '../words/spreadsheetWords';
 
@@ -33,6 +39,11 @@ const PER_PREFIX_PATTERN = new RegExp(`^${createWordPattern('per')} `);
 const UNIT_SUFFIX_PATTERN = new RegExp(
   `^(.+?)(?: ${createWordPattern('in')})? (\\S+)$`,
 );
+const CONTENT_PATTERN = new RegExp(
+  `^(.*?) ?(?:\\b${createWordPattern('per')} |/ ?)(\\p{L}+)( ?[([].*)?$`,
+  'iu',
+);
+const CASE_CONTENT_PATTERN = /^case (?:size|pack|count|qty|quantity|(weight))/i;
 
 export type HeadingMatch = {
   field: SpreadsheetField;
@@ -40,7 +51,15 @@ export type HeadingMatch = {
   rank: number;
   /** The unit or period that the heading states, as in `Quantity (kg)`. */
   unit?: string;
+  /** The container whose content the column states: `case` for `Cans per case`. */
+  container?: string;
 };
+
+/** As `findKnownUnit`, and also containers that are not built-in units, such as `case`. */
+function findUnit(text: string, languages: readonly Language[]) {
+  const unit = parseUnitText(text, languages);
+  return CONTAINER_UNITS.includes(unit) ? unit : findKnownUnit(text, languages);
+}
 
 function findHeading(keyword: string, unit?: string): HeadingMatch | null {
   const field = FIELDS_BY_HEADING.get(keyword);
@@ -54,7 +73,7 @@ function findHeadingUnit(
 ): string | undefined {
   const keyword = normalizeKeyword(text).replace(IN_PREFIX_PATTERN, '');
   if (MONTHS_BY_PERIOD.has(keyword)) return keyword;
-  return findKnownUnit(text, languages) ?? findKnownUnit(keyword, languages);
+  return findUnit(text, languages) ?? findUnit(keyword, languages);
 }
 
 /** Returns the words after `Total`, or undefined when `keyword` does not start with it. */
@@ -74,6 +93,49 @@ export function isTotalHeading(heading: string): boolean {
   return findTotalHeadingSubject(normalizeKeyword(heading)) !== undefined;
 }
 
+/** True for `Weight`, `Total weight (kg)` and `Lbs`. */
+export function isWeightHeading(heading: string): boolean {
+  const { field, unit = '' } = matchHeading(heading) ?? {};
+  return (
+    !!findContainedKeyword(heading, WEIGHT_HEADING_KEYWORDS) ||
+    (field === 'quantity' && isMeasuredUnit(unit))
+  );
+}
+
+/** Matches `Cans per case` and `Case size` as the pack size, and `Lbs per bag` as the size. */
+function matchContentHeading(
+  heading: string,
+  languages: readonly Language[],
+): HeadingMatch | null {
+  const [, subject, containerText, qualifier = ''] =
+    CONTENT_PATTERN.exec(
+      heading.replace(CASE_CONTENT_PATTERN, '$1 per case'),
+    ) ?? [];
+  const container = containerText && findUnit(containerText, languages);
+  if (!container || !CONTAINER_UNITS.includes(container)) return null;
+  const match = matchHeading(`${subject || 'Count'}${qualifier}`, languages);
+  if (!match) return null;
+  const { field, unit } = match;
+  const rank = HEADING_RANKS.size;
+  if (
+    field === 'size' ||
+    (field === 'quantity' && isMeasuredUnit(unit ?? ''))
+  ) {
+    return { field: 'size', rank, unit, container };
+  }
+  // `Units` and `Items` are headings of other fields, but here they count.
+  const isCount =
+    field === 'quantity' || findKnownUnit(subject ?? '') === 'piece';
+  return isCount && MULTIPACK_UNITS.includes(container)
+    ? {
+        field: 'packSize',
+        rank,
+        unit: unit === 'piece' ? undefined : unit,
+        container,
+      }
+    : null;
+}
+
 /** Matches `Amount I have` and `Total lbs`. A total takes the field only when no other column does. */
 function matchQualifiedQuantity(
   keyword: string,
@@ -83,7 +145,10 @@ function matchQualifiedQuantity(
   const isTotal = totalSubject !== undefined;
   const subject = totalSubject ?? findHeldSubject(keyword);
   if (subject === undefined) return null;
-  const unit = findKnownUnit(subject, languages);
+  if (isTotal && WEIGHT_HEADING_KEYWORDS.has(subject)) {
+    return { field: 'size', rank: HEADING_RANKS.size + 1 };
+  }
+  const unit = findUnit(subject, languages);
   const isQuantity =
     subject === '' || unit || FIELDS_BY_HEADING.get(subject) === 'quantity';
   const rank = HEADING_RANKS.size + Number(isTotal);
@@ -118,22 +183,32 @@ export function matchHeading(
   if (heading === '' || heading.length > MAX_HEADING_LENGTH) return null;
   const keyword = normalizeKeyword(heading.replace(/\p{Sc}/gu, ''));
   const [, label, qualifier] = /^(.+?)[([](.*)[)\]]$/.exec(heading) ?? [];
+  const qualifierUnit = qualifier && findHeadingUnit(qualifier, languages);
+  const exactMatch = findHeading(keyword, qualifierUnit);
+  const contentMatch = matchContentHeading(heading, languages);
+  if (
+    contentMatch &&
+    (!exactMatch || exactMatch.field === contentMatch.field)
+  ) {
+    return contentMatch;
+  }
   const match =
-    findHeading(keyword, qualifier && findHeadingUnit(qualifier, languages)) ??
+    exactMatch ??
     matchQualifiedQuantity(keyword, languages) ??
     matchCalorieHeading(keyword);
   if (match) return match;
 
   if (label && qualifier !== undefined) {
-    const labelMatch = findHeading(
-      normalizeKeyword(label),
-      findHeadingUnit(qualifier, languages),
-    );
+    const labelKeyword = normalizeKeyword(label);
+    const totalMatch = matchQualifiedQuantity(labelKeyword, languages);
+    if (totalMatch?.field === 'size')
+      return { ...totalMatch, unit: qualifierUnit };
+    const labelMatch = findHeading(labelKeyword, qualifierUnit);
     // `Energy (kJ)` is not in calories.
     return labelMatch?.field === 'calorieLabel' ? null : labelMatch;
   }
 
-  const wholeUnit = findKnownUnit(heading, languages);
+  const wholeUnit = findUnit(heading, languages);
   if (wholeUnit) {
     return { field: 'quantity', rank: HEADING_RANKS.size, unit: wholeUnit };
   }
@@ -142,7 +217,7 @@ export function matchHeading(
     UNIT_SUFFIX_PATTERN.exec(keyword) ?? [];
   const unit = findHeadingUnit(lastWord, languages);
   if (!unit) return null;
-  const isUnitHeading = /^((number|no|qty) )?(of)?$/.test(prefix);
+  const isUnitHeading = /^((number|no|qty) )?(of|full)?$/.test(prefix);
   return isUnitHeading && !MONTHS_BY_PERIOD.has(unit)
     ? { field: 'quantity', rank: HEADING_RANKS.size, unit }
     : findHeading(prefix, unit);

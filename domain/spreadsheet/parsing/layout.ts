@@ -106,7 +106,11 @@ export function detectLayout(
     { length: Math.min(cellCount, usedCellCount) },
     (_, index) => getColumnValues(dataRecords, index),
   );
-  const fields = columnFields ?? detectFields(headings, columnValues);
+  const fields =
+    columnFields ??
+    detectFields(headings, columnValues).map(
+      (field, index) => headingRecord?.generatedFields?.[index] ?? field,
+    );
   return {
     titleRecords: records.slice(0, tableIndex),
     headingRecord,

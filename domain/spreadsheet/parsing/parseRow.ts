@@ -93,6 +93,8 @@ export function parseRow(
       exported,
       isEdited: !comparison.isIdentical,
       clearedFields: comparison.clearedFields,
+      calorieLabel: reference.calorieLabel,
+      goalCorrections: reference.goalCorrections,
     };
   }
   const notes = [...reader.errors, ...reader.adjustments].map(issue => ({

@@ -1,13 +1,8 @@
 import { multiplyDecimal, sumDecimals } from '../../common/decimal';
-import { MAX_QUANTITY, MAX_UNIT_LENGTH } from '../../limits';
+import { MAX_QUANTITY } from '../../limits';
 import { NUMBER_TEN_CAN } from '../../nutrition/containerSizes';
-import { findKnownUnit } from '../../units/unitNames';
 import { isMeasuredUnit } from '../../units/units';
-import {
-  type CellFormat,
-  parseHeadedAmountCell,
-  type RowMeasure,
-} from '../cells/detailCells';
+import { parseHeadedAmountCell, type RowMeasure } from '../cells/detailCells';
 import type { Amount } from '../cells/numberCells';
 import { parseUnitCell } from '../cells/textCells';
 import { isSameUnit } from '../cells/unitText';
@@ -15,41 +10,18 @@ import { STOCK_FIELDS } from '../columns';
 import type { CellResult } from '../types';
 import { findUnitFactor, getContainerSize, getSizedFactor } from '../unitSizes';
 import { CONTAINER_UNITS } from '../vocabulary';
+import {
+  isMultipackUnit,
+  type Multipack,
+  readMultipack,
+  unpackAmount,
+} from './multipacks';
 import type { RowReader } from './rowReader';
-
-type SizeField = 'size' | 'packSize';
-
-/** Sizes that are written without a number. */
-const SIZE_NAMES = ['pint', 'quart', 'gal', NUMBER_TEN_CAN];
-
-function parseSizeCell(cell: string, format: CellFormat): CellResult<Amount> {
-  const result = parseHeadedAmountCell(cell, format);
-  if ('value' in result || cell.length > MAX_UNIT_LENGTH) return result;
-  const unit = findKnownUnit(cell);
-  return unit && SIZE_NAMES.includes(unit)
-    ? { value: { quantity: 1, unit } }
-    : result;
-}
-
-/** Reads the Size column, or Pack size in a sheet without one. */
-function readSize(reader: RowReader, field: SizeField) {
-  const size = reader.readCell(field, parseSizeCell);
-  const packUnit = reader.readCell('packUnit', parseUnitCell);
-  if (size?.quantity === 0) reader.addError(field, 'out-of-range');
-  if (!size?.quantity) return { countedUnit: packUnit };
-  if (!packUnit) return { size };
-
-  // In `Qty, Size, Unit`, the unit of `24, 400 g, cans` and of `12, 15.5, cans` is the quantity's.
-  const isCountedUnit =
-    !!size.unit || (field === 'size' && CONTAINER_UNITS.includes(packUnit));
-  return isCountedUnit
-    ? { size, countedUnit: packUnit }
-    : { size: { ...size, unit: packUnit } };
-}
+import { readSize, resolveSize, type RowSize, type SizeField } from './rowSize';
 
 /** Decides what `size` is to a row counted in `unit`: its pack, or the content of one unit. */
 function interpretSize(
-  size: Amount,
+  size: RowSize,
   field: SizeField,
   unit: string | undefined,
 ): CellResult<RowMeasure> {
@@ -73,7 +45,11 @@ function interpretSize(
     : {
         value: {
           unit,
-          unitSize: getContainerSize({ quantity, unit: sizeUnit }, unit),
+          unitSize: getContainerSize(
+            { quantity, unit: sizeUnit },
+            unit,
+            size.isWholeUnit,
+          ),
         },
       };
 }
@@ -100,25 +76,67 @@ function convertAmount(
     : { value };
 }
 
-/** Settles the row's one unit, and reads its stock in that unit. */
-export function readQuantities(reader: RowReader) {
+/** Reads the row's amounts and its stated unit, with cases converted to their content. */
+function readAmounts(
+  reader: RowReader,
+  multipack: Multipack | undefined,
+  countedUnit?: string,
+) {
   const statedAmounts = STOCK_FIELDS.map(field =>
     reader.readCell(field, parseHeadedAmountCell),
   );
-  const sizeField = reader.format.columnIndex.has('size') ? 'size' : 'packSize';
-  const { size, countedUnit } = readSize(reader, sizeField);
+  const statedUnit = reader.readCell('unit', parseUnitCell) ?? countedUnit;
+  const unpack = (amount: Amount) =>
+    unpackAmount(amount, statedUnit, multipack);
+  const amounts = statedAmounts.map(amount => amount && unpack(amount));
+  const count = sumDecimals(
+    (reader.format.rowAmounts?.map(unpack) ?? amounts).map(
+      amount => amount?.quantity ?? 0,
+    ),
+  );
+  if (!multipack) return { amounts, count, unit: statedUnit };
+  if (isMultipackUnit(statedUnit, multipack)) {
+    return { amounts, count, unit: multipack.partUnit };
+  }
+  if (statedUnit || statedAmounts.some(amount => amount?.unit)) {
+    return { amounts, count, unit: statedUnit };
+  }
+  if (multipack.partUnit && count > 0)
+    reader.addAdjustment('unit', 'unit-assumed');
+  return { amounts, count, unit: multipack.partUnit };
+}
+
+/** Settles the row's one unit, and reads its stock in that unit. */
+export function readQuantities(reader: RowReader) {
+  const multipack = readMultipack(reader);
+  const sizeField: SizeField =
+    multipack || reader.format.columnIndex.has('size') ? 'size' : 'packSize';
+  const { size: statedSize, countedUnit } = readSize(reader, sizeField);
+  const stated = readAmounts(reader, multipack, countedUnit);
   // A can of the size #10 is a unit of its own.
   const specifyUnit = (unit?: string) =>
-    unit === 'can' && size?.unit === NUMBER_TEN_CAN ? NUMBER_TEN_CAN : unit;
-  const amounts = statedAmounts.map(
-    amount => amount && { ...amount, unit: specifyUnit(amount.unit) },
-  );
+    unit === 'can' && statedSize?.unit === NUMBER_TEN_CAN
+      ? NUMBER_TEN_CAN
+      : unit;
+  const specifyAmount = (amount: Amount) => ({
+    ...amount,
+    unit: specifyUnit(amount.unit),
+  });
+  const amounts = stated.amounts.map(amount => amount && specifyAmount(amount));
   const amountWithUnit = amounts.find(amount => amount?.unit);
-  const unit = specifyUnit(
-    reader.readCell('unit', parseUnitCell) ??
-      countedUnit ??
-      amountWithUnit?.unit,
-  );
+  const unit = specifyUnit(stated.unit ?? amountWithUnit?.unit);
+  const size =
+    statedSize && sizeField === 'size'
+      ? reader.takeValue(
+          'size',
+          resolveSize(reader, statedSize, {
+            unit,
+            count: stated.count,
+            multipack,
+            isSized: !!amountWithUnit?.unitSize,
+          }),
+        )
+      : statedSize;
   const measure: RowMeasure = {
     unit,
     unitSize:
@@ -127,7 +145,8 @@ export function readQuantities(reader: RowReader) {
       reader.takeValue(sizeField, interpretSize(size, sizeField, unit))),
   };
 
-  const convertToRowUnit = (amount: Amount) => convertAmount(amount, measure);
+  const convertToRowUnit = (amount: Amount) =>
+    convertAmount(specifyAmount(amount), measure);
   const [quantity, pantryQty, reserveQty] = STOCK_FIELDS.map((field, index) => {
     const amount = amounts[index];
     return amount && reader.takeValue(field, convertToRowUnit(amount));
@@ -135,6 +154,7 @@ export function readQuantities(reader: RowReader) {
   return {
     measure,
     sizeField,
+    multipack,
     quantity,
     pantryQty,
     reserveQty,

@@ -8,6 +8,7 @@ import type {
   CellResult,
   DateOrder,
   DecimalSeparator,
+  SizeBasis,
   SourceRecord,
   SpreadsheetColumn,
   SpreadsheetOptions,
@@ -16,7 +17,7 @@ import { matchHeading } from './headings';
 
 export type ColumnIndex = ReadonlyMap<
   SpreadsheetField,
-  { index: number; heading: string; headingUnit?: string }
+  { index: number; heading: string; headingUnit?: string; container?: string }
 >;
 
 export type SheetFormat = {
@@ -25,6 +26,11 @@ export type SheetFormat = {
   dateOrder?: DateOrder;
   decimalSeparator?: DecimalSeparator;
   calorieBasis?: SpreadsheetOptions['calorieBasis'];
+  /** What the headings say that the Size column is for. */
+  sizeBasis?: SizeBasis | 'ambiguous';
+  /** The user's answer for an ambiguous `sizeBasis`. */
+  weightBasis?: SizeBasis;
+  rowAmounts?: SourceRecord['rowAmounts'];
   /** The location cell of a row that has none. */
   defaultLocation?: string;
 };
@@ -43,8 +49,11 @@ export function indexColumns(
   return new Map(
     columns.flatMap(({ field, heading }, index) => {
       if (!field) return [];
-      const headingUnit = matchHeading(heading ?? '', unitLanguages)?.unit;
-      return [[field, { index, heading: heading ?? '', headingUnit }]];
+      const { unit: headingUnit, container } =
+        matchHeading(heading ?? '', unitLanguages) ?? {};
+      return [
+        [field, { index, heading: heading ?? '', headingUnit, container }],
+      ];
     }),
   );
 }
@@ -113,6 +122,7 @@ export function createRowReader(cells: RowCells, format: SheetFormat) {
   }
 
   return {
+    cells,
     format,
     errors,
     adjustments,

@@ -19,7 +19,7 @@ import type { ColumnIndex, RowReader } from './rowReader';
 
 function readDetails(
   reader: RowReader,
-  { measure, sizeField, total, convertToRowUnit }: RowQuantities,
+  { measure, sizeField, multipack, total, convertToRowUnit }: RowQuantities,
 ): ItemDetails {
   const details: Record<string, unknown> = { packSize: measure.packSize };
   const servings = reader.readCell('servingCount', parseHeadedAmountCell);
@@ -40,6 +40,15 @@ function readDetails(
         }),
     );
     if (value !== undefined) details[field] = value;
+  }
+  // A plain `Price` beside `Cans per case` may be that of one can.
+  const priceHeading = reader.format.columnIndex.get('packPrice')?.heading;
+  if (
+    multipack &&
+    details.packPrice &&
+    !toKeyword(priceHeading ?? '').includes(multipack.container)
+  ) {
+    reader.addAdjustment('packSize', 'pack-size-assumed');
   }
   return details;
 }

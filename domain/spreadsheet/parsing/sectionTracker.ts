@@ -2,6 +2,7 @@ import type { ItemKind } from '../../items/categories';
 import {
   findBuiltInCategory,
   findLabelKind,
+  isGroupLabel,
   isLocationLabel,
 } from '../cells/labels';
 
@@ -11,16 +12,24 @@ export type Section = { kind?: ItemKind; category?: string; location?: string };
 /**
  * Follows a sheet's label rows. A location such as `Basement` holds until the
  * next label, or until the next location when a group follows it directly.
+ * Likewise, a group holds across food names such as `BEANS` when one follows it directly.
  */
 export function createSectionTracker(sheetSection: Section) {
   let section = sheetSection;
   let isAfterLocation = false;
+  let isAfterGroup = false;
   let hasNestedGroups = false;
+  let hasSubheadings = false;
 
   return {
     addLabel(cell: string) {
       const label = cell.replace(/\s*:$/, '');
       const isLocation = isLocationLabel(label);
+      const isGroup = isGroupLabel(label) || !!findLabelKind(label);
+      hasSubheadings =
+        !isLocation && !isGroup && (hasSubheadings || isAfterGroup);
+      if (hasSubheadings) return;
+      isAfterGroup = isGroup && !isLocation;
       hasNestedGroups = !isLocation && (hasNestedGroups || isAfterLocation);
       isAfterLocation = isLocation;
       const outerSection = hasNestedGroups ? section : sheetSection;
@@ -34,6 +43,7 @@ export function createSectionTracker(sheetSection: Section) {
     /** Returns the section of the next item row. */
     addRow(): Section {
       isAfterLocation = false;
+      isAfterGroup = false;
       return section;
     },
   };

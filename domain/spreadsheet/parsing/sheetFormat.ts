@@ -4,6 +4,7 @@ import { SPREADSHEET_FIELDS, type SpreadsheetField } from '../columns';
 import type { SpreadsheetOptions } from '../types';
 import type { Layout } from './layout';
 import { indexColumns, type SheetFormat } from './rowReader';
+import { detectSizeBasis } from './rowSize';
 import { detectUnitLanguages } from './unitLanguages';
 
 const DATE_FIELDS: readonly SpreadsheetField[] = ['bestBefore', 'storedOn'];
@@ -52,6 +53,8 @@ export function detectFormat(
     columnIndex,
     unitLanguages,
     calorieBasis: options.calorieBasis,
+    sizeBasis: detectSizeBasis(columns),
+    weightBasis: options.weightBasis,
     dateOrder:
       options.dateOrder ?? detectConvention(DATE_FIELDS, detectDateOrder),
     decimalSeparator:

@@ -1,10 +1,14 @@
 /** Turns a table with a quantity column for each location or container into one with a row for each. */
 
 import { isBlankCell } from '../cells/blankCells';
-import { isLocationLabel } from '../cells/labels';
-import { isAmount } from '../cells/numberCells';
+import {
+  findContainedKeyword,
+  isLocationLabel,
+  toKeyword,
+} from '../cells/labels';
+import { isAmount, parseAmountCell } from '../cells/numberCells';
 import type { SourceRecord } from '../types';
-import { CONTAINER_UNITS } from '../vocabulary';
+import { CONTAINER_UNITS, LOOSE_KEYWORDS } from '../vocabulary';
 import { matchesMajority } from './columnMapping';
 import { isTotalHeading, matchHeading } from './headings';
 import { findHeadingIndex, getColumnValues } from './layout';
@@ -13,8 +17,70 @@ type Pivot = {
   /** The field whose values head the quantity columns. It is also a heading of that field. */
   field: 'location' | 'unit';
   /** Returns the field's value, or undefined for another heading. */
-  parseHeading(heading: string): string | undefined;
+  parseHeading(
+    heading: string,
+    multipack?: MultipackColumn,
+  ): string | undefined;
 };
+
+type PivotColumn = { index: number; label: string };
+
+/** Returns the match of a heading such as `Cans per case`, with its column's index. */
+function findMultipackColumn(headings: readonly string[]) {
+  return headings
+    .map((heading, index) => ({ ...matchHeading(heading), index }))
+    .find(({ field, container }) => field === 'packSize' && container);
+}
+
+type MultipackColumn = ReturnType<typeof findMultipackColumn>;
+
+function parseUnitHeading(heading: string, multipack?: MultipackColumn) {
+  const words = toKeyword(heading).split(' ');
+  const unitWords = words.filter(word => !LOOSE_KEYWORDS.has(word));
+  const isLoose = !!multipack && unitWords.length < words.length;
+  if (isLoose && unitWords.length === 0) return multipack.unit ?? 'piece';
+  const { field, unit = '' } =
+    matchHeading(isLoose ? unitWords.join(' ') : heading) ?? {};
+  const isContainer =
+    field === 'quantity' &&
+    (CONTAINER_UNITS.includes(unit) || unit === multipack?.unit);
+  return isContainer && !isTotalHeading(heading) ? unit : undefined;
+}
+
+/** True when `Cans` beside `Cases` and `Cans per case` is their total: no row has fewer cans than its cases hold. */
+function includesMultipacks(
+  columns: readonly PivotColumn[],
+  headings: readonly string[],
+  dataRecords: readonly SourceRecord[],
+): boolean {
+  const multipack = findMultipackColumn(headings);
+  const caseColumn = columns.find(
+    ({ label }) => label === multipack?.container,
+  );
+  const partColumn = columns.find(column => column !== caseColumn);
+  if (!multipack || !caseColumn || !partColumn) return false;
+  if (findContainedKeyword(headings[partColumn.index] ?? '', LOOSE_KEYWORDS))
+    return false;
+  const differences = dataRecords.flatMap(({ cells }) => {
+    const [parts, cases, perCase] = [partColumn, caseColumn, multipack].map(
+      ({ index }) => parseAmounts(cells[index])[0]?.quantity,
+    );
+    return parts !== undefined && cases && perCase
+      ? parts - cases * perCase
+      : [];
+  });
+  return (
+    differences.length > 0 && differences.every(difference => difference >= 0)
+  );
+}
+
+/** Returns no amount for a blank or invalid `cell`. */
+function parseAmounts(cell = '', defaultUnit?: string) {
+  const result = parseAmountCell(cell, '.');
+  if ('error' in result) return [];
+  const { quantity, unit = defaultUnit } = result.value;
+  return [{ quantity, unit }];
+}
 
 const PIVOTS: readonly Pivot[] = [
   {
@@ -27,15 +93,7 @@ const PIVOTS: readonly Pivot[] = [
       return isLocation ? heading : undefined;
     },
   },
-  {
-    field: 'unit',
-    parseHeading(heading) {
-      const { field, unit = '' } = matchHeading(heading) ?? {};
-      const isContainer =
-        field === 'quantity' && CONTAINER_UNITS.includes(unit);
-      return isContainer && !isTotalHeading(heading) ? unit : undefined;
-    },
-  },
+  { field: 'unit', parseHeading: parseUnitHeading },
 ];
 
 /** Returns no column when the table has a quantity or `pivot.field` column of its own. */
@@ -44,8 +102,9 @@ function findPivotColumns(
   headings: readonly string[],
   dataRecords: readonly SourceRecord[],
 ) {
+  const multipack = findMultipackColumn(headings);
   const columns = headings.flatMap((heading, index) => {
-    const label = pivot.parseHeading(heading);
+    const label = pivot.parseHeading(heading, multipack);
     const holdsAmounts =
       label && matchesMajority(getColumnValues(dataRecords, index), isAmount);
     return holdsAmounts ? { index, label } : [];
@@ -56,10 +115,12 @@ function findPivotColumns(
     const isQuantity =
       field === 'quantity' &&
       !isTotalHeading(heading) &&
-      !pivot.parseHeading(heading);
+      !pivot.parseHeading(heading, multipack);
     return isQuantity || field === pivot.field;
   });
-  return hasOwnColumn ? [] : columns;
+  return hasOwnColumn || includesMultipacks(columns, headings, dataRecords)
+    ? []
+    : columns;
 }
 
 /** Returns `records` itself for any other table. */
@@ -105,6 +166,12 @@ export function unpivotStock(records: SourceRecord[]): SourceRecord[] {
           },
         };
       }
+      const rowAmounts = columns.flatMap(({ index, label }) =>
+        parseAmounts(
+          record.cells[index],
+          pivot.field === 'unit' ? label : undefined,
+        ),
+      );
       const parts = columns.flatMap(({ index, label }) => {
         const quantity = record.cells[index] ?? '';
         if (isBlankCell(quantity)) return [];
@@ -112,7 +179,11 @@ export function unpivotStock(records: SourceRecord[]): SourceRecord[] {
           if (numberIndex === index) return quantityColumn.index;
           return isDropped[numberIndex] ? [] : numberIndex;
         });
-        return { ...createRecord(record, quantity, label), numberIndexes };
+        return {
+          ...createRecord(record, quantity, label),
+          numberIndexes,
+          rowAmounts,
+        };
       });
       return parts.length > 0 ? parts : createRecord(record, '', '');
     });

@@ -5,6 +5,7 @@ import { MAX_NAME_LENGTH } from '../../limits';
 import { indexItemsById } from '../../records';
 import type { RowOrigin, SpreadsheetRow } from '../types';
 import { getWord, listWords } from '../words/spreadsheetWords';
+import { detachRow } from './detachRow';
 import { getMatchKey } from './matchKey';
 import type { PlanContext } from './PlanContext';
 
@@ -28,7 +29,7 @@ function detachCopies(rows: readonly SpreadsheetRow[]): SpreadsheetRow[] {
     if (!origin || row.name === originalNames.get(origin.reference)) return row;
     const isCopiedBarcode = details.barcode === origin.exported.details.barcode;
     const barcode = isCopiedBarcode ? undefined : details.barcode;
-    return { ...row, origin: undefined, details: { ...details, barcode } };
+    return detachRow({ ...row, details: { ...details, barcode } });
   });
 }
 
@@ -106,7 +107,7 @@ export function groupRows(
     if (row.origin && itemsById.has(row.origin.itemId)) {
       addExportedRow(row, row.origin);
     } else {
-      otherRows.push(row.origin ? { ...row, origin: undefined } : row);
+      otherRows.push(detachRow(row));
     }
   }
 

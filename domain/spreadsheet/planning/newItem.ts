@@ -1,5 +1,6 @@
 import type { Suggestion } from '../../catalog/suggestions';
 import { createBlankItem } from '../../items/itemEditing';
+import { refreshSizedLabel } from '../../nutrition/sizedLabel';
 import { sumBatches } from '../../stock/batch';
 import { normalizeBatches } from '../../stock/batches';
 import {
@@ -131,6 +132,8 @@ export function planNewItem(
     ...details,
     isLongTerm,
   };
+  // An exported estimate may be for another name or category.
+  input.calorieLabel &&= refreshSizedLabel(input.calorieLabel, input);
   const sizedLabel =
     kind === 'food' && estimateContainerLabel(input, rows, target);
   if (sizedLabel) input.calorieLabel ??= sizedLabel;
@@ -144,6 +147,7 @@ export function planNewItem(
   noteAssumedPackSize(item, details, firstRow, context.issues);
   return {
     ...item,
+    goalCorrections: rows.find(row => row.goalCorrections)?.goalCorrections,
     pantryQty: sumBatches(pantry),
     reserveQty: sumBatches(reserve),
     pantryBatches: normalizeBatches(pantry, item),

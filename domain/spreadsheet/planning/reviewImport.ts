@@ -3,6 +3,7 @@ import { compareStrings } from '../../common/text';
 import type { Item } from '../../items/item';
 import { indexItemsById } from '../../records';
 import type { SpreadsheetField } from '../columns';
+import { QUESTION_IDS } from '../parseSpreadsheet';
 import type {
   IgnoredLine,
   ParsedRows,
@@ -34,9 +35,7 @@ export type ImportReview = Omit<ImportPlan, 'rejectedRows' | 'notes'> & {
 
 /** An ambiguous cell is reported once, as one of the sheet's questions. */
 function isAmbiguous({ code }: RowNote | UnreadableRow): boolean {
-  return ['ambiguous-date', 'ambiguous-number', 'ambiguous-calories'].includes(
-    code,
-  );
+  return QUESTION_IDS.some(([questionCode]) => questionCode === code);
 }
 
 /** Includes the name, because tables side by side share their line numbers. */

@@ -84,6 +84,7 @@ export const GERMAN_WORDS: SpreadsheetWords = {
     weightHeading: 'Gewicht',
     typeHeading: 'Art, Typ',
     netWeight: 'netto, je',
+    loose: 'lose, einzeln, einzelne',
     heldStock: 'vorhanden, auf Lager, im Vorrat',
     pantryArea: 'Speisekammer, in Gebrauch',
     reserveArea: 'Vorrat, Reserve, Notvorrat',

@@ -69,6 +69,8 @@ export const ENGLISH_WORDS = {
     typeHeading: 'type, kind',
     /** Words of a heading that make a weight that of one container. */
     netWeight: 'each, net',
+    /** Starts the heading of the stock outside full cases: `Loose cans`. */
+    loose: 'loose, single, singles, individual, extra',
     /** Endings of a heading that mark the stock held, as opposed to a goal: `Amount I have`. */
     heldStock: 'i have, we have, have, on hand, in stock, stored',
     /** Values of a location cell that name an area of the app, not a location. */

@@ -83,6 +83,7 @@ export const SPANISH_WORDS: SpreadsheetWords = {
     weightHeading: 'peso',
     typeHeading: 'tipo',
     netWeight: 'neto, unitario',
+    loose: 'sueltas, sueltos',
     heldStock: 'disponible, disponibles, actual',
     pantryArea: 'despensa, en uso',
     reserveArea: 'reserva',

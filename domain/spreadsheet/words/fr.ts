@@ -81,6 +81,7 @@ export const FRENCH_WORDS: SpreadsheetWords = {
     weightHeading: 'poids',
     typeHeading: 'type, nature',
     netWeight: 'net, unitaire',
+    loose: 'vrac',
     heldStock: 'en stock, disponible, actuelle',
     pantryArea: 'garde-manger, en cours',
     reserveArea: 'réserve',

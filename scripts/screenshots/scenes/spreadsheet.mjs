@@ -28,6 +28,8 @@ Rice,10 kg,24,,Chicken,10 lb
 Tuna,12 cans,15,,,
 `;
 
+const WEIGHT_SHEET = 'Item,Bags,Weight\nRice,4,25 lb\n';
+
 const LONG_SHEET = `Item,Qty\n${'Rice,1 kg\n'.repeat(19_000)}`;
 
 async function openImport({ press }) {
@@ -93,6 +95,17 @@ export const FLOWS = [
       await capture('tables');
       await press('Import 3 items');
       await capture('estimates');
+    },
+  },
+  {
+    name: 'weight',
+    query: { scenario: 'empty' },
+    async run(driver) {
+      const { capture, pickFile, waitForText } = driver;
+      await openImport(driver);
+      await pickFile('Choose a file', 'Storage.csv', WEIGHT_SHEET);
+      await waitForText('What is the amount');
+      await capture('question');
     },
   },
   {

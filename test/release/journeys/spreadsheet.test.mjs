@@ -61,6 +61,21 @@ testJourney('an edit to an exported workbook is applied', async device => {
   );
 });
 
+testJourney('a Weight column sizes bags once answered', async device => {
+  const app = await openSettings(device);
+  const content = Buffer.from('Item,Bags,Weight\nRICE,,\nWhite rice,4,100 lb');
+  await pickFile(app, device, 'Storage.csv', content);
+  app.assertText('What is the amount “100 lb” for?');
+  await app.press(/^The whole row/);
+  await app.press('Import 1 item');
+
+  const { items } = await readRecords(device);
+  assert.deepEqual(
+    items.map(item => [item.reserveQty, item.unit, item.packSize]),
+    [[100, 'lb', 25]],
+  );
+});
+
 testJourney('a sheet over 512 KB is read without a Worker', async device => {
   const rows = Array.from({ length: 500 }, (_, index) => [
     `Jar ${index}`,
