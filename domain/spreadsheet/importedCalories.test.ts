@@ -44,6 +44,8 @@ test.each([
   ['Cases,Cans per case,Oz per can', '2,12,29', 696],
   ['Cases,Cans per case,Size', '2,12,21.75 lb', 696],
   ['Cases,Units per case,Size', '2,12,15 oz', 360],
+  ['Cases,Per case,Unit', '2,12,cans', 360],
+  ['Cases,Size', '2,12 cans', 360],
   ['Cans,Total weight', '24,43.5 lb', 696],
 ])(
   '%j with %j holds %d oz of canned beans',

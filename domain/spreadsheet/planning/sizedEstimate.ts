@@ -2,7 +2,7 @@ import { roundDecimal } from '../../common/decimal';
 import type { CalorieLabel } from '../../nutrition/calorieLabel';
 import type { EstimableItem } from '../../nutrition/estimate';
 import { estimateSizedLabel } from '../../nutrition/sizedLabel';
-import { isMeasuredUnit } from '../../units/units';
+import { COUNTED_UNITS, isMeasuredUnit } from '../../units/units';
 import type { SpreadsheetRow } from '../types';
 import { getSizedFactor, type SizedUnit } from '../unitSizes';
 
@@ -27,6 +27,8 @@ export function estimateContainerLabel(
   const container = target.unitSize ? target : findSharedContainer(rows);
   if (!container?.unitSize || isMeasuredUnit(container.unit)) return null;
   const { quantity, unit, partCount = 1 } = container.unitSize;
+  // A case of `12 cans` states no size of a can.
+  if (unit === target.unit && COUNTED_UNITS.includes(unit)) return null;
   const partSize = roundDecimal(quantity / partCount);
   const factor = getSizedFactor(container, target);
   return factor

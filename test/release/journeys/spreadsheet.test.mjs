@@ -66,7 +66,7 @@ testJourney('a Weight column sizes bags once answered', async device => {
   const content = Buffer.from('Item,Bags,Weight\nRICE,,\nWhite rice,4,100 lb');
   await pickFile(app, device, 'Storage.csv', content);
   app.assertText('What is the amount “100 lb” for?');
-  await app.press(/^The whole row/);
+  await app.press(/^The whole row/, 'radio');
   await app.press('Import 1 item');
 
   const { items } = await readRecords(device);
