@@ -29,6 +29,13 @@ test('the names of the table are normalised, as the recognizer requires', () => 
   expect(names.filter(name => name !== normalizeReceiptText(name))).toEqual([]);
 });
 
+test('no name of the table has a word that parsing removes, which could never match', () => {
+  const names = [...indexFoodTable().keys()];
+  expect(
+    names.filter(name => parseFoodName(name).productText !== name),
+  ).toEqual([]);
+});
+
 test('no row of the table has more energy in its protein and fat than in all', () => {
   const names = [...indexFoodTable()]
     .map(([name, entry]) => [name, parseFood(entry)])

@@ -47,7 +47,7 @@ ravioli/beef ravioli/mini ravioli | 22900 97 3.2 3.4 | can=425 cup=262
 + fresh | 22901 307 13.5 7.2 | pack=255 cup=108
 spaghetti meatballs/pasta meatballs | 22912 100 4.4 4.1 | can=411 cup=246
 steak pie/steak kidney pie/fray bentos/pot pie | 22529 220 7.2 11.4 | can=425
-boston brown bread/canned brown bread | 18021 195 5.2 1.5 | can=454
+boston brown bread | 18021 195 5.2 1.5 | can=454
 spaghettios/chef boyardee/spaghetti hoops/beefaroni/spaghetti os/spagettios/alphagetti/spaghetti rings/alphabetti | 22914 70 2.2 0.4 | can=425 cup=238
 curry/chicken curry/tikka masala/korma/tasty bite/chana masala/dal makhani/madras lentils | 22905 99 4.4 5.5 | can=400 cup=196 pouch=285
 broth/consomme/beef consomme/clam juice/chicken broth/beef broth/vegetable broth/dashi/chicken broth soup/vegetable stock/veggie stock/veggie broth | 06194 6 0.6 0.2 | can=411 carton=907 box=907 cup=249

@@ -56,5 +56,5 @@ half half | 01049 123 3.1 10.4 | carton=484 cup=242
 cool whip/whipped topping/whipped cream | 01073 318 1.2 25.3 | tub=227 can=184 cup=75
 ice cream bars/ice cream sandwiches | 01238 237 4.3 8.6 | piece=70 bar=70
 sorbet/sherbet | 19097 144 1.1 2 | cup=148
-popsicles/ice pops/ice lollies/freezer pops/otter pops | 19283 79 0 0.2 | piece=52
+popsicles/ice pops/ice lollies/otter pops | 19283 79 0 0.2 | piece=52
 `;

@@ -32,12 +32,12 @@ cornmeal/corn meal/polenta/maize meal/mealie meal/masarepa/harina pan | 20022 37
 grits/corn grits/hominy grits | 08090 370 7.7 1.8 | box=680 pack=0 cup=156
 masa/masa harina/maseca | 20017 363 8.5 3.7 | cup=114
 semolina/farina/cream wheat/germade/wheat cereal/malt meal/wheatena/maltomeal/coco wheats/cream rice/rice cereal/baby cereal/sooji/rava | 08102 370 10.5 1.5 | box=510 pack=0 cup=173
-grain cereal/grain mix/multigrain cereal/hot cereal/six grain/nine grain/seven grain/ten grain/rolled cereal/cooked cereal/multi grain cereal/red river cereal/scottish oats/grain blend/cereal mix | 08144 342 11.2 2 | cup=120
+grain cereal/grain mix/multigrain cereal/hot cereal/six grain/nine grain/seven grain/ten grain/rolled cereal/multi grain cereal/red river cereal/scottish oats/grain blend/cereal mix | 08144 342 11.2 2 | cup=120
 wheat germ | 20078 360 23.1 9.7 | jar=340 cup=115
 wheat bran/bran | 20077 216 15.6 4.2 | cup=58
 oat bran | 20033 246 17.3 7 | cup=94
 rolled oats/oats/oatmeal/quick oats/regular oats/ready brek/porridge oats/old fashioned oats/thick oats/jumbo oats/quaker oats/oat flakes/poha | 08120 379 13.2 6.5 | box=340 canister=510 pack=0 cup=81 can=510 #10 can=1134 bucket=8392
-instant oats/instant oatmeal/oatmeal sachets/porridge sachets/oatmeal packets | 08120 379 13.2 6.5 | pack=28 box=280 cup=81
+instant oats/instant oatmeal | 08120 379 13.2 6.5 | pack=28 box=280 cup=81
 steel cut oats/oat groats/groats/whole oats/steel cut/irish oats/pinhead oatmeal | 20038 389 16.9 6.9 | cup=156
 pasta/macaroni/pasta noodles/macaroni noodles/shells/elbows/elbow macaroni/lasagna noodles/lasagne sheets/orzo/manicotti/ditalini/bow ties/bowties/alphabet pasta/pasta shapes/penne/rotini/fusilli/rigatoni/ziti/farfalle/mostaccioli/acini pepe/pastina/wagon wheels/spirals/pasta spirals/gemelli/cavatappi/orecchiette/radiatore/campanelle/casarecce/pasta shells/jumbo shells/cannelloni/lasagna sheets/lasagne noodles/lasagna pasta/elbow noodles/penne noodles/rotini noodles/fideo/tubetti/stelline/elbow mac/risoni/spaghetti bites/mac | 20120 371 13 1.5 | cup=100 box=454 pack=454 bag=454 #10 can=1406 bucket=9072
 + canned | 22914 70 2.2 0.4 | can=425 cup=238
@@ -80,7 +80,7 @@ baking mix/biscuit mix/bisquick/bread mix/roll mix/scone mix/tortilla mix/pizza 
 cake mix/cupcake mix/gingerbread mix/cheesecake mix/sponge mix/dessert mix/coffee cake mix/funfetti/crumble mix/crisp mix/cobbler mix | 18097 391 4.6 8.1 | cup=120 box=432 pack=432
 brownie mix/cookie mix/brownies | 18152 434 4 14.9 | cup=120 box=500
 muffin mix/cornbread mix/corn bread mix/corn muffin mix/jiffy/jiffy corn muffin/jiffy mix/jiffy cornbread | 18022 418 7 12.2 | cup=120 box=200 pack=200
-soup mix/soup base/cup soup/bear creek/soup sachets/broth mix/soup broth mix/instant soup/noodle soup mix/packet soup | 06128 377 15.4 6.5 | cup=100 pack=20 box=56
+soup mix/soup base/cup soup/bear creek/broth mix/soup broth mix/instant soup/noodle soup mix | 06128 377 15.4 6.5 | cup=100 pack=20 box=56
 sugar/white sugar/white granulated/granulated sugar/raw sugar/cane sugar/turbinado/fructose/dextrose/sucanat/maple sugar/date sugar/rapadura/caster sugar/castor sugar/beet sugar/sugar cubes/evaporated cane juice/jaggery/palm sugar/piloncillo/cinnamon sugar/jam sugar | 19335 387 0 0 | cup=200
 brown sugar/coconut sugar/demerara/muscovado | 19334 380 0.1 0 | cup=220 box=454 #10 can=2005 bucket=14969
 icing sugar/powdered sugar/confectioners sugar/powder sugar/confectionary sugar/icing mixture | 19336 389 0 0 | cup=120 box=454
@@ -137,7 +137,7 @@ split peas/yellow peas/whole peas/marrowfat peas/green split/yellow split/soup p
 black eyed peas/blackeyed peas/black eye peas/blackeye peas/black eyed beans/cowpeas/field peas/crowder peas/purple hull peas/blackeye beans/black eyed/southern peas/cream peas/zipper peas/pink eye peas/blackeyes/lobia | 16062 336 23.5 1.3 | cup=167
 + canned | 16064 77 4.7 0.6 | can=425 cup=240
 + frozen | 11195 139 9 0.7 | bag=454 cup=160
-soya mince/tvp/textured vegetable protein/vegetable protein/soy curls/taco tvp/beef tvp/chicken tvp/bacon tvp/ham tvp/sausage tvp/meat substitute/meat extender/chicken substitute/beef substitute/soy protein/soy mince/soy chunks/soya chunks/soy crumbles/textured soy/sloppy joe tvp | 16117 327 51.5 1.2 | cup=90
+soya mince/tvp/textured vegetable protein/vegetable protein/soy curls/taco tvp/beef tvp/chicken tvp/bacon tvp/ham tvp/sausage tvp/meat substitute/meat extender/chicken substitute/beef substitute/soy protein/soy mince/soy chunks/soya chunks/textured soy/sloppy joe tvp | 16117 327 51.5 1.2 | cup=90
 pigeon peas/toor dal/dal/dhal/urad dal/chana dal | 16101 343 21.7 1.5 | cup=205
 + canned | 16064 77 4.7 0.6 | can=425 cup=240
 cranberry beans/borlotti beans/roman beans/borlotti | 16019 335 23 1.2 | cup=195

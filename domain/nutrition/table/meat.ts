@@ -58,7 +58,7 @@ trout | 15114 148 20.8 6.6 | piece=79
 rabbit/squirrel | 17177 136 20.1 5.5
 boneless thighs/boneless chicken thighs/boneless skinless chicken thighs/skinless chicken thighs | 05096 121 19.7 4.1 | piece=115
 chicken wings/wings | 05100 191 17.5 12.8 38 | piece=55
-chicken legs/leg quarters/chicken quarters/chicken leg quarters/chicken pieces/chicken parts | 05075 214 16.4 15.9 27 | piece=200
+chicken legs/leg quarters/chicken quarters/chicken leg quarters/chicken parts | 05075 214 16.4 15.9 27 | piece=200
 + cooked | 05078 184 24 9 | piece=130
 split chicken breasts/bone in chicken breasts | 05057 172 20.9 9.2 20 | piece=290
 cornish hens/game hens | 05307 200 17.1 14 39 | piece=336
@@ -69,7 +69,7 @@ duck | 05139 404 11.5 39.3 28 | piece=1270
 goose | 05146 371 15.9 33.6 19
 pheasant/quail/grouse/duck breast/goose breast/mallard/wild duck | 05154 133 23.6 3.6 24
 lean ground beef/ground sirloin/lean mince/lean beef mince/grass fed ground beef/lean hamburger/lean beef/lean minced beef | 23472 152 20.9 7
-stewing beef/stew meat/stew beef/beef stew meat/beef cubes/beef chunks/beef dices/beef tips/stir fry beef/fajita meat/beef strips/braising steak/stewing steak/diced beef/beef shank/soup meat/chuck tender/mock tender | 23093 128 21.8 4.5
+stewing beef/stew meat/stew beef/beef stew meat/beef cubes/beef chunks/beef tips/stir fry beef/fajita meat/beef strips/braising steak/stewing steak/diced beef/beef shank/soup meat/chuck tender/mock tender | 23093 128 21.8 4.5
 + canned | 07043 115 18.6 3.7 | can=340 cup=227
 roast beef | 07043 115 18.6 3.7 | slice=28
 + canned | 07043 115 18.6 3.7 | can=340 cup=227

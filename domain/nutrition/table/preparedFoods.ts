@@ -48,7 +48,7 @@ pierogies/perogies/pierogi | 32025 195 5.3 6.1 | piece=38
 onion rings | 11295 258 3.1 14.1 | bag=454
 pulled pork/sloppy joes/barbecue pork/bbq pork/bbq beef/taco meat/carnitas | 22972 168 13.2 4.4 | cup=249
 potato salad/coleslaw | 22971 157 2 9.4 | cup=250
-seitan/veggie burgers/vegetarian burgers/meatless/beyond meat/beyond burger/impossible burger/quorn/boca burgers/veggie crumbles/bean burgers/vegan sausages/vegetarian sausages/veggie sausages/nut roast/veggie dogs/vegetable burgers/legume burgers/vegan mince/veggie mince/vegan chicken/veggie chicken | 16147 177 15.7 6.3 | piece=70
+seitan/veggie burgers/vegetarian burgers/meatless/beyond meat/beyond burger/impossible burger/quorn/boca burgers/bean burgers/vegan sausages/vegetarian sausages/veggie sausages/nut roast/veggie dogs/vegetable burgers/legume burgers/vegan mince/veggie mince/vegan chicken/veggie chicken | 16147 177 15.7 6.3 | piece=70
 falafel/fritters/croquettes/bhajis | 16138 333 13.3 17.8 | piece=17
 tuna salad/chicken salad/egg salad/ham salad/macaroni salad | 15128 187 16 9.3 | cup=205
 pancakes/crepes/french toast | 18288 233 5.2 6.8 | piece=40 box=280

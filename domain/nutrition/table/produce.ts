@@ -97,7 +97,7 @@ edamame/green soybeans | 11211 109 11.2 4.7 | bag=340 cup=118
 potatoes/russets/new potatoes/yukon gold/red potatoes/fingerlings/taters/aloo/kennebec/kennebecs | 11352 77 2 0.1 25 | piece=185 cup=150 bushel=20400
 + canned | 11374 44 1.2 0.1 | can=425 cup=300
 + dried | 11378 354 8.3 0.4 | cup=55
-potato dices/potato slices/potato shreds | 11352 77 2 0.1 | cup=150
+potato slices/potato shreds | 11352 77 2 0.1 | cup=150
 + dried | 11378 354 8.3 0.4 | cup=55
 sweet potatoes/candied yams/yams | 11507 86 1.6 0.1 28 | piece=130 cup=133 bushel=16300
 + canned | 11645 89 1 0.2 | can=425 cup=228
@@ -150,7 +150,7 @@ asparagus | 11011 20 2.2 0.1 47 | bunch=240 cup=134 piece=16 spear=16
 + canned | 11013 15 1.8 0.2 | can=411 cup=244
 artichokes/artichoke hearts | 11007 47 3.3 0.1 60 | piece=128 cup=168
 + canned | 11008 53 2.9 0.3 40 | can=240 jar=120 cup=168
-courgettes/zucchini/summer squash/yellow squash/crookneck squash/zucchini noodles/marrow/patty pan/chayote/zukes/lauki/bottle gourd/bitter gourd/bitter melon/karela | 11477 17 1.2 0.3 5 | piece=196 cup=124
+courgettes/zucchini/summer squash/yellow squash/crookneck squash/zucchini noodles/marrow/patty pan/chayote/zukes/lauki/bitter gourd/bitter melon/karela | 11477 17 1.2 0.3 5 | piece=196 cup=124
 aubergine/brinjal | 11209 25 1 0.2 19 | piece=458 cup=82
 + cooked | 11210 35 0.8 0.2 | cup=99
 + frozen | 11210 35 0.8 0.2 | cup=99
@@ -158,7 +158,7 @@ butternut squash/squash/butternut/winter squash/kabocha/hubbard/buttercup squash
 + canned | 11644 37 0.9 0.3 | can=425 cup=205
 + cooked | 11644 37 0.9 0.3 | cup=220
 + frozen | 11485 45 1 0.1 | cup=165 bag=340
-pumpkin/pie pumpkin/sugar pumpkin/pure pumpkin/solid pack pumpkin | 11422 26 1 0.1 30 | cup=116
+pumpkin/pie pumpkin/sugar pumpkin/pure pumpkin | 11422 26 1 0.1 30 | cup=116
 + canned | 11424 34 1.1 0.3 | can=425 cup=245
 + frozen | 11423 20 0.7 0.1 | cup=245
 + cooked | 11423 20 0.7 0.1 | cup=245
@@ -169,7 +169,7 @@ beets/beetroot/beet root | 11080 43 1.6 0.2 33 | piece=82 cup=136
 turnips | 11564 28 0.9 0.1 19 | cup=130 piece=122
 parsnips/salsify/burdock/lotus root | 11298 75 1.2 0.3 15 | piece=100 cup=133
 celery | 11143 16 0.7 0.2 11 | pack=400 bunch=400 piece=40 cup=101 stalk=40 head=400
-mushrooms/shiitake/portobello/porcini/morels/chanterelles/mushroom pieces/stems pieces/champignons | 11260 22 3.1 0.3 3 | pack=227 cup=70 piece=18
+mushrooms/shiitake/portobello/porcini/morels/chanterelles/champignons | 11260 22 3.1 0.3 3 | pack=227 cup=70 piece=18
 + canned | 11264 25 1.9 0.3 | can=113 cup=156
 + dried | 11268 296 9.6 1 | cup=30
 + cooked | 11263 26 3.6 0.3 | cup=108

@@ -36,7 +36,7 @@ graham crackers | 18173 430 6.7 10.6 | box=408 piece=14
 pilot bread/hardtack/pilot crackers/matzo | 18217 395 10 1.4 | piece=25 cup=60
 cookies/oreos/biscuits/digestives/shortbread/ginger snaps/gingersnaps/rich tea/wafers/biscotti | 18159 492 5.1 24.7 | pack=250 box=250 bag=250 piece=10
 cereal bars/bars/granola bars/muesli bars/chewy bars/nut bars/oat bars/snack bars/rice krispie treats/flapjacks | 19015 471 10.1 19.8 | bar=24 piece=24 box=144
-protein bars/energy bars/ration bars/food bars/calorie bars/survival bars/larabars/lara bars/kind bars/luna bars/meal bars/rx bars/millennium bars | 25017 363 14.2 3.1 | bar=50 piece=50
+protein bars/energy bars/ration bars/food bars/calorie bars/survival bars/larabars/lara bars/luna bars/meal bars/rx bars/millennium bars | 25017 363 14.2 3.1 | bar=50 piece=50
 toaster pastries/pop tarts/poptarts | 18362 388 4.2 9.9 | box=384 piece=48
 potato crisps/chips/potato chips/crisps/pringles/veggie straws/veggie chips/pita chips/plantain chips/sun chips/potato sticks/vegetable chips/vegetable crisps | 19411 532 6.4 34 | bag=150 can=149
 + frozen | 11402 147 2.2 4.7 | bag=750
@@ -77,7 +77,7 @@ peanut butter crackers/sandwich crackers | 18215 496 12.4 25.1 | pack=39 box=312
 crispbread/crisp bread/ryvita/melba toast/oatcakes/oat cakes/wasa/papad/poppadoms | 18216 366 7.9 1.3 | pack=250 box=250 piece=10
 fig bars/fig newtons | 18170 348 3.7 7.3 | pack=283 piece=16
 animal crackers/vanilla wafers | 28399 446 6.9 13.8 | box=283 bag=227
-microwave popcorn/microwave pop/micro pop | 25026 535 8.4 30.2 | bag=75 pack=75 box=225
+microwave popcorn/micro pop | 25026 535 8.4 30.2 | bag=75 pack=75 box=225
 cheese puffs/cheetos/wotsits/twisties/hula hoops | 19008 567 5.5 36.5 | bag=198
 french fried onions/fried onions/crispy onions | 19411 532 6.4 34 | can=79
 pork rinds/pork skins/chicharrones | 19041 544 61.3 31.3 | bag=85
