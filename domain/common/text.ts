@@ -35,6 +35,19 @@ export function normalizeText(text: string): string {
   return toPlainLowerCase(text).replace(/\s+/g, ' ').trim();
 }
 
+export type Rewrite = readonly [pattern: RegExp, replacement: string];
+
+/** Applies each of `rewrites` to the result of the one before. */
+export function applyRewrites(
+  text: string,
+  rewrites: readonly Rewrite[],
+): string {
+  return rewrites.reduce(
+    (result, [pattern, replacement]) => result.replace(pattern, replacement),
+    text,
+  );
+}
+
 /** Compares by code unit. `Intl.Collator` crosses into native code for each pair on Hermes. */
 export function compareStrings(left: string, right: string): number {
   if (left === right) return 0;

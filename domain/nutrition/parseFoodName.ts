@@ -1,5 +1,5 @@
 import { memoizeByValue } from '../common/memoize';
-import { normalizeText } from '../common/text';
+import { applyRewrites, normalizeText, type Rewrite } from '../common/text';
 import {
   type Packaging,
   parsePackaging,
@@ -79,7 +79,7 @@ const TRIMMED_PATTERN =
   /\b(sliced|slices|diced|chopped|shredded|grated|crushed|peeled|pitted|boneless|florets|crowns|chunks|cubed|cubes|halves|pureed?|mashed)\b/;
 
 /** Applied in order, to drop examples and to spell out what the recogniser would drop as numbers or single letters. */
-const SPELLING_REWRITES: readonly [RegExp, string][] = [
+const SPELLING_REWRITES: readonly Rewrite[] = [
   [/_/g, ' '],
   [/ (e\.?g\b|such as\b).*/, ''],
   [/\b([a-z])\.([a-z])\b\.?/g, '$1$2'],
@@ -115,10 +115,7 @@ export const findCategoryFormName = memoizeByValue(
 );
 
 export function parseFoodName(name: string): FoodName {
-  const text = SPELLING_REWRITES.reduce(
-    (result, [pattern, replacement]) => result.replace(pattern, replacement),
-    normalizeText(name),
-  );
+  const text = applyRewrites(normalizeText(name), SPELLING_REWRITES);
   const productText = [
     ...FORM_PATTERNS.map(([, pattern]) => pattern),
     STORAGE_BRAND_PATTERN,

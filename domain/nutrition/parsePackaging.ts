@@ -1,4 +1,5 @@
 import { memoizeByValue } from '../common/memoize';
+import { applyRewrites, type Rewrite } from '../common/text';
 import { type PackClause, parsePackClauses } from '../units/packLabel';
 import { toUnitIdentifier } from '../units/unitNames';
 import { isMeasuredUnit } from '../units/units';
@@ -51,7 +52,7 @@ const PARTLY_FILLED_PATTERN =
   /\b(partial(?! to)|partially|empty)\b|(\bhalf|\bpart|(?<!\d )\b[1-3]\/[2-4])[ -](a )?(full\b|used\b|#10|(can|tin|jar|box|bag|sack|bottle|bucket|pail|case|tub)(e?s)?\b)/;
 
 /** Applied in order, to give each amount in digits. */
-const AMOUNT_REWRITES: readonly [RegExp, string][] = [
+const AMOUNT_REWRITES: readonly Rewrite[] = [
   [/(\d) ?#(?!\d)/g, '$1 lb'],
   [/^(?=(lb|pound|kg|kilo|lit(er|re)) [a-z])/g, '1 '],
   [/½/g, ' 1/2'],
@@ -78,12 +79,10 @@ const CONTAINER_SYNONYMS = new Map([
 ]);
 
 function rewriteAmounts(text: string): string {
-  return AMOUNT_REWRITES.reduce(
-    (result, [pattern, replacement]) => result.replace(pattern, replacement),
-    text.replace(NUMBER_WORD_PATTERN, word =>
-      String(NUMBER_WORDS.indexOf(word) + 1),
-    ),
+  const digitText = text.replace(NUMBER_WORD_PATTERN, word =>
+    String(NUMBER_WORDS.indexOf(word) + 1),
   );
+  return applyRewrites(digitText, AMOUNT_REWRITES);
 }
 
 function findVolume(text: string): PackClause | null {

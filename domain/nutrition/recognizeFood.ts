@@ -1,6 +1,7 @@
 import { memoizeByValue } from '../common/memoize';
 import { createProductRecognizer } from '../receipt/createProductRecognizer';
-import { splitWords, stemWord } from '../receipt/tokenizeText';
+import { toStems } from '../receipt/lexicon';
+import { splitWords } from '../receipt/tokenizeText';
 import { type Food, indexFoodTable, parseFood } from './table/foodTable';
 
 export type FoodMatch = {
@@ -11,7 +12,7 @@ export type FoodMatch = {
 
 function toStemSet(names: string): Set<string> {
   return new Set(
-    names.split('/').map(name => splitWords(name).map(stemWord).join(' ')),
+    names.split('/').map(name => toStems(splitWords(name)).join(' ')),
   );
 }
 

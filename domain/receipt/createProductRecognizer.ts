@@ -18,7 +18,7 @@ import { PRECEDENCE } from './vocabulary/productTables';
 type Entry<Value> = { words: string[]; value: Value };
 
 /** A product that a text names: the stems of its name, and its value if it has one. */
-export type Recognition<Value> = { words: string[]; value: Value | undefined };
+type Recognition<Value> = { words: string[]; value: Value | undefined };
 
 /** Returns a function that finds the products that tokens name, through the vocabulary. */
 function createVocabularyMatcher<Value>(

@@ -1,5 +1,5 @@
 import { findPackUnit } from './packUnits';
-import { normalizeText } from '../common/text';
+import { applyRewrites, normalizeText, type Rewrite } from '../common/text';
 import { getConversionFactor, isMeasuredUnit } from './units';
 
 /** One statement of size on a label: `multiplier` × `amount` `unit`. */
@@ -26,7 +26,7 @@ const DRAINED_WEIGHT_PATTERN =
 const PINT_CLAUSE_PATTERN = /^ ?[\d.]+ ?(pints?|pt) ?$/;
 
 /** Applied in order, to reduce the notations on labels to numbers, unit words and `*`. */
-const NOTATION_REWRITES: [RegExp, string][] = [
+const NOTATION_REWRITES: readonly Rewrite[] = [
   [/(\p{L})\. ?/gu, '$1 '],
   [/(\p{L}), ?/gu, '$1, '],
   [/(fl|fluid) ?(oz|ounces?)\b|oz (fl|liq)\b/g, 'floz'],
@@ -64,9 +64,9 @@ function normalizeLabel(label: string): string {
   const text = normalizeText(
     firstParagraph.replace(/[¼½¾]/g, ' $&').normalize('NFKC'),
   );
-  const rewrittenText = NOTATION_REWRITES.reduce(
-    (result, [pattern, replacement]) => result.replace(pattern, replacement),
+  const rewrittenText = applyRewrites(
     replaceFractions(text),
+    NOTATION_REWRITES,
   );
   return mergePoundsAndOunces(rewrittenText);
 }

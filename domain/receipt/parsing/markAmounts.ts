@@ -1,3 +1,4 @@
+import { applyRewrites } from '../../common/text';
 import { normalizeReceiptText } from '../tokenizeText';
 
 /** How one receipt prints its amounts. */
@@ -89,9 +90,7 @@ export function markAmounts(rawLine: string, format: AmountFormat): string {
   let text = normalizeReceiptText(
     rawLine.replace(MISREAD_POINT_PATTERN, '$1.').replace(/¤/g, ' '),
   ).replace(/−/g, '-');
-  for (const [pattern, replacement] of REPAIRS) {
-    text = text.replace(pattern, replacement);
-  }
+  text = applyRewrites(text, REPAIRS);
   if (format.hasSpaceGrouping) {
     text = text.replace(
       format.hasDecimals

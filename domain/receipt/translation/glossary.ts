@@ -1,3 +1,4 @@
+import { applyRewrites } from '../../common/text';
 import { addSpelling, type SpellingIndex } from '../spellingIndex';
 import {
   extractWords,
@@ -48,11 +49,7 @@ export function findBaseWords(glossary: Glossary, text: string): string[] {
 
 /** Applies the language's `rewrites` to normalised text. */
 export function rewriteText(glossary: Glossary | null, text: string): string {
-  return (glossary?.rewrites ?? []).reduce(
-    (rewritten, [pattern, replacement]) =>
-      rewritten.replace(pattern, replacement),
-    text,
-  );
+  return applyRewrites(text, glossary?.rewrites ?? []);
 }
 
 export function tokenizeName(

@@ -50,10 +50,10 @@ function parseUnitHeading(heading: string, multipack?: MultipackColumn) {
 /** True when `Cans` beside `Cases` and `Cans per case` is their total: no row has fewer cans than its cases hold. */
 function includesMultipacks(
   columns: readonly PivotColumn[],
+  multipack: MultipackColumn,
   headings: readonly string[],
   dataRecords: readonly SourceRecord[],
 ): boolean {
-  const multipack = findMultipackColumn(headings);
   const caseColumn = columns.find(
     ({ label }) => label === multipack?.container,
   );
@@ -118,7 +118,8 @@ function findPivotColumns(
       !pivot.parseHeading(heading, multipack);
     return isQuantity || field === pivot.field;
   });
-  return hasOwnColumn || includesMultipacks(columns, headings, dataRecords)
+  return hasOwnColumn ||
+    includesMultipacks(columns, multipack, headings, dataRecords)
     ? []
     : columns;
 }
