@@ -1,5 +1,6 @@
 const NON_ASCII_PATTERN = /[^ -~\t\n]/;
-const INVISIBLE_PATTERN = /[^\P{Cc}\t\n]|[\uFEFF\u200B]/gu;
+/** A control character, with the parameters of a terminal colour code that it starts. */
+const INVISIBLE_PATTERN = /[^\P{Cc}\t\n](\[[\d;]*m)?|[\uFEFF\u200B]/gu;
 /** Normalising a run of combining marks takes quadratic time. No language stacks 30 (Unicode's stream-safe limit). */
 const EXCESS_MARKS_PATTERN = /[\p{M}\uFF9E\uFF9F]{31,}/gu;
 
