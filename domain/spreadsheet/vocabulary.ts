@@ -136,5 +136,8 @@ export const KEEPING_UNITS: readonly string[] = [
   'pouch',
 ];
 
+/** The categories that tell cooked or frozen food from dry or fresh. */
+export const PRESERVED_CATEGORIES = ['Canned', 'Frozen'];
+
 /** The words that start the catalogue's English name for a preserved form of a fresh food. */
 export const PRESERVED_PREFIXES = { canned: 'canned', frozen: 'frozen' };

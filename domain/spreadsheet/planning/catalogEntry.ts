@@ -9,12 +9,12 @@ import { isBuiltInCategoryOf, isFreezer } from '../cells/labels';
 import type { SpreadsheetRow } from '../types';
 import {
   KEEPING_UNITS,
+  PRESERVED_CATEGORIES,
   PRESERVED_PREFIXES,
   PRESERVING_UNITS,
 } from '../vocabulary';
 
 const BULK_UNITS = ['kg', 'lb', 'bag', ...KEEPING_UNITS];
-const PRESERVED_CATEGORIES = ['Canned', 'Frozen'];
 /** A best-before date this far ahead shows that a food is not fresh. */
 const MIN_PRESERVED_MONTH_COUNT = 6;
 
@@ -58,7 +58,7 @@ function isBulkUnit(unit = ''): boolean {
   return BULK_UNITS.includes(container ?? unit);
 }
 
-/** For a fresh entry such as Tomatoes, preserved stock takes the canned or frozen entry, or none of its shelf life. */
+/** For a fresh entry such as Tomatoes, or cans of a frozen one, preserved stock takes the canned or frozen entry, or none of its shelf life. */
 export function findCatalogEntry(
   firstRow: SpreadsheetRow,
   rows: readonly SpreadsheetRow[],
@@ -72,8 +72,10 @@ export function findCatalogEntry(
   if (entry?.unit === 'can' && rows.some(row => isBulkUnit(row.unit))) {
     return undefined;
   }
-  if (!entry || entry.keepsReserve) return entry;
+  if (!entry || (entry.keepsReserve && entry.category !== 'Frozen'))
+    return entry;
   const preservation = findPreservation(rows, today);
+  if (entry.keepsReserve && preservation !== 'canned') return entry;
   const isUsualContainer =
     preservation === 'canned' && firstRow.unit === entry.unit;
   if (!preservation || isUsualContainer) return entry;

@@ -208,3 +208,8 @@ describe('calories of a sized container', () => {
     expect(item.calorieLabel).toBeUndefined();
   });
 });
+
+test('cans of a food that is usually frozen are not frozen', () => {
+  const [item] = reviewCsv('Item,Cans\nPeas,12').newItems;
+  expect(item.category).toBe('Canned');
+});
