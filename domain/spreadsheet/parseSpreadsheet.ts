@@ -4,6 +4,7 @@ import { readCsv } from './files/csv';
 import { createRecordClassifier } from './parsing/classifyRecord';
 import { detectLayout } from './parsing/layout';
 import { parseRow } from './parsing/parseRow';
+import { findSoleValue } from './parsing/sectionHeadings';
 import { createSectionTracker } from './parsing/sectionTracker';
 import { detectFormat } from './parsing/sheetFormat';
 import { splitTables } from './parsing/splitTables';
@@ -87,7 +88,10 @@ export function createSheetParser(
   function ignoreRecord(record: SourceRecord, code: IgnoredLine['code']) {
     const { lineNumber, sheetName, text } = record;
     result.ignoredLines.push({ lineNumber, sheetName, text, code });
-    const label = record.cells.find(cell => !isBlankCell(cell));
+    const label =
+      code === 'section'
+        ? findSoleValue(record, format.columnIndex)
+        : record.cells.find(cell => !isBlankCell(cell));
     if (!label) return;
     if (code === 'section' || (code === 'title' && isSectionTitle(label))) {
       sections.addLabel(label);
@@ -103,6 +107,7 @@ export function createSheetParser(
       {
         ...format,
         defaultLocation: section.location,
+        sectionLabel: section.label,
         rowAmounts: record.rowAmounts,
       },
       layout.columns.length,

@@ -4,7 +4,7 @@ import type { IgnoredLine, SourceRecord } from '../types';
 import { TOTAL_KEYWORDS, TOTAL_SUBJECT_KEYWORDS } from '../vocabulary';
 import type { Layout } from './layout';
 import { type ColumnIndex, getCell } from './rowReader';
-import { findSectionHeadings } from './sectionHeadings';
+import { findSectionHeadings, findSoleValue } from './sectionHeadings';
 
 /** A row that has one of these is an item, even when its name is "Total". */
 const ITEM_ONLY_FIELDS = ['kind', 'barcode', 'bestBefore'] as const;
@@ -75,6 +75,20 @@ export function createRecordClassifier(
     );
   }
 
+  function isSection(record: SourceRecord): boolean {
+    const label = findSoleValue(record, columnIndex);
+    return (
+      label !== undefined &&
+      columnIndex.size > 1 &&
+      (label.endsWith(':') ||
+        sectionHeadings.has(record) ||
+        isGroupLabel(label) ||
+        isLocationLabel(label) ||
+        label === getCell(record, columnIndex, 'category') ||
+        label === getCell(record, columnIndex, 'location'))
+    );
+  }
+
   return (record: SourceRecord): IgnoredLine['code'] | null => {
     const values = record.cells.filter(cell => !isBlankCell(cell));
     const label = values[0];
@@ -90,15 +104,6 @@ export function createRecordClassifier(
       );
     if (isTotal) return 'total';
 
-    const isSection =
-      values.length === 1 &&
-      columnIndex.size > 1 &&
-      (label.endsWith(':') ||
-        sectionHeadings.has(record) ||
-        isGroupLabel(label) ||
-        isLocationLabel(label) ||
-        label === getCell(record, columnIndex, 'category') ||
-        label === getCell(record, columnIndex, 'location'));
-    return isSection ? 'section' : null;
+    return isSection(record) ? 'section' : null;
   };
 }

@@ -1,6 +1,7 @@
 import type { Language } from '../../language/vocabulary';
 import { isBlankCell } from '../cells/blankCells';
 import type { CellFormat } from '../cells/detailCells';
+import { completeName } from '../cells/foodLabels';
 import type { SpreadsheetField } from '../columns';
 import type {
   AdjustmentCode,
@@ -33,6 +34,8 @@ export type SheetFormat = {
   rowAmounts?: SourceRecord['rowAmounts'];
   /** The location cell of a row that has none. */
   defaultLocation?: string;
+  /** The label above the row, which may complete its name. */
+  sectionLabel?: string;
 };
 
 export type FieldCell = CellFormat & { text: string };
@@ -81,6 +84,9 @@ export function getRowCells(
       decimalSeparator: isNumber ? '.' : format.decimalSeparator,
     };
   });
+  if (cells.name?.text && format.sectionLabel && !cells.reference?.text) {
+    cells.name.text = completeName(cells.name.text, format.sectionLabel);
+  }
   return cells;
 }
 

@@ -5,9 +5,25 @@ import {
   isGroupLabel,
   isLocationLabel,
 } from '../cells/labels';
+import { PRESERVED_CATEGORIES } from '../vocabulary';
 
 /** What the label rows above a row say about it. */
-export type Section = { kind?: ItemKind; category?: string; location?: string };
+export type Section = {
+  kind?: ItemKind;
+  category?: string;
+  location?: string;
+  /** The text of the nearest label. */
+  label?: string;
+};
+
+/** Returns Canned for `Canned vegetables` too. */
+function findSectionCategory(label: string): string | undefined {
+  const leadingCategory = findBuiltInCategory(label.replace(/ .*/, ''));
+  return (
+    findBuiltInCategory(label) ??
+    PRESERVED_CATEGORIES.find(category => category === leadingCategory)
+  );
+}
 
 /**
  * Follows a sheet's label rows. A location such as `Basement` holds until the
@@ -28,15 +44,19 @@ export function createSectionTracker(sheetSection: Section) {
       const isGroup = isGroupLabel(label) || !!findLabelKind(label);
       hasSubheadings =
         !isLocation && !isGroup && (hasSubheadings || isAfterGroup);
-      if (hasSubheadings) return;
+      if (hasSubheadings) {
+        section = { ...section, label };
+        return;
+      }
       isAfterGroup = isGroup && !isLocation;
       hasNestedGroups = !isLocation && (hasNestedGroups || isAfterLocation);
       isAfterLocation = isLocation;
       const outerSection = hasNestedGroups ? section : sheetSection;
       section = {
         kind: findLabelKind(label) ?? sheetSection.kind,
-        category: findBuiltInCategory(label),
+        category: findSectionCategory(label),
         location: isLocation ? label : outerSection.location,
+        label,
       };
     },
 
