@@ -100,7 +100,8 @@ const ROW_COLUMNS = {
   size: {
     keywords: [
       'package size, packet size, container size, unit size, can size, size',
-      'size each, weight each, net weight, weight',
+      'tin size, jar size, bag size, bottle size, bucket size, box size',
+      'size each, weight each, net weight, net wt, weight, wt',
     ],
   },
   packUnit: { keywords: ['pack unit, size unit, weight unit'] },

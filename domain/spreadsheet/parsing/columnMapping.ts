@@ -27,6 +27,8 @@ import {
   WEIGHT_HEADING_KEYWORDS,
 } from '../vocabulary';
 import {
+  countsMultipacks,
+  countsParts,
   type HeadingMatch,
   isTotalHeading,
   isWeightHeading,
@@ -135,10 +137,8 @@ type ColumnMatch = HeadingMatch & { index: number };
 /** Beside `Cases` and `Cans per case`, a column of cans is the whole stock. `unpivotStock` has taken one of loose cans. */
 function omitCaseCount(matches: ColumnMatch[]): ColumnMatch[] {
   const pack = matches.find(({ field }) => field === 'packSize');
-  const countsUnit = ({ field, unit }: ColumnMatch, expectedUnit?: string) =>
-    field === 'quantity' && !!unit && unit === expectedUnit;
-  return matches.some(match => countsUnit(match, pack?.unit))
-    ? matches.filter(match => !countsUnit(match, pack?.container))
+  return pack && matches.some(match => countsParts(match, pack))
+    ? matches.filter(match => !countsMultipacks(match, pack))
     : matches;
 }
 

@@ -1,4 +1,5 @@
 import { createKeywordMap, normalizeKeyword } from '../../common/keywords';
+import { applyRewrites, type Rewrite } from '../../common/text';
 import { type Language, LANGUAGES } from '../../language/vocabulary';
 import { findKnownUnit } from '../../units/unitNames';
 import { isMeasuredUnit } from '../../units/units';
@@ -43,7 +44,14 @@ const CONTENT_PATTERN = new RegExp(
   `^(.*?) ?(?:\\b${createWordPattern('per')} |/ ?)(\\p{L}+)( ?[([].*)?$`,
   'iu',
 );
-const CASE_CONTENT_PATTERN = /^case (?:size|pack|count|qty|quantity|(weight))/i;
+/** Applied in order, to give other wordings the form of `CONTENT_PATTERN`. */
+const CONTENT_REWRITES: readonly Rewrite[] = [
+  [/\s+/g, ' '],
+  [/^case (?:size|pack|count|qty|quantity|(weight))/i, '$1 per case'],
+  [/ in (?:a |each )?(case|box|carton|pack)\b/i, ' per $1'],
+  [/^(?:#|no\.?) ?(?=per |\/)/i, ''],
+];
+const EACH_SUFFIX_PATTERN = new RegExp(` ${createWordPattern('each')}$`);
 
 export type HeadingMatch = {
   field: SpreadsheetField;
@@ -102,15 +110,28 @@ export function isWeightHeading(heading: string): boolean {
   );
 }
 
-/** Matches `Cans per case` and `Case size` as the pack size, and `Lbs per bag` as the size. */
+/** True for `Cases`, when `pack` is the match of `Cans per case`. */
+export function countsMultipacks(match: HeadingMatch, pack: HeadingMatch) {
+  return (
+    match.field === 'quantity' && !!match.unit && match.unit === pack.container
+  );
+}
+
+/** True for `Cans`, when `pack` is the match of `Cans per case` or of `Per case`. */
+export function countsParts({ field, unit }: HeadingMatch, pack: HeadingMatch) {
+  if (field !== 'quantity' || !unit || !pack.container) return false;
+  return pack.unit
+    ? unit === pack.unit
+    : unit !== pack.container && CONTAINER_UNITS.includes(unit);
+}
+
+/** Matches `Cans per case` and `Case size` as the pack size, `Lbs per bag` as the size, and `Price per can`. */
 function matchContentHeading(
   heading: string,
   languages: readonly Language[],
 ): HeadingMatch | null {
   const [, subject, containerText, qualifier = ''] =
-    CONTENT_PATTERN.exec(
-      heading.replace(CASE_CONTENT_PATTERN, '$1 per case'),
-    ) ?? [];
+    CONTENT_PATTERN.exec(applyRewrites(heading, CONTENT_REWRITES)) ?? [];
   const container = containerText && findUnit(containerText, languages);
   if (!container || !CONTAINER_UNITS.includes(container)) return null;
   const match = matchHeading(`${subject || 'Count'}${qualifier}`, languages);
@@ -123,10 +144,12 @@ function matchContentHeading(
   ) {
     return { field: 'size', rank, unit, container };
   }
+  const isMultipack = MULTIPACK_UNITS.includes(container);
+  if (field === 'packPrice' && !isMultipack) return { field, rank, container };
   // `Units` and `Items` are headings of other fields, but here they count.
   const isCount =
     field === 'quantity' || findKnownUnit(subject ?? '') === 'piece';
-  return isCount && MULTIPACK_UNITS.includes(container)
+  return isCount && isMultipack
     ? {
         field: 'packSize',
         rank,
@@ -153,6 +176,18 @@ function matchQualifiedQuantity(
     subject === '' || unit || FIELDS_BY_HEADING.get(subject) === 'quantity';
   const rank = HEADING_RANKS.size + Number(isTotal);
   return isQuantity ? { field: 'quantity', rank, unit } : null;
+}
+
+/** Matches `Lbs each`. */
+function matchUnitSizeHeading(
+  keyword: string,
+  languages: readonly Language[],
+): HeadingMatch | null {
+  const unitText = keyword.replace(EACH_SUFFIX_PATTERN, '');
+  const unit = unitText !== keyword && findKnownUnit(unitText, languages);
+  return unit && isMeasuredUnit(unit)
+    ? { field: 'size', rank: HEADING_RANKS.size, unit }
+    : null;
 }
 
 /** Matches `Calories per can`, `kcal/100 g` and `Total calories`. The unit is the figure's basis. */
@@ -195,6 +230,7 @@ export function matchHeading(
   const match =
     exactMatch ??
     matchQualifiedQuantity(keyword, languages) ??
+    matchUnitSizeHeading(keyword, languages) ??
     matchCalorieHeading(keyword);
   if (match) return match;
 

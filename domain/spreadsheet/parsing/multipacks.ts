@@ -5,7 +5,7 @@ import { isMeasuredUnit } from '../../units/units';
 import { parseHeadedAmountCell } from '../cells/detailCells';
 import type { Amount } from '../cells/numberCells';
 import { isSameUnit } from '../cells/unitText';
-import type { RowReader } from './rowReader';
+import type { ColumnIndex, RowReader } from './rowReader';
 
 /** One `container` holds `partCount` of `partUnit`, which is undefined for `Units per case`. */
 export type Multipack = {
@@ -14,9 +14,17 @@ export type Multipack = {
   partUnit?: string;
 };
 
+/** A plain `Pack size` beside `Cases` is the content of one case. */
+function findMultipackContainer(columnIndex: ColumnIndex) {
+  const countsCases = columnIndex.get('quantity')?.headingUnit === 'case';
+  return (
+    columnIndex.get('packSize')?.container ?? (countsCases ? 'case' : undefined)
+  );
+}
+
 /** An invalid cell gives undefined. `readDetails` reports its error, because the cell is also the pack size. */
 export function readMultipack(reader: RowReader): Multipack | undefined {
-  const container = reader.format.columnIndex.get('packSize')?.container;
+  const container = findMultipackContainer(reader.format.columnIndex);
   const cell = reader.cells.packSize;
   if (!container || !cell) return undefined;
   // In `Qty, Per pack, Unit`, `3, 2, kg` is a size, which `readSize` reads.

@@ -17,7 +17,13 @@ import {
   unpackAmount,
 } from './multipacks';
 import type { RowReader } from './rowReader';
-import { readSize, resolveSize, type RowSize, type SizeField } from './rowSize';
+import {
+  findUncountedWeight,
+  readSize,
+  resolveSize,
+  type RowSize,
+  type SizeField,
+} from './rowSize';
 
 /** Decides what `size` is to a row counted in `unit`: its pack, or the content of one unit. */
 function interpretSize(
@@ -111,8 +117,13 @@ export function readQuantities(reader: RowReader) {
   const multipack = readMultipack(reader);
   const sizeField: SizeField =
     multipack || reader.format.columnIndex.has('size') ? 'size' : 'packSize';
-  const { size: statedSize, countedUnit } = readSize(reader, sizeField);
-  const stated = readAmounts(reader, multipack, countedUnit);
+  const { size: sizeCell, countedUnit } = readSize(reader, sizeField);
+  const counted = readAmounts(reader, multipack, countedUnit);
+  const weight = findUncountedWeight(reader, sizeCell, counted.unit);
+  const stated = weight
+    ? { amounts: [weight], count: weight.quantity, unit: weight.unit }
+    : counted;
+  const statedSize = weight ? undefined : sizeCell;
   // A can of the size #10 is a unit of its own.
   const specifyUnit = (unit?: string) =>
     unit === 'can' && statedSize?.unit === NUMBER_TEN_CAN
@@ -124,7 +135,10 @@ export function readQuantities(reader: RowReader) {
   });
   const amounts = stated.amounts.map(amount => amount && specifyAmount(amount));
   const amountWithUnit = amounts.find(amount => amount?.unit);
-  const unit = specifyUnit(stated.unit ?? amountWithUnit?.unit);
+  // `Per case` names no unit, but the estimate of calories needs the size of one part.
+  const partUnit =
+    multipack && isMeasuredUnit(statedSize?.unit ?? '') ? 'pack' : undefined;
+  const unit = specifyUnit(stated.unit ?? amountWithUnit?.unit ?? partUnit);
   const size =
     statedSize && sizeField === 'size'
       ? reader.takeValue(

@@ -23,6 +23,8 @@ describe.each([
   ['Pantry,Reserve,Unit,Weight', '1,3,bags,20 lb', 80, 20],
   ['Basement,Garage,Unit,Weight', '1,3,bags,20 lb', 80, 20],
   ['Cases,Bags per case,Loose bags,Weight', '2,4,2,5 lb', 50, 5],
+  ['Bags,Buckets,Lbs', ',4,25', 100, 25],
+  ['Bags,Wt.', '4,25 lb', 100, 25],
   ['Qty,Unit,Weight', '2,case of 12,2 lb', 48, 2],
 ])('%j with %j', (headings, cells, containerPounds, totalPounds) => {
   test('asks what the weight is for', () => {
@@ -58,6 +60,20 @@ test.each([
   ['Bags,Total lbs', '4,100', '100 lb'],
   ['Cases,Bags per case,Lbs per case', '2,4,20', '40 lb'],
   ['Total weight', '100 lb', '100 lb'],
+  ['Bags,Lbs each', '4,25', '100 lb'],
+  ['Bags,Net wt.', '4,25 lb', '100 lb'],
+  ['Bags,Bag size (lb)', '4,25', '100 lb'],
+  ['Bags,Total lbs', ',100', '100 lb'],
+  ['Bags,Lbs each,Total lbs', '2,,70', '70 lb'],
+  ['Bags,Size,Total weight', ',,20 lb', '20 lb'],
+  ['Cans,Lbs', ',50', '50 lb'],
+  ['Qty,Unit,Weight', ',bags,50 lb', '50 lb'],
+  ['Qty,Unit,Total weight', ',lb,50', '50 lb'],
+  ['Bags,Total lbs', '0,0', '0 bag'],
+  ['Bags,Net weight', ',25 lb', '0 lb'],
+  ['Bags,Buckets,Total lbs', ',4,140', '140 lb'],
+  ['Bags,Buckets,Total lbs', '1,1,45', '45 lb'],
+  ['Basement,Garage,Unit,Total weight', '1,3,bags,100 lb', '100 lb'],
   ['Qty,Unit,Weight', '10,lb,10 lb', '10 lb'],
   ['Qty,Weight', '4 bags of 25 lb,100 lb', '100 lb'],
 ])('%j with %j is %s, with no question', (headings, cells, stock) => {
@@ -70,4 +86,9 @@ test('a weight without a unit is left out with a note', () => {
     questionIds: [],
     noteCodes: ['missing-unit'],
   });
+});
+
+test('the weight of one container is no stock when the count is blank', () => {
+  const options = { weightBasis: 'container' };
+  expect(importRice('Bags,Weight', ',25 lb', options).stock).toBe('0 lb');
 });

@@ -1,5 +1,6 @@
-import { addDecimals } from '../../common/decimal';
+import { addDecimals, multiplyDecimal } from '../../common/decimal';
 import type { StockArea } from '../../stock/batch';
+import { isMeasuredUnit } from '../../units/units';
 import { parseDateCell } from '../cells/dateCells';
 import {
   parseHeadedAmountCell,
@@ -19,8 +20,9 @@ import type { ColumnIndex, RowReader } from './rowReader';
 
 function readDetails(
   reader: RowReader,
-  { measure, sizeField, multipack, total, convertToRowUnit }: RowQuantities,
+  quantities: RowQuantities,
 ): ItemDetails {
+  const { measure, sizeField, total, convertToRowUnit } = quantities;
   const details: Record<string, unknown> = { packSize: measure.packSize };
   const servings = reader.readCell('servingCount', parseHeadedAmountCell);
   const row = { ...measure, quantity: total, servingCount: servings?.quantity };
@@ -41,16 +43,29 @@ function readDetails(
     );
     if (value !== undefined) details[field] = value;
   }
-  // A plain `Price` beside `Cans per case` may be that of one can.
-  const priceHeading = reader.format.columnIndex.get('packPrice')?.heading;
-  if (
-    multipack &&
-    details.packPrice &&
-    !toKeyword(priceHeading ?? '').includes(multipack.container)
-  ) {
-    reader.addAdjustment('packSize', 'pack-size-assumed');
+  if (details.packPrice) {
+    details.packPrice = resolvePackPrice(reader, details, quantities);
   }
   return details;
+}
+
+/** Returns the price of one pack, when the heading may give that of one can in it. */
+function resolvePackPrice(
+  reader: RowReader,
+  { packPrice = 0, packSize = 1 }: ItemDetails,
+  { measure, multipack }: RowQuantities,
+) {
+  const column = reader.format.columnIndex.get('packPrice');
+  if (!column) return packPrice;
+  if (column.container) {
+    const isCounted = !isMeasuredUnit(measure.unit ?? '');
+    const partCount = multipack?.partCount ?? (isCounted ? packSize : 1);
+    return multiplyDecimal(packPrice, partCount);
+  }
+  if (multipack && !toKeyword(column.heading).includes(multipack.container)) {
+    reader.addAdjustment('packSize', 'pack-size-assumed');
+  }
+  return packPrice;
 }
 
 function readLocation({ readCell, format }: RowReader): LocationCell {

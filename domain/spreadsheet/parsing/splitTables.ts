@@ -2,6 +2,7 @@
 
 import type { SourceRecord, SourceSheet } from '../types';
 import { STOCK_FIELDS } from '../columns';
+import { fillBlankCells } from './fillBlankCells';
 import { matchHeading } from './headings';
 import { findHeadingIndex } from './layout';
 import { unpivotStock } from './unpivotStock';
@@ -109,7 +110,7 @@ export function splitTables(sheet: SourceSheet): SourceSheet[] {
   const tables = splitAdjacentTables(sheet.records).flatMap(splitStackedTables);
   return tables.map((records, index) => ({
     ...sheet,
-    records: unpivotStock(records),
+    records: fillBlankCells(unpivotStock(records)),
     tableNumber: tables.length > 1 ? index + 1 : undefined,
   }));
 }

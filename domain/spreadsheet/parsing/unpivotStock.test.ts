@@ -30,3 +30,16 @@ test('a table with its own quantity column is read as it is', () => {
     parseSpreadsheet('Item,Qty,Cans,Jars\nTuna,10,6,4').rows,
   ).toMatchObject([{ quantity: 10 }]);
 });
+
+test.each([
+  ['Item,Bags,Buckets\nWheat,,4', { quantity: 4, unit: 'bucket' }],
+  ['Item,Garage,Basement\nWheat,,4', { quantity: 4, location: 'Basement' }],
+])('an empty column in %j does not hide the stock in another', (text, row) => {
+  expect(parseSpreadsheet(text).rows).toMatchObject([row]);
+});
+
+test('a reserve column beside the locations counts once', () => {
+  expect(
+    reviewCsv('Item,Pantry,Kitchen,Reserve\nTuna,2,1,10').newItems,
+  ).toMatchObject([{ pantryQty: 3, reserveQty: 10 }]);
+});

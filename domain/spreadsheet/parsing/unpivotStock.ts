@@ -8,9 +8,13 @@ import {
 } from '../cells/labels';
 import { isAmount, parseAmountCell } from '../cells/numberCells';
 import type { SourceRecord } from '../types';
-import { CONTAINER_UNITS, LOOSE_KEYWORDS } from '../vocabulary';
+import {
+  CONTAINER_UNITS,
+  LONG_TERM_KEYWORDS,
+  LOOSE_KEYWORDS,
+} from '../vocabulary';
 import { matchesMajority } from './columnMapping';
-import { isTotalHeading, matchHeading } from './headings';
+import { isTotalHeading, isWeightHeading, matchHeading } from './headings';
 import { findHeadingIndex, getColumnValues } from './layout';
 
 type Pivot = {
@@ -22,6 +26,8 @@ type Pivot = {
     multipack?: MultipackColumn,
   ): string | undefined;
 };
+
+const AREA_FIELDS = ['pantryQty', 'reserveQty'];
 
 type PivotColumn = { index: number; label: string };
 
@@ -87,6 +93,9 @@ const PIVOTS: readonly Pivot[] = [
     field: 'location',
     parseHeading(heading) {
       const match = matchHeading(heading);
+      if (match?.field === 'reserveQty') {
+        return LONG_TERM_KEYWORDS.has(toKeyword(heading)) ? heading : 'reserve';
+      }
       const isLocation = match
         ? match.field === 'pantryQty'
         : isLocationLabel(heading);
@@ -105,8 +114,10 @@ function findPivotColumns(
   const multipack = findMultipackColumn(headings);
   const columns = headings.flatMap((heading, index) => {
     const label = pivot.parseHeading(heading, multipack);
+    if (!label) return [];
+    const values = getColumnValues(dataRecords, index);
     const holdsAmounts =
-      label && matchesMajority(getColumnValues(dataRecords, index), isAmount);
+      values.length === 0 || matchesMajority(values, isAmount);
     return holdsAmounts ? { index, label } : [];
   });
   const hasOwnColumn = headings.some((heading, index) => {
@@ -115,10 +126,15 @@ function findPivotColumns(
     const isQuantity =
       field === 'quantity' &&
       !isTotalHeading(heading) &&
+      !(pivot.field === 'unit' && isWeightHeading(heading)) &&
       !pivot.parseHeading(heading, multipack);
     return isQuantity || field === pivot.field;
   });
+  const hasOnlyAreas = columns.every(({ index }) =>
+    AREA_FIELDS.includes(matchHeading(headings[index] ?? '')?.field ?? ''),
+  );
   return hasOwnColumn ||
+    hasOnlyAreas ||
     includesMultipacks(columns, multipack, headings, dataRecords)
     ? []
     : columns;
@@ -133,10 +149,10 @@ export function unpivotStock(records: SourceRecord[]): SourceRecord[] {
     const columns = findPivotColumns(pivot, headings, dataRecords);
     const [quantityColumn, labelColumn] = columns;
     if (!quantityColumn || !labelColumn) continue;
-    // A total describes the whole row, and none of its parts.
+    // A total describes the whole row. Only a weight is divided among its parts.
     const isDropped = headings.map(
       (heading, index) =>
-        isTotalHeading(heading) ||
+        (isTotalHeading(heading) && !isWeightHeading(heading)) ||
         columns.some(column => column.index === index),
     );
 

@@ -65,7 +65,7 @@ export const ENGLISH_WORDS = {
     /** Headings whose meaning depends on the other columns, or on their values. */
     countHeading: 'count, qty, quantity',
     amountHeading: 'amount, amt',
-    weightHeading: 'weight',
+    weightHeading: 'weight, wt',
     typeHeading: 'type, kind',
     /** Words of a heading that make a weight that of one container. */
     netWeight: 'each, net',
