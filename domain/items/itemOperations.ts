@@ -22,13 +22,12 @@ import { RuleError } from '../RuleError';
 import { canJoinGroup } from '../shopping/shoppingLine';
 import { setQuantities, setStock, type Stock } from '../stock/stock';
 import { assertUnique } from './duplicates';
+import { resolveItemQuantities } from './itemQuantities';
 import { findPackByBarcode } from './packs';
 import { convertCalorieLabel, convertItem, convertLine } from './unitChange';
 
 /** An area without batches gets one for its quantity, stored today. */
-export type NewItem = ItemInput &
-  Stock &
-  Partial<Pick<Item, 'goalCorrections'>>;
+export type NewItem = ItemInput & Stock;
 
 type ItemUpdate = { itemId: string; changes: Partial<NewItem> };
 
@@ -55,7 +54,6 @@ function createItem(newItem: NewItem, context: OperationContext): Item {
     revision: 0,
     pantryBatches: [],
     reserveBatches: [],
-    goalCorrections: newItem.goalCorrections ?? [],
     lastLocationId: newItem.reserveBatches?.at(-1)?.locationId ?? null,
   };
   const {
@@ -114,7 +112,10 @@ function applyItemChanges(
   context: OperationContext,
 ): Item {
   const converted = convertItem(item, changes);
-  const input = itemInputSchema.parse({ ...converted, ...changes });
+  const input = itemInputSchema.parse({
+    ...converted,
+    ...resolveItemQuantities(changes, converted),
+  });
   if (input.calorieLabel) {
     const label = convertCalorieLabel(input.calorieLabel, item, input);
     input.calorieLabel = refreshSizedLabel(label, input);

@@ -1,4 +1,5 @@
 import { findSuggestionBySuffix } from '../catalog/suggestions';
+import { roundQuantity } from '../common/quantity';
 import type { Item, ItemInput, Pack } from './item';
 import { convertMeasurement, type Measurement } from './itemEditing';
 import { findItemByName } from './itemOperations';
@@ -25,12 +26,17 @@ export function getProductSize({ size }: Product, item: ItemInput) {
 export function addPack(item: ItemInput, pack: Pack): PackChanges {
   const packs = getPacks(item);
   const vacantPack = packs.find(
-    ({ size, barcode }) => size === pack.size && barcode === null,
+    ({ size, barcode }) =>
+      roundQuantity(size) === roundQuantity(pack.size) && barcode === null,
   );
   const [usualPack = pack, ...otherPacks] = vacantPack
     ? packs.map(existing =>
         existing === vacantPack
-          ? { ...pack, price: pack.price || existing.price }
+          ? {
+              ...pack,
+              size: existing.size,
+              price: pack.price || existing.price,
+            }
           : existing,
       )
     : [...packs, pack];

@@ -1,4 +1,8 @@
-import { fromHundredths, toHundredths } from '../common/decimal';
+import {
+  fromHundredths,
+  toExactHundredths,
+  toHundredths,
+} from '../common/decimal';
 import { getReserveGoal, isBoughtLast } from './goal';
 import type { Household } from '../household/household';
 import { compareByName, hasPrice, type Item } from '../items/item';
@@ -28,10 +32,20 @@ export type WeekAllocation = {
 /** After this many single packs for each affordable candidate, a bulk step costs less than continuing. */
 const BULK_STEP_INTERVAL = 16;
 const BISECTION_COUNT = 50;
+const COVERAGE_STEP_COUNT = 1e11;
+
+/** Returns 0 to 1. Rounding keeps the floating-point error of a converted quantity from deciding a tie. */
+function calculateCoverage(reserve: number, goal: number): number {
+  if (reserve >= goal) return 1;
+  return (
+    Math.round((reserve / goal) * COVERAGE_STEP_COUNT) / COVERAGE_STEP_COUNT
+  );
+}
 
 function getCandidateCoverage(candidate: Candidate): number {
   const { reserve, goal, isDeferred } = candidate;
-  return reserve < goal && !isDeferred ? reserve / goal : Infinity;
+  const coverage = calculateCoverage(reserve, goal);
+  return coverage < 1 && !isDeferred ? coverage : Infinity;
 }
 
 /** Returns the unrounded packs that bring `candidate` up to `coverage`. */
@@ -74,11 +88,11 @@ export class ExtraAllocator {
   constructor(items: readonly Item[], household: Household) {
     for (const item of items) {
       if (item.archived || !hasPrice(item)) continue;
-      const goal = toHundredths(getReserveGoal(item, household));
-      const reserve = toHundredths(item.reserveQty);
-      if (reserve >= goal) continue;
+      const goal = toExactHundredths(getReserveGoal(item, household));
+      const reserve = toExactHundredths(item.reserveQty);
+      if (calculateCoverage(reserve, goal) === 1) continue;
       const price = toHundredths(item.packPrice);
-      const packSize = toHundredths(item.packSize);
+      const packSize = toExactHundredths(item.packSize);
       this.candidates.push({
         item,
         price,
@@ -159,9 +173,10 @@ export class ExtraAllocator {
     const candidate = this.candidates[index];
     if (!candidate || packCount === 0) return 0;
     candidate.reserve += packCount * candidate.packSize;
-    this.coverages.setValue(index, getCandidateCoverage(candidate));
+    const coverage = getCandidateCoverage(candidate);
+    this.coverages.setValue(index, coverage);
     packCounts.set(candidate, (packCounts.get(candidate) ?? 0) + packCount);
-    if (candidate.reserve >= candidate.goal) this.releaseDeferredCandidates();
+    if (coverage === Infinity) this.releaseDeferredCandidates();
     return packCount * candidate.price;
   }
 

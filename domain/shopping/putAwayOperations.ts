@@ -1,11 +1,8 @@
 import { weakMapMemoize } from 'reselect';
 import type { CalendarDate } from '../common/dates';
-import {
-  multiplyDecimal,
-  subtractDecimals,
-  sumDecimals,
-} from '../common/decimal';
+import { subtractDecimals, sumDecimals } from '../common/decimal';
 import { getLatestEntry, replaceLatestEntry } from '../common/log';
+import { scaleQuantity } from '../common/quantity';
 import { groupBy } from '../common/sections';
 import { getStorageMode, type Item } from '../items/item';
 import { getUnitFactor } from '../items/packs';
@@ -39,7 +36,7 @@ function getPacksQuantity(
   packCount = 1,
 ) {
   const factor = getUnitFactor(purchase, item);
-  return multiplyDecimal(purchase.packSize, packCount * factor);
+  return scaleQuantity(purchase.packSize, packCount * factor);
 }
 
 function sumPurchases(purchases: readonly PendingPurchase[], item: Item) {

@@ -1,4 +1,5 @@
-import { multiplyDecimal, subtractDecimals } from '../common/decimal';
+import { subtractDecimals } from '../common/decimal';
+import { scaleQuantity } from '../common/quantity';
 import type { Item } from '../items/item';
 import { getUnitFactor } from '../items/packs';
 import type { Batch } from '../stock/batch';
@@ -11,7 +12,7 @@ import {
 /** Returns the quantity of `packs` in the item's current unit. */
 export function getScannedQuantity(packs: ScannedPacks, item: Item): number {
   const factor = getUnitFactor(packs, item);
-  return multiplyDecimal(packs.packSize, packs.packCount * factor);
+  return scaleQuantity(packs.packSize, packs.packCount * factor);
 }
 
 /**
@@ -49,7 +50,7 @@ export function resizeScannedPacks(
   const scannedPacks = line.scannedPacks
     .map(packs => ({
       ...packs,
-      packSize: multiplyDecimal(packs.packSize, ratio),
+      packSize: scaleQuantity(packs.packSize, ratio),
     }))
     .filter(packs => packs.packSize > 0);
   return { ...line, scannedPacks };

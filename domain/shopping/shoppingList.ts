@@ -1,5 +1,6 @@
 import type { CalendarDate } from '../common/dates';
 import { multiplyDecimal, subtractToZero } from '../common/decimal';
+import { exceedsQuantity } from '../common/quantity';
 import { ExtraAllocator } from '../reserve/ExtraAllocator';
 import { countPacksNeeded, getReserveGoal, isBelowGoal } from '../reserve/goal';
 import type { Household } from '../household/household';
@@ -30,7 +31,8 @@ type BuildOptions = {
  */
 export function countRegularPacks(item: Item, weekIndex: number): number {
   const elapsedWeeks = weekIndex % item.buyEvery;
-  if (elapsedWeeks > 0 && item.pantryQty >= item.weeklyUse) return 0;
+  if (elapsedWeeks > 0 && !exceedsQuantity(item.weeklyUse, item.pantryQty))
+    return 0;
   const needed = multiplyDecimal(item.weeklyUse, item.buyEvery - elapsedWeeks);
   return countPacksNeeded(item.pantryQty, needed, item.packSize);
 }
@@ -46,7 +48,7 @@ export function canTakeFromReserve(
   const goal = getReserveGoal(item, household);
   const surplus = subtractToZero(item.reserveQty, goal);
   return (
-    surplus >= getLineQuantity(line, item) &&
+    !exceedsQuantity(getLineQuantity(line, item), surplus) &&
     !item.reserveBatches.some(batch => today && isPastDate(batch, item, today))
   );
 }

@@ -6,11 +6,12 @@ import {
 } from '../common/dates';
 import {
   addDecimals,
-  multiplyDecimal,
+  roundDecimal,
   subtractDecimals,
   subtractToZero,
   sumDecimals,
 } from '../common/decimal';
+import { resolveQuantity, scaleQuantity } from '../common/quantity';
 import type { Item } from '../items/item';
 import { isMeasuredUnit } from '../units/units';
 import { type Batch, STOCK_AREAS, type StockArea } from './batch';
@@ -59,9 +60,13 @@ function calculateLeftover(
   dayCount: number,
   eatenQuantity: number,
 ): number {
-  const totalUse = multiplyDecimal(item.weeklyUse, dayCount / DAYS_PER_WEEK);
+  const totalUse = scaleQuantity(item.weeklyUse, dayCount / DAYS_PER_WEEK);
   const edibleQuantity = subtractToZero(totalUse, eatenQuantity);
-  const leftover = subtractToZero(batch.quantity, edibleQuantity);
+  const leftover = resolveQuantity(
+    roundDecimal(subtractToZero(batch.quantity, edibleQuantity)),
+    [batch.quantity],
+    item.packSize,
+  );
   return isMeasuredUnit(item.unit)
     ? leftover
     : Math.min(batch.quantity, Math.ceil(leftover));

@@ -5,7 +5,8 @@ import {
   roundDecimal,
   subtractDecimals,
 } from '../common/decimal';
-import { amountSchema } from '../common/fieldSchemas';
+import { quantitySchema } from '../common/fieldSchemas';
+import { resolveQuantity } from '../common/quantity';
 import type { Item } from '../items/item';
 import {
   getActiveItem,
@@ -79,9 +80,10 @@ function countBatches(
   context: OperationContext,
 ) {
   if (count === undefined) return undefined;
+  const heldQuantity = getQuantityAt(item, area, location);
   const difference = subtractDecimals(
-    amountSchema.parse(count),
-    getQuantityAt(item, area, location),
+    resolveQuantity(quantitySchema.parse(count), [heldQuantity], item.packSize),
+    heldQuantity,
   );
   if (difference === 0) return undefined;
   const batches = getBatches(item, area);

@@ -1,6 +1,6 @@
 import type { CalendarDate } from '../common/dates';
 import { subtractDecimals } from '../common/decimal';
-import { amountSchema } from '../common/fieldSchemas';
+import { quantitySchema } from '../common/fieldSchemas';
 import {
   getActiveItem,
   type OperationContext,
@@ -8,6 +8,7 @@ import {
   replaceItems,
 } from '../records';
 import { RuleError } from '../RuleError';
+import { exceedsQuantity } from '../common/quantity';
 import { type Batch, batchSchema, type StockArea } from './batch';
 import { setLocation } from './batches';
 import { assertLocationExists } from './locations';
@@ -34,7 +35,7 @@ export function moveStock(
 ): Records {
   assertLocationExists(records, locationId);
   const item = getActiveItem(records, itemId);
-  const moved = amountSchema.parse(quantity);
+  const moved = quantitySchema.parse(quantity);
   return replaceItems(records, [
     transferStock(item, moved, destination, context, locationId),
   ]);
@@ -74,7 +75,7 @@ export function consumeStock(
   itemId: string,
   quantity: number,
 ): Records {
-  const used = amountSchema.parse(quantity);
+  const used = quantitySchema.parse(quantity);
   const item = getActiveItem(records, itemId);
   const { fromPantry } = calculateConsumption(item, used);
   const reserve = subtractDecimals(fromPantry, used);
@@ -93,11 +94,11 @@ function splitBatch(
   replacePart: (batch: Batch) => Batch[],
 ): Records {
   const { itemId, area, batchIndex } = part;
-  const quantity = amountSchema.parse(part.quantity);
+  const quantity = quantitySchema.parse(part.quantity);
   const item = getActiveItem(records, itemId);
   const batches = getBatches(item, area);
   const batch = batches[batchIndex];
-  if (!batch || quantity > batch.quantity) {
+  if (!batch || exceedsQuantity(quantity, batch.quantity)) {
     const message = `${area} batch ${batchIndex} of item ${itemId} holds less than ${quantity}`;
     throw new RuleError('insufficientStock', message, item.name);
   }

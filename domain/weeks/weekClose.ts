@@ -4,9 +4,11 @@ import {
   decimalSchema,
   idSchema,
   instantSchema,
+  quantitySchema,
   recordDateSchema,
   weekIndexSchema,
 } from '../common/fieldSchemas';
+import { exceedsQuantity, isSameQuantity } from '../common/quantity';
 import { goalSnapshotSchema } from './goalSnapshot';
 import type { Item } from '../items/item';
 
@@ -17,14 +19,14 @@ const consumptionEntrySchema = z.object({
   itemId: idSchema,
   /** The item's unit at the time of the close. */
   unit: z.string(),
-  fromPantry: decimalSchema,
-  fromReserve: decimalSchema,
-  shortfall: decimalSchema,
+  fromPantry: quantitySchema,
+  fromReserve: quantitySchema,
+  shortfall: quantitySchema,
 });
 
 const discardSchema = consumptionEntrySchema
   .pick({ itemId: true, unit: true })
-  .extend({ quantity: decimalSchema });
+  .extend({ quantity: quantitySchema });
 
 export const weekCloseSchema = z.object({
   id: idSchema,
@@ -127,7 +129,9 @@ export function findItemsToCorrect(
   return items.filter(
     item =>
       !item.archived &&
-      item.pantryQty < item.weeklyUse &&
-      weeklyUsesByClose.every(uses => uses.get(item.id) === item.weeklyUse),
+      exceedsQuantity(item.weeklyUse, item.pantryQty) &&
+      weeklyUsesByClose.every(uses =>
+        isSameQuantity(uses.get(item.id) ?? 0, item.weeklyUse),
+      ),
   );
 }

@@ -1,8 +1,10 @@
+import { resolveQuantity } from '../common/quantity';
 import type { Item } from '../items/item';
 import { isActiveFood } from '../nutrition/calorieDays';
 import { getItemNutrients } from '../nutrition/itemNutrients';
 import { planWeekRation } from '../nutrition/ration';
 import type { Records } from '../records';
+import { getTotalQuantity } from '../reserve/reserve';
 import { isConsumedWeekly } from './weekClose';
 
 function isRationed(item: Item): boolean {
@@ -23,7 +25,9 @@ export function getWeekUse(records: Records): ReadonlyMap<string, number> {
   );
   if (!isLivingOnReserve) return quantitiesByItemId;
   for (const { item, quantity } of planWeekRation(records)) {
-    quantitiesByItemId.set(item.id, quantity);
+    // The ration has two decimals, and may stand for all of a converted stock.
+    const stock = getTotalQuantity(item);
+    quantitiesByItemId.set(item.id, resolveQuantity(quantity, [stock]));
   }
   return quantitiesByItemId;
 }

@@ -50,6 +50,7 @@ export function MoveStockScreen({ route }: ScreenProps<'MoveStock'>) {
   const sourceQuantity = getQuantityIn(item, source);
   const input = useQuantityInput({
     defaultQuantity: route.params.quantity ?? item.packSize,
+    packSize: item.packSize,
     limit: {
       quantity: sourceQuantity,
       message:

@@ -7,7 +7,7 @@ import { SegmentedControl } from '../../components/SegmentedControl';
 import { parseDecimal } from '../../domain/common/decimal';
 import { getCurrencyAffix, inflectUnit } from '../../i18n/numbers';
 import { BUY_INTERVALS } from '../../domain/items/item';
-import type { QuantityField } from '../../domain/items/QuantityEntries';
+import type { QuantityField } from '../../domain/items/itemQuantities';
 import { useAppSelector } from '../../hooks/useAppSelector';
 import { selectCurrency } from '../../store/selectors/records';
 import { getBuyIntervalLabels } from '../common/items/buyIntervalLabels';
@@ -80,7 +80,11 @@ export function QuantityFields({
               onChangeText={() => controller.recordTypedPackWeeks()}
             />
           </FieldRow>
-          <SmallerUnitNotice values={values} onChangeUnit={onChangeUnit} />
+          <SmallerUnitNotice
+            unit={values.unit}
+            packRate={controller.readPackRate(values)}
+            onChangeUnit={onChangeUnit}
+          />
           <Field label={buyIntervalLabel}>
             <SegmentedControl
               label={buyIntervalLabel}

@@ -11,6 +11,7 @@ import {
   toStorageFields,
 } from '../../domain/items/itemEditing';
 import { getBarcodes } from '../../domain/items/packs';
+import type { QuantityEntries } from '../../domain/items/QuantityEntries';
 import {
   type ShelfLifeUnit,
   toMonthCount,
@@ -99,7 +100,10 @@ function readShelfLife(
   return { monthCount: null, error: t`Can’t be more than ${limit}` };
 }
 
-export function createItemFormSchema(initialItem: ItemInput) {
+export function createItemFormSchema(
+  initialItem: ItemInput,
+  entries: QuantityEntries,
+) {
   const fieldsSchema = createFieldsSchema(initialItem);
   return z.custom<ItemFormValues>().transform((values, context): ItemInput => {
     const addError = (field: PropertyKey, message: string) =>
@@ -111,11 +115,14 @@ export function createItemFormSchema(initialItem: ItemInput) {
     );
     if (shelfLifeError) addError('shelfLife', shelfLifeError);
 
-    const { data, error } = fieldsSchema.safeParse(clearHiddenFields(values));
+    const { data: typedFields, error } = fieldsSchema.safeParse(
+      clearHiddenFields(values),
+    );
     if (error) {
       for (const issue of error.issues) context.addIssue({ ...issue });
       return z.NEVER;
     }
+    const data = entries.resolveQuantities(typedFields);
     if (isPackRateTooCoarse(data))
       addError('packWeeks', getSmallerUnitMessage());
     if (

@@ -1,3 +1,4 @@
+import { roundQuantity } from '../../domain/common/quantity';
 import type { Item } from '../../domain/items/item';
 import {
   getQuantityAt,
@@ -28,7 +29,7 @@ export function createCountRecord(
   isInPacks: boolean,
 ): CountRecord {
   const toCount = (quantity: number) =>
-    isInPacks ? toPackCount(quantity, item.packSize) : quantity;
+    isInPacks ? toPackCount(quantity, item.packSize) : roundQuantity(quantity);
   return {
     id: item.id,
     item,

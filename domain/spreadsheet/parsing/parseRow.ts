@@ -94,7 +94,7 @@ export function parseRow(
       isEdited: !comparison.isIdentical,
       clearedFields: comparison.clearedFields,
       calorieLabel: reference.calorieLabel,
-      goalCorrections: reference.goalCorrections,
+      exactQuantities: reference.exactQuantities,
     };
   }
   const notes = [...reader.errors, ...reader.adjustments].map(issue => ({

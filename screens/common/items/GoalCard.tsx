@@ -18,17 +18,11 @@ import {
   isGoalLimitedByShelfLife,
 } from '../../../domain/reserve/goal';
 import type { Household } from '../../../domain/household/household';
-import {
-  hasPrice,
-  type Item,
-  type ItemInput,
-} from '../../../domain/items/item';
+import { hasPrice, type ItemInput } from '../../../domain/items/item';
 import { useAppSelector } from '../../../hooks/useAppSelector';
 import { selectHousehold } from '../../../store/selectors/records';
 
-type GoalCardItem = ItemInput & Partial<Pick<Item, 'goalCorrections'>>;
-
-function describeRemainder(item: GoalCardItem, household: Household): string {
+function describeRemainder(item: ItemInput, household: Household): string {
   const packCount = countPacksToGoal(item, household);
   if (packCount === 0) return t`Goal reached`;
 
@@ -48,7 +42,7 @@ function describeRemainder(item: GoalCardItem, household: Household): string {
   });
 }
 
-function describeGoal(item: GoalCardItem, household: Household) {
+function describeGoal(item: ItemInput, household: Household) {
   const goal = getReserveGoal(item, household);
   if (goal > 0) {
     const [reserveText, goalText] = formatQuantityPair(
@@ -76,7 +70,7 @@ function describeGoal(item: GoalCardItem, household: Household) {
 }
 
 /** An item's progress to its goal and the cost left, or the reason that it has no goal. */
-export function GoalCard({ item }: { item: GoalCardItem }) {
+export function GoalCard({ item }: { item: ItemInput }) {
   const household = useAppSelector(selectHousehold);
   const coverage = getCoverage(item, household);
   return (
