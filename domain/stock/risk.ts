@@ -62,6 +62,7 @@ function calculateLeftover(
 ): number {
   const totalUse = scaleQuantity(item.weeklyUse, dayCount / DAYS_PER_WEEK);
   const edibleQuantity = subtractToZero(totalUse, eatenQuantity);
+  if (batch.quantity <= edibleQuantity) return 0;
   const leftover = resolveQuantity(
     roundDecimal(subtractToZero(batch.quantity, edibleQuantity)),
     [batch.quantity],
