@@ -15,7 +15,7 @@ export const MAX_QUANTITY = 999_999;
 export const MAX_PRICE = 99_999_999;
 export const MAX_PACK_COUNT = 9999;
 
-/** The smallest positive quantity that can be typed or shown. */
+/** The smallest positive quantity, at two decimals. */
 export const MIN_QUANTITY = 0.01;
 
 /** Limits on stored values, beyond any real use. They refuse an edited backup that would overflow a calculation. */

@@ -1,5 +1,4 @@
 import { plural } from '@lingui/core/macro';
-import { roundQuantity } from '../domain/common/quantity';
 import { type ShelfLifeUnit, toShelfLife } from '../domain/items/shelfLife';
 import { roundDuration, toPercent } from '../domain/reserve/rounding';
 import { getDisplayUnit } from '../domain/units/displayUnit';
@@ -40,9 +39,9 @@ export function formatNumber(value: number): string {
   return getDecimalFormat().format(value);
 }
 
-/** Formats a value for a text field: two decimals and no grouping, so that `parseDecimal` reads it back. */
+/** Formats a value for a text field: no grouping, so that `parseDecimal` reads it back. */
 export function formatDecimalInput(value: number, decimalSeparator: string) {
-  return String(roundQuantity(value)).replace('.', decimalSeparator);
+  return String(value).replace('.', decimalSeparator);
 }
 
 /** As `formatDecimalInput`, with both decimals unless the amount is whole: "3.50", "20". */
@@ -53,8 +52,7 @@ export function formatMoneyInput(amount: number, decimalSeparator: string) {
 
 /** "10,000 g": in `unit` itself, for text beside a field that takes that unit. */
 export function formatExactQuantity(quantity: number, unit: string): string {
-  const rounded = roundQuantity(quantity);
-  return `${formatNumber(rounded)} ${inflectUnit(rounded, unit)}`;
+  return `${formatNumber(quantity)} ${inflectUnit(quantity, unit)}`;
 }
 
 /** "1 can", "3 loaves", and "10 kg" for 10,000 g. */

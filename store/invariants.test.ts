@@ -50,10 +50,7 @@ test('a move shifts its quantity and keeps the total', () =>
       expect(getQuantityIn(movedItem, destination)).toBe(
         addDecimals(getQuantityIn(item, destination), isMovable ? quantity : 0),
       );
-      expect(getTotalQuantity(movedItem)).toBeCloseTo(
-        getTotalQuantity(item),
-        9,
-      );
+      expect(getTotalQuantity(movedItem)).toBe(getTotalQuantity(item));
       if (isMovable) moveCount++;
     }
     return moveCount > 0;

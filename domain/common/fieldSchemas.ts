@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { removeFloatError, roundDecimal } from './decimal';
+import { roundDecimal } from './decimal';
 import { MAX_NAME_LENGTH, MAX_STORED_AMOUNT, MAX_WEEK_INDEX } from '../limits';
 
 const recordYearCheck = z.regex(/^[0-2]/, 'year must be at most 2999');
@@ -11,18 +11,11 @@ export const instantSchema = z.iso.datetime({ offset: true });
 export const weekIndexSchema = countSchema.max(MAX_WEEK_INDEX);
 export const nameSchema = z.string().trim().min(1).max(MAX_NAME_LENGTH);
 
-/** A number such as an amount of money, rounded to two decimals. */
+/** A quantity or an amount of money, rounded to two decimals. */
 export const decimalSchema = z.number().nonnegative().overwrite(roundDecimal);
 
-/** An amount that later actions calculate with. */
+/** A quantity or an amount that later actions calculate with. */
 export const amountSchema = decimalSchema.max(MAX_STORED_AMOUNT);
-
-/** A quantity in an item's unit. It is not rounded, because a unit change may have converted it. */
-export const quantitySchema = z
-  .number()
-  .nonnegative()
-  .max(MAX_STORED_AMOUNT)
-  .overwrite(value => removeFloatError(value));
 
 /** The date of an action. Adding a shelf life or `MAX_WEEK_INDEX` weeks to it still gives a four-digit year. */
 export const recordDateSchema = dateSchema.check(recordYearCheck);

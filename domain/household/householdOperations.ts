@@ -2,7 +2,6 @@ import { MIN_QUANTITY } from '../limits';
 import { findWeekStart, reanchorWeeks } from '../weeks/calendar';
 import { multiplyDecimal } from '../common/decimal';
 import { amountSchema } from '../common/fieldSchemas';
-import { resolveQuantity } from '../common/quantity';
 import {
   countPeople,
   type HouseholdInput,
@@ -55,11 +54,7 @@ function scaleWeeklyUses(
 ): Records {
   const scaledItems = records.items.filter(isScaledByPeople).map(item => {
     const scaledUse = multiplyDecimal(item.weeklyUse, factor);
-    const weeklyUse = resolveQuantity(
-      scaledUse || MIN_QUANTITY,
-      [],
-      item.packSize,
-    );
+    const weeklyUse = Math.max(MIN_QUANTITY, scaledUse);
     return reviseItem(item, { weeklyUse }, context.instant);
   });
   return replaceItems(records, scaledItems);

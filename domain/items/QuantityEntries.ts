@@ -1,22 +1,32 @@
-import { roundQuantity, scaleQuantity } from '../common/quantity';
 import { getConversionFactor } from '../units/units';
-import { type ItemInput, MIN_PACK_SIZE, type Pack } from './item';
+import type { ItemInput, Pack } from './item';
 import { convertMeasurement, type Measurement } from './itemEditing';
-import {
-  type ItemQuantities,
-  QUANTITY_FIELDS,
-  type QuantityField,
-  resolveItemQuantities,
-} from './itemQuantities';
 import { getUnitFactor, type UnitBasis } from './packs';
+import { scaleQuantity, scaleWeeklyUse } from './unitChange';
 
+const QUANTITY_FIELDS = [
+  'packSize',
+  'weeklyUse',
+  'pantryQty',
+  'reserveQty',
+  'longTermGoal',
+] as const;
+export type QuantityField = (typeof QUANTITY_FIELDS)[number];
 type RestatedField = QuantityField | 'otherPacks';
 
-const PACK_FIELDS: readonly RestatedField[] = ['packSize', 'otherPacks'];
+/** The share of a quantity that rounding to two decimals may add or lose. */
+const MAX_ROUNDING_ERROR = 0.02;
+
+/** Their error recurs with every week or pack. The error of the others is measured against at least one pack. */
+const MULTIPLIED_FIELDS: readonly RestatedField[] = [
+  'packSize',
+  'weeklyUse',
+  'otherPacks',
+];
 
 /** What a unit change did to the quantities, from the most to the least in need of a check. */
 const UNIT_CHANGE_RESULTS = [
-  'tooSmall',
+  'rounded',
   'unconverted',
   'kept',
   'converted',
@@ -34,8 +44,8 @@ export type Restatement = {
   /** Omits the fields whose text stays. */
   quantities: Map<QuantityField, number>;
   otherPacks: Pack[];
-  /** The fields with a pack below `MIN_PACK_SIZE`. They cannot be saved. */
-  tooSmallFields: RestatedField[];
+  /** The fields that rounding changed by over `MAX_ROUNDING_ERROR`. They must not be saved. */
+  roundedFields: RestatedField[];
   /** Null when there is no quantity. */
   result: UnitChangeResult | null;
 };
@@ -64,25 +74,32 @@ function restateEntry(
   entry: Entry,
   target: UnitBasis,
 ): { quantity: number; result: UnitChangeResult } {
-  const exact = scaleQuantity(entry.quantity, getUnitFactor(entry, target));
-  const quantity = entry.origin === 'suggested' ? roundQuantity(exact) : exact;
-  if (PACK_FIELDS.includes(field) && quantity < MIN_PACK_SIZE) {
-    return { quantity: roundQuantity(quantity), result: 'tooSmall' };
+  const factor = getUnitFactor(entry, target);
+  const quantity =
+    field === 'weeklyUse'
+      ? scaleWeeklyUse({ ...entry, weeklyUse: entry.quantity }, factor)
+      : scaleQuantity(entry.quantity, factor);
+  if (getConversionFactor(entry.unit, target.unit) === null) {
+    return { quantity, result: 'unconverted' };
   }
-  const isConvertible = getConversionFactor(entry.unit, target.unit) !== null;
-  return { quantity, result: isConvertible ? 'converted' : 'unconverted' };
+  const exact = entry.quantity * factor;
+  const reference = MULTIPLIED_FIELDS.includes(field)
+    ? exact
+    : Math.max(exact, target.packSize);
+  const isRounded =
+    entry.origin !== 'suggested' &&
+    Math.abs(quantity - exact) > reference * MAX_ROUNDING_ERROR;
+  return { quantity, result: isRounded ? 'rounded' : 'converted' };
 }
 
 /**
  * The quantities of an item being edited, each in the unit that it was entered
- * in. The form's text has only two decimals of them.
+ * in. Converting from these keeps rounding from accumulating over unit changes.
  */
 export class QuantityEntries {
   private readonly entries = new Map<QuantityField, Entry>();
   private readonly initialEntries: ReadonlyMap<QuantityField, Entry>;
   private packEntries: PackEntries;
-  /** The unrounded quantities in the form's current unit. */
-  private shownQuantities: ItemQuantities;
 
   /** `knownFields` is the stored item, or the prefilled fields of a new one. */
   constructor(knownFields: Partial<ItemInput>, { unit, packSize }: UnitBasis) {
@@ -92,12 +109,6 @@ export class QuantityEntries {
     this.initialEntries = new Map(this.entries);
     const packs = knownFields.otherPacks ?? [];
     this.packEntries = { unit, packSize, packs, origin: 'known' };
-    this.shownQuantities = knownFields;
-  }
-
-  /** Returns `fields`, which were read from the form's text, with the unrounded quantities that they show. */
-  resolveQuantities<Fields extends ItemQuantities>(fields: Fields): Fields {
-    return resolveItemQuantities(fields, this.shownQuantities);
   }
 
   /** A blank, zero or invalid `quantity` removes the entry. */
@@ -156,10 +167,10 @@ export class QuantityEntries {
     const packSize = packEntry && convertMeasurement(packEntry, basis.unit);
     const target = { ...basis, packSize: packSize ?? basis.packSize };
 
-    const tooSmallFields = new Set<RestatedField>();
+    const roundedFields = new Set<RestatedField>();
     function restateField(field: RestatedField, entry: Entry): number {
       const { quantity, result } = restateEntry(field, entry, target);
-      if (result === 'tooSmall') tooSmallFields.add(field);
+      if (result === 'rounded') roundedFields.add(field);
       results.add(result);
       return quantity;
     }
@@ -175,15 +186,10 @@ export class QuantityEntries {
       ...pack,
       size: restateField('otherPacks', { ...packBasis, quantity: pack.size }),
     }));
-    this.shownQuantities = {
-      packSize: target.packSize,
-      ...Object.fromEntries(quantities),
-      otherPacks,
-    };
     return {
       quantities,
       otherPacks,
-      tooSmallFields: [...tooSmallFields],
+      roundedFields: [...roundedFields],
       result: UNIT_CHANGE_RESULTS.find(value => results.has(value)) ?? null,
     };
   }

@@ -2,14 +2,15 @@ import { z } from 'zod';
 import { getCategoryRank, ITEM_KINDS } from './categories';
 import { toCalendarDate } from '../common/dates';
 import {
+  amountSchema,
   countSchema,
   decimalSchema,
   idSchema,
   nameSchema,
-  quantitySchema,
   recordDateSchema,
   recordInstantSchema,
 } from '../common/fieldSchemas';
+import { TARGET_MONTHS } from '../household/household';
 import {
   MAX_BARCODE_LENGTH,
   MAX_CATEGORY_LENGTH,
@@ -17,7 +18,6 @@ import {
   MAX_PRICE,
   MAX_SHELF_LIFE_MONTHS,
   MAX_UNIT_LENGTH,
-  MIN_QUANTITY,
 } from '../limits';
 import { calorieLabelSchema } from '../nutrition/calorieLabel';
 import { memoizeByString } from '../common/memoize';
@@ -26,10 +26,7 @@ import { type Batch, batchSchema, sumBatches } from '../stock/batch';
 
 export const BUY_INTERVALS = [1, 2, 4] as const;
 
-/** A smaller pack rounds to 0 at two decimals. */
-export const MIN_PACK_SIZE = MIN_QUANTITY / 2;
-
-const packSizeSchema = quantitySchema.min(MIN_PACK_SIZE);
+const packSizeSchema = amountSchema.positive();
 /** 0 means that the price is unknown. */
 const priceSchema = decimalSchema.max(MAX_PRICE);
 const barcodeSchema = z.string().min(1).max(MAX_BARCODE_LENGTH).nullable();
@@ -41,6 +38,16 @@ const packSchema = z.object({
   price: priceSchema.default(0),
 });
 
+/**
+ * Offsets the rounding of a unit change: at `targetMonths`, `goal` replaces a
+ * goal of exactly `calculatedGoal`. An edit that alters the goal therefore voids it.
+ */
+export const goalCorrectionSchema = z.object({
+  targetMonths: z.literal(TARGET_MONTHS),
+  calculatedGoal: decimalSchema,
+  goal: decimalSchema,
+});
+
 /** The fields that the user enters. */
 export const itemInputSchema = z.object({
   kind: z.enum(ITEM_KINDS),
@@ -50,10 +57,10 @@ export const itemInputSchema = z.object({
   /** With `packPrice` and `barcode`, the usual pack, which lists plan with. */
   packSize: packSizeSchema,
   packPrice: priceSchema,
-  weeklyUse: quantitySchema,
+  weeklyUse: amountSchema,
   buyEvery: z.literal(BUY_INTERVALS),
-  pantryQty: quantitySchema,
-  reserveQty: quantitySchema,
+  pantryQty: amountSchema,
+  reserveQty: amountSchema,
   barcode: barcodeSchema,
   keepsReserve: z.boolean().default(true),
   shelfLifeMonths: decimalSchema
@@ -65,7 +72,7 @@ export const itemInputSchema = z.object({
   /** Read it with `getStorageMode`. */
   isLongTerm: z.boolean().default(false),
   /** The goal of a long-term item, in its unit. */
-  longTermGoal: quantitySchema.positive().nullable().default(null),
+  longTermGoal: amountSchema.positive().nullable().default(null),
   /** The key of the catalogue entry that the item was made from. */
   catalogKey: idSchema.nullable().default(null),
   /** Without one, a food's calories are estimated. */
@@ -84,9 +91,12 @@ const itemFieldsSchema = itemInputSchema.extend({
   reserveBatches: z.array(batchSchema).default([]),
   /** Where reserve stock was last put, and where the next goes. */
   lastLocationId: idSchema.nullable().default(null),
+  /** Set by a unit change. Read the goal with `getReserveGoal`. */
+  goalCorrections: z.array(goalCorrectionSchema).default([]),
 });
 
 export type Pack = z.infer<typeof packSchema>;
+export type GoalCorrection = z.infer<typeof goalCorrectionSchema>;
 export type ItemInput = z.infer<typeof itemInputSchema>;
 export type Item = z.infer<typeof itemFieldsSchema>;
 export type StorageMode = 'fresh' | 'rotating' | 'longTerm';

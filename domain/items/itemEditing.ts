@@ -1,8 +1,8 @@
 import { CATEGORIES, DEFAULT_CATEGORY, type ItemKind } from './categories';
 import { divideDecimals, roundDecimal } from '../common/decimal';
-import { scaleQuantity } from '../common/quantity';
 import type { ItemInput, StorageMode } from './item';
 import { getConversionFactor, type UnitSystem } from '../units/units';
+import { scaleQuantity } from './unitChange';
 
 export type Measurement = { quantity: number; unit: string };
 
@@ -91,7 +91,7 @@ export function isPackRateTooCoarse({
   return error > packWeeks * MAX_PACK_WEEKS_ERROR;
 }
 
-/** Returns the quantity in `toUnit`, unrounded, or null when no conversion exists. */
+/** Returns the quantity in `toUnit`, or null when no conversion exists. A positive quantity never becomes 0. */
 export function convertMeasurement(
   { quantity, unit }: Measurement,
   toUnit: string,

@@ -22,12 +22,13 @@ import { RuleError } from '../RuleError';
 import { canJoinGroup } from '../shopping/shoppingLine';
 import { setQuantities, setStock, type Stock } from '../stock/stock';
 import { assertUnique } from './duplicates';
-import { resolveItemQuantities } from './itemQuantities';
 import { findPackByBarcode } from './packs';
 import { convertCalorieLabel, convertItem, convertLine } from './unitChange';
 
 /** An area without batches gets one for its quantity, stored today. */
-export type NewItem = ItemInput & Stock;
+export type NewItem = ItemInput &
+  Stock &
+  Partial<Pick<Item, 'goalCorrections'>>;
 
 type ItemUpdate = { itemId: string; changes: Partial<NewItem> };
 
@@ -54,6 +55,7 @@ function createItem(newItem: NewItem, context: OperationContext): Item {
     revision: 0,
     pantryBatches: [],
     reserveBatches: [],
+    goalCorrections: newItem.goalCorrections ?? [],
     lastLocationId: newItem.reserveBatches?.at(-1)?.locationId ?? null,
   };
   const {
@@ -112,10 +114,7 @@ function applyItemChanges(
   context: OperationContext,
 ): Item {
   const converted = convertItem(item, changes);
-  const input = itemInputSchema.parse({
-    ...converted,
-    ...resolveItemQuantities(changes, converted),
-  });
+  const input = itemInputSchema.parse({ ...converted, ...changes });
   if (input.calorieLabel) {
     const label = convertCalorieLabel(input.calorieLabel, item, input);
     input.calorieLabel = refreshSizedLabel(label, input);

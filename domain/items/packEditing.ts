@@ -1,5 +1,4 @@
 import { findSuggestionBySuffix } from '../catalog/suggestions';
-import { roundQuantity } from '../common/quantity';
 import type { Item, ItemInput, Pack } from './item';
 import { convertMeasurement, type Measurement } from './itemEditing';
 import { findItemByName } from './itemOperations';
@@ -26,17 +25,12 @@ export function getProductSize({ size }: Product, item: ItemInput) {
 export function addPack(item: ItemInput, pack: Pack): PackChanges {
   const packs = getPacks(item);
   const vacantPack = packs.find(
-    ({ size, barcode }) =>
-      roundQuantity(size) === roundQuantity(pack.size) && barcode === null,
+    ({ size, barcode }) => size === pack.size && barcode === null,
   );
   const [usualPack = pack, ...otherPacks] = vacantPack
     ? packs.map(existing =>
         existing === vacantPack
-          ? {
-              ...pack,
-              size: existing.size,
-              price: pack.price || existing.price,
-            }
+          ? { ...pack, price: pack.price || existing.price }
           : existing,
       )
     : [...packs, pack];

@@ -1,5 +1,4 @@
-import { isSameQuantity, roundQuantity } from '../common/quantity';
-import { getConversionFactor } from '../units/units';
+import { convertQuantity, getConversionFactor } from '../units/units';
 import { getProductCode } from './barcode';
 import type { ItemInput, Pack } from './item';
 
@@ -31,17 +30,10 @@ export function findPackByBarcode(item: PackFields, barcode: string) {
   );
 }
 
-/** Returns the first pack that holds `size` in `unit`, or else one that is shown as the same size. `unit` may differ from the item's. */
+/** Returns the first pack that holds `size` in `unit`, which may differ from the item's unit. */
 export function findPackBySize(item: PackFields, size: number, unit: string) {
-  const factor = getConversionFactor(item.unit, unit);
-  if (factor === null) return undefined;
-  const packs = getPacks(item);
-  return (
-    packs.find(pack => isSameQuantity(pack.size * factor, size)) ??
-    packs.find(
-      pack => roundQuantity(pack.size * factor) === roundQuantity(size),
-    )
-  );
+  const convertedSize = convertQuantity(size, unit, item.unit);
+  return getPacks(item).find(pack => pack.size === convertedSize);
 }
 
 /**

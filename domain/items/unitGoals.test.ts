@@ -1,9 +1,20 @@
+import fc from 'fast-check';
+import {
+  createDecimalArbitrary,
+  PROPERTY_OPTIONS,
+} from '../../test/arbitraries';
 import {
   buildItem,
   createSession,
   relaunchSession,
 } from '../../test/factories';
 import { exportRows, importRows } from '../../test/spreadsheets';
+import {
+  addDecimals,
+  multiplyDecimal,
+  subtractToZero,
+} from '../common/decimal';
+import { TARGET_MONTHS } from '../household/household';
 import { countPacksToGoal, getCoverage, getReserveGoal } from '../reserve/goal';
 import { convertItem } from './unitChange';
 
@@ -24,7 +35,7 @@ describe('52 lb at its goal, changed to kilograms', () => {
 
   test('stays at its goal with the same stock, also after a relaunch', async () => {
     const rice = (await relaunchSession(await convertRice())).getItem('Rice');
-    expect(rice.reserveQty).toBeCloseTo(23.5868, 4);
+    expect(rice.reserveQty).toBe(23.59);
     expect(getCoverage(rice, SIX_MONTHS)).toBe(1);
   });
 
@@ -36,16 +47,15 @@ describe('52 lb at its goal, changed to kilograms', () => {
   });
 
   test.each([
-    [{ packSize: 10 }, 23.5868],
+    [{ packSize: 10 }, 23.59],
     [{ weeklyUse: 1 }, 26],
     [{ keepsReserve: false }, 0],
     [{ isLongTerm: true, longTermGoal: 40 }, 40],
   ])('has after the edit %j a goal of %p', async (changes, expectedGoal) => {
     const session = await convertRice();
     await session.actions.updateItem(session.getItem('Rice').id, changes);
-    expect(getReserveGoal(session.getItem('Rice'), SIX_MONTHS)).toBeCloseTo(
+    expect(getReserveGoal(session.getItem('Rice'), SIX_MONTHS)).toBe(
       expectedGoal,
-      4,
     );
   });
 });
@@ -81,3 +91,37 @@ test.each([
   );
   expect(packCounts).toEqual([expectedCount, expectedCount]);
 });
+
+test('no series of unit changes alters the packs to the goal at any target', () =>
+  fc.assert(
+    fc.property(
+      fc.shuffledSubarray(['g', 'kg', 'oz', 'lb', 'can'], { minLength: 2 }),
+      fc.record({
+        packSize: createDecimalArbitrary(25, 5000),
+        weeklyUse: createDecimalArbitrary(25, 5000),
+        buyEvery: fc.constantFrom(1, 2, 4),
+        shelfLifeMonths: fc.constantFrom(null, 3, 12),
+        isLongTerm: fc.boolean(),
+        longTermGoal: createDecimalArbitrary(100, 50000),
+      }),
+      fc.integer({ min: 0, max: 60 }),
+      fc.constantFrom(0, 0.01, 0.2),
+      ([unit, ...nextUnits], fields, missingPackCount, surplus) => {
+        // Rounding matters most when the reserve is a whole number of packs from the goal.
+        const goal = getReserveGoal(buildItem(fields), SIX_MONTHS);
+        const missing = multiplyDecimal(fields.packSize, missingPackCount);
+        const reserveQty = addDecimals(subtractToZero(goal, missing), surplus);
+        const countPacks = item =>
+          TARGET_MONTHS.map(targetMonths =>
+            countPacksToGoal(item, { targetMonths }),
+          );
+        let item = buildItem({ ...fields, unit, reserveQty });
+        const expectedCounts = countPacks(item);
+        for (const nextUnit of nextUnits) {
+          item = convertItem(item, { unit: nextUnit });
+          expect(countPacks(item)).toEqual(expectedCounts);
+        }
+      },
+    ),
+    { ...PROPERTY_OPTIONS, numRuns: 1000 },
+  ));

@@ -1,8 +1,4 @@
-import {
-  fromHundredths,
-  toExactHundredths,
-  toHundredths,
-} from '../common/decimal';
+import { fromHundredths, toHundredths } from '../common/decimal';
 import { getReserveGoal, isBoughtLast } from './goal';
 import type { Household } from '../household/household';
 import { compareByName, hasPrice, type Item } from '../items/item';
@@ -32,20 +28,10 @@ export type WeekAllocation = {
 /** After this many single packs for each affordable candidate, a bulk step costs less than continuing. */
 const BULK_STEP_INTERVAL = 16;
 const BISECTION_COUNT = 50;
-const COVERAGE_STEP_COUNT = 1e11;
-
-/** Returns 0 to 1. Rounding keeps the floating-point error of a converted quantity from deciding a tie. */
-function calculateCoverage(reserve: number, goal: number): number {
-  if (reserve >= goal) return 1;
-  return (
-    Math.round((reserve / goal) * COVERAGE_STEP_COUNT) / COVERAGE_STEP_COUNT
-  );
-}
 
 function getCandidateCoverage(candidate: Candidate): number {
   const { reserve, goal, isDeferred } = candidate;
-  const coverage = calculateCoverage(reserve, goal);
-  return coverage < 1 && !isDeferred ? coverage : Infinity;
+  return reserve < goal && !isDeferred ? reserve / goal : Infinity;
 }
 
 /** Returns the unrounded packs that bring `candidate` up to `coverage`. */
@@ -88,11 +74,11 @@ export class ExtraAllocator {
   constructor(items: readonly Item[], household: Household) {
     for (const item of items) {
       if (item.archived || !hasPrice(item)) continue;
-      const goal = toExactHundredths(getReserveGoal(item, household));
-      const reserve = toExactHundredths(item.reserveQty);
-      if (calculateCoverage(reserve, goal) === 1) continue;
+      const goal = toHundredths(getReserveGoal(item, household));
+      const reserve = toHundredths(item.reserveQty);
+      if (reserve >= goal) continue;
       const price = toHundredths(item.packPrice);
-      const packSize = toExactHundredths(item.packSize);
+      const packSize = toHundredths(item.packSize);
       this.candidates.push({
         item,
         price,
@@ -173,10 +159,9 @@ export class ExtraAllocator {
     const candidate = this.candidates[index];
     if (!candidate || packCount === 0) return 0;
     candidate.reserve += packCount * candidate.packSize;
-    const coverage = getCandidateCoverage(candidate);
-    this.coverages.setValue(index, coverage);
+    this.coverages.setValue(index, getCandidateCoverage(candidate));
     packCounts.set(candidate, (packCounts.get(candidate) ?? 0) + packCount);
-    if (coverage === Infinity) this.releaseDeferredCandidates();
+    if (candidate.reserve >= candidate.goal) this.releaseDeferredCandidates();
     return packCount * candidate.price;
   }
 

@@ -6,9 +6,13 @@ import {
   multiplyDecimal,
   subtractToZero,
 } from '../common/decimal';
-import { exceedsQuantity } from '../common/quantity';
-import { getTargetWeekCount, type Household } from '../household/household';
-import type { Item } from '../items/item';
+import {
+  getTargetWeekCount,
+  TARGET_MONTHS,
+  type Household,
+} from '../household/household';
+import type { GoalCorrection, Item } from '../items/item';
+import { MIN_QUANTITY } from '../limits';
 
 type GoalItem = Pick<
   Item,
@@ -19,7 +23,8 @@ type GoalItem = Pick<
   | 'packSize'
   | 'shelfLifeMonths'
   | 'weeklyUse'
->;
+> &
+  Partial<Pick<Item, 'goalCorrections'>>;
 type StockedItem = GoalItem & Pick<Item, 'reserveQty'>;
 type Target = Pick<Household, 'targetMonths'>;
 
@@ -38,19 +43,26 @@ function getUnlimitedGoal(item: GoalItem, household: Target): number {
     : 0;
 }
 
+/** Returns the goal before `goalCorrections`, or null when the item has neither a long-term goal nor a weekly use to store. */
+function calculateGoal(item: GoalItem, household: Target): number | null {
+  if (item.isLongTerm) return item.longTermGoal;
+  const goal = getUnlimitedGoal(item, household);
+  return goal === 0 ? null : Math.min(goal, getShelfLifeLimit(item));
+}
+
 /** Returns the reserve goal in the item's unit. 0 means that the item has no goal. */
 export function getReserveGoal(item: GoalItem, household: Target): number {
-  if (item.isLongTerm) return item.longTermGoal ?? 0;
-  const goal = getUnlimitedGoal(item, household);
-  return goal === 0 ? 0 : Math.min(goal, getShelfLifeLimit(item));
+  const goal = calculateGoal(item, household);
+  const correction = item.goalCorrections?.find(
+    ({ targetMonths, calculatedGoal }) =>
+      targetMonths === household.targetMonths && calculatedGoal === goal,
+  );
+  return correction?.goal ?? goal ?? 0;
 }
 
 export function isGoalLimitedByShelfLife(item: GoalItem, household: Target) {
   if (item.isLongTerm) return false;
-  return exceedsQuantity(
-    getUnlimitedGoal(item, household),
-    getShelfLifeLimit(item),
-  );
+  return getShelfLifeLimit(item) < getUnlimitedGoal(item, household);
 }
 
 /** Returns reserve ÷ goal from 0 to 1 after adding `addedQuantity`, or null without a goal. */
@@ -80,8 +92,33 @@ export function countPacksToGoal(item: StockedItem, household: Target) {
   return countPacksNeeded(item.reserveQty, goal, item.packSize);
 }
 
+/**
+ * Returns the smallest goal changes with which `converted`, which is `item`
+ * rounded in another unit, needs the same packs as `item` at every target.
+ */
+export function calculateGoalCorrections(
+  item: StockedItem,
+  converted: StockedItem,
+): GoalCorrection[] {
+  const { reserveQty, packSize } = converted;
+  const addPacks = (packCount: number) =>
+    addDecimals(reserveQty, multiplyDecimal(packSize, packCount));
+  return TARGET_MONTHS.flatMap(targetMonths => {
+    const calculatedGoal = calculateGoal(converted, { targetMonths });
+    if (calculatedGoal === null) return [];
+    const packCount = countPacksToGoal(item, { targetMonths });
+    const minGoal =
+      packCount === 0 ? 0 : addDecimals(addPacks(packCount - 1), MIN_QUANTITY);
+    const maxGoal = addPacks(packCount);
+    const goal = Math.min(Math.max(calculatedGoal, minGoal), maxGoal);
+    return goal === calculatedGoal
+      ? []
+      : { targetMonths, calculatedGoal, goal };
+  });
+}
+
 export function isBelowGoal(item: StockedItem, household: Target): boolean {
-  return exceedsQuantity(getReserveGoal(item, household), item.reserveQty);
+  return item.reserveQty < getReserveGoal(item, household);
 }
 
 const LONG_TERM_OIL_KEY = 'long-term-coconut-oil';

@@ -6,11 +6,6 @@ import {
   subtractToZero,
   sumDecimals,
 } from '../common/decimal';
-import {
-  exceedsQuantity,
-  isSameQuantity,
-  scaleQuantity,
-} from '../common/quantity';
 import type { ScannedCode } from '../items/barcode';
 import type { Item } from '../items/item';
 import { findPackBySize, getUnitFactor } from '../items/packs';
@@ -83,8 +78,8 @@ export function countMissingPacks(
 }
 
 function getPackPrice(line: ShoppingLine, item: Item, packSize: number) {
-  const lineSize = scaleQuantity(line.packSize, getUnitFactor(line, item));
-  if (isSameQuantity(lineSize, packSize)) return line.packPrice;
+  const lineSize = multiplyDecimal(line.packSize, getUnitFactor(line, item));
+  if (lineSize === packSize) return line.packPrice;
   return findPackBySize(item, packSize, item.unit)?.price ?? 0;
 }
 
@@ -99,7 +94,7 @@ function combinePacks(
 > {
   const quantity = sumScannedPacks(scannedPacks, item);
   const packSize = scannedPacks[0]?.packSize ?? quantity;
-  if (scannedPacks.every(packs => isSameQuantity(packs.packSize, packSize))) {
+  if (scannedPacks.every(packs => packs.packSize === packSize)) {
     const boughtPacks = divideDecimals(quantity, packSize);
     const packPrice = getPackPrice(line, item, packSize);
     return { boughtPacks, packSize, packPrice };
@@ -125,17 +120,11 @@ function appendPack(scannedPacks: ScannedPacks[], pack: ScannedPacks) {
 /** Scans first account for the quantity that was checked by hand or by a receipt, so that no pack counts twice. */
 function addPackToLine(line: ShoppingLine, item: Item, pack: ScannedPacks) {
   const scannedPacks = appendPack(getCurrentPacks(line, item), pack);
-  if (
-    !exceedsQuantity(
-      sumScannedPacks(scannedPacks, item),
-      getBoughtQuantity(line, item),
-    )
-  ) {
+  if (sumScannedPacks(scannedPacks, item) <= getBoughtQuantity(line, item)) {
     return { ...line, scannedPacks };
   }
   const bought = combinePacks(line, item, scannedPacks);
-  const isUserChoice =
-    isFromReserve(line) || !isSameQuantity(bought.packSize, item.packSize);
+  const isUserChoice = isFromReserve(line) || bought.packSize !== item.packSize;
   const isFirstScan = !line.checked && !line.scannedPacks;
   return reviseLine(line, {
     ...bought,

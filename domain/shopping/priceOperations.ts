@@ -1,4 +1,3 @@
-import { resolveQuantity, scaleQuantity } from '../common/quantity';
 import { isBelowGoal } from '../reserve/goal';
 import {
   hasPrice,
@@ -13,7 +12,7 @@ import {
   type Records,
   replaceItems,
 } from '../records';
-import { findPackBySize, getUnitFactor } from '../items/packs';
+import { findPackBySize } from '../items/packs';
 import { findLine, type LineKeys, patchLines } from './lineOperations';
 import { refreshLine, type ShoppingLine } from './shoppingLine';
 import { getListInputVersion } from './shoppingList';
@@ -81,17 +80,10 @@ export function setLinePack(
   lineKeys: LineKeys,
   boughtPack: Pick<ShoppingLine, 'packSize' | 'packPrice'>,
 ): Records {
-  const { packSize: enteredSize, packPrice } =
-    boughtPackSchema.parse(boughtPack);
+  const { packSize, packPrice } = boughtPackSchema.parse(boughtPack);
   const [firstKey = ''] = [lineKeys].flat();
   const line = findLine(records, firstKey);
   const { itemId, unit } = line;
-  const item = getActiveItem(records, itemId);
-  const pack = findPackBySize(item, enteredSize, unit);
-  const packSize = resolveQuantity(enteredSize, [
-    line.packSize,
-    scaleQuantity(pack?.size ?? 0, getUnitFactor(item, line)),
-  ]);
   const changed = patchLines(records, lineKeys, {
     unit,
     packSize,
@@ -99,6 +91,8 @@ export function setLinePack(
     ...(packSize !== line.packSize && { source: 'manual' }),
   });
 
+  const item = getActiveItem(records, itemId);
+  const pack = findPackBySize(item, packSize, unit);
   if (!pack || pack.price === packPrice) return changed;
   if (pack.size === item.packSize) {
     return setItemPrice(changed, context, itemId, packPrice);

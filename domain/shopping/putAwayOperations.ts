@@ -1,8 +1,11 @@
 import { weakMapMemoize } from 'reselect';
 import type { CalendarDate } from '../common/dates';
-import { subtractDecimals, sumDecimals } from '../common/decimal';
+import {
+  multiplyDecimal,
+  subtractDecimals,
+  sumDecimals,
+} from '../common/decimal';
 import { getLatestEntry, replaceLatestEntry } from '../common/log';
-import { scaleQuantity } from '../common/quantity';
 import { groupBy } from '../common/sections';
 import { getStorageMode, type Item } from '../items/item';
 import { getUnitFactor } from '../items/packs';
@@ -36,7 +39,7 @@ function getPacksQuantity(
   packCount = 1,
 ) {
   const factor = getUnitFactor(purchase, item);
-  return scaleQuantity(purchase.packSize, packCount * factor);
+  return multiplyDecimal(purchase.packSize, packCount * factor);
 }
 
 function sumPurchases(purchases: readonly PendingPurchase[], item: Item) {

@@ -1,5 +1,4 @@
-import { subtractDecimals } from '../common/decimal';
-import { scaleQuantity } from '../common/quantity';
+import { multiplyDecimal, subtractDecimals } from '../common/decimal';
 import type { Item } from '../items/item';
 import { getUnitFactor } from '../items/packs';
 import type { Batch } from '../stock/batch';
@@ -12,7 +11,7 @@ import {
 /** Returns the quantity of `packs` in the item's current unit. */
 export function getScannedQuantity(packs: ScannedPacks, item: Item): number {
   const factor = getUnitFactor(packs, item);
-  return scaleQuantity(packs.packSize, packs.packCount * factor);
+  return multiplyDecimal(packs.packSize, packs.packCount * factor);
 }
 
 /**
@@ -50,7 +49,7 @@ export function resizeScannedPacks(
   const scannedPacks = line.scannedPacks
     .map(packs => ({
       ...packs,
-      packSize: scaleQuantity(packs.packSize, ratio),
+      packSize: multiplyDecimal(packs.packSize, ratio),
     }))
     .filter(packs => packs.packSize > 0);
   return { ...line, scannedPacks };

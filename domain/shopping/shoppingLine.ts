@@ -5,11 +5,9 @@ import {
   dateSchema,
   decimalSchema,
   idSchema,
-  quantitySchema,
   recordDateSchema,
   weekIndexSchema,
 } from '../common/fieldSchemas';
-import { isSameQuantity, scaleQuantity } from '../common/quantity';
 import type { Item } from '../items/item';
 import { findPackBySize, getUnitFactor } from '../items/packs';
 import { actionEffectSchema } from '../stock/actionEffect';
@@ -20,7 +18,7 @@ export const LINE_GROUPS = ['regular', 'extra'] as const;
 /** `packCount` equal packs. They keep their own unit, because the line's can change. */
 const scannedPacksSchema = z.object({
   packCount: countSchema,
-  packSize: quantitySchema.positive(),
+  packSize: decimalSchema.positive(),
   unit: z.string(),
   bestBefore: dateSchema.nullable(),
 });
@@ -36,7 +34,7 @@ const shoppingLineSchema = z.object({
   name: z.string(),
   /** The line's quantity is `boughtPacks` × `packSize` in `unit`, whatever its item becomes. */
   unit: z.string(),
-  packSize: quantitySchema,
+  packSize: decimalSchema,
   packPrice: decimalSchema,
   /** What receipts took off the cost of `boughtPacks`. */
   discount: decimalSchema.optional(),
@@ -145,9 +143,7 @@ export function isFromReserve(line: ShoppingLine): boolean {
 }
 
 export function hasSamePack(left: ShoppingLine, right: ShoppingLine): boolean {
-  return (
-    isSameQuantity(left.packSize, right.packSize) && left.unit === right.unit
-  );
+  return left.packSize === right.packSize && left.unit === right.unit;
 }
 
 /** Returns `line` with `changes`, and the `cost` that follows from them. A new pack size or count ends `hasMixedSizes` and `discount`. */
@@ -185,7 +181,7 @@ export function getLineCost(line: ShoppingLine): number {
 /** Returns the quantity of `boughtPacks` in the item's current unit. */
 export function getLineQuantity(line: ShoppingLine, item: Item): number {
   const factor = getUnitFactor(line, item);
-  return scaleQuantity(line.packSize, line.boughtPacks * factor);
+  return multiplyDecimal(line.packSize, line.boughtPacks * factor);
 }
 
 /** Returns the quantity that confirming buys: 0 for an unchecked line or one from the reserve. */

@@ -1,6 +1,5 @@
 import type { CalendarDate } from '../common/dates';
 import { multiplyDecimal, subtractToZero } from '../common/decimal';
-import { exceedsQuantity } from '../common/quantity';
 import { ExtraAllocator } from '../reserve/ExtraAllocator';
 import { countPacksNeeded, getReserveGoal, isBelowGoal } from '../reserve/goal';
 import type { Household } from '../household/household';
@@ -31,8 +30,7 @@ type BuildOptions = {
  */
 export function countRegularPacks(item: Item, weekIndex: number): number {
   const elapsedWeeks = weekIndex % item.buyEvery;
-  if (elapsedWeeks > 0 && !exceedsQuantity(item.weeklyUse, item.pantryQty))
-    return 0;
+  if (elapsedWeeks > 0 && item.pantryQty >= item.weeklyUse) return 0;
   const needed = multiplyDecimal(item.weeklyUse, item.buyEvery - elapsedWeeks);
   return countPacksNeeded(item.pantryQty, needed, item.packSize);
 }
@@ -48,7 +46,7 @@ export function canTakeFromReserve(
   const goal = getReserveGoal(item, household);
   const surplus = subtractToZero(item.reserveQty, goal);
   return (
-    !exceedsQuantity(getLineQuantity(line, item), surplus) &&
+    surplus >= getLineQuantity(line, item) &&
     !item.reserveBatches.some(batch => today && isPastDate(batch, item, today))
   );
 }

@@ -7,7 +7,6 @@
  */
 
 import { multiplyDecimal } from '../common/decimal';
-import { roundQuantity } from '../common/quantity';
 import type { ItemInput } from '../items/item';
 import type { Language } from '../language/vocabulary';
 import {
@@ -145,8 +144,7 @@ const ROW_COLUMNS = {
 
 const formatBoolean = (value: boolean, language: Language) =>
   getWord(value ? 'yes' : 'no', language);
-const formatNumberCell = (value: number | null) =>
-  value && roundQuantity(value);
+const formatNumberCell = (value: number | null) => value;
 const convertRowQuantity = (value: number, { factor }: Conversion) =>
   multiplyDecimal(value, factor);
 const convertPositiveRowQuantity = (value: number, { factor }: Conversion) =>

@@ -1,8 +1,6 @@
-import { roundQuantity } from '../common/quantity';
 import { groupBy } from '../common/sections';
 import type { StorageLocation } from '../household/household';
 import { type Item, sortByCategory } from '../items/item';
-import { QUANTITY_FIELDS, type ItemQuantities } from '../items/itemQuantities';
 import type { Language } from '../language/vocabulary';
 import { type Batch, sumBatches } from '../stock/batch';
 import { formatLocation, formatUnit } from './cells/textCells';
@@ -62,19 +60,11 @@ function formatDetails(item: Item, language: Language): RowCells {
 }
 
 /** Returns the details that no cell shows, which an import into another household needs. */
-function getHiddenDetails({ calorieLabel }: Item) {
-  return calorieLabel && calorieLabel.source !== 'user' && { calorieLabel };
-}
-
-/** Returns the `quantities` that a cell would round, or undefined when there is none. */
-function getExactQuantities(
-  quantities: ItemQuantities,
-): Reference['exactQuantities'] {
-  const entries = QUANTITY_FIELDS.flatMap(field => {
-    const quantity = quantities[field] ?? 0;
-    return quantity === roundQuantity(quantity) ? [] : [[field, quantity]];
-  });
-  return entries.length > 0 ? Object.fromEntries(entries) : undefined;
+function getHiddenDetails({ calorieLabel, goalCorrections }: Item) {
+  return {
+    ...(calorieLabel && calorieLabel.source !== 'user' && { calorieLabel }),
+    ...(goalCorrections.length > 0 && { goalCorrections }),
+  };
 }
 
 function createReference(fields: Omit<Reference, 'cells'>, rowCells: RowCells) {
@@ -98,8 +88,8 @@ function createRows(
     listBatchGroups(item).map((group, index) => {
       const cells: RowCells = {
         name: item.name,
-        pantryQty: roundQuantity(group.pantry),
-        reserveQty: roundQuantity(group.reserve),
+        pantryQty: group.pantry,
+        reserveQty: group.reserve,
         unit: formatUnit(item.unit, language),
         location: locationCells.get(group.locationId ?? '') ?? null,
         bestBefore:
@@ -111,11 +101,6 @@ function createRows(
           itemId: item.id,
           locationId: group.locationId,
           ...(index === 0 && getHiddenDetails(item)),
-          exactQuantities: getExactQuantities({
-            ...(index === 0 && item),
-            pantryQty: group.pantry,
-            reserveQty: group.reserve,
-          }),
         },
         cells,
       );

@@ -7,8 +7,7 @@
 import { utf8fromStringLoose, utf8toString } from '@exodus/bytes/utf8.js';
 import { fromByteArray, toByteArray } from 'base64-js';
 import { z } from 'zod';
-import { quantitySchema } from '../common/fieldSchemas';
-import { QUANTITY_FIELDS } from '../items/itemQuantities';
+import { goalCorrectionSchema } from '../items/item';
 import { calorieLabelSchema } from '../nutrition/calorieLabel';
 
 const PREFIX = 'putby:';
@@ -21,10 +20,7 @@ const referenceSchema = z.object({
   cells: z.record(z.string(), z.string()),
   /** Set when the Calories cell is not the user's own figure. */
   calorieLabel: calorieLabelSchema.optional(),
-  /** The converted quantities that their cells round, by field. */
-  exactQuantities: z
-    .partialRecord(z.enum(QUANTITY_FIELDS), quantitySchema)
-    .optional(),
+  goalCorrections: z.array(goalCorrectionSchema).optional(),
 });
 
 export type Reference = z.infer<typeof referenceSchema>;

@@ -1,6 +1,5 @@
 import type { CalendarDate } from '../common/dates';
-import type { ItemInput } from '../items/item';
-import type { ItemQuantities } from '../items/itemQuantities';
+import type { GoalCorrection, ItemInput } from '../items/item';
 import type { Language } from '../language/vocabulary';
 import type { CalorieLabel } from '../nutrition/calorieLabel';
 import type { Batch } from '../stock/batch';
@@ -183,8 +182,7 @@ export type RowOrigin = {
   clearedFields: SpreadsheetField[];
   /** The label that the Calories cell shows, unless it is the user's own. */
   calorieLabel?: CalorieLabel;
-  /** The converted quantities that the row's cells round. */
-  exactQuantities?: ItemQuantities;
+  goalCorrections?: GoalCorrection[];
 };
 
 export type SpreadsheetRow = SourceLine &
@@ -196,6 +194,8 @@ export type SpreadsheetRow = SourceLine &
     /** The languages, besides English, in which the row's units were read. */
     unitLanguages: readonly Language[];
     origin?: RowOrigin;
+    /** From the export of another household. */
+    goalCorrections?: GoalCorrection[];
   };
 
 export type SpreadsheetColumn = {
@@ -244,6 +244,7 @@ export type ParsedSpreadsheet = ParsedRows & {
 export type ImportedItem = ItemInput & {
   pantryBatches: Batch[];
   reserveBatches: Batch[];
+  goalCorrections?: GoalCorrection[];
 };
 
 /** A cell of an export. A text with `isExact` must not be normalised by an import. */

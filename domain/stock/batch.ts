@@ -1,9 +1,9 @@
 import { z } from 'zod';
-import { removeFloatError } from '../common/decimal';
+import { fromHundredths } from '../common/decimal';
 import {
+  amountSchema,
   dateSchema,
   idSchema,
-  quantitySchema,
   recordDateSchema,
 } from '../common/fieldSchemas';
 
@@ -13,7 +13,7 @@ export type StockArea = (typeof STOCK_AREAS)[number];
 export type StockView = StockArea | 'combined';
 
 export const batchSchema = z.object({
-  quantity: quantitySchema.positive(),
+  quantity: amountSchema.positive(),
   /** The day on which the household got this stock. No later action changes it. */
   storedOn: recordDateSchema,
   /** The date on the pack. When null, it is estimated from the item's shelf life. */
@@ -26,11 +26,11 @@ export type Batch = z.infer<typeof batchSchema>;
 
 /** Runs for every batch of every changed item. Without a JIT, an indexed loop with no calls is several times faster. */
 export function sumBatches(batches: readonly Batch[]): number {
-  let total = 0;
+  let hundredths = 0;
   for (let index = 0; index < batches.length; index++) {
-    total += batches[index]?.quantity ?? 0;
+    hundredths += (batches[index]?.quantity ?? 0) * 100;
   }
-  return removeFloatError(total);
+  return fromHundredths(Math.round(hundredths));
 }
 
 export function getOtherArea(area: StockArea): StockArea {

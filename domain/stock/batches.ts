@@ -3,11 +3,14 @@ import {
   addCalendarMonths,
   type CalendarDate,
 } from '../common/dates';
-import { addDecimals, subtractDecimals } from '../common/decimal';
+import {
+  addDecimals,
+  multiplyDecimal,
+  subtractDecimals,
+} from '../common/decimal';
 import type { Item } from '../items/item';
 import { DAYS_PER_MONTH } from '../items/shelfLife';
 import { memoizeByValue } from '../common/memoize';
-import { scaleQuantity } from '../common/quantity';
 import { compareStrings } from '../common/text';
 import { type Batch, sumBatches } from './batch';
 
@@ -136,14 +139,21 @@ export function splitBatches(batches: readonly Batch[], quantity: number) {
   return { taken, remaining };
 }
 
-/** Scales `batches` in proportion so that they sum to `total`. */
+/** Scales `batches` in proportion so that they sum to exactly `total`. */
 export function scaleBatches(
   batches: readonly Batch[],
   total: number,
 ): Batch[] {
-  const factor = total / sumBatches(batches);
-  return batches.map(batch => ({
-    ...batch,
-    quantity: scaleQuantity(batch.quantity, factor),
-  }));
+  const currentTotal = sumBatches(batches);
+  let currentSum = 0;
+  let scaledSum = 0;
+  return batches.map(batch => {
+    const previousScaledSum = scaledSum;
+    currentSum = addDecimals(currentSum, batch.quantity);
+    scaledSum = multiplyDecimal(total, currentSum / currentTotal);
+    return {
+      ...batch,
+      quantity: subtractDecimals(scaledSum, previousScaledSum),
+    };
+  });
 }

@@ -6,12 +6,11 @@ import {
 } from '../common/dates';
 import {
   addDecimals,
-  roundDecimal,
+  multiplyDecimal,
   subtractDecimals,
   subtractToZero,
   sumDecimals,
 } from '../common/decimal';
-import { resolveQuantity, scaleQuantity } from '../common/quantity';
 import type { Item } from '../items/item';
 import { isMeasuredUnit } from '../units/units';
 import { type Batch, STOCK_AREAS, type StockArea } from './batch';
@@ -60,14 +59,9 @@ function calculateLeftover(
   dayCount: number,
   eatenQuantity: number,
 ): number {
-  const totalUse = scaleQuantity(item.weeklyUse, dayCount / DAYS_PER_WEEK);
+  const totalUse = multiplyDecimal(item.weeklyUse, dayCount / DAYS_PER_WEEK);
   const edibleQuantity = subtractToZero(totalUse, eatenQuantity);
-  if (batch.quantity <= edibleQuantity) return 0;
-  const leftover = resolveQuantity(
-    roundDecimal(subtractToZero(batch.quantity, edibleQuantity)),
-    [batch.quantity],
-    item.packSize,
-  );
+  const leftover = subtractToZero(batch.quantity, edibleQuantity);
   return isMeasuredUnit(item.unit)
     ? leftover
     : Math.min(batch.quantity, Math.ceil(leftover));

@@ -5,7 +5,7 @@ import {
   subtractToZero,
   sumDecimals,
 } from '../common/decimal';
-import { quantitySchema } from '../common/fieldSchemas';
+import { amountSchema } from '../common/fieldSchemas';
 import type { Item } from '../items/item';
 import {
   getActiveItem,
@@ -14,7 +14,6 @@ import {
   replaceItems,
 } from '../records';
 import { RuleError } from '../RuleError';
-import { exceedsQuantity } from '../common/quantity';
 import { getWeekStart } from '../weeks/calendar';
 import { getWeekStatus } from '../weeks/weekStatus';
 import { type StockArea, sumBatches } from './batch';
@@ -61,14 +60,12 @@ export function removeRiskStock(
   quantity: number,
 ): Records {
   const item = getActiveItem(records, itemId);
-  const removedQuantity = quantitySchema.parse(quantity);
+  const removedQuantity = amountSchema.parse(quantity);
   const eatingStartsOn = getEatingStart(records, context.today);
   const risks = findBatchRisks(item, context.today, eatingStartsOn).filter(
     risk => risk.status === status,
   );
-  if (
-    exceedsQuantity(removedQuantity, sumBatches(risks.map(risk => risk.batch)))
-  ) {
+  if (removedQuantity > sumBatches(risks.map(risk => risk.batch))) {
     const message = `${status} batches of item ${itemId} hold less than ${quantity}`;
     throw new RuleError('insufficientStock', message, item.name);
   }
@@ -114,10 +111,10 @@ export function calculateBringForwardQuantity(
   const batchCount = item.reserveBatches.indexOf(lastRisk.batch) + 1;
   const fullQuantity = sumBatches(item.reserveBatches.slice(0, batchCount));
   const lowestRisk = assessMove(fullQuantity);
-  if (!exceedsQuantity(sumRisks(risks, 'atRisk'), lowestRisk)) return 0;
+  if (lowestRisk >= sumRisks(risks, 'atRisk')) return 0;
   // What stays at risk in any case need not move.
   const edibleQuantity = subtractToZero(fullQuantity, lowestRisk);
-  return exceedsQuantity(assessMove(edibleQuantity), lowestRisk)
-    ? fullQuantity
-    : edibleQuantity;
+  return assessMove(edibleQuantity) <= lowestRisk
+    ? edibleQuantity
+    : fullQuantity;
 }

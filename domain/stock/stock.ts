@@ -2,7 +2,6 @@ import type { Timestamp } from '../common/dates';
 import { subtractDecimals } from '../common/decimal';
 import { type Item, reviseItem } from '../items/item';
 import { RuleError } from '../RuleError';
-import { exceedsQuantity } from '../common/quantity';
 import { type Batch, getOtherArea, type StockArea, sumBatches } from './batch';
 import {
   createBatch,
@@ -71,7 +70,7 @@ export function getDefaultLocationId(item: Item, area: StockArea) {
 }
 
 function takeStock(item: Item, area: StockArea, quantity: number) {
-  if (exceedsQuantity(quantity, getQuantityIn(item, area))) {
+  if (quantity > getQuantityIn(item, area)) {
     const message = `${area} of item ${item.id} holds less than ${quantity}`;
     throw new RuleError('insufficientStock', message, item.name);
   }

@@ -5,8 +5,7 @@ import {
   roundDecimal,
   subtractDecimals,
 } from '../common/decimal';
-import { quantitySchema } from '../common/fieldSchemas';
-import { resolveQuantity } from '../common/quantity';
+import { amountSchema } from '../common/fieldSchemas';
 import type { Item } from '../items/item';
 import {
   getActiveItem,
@@ -80,10 +79,9 @@ function countBatches(
   context: OperationContext,
 ) {
   if (count === undefined) return undefined;
-  const heldQuantity = getQuantityAt(item, area, location);
   const difference = subtractDecimals(
-    resolveQuantity(quantitySchema.parse(count), [heldQuantity], item.packSize),
-    heldQuantity,
+    amountSchema.parse(count),
+    getQuantityAt(item, area, location),
   );
   if (difference === 0) return undefined;
   const batches = getBatches(item, area);

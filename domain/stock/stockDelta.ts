@@ -3,11 +3,12 @@
 import { z } from 'zod';
 import {
   addDecimals,
-  removeFloatError,
+  multiplyDecimal,
+  roundDecimal,
   subtractDecimals,
   subtractToZero,
 } from '../common/decimal';
-import { countSchema, idSchema, quantitySchema } from '../common/fieldSchemas';
+import { amountSchema, countSchema, idSchema } from '../common/fieldSchemas';
 import type { Item } from '../items/item';
 import { getUnitFactor } from '../items/packs';
 import { MAX_STORED_AMOUNT } from '../limits';
@@ -18,7 +19,6 @@ import {
   replaceItems,
 } from '../records';
 import { RuleError } from '../RuleError';
-import { scaleQuantity } from '../common/quantity';
 import {
   type Batch,
   batchSchema,
@@ -29,7 +29,7 @@ import {
 import { hasSameFacts, setLocation } from './batches';
 import { getQuantityIn, setStock } from './stock';
 
-/** What a unit change may lose: format 1 rounded to two decimals, and so does a typed total in a unit with no conversion. */
+/** What rounding to two decimals may lose when a quantity is converted to another unit. */
 const CONVERSION_TOLERANCE = 0.02;
 
 /** A batch whose quantity is positive where the action added stock, and negative where it removed stock. */
@@ -38,7 +38,7 @@ const batchDeltaSchema = batchSchema.extend({
     .number()
     .min(-MAX_STORED_AMOUNT)
     .max(MAX_STORED_AMOUNT)
-    .overwrite(value => removeFloatError(value)),
+    .overwrite(roundDecimal),
 });
 
 export const stockDeltaSchema = z.object({
@@ -47,9 +47,9 @@ export const stockDeltaSchema = z.object({
   reserve: z.array(batchDeltaSchema),
   /** The item's unit, usual pack and quantities after the action. */
   unit: z.string(),
-  packSize: quantitySchema.positive(),
-  pantryQty: quantitySchema,
-  reserveQty: quantitySchema,
+  packSize: amountSchema.positive(),
+  pantryQty: amountSchema,
+  reserveQty: amountSchema,
   /** What the action added to `revision`. Undo subtracts it, so a list that was up to date is again. */
   revisionCount: countSchema,
 });
@@ -137,10 +137,10 @@ function reverseBatches(item: Item, delta: StockDelta): BatchesByArea | null {
     const otherArea = getOtherArea(area);
     let otherGrowth = subtractToZero(
       getQuantityIn(item, otherArea),
-      scaleQuantity(delta[`${otherArea}Qty`], factor),
+      multiplyDecimal(delta[`${otherArea}Qty`], factor),
     );
     for (const change of delta[area]) {
-      let missing = scaleQuantity(Math.abs(change.quantity), factor);
+      let missing = multiplyDecimal(Math.abs(change.quantity), factor);
       if (change.quantity < 0) {
         restored[area].push({ ...change, quantity: missing });
         continue;

@@ -1,6 +1,6 @@
 import type { CalendarDate } from '../common/dates';
 import { subtractDecimals } from '../common/decimal';
-import { quantitySchema } from '../common/fieldSchemas';
+import { amountSchema } from '../common/fieldSchemas';
 import {
   getActiveItem,
   type OperationContext,
@@ -8,7 +8,6 @@ import {
   replaceItems,
 } from '../records';
 import { RuleError } from '../RuleError';
-import { exceedsQuantity } from '../common/quantity';
 import { type Batch, batchSchema, type StockArea } from './batch';
 import { setLocation } from './batches';
 import { assertLocationExists } from './locations';
@@ -35,7 +34,7 @@ export function moveStock(
 ): Records {
   assertLocationExists(records, locationId);
   const item = getActiveItem(records, itemId);
-  const moved = quantitySchema.parse(quantity);
+  const moved = amountSchema.parse(quantity);
   return replaceItems(records, [
     transferStock(item, moved, destination, context, locationId),
   ]);
@@ -75,7 +74,7 @@ export function consumeStock(
   itemId: string,
   quantity: number,
 ): Records {
-  const used = quantitySchema.parse(quantity);
+  const used = amountSchema.parse(quantity);
   const item = getActiveItem(records, itemId);
   const { fromPantry } = calculateConsumption(item, used);
   const reserve = subtractDecimals(fromPantry, used);
@@ -94,11 +93,11 @@ function splitBatch(
   replacePart: (batch: Batch) => Batch[],
 ): Records {
   const { itemId, area, batchIndex } = part;
-  const quantity = quantitySchema.parse(part.quantity);
+  const quantity = amountSchema.parse(part.quantity);
   const item = getActiveItem(records, itemId);
   const batches = getBatches(item, area);
   const batch = batches[batchIndex];
-  if (!batch || exceedsQuantity(quantity, batch.quantity)) {
+  if (!batch || quantity > batch.quantity) {
     const message = `${area} batch ${batchIndex} of item ${itemId} holds less than ${quantity}`;
     throw new RuleError('insufficientStock', message, item.name);
   }

@@ -10,13 +10,7 @@ const LARGER_UNITS = new Map([
 ]);
 
 /** Two decimals of a larger unit may hide this share of a quantity. */
-const MAX_LARGER_UNIT_ERROR = 0.001;
-/** A converted quantity is shown in the smaller unit when two decimals of its own would hide more than this share. */
-const MAX_OWN_UNIT_ERROR = 0.02;
-
-function getRoundingError(quantity: number): number {
-  return Math.abs(roundDecimal(quantity) - quantity) / quantity;
-}
+const MAX_ROUNDING_ERROR = 0.001;
 
 export function getLargerUnit(unit: string): string {
   return LARGER_UNITS.get(unit)?.unit ?? unit;
@@ -26,15 +20,11 @@ export function getSmallerUnit(unit: string): string | undefined {
   return [...LARGER_UNITS].find(([, larger]) => larger.unit === unit)?.[0];
 }
 
-/** Returns the unit in which a person would say `quantity`: kg for 10,000 g, but g for 1,234 g and for 0.014 kg. */
+/** Returns the unit in which a person would say `quantity`: kg for 10,000 g, but g for 1,234 g. */
 export function getDisplayUnit(quantity: number, unit: string): string {
-  if (quantity < 1 && getRoundingError(quantity) > MAX_OWN_UNIT_ERROR) {
-    return getSmallerUnit(unit) ?? unit;
-  }
   const larger = LARGER_UNITS.get(unit);
   if (!larger || quantity < larger.minimum) return unit;
   const converted = quantity * (getConversionFactor(unit, larger.unit) ?? 1);
-  return getRoundingError(converted) <= MAX_LARGER_UNIT_ERROR
-    ? larger.unit
-    : unit;
+  const error = Math.abs(roundDecimal(converted) - converted) / converted;
+  return error <= MAX_ROUNDING_ERROR ? larger.unit : unit;
 }

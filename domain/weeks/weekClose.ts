@@ -4,11 +4,9 @@ import {
   decimalSchema,
   idSchema,
   instantSchema,
-  quantitySchema,
   recordDateSchema,
   weekIndexSchema,
 } from '../common/fieldSchemas';
-import { exceedsQuantity, isSameQuantity } from '../common/quantity';
 import { goalSnapshotSchema } from './goalSnapshot';
 import type { Item } from '../items/item';
 
@@ -19,14 +17,14 @@ const consumptionEntrySchema = z.object({
   itemId: idSchema,
   /** The item's unit at the time of the close. */
   unit: z.string(),
-  fromPantry: quantitySchema,
-  fromReserve: quantitySchema,
-  shortfall: quantitySchema,
+  fromPantry: decimalSchema,
+  fromReserve: decimalSchema,
+  shortfall: decimalSchema,
 });
 
 const discardSchema = consumptionEntrySchema
   .pick({ itemId: true, unit: true })
-  .extend({ quantity: quantitySchema });
+  .extend({ quantity: decimalSchema });
 
 export const weekCloseSchema = z.object({
   id: idSchema,
@@ -129,9 +127,7 @@ export function findItemsToCorrect(
   return items.filter(
     item =>
       !item.archived &&
-      exceedsQuantity(item.weeklyUse, item.pantryQty) &&
-      weeklyUsesByClose.every(uses =>
-        isSameQuantity(uses.get(item.id) ?? 0, item.weeklyUse),
-      ),
+      item.pantryQty < item.weeklyUse &&
+      weeklyUsesByClose.every(uses => uses.get(item.id) === item.weeklyUse),
   );
 }

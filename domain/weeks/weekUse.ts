@@ -1,10 +1,8 @@
-import { resolveQuantity } from '../common/quantity';
 import type { Item } from '../items/item';
 import { isActiveFood } from '../nutrition/calorieDays';
 import { getItemNutrients } from '../nutrition/itemNutrients';
 import { planWeekRation } from '../nutrition/ration';
 import type { Records } from '../records';
-import { getTotalQuantity } from '../reserve/reserve';
 import { isConsumedWeekly } from './weekClose';
 
 function isRationed(item: Item): boolean {
@@ -25,9 +23,7 @@ export function getWeekUse(records: Records): ReadonlyMap<string, number> {
   );
   if (!isLivingOnReserve) return quantitiesByItemId;
   for (const { item, quantity } of planWeekRation(records)) {
-    // The ration has two decimals, and may stand for all of a converted stock.
-    const stock = getTotalQuantity(item);
-    quantitiesByItemId.set(item.id, resolveQuantity(quantity, [stock]));
+    quantitiesByItemId.set(item.id, quantity);
   }
   return quantitiesByItemId;
 }

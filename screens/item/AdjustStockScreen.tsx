@@ -17,7 +17,6 @@ function UsedStockSheet({ item }: { item: Item }) {
   const totalQuantity = getTotalQuantity(item);
   const input = useQuantityInput({
     defaultQuantity: item.packSize,
-    packSize: item.packSize,
     limit: {
       quantity: totalQuantity,
       message: t`You only have ${{ quantity: formatExactQuantity(totalQuantity, item.unit) }} in all`,

@@ -58,7 +58,6 @@ export function BatchEditorScreen({
   const estimate = getBestBefore({ ...batch, bestBefore: null }, item);
   const input = useQuantityInput({
     defaultQuantity: batch.quantity,
-    packSize: item.packSize,
     limit: {
       quantity: batch.quantity,
       message: t`This batch only has ${{ quantity: formatExactQuantity(batch.quantity, item.unit) }}`,

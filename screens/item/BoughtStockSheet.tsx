@@ -37,7 +37,7 @@ export function BoughtStockSheet({ item }: { item: Item }) {
   const [packIndex, setPackIndex] = useState(0);
   const packs = getPacks(item);
   const packSize = packs[packIndex]?.size ?? item.packSize;
-  const input = useQuantityInput({ defaultQuantity: packSize, packSize });
+  const input = useQuantityInput({ defaultQuantity: packSize });
   const packOptions = packs.map((pack, index) => ({
     value: index,
     label: joinCaptions([

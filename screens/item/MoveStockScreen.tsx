@@ -50,7 +50,6 @@ export function MoveStockScreen({ route }: ScreenProps<'MoveStock'>) {
   const sourceQuantity = getQuantityIn(item, source);
   const input = useQuantityInput({
     defaultQuantity: route.params.quantity ?? item.packSize,
-    packSize: item.packSize,
     limit: {
       quantity: sourceQuantity,
       message:

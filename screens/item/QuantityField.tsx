@@ -2,7 +2,6 @@ import { plural, t } from '@lingui/core/macro';
 import { ChoiceChips } from '../../components/ChoiceChips';
 import { TextField } from '../../components/TextField';
 import { multiplyDecimal } from '../../domain/common/decimal';
-import { exceedsQuantity } from '../../domain/common/quantity';
 import { getPluralUnit, inflectUnit } from '../../i18n/labels';
 import type { Item } from '../../domain/items/item';
 import type { QuantityInput } from './useQuantityInput';
@@ -13,7 +12,7 @@ function createQuickOptions(packSize: number, maxQuantity: number) {
   const packOptions = QUICK_PACK_COUNTS.map(packCount => ({
     value: multiplyDecimal(packSize, packCount),
     label: plural(packCount, { one: '# pack', other: '# packs' }),
-  })).filter(option => exceedsQuantity(maxQuantity, option.value));
+  })).filter(option => option.value < maxQuantity);
   return maxQuantity === Infinity
     ? packOptions
     : [

@@ -37,7 +37,6 @@ export function RiskRemovalScreen({ route }: ScreenProps<'RiskRemoval'>) {
   const maxQuantity = sumBatches(risks.map(risk => risk.batch));
   const input = useQuantityInput({
     defaultQuantity: sumRisks(risks, status),
-    packSize: item.packSize,
     limit: {
       quantity: maxQuantity,
       message: t`You only have ${{ quantity: formatExactQuantity(maxQuantity, item.unit) }} with that date`,

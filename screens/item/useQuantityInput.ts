@@ -1,13 +1,11 @@
 import { useRef, useState } from 'react';
 import type { TextInputHandle } from '../../components/TextInput';
-import { exceedsQuantity, resolveQuantity } from '../../domain/common/quantity';
 import { useDecimalInputFormat } from '../../hooks/useDecimalInputFormat';
 import { readNumberText } from '../common/formSchemas';
 
 type QuantityInputOptions = {
   /** Fills the field until the user changes it. It is capped at the limit. */
   defaultQuantity: number;
-  packSize: number;
   /** The stock that the quantity is taken from, and the error when it is exceeded. */
   limit?: { quantity: number; message: string };
 };
@@ -17,7 +15,6 @@ export type QuantityInput = ReturnType<typeof useQuantityInput>;
 /** The state of a sheet's one quantity. The error is derived, so it follows a change of `limit`. */
 export function useQuantityInput({
   defaultQuantity,
-  packSize,
   limit,
 }: QuantityInputOptions) {
   const formatInput = useDecimalInputFormat();
@@ -33,11 +30,8 @@ export function useQuantityInput({
     positive: true,
     max: limit && Infinity,
   });
-  const resolved =
-    value && resolveQuantity(value, [maxQuantity, defaultQuantity], packSize);
-  const isOverLimit =
-    maxQuantity === 0 || exceedsQuantity(resolved ?? 0, maxQuantity);
-  const quantity = isOverLimit ? null : (resolved ?? null);
+  const isOverLimit = maxQuantity === 0 || (value ?? 0) > maxQuantity;
+  const quantity = isOverLimit ? null : (value ?? null);
   const textError = isSubmitted ? error : undefined;
 
   return {

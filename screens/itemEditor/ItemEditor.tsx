@@ -6,6 +6,7 @@ import { StackScreen } from '../../components/Screen';
 import { StackHeader } from '../../components/StackHeader';
 import type { Item, ItemInput } from '../../domain/items/item';
 import type { UnitChangeResult } from '../../domain/items/QuantityEntries';
+import { convertItem } from '../../domain/items/unitChange';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useBusyAction } from '../../hooks/useBusyAction';
 import { useDiscardGuard } from '../../hooks/useDiscardGuard';
@@ -14,6 +15,7 @@ import { DeleteItemButton } from './DeleteItemButton';
 import { DetailFields } from './DetailFields';
 import { toDraftItem } from './formValues';
 import { IdentityFields } from './IdentityFields';
+import type { ItemForm } from './itemFormSchema';
 import { JoinItemNotice } from './packs/JoinItemNotice';
 import { QuantityFields } from './QuantityFields';
 import { StorageModeField } from './StorageModeField';
@@ -29,9 +31,14 @@ type ItemEditorProps = ItemFormProps & {
   saveItem: (input: ItemInput) => Promise<boolean>;
 };
 
-function DraftGoalCard({ form, controller }: ItemFormProps) {
-  const draft = useWatch({ control: form.control, compute: toDraftItem });
-  return <GoalCard item={controller.resolveQuantities(draft)} />;
+function DraftGoalCard({
+  control,
+  storedItem,
+}: Pick<ItemForm, 'control'> & Pick<ItemEditorProps, 'storedItem'>) {
+  const draft = useWatch({ control, compute: toDraftItem });
+  const goalCorrections =
+    storedItem && convertItem(storedItem, draft).goalCorrections;
+  return <GoalCard item={{ ...draft, goalCorrections }} />;
 }
 
 /** `children` precede the summary card. */
@@ -54,7 +61,7 @@ export function ItemEditor({
   });
   const [submitForm, isSaving] = useBusyAction(
     form.handleSubmit(async input => {
-      const isValid = controller.validatePackSizes() && checkUniqueness(input);
+      const isValid = controller.validateRounding() && checkUniqueness(input);
       if (isValid && (await saveItem(input))) leaveScreen();
     }),
   );
@@ -89,7 +96,7 @@ export function ItemEditor({
     >
       {children}
       {isScanned && <JoinItemNotice {...formProps} leaveScreen={leaveScreen} />}
-      <DraftGoalCard {...formProps} />
+      <DraftGoalCard control={form.control} storedItem={storedItem} />
       <IdentityFields
         {...formProps}
         isNew={!storedItem}

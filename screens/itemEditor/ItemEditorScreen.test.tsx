@@ -376,28 +376,17 @@ describe('a stored item', () => {
     expectValue('Pack size', '500');
   });
 
-  test('shows two decimals of a converted quantity, and saves all of it', async () => {
+  test('refuses a unit that rounds the weekly use, until that is typed', async () => {
     const { saveRice } = await editRice({
       unit: 'g',
-      packSize: 125,
+      packSize: 500,
       weeklyUse: 14,
     });
     await chooseUnit('kg');
-    expectValue('Weekly use', '0.01');
-    expectValue('Or: one pack lasts', '8.93');
-    expect(await saveRice()).toMatchObject({
-      packSize: 0.125,
-      weeklyUse: 0.014,
-    });
-  });
-
-  test('refuses a unit in which the pack would be 0, until that is typed', async () => {
-    const { saveRice } = await editRice({ unit: 'g', packSize: 4 });
-    await chooseUnit('kg');
-    expect(await saveRice()).toMatchObject({ unit: 'g', packSize: 4 });
+    expect(await saveRice()).toMatchObject({ unit: 'g', weeklyUse: 14 });
     expectText('Needs a smaller unit');
-    await fillField('Pack size', '0.01');
-    expect(await saveRice()).toMatchObject({ unit: 'kg', packSize: 0.01 });
+    await fillField('Weekly use', '0.02');
+    expect(await saveRice()).toMatchObject({ unit: 'kg', weeklyUse: 0.02 });
   });
 
   test('asks for a check after a change to a custom unit', async () => {

@@ -7,20 +7,18 @@ import {
   invertPackRate,
   type Measurement,
 } from '../../domain/items/itemEditing';
-import type {
-  ItemQuantities,
-  QuantityField,
-} from '../../domain/items/itemQuantities';
 import type { UnitBasis } from '../../domain/items/packs';
-import type {
+import {
   QuantityEntries,
-  UnitChangeResult,
+  type QuantityField,
+  type UnitChangeResult,
 } from '../../domain/items/QuantityEntries';
 import { convertCalorieLabel } from '../../domain/items/unitChange';
 import { refreshSizedLabel } from '../../domain/nutrition/sizedLabel';
 import type { FieldFormats } from '../common/packs/useFieldFormats';
 import { DEFAULT_SHELF_LIFE_UNITS, toFormValues } from './formValues';
 import {
+  getHiddenFields,
   type ItemForm,
   type ItemFormValues,
   getSmallerUnitMessage,
@@ -28,7 +26,8 @@ import {
 
 type ControllerOptions = {
   form: ItemForm;
-  entries: QuantityEntries;
+  /** The stored item, or the prefilled fields of a new one. */
+  knownFields: Partial<ItemInput>;
   formats: FieldFormats;
 };
 
@@ -41,11 +40,11 @@ export class ItemFormController {
   /** The one of the two linked fields that was entered last. The other is derived from it. */
   private rateField: 'weeklyUse' | 'packWeeks' = 'weeklyUse';
 
-  constructor({ form, entries, formats }: ControllerOptions) {
+  constructor({ form, knownFields, formats }: ControllerOptions) {
     this.form = form;
     this.formats = formats;
-    this.entries = entries;
     this.initialBasis = this.getBasis();
+    this.entries = new QuantityEntries(knownFields, this.initialBasis);
   }
 
   setValues(values: Partial<ItemFormValues>): void {
@@ -56,11 +55,6 @@ export class ItemFormController {
         shouldValidate: this.form.getFieldState(field).invalid,
       });
     }
-  }
-
-  /** Returns `fields`, which were read from the form's text, with the unrounded quantities that they show. */
-  resolveQuantities<Fields extends ItemQuantities>(fields: Fields): Fields {
-    return this.entries.resolveQuantities(fields);
   }
 
   /** Returns null while the pack size is only a default or a suggestion. */
@@ -83,37 +77,28 @@ export class ItemFormController {
     this.updateDerivedRate();
   }
 
-  /** Returns the pack size and the two linked rates. Invalid text counts as 0. */
-  readPackRate(values: ItemFormValues) {
-    return this.resolveQuantities({
-      packSize: parseDecimal(values.packSize) ?? 0,
-      weeklyUse: parseDecimal(values.weeklyUse) ?? 0,
-      packWeeks: parseDecimal(values.packWeeks) ?? 0,
-    });
-  }
-
   /** Returns null when no quantity has been entered. */
   changeUnit(unit: string): UnitChangeResult | null {
     this.setValues({ unit });
     const result = this.restateQuantities();
-    this.validatePackSizes();
+    this.validateRounding();
     return result;
   }
 
-  /** Marks each pack that is too small for the unit, until it is typed. Returns true when there is none. */
-  validatePackSizes(): boolean {
-    const invalidFields = this.entries.restateQuantities(
-      this.getBasis(),
-    ).tooSmallFields;
+  /** Marks each visible quantity that the unit rounds too much, until it is typed. Returns true when there is none. */
+  validateRounding(): boolean {
+    const hiddenFields = getHiddenFields(this.form.getValues('storageMode'));
+    const invalidFields = this.entries
+      .restateQuantities(this.getBasis())
+      .roundedFields.filter(field => !hiddenFields.includes(field));
     for (const field of invalidFields) {
       this.form.setError(field, { message: getSmallerUnitMessage() });
     }
     return invalidFields.length === 0;
   }
 
-  /** Returns `typedDraft` with its calorie label for its unit, name and category. */
-  restateCalorieLabel(typedDraft: ItemInput): ItemInput {
-    const draft = this.resolveQuantities(typedDraft);
+  /** Returns `draft` with its calorie label for the draft's unit, name and category. */
+  restateCalorieLabel(draft: ItemInput): ItemInput {
     const { calorieLabel: label } = draft;
     const calorieLabel = convertCalorieLabel(label, this.initialBasis, draft);
     return { ...draft, calorieLabel: refreshSizedLabel(calorieLabel, draft) };
@@ -135,8 +120,7 @@ export class ItemFormController {
     }
   }
 
-  setOtherPacks(packs: Pack[]): void {
-    const { otherPacks } = this.resolveQuantities({ otherPacks: packs });
+  setOtherPacks(otherPacks: Pack[]): void {
     this.entries.setOtherPacks(otherPacks, this.getBasis());
     this.setValues({ otherPacks });
   }
@@ -147,8 +131,7 @@ export class ItemFormController {
       packPrice: this.formats.formatPrice(price),
       barcode: barcode ?? '',
     });
-    const basis = this.getBasis();
-    this.entries.setQuantity('packSize', basis.packSize, basis, 'known');
+    this.entries.setQuantity('packSize', size, this.getBasis(), 'known');
     this.updateDerivedRate();
   }
 
@@ -171,10 +154,7 @@ export class ItemFormController {
 
   private getBasis(): UnitBasis {
     const { unit, packSize } = this.form.getValues();
-    return this.resolveQuantities({
-      unit,
-      packSize: parseDecimal(packSize) || 1,
-    });
+    return { unit, packSize: parseDecimal(packSize) || 1 };
   }
 
   private restateQuantities(): UnitChangeResult | null {
@@ -192,11 +172,12 @@ export class ItemFormController {
   private updateDerivedRate(): void {
     const values = this.form.getValues();
     const { formatQuantity } = this.formats;
-    const { packSize, weeklyUse, packWeeks } = this.readPackRate(values);
+    const packSize = parseDecimal(values.packSize) ?? 0;
+    const rate = parseDecimal(values[this.rateField]) ?? 0;
     this.setValues(
       this.rateField === 'weeklyUse'
-        ? { packWeeks: formatQuantity(getPackWeeks(packSize, weeklyUse)) }
-        : { weeklyUse: formatQuantity(invertPackRate(packSize, packWeeks)) },
+        ? { packWeeks: formatQuantity(getPackWeeks(packSize, rate)) }
+        : { weeklyUse: formatQuantity(invertPackRate(packSize, rate)) },
     );
     if (this.form.getFieldState('packWeeks').invalid) {
       void this.form.trigger('packWeeks');

@@ -7,7 +7,7 @@ import { SegmentedControl } from '../../components/SegmentedControl';
 import { parseDecimal } from '../../domain/common/decimal';
 import { getCurrencyAffix, inflectUnit } from '../../i18n/numbers';
 import { BUY_INTERVALS } from '../../domain/items/item';
-import type { QuantityField } from '../../domain/items/itemQuantities';
+import type { QuantityField } from '../../domain/items/QuantityEntries';
 import { useAppSelector } from '../../hooks/useAppSelector';
 import { selectCurrency } from '../../store/selectors/records';
 import { getBuyIntervalLabels } from '../common/items/buyIntervalLabels';
@@ -80,11 +80,7 @@ export function QuantityFields({
               onChangeText={() => controller.recordTypedPackWeeks()}
             />
           </FieldRow>
-          <SmallerUnitNotice
-            unit={values.unit}
-            packRate={controller.readPackRate(values)}
-            onChangeUnit={onChangeUnit}
-          />
+          <SmallerUnitNotice values={values} onChangeUnit={onChangeUnit} />
           <Field label={buyIntervalLabel}>
             <SegmentedControl
               label={buyIntervalLabel}

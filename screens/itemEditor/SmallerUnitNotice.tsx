@@ -2,6 +2,7 @@ import { plural, t } from '@lingui/core/macro';
 import Scale from 'lucide-react-native/icons/scale';
 import { useState } from 'react';
 import { Notice } from '../../components/Notice';
+import { parseDecimal } from '../../domain/common/decimal';
 import {
   getPackWeeks,
   isPackRateTooCoarse,
@@ -9,28 +10,29 @@ import {
 import { getSmallerUnit } from '../../domain/units/displayUnit';
 import { getPluralUnit } from '../../i18n/labels';
 import { formatNumber } from '../../i18n/numbers';
+import type { ItemFormValues } from './itemFormSchema';
 import { UnitSheet } from './UnitField';
 
 type SmallerUnitNoticeProps = {
-  unit: string;
-  packRate: Record<'packSize' | 'weeklyUse' | 'packWeeks', number>;
+  values: ItemFormValues;
   onChangeUnit: (unit: string) => void;
 };
 
 /** Renders nothing unless the weekly use is too small to hold in the item's unit. */
 export function SmallerUnitNotice({
-  unit,
-  packRate,
+  values,
   onChangeUnit,
 }: SmallerUnitNoticeProps) {
   const [isChoosingUnit, setIsChoosingUnit] = useState(false);
-  if (!isPackRateTooCoarse(packRate)) return null;
+  const packSize = parseDecimal(values.packSize) ?? 0;
+  const weeklyUse = parseDecimal(values.weeklyUse) ?? 0;
+  const packWeeks = parseDecimal(values.packWeeks) ?? 0;
+  if (!isPackRateTooCoarse({ packSize, weeklyUse, packWeeks })) return null;
 
-  const { packSize, weeklyUse } = packRate;
-  const pluralUnit = getPluralUnit(unit);
+  const pluralUnit = getPluralUnit(values.unit);
   const weekCount = getPackWeeks(packSize, weeklyUse);
   const weeks = formatNumber(weekCount);
-  const smallerUnit = getSmallerUnit(unit);
+  const smallerUnit = getSmallerUnit(values.unit);
   return (
     <>
       <Notice
@@ -56,7 +58,7 @@ export function SmallerUnitNotice({
       />
       {isChoosingUnit && (
         <UnitSheet
-          value={unit}
+          value={values.unit}
           onChange={onChangeUnit}
           onClose={() => setIsChoosingUnit(false)}
         />

@@ -10,7 +10,7 @@ export function UnitChangeNotice({ result, unit }: UnitChangeNoticeProps) {
   const pluralUnit = getPluralUnit(unit);
   const text = {
     converted: t`The amounts were converted to ${pluralUnit}.`,
-    tooSmall: t`Some are too small to count in ${pluralUnit}. Choose a smaller unit, or type them yourself.`,
+    rounded: t`Some are too small to count in ${pluralUnit}. Choose a smaller unit, or type them yourself.`,
     kept: t`The numbers you typed now count in ${pluralUnit}.`,
     unconverted: t`Enter the pack size in ${pluralUnit}, and the other amounts will follow it.`,
   }[result];

@@ -11,7 +11,6 @@ import {
   toStorageFields,
 } from '../../domain/items/itemEditing';
 import { getBarcodes } from '../../domain/items/packs';
-import type { QuantityEntries } from '../../domain/items/QuantityEntries';
 import {
   type ShelfLifeUnit,
   toMonthCount,
@@ -100,10 +99,7 @@ function readShelfLife(
   return { monthCount: null, error: t`Can’t be more than ${limit}` };
 }
 
-export function createItemFormSchema(
-  initialItem: ItemInput,
-  entries: QuantityEntries,
-) {
+export function createItemFormSchema(initialItem: ItemInput) {
   const fieldsSchema = createFieldsSchema(initialItem);
   return z.custom<ItemFormValues>().transform((values, context): ItemInput => {
     const addError = (field: PropertyKey, message: string) =>
@@ -115,14 +111,11 @@ export function createItemFormSchema(
     );
     if (shelfLifeError) addError('shelfLife', shelfLifeError);
 
-    const { data: typedFields, error } = fieldsSchema.safeParse(
-      clearHiddenFields(values),
-    );
+    const { data, error } = fieldsSchema.safeParse(clearHiddenFields(values));
     if (error) {
       for (const issue of error.issues) context.addIssue({ ...issue });
       return z.NEVER;
     }
-    const data = entries.resolveQuantities(typedFields);
     if (isPackRateTooCoarse(data))
       addError('packWeeks', getSmallerUnitMessage());
     if (

@@ -1,7 +1,6 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useState } from 'react';
 import { useForm } from 'react-hook-form';
-import { QuantityEntries } from '../../domain/items/QuantityEntries';
 import type { ItemInput } from '../../domain/items/item';
 import { toFormValues } from './formValues';
 import { ItemFormController } from './ItemFormController';
@@ -16,16 +15,13 @@ export function useItemForm(
   knownFields: Partial<ItemInput>,
 ): ItemFormProps {
   const formats = useFieldFormats();
-  const [entries] = useState(
-    () => new QuantityEntries(knownFields, initialItem),
-  );
-  const [schema] = useState(() => createItemFormSchema(initialItem, entries));
+  const [schema] = useState(() => createItemFormSchema(initialItem));
   const form = useForm({
     resolver: zodResolver(schema),
     defaultValues: toFormValues(initialItem, formats),
   });
   const [controller] = useState(
-    () => new ItemFormController({ form, entries, formats }),
+    () => new ItemFormController({ form, knownFields, formats }),
   );
   return { form, controller };
 }

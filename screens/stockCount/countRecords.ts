@@ -1,4 +1,3 @@
-import { roundQuantity } from '../../domain/common/quantity';
 import type { Item } from '../../domain/items/item';
 import {
   getQuantityAt,
@@ -29,7 +28,7 @@ export function createCountRecord(
   isInPacks: boolean,
 ): CountRecord {
   const toCount = (quantity: number) =>
-    isInPacks ? toPackCount(quantity, item.packSize) : roundQuantity(quantity);
+    isInPacks ? toPackCount(quantity, item.packSize) : quantity;
   return {
     id: item.id,
     item,

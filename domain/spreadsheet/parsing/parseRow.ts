@@ -94,7 +94,7 @@ export function parseRow(
       isEdited: !comparison.isIdentical,
       clearedFields: comparison.clearedFields,
       calorieLabel: reference.calorieLabel,
-      exactQuantities: reference.exactQuantities,
+      goalCorrections: reference.goalCorrections,
     };
   }
   const notes = [...reader.errors, ...reader.adjustments].map(issue => ({

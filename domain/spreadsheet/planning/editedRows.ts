@@ -2,6 +2,7 @@
 
 import type { Item } from '../../items/item';
 import { QuantityEntries } from '../../items/QuantityEntries';
+import { STOCK_AREAS } from '../../stock/batch';
 import { DETAIL_FIELDS, getDetailColumn, isSameDetail } from '../columns';
 import type { ItemDetails, SpreadsheetRow } from '../types';
 
@@ -42,14 +43,19 @@ export function findEditedUnit(rows: readonly SpreadsheetRow[]) {
   return isEdited ? unit : undefined;
 }
 
-/** The item editor's guard: true when a pack of `item` is below `MIN_PACK_SIZE` in `unit`, and `details` do not restate it. */
-export function hasTooSmallPack(
+/** The item editor's guard: true when `unit` rounds a quantity of `item` too much, and neither `details` nor `rows` restate it. */
+export function hasRoundingLoss(
   item: Item,
   unit: string,
   details: ItemDetails,
+  rows: readonly SpreadsheetRow[],
 ): boolean {
+  const countedFields = STOCK_AREAS.filter(area =>
+    rows.some(row => row.stock[area] !== row.origin?.exported.stock[area]),
+  ).map(area => `${area}Qty`);
+  const restatedFields = [...Object.keys(details), ...countedFields];
   const { packSize = item.packSize } = details;
   return new QuantityEntries(item, item)
     .restateQuantities({ unit, packSize })
-    .tooSmallFields.some(field => !(field in details));
+    .roundedFields.some(field => !restatedFields.includes(field));
 }

@@ -1,4 +1,3 @@
-import { exceedsQuantity, isSameQuantity } from '../../common/quantity';
 import type { Item } from '../../items/item';
 import { findPackByBarcode } from '../../items/packs';
 import { convertItem } from '../../items/unitChange';
@@ -10,7 +9,7 @@ import { applyCountedStock, getDestination } from './countedStock';
 import {
   findEditedName,
   findEditedUnit,
-  hasTooSmallPack,
+  hasRoundingLoss,
   isUnedited,
   selectEdits,
 } from './editedRows';
@@ -30,11 +29,7 @@ function hasEqualBatches(left: readonly Batch[], right: readonly Batch[]) {
     left.length === right.length &&
     left.every((batch, index) => {
       const other = right[index];
-      return (
-        other &&
-        isSameQuantity(batch.quantity, other.quantity) &&
-        hasSameFacts(batch, other)
-      );
+      return batch.quantity === other?.quantity && hasSameFacts(batch, other);
     })
   );
 }
@@ -102,7 +97,7 @@ export function planItemChanges(
     omitOtherPack(merged.details, item, firstRow),
     override,
   );
-  if (editedUnit && hasTooSmallPack(item, editedUnit, details)) {
+  if (editedUnit && hasRoundingLoss(item, editedUnit, details, rows)) {
     for (const row of rows) {
       issues.rejectRow(row, {
         code: 'unit-too-large',
@@ -142,8 +137,8 @@ export function planItemChanges(
   const batches = isExport
     ? applyEditedStock(merged.rows, heldBatches, !!editedUnit, context)
     : applyCountedStock(merged.rows, heldBatches, destination, context);
-  const lowersStock = STOCK_AREAS.some(area =>
-    exceedsQuantity(sumBatches(heldBatches[area]), sumBatches(batches[area])),
+  const lowersStock = STOCK_AREAS.some(
+    area => sumBatches(batches[area]) < sumBatches(heldBatches[area]),
   );
   if (lowersStock && isCountIncomplete(rows, merged, context)) {
     const value = String(firstRow.quantity);

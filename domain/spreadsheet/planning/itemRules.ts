@@ -1,4 +1,3 @@
-import { roundQuantity } from '../../common/quantity';
 import { isBuiltInCategoryOf } from '../cells/labels';
 import { DEFAULT_CATEGORY } from '../../items/categories';
 import type { ItemInput } from '../../items/item';
@@ -25,7 +24,7 @@ export function applyItemRules<Input extends ItemInput>(
   if (item.kind === 'supply') result.isLongTerm = false;
   if (!result.isLongTerm) {
     if (stated.longTermGoal) {
-      const value = String(roundQuantity(stated.longTermGoal));
+      const value = String(stated.longTermGoal);
       issues.addNote(row, {
         code: 'goal-unused',
         field: 'longTermGoal',
@@ -37,7 +36,7 @@ export function applyItemRules<Input extends ItemInput>(
 
   const code = 'long-term-conflict';
   if (stated.weeklyUse) {
-    const value = String(roundQuantity(stated.weeklyUse));
+    const value = String(stated.weeklyUse);
     issues.addNote(row, { code, field: 'weeklyUse', value });
   }
   if (stated.keepsReserve === false) {
@@ -56,7 +55,7 @@ export function noteAssumedPackSize(
   const isOneUnitPerPack =
     packSize === 1 && unit !== 'piece' && !isMeasuredUnit(unit);
   if (stated.packPrice && !stated.packSize && !isOneUnitPerPack) {
-    const value = `${roundQuantity(packSize)} ${unit}`;
+    const value = `${packSize} ${unit}`;
     issues.addNote(row, {
       code: 'pack-size-assumed',
       field: 'packSize',

@@ -1,8 +1,4 @@
-import {
-  addDecimals,
-  multiplyDecimal,
-  roundDecimal,
-} from '../../common/decimal';
+import { multiplyDecimal, roundDecimal } from '../../common/decimal';
 import type { Pack } from '../../items/item';
 import { MAX_OTHER_PACK_COUNT, MAX_QUANTITY } from '../../limits';
 import type { StockArea } from '../../stock/batch';
@@ -48,7 +44,7 @@ export function getAreaQuantity(
 ): number | undefined {
   if (area !== destination || stock.unassigned === undefined)
     return stock[area];
-  return addDecimals(stock[area] ?? 0, stock.unassigned);
+  return roundDecimal((stock[area] ?? 0) + stock.unassigned);
 }
 
 /** Returns the cost of one unit, over the rows that state a total cost and have stock. */

@@ -147,6 +147,7 @@ export function planNewItem(
   noteAssumedPackSize(item, details, firstRow, context.issues);
   return {
     ...item,
+    goalCorrections: rows.find(row => row.goalCorrections)?.goalCorrections,
     pantryQty: sumBatches(pantry),
     reserveQty: sumBatches(reserve),
     pantryBatches: normalizeBatches(pantry, item),

@@ -18,9 +18,6 @@ export type CountedStock = {
 type HeldStock = Batch & { area: StockArea };
 type Matcher = (counted: CountedStock, held: HeldStock) => boolean;
 
-/** A two-decimal count differs from the converted stock that it confirms by at most half a hundredth. */
-const MAX_ROUNDING_ERROR = 0.0051;
-
 const FACTS = ['bestBefore', 'locationId', 'storedOn'] as const;
 
 function countStatedFacts(counted: CountedStock): number {
@@ -89,9 +86,6 @@ export function reconcileStock(
       for (const held of unmatchedHeld) {
         if (counted.quantity === 0) break;
         if (!isMatch(counted, held)) continue;
-        if (Math.abs(counted.quantity - held.quantity) < MAX_ROUNDING_ERROR) {
-          counted.quantity = held.quantity;
-        }
         const quantity = Math.min(counted.quantity, held.quantity);
         result[counted.area].push(applyFacts(counted, held, quantity));
         counted.quantity = subtractDecimals(counted.quantity, quantity);

@@ -18,11 +18,17 @@ import {
   isGoalLimitedByShelfLife,
 } from '../../../domain/reserve/goal';
 import type { Household } from '../../../domain/household/household';
-import { hasPrice, type ItemInput } from '../../../domain/items/item';
+import {
+  hasPrice,
+  type Item,
+  type ItemInput,
+} from '../../../domain/items/item';
 import { useAppSelector } from '../../../hooks/useAppSelector';
 import { selectHousehold } from '../../../store/selectors/records';
 
-function describeRemainder(item: ItemInput, household: Household): string {
+type GoalCardItem = ItemInput & Partial<Pick<Item, 'goalCorrections'>>;
+
+function describeRemainder(item: GoalCardItem, household: Household): string {
   const packCount = countPacksToGoal(item, household);
   if (packCount === 0) return t`Goal reached`;
 
@@ -42,7 +48,7 @@ function describeRemainder(item: ItemInput, household: Household): string {
   });
 }
 
-function describeGoal(item: ItemInput, household: Household) {
+function describeGoal(item: GoalCardItem, household: Household) {
   const goal = getReserveGoal(item, household);
   if (goal > 0) {
     const [reserveText, goalText] = formatQuantityPair(
@@ -70,7 +76,7 @@ function describeGoal(item: ItemInput, household: Household) {
 }
 
 /** An item's progress to its goal and the cost left, or the reason that it has no goal. */
-export function GoalCard({ item }: { item: ItemInput }) {
+export function GoalCard({ item }: { item: GoalCardItem }) {
   const household = useAppSelector(selectHousehold);
   const coverage = getCoverage(item, household);
   return (

@@ -1,6 +1,5 @@
 import type { MessageDescriptor } from '@lingui/core';
 import { msg, t } from '@lingui/core/macro';
-import { exceedsQuantity } from '../../../domain/common/quantity';
 import { isStoreCode } from '../../../domain/items/barcode';
 import {
   getItemLines,
@@ -49,8 +48,7 @@ function describeResult(entry: TallyEntry, list: ShoppingList | null): string {
   if (entry.wasAlreadyChecked) {
     return t`Part of what you already checked off: ${checkedQuantity}.`;
   }
-  if (!exceedsQuantity(planned, checked))
-    return t`Checked off ${checkedQuantity}.`;
+  if (checked >= planned) return t`Checked off ${checkedQuantity}.`;
   const [checkedNumber, plannedQuantity] = formatQuantityPair(
     checked,
     planned,

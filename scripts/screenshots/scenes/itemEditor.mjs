@@ -72,7 +72,7 @@ export const FLOWS = [
     },
   },
   {
-    name: 'converted-unit',
+    name: 'rounded-unit',
     query: { scenario: 'family' },
     async run(driver) {
       await openFood(driver, 'Rice');
@@ -85,9 +85,7 @@ export const FLOWS = [
       await driver.press('Unit, g');
       await driver.press('kg', 'radio');
       await driver.scroll(200);
-      await driver.capture('converted-unit');
-      await driver.press('Save');
-      await driver.capture('converted-item');
+      await driver.capture('rounded-unit');
     },
   },
   {
