@@ -1,5 +1,6 @@
 import { SUGGESTION_CATALOG } from '../catalog/suggestions';
-import { normalizeReceiptText } from '../receipt/tokenizeText';
+import { STOP_WORDS } from '../receipt/lexicon';
+import { extractWords, normalizeReceiptText } from '../receipt/tokenizeText';
 import { estimateCaloriesPerUnit, estimateNutrients } from './estimate';
 import { parseFoodName } from './parseFoodName';
 import { indexFoodTable, parseFood } from './table/foodTable';
@@ -34,6 +35,19 @@ test('no name of the table has a word that parsing removes, which could never ma
   expect(
     names.filter(name => parseFoodName(name).productText !== name),
   ).toEqual([]);
+});
+
+test('no two foods of the table have names that differ only in words that the recognizer drops', () => {
+  const entriesByWords = new Map();
+  const conflictingNames = [];
+  for (const [name, entry] of indexFoodTable()) {
+    const words = extractWords(name)
+      .filter(word => !STOP_WORDS.has(word))
+      .join(' ');
+    if (!entriesByWords.has(words)) entriesByWords.set(words, entry);
+    if (entriesByWords.get(words) !== entry) conflictingNames.push(name);
+  }
+  expect(conflictingNames).toEqual([]);
 });
 
 test('no row of the table has more energy in its protein and fat than in all', () => {
@@ -190,6 +204,34 @@ describe.each([
     ],
   ],
   [
+    'a variant has its own figures and the containers of the food',
+    [
+      ['Light mayonnaise', 'jar', 1047],
+      ['Spam Lite', 'can', 666],
+      ['Applesauce, sweetened', 'jar', 442],
+      ['Sliced peaches with sugar', 'cup', 235],
+      ['Sweetened dried cherries', 'kg', 3330],
+      ['Triple Zero yogurt', 'kg', 590],
+    ],
+  ],
+  [
+    'a small pack of a snack is a single serving',
+    [
+      ['Single-serving cereal', 'box', 100],
+      ['Trail mix, individual size', 'each', 208],
+      ['Raisins', 'small box', 108],
+      ['Cocoa', 'packet', 111],
+    ],
+  ],
+  [
+    'liquid counts only where the label includes it',
+    [
+      ['Black olives 6 oz', 'can', 193],
+      ['Mushrooms, drained', '200 g can', 50],
+      ['Tuna', '70 g pouch', 60],
+    ],
+  ],
+  [
     'coffee, tea and spices count as 0',
     [
       ['Coffee', 'g', 0],
@@ -236,6 +278,11 @@ test.each([
   ['Black', 'can', 'Beans', 'Black beans'],
   ['Cheddar cheese', 'can', 'Soups', 'Cheese soup'],
   ['Honey', 'lb', 'Jams', 'Honey'],
+  ['Olive', 'L', 'Oils', 'Olive oil'],
+  ['Ground', 'lb', 'Pork', 'Ground pork'],
+  ['Beets', 'pint', 'Pickles', 'Pickled beets'],
+  ['Limas', 'lb', 'Deep freeze', 'Frozen lima beans'],
+  ['Potato shreds', 'oz', 'Freeze dried / dehydrated', 'Dried potatoes'],
   ['Peas', 'lb', 'Beans', 'Peas'],
   ['Potatoes', 'lb', 'Dry goods', 'Potatoes'],
   ['Apples', 'lb', 'Canned and dried', 'Apples'],
@@ -264,12 +311,12 @@ test.each([
   ['Juice', 'bottles/boxes'],
   ['Mountain House entrees', 'bucket'],
   ['Canned peaches', 'bucket'],
-  ['Light mayonnaise', 'jar'],
+  ['Light pesto', 'jar'],
   ['Sugar free syrup', 'bottle'],
   ['Rice cooker', 'kg'],
-  ['Single-serving cereal', 'box'],
-  ['Trail mix, individual size', 'each'],
-  ['Cheese crackers', 'snack size box'],
+  ['Single-serving granola', 'box'],
+  ['Honey sticks', 'each'],
+  ['Wheat', 'piece'],
   ['Beef bones', 'lb'],
   ['Mini bagels', 'dozen'],
   ['Honey', 'small jar'],

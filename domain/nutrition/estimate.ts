@@ -4,7 +4,8 @@ import { normalizeText } from '../common/text';
 import { isStandardCanSize } from './containerSizes';
 import { identifyListedFood } from './identifyFood';
 import { NO_NUTRIENTS, type Nutrients, scaleNutrients } from './nutrients';
-import { findCategoryFormName, findFormName } from './parseFoodName';
+import { findCategoryFormName, findFormName } from './formNames';
+import { findTableFood } from './recognizeFood';
 import { resolveUnit } from './resolveUnit';
 import { selectForm } from './selectForm';
 import { type Food, isProduce } from './table/foodTable';
@@ -24,12 +25,14 @@ export type Estimate = {
   perUnit: Nutrients;
 };
 
-/** A unit such as "bottles/boxes" has no one weight. */
-const ALTERNATIVE_UNITS_PATTERN = /[a-z]{3}( ?\/ ?| or )[a-z]{3}/i;
+/** A unit such as "bottles/boxes" has no one weight, unless it states one. */
+const ALTERNATIVE_UNITS_PATTERN = /^\D*[a-z]{3}( ?\/ ?| or )[a-z]{3}\D*$/i;
 
-/** The food table is in English. A size after the name is kept: "Reis 5 kg" gives "Rice 5 kg". */
+/** The food table is in English, whose names come first: "limas" are beans, not limes. A size after the name is kept: "Reis 5 kg" gives "Rice 5 kg". */
 function translateName(name: string): string {
-  return name.replace(/^\D+?(?=,? \(?\d|$)/, toEnglishName);
+  return name.replace(/^\D+?(?=,? \(?\d|$)/, text =>
+    findTableFood(normalizeText(text)) ? text : toEnglishName(text),
+  );
 }
 
 /** True when a pack of the standard can's size is a can. Fresh produce often comes in packs of 400 g, and seldom of 15 oz. */

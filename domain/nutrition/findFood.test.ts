@@ -12,6 +12,7 @@ describe.each([
       ['pie apples', 'apples'],
       ['hard red wheat berries', 'wheat'],
       ['sandwich cheddar', 'cheese'],
+      ['rabbit jointed', 'rabbit'],
       ['india gate basmati', 'rice'],
       ['dak brand picnic style ham', 'ham'],
     ],
@@ -22,6 +23,8 @@ describe.each([
       ['jam strawberry', 'jam'],
       ['ramen chicken', 'ramen'],
       ['spaghetti barilla', 'spaghetti'],
+      ['maruchan beef', 'ramen'],
+      ['smuckers strawberry', 'jam'],
     ],
   ],
   [
@@ -33,6 +36,8 @@ describe.each([
       ['fruit (dates)', 'dates'],
       ['pork stir fry', 'pork'],
       ['carrot puree', 'carrots'],
+      ['einkorn berries', 'einkorn'],
+      ['amaranth seed', 'amaranth'],
     ],
   ],
   [
@@ -51,6 +56,8 @@ describe.each([
       ['bananas (muffins)', 'bananas'],
       ['muffins, chocolate chip', 'muffins'],
       ['apples: sauce', 'apple sauce'],
+      ['juice, apple', 'apple juice'],
+      ['paste, tomato', 'tomato paste'],
       ['pyaz (onion)', 'onions'],
       ['kirkland, almonds', 'almonds'],
     ],
@@ -67,6 +74,7 @@ describe.each([
     [
       ['pork and leek dumplings', 'dumplings'],
       ['bean and cheese burritos', 'burritos'],
+      ['del monte peas & carrots', 'peas carrots'],
     ],
   ],
   [

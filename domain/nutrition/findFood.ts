@@ -1,3 +1,5 @@
+import { toStems } from '../receipt/lexicon';
+import { tokenizeText } from '../receipt/tokenizeText';
 import {
   findExactFood,
   type FoodMatch,
@@ -10,6 +12,7 @@ import { type Food, isPerishable, isProduce } from './table/foodTable';
 
 const LIST_SEPARATOR =
   / (?:and\/or|or|and|&|\+) |(?<=[a-z]{3}) *\/ *(?=[a-z]{3})/;
+const AND_SEPARATOR = / (?:and|&|\+) /;
 const BRACKETS_PATTERN = /[([]([^)\]]*)[)\]]?/g;
 const NOTE_SEPARATOR = /[,;:?!]| [-–—]|[-–—] /;
 
@@ -34,10 +37,19 @@ function isFlavorOf(flavor: Food, dish: Food, lastPart: string): boolean {
   );
 }
 
+/** True when the name that matched spans an "and" of `text`: "Del Monte peas and carrots". */
+function isJoinedName(match: FoodMatch | undefined, text: string): boolean {
+  const words = match?.words ?? [];
+  const countWords = (part: string) =>
+    toStems(tokenizeText(part)).filter(stem => words.includes(stem)).length;
+  return text.split(AND_SEPARATOR).filter(countWords).length > 1;
+}
+
 /** "Sugar or honey" is a list, which counts as its food with the least energy. "Pork and beans" is one food. */
 function recognizeList(text: string): FoodMatch | undefined {
   const parts = text.split(LIST_SEPARATOR);
-  if (parts.length === 1 || findExactFood(text)) return recognizeFood(text);
+  const wholeMatch = recognizeFood(text);
+  if (parts.length === 1 || isJoinedName(wholeMatch, text)) return wholeMatch;
   const matches = parts.flatMap(part => recognizeFood(part) ?? []);
   const [first] = matches;
   const last = matches.at(-1);
@@ -46,7 +58,7 @@ function recognizeList(text: string): FoodMatch | undefined {
     !last ||
     matches.length < parts.length ||
     isFlavorOf(first.food, last.food, parts.at(-1) ?? '');
-  return isOneFood ? recognizeFood(text) : selectLeastEnergy(matches);
+  return isOneFood ? wholeMatch : selectLeastEnergy(matches);
 }
 
 function splitNotes(text: string): string[] {
@@ -62,14 +74,15 @@ function findCompletedName(
   const isCompletion = ({ words }: FoodMatch) =>
     words.length > leadMatch.words.length &&
     leadMatch.words.every(word => words.includes(word));
-  return notes
-    .flatMap(
-      note =>
-        findExactFood(`${lead} ${note}`) ??
-        recognizeFood(`${note} ${lead}`) ??
-        [],
-    )
-    .find(isCompletion);
+  const completions = notes
+    .flatMap(note => [
+      findExactFood(`${lead} ${note}`) ?? [],
+      recognizeFood(`${note} ${lead}`) ?? [],
+    ])
+    .flat()
+    .filter(isCompletion);
+  // "Juice, apple" is apple juice, although the table also lists "juice apples".
+  return completions.find(({ food }) => !isProduce(food)) ?? completions[0];
 }
 
 /** The text before the first comma names the food. What follows it, or stands in brackets, can only specify that. */

@@ -4,7 +4,11 @@ import {
   SNACK_CUP,
   toGrams,
 } from './containerSizes';
-import { findNumberTenForm, hasDryCanSize } from './findNumberTenForm';
+import {
+  findDryForm,
+  findNumberTenForm,
+  hasDryCanSize,
+} from './findNumberTenForm';
 import type { IdentifiedFood } from './identifyFood';
 import type { UnitContents } from './resolveUnit';
 import { findForm } from './table/findForm';
@@ -12,6 +16,7 @@ import { type FoodForm, isProduce } from './table/foodTable';
 
 export const DRY_FOOD_CONTAINERS = ['bag', 'box', 'bucket'];
 const CANNING_JAR_SIZES = ['quart', 'pint'];
+const METRIC_VOLUMES = ['L', 'ml'];
 /** 12 oz is left out, as it is also a net weight of jam in shops. */
 const JELLY_JAR_OUNCES = [4, 8];
 const FREEZER_BAG_SIZES = ['cup', 'pint', 'quart'];
@@ -57,6 +62,7 @@ function isCanned(identified: IdentifiedFood, contents: UnitContents): boolean {
   if (group === 'grain' || DRY_FOOD_CONTAINERS.includes(contents.unit))
     return false;
   const isCommonlyCanned = otherForms.has('canned');
+  if (group === 'meat' && containers.includes('pouch')) return isCommonlyCanned;
   if (contents.unit === 'case') return isCommonlyCanned;
   if (group === 'dairy') return false;
 
@@ -65,6 +71,9 @@ function isCanned(identified: IdentifiedFood, contents: UnitContents): boolean {
     containers.includes('jar') ||
     // A quart of berries is as often fresh or frozen.
     (isCommonlyCanned && hasCanningJarSize(contents)) ||
+    (isCommonlyCanned &&
+      group !== 'legume' &&
+      METRIC_VOLUMES.includes(size?.unit ?? contents.unit)) ||
     (group === 'legume' && size !== null && isStandardCanSize(size))
   );
 }
@@ -89,13 +98,18 @@ const findCookedPouchForm: FormRule = ({ food }, { unit, size }) => {
   return isSmall ? food.otherForms.get('cooked') : undefined;
 };
 
-/** Pudding in a box and gravy in a packet are dry mixes: only the dried form has a weight for those units. */
+/** Pudding in a box, gravy in a packet and milk by the pound are dry: only the dried form has a weight for those units. */
 const findDryMixForm: FormRule = (identified, contents) => {
   const { group, defaultForm, otherForms } = identified.food;
   const driedForm = otherForms.get('dried');
-  if (group !== 'packaged' || !driedForm) return undefined;
+  if (!driedForm || (group !== 'packaged' && group !== 'dairy'))
+    return undefined;
+  const units = [
+    ...listContainers(identified, contents),
+    contents.size?.unit ?? '',
+  ];
   const hasWeight = ({ gramsByUnit }: FoodForm) =>
-    listContainers(identified, contents).some(unit => gramsByUnit.has(unit));
+    units.some(unit => gramsByUnit.has(unit));
   return hasWeight(driedForm) && !hasWeight(defaultForm)
     ? driedForm
     : undefined;
@@ -115,6 +129,7 @@ export function findImpliedForm(
   if (isNumberTenCan(identified, contents)) {
     return findNumberTenForm(food, contents.size ?? identified.size);
   }
+  if (identified.isLongTermBrand) return findDryForm(food);
   return (
     findHomemadeForm(identified, contents) ??
     findFreezerBagForm(identified, contents) ??

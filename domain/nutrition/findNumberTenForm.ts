@@ -21,7 +21,7 @@ export function hasDryCanSize({ group }: Food, size: Size | null): boolean {
   return grams >= minGrams && grams < MIN_WET_GRAMS;
 }
 
-function findDryForm(food: Food): FoodForm | undefined {
+export function findDryForm(food: Food): FoodForm | undefined {
   switch (food.group) {
     case 'grain':
     case 'legume':

@@ -2,6 +2,7 @@ import { memoizeByValue } from '../common/memoize';
 import { normalizeText } from '../common/text';
 import { findFood } from './findFood';
 import { type FoodName, parseFoodName } from './parseFoodName';
+import { findTableFood } from './recognizeFood';
 import { type Food, isPerishable } from './table/foodTable';
 
 export type IdentifiedFood = FoodName & { food: Food };
@@ -9,14 +10,18 @@ export type IdentifiedFood = FoodName & { food: Food };
 const POWDER_PATTERN =
   /\b(powder(ed|s)?|pwdr?|pdr|flakes(?! of)|granules|crystals)\b/g;
 const DRY_MIX_PATTERN = /\b(mix(es)?|base|instant|\d+[ -]bean)\b/;
-const PRODUCT_CATEGORY_PATTERN =
-  /^(jams?|jell(y|ies))(?=( ?(&|and|,|\/) ?(jams?|jell(y|ies)|preserves))*$)|^(soups?|beans)$/;
+/** Categories of a product that is named by its flavour. */
+const FLAVORED_CATEGORY_PATTERN =
+  /^(jams?|jell(y|ies))(?=( ?(&|and|,|\/) ?(jams?|jell(y|ies)|preserves))*$)|^(soups?|juices?)$/;
+/** Categories whose foods all have about the same energy. */
+const PRODUCT_CATEGORY_PATTERN = new RegExp(
+  `${FLAVORED_CATEGORY_PATTERN.source}|^(beans|pickles|pasta|cereals?|flours?|crackers|cheeses?|beef|pork|fish)$`,
+);
 /** Parts that are kept for stock or flavour, with little to eat. */
 const SCRAPS_PATTERN =
-  /(?<!\b(no|with|without|baby) )\b(bones|backs|necks|carcass(es)?|feet|scraps|peels|cores|husks|zest)\b/;
+  /^[^,(]*(?<!\b(no|with|without|baby) )\b(bones|backs|necks|carcass(es)?|feet|scraps|peels|cores|husks|zest)\b/;
 const INEDIBLE_OIL_PATTERN =
   /\b(lamp|lantern|motor|engine|chain|gun|heating|fuel|mineral|castor|linseed|neem|tea tree) oils?\b|\boils?\b.*\b(lamps?|lanterns?|generator)\b/i;
-const GRAIN_CATEGORY_PATTERN = /^(whole )?grains?$/;
 
 function isPowder(food: Food): boolean {
   return !isPerishable(food) && !food.otherForms.has('dried');
@@ -49,24 +54,26 @@ const identifyFood = memoizeByValue((name: string): IdentifiedFood | null => {
   return baseFood ? { ...foodName, food: baseFood, form: 'dried' } : null;
 });
 
-/** A sheet lists "Apricot" under "Jams", "Black" under "Beans" and dry "Corn" under "Grains", so such a category completes the name. */
+/** A sheet lists "Olive" under "Oils", "Apricot" under "Jams" and "Ground" under "Pork", so a category can complete the name. */
 export function identifyListedFood(
   name: string,
   category: string,
 ): IdentifiedFood | null {
   const identified = identifyFood(name);
   const categoryText = normalizeText(category);
-  if (
-    identified?.productText.trim() === 'corn' &&
-    GRAIN_CATEGORY_PATTERN.test(categoryText)
-  ) {
-    return identifyFood(`Dent ${name}`);
-  }
-  const [product] = PRODUCT_CATEGORY_PATTERN.exec(categoryText) ?? [];
-  if (!product) return identified;
-  const isFlavor =
-    product !== 'beans' && identified !== null && isPerishable(identified.food);
-  return identified && !isFlavor
-    ? identified
-    : identifyFood(`${name} ${product}`);
+  const completedFood =
+    identified &&
+    findTableFood(
+      `${identified.productText.trim()} ${categoryText.replace(/s$/, '')}`,
+    );
+  if (completedFood) return { ...identified, food: completedFood };
+
+  const isFlavor = identified !== null && isPerishable(identified.food);
+  const pattern = isFlavor
+    ? FLAVORED_CATEGORY_PATTERN
+    : PRODUCT_CATEGORY_PATTERN;
+  const [product] = pattern.exec(categoryText) ?? [];
+  return product && (isFlavor || !identified)
+    ? identifyFood(`${name} ${product}`)
+    : identified;
 }

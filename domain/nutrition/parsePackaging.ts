@@ -34,20 +34,20 @@ const SNACK_CUP_PATTERN =
   /\b(sauce|applesauce|fruit|pudding|jell-?o|yogh?urt|peach|pear|snack) cups?\b/;
 const NUMBER_TEN_PATTERN = /(#|\bno\.? ?|\bnumber )\s?10\b( ?(cans?|tins?)\b)?/;
 const CONTAINER_PATTERN =
-  /\b(cans?|tins?|jars?|box(es)?|bags?|baggies|sacks?|bottles?|jugs?|cartons?|buckets?|(super ?)?pails?|cases?|tubs?|pouch(es)?|canisters?|containers?|packs?|packets?|packages?|pkgs?|pkts?|envelopes?|sachets?)\b/g;
+  /(?<![a-z])(cans?|tins?|jars?|box(es)?|bags?|baggies|sacks?|bottles?|btls?|jugs?|cartons?|ctns?|bx|sleeves?|buckets?|bkts?|(super ?)?pails?|cases?|flats(?! )|flats?(?= of)|tubs?|pottles?|punnets?|tetras?|pouch(es)?|canisters?|containers?|packs?|packets?|packages?|pks?|pkgs?|pkts?|envelopes?|sachets?)\b/g;
 const SIZE_PATTERN =
-  /(\d+ ?[x×] ?)?(\d+ \d\/\d|\d*[.,/]?\d+)[ -]?(fl\.? ?oz|[a-z]+)/g;
+  /(\d+ ?[x×] ?)?(\d+ \d\/\d|\d*[.,/]?\d+)[ -]?(fl\.? ?oz|lbs?\.? \d+ ?oz|[a-z]+)/g;
 /** The sizes of preserving jars and freezer bags, which need no number: "quart jars". */
 const VOLUME_PATTERN =
   /(?:(?:(\d+)[ -])?(\d+)\/(\d+)|(\d*\.?\d+))?[ -]?(?<![a-z])(pints?|pts?|quarts?|qts?|gallons?|gals?|(?<=\d[ -]?)c(?:ups?)?)\b/;
 const PART_COUNT_PATTERN =
-  /(\d+)[ -]?(?:ct|count|pk|packs?|cans|tins|jars|(?:\/|per )(?:case|box|pack))\b|\b(?:case|box|pack|package|bag|flat)s?(?: of | ?\()(\d+)(?=\)|$| +(?:can|tin|jar|bar|box|bottle|pack|pouch))/;
+  /(\d+)[ -]?(?:ct|count|pk|packs?|cans|tins|jars|(?:\/|per )(?:case|box|pack))\b|\b(?:case|box|pack|package|bag|flat|tray)s?(?: of | ?\(|\/)(\d+)(?=[),]| ?\(|$| +(?:can|tin|jar|bar|box|bottle|pack|pouch))/;
 /** The word must precede a container, as "small red beans" come in the usual can. */
 const SIZE_CLASS_PATTERN =
   /\b(?:(large|lg|big)|small|sm|mini|little)(?:[ -]sized?)? (?=cans?|tins?|jar|box|bag|bottle|carton|tub|pouch|container|p(?:ac)?k|sachet|head|bucket|pail)/;
 const SINGLE_SERVING_PATTERN =
-  /\b(individual|single[ -]serv(e|ings?)|snack[ -](sized?|packs?))\b/;
-const CASE_PATTERN = /\bcases?\b/;
+  /\b(individual|single[ -](serv(e|ings?)|use)|(snack|fun)[ -]sized?)\b/;
+const CASE_PATTERN = /\b(cases?|flats?(?= of|$))\b/;
 const PARTLY_FILLED_PATTERN =
   /\b(partial(?! to)|partially|empty)\b|(\bhalf|\bpart|(?<!\d )\b[1-3]\/[2-4])[ -](a )?(full\b|used\b|#10|(can|tin|jar|box|bag|sack|bottle|bucket|pail|case|tub)(e?s)?\b)/;
 
@@ -56,6 +56,11 @@ const AMOUNT_REWRITES: readonly Rewrite[] = [
   [/(\d) ?#(?!\d)/g, '$1 lb'],
   [/^(?=(lb|pound|kg|kilo|lit(er|re)) [a-z])/g, '1 '],
   [/½/g, ' 1/2'],
+  // A case is labelled "24/8 oz", and the ounces of a can are often a bare number.
+  [/\b(6|8|12|24|48)\/(?=[\d.]+ ?oz)/g, '$1 x '],
+  [/ 1\d\.\d+$/g, '$& oz'],
+  [/\b1\/3(?= ?(lb|pound))/g, '0.33'],
+  [/\btall (?=cans?|tins?)/g, '14.75 oz '],
   [/\bjelly (?=jars?)/g, '0.5 pint '],
   [/\bhalf[ -]?(?:a )?(?=gal|pint|pt|pound|lb)/g, '0.5 '],
   [/\bquarter[ -](?=pint|pound|lb)/g, '0.25 '],
@@ -71,9 +76,16 @@ const CONTAINER_SYNONYMS = new Map([
   ['pail', 'bucket'],
   ['superpail', 'bucket'],
   ['super pail', 'bucket'],
+  ['flat', 'case'],
+  ['pottle', 'tub'],
+  ['punnet', 'pack'],
+  ['tetra', 'carton'],
   ['sack', 'bag'],
   ['baggy', 'bag'],
   ['jug', 'bottle'],
+  ['ctn', 'carton'],
+  ['bx', 'box'],
+  ['bkt', 'bucket'],
   ['envelope', 'pack'],
   ['sachet', 'pack'],
 ]);

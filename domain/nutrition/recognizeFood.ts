@@ -18,11 +18,14 @@ function toStemSet(names: string): Set<string> {
 
 /** Names of a class of foods or of a cut, which another name specifies: "lamb steaks", "Fruit (dates)". */
 const GENERIC_NAMES = toStemSet(
-  'fruit/vegetables/veggies/berries/beans/grains/nuts/seeds/cheese/fish/meat/steak/roast/chops/ribs/patties/tenderloin',
+  'fruit/vegetables/veggies/berries/beans/grains/nuts/seeds/cheese/fish/meat/steak/roast/chops/ribs/patties/burgers/mince/tenderloin',
 );
 
 /** Head nouns that leave the food before them unchanged: "carrot puree", "seaweed snacks". */
 const SHAPE_NAMES = toStemSet('puree/snacks/bites/twists/stir fry');
+
+/** Head nouns that are the kernels of a grain before them: "einkorn berries", "amaranth seed". */
+const KERNEL_NAMES = toStemSet('berries/seeds');
 
 const getFoodTable = memoizeByValue(indexFoodTable);
 const getRecognizer = memoizeByValue(() =>
@@ -66,6 +69,8 @@ export function recognizeFood(text: string): FoodMatch | undefined {
 
   if (SHAPE_NAMES.has(head.words.join(' ')) && modifiers[0])
     return modifiers[0];
+  const grain = modifiers.find(({ food }) => food.group === 'grain');
+  if (KERNEL_NAMES.has(head.words.join(' ')) && grain) return grain;
   if (!head.value) return undefined;
   const match = { words: head.words, food: parseFood(head.value) };
   const isSpecifiable =

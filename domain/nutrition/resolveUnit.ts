@@ -31,14 +31,12 @@ export const PORTION_UNITS = [
   'bar',
   'slice',
   'stick',
-  'loaf',
-  'block',
-  'tube',
   'roll',
   'sheet',
   'wedge',
-  'log',
 ];
+/** Units without a container that are sold singly, so that a stated size is their own. */
+const WHOLE_UNITS = ['loaf', 'block', 'tube', 'log', 'ring', 'chub'];
 
 /** The net weights of cans of fruit and vegetables, from the standard can to No. 2.5. */
 const PRODUCE_CAN_OUNCES = { min: 14, max: 29 };
@@ -50,7 +48,12 @@ const UNITS_BY_SPELLING = new Map([
   ['nos', 'piece'],
   ['birds', 'piece'],
   ['rashers', 'slice'],
+  ['brick', 'block'],
+  ['bricks', 'block'],
+  ['bu', 'bushel'],
+  ['triangles', 'wedge'],
 ]);
+const NAMED_PORTION_PATTERN = /\b(stick|stalk|link)s?\W*$/;
 const PLURAL_PATTERN = /[^s]s[^a-z]*$/;
 const SIZE_TAIL_PATTERN = /(?<=[a-z] ?)[,(\d].*/;
 const SIZE_WORD_PATTERN =
@@ -102,7 +105,8 @@ function selectUnit(
 ): string {
   const namedContainer =
     identified.container ??
-    (isProduceCan(identified, size ?? identified.size) ? 'can' : null);
+    (isProduceCan(identified, size ?? identified.size) ? 'can' : null) ??
+    NAMED_PORTION_PATTERN.exec(identified.productText)?.[1];
   const isUnspecific =
     statedUnit === 'piece' ||
     (size !== null && container === null) ||
@@ -130,7 +134,8 @@ export function resolveUnit(
   const isCase = (statedUnit === 'piece' ? identified : packaging).isCase;
   // A size in the name can describe a bag or a bar, but not a cup or a serving.
   const takesNamedSize =
-    packaging.container !== null || PORTION_UNITS.includes(statedUnit);
+    packaging.container !== null ||
+    [...PORTION_UNITS, ...WHOLE_UNITS].includes(statedUnit);
   const size =
     packaging.size ?? (takesNamedSize ? findNamedSize(identified, unit) : null);
   const canCount = partCount ?? NUMBER_TEN_CANS_PER_CASE;

@@ -4,10 +4,15 @@ import {
   isNumberTenCan,
 } from './findImpliedForm';
 import type { IdentifiedFood } from './identifyFood';
-import type { FormName } from './parseFoodName';
+import type { FormName } from './formNames';
 import type { UnitContents } from './resolveUnit';
-import { findNamedForm } from './table/findForm';
-import type { FoodForm } from './table/foodTable';
+import { findForm, findNamedForm } from './table/findForm';
+import {
+  type FoodForm,
+  isDryForm,
+  isProduce,
+  WATER_GRAMS_PER_CUP,
+} from './table/foodTable';
 
 /** Light versions of foods in this range of fat per 100 g have an unknown part of it. Oil has no light version. */
 const REDUCIBLE_FAT_GRAMS = { min: 15, max: 90 };
@@ -63,25 +68,67 @@ function isFatReducible({ per100Grams: { fatGrams } }: FoodForm): boolean {
   );
 }
 
+/** Returns `form` with the figures of the name's variant, or undefined when they are unknown and may be much lower. */
+function applyVariant(
+  form: FoodForm,
+  { food, variant }: IdentifiedFood,
+): FoodForm | undefined {
+  const isDried = form !== food.defaultForm && isDryForm(form);
+  const variantForm = variant && !isDried && findForm(food, variant);
+  if (variantForm) {
+    const gramsByUnit = new Map([
+      ...form.gramsByUnit,
+      ...variantForm.gramsByUnit,
+    ]);
+    return { ...variantForm, gramsByUnit };
+  }
+  const isUnknown =
+    variant === 'sugarFree' || (variant === 'lowFat' && isFatReducible(form));
+  return isUnknown ? undefined : form;
+}
+
+/** Returns the share of the stated weight that is eaten. */
+function getEdibleShare(
+  form: FoodForm,
+  identified: IdentifiedFood,
+  { unit }: UnitContents,
+  categoryForm: FormName | null,
+): number {
+  const { food, isTrimmed, isPureed, isDrained } = identified;
+  if (identified.isInShell && food.group === 'packaged') return KERNEL_SHARE;
+  // A pouch of tuna holds no liquid.
+  if (isDrained || unit === 'pouch') return 1;
+  const formName = identified.form ?? categoryForm;
+  // Fruit and vegetables are trimmed before freezing, whereas meat keeps its bone.
+  const isFrozenProduce = formName === 'frozen' && isProduce(food);
+  const isTrimmable = form === food.defaultForm && food.group !== 'packaged';
+  return isTrimmable && (isTrimmed || isPureed || isFrozenProduce)
+    ? 1
+    : form.edibleShare;
+}
+
+/** Returns the weights of the form's units. A cup of mashed fruit or vegetables has no air in it. */
+function getUnitWeights(form: FoodForm, { food, isPureed }: IdentifiedFood) {
+  return isPureed && isProduce(food) && !isDryForm(form)
+    ? new Map(form.gramsByUnit).set('cup', WATER_GRAMS_PER_CUP)
+    : form.gramsByUnit;
+}
+
 /** Returns the food's form with its edible share, or undefined when the table has no sound figures for it. */
 export function selectForm(
   identified: IdentifiedFood,
   contents: UnitContents,
   categoryForm: FormName | null,
 ): FoodForm | undefined {
-  const { food, form: formName, isLowFat, isSugarFree } = identified;
-  if (food.defaultForm.per100Grams.kcal === 0) return food.defaultForm;
-  const form = findBaseForm(identified, contents, categoryForm);
-  if (!form || isSugarFree || (isLowFat && isFatReducible(form)))
-    return undefined;
-  if (identified.isInShell && food.group === 'packaged') {
-    return { ...form, edibleShare: KERNEL_SHARE };
-  }
-  // Fruit and vegetables are trimmed before freezing, whereas meat keeps its bone.
-  const isFrozenProduce =
-    (formName ?? categoryForm) === 'frozen' && food.group !== 'meat';
-  const isTrimmable = form === food.defaultForm && food.group !== 'packaged';
-  return isTrimmable && (identified.isTrimmed || isFrozenProduce)
-    ? { ...form, edibleShare: 1 }
-    : form;
+  const { defaultForm } = identified.food;
+  if (defaultForm.per100Grams.kcal === 0) return defaultForm;
+  const baseForm = findBaseForm(identified, contents, categoryForm);
+  const form = baseForm && applyVariant(baseForm, identified);
+  return (
+    form && {
+      ...form,
+      edibleShare: getEdibleShare(form, identified, contents, categoryForm),
+      gramsByUnit: getUnitWeights(form, identified),
+    }
+  );
 }

@@ -1,3 +1,4 @@
+import { STAPLE_SUGGESTIONS } from '../catalog/staples';
 import { estimateCaloriesPerUnit } from './estimate';
 
 const estimateKcal = (name, unit, category) =>
@@ -13,6 +14,44 @@ describe.each([
       ['Oats (case of 4 #10 cans)', 'can', 1, 'Oats', '#10 can'],
       ['Spaghetti', 'case of 12', 12, 'Spaghetti', 'box'],
       ['Flour 5 lb', 'case of 8', 40, 'Flour', 'lb'],
+      ['Chili', 'case of 12 (15 oz)', 180, 'Chili', 'oz'],
+      ['Tomato sauce 24/8oz', 'case', 192, 'Tomato sauce', 'oz'],
+      ['Cream of chicken', 'flat of 12', 12, 'Cream of chicken', 'can'],
+      ['Coke 12pk', 'each', 12, 'Coke', 'can'],
+    ],
+  ],
+  [
+    'a size applies however it is written',
+    [
+      ['Olive oil 2L', 'btl', 2, 'Olive oil', 'L'],
+      ['Cheddar 2 lb', 'block', 2, 'Cheddar', 'lb'],
+      ['Pancake mix 3 lb 4 oz', 'can', 52, 'Pancake mix', 'oz'],
+      ['Salmon, pink 14.75', 'can', 14.75, 'Canned salmon', 'oz'],
+      ['Salmon', 'tall can', 14.75, 'Canned salmon', 'oz'],
+      ['Apple juice', '200 ml cans or boxes', 200, 'Apple juice', 'ml'],
+      ['Butter sticks', 'each', 1, 'Butter', 'stick'],
+    ],
+  ],
+  [
+    'only a remark is left out of the name',
+    [
+      ['Wheat to grind', 'kg', 1, 'Wheat', 'kg'],
+      ['Rice we sealed at the stake center', 'kg', 1, 'Rice', 'kg'],
+      ['Pinto beans (from dry)', 'pint', 1, 'Canned pinto beans', 'pint'],
+      ['Salmon, bones and all', 'can', 1, 'Salmon', 'can'],
+      ['Pears lt syrup', 'quart', 1, 'Canned pears', 'quart'],
+      ['Veggie crumbles', 'kg', 1, 'Veggie burgers', 'kg'],
+      ['Microwave pop', 'bag', 1, 'Microwave popcorn', 'bag'],
+      ['Chicken pieces', 'kg', 1, 'Chicken legs', 'kg'],
+      ['Kind bars', 'each', 1, 'Nature Valley bars', 'each'],
+    ],
+  ],
+  [
+    'food for long-term storage is dry',
+    [
+      ['Milk', 'lb', 1, 'Dry milk', 'lb'],
+      ['Nonfat milk 28 oz', 'pouch', 28, 'Dry milk', 'oz'],
+      ['Thrive broccoli', 'oz', 1, 'Dried broccoli', 'oz'],
     ],
   ],
   [
@@ -105,6 +144,20 @@ test.each([
 ])('%s per %s has no sound estimate', (name, unit) => {
   expect(estimateKcal(name, unit)).toBeNull();
 });
+
+test.each(['#10 can', 'bucket'])(
+  'a %s of each staple has the weight that the catalogue gives it, within 10%',
+  container => {
+    const deviatingStaples = STAPLE_SUGGESTIONS.filter(
+      ({ name, containerPounds }) => {
+        if (!containerPounds) return false;
+        const pounds = estimateKcal(name, container) / estimateKcal(name, 'lb');
+        return !(Math.abs(pounds / containerPounds[container] - 1) <= 0.1);
+      },
+    );
+    expect(deviatingStaples.map(staple => staple.name)).toEqual([]);
+  },
+);
 
 test('a partly filled container has an estimate when it is weighed', () => {
   expect(estimateKcal('Rice (half bucket)', 'kg')).toBe(3650);

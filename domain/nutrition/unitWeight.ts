@@ -49,7 +49,7 @@ function convertSize(form: FoodForm, size: PackClause, container: string) {
     return (size.amount * bucketWeight) / GALLONS_PER_BUCKET;
   }
   const measureWeight =
-    (size.unit === 'oz' ? gramsByUnit.get('floz') : undefined) ??
+    (size.unit === 'oz' ? gramsByUnit.get('ounce') : undefined) ??
     getMeasureWeight(form, size.unit);
   return measureWeight && size.amount * measureWeight;
 }

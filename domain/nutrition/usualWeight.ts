@@ -1,6 +1,6 @@
 /** The weights of units whose size is not stated. */
 
-import { getConversionFactor } from '../units/units';
+import { getConversionFactor, isMeasuredUnit } from '../units/units';
 import { isStandardCanSize, NUMBER_TEN_CAN, SNACK_CUP } from './containerSizes';
 import type { SizeClass } from './parsePackaging';
 import {
@@ -40,9 +40,17 @@ const SIMILAR_UNITS = new Map([
   ['canister', ['can']],
   ['box', ['carton']],
   ['piece', ['bar', 'loaf', 'head']],
-  ...['head', 'bar', 'stick', 'link', 'fillet', 'patty', 'cake', 'roll'].map(
-    (unit): [string, string[]] => [unit, ['piece']],
-  ),
+  ...[
+    'head',
+    'bar',
+    'stick',
+    'stalk',
+    'link',
+    'fillet',
+    'patty',
+    'cake',
+    'roll',
+  ].map((unit): [string, string[]] => [unit, ['piece']]),
 ]);
 
 /** A food of the standard can also comes in these, of 8 and 28 oz. */
@@ -100,6 +108,7 @@ export function getUsualWeight(
   form: FoodForm,
   unit: string,
 ): number | undefined {
+  if (isMeasuredUnit(unit)) return getMeasureWeight(form, unit);
   const { gramsByUnit } = form;
   return (
     (unit === 'cup' ? gramsByUnit.get(SNACK_CUP) : undefined) ??
@@ -116,6 +125,10 @@ export function getSizeClassWeight(
   unit: string,
   sizeClass: SizeClass,
 ): number | undefined {
+  const servingWeight = form.gramsByUnit.get('single');
+  const isServing =
+    sizeClass === 'singleServing' || (sizeClass === 'small' && unit === 'box');
+  if (isServing && servingWeight) return servingWeight;
   const weight = getUsualWeight(form, unit);
   if (!weight) return undefined;
   if (sizeClass === 'singleServing') {

@@ -27,17 +27,26 @@ function createVocabularyMatcher<Value>(
   const lexicon = copyLexicon(getCatalogLexicon(SUGGESTION_CATALOG));
   const valuesByProduct = new Map<Product, Value>();
 
-  function createNamedProduct(words: string[]): Product {
+  const precedenceByValue = new Map<Value, number>();
+
+  /** A name that the vocabulary lacks has the precedence of its first synonym. */
+  function createNamedProduct({ words, value }: Entry<Value>): Product {
     const parent = findProduct(lexicon, words.slice(-1));
     if (parent) return createVariety(parent);
+    const minPrecedence =
+      words.length > 1 ? PRECEDENCE.processed : PRECEDENCE.ingredient;
     return createProduct(
-      words.length > 1 ? PRECEDENCE.processed : PRECEDENCE.ingredient,
+      Math.max(minPrecedence, precedenceByValue.get(value) ?? 0),
     );
   }
 
-  entriesByPhrase.forEach(({ words }) => {
-    const product = findProduct(lexicon, words) ?? createNamedProduct(words);
+  entriesByPhrase.forEach(entry => {
+    const { words, value } = entry;
+    const product = findProduct(lexicon, words) ?? createNamedProduct(entry);
     addPhrase(lexicon, words, product);
+    if (!precedenceByValue.has(value)) {
+      precedenceByValue.set(value, product.precedence);
+    }
   });
   // The first name of a product is its most general one: "bacon" precedes "turkey bacon".
   lexicon.productsByName.forEach((product, phrase) => {

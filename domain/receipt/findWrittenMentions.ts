@@ -18,6 +18,8 @@ import { isNeutralToken } from './rateExtraTokens';
 import type { Token } from './resolveTokens';
 import { PRECEDENCE } from './vocabulary/productTables';
 
+const ADJECTIVE_PATTERN = /[^e]ed$|less$|ly$/;
+
 /** One loosely spelt word counts only when nothing is spelt out: the "gate" of "India Gate basmati" is no gateau. */
 function selectClearMentions(mentions: readonly Mention[]): Mention[] {
   const hasExactMention = mentions.some(({ similarity }) => similarity === 1);
@@ -44,7 +46,10 @@ function selectHead(
   const isStaple = isSingular && precedence === PRECEDENCE.staple;
   const rivals = mentions.filter(
     mention =>
-      isBrand || isFlavor || (isStaple && isPluralMention(mention, tokens)),
+      isBrand ||
+      isFlavor ||
+      (isStaple &&
+        (mention.product.isBrand || isPluralMention(mention, tokens))),
   );
   return [last, ...rivals].sort(compareHeads)[0];
 }
@@ -65,6 +70,7 @@ function isModifierOfUnknown(
     !isPluralMention(head, tokens) &&
     nextToken !== undefined &&
     !isNeutralToken(nextToken) &&
+    !ADJECTIVE_PATTERN.test(nextToken.text) &&
     !allMentions.some(({ tokenIndexes }) => tokenIndexes.includes(nextIndex))
   );
 }

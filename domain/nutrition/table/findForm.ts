@@ -1,8 +1,17 @@
-import type { FormName } from '../parseFoodName';
-import { type Food, type FoodForm, GROUP_FORMS, isDryForm } from './foodTable';
+import type { FormName, VariantName } from '../formNames';
+import {
+  type Food,
+  type FoodForm,
+  GROUP_FORMS,
+  isDryForm,
+  isProduce,
+} from './foodTable';
 
 /** Returns the row of a form, or that of the food's group. */
-export function findForm(food: Food, formName: FormName): FoodForm | undefined {
+export function findForm(
+  food: Food,
+  formName: FormName | VariantName,
+): FoodForm | undefined {
   return food.otherForms.get(formName) ?? GROUP_FORMS[food.group]?.[formName];
 }
 
@@ -25,6 +34,8 @@ export function findNamedForm(
     case 'pickled':
       return findNamedForm(food, 'canned');
     case 'cooked':
+      // Frozen vegetables are blanched, so they pack as closely as cooked ones.
+      return findNamedForm(food, isProduce(food) ? 'frozen' : 'canned');
     case 'canned':
       return group === 'grain' || group === 'legume'
         ? findForm(food, 'canned')

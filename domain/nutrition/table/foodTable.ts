@@ -8,8 +8,10 @@
  * separated by slashes, the USDA number, the figures per 100 g, the percentage
  * of the sold weight that is not eaten, and the edible weight of each unit.
  * - A row named `+ homemade`, or `+` and a `FormName`, is a form of the food above it.
+ * - A row named `+` and a `VariantName` has the weights of the form, unless it gives its own.
  * - A weight of 0 marks a unit whose size varies too much to estimate.
- * - `floz` is the weight of an ounce of a food whose labels mean fluid ounces.
+ * - `single` is the weight of a single-serving pack.
+ * - `ounce` is the edible weight of an ounce on a label that states fluid ounces or the drained weight.
  */
 import { weakMapMemoize } from 'reselect';
 import type { Nutrients } from '../nutrients';
@@ -107,6 +109,7 @@ export const GROUP_FORMS: Partial<
     canned: parseForm('09099 57 0.4 0.1', 'can=425 cup=242'),
     inJuice: parseForm('09097 46 0.5 0', 'can=425 cup=237'),
     inHeavySyrup: parseForm('09100 73 0.4 0.1', 'can=432 cup=248'),
+    sweetened: parseForm('09250 94 0.6 0.1', 'cup=250'),
     dried: parseForm('09032 241 3.4 0.5', 'bag=170 cup=130'),
     freezeDried: parseForm('09009 346 1.3 0.6', 'cup=19'),
   },

@@ -31,7 +31,7 @@ sunny morning added source fortified homogenised microfiltered standard savers i
 bicolor bicolour tender side split rotisserie tray jug gable tetra shelled shell unpeeled ripened ripen vacuum
 stewing frying roasting slicing pickling sauteing lunchbox kids individual resealable recycled eco
 shopped weight adjusted substituted substitution probiotic tube rose sprouted wholesale sale crisp salty smart moisture links bunched breaded unwaxed uncured milkfat joint fully length tips
-cubes rounds wedges coins sleeve rings ends bulb logs
+cubes rounds wedges coins sleeve rings ends bulb logs segments segs sections cheeks knuckles crumbles
 `;
 
 /** Store brands and brands that span many products, so they name no product. */

@@ -152,7 +152,7 @@ pudding/creme caramel/creme brulee/rice pudding/muller rice/tiramisu/profiterole
 soup/bisque/chowder | minestrone | progresso
 stew/casserole/hotpot/stroganoff/fajitas/tacos/satay/parmigiana/piccata/wellington/pate
 curry/korma/tikka/vindaloo/biryani/butter chicken
-fried rice/risotto/pilaf/paella
+fried rice/risotto/pilaf/paella | | rice roni, zatarains
 stir fry/chow mein/pad thai
 mac cheese/macaroni cheese/shells cheese/shells cheddar/mac cheddar/macaroni cheddar/kraft dinner/kd
 lasagne/lasagna/pasta bake/cannelloni/manicotti/carbonara
