@@ -68,7 +68,7 @@ const STAPLE_ENTRIES: readonly StapleEntry[] = [
     key: 'long-term-milk',
     name: 'Long-term powdered milk',
     aliases: 'dry milk, milk powder, nonfat dry milk',
-    containerPounds: { '#10 can': 3, bucket: 29 },
+    containerPounds: { '#10 can': 3.5, bucket: 29 },
     category: 'Dairy',
     icon: 'milk',
     pack: [1, 'kg'],
