@@ -2,6 +2,7 @@ import { SUGGESTION_CATALOG } from '../catalog/suggestions';
 import { STOP_WORDS } from '../receipt/lexicon';
 import { extractWords, normalizeReceiptText } from '../receipt/tokenizeText';
 import { estimateCaloriesPerUnit, estimateNutrients } from './estimate';
+import { identifyListedFood } from './identifyFood';
 import { parseFoodName } from './parseFoodName';
 import { indexFoodTable, parseFood } from './table/foodTable';
 
@@ -23,6 +24,16 @@ test('the table names every catalogue food exactly, so that launch builds no voc
       kind === 'food' && !table.has(parseFoodName(name).productText.trim()),
   );
   expect(missingFoods.map(food => food.name)).toEqual([]);
+});
+
+test('the category of a catalogue food does not make it another food', () => {
+  const changedFoods = SUGGESTION_CATALOG.filter(
+    ({ kind, name, category }) =>
+      kind === 'food' &&
+      identifyListedFood(name, category).food !==
+        identifyListedFood(name, '').food,
+  );
+  expect(changedFoods.map(food => food.name)).toEqual([]);
 });
 
 test('the names of the table are normalised, as the recognizer requires', () => {
@@ -105,6 +116,8 @@ describe.each([
       ['Canned chickpeas', 'kg', 880],
       ['Milk, non-fat dry', 'kg', 3580],
       ['Egg powder', 'kg', 5920],
+      ['Salt pork in brine', 'kg', 7480],
+      ['Powered milk', 'kg', 3580],
       ['Baking powder', 'kg', 530],
       ['Freeze-dried strawberries', '#10 can', 822],
       ['Cooked rice', 'kg', 1300],
@@ -235,6 +248,7 @@ describe.each([
     'coffee, tea and spices count as 0',
     [
       ['Coffee', 'g', 0],
+      ['Manzanilla', 'piece', 0],
       ['Tea bags', 'box', 0],
       ['Garlic powder', 'kg', 0],
       ['Iodized salt', 'bucket', 0],
@@ -278,10 +292,12 @@ test.each([
   ['Black', 'can', 'Beans', 'Black beans'],
   ['Cheddar cheese', 'can', 'Soups', 'Cheese soup'],
   ['Honey', 'lb', 'Jams', 'Honey'],
+  ['Bacon', 'lb', 'Fats', 'Bacon'],
+  ['Corn', 'lb', 'Whole grains', 'Dent corn'],
   ['Olive', 'L', 'Oils', 'Olive oil'],
   ['Ground', 'lb', 'Pork', 'Ground pork'],
   ['Beets', 'pint', 'Pickles', 'Pickled beets'],
-  ['Limas', 'lb', 'Deep freeze', 'Frozen lima beans'],
+  ['Baby limas', 'lb', 'Deep freeze', 'Frozen lima beans'],
   ['Potato shreds', 'oz', 'Freeze dried / dehydrated', 'Dried potatoes'],
   ['Peas', 'lb', 'Beans', 'Peas'],
   ['Potatoes', 'lb', 'Dry goods', 'Potatoes'],

@@ -5,7 +5,6 @@ import { isStandardCanSize } from './containerSizes';
 import { identifyListedFood } from './identifyFood';
 import { NO_NUTRIENTS, type Nutrients, scaleNutrients } from './nutrients';
 import { findCategoryFormName, findFormName } from './formNames';
-import { findTableFood } from './recognizeFood';
 import { resolveUnit } from './resolveUnit';
 import { selectForm } from './selectForm';
 import { type Food, isProduce } from './table/foodTable';
@@ -28,11 +27,9 @@ export type Estimate = {
 /** A unit such as "bottles/boxes" has no one weight, unless it states one. */
 const ALTERNATIVE_UNITS_PATTERN = /^\D*[a-z]{3}( ?\/ ?| or )[a-z]{3}\D*$/i;
 
-/** The food table is in English, whose names come first: "limas" are beans, not limes. A size after the name is kept: "Reis 5 kg" gives "Rice 5 kg". */
+/** The food table is in English. A size after the name is kept: "Reis 5 kg" gives "Rice 5 kg". */
 function translateName(name: string): string {
-  return name.replace(/^\D+?(?=,? \(?\d|$)/, text =>
-    findTableFood(normalizeText(text)) ? text : toEnglishName(text),
-  );
+  return name.replace(/^\D+?(?=,? \(?\d|$)/, toEnglishName);
 }
 
 /** True when a pack of the standard can's size is a can. Fresh produce often comes in packs of 400 g, and seldom of 15 oz. */

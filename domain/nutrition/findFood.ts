@@ -40,9 +40,9 @@ function isFlavorOf(flavor: Food, dish: Food, lastPart: string): boolean {
 /** True when the name that matched spans an "and" of `text`: "Del Monte peas and carrots". */
 function isJoinedName(match: FoodMatch | undefined, text: string): boolean {
   const words = match?.words ?? [];
-  const countWords = (part: string) =>
-    toStems(tokenizeText(part)).filter(stem => words.includes(stem)).length;
-  return text.split(AND_SEPARATOR).filter(countWords).length > 1;
+  const hasMatchedWord = (part: string) =>
+    toStems(tokenizeText(part)).some(stem => words.includes(stem));
+  return text.split(AND_SEPARATOR).filter(hasMatchedWord).length > 1;
 }
 
 /** "Sugar or honey" is a list, which counts as its food with the least energy. "Pork and beans" is one food. */

@@ -20,7 +20,7 @@ const METRIC_VOLUMES = ['L', 'ml'];
 /** 12 oz is left out, as it is also a net weight of jam in shops. */
 const JELLY_JAR_OUNCES = [4, 8];
 const FREEZER_BAG_SIZES = ['cup', 'pint', 'quart'];
-/** A larger pouch holds dry grain for long-term storage. */
+/** A larger pouch holds dry grain for long-term storage, or raw meat. */
 const MAX_COOKED_POUCH_GRAMS = 300;
 
 /** Returns the form that its evidence implies, or undefined when there is no such evidence. */
@@ -62,7 +62,6 @@ function isCanned(identified: IdentifiedFood, contents: UnitContents): boolean {
   if (group === 'grain' || DRY_FOOD_CONTAINERS.includes(contents.unit))
     return false;
   const isCommonlyCanned = otherForms.has('canned');
-  if (group === 'meat' && containers.includes('pouch')) return isCommonlyCanned;
   if (contents.unit === 'case') return isCommonlyCanned;
   if (group === 'dairy') return false;
 
@@ -92,24 +91,25 @@ const findFreezerBagForm: FormRule = ({ food }, { unit, size }) => {
   return isFreezerBag ? food.otherForms.get('frozen') : undefined;
 };
 
+/** A small pouch holds cooked rice, or meat as it is canned. */
 const findCookedPouchForm: FormRule = ({ food }, { unit, size }) => {
-  if (unit !== 'pouch' || food.group !== 'grain' || !size) return undefined;
-  const isSmall = (toGrams(size) ?? Infinity) <= MAX_COOKED_POUCH_GRAMS;
-  return isSmall ? food.otherForms.get('cooked') : undefined;
+  const grams = size && toGrams(size);
+  if (unit !== 'pouch' || (grams ?? 0) > MAX_COOKED_POUCH_GRAMS)
+    return undefined;
+  if (food.group === 'meat') return food.otherForms.get('canned');
+  return food.group === 'grain' && grams
+    ? food.otherForms.get('cooked')
+    : undefined;
 };
 
-/** Pudding in a box, gravy in a packet and milk by the pound are dry: only the dried form has a weight for those units. */
+/** Pudding in a box, gravy in a packet and milk in a bucket are dry: only the dried form has a weight for those units. */
 const findDryMixForm: FormRule = (identified, contents) => {
   const { group, defaultForm, otherForms } = identified.food;
   const driedForm = otherForms.get('dried');
   if (!driedForm || (group !== 'packaged' && group !== 'dairy'))
     return undefined;
-  const units = [
-    ...listContainers(identified, contents),
-    contents.size?.unit ?? '',
-  ];
   const hasWeight = ({ gramsByUnit }: FoodForm) =>
-    units.some(unit => gramsByUnit.has(unit));
+    listContainers(identified, contents).some(unit => gramsByUnit.has(unit));
   return hasWeight(driedForm) && !hasWeight(defaultForm)
     ? driedForm
     : undefined;

@@ -16,7 +16,7 @@ export type FormName =
   | 'fresh';
 
 /** A version of a food with other figures and the same containers. */
-export type VariantName = 'lowFat' | 'sugarFree' | 'sweetened';
+export type VariantName = 'lowFat' | 'fatFree' | 'sugarFree' | 'sweetened';
 
 /** The first match decides, so "freeze dried" precedes "dried". */
 const FORM_PATTERNS: readonly [FormName, RegExp][] = [
@@ -41,9 +41,10 @@ const FORM_PATTERNS: readonly [FormName, RegExp][] = [
   ['frozen', /\b(frozen|froze?|frzn?)\b/g],
   [
     'dried',
-    /(?<!from )\b((sun[ -]?)?dried|dry(?![ -](roast|aged|cure|pack)))\b/g,
+    /(?<!from )\b((sun[ -]?)?dried|dry(?![ -](roast|aged|cure|pack|(white |red )?wine|sherry|cider)))\b/g,
   ],
   ['frozen', /\b(freezer|steamable|blanched)\b/g],
+  ['dehydrated', /\bdices\b/g],
   ['fresh', /\b(fresh|podded)\b/g],
 ];
 
@@ -65,13 +66,14 @@ const VARIANT_PATTERNS: readonly [VariantName, RegExp][] = [
     'sugarFree',
     /\b(diet|zero|(low|reduced|no)[ -]?(cal|calorie|carb)|sugar[ -]?(free|less))\b/,
   ],
+  ['fatFree', /\b(non?[ -]?fat|fat[ -]free)\b/],
   [
     'lowFat',
-    /\b(light(?! syrup)|lite(?! syrup)|(low|reduced|non|no|half)[ -]?fat|fat[ -]free|part[ -]skim)\b/,
+    /\b(light(?! syrup)|lite(?! syrup)|(low|reduced|half)[ -]?fat|part[ -]skim)\b/,
   ],
   [
     'sweetened',
-    /\b(sweetened|swt|sugared|(with |w\/ ?|w |in )sugar|sugar[ -]pack|simple syr[ou]p)\b/,
+    /(?<!\b(no[nt]|un)[ -])\b(sweetened|sugared|(with |w\/ ?|w |in )sugar|sugar[ -]pack|simple syr[ou]p)\b/,
   ],
 ];
 

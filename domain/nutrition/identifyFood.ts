@@ -10,16 +10,28 @@ export type IdentifiedFood = FoodName & { food: Food };
 const POWDER_PATTERN =
   /\b(powder(ed|s)?|pwdr?|pdr|flakes(?! of)|granules|crystals)\b/g;
 const DRY_MIX_PATTERN = /\b(mix(es)?|base|instant|\d+[ -]bean)\b/;
-/** Categories of a product that is named by its flavour. */
-const FLAVORED_CATEGORY_PATTERN =
-  /^(jams?|jell(y|ies))(?=( ?(&|and|,|\/) ?(jams?|jell(y|ies)|preserves))*$)|^(soups?|juices?)$/;
-/** Categories whose foods all have about the same energy. */
-const PRODUCT_CATEGORY_PATTERN = new RegExp(
-  `${FLAVORED_CATEGORY_PATTERN.source}|^(beans|pickles|pasta|cereals?|flours?|crackers|cheeses?|beef|pork|fish)$`,
-);
+/** Categories that name a product, which a sheet then omits from the names below them. */
+const PRODUCT_CATEGORIES: readonly [string, RegExp][] = [
+  [
+    'jam',
+    /^(jams?|jell(y|ies))( ?(&|and|,|\/) ?(jams?|jell(y|ies)|preserves))*$/,
+  ],
+  ['soup', /^soups?$/],
+  ['juice', /^juices?$/],
+  ['beans', /^beans$/],
+  ['pickles', /^pickles$/],
+  ['oil', /^oils?$/],
+  ['flour', /^flours?$/],
+  ['grain', /^(whole )?grains?$/],
+  ['pork', /^pork$/],
+  ['beef', /^beef$/],
+];
+const PRODUCTS_NAMED_BY_FLAVOR = ['jam', 'soup', 'juice'];
+/** Any unknown name in their category is one of these. */
+const PRODUCTS_OF_ANY_NAME = [...PRODUCTS_NAMED_BY_FLAVOR, 'beans', 'pickles'];
 /** Parts that are kept for stock or flavour, with little to eat. */
 const SCRAPS_PATTERN =
-  /^[^,(]*(?<!\b(no|with|without|baby) )\b(bones|backs|necks|carcass(es)?|feet|scraps|peels|cores|husks|zest)\b/;
+  /(?<!\b(no|with|without|baby) )\b(bones|backs|necks|carcass(es)?|feet|scraps|peels|cores|husks|zest)\b/;
 const INEDIBLE_OIL_PATTERN =
   /\b(lamp|lantern|motor|engine|chain|gun|heating|fuel|mineral|castor|linseed|neem|tea tree) oils?\b|\boils?\b.*\b(lamps?|lanterns?|generator)\b/i;
 
@@ -54,26 +66,26 @@ const identifyFood = memoizeByValue((name: string): IdentifiedFood | null => {
   return baseFood ? { ...foodName, food: baseFood, form: 'dried' } : null;
 });
 
-/** A sheet lists "Olive" under "Oils", "Apricot" under "Jams" and "Ground" under "Pork", so a category can complete the name. */
+/** True when `name` is only the first part of the name of `product`. */
+function omitsProduct(name: string, product: string): boolean {
+  const { productText } = parseFoodName(name);
+  if (findTableFood(`${productText.trim()} ${product}`)) return true;
+  const identified = identifyFood(name);
+  return identified
+    ? PRODUCTS_NAMED_BY_FLAVOR.includes(product) &&
+        isPerishable(identified.food)
+    : PRODUCTS_OF_ANY_NAME.includes(product);
+}
+
+/** A sheet lists "Olive" under "Oils", "Apricot" under "Jams" and "Corn" under "Grains", so such a category completes the name. */
 export function identifyListedFood(
   name: string,
   category: string,
 ): IdentifiedFood | null {
-  const identified = identifyFood(name);
   const categoryText = normalizeText(category);
-  const completedFood =
-    identified &&
-    findTableFood(
-      `${identified.productText.trim()} ${categoryText.replace(/s$/, '')}`,
-    );
-  if (completedFood) return { ...identified, food: completedFood };
-
-  const isFlavor = identified !== null && isPerishable(identified.food);
-  const pattern = isFlavor
-    ? FLAVORED_CATEGORY_PATTERN
-    : PRODUCT_CATEGORY_PATTERN;
-  const [product] = pattern.exec(categoryText) ?? [];
-  return product && (isFlavor || !identified)
-    ? identifyFood(`${name} ${product}`)
-    : identified;
+  const [product] =
+    PRODUCT_CATEGORIES.find(([, pattern]) => pattern.test(categoryText)) ?? [];
+  return identifyFood(
+    product && omitsProduct(name, product) ? `${name} ${product}` : name,
+  );
 }

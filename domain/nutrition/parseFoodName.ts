@@ -49,19 +49,20 @@ const SPELLING_REWRITES: readonly Rewrite[] = [
   [/\b([a-z])\.([a-z])\b\.?/g, '$1$2'],
   [/\bt[ -](?=bone)/g, 't'],
   [/\bv-?8\b/g, 'vegetable juice'],
+  [/\bpowered\b/g, 'powdered'],
   [/\bpb2\b/g, 'peanut powder'],
   [/\bb\/s\b/g, 'boneless'],
   [/\b9\d ?(\/ ?\d+|%)|\b(5|7|10) ?%( fat)?/g, 'lean'],
 ];
 
 const LONG_TERM_BRAND_PATTERN =
-  /\b(augason( farms?)?|thrive( life)?|emergency essentials|provident pantry|honeyville|ready ?(hour|wise)|nutristore|rainy day( foods)?|walton( feed)?|lds)\b/g;
+  /\b(augason( farms?)?|thrive(?! market)( life)?|emergency essentials|provident pantry|ready ?(hour|wise)|nutristore)\b/g;
 /** Brands and shops with a word that the recogniser would take for a food. */
 const MISLEADING_BRAND_PATTERN =
-  /\b(black cat|crown prince|chicken of the sea(?= [a-z])|bumble ?bee(?= [a-z])|bar[ -]s|wheat montana|bob'?s red mill|king arthur|gold medal|great value|member'?s mark|trader joe'?s?|costco|sam'?s( club)?|cannery)\b/g;
+  /\b(black cat|crown prince|chicken of the sea(?= [a-z])|bumble ?bee(?= [a-z])|bar[ -]s|wheat montana|bob'?s red mill|king arthur|gold medal|great value|member'?s mark|trader joe'?s?|costco|sam'?s( club)?|honeyville|thrive market|rainy day( foods)?|walton( feed)?|lds|cannery)\b/g;
 /** The origin, state, cut and use of a food, which say nothing about the product. */
 const REMARK_PATTERN =
-  /\b(mylar|long[ -]term|food storage|bulk|sealed|vacuum|home ?(made|grown)|(un)?opened|left ?overs?|misc(ellaneous)?|various|varieties|types?|kinds|kind(?= of)|products?|dices|halved|quartered|shelf[ -]stable|(for|(left )?from|that|which|we|(?<!store[ -])bought|to(?! go)) [a-z'\d ]+)\b/g;
+  /\b(mylar|long[ -]term|food storage|bulk|sealed|vacuum|home ?(made|grown)|(un)?opened|left ?overs?|misc(ellaneous)?|various|varieties|types?|kinds|kind(?= of)|products?|halved|quartered|shelf[ -]stable|(for|(left )?from|that|which|we|(?<!store[ -])bought|to(?= (grind|ripen))) [a-z'\d ]+)\b/g;
 
 export function parseFoodName(name: string): FoodName {
   const text = applyRewrites(normalizeText(name), SPELLING_REWRITES);

@@ -34,7 +34,7 @@ const SNACK_CUP_PATTERN =
   /\b(sauce|applesauce|fruit|pudding|jell-?o|yogh?urt|peach|pear|snack) cups?\b/;
 const NUMBER_TEN_PATTERN = /(#|\bno\.? ?|\bnumber )\s?10\b( ?(cans?|tins?)\b)?/;
 const CONTAINER_PATTERN =
-  /(?<![a-z])(cans?|tins?|jars?|box(es)?|bags?|baggies|sacks?|bottles?|btls?|jugs?|cartons?|ctns?|bx|sleeves?|buckets?|bkts?|(super ?)?pails?|cases?|flats(?! )|flats?(?= of)|tubs?|pottles?|punnets?|tetras?|pouch(es)?|canisters?|containers?|packs?|packets?|packages?|pks?|pkgs?|pkts?|envelopes?|sachets?)\b/g;
+  /(?<![a-z])(cans?|tins?|jars?|box(es)?|bags?|baggies|sacks?|bottles?|btls?|jugs?|cartons?|ctns?|bx|buckets?|bkts?|(super ?)?pails?|cases?|flats(?! )|flats?(?= of)|tubs?|pottles?|punnets?|tetras?|pouch(es)?|canisters?|containers?|(multi)?packs?|packets?|packages?|pks?|pkgs?|pkts?|envelopes?|sachets?)\b/g;
 const SIZE_PATTERN =
   /(\d+ ?[x×] ?)?(\d+ \d\/\d|\d*[.,/]?\d+)[ -]?(fl\.? ?oz|lbs?\.? \d+ ?oz|[a-z]+)/g;
 /** The sizes of preserving jars and freezer bags, which need no number: "quart jars". */
@@ -46,7 +46,7 @@ const PART_COUNT_PATTERN =
 const SIZE_CLASS_PATTERN =
   /\b(?:(large|lg|big)|small|sm|mini|little)(?:[ -]sized?)? (?=cans?|tins?|jar|box|bag|bottle|carton|tub|pouch|container|p(?:ac)?k|sachet|head|bucket|pail)/;
 const SINGLE_SERVING_PATTERN =
-  /\b(individual|single[ -](serv(e|ings?)|use)|(snack|fun)[ -]sized?)\b/;
+  /\b(individual|single[ -](serv(e|ings?)|use)|(snack|fun)[ -]sized?|snack[ -]packs?)\b/;
 const CASE_PATTERN = /\b(cases?|flats?(?= of|$))\b/;
 const PARTLY_FILLED_PATTERN =
   /\b(partial(?! to)|partially|empty)\b|(\bhalf|\bpart|(?<!\d )\b[1-3]\/[2-4])[ -](a )?(full\b|used\b|#10|(can|tin|jar|box|bag|sack|bottle|bucket|pail|case|tub)(e?s)?\b)/;
@@ -56,11 +56,9 @@ const AMOUNT_REWRITES: readonly Rewrite[] = [
   [/(\d) ?#(?!\d)/g, '$1 lb'],
   [/^(?=(lb|pound|kg|kilo|lit(er|re)) [a-z])/g, '1 '],
   [/½/g, ' 1/2'],
-  // A case is labelled "24/8 oz", and the ounces of a can are often a bare number.
-  [/\b(6|8|12|24|48)\/(?=[\d.]+ ?oz)/g, '$1 x '],
-  [/ 1\d\.\d+$/g, '$& oz'],
+  // A case of 24 cans of 8 oz is labelled "24/8 oz".
+  [/\b(6|8|12|24|48)\/([\d.]+ ?oz)/g, '$2 $1/case'],
   [/\b1\/3(?= ?(lb|pound))/g, '0.33'],
-  [/\btall (?=cans?|tins?)/g, '14.75 oz '],
   [/\bjelly (?=jars?)/g, '0.5 pint '],
   [/\bhalf[ -]?(?:a )?(?=gal|pint|pt|pound|lb)/g, '0.5 '],
   [/\bquarter[ -](?=pint|pound|lb)/g, '0.25 '],
@@ -77,6 +75,7 @@ const CONTAINER_SYNONYMS = new Map([
   ['superpail', 'bucket'],
   ['super pail', 'bucket'],
   ['flat', 'case'],
+  ['multipack', 'pack'],
   ['pottle', 'tub'],
   ['punnet', 'pack'],
   ['tetra', 'carton'],

@@ -19,7 +19,7 @@ export type UnitContents = Omit<Packaging, 'container' | 'isCase'> & {
   unit: string;
   /** How many of `unit` the item's unit holds: 6 for a case of #10 cans. */
   containerCount: number;
-  /** The name is in the plural, so its size is that of several pieces. */
+  /** The name is in the plural, so its size is that of several pieces. "Potatoes 5 lb" is counted by the bag instead. */
   isPlural: boolean;
   isMiniature: boolean;
 };
@@ -36,7 +36,16 @@ export const PORTION_UNITS = [
   'wedge',
 ];
 /** Units without a container that are sold singly, so that a stated size is their own. */
-const WHOLE_UNITS = ['loaf', 'block', 'tube', 'log', 'ring', 'chub'];
+const WHOLE_UNITS = [
+  'loaf',
+  'block',
+  'tube',
+  'log',
+  'ring',
+  'chub',
+  'pot',
+  'tray',
+];
 
 /** The net weights of cans of fruit and vegetables, from the standard can to No. 2.5. */
 const PRODUCE_CAN_OUNCES = { min: 14, max: 29 };
@@ -53,7 +62,7 @@ const UNITS_BY_SPELLING = new Map([
   ['bu', 'bushel'],
   ['triangles', 'wedge'],
 ]);
-const NAMED_PORTION_PATTERN = /\b(stick|stalk|link)s?\W*$/;
+const NAMED_PORTION_PATTERN = /\b(stick|stalk|link|slice|block)s?\W*$/;
 const PLURAL_PATTERN = /[^s]s[^a-z]*$/;
 const SIZE_TAIL_PATTERN = /(?<=[a-z] ?)[,(\d].*/;
 const SIZE_WORD_PATTERN =
@@ -149,9 +158,11 @@ export function resolveUnit(
     isPartlyFilled:
       packaging.isPartlyFilled ||
       (identified.isPartlyFilled && !isMeasuredUnit(unit)),
-    isPlural: PLURAL_PATTERN.test(
-      identified.productText.replace(SIZE_TAIL_PATTERN, ''),
-    ),
+    isPlural:
+      !isProduce(identified.food) &&
+      PLURAL_PATTERN.test(
+        identified.productText.replace(SIZE_TAIL_PATTERN, ''),
+      ),
     isMiniature: identified.isMiniature,
   };
 }

@@ -17,6 +17,8 @@ import {
 /** Light versions of foods in this range of fat per 100 g have an unknown part of it. Oil has no light version. */
 const REDUCIBLE_FAT_GRAMS = { min: 15, max: 90 };
 
+const FORMS_SOLD_IN_CANS: readonly FormName[] = ['freezeDried', 'pickled'];
+
 /** USDA gives 45% for walnuts and 53% for pecans and pistachios. */
 const KERNEL_SHARE = 0.5;
 
@@ -34,11 +36,12 @@ function findCategoryForm(
       ? undefined
       : food.otherForms.get(categoryForm);
   }
+  const isCan = unit === 'can' || container === 'can';
   const isContradicted =
     categoryForm === 'canned'
       ? DRY_FOOD_CONTAINERS.includes(unit) ||
         isNumberTenCan(identified, contents)
-      : unit === 'can' || container === 'can';
+      : isCan && !FORMS_SOLD_IN_CANS.includes(categoryForm);
   return isContradicted ? undefined : findNamedForm(food, categoryForm);
 }
 
@@ -82,8 +85,9 @@ function applyVariant(
     ]);
     return { ...variantForm, gramsByUnit };
   }
+  const hasLessFat = variant === 'lowFat' || variant === 'fatFree';
   const isUnknown =
-    variant === 'sugarFree' || (variant === 'lowFat' && isFatReducible(form));
+    variant === 'sugarFree' || (hasLessFat && isFatReducible(form));
   return isUnknown ? undefined : form;
 }
 
@@ -96,13 +100,14 @@ function getEdibleShare(
 ): number {
   const { food, isTrimmed, isPureed, isDrained } = identified;
   if (identified.isInShell && food.group === 'packaged') return KERNEL_SHARE;
+  const isRaw = form === food.defaultForm && food.group !== 'packaged';
   // A pouch of tuna holds no liquid.
-  if (isDrained || unit === 'pouch') return 1;
+  if (isDrained || (unit === 'pouch' && !isRaw)) return 1;
   const formName = identified.form ?? categoryForm;
-  // Fruit and vegetables are trimmed before freezing, whereas meat keeps its bone.
-  const isFrozenProduce = formName === 'frozen' && isProduce(food);
-  const isTrimmable = form === food.defaultForm && food.group !== 'packaged';
-  return isTrimmable && (isTrimmed || isPureed || isFrozenProduce)
+  // Fruit and vegetables are trimmed before freezing or cooking, whereas meat keeps its bone.
+  const isPreparedProduce =
+    isProduce(food) && (formName === 'frozen' || formName === 'cooked');
+  return isRaw && (isTrimmed || isPureed || isPreparedProduce)
     ? 1
     : form.edibleShare;
 }

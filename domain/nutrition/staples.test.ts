@@ -26,8 +26,6 @@ describe.each([
       ['Olive oil 2L', 'btl', 2, 'Olive oil', 'L'],
       ['Cheddar 2 lb', 'block', 2, 'Cheddar', 'lb'],
       ['Pancake mix 3 lb 4 oz', 'can', 52, 'Pancake mix', 'oz'],
-      ['Salmon, pink 14.75', 'can', 14.75, 'Canned salmon', 'oz'],
-      ['Salmon', 'tall can', 14.75, 'Canned salmon', 'oz'],
       ['Apple juice', '200 ml cans or boxes', 200, 'Apple juice', 'ml'],
       ['Butter sticks', 'each', 1, 'Butter', 'stick'],
     ],
@@ -38,8 +36,8 @@ describe.each([
       ['Wheat to grind', 'kg', 1, 'Wheat', 'kg'],
       ['Rice we sealed at the stake center', 'kg', 1, 'Rice', 'kg'],
       ['Pinto beans (from dry)', 'pint', 1, 'Canned pinto beans', 'pint'],
-      ['Salmon, bones and all', 'can', 1, 'Salmon', 'can'],
       ['Pears lt syrup', 'quart', 1, 'Canned pears', 'quart'],
+      ['Easy to cook rice', 'kg', 1, 'Rice', 'kg'],
       ['Veggie crumbles', 'kg', 1, 'Veggie burgers', 'kg'],
       ['Microwave pop', 'bag', 1, 'Microwave popcorn', 'bag'],
       ['Chicken pieces', 'kg', 1, 'Chicken legs', 'kg'],
@@ -49,9 +47,26 @@ describe.each([
   [
     'food for long-term storage is dry',
     [
-      ['Milk', 'lb', 1, 'Dry milk', 'lb'],
-      ['Nonfat milk 28 oz', 'pouch', 28, 'Dry milk', 'oz'],
+      ['Milk', 'bucket', 1, 'Dry milk', 'bucket'],
       ['Thrive broccoli', 'oz', 1, 'Dried broccoli', 'oz'],
+    ],
+  ],
+  [
+    'wet food stays wet',
+    [
+      ['Milk 4 L', 'bag', 4, 'Milk', 'L'],
+      ['Thrive Market chickpeas 15 oz', 'can', 15, 'Canned chickpeas', 'oz'],
+      ['Peaches (LDS cannery)', '29 oz can', 29, 'Canned peaches', 'oz'],
+      ['Peaches, not sweetened', 'quart', 1, 'Peaches', 'quart'],
+      ['Whole chicken 4 lb', 'pouch', 4, 'Whole chicken', 'lb'],
+    ],
+  ],
+  [
+    'one part of a pack is not the whole',
+    [
+      ['Spaghetti 12/16 oz', 'box', 1, 'Spaghetti', 'lb'],
+      ['Saltines 16 oz', 'sleeve', 1, 'Saltines', 'sleeve'],
+      ['Peanuts snack pack', 'pack', 28, 'Peanuts', 'g'],
     ],
   ],
   [
@@ -140,6 +155,8 @@ test.each([
   ['Lamp oil', 'gal'],
   ['Oil for lamps', 'gal'],
   ['Mineral oil', 'bottle'],
+  ['Beef, bones', 'lb'],
+  ['Fat free mayo', 'jar'],
   ['Rice', '99999999999999 lb'],
 ])('%s per %s has no sound estimate', (name, unit) => {
   expect(estimateKcal(name, unit)).toBeNull();

@@ -1,6 +1,6 @@
 /** The weights of units whose size is not stated. */
 
-import { getConversionFactor, isMeasuredUnit } from '../units/units';
+import { getConversionFactor } from '../units/units';
 import { isStandardCanSize, NUMBER_TEN_CAN, SNACK_CUP } from './containerSizes';
 import type { SizeClass } from './parsePackaging';
 import {
@@ -108,7 +108,6 @@ export function getUsualWeight(
   form: FoodForm,
   unit: string,
 ): number | undefined {
-  if (isMeasuredUnit(unit)) return getMeasureWeight(form, unit);
   const { gramsByUnit } = form;
   return (
     (unit === 'cup' ? gramsByUnit.get(SNACK_CUP) : undefined) ??

@@ -18,7 +18,8 @@ import { isNeutralToken } from './rateExtraTokens';
 import type { Token } from './resolveTokens';
 import { PRECEDENCE } from './vocabulary/productTables';
 
-const ADJECTIVE_PATTERN = /[^e]ed$|less$|ly$/;
+/** An unknown word such as "jointed" or "seedless" is no head noun. */
+const ADJECTIVE_PATTERN = /[^e]ed$|less$/;
 
 /** One loosely spelt word counts only when nothing is spelt out: the "gate" of "India Gate basmati" is no gateau. */
 function selectClearMentions(mentions: readonly Mention[]): Mention[] {

@@ -17,7 +17,7 @@ mackerel | 15048 156 23.2 6.3 25 | can=110 cup=190
 oysters/mussels | 15170 68 7.1 2.5 | can=100 cup=248
 clams | 15160 142 24.2 1.6 62 | can=70 cup=160
 crab/crab meat | 15141 83 17.9 0.7 25 | can=120 cup=135 ounce=24
-luncheon meat/spam/treet/prem/klik/pork luncheon/chopped ham/chopped pork/luncheon loaf/camp pie/spork/holiday luncheon/plumrose/spiced ham | 07908 315 13.4 26.6 | can=340
+luncheon meat/spam/treet/prem/klik/pork luncheon/chopped ham/chopped pork/luncheon loaf/camp pie/holiday luncheon/plumrose/spiced ham | 07908 315 13.4 26.6 | can=340
 + lowFat | 07909 196 15.2 13.9
 meat | 13348 250 27.1 14.9 | can=340
 + dried | 19002 410 33.2 25.6 | cup=40
@@ -25,7 +25,7 @@ corned beef/corn beef/bully beef | 13348 250 27.1 14.9 | can=340
 corned beef hash/hash/beef hash/roast beef hash | 22908 164 8.7 10.2 | can=400 cup=236
 vienna sausages/viennas/vienna/salchichas/vienna sausage/vienas/vienna weenies | 07083 230 10.5 19.4 15 | can=130
 potted meat/meat spread/deviled ham/pate/liver pate/chicken spread/ham spread/meat paste/fish paste/underwood/devilled ham/sandwich paste/liver spread/rillettes | 07031 216 8.7 15.5 | can=85
-soup | 06159 66 1.5 0.4 | can=300 carton=500 cup=248
+soup | 06019 48 2.4 1.6 | can=400 carton=500 cup=248
 + dried | 06128 377 15.4 6.5 | cup=100 pack=28
 + homemade | 06037 56 3.7 1.1 | cup=248
 chicken soup/chicken noodle soup/noodle soup/chicken noodle/turkey soup/turkey noodle soup/chicken stars/chicken vegetable soup/gumbo/wonton soup | 06019 48 2.4 1.6 | can=298 cup=248
@@ -35,7 +35,7 @@ chunky soup/big soup/taco soup/tortilla soup/hamburger soup/wedding soup/hearty 
 tomato soup/tomato basil soup/tomato bisque/cream tomato/cream tomato soup/tomato rice soup | 06159 66 1.5 0.4 | can=330 cup=248
 + dried | 06128 377 15.4 6.5 | cup=100 pack=28
 + homemade | 06067 39 1.1 0.4 | cup=231
-mushroom soup/golden mushroom/cream mushroom/cream celery/cream soup/cream mushroom soup/cream celery soup/celery soup/cream asparagus/cream asparagus soup/cream onion/creamed soup/condensed mushroom/cream mush/crm mushroom/cr mushroom/cream anything/cream whatever | 06043 79 1.4 5.3 | can=298 cup=252
+mushroom soup/golden mushroom/cream mushroom/cream celery/cream soup/cream mushroom soup/cream celery soup/celery soup/cream asparagus/cream asparagus soup/cream onion/creamed soup/condensed mushroom/cream mush/crm mushroom/cr mushroom/cream anything/cream whatever/cr celery | 06043 79 1.4 5.3 | can=298 cup=252
 + dried | 06128 377 15.4 6.5 | cup=100 pack=28
 cream chicken/cream chicken soup/cr chicken/crm chicken/cr chix/cream chix/crm chix | 06016 90 2.4 5.8 | can=298 cup=252
 + dried | 06128 377 15.4 6.5 | cup=100 pack=28
@@ -50,7 +50,7 @@ ravioli/beef ravioli/mini ravioli | 22900 97 3.2 3.4 | can=425 cup=262
 spaghetti meatballs/pasta meatballs/beefaroni/spaghettios with meatballs/spagettios with meatballs/spaghettios meatballs/spaghetti with meatballs/chef boyardee/boyardee/beef macaroni/macaroni beef | 22912 100 4.4 4.1 | can=425 cup=246
 steak pie/steak kidney pie/fray bentos/pot pie/meat pies/chicken pie/chicken pot pie/turkey pot pie/beef pot pie/pork pies/tourtiere/four twenty | 22529 220 7.2 11.4 | can=425 piece=198
 boston brown bread/brown bread boston | 18021 195 5.2 1.5 | can=454
-spaghettios/spaghetti hoops/spaghetti os/spagettios/alphagetti/spaghetti rings/alphabetti | 22914 70 2.2 0.4 | can=425 cup=238
+spaghettios/spaghetti hoops/spaghetti os/spagettios/alphagetti/spaghetti rings/alphabetti/spagetti hoops | 22914 70 2.2 0.4 | can=425 cup=238
 curry/chicken curry/tikka masala/korma/tasty bite/chana masala/dal makhani/madras lentils | 22905 99 4.4 5.5 | can=400 cup=196 pouch=285
 broth/consomme/beef consomme/clam juice/chicken broth/beef broth/vegetable broth/dashi/chicken broth soup/vegetable stock/veggie stock/veggie broth/swanson/college inn/veg broth/veg stock/pho broth/mushroom broth/mushroom stock | 06194 6 0.6 0.2 | can=411 carton=907 box=907 cup=249
 + dried | 06076 170 17.3 4 | cup=150
@@ -59,6 +59,7 @@ coconut milk | 12118 197 2 21.3 | can=385 cup=226
 cream coconut/coco lopez | 12116 357 1.2 16.3 | can=425 cup=296
 evaporated milk/evap milk/evap/carnation/pet milk/evaporated/evaporated skim/ideal milk/leche evaporada/condensed unsweetened | 01096 134 6.8 7.6 | can=354 cup=252
 + lowFat | 01097 78 7.5 0.2 | cup=256
++ fatFree | 01097 78 7.5 0.2 | cup=256
 condensed milk/sweetened condensed/eagle brand/sweetened milk/sweet condensed/la lechera/lechera/milkmaid/leche condensada/sweetend condensed/condensed | 01095 321 7.9 8.7 | can=397 cup=306
 fruit cocktail/fruit cups/fruit salad/tropical fruit/fruit mix/fruit medley/fruit coctail/two fruits/chunky mixed fruit/fruitcocktail/fruit bowls/mixed fruit cups | 09099 57 0.4 0.1 | can=425 cup=242 snack=113
 + dried | 09009 346 1.3 0.6 | cup=60
@@ -78,7 +79,7 @@ sweet pickles/bread butter pickles/sweet gherkins/bread butter/zucchini pickles/
 sauerkraut/kraut/sour kraut/curtido | 11439 19 0.9 0.1 | jar=450 can=411 cup=200
 water chestnuts/waterchestnuts | 11590 50 0.9 0.1 | can=227 cup=140
 bamboo shoots | 11028 19 1.7 0.4 38 | can=140 cup=131
-tofu/bean curd/silken tofu/mori nu/morinu | 16427 76 8.1 4.8 | pack=350 cup=248 block=400
+tofu/bean curd | 16427 76 8.1 4.8 | pack=350 cup=248 block=400
 crushed tomatoes | 11693 32 1.6 0.3 | can=411 cup=242
 tomato puree/tom puree | 11547 38 1.6 0.2 | can=305 cup=250
 stewed tomatoes/italian tomatoes/okra tomatoes/tomatoes okra/tomatoes zucchini | 11533 26 0.9 0.2 | can=411 cup=255
@@ -103,7 +104,7 @@ maraschino cherries | 09328 165 0.2 0.2 | jar=150 cup=160
 tempeh | 16114 192 20.3 10.8 | pack=227 cup=166
 chili beans/chilli beans/chili hot beans/chili starter | 16029 84 5.2 0.6 | can=440 cup=256
 + dried | 16027 333 23.6 0.8 | cup=184
-mushy peas/processed peas/pease pudding/batchelors peas/bigga peas | 16044 82 4.6 0.6 | can=300 cup=240
+mushy peas/pease pudding/batchelors peas/bigga peas | 16044 82 4.6 0.6 | can=300 cup=240
 french onion soup/french onion/onion soup | 06045 46 3.1 1.4 | can=298 cup=246
 + dried | 06094 293 7.5 0.3 | pack=28 box=56 cup=120
 + homemade | 06067 39 1.1 0.4 | cup=240
@@ -128,12 +129,14 @@ pea soup/split pea soup/pea ham soup/habitant/habitant pea soup/yellow pea soup/
 + dried | 16085 352 23.8 1.2 | cup=197 bag=454
 coconut cream | 12115 330 3.6 34.7 | can=400 cup=240
 blueberry pie filling/blueberry filling/saskatoon pie filling/berry pie filling | 44158 181 0.4 0.2 | can=595 cup=262
-green olives/stuffed olives/manzanilla/castelvetrano/spanish olives/kalamata olives/kalamatas | 09195 145 1 15.3 40 | jar=150 can=170 cup=135 ounce=28
+green olives/stuffed olives/manzanilla/castelvetrano/spanish olives/kalamata olives/kalamatas/castelvetrano olives | 09195 145 1 15.3 40 | jar=150 can=170 cup=135 ounce=28
 smoked tofu/baked tofu/cauldron tofu | 16426 144 17.3 8.7 | pack=350 block=400 cup=252
 harvard beets/spiced beets/sweet sour beets | 11605 73 0.8 0.1 | can=425 jar=454 cup=246
 tomatoes in oil/marinated tomatoes | 11956 213 5.1 14.1 35 | jar=170 cup=110
 + dried | 11956 213 5.1 14.1 35 | jar=170 cup=110
 giardiniera/escabeche | 31034 22 0.8 0.4 | jar=300 cup=136
-marrowfats | 11306 58 3 0.5 | can=300 cup=248
+marrowfats/marrowfat peas/processed peas | 11306 58 3 0.5 | can=300 cup=248
++ dried | 16085 352 23.8 1.2 | cup=197
 corn relish/hot dog relish | 11944 91 1.5 0.5 | jar=280 cup=244
+silken tofu/mori nu/morinu/soft tofu | 16162 62 6.9 2.7 | pack=349 box=349 block=349
 `;

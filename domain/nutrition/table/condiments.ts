@@ -1,7 +1,7 @@
 // `foodTable.ts` describes the format and credits the source.
 
 export const FATS = `
-vegetable oil/oil/cooking oil/salad oil/canola/canola oil/corn oil/sunflower oil/safflower oil/grapeseed oil/soybean oil/rapeseed oil/frying oil/wesson/mazola/crisco oil/veg oil/vegtable oil/aceite/groundnut oil/mustard oil/rice bran oil/cottonseed oil/cod liver oil/fish oil/fryer oil/neutral oil/soya oil/blended oil/refined oil | 04044 884 0 100 | bottle=680 cup=218
+vegetable oil/oil/cooking oil/salad oil/canola/canola oil/corn oil/sunflower oil/safflower oil/grapeseed oil/soybean oil/rapeseed oil/frying oil/wesson/mazola/crisco oil/veg oil/vegtable oil/aceite/groundnut oil/mustard oil/rice bran oil/cottonseed oil/fryer oil/neutral oil/soya oil/blended oil/refined oil | 04044 884 0 100 | bottle=680 cup=218
 olive oil/evoo | 04053 884 0 100 | bottle=456 cup=216
 coconut oil/palm oil/copha | 04047 892 0 99.1 | jar=380 cup=218
 sesame oil | 04058 884 0 100 | bottle=140 cup=218
@@ -34,7 +34,7 @@ sandwich spread | 04030 389 0.9 34 | jar=425 cup=245
 tartar sauce | 27049 211 1 16.7 | jar=227 bottle=227 cup=240
 almond paste/marzipan | 12071 458 9 27.7 | can=227 cup=227
 jif to go/peanut butter to go/skippy singles | 16098 598 22.2 51.4 | piece=43 snack=43 cup=258
-country crock/buttery spread/blue bonnet/clover spread/cant believe/imperial spread/olive spread/meadow lea/utterly butterly/parkay | 04614 526 0.6 59.2 | tub=425 stick=113 cup=227
+country crock/buttery spread/blue bonnet/clover spread/cant believe/imperial spread/olive spread/meadow lea/utterly butterly/parkay/nuttelex | 04614 526 0.6 59.2 | tub=425 stick=113 cup=227
 `;
 
 export const CONDIMENTS = `
@@ -49,7 +49,7 @@ teriyaki sauce/stir fry sauce/coconut aminos/teriyaki/stirfry sauce/black bean s
 barbecue sauce/bbq sauce/barbeque sauce/sweet baby rays | 06150 172 0.8 0.6 | bottle=500 cup=286
 hot sauce/tabasco/cholula/franks red hot/buffalo sauce/wing sauce/pepper sauce/tapatio/valentina/sambal/chili garlic sauce/habanero sauce/jalapeno sauce/pepper mash/cayenne sauce/louisiana sauce | 06168 11 0.5 0.4 | bottle=148 cup=230
 sriracha/sambal sauce/chile sauce | 06631 93 1.9 0.9 | bottle=255 cup=300
-worcestershire sauce/steak sauce/brown sauce/hp sauce/mint sauce/marinade/worcestershire | 06971 78 0 0 | bottle=280 cup=275
+worcestershire sauce/steak sauce/brown sauce/hp sauce/mint sauce/marinade/worcestershire/lea perrins | 06971 78 0 0 | bottle=280 cup=275
 salsa/enchilada sauce/taco sauce/picante/picante sauce/salsa verde/green sauce/pico gallo/tomatillo sauce/green chili sauce/ranchero sauce/el pato/herdez/chile verde sauce/chili verde sauce/green pepper sauce/green chile sauce/chakalaka/sofrito/bruschetta | 06164 29 1.5 0.2 | jar=454 can=283 cup=260 bottle=227
 curry paste/chili paste/harissa/garlic paste/ginger paste/tamarind paste/tom yum paste/pepper paste/vegetable paste | 11546 82 4.3 0.5 | jar=115 cup=264
 curry sauce/simmer sauce/cooking sauce/tikka sauce/korma sauce/masala sauce/butter chicken sauce | 06931 50 1.4 1.6 | jar=425 cup=250

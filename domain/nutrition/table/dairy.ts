@@ -3,15 +3,15 @@
 export const DAIRY = `
 milk/long life milk/long-life milk/powdered milk/uht milk/lowfat milk/semi skimmed milk/lactose free milk/parmalat/uht | 01079 50 3.3 2 | carton=1000 bottle=1000 cup=244 box=976
 + canned | 01096 134 6.8 7.6 | can=354 cup=252
-+ dried | 01092 358 35.1 0.7 | cup=90 box=725 #10 can=1600 bucket=13154 lb=454 pouch=794 bag=0
++ dried | 01092 358 35.1 0.7 | cup=90 box=725 #10 can=1600 bucket=13154
 whole milk/raw milk/goat milk/goats milk/full cream milk/full cream/uht whole/leche entera/homo milk/vitamin milk/jersey milk | 01077 61 3.1 3.2 | carton=1000 bottle=1000 cup=244
 + dried | 01212 496 26.3 26.7 | cup=120 can=360
 nido | 01212 496 26.3 26.7 | cup=120 can=360
 skim milk/nonfat milk/non fat milk/fat free milk/skimmed milk/trim milk | 01085 34 3.4 0.1 | carton=1000 bottle=1000 cup=245 box=976
-+ dried | 01092 358 35.1 0.7 | cup=90 box=725 #10 can=1600 bucket=13154 lb=454 pouch=794
++ dried | 01092 358 35.1 0.7 | cup=90 box=725 #10 can=1600 bucket=13154
 instant milk/nfdm/milk alternative/morning moos/instant nonfat milk/instant non fat milk/nonfat instant milk/milk substitute/marvel/country cream | 01092 358 35.1 0.7 | cup=90 box=725 #10 can=1600
 buttermilk/kefir | 01088 40 3.3 0.9 | carton=970 cup=245
-+ dried | 01094 387 34.3 5.8 | can=340 cup=120 lb=454
++ dried | 01094 387 34.3 5.8 | can=340 cup=120
 chocolate milk | 01104 62 3.5 1 | carton=240 cup=250
 + dried | 14192 398 6.7 4 | cup=130
 plant milk/oat milk/soy milk/rice milk/soymilk/oatmilk/soya milk/hemp milk/coconut beverage/non dairy milk/grain milk/alpro/alpro soya/soy beverage | 16139 43 2.6 1.5 | carton=970 cup=243
@@ -24,10 +24,10 @@ egg whites/egg white | 01124 52 10.9 0.2 | carton=454 cup=243 piece=33
 + dried | 01173 382 81.1 0 | cup=100
 egg white powder | 01173 382 81.1 0 | cup=100
 egg mix/scrambled egg mix/egg crystals/egg substitute/egg replacer/ova easy/ovaeasy | 01133 592 48 43.9 | cup=85
-cheese/hard cheese/cheddar/cheese blend/colby/colby jack/monterey jack/pepper jack/jack cheese/swiss cheese/gouda/edam/gruyere/provolone/muenster/havarti/manchego/blue cheese/gorgonzola/stilton/bega/taco cheese/pizza cheese/swiss/baby swiss/cheese curds/cheddar loaf/tasty cheese/comte/brunost/raclette/marble cheese/caerphilly/mexican blend/fiesta blend/tillamook/cracker barrel | 01009 404 22.9 33.3 | block=227 pack=200 bag=200 cup=113 slice=20
+cheese/hard cheese/cheddar/cheese blend/colby/colby jack/monterey jack/pepper jack/jack cheese/swiss cheese/gouda/edam/gruyere/provolone/muenster/havarti/manchego/blue cheese/gorgonzola/stilton/bega/taco cheese/pizza cheese/swiss/baby swiss/cheese curds/cheddar loaf/tasty cheese/comte/brunost/raclette/marble cheese/caerphilly/mexican blend/fiesta blend/tillamook/cracker barrel/chedder/dubliner/cabot/black diamond | 01009 404 22.9 33.3 | block=227 pack=200 bag=200 cup=113 slice=20
 + dried | 01032 420 28.4 27.8 | cup=100
 + lowFat | 01260 309 27.4 20.4
-mozzarella/feta/brie/halloumi/camembert/paneer/queso fresco/burrata/mozzarella cheese/feta cheese/queso blanco/panela/farmers cheese | 01026 300 22.2 22.4 | pack=200 bag=200 cup=112
+mozzarella/feta/brie/halloumi/camembert/paneer/queso fresco/burrata/mozzarella cheese/feta cheese/queso blanco/farmers cheese | 01026 300 22.2 22.4 | pack=200 bag=200 cup=112
 + dried | 01032 420 28.4 27.8 | cup=70
 parmesan/romano/pecorino/asiago/parmesan cheese/cotija/grana padano | 01032 420 28.4 27.8 | can=227 jar=227 cup=100
 velveeta/velvetta/cheese spread/cheez whiz/easy cheese/cheese wedges/cheese triangles/laughing cow/dairylea/primula/cheese portions/cheese whiz/cheese loaf/processed cheese loaf | 01048 290 16.4 21.2 | box=454 cup=140 jar=227 wedge=17
@@ -56,9 +56,9 @@ american cheese/cheese slices/kraft singles/cheese singles/process cheese/proces
 string cheese/cheese sticks/babybel | 01029 295 23.8 19.8 | piece=26 stick=26 cup=132
 ricotta/ricotta cheese | 01036 174 11.3 13 | tub=425 cup=248
 + lowFat | 01037 138 11.4 7.9 | cup=248
-greek yogurt/skyr/oikos/fage/quark/labneh/fromage frais | 01287 73 9.9 1.9 | cup=245 piece=150 snack=150
+greek yogurt/skyr/oikos/fage/quark/labneh/fromage frais/greek style yogurt | 01287 73 9.9 1.9 | cup=245 piece=150 snack=150
 + sugarFree | 01256 59 10.2 0.4
-+ lowFat | 01256 59 10.2 0.4
++ fatFree | 01256 59 10.2 0.4
 half half | 01049 123 3.1 10.4 | carton=484 cup=242
 cool whip/whipped topping/whipped cream | 01073 318 1.2 25.3 | tub=227 can=184 cup=75
 ice cream bars/ice cream sandwiches/magnums/cornettos/klondike bars/choc ices/fudgesicles/drumstick cones | 01238 237 4.3 8.6 | piece=70 bar=70

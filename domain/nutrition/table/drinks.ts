@@ -5,11 +5,11 @@ hot chocolate/swiss miss/instant breakfast/cocoa mix/instant cocoa/hot cocoa mix
 drink mix/drink powder/juice mix/kool aid/koolaid/fruit flavored mix/lemonade mix/tang/gatorade powder/breakfast drink/orange drink/apple drink/peach drink/punch mix/country time/gatorade mix/electrolyte powder/electrolyte mix/lemonade powder/iced tea mix/fruit drink mix/koolade/cool aid/sports drink mix/orange drink mix/raro/flavor aid/wylers/orange powder/grape drink/berry drink mix/fruit punch mix/lemon drink/jolly juice/oral rehydration/liquid iv/tang drink | 14407 386 0 0 | can=538 cup=190 pack=0
 cordial/fruit drink/drinks/capri sun/fruit punch/punch/juice drink/hawaiian punch/cranberry cocktail/juicy juice/fruit shoot/kool aid jammers/ribena | 14242 54 0 0.1 | bottle=1000 pouch=177 cup=250
 + dried | 14407 386 0 0 | can=538 cup=190
-coconut water | 12119 19 0.7 0.2 | can=330 cup=240
+coconut water/drinking coconuts | 12119 19 0.7 0.2 | can=330 cup=240
 orange juice/juice/oj/fruit juice/grapefruit juice/smoothie | 09207 47 0.7 0.1 | bottle=1000 carton=1000 can=340 box=200 cup=249
 + dried | 14407 386 0 0 | can=538 cup=190
 + frozen | 09214 148 2.4 0.2 | can=400 cup=262
-juice concentrate/oj concentrate/concentrated juice/concentrated fruit juice/orange juice concentrate/apple juice concentrate/grape juice concentrate/lemonade concentrate/limeade concentrate | 09214 148 2.4 0.2 | can=400 cup=262
+juice concentrate/oj concentrate/concentrated juice/concentrated fruit juice/orange juice concentrate/apple juice concentrate/grape juice concentrate/lemonade concentrate/limeade concentrate | 09214 148 2.4 0.2 | can=400 cup=262 ounce=35
 grape juice/concord juice/muscadine juice/welchs/scuppernong juice | 09135 60 0.4 0.1 | bottle=1000 can=340 cup=253
 cranberry juice/pineapple juice/nectar/apple cider/pomegranate juice/cherry juice/berry juice/mango juice/peach juice/pear juice/plum juice/elderberry juice/cider/sparkling cider | 09273 53 0.4 0.1 | bottle=1000 can=340 cup=250
 apple juice | 09016 46 0.1 0.1 | bottle=1000 carton=1000 can=340 box=200 cup=248
@@ -21,7 +21,7 @@ soft drinks/soda/lemonade/pop/cola/coke/pepsi/sprite/ginger ale/root beer/tonic/
 sports drink/gatorade/powerade/kombucha | 14460 26 0 0 | bottle=600 cup=244
 + dried | 14407 386 0 0 | canister=520 cup=190
 beer/lager/san miguel/heineken/guinness/budweiser/bud light/coors/blue moon/homebrew/home brew | 14003 43 0.5 0 | can=335 bottle=335 cup=237
-wine/red wine/white wine/cooking wine/champagne/prosecco/cask wine/vino/rioja/mead/riesling/malbec/zinfandel/moscato | 14084 83 0.1 0 | bottle=745 cup=236
+wine/red wine/white wine/cooking wine/champagne/prosecco/cask wine/vino/rioja/riesling/malbec/zinfandel/moscato | 14084 83 0.1 0 | bottle=745 cup=236
 energy drink | 14154 43 0.5 0 | can=250 cup=258
 nutrition shake/protein shake/meal replacement shake/slimfast/eggnog/egg nog/milkshake/shake | 01057 88 4.5 4.2 | bottle=240 can=240 cup=250 ounce=30
 + dried | 14654 392 53.6 10.7 | cup=100

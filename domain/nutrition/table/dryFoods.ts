@@ -26,10 +26,10 @@ quinoa | 20035 368 14.1 6.1 | cup=170 bag=340
 barley/pearl barley/pearled barley/hulled barley/barley flakes/pot barley/scotch barley/barley groats/job tears | 20005 352 9.9 1.2 | cup=200 bag=454
 bulgur/bulgur wheat/bulgar/freekeh/bulghur/burghul/dalia/broken wheat/kibbled wheat | 20012 342 12.3 1.3 | cup=140
 couscous | 20028 376 12.8 0.6 | box=283 cup=173
-dent corn/field corn/corn grain/maize/grain corn/whole corn/flint corn/samp/posole/pozole corn/parched corn/indian corn/feed corn/cracked corn/blue corn | 20014 365 9.4 4.7 | cup=166
+dent corn/field corn/corn grain/maize/grain corn/whole corn/flint corn/samp/pozole corn/parched corn/indian corn/feed corn/cracked corn/blue corn | 20014 365 9.4 4.7 | cup=166
 + canned | 11170 61 1.9 0.8 | can=425 cup=256
-cornmeal/corn meal/polenta/maize meal/mealie meal/masarepa/harina pan/mielie meal/mieliepap/maize flour/ugali flour/corn masa/polenta bramata/iwisa | 20022 370 7.1 1.8 | box=680 cup=157
-grits/corn grits/hominy grits | 08090 370 7.7 1.8 | box=680 pack=0 cup=156
+cornmeal/corn meal/polenta/maize meal/mealie meal/masarepa/harina pan/mielie meal/mieliepap/maize flour/ugali flour/corn masa/polenta bramata/iwisa/indian meal | 20022 370 7.1 1.8 | box=680 cup=157
+grits/corn grits/hominy grits/pearl hominy | 08090 370 7.7 1.8 | box=680 pack=0 cup=156
 masa/masa harina/maseca | 20017 363 8.5 3.7 | cup=114
 semolina/farina/cream wheat/germade/wheat cereal/malt meal/wheatena/maltomeal/coco wheats/cream rice/rice cereal/baby cereal/sooji/rava/semolina rimacinata/suji | 08102 370 10.5 1.5 | box=510 pack=0 cup=173
 grain cereal/grain mix/multigrain cereal/hot cereal/six grain/nine grain/seven grain/ten grain/rolled cereal/multi grain cereal/red river cereal/scottish oats/grain blend/cereal mix | 08144 342 11.2 2 | cup=120
@@ -37,8 +37,10 @@ wheat germ | 20078 360 23.1 9.7 | jar=340 cup=115
 wheat bran/bran | 20077 216 15.6 4.2 | cup=58
 oat bran | 20033 246 17.3 7 | cup=94
 rolled oats/oats/quick oats/regular oats/ready brek/porridge oats/old fashioned oats/thick oats/jumbo oats/quaker oats/oat flakes/poha/oatlets/flahavans/scotts porage/jungle oats/avena/quick cooking oats/oat meal | 08120 379 13.2 6.5 | box=340 canister=510 pack=0 cup=81 can=510 #10 can=1134 bucket=8392
++ cooked | 08121 71 2.5 1.5 | cup=234
 instant oats/instant oatmeal/maple brown sugar/maple brown sugar oatmeal/brown sugar oatmeal/cinnamon oatmeal/apple cinnamon oatmeal/oat so simple/oatso simple/oats so simple/flavored oatmeal | 08120 379 13.2 6.5 | pack=34 box=300 cup=81
 steel cut oats/oat groats/groats/whole oats/steel cut/irish oats/pinhead oatmeal | 20038 389 16.9 6.9 | cup=156
++ cooked | 08121 71 2.5 1.5 | cup=234
 pasta/macaroni/pasta noodles/macaroni noodles/shells/elbows/elbow macaroni/lasagna noodles/lasagne sheets/orzo/manicotti/ditalini/bow ties/bowties/alphabet pasta/pasta shapes/penne/rotini/fusilli/rigatoni/ziti/farfalle/mostaccioli/acini pepe/pastina/wagon wheels/spirals/pasta spirals/gemelli/cavatappi/orecchiette/radiatore/campanelle/casarecce/pasta shells/jumbo shells/cannelloni/lasagna sheets/lasagne noodles/lasagna pasta/elbow noodles/penne noodles/rotini noodles/fideo/tubetti/stelline/elbow mac/risoni/spaghetti bites/mac/egg pasta/tortiglioni/pennette/macaroni elbows/elbo macaroni/maccaroni/macroni/salad macaroni/rotelle/trofie/paccheri/mafalda/ditali/small shells/curly pasta/corkscrew pasta | 20120 371 13 1.5 | cup=100 box=454 pack=454 bag=454 #10 can=1406 bucket=9072
 + canned | 22914 70 2.2 0.4 | can=425 cup=238
 + cooked | 20121 158 5.8 0.9 | cup=124
@@ -51,7 +53,7 @@ egg noodles/noodles/kluski/lo mein/lo mein noodles/somen/spaetzle/no yolks/asian
 + cooked | 20110 138 4.5 2.1 | cup=160
 rice noodles/vermicelli/glass noodles/rice sticks/bean threads/cellophane noodles/pad thai noodles/rice vermicelli/rice paper/rice wrappers/spring roll wrappers/pho noodles | 20133 364 6 0.6 | pack=200 cup=90
 + cooked | 20134 108 1.8 0.2 | cup=176
-instant noodles/ramen/ramen noodles/top ramen/pot noodle/super noodles/ramen soup/maggi noodles/minute noodles/instant ramen/raman/raman noodles/oodles noodles/yakisoba/noodle bowls/mi goreng/shin ramyun/maruchan/indomie/chicken ramen/beef ramen/shrimp ramen/ramen chicken/ramen beef/maggi/mr noodles/ichiban/sapporo ichiban/nissin/koka noodles/mama noodles/chinese noodles/oriental noodles/ramin/ramon noodles/ramen soups/instant pasta | 06583 440 10.2 17.6 | pack=85 box=85 cup=64 piece=85
+instant noodles/ramen/ramen noodles/top ramen/pot noodle/super noodles/ramen soup/maggi noodles/minute noodles/instant ramen/raman/raman noodles/oodles noodles/yakisoba/noodle bowls/mi goreng/shin ramyun/maruchan/indomie/chicken ramen/beef ramen/shrimp ramen/ramen chicken/ramen beef/mr noodles/ichiban/sapporo ichiban/nissin/koka noodles/mama noodles/chinese noodles/oriental noodles/ramin/ramon noodles/ramen soups/instant pasta | 06583 440 10.2 17.6 | pack=85 box=85 cup=64 piece=85
 macaroni cheese/mac cheese/kraft dinner/kraft mac/annies/macaroni dinner/cheese dinner/kraft blue/mac n cheese/mac chz/macaroni n cheese/cheesy mac/kraft blue mac/blue mac | 32004 334 12.7 10.7 | box=206 pack=206
 + canned | 22247 82 3.4 2.5 | can=425
 + frozen | 22970 149 5.6 6.4 | box=283 cup=137
@@ -81,7 +83,7 @@ cake mix/cupcake mix/gingerbread mix/cheesecake mix/sponge mix/dessert mix/coffe
 brownie mix/cookie mix/brownies | 18152 434 4 14.9 | cup=120 box=500
 muffin mix/cornbread mix/corn bread mix/corn muffin mix/jiffy/jiffy corn muffin/jiffy mix/jiffy cornbread | 18022 418 7 12.2 | cup=120 box=200 pack=200
 soup mix/soup base/cup soup/bear creek/broth mix/soup broth mix/instant soup/noodle soup mix/lipton cup soup/cuppa soup/cupa soup/slim soup | 06128 377 15.4 6.5 | cup=100 pack=16 box=56
-sugar/white sugar/white granulated/granulated sugar/raw sugar/cane sugar/turbinado/fructose/dextrose/sucanat/maple sugar/date sugar/rapadura/caster sugar/castor sugar/beet sugar/sugar cubes/evaporated cane juice/jaggery/palm sugar/piloncillo/cinnamon sugar/jam sugar/golden caster/azucar/zucker/suger/sugar crystals/panela sugar/bakers sugar/superfine sugar/preserving sugar | 19335 387 0 0 | cup=200
+sugar/white sugar/white granulated/granulated sugar/raw sugar/cane sugar/turbinado/fructose/dextrose/sucanat/maple sugar/date sugar/rapadura/caster sugar/castor sugar/beet sugar/sugar cubes/evaporated cane juice/jaggery/palm sugar/piloncillo/cinnamon sugar/jam sugar/golden caster/azucar/zucker/suger/sugar crystals/panela sugar/bakers sugar/superfine sugar/preserving sugar/loaf sugar/lump sugar | 19335 387 0 0 | cup=200
 brown sugar/coconut sugar/demerara/muscovado/brn sugar | 19334 380 0.1 0 | cup=220 box=454 #10 can=2005 bucket=14969
 icing sugar/powdered sugar/confectioners sugar/powder sugar/confectionary sugar/icing mixture | 19336 389 0 0 | cup=120 box=454
 wholewheat pasta/whole wheat pasta/whole wheat spaghetti/soba | 20124 352 13.9 2.9 | cup=91 box=375 pack=375 bag=375
@@ -103,6 +105,7 @@ cup noodles/cup ramen/instant lunch | 06583 440 10.2 17.6 | pack=64 piece=64 cup
 velveeta shells/shells cheese/deluxe macaroni cheese | 32004 334 12.7 10.7 | box=340
 instant grits | 08092 343 7.3 2.1 | pack=28 cup=156
 oatmeal | 08120 379 13.2 6.5 | box=340 canister=510 pack=34 cup=81 can=510 #10 can=1134 bucket=8392
++ cooked | 08121 71 2.5 1.5 | cup=234
 easy mac/mac cheese cups/macaroni cheese cups | 32004 334 12.7 10.7 | piece=58 snack=58 pack=61
 skinnypop/skinny pop/smartfood/cheese popcorn/white cheddar popcorn | 19035 583 7.3 43.5 | bag=125 cup=11
 `;
@@ -113,7 +116,7 @@ beans/legumes/pulses/bean mix/bean soup mix/soup beans/mixed beans/pink beans/an
 + pickled | 11054 15 0.7 0.2 | jar=450 cup=240
 pinto beans/pintos/pinto | 16042 347 21.4 1.2 | cup=193
 + canned | 16044 82 4.6 0.6 | can=425 cup=240
-black beans/black turtle/turtle beans/frijoles | 16014 341 21.6 1.4 | cup=194 bag=454
+black beans/black turtle/turtle beans/frijoles/frijol negro/frijoles negros | 16014 341 21.6 1.4 | cup=194 bag=454
 + canned | 16018 91 6 0.3 | can=425 cup=240
 kidney beans/red beans/kidney/small red beans/small reds/red kidney/rajma/rajma chitra/light red kidney/dark red kidney/habichuelas | 16027 333 23.6 0.8 | cup=184 bag=454
 + canned | 16029 84 5.2 0.6 | can=425 cup=256
@@ -125,7 +128,7 @@ lima beans/butter beans/limas/lima/baby limas/butterbeans/butter peas/speckled b
 broad beans/fava beans/favas/fava | 16052 341 26.1 1.5 | cup=150
 + canned | 16054 71 5.5 0.2 | can=425 cup=256
 + frozen | 11088 72 5.6 0.6 | bag=454 cup=109
-mung beans/sprouting seeds/mung dal/sprouting mix/sprout seeds/broccoli seeds/radish seeds/alfalfa seeds/alfalfa/clover seeds/sprouting peas/mung/moong/moong dal/moth beans/urad/black gram/green gram/urad gota/whole urad/mung bean/moong beans/horse gram | 16080 347 23.9 1.1 | cup=207
+mung beans/sprouting seeds/mung dal/sprouting mix/sprout seeds/broccoli seeds/radish seeds/alfalfa seeds/alfalfa/clover seeds/sprouting peas/mung/moong/moong dal/moth beans/urad/black gram/green gram/urad gota/whole urad/mung bean/moong beans/horse gram/urid/black urid | 16080 347 23.9 1.1 | cup=207
 + canned | 16044 82 4.6 0.6 | can=400 cup=240
 adzuki beans/azuki beans/adzuki/aduki/aduki beans | 16001 329 19.9 0.5 | cup=197
 + canned | 16044 82 4.6 0.6 | can=425 cup=240
@@ -135,12 +138,12 @@ chickpeas/garbanzos/garbanzo beans/chick peas/chana/ceci/kabuli chana/kala chana
 + canned | 16360 88 4.9 1.9 | can=425 cup=240
 lentils/masoor/puy/split lentils/lentil beans/lentels/lentles/daal/masoor dal/lentejas | 16069 352 24.6 1.1 | cup=192 bag=454
 + canned | 16044 82 4.6 0.6 | can=400 cup=240
-split peas/yellow peas/whole peas/marrowfat peas/green split/yellow split/soup peas/pease/split pea/carlin peas | 16085 352 23.8 1.2 | cup=197 bag=454
+split peas/yellow peas/whole peas/green split/yellow split/soup peas/pease/split pea/carlin peas | 16085 352 23.8 1.2 | cup=197 bag=454
 + canned | 06050 77 4.6 1.7 | can=520 cup=240
 black eyed peas/blackeyed peas/black eye peas/blackeye peas/black eyed beans/cowpeas/field peas/crowder peas/purple hull peas/blackeye beans/black eyed/southern peas/cream peas/zipper peas/pink eye peas/blackeyes/lobia/pink eye/purple hulls/pink eye purple hulls/lady peas/crowders/acre peas/blackeyed | 16062 336 23.5 1.3 | cup=167 bag=454
 + canned | 16064 77 4.7 0.6 | can=425 cup=240
 + frozen | 11195 139 9 0.7 | bag=454 cup=160
-soya mince/tvp/textured vegetable protein/vegetable protein/soy curls/taco tvp/beef tvp/chicken tvp/bacon tvp/ham tvp/sausage tvp/meat substitute/meat extender/chicken substitute/beef substitute/soy protein/soy mince/soy chunks/soya chunks/textured soy/sloppy joe tvp | 16117 327 51.5 1.2 | cup=90
+soya mince/tvp/textured vegetable protein/vegetable protein/soy curls/taco tvp/beef tvp/chicken tvp/bacon tvp/ham tvp/sausage tvp/meat substitute/meat extender/chicken substitute/beef substitute/soy protein/soy mince/soy chunks/soya chunks/textured soy/sloppy joe tvp/tvp mince/tvp chunks/tvp granules/bacon bits tvp | 16117 327 51.5 1.2 | cup=90
 pigeon peas/toor dal/dal/dhal/urad dal/chana dal/gandules/toor/tuvar dal/arhar dal/gungo peas | 16101 343 21.7 1.5 | cup=205
 + canned | 16064 77 4.7 0.6 | can=425 cup=240
 cranberry beans/borlotti beans/roman beans/borlotti | 16019 335 23 1.2 | cup=195

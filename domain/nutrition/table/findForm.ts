@@ -7,12 +7,22 @@ import {
   isProduce,
 } from './foodTable';
 
+/** Salami and salt pork keep their own figures in a can or jar. */
+const MIN_CURED_MEAT_KCAL = 300;
+
 /** Returns the row of a form, or that of the food's group. */
 export function findForm(
   food: Food,
   formName: FormName | VariantName,
 ): FoodForm | undefined {
-  return food.otherForms.get(formName) ?? GROUP_FORMS[food.group]?.[formName];
+  const isCannedCuredMeat =
+    formName === 'canned' &&
+    food.group === 'meat' &&
+    food.defaultForm.per100Grams.kcal >= MIN_CURED_MEAT_KCAL;
+  return (
+    food.otherForms.get(formName) ??
+    (isCannedCuredMeat ? food.defaultForm : GROUP_FORMS[food.group]?.[formName])
+  );
 }
 
 /** Returns the row of a form, or else that of the nearest form. */
@@ -34,7 +44,7 @@ export function findNamedForm(
     case 'pickled':
       return findNamedForm(food, 'canned');
     case 'cooked':
-      // Frozen vegetables are blanched, so they pack as closely as cooked ones.
+      // Frozen vegetables are blanched, so their row is the nearest to cooked ones.
       return findNamedForm(food, isProduce(food) ? 'frozen' : 'canned');
     case 'canned':
       return group === 'grain' || group === 'legume'

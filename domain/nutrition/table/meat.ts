@@ -1,14 +1,14 @@
 // `foodTable.ts` describes the format and credits the source.
 
 export const MEAT = `
-chicken breast/chicken/chicken tenderloins/chicken tenders/chicken cutlets/chicken fillets/chicken strips/chicken chunks/stir fry chicken/fajita chicken/pollo/chook/white chicken/chunk chicken/chicken meat/chix | 05062 120 22.5 2.6 | piece=225
+chicken breast/chicken/chicken tenderloins/chicken tenders/chicken cutlets/chicken fillets/chicken strips/chicken chunks/stir fry chicken/fajita chicken/pollo/chook/white chicken/chunk chicken/chicken meat/chix/chiken/mini fillets | 05062 120 22.5 2.6 | piece=225
 + canned | 05311 185 25.3 8.1 33 | can=120 cup=190 pouch=74
 + cooked | 05064 165 31 3.6 | cup=140
 chicken thighs/thigh cutlets/thighs | 05091 221 16.5 16.6 19 | piece=165
 chicken drumsticks/drumsticks/drummers | 05066 161 18.1 9.2 33 | piece=105
-whole chicken/roasting chicken/fryer/roaster/stewing hen/broilers/rotisserie chicken/roaster chicken/fryer chicken/broiler chicken/whole chook/meat birds/cornish cross/roosters/cockerels/capon/soup chicken/spent hens/laying hens/hens | 05006 215 18.6 15.1 32 | piece=1100
+whole chicken/roasting chicken/fryer/roaster/stewing hen/broilers/rotisserie chicken/roaster chicken/fryer chicken/broiler chicken/whole chook/meat birds/cornish cross/cockerels/capon/soup chicken/spent hens | 05006 215 18.6 15.1 32 | piece=1100
 chicken nuggets/nuggets/chicken patties/breaded chicken/popcorn chicken/chicken fingers/chicken kiev | 22974 268 12 17.3 | piece=16
-turkey/whole turkey/turkey legs/turkey thighs | 05165 143 21.6 5.6 29
+turkey/whole turkey/turkey legs/turkey thighs/butterball | 05165 143 21.6 5.6 29
 + canned | 05284 169 23.7 6.9 | can=140 cup=170
 + cooked | 05168 159 29.1 3.8 | cup=140
 minced turkey/ground chicken/ground turkey/turkey mince/turkey burgers/chicken mince | 05305 148 19.7 7.7
@@ -45,9 +45,9 @@ bacon bits/bac os/bacos/imitation bacon/imitation bacon bits | 16104 309 11.7 29
 ham/gammon/ham roast | 10182 162 18.3 8.4 | pack=200 slice=20 cup=140
 + canned | 10137 120 18.5 4.6 | can=340 cup=140
 salami/summer sausage/saucisson/sopressata/soppressata/cervelat/mettwurst/lebanon bologna/capicola | 07072 378 21.1 31.6 | pack=100
-salmon/coho/chinook/king salmon/silvers/humpies | 15238 160 21.3 7.7 | piece=150 fillet=150
+salmon/coho/chinook/king salmon/humpies | 15238 160 21.3 7.7 | piece=150 fillet=150
 + canned | 15084 129 19.7 5 | can=170 cup=225 pouch=70
-fish fillets/fish/perch/snapper/whiting/bass/mahi mahi/scallops/cod/haddock/pollock/tilapia/flounder/sole/halibut/walleye/crappie/pike/swai/basa/hake/white fish/rockfish/grouper/bluegill/plaice/carp/monkfish/mullet/roughy/orange roughy/smelt/lingcod/turbot/whitefish/sunfish/redfish/coley/hoki/pickerel/whitebait/snoek/wahoo/dorado/mahi/gurnard/tarakihi/barramundi/bream/burbot/panfish/kingklip/pangasius/cobia/sheepshead/triggerfish/saithe/pomfret/rohu/seer fish/kingfish/amberjack/striper/stripers/croaker/flathead fillets | 15015 82 17.8 0.7 | piece=110 fillet=115
+fish fillets/fish/perch/snapper/whiting/bass/mahi mahi/scallops/cod/haddock/pollock/tilapia/flounder/sole/halibut/walleye/crappie/pike/swai/basa/hake/white fish/rockfish/grouper/bluegill/plaice/carp/monkfish/mullet/roughy/orange roughy/smelt/lingcod/turbot/whitefish/sunfish/redfish/coley/hoki/pickerel/whitebait/snoek/wahoo/dorado/mahi/gurnard/tarakihi/barramundi/bream/burbot/panfish/kingklip/pangasius/cobia/sheepshead/triggerfish/saithe/pomfret/rohu/seer fish/kingfish/amberjack/croaker/flathead fillets | 15015 82 17.8 0.7 | piece=110 fillet=115
 + canned | 15121 86 19.4 1 20 | can=113
 + dried | 15018 290 62.8 2.4 | cup=40
 salt cod/salt fish/saltfish/bacalao/bacalhau/stockfish | 15018 290 62.8 2.4 | pack=300
@@ -76,7 +76,7 @@ stewing beef/stew meat/stew beef/beef stew meat/beef cubes/beef chunks/beef tips
 roast beef | 07043 115 18.6 3.7 | slice=28
 + canned | 07043 115 18.6 3.7 | can=340 cup=227
 round steak/cube steak/flank steak/london broil/minute steak/round roast/rump roast/eye round/top round/bottom round/sirloin tip/sirloin roast/swiss steak/silverside/topside/flank | 13891 166 22.1 7.9
-pot roast/chuck roast/beef roast/roast/arm roast/chuck steak/chuck/beef joint/blade roast | 13809 244 19.2 18 21
+pot roast/chuck roast/beef roast/roast/arm roast/chuck steak/chuck/beef joint/blade roast | 13809 244 19.2 18 10
 + canned | 07043 115 18.6 3.7 | can=340 cup=227
 ribeye/rib eye/ribeye steak/rib steak/prime rib/rib roast/filet mignon/beef tenderloin/tenderloin steak/scotch fillet/delmonico/cube roll/eye fillet/fillet steak | 23201 244 18.9 18.7 4 | piece=290
 tbone/bone steak/porterhouse | 23005 223 20.1 15.2 25 | piece=340
@@ -96,14 +96,14 @@ italian sausage/bratwurst/brats/kielbasa/polish sausage/smoked sausage/andouille
 chorizo | 07019 455 24.1 38.3 | link=60
 canadian bacon/back bacon/peameal bacon/short cut bacon/shortcut bacon/bacon medallions/middle bacon | 10130 110 20.3 2.6 | slice=20
 prosciutto/country ham/jamon/jamon serrano/serrano ham/parma ham/country ham slices/bresaola | 10141 195 27.8 8.3 | pack=85
-pepperoni | 07057 504 19.2 46.3 | pack=170
+pepperoni/peperoni | 07057 504 19.2 46.3 | pack=170
 smoked salmon/lox | 15077 117 18.3 4.3 | pack=113
 + canned | 15084 129 19.7 5 | can=170 cup=225
 tuna steaks/ahi/ahi tuna/swordfish/yellowfin/yellowfin loin/tuna loin/marlin/bonito | 15127 109 24.4 0.5 | piece=150
 squid/calamari/octopus/seafood mix/mixed seafood | 15175 92 15.6 1.4
 imitation crab/surimi/crab sticks | 15109 99 15.2 0.9 | pack=227
 boneless pork chops | 10062 155 21.6 6.9 | piece=170
-lunch meat/lunchmeat/lunch meet/deli meat/cold cuts/pastrami/sandwich meat | 13355 147 21.8 5.8 | pack=200 slice=28
+lunch meat/lunchmeat/lunch meet/deli meat/cold cuts/pastrami/sandwich meat/smoked meat/montreal smoked meat | 13355 147 21.8 5.8 | pack=200 slice=28
 gizzards/chicken gizzards | 05023 94 17.7 2.1
 heart/beef heart | 13321 112 17.7 3.9 29
 deli ham/thin ham/shaved ham/ham slices/lunch ham | 07028 107 16.9 4 | pack=227 slice=20

@@ -15,7 +15,7 @@ cinnamon | 02010 0 0 0
 turmeric | 02043 0 0 0
 curry powder | 02015 0 0 0
 vanilla extract/vanilla/extract/flavoring/maple flavoring/almond extract/mapleine | 02050 0 0 0
-coffee/coffee beans/instant coffee/coffee pods | 14209 0 0 0
+coffee/coffee beans/instant coffee/coffee pods/cold brew | 14209 0 0 0
 tea/herbal tea | 14355 0 0 0
 water/sparkling water/seltzer/club soda | 14555 0 0 0
 diet soda/diet coke/diet pepsi/coke zero/sweetener/stevia/splenda/erythritol/monk fruit/crystal light/sucralose | 14146 0 0 0

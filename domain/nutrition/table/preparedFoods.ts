@@ -1,10 +1,10 @@
 // `foodTable.ts` describes the format and credits the source.
 
 export const BAKERY = `
-bread/sourdough/sandwich bread/wheat bread/white bread/rye bread/whole wheat bread/gluten free bread/texas toast/brioche/challah/panettone/vogels/sliced pan/multigrain bread/brown bread/pumpernickel/soda bread/bannock/damper/potato bread/sliced white/toastie loaf/vollkornbrot/mixed grain loaf/granary/wholemeal loaf/wholemeal bread | 18069 266 8.8 3.3 | loaf=620 slice=28 bag=600
+bread/sourdough/sandwich bread/wheat bread/white bread/rye bread/whole wheat bread/gluten free bread/texas toast/brioche/challah/panettone/vogels/sliced pan/multigrain bread/brown bread/pumpernickel/soda bread/bannock/potato bread/sliced white/toastie loaf/vollkornbrot/mixed grain loaf/granary/wholemeal loaf/wholemeal bread | 18069 266 8.8 3.3 | loaf=620 slice=28 bag=600
 bread rolls/buns/hamburger buns/hot dog buns/rolls/hoagie rolls/sub rolls/hotdog buns/burger buns | 18350 279 9.8 3.9 | piece=43 pack=340 bag=340
 baguette/french bread/italian bread/ciabatta | 18029 272 10.8 2.4 | piece=250 loaf=350
-bagels | 18001 264 10.6 1.3 | piece=90
+bagels/bagles | 18001 264 10.6 1.3 | piece=90
 tortillas/flour tortillas/wraps/tortilla wraps | 18364 306 8.2 8 | piece=45 pack=320
 flatbread/pita/pita bread/naan/naan bread/roti/chapati/lavash | 18041 275 9.1 1.2 | piece=60
 english muffins/crumpets | 18258 227 8.9 1.7 | piece=57
@@ -23,7 +23,7 @@ biscuit dough/crescent rolls/buttermilk biscuits/cinnamon rolls/grands/scones/gr
 + dried | 18010 428 8 15.4 | box=450 cup=120
 pie dough/shortcrust pastry/pie crust/shortcrust | 18948 445 3 25.5 | piece=200 box=400
 puff pastry | 18337 551 7.3 38.1 | box=490 sheet=245 piece=245
-phyllo/phyllo dough/filo/filo pastry/wonton wrappers/egg roll wrappers | 18338 299 7.1 6 | box=454
+phyllo/phyllo dough/filo/filo pastry/wonton wrappers/egg roll wrappers/wonton skins/dumpling wrappers/gyoza wrappers | 18338 299 7.1 6 | box=454
 cookie dough | 18163 451 4 21.3 | tube=468 cup=240 piece=29
 donuts/doughnuts/danish/pastry/pastries/strudel/turnovers | 18255 421 6.1 22.7 | piece=60
 pie/apple pie/fruit pie/pumpkin pie/cobbler/crumble | 18301 237 1.9 11 | slice=125

@@ -2,7 +2,7 @@
 
 export const FRUIT = `
 fruit/mixed fruit/fruit galaxy | 09003 52 0.3 0.2 10 | cup=125
-apples/apple slices/crabapples/crab apples/apple rings/pie apples/sauce apples/juice apples/cider apples/bramleys/bramley/gravenstein/jonathan apples/jonagold/winesap/northern spy/macoun/pippins/cortlands/empires/idared/russet apples/manzanas/windfalls/transparents/spartans/apple snitz/schnitz | 09003 52 0.3 0.2 10 | piece=170 cup=125 bushel=17000
+apples/apple slices/crabapples/crab apples/apple rings/pie apples/sauce apples/juice apples/cider apples/bramleys/bramley/gravenstein/jonathan apples/jonagold/winesap/northern spy/macoun/pippins/cortlands/idared/russet apples/manzanas/windfalls/transparents/spartans/apple snitz/schnitz | 09003 52 0.3 0.2 10 | piece=170 cup=125 bushel=17000
 + dried | 09011 243 0.9 0.3 | cup=86
 + dehydrated | 09009 346 1.3 0.6 | cup=40
 bananas/banana slices | 09040 89 1.1 0.3 36 | piece=118 cup=225
@@ -16,7 +16,7 @@ lemons | 09150 29 1.1 0.3 47 | piece=58 cup=212
 limes | 09159 30 0.7 0.2 16 | piece=67
 grapefruit/pomelo/pummelo/pamplemousse | 09111 32 0.6 0.1 50 | piece=246 cup=230
 + canned | 09120 37 0.7 0.1 | can=425 cup=249
-grapes/muscadines/muscadine hulls/scuppernongs/concords/concord grapes | 09132 69 0.7 0.2 4 | cup=130
+grapes/muscadines/muscadine hulls/scuppernongs/concord grapes | 09132 69 0.7 0.2 4 | cup=130
 berries/gooseberries/mulberries/berry mix/berry blend/lingonberries/smoothie mix/triple berry/mixed berries/summer fruits/goosegogs/partridgeberries/cloudberries/bakeapples/haskap/honeyberries/salmonberries/thimbleberries/jostaberries/forest fruits/wineberries/barberries/rosehips/rose hips/sea buckthorn/autumn olives | 09042 43 1.4 0.5 4 | bag=340 cup=144
 strawberries/strawberrys/strawbs/fresas | 09316 32 0.7 0.3 6 | pack=400 cup=152
 + frozen | 09318 35 0.4 0.1 | bag=454 cup=149
@@ -62,7 +62,7 @@ papaya/pawpaw/paw paw | 09226 43 0.5 0.3 38 | piece=157 cup=145
 guava/feijoa/loquats | 09139 68 2.5 0.9 22 | cup=165
 plantains | 09277 122 1.3 0.4 35 | piece=179 cup=148
 watermelon | 09326 30 0.6 0.1 48 | cup=154
-pomegranate/pomegranate seeds/anar | 09286 83 1.7 1.2 44 | piece=282 cup=174
+pomegranate/pomegranate seeds/anar/pomegranate arils | 09286 83 1.7 1.2 44 | piece=282 cup=174
 persimmons | 09263 70 0.6 0.2 16 | piece=168
 quince | 09296 57 0.4 0.1 39 | piece=92
 lychees/longans/rambutan | 09164 66 0.8 0.4 40 | cup=190
@@ -91,7 +91,7 @@ peas/sweet peas/green peas/english peas/garden peas/petite peas/shelled peas/mat
 + dried | 16085 352 23.8 1.2 | cup=197
 + dehydrated | 16085 352 23.8 1.2 | cup=80
 + freezeDried | 16085 352 23.8 1.2 | cup=36
-sweetcorn/corn/corn kernels/yellow corn/kernel corn/mexicorn/sweet corn/white corn/niblets/shoepeg corn/mielies/green mielies/peaches cream corn/silver queen/elote/cut corn/mealies/golden corn | 11178 88 3 0.8 | piece=90 bag=340 cup=150 ear=90 cob=90
+sweetcorn/corn/corn kernels/yellow corn/kernel corn/mexicorn/sweet corn/white corn/niblets/shoepeg corn/mielies/green mielies/peaches cream corn/silver queen/elote/cut corn/mealies/golden corn/corn kernals | 11178 88 3 0.8 | piece=90 bag=340 cup=150 ear=90 cob=90
 + canned | 11170 61 1.9 0.8 | can=425 cup=256
 + dried | 20014 365 9.4 4.7 | cup=80
 + freezeDried | 20014 365 9.4 4.7 | cup=36
@@ -101,7 +101,7 @@ snap peas/snow peas/sugar snap peas/mangetout/pea pods/sugar snaps/sugar peas/ed
 + frozen | 11302 42 2.8 0.3 | bag=340 cup=144
 edamame/green soybeans | 11211 109 11.2 4.7 | bag=340 cup=118
 potatoes/russets/new potatoes/yukon gold/red potatoes/fingerlings/taters/aloo/kennebec/kennebecs/spuds/roosters potatoes/rooster potatoes/kerrs pinks/yukons/norlands/pontiac/katahdin/sebago/agria/tatties/papas/potatos/potatoe/irish potatoes/maincrop | 11352 77 2 0.1 25 | piece=185 cup=150 bushel=20400
-+ canned | 11374 44 1.2 0.1 | can=425 cup=300
++ canned | 11374 44 1.2 0.1 | can=425 cup=250
 + dried | 11378 354 8.3 0.4 | cup=55 #10 can=800
 potato slices/potato shreds | 11352 77 2 0.1 | cup=150
 + dried | 11378 354 8.3 0.4 | cup=55
@@ -147,12 +147,12 @@ kale/greens/cavolo nero/lacinato/nettles/lambs quarters/dandelion greens/callalo
 + frozen | 11235 28 2.7 0.5 | bag=340 cup=130
 cabbage/coleslaw mix/slaw mix | 11109 25 1.3 0.1 20 | piece=800 head=800 cup=89
 + canned | 11110 23 1.3 0.1 | cup=150
-broccoli/broccolini/broccoli rabe/broccoli raab/rapini | 11090 34 2.8 0.4 39 | piece=300 head=300 bag=340 cup=91 bunch=600
+broccoli/broccolini/broccoli rabe/broccoli raab/rapini/gai lan/chinese broccoli | 11090 34 2.8 0.4 39 | piece=300 head=300 bag=340 cup=91 bunch=600
 + frozen | 11092 26 2.8 0.3 | bag=340 cup=140
 cauliflower/cauli/gobhi/gobi/romanesco | 11135 25 1.9 0.3 61 | piece=580 head=580 cup=107 bag=340
 + pickled | 11136 23 1.8 0.5 | jar=300 cup=124
 brussels sprouts/sprouts | 11098 43 3.4 0.3 10 | bag=340 cup=88
-green beans/cut beans/wax beans/string beans/snap beans/french beans/french style beans/french cut beans/runner beans/pole beans/italian beans/yellow wax beans/greenbeans/blue lake/blue lake beans/rattlesnake beans/half runners/half runner beans/kentucky wonder/greasy beans/dragon tongue/purple beans/yard long beans/long beans/flat beans/grn beans/gr beans/provider beans/filet beans/yellow beans/shelly beans/shellie beans/contender | 11052 31 1.8 0.2 12 | bag=340 cup=100
+green beans/cut beans/wax beans/string beans/snap beans/french beans/french style beans/french cut beans/runner beans/pole beans/italian beans/yellow wax beans/greenbeans/blue lake/blue lake beans/rattlesnake beans/half runners/half runner beans/kentucky wonder/greasy beans/dragon tongue/purple beans/yard long beans/long beans/flat beans/grn beans/gr beans/provider beans/filet beans/yellow beans/shelly beans/shellie beans | 11052 31 1.8 0.2 12 | bag=340 cup=100
 + canned | 11054 15 0.7 0.2 | can=411 cup=240
 + frozen | 11060 39 1.8 0.2 | bag=340 cup=121
 + pickled | 11054 15 0.7 0.2 | jar=450 cup=240
@@ -161,7 +161,7 @@ asparagus/samphire | 11011 20 2.2 0.1 47 | bunch=240 cup=134 piece=16 spear=16
 + pickled | 11013 15 1.8 0.2 | jar=400 cup=244
 artichokes/artichoke hearts | 11007 47 3.3 0.1 60 | piece=128 cup=168
 + canned | 11008 53 2.9 0.3 40 | can=240 jar=120 cup=168
-courgettes/zucchini/summer squash/yellow squash/crookneck squash/zucchini noodles/marrow/patty pan/chayote/zukes/bitter gourd/bitter melon/karela/christophenes/choko/tromboncino/pattypan/scallop squash/zuchini/zuchinni/zucchinni/tinda/ridge gourd/lauki/dudhi/zoodles/gourd | 11477 17 1.2 0.3 5 | piece=196 cup=124
+courgettes/zucchini/summer squash/yellow squash/crookneck squash/zucchini noodles/marrow/patty pan/chayote/zukes/bitter gourd/bitter melon/karela/christophenes/choko/tromboncino/pattypan/scallop squash/zuchini/zuchinni/zucchinni/tinda/ridge gourd/lauki/dudhi/zoodles/gourd/crookneck | 11477 17 1.2 0.3 5 | piece=196 cup=124
 + cooked | 11478 15 1.1 0.4 | cup=180
 aubergine/brinjal | 11209 25 1 0.2 19 | piece=380 cup=82
 + cooked | 11210 35 0.8 0.2 | cup=99
@@ -181,7 +181,7 @@ beets/beetroot/beet root | 11080 43 1.6 0.2 33 | piece=82 cup=136
 turnips | 11564 28 0.9 0.1 19 | cup=130 piece=122
 parsnips/salsify/burdock/lotus root | 11298 75 1.2 0.3 15 | piece=100 cup=133
 celery/celery ribs/celery stalks/celery hearts | 11143 16 0.7 0.2 11 | pack=400 bunch=400 piece=40 cup=101 stalk=40 head=400
-mushrooms/shiitake/portobello/porcini/morels/chanterelles/champignons | 11260 22 3.1 0.3 3 | pack=227 cup=70 piece=18
+mushrooms/shiitake/porcini/morels/chanterelles/champignons/wood ear/cloud ear | 11260 22 3.1 0.3 3 | pack=227 cup=70 piece=18
 + canned | 11264 25 1.9 0.3 42 | can=113 cup=156 ounce=28
 + dried | 11268 296 9.6 1 | cup=30
 + cooked | 11263 26 3.6 0.3 | cup=108
@@ -238,7 +238,7 @@ celeriac/celery root | 11141 42 1.5 0.3 14 | piece=400 cup=156
 cauliflower rice/riced cauliflower | 11137 24 2 0.3 | bag=340 cup=107
 romaine/romaine lettuce/cos lettuce | 11251 17 1.2 0.3 6 | piece=570 head=570 cup=47
 romaine hearts | 11251 17 1.2 0.3 | piece=200 head=200 cup=47
-daikon/winter radishes | 11430 18 0.6 0.1 21 | piece=338 cup=116
+daikon/winter radishes/mooli | 11430 18 0.6 0.1 21 | piece=338 cup=116
 fennel | 11957 31 1.2 0.2 28 | piece=234 cup=87 bulb=234
 jalapenos/jalapeno peppers/jalapeno slices/jalapeno pepper | 11979 29 0.9 0.4 8 | pack=60 piece=14 cup=90
 + canned | 11632 27 0.9 0.9 | can=200 jar=200 cup=120
@@ -258,4 +258,6 @@ hubbard/blue hubbard/buttercup squash/kabocha/delicata/delicata squash/winter sq
 + canned | 11644 37 0.9 0.3 | can=425 cup=205
 + cooked | 11644 37 0.9 0.3 | cup=220
 + frozen | 11644 37 0.9 0.3 | cup=205 bag=340
+butter lettuce/bibb/boston lettuce/little gem | 11250 13 1.4 0.2 26 | piece=163 head=163 cup=55
+portobello/portobello caps/portabella | 11265 22 2.1 0.3 3 | piece=84 cup=86
 `;

@@ -40,7 +40,7 @@ export const SNACKS = `
 crackers/oyster crackers/cream crackers/water crackers/rice crackers/triscuits/breadsticks/bread sticks/rusks/export sodas/cabin bread/grissini/provita/table water/soda biscuits/cracker biscuits/krisprolls/zwieback/galletas | 18228 418 9.5 8.6 | box=250 bag=250 pack=200 sleeve=100 piece=3 cup=70
 graham crackers/grahams/honey grahams/honey maid | 18173 430 6.7 10.6 | box=408 piece=14
 pilot bread/hardtack/pilot crackers/matzo/hard bread/ship biscuits/ships biscuits/sea biscuits/sailor boy/hard tack/matzah/matzoh/matzos/pilot biscuits | 18217 395 10 1.4 | piece=25 cup=60
-cookies/oreos/biscuits/digestives/shortbread/ginger snaps/gingersnaps/rich tea/wafers/biscotti/gingernuts/ginger nuts/parle/marie biscuits/maria cookies/nutter butter/anzac biscuits/stroopwafels/girl scout cookies/thin mints/lorna doone/pecan sandies/speculaas/amaretti/macaroons | 18159 492 5.1 24.7 | pack=250 box=250 bag=250 piece=10 single=28
+cookies/oreos/biscuits/digestives/shortbread/ginger snaps/gingersnaps/rich tea/wafers/biscotti/gingernuts/ginger nuts/parle/marie biscuits/maria cookies/nutter butter/anzac biscuits/stroopwafels/girl scout cookies/thin mints/lorna doone/pecan sandies/speculaas/amaretti/macaroons/sponge fingers/ladyfingers/oatmeal creme pies | 18159 492 5.1 24.7 | pack=250 box=250 bag=250 piece=10 single=28
 cereal bars/bars/granola bars/muesli bars/chewy bars/nut bars/oat bars/snack bars/flapjacks/quaker chewy/chewy granola bars/chewy bars choc chip/chocolate chip bars/chocolate chip granola bars/fiber one bars/fibre bars | 19015 471 10.1 19.8 | bar=24 piece=24 box=144
 protein bars/energy bars/ration bars/food bars/calorie bars/survival bars/larabars/lara bars/luna bars/meal bars/rx bars/millennium bars/quest bars/builder bars/pure protein/zone bars/atkins bars/emergency rations/datrex/mainstay/sos bars/mayday bars/lifeboat rations | 25017 363 14.2 3.1 | bar=50 piece=50
 toaster pastries/pop tarts/poptarts/toaster tarts/toastems | 18362 388 4.2 9.9 | box=384 piece=48 pack=96 pastry=48
@@ -59,7 +59,7 @@ craisins | 09079 308 0.2 1.1 | bag=170 cup=160
 banana chips/honey banana/honey coated banana slices/honey banana slices | 19400 519 2.3 33.6 | bag=170 cup=60
 apple chips/fruit chips/fruit crisps/apple crisps/zucchini chips/kale chips/squash chips/tomato chips/beet chips | 09009 346 1.3 0.6 | cup=45
 fruit snacks | 19014 371 0.1 3 | pouch=22 box=180
-fruit leather/fruit roll ups/fruit rolls/fruit strips/fruit rollups/roll ups/rollups/fruit foot/leather | 19014 371 0.1 3 | piece=16 box=140 roll=16
+fruit leather/fruit roll ups/fruit rolls/fruit strips/fruit rollups/roll ups/rollups/fruit foot/leather | 19014 371 0.1 3 | piece=16 box=140 roll=16 strip=14
 trail mix/gorp/snack mix/chex mix/bombay mix/fruit nut mix/corn nuts/scroggin/student mix/mountain mix/nuts raisins/fruit nuts/namkeen/bhujia/chevda/nut mix/studentenfutter | 19059 462 13.8 29.4 | bag=280 cup=150 single=45
 mixed nuts/nuts/hickory nuts/black walnuts | 12135 607 19.5 53.5 | bag=227 can=250 jar=250 cup=131 single=28
 peanuts/planters/groundnuts/monkey nuts/beer nuts/goobers | 16390 587 24.4 49.7 | jar=454 bag=340 can=340 cup=146 single=28
@@ -69,7 +69,7 @@ pecans/pecan meats | 12142 691 9.2 72 | bag=170 cup=100
 pistachios | 12151 560 20.2 45.3 | bag=200 cup=123
 hazelnuts/filberts/cobnuts | 12120 628 14.9 60.8 | bag=100 cup=115
 cashews/kaju | 12087 553 18.2 43.9 | bag=200 can=227 cup=130
-sunflower seeds/pumpkin seeds/seeds/pepitas/sunflower kernels/squash seeds/mixed seeds/sunflower kernals/sunflower nuts | 12036 584 20.8 51.5 | bag=200 cup=135
+sunflower seeds/pumpkin seeds/seeds/pepitas/sunflower kernels/squash seeds/mixed seeds/sunflower kernals/sunflower nuts/sunflower hearts | 12036 584 20.8 51.5 | bag=200 cup=135
 chia seeds/chia | 12006 486 16.5 30.7 | bag=250 cup=165
 flaxseed/flax/flax seeds/hemp seeds/flaxseed meal/flax meal/linseed/hemp hearts/flax seed meal/ground flax/hemp | 12220 534 18.3 42.2 | cup=150
 sesame seeds/sesame | 12023 573 17.7 49.7 | cup=144
@@ -79,16 +79,16 @@ sweets/candy/hard candy/candies/mint cake/kendal mint cake/candy corn/skittles/s
 jerky/pemmican/biltong/beef jerky/turkey jerky/venison jerky/deer jerky/jack links | 19002 410 33.2 25.6 | bag=80 piece=18
 ritz/ritz crackers/butter crackers/club crackers/wheat thins/townhouse crackers/wheat crackers | 18229 510 6.6 26.4 | box=300 sleeve=90 piece=3
 cheese crackers/goldfish/goldfish crackers/cheez it/cheez its | 18214 489 10.9 22.7 | box=198 bag=187 cup=62 single=28
-peanut butter crackers/sandwich crackers/cheese peanut butter crackers/crackers with peanut butter/peanut butter cheese crackers/lance crackers/toast chee/austin crackers/handi snacks/cheese sandwich crackers/pb crackers/cheese crackers with peanut butter/cheese cracker snack/cracker snack | 18215 496 12.4 25.1 | pack=39 box=312 piece=39
+peanut butter crackers/sandwich crackers/cheese peanut butter crackers/crackers with peanut butter/peanut butter cheese crackers/lance crackers/toast chee/austin crackers/handi snacks/cheese sandwich crackers/pb crackers/cheese crackers with peanut butter/cheese cracker snack | 18215 496 12.4 25.1 | pack=39 box=312 piece=39
 crispbread/crisp bread/ryvita/melba toast/oatcakes/oat cakes/wasa/papad/poppadoms/knackebrod/finn crisp/cruskits/ryvita dark rye/ryvita rye/wasa husman/wasa rye/rye crisps/rye crackers/corn thins | 18216 366 7.9 1.3 | pack=250 box=250 piece=10
 fig bars/fig newtons/fig rolls/fig cookies/newtons | 18170 348 3.7 7.3 | pack=283 piece=16
 animal crackers/vanilla wafers | 28399 446 6.9 13.8 | box=283 bag=227
 microwave popcorn/micro pop/microwave pop/act ii/pop secret | 25026 535 8.4 30.2 | bag=75 pack=75 box=225 single=34
 cheese puffs/cheetos/wotsits/twisties/hula hoops | 19008 567 5.5 36.5 | bag=198
 french fried onions/fried onions/crispy onions | 19411 532 6.4 34 | can=79
-pork rinds/pork skins/chicharrones | 19041 544 61.3 31.3 | bag=85
+pork rinds/pork skins/chicharrones/pork scratchings/cracklings/pork crackling | 19041 544 61.3 31.3 | bag=85
 currants | 09085 283 4.1 0.3 | box=283 cup=144
-goji berries | 09110 349 14.3 0.4 | bag=113 cup=90
+goji berries/goji/wolfberries | 09110 349 14.3 0.4 | bag=113 cup=90
 seaweed/nori/kelp/spirulina/kombu/wakame/dulse | 11667 290 57.5 7.7 | cup=15
 macadamias/macadamia nuts | 12131 718 7.9 75.8 | bag=113 cup=134
 brazil nuts/pine nuts/brazils/pine kernels | 12078 659 14.3 67.1 | bag=113 cup=133

@@ -62,7 +62,7 @@ plant milk | hemp milk, cashew milk, flax milk
 chocolate milk
 eggnog/egg nog
 powdered milk/milk powder/dry milk/dried milk/skim milk powder
-evaporated milk
+evaporated milk | | carnation
 condensed milk
 buttermilk
 kefir
@@ -143,7 +143,7 @@ donuts/doughnuts
 pancakes/pikelets/crepes
 waffles | | eggo
 pancake mix/waffle mix/pancake batter | | bisquick
-baking mix/bread mix/cornbread/corn bread/cake mix/brownie mix/muffin mix/cookie mix
+baking mix/bread mix/cornbread/corn bread/cake mix/brownie mix/muffin mix/cookie mix | | duncan hines
 frosting/icing
 cake/sponge cake/cheesecake/cupcakes/gateau
 brownies
@@ -176,7 +176,7 @@ sandwich/panini/sub/breakfast wrap
 burritos/enchiladas/quesadilla/taquitos/tamales
 sushi
 falafel/bhajis/croquettes/fritters/kebabs/skewers
-stuffing
+stuffing | | stove top, paxo
 croutons/crispy onions/fried onions
 ready meal/dinner/entree/meal/platter/bites/bowl/kit
 tea/tea bags/teabags | green tea, black tea, earl grey, english breakfast, chai, herbal tea/rooibos/chamomile | tetley, twinings, pg tips, dilmah
