@@ -34,6 +34,7 @@ describe.each([
       ['venison chops', 'venison'],
       ['brie cheese', 'brie'],
       ['fruit (dates)', 'dates'],
+      ['winter squash - acorn', 'acorn squash'],
       ['pork stir fry', 'pork'],
       ['carrot puree', 'carrots'],
       ['einkorn berries', 'einkorn'],

@@ -43,6 +43,7 @@ const FORM_PATTERNS: readonly [FormName, RegExp][] = [
     'dried',
     /(?<!from )\b((sun[ -]?)?dried|dry(?![ -](roast|aged|cure|pack|(white |red )?wine|sherry|cider)))\b/g,
   ],
+  ['dried', /\bevaporated(?= (apple|apricot|peach|fruit|potato|onion|veg))/g],
   ['frozen', /\b(freezer|steamable|blanched)\b/g],
   ['dehydrated', /\bdices\b/g],
   ['fresh', /\b(fresh|podded)\b/g],

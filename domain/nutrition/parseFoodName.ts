@@ -62,7 +62,7 @@ const MISLEADING_BRAND_PATTERN =
   /\b(black cat|crown prince|chicken of the sea(?= [a-z])|bumble ?bee(?= [a-z])|bar[ -]s|wheat montana|bob'?s red mill|king arthur|gold medal|great value|member'?s mark|trader joe'?s?|costco|sam'?s( club)?|honeyville|thrive market|rainy day( foods)?|walton( feed)?|lds|cannery)\b/g;
 /** The origin, state, cut and use of a food, which say nothing about the product. */
 const REMARK_PATTERN =
-  /\b(mylar|long[ -]term|food storage|bulk|sealed|vacuum|home ?(made|grown)|(un)?opened|left ?overs?|misc(ellaneous)?|various|varieties|types?|kinds|kind(?= of)|products?|halved|quartered|shelf[ -]stable|(for|(left )?from|that|which|we|(?<!store[ -])bought|to(?= (grind|ripen))) [a-z'\d ]+)\b/g;
+  /\b(mylar|long[ -]term|food storage|bulk|sealed|vacuum|home ?(made|grown)|(un)?opened|left ?overs?|misc(ellaneous)?|various|varieties|types?|kinds|kind(?= of)|products?|halved|quartered|shelf[ -]stable|pop[ -]top|(for|(left )?from|that|which|we|(?<!store[ -])bought|to(?= (grind|ripen))) [a-z'\d ]+)\b/g;
 
 export function parseFoodName(name: string): FoodName {
   const text = applyRewrites(normalizeText(name), SPELLING_REWRITES);

@@ -56,8 +56,9 @@ const AMOUNT_REWRITES: readonly Rewrite[] = [
   [/(\d) ?#(?!\d)/g, '$1 lb'],
   [/^(?=(lb|pound|kg|kilo|lit(er|re)) [a-z])/g, '1 '],
   [/½/g, ' 1/2'],
-  // A case of 24 cans of 8 oz is labelled "24/8 oz".
+  // A case of 24 cans of 8 oz is labelled "24/8 oz" or "8 oz × 24".
   [/\b(6|8|12|24|48)\/([\d.]+ ?oz)/g, '$2 $1/case'],
+  [/(?<=\d ?(?:fl oz|oz|lb|k?g|m?l)) ?[x×] ?(\d+)$/g, ' $1/case'],
   [/\b1\/3(?= ?(lb|pound))/g, '0.33'],
   [/\bjelly (?=jars?)/g, '0.5 pint '],
   [/\bhalf[ -]?(?:a )?(?=gal|pint|pt|pound|lb)/g, '0.5 '],

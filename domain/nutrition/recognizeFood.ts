@@ -18,7 +18,7 @@ function toStemSet(names: string): Set<string> {
 
 /** Names of a class of foods or of a cut, which another name specifies: "lamb steaks", "Fruit (dates)". */
 const GENERIC_NAMES = toStemSet(
-  'fruit/vegetables/veggies/berries/beans/grains/nuts/seeds/cheese/fish/meat/steak/roast/chops/ribs/patties/burgers/mince/tenderloin',
+  'fruit/vegetables/veggies/berries/winter squash/beans/grains/nuts/seeds/cheese/fish/meat/steak/roast/chops/ribs/patties/burgers/mince/tenderloin',
 );
 
 /** Head nouns that leave the food before them unchanged: "carrot puree", "seaweed snacks". */

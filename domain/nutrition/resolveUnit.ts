@@ -75,7 +75,7 @@ function isProduceCan(
 ): boolean {
   return (
     isProduce(food) &&
-    food.otherForms.has('canned') &&
+    food.otherForms.get('canned')?.gramsByUnit.has('can') === true &&
     form !== 'frozen' &&
     form !== 'fresh' &&
     size?.unit === 'oz' &&
@@ -86,7 +86,7 @@ function isProduceCan(
 
 const toUnit = memoizeByString(text => {
   const spelling =
-    text.replace(SIZE_WORD_PATTERN, '').replace(/\.$/, '') || 'piece';
+    text.replace(SIZE_WORD_PATTERN, '').replace(/\.$|'s$/, '') || 'piece';
   return UNITS_BY_SPELLING.get(spelling) ?? toUnitIdentifier(spelling);
 });
 

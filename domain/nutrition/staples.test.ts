@@ -16,6 +16,7 @@ describe.each([
       ['Flour 5 lb', 'case of 8', 40, 'Flour', 'lb'],
       ['Chili', 'case of 12 (15 oz)', 180, 'Chili', 'oz'],
       ['Tomato sauce 24/8oz', 'case', 192, 'Tomato sauce', 'oz'],
+      ['Corn, 15 oz × 12', 'case', 180, 'Canned corn', 'oz'],
       ['Cream of chicken', 'flat of 12', 12, 'Cream of chicken', 'can'],
       ['Coke 12pk', 'each', 12, 'Coke', 'can'],
     ],
@@ -27,6 +28,8 @@ describe.each([
       ['Cheddar 2 lb', 'block', 2, 'Cheddar', 'lb'],
       ['Pancake mix 3 lb 4 oz', 'can', 52, 'Pancake mix', 'oz'],
       ['Apple juice', '200 ml cans or boxes', 200, 'Apple juice', 'ml'],
+      ['Mince', "kilo's", 1, 'Mince', 'kg'],
+      ['Diced onions', '16 oz', 16, 'Diced onions', 'oz'],
       ['Butter sticks', 'each', 1, 'Butter', 'stick'],
     ],
   ],
@@ -48,6 +51,7 @@ describe.each([
     'food for long-term storage is dry',
     [
       ['Milk', 'bucket', 1, 'Dry milk', 'bucket'],
+      ['Evaporated apples', 'lb', 1, 'Dried apples', 'lb'],
       ['Thrive broccoli', 'oz', 1, 'Dried broccoli', 'oz'],
     ],
   ],
@@ -156,6 +160,8 @@ test.each([
   ['Oil for lamps', 'gal'],
   ['Mineral oil', 'bottle'],
   ['Beef, bones', 'lb'],
+  ['Black beans', 'each'],
+  ['Unlabelled, pop-top', 'can'],
   ['Fat free mayo', 'jar'],
   ['Rice', '99999999999999 lb'],
 ])('%s per %s has no sound estimate', (name, unit) => {

@@ -17,7 +17,7 @@ mackerel | 15048 156 23.2 6.3 25 | can=110 cup=190
 oysters/mussels | 15170 68 7.1 2.5 | can=100 cup=248
 clams | 15160 142 24.2 1.6 62 | can=70 cup=160
 crab/crab meat | 15141 83 17.9 0.7 25 | can=120 cup=135 ounce=24
-luncheon meat/spam/treet/prem/klik/pork luncheon/chopped ham/chopped pork/luncheon loaf/camp pie/holiday luncheon/plumrose/spiced ham | 07908 315 13.4 26.6 | can=340
+luncheon meat/spam/treet/prem/klik/pork luncheon/chopped ham/chopped pork/luncheon loaf/camp pie/holiday luncheon/plumrose/spiced ham/ham loaf | 07908 315 13.4 26.6 | can=340
 + lowFat | 07909 196 15.2 13.9
 meat | 13348 250 27.1 14.9 | can=340
 + dried | 19002 410 33.2 25.6 | cup=40
@@ -60,7 +60,7 @@ cream coconut/coco lopez | 12116 357 1.2 16.3 | can=425 cup=296
 evaporated milk/evap milk/evap/carnation/pet milk/evaporated/evaporated skim/ideal milk/leche evaporada/condensed unsweetened | 01096 134 6.8 7.6 | can=354 cup=252
 + lowFat | 01097 78 7.5 0.2 | cup=256
 + fatFree | 01097 78 7.5 0.2 | cup=256
-condensed milk/sweetened condensed/eagle brand/sweetened milk/sweet condensed/la lechera/lechera/milkmaid/leche condensada/sweetend condensed/condensed | 01095 321 7.9 8.7 | can=397 cup=306
+condensed milk/sweetened condensed/eagle brand/sweetened milk/sweet condensed/la lechera/lechera/milkmaid/leche condensada/sweetend condensed/condensed/condensated milk | 01095 321 7.9 8.7 | can=397 cup=306
 fruit cocktail/fruit cups/fruit salad/tropical fruit/fruit mix/fruit medley/fruit coctail/two fruits/chunky mixed fruit/fruitcocktail/fruit bowls/mixed fruit cups | 09099 57 0.4 0.1 | can=425 cup=242 snack=113
 + dried | 09009 346 1.3 0.6 | cup=60
 + inJuice | 09097 46 0.5 0 | can=425 cup=237 snack=113
@@ -81,7 +81,7 @@ water chestnuts/waterchestnuts | 11590 50 0.9 0.1 | can=227 cup=140
 bamboo shoots | 11028 19 1.7 0.4 38 | can=140 cup=131
 tofu/bean curd | 16427 76 8.1 4.8 | pack=350 cup=248 block=400
 crushed tomatoes | 11693 32 1.6 0.3 | can=411 cup=242
-tomato puree/tom puree | 11547 38 1.6 0.2 | can=305 cup=250
+tomato puree/tom puree/pureed tomatoes | 11547 38 1.6 0.2 | can=305 cup=250
 stewed tomatoes/italian tomatoes/okra tomatoes/tomatoes okra/tomatoes zucchini | 11533 26 0.9 0.2 | can=411 cup=255
 bean soup/bean bacon soup/bean bacon/ham bean soup/ham beans/legume soup/bean ham soup | 06004 129 5.9 4.4 | can=319 cup=260
 + dried | 16042 347 21.4 1.2 | cup=193 bag=454

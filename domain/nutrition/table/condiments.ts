@@ -47,7 +47,7 @@ relish/chutney/pickle relish/sweet relish/zucchini relish/mango chutney/piccalil
 soy sauce/tamari/shoyu/liquid aminos/aminos/ponzu/braggs | 16123 53 8.1 0.6 | bottle=290 cup=255
 teriyaki sauce/stir fry sauce/coconut aminos/teriyaki/stirfry sauce/black bean sauce/yakitori sauce/orange sauce/general tso sauce/pad thai sauce | 06112 89 5.9 0 | bottle=290 cup=288
 barbecue sauce/bbq sauce/barbeque sauce/sweet baby rays | 06150 172 0.8 0.6 | bottle=500 cup=286
-hot sauce/tabasco/cholula/franks red hot/buffalo sauce/wing sauce/pepper sauce/tapatio/valentina/sambal/chili garlic sauce/habanero sauce/jalapeno sauce/pepper mash/cayenne sauce/louisiana sauce | 06168 11 0.5 0.4 | bottle=148 cup=230
+hot sauce/tabasco/cholula/franks red hot/buffalo sauce/wing sauce/pepper sauce/tapatio/valentina/sambal/chili garlic sauce/habanero sauce/jalapeno sauce/pepper mash/cayenne sauce/louisiana sauce/chile garlic sauce | 06168 11 0.5 0.4 | bottle=148 cup=230
 sriracha/sambal sauce/chile sauce | 06631 93 1.9 0.9 | bottle=255 cup=300
 worcestershire sauce/steak sauce/brown sauce/hp sauce/mint sauce/marinade/worcestershire/lea perrins | 06971 78 0 0 | bottle=280 cup=275
 salsa/enchilada sauce/taco sauce/picante/picante sauce/salsa verde/green sauce/pico gallo/tomatillo sauce/green chili sauce/ranchero sauce/el pato/herdez/chile verde sauce/chili verde sauce/green pepper sauce/green chile sauce/chakalaka/sofrito/bruschetta | 06164 29 1.5 0.2 | jar=454 can=283 cup=260 bottle=227
@@ -74,7 +74,7 @@ maple syrup | 19353 260 0 0.1 | bottle=315 cup=315 ounce=39
 syrup/pancake syrup/chocolate syrup/cocoa syrup/hersheys syrup/hersheys cocoa syrup/waffle syrup/table syrup/fruit syrup/simple syrup/log cabin/mrs butterworths/grenadine/strawberry topping/maple flavored syrup/imitation maple syrup/mrs butterworth/aunt jemima syrup/torani/coffee syrup/surup/sirup | 19129 234 0 0 | bottle=680 cup=314 ounce=39
 golden syrup/agave/agave nectar/agave syrup/glucose syrup | 19350 283 0 0.2 | bottle=454 can=454 cup=341
 molasses/treacle/blackstrap/black treacle/molassas/molases/mollasses/grandmas molasses/brer rabbit | 19304 290 0 0.1 | jar=475 bottle=475 cup=337 ounce=42
-hoisin/hoisin sauce/plum sauce/duck sauce/kecap manis/char siu sauce | 06175 220 3.3 3.4 | jar=240 bottle=240 cup=256
+hoisin/hoisin sauce/duck sauce/kecap manis/char siu sauce | 06175 220 3.3 3.4 | jar=240 bottle=240 cup=256
 sweet sour sauce/sweet chili sauce/sweet sour | 27050 150 0.3 0 | jar=283 bottle=283 cup=280
 cocktail sauce/chili sauce | 27051 124 1.4 1.1 | bottle=340 cup=240
 alfredo/alfredo sauce/white sauce/queso/nacho cheese/cheese sauce/carbonara sauce/cheese dip/queso dip/salsa con queso/bechamel/dairy sauce/cream sauce | 06930 174 6.7 13.3 | jar=425 can=425 cup=252
@@ -91,4 +91,6 @@ peanut sauce/satay sauce/mole/mole sauce | 06618 179 2 6.3 | jar=235 cup=272
 wasabi | 27064 292 2.2 10.9 | tube=43
 corn syrup/karo/karo syrup | 19350 283 0 0.2 | bottle=680 ounce=43 cup=341
 fish sauce | 06179 35 5.1 0 | bottle=290 cup=288
+plum sauce | 06151 184 0.9 1 | jar=240 bottle=240 cup=305
++ homemade | 09283 63 0.4 0.1 | cup=252
 `;

@@ -63,7 +63,7 @@ half half | 01049 123 3.1 10.4 | carton=484 cup=242
 cool whip/whipped topping/whipped cream | 01073 318 1.2 25.3 | tub=227 can=184 cup=75
 ice cream bars/ice cream sandwiches/magnums/cornettos/klondike bars/choc ices/fudgesicles/drumstick cones | 01238 237 4.3 8.6 | piece=70 bar=70
 sorbet/sherbet | 19097 144 1.1 2 | cup=148
-popsicles/ice pops/ice lollies/otter pops | 19283 79 0 0.2 | piece=52
+popsicles/ice pops/ice lollies/otter pops/ice pop | 19283 79 0 0.2 | piece=52
 buttermilk blend/saco/saco buttermilk | 01094 387 34.3 5.8 | can=340 tub=340 cup=120
 fruit yogurt/vanilla yogurt/flavored yogurt/flavoured yogurt/yoplait/gogurt/activia/chobani/muller/drinkable yogurt | 01119 85 4.9 1.2 | piece=150 snack=150 tub=500
 + dried | 01092 358 35.1 0.7 | cup=45

@@ -97,7 +97,7 @@ pie crust mix/pastry mix | 18332 518 6.9 31.4 | box=283 cup=120
 onion soup mix/dip mix/dressing mix/ranch mix/lipton onion/lipton soup/ranch seasoning/ranch powder/ranch dip mix/onion mix/french onion soup mix/hidden valley mix/italian dressing mix | 06094 293 7.5 0.3 | pack=28 box=56 cup=120
 sauce mix/alfredo mix/alfredo sauce mix/cheese sauce mix/casserole mix/white sauce mix/hollandaise mix | 06118 367 10.7 9.6 | pack=25 cup=100
 gluten free pasta/gf pasta/rice pasta/corn pasta/quinoa pasta/lentil pasta/chickpea pasta/gluten free spaghetti/gf spaghetti/banza/legume pasta/bean pasta | 20091 357 7.5 2.1 | box=340 pack=340 bag=340 cup=105
-shredded wheat/mini wheats/raisin bran/bran flakes/all bran/bran cereal/weetabix/grape nuts/wheat biscuits/weet bix/weetbix/vita brits/oatibix/fruit fibre | 08147 337 11.4 2 | box=460 cup=55 biscuit=19
+shredded wheat/mini wheats/raisin bran/bran flakes/all bran/bran cereal/weetabix/grape nuts/wheat biscuits/weet bix/weetbix/vita brits/oatibix/fruit fibre/bran sticks | 08147 337 11.4 2 | box=460 cup=55 biscuit=19
 kettle corn/caramel corn/popped popcorn | 19039 431 3.8 12.8 | bag=170 cup=25
 potato pearls/potato granules | 11380 372 8.2 0.5 | cup=115
 panko | 18079 395 13.3 5.3 | cup=60 box=227 can=227 bag=200
@@ -116,13 +116,13 @@ beans/legumes/pulses/bean mix/bean soup mix/soup beans/mixed beans/pink beans/an
 + pickled | 11054 15 0.7 0.2 | jar=450 cup=240
 pinto beans/pintos/pinto | 16042 347 21.4 1.2 | cup=193
 + canned | 16044 82 4.6 0.6 | can=425 cup=240
-black beans/black turtle/turtle beans/frijoles/frijol negro/frijoles negros | 16014 341 21.6 1.4 | cup=194 bag=454
+black beans/black turtle/turtle beans/frijoles/frijol negro/frijoles negros | 16014 341 21.6 1.4 | cup=194 bag=454 piece=0
 + canned | 16018 91 6 0.3 | can=425 cup=240
-kidney beans/red beans/kidney/small red beans/small reds/red kidney/rajma/rajma chitra/light red kidney/dark red kidney/habichuelas | 16027 333 23.6 0.8 | cup=184 bag=454
+kidney beans/red beans/kidney/small red beans/small reds/red kidney/rajma/rajma chitra/light red kidney/dark red kidney/habichuelas | 16027 333 23.6 0.8 | cup=184 bag=454 piece=0
 + canned | 16029 84 5.2 0.6 | can=425 cup=256
-white beans/great northern/navy beans/great northern beans/northern beans/cannellini/small white beans/haricot beans/navy/pea beans/white kidney beans/cannellini beans/cannelini/northern/alubia/gigante beans/corona beans/great northerns/haricots | 16049 333 23.4 0.8 | cup=202 bag=454
+white beans/great northern/navy beans/great northern beans/northern beans/cannellini/small white beans/haricot beans/navy/pea beans/white kidney beans/cannellini beans/cannelini/northern/alubia/gigante beans/corona beans/great northerns/haricots | 16049 333 23.4 0.8 | cup=202 bag=454 piece=0
 + canned | 16026 114 7.4 0.4 | can=425 cup=262
-lima beans/butter beans/limas/lima/baby limas/butterbeans/butter peas/speckled butterbeans/fordhook | 16071 338 21.5 0.7 | cup=178 bag=454
+lima beans/butter beans/limas/lima/baby limas/butterbeans/butter peas/speckled butterbeans/fordhook | 16071 338 21.5 0.7 | cup=178 bag=454 piece=0
 + canned | 16073 79 4.9 0.2 | can=425 cup=241
 + frozen | 11039 132 7.6 0.4 | bag=340 cup=164
 broad beans/fava beans/favas/fava | 16052 341 26.1 1.5 | cup=150
@@ -134,13 +134,13 @@ adzuki beans/azuki beans/adzuki/aduki/aduki beans | 16001 329 19.9 0.5 | cup=197
 + canned | 16044 82 4.6 0.6 | can=425 cup=240
 soybeans/soy beans/soya beans | 16108 446 36.5 19.9 | cup=186
 + canned | 16018 91 6 0.3 | can=425 cup=240
-chickpeas/garbanzos/garbanzo beans/chick peas/chana/ceci/kabuli chana/kala chana/chole/garbonzo beans/garbanzo/garbonzos | 16056 378 20.5 6 | cup=200 bag=454
+chickpeas/garbanzos/garbanzo beans/chick peas/chana/ceci/kabuli chana/kala chana/chole/garbonzo beans/garbanzo/garbonzos | 16056 378 20.5 6 | cup=200 bag=454 piece=0
 + canned | 16360 88 4.9 1.9 | can=425 cup=240
 lentils/masoor/puy/split lentils/lentil beans/lentels/lentles/daal/masoor dal/lentejas | 16069 352 24.6 1.1 | cup=192 bag=454
 + canned | 16044 82 4.6 0.6 | can=400 cup=240
 split peas/yellow peas/whole peas/green split/yellow split/soup peas/pease/split pea/carlin peas | 16085 352 23.8 1.2 | cup=197 bag=454
 + canned | 06050 77 4.6 1.7 | can=520 cup=240
-black eyed peas/blackeyed peas/black eye peas/blackeye peas/black eyed beans/cowpeas/field peas/crowder peas/purple hull peas/blackeye beans/black eyed/southern peas/cream peas/zipper peas/pink eye peas/blackeyes/lobia/pink eye/purple hulls/pink eye purple hulls/lady peas/crowders/acre peas/blackeyed | 16062 336 23.5 1.3 | cup=167 bag=454
+black eyed peas/blackeyed peas/black eye peas/blackeye peas/black eyed beans/cowpeas/field peas/crowder peas/purple hull peas/blackeye beans/black eyed/southern peas/cream peas/zipper peas/pink eye peas/blackeyes/lobia/pink eye/purple hulls/pink eye purple hulls/lady peas/crowders/acre peas/blackeyed | 16062 336 23.5 1.3 | cup=167 bag=454 piece=0
 + canned | 16064 77 4.7 0.6 | can=425 cup=240
 + frozen | 11195 139 9 0.7 | bag=454 cup=160
 soya mince/tvp/textured vegetable protein/vegetable protein/soy curls/taco tvp/beef tvp/chicken tvp/bacon tvp/ham tvp/sausage tvp/meat substitute/meat extender/chicken substitute/beef substitute/soy protein/soy mince/soy chunks/soya chunks/textured soy/sloppy joe tvp/tvp mince/tvp chunks/tvp granules/bacon bits tvp | 16117 327 51.5 1.2 | cup=90

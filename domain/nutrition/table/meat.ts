@@ -29,7 +29,7 @@ pork | 10226 177 20.1 10.1 22
 + canned | 05284 169 23.7 6.9 | can=340 cup=170
 ground pork/pork mince/minced pork | 10219 263 16.9 21.2
 ribs/spareribs/pork ribs/baby back ribs/back ribs/spare ribs/side ribs/baby backs/st louis ribs/pork back ribs/riblets/rib tips | 10088 277 15.5 23.4 30
-salt pork/fatback | 10165 748 5 80.5 | pack=340
+salt pork/fatback/salo | 10165 748 5 80.5 | pack=340
 lamb/lamb chops/leg lamb/lamb shanks/lamb roast/mutton/hogget/forequarter chops/lamb knuckles/lamb neck/lamb shoulder/rack lamb/lamb cutlets/lamb ribs/lamb stew meat | 17011 230 17.9 17.1 21
 venison/elk/bison/moose/deer/deer meat/backstrap/venison steak/venison roast/deer steak/deer roast/elk steak/elk roast/antelope/caribou/wild boar/venison stew meat/kangaroo/bear/wild hog/moose stew meat/kudu/springbok/ostrich/reindeer/impala/game meat/wild game/whitetail/mule deer/venison loin/muntjac/alligator | 17164 120 23 2.4
 + canned | 17165 158 30.2 3.2 | cup=170
@@ -55,7 +55,7 @@ fish fingers/fish sticks/breaded fish/battered fish/fish cakes/crab cakes/breade
 prawns/shrimp/crawfish/crayfish/lobster/langoustines/salad shrimp/cray tails/yabbies/spot prawns/lobster tails/crawdads/krill | 15270 85 20.1 0.5 13 | bag=340
 + canned | 15152 100 20.4 1.4 25 | can=113 ounce=28
 + cooked | 15271 99 24 0.3 | bag=340
-bologna/polony/french polony/mortadella/baloney/leberkase | 07007 299 10.9 26.1 | pack=340 slice=28
+bologna/polony/french polony/mortadella/baloney/leberkase/brawn/head cheese | 07007 299 10.9 26.1 | pack=340 slice=28
 trout/arctic char/steelhead/lake trout/kokanee/bluefish | 15114 148 20.8 6.6 | piece=79
 rabbit/squirrel | 17177 136 20.1 5.5
 boneless thighs/boneless chicken thighs/boneless skinless chicken thighs/skinless chicken thighs/chicken thigh fillets/thigh fillets/boneless skinless thighs/skinless thighs | 05096 121 19.7 4.1 | piece=115
@@ -70,7 +70,7 @@ turkey breast | 05191 157 21.9 7 10
 duck/magret/duck legs/confit duck | 05139 404 11.5 39.3 28 | piece=1270
 goose | 05146 371 15.9 33.6 19
 pheasant/quail/grouse/duck breast/goose breast/mallard/wild duck/partridge/pigeon/guinea fowl/ptarmigan/woodcock/chukar | 05154 133 23.6 3.6 24
-lean ground beef/ground sirloin/lean mince/lean beef mince/grass fed ground beef/lean hamburger/lean beef/lean minced beef/round mince/ground round/premium mince/extra lean mince/extra lean ground beef | 23472 152 20.9 7
+lean ground beef/ground sirloin/lean mince/lean beef mince/lean hamburger/lean beef/lean minced beef/round mince/ground round/premium mince/extra lean mince/extra lean ground beef | 23472 152 20.9 7
 stewing beef/stew meat/stew beef/beef stew meat/beef cubes/beef chunks/beef tips/stir fry beef/fajita meat/beef strips/braising steak/stewing steak/diced beef/beef shank/soup meat/chuck tender/mock tender/gravy beef/shin beef/beef shin/casserole steak/casserole beef/blade steak/beef schnitzel/kabob meat/philly steak/stew chunks/shaved beef/beef cheeks/osso buco | 23093 128 21.8 4.5
 + canned | 07043 115 18.6 3.7 | can=340 cup=227
 roast beef | 07043 115 18.6 3.7 | slice=28

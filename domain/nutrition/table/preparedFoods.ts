@@ -34,6 +34,7 @@ burrito tortillas/burrito size tortillas/burrito size flour tortillas/large tort
 hot cross buns/teacakes/fruit buns | 18047 274 7.9 4.4 | piece=70
 corn dogs | 22973 250 8.6 12 | piece=78
 sausage rolls/pasties/egg rolls/empanadas/quiche/samosas/spring rolls | 22917 239 7.3 9.6
+small tortillas/small flour tortillas/taco tortillas/fajita tortillas | 18364 306 8.2 8 | piece=32 pack=320
 `;
 
 export const FROZEN_MEALS = `

@@ -128,7 +128,7 @@ tomatoes/peeled tomatoes/whole tomatoes/diced tomatoes/chopped tomatoes/green to
 cucumber | 11205 15 0.7 0.1 3 | piece=280 cup=104
 + pickled | 11937 12 0.5 0.3 | jar=450 cup=155
 + canned | 11937 12 0.5 0.3 | jar=450 cup=155
-bell peppers/peppers/green peppers/sweet peppers/green capsicum/shimla mirch/cubanelle/sweet green peppers | 11333 20 0.9 0.2 18 | piece=119 cup=149
+bell peppers/peppers/green peppers/sweet peppers/green capsicum/shimla mirch/cubanelle/sweet green peppers/pepper blend/pepper strips/pepper medley | 11333 20 0.9 0.2 18 | piece=119 cup=149
 + canned | 11335 18 0.8 0.3 | cup=140 can=340 jar=340
 + pickled | 11335 18 0.8 0.3 | jar=340 cup=140
 + freezeDried | 11931 314 17.9 3 | cup=11
@@ -232,7 +232,7 @@ red peppers/red bell peppers/yellow peppers/orange peppers/colored peppers/mixed
 + pickled | 11916 18 0.8 0.3 | jar=340 cup=140
 + freezeDried | 11931 314 17.9 3 | cup=11
 garlic cloves/cloves garlic | 11215 149 6.4 0.5 13 | piece=3 clove=3 jar=120 cup=136
-acorn squash/gem squash/sweet dumpling/carnival squash | 11482 40 0.8 0.1 24 | piece=431 cup=140
+acorn squash/gem squash/sweet dumpling/carnival squash/acorn | 11482 40 0.8 0.1 24 | piece=431 cup=140
 + canned | 11644 37 0.9 0.3 | cup=205
 celeriac/celery root | 11141 42 1.5 0.3 14 | piece=400 cup=156
 cauliflower rice/riced cauliflower | 11137 24 2 0.3 | bag=340 cup=107

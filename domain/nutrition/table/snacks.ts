@@ -79,7 +79,7 @@ sweets/candy/hard candy/candies/mint cake/kendal mint cake/candy corn/skittles/s
 jerky/pemmican/biltong/beef jerky/turkey jerky/venison jerky/deer jerky/jack links | 19002 410 33.2 25.6 | bag=80 piece=18
 ritz/ritz crackers/butter crackers/club crackers/wheat thins/townhouse crackers/wheat crackers | 18229 510 6.6 26.4 | box=300 sleeve=90 piece=3
 cheese crackers/goldfish/goldfish crackers/cheez it/cheez its | 18214 489 10.9 22.7 | box=198 bag=187 cup=62 single=28
-peanut butter crackers/sandwich crackers/cheese peanut butter crackers/crackers with peanut butter/peanut butter cheese crackers/lance crackers/toast chee/austin crackers/handi snacks/cheese sandwich crackers/pb crackers/cheese crackers with peanut butter/cheese cracker snack | 18215 496 12.4 25.1 | pack=39 box=312 piece=39
+peanut butter crackers/sandwich crackers/cheese peanut butter crackers/crackers with peanut butter/peanut butter cheese crackers/lance crackers/toast chee/austin crackers/handi snacks/cheese sandwich crackers/pb crackers/cheese crackers with peanut butter/cheese cracker snack/ritz crackers with cheese/ritz with cheese/peanut butter cracker snacks | 18215 496 12.4 25.1 | pack=39 box=312 piece=39
 crispbread/crisp bread/ryvita/melba toast/oatcakes/oat cakes/wasa/papad/poppadoms/knackebrod/finn crisp/cruskits/ryvita dark rye/ryvita rye/wasa husman/wasa rye/rye crisps/rye crackers/corn thins | 18216 366 7.9 1.3 | pack=250 box=250 piece=10
 fig bars/fig newtons/fig rolls/fig cookies/newtons | 18170 348 3.7 7.3 | pack=283 piece=16
 animal crackers/vanilla wafers | 28399 446 6.9 13.8 | box=283 bag=227
@@ -101,7 +101,7 @@ fudge | 19100 411 2.4 10.4 | piece=17
 chocolate bars/hershey bars | 19120 535 7.7 29.7 | bar=43 piece=43
 clif bars/cliff bars/power bars | 25051 346 14.7 5.9 | bar=68 piece=68
 medjool dates/medjool | 09421 277 1.8 0.1 8 | piece=24 pack=340
-nature valley/nature valley oats honey/oats honey bars/crunchy granola bars/kind bars/trail mix bars/kashi bars/sweet salty bars/nature valley bars | 19015 471 10.1 19.8 | bar=38 piece=38 pouch=42 pack=42 box=240
+nature valley/nature valley oats honey/oats honey bars/crunchy granola bars/kind bars/trail mix bars/kashi bars/sweet salty bars/nature valley bars/nature valley granola bars | 19015 471 10.1 19.8 | bar=38 piece=38 pouch=42 pack=42 box=240
 rice krispie treats/rice krispies treats/lcms/marshmallow squares | 19438 414 3.4 9 | bar=22 piece=22 box=176
 tootsie pops/blow pops/chupa chups/lollipops/suckers | 19107 394 0 0.2 | piece=15 bag=280
 m ms/mms/plain mms/peanut mms/smarties chocolate | 19141 492 4.3 21.1 | pack=48 cup=208
