@@ -40,7 +40,7 @@ yogurt/yogurt bites/dahi/curd/curds/plain yogurt/natural yogurt/lassi | 01117 63
 + frozen | 01298 139 8 2.5 | cup=174
 + sugarFree | 01256 59 10.2 0.4
 cream/table cream/media crema | 01050 191 3 19.1 | carton=240 cup=240 can=225
-heavy cream/creme fraiche/clotted cream/uht cream/cooking cream | 01053 340 2.8 36.1 | carton=240 cup=238
+heavy cream/clotted cream/uht cream/cooking cream | 01053 340 2.8 36.1 | carton=240 cup=238
 sour cream | 01056 198 2.4 19.4 | tub=227 cup=230
 + dried | 01069 529 2.5 32.9 | cup=100
 + lowFat | 01179 136 3.5 10.6 | cup=230
