@@ -102,12 +102,11 @@ const findCookedPouchForm: FormRule = ({ food }, { unit, size }) => {
     : undefined;
 };
 
-/** Pudding in a box, gravy in a packet and milk in a bucket are dry: only the dried form has a weight for those units. */
+/** Pudding in a box and gravy in a packet are dry mixes: only the dried form has a weight for those units. */
 const findDryMixForm: FormRule = (identified, contents) => {
   const { group, defaultForm, otherForms } = identified.food;
   const driedForm = otherForms.get('dried');
-  if (!driedForm || (group !== 'packaged' && group !== 'dairy'))
-    return undefined;
+  if (group !== 'packaged' || !driedForm) return undefined;
   const hasWeight = ({ gramsByUnit }: FoodForm) =>
     listContainers(identified, contents).some(unit => gramsByUnit.has(unit));
   return hasWeight(driedForm) && !hasWeight(defaultForm)

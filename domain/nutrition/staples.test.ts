@@ -50,7 +50,6 @@ describe.each([
   [
     'food for long-term storage is dry',
     [
-      ['Milk', 'bucket', 1, 'Dry milk', 'bucket'],
       ['Evaporated apples', 'lb', 1, 'Dried apples', 'lb'],
       ['Thrive broccoli', 'oz', 1, 'Dried broccoli', 'oz'],
     ],
@@ -161,6 +160,7 @@ test.each([
   ['Mineral oil', 'bottle'],
   ['Beef, bones', 'lb'],
   ['Black beans', 'each'],
+  ['Water glassed eggs', 'bucket'],
   ['Unlabelled, pop-top', 'can'],
   ['Fat free mayo', 'jar'],
   ['Rice', '99999999999999 lb'],

@@ -1,13 +1,13 @@
 // `foodTable.ts` describes the format and credits the source.
 
 export const DAIRY = `
-milk/long life milk/long-life milk/powdered milk/uht milk/lowfat milk/semi skimmed milk/lactose free milk/parmalat/uht | 01079 50 3.3 2 | carton=1000 bottle=1000 cup=244 box=976
+milk/long life milk/long-life milk/powdered milk/uht milk/lowfat milk/semi skimmed milk/lactose free milk/parmalat/uht | 01079 50 3.3 2 | carton=1000 bottle=1000 cup=244
 + canned | 01096 134 6.8 7.6 | can=354 cup=252
 + dried | 01092 358 35.1 0.7 | cup=90 box=725 #10 can=1600 bucket=13154
 whole milk/raw milk/goat milk/goats milk/full cream milk/full cream/uht whole/leche entera/homo milk/vitamin milk/jersey milk | 01077 61 3.1 3.2 | carton=1000 bottle=1000 cup=244
 + dried | 01212 496 26.3 26.7 | cup=120 can=360
 nido | 01212 496 26.3 26.7 | cup=120 can=360
-skim milk/nonfat milk/non fat milk/fat free milk/skimmed milk/trim milk | 01085 34 3.4 0.1 | carton=1000 bottle=1000 cup=245 box=976
+skim milk/nonfat milk/non fat milk/fat free milk/skimmed milk/trim milk | 01085 34 3.4 0.1 | carton=1000 bottle=1000 cup=245
 + dried | 01092 358 35.1 0.7 | cup=90 box=725 #10 can=1600 bucket=13154
 instant milk/nfdm/milk alternative/morning moos/instant nonfat milk/instant non fat milk/nonfat instant milk/milk substitute/marvel/country cream | 01092 358 35.1 0.7 | cup=90 box=725 #10 can=1600
 buttermilk/kefir | 01088 40 3.3 0.9 | carton=970 cup=245
