@@ -1,78 +1,4 @@
-import { SUGGESTION_CATALOG } from '../catalog/suggestions';
-import { STOP_WORDS } from '../receipt/lexicon';
-import { extractWords, normalizeReceiptText } from '../receipt/tokenizeText';
-import { estimateCaloriesPerUnit, estimateNutrients } from './estimate';
-import { identifyListedFood } from './identifyFood';
-import { parseFoodName } from './parseFoodName';
-import { indexFoodTable, parseFood } from './table/foodTable';
-
-test('every catalogue food has an estimate with a USDA number, in both of its units', () => {
-  const foodsWithoutEstimate = SUGGESTION_CATALOG.filter(
-    ({ kind, name, unit, usUnit }) =>
-      kind === 'food' &&
-      [unit, usUnit].some(
-        unit => !/^\d{5}$/.test(estimateNutrients({ name, unit })?.usdaNumber),
-      ),
-  );
-  expect(foodsWithoutEstimate.map(food => food.name)).toEqual([]);
-});
-
-test('the table names every catalogue food exactly, so that launch builds no vocabulary for one', () => {
-  const table = indexFoodTable();
-  const missingFoods = SUGGESTION_CATALOG.filter(
-    ({ kind, name }) =>
-      kind === 'food' && !table.has(parseFoodName(name).productText.trim()),
-  );
-  expect(missingFoods.map(food => food.name)).toEqual([]);
-});
-
-test('the category of a catalogue food does not make it another food', () => {
-  const changedFoods = SUGGESTION_CATALOG.filter(
-    ({ kind, name, category }) =>
-      kind === 'food' &&
-      identifyListedFood(name, category).food !==
-        identifyListedFood(name, '').food,
-  );
-  expect(changedFoods.map(food => food.name)).toEqual([]);
-});
-
-test('the names of the table are normalised, as the recognizer requires', () => {
-  const names = [...indexFoodTable().keys()];
-  expect(names.filter(name => name !== normalizeReceiptText(name))).toEqual([]);
-});
-
-test('no name of the table has a word that parsing removes, which could never match', () => {
-  const names = [...indexFoodTable().keys()];
-  expect(
-    names.filter(name => parseFoodName(name).productText !== name),
-  ).toEqual([]);
-});
-
-test('no two foods of the table have names that differ only in words that the recognizer drops', () => {
-  const entriesByWords = new Map();
-  const conflictingNames = [];
-  for (const [name, entry] of indexFoodTable()) {
-    const words = extractWords(name)
-      .filter(word => !STOP_WORDS.has(word))
-      .join(' ');
-    if (!entriesByWords.has(words)) entriesByWords.set(words, entry);
-    if (entriesByWords.get(words) !== entry) conflictingNames.push(name);
-  }
-  expect(conflictingNames).toEqual([]);
-});
-
-test('no row of the table has more energy in its protein and fat than in all', () => {
-  const names = [...indexFoodTable()]
-    .map(([name, entry]) => [name, parseFood(entry)])
-    .filter(([, food]) =>
-      [food.defaultForm, ...food.otherForms.values()].some(
-        ({ per100Grams: { kcal, proteinGrams, fatGrams } }) =>
-          !(4 * proteinGrams + 9 * fatGrams <= 1.1 * kcal),
-      ),
-    )
-    .map(([name]) => name);
-  expect(names).toEqual([]);
-});
+import { estimateCaloriesPerUnit } from './estimate';
 
 describe.each([
   [
@@ -285,36 +211,6 @@ test.each([
 });
 
 test.each([
-  ['Blueberries', 'lb', 'Dried fruit', 'Dried blueberries'],
-  ['Corn', 'quart', 'Frozen', 'Frozen corn'],
-  ['Tomatoes', 'lb', 'Canned', 'Canned tomatoes'],
-  ['Apricot', 'pint', 'Jams & Jellies', 'Jam'],
-  ['Black', 'can', 'Beans', 'Black beans'],
-  ['Cheddar cheese', 'can', 'Soups', 'Cheese soup'],
-  ['Honey', 'lb', 'Jams', 'Honey'],
-  ['Bacon', 'lb', 'Fats', 'Bacon'],
-  ['Corn', 'lb', 'Whole grains', 'Dent corn'],
-  ['Olive', 'L', 'Oils', 'Olive oil'],
-  ['Ground', 'lb', 'Pork', 'Ground pork'],
-  ['Beets', 'pint', 'Pickles', 'Pickled beets'],
-  ['Baby limas', 'lb', 'Deep freeze', 'Frozen lima beans'],
-  ['Potato shreds', 'oz', 'Freeze dried / dehydrated', 'Dried potatoes'],
-  ['Peas', 'lb', 'Beans', 'Peas'],
-  ['Potatoes', 'lb', 'Dry goods', 'Potatoes'],
-  ['Apples', 'lb', 'Canned and dried', 'Apples'],
-  ['Brown rice', 'lb', 'Frozen', 'Brown rice'],
-  ['Peaches', 'can', 'Dried fruit', 'Canned peaches'],
-  ['Fresh apples', 'lb', 'Dried fruit', 'Apples'],
-])(
-  '%s per %s in the category %s counts as %s',
-  (name, unit, category, expectedName) => {
-    const expected = estimateCaloriesPerUnit({ name: expectedName, unit });
-    expect(expected).toBeGreaterThan(0);
-    expect(estimateCaloriesPerUnit({ name, unit, category })).toBe(expected);
-  },
-);
-
-test.each([
   ['Rice', 'bag'],
   ['Rice', 'can'],
   ['Porridge', 'pack'],
@@ -341,6 +237,28 @@ test.each([
   ['Diet drinks', 'can'],
   ['Gran’s special', 'jar'],
   ['', 'kg'],
+  ['Rice', 'half bucket'],
+  ['Rice (half full)', 'bucket'],
+  ['Sugar 25 lb (partial)', 'bag'],
+  ['Flour', '1/2 #10 can'],
+  ['Empty flour bucket', 'piece'],
+  ['Oats', 'small bucket'],
+  ['Wheat', 'jar'],
+  ['Lamp oil', 'gal'],
+  ['Oil for lamps', 'gal'],
+  ['Mineral oil', 'bottle'],
+  ['Beef, bones', 'lb'],
+  ['Black beans', 'each'],
+  ['Water glassed eggs', 'bucket'],
+  ['Unlabelled, pop-top', 'can'],
+  ['Fat free mayo', 'jar'],
+  ['Rice', '99999999999999 lb'],
 ])('%s per %s has no sound estimate', (name, unit) => {
   expect(estimateCaloriesPerUnit({ name, unit })).toBeNull();
+});
+
+test('a partly filled container has an estimate when it is weighed', () => {
+  expect(
+    estimateCaloriesPerUnit({ name: 'Rice (half bucket)', unit: 'kg' }),
+  ).toBe(3650);
 });

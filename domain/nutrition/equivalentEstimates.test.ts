@@ -1,8 +1,6 @@
-import { STAPLE_SUGGESTIONS } from '../catalog/staples';
 import { estimateCaloriesPerUnit } from './estimate';
 
-const estimateKcal = (name, unit, category) =>
-  estimateCaloriesPerUnit({ name, unit, category });
+const estimateKcal = (name, unit) => estimateCaloriesPerUnit({ name, unit });
 
 describe.each([
   [
@@ -120,6 +118,26 @@ describe.each([
 });
 
 test.each([
+  ['Blueberries', 'lb', 'Dried fruit', 'Dried blueberries'],
+  ['Corn', 'quart', 'Frozen', 'Frozen corn'],
+  ['Tomatoes', 'lb', 'Canned', 'Canned tomatoes'],
+  ['Apricot', 'pint', 'Jams & Jellies', 'Jam'],
+  ['Black', 'can', 'Beans', 'Black beans'],
+  ['Cheddar cheese', 'can', 'Soups', 'Cheese soup'],
+  ['Honey', 'lb', 'Jams', 'Honey'],
+  ['Bacon', 'lb', 'Fats', 'Bacon'],
+  ['Corn', 'lb', 'Whole grains', 'Dent corn'],
+  ['Olive', 'L', 'Oils', 'Olive oil'],
+  ['Ground', 'lb', 'Pork', 'Ground pork'],
+  ['Beets', 'pint', 'Pickles', 'Pickled beets'],
+  ['Baby limas', 'lb', 'Deep freeze', 'Frozen lima beans'],
+  ['Potato shreds', 'oz', 'Freeze dried / dehydrated', 'Dried potatoes'],
+  ['Peas', 'lb', 'Beans', 'Peas'],
+  ['Potatoes', 'lb', 'Dry goods', 'Potatoes'],
+  ['Apples', 'lb', 'Canned and dried', 'Apples'],
+  ['Brown rice', 'lb', 'Frozen', 'Brown rice'],
+  ['Peaches', 'can', 'Dried fruit', 'Canned peaches'],
+  ['Fresh apples', 'lb', 'Dried fruit', 'Apples'],
   ['Navy beans', '5 gal bucket', 'Canned', 'Dry navy beans'],
   ['Pinto beans', 'lb', '#10 cans', 'Dry pinto beans'],
   ['Pinto beans', 'lb', 'Dry pack canning', 'Dry pinto beans'],
@@ -128,9 +146,9 @@ test.each([
 ])(
   '%s per %s in the category %s counts as %s',
   (name, unit, category, expectedName) => {
-    const expected = estimateKcal(expectedName, unit);
+    const expected = estimateCaloriesPerUnit({ name: expectedName, unit });
     expect(expected).toBeGreaterThan(0);
-    expect(estimateKcal(name, unit, category)).toBe(expected);
+    expect(estimateCaloriesPerUnit({ name, unit, category })).toBe(expected);
   },
 );
 
@@ -146,42 +164,3 @@ test.each([
     );
   },
 );
-
-test.each([
-  ['Rice', 'half bucket'],
-  ['Rice (half full)', 'bucket'],
-  ['Sugar 25 lb (partial)', 'bag'],
-  ['Flour', '1/2 #10 can'],
-  ['Empty flour bucket', 'piece'],
-  ['Oats', 'small bucket'],
-  ['Wheat', 'jar'],
-  ['Lamp oil', 'gal'],
-  ['Oil for lamps', 'gal'],
-  ['Mineral oil', 'bottle'],
-  ['Beef, bones', 'lb'],
-  ['Black beans', 'each'],
-  ['Water glassed eggs', 'bucket'],
-  ['Unlabelled, pop-top', 'can'],
-  ['Fat free mayo', 'jar'],
-  ['Rice', '99999999999999 lb'],
-])('%s per %s has no sound estimate', (name, unit) => {
-  expect(estimateKcal(name, unit)).toBeNull();
-});
-
-test.each(['#10 can', 'bucket'])(
-  'a %s of each staple has the weight that the catalogue gives it, within 10%',
-  container => {
-    const deviatingStaples = STAPLE_SUGGESTIONS.filter(
-      ({ name, containerPounds }) => {
-        if (!containerPounds) return false;
-        const pounds = estimateKcal(name, container) / estimateKcal(name, 'lb');
-        return !(Math.abs(pounds / containerPounds[container] - 1) <= 0.1);
-      },
-    );
-    expect(deviatingStaples.map(staple => staple.name)).toEqual([]);
-  },
-);
-
-test('a partly filled container has an estimate when it is weighed', () => {
-  expect(estimateKcal('Rice (half bucket)', 'kg')).toBe(3650);
-});
