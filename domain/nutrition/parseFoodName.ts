@@ -1,3 +1,4 @@
+import { memoizeByValue } from '../common/memoize';
 import { applyRewrites, normalizeText, type Rewrite } from '../common/text';
 import {
   findFormName,
@@ -57,18 +58,18 @@ const SPELLING_REWRITES: readonly Rewrite[] = [
 
 const LONG_TERM_BRAND_PATTERN =
   /\b(augason( farms?)?|thrive(?! market)( life)?|emergency essentials|provident pantry|ready ?(hour|wise)|nutristore)\b/g;
-/** Brands and shops with a word that the recogniser would take for a food. */
-const MISLEADING_BRAND_PATTERN =
+/** Brands and shops that say nothing about the form. The recogniser would take a word of some for a food. */
+const OTHER_BRAND_PATTERN =
   /\b(black cat|crown prince|chicken of the sea(?= [a-z])|bumble ?bee(?= [a-z])|bar[ -]s|wheat montana|bob'?s red mill|king arthur|gold medal|great value|member'?s mark|trader joe'?s?|costco|sam'?s( club)?|honeyville|thrive market|rainy day( foods)?|walton( feed)?|lds|cannery)\b/g;
 /** The origin, state, cut and use of a food, which say nothing about the product. */
 const REMARK_PATTERN =
   /\b(mylar|long[ -]term|food storage|bulk|sealed|vacuum|home ?(made|grown)|(un)?opened|left ?overs?|misc(ellaneous)?|various|varieties|types?|kinds|kind(?= of)|products?|halved|quartered|shelf[ -]stable|pop[ -]top|(for|(left )?from|that|which|we|(?<!store[ -])bought|to(?= (grind|ripen))) [a-z'\d ]+)\b/g;
 
-export function parseFoodName(name: string): FoodName {
+export const parseFoodName = memoizeByValue((name: string): FoodName => {
   const text = applyRewrites(normalizeText(name), SPELLING_REWRITES);
   const productText = [
     LONG_TERM_BRAND_PATTERN,
-    MISLEADING_BRAND_PATTERN,
+    OTHER_BRAND_PATTERN,
     REMARK_PATTERN,
   ].reduce(
     (result, pattern) => result.replace(pattern, ' '),
@@ -87,4 +88,4 @@ export function parseFoodName(name: string): FoodName {
     isHomemade: HOMEMADE_PATTERN.test(text),
     isMiniature: MINIATURE_PATTERN.test(text),
   };
-}
+});

@@ -19,8 +19,8 @@ export type UnitContents = Omit<Packaging, 'container' | 'isCase'> & {
   unit: string;
   /** How many of `unit` the item's unit holds: 6 for a case of #10 cans. */
   containerCount: number;
-  /** The name is in the plural, so its size is that of several pieces. "Potatoes 5 lb" is counted by the bag instead. */
-  isPlural: boolean;
+  /** A size in the name is that of several pieces, as in "Bagels 20 oz". "Potatoes 5 lb" is counted by the bag instead. */
+  namesSeveralPieces: boolean;
   isMiniature: boolean;
 };
 
@@ -158,7 +158,7 @@ export function resolveUnit(
     isPartlyFilled:
       packaging.isPartlyFilled ||
       (identified.isPartlyFilled && !isMeasuredUnit(unit)),
-    isPlural:
+    namesSeveralPieces:
       !isProduce(identified.food) &&
       PLURAL_PATTERN.test(
         identified.productText.replace(SIZE_TAIL_PATTERN, ''),

@@ -57,7 +57,7 @@ function convertSize(form: FoodForm, size: PackClause, container: string) {
 function getSizedWeight(
   form: FoodForm,
   size: PackClause,
-  { unit, partCount, isPlural }: UnitContents,
+  { unit, partCount, namesSeveralPieces }: UnitContents,
 ): number | undefined {
   const sizeWeight = convertSize(form, size, unit);
   if (!sizeWeight) return undefined;
@@ -67,7 +67,7 @@ function getSizedWeight(
   }
   if (MULTIPACK_UNITS.includes(unit)) return size.multiplier * sizeWeight;
   const isPortion =
-    PORTION_UNITS.includes(unit) && (unit !== 'piece' || isPlural);
+    PORTION_UNITS.includes(unit) && (unit !== 'piece' || namesSeveralPieces);
   const portionWeight = isPortion ? form.gramsByUnit.get(unit) : undefined;
   const isSizeOfPack =
     portionWeight && sizeWeight >= MIN_PORTIONS_PER_PACK * portionWeight;
